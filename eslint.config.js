@@ -1,0 +1,96 @@
+const expo = require("eslint-config-expo/flat");
+const { defineConfig } = require("eslint/config");
+
+/** The app's folders, top first. Each imports only from those after it. */
+const LAYERS = [
+  "app",
+  "components",
+  "hooks",
+  "providers",
+  "stores",
+  "services",
+  "content",
+  "constants",
+  "contract",
+];
+const TESTS = ["__tests__/**", "e2e/**", "test-utils/**"];
+const PHONE_CODE = ["index.tsx", "Root.tsx", ...[...LAYERS, "device"].map((name) => `${name}/**`)];
+
+const noReact = {
+  regex: "^(react$|react-native|expo|@expo|@react-native)",
+  allowTypeImports: true,
+  message: "This folder also runs outside React Native.",
+};
+const noParentPaths = { regex: "^\\.\\./", message: "Import through @/." };
+
+function mayImport(files, folders, ...morePatterns) {
+  const direction = {
+    regex: `^@/(?!(${folders.join("|")})(/|$))`,
+    message: `This code imports only from ${folders.join(", ")}.`,
+  };
+  const patterns = [direction, noParentPaths, ...morePatterns];
+  return { files, rules: { "no-restricted-imports": ["error", { patterns }] } };
+}
+
+function layerRule(layer, index) {
+  const isPlain = index >= LAYERS.indexOf("services");
+  const below = LAYERS.slice(index);
+  return isPlain
+    ? mayImport([`${layer}/**`], below, noReact)
+    : mayImport([`${layer}/**`], [...below, "assets"]);
+}
+
+const notInHermes = "Hermes, the phone's engine, lacks this.";
+const ITERATOR_HELPER = "/^(map|filter|reduce|flatMap|forEach|some|every|find|take|drop|toArray)$/";
+
+module.exports = defineConfig([
+  { ignores: ["**/dist", "**/.expo", "**/expo-env.d.ts", "test-results"] },
+  expo,
+  {
+    files: ["**/*.{ts,tsx}"],
+    // The type check covers these, far faster.
+    rules: {
+      "import/namespace": "off",
+      "import/default": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: TESTS,
+    rules: {
+      "@typescript-eslint/consistent-type-imports": ["error", { fixStyle: "inline-type-imports" }],
+      "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      "@typescript-eslint/no-explicit-any": "error",
+      "@typescript-eslint/no-non-null-assertion": "error",
+    },
+  },
+  { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
+  ...LAYERS.map(layerRule),
+  mayImport(["index.tsx", "Root.tsx"], ["Root", "device", "providers", "services"]),
+  mayImport(["device/**"], ["device", "assets", ...LAYERS.slice(1)]),
+  mayImport(["server/**"], ["server", "content", "contract"], noReact),
+  {
+    files: PHONE_CODE,
+    rules: {
+      "no-console": "error",
+      "no-restricted-properties": [
+        "error",
+        { object: "Intl", property: "Segmenter", message: notInHermes },
+        { object: "Intl", property: "RelativeTimeFormat", message: notInHermes },
+        { object: "Object", property: "groupBy", message: notInHermes },
+        { object: "Map", property: "groupBy", message: notInHermes },
+        { property: "toSorted", message: notInHermes },
+        { object: "Alert", property: "alert", message: "Use confirm() from stores/dialogs." },
+      ],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: `MemberExpression[property.name=${ITERATOR_HELPER}] > CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!="Object"]`,
+          message: `Iterator helpers: ${notInHermes} Spread into an array first.`,
+        },
+      ],
+    },
+  },
+]);

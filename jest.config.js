@@ -1,0 +1,52 @@
+const expoPreset = require("jest-expo/jest-preset");
+
+const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
+
+/** Packages that ship only ES modules, which Jest has to compile. */
+const ESM_FOR_NODE = ["cookie"];
+const ESM_FOR_PHONE = ["@shopify/flash-list", "supercluster", "kdbush"];
+
+function phoneProject(platform) {
+  const [ignoredPackages, ...ignoredFiles] = expoPreset.transformIgnorePatterns;
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/__tests__/**/*.test.tsx"],
+    setupFiles: ["<rootDir>/test-utils/nativeMocks.ts"],
+    moduleNameMapper,
+    transformIgnorePatterns: [
+      ignoredPackages.replace("(?!(", `(?!(${ESM_FOR_PHONE.join("|")}|`),
+      ...ignoredFiles,
+    ],
+  };
+}
+
+// A .test.ts file runs in plain Node; a .test.tsx file runs under both phone presets.
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: "node",
+      testEnvironment: "node",
+      testMatch: ["<rootDir>/__tests__/**/*.test.ts"],
+      moduleNameMapper: {
+        ...moduleNameMapper,
+        "^@react-native-async-storage/async-storage$":
+          "@react-native-async-storage/async-storage/jest/async-storage-mock",
+      },
+      transform: {
+        "\\.m?[jt]s$": [
+          "babel-jest",
+          {
+            configFile: false,
+            presets: ["@babel/preset-typescript"],
+            plugins: ["@babel/plugin-transform-modules-commonjs"],
+          },
+        ],
+      },
+      transformIgnorePatterns: [`/node_modules/(?!(${ESM_FOR_NODE.join("|")})/)`],
+    },
+    phoneProject("ios"),
+    phoneProject("android"),
+  ],
+};
