@@ -1,0 +1,51 @@
+import { codeField, nicknameField } from "@/contract/account";
+import { emailField, readAmount, textField } from "@/contract/fields";
+import { countCharacters } from "@/contract/text";
+
+const title = textField({ min: 2, max: 80 });
+const messageOf = (schema, value) => schema.safeParse(value).error?.issues[0].message;
+
+test("length is counted in the characters that a person sees", () => {
+  expect(countCharacters("냉장고 팝니다".normalize("NFD"))).toBe(7);
+  expect(messageOf(title, `${"가".repeat(79)}🇯🇵`)).toBeUndefined();
+  expect(messageOf(title, `${"가".repeat(80)}🇯🇵`)).toBe("80자까지 쓸 수 있어요");
+  expect(messageOf(title, "🇯🇵")).toBe("2자 이상 입력해 주세요");
+});
+
+test("text is stored trimmed, as NFC and without what PostgreSQL refuses", () => {
+  expect(title.parse(` ${"냉장고".normalize("NFD")}\0\ud800\nＰＳ５ `)).toBe("냉장고 ＰＳ５");
+  expect(textField({ max: 9, multiline: true }).parse("한 줄\r\n두 줄")).toBe("한 줄\n두 줄");
+});
+
+test("text with nothing visible is empty", () => {
+  expect(textField({ max: 5 }).parse("\u3164\u200b \u2800")).toBe("");
+  expect(messageOf(title, "\u3164\u3164\u3164")).toBe("2자 이상 입력해 주세요");
+});
+
+test("a pile of combining marks is refused", () => {
+  expect(messageOf(title, `가나${"\u0301".repeat(50)}`)).toBe("쓸 수 없는 문자가 있어요");
+});
+
+test.each([
+  ["１０，０００", 10_000],
+  [" ¥5,000 ", 5000],
+  ["3000엔", 3000],
+  ["0", 0],
+  ["1.234", null],
+  ["12,34", null],
+  ["-5", null],
+  ["", null],
+])("the amount %j reads as %j", (typed, amount) => {
+  expect(readAmount(typed)).toBe(amount);
+});
+
+test("addresses and codes are read as people type them", () => {
+  expect(emailField.parse(" Ｍｉｎａ＠Example.COM ")).toBe("mina@example.com");
+  expect(codeField.parse("１２３－４５６")).toBe("123456");
+  expect(codeField.parse("123 456")).toBe("123456");
+});
+
+test("a nickname cannot pose as staff, however it is spaced", () => {
+  expect(nicknameField.safeParse("진짜 운 영\u200b자").success).toBe(false);
+  expect(nicknameField.parse(`${"가".repeat(15)}닭`)).toHaveLength(16);
+});

@@ -1,0 +1,80 @@
+import { z } from "zod";
+
+import { endpoint } from "./endpoint";
+import { emailField, idField, instantField, textField, typedField } from "./fields";
+import { matchKey } from "./matching";
+
+export const CODE_DIGITS = 6;
+export const CODE_MINUTES = 10;
+export const NICKNAME_LIMIT = 16;
+export const ROLES = ["member", "moderator"] as const;
+export const PROFILE_TYPES = ["student", "working_holiday", "expat", "traveler"] as const;
+export type ProfileType = (typeof PROFILE_TYPES)[number];
+
+const RESERVED_NAMES = ["운영자", "관리자", "마이도"];
+const BAD_CODE = `숫자 ${CODE_DIGITS}자리를 입력해 주세요`;
+
+export const codeField = typedField(BAD_CODE)
+  .overwrite((code) => code.replace(/-/g, ""))
+  .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), BAD_CODE);
+
+export const nicknameField = textField({ min: 2, max: NICKNAME_LIMIT }).refine(
+  (nickname) => !RESERVED_NAMES.some((name) => matchKey(nickname).includes(name)),
+  `${RESERVED_NAMES.join(", ")}는 닉네임에 쓸 수 없어요`,
+);
+
+/** A member's own account. No other reply carries an e-mail address. */
+export const accountSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  nickname: z.string(),
+  /** False while the nickname is still the generated one. */
+  nickname_chosen: z.boolean(),
+  role: z.enum(ROLES),
+  profile_type: z.enum(PROFILE_TYPES).nullable(),
+  suspended_at: instantField.nullable(),
+  created_at: instantField,
+});
+export type Account = z.input<typeof accountSchema>;
+
+export const requestCode = endpoint({
+  method: "POST",
+  url: "/auth/code",
+  summary: "Mail a sign-in code",
+  access: "anyone",
+  body: z.object({ email: emailField }),
+  reply: z.object({ request_id: z.string() }),
+});
+
+export const startSession = endpoint({
+  method: "POST",
+  url: "/auth/session",
+  summary: "Trade a sign-in code for a session token",
+  access: "anyone",
+  body: z.object({ request_id: idField, code: codeField }),
+  reply: z.object({ token: z.string(), user: accountSchema }),
+});
+
+export const endSession = endpoint({
+  method: "DELETE",
+  url: "/auth/session",
+  summary: "Sign out",
+});
+
+export const getAccount = endpoint({
+  method: "GET",
+  url: "/me",
+  summary: "Read my account",
+  reply: accountSchema,
+});
+
+export const updateAccount = endpoint({
+  method: "PATCH",
+  url: "/me",
+  summary: "Change my nickname or profile type",
+  body: z.object({
+    nickname: nicknameField.optional(),
+    profile_type: z.enum(PROFILE_TYPES).nullable().optional(),
+  }),
+  reply: accountSchema,
+});

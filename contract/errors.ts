@@ -1,0 +1,31 @@
+import { z } from "zod";
+
+/** Every refusal of the API: its stable code, HTTP status and meaning. The app words them itself. */
+export const REFUSALS = {
+  invalid_input: [400, "The request is not valid."],
+  wrong_code: [400, "The sign-in code is wrong."],
+  code_expired: [400, "The sign-in code has expired, was used, or was tried too often."],
+  sign_in_required: [401, "Sign in first."],
+  forbidden: [403, "You may not do this."],
+  suspended: [403, "A suspended member cannot publish or report."],
+  blocked: [403, "The author takes no comments from you."],
+  not_found: [404, "Not found."],
+  id_taken: [409, "Something else has this id."],
+  wrong_state: [409, "This cannot be done in its present state."],
+  nickname_taken: [409, "Another member has this nickname."],
+  body_too_large: [413, "The request body is too large."],
+  rate_limited: [429, "Too many requests; try again later."],
+  internal: [500, "The server failed."],
+  unavailable: [503, "A service that this needs is unavailable."],
+  mail_unavailable: [503, "The mail could not be sent."],
+} as const satisfies Record<string, readonly [status: number, message: string]>;
+
+export type ErrorCode = keyof typeof REFUSALS;
+
+export const errorReply = z.object({
+  code: z.enum(Object.keys(REFUSALS) as ErrorCode[]),
+  message: z.string(),
+  /** For `invalid_input`: what is wrong with each field, in Korean. */
+  fields: z.record(z.string(), z.string()).optional(),
+});
+export type ErrorReply = z.infer<typeof errorReply>;

@@ -1,0 +1,76 @@
+import { z } from "zod";
+
+import { cleanText, countCharacters, dropInvisible, toPlainAscii } from "./text";
+
+/** The longest real character, an emoji sequence, takes 15 UTF-16 units. */
+const MAX_UNITS_PER_CHARACTER = 16;
+/** No language stacks this many marks, and normalizing a longer pile takes quadratic time. */
+const PILE_OF_MARKS = /[\p{M}\uff9e\uff9f]{10}/u;
+const MAX_TYPED_LENGTH = 320;
+
+export const SEARCH_TEXT_LIMIT = 100;
+
+interface TextRule {
+  min?: number;
+  max: number;
+  multiline?: boolean;
+}
+
+/** Free text, cleaned for storing and measured in the characters that a person sees. */
+export function textField({ min = 0, max, multiline }: TextRule): z.ZodType<string, string> {
+  const tooLong = `${max.toLocaleString("en-US")}자까지 쓸 수 있어요`;
+  const tooShort = min > 1 ? `${min}자 이상 입력해 주세요` : "내용을 입력해 주세요";
+  return z
+    .string({ error: tooShort })
+    .refine((raw) => raw.trim().length <= max * MAX_UNITS_PER_CHARACTER, {
+      error: tooLong,
+      abort: true,
+    })
+    .refine((raw) => !PILE_OF_MARKS.test(dropInvisible(raw)), {
+      error: "쓸 수 없는 문자가 있어요",
+      abort: true,
+    })
+    .overwrite((raw) => cleanText(multiline ? raw : raw.replace(/[\t\r\n]+/g, " ")))
+    .overwrite((text) => (countCharacters(text) === 0 ? "" : text))
+    .refine((text) => countCharacters(text) >= min, tooShort)
+    .refine((text) => countCharacters(text) <= max, tooLong)
+    .describe(`${min} to ${max} characters`);
+}
+
+/** A code, number or address, read alike in full-width forms and with stray spaces. */
+export function typedField(error: string): z.ZodString {
+  return z.string({ error }).max(MAX_TYPED_LENGTH, { error, abort: true }).overwrite(toPlainAscii);
+}
+
+/** Reads "１０，０００", "¥5,000" or "3000엔". Gives null for what is no plain, unambiguous amount. */
+export function readAmount(typed: string): number | null {
+  const digits = toPlainAscii(typed).replace(/^[¥₩]|[엔원円]$/g, "");
+  return /^(\d+|\d{1,3}(,\d{3})+)$/.test(digits) ? Number(digits.replace(/,/g, "")) : null;
+}
+
+const BAD_EMAIL = "이메일 주소를 확인해 주세요";
+export const emailField = typedField(BAD_EMAIL)
+  .toLowerCase()
+  .pipe(z.email(BAD_EMAIL).max(254, BAD_EMAIL));
+
+export const idField = z.uuid().toLowerCase();
+export const idParams = z.object({ id: idField });
+export const searchField = textField({ max: SEARCH_TEXT_LIMIT });
+
+const BAD_DATE = "날짜를 확인해 주세요";
+const isThisEra = (text: string): boolean => text >= "1970" && text < "2200";
+
+export const dateField = z.iso.date(BAD_DATE).refine(isThisEra, BAD_DATE);
+
+/** ISO 8601 text on the wire and in the app; a Date inside the server. */
+export const instantField = z.codec(
+  z.iso.datetime({ offset: true, error: BAD_DATE }).refine(isThisEra, BAD_DATE),
+  z.date(),
+  { decode: (text) => new Date(text), encode: (date) => date.toISOString() },
+);
+
+/** The first message for each field that a schema refused, by the field's dotted path. */
+export function messagesByField(error: z.ZodError): Record<string, string> {
+  const entries = error.issues.map((issue) => [issue.path.join("."), issue.message] as const);
+  return Object.fromEntries(entries.reverse());
+}

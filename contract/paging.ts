@@ -1,0 +1,23 @@
+import { z } from "zod";
+
+export const PAGE_SIZE = 20;
+
+export interface Page<Item> {
+  items: Item[];
+  next_cursor: string | null;
+}
+
+/** The sequence number of the last row already seen. Clients treat it as opaque text. */
+export const cursorField = z
+  .string()
+  .regex(/^\d{1,15}$/)
+  .transform(Number)
+  .optional();
+
+export const pageQuery = z.object({ cursor: cursorField });
+
+export function pageOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; next_cursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), next_cursor: z.string().nullable() });
+}
