@@ -1,0 +1,18 @@
+import type { Utterance } from "./types";
+
+/** One entry as it is written in these files. Saved answers and links hold the id: never renumber. */
+export type Row<More extends unknown[] = []> = [
+  id: number,
+  ja: string,
+  reading: string,
+  spoken: string,
+  ko: string,
+  ...more: More,
+];
+
+export function utteranceOf(
+  kind: "word" | "sentence" | "phrase" | "help",
+  [id, ja, reading, spoken, ko]: Row<unknown[]>,
+): Utterance & { id: number } {
+  return { id, ja, reading, spoken, ko, audio_file: `${kind}_${String(id).padStart(3, "0")}.mp3` };
+}
