@@ -1,0 +1,31 @@
+import { createMovableClock, type MovableClock } from "@/dev/server/clock";
+import { buildDevServer, type DevServer } from "@/dev/server/devServer";
+import { users } from "@/server/accounts/tables";
+import type { ServerParts } from "@/server/parts";
+
+import { type SampleMembers, signInSampleMembers } from "./members";
+
+/** What each part of the sample data is made with. Moving the clock dates what is created. */
+export interface Stage {
+  server: DevServer;
+  clock: MovableClock;
+  members: SampleMembers;
+}
+
+const PARTS: ((stage: Stage) => Promise<void>)[] = [];
+
+/** Fills a database that has no members yet, through the server's own routes. */
+export async function loadSampleData(
+  databaseUrl: string,
+  parts: Partial<ServerParts> = {},
+): Promise<void> {
+  const clock = createMovableClock();
+  const server = await buildDevServer(databaseUrl, { ...parts, clock });
+  try {
+    if ((await server.db.$count(users)) > 0) return;
+    const members = await signInSampleMembers(server);
+    for (const load of PARTS) await load({ server, clock, members });
+  } finally {
+    await server.close();
+  }
+}

@@ -1,0 +1,59 @@
+import { randomBytes } from "node:crypto";
+import { userInfo } from "node:os";
+import { Client, DatabaseError, escapeIdentifier } from "pg";
+
+import { causeOf } from "@/server/exit";
+
+const NO_SUCH_DATABASE = "3D000";
+
+/** DATABASE_URL, or else the local PostgreSQL as the present user. */
+export function devDatabaseUrl(): string {
+  const user = encodeURIComponent(userInfo().username);
+  return process.env.DATABASE_URL || `postgres://${user}@localhost:5432/maido_dev`;
+}
+
+function withDatabase(url: string, name: string): string {
+  return Object.assign(new URL(url), { pathname: name }).href;
+}
+
+async function runStatement(url: string, statement: string): Promise<void> {
+  const client = new Client({ connectionString: url, connectionTimeoutMillis: 5000 });
+  try {
+    await client.connect();
+    await client.query(statement);
+  } finally {
+    await client.end();
+  }
+}
+
+function explain(error: unknown): never {
+  throw new Error(
+    `PostgreSQL can't be used: ${causeOf(error)}\n` +
+      "Start it, or set DATABASE_URL=postgres://user:password@host:5432/maido_dev for a role that may create databases.",
+  );
+}
+
+function administer(url: string, statement: string): Promise<void> {
+  return runStatement(withDatabase(url, "postgres"), statement).catch(explain);
+}
+
+export async function createDatabaseIfMissing(url: string): Promise<void> {
+  await runStatement(url, "select 1").catch((error: unknown) => {
+    if (!(error instanceof DatabaseError) || error.code !== NO_SUCH_DATABASE) explain(error);
+    const name = decodeURIComponent(new URL(url).pathname.slice(1));
+    return administer(url, `create database ${escapeIdentifier(name)}`);
+  });
+}
+
+export interface ThrowawayDatabase {
+  url: string;
+  drop(): Promise<void>;
+}
+
+/** An empty database beside the dev one, for a test or a benchmark. */
+export async function createThrowawayDatabase(): Promise<ThrowawayDatabase> {
+  const name = `maido_throwaway_${randomBytes(6).toString("hex")}`;
+  const url = withDatabase(devDatabaseUrl(), name);
+  await administer(url, `create database ${name}`);
+  return { url, drop: () => administer(url, `drop database ${name} with (force)`) };
+}

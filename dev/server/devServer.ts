@@ -1,0 +1,53 @@
+import cors from "@fastify/cors";
+
+import { buildServer } from "@/server/build";
+import type { Context } from "@/server/context";
+import { openPool } from "@/server/database/connection";
+import { migrateDatabase } from "@/server/database/migrate";
+import { type ServerParts, systemClock } from "@/server/parts";
+
+import { codeIn, createMailbox, type Mailbox } from "./mailbox";
+
+const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
+
+export const DEV_ROUTE = { config: { access: "anyone" }, schema: { hide: true } } as const;
+
+export interface DevServer extends Context {
+  mailbox: Mailbox;
+  close(): Promise<void>;
+}
+
+/** The real server on a real database, with stand-ins for all that lies beyond it. */
+export async function buildDevServer(
+  databaseUrl: string,
+  parts: Partial<ServerParts> = {},
+): Promise<DevServer> {
+  const pool = openPool(databaseUrl);
+  await migrateDatabase(pool);
+  const mailbox = createMailbox();
+  const context = await buildServer({
+    pool,
+    mailer: mailbox,
+    clock: systemClock,
+    logLevel: "error",
+    ...parts,
+  });
+  const { app } = context;
+
+  // Only a browser needs this: the preview is served from another port.
+  const methods = ["GET", "POST", "PUT", "PATCH", "DELETE"];
+  await app.register(cors, { origin: LOOPBACK_ORIGIN, methods });
+  app.get("/dev/mailbox", DEV_ROUTE, () => {
+    const lines = mailbox.mails.map(({ to, text }) => `${codeIn(text)}  ${to}`);
+    return ["Sign-in codes, newest first", "", ...lines].join("\n");
+  });
+
+  return {
+    ...context,
+    mailbox,
+    async close() {
+      await app.close();
+      await pool.end();
+    },
+  };
+}

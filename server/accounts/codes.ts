@@ -1,0 +1,72 @@
+import { and, eq, gt, lt, lte, sql } from "drizzle-orm";
+import { randomInt, randomUUID } from "node:crypto";
+
+import { CODE_DIGITS, CODE_MINUTES } from "@/contract/account";
+import { MINUTE_MS } from "@/contract/japanTime";
+import type { Context } from "@/server/context";
+import { digest } from "@/server/digest";
+import { Refusal } from "@/server/http/refusal";
+
+import { signInCodes } from "./tables";
+
+const MAX_TRIES = 5;
+
+/**
+ * Mails a code and returns the id of its request. The id salts the code's hash and is itself stored
+ * only as a hash, so the million possible codes can't be tried against a copy of the database.
+ */
+export async function mailCode(
+  { db, clock, mailer, limits }: Context,
+  email: string,
+  network: string,
+): Promise<string> {
+  await limits.spend("codesFromNetwork", network);
+  await limits.spend("codesForEmailFromNetwork", email, network);
+  await limits.spend("codesForEmail", email);
+
+  const requestId = randomUUID();
+  const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, "0");
+  await db.insert(signInCodes).values({
+    request_hash: digest(requestId),
+    code_hash: digest(requestId, code),
+    email,
+    expires_at: new Date(clock.now().getTime() + CODE_MINUTES * MINUTE_MS),
+  });
+
+  const text = [
+    `마이도 인증 코드: ${code}`,
+    `${CODE_MINUTES}분 안에 입력해 주세요. 이 코드는 누구에게도 알려 주지 마세요.`,
+    "요청한 적이 없다면 이 메일은 무시해도 괜찮아요.",
+  ].join("\n\n");
+  await mailer.send({ to: email, subject: "마이도 인증 코드", text }).catch((cause: unknown) => {
+    throw new Refusal("mail_unavailable", { cause });
+  });
+  return requestId;
+}
+
+/** Uses the code up and returns the address that it was mailed to. */
+export async function redeemCode(
+  { db, clock }: Context,
+  requestId: string,
+  code: string,
+): Promise<string> {
+  const isRequest = eq(signInCodes.request_hash, digest(requestId));
+  // The try is counted before the code is compared, so that concurrent guesses share five tries.
+  const [request] = await db
+    .update(signInCodes)
+    .set({ tries: sql`${signInCodes.tries} + 1` })
+    .where(
+      and(isRequest, lt(signInCodes.tries, MAX_TRIES), gt(signInCodes.expires_at, clock.now())),
+    )
+    .returning();
+  if (!request) throw new Refusal("code_expired");
+  if (request.code_hash !== digest(requestId, code)) throw new Refusal("wrong_code");
+
+  const [used] = await db.delete(signInCodes).where(isRequest).returning();
+  if (!used) throw new Refusal("code_expired");
+  return used.email;
+}
+
+export async function deleteExpiredCodes({ db, clock }: Context): Promise<void> {
+  await db.delete(signInCodes).where(lte(signInCodes.expires_at, clock.now()));
+}

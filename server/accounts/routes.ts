@@ -1,0 +1,55 @@
+import { eq } from "drizzle-orm";
+
+import {
+  endSession,
+  getAccount,
+  requestCode,
+  startSession,
+  updateAccount,
+} from "@/contract/account";
+import type { Context } from "@/server/context";
+import { onlyRow, violates } from "@/server/database/results";
+import { Refusal } from "@/server/http/refusal";
+
+import { deleteExpiredCodes, mailCode, redeemCode } from "./codes";
+import { deleteIdleSessions, openSession } from "./sessions";
+import { sessions, UNIQUE_NICKNAME, users } from "./tables";
+import { findOrCreateUser, nicknameColumns } from "./users";
+
+export function accountRoutes(context: Context): void {
+  const { route, db, clock, jobs } = context;
+
+  route(requestCode, async ({ body, request }) => ({
+    request_id: await mailCode(context, body.email, request.ip),
+  }));
+
+  route(startSession, async ({ body }) => {
+    const email = await redeemCode(context, body.request_id, body.code);
+    const user = await findOrCreateUser(db, email, clock.now());
+    return { token: await openSession(db, user.id, clock.now()), user };
+  });
+
+  route(endSession, async ({ member }) => {
+    await db.delete(sessions).where(eq(sessions.id, member.session_id));
+  });
+
+  route(getAccount, ({ member }) => member);
+
+  route(updateAccount, async ({ member, body: { nickname, profile_type } }) => {
+    if (nickname === undefined && profile_type === undefined) return member;
+    const naming = nickname && { ...nicknameColumns(nickname), nickname_chosen: true };
+    return db
+      .update(users)
+      .set({ ...naming, profile_type })
+      .where(eq(users.id, member.id))
+      .returning()
+      .then(onlyRow, (error: unknown) => {
+        throw violates(error, UNIQUE_NICKNAME) ? new Refusal("nickname_taken") : error;
+      });
+  });
+
+  jobs.schedule("sweep_sign_ins", "*/10 * * * *", async () => {
+    await deleteExpiredCodes(context);
+    await deleteIdleSessions(db, clock.now());
+  });
+}

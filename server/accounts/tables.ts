@@ -1,0 +1,49 @@
+import { isNull } from "drizzle-orm";
+import { boolean, index, pgTable, smallint, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+
+import { PROFILE_TYPES, ROLES } from "@/contract/account";
+import { instant } from "@/server/database/columns";
+
+export const UNIQUE_NICKNAME = "users_nickname_key_unique";
+
+export const users = pgTable(
+  "users",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    email: text().notNull(),
+    nickname: text().notNull(),
+    nickname_key: text().notNull(),
+    nickname_chosen: boolean().notNull().default(false),
+    role: text({ enum: ROLES }).notNull().default("member"),
+    profile_type: text({ enum: PROFILE_TYPES }),
+    suspended_at: instant(),
+    deletion_requested_at: instant(),
+    created_at: instant().notNull(),
+  },
+  (user) => [
+    uniqueIndex("users_email_unique").on(user.email).where(isNull(user.deletion_requested_at)),
+    uniqueIndex(UNIQUE_NICKNAME).on(user.nickname_key).where(isNull(user.deletion_requested_at)),
+  ],
+);
+export type User = typeof users.$inferSelect;
+
+export const sessions = pgTable(
+  "sessions",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    token_hash: text().notNull().unique(),
+    user_id: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    last_used_at: instant().notNull(),
+  },
+  (session) => [index().on(session.user_id)],
+);
+
+export const signInCodes = pgTable("sign_in_codes", {
+  request_hash: text().primaryKey(),
+  code_hash: text().notNull(),
+  email: text().notNull(),
+  tries: smallint().notNull().default(0),
+  expires_at: instant().notNull(),
+});

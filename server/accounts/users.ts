@@ -1,0 +1,37 @@
+import { and, eq, isNull, type SQL } from "drizzle-orm";
+import { randomInt } from "node:crypto";
+
+import { matchKey } from "@/contract/matching";
+import type { Database } from "@/server/database/connection";
+
+import { type User, users } from "./tables";
+
+const NICKNAME_STEMS = ["타코야키", "쿠시카츠", "도톤보리", "오사카성", "우메다", "쓰텐카쿠"];
+
+function hasEmail(email: string): SQL | undefined {
+  return and(eq(users.email, email), isNull(users.deletion_requested_at));
+}
+
+export function nicknameColumns(nickname: string): Pick<User, "nickname" | "nickname_key"> {
+  return { nickname, nickname_key: matchKey(nickname) };
+}
+
+export async function findOrCreateUser(db: Database, email: string, now: Date): Promise<User> {
+  const [known] = await db.select().from(users).where(hasEmail(email));
+  if (known) return known;
+
+  const nickname = `${NICKNAME_STEMS[randomInt(NICKNAME_STEMS.length)]}${randomInt(1e5, 1e6)}`;
+  const [created] = await db
+    .insert(users)
+    .values({ email, ...nicknameColumns(nickname), created_at: now })
+    .onConflictDoNothing()
+    .returning();
+  // Nothing is created when the nickname is taken or another request has just made the account.
+  return created ?? findOrCreateUser(db, email, now);
+}
+
+/** False when no member has the address. */
+export async function makeModerator(db: Database, email: string): Promise<boolean> {
+  const made = await db.update(users).set({ role: "moderator" }).where(hasEmail(email)).returning();
+  return made.length > 0;
+}

@@ -1,0 +1,47 @@
+import helmet from "@fastify/helmet";
+import { drizzle } from "drizzle-orm/node-postgres";
+import fastify from "fastify";
+import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+
+import { createMemberFinder } from "./accounts/sessions";
+import type { Context } from "./context";
+import { FEATURES } from "./features";
+import { enforceAccess } from "./http/access";
+import { answerErrors, sendError } from "./http/errorHandler";
+import { LOG_SERIALIZERS } from "./http/logging";
+import { serveOpenApi } from "./http/openApi";
+import { createRouter } from "./http/router";
+import { createJobRunner } from "./jobs/runner";
+import { createLimits } from "./limits/limits";
+import type { ServerParts } from "./parts";
+
+const JSON_BODY_LIMIT = 256 * 1024;
+
+/** Assembles the server on a migrated database. The caller starts its jobs and makes it listen. */
+export async function buildServer(parts: ServerParts): Promise<Context> {
+  const app = fastify({
+    bodyLimit: JSON_BODY_LIMIT,
+    trustProxy: parts.trustProxy,
+    logger: { level: parts.logLevel, serializers: LOG_SERIALIZERS },
+    frameworkErrors: sendError,
+  });
+  const db = drizzle(parts.pool);
+  const context: Context = {
+    ...parts,
+    app,
+    db,
+    route: createRouter(app),
+    jobs: createJobRunner(parts.pool, app.log),
+    limits: createLimits(parts.pool),
+  };
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  answerErrors(app);
+  await app.register(helmet);
+  enforceAccess(app, createMemberFinder(db, parts.clock));
+  await serveOpenApi(app);
+  for (const addFeature of FEATURES) await addFeature(context);
+  app.addHook("onClose", () => context.jobs.stop());
+  return context;
+}

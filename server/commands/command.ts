@@ -1,0 +1,19 @@
+import { drizzle } from "drizzle-orm/node-postgres";
+
+import { type Database, openPool } from "@/server/database/connection";
+import { migrateDatabase } from "@/server/database/migrate";
+import { exitWithCause } from "@/server/exit";
+import { databaseSettings, readSettings } from "@/server/settings";
+
+/** Runs an operator's command, which takes one argument, on the database at DATABASE_URL. */
+export function runCommand(
+  usage: string,
+  work: (db: Database, argument: string) => Promise<void>,
+): void {
+  const [argument, ...surplus] = process.argv.slice(2);
+  if (!argument || surplus.length > 0) exitWithCause(`Usage: ${usage}`);
+  const pool = openPool(readSettings(databaseSettings).DATABASE_URL);
+  migrateDatabase(pool)
+    .then(() => work(drizzle(pool), argument))
+    .then(() => pool.end(), exitWithCause);
+}

@@ -1,0 +1,13 @@
+import { emailField } from "@/contract/fields";
+import { makeModerator } from "@/server/accounts/users";
+
+import { runCommand } from "./command";
+
+runCommand("npm run moderator -- EMAIL", async (db, typed) => {
+  const email = emailField.safeParse(typed).data;
+  if (!email) throw new Error(`${typed} is not an e-mail address.`);
+  if (!(await makeModerator(db, email))) {
+    throw new Error(`No member has the address ${email}. Sign in with it once, then try again.`);
+  }
+  console.log(`${email} is now a moderator.`);
+});

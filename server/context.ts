@@ -1,0 +1,19 @@
+import type { FastifyInstance } from "fastify";
+
+import type { Database } from "./database/connection";
+import type { Router } from "./http/router";
+import type { JobRunner } from "./jobs/runner";
+import type { Limits } from "./limits/limits";
+import type { ServerParts } from "./parts";
+
+/** What a feature works with. */
+export interface Context extends ServerParts {
+  app: FastifyInstance;
+  db: Database;
+  route: Router;
+  jobs: JobRunner;
+  limits: Limits;
+}
+
+/** Adds one feature's routes and jobs to the server. */
+export type Feature = (context: Context) => void | Promise<void>;

@@ -1,0 +1,18 @@
+import { drizzle } from "drizzle-orm/node-postgres";
+import { migrate } from "drizzle-orm/node-postgres/migrator";
+import { Logger, runMigrations } from "graphile-worker";
+import path from "node:path";
+import type { Pool } from "pg";
+
+/** Brings the schema up to date. Servers that start together take turns. */
+export async function migrateDatabase(pool: Pool): Promise<void> {
+  const client = await pool.connect();
+  try {
+    await client.query("select pg_advisory_lock(hashtext('maido migrations'))");
+    await migrate(drizzle(client), { migrationsFolder: path.join(__dirname, "migrations") });
+    await runMigrations({ pgPool: pool, logger: new Logger(() => () => undefined) });
+  } finally {
+    // Closing the connection frees the lock.
+    client.release(true);
+  }
+}

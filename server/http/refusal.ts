@@ -1,0 +1,16 @@
+import { type ErrorCode, type ErrorReply, REFUSALS } from "@/contract/errors";
+
+/** Thrown anywhere in a request to answer with one of the API's error codes. */
+export class Refusal extends Error {
+  readonly code: ErrorCode;
+  readonly status: number;
+  readonly fields: ErrorReply["fields"];
+
+  constructor(code: ErrorCode, details: ErrorOptions & Pick<ErrorReply, "fields"> = {}) {
+    const [status, message] = REFUSALS[code];
+    super(message, details);
+    this.code = code;
+    this.status = status;
+    this.fields = details.fields;
+  }
+}

@@ -1,0 +1,45 @@
+import type { FastifyInstance, FastifyRequest } from "fastify";
+import type { z } from "zod";
+
+import type { Endpoint, InputPart } from "@/contract/endpoint";
+import { errorReply } from "@/contract/errors";
+import type { Member } from "@/server/accounts/sessions";
+
+/** A request as its handler sees it: validated, and allowed by the endpoint's access rule. */
+type Call<E extends Endpoint> = { [Part in keyof E & InputPart]: z.output<E[Part]> } & {
+  member: E extends { access: "anyone" } ? Member | null : Member;
+  request: FastifyRequest;
+};
+
+type Answer<E extends Endpoint> = E extends { reply: infer Reply } ? z.output<Reply> : void;
+
+export type Router = <E extends Endpoint>(
+  endpoint: E,
+  handler: (call: Call<E>) => Answer<E> | Promise<Answer<E>>,
+) => void;
+
+export function createRouter(app: FastifyInstance): Router {
+  return (endpoint, handler) => {
+    const { method, url, summary, access = "member", params, query, body, reply } = endpoint;
+    const status = endpoint.creates ? 201 : reply ? 200 : 204;
+    app.route({
+      method,
+      url,
+      config: { access },
+      schema: {
+        summary,
+        security: access === "anyone" ? [] : [{ session: [] }],
+        ...(params && { params }),
+        ...(query && { querystring: query }),
+        ...(body && { body }),
+        response: { ...(reply && { [status]: reply }), default: errorReply },
+      },
+      async handler(request, response) {
+        const { member, params, query, body } = request;
+        const call = { member, params, query, body, request } as Call<typeof endpoint>;
+        const answer = await handler(call);
+        return response.status(status).send(reply && answer);
+      },
+    });
+  };
+}

@@ -1,0 +1,32 @@
+import closeWithGrace from "close-with-grace";
+
+import { buildServer } from "./build";
+import { openPool } from "./database/connection";
+import { migrateDatabase } from "./database/migrate";
+import { exitWithCause } from "./exit";
+import { createSmtpMailer } from "./mail/mailer";
+import { systemClock } from "./parts";
+import { readSettings, serverSettings } from "./settings";
+
+async function serve(): Promise<void> {
+  const settings = readSettings(serverSettings);
+  const pool = openPool(settings.DATABASE_URL);
+  await migrateDatabase(pool);
+
+  const { app, jobs } = await buildServer({
+    pool,
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    clock: systemClock,
+    logLevel: "info",
+    trustProxy: settings.TRUST_PROXY,
+  });
+  closeWithGrace({ logger: app.log }, async ({ err }) => {
+    if (err) app.log.fatal({ err }, "server failed");
+    await app.close();
+    await pool.end();
+  });
+  await jobs.start();
+  await app.listen({ host: settings.HOST, port: settings.PORT });
+}
+
+serve().catch(exitWithCause);

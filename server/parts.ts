@@ -1,0 +1,19 @@
+import type { Pool } from "pg";
+
+import type { Mailer } from "./mail/mailer";
+
+export interface Clock {
+  now(): Date;
+}
+
+export const systemClock: Clock = { now: () => new Date() };
+
+/** All that the server takes from outside. Each entry point hands in its own. */
+export interface ServerParts {
+  pool: Pool;
+  mailer: Mailer;
+  clock: Clock;
+  logLevel: "info" | "warn" | "error" | "silent";
+  /** The addresses or ranges of proxies whose forwarded-for headers count, separated by commas. */
+  trustProxy?: string;
+}

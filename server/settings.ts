@@ -1,0 +1,32 @@
+import { z } from "zod";
+
+export const databaseSettings = z.object({
+  DATABASE_URL: z
+    .string("Set it to an address such as postgres://user:password@host/maido.")
+    .regex(/^postgres(ql)?:\/\//, "It must start with postgres://."),
+});
+
+export const serverSettings = databaseSettings.extend({
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: "Set it to an address such as smtps://user:password@host.",
+  }),
+  MAIL_FROM: z
+    .string("Set it to the sender of sign-in mail.")
+    .includes("@", "It must hold an e-mail address."),
+  HOST: z.string().default("127.0.0.1"),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  TRUST_PROXY: z.string().optional(),
+});
+
+/** Reads settings from the environment, or ends the process naming each one that is wrong. */
+export function readSettings<Settings>(schema: z.ZodType<Settings>): Settings {
+  const given = Object.entries(process.env).map(([name, text]) => [
+    name,
+    text?.trim() || undefined,
+  ]);
+  const result = schema.safeParse(Object.fromEntries(given));
+  if (result.success) return result.data;
+  for (const { path, message } of result.error.issues) console.error(`${path.join()}: ${message}`);
+  process.exit(1);
+}

@@ -1,0 +1,48 @@
+import { randomUUID } from "node:crypto";
+
+import { callerOf, type Persona, signInAs } from "@/dev/server/callers";
+import { createMovableClock } from "@/dev/server/clock";
+import { createThrowawayDatabase } from "@/dev/server/database";
+import { buildDevServer } from "@/dev/server/devServer";
+import type { ServerParts } from "@/server/parts";
+
+/** The dev server, in process, on a throwaway database. Jobs run only when a test asks. */
+export async function startTestServer(parts: Partial<ServerParts> = {}) {
+  const database = await createThrowawayDatabase();
+  const clock = createMovableClock();
+  const server = await buildDevServer(database.url, { clock, ...parts });
+  return {
+    ...server,
+    clock,
+    databaseUrl: database.url,
+    guest: callerOf(server),
+    newMember: (persona: Partial<Persona> = {}) =>
+      signInAs(server, { email: `${randomUUID()}@example.com`, ...persona }),
+    async runScheduled(name: string) {
+      await server.pool.query("select graphile_worker.add_job($1)", [name]);
+      await server.jobs.runDue();
+    },
+    async close() {
+      await server.close();
+      await database.drop();
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** One test server for all the tests of a Jest file. Read its fields inside tests and hooks. */
+export function serverForFile(parts?: Partial<ServerParts>): TestServer {
+  const server = {} as TestServer;
+  beforeAll(async () => Object.assign(server, await startTestServer(parts)));
+  afterAll(() => server.close());
+  return server;
+}
+
+/** "ok", or the code with which the call was refused. */
+export function outcomeOf(call: Promise<unknown>): Promise<string> {
+  return call.then(
+    () => "ok",
+    (refusal) => refusal.code ?? Promise.reject(refusal),
+  );
+}
