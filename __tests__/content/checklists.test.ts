@@ -1,0 +1,43 @@
+import { CHECKLIST_STEPS, CHECKLISTS } from "@/content/checklists/lists";
+import { STAGE } from "@/content/checklists/step";
+
+const dueDays = (steps, legal) =>
+  Object.fromEntries(
+    steps.filter(({ due }) => due?.legal === legal).map(({ id, due }) => [id, due.days]),
+  );
+
+test("an id names one step across all lists", () => {
+  expect(new Set(CHECKLIST_STEPS.map(({ id }) => id)).size).toBe(CHECKLIST_STEPS.length);
+});
+
+test.each(Object.keys(CHECKLISTS))("%s has each step once, in the order of the stages", (id) => {
+  const { steps } = CHECKLISTS[id];
+  const stages = steps.map(({ stage }) => Object.values(STAGE).indexOf(stage));
+  expect(stages).toEqual([...stages].sort((a, b) => a - b));
+  expect(new Set(steps).size).toBe(steps.length);
+});
+
+test.each(["student", "working_holiday", "expat"])(
+  "%s has 15 steps or more, and only legal deadlines",
+  (id) => {
+    const { steps } = CHECKLISTS[id];
+    expect(steps.length).toBeGreaterThanOrEqual(15);
+    expect(dueDays(steps, true)).toEqual({
+      "moving-in": 14,
+      "health-insurance": 14,
+      "overseas-registration": 90,
+    });
+    expect(dueDays(steps, false)).toEqual({});
+  },
+);
+
+test("leaving tells legal deadlines from advice, which all falls before departure", () => {
+  const { steps } = CHECKLISTS.leaving;
+  expect(dueDays(steps, true)).toEqual({
+    "leaving-moving-out": 0,
+    "leaving-residence-card": 0,
+    "leaving-return-report": 90,
+    "leaving-pension-refund": 730,
+  });
+  expect(Math.max(...Object.values(dueDays(steps, false)))).toBe(-1);
+});

@@ -1,0 +1,127 @@
+import { type ChecklistStep, STAGE } from "./step";
+
+export const STUDENT = {
+  workPermit: {
+    id: "student-work-permit",
+    stage: STAGE.arrival,
+    title: "자격외활동 허가 신청",
+    summary: "아르바이트를 하려면 먼저 받아요",
+    detail:
+      "유학 비자로 돈을 받고 일하려면 자격외활동 허가(資格外活動許可)가 먼저 있어야 해요. 처음 입국할 때는 공항에서 신청할 수 있고, 놓쳤다면 출입국재류관리국에서 신청해요.",
+    bring: ["여권", "재류카드", "신청서"],
+    where: "immigration",
+  },
+  school: {
+    id: "student-school",
+    stage: STAGE.firstMonth,
+    title: "학교에 주소 알리기",
+    summary: "학생증과 통학 정기권도 알아봐요",
+    detail:
+      "새 주소와 전화번호를 학교에 알려요. 내야 할 서류와 통학 정기권을 살 수 있는 과정인지는 학교에 확인해 주세요.",
+    bring: ["주소가 적힌 재류카드", "여권"],
+    where: { text: "학교 유학생 담당 창구" },
+  },
+  workRules: {
+    id: "student-work-rules",
+    stage: STAGE.beforeWork,
+    title: "아르바이트 규칙 알아 두기",
+    summary: "모든 일을 합쳐 주 28시간까지",
+    detail:
+      "여러 곳에서 일하면 시간을 모두 더해요. 학교가 정한 방학에는 하루 8시간, 주 40시간까지예요. 스낵바, 파친코, 마작장, 게임 센터 같은 풍속영업소에서는 청소나 설거지도 할 수 없어요.",
+    bring: ["자격외활동 허가가 찍힌 재류카드"],
+    where: { text: "일할 곳" },
+  },
+} satisfies Record<string, ChecklistStep>;
+
+export const WORKING_HOLIDAY = {
+  designation: {
+    id: "holiday-designation",
+    stage: STAGE.arrival,
+    title: "여권의 지정서 확인",
+    summary: "일할 수 있는 범위가 적혀 있어요",
+    detail:
+      "워킹홀리데이의 재류 자격은 특정활동(特定活動)이고, 할 수 있는 일은 여권에 붙은 지정서(指定書)에 적혀 있어요. 취업 허가를 따로 받지 않아도 되고 비자에 따른 근무 시간 제한도 없어요.",
+    bring: ["여권"],
+    where: { text: "공항 입국 심사대" },
+  },
+  bannedWork: {
+    id: "holiday-banned-work",
+    stage: STAGE.beforeWork,
+    title: "일할 수 없는 곳 알아 두기",
+    summary: "풍속영업소에서는 일할 수 없어요",
+    detail:
+      "바, 나이트클럽, 파친코 같은 풍속영업소에서 일하면 강제 퇴거될 수 있어요. 헷갈리는 가게라면 일을 시작하기 전에 출입국재류관리국에 확인해 주세요.",
+    bring: ["지정서가 붙은 여권", "재류카드"],
+    where: { text: "일할 곳" },
+  },
+  wageTax: {
+    id: "holiday-wage-tax",
+    stage: STAGE.beforeWork,
+    title: "시급과 세금 확인",
+    summary: "급여에서 소득세 20.42%를 떼요",
+    detail:
+      "워킹홀리데이의 급여에서는 비거주자 세율인 20.42%를 미리 떼요. 시급이 교통비를 빼고도 오사카부 최저임금 이상인지 계약서에서 살펴보세요.",
+    bring: ["근로 계약서", "급여를 받을 계좌"],
+    where: { text: "일할 곳" },
+  },
+  nextVisa: {
+    id: "holiday-next-visa",
+    stage: STAGE.later,
+    title: "1년 뒤 계획 세우기",
+    summary: "일본 안에서는 연장할 수 없어요",
+    detail:
+      "머물 수 있는 기간은 1년까지예요. 2025년 10월부터 두 번 참가할 수 있지만, 한국에 돌아가서 다시 신청해야 해요. 취업 비자로 바꾸는 신청은 일본에서도 할 수 있으니 조건을 출입국재류관리국에 확인해 주세요.",
+    bring: ["여권", "재류카드"],
+    where: "immigration",
+  },
+} satisfies Record<string, ChecklistStep>;
+
+export const EXPAT = {
+  pensionAgreement: {
+    id: "expat-pension-agreement",
+    stage: STAGE.beforeArrival,
+    title: "연금 이중 가입 피하기",
+    summary: "5년 이하 파견은 한국 연금만 내요",
+    detail:
+      "한일 사회보장협정에 따라 5년 이하로 파견된 사람은 한국 국민연금에만 가입해요. 건강보험에는 적용되지 않고, 두 나라의 가입 기간을 합쳐 주지도 않아요. 가입 증명서를 받는 방법은 국민연금공단에 확인해 주세요.",
+    bring: ["파견을 증명하는 회사 서류"],
+    where: { text: "국민연금공단" },
+  },
+  family: {
+    id: "expat-family",
+    stage: STAGE.twoWeeks,
+    title: "함께 온 가족 등록",
+    summary: "가족 관계 서류에 번역문을 붙여요",
+    detail:
+      "가족을 같은 세대로 올리려면 관계를 증명하는 서류의 원본과 일본어 번역문이 필요해요. 가족체재 비자로 일할 수 있는 조건은 출입국재류관리국에, 아이의 학교와 수당은 구청에 확인해 주세요.",
+    bring: ["가족 모두의 재류카드와 여권", "가족관계증명서 원본", "일본어 번역문"],
+    where: "ward_office",
+  },
+  companyInsurance: {
+    id: "expat-company-insurance",
+    stage: STAGE.twoWeeks,
+    title: "회사 사회보험 확인",
+    summary: "건강보험과 후생연금에 드는지 물어요",
+    detail:
+      "일본의 건강보험(健康保険)과 후생연금(厚生年金)에 가입되는지 회사에 확인해 주세요. 회사 건강보험에 든다면 국민건강보험에는 따로 가입하지 않아요.",
+    bring: ["재류카드"],
+    where: { text: "회사 인사 담당" },
+  },
+  drivingLicence: {
+    id: "expat-driving-licence",
+    stage: STAGE.later,
+    title: "운전면허 바꾸기",
+    summary: "한국 면허를 일본 면허로 바꿔요",
+    detail:
+      "면허 전환(外免切替)을 하려면 면허를 딴 뒤 한국에 3개월 이상 머문 기록과 일본 주민표가 있어야 해요. 예약 방법, 서류, 시험 면제와 국제운전면허증을 쓸 수 있는 기간은 운전면허시험장에 확인해 주세요.",
+    bring: [
+      "한국 면허증과 일본어 번역문",
+      "국적이 나온 주민표",
+      "재류카드",
+      "여권이나 출입국 기록",
+      "영문 운전경력증명서",
+      "증명사진",
+    ],
+    where: { text: "오사카부 운전면허시험장" },
+  },
+} satisfies Record<string, ChecklistStep>;

@@ -1,0 +1,34 @@
+/** The user's own ward office, the immigration bureau, or a place that only words can give. */
+export type StepPlace = "ward_office" | "immigration" | { text: string };
+
+export type ChecklistStep = {
+  /** Ticks are stored under it, so it never changes. A step in several lists has one tick. */
+  id: string;
+  stage: string;
+  title: string;
+  summary: string;
+  detail: string;
+  bring: readonly string[];
+  where: StepPlace;
+  /**
+   * Days after the list's date, negative before it. A `legal` date is set by law; any other is
+   * only advice and must not be shown as a deadline.
+   */
+  due?: { days: number; legal: boolean };
+  /** What to say at the counter. */
+  sentenceIds?: readonly number[];
+};
+
+export const STAGE = {
+  beforeArrival: "한국에서",
+  arrival: "도착한 날",
+  twoWeeks: "14일 안에",
+  firstMonth: "첫 달에",
+  beforeWork: "일을 시작하기 전에",
+  ninetyDays: "90일 안에",
+  later: "살면서",
+  monthBefore: "한 달 전까지",
+  twoWeeksBefore: "2주 전부터",
+  departure: "떠나는 날",
+  afterReturn: "귀국한 뒤",
+} as const;
