@@ -1,0 +1,8 @@
+import { HELP_CARDS } from "./helpCards";
+import { PHRASES } from "./phrases";
+import { SENTENCES } from "./sentences";
+import type { Utterance } from "./types";
+import { WORDS } from "./words";
+
+/** Everything that has a clip. */
+export const UTTERANCES: readonly Utterance[] = [...WORDS, ...SENTENCES, ...PHRASES, ...HELP_CARDS];
