@@ -1,0 +1,104 @@
+import fc from "fast-check";
+
+import { foldText, keyMatcher, searchKeys } from "@/contract/matching";
+import { createSearch } from "@/services/localSearch";
+
+const among = (...names) => createSearch(names, (name) => ({ names: [name] }));
+
+test("a whole name ranks before a word, the start of a word and the middle of one", () => {
+  expect(among("유리병", "병뚜껑", "화장품 병", "병", "캔")("병")).toEqual([
+    "병",
+    "화장품 병",
+    "병뚜껑",
+    "유리병",
+  ]);
+});
+
+test("names rank before aliases, and long text comes last and only as written", () => {
+  const items = [
+    { names: ["주민표"], text: ["전입신고 뒤에 받아요"] },
+    { names: ["転入届"], aliases: ["전입신고"] },
+    { names: ["전입신고"] },
+  ];
+  const search = createSearch(items, (item) => item);
+  expect(search("전입신고")).toEqual([items[2], items[1], items[0]]);
+  expect(search("ㅈㅇㅅㄱ")).toEqual([items[2], items[1]]);
+  expect(search("받아요 ㅈㅁㅍ")).toEqual([items[0]]);
+});
+
+test("a match crosses a space only from the start of a word", () => {
+  const search = among("전자 레인지를", "준비 자료");
+  expect(search("전자레인지")).toEqual(["전자 레인지를"]);
+  expect(search("비자")).toEqual([]);
+});
+
+test.each([
+  ["れいぞうこ", ["reizouko", "reizoko", "Reizōko", "reizooko", "ＲＥＩＺ"]],
+  ["でんしれんじ", ["denshirenji", "densirenzi", "denshi renji", "renji", "densh"]],
+  ["なんば", ["namba", "nanba"]],
+  ["ソファー", ["sofa", "sofaa", "sofa-"]],
+  ["てぃっしゅ", ["tisshu", "tissyu"]],
+  ["こんや", ["kon'ya", "konya", "konnya"]],
+  ["ふとん", ["futon", "huton"]],
+])("%s is found however it is romanized", (reading, queries) => {
+  const search = among(reading, "かさ");
+  for (const query of queries) expect([query, search(query)]).toEqual([query, [reading]]);
+});
+
+test("short romaji and initial consonants count only at the start of a word", () => {
+  expect(among("かさ", "やかん")("ka")).toEqual(["かさ"]);
+  expect(among("가방", "휴대가방")("ㄱㅂ")).toEqual(["가방"]);
+});
+
+test("initial consonants that the keyboard fused are read apart", () => {
+  expect(among("박스", "가방")("ㅄ")).toEqual(["박스"]);
+});
+
+test.each([
+  "ㅈ",
+  "전",
+  "전ㅈ",
+  "전자",
+  "전잘",
+  "전자레",
+  "전자렝",
+  "전자레이",
+  "전자레인ㅈ",
+  "전자 렝",
+])("%s, on the way to 전자레인지, finds it", (query) =>
+  expect(among("전자레인지", "우산")(query)).toEqual(["전자레인지"]),
+);
+
+test("a finished word is not read as half of another", () => {
+  expect(among("가스레인지", "가습기")("가스")).toEqual(["가스레인지"]);
+  expect(among("고양이 모래")("공")).toEqual([]);
+});
+
+test.each(["", " \u200b", ".*", "(", "\\", "-"])("%j finds nothing", (query) => {
+  expect(among("우산", "かさ")(query)).toEqual([]);
+});
+
+test("text is found exactly when the match key finds it", () => {
+  const text = fc.string({
+    unit: fc.constantFrom("가", "나", "カ", "か", "冷", "(", " "),
+    maxLength: 6,
+  });
+  fc.assert(
+    fc.property(fc.array(text), text, (texts, query) => {
+      fc.pre(searchKeys(query).length === 1);
+      const matches = keyMatcher(...searchKeys(query));
+      const found = createSearch(texts, (each) => ({ names: [], text: [each] }))(query);
+      expect(found.sort()).toEqual(texts.filter((each) => matches(foldText(each))).sort());
+    }),
+    { seed: 1, numRuns: 300 },
+  );
+});
+
+test("items are read at the first search, and not again", () => {
+  const fieldsOf = jest.fn((name) => ({ names: [name] }));
+  const search = createSearch(["우산"], fieldsOf);
+  expect(fieldsOf).not.toHaveBeenCalled();
+  search("우");
+  search("우산");
+  expect(fieldsOf).toHaveBeenCalledTimes(1);
+});

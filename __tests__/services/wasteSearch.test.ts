@@ -1,0 +1,83 @@
+import { WASTE_ITEMS } from "@/content/waste/items";
+import { NON_BURNABLE_NOTICE } from "@/content/waste/streams";
+import { searchWaste } from "@/services/wasteSearch";
+
+const best = (query) => searchWaste(query).items[0];
+
+test.each([
+  "ペットボトル",
+  "ﾍﾟｯﾄﾎﾞﾄﾙ",
+  "ぺっとぼとる",
+  "페트병",
+  "페트병".normalize("NFD"),
+  "ㅍㅌㅂ",
+  "pettobotoru",
+  "생수병",
+  "페트벼",
+])("%s finds the PET bottle first", (query) => {
+  expect(best(query)).toMatchObject({
+    name_ja: "ペットボトル",
+    category: "recyclable",
+    note: expect.stringContaining("뚜껑과 라벨"),
+  });
+});
+
+test.each([
+  ["냉장고", "not_collected"],
+  ["세탁기", "not_collected"],
+  ["ＴＶ", "not_collected"],
+  ["에어컨", "not_collected"],
+  ["보조배터리", "rechargeable"],
+  ["부탄가스", "cans_bottles"],
+  ["페인트 스프레이", "regular"],
+  ["후라이팬", "cans_bottles"],
+  ["음쓰", "regular"],
+  ["깨진 유리", "regular"],
+  ["박스", "paper_clothes"],
+  ["布団", "bulky"],
+  ["노트북", "computers"],
+])("%s goes to %s", (query, stream) => {
+  expect(best(query).stream.id).toBe(stream);
+});
+
+test("a space inside a name does not change the best match", () => {
+  expect(best("전자 렌지").name_ko).toBe("전자레인지");
+});
+
+test("every item comes first for its full names, and is found by its reading and synonyms", () => {
+  for (const item of WASTE_ITEMS) {
+    expect([best(item.name_ko), best(item.name_ja)]).toEqual([item, item]);
+    for (const query of [...item.reading.split("・"), ...item.synonyms]) {
+      expect(searchWaste(query).items).toContain(item);
+    }
+  }
+});
+
+test.each([
+  "불연",
+  "불연성 쓰레기",
+  "안 타는",
+  "안타는 쓰레기",
+  "不燃",
+  "燃えないごみ",
+  "燃えないゴミ",
+])("%s is told that the city has no such collection", (query) =>
+  expect(searchWaste(query)).toEqual({ items: [], notice: NON_BURNABLE_NOTICE }),
+);
+
+test.each([
+  ["粗大ゴミ", "bulky"],
+  ["대형쓰레기", "bulky"],
+  ["타는 쓰레기", "regular"],
+])("%s lists its stream", (query, id) => {
+  const items = WASTE_ITEMS.filter(({ stream }) => stream.id === id);
+  expect(searchWaste(query)).toEqual({ items, notice: null });
+});
+
+test.each(["", "코끼리", "비자", "zzz", "냉장곰탕"])("%j gets no guess", (query) => {
+  expect(searchWaste(query)).toEqual({ items: [], notice: null });
+});
+
+test("AA finds batteries alone", () => {
+  expect(searchWaste("AA").items.map(({ reading }) => reading)).toEqual(["かんでんち"]);
+});
