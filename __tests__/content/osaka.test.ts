@@ -1,0 +1,72 @@
+import { MAIN_CONTACTS, SUPPORT_CONTACTS } from "@/content/emergency";
+import { FESTIVALS } from "@/content/festivals";
+import { ITINERARIES } from "@/content/itineraries";
+import { SIZE_CHARTS } from "@/content/sizes";
+import { IMMIGRATION_BUREAU, WARDS } from "@/content/wards";
+import { MINIMUM_WAGE } from "@/content/work";
+
+// Written out a second time so that no slip of the hand can change a number unnoticed.
+test("the emergency numbers are the published ones", () => {
+  expect([...MAIN_CONTACTS, ...SUPPORT_CONTACTS].map(({ id, number }) => [id, number])).toEqual([
+    ["fire_ambulance", "119"],
+    ["police", "110"],
+    ["consulate", "06-4256-2345"],
+    ["consulate_night", "090-3050-0746"],
+    ["consular_call_center", "+82-2-3210-0404"],
+    ["visitor_hotline", "050-3816-2787"],
+    ["nurse_line", "06-6582-7119"],
+    ["child_nurse_line", "06-6765-3650"],
+  ]);
+});
+
+test("the minimum wage goes with its date", () => {
+  expect(MINIMUM_WAGE).toMatchObject({ yenPerHour: 1231, since: "2026-10-01" });
+});
+
+test.each([
+  ["clothing_men", "100", "L"],
+  ["clothing_women", "55 (90)", "M"],
+  ["shoes", "235", "23.5"],
+  ["shoes", "300", "30.0"],
+])("in %s, Korea's %s is Japan's %s", (kind, kr, jp) => {
+  expect(SIZE_CHARTS.find((chart) => chart.kind === kind).rows).toContainEqual({ kr, jp });
+});
+
+test("each of the 24 wards has its own id and office", () => {
+  expect(new Set(WARDS.map(({ id }) => id)).size).toBe(24);
+  expect(WARDS.find(({ id }) => id === "naniwa").office).toMatchObject({
+    name_ko: "나니와구청",
+    name_ja: "浪速区役所",
+    address: "大阪市浪速区敷津東1-4-20",
+  });
+});
+
+test("every pin lies in or next to Osaka City", () => {
+  const pins = [
+    IMMIGRATION_BUREAU,
+    ...WARDS.map(({ office }) => office),
+    ...ITINERARIES.flatMap(({ stops }) => stops),
+    ...FESTIVALS.filter(({ lat, lng }) => lat || lng),
+  ];
+  expect(
+    pins.filter(({ lat, lng }) => !(lat > 34.58 && lat < 34.87 && lng > 135.4 && lng < 135.6)),
+  ).toEqual([]);
+});
+
+test("each of the six itineraries goes from stop to stop in walks of about a kilometre at most", () => {
+  expect(ITINERARIES.map(({ id }) => id)).toEqual([
+    "dotonbori",
+    "osaka-castle",
+    "umeda",
+    "tennoji",
+    "bay",
+    "tsuruhashi",
+  ]);
+  for (const { stops } of ITINERARIES) {
+    const degrees = stops
+      .slice(1)
+      .map(({ lat, lng }, at) => Math.hypot(lat - stops[at].lat, lng - stops[at].lng));
+    expect(stops.length).toBeGreaterThanOrEqual(5);
+    expect(Math.max(...degrees)).toBeLessThan(0.01);
+  }
+});
