@@ -1,0 +1,49 @@
+import { WORDS } from "@/content/learning/words";
+import { WARDS } from "@/content/wards";
+import { plainNames, WASTE_ITEMS, type WasteItem } from "@/content/waste/items";
+import { matchKey } from "@/contract/matching";
+
+import { isSafeTerm } from "./leftOut";
+import { NEIGHBOURHOODS, THINGS, TRADES_AND_ERRANDS } from "./terms";
+
+/** Equal terms as they are shown, by match key. */
+type Group = ReadonlyMap<string, string>;
+
+let groupByKey: Map<string, Group> | undefined;
+
+/**
+ * 냉장고·냉동고 and 冷蔵庫・冷凍庫 give two pairs. A description such as 豆腐の容器 gives none, nor
+ * does a name that needs its brackets to equal the Korean: 自転車（電動式） for 전동 자전거.
+ */
+function wastePairs({ name_ko, name_ja }: WasteItem): string[][] {
+  const [korean, japanese] = [plainNames(name_ko), plainNames(name_ja)];
+  const needsBrackets = name_ja.includes("（") && !name_ko.includes("(");
+  if (korean.length !== japanese.length || japanese.join().includes("の") || needsBrackets)
+    return [];
+  return korean.map((name, at) => [name, ...japanese.slice(at, at + 1)]);
+}
+
+function buildGroups(): Map<string, Group> {
+  const groups = new Map<string, Group>();
+  const entries = [
+    ...WORDS.map(({ ko, ja }) => [ko, ja]),
+    ...WASTE_ITEMS.flatMap(wastePairs),
+    ...WARDS.map(({ name_ko, name_ja }) => [name_ko, name_ja]),
+    ...[...THINGS, ...TRADES_AND_ERRANDS, ...NEIGHBOURHOODS].map((entry) => entry.split("=")),
+  ];
+  for (const entry of entries) {
+    const terms = entry.filter(isSafeTerm).map((term) => [matchKey(term), term] as const);
+    const joined = new Map([...terms.flatMap(([key]) => [...(groups.get(key) ?? [])]), ...terms]);
+    for (const key of joined.keys()) groups.set(key, joined);
+  }
+  return groups;
+}
+
+/** The other spellings of a whole term, in Korean and Japanese: 치과 gives 歯医者 and 歯科. */
+export function equivalentsOf(term: string): string[] {
+  groupByKey ??= buildGroups();
+  const key = matchKey(term);
+  return [...(groupByKey.get(key) ?? [])]
+    .filter(([other]) => other !== key)
+    .map(([, shown]) => shown);
+}

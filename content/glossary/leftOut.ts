@@ -1,0 +1,24 @@
+import { matchKey } from "@/contract/matching";
+
+/** One character, or two kana: 방 is in 방법, and イス in アイス. */
+const TOO_SHORT = /^(.|[ぁ-ゖー]{2})$/u;
+
+/** Words and waste names that stand inside unrelated text: 할 수도, 정해지면, 파스타, ストラップ. */
+const INSIDE_OTHER_WORDS = `
+  이사 수도 해지 파스 도장 면제 기한 국적 기침 주사 구인 회의 상사 편도 정식 연수 지연 고추 간장 새우
+  문어 설사 재고 이체 서명 성명 전선 전구 기타 기타구 지각 입원 안과 과일 양초 등유 누수 정전
+  ラップ カイロ アイロン マウス シーツ タイヤ テント ストロー フォーク ライター ハンガー ディスプレイ
+  ルーター マフラー やかん めまい かばん たんす 大家 信号`;
+
+/** Paired in a word or a waste item with something wider, narrower or merely alike. */
+const NOT_EQUAL = `
+  목욕 봉투 찬물 기념품 분실물 야근 휴식 휴지 물통 종이봉투 장보기비닐봉지 우유팩 멸균팩
+  紙パック 電池 せともの`;
+
+const LEFT_OUT = new Set(`${INSIDE_OTHER_WORDS} ${NOT_EQUAL}`.trim().split(/\s+/).map(matchKey));
+
+/** Equivalents become substring searches and alert keywords, so a loose one sends wrong pushes. */
+export function isSafeTerm(term: string): boolean {
+  const key = matchKey(term);
+  return !TOO_SHORT.test(key) && !LEFT_OUT.has(key);
+}
