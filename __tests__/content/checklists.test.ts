@@ -1,5 +1,6 @@
 import { CHECKLIST_STEPS, CHECKLISTS } from "@/content/checklists/lists";
 import { STAGE } from "@/content/checklists/step";
+import { SENTENCES } from "@/content/learning/sentences";
 
 const dueDays = (steps, legal) =>
   Object.fromEntries(
@@ -40,4 +41,23 @@ test("leaving tells legal deadlines from advice, which all falls before departur
     "leaving-pension-refund": 730,
   });
   expect(Math.max(...Object.values(dueDays(steps, false)))).toBe(-1);
+});
+
+const sentencesOf = ({ sentenceIds = [] }) =>
+  sentenceIds.map((id) => SENTENCES.find((sentence) => sentence.id === id));
+
+test("every step at an office has sentences, and every sentence exists", () => {
+  const atOffices = CHECKLIST_STEPS.filter(({ where }) => typeof where === "string");
+  expect(atOffices.filter((step) => sentencesOf(step).length === 0)).toEqual([]);
+  expect(CHECKLIST_STEPS.flatMap(sentencesOf)).not.toContain(undefined);
+});
+
+test.each([
+  ["moving-in", "転入"],
+  ["health-insurance", "国民健康保険"],
+  ["bank-account", "口座"],
+  ["visa-renewal", "更新"],
+  ["leaving-moving-out", "転出"],
+])("the first sentence of %s asks for %s", (id, subject) => {
+  expect(sentencesOf(CHECKLIST_STEPS.find((step) => step.id === id))[0].ja).toContain(subject);
 });

@@ -10,6 +10,7 @@ export const STUDENT = {
       "유학 비자로 돈을 받고 일하려면 자격외활동 허가(資格外活動許可)가 먼저 있어야 해요. 처음 입국할 때는 공항에서 신청할 수 있고, 놓쳤다면 출입국재류관리국에서 신청해요.",
     bring: ["여권", "재류카드", "신청서"],
     where: "immigration",
+    sentenceIds: [48, 50],
   },
   school: {
     id: "student-school",
@@ -30,6 +31,7 @@ export const STUDENT = {
       "여러 곳에서 일하면 시간을 모두 더해요. 학교가 정한 방학에는 하루 8시간, 주 40시간까지예요. 스낵바, 파친코, 마작장, 게임 센터 같은 풍속영업소에서는 청소나 설거지도 할 수 없어요.",
     bring: ["자격외활동 허가가 찍힌 재류카드"],
     where: { text: "일할 곳" },
+    sentenceIds: [119, 120],
   },
 } satisfies Record<string, ChecklistStep>;
 
@@ -63,6 +65,7 @@ export const WORKING_HOLIDAY = {
       "워킹홀리데이의 급여에서는 비거주자 세율인 20.42%를 미리 떼요. 시급이 교통비를 빼고도 오사카부 최저임금 이상인지 계약서에서 살펴보세요.",
     bring: ["근로 계약서", "급여를 받을 계좌"],
     where: { text: "일할 곳" },
+    sentenceIds: [119, 120],
   },
   nextVisa: {
     id: "holiday-next-visa",
@@ -73,6 +76,7 @@ export const WORKING_HOLIDAY = {
       "머물 수 있는 기간은 1년까지예요. 2025년 10월부터 두 번 참가할 수 있지만, 한국에 돌아가서 다시 신청해야 해요. 취업 비자로 바꾸는 신청은 일본에서도 할 수 있으니 조건을 출입국재류관리국에 확인해 주세요.",
     bring: ["여권", "재류카드"],
     where: "immigration",
+    sentenceIds: [45, 50],
   },
 } satisfies Record<string, ChecklistStep>;
 
@@ -96,6 +100,7 @@ export const EXPAT = {
       "가족을 같은 세대로 올리려면 관계를 증명하는 서류의 원본과 일본어 번역문이 필요해요. 가족체재 비자로 일할 수 있는 조건은 출입국재류관리국에, 아이의 학교와 수당은 구청에 확인해 주세요.",
     bring: ["가족 모두의 재류카드와 여권", "가족관계증명서 원본", "일본어 번역문"],
     where: "ward_office",
+    sentenceIds: [34, 45, 51],
   },
   companyInsurance: {
     id: "expat-company-insurance",
@@ -123,5 +128,6 @@ export const EXPAT = {
       "증명사진",
     ],
     where: { text: "오사카부 운전면허시험장" },
+    sentenceIds: [45, 47],
   },
 } satisfies Record<string, ChecklistStep>;

@@ -20,6 +20,7 @@ export const EVERYONE = {
       "이코카(ICOCA) 한 장으로 전철과 버스를 타고 편의점에서도 결제해요. 매일 같은 구간을 다닌다면 정기권 요금을 역 창구에 확인해 주세요.",
     bring: ["현금"],
     where: { text: "역 발매기" },
+    sentenceIds: [100, 101],
   },
   movingIn: {
     id: "moving-in",
@@ -31,6 +32,7 @@ export const EVERYONE = {
     bring: ["재류카드", "여권", "일본어로 적은 집 주소"],
     where: "ward_office",
     due: { days: 14, legal: true },
+    sentenceIds: [34, 35, 46, 47],
   },
   healthInsurance: {
     id: "health-insurance",
@@ -42,6 +44,7 @@ export const EVERYONE = {
     bring: ["재류카드", "여권"],
     where: "ward_office",
     due: { days: 14, legal: true },
+    sentenceIds: [37, 38, 39],
   },
   pension: {
     id: "national-pension",
@@ -52,6 +55,7 @@ export const EVERYONE = {
       "후생연금에 들지 않은 20–59세는 외국인도 국민연금(国民年金)에 가입해요. 소득이 적으면 면제(免除)나 학생 납부 특례(学生納付特例)를 신청할 수 있어요. 대상이 되는지와 신고 기한은 구청에 확인해 주세요.",
     bring: ["재류카드", "여권", "학생이면 학생증"],
     where: "ward_office",
+    sentenceIds: [40, 41, 42, 39],
   },
   residentRecord: {
     id: "resident-record",
@@ -62,6 +66,7 @@ export const EVERYONE = {
       "주민표(住民票)는 한국의 주민등록등본 같은 서류예요. 휴대폰이나 계좌를 만들 때 달라고 하는 곳이 있어요. 국적이나 마이넘버가 나와야 하는지는 낼 곳에 확인해 주세요.",
     bring: ["재류카드", "수수료"],
     where: "ward_office",
+    sentenceIds: [36],
   },
   utilities: {
     id: "utilities",
@@ -72,6 +77,7 @@ export const EVERYONE = {
       "월세에 들어 있지 않다면 회사마다 사용 신청을 해요. 어느 회사인지는 관리 회사에, 가스를 열 때 집에 있어야 하는지는 가스 회사에 확인해 주세요.",
     bring: ["임대 계약서", "일본어로 적은 집 주소"],
     where: { text: "각 회사 홈페이지나 전화" },
+    sentenceIds: [79, 78],
   },
   phone: {
     id: "phone",
@@ -82,6 +88,7 @@ export const EVERYONE = {
       "계좌를 만들거나 일을 구할 때 일본 전화번호를 자주 물어요. 119와 110에 걸 수 있도록 음성 통화가 되는 요금제를 고르세요. 필요한 서류와 결제 수단은 통신사에 확인해 주세요.",
     bring: ["주소가 적힌 재류카드", "여권", "결제할 카드"],
     where: { text: "통신사 매장이나 홈페이지" },
+    sentenceIds: [114, 115],
   },
   bank: {
     id: "bank-account",
@@ -92,6 +99,7 @@ export const EVERYONE = {
       "입국한 지 얼마 안 된 사람에게 내주는 계좌는 은행마다 달라요. 체류 기간 조건과 도장이 필요한지는 가기 전에 은행에 확인해 주세요.",
     bring: ["주소가 적힌 재류카드", "여권", "일본 전화번호", "학생증이나 사원증(있다면)"],
     where: { text: "은행이나 우체국(유초은행)" },
+    sentenceIds: [109, 110, 111],
   },
   myNumber: {
     id: "my-number",
@@ -102,6 +110,7 @@ export const EVERYONE = {
       "마이넘버(マイナンバー) 통지서와 카드 신청서가 등기 우편으로 와요. 카드를 만들었다면 비자를 갱신할 때 카드의 유효 기간도 따로 늘려야 해요. 언제까지 해야 하는지는 구청에 확인해 주세요.",
     bring: ["재류카드", "카드를 신청한다면 통지서와 증명사진"],
     where: "ward_office",
+    sentenceIds: [43, 45],
   },
   wasteDays: {
     id: "waste-days",
@@ -112,6 +121,7 @@ export const EVERYONE = {
       "오사카시는 지정 봉투가 없어서 속이 보이는 봉투에 종류별로 담아 내요. 잘못 나눈 봉투는 가져가지 않아요. 건물이 따로 정한 요일이 있는지는 관리 회사에 확인해 주세요.",
     bring: [],
     where: { text: "건물 게시판이나 관리 회사" },
+    sentenceIds: [28],
   },
   overseasRegistration: {
     id: "overseas-registration",
@@ -133,6 +143,7 @@ export const EVERYONE = {
       "오사카부에서 자전거를 타려면 배상 책임 보험에 들어야 해요. 방범 등록(防犯登録)과 중고 자전거에 필요한 양도 증명서는 자전거 가게에 확인해 주세요.",
     bring: ["재류카드"],
     where: { text: "자전거 가게나 보험사" },
+    sentenceIds: [108],
   },
   reentry: {
     id: "re-entry",
@@ -153,6 +164,7 @@ export const EVERYONE = {
       "졸업, 자퇴, 퇴사, 이직으로 소속이 바뀌면 14일 안에 소속 기관 신고(所属機関に関する届出)를 본인이 해요. 창구에 가지 않고 우편이나 인터넷으로 해도 돼요.",
     bring: ["재류카드", "신고서"],
     where: "immigration",
+    sentenceIds: [45],
   },
   visaRenewal: {
     id: "visa-renewal",
@@ -163,5 +175,6 @@ export const EVERYONE = {
       "재류카드에 적힌 만료일을 달력에 적어 두세요. 재류 기간 갱신(在留期間更新)은 만료 약 3개월 전부터 받아요. 서류와 수수료는 출입국재류관리국에 확인해 주세요.",
     bring: ["여권", "재류카드", "증명사진", "학교나 회사가 주는 서류"],
     where: "immigration",
+    sentenceIds: [49, 45, 50],
   },
 } satisfies Record<string, ChecklistStep>;

@@ -15,6 +15,7 @@ export const LEAVING_STEPS: readonly ChecklistStep[] = [
     bring: ["임대 계약서"],
     where: { text: "관리 회사나 집주인" },
     due: advisedBefore(60),
+    sentenceIds: [30, 27, 31, 33],
   },
   {
     id: "leaving-appliances",
@@ -37,6 +38,7 @@ export const LEAVING_STEPS: readonly ChecklistStep[] = [
     bring: ["버릴 물건의 목록과 크기"],
     where: { text: "오사카시 대형 쓰레기 접수 센터(인터넷·전화)" },
     due: advisedBefore(30),
+    sentenceIds: [81, 75],
   },
   {
     id: "leaving-resident-tax",
@@ -48,6 +50,7 @@ export const LEAVING_STEPS: readonly ChecklistStep[] = [
     bring: ["재류카드", "납세 통지서"],
     where: { text: "오사카시 시세 사무소(市税事務所)" },
     due: advisedBefore(30),
+    sentenceIds: [55],
   },
   {
     id: "leaving-moving-out",
@@ -59,6 +62,7 @@ export const LEAVING_STEPS: readonly ChecklistStep[] = [
     bring: ["재류카드", "여권", "마이넘버 카드(있다면)"],
     where: "ward_office",
     due: { days: 0, legal: true },
+    sentenceIds: [52],
   },
   {
     id: "leaving-insurance",
@@ -70,6 +74,7 @@ export const LEAVING_STEPS: readonly ChecklistStep[] = [
     bring: ["재류카드", "건강보험 자격을 보여 주는 카드나 서류", "연금 번호가 적힌 서류"],
     where: "ward_office",
     due: advisedBefore(7),
+    sentenceIds: [53, 54],
   },
   {
     id: "leaving-affiliation",
@@ -80,6 +85,7 @@ export const LEAVING_STEPS: readonly ChecklistStep[] = [
       "학교나 회사를 떠난 날부터 14일 안에 소속 기관 신고(所属機関に関する届出)를 해요. 출국일이 아니라 그만둔 날부터 세고, 인터넷으로도 할 수 있어요. 곧바로 출국할 때도 필요한지는 출입국재류관리국에 확인해 주세요.",
     bring: ["재류카드", "신고서"],
     where: "immigration",
+    sentenceIds: [45],
   },
   {
     id: "leaving-utilities",
@@ -91,6 +97,7 @@ export const LEAVING_STEPS: readonly ChecklistStep[] = [
     bring: ["고객 번호가 적힌 고지서"],
     where: { text: "각 회사 홈페이지나 전화" },
     due: advisedBefore(7),
+    sentenceIds: [80],
   },
   {
     id: "leaving-bank",
@@ -102,6 +109,7 @@ export const LEAVING_STEPS: readonly ChecklistStep[] = [
     bring: ["통장과 현금 카드", "재류카드", "등록한 도장"],
     where: { text: "거래 은행" },
     due: advisedBefore(3),
+    sentenceIds: [113, 112],
   },
   {
     id: "leaving-phone",
@@ -113,6 +121,7 @@ export const LEAVING_STEPS: readonly ChecklistStep[] = [
     bring: ["휴대폰", "재류카드"],
     where: { text: "통신사 매장이나 홈페이지" },
     due: advisedBefore(1),
+    sentenceIds: [116],
   },
   {
     id: "leaving-residence-card",
@@ -146,5 +155,6 @@ export const LEAVING_STEPS: readonly ChecklistStep[] = [
     bring: ["청구서", "여권 사본", "연금 번호가 적힌 서류", "받을 계좌의 증명"],
     where: { text: "일본연금기구(日本年金機構)" },
     due: { days: 730, legal: true },
+    sentenceIds: [54],
   },
 ];
