@@ -1,0 +1,46 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import { useAccountStore } from "@/stores/account";
+import { keepDraft, readDraft } from "@/stores/drafts";
+import { loadStores } from "@/stores/registry";
+import { createSession } from "@/stores/session";
+
+const DRAFT = { title: "냉장고 팝니다" };
+let tokens, session;
+
+beforeEach(async () => {
+  await useAccountStore.saved();
+  await AsyncStorage.clear();
+  await loadStores(jest.fn());
+  tokens = {};
+  const tokenStore = {
+    read: async (slot) => tokens[slot] ?? null,
+    write: async (slot, value) => void (tokens[slot] = value),
+  };
+  session = createSession(tokenStore, async () => true);
+});
+
+test("a token found on a fresh install is discarded", async () => {
+  tokens.active = "from before the reinstall";
+  await session.restore();
+  expect([session.getToken(), tokens.active]).toEqual([null, null]);
+});
+
+test("a guest's work passes to the account, and leaves the phone at sign-out", async () => {
+  keepDraft("post", DRAFT);
+  await session.begin("token", { id: "mina" });
+  expect(readDraft("post")).toEqual(DRAFT);
+  await session.signOut();
+  expect(readDraft("post")).toBeUndefined();
+});
+
+test.each([
+  ["mina", DRAFT],
+  ["junho", undefined],
+])("after Mina's session expires, %s signs in and finds %j", async (id, draft) => {
+  await session.begin("token", { id: "mina" });
+  keepDraft("post", DRAFT);
+  await session.expire();
+  await session.begin("next token", { id });
+  expect(readDraft("post")).toEqual(draft);
+});

@@ -1,0 +1,73 @@
+import { focusManager, onlineManager, QueryClientProvider } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from "react";
+import { AppState } from "react-native";
+
+import { endSession } from "@/contract/account";
+import { createQueryClient } from "@/services/api/cache";
+import { type Api, createApi } from "@/services/api/client";
+import { codeOf } from "@/services/api/failure";
+import type { Device } from "@/services/device";
+import { useAccountStore } from "@/stores/account";
+import { createSession, type Session } from "@/stores/session";
+
+import { useDevice } from "./DeviceContext";
+import { createRequiredContext } from "./requiredContext";
+
+interface Connection {
+  api: Api;
+  session: Session;
+}
+
+const [ConnectionContext, useConnection] = createRequiredContext<Connection>("connection");
+export { useConnection };
+
+function connect({ apiUrl: baseUrl, tokenStore, crashReporter }: Device): Connection {
+  const session = createSession(tokenStore, (token) =>
+    createApi({ baseUrl, getToken: () => token, onUnauthorized: () => undefined })
+      .call(endSession, {})
+      .then(
+        () => true,
+        (error: unknown) => codeOf(error) === "sign_in_required",
+      ),
+  );
+  const api = createApi({
+    baseUrl,
+    getToken: session.getToken,
+    onUnauthorized() {
+      session.expire().catch(crashReporter.report);
+      router.navigate("/sign-in");
+    },
+  });
+  return { api, session };
+}
+
+/** Wires the API client to the session, and the query cache to the member, network and app state. */
+export function ConnectionProvider({ children }: PropsWithChildren): ReactNode {
+  const device = useDevice();
+  const [connection] = useState(() => connect(device));
+  const [queries] = useState(createQueryClient);
+
+  useEffect(() => {
+    onlineManager.setEventListener(device.network.onChange);
+    const subscription = AppState.addEventListener("change", (state) =>
+      focusManager.setFocused(state === "active"),
+    );
+    return () => subscription.remove();
+  }, [device]);
+
+  // No cached reply passes from one member to the next.
+  useEffect(
+    () =>
+      useAccountStore.subscribe(({ account }, before) => {
+        if (account?.id !== before.account?.id) void queries.resetQueries();
+      }),
+    [queries],
+  );
+
+  return (
+    <ConnectionContext value={connection}>
+      <QueryClientProvider client={queries}>{children}</QueryClientProvider>
+    </ConnectionContext>
+  );
+}

@@ -1,0 +1,5 @@
+import type { Device } from "@/services/device";
+
+import { createRequiredContext } from "./requiredContext";
+
+export const [DeviceContext, useDevice] = createRequiredContext<Device>("device");

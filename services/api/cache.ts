@@ -1,0 +1,18 @@
+import { QueryClient, type QueryKey } from "@tanstack/react-query";
+
+import type { Endpoint, Sent } from "@/contract/endpoint";
+
+export function createQueryClient(): QueryClient {
+  // "always" makes a call fail at once when offline, with a message, instead of waiting unseen.
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: "always", refetchOnReconnect: true, retry: false, staleTime: 30_000 },
+      mutations: { networkMode: "always" },
+    },
+  });
+}
+
+/** The cache key of one call or, without `sent`, the prefix of all calls to the endpoint. */
+export function keyOf<E extends Endpoint>(endpoint: E, sent?: Sent<E>): QueryKey {
+  return sent ? [endpoint.url, sent] : [endpoint.url];
+}

@@ -1,0 +1,78 @@
+import axios, { AxiosError, type AxiosRequestConfig, isAxiosError } from "axios";
+
+import {
+  type Endpoint,
+  type InputPart,
+  pathOf,
+  type Received,
+  type Sent,
+} from "@/contract/endpoint";
+import { errorReply } from "@/contract/errors";
+
+import { ApiFailure, codeOf } from "./failure";
+
+const TIMEOUT_MS = 10_000;
+
+export interface Api {
+  /** Throws an ApiFailure. `options` goes to axios, for an abort signal or an upload. */
+  call<E extends Endpoint>(
+    endpoint: E,
+    sent: Sent<E>,
+    options?: AxiosRequestConfig,
+  ): Promise<Received<E>>;
+  /** The address and headers that fetch a path of the server as the present user. */
+  locate(path: string): { uri: string; headers?: Record<string, string> };
+}
+
+interface ApiParts {
+  baseUrl: string;
+  getToken(): string | null;
+  onUnauthorized(): void;
+}
+
+function bearer(token: string | null): Record<string, string> | undefined {
+  return token ? { Authorization: `Bearer ${token}` } : undefined;
+}
+
+function toFailure(error: unknown): unknown {
+  if (!isAxiosError(error) || error.code === AxiosError.ERR_CANCELED) return error;
+  if (error.code === AxiosError.ETIMEDOUT) return new ApiFailure("timeout");
+  const body: unknown = error.response?.data;
+  // No answer, or a page from a proxy or a Wi-Fi login, means that our server was not reached.
+  if (typeof body !== "object" || body === null) return new ApiFailure("offline");
+  const refusal = errorReply.safeParse(body).data;
+  return new ApiFailure(refusal?.code ?? "internal", refusal?.fields);
+}
+
+export function createApi({ baseUrl, getToken, onUnauthorized }: ApiParts): Api {
+  const http = axios.create({
+    baseURL: baseUrl,
+    timeout: TIMEOUT_MS,
+    responseType: "json",
+    transitional: { clarifyTimeoutError: true, silentJSONParsing: false },
+  });
+
+  return {
+    locate: (path) => ({ uri: http.getUri({ url: path }), headers: bearer(getToken()) }),
+    async call(endpoint, sent, options) {
+      const { params, query, body } = sent as Partial<Record<InputPart, unknown>>;
+      const token = getToken();
+      try {
+        const response = await http.request({
+          method: endpoint.method,
+          url: pathOf(endpoint, params),
+          params: query,
+          data: body,
+          ...options,
+          headers: { ...bearer(token), ...options?.headers },
+        });
+        return endpoint.reply && response.data;
+      } catch (error) {
+        const failure = toFailure(error);
+        // A late 401 for an earlier session must not end the present one.
+        if (codeOf(failure) === "sign_in_required" && token === getToken()) onUnauthorized();
+        throw failure;
+      }
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import type { ErrorCode } from "@/contract/errors";
+
+export type FailureCode = ErrorCode | "offline" | "timeout";
+
+const WORDING: Record<FailureCode, string> = {
+  offline: "오프라인 상태예요. 다시 시도해 주세요",
+  timeout: "응답이 늦어지고 있어요. 다시 시도해 주세요",
+  invalid_input: "입력한 내용을 확인해 주세요",
+  wrong_code: "코드가 맞지 않아요. 메일을 다시 확인해 주세요",
+  code_expired: "이제 쓸 수 없는 코드예요. 새 코드를 받아 주세요",
+  sign_in_required: "로그인이 필요해요",
+  forbidden: "권한이 없어요",
+  suspended: "이용이 정지된 동안에는 글을 올리거나 신고할 수 없어요",
+  blocked: "이 글에는 댓글을 달 수 없어요",
+  not_found: "삭제됐거나 볼 수 없는 내용이에요",
+  id_taken: "저장하지 못했어요. 새로 작성해 주세요",
+  wrong_state: "그사이 상태가 바뀌었어요. 새로 고친 뒤 확인해 주세요",
+  nickname_taken: "이미 누군가 쓰고 있는 닉네임이에요",
+  body_too_large: "내용이 너무 커서 보낼 수 없어요",
+  rate_limited: "짧은 시간에 너무 많이 요청했어요. 나중에 다시 시도해 주세요",
+  internal: "문제가 생겼어요. 잠시 뒤에 다시 시도해 주세요",
+  unavailable: "지금은 이용할 수 없어요. 잠시 뒤에 다시 시도해 주세요",
+  mail_unavailable: "메일을 보내지 못했어요. 주소를 확인하고 다시 시도해 주세요",
+};
+
+/** A call that the server refused or that never got its answer. */
+export class ApiFailure extends Error {
+  readonly code: FailureCode;
+  /** What is wrong with each field, in Korean. */
+  readonly fields: Record<string, string>;
+
+  constructor(code: FailureCode, fields: Record<string, string> = {}) {
+    super(code);
+    this.code = code;
+    this.fields = fields;
+  }
+}
+
+export function codeOf(error: unknown): FailureCode {
+  return error instanceof ApiFailure ? error.code : "internal";
+}
+
+/** What to tell the user. */
+export function wordFailure(error: unknown): string {
+  const [fieldMessage] = error instanceof ApiFailure ? Object.values(error.fields) : [];
+  return fieldMessage ?? WORDING[codeOf(error)];
+}

@@ -1,0 +1,27 @@
+import type { ComponentType } from "react";
+
+/** "active" holds the session's token; "ended" those that the server has yet to hear the end of. */
+export type TokenSlot = "active" | "ended";
+
+export interface TokenStore {
+  read(slot: TokenSlot): Promise<string | null>;
+  write(slot: TokenSlot, value: string | null): Promise<void>;
+}
+
+export interface CrashReporter {
+  report(error: unknown): void;
+}
+
+export interface NetworkMonitor {
+  /** Returns what stops the listening. */
+  onChange(listener: (isOnline: boolean) => void): () => void;
+}
+
+/** All that the app takes from the device. Each entry point hands in its own. */
+export interface Device {
+  apiUrl: string;
+  TabBar: ComponentType;
+  tokenStore: TokenStore;
+  crashReporter: CrashReporter;
+  network: NetworkMonitor;
+}

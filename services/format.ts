@@ -1,0 +1,51 @@
+import {
+  daysBetween,
+  HOUR_MS,
+  inJapan,
+  type Instant,
+  japanDate,
+  type JapanDate,
+  MINUTE_MS,
+  startOfDate,
+} from "@/contract/japanTime";
+
+/** By moment's `day()`, in which Sunday is 0. */
+export const WEEKDAY_NAMES = ["일", "월", "화", "수", "목", "금", "토"] as const;
+
+const numberFormat = new Intl.NumberFormat("ko-KR");
+
+export function formatNumber(value: number): string {
+  return numberFormat.format(value);
+}
+
+/** "1월 7일", with the year when it is not this one. */
+export function formatDate(date: JapanDate, now: Instant = Date.now()): string {
+  const isThisYear = date.startsWith(String(inJapan(now).year()));
+  return startOfDate(date).format(isThisYear ? "M월 D일" : "YYYY년 M월 D일");
+}
+
+/** "1월 7일 (목)" */
+export function formatDay(date: JapanDate): string {
+  return `${formatDate(date)} (${WEEKDAY_NAMES[startOfDate(date).day()]})`;
+}
+
+/** "14:20" in Japan, with the date when it is not today. */
+export function formatTime(instant: Instant, now: Instant = Date.now()): string {
+  const date = japanDate(instant);
+  const time = inJapan(instant).format("HH:mm");
+  return date === japanDate(now) ? time : `${formatDate(date, now)} ${time}`;
+}
+
+export function formatAgo(instant: Instant, now: Instant = Date.now()): string {
+  const elapsed = inJapan(now).diff(inJapan(instant));
+  if (elapsed < MINUTE_MS) return "방금 전";
+  if (elapsed < HOUR_MS) return `${Math.floor(elapsed / MINUTE_MS)}분 전`;
+  const days = daysBetween(japanDate(instant), japanDate(now));
+  if (days === 0) return `${Math.floor(elapsed / HOUR_MS)}시간 전`;
+  return days === 1 ? "어제" : formatDate(japanDate(instant), now);
+}
+
+/** Joins the parts that are present: "맛집 · 주오구". */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}

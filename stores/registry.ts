@@ -1,0 +1,14 @@
+import { useAccountStore } from "./account";
+import { useDraftStore } from "./drafts";
+import type { FaultListener, Persistence } from "./persisted";
+
+const PERSISTED_STORES: Persistence[] = [useAccountStore, useDraftStore];
+
+export async function loadStores(onFault: FaultListener): Promise<void> {
+  await Promise.all(PERSISTED_STORES.map((store) => store.load(onFault)));
+}
+
+export async function eraseAccountStores(): Promise<void> {
+  const stores = PERSISTED_STORES.filter((store) => store.scope === "account");
+  await Promise.all(stores.map((store) => store.erase()));
+}

@@ -1,0 +1,69 @@
+import type { Account } from "@/contract/account";
+import type { TokenStore } from "@/services/device";
+
+import { useAccountStore } from "./account";
+import { eraseAccountStores } from "./registry";
+
+export interface Session {
+  getToken(): string | null;
+  /** Picks up the last run's session. The stores must have loaded. */
+  restore(): Promise<void>;
+  begin(token: string, account: Account): Promise<void>;
+  /** The server no longer knows the token. The member's data stays, for their next sign-in. */
+  expire(): Promise<void>;
+  signOut(): Promise<void>;
+  /** Tells the server of sign-outs that it has not heard of. */
+  settleSignOuts(): Promise<void>;
+}
+
+/** `revoke` ends a token on the server, and resolves false when the server could not be told. */
+export function createSession(
+  tokenStore: TokenStore,
+  revoke: (token: string) => Promise<boolean>,
+): Session {
+  let token: string | null = null;
+
+  async function endedTokens(): Promise<string[]> {
+    return (await tokenStore.read("ended"))?.split(" ") ?? [];
+  }
+
+  async function expire(): Promise<void> {
+    token = null;
+    useAccountStore.setState({ account: null });
+    await tokenStore.write("active", null);
+  }
+
+  return {
+    getToken: () => token,
+    expire,
+
+    async restore() {
+      token = await tokenStore.read("active");
+      // iOS keeps the token through a reinstall, which wipes the account beside it.
+      if (Boolean(token) !== Boolean(useAccountStore.getState().account)) await expire();
+    },
+
+    async begin(newToken, account) {
+      const { dataOwnerId } = useAccountStore.getState();
+      if (dataOwnerId && dataOwnerId !== account.id) await eraseAccountStores();
+      await tokenStore.write("active", newToken);
+      token = newToken;
+      useAccountStore.setState({ account, dataOwnerId: account.id });
+    },
+
+    async signOut() {
+      if (token) await tokenStore.write("ended", [...(await endedTokens()), token].join(" "));
+      await expire();
+      await eraseAccountStores();
+      useAccountStore.setState({ dataOwnerId: null });
+    },
+
+    async settleSignOuts() {
+      for (const ended of await endedTokens()) {
+        if (!(await revoke(ended))) return;
+        const others = (await endedTokens()).filter((other) => other !== ended);
+        await tokenStore.write("ended", others.join(" ") || null);
+      }
+    },
+  };
+}
