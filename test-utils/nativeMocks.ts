@@ -1,5 +1,7 @@
 import "react-native-gesture-handler/jestSetup";
 
+import axios, { AxiosError } from "axios";
+
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
@@ -7,3 +9,11 @@ jest.mock("react-native-worklets", () => jest.requireActual("react-native-workle
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );
+jest.mock("@sentry/react-native", () => ({ init: jest.fn(), captureException: jest.fn() }));
+jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+jest.mock("@/device/buildSettings", () => ({
+  readBuildSettings: () => ({ apiUrl: "http://127.0.0.1:0" }),
+}));
+
+// No request leaves these tests: each fails as it does with no network.
+axios.defaults.adapter = () => Promise.reject(new AxiosError("offline", AxiosError.ERR_NETWORK));

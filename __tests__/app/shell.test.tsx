@@ -1,0 +1,38 @@
+import { init } from "@sentry/react-native";
+import { fireEvent, screen } from "expo-router/testing-library";
+
+import { startSentry } from "@/device/sentry";
+import { renderApp } from "@/test-utils/renderApp";
+
+test("the native tabs lead a guest from My to sign-in", async () => {
+  renderApp("/my");
+  fireEvent.press(await screen.findByRole("button", { name: "로그인" }));
+  expect(await screen.findByLabelText("이메일")).toBeOnTheScreen();
+  expect(screen).toHavePathname("/sign-in");
+});
+
+test("a screen that throws is reported, and offers another try", async () => {
+  jest.spyOn(console, "error").mockImplementation();
+  const crashReporter = { report: jest.fn() };
+  const crash = new Error("broken");
+  const TabBar = () => {
+    throw crash;
+  };
+  renderApp("/", { crashReporter, TabBar });
+  expect(await screen.findByRole("button", { name: "다시 시도" })).toBeOnTheScreen();
+  expect(crashReporter.report).toHaveBeenCalledWith(crash);
+});
+
+test("a crash report carries no token, address or member's text", () => {
+  startSentry("http://key@127.0.0.1:0/1");
+  const value = `Failed for mina@example.com with ${"t".repeat(43)} at http://host/posts?q=x 냉장고 for sale`;
+  const event = init.mock.calls[0][0].beforeSend({
+    user: { email: "mina@example.com" },
+    request: { headers: { authorization: "Bearer secret" } },
+    breadcrumbs: [{ message: "냉장고" }],
+    exception: { values: [{ type: "Error", value }] },
+  });
+  expect(event).toEqual({
+    exception: { values: [{ type: "Error", value: "Failed for … with … at … …" }] },
+  });
+});

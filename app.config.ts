@@ -1,0 +1,60 @@
+import type { ExpoConfig } from "expo/config";
+
+import { version } from "./package.json";
+
+const APP_ID = "app.maido.osaka";
+const BRAND_BLUE = "#0066DD";
+const JAPANESE_FONT = "./node_modules/@expo-google-fonts/m-plus-1p";
+
+const config: ExpoConfig = {
+  name: "마이도",
+  slug: "maido",
+  scheme: "maido",
+  version,
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/images/icon.png",
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleDevelopmentRegion: "ko" },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: "./assets/images/adaptive-icon.png",
+      monochromeImage: "./assets/images/adaptive-icon.png",
+      backgroundColor: BRAND_BLUE,
+    },
+  },
+  plugins: [
+    ["expo-router", { sitemap: false }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-splash-screen",
+      { image: "./assets/images/adaptive-icon.png", imageWidth: 240, backgroundColor: BRAND_BLUE },
+    ],
+    [
+      "expo-font",
+      {
+        // Android has no Japanese font that can be asked for by name.
+        android: {
+          fonts: [
+            {
+              fontFamily: "M PLUS 1p",
+              fontDefinitions: [
+                { path: `${JAPANESE_FONT}/400Regular/MPLUS1p_400Regular.ttf`, weight: 400 },
+                { path: `${JAPANESE_FONT}/700Bold/MPLUS1p_700Bold.ttf`, weight: 700 },
+              ],
+            },
+          ],
+        },
+      },
+    ],
+  ],
+  experiments: { typedRoutes: true },
+  extra: { apiUrl: process.env.API_URL, sentryDsn: process.env.SENTRY_DSN },
+};
+
+export default config;

@@ -1,0 +1,60 @@
+import { type ReactNode, useEffect, useState } from "react";
+
+import { CodeStep } from "@/components/account/CodeStep";
+import { type CodeRequest, EmailStep } from "@/components/account/EmailStep";
+import { NicknameForm } from "@/components/account/NicknameForm";
+import { StepHeading } from "@/components/account/StepHeading";
+import { Screen } from "@/components/ui/Screen";
+import { ScrollBody } from "@/components/ui/ScrollBody";
+import { useAccount } from "@/hooks/useAccount";
+import { useGoBack } from "@/hooks/useGoBack";
+import { takeDeferredAction } from "@/stores/afterSignIn";
+
+export default function SignInScreen(): ReactNode {
+  const account = useAccount();
+  const goBack = useGoBack();
+  const [request, setRequest] = useState<CodeRequest>();
+  const [step, setStep] = useState<"email" | "code">("email");
+
+  // Closing the screen gives up what the guest was about to do.
+  useEffect(() => () => void takeDeferredAction(), []);
+
+  function finish(): void {
+    const action = takeDeferredAction();
+    goBack();
+    action?.();
+  }
+
+  function onRequested(requested: CodeRequest): void {
+    setRequest(requested);
+    setStep("code");
+  }
+
+  function renderStep(): ReactNode {
+    if (account && !account.nickname_chosen) {
+      return (
+        <>
+          <StepHeading title="어떻게 불러 드릴까요?" message="닉네임은 언제든 바꿀 수 있어요." />
+          <NicknameForm nickname={account.nickname} submitLabel="시작하기" onSaved={finish} />
+        </>
+      );
+    }
+    if (step === "email" || !request) {
+      return <EmailStep email={request?.email} onRequested={onRequested} />;
+    }
+    return (
+      <CodeStep
+        request={request}
+        onRequested={onRequested}
+        onChangeEmail={() => setStep("email")}
+        onSignedIn={(member) => member.nickname_chosen && finish()}
+      />
+    );
+  }
+
+  return (
+    <Screen title="로그인">
+      <ScrollBody>{renderStep()}</ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { Stack } from "expo-router";
+import * as SplashScreen from "expo-splash-screen";
+import { type ReactNode, useEffect } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+
+import { stackOptions } from "@/components/navigation/stackOptions";
+import { DialogHost } from "@/components/ui/DialogHost";
+import { ToastHost } from "@/components/ui/ToastHost";
+import { useSessionUpkeep } from "@/hooks/useSessionUpkeep";
+import { useStartUp } from "@/hooks/useStartUp";
+import { AppearanceProvider } from "@/providers/AppearanceProvider";
+import { ConnectionProvider } from "@/providers/ConnectionProvider";
+
+export { CrashScreen as ErrorBoundary } from "@/components/navigation/CrashScreen";
+
+/** Puts the tabs behind a screen that a link or a push opens. */
+export const unstable_settings = { anchor: "(tabs)" };
+
+void SplashScreen.preventAutoHideAsync();
+
+function RootStack(): ReactNode {
+  useSessionUpkeep();
+  useEffect(() => SplashScreen.hide(), []);
+  return <Stack screenOptions={stackOptions} />;
+}
+
+function StartUpGate(): ReactNode {
+  return useStartUp() && <RootStack />;
+}
+
+export default function AppShell(): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <AppearanceProvider>
+          <ConnectionProvider>
+            <StartUpGate />
+            <DialogHost />
+            <ToastHost />
+          </ConnectionProvider>
+        </AppearanceProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+
+import { FormField } from "@/components/ui/FormField";
+import { SubmitButton } from "@/components/ui/SubmitButton";
+import { NICKNAME_LIMIT, updateAccount } from "@/contract/account";
+import { useForm } from "@/hooks/useForm";
+import { useConnection } from "@/providers/ConnectionProvider";
+import { refreshAccount } from "@/stores/account";
+
+interface NicknameFormProps {
+  nickname: string;
+  submitLabel: string;
+  onSaved(): void;
+}
+
+export function NicknameForm({ nickname, submitLabel, onSaved }: NicknameFormProps): ReactNode {
+  const { api } = useConnection();
+  const form = useForm({
+    initialValues: { nickname },
+    schema: updateAccount.body,
+    refusalFields: { nickname_taken: "nickname" },
+    async onSubmit(body) {
+      refreshAccount(await api.call(updateAccount, { body }));
+      onSaved();
+    },
+  });
+
+  return (
+    <>
+      <FormField
+        form={form}
+        name="nickname"
+        label="닉네임"
+        hint={`글, 댓글, 랭킹에 보이는 이름이에요. 2–${NICKNAME_LIMIT}자`}
+        limit={NICKNAME_LIMIT}
+        autoCapitalize="none"
+        autoFocus
+        selectTextOnFocus
+        onSubmitEditing={form.submitForm}
+      />
+      <SubmitButton form={form} label={submitLabel} />
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import type { IconName } from "@/constants/icons";
+import { softInk, type Tone } from "@/constants/palette";
+import { GAP, RADIUS } from "@/constants/spacing";
+import { usePalette } from "@/hooks/usePalette";
+
+import { AppText } from "./AppText";
+import { type Action, Button } from "./Button";
+import { Icon } from "./Icon";
+import { Inline } from "./Inline";
+
+interface BannerProps {
+  /** Without one, nothing is drawn. */
+  message?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: Action;
+}
+
+export function Banner({ message, tone = "tint", icon, action }: BannerProps): ReactNode {
+  const backgroundColor = usePalette()[softInk(tone)];
+  if (!message) return null;
+  const isFailure = tone === "danger";
+  return (
+    <Inline gap={GAP.sm} style={[styles.banner, { backgroundColor }]}>
+      <Icon name={icon ?? (isFailure ? "alert" : "info")} size={20} ink={tone} />
+      <AppText variant="label" role={isFailure ? "alert" : undefined} style={styles.message}>
+        {message}
+      </AppText>
+      {action && <Button kind="plain" small {...action} />}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: GAP.lg, borderRadius: RADIUS.control },
+  message: { flex: 1, paddingVertical: GAP.md },
+});

@@ -1,0 +1,97 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { GAP, RADIUS, TOUCH_TARGET } from "@/constants/spacing";
+import { addDays, japanDate, type JapanDate, startOfDate } from "@/contract/japanTime";
+import { usePalette } from "@/hooks/usePalette";
+import { useToday } from "@/hooks/useToday";
+import { formatDay, WEEKDAY_NAMES } from "@/services/format";
+
+import { AppText } from "./AppText";
+import { IconButton } from "./IconButton";
+import { Inline } from "./Inline";
+import { Surface } from "./Surface";
+import { Touchable } from "./Touchable";
+
+/** Every month gets six, so that the arrows stay under the thumb. */
+const WEEKS = [0, 1, 2, 3, 4, 5];
+
+interface CalendarProps {
+  value: JapanDate | null;
+  earliest?: JapanDate;
+  onChange(date: JapanDate): void;
+}
+
+/** Picks a date in Japan. The system pickers work in the phone's zone and language. */
+export function Calendar({ value, earliest = "", onChange }: CalendarProps): ReactNode {
+  const palette = usePalette();
+  const today = useToday();
+  const [month, setMonth] = useState(() => startOfDate(value ?? today).startOf("month"));
+  const firstSunday = addDays(japanDate(month.valueOf()), -month.day());
+  const turn = (months: number): void => setMonth(month.clone().add(months, "months"));
+
+  function renderDay(date: JapanDate): ReactNode {
+    if (!date.startsWith(month.format("YYYY-MM"))) return <View key={date} style={styles.cell} />;
+    const selected = date === value;
+    const disabled = date < earliest;
+    return (
+      <Touchable
+        key={date}
+        role="radio"
+        aria-label={formatDay(date)}
+        aria-checked={selected}
+        disabled={disabled}
+        onPress={() => onChange(date)}
+        style={[
+          styles.cell,
+          selected && { backgroundColor: palette.solid },
+          disabled && styles.past,
+        ]}
+      >
+        <AppText
+          ink={selected ? "onSolid" : date === today ? "tint" : "text"}
+          bold={selected || date === today}
+          maxFontSizeMultiplier={1.4}
+        >
+          {Number(date.slice(-2))}
+        </AppText>
+      </Touchable>
+    );
+  }
+
+  return (
+    <Surface style={styles.calendar}>
+      <Inline spread>
+        <IconButton icon="left" label="이전 달" onPress={() => turn(-1)} />
+        <AppText bold>{month.format("YYYY년 M월")}</AppText>
+        <IconButton icon="forward" label="다음 달" onPress={() => turn(1)} />
+      </Inline>
+      <Inline gap={0} aria-hidden style={styles.weekdays}>
+        {WEEKDAY_NAMES.map((name) => (
+          <AppText key={name} variant="caption" ink="muted" centered style={styles.weekday}>
+            {name}
+          </AppText>
+        ))}
+      </Inline>
+      {WEEKS.map((week) => (
+        <Inline key={week} gap={0}>
+          {WEEKDAY_NAMES.map((_, day) => renderDay(addDays(firstSunday, week * 7 + day)))}
+        </Inline>
+      ))}
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  calendar: { gap: 0, padding: GAP.sm },
+  weekdays: { paddingVertical: GAP.xs },
+  weekday: { flex: 1 },
+  cell: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    height: TOUCH_TARGET,
+    borderRadius: RADIUS.control,
+  },
+  past: { opacity: 0.3 },
+});

@@ -1,0 +1,74 @@
+import { type ReactNode, type Ref, useState } from "react";
+import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
+
+import { GAP, RADIUS } from "@/constants/spacing";
+import { TYPE_SCALE } from "@/constants/typeScale";
+import { usePalette } from "@/hooks/usePalette";
+
+import { FieldError, Footnote } from "./Footnote";
+
+interface LabelledProps {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+/** The label above a form's control, and the error or hint below it. */
+export function Labelled({
+  label,
+  hint,
+  error,
+  children,
+}: LabelledProps & { children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.labelled}>
+      <Footnote bold>{label}</Footnote>
+      {children}
+      {hint && !error ? <Footnote>{hint}</Footnote> : <FieldError message={error} />}
+    </View>
+  );
+}
+
+// `maxLength` is left out: it cuts Hangul that is being composed. A schema reports the length.
+export interface FieldProps extends LabelledProps, Omit<TextInputProps, "maxLength"> {
+  ref?: Ref<TextInput>;
+}
+
+export function Field({ label, hint, error, style, ...props }: FieldProps): ReactNode {
+  const palette = usePalette();
+  const [hasFocus, setHasFocus] = useState(false);
+  const borderColor = palette[error ? "danger" : hasFocus ? "tint" : "card"];
+  return (
+    <Labelled label={label} hint={hint} error={error}>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={palette.muted}
+        {...props}
+        onFocus={() => setHasFocus(true)}
+        onBlur={(event) => {
+          setHasFocus(false);
+          props.onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          props.multiline && styles.multiline,
+          { backgroundColor: palette.card, borderColor, color: palette.text },
+          style,
+        ]}
+      />
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  labelled: { gap: 6 },
+  input: {
+    minHeight: 52,
+    paddingHorizontal: GAP.lg,
+    paddingVertical: GAP.md,
+    borderWidth: 1.5,
+    borderRadius: RADIUS.control,
+    fontSize: TYPE_SCALE.body.fontSize,
+  },
+  multiline: { minHeight: 140, textAlignVertical: "top" },
+});

@@ -1,0 +1,74 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import type { ReactNode } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+
+import { GAP, RADIUS } from "@/constants/spacing";
+import { usePagePadding } from "@/hooks/usePagePadding";
+import { usePalette } from "@/hooks/usePalette";
+
+import { Hairline } from "./Hairline";
+
+/** FlashList would otherwise hold the old first row in place, and hide new rows above it. */
+const FOLLOW_THE_TOP = { disabled: true };
+
+export interface GroupedListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  "onEndReached" | "onRefresh" | "refreshing"
+> {
+  items: readonly Item[];
+  renderRow(item: Item, index: number): ReactNode;
+  /** Scrolls with the rows. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty?: ReactNode;
+  extraBottom?: number;
+}
+
+/** A list of any length, drawn as one rounded card. */
+export function GroupedList<Item extends { id: string | number }>({
+  items,
+  renderRow,
+  header,
+  footer,
+  empty,
+  extraBottom,
+  ...props
+}: GroupedListProps<Item>): ReactNode {
+  const backgroundColor = usePalette().card;
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => String(item.id)}
+      renderItem={({ item, index }) => (
+        <View
+          style={[
+            styles.row,
+            { backgroundColor },
+            index === 0 && styles.first,
+            index === items.length - 1 && styles.last,
+          ]}
+        >
+          {index > 0 && <Hairline inset />}
+          {renderRow(item, index)}
+        </View>
+      )}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
+      ListEmptyComponent={<>{empty}</>}
+      contentContainerStyle={usePagePadding(extraBottom)}
+      maintainVisibleContentPosition={FOLLOW_THE_TOP}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
+      onEndReachedThreshold={1}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { overflow: "hidden" },
+  first: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  header: { gap: GAP.md, paddingBottom: GAP.md },
+  footer: { gap: GAP.md, paddingTop: GAP.md },
+});

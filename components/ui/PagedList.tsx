@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+
+import type { Pages } from "@/hooks/useApiPages";
+import { usePullToRefresh } from "@/hooks/usePullToRefresh";
+
+import { GroupedList, type GroupedListProps } from "./GroupedList";
+import { FailureBanner, LoadingState, PendingState } from "./States";
+
+interface PagedListProps<Item> extends Pick<
+  GroupedListProps<Item>,
+  "renderRow" | "header" | "empty" | "extraBottom"
+> {
+  pages: Pages<Item>;
+}
+
+/** A list from the server: endless scroll, pull to refresh, and its loading and failed states. */
+export function PagedList<Item extends { id: string }>({
+  pages,
+  header,
+  empty,
+  ...props
+}: PagedListProps<Item>): ReactNode {
+  const { data, error, hasNextPage, isFetchNextPageError, fetchNextPage, refetch } = pages;
+  const staleNotice = pages.isRefetchError && <FailureBanner error={error} onRetry={refetch} />;
+  const moreToCome = isFetchNextPageError ? (
+    <FailureBanner error={error} onRetry={fetchNextPage} />
+  ) : (
+    <LoadingState />
+  );
+
+  async function loadMore(): Promise<void> {
+    // The end is announced once, so a refresh that is under way is awaited, not skipped.
+    if (pages.isRefetching) await refetch({ cancelRefetch: false });
+    await fetchNextPage({ cancelRefetch: false });
+  }
+
+  return (
+    <GroupedList
+      {...props}
+      {...usePullToRefresh(refetch)}
+      items={data ?? []}
+      header={
+        (header || staleNotice) && (
+          <>
+            {header}
+            {staleNotice}
+          </>
+        )
+      }
+      empty={data ? empty : <PendingState query={pages} />}
+      footer={hasNextPage && moreToCome}
+      onEndReached={hasNextPage && !isFetchNextPageError ? loadMore : undefined}
+    />
+  );
+}

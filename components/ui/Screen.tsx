@@ -1,0 +1,51 @@
+import { Stack } from "expo-router";
+import type { PropsWithChildren, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import type { Ink } from "@/constants/palette";
+import { GAP } from "@/constants/spacing";
+import { usePalette } from "@/hooks/usePalette";
+
+import { Inline } from "./Inline";
+
+interface ScreenProps extends PropsWithChildren {
+  title: string;
+  /** Icon buttons for the header. */
+  actions?: ReactNode;
+  /** Stays at the bottom, and rides on the keyboard. */
+  footer?: ReactNode;
+  footerGround?: Ink;
+}
+
+/** A screen on a stack, under the native header. */
+export function Screen({
+  title,
+  actions,
+  footer,
+  footerGround = "page",
+  children,
+}: ScreenProps): ReactNode {
+  const backgroundColor = usePalette()[footerGround];
+  const { bottom } = useSafeAreaInsets();
+  const headerRight = actions ? (): ReactNode => <Inline gap={0}>{actions}</Inline> : undefined;
+  return (
+    <View style={styles.screen}>
+      <Stack.Screen options={{ title, headerRight }} />
+      <View style={styles.screen}>{children}</View>
+      {!!footer && (
+        <KeyboardStickyView offset={{ opened: bottom }}>
+          <View style={[styles.footer, { backgroundColor, paddingBottom: bottom + GAP.md }]}>
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  footer: { gap: GAP.sm, paddingHorizontal: GAP.lg, paddingTop: GAP.md },
+});

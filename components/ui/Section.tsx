@@ -1,0 +1,40 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { GAP, TOUCH_TARGET } from "@/constants/spacing";
+
+import { AppText } from "./AppText";
+import { type Action, Button } from "./Button";
+import { Inline } from "./Inline";
+
+interface SectionProps extends PropsWithChildren {
+  title: string;
+  note?: string;
+  action?: Action;
+}
+
+/** A heading, with a note or a link at its end, over its cards. */
+export function Section({ title, note, action, children }: SectionProps): ReactNode {
+  return (
+    <View>
+      <Inline spread style={styles.head}>
+        <AppText variant="heading" role="heading" aria-level={2} style={styles.shrink}>
+          {title}
+        </AppText>
+        {!!note && (
+          <AppText variant="caption" ink="muted" style={styles.shrink}>
+            {note}
+          </AppText>
+        )}
+        {action && <Button kind="plain" small {...action} />}
+      </Inline>
+      {!!children && <View style={styles.cards}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { minHeight: TOUCH_TARGET, paddingHorizontal: GAP.xs },
+  shrink: { flexShrink: 1 },
+  cards: { gap: GAP.md },
+});

@@ -1,0 +1,32 @@
+import { NativeTabs } from "expo-router/unstable-native-tabs";
+import type { ReactNode } from "react";
+import { Platform } from "react-native";
+
+import { ICONS } from "@/constants/icons";
+import { TABS } from "@/constants/tabs";
+import { usePalette } from "@/hooks/usePalette";
+
+export function NativeTabBar(): ReactNode {
+  const palette = usePalette();
+  return (
+    <NativeTabs
+      tintColor={palette.tint}
+      indicatorColor={palette.tintSoft}
+      backgroundColor={palette.card}
+      labelVisibilityMode="labeled"
+      disableTransparentOnScrollEdge
+    >
+      {TABS.map(({ folder, label, icon }) => (
+        // On iOS the screens run under the bar, and pad themselves by the safe-area insets.
+        <NativeTabs.Trigger
+          key={folder}
+          name={folder}
+          disableAutomaticContentInsets={Platform.OS === "ios"}
+        >
+          <NativeTabs.Trigger.Icon sf={ICONS[icon][0]} md={ICONS[icon][1]} />
+          <NativeTabs.Trigger.Label>{label}</NativeTabs.Trigger.Label>
+        </NativeTabs.Trigger>
+      ))}
+    </NativeTabs>
+  );
+}

@@ -1,0 +1,12 @@
+import Constants from "expo-constants";
+import { z } from "zod";
+
+const buildSettings = z.object({
+  apiUrl: z.string("Set API_URL when building the app."),
+  sentryDsn: z.string().optional(),
+});
+
+/** What app.config.ts took from the build's environment. */
+export function readBuildSettings(): z.infer<typeof buildSettings> {
+  return buildSettings.parse(Constants.expoConfig?.extra);
+}

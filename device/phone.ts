@@ -1,0 +1,19 @@
+import type { Device } from "@/services/device";
+
+import { readBuildSettings } from "./buildSettings";
+import { NativeTabBar } from "./NativeTabBar";
+import { networkMonitor } from "./networkMonitor";
+import { secureTokenStore } from "./secureTokenStore";
+import { startSentry } from "./sentry";
+
+/** The real device, for the release entry. */
+export function createPhone(): Device {
+  const { apiUrl, sentryDsn } = readBuildSettings();
+  return {
+    apiUrl,
+    crashReporter: startSentry(sentryDsn),
+    TabBar: NativeTabBar,
+    tokenStore: secureTokenStore,
+    network: networkMonitor,
+  };
+}

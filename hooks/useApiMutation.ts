@@ -1,0 +1,32 @@
+import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/react-query";
+
+import type { Endpoint, Received, Sent } from "@/contract/endpoint";
+import { useConnection } from "@/providers/ConnectionProvider";
+import { keyOf } from "@/services/api/cache";
+import { wordFailure } from "@/services/api/failure";
+import { showToast } from "@/stores/dialogs";
+
+interface Options<Data> {
+  /** The reads that the change outdates. */
+  refreshes?: Endpoint[];
+  /** Leaves a failure to the caller, such as a form, instead of showing a toast. */
+  quiet?: boolean;
+  onSuccess?(data: Data): void;
+}
+
+export function useApiMutation<E extends Endpoint>(
+  endpoint: E,
+  { refreshes = [], quiet, onSuccess }: Options<Received<E>> = {},
+): UseMutationResult<Received<E>, Error, Sent<E>> {
+  const { api } = useConnection();
+  const queries = useQueryClient();
+  return useMutation({
+    mutationFn: (sent: Sent<E>) => api.call(endpoint, sent),
+    onSuccess,
+    onError: quiet ? undefined : (error) => showToast(wordFailure(error)),
+    // Also after a failure, since a call that timed out may have gone through.
+    onSettled() {
+      for (const read of refreshes) void queries.invalidateQueries({ queryKey: keyOf(read) });
+    },
+  });
+}

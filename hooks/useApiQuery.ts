@@ -1,0 +1,26 @@
+import { useQuery, type UseQueryOptions, type UseQueryResult } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+
+import type { Endpoint, Received, Sent } from "@/contract/endpoint";
+import { useConnection } from "@/providers/ConnectionProvider";
+import { keyOf } from "@/services/api/cache";
+
+type Options<Data> = Omit<UseQueryOptions<Data>, "queryKey" | "queryFn" | "enabled"> & {
+  enabled?: boolean;
+};
+
+/** Reads an endpoint while the screen has focus, since native tabs mount all five at start. */
+export function useApiQuery<E extends Endpoint>(
+  endpoint: E,
+  sent: Sent<E>,
+  { enabled = true, ...options }: Options<Received<E>> = {},
+): UseQueryResult<Received<E>> {
+  const { api } = useConnection();
+  const isFocused = useIsFocused();
+  return useQuery({
+    queryKey: keyOf(endpoint, sent),
+    queryFn: ({ signal }) => api.call(endpoint, sent, { signal }),
+    enabled: enabled && isFocused,
+    ...options,
+  });
+}

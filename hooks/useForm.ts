@@ -1,0 +1,69 @@
+import { type FormikContextType, type FormikErrors, useFormik } from "formik";
+import { useEffect, useRef, useState } from "react";
+import type { z } from "zod";
+
+import { messagesByField } from "@/contract/fields";
+import { ApiFailure, codeOf, type FailureCode, wordFailure } from "@/services/api/failure";
+import { keepDraft, readDraft } from "@/stores/drafts";
+
+/** Formik's state. `status` holds the message of a failure that belongs to no field. */
+export type Form<Values> = FormikContextType<Values>;
+
+interface FormDefinition<Values, Parsed> {
+  initialValues: Values;
+  schema: z.ZodType<Parsed>;
+  /** Keeps what is typed, through restarts, until it is sent or reset to `initialValues`. */
+  draftKey?: string;
+  /** The field at which a refusal is shown. */
+  refusalFields?: Partial<Record<FailureCode, keyof NoInfer<Values>>>;
+  /** A failure that it throws is shown in the form, and what was typed stays. */
+  onSubmit(parsed: Parsed): Promise<void> | void;
+}
+
+export function useForm<Values extends object, Parsed>({
+  initialValues,
+  schema,
+  draftKey,
+  refusalFields,
+  onSubmit,
+}: FormDefinition<Values, Parsed>): Form<Values> {
+  const [startValues] = useState(() => ({
+    ...initialValues,
+    ...(draftKey && readDraft(draftKey)),
+  }));
+  const [blank] = useState(() => JSON.stringify(initialValues));
+  const isSending = useRef(false);
+
+  const form = useFormik<Values>({
+    initialValues: startValues,
+    validate(values) {
+      const { error } = schema.safeParse(values);
+      return error && messagesByField(error);
+    },
+    async onSubmit(values, { setErrors, setStatus }) {
+      if (isSending.current) return;
+      isSending.current = true;
+      setStatus(undefined);
+      try {
+        await onSubmit(schema.parse(values));
+        if (draftKey) keepDraft(draftKey, null);
+      } catch (error) {
+        const refused = error instanceof ApiFailure ? Object.keys(error.fields)[0] : undefined;
+        const field = refusalFields?.[codeOf(error)] ?? refused;
+        const message = wordFailure(error);
+        if (field && field in values) setErrors({ [field]: message } as FormikErrors<Values>);
+        else setStatus(message);
+      } finally {
+        isSending.current = false;
+      }
+    },
+  });
+
+  const { values } = form;
+  const isUntouched = JSON.stringify(values) === blank;
+  useEffect(() => {
+    if (draftKey) keepDraft(draftKey, isUntouched ? null : values);
+  }, [draftKey, values, isUntouched]);
+
+  return form;
+}
