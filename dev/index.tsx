@@ -1,0 +1,23 @@
+import "@expo/metro-runtime";
+
+import { registerRootComponent } from "expo";
+
+import { networkMonitor } from "@/device/networkMonitor";
+import { Root } from "@/Root";
+import type { Device } from "@/services/device";
+
+import { BrowserTabBar } from "./standIns/BrowserTabBar";
+import { browserTokenStore } from "./standIns/browserTokenStore";
+
+// `npm run dev` names its API. An exported preview is served beside one, under /api.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? `${window.location.origin}/api`;
+
+const browser: Device = {
+  apiUrl,
+  crashReporter: { report: console.error },
+  TabBar: BrowserTabBar,
+  tokenStore: browserTokenStore,
+  network: networkMonitor,
+};
+
+registerRootComponent(() => <Root device={browser} />);

@@ -1,0 +1,47 @@
+<!doctype html>
+<html lang="ko">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="color-scheme" content="light dark" />
+    <title>마이도</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html {
+        height: 100%;
+        background: light-dark(#d9d9de, #2c2c2e);
+      }
+      body {
+        height: 100%;
+        max-width: 390px;
+        margin: 0 auto;
+        overflow: hidden;
+        /* Keeps sheets and dialogs within the phone's width. */
+        contain: paint;
+        /* Korean wraps between words, as on the phone. */
+        word-break: keep-all;
+      }
+      #root {
+        display: flex;
+        height: 100%;
+      }
+      /* One family for Hangul and Latin, as on the phone. Icons name their font inline. */
+      body :is([dir="auto"], input, textarea) {
+        font-family: -apple-system, "Noto Sans CJK KR", system-ui, sans-serif;
+      }
+      [lang="ja"] {
+        word-break: normal;
+      }
+      input,
+      textarea {
+        outline: none;
+      }
+      * {
+        scrollbar-width: none;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,42 @@
+import { useIsFocused } from "expo-router";
+import { Tabs } from "expo-router/js-tabs";
+import type { PropsWithChildren, ReactNode } from "react";
+
+import { Icon } from "@/components/ui/Icon";
+import { TABS } from "@/constants/tabs";
+import { usePalette } from "@/hooks/usePalette";
+
+/** Keeps a tab that is not shown laid out but out of reach, as native tabs do. */
+function TabPage({ children }: PropsWithChildren): ReactNode {
+  const visibility = useIsFocused() ? undefined : "hidden";
+  return <div style={{ display: "flex", flex: 1, minHeight: 0, visibility }}>{children}</div>;
+}
+
+/** Stands in for the native tabs, and like them mounts all five screens at start. */
+export function BrowserTabBar(): ReactNode {
+  const palette = usePalette();
+  return (
+    <Tabs
+      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
+      screenOptions={{
+        lazy: false,
+        headerShown: false,
+        tabBarInactiveTintColor: palette.muted,
+        tabBarLabelPosition: "below-icon",
+        tabBarLabelStyle: { fontSize: 11, lineHeight: 16 },
+        tabBarStyle: { height: 58, backgroundColor: palette.card },
+      }}
+    >
+      {TABS.map(({ folder, label, icon }) => (
+        <Tabs.Screen
+          key={folder}
+          name={folder}
+          options={{
+            title: label,
+            tabBarIcon: ({ focused }) => <Icon name={icon} ink={focused ? "tint" : "muted"} />,
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,56 @@
+import type { Page } from "@playwright/test";
+
+import type { MemberCaller } from "@/dev/server/callers";
+import type { TestServer } from "@/test-utils/server";
+
+const API = "**/api/**";
+
+export function signedInStorage(origin: string, { token, call, inject, ...account }: MemberCaller) {
+  const stored = { version: 1, state: { account, dataOwnerId: account.id } };
+  const localStorage = [
+    { name: "token.active", value: token },
+    { name: "maido.account", value: JSON.stringify(stored) },
+  ];
+  return { cookies: [], origins: [{ origin, localStorage }] };
+}
+
+/** The app as a user handles it. A string must match a whole name; a pattern, part of one. */
+export function phoneOn(page: Page, server: TestServer) {
+  const role = (kind, name: string | RegExp) => page.getByRole(kind, { name, exact: true });
+  const phone = {
+    page,
+    role,
+    button: (name: string | RegExp) => role("button", name),
+    field: (name: string | RegExp) => role("textbox", name).or(role("searchbox", name)),
+    text: (text: string | RegExp) =>
+      page.getByText(text, { exact: true }).filter({ visible: true }),
+    tap: (name: string | RegExp) => phone.button(name).click(),
+    /** A bottom tab or a segment. */
+    openTab: (name: string) => role("tab", name).click(),
+    confirm: (name: string) =>
+      page.getByRole("alertdialog").getByRole("button", { name, exact: true }).click(),
+    restart: () => page.reload(),
+    goOffline: () => page.route(API, (route) => route.abort()),
+    async goOnline() {
+      await page.unroute(API);
+      await page.context().setOffline(true);
+      await page.context().setOffline(false);
+    },
+    /** Goes through the open sign-in screen. A new member also gives a nickname. */
+    async signIn(email: string, nickname?: string) {
+      await phone.field("이메일").fill(email);
+      await phone.tap("코드 받기");
+      await phone.field("인증 코드").waitFor();
+      await phone.field("인증 코드").fill(server.mailbox.codeFor(email));
+      await phone.tap("확인");
+      if (nickname) {
+        await phone.field("닉네임").fill(nickname);
+        await phone.tap("시작하기");
+      }
+      await role("heading", "로그인").waitFor({ state: "hidden" });
+    },
+  };
+  return phone;
+}
+
+export type Phone = ReturnType<typeof phoneOn>;
