@@ -1,0 +1,3 @@
+import type { SyncChannel } from "./channel";
+
+export const SYNC_CHANNELS: SyncChannel[] = [];
