@@ -1,0 +1,48 @@
+import { z } from "zod";
+
+import { endpoint } from "./endpoint";
+import { idParams } from "./fields";
+
+export const PHOTO_LIMIT = 5;
+/** The longer side of a stored photo, in pixels. */
+export const PHOTO_EDGE = 1600;
+export const PHOTO_FIELD = "photo";
+
+const PHOTO_URL = /^\/photos\/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+const BAD_PHOTO = "사진을 다시 올려 주세요";
+
+/** A photo's URL is a path on our server, so it outlives a change of the server's address. */
+export const photoUrlField = z.string(BAD_PHOTO).regex(PHOTO_URL, BAD_PHOTO);
+
+/** The photos of a post or place, in the order shown. */
+export const photoUrlsField = z
+  .array(photoUrlField)
+  .max(PHOTO_LIMIT, `사진은 ${PHOTO_LIMIT}장까지 올릴 수 있어요`)
+  .overwrite((urls) => [...new Set(urls)]);
+
+export function thumbnailUrl(photoUrl: string): string {
+  return `${photoUrl}/thumbnail`;
+}
+
+export const uploadPhoto = endpoint({
+  method: "POST",
+  url: "/photos",
+  summary: `Upload a JPEG, PNG or WebP photo in the multipart field "${PHOTO_FIELD}"`,
+  access: "publisher",
+  reply: z.object({ url: z.string() }),
+  creates: true,
+});
+
+export const getPhoto = endpoint({
+  method: "GET",
+  url: "/photos/:id",
+  summary: "Read a photo",
+  access: "anyone",
+  params: idParams,
+});
+
+export const getThumbnail = endpoint({
+  ...getPhoto,
+  url: thumbnailUrl(getPhoto.url),
+  summary: "Read a photo's square thumbnail",
+});
