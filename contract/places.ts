@@ -1,0 +1,155 @@
+import { z } from "zod";
+
+import { endpoint } from "./endpoint";
+import { idField, idParams, instantField, searchField, textField } from "./fields";
+import { addressField } from "./geocoding";
+import { pageOf, pageQuery } from "./paging";
+import { photoUrlsField } from "./photos";
+import { boxField, hasWholePin, latitudeField, longitudeField, phoneField } from "./placeFields";
+
+export const PLACE_CATEGORIES = [
+  "restaurant",
+  "salon",
+  "hospital",
+  "real_estate",
+  "other",
+] as const;
+export type PlaceCategory = (typeof PLACE_CATEGORIES)[number];
+
+/** A search finds a place by these too. */
+export const CATEGORY_NAMES: Record<PlaceCategory, string> = {
+  restaurant: "맛집",
+  salon: "미용실",
+  hospital: "병원",
+  real_estate: "부동산",
+  other: "기타",
+};
+
+export const PLACE_STATUSES = ["pending", "verified", "rejected", "hidden"] as const;
+export type PlaceStatus = (typeof PLACE_STATUSES)[number];
+
+export const PLACE_LIMITS = { name: 60, hours_text: 200, description: 2000, reason: 500 } as const;
+
+/** Nearby and the map read whole boxes, so a page of a box is long. */
+export const BOX_PAGE_SIZE = 2000;
+
+const placeSummarySchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  category: z.enum(PLACE_CATEGORIES),
+  address: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  korean_spoken: z.boolean(),
+  status: z.enum(PLACE_STATUSES),
+});
+export type PlaceSummary = z.input<typeof placeSummarySchema>;
+
+export const placeSchema = placeSummarySchema.extend({
+  /** Null once the member who registered it has left. */
+  owner_id: z.string().nullable(),
+  phone: z.string().nullable(),
+  hours_text: z.string(),
+  description: z.string(),
+  photo_urls: z.array(z.string()),
+  /** Why it was rejected or hidden. */
+  status_reason: z.string().nullable(),
+  verified_at: instantField.nullable(),
+  /** Rises with each edit that changes something. */
+  revision: z.number(),
+  created_at: instantField,
+});
+export type Place = z.input<typeof placeSchema>;
+
+/** What the owner writes. */
+export const placeContent = z.object({
+  name: textField({ min: 1, max: PLACE_LIMITS.name }),
+  category: z.enum(PLACE_CATEGORIES, "분류를 골라 주세요"),
+  address: addressField,
+  lat: latitudeField,
+  lng: longitudeField,
+  phone: phoneField,
+  hours_text: textField({ max: PLACE_LIMITS.hours_text, multiline: true }),
+  korean_spoken: z.boolean(),
+  description: textField({ max: PLACE_LIMITS.description, multiline: true }),
+  photo_urls: photoUrlsField,
+});
+export type PlaceContent = z.output<typeof placeContent>;
+
+export const listPlaces = endpoint({
+  method: "GET",
+  url: "/places",
+  summary: "List or search verified places, newest first",
+  access: "anyone",
+  query: pageQuery.extend({
+    q: searchField.optional(),
+    category: z.enum(PLACE_CATEGORIES).optional(),
+    korean_spoken: z.literal("true").optional(),
+    bbox: boxField.optional(),
+  }),
+  reply: pageOf(placeSummarySchema),
+});
+export type PlaceFilters = Omit<z.input<typeof listPlaces.query>, "bbox" | "cursor">;
+
+export const listMyPlaces = endpoint({
+  method: "GET",
+  url: "/me/places",
+  summary: "List the places that I registered, whatever their status",
+  query: pageQuery,
+  reply: pageOf(placeSchema),
+});
+
+export const getPlace = endpoint({
+  method: "GET",
+  url: "/places/:id",
+  summary: "Read a place",
+  access: "anyone",
+  params: idParams,
+  reply: placeSchema,
+});
+
+export const createPlace = endpoint({
+  method: "POST",
+  url: "/places",
+  summary: "Register a place, as pending. Without lat and lng, its address is geocoded",
+  access: "publisher",
+  body: placeContent
+    .partial()
+    .extend(placeContent.pick({ name: true, category: true, address: true }).shape)
+    .extend({ id: idField.optional() })
+    .check(hasWholePin),
+  reply: placeSchema,
+  creates: true,
+});
+
+export const updatePlace = endpoint({
+  method: "PATCH",
+  url: "/places/:id",
+  summary: "Edit my place. A new address without lat and lng is geocoded",
+  access: "publisher",
+  params: idParams,
+  body: placeContent.partial().check(hasWholePin),
+  reply: placeSchema,
+});
+
+export const deletePlace = endpoint({
+  method: "DELETE",
+  url: "/places/:id",
+  summary: "Delete my place",
+  params: idParams,
+});
+
+export const setPlaceStatus = endpoint({
+  method: "PUT",
+  url: "/places/:id/status",
+  summary: "Verify, reject or hide a place. Verifying a hidden place restores it",
+  access: "moderator",
+  params: idParams,
+  body: z.object({
+    status: z.enum(PLACE_STATUSES).exclude(["pending"]),
+    reason: textField({ max: PLACE_LIMITS.reason, multiline: true }).optional(),
+    /** The revision that the moderator read. A place edited since is refused with `wrong_state`. */
+    revision: z.int32().optional(),
+  }),
+  reply: placeSchema,
+});
