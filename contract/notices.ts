@@ -1,0 +1,60 @@
+import { z } from "zod";
+
+import { endpoint } from "./endpoint";
+import { idField, instantField } from "./fields";
+import { pageOf, pageQuery } from "./paging";
+
+export const NOTICE_KINDS = [
+  "keyword",
+  "comment",
+  "reply",
+  "answer_selected",
+  "post_hidden",
+  "comment_hidden",
+  "place_verified",
+  "place_rejected",
+  "place_hidden",
+  "place_restored",
+] as const;
+export type NoticeKind = (typeof NOTICE_KINDS)[number];
+
+/** Counting stops here, and the badge shows 99+. */
+export const MAX_UNREAD_COUNT = 100;
+
+const noticeSchema = z.object({
+  id: z.string(),
+  kind: z.enum(NOTICE_KINDS),
+  /** What happened, in Korean. */
+  headline: z.string(),
+  /** The post's title or the place's name. */
+  subject: z.string(),
+  /** The start of the comment, if the notice is about one. */
+  quote: z.string().nullable(),
+  post_id: z.string().nullable(),
+  place_id: z.string().nullable(),
+  read: z.boolean(),
+  created_at: instantField,
+});
+export type Notice = z.input<typeof noticeSchema>;
+
+export const listNotices = endpoint({
+  method: "GET",
+  url: "/notices",
+  summary: "List my inbox, newest first",
+  query: pageQuery,
+  reply: pageOf(noticeSchema),
+});
+
+export const countUnreadNotices = endpoint({
+  method: "GET",
+  url: "/notices/unread",
+  summary: `Count my unread notices, up to ${MAX_UNREAD_COUNT}`,
+  reply: z.object({ count: z.number() }),
+});
+
+export const markNoticesRead = endpoint({
+  method: "POST",
+  url: "/notices/read",
+  summary: "Mark my notices as read: those about one post or place, or else all",
+  body: z.object({ post_id: idField.optional(), place_id: idField.optional() }),
+});

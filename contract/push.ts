@@ -1,0 +1,27 @@
+import { z } from "zod";
+
+import { endpoint } from "./endpoint";
+import { idField } from "./fields";
+
+export const PUSH_PLATFORMS = ["ios", "android"] as const;
+
+/** The Android channel that the app creates and every push names. */
+export const PUSH_CHANNEL = "notices";
+
+/** What a push carries beside its text: the thing that a tap opens. */
+export const pushPayload = z.union([z.object({ postId: idField }), z.object({ placeId: idField })]);
+export type PushPayload = z.infer<typeof pushPayload>;
+
+/** A native APNs or FCM token. The relay puts the former in a URL, hence the narrow alphabet. */
+export const pushAddress = z.object({
+  token: z.string().regex(/^[\w:-]{1,1024}$/),
+  platform: z.enum(PUSH_PLATFORMS),
+});
+export type PushAddress = z.infer<typeof pushAddress>;
+
+export const setPushToken = endpoint({
+  method: "PUT",
+  url: "/me/push-token",
+  summary: "Send my pushes to this device while this session lasts",
+  body: pushAddress,
+});
