@@ -1,0 +1,74 @@
+import { z } from "zod";
+
+import { endpoint } from "./endpoint";
+import { idField, idParams, instantField, textField } from "./fields";
+import { pageOf, pageQuery } from "./paging";
+import { authorFields } from "./posts";
+
+export const COMMENT_LIMIT = 2000;
+
+export const commentText = z.object({
+  body: textField({ min: 1, max: COMMENT_LIMIT, multiline: true }),
+});
+
+const commentSchema = z.object({
+  id: z.string(),
+  post_id: z.string(),
+  /** The comment that starts this reply's thread. */
+  parent_id: z.string().nullable(),
+  ...authorFields,
+  /** Null when it is deleted, or a secret that is not for this reader. */
+  body: z.string().nullable(),
+  secret: z.boolean(),
+  /** It is gone for this reader, and is listed only to hold its replies. */
+  deleted: z.boolean(),
+  /** A moderator hid it. Only its writer is told so. */
+  hidden: z.boolean(),
+  hidden_reason: z.string().nullable(),
+  created_at: instantField,
+  updated_at: instantField,
+});
+export type Comment = z.input<typeof commentSchema>;
+
+export const listComments = endpoint({
+  method: "GET",
+  url: "/posts/:id/comments",
+  summary: "List a post's comments: the selected answer, then each thread, oldest first",
+  access: "anyone",
+  params: idParams,
+  query: pageQuery,
+  reply: pageOf(commentSchema),
+});
+
+export const createComment = endpoint({
+  method: "POST",
+  url: "/posts/:id/comments",
+  summary: "Answer, comment or reply",
+  access: "publisher",
+  creates: true,
+  params: idParams,
+  body: commentText.extend({
+    id: idField.optional(),
+    secret: z.boolean().optional(),
+    /** The comment replied to. A reply to a reply joins the same thread. */
+    parent_id: idField.nullish(),
+  }),
+  reply: commentSchema,
+});
+
+export const updateComment = endpoint({
+  method: "PATCH",
+  url: "/comments/:id",
+  summary: "Edit the text of my comment",
+  access: "publisher",
+  params: idParams,
+  body: commentText,
+  reply: commentSchema,
+});
+
+export const deleteComment = endpoint({
+  method: "DELETE",
+  url: "/comments/:id",
+  summary: "Delete my comment",
+  params: idParams,
+});

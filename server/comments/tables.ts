@@ -1,0 +1,53 @@
+import { sql } from "drizzle-orm";
+import {
+  type AnyPgColumn,
+  bigint,
+  boolean,
+  index,
+  integer,
+  pgTable,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
+
+import { CONTENT_STATUSES } from "@/contract/posts";
+import { users } from "@/server/accounts/tables";
+import { instant, sequence } from "@/server/database/columns";
+import { posts } from "@/server/posts/tables";
+
+/** A deleted comment keeps its row, emptied, since replies and cursors point at it. */
+export const comments = pgTable(
+  "comments",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    seq: sequence().unique(),
+    post_id: uuid()
+      .notNull()
+      .references(() => posts.id, { onDelete: "cascade" }),
+    author_id: uuid().references(() => users.id, { onDelete: "set null" }),
+    /** For a reply: the comment that starts its thread, and that comment's `seq`. */
+    parent_id: uuid().references((): AnyPgColumn => comments.id, { onDelete: "cascade" }),
+    parent_seq: bigint({ mode: "number" }),
+    /** For a reply: the member whom it answers, who may read it if it is secret. */
+    addressee_id: uuid().references(() => users.id, { onDelete: "set null" }),
+    body: text().notNull(),
+    secret: boolean().notNull().default(false),
+    status: text({ enum: CONTENT_STATUSES }).notNull().default("visible"),
+    hidden_reason: text(),
+    /** Rises when the text changes, so that a member may report it anew. */
+    revision: integer().notNull().default(1),
+    created_at: instant().notNull(),
+    updated_at: instant().notNull(),
+  },
+  (comment) => [
+    index("comments_thread_order_index").on(
+      comment.post_id,
+      sql`coalesce(${comment.parent_seq}, ${comment.seq})`,
+      comment.seq,
+    ),
+    index().on(comment.parent_id),
+    index().on(comment.author_id),
+    index().on(comment.addressee_id),
+  ],
+);
+export type CommentRow = typeof comments.$inferSelect;
