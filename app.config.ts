@@ -30,6 +30,14 @@ const config: ExpoConfig = {
   },
   plugins: [
     ["expo-router", { sitemap: false }],
+    [
+      "expo-image-picker",
+      {
+        photosPermission: "글이나 장소에 올릴 사진을 고를 때 사용해요.",
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-splash-screen",

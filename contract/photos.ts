@@ -4,20 +4,26 @@ import { endpoint } from "./endpoint";
 import { idParams } from "./fields";
 
 export const PHOTO_LIMIT = 5;
+export const TOO_MANY_PHOTOS = `사진은 ${PHOTO_LIMIT}장까지 올릴 수 있어요`;
 /** The longer side of a stored photo, in pixels. */
 export const PHOTO_EDGE = 1600;
 export const PHOTO_FIELD = "photo";
 
 const PHOTO_URL = /^\/photos\/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
-const BAD_PHOTO = "사진을 다시 올려 주세요";
 
 /** A photo's URL is a path on our server, so it outlives a change of the server's address. */
-export const photoUrlField = z.string(BAD_PHOTO).regex(PHOTO_URL, BAD_PHOTO);
+export function isPhotoUrl(text: string): boolean {
+  return PHOTO_URL.test(text);
+}
 
-/** The photos of a post or place, in the order shown. */
+/**
+ * The photos of a post or place, in the order shown. In a form, a photo's address on the phone
+ * holds its place until it is uploaded, and so keeps the form from being sent.
+ */
 export const photoUrlsField = z
-  .array(photoUrlField)
-  .max(PHOTO_LIMIT, `사진은 ${PHOTO_LIMIT}장까지 올릴 수 있어요`)
+  .array(z.string())
+  .max(PHOTO_LIMIT, TOO_MANY_PHOTOS)
+  .refine((urls) => urls.every(isPhotoUrl), "아직 올라가지 않은 사진이 있어요")
   .overwrite((urls) => [...new Set(urls)]);
 
 export function thumbnailUrl(photoUrl: string): string {

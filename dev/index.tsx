@@ -6,6 +6,7 @@ import { networkMonitor } from "@/device/networkMonitor";
 import { Root } from "@/Root";
 import type { Device } from "@/services/device";
 
+import { browserPhotoPicker } from "./standIns/browserPhotoPicker";
 import { BrowserTabBar } from "./standIns/BrowserTabBar";
 import { browserTokenStore } from "./standIns/browserTokenStore";
 
@@ -18,6 +19,7 @@ const browser: Device = {
   TabBar: BrowserTabBar,
   tokenStore: browserTokenStore,
   network: networkMonitor,
+  photoPicker: browserPhotoPicker,
 };
 
 registerRootComponent(() => <Root device={browser} />);

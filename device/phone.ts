@@ -3,6 +3,7 @@ import type { Device } from "@/services/device";
 import { readBuildSettings } from "./buildSettings";
 import { NativeTabBar } from "./NativeTabBar";
 import { networkMonitor } from "./networkMonitor";
+import { photoPicker } from "./photoPicker";
 import { secureTokenStore } from "./secureTokenStore";
 import { startSentry } from "./sentry";
 
@@ -15,5 +16,6 @@ export function createPhone(): Device {
     TabBar: NativeTabBar,
     tokenStore: secureTokenStore,
     network: networkMonitor,
+    photoPicker,
   };
 }

@@ -1,5 +1,7 @@
 import type { ComponentType } from "react";
 
+import type { PhotoPicker } from "./photoPicker";
+
 /** "active" holds the session's token; "ended" those that the server has yet to hear the end of. */
 export type TokenSlot = "active" | "ended";
 
@@ -24,4 +26,5 @@ export interface Device {
   tokenStore: TokenStore;
   crashReporter: CrashReporter;
   network: NetworkMonitor;
+  photoPicker: PhotoPicker;
 }

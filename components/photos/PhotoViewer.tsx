@@ -1,0 +1,91 @@
+import { Stack } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { type ReactElement, type ReactNode, useRef, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { fitContainer, Gallery, type GalleryRefType } from "react-native-zoom-toolkit";
+
+import { AppText } from "@/components/ui/AppText";
+import { IconButton } from "@/components/ui/IconButton";
+import { Inline } from "@/components/ui/Inline";
+import { PALETTES } from "@/constants/palette";
+import { GAP, RADIUS } from "@/constants/spacing";
+import { useGoBack } from "@/hooks/useGoBack";
+
+import { Photo } from "./Photo";
+
+/** The frame takes the photo's own shape, since a zoomed photo pans as far as its frame reaches. */
+function FittedPhoto({ url }: { url: string }): ReactNode {
+  const [aspectRatio, setAspectRatio] = useState(1);
+  return (
+    <Photo
+      address={url}
+      onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+      style={fitContainer(aspectRatio, useWindowDimensions())}
+    />
+  );
+}
+
+function renderPhoto(url: string): ReactElement {
+  return <FittedPhoto url={url} />;
+}
+
+/** Photos on the whole screen: swipe to page, pinch or tap twice to zoom, swipe down to leave. */
+export function PhotoViewer({ urls, start }: { urls: string[]; start: number }): ReactNode {
+  const goBack = useGoBack();
+  const { top, bottom } = useSafeAreaInsets();
+  const gallery = useRef<GalleryRefType>(null);
+  const [index, setIndex] = useState(start);
+
+  return (
+    <View style={styles.viewer}>
+      {/* The system's swipe back would take the swipe to the previous photo. */}
+      <Stack.Screen options={{ title: "사진", headerShown: false, gestureEnabled: false }} />
+      <StatusBar style="light" />
+      <Gallery
+        ref={gallery}
+        data={urls}
+        initialIndex={start}
+        gap={GAP.lg}
+        renderItem={renderPhoto}
+        onIndexChange={setIndex}
+        onSwipe={(direction) => direction === "down" && goBack()}
+      />
+      <View style={[styles.close, { top: top + GAP.sm }]}>
+        <IconButton icon="close" label="닫기" ink="onSolid" ground="toast" onPress={goBack} />
+      </View>
+      {urls.length > 1 && (
+        <Inline style={[styles.pager, { bottom: bottom + GAP.lg }]}>
+          <IconButton
+            icon="left"
+            label="이전 사진"
+            ink="onSolid"
+            disabled={index === 0}
+            onPress={() => gallery.current?.setIndex(index - 1)}
+          />
+          <AppText variant="label" ink="onSolid" bold aria-live="polite">
+            {index + 1} / {urls.length}
+          </AppText>
+          <IconButton
+            icon="forward"
+            label="다음 사진"
+            ink="onSolid"
+            disabled={index === urls.length - 1}
+            onPress={() => gallery.current?.setIndex(index + 1)}
+          />
+        </Inline>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1, backgroundColor: PALETTES.dark.page },
+  close: { position: "absolute", left: GAP.lg },
+  pager: {
+    position: "absolute",
+    alignSelf: "center",
+    borderRadius: RADIUS.capsule,
+    backgroundColor: PALETTES.dark.toast,
+  },
+});

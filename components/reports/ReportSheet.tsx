@@ -1,0 +1,45 @@
+import type { ReactNode } from "react";
+
+import { FAULTS, TARGET_LABELS } from "@/constants/reasons";
+import { createReport, type TargetType } from "@/contract/reports";
+import { useApiMutation } from "@/hooks/useApiMutation";
+import { showToast } from "@/stores/dialogs";
+
+import { ReasonSheet } from "./ReasonSheet";
+
+interface ReportSheetProps {
+  targetType: TargetType;
+  targetId: string;
+  /** Runs once the report is in, before `onClose`. */
+  onReported?(): void;
+  onClose(): void;
+}
+
+/** For a member: open it through `useMemberGate`. */
+export function ReportSheet({
+  targetType,
+  targetId,
+  onReported,
+  onClose,
+}: ReportSheetProps): ReactNode {
+  const report = useApiMutation(createReport, {
+    quiet: true,
+    onSuccess() {
+      showToast("신고했어요. 운영진이 확인할게요");
+      onReported?.();
+    },
+  });
+  return (
+    <ReasonSheet
+      title={`${TARGET_LABELS[targetType]} 신고`}
+      note="누가 신고했는지는 상대에게 알리지 않아요."
+      reasons={FAULTS[targetType]}
+      submitLabel="신고하기"
+      draftKey={`report.${targetId}`}
+      onSubmit={(reason) =>
+        report.mutateAsync({ body: { target_type: targetType, target_id: targetId, reason } })
+      }
+      onClose={onClose}
+    />
+  );
+}

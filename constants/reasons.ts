@@ -1,0 +1,27 @@
+import type { TargetType } from "@/contract/reports";
+
+export const TARGET_LABELS: Record<TargetType, string> = {
+  post: "글",
+  comment: "댓글",
+  place: "장소",
+};
+
+const TEXT_FAULTS = [
+  "스팸이나 광고예요",
+  "욕설이나 혐오 표현이 있어요",
+  "사기가 의심돼요",
+  "음란하거나 불법인 내용이에요",
+  "개인정보가 드러나 있어요",
+];
+
+/** The common reasons to report or hide something. */
+export const FAULTS: Record<TargetType, readonly string[]> = {
+  post: TEXT_FAULTS,
+  comment: TEXT_FAULTS,
+  place: [
+    "폐업했거나 없는 곳이에요",
+    "주소나 전화번호가 달라요",
+    "이미 등록된 곳이에요",
+    "부적절한 사진이나 설명이 있어요",
+  ],
+};

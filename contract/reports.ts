@@ -1,0 +1,24 @@
+import { z } from "zod";
+
+import { endpoint } from "./endpoint";
+import { idField, instantField, textField } from "./fields";
+
+export const TARGET_TYPES = ["post", "comment", "place"] as const;
+export type TargetType = (typeof TARGET_TYPES)[number];
+
+export const REASON_LIMIT = 200;
+export const reasonField = textField({ min: 1, max: REASON_LIMIT });
+
+/** Names what is reported or moderated. */
+export const targetSchema = z.object({ target_type: z.enum(TARGET_TYPES), target_id: idField });
+export type TargetRef = z.infer<typeof targetSchema>;
+
+export const createReport = endpoint({
+  method: "POST",
+  url: "/reports",
+  summary: "Report a post, comment or place",
+  access: "publisher",
+  body: targetSchema.extend({ reason: reasonField }),
+  reply: targetSchema.extend({ id: z.string(), reason: z.string(), created_at: instantField }),
+  creates: true,
+});
