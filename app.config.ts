@@ -38,6 +38,15 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: "내 주변 장소를 찾고 거리를 재는 데 위치를 사용해요.",
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-splash-screen",

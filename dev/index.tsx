@@ -2,6 +2,7 @@ import "@expo/metro-runtime";
 
 import { registerRootComponent } from "expo";
 
+import { locator } from "@/device/locator";
 import { networkMonitor } from "@/device/networkMonitor";
 import { Root } from "@/Root";
 import type { Device } from "@/services/device";
@@ -19,6 +20,7 @@ const browser: Device = {
   TabBar: BrowserTabBar,
   tokenStore: browserTokenStore,
   network: networkMonitor,
+  locator,
   photoPicker: browserPhotoPicker,
 };
 

@@ -1,6 +1,7 @@
 import type { Device } from "@/services/device";
 
 import { readBuildSettings } from "./buildSettings";
+import { locator } from "./locator";
 import { NativeTabBar } from "./NativeTabBar";
 import { networkMonitor } from "./networkMonitor";
 import { photoPicker } from "./photoPicker";
@@ -16,6 +17,7 @@ export function createPhone(): Device {
     TabBar: NativeTabBar,
     tokenStore: secureTokenStore,
     network: networkMonitor,
+    locator,
     photoPicker,
   };
 }

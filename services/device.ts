@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 
+import type { Locator } from "./location";
 import type { PhotoPicker } from "./photoPicker";
 
 /** "active" holds the session's token; "ended" those that the server has yet to hear the end of. */
@@ -26,5 +27,6 @@ export interface Device {
   tokenStore: TokenStore;
   crashReporter: CrashReporter;
   network: NetworkMonitor;
+  locator: Locator;
   photoPicker: PhotoPicker;
 }

@@ -13,6 +13,7 @@ const ALLOWANCES = {
   codesForEmailFromNetwork: { points: 5, duration: HOUR },
   codesForEmail: { points: 30, duration: 24 * HOUR },
   codesFromNetwork: { points: 300, duration: HOUR },
+  searchesFromNetwork: { points: 120, duration: HOUR },
   posts: { points: 30, duration: HOUR },
   comments: { points: 120, duration: HOUR },
   reports: { points: 30, duration: HOUR },

@@ -4,12 +4,13 @@ import { boolean, doublePrecision, index, integer, pgTable, text, uuid } from "d
 import { PLACE_CATEGORIES, PLACE_STATUSES } from "@/contract/places";
 import { users } from "@/server/accounts/tables";
 import { instant, sequence } from "@/server/database/columns";
+import { searchTable } from "@/server/search/searchTable";
 
 export const places = pgTable(
   "places",
   {
     id: uuid().primaryKey().defaultRandom(),
-    seq: sequence(),
+    seq: sequence().unique(),
     owner_id: uuid().references(() => users.id, { onDelete: "set null" }),
     name: text().notNull(),
     category: text({ enum: PLACE_CATEGORIES }).notNull(),
@@ -39,3 +40,5 @@ export const places = pgTable(
   ],
 );
 export type PlaceRecord = typeof places.$inferSelect;
+
+export const placeSearchEntries = searchTable("place_search", places.seq);
