@@ -47,6 +47,10 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
+    [
+      "expo-audio",
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-splash-screen",

@@ -2,11 +2,13 @@ import "@expo/metro-runtime";
 
 import { registerRootComponent } from "expo";
 
+import { createClipPlayer } from "@/device/clipPlayer";
 import { locator } from "@/device/locator";
 import { networkMonitor } from "@/device/networkMonitor";
 import { Root } from "@/Root";
 import type { Device } from "@/services/device";
 
+import { ignoreMediaRejections } from "./mediaRejections";
 import { browserPhotoPicker } from "./standIns/browserPhotoPicker";
 import { BrowserTabBar } from "./standIns/BrowserTabBar";
 import { browserTokenStore } from "./standIns/browserTokenStore";
@@ -20,8 +22,10 @@ const browser: Device = {
   TabBar: BrowserTabBar,
   tokenStore: browserTokenStore,
   network: networkMonitor,
+  clipPlayer: createClipPlayer(),
   locator,
   photoPicker: browserPhotoPicker,
 };
 
+ignoreMediaRejections();
 registerRootComponent(() => <Root device={browser} />);

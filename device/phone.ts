@@ -1,6 +1,7 @@
 import type { Device } from "@/services/device";
 
 import { readBuildSettings } from "./buildSettings";
+import { createClipPlayer } from "./clipPlayer";
 import { locator } from "./locator";
 import { NativeTabBar } from "./NativeTabBar";
 import { networkMonitor } from "./networkMonitor";
@@ -17,6 +18,7 @@ export function createPhone(): Device {
     TabBar: NativeTabBar,
     tokenStore: secureTokenStore,
     network: networkMonitor,
+    clipPlayer: createClipPlayer(),
     locator,
     photoPicker,
   };

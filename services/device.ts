@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 
+import type { ClipPlayer } from "./clipPlayer";
 import type { Locator } from "./location";
 import type { PhotoPicker } from "./photoPicker";
 
@@ -27,6 +28,7 @@ export interface Device {
   tokenStore: TokenStore;
   crashReporter: CrashReporter;
   network: NetworkMonitor;
+  clipPlayer: ClipPlayer;
   locator: Locator;
   photoPicker: PhotoPicker;
 }

@@ -1,8 +1,9 @@
 import { useAccountStore } from "./account";
 import { useDraftStore } from "./drafts";
 import type { FaultListener, Persistence } from "./persisted";
+import { useReadingStore } from "./reading";
 
-const PERSISTED_STORES: Persistence[] = [useAccountStore, useDraftStore];
+const PERSISTED_STORES: Persistence[] = [useAccountStore, useDraftStore, useReadingStore];
 
 export async function loadStores(onFault: FaultListener): Promise<void> {
   await Promise.all(PERSISTED_STORES.map((store) => store.load(onFault)));

@@ -10,6 +10,16 @@ jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );
 jest.mock("@sentry/react-native", () => ({ init: jest.fn(), captureException: jest.fn() }));
+jest.mock("expo-audio", () => ({
+  setAudioModeAsync: jest.fn(async () => undefined),
+  createAudioPlayer: jest.fn(() => ({
+    addListener: jest.fn(),
+    replace: jest.fn(),
+    setPlaybackRate: jest.fn(),
+    play: jest.fn(),
+    pause: jest.fn(),
+  })),
+}));
 jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 jest.mock("@/device/buildSettings", () => ({
   readBuildSettings: () => ({ apiUrl: "http://127.0.0.1:0" }),

@@ -1,0 +1,35 @@
+import { type ReactNode, useMemo } from "react";
+
+import { PhraseHeading } from "@/components/learn/PhraseHeading";
+import { UtteranceRow } from "@/components/learn/UtteranceRow";
+import { GroupedList } from "@/components/ui/GroupedList";
+import { Screen } from "@/components/ui/Screen";
+import { phraseOfDay, PHRASES } from "@/content/learning/phrases";
+import { addDays } from "@/contract/japanTime";
+import { useToday } from "@/hooks/useToday";
+import { formatDay, joinDetails } from "@/services/format";
+
+export default function PhraseArchive(): ReactNode {
+  const today = useToday();
+  // One turn of the cycle: earlier days would only repeat it.
+  const days = useMemo(
+    () =>
+      PHRASES.map((_, daysAgo) => {
+        const date = addDays(today, -daysAgo);
+        return { ...phraseOfDay(date), date };
+      }),
+    [today],
+  );
+  return (
+    <Screen title="지난 한마디">
+      <GroupedList
+        items={days}
+        renderRow={(phrase) => {
+          const title = joinDetails(phrase.date === today && "오늘", formatDay(phrase.date));
+          const header = <PhraseHeading title={title} phrase={phrase} />;
+          return <UtteranceRow utterance={phrase} header={header} note={phrase.note} />;
+        }}
+      />
+    </Screen>
+  );
+}

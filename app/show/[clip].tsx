@@ -1,0 +1,58 @@
+import { useLocalSearchParams } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import MissingScreen from "@/app/+not-found";
+import { HangulLine } from "@/components/learn/HangulLine";
+import { PlayButton } from "@/components/learn/PlayButton";
+import { RubyText } from "@/components/learn/RubyText";
+import { AppText } from "@/components/ui/AppText";
+import { IconButton } from "@/components/ui/IconButton";
+import { Inline } from "@/components/ui/Inline";
+import { Screen } from "@/components/ui/Screen";
+import { ScrollBody } from "@/components/ui/ScrollBody";
+import { Surface } from "@/components/ui/Surface";
+import { GAP } from "@/constants/spacing";
+import { UTTERANCES } from "@/content/learning/utterances";
+import { clipNameOf } from "@/services/study/clipName";
+
+/** One sentence, large enough to be read across a counter. */
+export default function ShowToClerk(): ReactNode {
+  const { clip } = useLocalSearchParams();
+  const [isFlipped, setIsFlipped] = useState(false);
+  const utterance = UTTERANCES.find((candidate) => clipNameOf(candidate) === clip);
+  if (!utterance) return <MissingScreen />;
+  return (
+    <Screen
+      title="보여 주기"
+      actions={
+        <IconButton
+          icon="swap"
+          label={isFlipped ? "내 쪽으로 돌리기" : "상대 쪽으로 돌리기"}
+          onPress={() => setIsFlipped(!isFlipped)}
+        />
+      }
+      footer={
+        <Inline gap={GAP.sm}>
+          <PlayButton utterance={utterance} wide />
+          <PlayButton utterance={utterance} wide slow />
+        </Inline>
+      }
+    >
+      <ScrollBody>
+        <Surface style={[styles.sign, isFlipped && styles.flipped]}>
+          <RubyText ja={utterance.ja} reading={utterance.reading} size={40} bold />
+        </Surface>
+        <HangulLine spoken={utterance.spoken} variant="label" centered />
+        <AppText variant="heading" centered>
+          {utterance.ko}
+        </AppText>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  sign: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
+  flipped: { transform: [{ rotate: "180deg" }] },
+});
