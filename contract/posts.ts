@@ -3,6 +3,7 @@ import { z } from "zod";
 import { endpoint } from "./endpoint";
 import { idField, idParams, instantField, readAmount, searchField, textField } from "./fields";
 import { pageOf, pageQuery } from "./paging";
+import { photoUrlsField } from "./photos";
 
 export const BOARDS = ["qa", "trade", "job", "meetup"] as const;
 export type Board = (typeof BOARDS)[number];
@@ -26,7 +27,7 @@ const priceField = z
 const common = {
   title: textField({ min: 2, max: TITLE_LIMIT }),
   body: textField({ min: 1, max: BODY_LIMIT, multiline: true }),
-  photo_urls: z.array(z.string().max(200)).max(5).optional(),
+  photo_urls: photoUrlsField.optional(),
 };
 const trade = { price_yen: priceField };
 const job = { wage_text: textField({ min: 1, max: 60 }) };

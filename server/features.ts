@@ -1,5 +1,14 @@
 import { accountRoutes } from "./accounts/routes";
+import { blockRoutes } from "./blocks/routes";
+import { commentRoutes } from "./comments/routes";
 import type { Feature } from "./context";
 import { healthRoutes } from "./health/routes";
+import { postRoutes } from "./posts/routes";
 
-export const FEATURES: Feature[] = [healthRoutes, accountRoutes];
+export const FEATURES: Feature[] = [
+  healthRoutes,
+  accountRoutes,
+  postRoutes,
+  commentRoutes,
+  blockRoutes,
+];

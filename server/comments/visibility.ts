@@ -1,4 +1,4 @@
-import { type SQL, sql } from "drizzle-orm";
+import { type Column, type SQL, sql } from "drizzle-orm";
 
 import { hasBlocked, type MemberId } from "@/server/blocks/visibility";
 import { posts } from "@/server/posts/tables";
@@ -7,10 +7,12 @@ import { mayOpenPost } from "@/server/posts/visibility";
 import { comments } from "./tables";
 
 /** The comment is there for the reader, if only as "a secret comment". A hidden one is for its writer. */
-export function isCommentPresentFor(reader: MemberId): SQL<boolean> {
-  const isOwn = sql`(${comments.author_id} = ${reader}) is true`;
-  const stands = sql`${comments.status} = 'visible' or (${comments.status} = 'hidden' and ${isOwn})`;
-  return sql`((${stands}) and not ${hasBlocked(reader, comments.author_id)})`;
+export function isCommentPresentFor(
+  reader: MemberId,
+  { status, author_id }: Record<"status" | "author_id", Column> = comments,
+): SQL<boolean> {
+  const isOwnHidden = sql`${status} = 'hidden' and (${author_id} = ${reader}) is true`;
+  return sql`((${status} = 'visible' or ${isOwnHidden}) and not ${hasBlocked(reader, author_id)})`;
 }
 
 /** The reader may see the comment's text and writer. The query must join the comment's post. */

@@ -1,0 +1,44 @@
+import { and, desc, eq, isNull, lt } from "drizzle-orm";
+
+import { blockMember, listBlocks, unblockMember } from "@/contract/blocks";
+import { users } from "@/server/accounts/tables";
+import type { Context } from "@/server/context";
+import { ROWS_TO_FETCH, toPage } from "@/server/http/paging";
+import { Refusal } from "@/server/http/refusal";
+
+import { blocks } from "./tables";
+import { isBlockBy } from "./visibility";
+
+const hasNotLeft = isNull(users.deletion_requested_at);
+
+export function blockRoutes({ route, db, clock }: Context): void {
+  route(listBlocks, ({ query: { cursor = Number.MAX_SAFE_INTEGER }, member }) =>
+    db
+      .select({
+        id: users.id,
+        nickname: users.nickname,
+        seq: blocks.seq,
+        created_at: blocks.created_at,
+      })
+      .from(blocks)
+      .innerJoin(users, eq(users.id, blocks.blocked_id))
+      .where(and(eq(blocks.blocker_id, member.id), lt(blocks.seq, cursor), hasNotLeft))
+      .orderBy(desc(blocks.seq))
+      .limit(ROWS_TO_FETCH)
+      .then(toPage),
+  );
+
+  route(blockMember, async ({ params: { id }, member }) => {
+    if (id === member.id) throw new Refusal("forbidden");
+    if (!(await db.$count(users, and(eq(users.id, id), hasNotLeft))))
+      throw new Refusal("not_found");
+    await db
+      .insert(blocks)
+      .values({ blocker_id: member.id, blocked_id: id, created_at: clock.now() })
+      .onConflictDoNothing();
+  });
+
+  route(unblockMember, async ({ params: { id }, member }) => {
+    await db.delete(blocks).where(isBlockBy(member.id, id));
+  });
+}

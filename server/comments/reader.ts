@@ -1,0 +1,105 @@
+import { and, eq, exists, isNull, not, or, type SQL, sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+import type { z } from "zod";
+
+import type { createComment } from "@/contract/comments";
+import type { Page } from "@/contract/paging";
+import { users } from "@/server/accounts/tables";
+import type { Database } from "@/server/database/connection";
+import { PAGE_LIMIT, toPage } from "@/server/http/paging";
+import { Refusal } from "@/server/http/refusal";
+import { posts } from "@/server/posts/tables";
+import { mayOpenPost } from "@/server/posts/visibility";
+
+import { comments } from "./tables";
+import { isCommentPresentFor, mayReadComment } from "./visibility";
+
+type Shown = z.output<typeof createComment.reply>;
+
+interface CommentReader {
+  list(postId: string, reader: string | null, cursor?: number): Promise<Page<Shown>>;
+  open(id: string, reader: string): Promise<Shown>;
+}
+
+const theReader = sql.placeholder("reader");
+const theId = sql.placeholder("id");
+const isPresent = isCommentPresentFor(theReader);
+const isReadable = mayReadComment(theReader);
+
+/** What the reader may not see never leaves the database. */
+const SHOWN = {
+  id: comments.id,
+  seq: comments.seq,
+  post_id: comments.post_id,
+  parent_id: comments.parent_id,
+  author_id: users.id,
+  author_nickname: users.nickname,
+  body: sql<string | null>`case when ${isReadable} then ${comments.body} end`,
+  secret: comments.secret,
+  deleted: not(isPresent).mapWith(Boolean),
+  hidden: sql<boolean>`${comments.status} = 'hidden' and ${isPresent}`,
+  hidden_reason: sql<string | null>`
+    case when ${comments.author_id} = ${theReader} then ${comments.hidden_reason} end`,
+  created_at: comments.created_at,
+  updated_at: comments.updated_at,
+};
+
+const THREAD_ORDER = sql`coalesce(${comments.parent_seq}, ${comments.seq}), ${comments.seq}`;
+const theCursor = sql`${sql.placeholder("cursor")}::bigint`;
+const followsCursor = sql`(${THREAD_ORDER}) > (
+  coalesce((select parent_seq from ${comments} where seq = ${theCursor}), ${theCursor}), ${theCursor})`;
+
+export function createCommentReader(db: Database): CommentReader {
+  // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
+  const shown = (...conditions: (SQL | undefined)[]) =>
+    db
+      .select(SHOWN)
+      .from(comments)
+      .innerJoin(posts, eq(posts.id, comments.post_id))
+      .leftJoin(
+        users,
+        and(eq(users.id, comments.author_id), isNull(users.deletion_requested_at), isReadable),
+      )
+      .where(and(...conditions));
+
+  const reply = alias(comments, "reply");
+  const holdsReplies = exists(
+    db
+      .select({ id: reply.id })
+      .from(reply)
+      .where(and(eq(reply.parent_id, comments.id), isCommentPresentFor(theReader, reply))),
+  );
+  const unselected = shown(
+    eq(comments.post_id, theId),
+    followsCursor,
+    sql`${comments.id} is distinct from ${posts.accepted_answer_id}`,
+    or(isPresent, holdsReplies),
+  )
+    .orderBy(THREAD_ORDER)
+    .limit(PAGE_LIMIT)
+    .prepare("comments_of_post");
+  const byId = shown(eq(comments.id, theId), isReadable).prepare("comment_by_id");
+  const postById = db
+    .select({ answerId: posts.accepted_answer_id })
+    .from(posts)
+    .where(and(eq(posts.id, theId), mayOpenPost(theReader)))
+    .prepare("post_of_comments");
+
+  return {
+    async list(id, reader, cursor = 0) {
+      const [post] = await postById.execute({ id, reader });
+      if (!post) throw new Refusal("not_found");
+      const [selected, others] = await Promise.all([
+        post.answerId && cursor === 0 ? byId.execute({ id: post.answerId, reader }) : [],
+        unselected.execute({ id, reader, cursor }).then(toPage),
+      ]);
+      return { ...others, items: [...selected, ...others.items] };
+    },
+
+    async open(id, reader) {
+      const [comment] = await byId.execute({ id, reader });
+      if (!comment) throw new Refusal("not_found");
+      return comment;
+    },
+  };
+}

@@ -1,0 +1,83 @@
+import { eq } from "drizzle-orm";
+import type { z } from "zod";
+
+import type { createComment } from "@/contract/comments";
+import { blocks } from "@/server/blocks/tables";
+import { isBlockBy } from "@/server/blocks/visibility";
+import type { Database } from "@/server/database/connection";
+import { Refusal } from "@/server/http/refusal";
+import { notify } from "@/server/notices/notify";
+import { lockPost } from "@/server/posts/lock";
+import { type PostRow, posts } from "@/server/posts/tables";
+
+import { findLiveComment } from "./liveComment";
+import { type CommentRow, comments } from "./tables";
+
+type NewComment = z.output<typeof createComment.body> &
+  Record<"id" | "post_id" | "author_id", string>;
+
+const ANSWERS_ARE_PLAIN = "질문에는 비밀 댓글이나 답글을 달 수 없어요";
+
+async function checkWelcome(db: Database, post: PostRow, writerId: string): Promise<void> {
+  if (await db.$count(blocks, isBlockBy(post.author_id, writerId))) throw new Refusal("blocked");
+}
+
+/** A reply to a reply joins its thread. One to the writer's own goes to whom that one went. */
+function placeUnder(target: CommentRow, writerId: string): Partial<CommentRow> {
+  return {
+    parent_id: target.parent_id ?? target.id,
+    parent_seq: target.parent_seq ?? target.seq,
+    addressee_id: target.author_id === writerId ? target.addressee_id : target.author_id,
+    ...(target.secret && { secret: true }),
+  };
+}
+
+export async function addComment(tx: Database, comment: NewComment, now: Date): Promise<void> {
+  const { id, post_id, author_id, parent_id, secret } = comment;
+  const post = await lockPost(tx, post_id, author_id);
+  if (post.status !== "visible") throw new Refusal("wrong_state");
+  if (post.board === "qa" && (secret || parent_id)) {
+    const fields = { [secret ? "secret" : "parent_id"]: ANSWERS_ARE_PLAIN };
+    throw new Refusal("invalid_input", { fields });
+  }
+  await checkWelcome(tx, post, author_id);
+  const place = parent_id
+    ? placeUnder(await findLiveComment(tx, post_id, parent_id, author_id), author_id)
+    : {};
+
+  await tx.insert(comments).values({ ...comment, ...place, created_at: now, updated_at: now });
+  await tx
+    .update(posts)
+    .set({ comment_count: post.comment_count + 1 })
+    .where(eq(posts.id, post_id));
+
+  const about = { post_id, comment_id: id, by: author_id };
+  await notify(tx, { kind: "reply", to: place.addressee_id ?? null, ...about }, now);
+  await notify(tx, { kind: "comment", to: post.author_id, ...about }, now);
+}
+
+export async function findOwnComment(
+  db: Database,
+  id: string,
+  memberId: string,
+): Promise<CommentRow> {
+  const [comment] = await db.select().from(comments).where(eq(comments.id, id));
+  if (comment?.author_id === memberId && comment.status !== "deleted") return comment;
+  throw new Refusal(comment?.status === "visible" ? "forbidden" : "not_found");
+}
+
+export async function editComment(
+  tx: Database,
+  { id, author_id, body }: Pick<NewComment, "id" | "author_id" | "body">,
+  now: Date,
+): Promise<void> {
+  const { post_id } = await findOwnComment(tx, id, author_id);
+  await checkWelcome(tx, await lockPost(tx, post_id, author_id), author_id);
+  // Read again under the lock, so that text is never written into a comment deleted meanwhile.
+  const comment = await findOwnComment(tx, id, author_id);
+  if (comment.body === body) return;
+  await tx
+    .update(comments)
+    .set({ body, revision: comment.revision + 1, updated_at: now })
+    .where(eq(comments.id, id));
+}

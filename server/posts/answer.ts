@@ -1,0 +1,29 @@
+import { eq } from "drizzle-orm";
+
+import { findLiveComment } from "@/server/comments/liveComment";
+import type { Database } from "@/server/database/connection";
+import { Refusal } from "@/server/http/refusal";
+import { notify } from "@/server/notices/notify";
+
+import { lockOwnPost } from "./lock";
+import { posts } from "./tables";
+
+interface Selection {
+  post_id: string;
+  /** Null clears the selection. */
+  comment_id: string | null;
+  by: string;
+}
+
+export async function setAnswer(tx: Database, selection: Selection, now: Date): Promise<void> {
+  const { post_id, comment_id, by } = selection;
+  const post = await lockOwnPost(tx, post_id, by);
+  if (post.board !== "qa" || post.status !== "visible") throw new Refusal("wrong_state");
+  if (comment_id === post.accepted_answer_id) return;
+
+  const answer = comment_id && (await findLiveComment(tx, post_id, comment_id, by));
+  await tx.update(posts).set({ accepted_answer_id: comment_id }).where(eq(posts.id, post_id));
+  if (!answer) return;
+  const about = { post_id, comment_id: answer.id, by };
+  await notify(tx, { kind: "answer_selected", to: answer.author_id, ...about }, now);
+}

@@ -1,0 +1,25 @@
+import { and, eq } from "drizzle-orm";
+
+import type { Database } from "@/server/database/connection";
+import { Refusal } from "@/server/http/refusal";
+
+import { type PostRow, posts } from "./tables";
+import { mayOpenPost } from "./visibility";
+
+/** Every change to a post or its comments takes this lock first, so that they happen in turn. */
+export async function lockPost(tx: Database, id: string, memberId: string): Promise<PostRow> {
+  const [post] = await tx
+    .select()
+    .from(posts)
+    .where(and(eq(posts.id, id), mayOpenPost(memberId)))
+    .for("no key update");
+  if (!post) throw new Refusal("not_found");
+  return post;
+}
+
+export async function lockOwnPost(tx: Database, id: string, memberId: string): Promise<PostRow> {
+  const post = await lockPost(tx, id, memberId);
+  if (post.status === "deleted") throw new Refusal("not_found");
+  if (post.author_id !== memberId) throw new Refusal("forbidden");
+  return post;
+}

@@ -1,0 +1,83 @@
+import { and, desc, eq, getTableColumns, isNull, lt, ne, type SQL, sql } from "drizzle-orm";
+
+import type { Page } from "@/contract/paging";
+import type { Board } from "@/contract/posts";
+import { users } from "@/server/accounts/tables";
+import type { Database } from "@/server/database/connection";
+import { PAGE_LIMIT, toPage } from "@/server/http/paging";
+import { Refusal } from "@/server/http/refusal";
+
+import { postSearch } from "./search";
+import { type PostRow, posts } from "./tables";
+import { isPostListedFor, isPostLiveFor, mayOpenPost } from "./visibility";
+
+type Detail = Omit<PostRow, "revision"> & { author_nickname: string | null };
+type Summary = Omit<Detail, "body" | "hidden_reason">;
+
+interface Listing {
+  board?: Board;
+  q?: string;
+  cursor?: number;
+}
+
+interface PostReader {
+  list(listing: Listing, reader: string | null): Promise<Page<Summary>>;
+  listOwn(reader: string, cursor?: number): Promise<Page<Summary>>;
+  open(id: string, reader: string | null): Promise<Detail>;
+}
+
+const { body, hidden_reason, revision, ...listed } = getTableColumns(posts);
+const SUMMARY = { ...listed, author_id: users.id, author_nickname: users.nickname };
+const isShownAuthor = and(
+  eq(users.id, posts.author_id),
+  ne(posts.status, "deleted"),
+  isNull(users.deletion_requested_at),
+);
+
+export function createPostReader(db: Database): PostReader {
+  // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
+  const newest = (where: SQL | undefined) =>
+    db
+      .select(SUMMARY)
+      .from(posts)
+      .leftJoin(users, isShownAuthor)
+      .where(where)
+      .orderBy(desc(posts.seq))
+      .limit(PAGE_LIMIT);
+
+  const theReader = sql.placeholder("reader");
+  const isOlder = lt(posts.seq, sql.placeholder("cursor"));
+  const isListed = and(isOlder, isPostListedFor(theReader));
+  const ofAllBoards = newest(isListed).prepare("posts_of_all_boards");
+  const ofBoard = newest(and(eq(posts.board, sql.placeholder("board")), isListed)).prepare(
+    "posts_of_board",
+  );
+  const ofAuthor = newest(
+    and(eq(posts.author_id, theReader), isOlder, ne(posts.status, "deleted")),
+  ).prepare("posts_of_author");
+  const byId = db
+    .select({ ...SUMMARY, body, hidden_reason })
+    .from(posts)
+    .leftJoin(users, isShownAuthor)
+    .where(and(eq(posts.id, sql.placeholder("id")), mayOpenPost(theReader)))
+    .prepare("post_by_id");
+
+  return {
+    async list({ board, q, cursor = Number.MAX_SAFE_INTEGER }, reader) {
+      const rows = q
+        ? newest(postSearch.finds({ q, shelf: board, cursor, where: isPostLiveFor(reader) }))
+        : (board ? ofBoard : ofAllBoards).execute({ board, cursor, reader });
+      return toPage(await rows);
+    },
+
+    async listOwn(reader, cursor = Number.MAX_SAFE_INTEGER) {
+      return toPage(await ofAuthor.execute({ reader, cursor }));
+    },
+
+    async open(id, reader) {
+      const [post] = await byId.execute({ id, reader });
+      if (!post) throw new Refusal("not_found");
+      return post;
+    },
+  };
+}

@@ -1,0 +1,90 @@
+import { eq } from "drizzle-orm";
+import { isDeepStrictEqual } from "node:util";
+import type { z } from "zod";
+
+import { type Board, type createPost, PAST_MEETING, type updatePost } from "@/contract/posts";
+import type { Database } from "@/server/database/connection";
+import { onlyRow } from "@/server/database/results";
+import { Refusal } from "@/server/http/refusal";
+import { enqueue } from "@/server/jobs/queue";
+import { matchKeywordsJob } from "@/server/keywords/job";
+
+import { indexPost, postSearch } from "./search";
+import { type PostRow, posts } from "./tables";
+
+type NewPost = z.output<typeof createPost.body> & { id: string; author_id: string };
+type Edit = z.output<typeof updatePost.body>;
+
+const COMMON_FIELDS = ["title", "body", "photo_urls"] as const;
+const EXTRA_FIELDS: Record<Board, (keyof Edit)[]> = {
+  qa: [],
+  trade: ["price_yen"],
+  job: ["wage_text"],
+  meetup: ["meet_at", "meet_place"],
+};
+
+function checkMeetingTime(meetAt: Date | undefined, now: Date): void {
+  if (meetAt && meetAt <= now)
+    throw new Refusal("invalid_input", { fields: { meet_at: PAST_MEETING } });
+}
+
+export async function publishPost(tx: Database, content: NewPost, now: Date): Promise<void> {
+  if (content.board === "meetup") checkMeetingTime(content.meet_at, now);
+  const trade_status = content.board === "trade" ? "open" : null;
+  const post = await tx
+    .insert(posts)
+    .values({ ...content, trade_status, created_at: now, updated_at: now })
+    .returning()
+    .then(onlyRow);
+  await indexPost(tx, post);
+  await enqueue(tx, matchKeywordsJob, { postId: post.id });
+}
+
+/** The parts of an edit that belong to the post's board and differ from what it holds. */
+function changedContent(post: PostRow, edit: Edit): Edit {
+  const changed = [...COMMON_FIELDS, ...EXTRA_FIELDS[post.board]].filter(
+    (name) => edit[name] !== undefined && !isDeepStrictEqual(edit[name], post[name]),
+  );
+  return Object.fromEntries(changed.map((name) => [name, edit[name]]));
+}
+
+/** Marking a sale open or sold changes no content, so it starts no new revision. */
+export async function editPost(tx: Database, post: PostRow, edit: Edit, now: Date): Promise<void> {
+  const { board = post.board, trade_status } = edit;
+  if (board !== post.board)
+    throw new Refusal("invalid_input", { fields: { board: "게시판은 바꿀 수 없어요" } });
+  if (trade_status && board !== "trade") throw new Refusal("wrong_state");
+  if (trade_status) await tx.update(posts).set({ trade_status }).where(eq(posts.id, post.id));
+
+  const changes = changedContent(post, edit);
+  if (Object.keys(changes).length === 0) return;
+  checkMeetingTime(changes.meet_at, now);
+  const edited = await tx
+    .update(posts)
+    .set({ ...changes, revision: post.revision + 1, updated_at: now })
+    .where(eq(posts.id, post.id))
+    .returning()
+    .then(onlyRow);
+  await indexPost(tx, edited);
+}
+
+/** Leaves only the stub, which shows while the post has a live comment. */
+export async function erasePost(tx: Database, post: PostRow): Promise<void> {
+  await tx
+    .update(posts)
+    .set({
+      status: "deleted",
+      title: "",
+      body: "",
+      photo_urls: [],
+      price_yen: null,
+      trade_status: null,
+      wage_text: null,
+      meet_at: null,
+      meet_place: null,
+      accepted_answer_id: null,
+      hidden_reason: null,
+    })
+    .where(eq(posts.id, post.id));
+  await postSearch.forget(tx, post.seq);
+}
