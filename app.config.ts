@@ -5,6 +5,7 @@ import { version } from "./package.json";
 const APP_ID = "app.maido.osaka";
 const BRAND_BLUE = "#0066DD";
 const JAPANESE_FONT = "./node_modules/@expo-google-fonts/m-plus-1p";
+const androidGoogleMapsApiKey = process.env.ANDROID_MAPS_KEY?.trim();
 
 const config: ExpoConfig = {
   name: "마이도",
@@ -51,6 +52,7 @@ const config: ExpoConfig = {
       "expo-audio",
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
+    ["react-native-maps", { androidGoogleMapsApiKey }],
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-splash-screen",
@@ -75,7 +77,11 @@ const config: ExpoConfig = {
     ],
   ],
   experiments: { typedRoutes: true },
-  extra: { apiUrl: process.env.API_URL, sentryDsn: process.env.SENTRY_DSN },
+  extra: {
+    apiUrl: process.env.API_URL,
+    sentryDsn: process.env.SENTRY_DSN,
+    hasAndroidMapsKey: Boolean(androidGoogleMapsApiKey),
+  },
 };
 
 export default config;

@@ -12,6 +12,7 @@ import { ignoreMediaRejections } from "./mediaRejections";
 import { browserPhotoPicker } from "./standIns/browserPhotoPicker";
 import { BrowserTabBar } from "./standIns/BrowserTabBar";
 import { browserTokenStore } from "./standIns/browserTokenStore";
+import { BrowserMap } from "./standIns/map/BrowserMap";
 
 // `npm run dev` names its API. An exported preview is served beside one, under /api.
 const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? `${window.location.origin}/api`;
@@ -20,6 +21,7 @@ const browser: Device = {
   apiUrl,
   crashReporter: { report: console.error },
   TabBar: BrowserTabBar,
+  Map: BrowserMap,
   tokenStore: browserTokenStore,
   network: networkMonitor,
   clipPlayer: createClipPlayer(),

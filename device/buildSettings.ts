@@ -4,6 +4,7 @@ import { z } from "zod";
 const buildSettings = z.object({
   apiUrl: z.string("Set API_URL when building the app."),
   sentryDsn: z.string().optional(),
+  hasAndroidMapsKey: z.boolean(),
 });
 
 /** What app.config.ts took from the build's environment. */

@@ -1,8 +1,11 @@
+import { Platform } from "react-native";
+
 import type { Device } from "@/services/device";
 
 import { readBuildSettings } from "./buildSettings";
 import { createClipPlayer } from "./clipPlayer";
 import { locator } from "./locator";
+import { NativeMap } from "./map/NativeMap";
 import { NativeTabBar } from "./NativeTabBar";
 import { networkMonitor } from "./networkMonitor";
 import { photoPicker } from "./photoPicker";
@@ -11,11 +14,13 @@ import { startSentry } from "./sentry";
 
 /** The real device, for the release entry. */
 export function createPhone(): Device {
-  const { apiUrl, sentryDsn } = readBuildSettings();
+  const { apiUrl, sentryDsn, hasAndroidMapsKey } = readBuildSettings();
   return {
     apiUrl,
     crashReporter: startSentry(sentryDsn),
     TabBar: NativeTabBar,
+    // Google's map ends the app when it is mounted without a key.
+    Map: Platform.OS === "android" && !hasAndroidMapsKey ? null : NativeMap,
     tokenStore: secureTokenStore,
     network: networkMonitor,
     clipPlayer: createClipPlayer(),

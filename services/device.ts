@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 
+import type { MapProps } from "./map";
 import type { ClipPlayer } from "./clipPlayer";
 import type { Locator } from "./location";
 import type { PhotoPicker } from "./photoPicker";
@@ -25,6 +26,8 @@ export interface NetworkMonitor {
 export interface Device {
   apiUrl: string;
   TabBar: ComponentType;
+  /** Null in a build that has no map. */
+  Map: ComponentType<MapProps> | null;
   tokenStore: TokenStore;
   crashReporter: CrashReporter;
   network: NetworkMonitor;

@@ -9,6 +9,7 @@ jest.mock("react-native-worklets", () => jest.requireActual("react-native-workle
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );
+jest.mock("react-native-maps/src/specs/NativeAirMapsModule", () => ({}));
 jest.mock("@sentry/react-native", () => ({ init: jest.fn(), captureException: jest.fn() }));
 jest.mock("expo-audio", () => ({
   setAudioModeAsync: jest.fn(async () => undefined),

@@ -1,0 +1,99 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import MapView, { Polyline } from "react-native-maps";
+
+import { MapCard } from "@/components/map/MapCard";
+import { boxAround, isInBox, metresBetween, NAMBA_STATION } from "@/contract/geography";
+import { pointOf } from "@/device/map/coordinates";
+import { createPhone } from "@/device/phone";
+import { AppearanceProvider } from "@/providers/AppearanceProvider";
+import { DeviceContext } from "@/providers/DeviceContext";
+
+const CASTLE = { lat: 34.6873, lng: 135.5259 };
+const CITY = boxAround(NAMBA_STATION, 4000);
+const pin = (label, point) => ({ ...point, id: label, label, mark: "restaurant", hue: "orange" });
+const PINS = [
+  pin("1층 식당", NAMBA_STATION),
+  pin("2층 식당", NAMBA_STATION),
+  pin("성 앞 식당", CASTLE),
+];
+
+const nativeMap = () => screen.UNSAFE_getByType(MapView);
+const drawnAt = (label) => pointOf(screen.getByLabelText(label).props.coordinate);
+
+function renderMap(props, hasAndroidMapsKey = true) {
+  const buildSettings = jest.requireMock("@/device/buildSettings");
+  const settings = { ...buildSettings.readBuildSettings(), hasAndroidMapsKey };
+  jest.spyOn(buildSettings, "readBuildSettings").mockReturnValueOnce(settings);
+  const device = createPhone();
+  const wrapper = ({ children }) => (
+    <DeviceContext value={device}>
+      <AppearanceProvider>{children}</AppearanceProvider>
+    </DeviceContext>
+  );
+  render(<MapCard focus={CITY} pins={PINS} {...props} />, { wrapper });
+}
+
+/** Plays the native view's part: it gets ready, and arrives wherever it is sent. */
+async function openMap(props) {
+  renderMap(props);
+  const { instance } = nativeMap();
+  instance.getMapBoundaries = async () =>
+    instance.boundingBoxForRegion(instance.props.initialRegion);
+  instance.animateToRegion = (region) => instance.props.onRegionChangeComplete(region);
+  const host = nativeMap().find((node) => typeof node.type === "string");
+  await act(async () => host.props.onMapReady());
+}
+
+test("a cluster opens into its pins, even those at the very same point", async () => {
+  const onPressPin = jest.fn();
+  await openMap({ clustered: true, onPressPin });
+  expect(drawnAt("성 앞 식당")).toEqual(CASTLE);
+  expect(screen.queryByLabelText("1층 식당")).toBeNull();
+
+  const press = (name) =>
+    fireEvent.press(screen.getByRole("button", { name }), { stopPropagation() {} });
+  press("2곳 확대해서 보기");
+  expect(metresBetween(drawnAt("1층 식당"), drawnAt("2층 식당"))).toBeGreaterThan(15);
+  press("2층 식당");
+  expect(onPressPin.mock.calls).toEqual([["2층 식당"]]);
+});
+
+test("the view is reported at first, and follows the focus only when that changes", async () => {
+  const onViewChange = jest.fn();
+  await openMap({ onViewChange });
+  screen.rerender(<MapCard focus={{ ...CITY }} pins={[]} onViewChange={onViewChange} />);
+  screen.rerender(<MapCard focus={boxAround(CASTLE, 100)} pins={[]} onViewChange={onViewChange} />);
+  const seen = onViewChange.mock.calls.map(([view]) =>
+    [NAMBA_STATION, CASTLE].filter((point) => isInBox(point, view)),
+  );
+  expect(seen).toEqual([[NAMBA_STATION, CASTLE], [CASTLE]]);
+});
+
+test("a picker gives the point that is tapped or dragged to", async () => {
+  const onPick = jest.fn();
+  await openMap({ onPick });
+  const at = ({ lat, lng }) => ({ nativeEvent: { coordinate: { latitude: lat, longitude: lng } } });
+  fireEvent.press(nativeMap(), at(CASTLE));
+  fireEvent(screen.getByLabelText("성 앞 식당"), "dragEnd", at(NAMBA_STATION));
+  expect(onPick.mock.calls).toEqual([[CASTLE], [NAMBA_STATION]]);
+});
+
+test("stops are numbered and joined in their order", async () => {
+  const stops = [NAMBA_STATION, CASTLE];
+  await openMap({
+    joined: true,
+    pins: stops.map((stop, index) => ({ ...pin(`${index}`, stop), mark: index + 1 })),
+  });
+  expect(screen.getByText("2")).toBeOnTheScreen();
+  expect(screen.UNSAFE_getByType(Polyline).props.coordinates.map(pointOf)).toEqual(stops);
+});
+
+test("without a Maps key, Android explains itself and mounts no map", () => {
+  renderMap({}, false);
+  const shown = [
+    screen.UNSAFE_queryAllByType(MapView),
+    screen.queryAllByText(/지도를 볼 수 없어요/),
+  ];
+  expect(shown.map((found) => found.length)).toEqual(Platform.OS === "android" ? [0, 1] : [1, 0]);
+});

@@ -1,0 +1,99 @@
+import { type ReactNode, useEffect, useRef, useState } from "react";
+import { StyleSheet } from "react-native";
+import ClusteredMapView from "react-native-map-clustering";
+import type MapView from "react-native-maps";
+import { Polyline } from "react-native-maps";
+
+import { type Box, boxHolding } from "@/contract/geography";
+import { usePalette } from "@/hooks/usePalette";
+import type { MapProps } from "@/services/map";
+import {
+  CLUSTER_RADIUS,
+  clusterFocus,
+  type ClusterLeaf,
+  LAST_CLUSTER_ZOOM,
+} from "@/services/mapLayout";
+
+import { boxOf, type CoordinateEvent, coordinateOf, pointOf, regionShowing } from "./coordinates";
+import { type Cluster, ClusterMarker, PinMarker } from "./markers";
+
+/** Apple's map on iOS and Google's on Android. */
+export function NativeMap({
+  focus,
+  pins,
+  clustered = false,
+  joined,
+  selectedId,
+  onPressPin,
+  onPick,
+  onViewChange,
+}: MapProps): ReactNode {
+  const palette = usePalette();
+  const map = useRef<MapView>(null);
+  const [isReady, setReady] = useState(false);
+  const [initialRegion] = useState(() => regionShowing(focus));
+  const shownFocus = useRef(focus);
+
+  useEffect(() => {
+    if (!isReady || shownFocus.current === focus) return;
+    shownFocus.current = focus;
+    map.current?.animateToRegion(regionShowing(focus));
+  }, [focus, isReady]);
+
+  // iOS reports no region until the map has moved.
+  async function readFirstView(): Promise<Box> {
+    const corners = await map.current?.getMapBoundaries().catch(() => null);
+    return corners ? boxHolding([corners.southWest, corners.northEast].map(pointOf), 0) : focus;
+  }
+
+  const pick =
+    onPick && ((event: CoordinateEvent) => onPick(pointOf(event.nativeEvent.coordinate)));
+
+  return (
+    <ClusteredMapView
+      // The library's types call these two a ref and markers; they are the map and GeoJSON points.
+      mapRef={(view: unknown) => (map.current = view as MapView)}
+      onClusterPress={(_, leaves: unknown) =>
+        map.current?.animateToRegion(regionShowing(clusterFocus(leaves as ClusterLeaf[])))
+      }
+      preserveClusterPressBehavior
+      clusteringEnabled={clustered}
+      radius={CLUSTER_RADIUS}
+      // The library counts zoom levels in 512-point tiles.
+      maxZoom={LAST_CLUSTER_ZOOM - 1}
+      // Its spiral drops pins when two clusters are in view; `spreadPins` does that job.
+      spiralEnabled={false}
+      animationEnabled={false}
+      renderCluster={(cluster: Cluster) => <ClusterMarker key={cluster.id} {...cluster} />}
+      style={StyleSheet.absoluteFill}
+      initialRegion={initialRegion}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => {
+        setReady(true);
+        if (onViewChange) void readFirstView().then(onViewChange);
+      }}
+      onRegionChangeComplete={(region) => onViewChange?.(boxOf(region))}
+      onPress={pick}
+      // On Android a tap on a shop's name is no tap on the map.
+      onPoiClick={pick}
+    >
+      {joined && (
+        <Polyline coordinates={pins.map(coordinateOf)} strokeColor={palette.tint} strokeWidth={3} />
+      )}
+      {pins.map((pin) => (
+        <PinMarker
+          // A marker that changes its look is made anew, since Android keeps a picture of it.
+          key={[pin.id, pin.mark, pin.hue, pin.id === selectedId].join()}
+          coordinate={coordinateOf(pin)}
+          pin={pin}
+          selected={pin.id === selectedId}
+          onPress={onPressPin && (() => onPressPin(pin.id))}
+          onDragEnd={pick}
+        />
+      ))}
+    </ClusteredMapView>
+  );
+}
