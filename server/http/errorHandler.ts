@@ -4,6 +4,8 @@ import { Refusal } from "./refusal";
 
 function toRefusal(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
+  // A path with an ill-formed id names nothing.
+  if (error.validationContext === "params") return new Refusal("not_found");
   if (error.validation) {
     const entries = error.validation.map(({ instancePath, message = "" }) => [
       instancePath.slice(1).replaceAll("/", "."),
