@@ -4,6 +4,7 @@ import type { z } from "zod";
 
 import { messagesByField } from "@/contract/fields";
 import { ApiFailure, codeOf, type FailureCode, wordFailure } from "@/services/api/failure";
+import { useAccountStore } from "@/stores/account";
 import { keepDraft, readDraft } from "@/stores/drafts";
 
 /** Formik's state. `status` holds the message of a failure that belongs to no field. */
@@ -59,11 +60,20 @@ export function useForm<Values extends object, Parsed>({
     },
   });
 
-  const { values } = form;
+  const { values, resetForm } = form;
   const isUntouched = JSON.stringify(values) === blank;
   useEffect(() => {
     if (draftKey) keepDraft(draftKey, isUntouched ? null : values);
   }, [draftKey, values, isUntouched]);
+
+  // A form that stays open through a sign-in keeps a guest's words, but never another member's.
+  useEffect(() => {
+    if (!draftKey) return;
+    return useAccountStore.subscribe(({ dataOwnerId }, before) => {
+      if (before.dataOwnerId && before.dataOwnerId !== dataOwnerId)
+        resetForm({ values: JSON.parse(blank) });
+    });
+  }, [draftKey, blank, resetForm]);
 
   return form;
 }
