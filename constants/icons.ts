@@ -46,6 +46,7 @@ export const ICONS = {
   list: ["list.bullet", "format_list_bulleted"],
   locate: ["location.fill", "near_me"],
   lock: ["lock.fill", "lock"],
+  lockOpen: ["lock.open.fill", "lock_open"],
   mail: ["envelope.fill", "mail"],
   map: ["map.fill", "map"],
   more: ["ellipsis", "more_horiz"],

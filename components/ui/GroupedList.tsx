@@ -22,6 +22,8 @@ export interface GroupedListProps<Item> extends Pick<
   footer?: ReactNode;
   empty?: ReactNode;
   extraBottom?: number;
+  /** Each row draws a card of its own. */
+  separate?: boolean;
 }
 
 /** A list of any length, drawn as one rounded card. */
@@ -32,6 +34,7 @@ export function GroupedList<Item extends { id: string | number }>({
   footer,
   empty,
   extraBottom,
+  separate,
   ...props
 }: GroupedListProps<Item>): ReactNode {
   const backgroundColor = usePalette().card;
@@ -39,19 +42,23 @@ export function GroupedList<Item extends { id: string | number }>({
     <FlashList
       data={items}
       keyExtractor={(item) => String(item.id)}
-      renderItem={({ item, index }) => (
-        <View
-          style={[
-            styles.row,
-            { backgroundColor },
-            index === 0 && styles.first,
-            index === items.length - 1 && styles.last,
-          ]}
-        >
-          {index > 0 && <Hairline inset />}
-          {renderRow(item, index)}
-        </View>
-      )}
+      renderItem={({ item, index }) =>
+        separate ? (
+          <View style={index > 0 && styles.apart}>{renderRow(item, index)}</View>
+        ) : (
+          <View
+            style={[
+              styles.row,
+              { backgroundColor },
+              index === 0 && styles.first,
+              index === items.length - 1 && styles.last,
+            ]}
+          >
+            {index > 0 && <Hairline inset />}
+            {renderRow(item, index)}
+          </View>
+        )
+      }
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
       ListEmptyComponent={<>{empty}</>}
@@ -67,6 +74,7 @@ export function GroupedList<Item extends { id: string | number }>({
 
 const styles = StyleSheet.create({
   row: { overflow: "hidden" },
+  apart: { paddingTop: GAP.md },
   first: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   header: { gap: GAP.md, paddingBottom: GAP.md },

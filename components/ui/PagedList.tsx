@@ -8,7 +8,7 @@ import { FailureBanner, LoadingState, PendingState } from "./States";
 
 interface PagedListProps<Item> extends Pick<
   GroupedListProps<Item>,
-  "renderRow" | "header" | "empty" | "extraBottom"
+  "renderRow" | "header" | "empty" | "extraBottom" | "separate"
 > {
   pages: Pages<Item>;
 }

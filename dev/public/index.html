@@ -36,6 +36,10 @@
       textarea {
         outline: none;
       }
+      /* A field of several lines grows with its text, as on the phone. */
+      textarea {
+        field-sizing: content;
+      }
       * {
         scrollbar-width: none;
       }
