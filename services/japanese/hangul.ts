@@ -26,6 +26,8 @@ function finalOf(kana: "ン" | "ッ", next: string): string {
   const nasal = kana === "ン";
   if (/^[カ-ゴ]/.test(next)) return nasal ? FINAL.ng : FINAL.k;
   if (/^[バビブベボパピプペポマ-モ]/.test(next)) return nasal ? FINAL.m : FINAL.p;
+  // A Korean reader would carry ㄴ over to a following vowel, turning ジカンオ into 지카노.
+  if (nasal && /^[アイウエオヤユヨワ]/.test(next)) return FINAL.ng;
   return nasal ? FINAL.n : FINAL.s;
 }
 

@@ -1,0 +1,22 @@
+import { readdirSync, readFileSync, statSync } from "node:fs";
+
+import { UTTERANCES } from "@/content/learning/utterances";
+
+const CLIP_DIRECTORY = "assets/audio";
+const files = UTTERANCES.map(({ audio_file }) => audio_file).sort();
+
+test("every entry has a clip of its own, and no clip is left over", () => {
+  const present = readdirSync(CLIP_DIRECTORY).filter((name) => name.endsWith(".mp3"));
+  expect(present.sort()).toEqual(files);
+});
+
+test("no clip is empty", () => {
+  expect(files.filter((file) => statSync(`${CLIP_DIRECTORY}/${file}`).size < 2000)).toEqual([]);
+});
+
+test("the clip map requires each file under its own name", () => {
+  // Read as text, since only Metro can require an MP3.
+  const source = readFileSync(`${CLIP_DIRECTORY}/clips.ts`, "utf8");
+  const mapped = [...source.matchAll(/"(.+)": require\("\.\/\1"\)/g)].map(([, file]) => file);
+  expect(mapped.sort()).toEqual(files);
+});
