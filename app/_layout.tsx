@@ -9,6 +9,7 @@ import { DialogHost } from "@/components/ui/DialogHost";
 import { ToastHost } from "@/components/ui/ToastHost";
 import { useSessionUpkeep } from "@/hooks/useSessionUpkeep";
 import { useStartUp } from "@/hooks/useStartUp";
+import { useSync } from "@/hooks/useSync";
 import { AppearanceProvider } from "@/providers/AppearanceProvider";
 import { ConnectionProvider } from "@/providers/ConnectionProvider";
 
@@ -21,6 +22,7 @@ void SplashScreen.preventAutoHideAsync();
 
 function RootStack(): ReactNode {
   useSessionUpkeep();
+  useSync();
   useEffect(() => SplashScreen.hide(), []);
   return <Stack screenOptions={stackOptions} />;
 }

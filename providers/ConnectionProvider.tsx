@@ -9,7 +9,10 @@ import { type Api, createApi } from "@/services/api/client";
 import { codeOf } from "@/services/api/failure";
 import type { Device } from "@/services/device";
 import { useAccountStore } from "@/stores/account";
+import { showToast } from "@/stores/dialogs";
 import { createSession, type Session } from "@/stores/session";
+import { SYNC_CHANNELS } from "@/stores/sync/channels";
+import { createSyncRunner, type SyncRunner } from "@/stores/sync/runner";
 
 import { useDevice } from "./DeviceContext";
 import { createRequiredContext } from "./requiredContext";
@@ -17,6 +20,7 @@ import { createRequiredContext } from "./requiredContext";
 interface Connection {
   api: Api;
   session: Session;
+  sync: SyncRunner;
 }
 
 const [ConnectionContext, useConnection] = createRequiredContext<Connection>("connection");
@@ -39,7 +43,13 @@ function connect({ apiUrl: baseUrl, tokenStore, crashReporter }: Device): Connec
       router.navigate("/sign-in");
     },
   });
-  return { api, session };
+  const sync = createSyncRunner(SYNC_CHANNELS, {
+    api,
+    getToken: session.getToken,
+    showMessage: showToast,
+    reportError: crashReporter.report,
+  });
+  return { api, session, sync };
 }
 
 /** Wires the API client to the session, and the query cache to the member, network and app state. */

@@ -1,0 +1,102 @@
+import type { Api } from "@/services/api/client";
+import { ApiFailure } from "@/services/api/failure";
+
+import type { ShowMessage, SyncCall, SyncChannel } from "./channel";
+
+/** Changes made within this delay are batched into one run. */
+const CHANGE_DELAY_MS = 1000;
+const MIN_RETRY_DELAY_MS = 2000;
+const MAX_RETRY_DELAY_MS = 5 * 60_000;
+
+export interface SyncRunner {
+  /** Syncs after each change and retries failed runs, until the returned function is invoked. */
+  watchChanges(): () => void;
+  /** Resolves when a run that started after this invocation has ended. Never rejects. */
+  syncNow(): Promise<unknown>;
+  hasUnsynced(): boolean;
+}
+
+interface RunnerOptions {
+  api: Pick<Api, "call">;
+  getToken(): string | null;
+  showMessage: ShowMessage;
+  /** Receives every error that is not an ApiFailure. */
+  reportError(error: unknown): void;
+}
+
+function bindToSession(token: string, { api, getToken }: RunnerOptions): SyncCall {
+  function assertSession(): void {
+    if (getToken() !== token) throw new ApiFailure("sign_in_required");
+  }
+  return async (endpoint, request, options) => {
+    assertSession();
+    const response = await api.call(endpoint, request, options);
+    assertSession();
+    return response;
+  };
+}
+
+function createChannelRunner(channel: SyncChannel, options: RunnerOptions): SyncRunner {
+  let lastRun = Promise.resolve();
+  let isQueued = false;
+  let isWatching = false;
+  let failureCount = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function scheduleRun(delayMs: number): void {
+    if (isWatching) timer ??= setTimeout(syncNow, delayMs);
+  }
+
+  function cancelScheduledRun(): void {
+    clearTimeout(timer);
+    timer = undefined;
+  }
+
+  async function runSync(): Promise<void> {
+    isQueued = false;
+    cancelScheduledRun();
+    const token = options.getToken();
+    try {
+      if (token) await channel.sync(bindToSession(token, options), options.showMessage);
+      failureCount = 0;
+    } catch (error) {
+      if (!(error instanceof ApiFailure)) options.reportError(error);
+      cancelScheduledRun();
+      scheduleRun(Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS));
+      failureCount += 1;
+    }
+  }
+
+  function syncNow(): Promise<void> {
+    if (!isQueued) lastRun = lastRun.then(runSync);
+    isQueued = true;
+    return lastRun;
+  }
+
+  function watchChanges(): () => void {
+    isWatching = true;
+    const unsubscribe = channel.subscribe(() => {
+      if (options.getToken() && channel.hasUnsynced()) scheduleRun(CHANGE_DELAY_MS);
+    });
+    return () => {
+      isWatching = false;
+      unsubscribe();
+      cancelScheduledRun();
+    };
+  }
+
+  return { watchChanges, syncNow, hasUnsynced: () => channel.hasUnsynced() };
+}
+
+/** Each of `channels` has one run at a time and its own backoff, so none blocks another. */
+export function createSyncRunner(channels: SyncChannel[], options: RunnerOptions): SyncRunner {
+  const runners = channels.map((channel) => createChannelRunner(channel, options));
+  return {
+    watchChanges() {
+      const cleanups = runners.map((runner) => runner.watchChanges());
+      return () => cleanups.forEach((cleanup) => cleanup());
+    },
+    syncNow: () => Promise.all(runners.map((runner) => runner.syncNow())),
+    hasUnsynced: () => runners.some((runner) => runner.hasUnsynced()),
+  };
+}
