@@ -9,6 +9,7 @@ import { Root } from "@/Root";
 import type { Device } from "@/services/device";
 
 import { ignoreMediaRejections } from "./mediaRejections";
+import { browserDialer } from "./standIns/browserDialer";
 import { browserPhotoPicker } from "./standIns/browserPhotoPicker";
 import { BrowserTabBar } from "./standIns/BrowserTabBar";
 import { browserTokenStore } from "./standIns/browserTokenStore";
@@ -25,6 +26,7 @@ const browser: Device = {
   tokenStore: browserTokenStore,
   network: networkMonitor,
   clipPlayer: createClipPlayer(),
+  dialer: browserDialer,
   locator,
   photoPicker: browserPhotoPicker,
 };

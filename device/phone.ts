@@ -4,6 +4,7 @@ import type { Device } from "@/services/device";
 
 import { readBuildSettings } from "./buildSettings";
 import { createClipPlayer } from "./clipPlayer";
+import { dialer } from "./dialer";
 import { locator } from "./locator";
 import { NativeMap } from "./map/NativeMap";
 import { NativeTabBar } from "./NativeTabBar";
@@ -24,6 +25,7 @@ export function createPhone(): Device {
     tokenStore: secureTokenStore,
     network: networkMonitor,
     clipPlayer: createClipPlayer(),
+    dialer,
     locator,
     photoPicker,
   };

@@ -2,6 +2,7 @@ import type { ComponentType } from "react";
 
 import type { MapProps } from "./map";
 import type { ClipPlayer } from "./clipPlayer";
+import type { Dialer } from "./dialer";
 import type { Locator } from "./location";
 import type { PhotoPicker } from "./photoPicker";
 
@@ -32,6 +33,7 @@ export interface Device {
   crashReporter: CrashReporter;
   network: NetworkMonitor;
   clipPlayer: ClipPlayer;
+  dialer: Dialer;
   locator: Locator;
   photoPicker: PhotoPicker;
 }
