@@ -6,6 +6,7 @@ export const REFUSALS = {
   wrong_code: [400, "The sign-in code is wrong."],
   code_expired: [400, "The sign-in code has expired, was used, or was tried too often."],
   unreadable_photo: [400, "The file is not a whole JPEG, PNG or WebP image."],
+  pin_required: [400, "`address` could not be geocoded; send `lat` and `lng`."],
   sign_in_required: [401, "Sign in first."],
   forbidden: [403, "You may not do this."],
   suspended: [403, "A suspended member cannot publish or report."],

@@ -33,7 +33,7 @@ export const PLACE_LIMITS = { name: 60, hours_text: 200, description: 2000, reas
 /** Nearby and the map read whole boxes, so a page of a box is long. */
 export const BOX_PAGE_SIZE = 2000;
 
-const placeSummarySchema = z.object({
+const placeBaseSchema = z.object({
   id: z.string(),
   name: z.string(),
   category: z.enum(PLACE_CATEGORIES),
@@ -43,9 +43,16 @@ const placeSummarySchema = z.object({
   korean_spoken: z.boolean(),
   status: z.enum(PLACE_STATUSES),
 });
+/** The fields that a list item and a full place share. */
+export type PlaceBase = z.input<typeof placeBaseSchema>;
+
+const placeSummarySchema = placeBaseSchema.extend({
+  /** The first of `photo_urls`, for the list's thumbnail. */
+  photo_url: z.string().nullable(),
+});
 export type PlaceSummary = z.input<typeof placeSummarySchema>;
 
-export const placeSchema = placeSummarySchema.extend({
+export const placeSchema = placeBaseSchema.extend({
   /** Null once the member who registered it has left. */
   owner_id: z.string().nullable(),
   phone: z.string().nullable(),

@@ -3,6 +3,8 @@ import { blockRoutes } from "./blocks/routes";
 import { commentRoutes } from "./comments/routes";
 import type { Feature } from "./context";
 import { healthRoutes } from "./health/routes";
+import { registerPlaceRoutes } from "./places/routes";
+import { registerPopularTermRoutes } from "./popularTerms/routes";
 import { postRoutes } from "./posts/routes";
 
 export const FEATURES: Feature[] = [
@@ -11,4 +13,6 @@ export const FEATURES: Feature[] = [
   postRoutes,
   commentRoutes,
   blockRoutes,
+  registerPlaceRoutes,
+  registerPopularTermRoutes,
 ];

@@ -10,7 +10,7 @@ export const ROWS_TO_FETCH = PAGE_SIZE + 1;
  */
 export const PAGE_LIMIT = sql.raw(String(ROWS_TO_FETCH)) as unknown as Placeholder;
 
-export function toPage<Row extends { seq: number }>(rows: Row[]): Page<Row> {
-  const items = rows.slice(0, PAGE_SIZE);
-  return { items, next_cursor: rows.length > PAGE_SIZE ? String(items.at(-1)?.seq) : null };
+export function toPage<Row extends { seq: number }>(rows: Row[], pageSize = PAGE_SIZE): Page<Row> {
+  const items = rows.slice(0, pageSize);
+  return { items, next_cursor: rows.length > pageSize ? String(items.at(-1)?.seq) : null };
 }

@@ -9,6 +9,7 @@ const WORDING: Record<FailureCode, string> = {
   wrong_code: "코드가 맞지 않아요. 메일을 다시 확인해 주세요",
   code_expired: "이제 쓸 수 없는 코드예요. 새 코드를 받아 주세요",
   unreadable_photo: "읽을 수 없는 사진이에요. 지우고 다른 사진을 골라 주세요",
+  pin_required: "주소로 위치를 찾지 못했어요. 위치를 직접 정해 주세요",
   sign_in_required: "로그인이 필요해요",
   forbidden: "권한이 없어요",
   suspended: "이용이 정지된 동안에는 글을 올리거나 신고할 수 없어요",

@@ -1,0 +1,100 @@
+import { and, between, desc, eq, lt, type SQL, sql } from "drizzle-orm";
+import type { z } from "zod";
+
+import { type Page, PAGE_SIZE } from "@/contract/paging";
+import { BOX_PAGE_SIZE, type listPlaces, type PlaceSummary } from "@/contract/places";
+import type { Database } from "@/server/database/connection";
+import { ROWS_TO_FETCH, toPage } from "@/server/http/paging";
+
+import { placeSearch } from "./search";
+import { type PlaceRecord, places } from "./tables";
+import { IS_LISTED } from "./visibility";
+
+type ListQuery = z.output<typeof listPlaces.query>;
+type SummaryRow = PlaceSummary & { seq: number };
+
+interface Statement {
+  execute(values: Record<string, unknown>): Promise<SummaryRow[]>;
+}
+
+const SUMMARY_COLUMNS = {
+  id: places.id,
+  seq: places.seq,
+  name: places.name,
+  category: places.category,
+  address: places.address,
+  lat: places.lat,
+  lng: places.lng,
+  korean_spoken: places.korean_spoken,
+  status: places.status,
+  photo_url: sql<string | null>`${places.photo_urls}[1]`,
+};
+
+const IS_IN_BOX = and(
+  between(places.lat, sql.placeholder("south"), sql.placeholder("north")),
+  between(places.lng, sql.placeholder("west"), sql.placeholder("east")),
+);
+
+function buildFilter(query: ListQuery): SQL | undefined {
+  return and(
+    IS_LISTED,
+    query.category && eq(places.category, sql.placeholder("category")),
+    query.korean_spoken && sql`${places.korean_spoken}`,
+    query.bbox && IS_IN_BOX,
+  );
+}
+
+function getPageSize(query: ListQuery): number {
+  return query.bbox ? BOX_PAGE_SIZE : PAGE_SIZE;
+}
+
+function buildSearchStatement(db: Database, q: string, query: ListQuery): Statement {
+  const matchesSearch = placeSearch.finds({
+    q,
+    shelf: query.category,
+    cursor: query.cursor,
+    limit: getPageSize(query) + 1,
+    where: buildFilter(query),
+  });
+  return db.select(SUMMARY_COLUMNS).from(places).where(matchesSearch).orderBy(desc(places.seq));
+}
+
+export function createPlaceLister(db: Database): (query: ListQuery) => Promise<Page<SummaryRow>> {
+  const statementCache: Record<string, Statement> = {};
+
+  /** Prepares one statement per combination of filters, so that each is planned on its own index. */
+  function getListStatement(query: ListQuery): Statement {
+    const flags = [query.category, query.korean_spoken, query.bbox].map((value) => (value ? 1 : 0));
+    const name = `list_places_${flags.join("")}`;
+    // A literal, since PostgreSQL replans a statement with a bound LIMIT on each execution.
+    const limit = sql.raw(String(getPageSize(query) + 1));
+    statementCache[name] ??= db
+      .select(SUMMARY_COLUMNS)
+      .from(places)
+      .where(and(buildFilter(query), lt(places.seq, sql.placeholder("cursor"))))
+      .orderBy(sql`${places.seq} desc limit ${limit}`)
+      .prepare(name);
+    return statementCache[name];
+  }
+
+  return async (query) => {
+    const { q, category, bbox, cursor = Number.MAX_SAFE_INTEGER } = query;
+    const statement = q ? buildSearchStatement(db, q, query) : getListStatement(query);
+    const rows = await statement.execute({ ...bbox, category, cursor });
+    return toPage(rows, getPageSize(query));
+  };
+}
+
+export async function listOwnedPlaces(
+  db: Database,
+  ownerId: string,
+  cursor = Number.MAX_SAFE_INTEGER,
+): Promise<Page<PlaceRecord>> {
+  const rows = await db
+    .select()
+    .from(places)
+    .where(and(eq(places.owner_id, ownerId), lt(places.seq, cursor)))
+    .orderBy(desc(places.seq))
+    .limit(ROWS_TO_FETCH);
+  return toPage(rows);
+}

@@ -1,0 +1,34 @@
+import { and, arrayContains, eq, sql } from "drizzle-orm";
+
+import { keyPattern } from "@/contract/matching";
+import { CATEGORY_NAMES, PLACE_CATEGORIES } from "@/contract/places";
+import type { Database } from "@/server/database/connection";
+import { gramsOfKey } from "@/server/search/grams";
+import { createTextSearch } from "@/server/search/textSearch";
+
+import { type PlaceRecord, places, placeSearchEntries as entries } from "./tables";
+import { IS_LISTED } from "./visibility";
+
+export const placeSearch = createTextSearch(entries, places.seq, PLACE_CATEGORIES);
+
+export function indexPlace(tx: Database, place: PlaceRecord): Promise<void> {
+  const { seq, category, name, address, description } = place;
+  return placeSearch.index(tx, seq, category, [
+    name,
+    address,
+    description,
+    CATEGORY_NAMES[category],
+  ]);
+}
+
+/** Whether one field of a verified place contains the match key `key`. Equivalents do not count. */
+export async function isTermInListedPlace(db: Database, key: string): Promise<boolean> {
+  const containsKey = sql`${entries.folded} ~ ${keyPattern(key)}`;
+  const found = await db
+    .select({ seq: entries.seq })
+    .from(entries)
+    .innerJoin(places, eq(places.seq, entries.seq))
+    .where(and(arrayContains(entries.grams, gramsOfKey(key)), containsKey, IS_LISTED))
+    .limit(1);
+  return found.length > 0;
+}
