@@ -3,6 +3,7 @@ import { blockRoutes } from "./blocks/routes";
 import { commentRoutes } from "./comments/routes";
 import type { Feature } from "./context";
 import { healthRoutes } from "./health/routes";
+import { registerPhotoRoutes } from "./photos/routes";
 import { registerPlaceRoutes } from "./places/routes";
 import { registerPopularTermRoutes } from "./popularTerms/routes";
 import { postRoutes } from "./posts/routes";
@@ -15,4 +16,5 @@ export const FEATURES: Feature[] = [
   blockRoutes,
   registerPlaceRoutes,
   registerPopularTermRoutes,
+  registerPhotoRoutes,
 ];

@@ -17,6 +17,7 @@ async function serve(): Promise<void> {
     pool,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     clock: systemClock,
+    photoDirectory: settings.PHOTO_DIR,
     logLevel: "info",
     trustProxy: settings.TRUST_PROXY,
   });

@@ -13,6 +13,8 @@ export interface ServerParts {
   pool: Pool;
   mailer: Mailer;
   clock: Clock;
+  /** Stores the photo files. Created at startup if it does not exist. */
+  photoDirectory: string;
   logLevel: "info" | "warn" | "error" | "silent";
   /** The addresses or ranges of proxies whose forwarded-for headers count, separated by commas. */
   trustProxy?: string;

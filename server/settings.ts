@@ -16,6 +16,7 @@ export const serverSettings = databaseSettings.extend({
     .includes("@", "It must hold an e-mail address."),
   HOST: z.string().default("127.0.0.1"),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PHOTO_DIR: z.string().default("photos"),
   TRUST_PROXY: z.string().optional(),
 });
 

@@ -1,4 +1,7 @@
 import { randomUUID } from "node:crypto";
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
 
 import { callerOf, type Persona, signInAs } from "@/dev/server/callers";
 import { createMovableClock } from "@/dev/server/clock";
@@ -10,7 +13,8 @@ import type { ServerParts } from "@/server/parts";
 export async function startTestServer(parts: Partial<ServerParts> = {}) {
   const database = await createThrowawayDatabase();
   const clock = createMovableClock();
-  const server = await buildDevServer(database.url, { clock, ...parts });
+  const photoDirectory = await mkdtemp(path.join(tmpdir(), "maido-photos-"));
+  const server = await buildDevServer(database.url, { clock, photoDirectory, ...parts });
   return {
     ...server,
     clock,
@@ -25,6 +29,7 @@ export async function startTestServer(parts: Partial<ServerParts> = {}) {
     async close() {
       await server.close();
       await database.drop();
+      await rm(photoDirectory, { recursive: true });
     },
   };
 }

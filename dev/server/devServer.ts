@@ -1,4 +1,5 @@
 import cors from "@fastify/cors";
+import path from "node:path";
 
 import { buildServer } from "@/server/build";
 import type { Context } from "@/server/context";
@@ -29,6 +30,7 @@ export async function buildDevServer(
     pool,
     mailer: mailbox,
     clock: systemClock,
+    photoDirectory: path.join(__dirname, "../photos"),
     logLevel: "error",
     ...parts,
   });
