@@ -1,4 +1,5 @@
 import { accountRoutes } from "./accounts/routes";
+import { registerAddressRoutes } from "./addresses/routes";
 import { blockRoutes } from "./blocks/routes";
 import { commentRoutes } from "./comments/routes";
 import type { Feature } from "./context";
@@ -17,4 +18,5 @@ export const FEATURES: Feature[] = [
   registerPlaceRoutes,
   registerPopularTermRoutes,
   registerPhotoRoutes,
+  registerAddressRoutes,
 ];
