@@ -12,12 +12,13 @@ import { parseSpoken } from "@/services/japanese/spoken";
 
 const findDuplicates = (values) => values.filter((value, index) => values.indexOf(value) !== index);
 
+/** Small kana differ from large ones, so that びょういん and びよういん are not equal. */
+const SPECIAL_SOUNDS = { ヲ: "o", ン: "N", ッ: "Q", ャ: "Ya", ュ: "Yu", ョ: "Yo" };
+
 /** Converts `kana` to a phonetic key, so that れい, レエ and レー are equal. */
 function toPhonetic(kana) {
   const letters = toKatakana(kana).match(/[ァ-ヴー]/g);
-  const sounds = letters.map(
-    (letter) => ({ ヲ: "o", ン: "N", ッ: "Q" })[letter] ?? toRomaji(letter),
-  );
+  const sounds = letters.map((letter) => SPECIAL_SOUNDS[letter] ?? toRomaji(letter));
   return sounds.join("").replace(/(.)-/g, "$1$1").replaceAll("ei", "ee").replaceAll("ou", "oo");
 }
 
