@@ -8,6 +8,7 @@ import { registerPhotoRoutes } from "./photos/routes";
 import { registerPlaceRoutes } from "./places/routes";
 import { registerPopularTermRoutes } from "./popularTerms/routes";
 import { postRoutes } from "./posts/routes";
+import { registerStudyRoutes } from "./study/routes";
 
 export const FEATURES: Feature[] = [
   healthRoutes,
@@ -19,4 +20,5 @@ export const FEATURES: Feature[] = [
   registerPopularTermRoutes,
   registerPhotoRoutes,
   registerAddressRoutes,
+  registerStudyRoutes,
 ];

@@ -2,8 +2,14 @@ import { useAccountStore } from "./account";
 import { useDraftStore } from "./drafts";
 import type { FaultListener, Persistence } from "./persisted";
 import { useReadingStore } from "./reading";
+import { useStudyStore } from "./study";
 
-const PERSISTED_STORES: Persistence[] = [useAccountStore, useDraftStore, useReadingStore];
+const PERSISTED_STORES: Persistence[] = [
+  useAccountStore,
+  useDraftStore,
+  useReadingStore,
+  useStudyStore,
+];
 
 export async function loadStores(onFault: FaultListener): Promise<void> {
   await Promise.all(PERSISTED_STORES.map((store) => store.load(onFault)));

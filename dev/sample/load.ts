@@ -4,6 +4,7 @@ import { users } from "@/server/accounts/tables";
 import type { ServerParts } from "@/server/parts";
 
 import { type SampleMembers, signInSampleMembers } from "./members";
+import { loadSampleStudy } from "./study";
 
 /** What each part of the sample data is made with. Moving the clock dates what is created. */
 export interface Stage {
@@ -12,7 +13,7 @@ export interface Stage {
   members: SampleMembers;
 }
 
-const PARTS: ((stage: Stage) => Promise<void>)[] = [];
+const PARTS: ((stage: Stage) => Promise<void>)[] = [loadSampleStudy];
 
 /** Fills a database that has no members yet, through the server's own routes. */
 export async function loadSampleData(

@@ -1,3 +1,5 @@
+import { studyChannel } from "@/stores/studySync";
+
 import type { SyncChannel } from "./channel";
 
-export const SYNC_CHANNELS: SyncChannel[] = [];
+export const SYNC_CHANNELS: SyncChannel[] = [studyChannel];

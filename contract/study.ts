@@ -1,0 +1,92 @@
+import { z } from "zod";
+
+import { endpoint } from "./endpoint";
+import { dateField, idField, instantField } from "./fields";
+import { progressSchema } from "./studyProgress";
+
+export const QUIZ_MODES = ["reading", "listening"] as const;
+export type QuizMode = (typeof QUIZ_MODES)[number];
+
+export const MAX_WORD_ID = 200;
+export const MAX_SUMMARY_DAYS = 1000;
+export const MAX_RANKED_ATTEMPTS_PER_DAY = 2000;
+export const RANKING_SIZE = 50;
+
+export const attemptSchema = z.object({
+  id: idField,
+  mode: z.enum(QUIZ_MODES),
+  word_id: z.int().min(1).max(MAX_WORD_ID),
+  correct: z.boolean(),
+  answered_at: instantField,
+  as_guest: z.boolean().optional(),
+});
+export type Attempt = z.input<typeof attemptSchema>;
+
+const countField = z.int().min(0).max(1_000_000);
+const wordIdKey = z
+  .string()
+  .regex(/^[1-9]\d*$/)
+  .refine((id) => Number(id) <= MAX_WORD_ID);
+
+/** Attempts that the app aggregated to bound its storage. They are never ranked. */
+const summarySchema = z.object({
+  id: idField,
+  words: z.record(
+    wordIdKey,
+    z.object({
+      miss_count: countField,
+      correct_run: countField,
+      last_missed_at: instantField.in.nullable(),
+    }),
+  ),
+  days: z
+    .record(
+      dateField,
+      z
+        .object({ questions: countField.min(1), correct: countField })
+        .refine((day) => day.correct <= day.questions),
+    )
+    .refine((days) => Object.keys(days).length <= MAX_SUMMARY_DAYS),
+});
+export type Summary = z.input<typeof summarySchema>;
+
+/** The current values of the words and days that changed after revision `since`. */
+const changesSchema = progressSchema.extend({ revision: z.number() });
+export type StudyChanges = z.infer<typeof changesSchema>;
+
+export const submitAttempts = endpoint({
+  method: "POST",
+  url: "/attempts",
+  summary: "Add quiz attempts, idempotent by attempt id",
+  body: z.object({
+    /** Applied before `attempts`. */
+    summary: summarySchema.optional(),
+    attempts: z.array(attemptSchema),
+    since: z.int().min(0).default(0),
+  }),
+  reply: changesSchema,
+});
+
+export const getStudyChanges = endpoint({
+  method: "GET",
+  url: "/study",
+  summary: "Read my error note and study days",
+  query: z.object({ since: z.coerce.number<number>().int().min(0).default(0) }),
+  reply: changesSchema,
+});
+
+const rankingEntrySchema = z.object({
+  rank: z.number(),
+  nickname: z.string(),
+  correct_count: z.number(),
+});
+export type RankingEntry = z.infer<typeof rankingEntrySchema>;
+
+export const getRanking = endpoint({
+  method: "GET",
+  url: "/ranking",
+  summary: "Read this week's top 50 and my own rank",
+  access: "anyone",
+  reply: z.object({ items: z.array(rankingEntrySchema), me: rankingEntrySchema.nullable() }),
+});
+export type Ranking = z.infer<typeof getRanking.reply>;

@@ -1,0 +1,100 @@
+import { z } from "zod";
+
+import {
+  type Attempt,
+  attemptSchema,
+  MAX_SUMMARY_DAYS,
+  type StudyChanges,
+  type Summary,
+} from "@/contract/study";
+import {
+  aggregateAttempts,
+  EMPTY_PROGRESS,
+  mergeProgress,
+  progressSchema,
+} from "@/contract/studyProgress";
+
+const BATCH_SIZE = 500;
+/** Summarized attempts are not ranked, so a member's queue is longer than a guest's. */
+const MAX_QUEUE_LENGTH = { guest: 100, member: 2000 };
+
+const attemptsSchema = z.array(attemptSchema.extend({ answered_at: z.string() }));
+const summarySchema = progressSchema.extend({ id: z.string() });
+
+/** Local study data. From oldest to newest: `confirmed`, `inFlight`, `summaries`, `queue`. */
+export const studyStateSchema = z.object({
+  /** The server's progress at `revision`. */
+  confirmed: progressSchema,
+  revision: z.number(),
+  /** Immutable until acknowledged, because the server may already have applied it. */
+  inFlight: z.object({ summary: summarySchema.optional(), attempts: attemptsSchema }).nullable(),
+  /** Aggregates of the attempts that overflowed `queue`. */
+  summaries: z.array(summarySchema),
+  queue: attemptsSchema,
+  /** The cached merge of all the above, which screens read. */
+  progress: progressSchema,
+});
+export type StudyState = z.infer<typeof studyStateSchema>;
+
+export const INITIAL_STUDY_STATE: StudyState = {
+  confirmed: EMPTY_PROGRESS,
+  revision: 0,
+  inFlight: null,
+  summaries: [],
+  queue: [],
+  progress: EMPTY_PROGRESS,
+};
+
+/** Merges `overflow` into the last summary, or appends one if that exceeds `MAX_SUMMARY_DAYS`. */
+function summarizeOverflow(summaries: Summary[], overflow: Attempt[]): Summary[] {
+  const [firstAttempt] = overflow;
+  if (!firstAttempt) return summaries;
+  const next = { id: firstAttempt.id, ...aggregateAttempts(overflow) };
+  const last = summaries.at(-1);
+  if (!last) return [next];
+  const merged = { id: last.id, ...mergeProgress([last, next]) };
+  if (Object.keys(merged.days).length > MAX_SUMMARY_DAYS) return [...summaries, next];
+  return [...summaries.slice(0, -1), merged];
+}
+
+export function enqueueAttempts(state: StudyState, attempts: Attempt[]): StudyState {
+  const queue = [...state.queue, ...attempts];
+  const isGuestQueue = queue.every((attempt) => attempt.as_guest);
+  const maxLength = MAX_QUEUE_LENGTH[isGuestQueue ? "guest" : "member"];
+  return {
+    ...state,
+    summaries: summarizeOverflow(state.summaries, queue.slice(0, -maxLength)),
+    queue: queue.slice(-maxLength),
+    progress: mergeProgress([state.progress, aggregateAttempts(attempts)]),
+  };
+}
+
+export function hasUnsyncedAttempts({ inFlight, summaries, queue }: StudyState): boolean {
+  return inFlight !== null || summaries.length > 0 || queue.length > 0;
+}
+
+/** Moves the oldest unsynced data to `inFlight`, unless a batch is already there. */
+export function prepareBatch(state: StudyState): StudyState {
+  if (state.inFlight || !hasUnsyncedAttempts(state)) return state;
+  const [summary, ...summaries] = state.summaries;
+  if (summary) return { ...state, inFlight: { summary, attempts: [] }, summaries };
+  return {
+    ...state,
+    inFlight: { attempts: state.queue.slice(0, BATCH_SIZE) },
+    queue: state.queue.slice(BATCH_SIZE),
+  };
+}
+
+/** Acknowledges `inFlight`, stores the server's changes and replays unsynced data on top. */
+export function applyServerChanges(
+  state: StudyState,
+  { revision, words, days }: StudyChanges,
+): StudyState {
+  if (!state.inFlight && revision === state.revision) return state;
+  const confirmed = {
+    words: { ...state.confirmed.words, ...words },
+    days: { ...state.confirmed.days, ...days },
+  };
+  const progress = mergeProgress([confirmed, ...state.summaries, aggregateAttempts(state.queue)]);
+  return { ...state, confirmed, revision, inFlight: null, progress };
+}
