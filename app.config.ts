@@ -23,6 +23,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: "./assets/images/adaptive-icon.png",
       monochromeImage: "./assets/images/adaptive-icon.png",
@@ -52,6 +53,7 @@ const config: ExpoConfig = {
       "expo-audio",
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
+    ["expo-notifications", { icon: "./assets/images/notification-icon.png", color: BRAND_BLUE }],
     ["react-native-maps", { androidGoogleMapsApiKey }],
     ["expo-secure-store", { faceIDPermission: false }],
     [

@@ -7,6 +7,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { stackOptions } from "@/components/navigation/stackOptions";
 import { DialogHost } from "@/components/ui/DialogHost";
 import { ToastHost } from "@/components/ui/ToastHost";
+import { usePushes } from "@/hooks/usePushes";
 import { useSessionUpkeep } from "@/hooks/useSessionUpkeep";
 import { useStartUp } from "@/hooks/useStartUp";
 import { useSync } from "@/hooks/useSync";
@@ -22,6 +23,7 @@ void SplashScreen.preventAutoHideAsync();
 
 function RootStack(): ReactNode {
   useSessionUpkeep();
+  usePushes();
   useSync();
   useEffect(() => SplashScreen.hide(), []);
   return <Stack screenOptions={stackOptions} />;

@@ -15,6 +15,7 @@ export const REFUSALS = {
   id_taken: [409, "Something else has this id."],
   wrong_state: [409, "This cannot be done in its present state."],
   nickname_taken: [409, "Another member has this nickname."],
+  too_many_keywords: [409, "A member may have at most 10 keywords."],
   body_too_large: [413, "The request body is too large."],
   photo_too_large: [413, "A photo may have 10 MB and 50 megapixels."],
   rate_limited: [429, "Too many requests; try again later."],

@@ -7,6 +7,7 @@ import { pageOf } from "./paging";
 import { countCharacters } from "./text";
 
 export const MAX_KEYWORDS = 10;
+export const MAX_DAILY_KEYWORD_PUSHES = 20;
 export const KEYWORD_LENGTH = { min: 2, max: 20 };
 
 /** An invisible character must not pad one letter into a keyword that matches every post. */

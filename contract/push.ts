@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { endpoint } from "./endpoint";
 import { idField } from "./fields";
+import type { Notice } from "./notices";
 
 export const PUSH_PLATFORMS = ["ios", "android"] as const;
 
@@ -11,6 +12,10 @@ export const PUSH_CHANNEL = "notices";
 /** What a push carries beside its text: the thing that a tap opens. */
 export const pushPayload = z.union([z.object({ postId: idField }), z.object({ placeId: idField })]);
 export type PushPayload = z.infer<typeof pushPayload>;
+
+export function getPushPayload(notice: Pick<Notice, "post_id" | "place_id">): PushPayload {
+  return pushPayload.parse({ postId: notice.post_id, placeId: notice.place_id });
+}
 
 /** A native APNs or FCM token. The relay puts the former in a URL, hence the narrow alphabet. */
 export const pushAddress = z.object({

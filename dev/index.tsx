@@ -11,6 +11,7 @@ import type { Device } from "@/services/device";
 import { ignoreMediaRejections } from "./mediaRejections";
 import { browserDialer } from "./standIns/browserDialer";
 import { browserPhotoPicker } from "./standIns/browserPhotoPicker";
+import { createBrowserPush } from "./standIns/browserPush";
 import { BrowserTabBar } from "./standIns/BrowserTabBar";
 import { browserTokenStore } from "./standIns/browserTokenStore";
 import { BrowserMap } from "./standIns/map/BrowserMap";
@@ -29,6 +30,7 @@ const browser: Device = {
   dialer: browserDialer,
   locator,
   photoPicker: browserPhotoPicker,
+  push: createBrowserPush(apiUrl),
 };
 
 ignoreMediaRejections();

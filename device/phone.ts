@@ -7,6 +7,7 @@ import { createClipPlayer } from "./clipPlayer";
 import { dialer } from "./dialer";
 import { locator } from "./locator";
 import { NativeMap } from "./map/NativeMap";
+import { createNativePush } from "./nativePush";
 import { NativeTabBar } from "./NativeTabBar";
 import { networkMonitor } from "./networkMonitor";
 import { photoPicker } from "./photoPicker";
@@ -28,5 +29,6 @@ export function createPhone(): Device {
     dialer,
     locator,
     photoPicker,
+    push: createNativePush(),
   };
 }

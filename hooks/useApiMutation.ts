@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/r
 
 import type { Endpoint, Received, Sent } from "@/contract/endpoint";
 import { useConnection } from "@/providers/ConnectionProvider";
-import { keyOf } from "@/services/api/cache";
+import { invalidateEndpoints } from "@/services/api/cache";
 import { wordFailure } from "@/services/api/failure";
 import { showToast } from "@/stores/dialogs";
 
@@ -25,8 +25,6 @@ export function useApiMutation<E extends Endpoint>(
     onSuccess,
     onError: quiet ? undefined : (error) => showToast(wordFailure(error)),
     // Also after a failure, since a call that timed out may have gone through.
-    onSettled() {
-      for (const read of refreshes) void queries.invalidateQueries({ queryKey: keyOf(read) });
-    },
+    onSettled: () => invalidateEndpoints(queries, refreshes),
   });
 }

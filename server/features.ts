@@ -4,10 +4,13 @@ import { blockRoutes } from "./blocks/routes";
 import { commentRoutes } from "./comments/routes";
 import type { Feature } from "./context";
 import { healthRoutes } from "./health/routes";
+import { registerKeywordRoutes } from "./keywords/routes";
+import { registerNoticeRoutes } from "./notices/routes";
 import { registerPhotoRoutes } from "./photos/routes";
 import { registerPlaceRoutes } from "./places/routes";
 import { registerPopularTermRoutes } from "./popularTerms/routes";
 import { postRoutes } from "./posts/routes";
+import { registerPushRoutes } from "./push/routes";
 import { registerStudyRoutes } from "./study/routes";
 
 export const FEATURES: Feature[] = [
@@ -21,4 +24,7 @@ export const FEATURES: Feature[] = [
   registerPhotoRoutes,
   registerAddressRoutes,
   registerStudyRoutes,
+  registerKeywordRoutes,
+  registerNoticeRoutes,
+  registerPushRoutes,
 ];

@@ -6,6 +6,7 @@ import { migrateDatabase } from "./database/migrate";
 import { exitWithCause } from "./exit";
 import { createSmtpMailer } from "./mail/mailer";
 import { systemClock } from "./parts";
+import { createGorushSender } from "./push/gorush";
 import { readSettings, serverSettings } from "./settings";
 
 async function serve(): Promise<void> {
@@ -16,6 +17,7 @@ async function serve(): Promise<void> {
   const { app, jobs } = await buildServer({
     pool,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    pushSender: settings.PUSH_RELAY_URL ? createGorushSender(settings.PUSH_RELAY_URL) : undefined,
     clock: systemClock,
     photoDirectory: settings.PHOTO_DIR,
     logLevel: "info",

@@ -1,6 +1,7 @@
 import type { Pool } from "pg";
 
 import type { Mailer } from "./mail/mailer";
+import type { PushSender } from "./push/sender";
 
 export interface Clock {
   now(): Date;
@@ -12,6 +13,8 @@ export const systemClock: Clock = { now: () => new Date() };
 export interface ServerParts {
   pool: Pool;
   mailer: Mailer;
+  /** If undefined, notices are delivered to the inbox only. */
+  pushSender?: PushSender;
   clock: Clock;
   /** Stores the photo files. Created at startup if it does not exist. */
   photoDirectory: string;

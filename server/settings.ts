@@ -18,6 +18,9 @@ export const serverSettings = databaseSettings.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   PHOTO_DIR: z.string().default("photos"),
   TRUST_PROXY: z.string().optional(),
+  PUSH_RELAY_URL: z
+    .url({ protocol: /^https?$/, error: "Expected an http:// or https:// base URL." })
+    .optional(),
 });
 
 /** Reads settings from the environment, or ends the process naming each one that is wrong. */

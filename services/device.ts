@@ -5,6 +5,7 @@ import type { ClipPlayer } from "./clipPlayer";
 import type { Dialer } from "./dialer";
 import type { Locator } from "./location";
 import type { PhotoPicker } from "./photoPicker";
+import type { PushGateway } from "./pushGateway";
 
 /** "active" holds the session's token; "ended" those that the server has yet to hear the end of. */
 export type TokenSlot = "active" | "ended";
@@ -36,4 +37,5 @@ export interface Device {
   dialer: Dialer;
   locator: Locator;
   photoPicker: PhotoPicker;
+  push: PushGateway;
 }

@@ -1,5 +1,6 @@
 import { useAccountStore } from "./account";
 import { useDraftStore } from "./drafts";
+import { useOpenedPushStore } from "./openedPushes";
 import type { FaultListener, Persistence } from "./persisted";
 import { useReadingStore } from "./reading";
 import { useStudyStore } from "./study";
@@ -7,6 +8,7 @@ import { useStudyStore } from "./study";
 const PERSISTED_STORES: Persistence[] = [
   useAccountStore,
   useDraftStore,
+  useOpenedPushStore,
   useReadingStore,
   useStudyStore,
 ];

@@ -22,6 +22,18 @@ jest.mock("expo-audio", () => ({
   })),
 }));
 jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: { HIGH: 6 },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(async () => null),
+  getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true })),
+  getDevicePushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationReceivedListener: jest.fn(() => ({ remove() {} })),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+}));
 jest.mock("@/device/buildSettings", () => ({
   readBuildSettings: () => ({ apiUrl: "http://127.0.0.1:0" }),
 }));

@@ -6,6 +6,7 @@ import { TYPE_SCALE } from "@/constants/typeScale";
 import { usePalette } from "@/hooks/usePalette";
 
 import { FieldError, Footnote } from "./Footnote";
+import { Inline } from "./Inline";
 
 interface LabelledProps {
   label: string;
@@ -32,30 +33,35 @@ export function Labelled({
 // `maxLength` is left out: it cuts Hangul that is being composed. A schema reports the length.
 export interface FieldProps extends LabelledProps, Omit<TextInputProps, "maxLength"> {
   ref?: Ref<TextInput>;
+  /** A control rendered to the right of the input. */
+  trailing?: ReactNode;
 }
 
-export function Field({ label, hint, error, style, ...props }: FieldProps): ReactNode {
+export function Field({ label, hint, error, trailing, style, ...props }: FieldProps): ReactNode {
   const palette = usePalette();
   const [hasFocus, setHasFocus] = useState(false);
   const borderColor = palette[error ? "danger" : hasFocus ? "tint" : "card"];
   return (
     <Labelled label={label} hint={hint} error={error}>
-      <TextInput
-        aria-label={label}
-        placeholderTextColor={palette.muted}
-        {...props}
-        onFocus={() => setHasFocus(true)}
-        onBlur={(event) => {
-          setHasFocus(false);
-          props.onBlur?.(event);
-        }}
-        style={[
-          styles.input,
-          props.multiline && styles.multiline,
-          { backgroundColor: palette.card, borderColor, color: palette.text },
-          style,
-        ]}
-      />
+      <Inline gap={GAP.sm}>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={palette.muted}
+          {...props}
+          onFocus={() => setHasFocus(true)}
+          onBlur={(event) => {
+            setHasFocus(false);
+            props.onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            props.multiline && styles.multiline,
+            { backgroundColor: palette.card, borderColor, color: palette.text },
+            style,
+          ]}
+        />
+        {trailing}
+      </Inline>
     </Labelled>
   );
 }
@@ -63,6 +69,8 @@ export function Field({ label, hint, error, style, ...props }: FieldProps): Reac
 const styles = StyleSheet.create({
   labelled: { gap: 6 },
   input: {
+    flex: 1,
+    minWidth: 0,
     minHeight: 52,
     paddingHorizontal: GAP.lg,
     paddingVertical: GAP.md,

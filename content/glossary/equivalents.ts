@@ -47,3 +47,11 @@ export function equivalentsOf(term: string): string[] {
     .filter(([other]) => other !== key)
     .map(([, shown]) => shown);
 }
+
+/** Returns the match keys of every group that has a term in `text` (folded, without spaces). */
+export function findEquivalentKeys(text: string): string[] {
+  groupByKey ??= buildGroups();
+  return [...groupByKey]
+    .filter(([key]) => text.includes(key))
+    .flatMap(([, group]) => [...group.keys()]);
+}

@@ -3,6 +3,7 @@ import { buildDevServer, type DevServer } from "@/dev/server/devServer";
 import { users } from "@/server/accounts/tables";
 import type { ServerParts } from "@/server/parts";
 
+import { loadSampleKeywords } from "./keywords";
 import { type SampleMembers, signInSampleMembers } from "./members";
 import { loadSampleStudy } from "./study";
 
@@ -13,7 +14,7 @@ export interface Stage {
   members: SampleMembers;
 }
 
-const PARTS: ((stage: Stage) => Promise<void>)[] = [loadSampleStudy];
+const PARTS: ((stage: Stage) => Promise<void>)[] = [loadSampleKeywords, loadSampleStudy];
 
 /** Fills a database that has no members yet, through the server's own routes. */
 export async function loadSampleData(

@@ -8,6 +8,7 @@ import { migrateDatabase } from "@/server/database/migrate";
 import { type ServerParts, systemClock } from "@/server/parts";
 
 import { codeIn, createMailbox, type Mailbox } from "./mailbox";
+import { createMemoryPushSender, type MemoryPushSender } from "./memoryPushSender";
 
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
@@ -15,6 +16,7 @@ export const DEV_ROUTE = { config: { access: "anyone" }, schema: { hide: true } 
 
 export interface DevServer extends Context {
   mailbox: Mailbox;
+  pushSender: MemoryPushSender;
   close(): Promise<void>;
 }
 
@@ -26,9 +28,11 @@ export async function buildDevServer(
   const pool = openPool(databaseUrl);
   await migrateDatabase(pool);
   const mailbox = createMailbox();
+  const pushSender = createMemoryPushSender();
   const context = await buildServer({
     pool,
     mailer: mailbox,
+    pushSender,
     clock: systemClock,
     photoDirectory: path.join(__dirname, "../photos"),
     logLevel: "error",
@@ -43,10 +47,14 @@ export async function buildDevServer(
     const lines = mailbox.mails.map(({ to, text }) => `${codeIn(text)}  ${to}`);
     return ["Sign-in codes, newest first", "", ...lines].join("\n");
   });
+  app.get<{ Params: { token: string } }>("/dev/pushes/:token", DEV_ROUTE, ({ params }, reply) =>
+    reply.type("text/event-stream").send(pushSender.openEventStream(params.token)),
+  );
 
   return {
     ...context,
     mailbox,
+    pushSender,
     async close() {
       await app.close();
       await pool.end();

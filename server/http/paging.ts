@@ -4,11 +4,15 @@ import { type Page, PAGE_SIZE } from "@/contract/paging";
 
 /** One row more than a page holds tells whether another page follows. */
 export const ROWS_TO_FETCH = PAGE_SIZE + 1;
+export const PAGE_LIMIT = createLiteralLimit(ROWS_TO_FETCH);
+
 /**
- * The same as a literal, for a prepared statement: PostgreSQL plans a bound LIMIT anew on each call.
- * Drizzle takes SQL here, though its types name only placeholders.
+ * Inlines `rowCount` into a prepared statement: PostgreSQL replans a bound LIMIT on each execution.
+ * Drizzle accepts SQL as a limit, although its types allow only placeholders.
  */
-export const PAGE_LIMIT = sql.raw(String(ROWS_TO_FETCH)) as unknown as Placeholder;
+export function createLiteralLimit(rowCount: number): Placeholder {
+  return sql.raw(String(rowCount)) as unknown as Placeholder;
+}
 
 export function toPage<Row extends { seq: number }>(rows: Row[], pageSize = PAGE_SIZE): Page<Row> {
   const items = rows.slice(0, pageSize);

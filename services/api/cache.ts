@@ -16,3 +16,10 @@ export function createQueryClient(): QueryClient {
 export function keyOf<E extends Endpoint>(endpoint: E, sent?: Sent<E>): QueryKey {
   return sent ? [endpoint.url, sent] : [endpoint.url];
 }
+
+/** Marks every cached response of `endpoints` as stale and refetches the active ones. */
+export function invalidateEndpoints(queryClient: QueryClient, endpoints: Endpoint[]): void {
+  for (const endpoint of endpoints) {
+    void queryClient.invalidateQueries({ queryKey: keyOf(endpoint) });
+  }
+}

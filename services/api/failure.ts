@@ -1,4 +1,5 @@
 import type { ErrorCode } from "@/contract/errors";
+import { MAX_KEYWORDS } from "@/contract/keywords";
 
 export type FailureCode = ErrorCode | "offline" | "timeout";
 
@@ -18,6 +19,7 @@ const WORDING: Record<FailureCode, string> = {
   id_taken: "저장하지 못했어요. 새로 작성해 주세요",
   wrong_state: "그사이 상태가 바뀌었어요. 새로 고친 뒤 확인해 주세요",
   nickname_taken: "이미 누군가 쓰고 있는 닉네임이에요",
+  too_many_keywords: `키워드는 ${MAX_KEYWORDS}개까지예요. 하나를 지운 뒤 추가해 주세요`,
   body_too_large: "내용이 너무 커서 보낼 수 없어요",
   photo_too_large: "사진이 너무 커요. 지우고 더 작은 사진을 골라 주세요",
   rate_limited: "짧은 시간에 너무 많이 요청했어요. 나중에 다시 시도해 주세요",

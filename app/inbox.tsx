@@ -1,0 +1,67 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+
+import { MembersOnly } from "@/components/account/MembersOnly";
+import { NoticeRow } from "@/components/notices/NoticeRow";
+import { PermissionBanner } from "@/components/notices/PermissionBanner";
+import { IconButton } from "@/components/ui/IconButton";
+import { PagedList } from "@/components/ui/PagedList";
+import { Screen } from "@/components/ui/Screen";
+import { Section } from "@/components/ui/Section";
+import { EmptyState } from "@/components/ui/States";
+import { INBOX_ENDPOINTS, listNotices, markNoticesRead } from "@/contract/notices";
+import { getPushPayload } from "@/contract/push";
+import { useApiMutation } from "@/hooks/useApiMutation";
+import { useApiPages } from "@/hooks/useApiPages";
+import { useOpenNotice } from "@/hooks/useOpenNotice";
+import { useUnreadBadge } from "@/hooks/useUnreadBadge";
+
+function Inbox({ onAddKeyword }: { onAddKeyword(): void }): ReactNode {
+  const notices = useApiPages(listNotices, { query: {} }, { staleTime: 0 });
+  const unreadBadge = useUnreadBadge();
+  const markRead = useApiMutation(markNoticesRead, { refreshes: INBOX_ENDPOINTS });
+  const openNotice = useOpenNotice();
+
+  return (
+    <PagedList
+      pages={notices}
+      header={
+        <>
+          <PermissionBanner />
+          {!!unreadBadge && (
+            <Section
+              title={`새 알림 ${unreadBadge}`}
+              action={{ label: "모두 읽음", onPress: () => markRead.mutate({ body: {} }) }}
+            />
+          )}
+        </>
+      }
+      renderRow={(notice) => (
+        <NoticeRow notice={notice} onPress={() => openNotice(getPushPayload(notice))} />
+      )}
+      empty={
+        <EmptyState
+          icon="bell"
+          title="아직 알림이 없어요"
+          message="내 글에 달린 댓글과 키워드에 맞는 새 글을 여기에 모아 드려요"
+          action={{ label: "키워드 추가하기", onPress: onAddKeyword }}
+        />
+      }
+    />
+  );
+}
+
+export default function InboxScreen(): ReactNode {
+  const router = useRouter();
+  const openKeywords = (): void => router.navigate("/keywords");
+  return (
+    <Screen
+      title="알림함"
+      actions={<IconButton icon="bellAdd" label="키워드 알림" onPress={openKeywords} />}
+    >
+      <MembersOnly reason="로그인하면 댓글과 키워드 알림을 여기에 모아 드려요">
+        <Inbox onAddKeyword={openKeywords} />
+      </MembersOnly>
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactNode } from "react";
+import { Keyboard } from "react-native";
+
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { Chip, ChipBar } from "@/components/ui/Chip";
+import { FormField } from "@/components/ui/FormField";
+import {
+  addKeyword,
+  KEYWORD_LENGTH,
+  type KeywordAlert,
+  listKeywords,
+  MAX_KEYWORDS,
+} from "@/contract/keywords";
+import { matchKey } from "@/contract/matching";
+import { useApiMutation } from "@/hooks/useApiMutation";
+import { useForm } from "@/hooks/useForm";
+
+const SUGGESTIONS = ["나눔", "냉장고", "자전거", "아르바이트", "셰어하우스", "귀국 정리"];
+
+interface KeywordFormProps {
+  alerts: KeywordAlert[];
+  onAdded(): void;
+}
+
+export function KeywordForm({ alerts, onAdded }: KeywordFormProps): ReactNode {
+  const options = { refreshes: [listKeywords], onSuccess: onAdded };
+  const addTyped = useApiMutation(addKeyword, { ...options, quiet: true });
+  const addSuggested = useApiMutation(addKeyword, options);
+  const isNew = (keyword: string): boolean =>
+    !alerts.some((alert) => matchKey(alert.keyword) === matchKey(keyword));
+
+  const form = useForm({
+    initialValues: { keyword: "" },
+    schema: addKeyword.body.refine(({ keyword }) => isNew(keyword), {
+      path: ["keyword"],
+      error: "이미 등록한 키워드예요",
+    }),
+    refusalFields: { too_many_keywords: "keyword" },
+    async onSubmit(body) {
+      // Commits the IME composition, whose last syllable would otherwise reappear after the reset.
+      Keyboard.dismiss();
+      await addTyped.mutateAsync({ body });
+      form.resetForm();
+    },
+  });
+
+  const suggestions = alerts.length < MAX_KEYWORDS ? SUGGESTIONS.filter(isNew) : [];
+  return (
+    <>
+      <FormField
+        form={form}
+        name="keyword"
+        label="키워드"
+        placeholder="예: 세탁기, 난바"
+        hint="이 말이 들어간 새 글이 올라오면 알려 드려요"
+        limit={KEYWORD_LENGTH.max}
+        autoCapitalize="none"
+        returnKeyType="done"
+        onSubmitEditing={form.submitForm}
+        trailing={<Button label="추가" busy={form.isSubmitting} onPress={form.submitForm} />}
+      />
+      <Banner tone="danger" message={form.status} />
+      {suggestions.length > 0 && (
+        <ChipBar>
+          {suggestions.map((keyword) => (
+            <Chip
+              key={keyword}
+              icon="add"
+              label={keyword}
+              onPress={() => addSuggested.mutate({ body: { keyword } })}
+            />
+          ))}
+        </ChipBar>
+      )}
+    </>
+  );
+}

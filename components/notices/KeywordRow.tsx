@@ -1,0 +1,83 @@
+import { useQueryClient } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { isJapanese } from "wanakana";
+
+import { AppText } from "@/components/ui/AppText";
+import { IconButton } from "@/components/ui/IconButton";
+import { Inline } from "@/components/ui/Inline";
+import { SwipeToDelete } from "@/components/ui/SwipeToDelete";
+import { Toggle } from "@/components/ui/Toggle";
+import { GAP } from "@/constants/spacing";
+import { deleteKeyword, type KeywordAlert, listKeywords, updateKeyword } from "@/contract/keywords";
+import type { Page } from "@/contract/paging";
+import { useApiMutation } from "@/hooks/useApiMutation";
+import { keyOf } from "@/services/api/cache";
+
+function Equivalents({ alert }: { alert: KeywordAlert }): ReactNode {
+  const { id, keyword, equivalents } = alert;
+  const queryClient = useQueryClient();
+  const update = useApiMutation(updateKeyword, {
+    refreshes: [listKeywords],
+    // Updates the cache so that the switch does not revert while the list is refetched.
+    onSuccess: (saved) =>
+      queryClient.setQueryData<Page<KeywordAlert>>(
+        keyOf(listKeywords, {}),
+        (page) =>
+          page && { ...page, items: page.items.map((item) => (item.id === id ? saved : item)) },
+      ),
+  });
+  return (
+    <Inline gap={GAP.md} style={styles.equivalents}>
+      <View style={styles.grow}>
+        <AppText variant="caption" ink="muted">
+          같은 뜻의 말도 알림
+        </AppText>
+        <Inline wrap gap={GAP.sm}>
+          {equivalents.map((term) => (
+            <AppText key={term} variant="label" japanese={isJapanese(term)}>
+              {term}
+            </AppText>
+          ))}
+        </Inline>
+      </View>
+      <Toggle
+        label={`${keyword}, 같은 뜻의 말도 알림`}
+        isOn={update.isPending ? update.variables.body.with_equivalents : alert.with_equivalents}
+        onChange={(with_equivalents) =>
+          update.mutate({ params: { id }, body: { with_equivalents } })
+        }
+      />
+    </Inline>
+  );
+}
+
+export function KeywordRow({ alert }: { alert: KeywordAlert }): ReactNode {
+  const deletion = useApiMutation(deleteKeyword, { refreshes: [listKeywords] });
+  const deleteAlert = (): void => deletion.mutate({ params: { id: alert.id } });
+  return (
+    <SwipeToDelete onDelete={deleteAlert}>
+      <Inline style={styles.head}>
+        <AppText bold style={styles.grow}>
+          {alert.keyword}
+        </AppText>
+        <IconButton
+          icon="trash"
+          label={`${alert.keyword} 삭제`}
+          ink="muted"
+          size={22}
+          busy={deletion.isPending}
+          disabled={deletion.isSuccess}
+          onPress={deleteAlert}
+        />
+      </Inline>
+      {alert.equivalents.length > 0 && <Equivalents alert={alert} />}
+    </SwipeToDelete>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { paddingLeft: GAP.lg, paddingRight: 6, paddingVertical: 5 },
+  equivalents: { marginTop: -5, paddingHorizontal: GAP.lg, paddingBottom: GAP.md },
+  grow: { flex: 1 },
+});

@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { IconTile, type Tile } from "@/components/ui/IconTile";
+import { Touchable } from "@/components/ui/Touchable";
+import { GAP, RADIUS } from "@/constants/spacing";
+import type { Notice, NoticeKind } from "@/contract/notices";
+import { usePalette } from "@/hooks/usePalette";
+import { formatAgo, joinDetails } from "@/services/format";
+
+const TILES: Record<NoticeKind, Tile> = {
+  keyword: { icon: "tag", hue: "orange" },
+  comment: { icon: "comment", hue: "blue" },
+  reply: { icon: "reply", hue: "blue" },
+  answer_selected: { icon: "checkCircle", hue: "green" },
+  post_hidden: { icon: "hidden", hue: "gray" },
+  comment_hidden: { icon: "hidden", hue: "gray" },
+  place_verified: { icon: "verified", hue: "green" },
+  place_rejected: { icon: "pin", hue: "red" },
+  place_hidden: { icon: "hidden", hue: "gray" },
+  place_restored: { icon: "pin", hue: "green" },
+};
+
+export function NoticeRow({ notice, onPress }: { notice: Notice; onPress(): void }): ReactNode {
+  const { tint } = usePalette();
+  const { kind, headline, subject, quote, read, created_at } = notice;
+  const relativeTime = formatAgo(created_at);
+  return (
+    <Touchable
+      aria-label={joinDetails(!read && "읽지 않음", headline, quote, subject, relativeTime)}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <IconTile {...TILES[kind]} size={36} />
+      <View style={styles.texts}>
+        <AppText variant="label" ink={read ? "muted" : "text"} bold={!read}>
+          {headline}
+        </AppText>
+        <AppText numberOfLines={2}>{quote ?? subject}</AppText>
+        <AppText variant="caption" ink="muted" numberOfLines={1}>
+          {joinDetails(relativeTime, quote && subject)}
+        </AppText>
+      </View>
+      <View style={[styles.dot, !read && { backgroundColor: tint }]} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: GAP.md, paddingHorizontal: GAP.lg, paddingVertical: 14 },
+  texts: { flex: 1, gap: 2 },
+  dot: { width: 9, height: 9, marginTop: 6, borderRadius: RADIUS.capsule },
+});

@@ -1,0 +1,77 @@
+import { openSettings } from "expo-linking";
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+
+import { PUSH_CHANNEL, pushAddress, pushPayload } from "@/contract/push";
+import type { PushGateway, PushPermission } from "@/services/pushGateway";
+import { recordOpenedPush } from "@/stores/openedPushes";
+
+/** Ignores `status`, which Android 13 reports as "denied" before the first prompt. */
+function parsePermission(response: Notifications.NotificationPermissionsStatus): PushPermission {
+  if (response.granted) return "granted";
+  return response.canAskAgain ? "undetermined" : "denied";
+}
+
+/** Without a channel, Android shows no prompt and files pushes under "Miscellaneous". */
+async function createChannel(): Promise<void> {
+  if (Platform.OS !== "android") return;
+  await Notifications.setNotificationChannelAsync(PUSH_CHANNEL, {
+    name: "키워드와 댓글 알림",
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+/** Receives pushes from APNs and FCM with the native device token. */
+export function createNativePush(): PushGateway {
+  // Without a handler, pushes received in the foreground are not displayed.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    openSettings,
+
+    getPermission: async () => parsePermission(await Notifications.getPermissionsAsync()),
+
+    async requestPermission() {
+      await createChannel();
+      return parsePermission(await Notifications.requestPermissionsAsync());
+    },
+
+    async registerToken() {
+      await createChannel();
+      const deviceToken = await Notifications.getDevicePushTokenAsync().catch(() => null);
+      return (
+        deviceToken && pushAddress.parse({ token: deviceToken.data, platform: deviceToken.type })
+      );
+    },
+
+    onReceive(handler) {
+      const subscription = Notifications.addNotificationReceivedListener(({ request }) => {
+        const payload = pushPayload.safeParse(request.content.data).data;
+        if (payload) handler(payload);
+      });
+      return () => subscription.remove();
+    },
+
+    onOpen(handler) {
+      function handleResponse({
+        notification: { request },
+      }: Notifications.NotificationResponse): void {
+        const payload = pushPayload.safeParse(request.content.data).data;
+        if (!payload) return;
+        Notifications.clearLastNotificationResponse();
+        if (recordOpenedPush(request.identifier)) handler(payload);
+      }
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      const launchResponse = Notifications.getLastNotificationResponse();
+      if (launchResponse) handleResponse(launchResponse);
+      return () => subscription.remove();
+    },
+  };
+}

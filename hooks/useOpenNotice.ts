@@ -1,0 +1,28 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { type Href, useRouter } from "expo-router";
+
+import { listComments } from "@/contract/comments";
+import { INBOX_ENDPOINTS, markNoticesRead } from "@/contract/notices";
+import { getPlace } from "@/contract/places";
+import { getPost } from "@/contract/posts";
+import type { PushPayload } from "@/contract/push";
+import { invalidateEndpoints } from "@/services/api/cache";
+
+import { useAccount } from "./useAccount";
+import { useApiMutation } from "./useApiMutation";
+
+/** Returns a function that opens the post or place in `payload` and marks its notices as read. */
+export function useOpenNotice(): (payload: PushPayload) => void {
+  const router = useRouter();
+  const queryClient = useQueryClient();
+  const account = useAccount();
+  const markRead = useApiMutation(markNoticesRead, { refreshes: INBOX_ENDPOINTS, quiet: true });
+
+  return (payload) => {
+    invalidateEndpoints(queryClient, [getPost, listComments, getPlace]);
+    const isPost = "postId" in payload;
+    router.navigate((isPost ? `/post/${payload.postId}` : `/place/${payload.placeId}`) as Href);
+    const body = isPost ? { post_id: payload.postId } : { place_id: payload.placeId };
+    if (account) markRead.mutate({ body });
+  };
+}

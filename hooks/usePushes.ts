@@ -1,0 +1,53 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { useCallback, useEffect, useEffectEvent } from "react";
+
+import { listComments } from "@/contract/comments";
+import { INBOX_ENDPOINTS } from "@/contract/notices";
+import { getPost } from "@/contract/posts";
+import { setPushToken } from "@/contract/push";
+import { useConnection } from "@/providers/ConnectionProvider";
+import { useDevice } from "@/providers/DeviceContext";
+import { invalidateEndpoints } from "@/services/api/cache";
+import { ApiFailure } from "@/services/api/failure";
+
+import { useAccount } from "./useAccount";
+import { useOpenNotice } from "./useOpenNotice";
+import { usePushPermission } from "./usePushPermission";
+import { useWhenReachable } from "./useWhenReachable";
+
+/** Uploads the token on sign-in, reconnect and foreground, which also covers token rotation. */
+function usePushTokenUpload(): void {
+  const { push, crashReporter } = useDevice();
+  const { api, session } = useConnection();
+  const memberId = useAccount()?.id;
+  const { permission } = usePushPermission();
+
+  const uploadToken = useCallback(async () => {
+    if (!memberId || permission !== "granted") return;
+    try {
+      const address = await push.registerToken();
+      if (address && session.getToken()) await api.call(setPushToken, { body: address });
+    } catch (error) {
+      // `useWhenReachable` retries a failed request.
+      if (!(error instanceof ApiFailure)) crashReporter.report(error);
+    }
+  }, [api, session, push, crashReporter, memberId, permission]);
+
+  useWhenReachable(uploadToken);
+}
+
+/** Registers this device for pushes, and handles received and tapped ones. Mount it once. */
+export function usePushes(): void {
+  const { push } = useDevice();
+  const queryClient = useQueryClient();
+  const openNotice = useEffectEvent(useOpenNotice());
+
+  usePushTokenUpload();
+
+  useEffect(() => {
+    const staleEndpoints = [...INBOX_ENDPOINTS, getPost, listComments];
+    return push.onReceive(() => invalidateEndpoints(queryClient, staleEndpoints));
+  }, [push, queryClient]);
+
+  useEffect(() => push.onOpen((payload) => openNotice(payload)), [push]);
+}

@@ -1,0 +1,18 @@
+import type { PushAddress, PushPayload } from "@/contract/push";
+
+/** "undetermined" means that the system prompt can be shown. Only Settings can change "denied". */
+export type PushPermission = "granted" | "undetermined" | "denied";
+
+export type PushHandler = (payload: PushPayload) => void;
+
+export interface PushGateway {
+  getPermission(): Promise<PushPermission>;
+  requestPermission(): Promise<PushPermission>;
+  openSettings(): Promise<void>;
+  /** Resolves to null if no token is available, e.g. offline or without Google Play services. */
+  registerToken(): Promise<PushAddress | null>;
+  /** Calls `handler` for each push received in the foreground. Returns an unsubscribe function. */
+  onReceive(handler: PushHandler): () => void;
+  /** Calls `handler` once per tapped push, including the one that launched the app. */
+  onOpen(handler: PushHandler): () => void;
+}
