@@ -1,4 +1,5 @@
 import { useAccountStore } from "./account";
+import { useCollectionDayStore } from "./collectionDays";
 import { useDraftStore } from "./drafts";
 import { useOpenedPushStore } from "./openedPushes";
 import type { FaultListener, Persistence } from "./persisted";
@@ -8,6 +9,7 @@ import { useStudyStore } from "./study";
 const PERSISTED_STORES: Persistence[] = [
   useAccountStore,
   useDraftStore,
+  useCollectionDayStore,
   useOpenedPushStore,
   useReadingStore,
   useStudyStore,

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import type { ReactNode } from "react";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { type ReactNode, useEffect, useRef } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { GAP, RADIUS } from "@/constants/spacing";
@@ -24,6 +24,8 @@ export interface GroupedListProps<Item> extends Pick<
   extraBottom?: number;
   /** Each row draws a card of its own. */
   separate?: boolean;
+  /** The list scrolls to the top whenever this value changes, e.g. for a new search. */
+  scrollResetKey?: string;
 }
 
 /** A list of any length, drawn as one rounded card. */
@@ -35,11 +37,18 @@ export function GroupedList<Item extends { id: string | number }>({
   empty,
   extraBottom,
   separate,
+  scrollResetKey,
   ...props
 }: GroupedListProps<Item>): ReactNode {
   const backgroundColor = usePalette().card;
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={(item) => String(item.id)}
       renderItem={({ item, index }) =>

@@ -1,0 +1,75 @@
+import { memo, type ReactNode, useState } from "react";
+
+import { Banner } from "@/components/ui/Banner";
+import { Chip, ChipBar } from "@/components/ui/Chip";
+import { GroupedList } from "@/components/ui/GroupedList";
+import { EmptyState } from "@/components/ui/States";
+import { WASTE_ITEMS, type WasteItem } from "@/content/waste/items";
+import { WASTE_SOURCE, WASTE_STREAMS, type WasteStream } from "@/content/waste/streams";
+import { useOpenLink } from "@/hooks/useOpenLink";
+import { searchWaste } from "@/services/wasteSearch";
+
+import { NextCollectionCard } from "./NextCollectionCard";
+import { StreamCard } from "./StreamCard";
+import { WasteItemRow } from "./WasteItemRow";
+import { WasteSource } from "./WasteSource";
+
+function renderRow(item: WasteItem): ReactNode {
+  return <WasteItemRow item={item} />;
+}
+
+function StreamBrowser(): ReactNode {
+  const [selectedStream, setSelectedStream] = useState<WasteStream | null>(null);
+  const header = (
+    <>
+      <ChipBar>
+        <Chip label="전체" selected={!selectedStream} onPress={() => setSelectedStream(null)} />
+        {WASTE_STREAMS.map((stream) => (
+          <Chip
+            key={stream.id}
+            label={stream.name_ko}
+            selected={stream === selectedStream}
+            onPress={() => setSelectedStream(stream)}
+          />
+        ))}
+      </ChipBar>
+      {selectedStream ? <StreamCard stream={selectedStream} /> : <NextCollectionCard />}
+    </>
+  );
+  return (
+    <GroupedList
+      items={WASTE_ITEMS.filter(({ stream }) => !selectedStream || stream === selectedStream)}
+      renderRow={renderRow}
+      header={header}
+      footer={<WasteSource />}
+    />
+  );
+}
+
+function SearchResults({ query }: { query: string }): ReactNode {
+  const openLink = useOpenLink();
+  const { items, notice } = searchWaste(query);
+  const noMatch = (
+    <EmptyState
+      icon="search"
+      title="사전에 없는 물건이에요"
+      message="다른 이름으로 찾아보거나 오사카시의 품목표에서 확인해 주세요"
+      action={{ label: "오사카시 품목표 열기", onPress: () => openLink(WASTE_SOURCE.url) }}
+    />
+  );
+  return (
+    <GroupedList
+      items={items}
+      renderRow={renderRow}
+      scrollResetKey={query}
+      header={notice && <Banner message={notice} />}
+      empty={!notice && noMatch}
+      footer={<WasteSource />}
+    />
+  );
+}
+
+/** Lists the items that match `query`, or every item by stream when `query` is empty. */
+export const WasteList = memo(function WasteList({ query }: { query: string }): ReactNode {
+  return query === "" ? <StreamBrowser /> : <SearchResults query={query} />;
+});
