@@ -5,12 +5,14 @@ import { commentRoutes } from "./comments/routes";
 import type { Feature } from "./context";
 import { healthRoutes } from "./health/routes";
 import { registerKeywordRoutes } from "./keywords/routes";
+import { registerModerationRoutes } from "./moderation/routes";
 import { registerNoticeRoutes } from "./notices/routes";
 import { registerPhotoRoutes } from "./photos/routes";
 import { registerPlaceRoutes } from "./places/routes";
 import { registerPopularTermRoutes } from "./popularTerms/routes";
 import { postRoutes } from "./posts/routes";
 import { registerPushRoutes } from "./push/routes";
+import { registerReportRoutes } from "./reports/routes";
 import { registerStudyRoutes } from "./study/routes";
 
 export const FEATURES: Feature[] = [
@@ -27,4 +29,6 @@ export const FEATURES: Feature[] = [
   registerKeywordRoutes,
   registerNoticeRoutes,
   registerPushRoutes,
+  registerReportRoutes,
+  registerModerationRoutes,
 ];

@@ -43,6 +43,9 @@ export async function buildDevServer(
   // Only a browser needs this: the preview is served from another port.
   const methods = ["GET", "POST", "PUT", "PATCH", "DELETE"];
   await app.register(cors, { origin: LOOPBACK_ORIGIN, methods });
+  app.addHook("onRequest", async (_request, reply) => {
+    reply.header("cross-origin-resource-policy", "cross-origin");
+  });
   app.get("/dev/mailbox", DEV_ROUTE, () => {
     const lines = mailbox.mails.map(({ to, text }) => `${codeIn(text)}  ${to}`);
     return ["Sign-in codes, newest first", "", ...lines].join("\n");

@@ -1,4 +1,4 @@
-import { isNull } from "drizzle-orm";
+import { isNotNull, isNull } from "drizzle-orm";
 import { boolean, index, pgTable, smallint, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 
 import { PROFILE_TYPES, ROLES } from "@/contract/account";
@@ -21,6 +21,7 @@ export const users = pgTable(
     created_at: instant().notNull(),
   },
   (user) => [
+    index().on(user.suspended_at).where(isNotNull(user.suspended_at)),
     uniqueIndex("users_email_unique").on(user.email).where(isNull(user.deletion_requested_at)),
     uniqueIndex(UNIQUE_NICKNAME).on(user.nickname_key).where(isNull(user.deletion_requested_at)),
   ],

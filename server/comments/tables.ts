@@ -45,6 +45,9 @@ export const comments = pgTable(
       sql`coalesce(${comment.parent_seq}, ${comment.seq})`,
       comment.seq,
     ),
+    index("comments_hidden_index")
+      .on(comment.seq)
+      .where(sql`status = 'hidden'`),
     index().on(comment.parent_id),
     index().on(comment.author_id),
     index().on(comment.addressee_id),

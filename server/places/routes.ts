@@ -16,6 +16,7 @@ import type { Database } from "@/server/database/connection";
 import { onlyRow } from "@/server/database/results";
 import { createOnce } from "@/server/http/createOnce";
 import { Refusal } from "@/server/http/refusal";
+import { resolveReports } from "@/server/reports/openReports";
 
 import { createPlaceLister, listOwnedPlaces } from "./lists";
 import { resolvePin } from "./pin";
@@ -101,6 +102,10 @@ export function registerPlaceRoutes({ route, db, clock, limits }: Context): void
     db.transaction(async (tx) => {
       const place = await lockPlace(tx, params.id);
       if (revision !== undefined && revision !== place.revision) throw new Refusal("wrong_state");
+      const hidesOrRestores = place.status === "hidden" || decision.status === "hidden";
+      if (hidesOrRestores) {
+        await resolveReports(tx, { target_type: "place", target_id: place.id }, clock.now());
+      }
       return changePlaceStatus(tx, place, decision, clock.now());
     }),
   );

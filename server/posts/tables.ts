@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 import { BOARDS, CONTENT_STATUSES, TRADE_STATUSES } from "@/contract/posts";
@@ -31,7 +32,13 @@ export const posts = pgTable(
     created_at: instant().notNull(),
     updated_at: instant().notNull(),
   },
-  (post) => [index().on(post.board, post.seq), index().on(post.author_id, post.seq)],
+  (post) => [
+    index().on(post.board, post.seq),
+    index().on(post.author_id, post.seq),
+    index("posts_hidden_index")
+      .on(post.seq)
+      .where(sql`status = 'hidden'`),
+  ],
 );
 export type PostRow = typeof posts.$inferSelect;
 

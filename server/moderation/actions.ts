@@ -1,0 +1,91 @@
+import { eq, inArray } from "drizzle-orm";
+import type { z } from "zod";
+
+import type { moderateTarget } from "@/contract/moderation";
+import type { TargetRef } from "@/contract/reports";
+import { setCommentStatus } from "@/server/comments/status";
+import { comments } from "@/server/comments/tables";
+import type { Database } from "@/server/database/connection";
+import { Refusal } from "@/server/http/refusal";
+import { notify } from "@/server/notices/notify";
+import { changePlaceStatus, lockPlace } from "@/server/places/status";
+import { posts } from "@/server/posts/tables";
+import { resolveReports } from "@/server/reports/openReports";
+import type { Target } from "@/server/reports/targets";
+
+import { selectTargets, TARGET_TABLES } from "./lists";
+
+type ModerationRequest = z.output<typeof moderateTarget.body>;
+
+/** Reads a target in any status under its row lock. A comment uses the lock of its post. */
+async function lockTarget(
+  tx: Database,
+  { target_type, target_id }: TargetRef,
+): Promise<Target | undefined> {
+  const table = TARGET_TABLES[target_type];
+  const isTarget = eq(table.id, target_id);
+  if (target_type === "comment") {
+    const postId = tx.select({ id: comments.post_id }).from(comments).where(isTarget);
+    await tx
+      .select({ id: posts.id })
+      .from(posts)
+      .where(inArray(posts.id, postId))
+      .for("no key update");
+  } else {
+    await tx.select({ id: table.id }).from(table).where(isTarget).for("no key update");
+  }
+  const [target] = await selectTargets(tx, target_type, isTarget);
+  return target;
+}
+
+async function hideTarget(tx: Database, target: Target, reason: string, now: Date): Promise<void> {
+  const { id, author_id, comment } = target;
+  if (target.target_type === "place") {
+    // Also for a hidden place, so that `reason` replaces the automatic one.
+    await changePlaceStatus(tx, await lockPlace(tx, id), { status: "hidden", reason }, now);
+    return;
+  }
+  if (target.status === "hidden") return;
+  if (comment) {
+    await setCommentStatus(tx, id, "hidden", reason);
+    const { post_id } = comment;
+    await notify(tx, { kind: "comment_hidden", to: author_id, post_id, comment_id: id }, now);
+  } else {
+    await tx.update(posts).set({ status: "hidden", hidden_reason: reason }).where(eq(posts.id, id));
+    await notify(tx, { kind: "post_hidden", to: author_id, post_id: id }, now);
+  }
+}
+
+async function restoreTarget(tx: Database, target: Target, now: Date): Promise<void> {
+  const { id, target_type, status } = target;
+  if (status !== "hidden") return;
+  if (target_type === "place") {
+    await changePlaceStatus(tx, await lockPlace(tx, id), { status: "verified" }, now);
+  } else if (target_type === "comment") {
+    await setCommentStatus(tx, id, "visible");
+  } else {
+    await tx.update(posts).set({ status: "visible", hidden_reason: null }).where(eq(posts.id, id));
+  }
+}
+
+/**
+ * Applies `request.action` and resolves the target's open reports. Each action is idempotent. Only
+ * "dismiss" accepts a deleted target.
+ */
+export async function applyModerationAction(
+  tx: Database,
+  request: ModerationRequest,
+  now: Date,
+): Promise<void> {
+  const target = await lockTarget(tx, request);
+  if (!target || target.status === "deleted") {
+    if (request.action !== "dismiss") throw new Refusal("not_found");
+  } else if (request.action === "hide") {
+    await hideTarget(tx, target, request.reason, now);
+  } else {
+    const { revision = target.revision } = request;
+    if (revision !== target.revision) throw new Refusal("wrong_state");
+    if (request.action === "restore") await restoreTarget(tx, target, now);
+  }
+  await resolveReports(tx, request, now);
+}

@@ -1,0 +1,89 @@
+import { and, asc, desc, eq, gt, lt, type SQL } from "drizzle-orm";
+
+import type { ReviewStatus } from "@/contract/moderation";
+import type { Page } from "@/contract/paging";
+import type { TargetType } from "@/contract/reports";
+import { comments } from "@/server/comments/tables";
+import type { Database } from "@/server/database/connection";
+import { ROWS_TO_FETCH, toPage } from "@/server/http/paging";
+import { type PlaceRecord, places } from "@/server/places/tables";
+import { posts } from "@/server/posts/tables";
+import {
+  type Target,
+  toCommentTarget,
+  toPlaceTarget,
+  toPostTarget,
+} from "@/server/reports/targets";
+
+import { attachAuthors, type WithAuthor } from "./authors";
+
+export const TARGET_TABLES = { post: posts, comment: comments, place: places };
+
+/** Selects up to `ROWS_TO_FETCH` targets, newest first, with no visibility check. */
+export async function selectTargets(
+  db: Database,
+  targetType: TargetType,
+  condition: SQL | undefined,
+): Promise<Target[]> {
+  const order = desc(TARGET_TABLES[targetType].seq);
+  switch (targetType) {
+    case "post": {
+      const rows = await db
+        .select()
+        .from(posts)
+        .where(condition)
+        .orderBy(order)
+        .limit(ROWS_TO_FETCH);
+      return rows.map(toPostTarget);
+    }
+    case "comment": {
+      const rows = await db
+        .select({ comment: comments, postTitle: posts.title })
+        .from(comments)
+        .innerJoin(posts, eq(posts.id, comments.post_id))
+        .where(condition)
+        .orderBy(order)
+        .limit(ROWS_TO_FETCH);
+      return rows.map(({ comment, postTitle }) => toCommentTarget(comment, postTitle));
+    }
+    case "place": {
+      const rows = await db
+        .select()
+        .from(places)
+        .where(condition)
+        .orderBy(order)
+        .limit(ROWS_TO_FETCH);
+      return rows.map(toPlaceTarget);
+    }
+  }
+}
+
+export async function loadHiddenPage(
+  db: Database,
+  targetType: TargetType,
+  cursor = Number.MAX_SAFE_INTEGER,
+): Promise<Page<WithAuthor<Target>>> {
+  const table = TARGET_TABLES[targetType];
+  const condition = and(eq(table.status, "hidden"), lt(table.seq, cursor));
+  const targets = await selectTargets(db, targetType, condition);
+  return toPage(await attachAuthors(db, targets));
+}
+
+export async function loadPlacePage(
+  db: Database,
+  status: ReviewStatus,
+  cursor?: number,
+): Promise<Page<WithAuthor<PlaceRecord>>> {
+  const isOldestFirst = status === "pending";
+  const isAfterCursor = isOldestFirst
+    ? gt(places.seq, cursor ?? 0)
+    : lt(places.seq, cursor ?? Number.MAX_SAFE_INTEGER);
+  const rows = await db
+    .select()
+    .from(places)
+    .where(and(eq(places.status, status), isAfterCursor))
+    .orderBy(isOldestFirst ? asc(places.seq) : desc(places.seq))
+    .limit(ROWS_TO_FETCH);
+  const items = rows.map((place) => ({ ...place, author_id: place.owner_id }));
+  return toPage(await attachAuthors(db, items));
+}

@@ -1,0 +1,42 @@
+import { and, countDistinct, eq, isNull, sql } from "drizzle-orm";
+
+import { users } from "@/server/accounts/tables";
+import type { Database } from "@/server/database/connection";
+import { onlyRow } from "@/server/database/results";
+import { changePlaceStatus, lockPlace } from "@/server/places/status";
+
+import { hasTarget, IS_OPEN } from "./openReports";
+import { reports } from "./tables";
+
+const REPORTER_THRESHOLD = 3;
+const AUTO_HIDE_REASON = "신고가 여러 건 들어와 운영진이 확인하고 있어요";
+
+/**
+ * Hides the verified place `placeId` once `REPORTER_THRESHOLD` distinct members have open reports on
+ * it. Its owner and suspended or deleted members are not counted.
+ */
+export async function hidePlaceAtThreshold(
+  tx: Database,
+  placeId: string,
+  now: Date,
+): Promise<void> {
+  const place = await lockPlace(tx, placeId);
+  if (place.status !== "verified") return;
+
+  const { reporterCount } = await tx
+    .select({ reporterCount: countDistinct(users.id) })
+    .from(reports)
+    .innerJoin(users, eq(users.id, reports.reporter_id))
+    .where(
+      and(
+        hasTarget({ target_type: "place", target_id: placeId }),
+        IS_OPEN,
+        sql`${users.id} is distinct from ${place.owner_id}`,
+        isNull(users.suspended_at),
+        isNull(users.deletion_requested_at),
+      ),
+    )
+    .then(onlyRow);
+  if (reporterCount < REPORTER_THRESHOLD) return;
+  await changePlaceStatus(tx, place, { status: "hidden", reason: AUTO_HIDE_REASON }, now);
+}

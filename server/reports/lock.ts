@@ -1,0 +1,46 @@
+import { eq } from "drizzle-orm";
+
+import type { TargetRef } from "@/contract/reports";
+import type { Member } from "@/server/accounts/sessions";
+import { findLiveComment } from "@/server/comments/liveComment";
+import { comments } from "@/server/comments/tables";
+import type { Database } from "@/server/database/connection";
+import { Refusal } from "@/server/http/refusal";
+import { lockPlace } from "@/server/places/status";
+import { maySeePlace } from "@/server/places/visibility";
+import { lockPost } from "@/server/posts/lock";
+
+import { type Target, toCommentTarget, toPlaceTarget, toPostTarget } from "./targets";
+
+/**
+ * Reads a target under the row lock that serializes its reports, edits and moderation. Throws
+ * not_found when `reporter` cannot read it.
+ */
+export async function lockReportableTarget(
+  tx: Database,
+  { target_type, target_id }: TargetRef,
+  reporter: Member,
+): Promise<Target> {
+  switch (target_type) {
+    case "post": {
+      const post = await lockPost(tx, target_id, reporter.id);
+      if (post.status !== "visible") throw new Refusal("not_found");
+      return toPostTarget(post);
+    }
+    case "comment": {
+      const [row] = await tx
+        .select({ postId: comments.post_id })
+        .from(comments)
+        .where(eq(comments.id, target_id));
+      if (!row) throw new Refusal("not_found");
+      const post = await lockPost(tx, row.postId, reporter.id);
+      const comment = await findLiveComment(tx, post.id, target_id, reporter.id);
+      return toCommentTarget(comment, post.title);
+    }
+    case "place": {
+      const place = await lockPlace(tx, target_id);
+      if (!maySeePlace(reporter, place)) throw new Refusal("not_found");
+      return toPlaceTarget(place);
+    }
+  }
+}
