@@ -7,6 +7,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { stackOptions } from "@/components/navigation/stackOptions";
 import { DialogHost } from "@/components/ui/DialogHost";
 import { ToastHost } from "@/components/ui/ToastHost";
+import { useCollectionReminders } from "@/hooks/useCollectionReminders";
 import { usePushes } from "@/hooks/usePushes";
 import { useSessionUpkeep } from "@/hooks/useSessionUpkeep";
 import { useStartUp } from "@/hooks/useStartUp";
@@ -25,6 +26,7 @@ function RootStack(): ReactNode {
   useSessionUpkeep();
   usePushes();
   useSync();
+  useCollectionReminders();
   useEffect(() => SplashScreen.hide(), []);
   return <Stack screenOptions={stackOptions} />;
 }

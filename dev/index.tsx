@@ -12,6 +12,7 @@ import { ignoreMediaRejections } from "./mediaRejections";
 import { browserDialer } from "./standIns/browserDialer";
 import { browserPhotoPicker } from "./standIns/browserPhotoPicker";
 import { createBrowserPush } from "./standIns/browserPush";
+import { browserReminders } from "./standIns/browserReminders";
 import { BrowserTabBar } from "./standIns/BrowserTabBar";
 import { browserTokenStore } from "./standIns/browserTokenStore";
 import { BrowserMap } from "./standIns/map/BrowserMap";
@@ -30,6 +31,7 @@ const browser: Device = {
   dialer: browserDialer,
   locator,
   photoPicker: browserPhotoPicker,
+  reminderScheduler: browserReminders,
   push: createBrowserPush(apiUrl),
 };
 

@@ -11,6 +11,7 @@ import { createNativePush } from "./nativePush";
 import { NativeTabBar } from "./NativeTabBar";
 import { networkMonitor } from "./networkMonitor";
 import { photoPicker } from "./photoPicker";
+import { reminderScheduler } from "./reminderScheduler";
 import { secureTokenStore } from "./secureTokenStore";
 import { startSentry } from "./sentry";
 
@@ -29,6 +30,7 @@ export function createPhone(): Device {
     dialer,
     locator,
     photoPicker,
+    reminderScheduler,
     push: createNativePush(),
   };
 }

@@ -6,6 +6,7 @@ import type { Dialer } from "./dialer";
 import type { Locator } from "./location";
 import type { PhotoPicker } from "./photoPicker";
 import type { PushGateway } from "./pushGateway";
+import type { ReminderScheduler } from "./reminders";
 
 /** "active" holds the session's token; "ended" those that the server has yet to hear the end of. */
 export type TokenSlot = "active" | "ended";
@@ -37,5 +38,6 @@ export interface Device {
   dialer: Dialer;
   locator: Locator;
   photoPicker: PhotoPicker;
+  reminderScheduler: ReminderScheduler;
   push: PushGateway;
 }

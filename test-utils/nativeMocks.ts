@@ -23,7 +23,10 @@ jest.mock("expo-audio", () => ({
 }));
 jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 jest.mock("expo-notifications", () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { DEFAULT: 5, HIGH: 6 },
+  SchedulableTriggerInputTypes: { WEEKLY: "weekly" },
+  scheduleNotificationAsync: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(async () => null),
   getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),

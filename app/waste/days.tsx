@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { Footnote } from "@/components/ui/Footnote";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
+import { ReminderSwitch } from "@/components/waste/ReminderSwitch";
 import { WeekdayPicker } from "@/components/waste/WeekdayPicker";
 import { WEEKLY_STREAMS } from "@/services/collectionDays";
 
@@ -16,6 +17,7 @@ export default function CollectionDaysScreen(): ReactNode {
         {WEEKLY_STREAMS.map((stream) => (
           <WeekdayPicker key={stream.id} stream={stream} />
         ))}
+        <ReminderSwitch />
         <Footnote>연말연시의 수거일은 오사카시나 관리 회사의 안내를 확인해 주세요.</Footnote>
       </ScrollBody>
     </Screen>

@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+
+import { Banner } from "@/components/ui/Banner";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { SwitchRow } from "@/components/ui/SwitchRow";
+import { usePushPermission } from "@/hooks/usePushPermission";
+import { REMINDER_HOUR } from "@/services/collectionDays";
+import { useCollectionDayStore } from "@/stores/collectionDays";
+
+export function ReminderSwitch(): ReactNode {
+  const isReminderOn = useCollectionDayStore((state) => state.isReminderOn);
+  // The system has one permission for push and local notifications.
+  const { permission, requestPermission, openSettings } = usePushPermission();
+  const lacksPermission = permission !== undefined && permission !== "granted";
+
+  function setReminder(isOn: boolean): void {
+    useCollectionDayStore.setState({ isReminderOn: isOn });
+    if (isOn) requestPermission();
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <SwitchRow
+          title="전날 저녁에 알림 받기"
+          detail={`수거 전날 ${REMINDER_HOUR}:00에 알려 드려요`}
+          isOn={isReminderOn}
+          onChange={setReminder}
+        />
+      </RowGroup>
+      {isReminderOn && lacksPermission && (
+        <Banner
+          tone="warning"
+          icon="bellOff"
+          message="휴대폰의 알림이 꺼져 있어서 알려 드릴 수 없어요"
+          action={{
+            label: "알림 켜기",
+            onPress: permission === "denied" ? openSettings : requestPermission,
+          }}
+        />
+      )}
+    </>
+  );
+}
