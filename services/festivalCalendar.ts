@@ -1,0 +1,48 @@
+import { daysBetween, japanDate, type JapanDate, startOfDate } from "@/contract/japanTime";
+
+import type { DatedFestival } from "./festivals";
+
+export const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
+
+const MAX_COUNTDOWN_DAYS = 30;
+
+/** One of the twelve months that begin with the current one. */
+export interface CalendarMonth {
+  year: number;
+  month: number;
+  /** The first of the month, or today in the current month. */
+  earliestDate: JapanDate;
+}
+
+/** Defaults to the month of `today`. Returns undefined unless `monthParam` is absent or 1 to 12. */
+export function parseMonthParam(
+  monthParam: string | string[] | undefined,
+  today: JapanDate,
+): CalendarMonth | undefined {
+  const currentMonth = startOfDate(today).month() + 1;
+  const month = Number(monthParam ?? currentMonth);
+  if (!MONTHS.includes(month)) return undefined;
+  const monthOffset = (month - currentMonth + MONTHS.length) % MONTHS.length;
+  const firstDay = startOfDate(today).startOf("month").add(monthOffset, "months");
+  const earliestDate = monthOffset === 0 ? today : japanDate(firstDay.valueOf());
+  return { year: firstDay.year(), month, earliestDate };
+}
+
+export interface FestivalStatus {
+  phase: "upcoming" | "ongoing" | "ended";
+  label: string;
+}
+
+/** Returns undefined when `dates` is null or starts more than MAX_COUNTDOWN_DAYS after `today`. */
+export function getFestivalStatus(
+  dates: DatedFestival["dates"],
+  today: JapanDate,
+): FestivalStatus | undefined {
+  if (!dates) return undefined;
+  if (dates.end < today) return { phase: "ended", label: "종료" };
+  if (dates.start <= today) {
+    return { phase: "ongoing", label: dates.start === dates.end ? "오늘" : "진행 중" };
+  }
+  const dayCount = daysBetween(today, dates.start);
+  return dayCount <= MAX_COUNTDOWN_DAYS ? { phase: "upcoming", label: `D-${dayCount}` } : undefined;
+}
