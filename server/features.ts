@@ -2,7 +2,9 @@ import { accountRoutes } from "./accounts/routes";
 import { registerAddressRoutes } from "./addresses/routes";
 import { blockRoutes } from "./blocks/routes";
 import { commentRoutes } from "./comments/routes";
+import { registerConfigRoutes } from "./config/routes";
 import type { Feature } from "./context";
+import { registerFeedRoutes } from "./feeds/routes";
 import { healthRoutes } from "./health/routes";
 import { registerKeywordRoutes } from "./keywords/routes";
 import { registerModerationRoutes } from "./moderation/routes";
@@ -31,4 +33,6 @@ export const FEATURES: Feature[] = [
   registerPushRoutes,
   registerReportRoutes,
   registerModerationRoutes,
+  registerFeedRoutes,
+  registerConfigRoutes,
 ];

@@ -1,9 +1,12 @@
 import closeWithGrace from "close-with-grace";
 
 import { buildServer } from "./build";
+import { readContactsFile } from "./config/contactsFile";
 import { openPool } from "./database/connection";
 import { migrateDatabase } from "./database/migrate";
 import { exitWithCause } from "./exit";
+import { createFrankfurterClient } from "./feeds/frankfurter";
+import { createOpenMeteoClient } from "./feeds/openMeteo";
 import { createSmtpMailer } from "./mail/mailer";
 import { systemClock } from "./parts";
 import { createGorushSender } from "./push/gorush";
@@ -11,6 +14,8 @@ import { readSettings, serverSettings } from "./settings";
 
 async function serve(): Promise<void> {
   const settings = readSettings(serverSettings);
+  const { EMERGENCY_CONTACTS_FILE: contactsPath, RATE_URL, WEATHER_URL } = settings;
+  const contactOverrides = contactsPath ? await readContactsFile(contactsPath) : [];
   const pool = openPool(settings.DATABASE_URL);
   await migrateDatabase(pool);
 
@@ -20,6 +25,10 @@ async function serve(): Promise<void> {
     pushSender: settings.PUSH_RELAY_URL ? createGorushSender(settings.PUSH_RELAY_URL) : undefined,
     clock: systemClock,
     photoDirectory: settings.PHOTO_DIR,
+    fetchRate: RATE_URL ? createFrankfurterClient({ baseUrl: RATE_URL }) : undefined,
+    fetchWeather: WEATHER_URL ? createOpenMeteoClient({ baseUrl: WEATHER_URL }) : undefined,
+    contactOverrides,
+    supportEmail: settings.SUPPORT_EMAIL,
     logLevel: "info",
     trustProxy: settings.TRUST_PROXY,
   });

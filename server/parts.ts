@@ -1,5 +1,10 @@
 import type { Pool } from "pg";
 
+import type { ContactOverride } from "@/contract/config";
+import type { RateValue } from "@/contract/rate";
+import type { WeatherValue } from "@/contract/weather";
+
+import type { FeedClient } from "./feeds/upstream";
 import type { Mailer } from "./mail/mailer";
 import type { PushSender } from "./push/sender";
 
@@ -18,6 +23,10 @@ export interface ServerParts {
   clock: Clock;
   /** Stores the photo files. Created at startup if it does not exist. */
   photoDirectory: string;
+  fetchRate?: FeedClient<RateValue>;
+  fetchWeather?: FeedClient<WeatherValue>;
+  contactOverrides?: ContactOverride[];
+  supportEmail?: string;
   logLevel: "info" | "warn" | "error" | "silent";
   /** The addresses or ranges of proxies whose forwarded-for headers count, separated by commas. */
   trustProxy?: string;

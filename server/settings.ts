@@ -6,6 +6,8 @@ export const databaseSettings = z.object({
     .regex(/^postgres(ql)?:\/\//, "It must start with postgres://."),
 });
 
+const upstreamUrl = z.url({ protocol: /^https?$/, error: "It must be an http(s) base URL." });
+
 export const serverSettings = databaseSettings.extend({
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
@@ -18,6 +20,10 @@ export const serverSettings = databaseSettings.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   PHOTO_DIR: z.string().default("photos"),
   TRUST_PROXY: z.string().optional(),
+  SUPPORT_EMAIL: z.email("It must be an e-mail address.").optional(),
+  EMERGENCY_CONTACTS_FILE: z.string().optional(),
+  RATE_URL: upstreamUrl.optional(),
+  WEATHER_URL: upstreamUrl.optional(),
   PUSH_RELAY_URL: z
     .url({ protocol: /^https?$/, error: "Expected an http:// or https:// base URL." })
     .optional(),

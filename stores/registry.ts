@@ -1,6 +1,8 @@
 import { useAccountStore } from "./account";
 import { useCollectionDayStore } from "./collectionDays";
 import { useDraftStore } from "./drafts";
+import { useFeedStore } from "./feeds";
+import { useHomeAddressStore } from "./homeAddress";
 import { useOpenedPushStore } from "./openedPushes";
 import type { FaultListener, Persistence } from "./persisted";
 import { useReadingStore } from "./reading";
@@ -13,6 +15,8 @@ const PERSISTED_STORES: Persistence[] = [
   useOpenedPushStore,
   useReadingStore,
   useStudyStore,
+  useFeedStore,
+  useHomeAddressStore,
 ];
 
 export async function loadStores(onFault: FaultListener): Promise<void> {

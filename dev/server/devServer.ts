@@ -7,6 +7,7 @@ import { openPool } from "@/server/database/connection";
 import { migrateDatabase } from "@/server/database/migrate";
 import { type ServerParts, systemClock } from "@/server/parts";
 
+import { createFixedFeeds } from "./feeds";
 import { codeIn, createMailbox, type Mailbox } from "./mailbox";
 import { createMemoryPushSender, type MemoryPushSender } from "./memoryPushSender";
 
@@ -36,6 +37,8 @@ export async function buildDevServer(
     clock: systemClock,
     photoDirectory: path.join(__dirname, "../photos"),
     logLevel: "error",
+    supportEmail: "support@example.com",
+    ...createFixedFeeds(parts.clock ?? systemClock),
     ...parts,
   });
   const { app } = context;

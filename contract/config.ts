@@ -1,0 +1,24 @@
+import { z } from "zod";
+
+import { endpoint } from "./endpoint";
+
+/** Replaces the given fields of the bundled emergency contact with the same `id`. */
+export const contactOverride = z.object({
+  id: z.string(),
+  number: z.string().regex(/^\+?\d(-?\d){2,14}$/, "Expected a number such as 06-1234-5678."),
+  label: z.string().min(1).optional(),
+  hours: z.string().optional(),
+  note: z.string().optional(),
+});
+export type ContactOverride = z.infer<typeof contactOverride>;
+
+export const getConfig = endpoint({
+  method: "GET",
+  url: "/config",
+  summary: "Read the current emergency contacts and the support address",
+  access: "anyone",
+  reply: z.object({
+    emergency_contacts: z.array(contactOverride),
+    support_email: z.email().nullable(),
+  }),
+});

@@ -1,0 +1,23 @@
+import { addDays, inJapan, japanDate } from "@/contract/japanTime";
+import { weatherValue } from "@/contract/weather";
+import type { Clock, ServerParts } from "@/server/parts";
+
+import fixture from "./feeds.json";
+
+/** Stand-ins that serve feeds.json, with the forecast dated from the current hour of `clock`. */
+export function createFixedFeeds(clock: Clock): Pick<ServerParts, "fetchRate" | "fetchWeather"> {
+  return {
+    fetchRate: async () => ({ rate: fixture.rate }),
+    async fetchWeather() {
+      const now = clock.now();
+      return weatherValue.parse({
+        ...fixture.current,
+        hours: fixture.hours.map((hour, index) => ({
+          ...hour,
+          time: inJapan(now).startOf("hour").add(index, "hours").toISOString(),
+        })),
+        days: fixture.days.map((day, index) => ({ ...day, date: addDays(japanDate(now), index) })),
+      });
+    },
+  };
+}

@@ -1,0 +1,12 @@
+import { z } from "zod";
+
+import { createPersistedStore } from "./persisted";
+
+/** The user's own address for emergencies. It is never sent to the server. */
+export const useHomeAddressStore = createPersistedStore({
+  name: "homeAddress",
+  scope: "account",
+  version: 1,
+  schema: z.object({ address: z.string(), pronunciation: z.string() }),
+  initial: { address: "", pronunciation: "" },
+});
