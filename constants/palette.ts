@@ -68,3 +68,6 @@ export const HUES = {
   gray: "#8E8E93",
 };
 export type Hue = keyof typeof HUES;
+
+/** Backgrounds of the emergency buttons. Each keeps a contrast of 4.5 with white text. */
+export const EMERGENCY_COLORS = { red: "#D70015", blue: "#0058C4", indigo: "#3634A3" };

@@ -6,7 +6,10 @@ export const databaseSettings = z.object({
     .regex(/^postgres(ql)?:\/\//, "It must start with postgres://."),
 });
 
-const upstreamUrl = z.url({ protocol: /^https?$/, error: "It must be an http(s) base URL." });
+const upstreamUrl = z.url({
+  protocol: /^https?$/,
+  error: "Expected an http:// or https:// base URL.",
+});
 
 export const serverSettings = databaseSettings.extend({
   SMTP_URL: z.url({
@@ -24,9 +27,7 @@ export const serverSettings = databaseSettings.extend({
   EMERGENCY_CONTACTS_FILE: z.string().optional(),
   RATE_URL: upstreamUrl.optional(),
   WEATHER_URL: upstreamUrl.optional(),
-  PUSH_RELAY_URL: z
-    .url({ protocol: /^https?$/, error: "Expected an http:// or https:// base URL." })
-    .optional(),
+  PUSH_RELAY_URL: upstreamUrl.optional(),
 });
 
 /** Reads settings from the environment, or ends the process naming each one that is wrong. */

@@ -2,6 +2,8 @@ import { z } from "zod";
 
 import { createPersistedStore } from "./persisted";
 
+export const ADDRESS_DRAFT_KEY = "homeAddress";
+
 /** The user's own address for emergencies. It is never sent to the server. */
 export const useHomeAddressStore = createPersistedStore({
   name: "homeAddress",

@@ -1,7 +1,34 @@
 import type { ReactNode } from "react";
+import { RefreshControl } from "react-native";
 
+import { FeedCards } from "@/components/home/FeedCards";
+import { HelperGrid } from "@/components/home/HelperGrid";
+import { MonthFestivals } from "@/components/home/MonthFestivals";
+import { PhraseOfDay } from "@/components/learn/PhraseOfDay";
+import { InboxButton } from "@/components/notices/InboxButton";
+import { ScrollBody } from "@/components/ui/ScrollBody";
 import { TabScreen } from "@/components/ui/TabScreen";
+import { WeatherCredit } from "@/components/weather/WeatherCredit";
+import { useFeed } from "@/hooks/useFeed";
+import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 
 export default function HomeTab(): ReactNode {
-  return <TabScreen title="마이도" />;
+  const weather = useFeed("weather");
+  const rate = useFeed("rate");
+  // Prefetched here, so that the emergency numbers are current when they are needed offline.
+  const config = useFeed("config");
+  const refresh = usePullToRefresh(() =>
+    Promise.all([weather, rate, config].map(({ query }) => query.refetch())),
+  );
+  return (
+    <TabScreen title="마이도" actions={<InboxButton />}>
+      <ScrollBody refreshControl={<RefreshControl {...refresh} />}>
+        <PhraseOfDay />
+        <FeedCards weather={weather} rate={rate} />
+        <HelperGrid />
+        <MonthFestivals />
+        {weather.value && <WeatherCredit />}
+      </ScrollBody>
+    </TabScreen>
+  );
 }

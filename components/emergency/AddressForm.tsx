@@ -1,0 +1,65 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { z } from "zod";
+
+import { Banner } from "@/components/ui/Banner";
+import { FormField } from "@/components/ui/FormField";
+import { Screen } from "@/components/ui/Screen";
+import { ScrollBody } from "@/components/ui/ScrollBody";
+import { SubmitButton } from "@/components/ui/SubmitButton";
+import { textField } from "@/contract/fields";
+import { useForm } from "@/hooks/useForm";
+import { ADDRESS_DRAFT_KEY, useHomeAddressStore } from "@/stores/homeAddress";
+
+const MAX_LENGTH = 200;
+
+const addressSchema = z.object({
+  address: textField({ min: 1, max: MAX_LENGTH, multiline: true }),
+  pronunciation: textField({ max: MAX_LENGTH, multiline: true }),
+});
+
+export function AddressForm({ onSaved }: { onSaved(): void }): ReactNode {
+  const form = useForm({
+    initialValues: useHomeAddressStore(),
+    schema: addressSchema,
+    draftKey: ADDRESS_DRAFT_KEY,
+    onSubmit(homeAddress) {
+      useHomeAddressStore.setState(homeAddress);
+      onSaved();
+    },
+  });
+  const fieldProps = {
+    form,
+    limit: MAX_LENGTH,
+    multiline: true,
+    autoCorrect: false,
+    style: styles.field,
+  };
+  return (
+    <Screen title="내 주소" footer={<SubmitButton form={form} label="저장" />}>
+      <ScrollBody>
+        <FormField
+          {...fieldProps}
+          name="address"
+          label="일본어 주소"
+          hint="재류카드나 숙소 예약에 적힌 대로, 건물 이름과 호수까지 적어 주세요."
+        />
+        <FormField
+          {...fieldProps}
+          name="pronunciation"
+          label="읽는 법 (선택)"
+          hint="전화로 읽을 수 있게 한글로 적어 두세요. 예: 오사카시 나니와쿠 닛폰바시 산초메"
+        />
+        <Banner
+          tone="muted"
+          icon="lock"
+          message="주소는 이 휴대폰에만 저장돼요. 로그아웃하면 함께 지워져요."
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { minHeight: 88 },
+});

@@ -1,0 +1,61 @@
+import type { ReactNode } from "react";
+import { StyleSheet, TextInput, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { FieldError } from "@/components/ui/Footnote";
+import { IconButton } from "@/components/ui/IconButton";
+import { Inline } from "@/components/ui/Inline";
+import { TYPE_SCALE } from "@/constants/typeScale";
+import { usePalette } from "@/hooks/usePalette";
+import { groupDigits } from "@/services/exchange";
+
+interface AmountInputProps {
+  label: string;
+  text: string;
+  error?: string;
+  onChange(text: string): void;
+}
+
+export function AmountInput({ label, text, error, onChange }: AmountInputProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <View>
+      <AppText variant="caption" ink="muted">
+        {label}
+      </AppText>
+      <Inline gap={0}>
+        <TextInput
+          aria-label={label}
+          inputMode="numeric"
+          placeholder="금액 입력"
+          placeholderTextColor={palette.muted}
+          value={text}
+          onChangeText={(editedText) => onChange(groupDigits(editedText))}
+          maxFontSizeMultiplier={1.3}
+          style={[styles.input, { color: palette.text }]}
+        />
+        {text !== "" && (
+          <IconButton
+            icon="closeCircle"
+            label="금액 지우기"
+            ink="muted"
+            size={22}
+            onPress={() => onChange("")}
+          />
+        )}
+      </Inline>
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 52,
+    padding: 0,
+    fontSize: TYPE_SCALE.figure.fontSize,
+    fontWeight: "700",
+  },
+});

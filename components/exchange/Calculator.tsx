@@ -1,0 +1,71 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Chip, ChipBar } from "@/components/ui/Chip";
+import { Hairline } from "@/components/ui/Hairline";
+import { IconButton } from "@/components/ui/IconButton";
+import { Inline } from "@/components/ui/Inline";
+import { Surface } from "@/components/ui/Surface";
+import { GAP } from "@/constants/spacing";
+import { convertAmount, CURRENCIES, type Currency, parseAmount } from "@/services/exchange";
+import { formatNumber } from "@/services/format";
+
+import { AmountInput } from "./AmountInput";
+
+export function Calculator({ wonPerYen }: { wonPerYen: number }): ReactNode {
+  const [source, setSource] = useState<Currency>("JPY");
+  const [text, setText] = useState("");
+  const target = source === "JPY" ? "KRW" : "JPY";
+  const { amount, error } = parseAmount(text);
+  const result =
+    amount === null
+      ? "–"
+      : formatNumber(convertAmount(amount, source, wonPerYen)) + CURRENCIES[target].unit;
+
+  return (
+    <>
+      <Surface style={styles.card}>
+        <AmountInput label={CURRENCIES[source].name} text={text} error={error} onChange={setText} />
+        <Inline gap={GAP.md}>
+          <View style={styles.divider}>
+            <Hairline />
+          </View>
+          <IconButton
+            icon="swap"
+            label="엔과 원 바꾸기"
+            ground="tintSoft"
+            onPress={() => setSource(target)}
+          />
+        </Inline>
+        <AppText variant="caption" ink="muted">
+          {CURRENCIES[target].name}
+        </AppText>
+        <AppText
+          variant="figure"
+          ink="tint"
+          aria-live="polite"
+          maxFontSizeMultiplier={1.3}
+          style={styles.result}
+        >
+          {result}
+        </AppText>
+      </Surface>
+      <ChipBar>
+        {CURRENCIES[source].quickAmounts.map(formatNumber).map((quickAmount) => (
+          <Chip
+            key={quickAmount}
+            label={quickAmount + CURRENCIES[source].unit}
+            onPress={() => setText(quickAmount)}
+          />
+        ))}
+      </ChipBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0 },
+  divider: { flex: 1 },
+  result: { paddingVertical: GAP.xs },
+});

@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Surface } from "@/components/ui/Surface";
+import type { Weather } from "@/contract/weather";
+import { formatTemperature } from "@/services/forecast";
+import { formatTime, joinDetails } from "@/services/format";
+
+import { WeatherIcon } from "./WeatherIcon";
+
+export function CurrentWeather({ weather }: { weather: Weather }): ReactNode {
+  const { temp_c, condition, feels_like_c, humidity_percent, fetched_at } = weather;
+  return (
+    <Surface style={styles.card}>
+      <View style={styles.texts}>
+        <AppText variant="caption" ink="muted">
+          {formatTime(fetched_at)} 기준
+        </AppText>
+        <AppText bold maxFontSizeMultiplier={1.3} style={styles.temperature}>
+          {formatTemperature(temp_c)}
+        </AppText>
+        <AppText variant="heading">{condition}</AppText>
+        <AppText variant="label" ink="muted">
+          {joinDetails(
+            feels_like_c !== null && `체감 ${formatTemperature(feels_like_c)}`,
+            humidity_percent !== null && `습도 ${humidity_percent}%`,
+          )}
+        </AppText>
+      </View>
+      <WeatherIcon sky={weather} size={88} />
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center" },
+  texts: { flex: 1, gap: 2 },
+  temperature: { fontSize: 56, lineHeight: 66 },
+});

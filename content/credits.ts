@@ -1,0 +1,47 @@
+import { CHECKLIST_SOURCE } from "./checklists/lists";
+import { EMERGENCY_SOURCE } from "./emergency";
+import { FESTIVAL_SOURCE } from "./festivals";
+import { ITINERARY_SOURCE } from "./itineraries";
+import { VOICE_CREDIT } from "./learning/voice";
+import { SIZE_SOURCE } from "./sizes";
+import { WARD_SOURCE } from "./wards";
+import { WASTE_CREDIT, WASTE_SOURCE } from "./waste/streams";
+import { WORK_SOURCE } from "./work";
+
+interface Credit {
+  topic: string;
+  name: string;
+  license?: string;
+  url?: string;
+}
+
+/** The license requires a link to `url` on every screen that shows the weather. */
+export const WEATHER_CREDIT = {
+  topic: "날씨",
+  name: "Open-Meteo.com",
+  license: "CC BY 4.0",
+  url: "https://open-meteo.com/",
+} satisfies Credit;
+
+export const CREDITS: readonly Credit[] = [
+  { topic: "합성 음성", name: VOICE_CREDIT, url: "https://creativecommons.org/licenses/by/3.0/" },
+  WEATHER_CREDIT,
+  {
+    topic: "환율",
+    name: "Frankfurter가 모은 각국 중앙은행 고시 환율",
+    url: "https://github.com/lineofflight/frankfurter",
+  },
+  {
+    topic: "주소 좌표",
+    name: "出典: 国土交通省「位置参照情報」を加工して作成",
+    url: "https://nlftp.mlit.go.jp/isj/",
+  },
+  { topic: "긴급 전화", ...EMERGENCY_SOURCE },
+  { topic: "분리수거", name: WASTE_CREDIT, url: WASTE_SOURCE.url },
+  { topic: "정착 체크리스트", ...CHECKLIST_SOURCE },
+  { topic: "최저임금과 비자", ...WORK_SOURCE },
+  { topic: "구청 위치", ...WARD_SOURCE },
+  { topic: "축제", ...FESTIVAL_SOURCE },
+  { topic: "추천 코스", ...ITINERARY_SOURCE, license: "위키데이터 CC0, Geolonia CC BY 4.0" },
+  { topic: "사이즈", ...SIZE_SOURCE },
+];

@@ -1,0 +1,54 @@
+import { readAmount } from "@/contract/fields";
+import { toPlainAscii } from "@/contract/text";
+
+export type Currency = "JPY" | "KRW";
+
+export const CURRENCIES = {
+  JPY: { name: "일본 엔", unit: "엔", quickAmounts: [500, 1000, 5000, 10_000, 50_000, 100_000] },
+  KRW: {
+    name: "한국 원",
+    unit: "원",
+    quickAmounts: [5000, 10_000, 50_000, 100_000, 500_000, 1_000_000],
+  },
+} as const;
+
+const MAX_AMOUNT = 1_000_000_000;
+/** A rate with up to 8 decimals becomes an integer when multiplied by this. */
+const RATE_SCALE = 1e8;
+
+const rateFormat = new Intl.NumberFormat("ko-KR", {
+  minimumFractionDigits: 2,
+  maximumFractionDigits: 2,
+});
+
+function divideHalfUp(dividend: bigint, divisor: bigint): number {
+  return Number((2n * dividend + divisor) / (2n * divisor));
+}
+
+/** Converts a whole `amount` of `source` in integer arithmetic: in floats, 50 × 9.29 is 464.49…. */
+export function convertAmount(amount: number, source: Currency, wonPerYen: number): number {
+  const scale = BigInt(RATE_SCALE);
+  const scaledRate = BigInt(Math.round(wonPerYen * RATE_SCALE));
+  return source === "JPY"
+    ? divideHalfUp(BigInt(amount) * scaledRate, scale)
+    : divideHalfUp(BigInt(amount) * scale, scaledRate);
+}
+
+export function formatWonPer100Yen(wonPerYen: number): string {
+  const hundredthsOfWon = convertAmount(100 * 100, "JPY", wonPerYen);
+  return rateFormat.format(hundredthsOfWon / 100);
+}
+
+/** Parses the amount field. Empty `text` is 0; invalid `text` gives an error for the user. */
+export function parseAmount(text: string): { amount: number | null; error?: string } {
+  const amount = text.trim() === "" ? 0 : readAmount(text);
+  if (amount === null) return { amount, error: "소수점 없이 숫자만 입력해 주세요" };
+  if (amount > MAX_AMOUNT) return { amount: null, error: "10억까지 계산할 수 있어요" };
+  return { amount };
+}
+
+/** Regroups the digits of `text` after an edit: "10,00" gives "1,000". Other text is unchanged. */
+export function groupDigits(text: string): string {
+  const digits = toPlainAscii(text).replaceAll(",", "");
+  return /^\d{1,20}$/.test(digits) ? digits.replace(/\B(?=(\d{3})+$)/g, ",") : text;
+}
