@@ -8,6 +8,7 @@ import { onlyRow } from "@/server/database/results";
 import { Refusal } from "@/server/http/refusal";
 import { enqueue } from "@/server/jobs/queue";
 import { matchKeywordsJob } from "@/server/keywords/job";
+import { setPhotos } from "@/server/photos/attachments";
 
 import { indexPost, postSearch } from "./search";
 import { type PostRow, posts } from "./tables";
@@ -23,32 +24,33 @@ const EXTRA_FIELDS: Record<Board, (keyof Edit)[]> = {
   meetup: ["meet_at", "meet_place"],
 };
 
-function checkMeetingTime(meetAt: Date | undefined, now: Date): void {
+function validateMeetingTime(meetAt: Date | undefined, now: Date): void {
   if (meetAt && meetAt <= now)
     throw new Refusal("invalid_input", { fields: { meet_at: PAST_MEETING } });
 }
 
 export async function publishPost(tx: Database, content: NewPost, now: Date): Promise<void> {
-  if (content.board === "meetup") checkMeetingTime(content.meet_at, now);
+  if (content.board === "meetup") validateMeetingTime(content.meet_at, now);
   const trade_status = content.board === "trade" ? "open" : null;
   const post = await tx
     .insert(posts)
     .values({ ...content, trade_status, created_at: now, updated_at: now })
     .returning()
     .then(onlyRow);
+  await setPhotos(tx, { post_id: post.id }, post.author_id, post.photo_urls);
   await indexPost(tx, post);
   await enqueue(tx, matchKeywordsJob, { postId: post.id });
 }
 
-/** The parts of an edit that belong to the post's board and differ from what it holds. */
-function changedContent(post: PostRow, edit: Edit): Edit {
+/** The fields of `edit` that apply to `post.board` and differ from the stored values. */
+function getChangedFields(post: PostRow, edit: Edit): Edit {
   const changed = [...COMMON_FIELDS, ...EXTRA_FIELDS[post.board]].filter(
     (name) => edit[name] !== undefined && !isDeepStrictEqual(edit[name], post[name]),
   );
   return Object.fromEntries(changed.map((name) => [name, edit[name]]));
 }
 
-/** Marking a sale open or sold changes no content, so it starts no new revision. */
+/** A change of `trade_status` alone updates neither `revision` nor `updated_at`. */
 export async function editPost(tx: Database, post: PostRow, edit: Edit, now: Date): Promise<void> {
   const { board = post.board, trade_status } = edit;
   if (board !== post.board)
@@ -56,19 +58,20 @@ export async function editPost(tx: Database, post: PostRow, edit: Edit, now: Dat
   if (trade_status && board !== "trade") throw new Refusal("wrong_state");
   if (trade_status) await tx.update(posts).set({ trade_status }).where(eq(posts.id, post.id));
 
-  const changes = changedContent(post, edit);
+  const changes = getChangedFields(post, edit);
   if (Object.keys(changes).length === 0) return;
-  checkMeetingTime(changes.meet_at, now);
+  validateMeetingTime(changes.meet_at, now);
   const edited = await tx
     .update(posts)
     .set({ ...changes, revision: post.revision + 1, updated_at: now })
     .where(eq(posts.id, post.id))
     .returning()
     .then(onlyRow);
+  await setPhotos(tx, { post_id: post.id }, post.author_id, edited.photo_urls);
   await indexPost(tx, edited);
 }
 
-/** Leaves only the stub, which shows while the post has a live comment. */
+/** Clears the content of `post`. The row is shown as a stub while `comment_count` is above 0. */
 export async function erasePost(tx: Database, post: PostRow): Promise<void> {
   await tx
     .update(posts)
@@ -86,5 +89,6 @@ export async function erasePost(tx: Database, post: PostRow): Promise<void> {
       hidden_reason: null,
     })
     .where(eq(posts.id, post.id));
+  await setPhotos(tx, { post_id: post.id }, post.author_id, []);
   await postSearch.forget(tx, post.seq);
 }
