@@ -1,20 +1,40 @@
+import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
 import { ProfileSummary } from "@/components/account/ProfileSummary";
+import { IconTile } from "@/components/ui/IconTile";
 import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { ScrollBody } from "@/components/ui/ScrollBody";
+import { Section } from "@/components/ui/Section";
 import { TabScreen } from "@/components/ui/TabScreen";
 import { useAccount } from "@/hooks/useAccount";
 import { useSignOut } from "@/hooks/useSignOut";
 
 export default function MyTab(): ReactNode {
+  const router = useRouter();
   const account = useAccount();
   const signOut = useSignOut();
   return (
     <TabScreen title="마이">
       <ScrollBody>
         <ProfileSummary />
+        {account && (
+          <Section title="내 활동">
+            <RowGroup>
+              <Row
+                title="내가 쓴 글"
+                leading={<IconTile icon="document" hue="blue" size={30} />}
+                onPress={() => router.navigate("/my/posts")}
+              />
+              <Row
+                title="차단한 회원"
+                leading={<IconTile icon="block" hue="gray" size={30} />}
+                onPress={() => router.navigate("/my/blocks")}
+              />
+            </RowGroup>
+          </Section>
+        )}
         {account && (
           <RowGroup>
             <Row title="로그아웃" ink="danger" trailing={null} onPress={signOut} />

@@ -1,0 +1,85 @@
+import { useLocalSearchParams, useRouter } from "expo-router";
+import { type ReactNode, useRef, useState } from "react";
+
+import { CommentBox, type CommentBoxHandle } from "@/components/community/CommentBox";
+import { CommentEditSheet } from "@/components/community/CommentEditSheet";
+import { PostThread } from "@/components/community/PostThread";
+import { ReportSheet } from "@/components/reports/ReportSheet";
+import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
+import { Screen } from "@/components/ui/Screen";
+import { PendingState } from "@/components/ui/States";
+import { BOARD_LABELS } from "@/constants/boards";
+import type { Comment } from "@/contract/comments";
+import { useAccount } from "@/hooks/useAccount";
+import { useReportAndBlock } from "@/hooks/useReportAndBlock";
+import { useGoBack } from "@/hooks/useGoBack";
+import { useMemberGate } from "@/hooks/useMemberGate";
+import { usePost } from "@/hooks/usePost";
+import { usePostMenus } from "@/hooks/usePostMenus";
+import { codeOf } from "@/services/api/failure";
+import { getCommentLabel } from "@/services/postFormat";
+
+export default function PostScreen(): ReactNode {
+  const router = useRouter();
+  const goBack = useGoBack();
+  const account = useAccount();
+  const runAsMember = useMemberGate();
+  const query = usePost(useLocalSearchParams<{ id: string }>().id);
+  const post = codeOf(query.error) === "not_found" ? undefined : query.data;
+  const commentBox = useRef<CommentBoxHandle>(null);
+  const [editedComment, setEditedComment] = useState<Comment>();
+  const reportAndBlock = useReportAndBlock((blockedId) => {
+    if (blockedId === post?.author_id) goBack();
+  });
+  const menus = usePostMenus(reportAndBlock, setEditedComment);
+  const commentLabel = post && getCommentLabel(post.board);
+
+  const footer =
+    post?.status === "visible" &&
+    (account ? (
+      <CommentBox key={post.id} ref={commentBox} post={post} />
+    ) : (
+      <Button
+        kind="soft"
+        small
+        label={`로그인하고 ${commentLabel} 쓰기`}
+        onPress={() => router.navigate("/sign-in")}
+      />
+    ));
+
+  return (
+    <Screen
+      title={post ? BOARD_LABELS[post.board] : "커뮤니티"}
+      actions={
+        post &&
+        post.status !== "deleted" && (
+          <IconButton icon="more" label="글 메뉴" onPress={() => menus.openPostMenu(post)} />
+        )
+      }
+      footer={footer}
+      footerGround="card"
+    >
+      {post ? (
+        <PostThread
+          post={post}
+          onRefresh={query.refetch}
+          onReply={(comment) => runAsMember(() => commentBox.current?.startReply(comment))}
+          onMenu={(comment) => menus.openCommentMenu(post, comment)}
+        />
+      ) : (
+        <PendingState query={query} />
+      )}
+      {account && reportAndBlock.reportSheetProps && (
+        <ReportSheet {...reportAndBlock.reportSheetProps} />
+      )}
+      {editedComment && editedComment.author_id === account?.id && (
+        <CommentEditSheet
+          comment={editedComment}
+          title={`${commentLabel} 수정`}
+          onClose={() => setEditedComment(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

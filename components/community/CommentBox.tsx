@@ -1,0 +1,127 @@
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
+import { StyleSheet, TextInput } from "react-native";
+
+import { FieldError, Footnote } from "@/components/ui/Footnote";
+import { IconButton } from "@/components/ui/IconButton";
+import { Inline } from "@/components/ui/Inline";
+import { GAP, TOUCH_TARGET } from "@/constants/spacing";
+import { TYPE_SCALE } from "@/constants/typeScale";
+import type { Comment } from "@/contract/comments";
+import type { Post } from "@/contract/posts";
+import { useCommentForm } from "@/hooks/useCommentForm";
+import { usePalette } from "@/hooks/usePalette";
+import { getAuthorName, getCommentLabel } from "@/services/postFormat";
+import { showToast } from "@/stores/dialogs";
+
+export interface CommentBoxHandle {
+  startReply(comment: Comment): void;
+}
+
+export function CommentBox({ post, ref }: { post: Post; ref: Ref<CommentBoxHandle> }): ReactNode {
+  const palette = usePalette();
+  const input = useRef<TextInput>(null);
+  const commentLabel = getCommentLabel(post.board);
+  // Remounts the input after each submit: an IME re-inserts its composing syllable into a cleared one.
+  const [submitCount, setSubmitCount] = useState(0);
+  const form = useCommentForm(post.id, () => {
+    setSubmitCount((count) => count + 1);
+    showToast(`${commentLabel}을 남겼어요`);
+  });
+  const { body, secret, replyTo } = form.values;
+  const isEmpty = body.trim() === "";
+
+  useImperativeHandle(ref, () => ({
+    startReply({ id, parent_id, author_nickname, secret: isSecretThread }) {
+      const target = { id, parent_id, author_nickname, secret: isSecretThread };
+      void form.setValues({ body, secret: secret || isSecretThread, replyTo: target });
+      input.current?.focus();
+    },
+  }));
+
+  function toggleSecret(): void {
+    if (replyTo?.secret) showToast("비밀 댓글에 다는 답글은 항상 비밀이에요");
+    else void form.setFieldValue("secret", !secret);
+  }
+
+  function submitComment(): void {
+    input.current?.blur();
+    void form.submitForm();
+  }
+
+  return (
+    <>
+      {replyTo && (
+        <Inline style={styles.replyingTo}>
+          <Footnote bold style={styles.fill}>
+            {getAuthorName(replyTo)} 님에게 답글 쓰는 중
+          </Footnote>
+          <IconButton
+            icon="closeCircle"
+            label="답글 취소"
+            ink="muted"
+            size={20}
+            onPress={() => void form.setFieldValue("replyTo", null)}
+          />
+        </Inline>
+      )}
+      {secret && (
+        <Footnote>
+          {replyTo ? "답글을 받는 사람과 글쓴이만" : "나와 글쓴이만"} 볼 수 있어요
+        </Footnote>
+      )}
+      <FieldError message={isEmpty ? undefined : (form.errors.body ?? form.status)} />
+      <Inline gap={GAP.sm} style={styles.inputRow}>
+        {post.board !== "qa" && (
+          <IconButton
+            icon={secret ? "lock" : "lockOpen"}
+            label={secret ? "비밀 댓글 끄기" : "비밀 댓글로 쓰기"}
+            ink={secret ? "tint" : "muted"}
+            ground={secret ? "tintSoft" : "fill"}
+            disabled={form.isSubmitting}
+            onPress={toggleSecret}
+          />
+        )}
+        <TextInput
+          key={submitCount}
+          ref={input}
+          aria-label={`${commentLabel} 쓰기`}
+          placeholder={`${secret ? "비밀 " : ""}${commentLabel} 쓰기`}
+          placeholderTextColor={palette.muted}
+          multiline
+          readOnly={form.isSubmitting}
+          value={body}
+          onChangeText={(text) => void form.setFieldValue("body", text)}
+          style={[
+            styles.fill,
+            styles.input,
+            { backgroundColor: palette.fill, color: palette.text },
+          ]}
+        />
+        <IconButton
+          icon="send"
+          label="보내기"
+          ink="onSolid"
+          ground="solid"
+          busy={form.isSubmitting}
+          disabled={isEmpty}
+          onPress={submitComment}
+        />
+      </Inline>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, minWidth: 0 },
+  replyingTo: { marginVertical: -GAP.md },
+  inputRow: { alignItems: "flex-end" },
+  input: {
+    minHeight: TOUCH_TARGET,
+    maxHeight: 3 * TOUCH_TARGET,
+    paddingHorizontal: GAP.lg,
+    paddingTop: 11,
+    paddingBottom: 11,
+    borderRadius: TOUCH_TARGET / 2,
+    fontSize: TYPE_SCALE.body.fontSize,
+  },
+});

@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+
+import { FormField } from "@/components/ui/FormField";
+import { Sheet } from "@/components/ui/Sheet";
+import { SubmitButton } from "@/components/ui/SubmitButton";
+import { type Comment, COMMENT_LIMIT, commentText, updateComment } from "@/contract/comments";
+import { useApiMutation } from "@/hooks/useApiMutation";
+import { useForm } from "@/hooks/useForm";
+import { COMMUNITY_QUERIES } from "@/services/api/communityQueries";
+
+interface CommentEditSheetProps {
+  comment: Comment;
+  title: string;
+  onClose(): void;
+}
+
+export function CommentEditSheet({ comment, title, onClose }: CommentEditSheetProps): ReactNode {
+  const update = useApiMutation(updateComment, { quiet: true, refreshes: COMMUNITY_QUERIES });
+  const form = useForm({
+    initialValues: { body: comment.body ?? "" },
+    schema: commentText,
+    draftKey: `comment.${comment.id}`,
+    async onSubmit(body) {
+      await update.mutateAsync({ params: { id: comment.id }, body });
+      onClose();
+    },
+  });
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <FormField form={form} name="body" label="내용" limit={COMMENT_LIMIT} multiline autoFocus />
+      <SubmitButton form={form} label="저장" />
+    </Sheet>
+  );
+}

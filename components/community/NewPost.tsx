@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+
+import { Segments } from "@/components/ui/Segments";
+import { BOARD_LABELS } from "@/constants/boards";
+import type { Board } from "@/contract/posts";
+import { useNewPostForm } from "@/hooks/useNewPostForm";
+import { createEmptyDraft, isDraftEmpty } from "@/services/postDraft";
+
+import { DraftBanner } from "./DraftBanner";
+import { PostForm } from "./PostForm";
+
+export function NewPost({ board }: { board: Board }): ReactNode {
+  const { form, isAlreadyPosted } = useNewPostForm(board);
+  const isRestored = !isDraftEmpty(form.initialValues) && !isDraftEmpty(form.values);
+  return (
+    <PostForm form={form} title="글쓰기" submitLabel="등록">
+      {(isRestored || isAlreadyPosted) && (
+        <DraftBanner
+          message={
+            isAlreadyPosted
+              ? "이 글은 이미 올라갔어요. 다시 등록하면 올라간 글이 수정돼요."
+              : "쓰던 글을 불러왔어요."
+          }
+          onDiscard={() => form.resetForm({ values: createEmptyDraft(board) })}
+        />
+      )}
+      <Segments
+        labels={BOARD_LABELS}
+        value={form.values.board}
+        onChange={(selectedBoard) => void form.setFieldValue("board", selectedBoard)}
+      />
+    </PostForm>
+  );
+}

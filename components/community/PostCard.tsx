@@ -1,0 +1,95 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { PhotoStrip } from "@/components/photos/PhotoStrip";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Icon } from "@/components/ui/Icon";
+import { Inline } from "@/components/ui/Inline";
+import { Surface } from "@/components/ui/Surface";
+import type { IconName } from "@/constants/icons";
+import { GAP } from "@/constants/spacing";
+import { type Post, updatePost } from "@/contract/posts";
+import { useAccount } from "@/hooks/useAccount";
+import { usePostMutation } from "@/hooks/usePostMutation";
+import { formatByline, formatMeetingTime, formatPrice } from "@/services/postFormat";
+
+import { HiddenBanner } from "./HiddenBanner";
+import { PostBadge } from "./PostBadge";
+
+function DetailLine({ icon, text }: { icon: IconName; text: string | null }): ReactNode {
+  if (!text) return null;
+  return (
+    <Inline gap={GAP.sm}>
+      <Icon name={icon} size={20} />
+      <AppText bold selectable style={styles.detail}>
+        {text}
+      </AppText>
+    </Inline>
+  );
+}
+
+function SaleToggle({ post: { id, trade_status, price_yen } }: { post: Post }): ReactNode {
+  const updateMutation = usePostMutation(updatePost);
+  const isSold = trade_status === "sold";
+  const tradeLabel = price_yen === 0 ? "나눔" : "판매";
+  return (
+    <Button
+      kind={isSold ? "neutral" : "soft"}
+      small
+      label={isSold ? `${tradeLabel} 중으로 바꾸기` : `${tradeLabel} 완료로 바꾸기`}
+      busy={updateMutation.isPending}
+      onPress={() =>
+        updateMutation.mutate({ params: { id }, body: { trade_status: isSold ? "open" : "sold" } })
+      }
+    />
+  );
+}
+
+export function PostCard({ post }: { post: Post }): ReactNode {
+  const isAuthor = useAccount()?.id === post.author_id;
+  if (post.status === "deleted") {
+    return (
+      <Surface>
+        <AppText ink="muted">삭제된 글이에요</AppText>
+      </Surface>
+    );
+  }
+  return (
+    <>
+      {post.status === "hidden" && <HiddenBanner reason={post.hidden_reason} />}
+      <Surface style={styles.card}>
+        <View style={styles.header}>
+          <PostBadge post={post} />
+          <AppText variant="title" role="heading" aria-level={2} selectable>
+            {post.title}
+          </AppText>
+          <AppText variant="caption" ink="muted">
+            {formatByline(post)}
+          </AppText>
+        </View>
+        <PhotoStrip urls={post.photo_urls} />
+        {post.price_yen !== null && (
+          <AppText variant="title" ink={post.price_yen === 0 ? "tint" : "text"}>
+            {formatPrice(post.price_yen)}
+          </AppText>
+        )}
+        <DetailLine icon="yen" text={post.wage_text} />
+        <DetailLine icon="calendar" text={post.meet_at && formatMeetingTime(post.meet_at)} />
+        <DetailLine icon="pin" text={post.meet_place} />
+        {!!post.body && (
+          <AppText variant="prose" selectable>
+            {post.body}
+          </AppText>
+        )}
+        {isAuthor && post.board === "trade" && <SaleToggle post={post} />}
+      </Surface>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: GAP.md },
+  header: { gap: 6 },
+  detail: { flex: 1 },
+});

@@ -1,0 +1,109 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Thumbnail } from "@/components/photos/Thumbnail";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { Inline } from "@/components/ui/Inline";
+import { Touchable } from "@/components/ui/Touchable";
+import { BOARD_ICONS, BOARD_LABELS } from "@/constants/boards";
+import { GAP } from "@/constants/spacing";
+import type { PostSummary } from "@/contract/posts";
+import { formatAgo, joinDetails } from "@/services/format";
+import {
+  getAuthorName,
+  getCommentLabel,
+  formatMeetingTime,
+  formatPrice,
+} from "@/services/postFormat";
+
+import { PostBadge } from "./PostBadge";
+
+interface PostRowProps {
+  post: PostSummary;
+  /** For a list that mixes boards. */
+  showsBoard?: boolean;
+}
+
+/** The price, meeting time or wage. Null for a question. */
+function formatKeyDetail({ price_yen, wage_text, meet_at }: PostSummary): string | null {
+  if (price_yen !== null) return formatPrice(price_yen);
+  return meet_at ? formatMeetingTime(meet_at) : wage_text;
+}
+
+function CommentCount({ post: { board, comment_count } }: PostRowProps): ReactNode {
+  if (comment_count === 0) return null;
+  return (
+    <Inline gap={3} role="img" aria-label={`${getCommentLabel(board)} ${comment_count}개`}>
+      <Icon name="comment" size={14} ink="muted" />
+      <AppText variant="caption" ink="muted">
+        {comment_count}
+      </AppText>
+    </Inline>
+  );
+}
+
+export function PostRow({ post, showsBoard }: PostRowProps): ReactNode {
+  const router = useRouter();
+  const { id, board, photo_urls } = post;
+  const isStub = post.status === "deleted";
+  const keyDetail = formatKeyDetail(post);
+  const thumbnail = (
+    <Thumbnail url={photo_urls[0]} icon={BOARD_ICONS[board]} size={board === "trade" ? 72 : 56} />
+  );
+  const byline = (
+    <AppText variant="caption" ink="muted" numberOfLines={1} style={!keyDetail && styles.fill}>
+      {joinDetails(
+        showsBoard && BOARD_LABELS[board],
+        !isStub && getAuthorName(post),
+        formatAgo(post.created_at),
+      )}
+    </AppText>
+  );
+
+  return (
+    <Touchable
+      onPress={() => router.navigate({ pathname: "/post/[id]", params: { id } })}
+      style={styles.row}
+    >
+      {board === "trade" && !isStub && thumbnail}
+      <View style={[styles.fill, styles.texts]}>
+        <AppText numberOfLines={2} ink={isStub ? "muted" : "text"}>
+          {isStub ? "삭제된 글이에요" : post.title}
+        </AppText>
+        {!!keyDetail && byline}
+        <Inline>
+          <PostBadge post={post} />
+          {keyDetail ? (
+            <AppText
+              variant={board === "trade" ? "body" : "label"}
+              ink={post.price_yen === 0 ? "tint" : "text"}
+              bold
+              numberOfLines={1}
+              style={styles.fill}
+            >
+              {keyDetail}
+            </AppText>
+          ) : (
+            byline
+          )}
+          <CommentCount post={post} />
+        </Inline>
+      </View>
+      {board !== "trade" && photo_urls.length > 0 && thumbnail}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: GAP.md,
+    paddingHorizontal: GAP.lg,
+    paddingVertical: GAP.md,
+  },
+  fill: { flex: 1 },
+  texts: { gap: 3 },
+});

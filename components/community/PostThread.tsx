@@ -1,0 +1,77 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+
+import { Footnote } from "@/components/ui/Footnote";
+import { PagedList } from "@/components/ui/PagedList";
+import { Section } from "@/components/ui/Section";
+import { GAP } from "@/constants/spacing";
+import { type Comment, listComments } from "@/contract/comments";
+import type { Post } from "@/contract/posts";
+import { useApiPages } from "@/hooks/useApiPages";
+import { getCommentLabel } from "@/services/postFormat";
+
+import { AnswerCard } from "./AnswerCard";
+import { CommentRow } from "./CommentRow";
+import { PostCard } from "./PostCard";
+import { WorkNotice } from "./WorkNotice";
+
+interface PostThreadProps {
+  post: Post;
+  /** Refetches `post` on pull to refresh. */
+  onRefresh(): void;
+  onReply(comment: Comment): void;
+  onMenu(comment: Comment): void;
+}
+
+/** A post followed by its answers or comments. */
+export function PostThread({ post, onRefresh, onReply, onMenu }: PostThreadProps): ReactNode {
+  const pages = useApiPages(listComments, { params: { id: post.id }, query: {} }, { staleTime: 0 });
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const commentLabel = getCommentLabel(post.board);
+  const isQuestion = post.board === "qa";
+  const canComment = post.status === "visible";
+
+  const refetchThread: typeof pages.refetch = (options) => {
+    onRefresh();
+    return pages.refetch(options);
+  };
+
+  return (
+    <PagedList
+      pages={{ ...pages, refetch: refetchThread }}
+      separate={isQuestion}
+      extraBottom={keyboardHeight}
+      header={
+        <>
+          <PostCard post={post} />
+          {post.board === "job" && canComment && <WorkNotice />}
+          <View style={styles.heading}>
+            <Section title={`${commentLabel} ${post.comment_count}`} />
+          </View>
+        </>
+      }
+      empty={
+        canComment && (
+          <Footnote>{`아직 ${commentLabel}이 없어요. 첫 ${commentLabel}을 남겨 보세요.`}</Footnote>
+        )
+      }
+      renderRow={(comment) =>
+        isQuestion ? (
+          <AnswerCard question={post} answer={comment} onMenu={() => onMenu(comment)} />
+        ) : (
+          <CommentRow
+            comment={comment}
+            onReply={canComment ? () => onReply(comment) : undefined}
+            onMenu={() => onMenu(comment)}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // Cancels the list header's bottom padding.
+  heading: { marginBottom: -GAP.md },
+});

@@ -1,0 +1,69 @@
+import { useEffect, useEffectEvent } from "react";
+import { z } from "zod";
+
+import { commentText, createComment, deleteComment, updateComment } from "@/contract/comments";
+import { COMMUNITY_QUERIES } from "@/services/api/communityQueries";
+
+import { useApiMutation } from "./useApiMutation";
+import { useCreateOnce } from "./useCreateOnce";
+import { type Form, useForm } from "./useForm";
+
+/** `secret` and `replyTo` are persisted with the text, so a restart never makes a draft public. */
+const commentDraftSchema = commentText.extend({
+  secret: z.boolean(),
+  replyTo: z
+    .object({
+      id: z.string(),
+      parent_id: z.string().nullable(),
+      author_nickname: z.string().nullable(),
+      secret: z.boolean(),
+    })
+    .nullable(),
+});
+type CommentDraft = z.infer<typeof commentDraftSchema>;
+
+const EMPTY_DRAFT: CommentDraft = { body: "", secret: false, replyTo: null };
+const MUTATION_OPTIONS = { quiet: true, refreshes: COMMUNITY_QUERIES };
+
+export function useCommentForm(postId: string, onSubmitted: () => void): Form<CommentDraft> {
+  const draftKey = `comment.new.${postId}`;
+  const createOnce = useCreateOnce(draftKey);
+  const createMutation = useApiMutation(createComment, MUTATION_OPTIONS);
+  const updateMutation = useApiMutation(updateComment, MUTATION_OPTIONS);
+  const deleteMutation = useApiMutation(deleteComment, MUTATION_OPTIONS);
+
+  const form: Form<CommentDraft> = useForm({
+    initialValues: EMPTY_DRAFT,
+    schema: commentDraftSchema,
+    draftKey,
+    async onSubmit({ body, secret, replyTo }) {
+      const threadId = replyTo && (replyTo.parent_id ?? replyTo.id);
+      await createOnce.send({
+        create: (id) =>
+          createMutation.mutateAsync({
+            params: { id: postId },
+            body: { id, body, secret, parent_id: replyTo?.id },
+          }),
+        async edit(saved) {
+          const params = { id: saved.id };
+          if (saved.secret === secret && saved.parent_id === threadId)
+            return updateMutation.mutateAsync({ params, body: { body } });
+          // `secret` and `parent_id` are immutable, so changing either replaces the comment.
+          await deleteMutation.mutateAsync({ params });
+          return null;
+        },
+      });
+      form.resetForm({ values: EMPTY_DRAFT });
+      onSubmitted();
+    },
+  });
+
+  // Text typed after the field was emptied is a new comment, not a retry.
+  const isEmpty = form.values.body === "";
+  const clearRetryId = useEffectEvent(createOnce.forget);
+  useEffect(() => {
+    if (isEmpty) clearRetryId();
+  }, [isEmpty]);
+
+  return form;
+}

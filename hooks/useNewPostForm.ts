@@ -1,0 +1,66 @@
+import { useNavigation, useRouter } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
+
+import { type Board, createPost, deletePost, getPost, updatePost } from "@/contract/posts";
+import {
+  createEmptyDraft,
+  isDraftEmpty,
+  type PostDraft,
+  postDraftSchema,
+} from "@/services/postDraft";
+import { keepDraft } from "@/stores/drafts";
+
+import { useApiMutation } from "./useApiMutation";
+import { useApiQuery } from "./useApiQuery";
+import { useCreateOnce } from "./useCreateOnce";
+import { type Form, useForm } from "./useForm";
+import { usePostMutation } from "./usePostMutation";
+
+const DRAFT_KEY = "post.new";
+
+interface NewPostForm {
+  form: Form<PostDraft>;
+  /** The server saved a request that failed on the client, so the next submit edits that post. */
+  isAlreadyPosted: boolean;
+}
+
+export function useNewPostForm(initialBoard: Board): NewPostForm {
+  const router = useRouter();
+  const navigation = useNavigation();
+  const createOnce = useCreateOnce(DRAFT_KEY);
+  const createMutation = usePostMutation(createPost, { quiet: true });
+  const updateMutation = usePostMutation(updatePost, { quiet: true });
+  const deleteMutation = useApiMutation(deletePost, { quiet: true });
+
+  const form = useForm({
+    initialValues: createEmptyDraft(initialBoard),
+    schema: postDraftSchema,
+    draftKey: DRAFT_KEY,
+    async onSubmit(body) {
+      const { id } = await createOnce.send({
+        create: (id) => createMutation.mutateAsync({ body: { ...body, id } }),
+        async edit(saved) {
+          const params = { id: saved.id };
+          if (saved.board === body.board) return updateMutation.mutateAsync({ params, body });
+          // `board` is immutable, so changing it replaces the post.
+          await deleteMutation.mutateAsync({ params });
+          return null;
+        },
+      });
+      if (navigation.isFocused()) router.replace({ pathname: "/post/[id]", params: { id } });
+    },
+  });
+
+  // A board selection alone is not persisted, and text typed into an emptied form is not a retry.
+  const isEmpty = isDraftEmpty(form.values);
+  const clearRetryId = useEffectEvent(createOnce.forget);
+  useEffect(() => {
+    if (!isEmpty) return;
+    keepDraft(DRAFT_KEY, null);
+    clearRetryId();
+  }, [isEmpty, form.values.board]);
+
+  const retryId = isEmpty || form.isSubmitting ? undefined : createOnce.unansweredId();
+  const savedPost = useApiQuery(getPost, { params: { id: retryId ?? "" } }, { enabled: !!retryId });
+  return { form, isAlreadyPosted: savedPost.isSuccess && savedPost.data.status !== "deleted" };
+}

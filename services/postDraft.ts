@@ -1,0 +1,67 @@
+import { z } from "zod";
+
+import { messagesByField } from "@/contract/fields";
+import { inJapan, japanDate } from "@/contract/japanTime";
+import { type Board, type Post, postContent } from "@/contract/posts";
+
+const timeField = z.iso.time({ precision: -1, error: "19:00처럼 입력해 주세요" });
+
+const EMPTY_TEXT_FIELDS = {
+  title: "",
+  body: "",
+  price_yen: "",
+  wage_text: "",
+  meet_date: "",
+  /** The time of day as typed. It shares the API field's name to receive that field's error. */
+  meet_at: "",
+  meet_place: "",
+};
+
+/** The compose form's values. It holds every board's extras, so switching `board` loses no input. */
+export type PostDraft = typeof EMPTY_TEXT_FIELDS & { board: Board; photo_urls: string[] };
+type PostContent = z.input<typeof postContent>;
+
+export function createEmptyDraft(board: Board): PostDraft {
+  return { ...EMPTY_TEXT_FIELDS, board, photo_urls: [] };
+}
+
+export function isDraftEmpty({ board, ...fields }: PostDraft): boolean {
+  return Object.values(fields).every((value) => value.length === 0);
+}
+
+export function createDraftFromPost(post: Post): PostDraft {
+  const { board, title, body, photo_urls, meet_at } = post;
+  return {
+    board,
+    title,
+    body,
+    photo_urls,
+    price_yen: String(post.price_yen ?? ""),
+    wage_text: post.wage_text ?? "",
+    meet_date: meet_at ? japanDate(meet_at) : "",
+    meet_at: meet_at ? inJapan(meet_at).format("HH:mm") : "",
+    meet_place: post.meet_place ?? "",
+  };
+}
+
+/** Attributes an invalid `meet_at` timestamp to the form's date field, time field or both. */
+function getMeetingErrors({ meet_date, meet_at }: PostDraft): Record<string, string> {
+  const time = timeField.safeParse(meet_at);
+  const errors: Record<string, string> = {};
+  if (!meet_date || time.data) errors.meet_date = "날짜를 골라 주세요";
+  if (!time.data) errors.meet_at = time.error?.issues[0]?.message ?? "시간을 입력해 주세요";
+  return errors;
+}
+
+/** Converts a draft to a request body, validated by the same schema as on the server. */
+export const postDraftSchema = z.custom<PostDraft>().transform((draft, context): PostContent => {
+  const meet_at = `${draft.meet_date}T${timeField.safeParse(draft.meet_at).data}:00+09:00`;
+  const { data, error } = postContent.safeParse({ ...draft, meet_at });
+  if (data) return data.board === "meetup" ? { ...data, meet_at } : data;
+
+  const { meet_at: timestampError, ...errors } = messagesByField(error);
+  const meetingErrors = timestampError ? getMeetingErrors(draft) : {};
+  for (const [name, message] of Object.entries({ ...errors, ...meetingErrors }))
+    context.addIssue({ code: "custom", path: [name], message });
+  return z.NEVER;
+});

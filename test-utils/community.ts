@@ -1,0 +1,43 @@
+import { createComment, listComments } from "@/contract/comments";
+import { createPost, getPost, listPosts } from "@/contract/posts";
+import type { Caller } from "@/dev/server/callers";
+
+/** Creates a question, unless `fields` names another board. */
+export function submitPost(author: Caller, fields = {}) {
+  const body = { board: "qa", title: "제목", body: "본문", ...fields };
+  return author.call(createPost, { body });
+}
+
+export function submitSale(author: Caller, fields = {}) {
+  return submitPost(author, { board: "trade", price_yen: 5000, ...fields });
+}
+
+export function submitComment(author: Caller, post: { id: string }, fields = {}) {
+  return author.call(createComment, { params: { id: post.id }, body: { body: "댓글", ...fields } });
+}
+
+export function fetchPost(viewer: Caller, post: { id: string }) {
+  return viewer.call(getPost, { params: { id: post.id } });
+}
+
+async function fetchAllPages(viewer: Caller, endpoint, { params, query }) {
+  let page = await viewer.call(endpoint, { params, query });
+  const items = [...page.items];
+  while (page.next_cursor) {
+    page = await viewer.call(endpoint, { params, query: { ...query, cursor: page.next_cursor } });
+    items.push(...page.items);
+  }
+  return items;
+}
+
+export function fetchPosts(viewer: Caller, query = {}) {
+  return fetchAllPages(viewer, listPosts, { query });
+}
+
+export async function fetchPostIds(viewer: Caller, query = {}) {
+  return (await fetchPosts(viewer, query)).map((post) => post.id);
+}
+
+export function fetchComments(viewer: Caller, post: { id: string }) {
+  return fetchAllPages(viewer, listComments, { params: { id: post.id } });
+}
