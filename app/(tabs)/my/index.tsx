@@ -35,6 +35,15 @@ export default function MyTab(): ReactNode {
             </RowGroup>
           </Section>
         )}
+        <Section title="설정">
+          <RowGroup>
+            <Row
+              title="앱 정보"
+              leading={<IconTile icon="info" hue="gray" size={30} />}
+              onPress={() => router.navigate("/my/about")}
+            />
+          </RowGroup>
+        </Section>
         {account && (
           <RowGroup>
             <Row title="로그아웃" ink="danger" trailing={null} onPress={signOut} />
