@@ -3,23 +3,29 @@ import { z } from "zod";
 import { type Box, OSAKA_PREFECTURE, type Point } from "./geography";
 import { toPlainAscii } from "./text";
 
-const NO_PIN = "위치를 정해 주세요";
-const OUTSIDE = "오사카부 안에 있는 장소만 등록할 수 있어요";
+const MISSING_PIN_ERROR = "위치를 정해 주세요";
+export const OUTSIDE_PREFECTURE_ERROR = "오사카부 안에 있는 장소만 등록할 수 있어요";
 const { west, south, east, north } = OSAKA_PREFECTURE;
 
-export const latitudeField = z.number(NO_PIN).min(south, OUTSIDE).max(north, OUTSIDE);
-export const longitudeField = z.number(NO_PIN).min(west, OUTSIDE).max(east, OUTSIDE);
+export const latitudeField = z
+  .number(MISSING_PIN_ERROR)
+  .min(south, OUTSIDE_PREFECTURE_ERROR)
+  .max(north, OUTSIDE_PREFECTURE_ERROR);
+export const longitudeField = z
+  .number(MISSING_PIN_ERROR)
+  .min(west, OUTSIDE_PREFECTURE_ERROR)
+  .max(east, OUTSIDE_PREFECTURE_ERROR);
 
-export const hasWholePin = z.refine<Partial<Point>>(
+export const hasBothCoordinatesOrNeither = z.refine<Partial<Point>>(
   ({ lat, lng }) => (lat === undefined) === (lng === undefined),
-  { error: NO_PIN, path: ["lat"] },
+  { error: MISSING_PIN_ERROR, path: ["lat"] },
 );
 
-const BAD_PHONE = "전화번호를 확인해 주세요 (예: 06-1234-5678)";
+const INVALID_PHONE_ERROR = "전화번호를 확인해 주세요 (예: 06-1234-5678)";
 
 /** Keeps the groups as typed, joined by hyphens: "TEL ０６（１２３４）５６７８" gives "06-1234-5678". */
-function tidyPhone(typed: string): string {
-  return toPlainAscii(typed.replace(/\s+/g, "-"))
+function normalizePhone(input: string): string {
+  return toPlainAscii(input.replace(/\s+/g, "-"))
     .replace(/^-*(tel|전화|電話|☎|📞)[-:.]*/iu, "")
     .replace(/[-().・]+/g, "-")
     .replace(/^-|-$/g, "")
@@ -28,10 +34,10 @@ function tidyPhone(typed: string): string {
 
 /** A phone number, or null when left empty. */
 export const phoneField = z
-  .string(BAD_PHONE)
-  .max(60, { error: BAD_PHONE, abort: true })
-  .overwrite(tidyPhone)
-  .regex(/^(\+?(-?\d){8,15})?$/, BAD_PHONE)
+  .string(INVALID_PHONE_ERROR)
+  .max(60, { error: INVALID_PHONE_ERROR, abort: true })
+  .overwrite(normalizePhone)
+  .regex(/^(\+?(-?\d){8,15})?$/, INVALID_PHONE_ERROR)
   .transform((phone) => phone || null)
   .nullable();
 

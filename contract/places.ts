@@ -5,7 +5,13 @@ import { idField, idParams, instantField, searchField, textField } from "./field
 import { addressField } from "./geocoding";
 import { pageOf, pageQuery } from "./paging";
 import { photoUrlsField } from "./photos";
-import { boxField, hasWholePin, latitudeField, longitudeField, phoneField } from "./placeFields";
+import {
+  boxField,
+  hasBothCoordinatesOrNeither,
+  latitudeField,
+  longitudeField,
+  phoneField,
+} from "./placeFields";
 
 export const PLACE_CATEGORIES = [
   "restaurant",
@@ -106,6 +112,9 @@ export const listMyPlaces = endpoint({
   reply: pageOf(placeSchema),
 });
 
+/** The endpoints whose responses contain lists of places. */
+export const PLACE_LISTS = [listPlaces, listMyPlaces];
+
 export const getPlace = endpoint({
   method: "GET",
   url: "/places/:id",
@@ -124,7 +133,7 @@ export const createPlace = endpoint({
     .partial()
     .extend(placeContent.pick({ name: true, category: true, address: true }).shape)
     .extend({ id: idField.optional() })
-    .check(hasWholePin),
+    .check(hasBothCoordinatesOrNeither),
   reply: placeSchema,
   creates: true,
 });
@@ -135,7 +144,7 @@ export const updatePlace = endpoint({
   summary: "Edit my place. A new address without lat and lng is geocoded",
   access: "publisher",
   params: idParams,
-  body: placeContent.partial().check(hasWholePin),
+  body: placeContent.partial().check(hasBothCoordinatesOrNeither),
   reply: placeSchema,
 });
 

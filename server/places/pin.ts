@@ -1,8 +1,19 @@
-import type { Point } from "@/contract/geography";
+import { isInBox, OSAKA_PREFECTURE, type Point } from "@/contract/geography";
+import { createGeocoder } from "@/server/addresses/geocoder";
+import type { Database } from "@/server/database/connection";
 import { Refusal } from "@/server/http/refusal";
 
-/** Returns `lat` and `lng`. Throws pin_required when they are missing. */
-export function resolvePin({ lat, lng }: Partial<Point>): Point {
+/**
+ * Returns `lat` and `lng` or, when they are omitted, the position of `address`. Throws pin_required
+ * if `address` does not geocode to a position in the prefecture.
+ */
+export async function resolvePin(
+  db: Database,
+  { address, lat, lng }: Partial<Point> & { address: string },
+): Promise<Point> {
   if (lat !== undefined && lng !== undefined) return { lat, lng };
-  throw new Refusal("pin_required");
+  const geocode = createGeocoder(db);
+  const position = await geocode(address);
+  if (!position || !isInBox(position, OSAKA_PREFECTURE)) throw new Refusal("pin_required");
+  return position;
 }
