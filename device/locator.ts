@@ -5,23 +5,26 @@ import { Platform } from "react-native";
 import { MINUTE_MS } from "@/contract/japanTime";
 import type { Locator } from "@/services/location";
 
-const GOOD_ENOUGH = { maxAge: MINUTE_MS, requiredAccuracy: 100 };
+const CACHED_POSITION_OPTIONS = { maxAge: MINUTE_MS, requiredAccuracy: 100 };
 /** Android would otherwise raise a dialog of its own each time the tab opens. */
-const QUIETLY = { accuracy: Location.Accuracy.Balanced, mayShowUserSettingsDialog: false };
+const CURRENT_POSITION_OPTIONS = {
+  accuracy: Location.Accuracy.Balanced,
+  mayShowUserSettingsDialog: false,
+};
 
 export const locator: Locator = {
-  async isOn() {
+  async isEnabled() {
     const { granted } = await Location.getForegroundPermissionsAsync();
     return granted && Location.hasServicesEnabledAsync();
   },
 
-  async askOnce() {
+  async requestPermissionOnce() {
     const { status } = await Location.getForegroundPermissionsAsync();
     if (status === Location.PermissionStatus.UNDETERMINED)
       await Location.requestForegroundPermissionsAsync();
   },
 
-  async turnOn() {
+  async requestAccess() {
     const { granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
     if (!granted && canAskAgain) await Location.requestForegroundPermissionsAsync();
     else if (granted && Platform.OS === "android") await Location.enableNetworkProviderAsync();
@@ -30,8 +33,8 @@ export const locator: Locator = {
 
   async readPosition() {
     const { coords } =
-      (await Location.getLastKnownPositionAsync(GOOD_ENOUGH)) ??
-      (await Location.getCurrentPositionAsync(QUIETLY));
+      (await Location.getLastKnownPositionAsync(CACHED_POSITION_OPTIONS)) ??
+      (await Location.getCurrentPositionAsync(CURRENT_POSITION_OPTIONS));
     return { lat: coords.latitude, lng: coords.longitude };
   },
 };

@@ -3,31 +3,38 @@ import type { Point } from "@/contract/geography";
 const FIX_TIMEOUT_MS = 8000;
 
 export interface Locator {
-  /** Whether the app may read the position, and the phone's location is switched on. */
-  isOn(): Promise<boolean>;
-  /** Shows the permission prompt, unless the user has answered it before. */
-  askOnce(): Promise<void>;
+  /** Whether the app has the location permission and location services are on. */
+  isEnabled(): Promise<boolean>;
+  /** Shows the permission prompt, unless the user has responded to it before. */
+  requestPermissionOnce(): Promise<void>;
   /** Shows the prompt again or, once the system no longer will, opens Settings. */
-  turnOn(): Promise<void>;
+  requestAccess(): Promise<void>;
   /** May never settle, as happens underground. */
   readPosition(): Promise<Point>;
 }
 
-/** Where the phone is, or why that is not known. */
-export type Fix = Point | "off" | "no_fix";
+/** The phone's position, or the reason that it is unknown. */
+export type Fix = Point | "disabled" | "unavailable";
 
-export function pointOf(fix: Fix | undefined): Point | undefined {
+export function getPosition(fix: Fix | undefined): Point | undefined {
   return typeof fix === "object" ? fix : undefined;
 }
 
-/** Never prompts, never fails, and settles within 8 seconds. */
-export function takeFix(locator: Locator): Promise<Fix> {
+async function readFixWithoutTimeout(locator: Locator): Promise<Fix> {
+  try {
+    return (await locator.isEnabled()) ? await locator.readPosition() : "disabled";
+  } catch {
+    return "unavailable";
+  }
+}
+
+/** Never prompts or rejects, and resolves to "unavailable" after `FIX_TIMEOUT_MS`. */
+export function readFix(locator: Locator): Promise<Fix> {
   return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve("no_fix"), FIX_TIMEOUT_MS);
-    void locator
-      .isOn()
-      .then<Fix>((isOn) => (isOn ? locator.readPosition() : "off"))
-      .then(resolve, () => resolve("no_fix"))
-      .finally(() => clearTimeout(timer));
+    const timer = setTimeout(() => resolve("unavailable"), FIX_TIMEOUT_MS);
+    void readFixWithoutTimeout(locator).then((fix) => {
+      clearTimeout(timer);
+      resolve(fix);
+    });
   });
 }

@@ -1,47 +1,54 @@
 import { boxAround, metresBetween, NAMBA_STATION, type Point } from "@/contract/geography";
-import type { PlaceSummary } from "@/contract/places";
+import type { PlaceFilters, PlaceSummary } from "@/contract/places";
 
 import type { Api } from "./api/client";
 import type { Fix } from "./location";
-import { loadPlacesAround } from "./placesInBox";
+import { formatCoarseBbox, loadPlacesInBox } from "./placesInBox";
 
-export const NEARBY_METRES = 1500;
+export const NEARBY_RADIUS_METRES = 1500;
 
-/** Keeps floating point from dropping a place that stands exactly on the edge. */
-const EDGE_METRES = 1e-6;
-const CENTRAL_COUNT = 10;
-/** The last takes in the whole prefecture. */
-const CENTRAL_RADII = [NEARBY_METRES, 100_000];
+/** Keeps floating-point error from excluding a place at exactly the radius. */
+const TOLERANCE_METRES = 1e-6;
+const FALLBACK_PLACE_COUNT = 10;
+/** The last covers the whole prefecture. */
+const FALLBACK_RADII_METRES = [NEARBY_RADIUS_METRES, 6000, 100_000];
 
-type MeasuredPlace = PlaceSummary & { metres: number };
+type NearbyPlace = PlaceSummary & { distanceMetres: number };
+
+export type FallbackReason = Exclude<Fix, Point> | "none_in_range";
 
 export interface Nearby {
-  /** Nearest first. */
-  places: MeasuredPlace[];
-  /** Why these are the places nearest Namba Station, and not those around the user. */
-  fallback?: "off" | "no_fix" | "none_in_range";
+  /** Sorted by `distanceMetres`. */
+  items: NearbyPlace[];
+  /** Set when `items` are measured from Namba Station instead of from the user. */
+  fallbackReason?: FallbackReason;
 }
 
-async function placesWithin(api: Api, centre: Point, radius: number): Promise<MeasuredPlace[]> {
-  const candidates = await loadPlacesAround(api, boxAround(centre, radius), {});
-  return candidates
-    .map((place) => ({ ...place, metres: metresBetween(centre, place) }))
-    .filter(({ metres }) => metres <= radius + EDGE_METRES)
-    .sort((one, other) => one.metres - other.metres);
-}
-
-async function centralPlaces(api: Api): Promise<MeasuredPlace[]> {
-  let places: MeasuredPlace[] = [];
-  for (const radius of CENTRAL_RADII) {
-    places = await placesWithin(api, NAMBA_STATION, radius);
-    if (places.length >= CENTRAL_COUNT) break;
+export async function findNearby(
+  api: Api,
+  fix: Fix,
+  filters: PlaceFilters,
+  signal?: AbortSignal,
+): Promise<Nearby> {
+  async function findWithin(centre: Point, radiusMetres: number): Promise<NearbyPlace[]> {
+    const bbox = formatCoarseBbox(boxAround(centre, radiusMetres));
+    const candidates = await loadPlacesInBox(api, bbox, filters, signal);
+    return candidates
+      .map((place) => ({ ...place, distanceMetres: metresBetween(centre, place) }))
+      .filter((place) => place.distanceMetres <= radiusMetres + TOLERANCE_METRES)
+      .sort((left, right) => left.distanceMetres - right.distanceMetres);
   }
-  return places.slice(0, CENTRAL_COUNT);
-}
 
-export async function findNearby(api: Api, fix: Fix): Promise<Nearby> {
-  if (typeof fix === "string") return { places: await centralPlaces(api), fallback: fix };
-  const places = await placesWithin(api, fix, NEARBY_METRES);
-  if (places.length > 0) return { places };
-  return { places: await centralPlaces(api), fallback: "none_in_range" };
+  async function findFallback(fallbackReason: FallbackReason): Promise<Nearby> {
+    let items: NearbyPlace[] = [];
+    for (const radiusMetres of FALLBACK_RADII_METRES) {
+      items = await findWithin(NAMBA_STATION, radiusMetres);
+      if (items.length >= FALLBACK_PLACE_COUNT) break;
+    }
+    return { items: items.slice(0, FALLBACK_PLACE_COUNT), fallbackReason };
+  }
+
+  if (typeof fix === "string") return findFallback(fix);
+  const items = await findWithin(fix, NEARBY_RADIUS_METRES);
+  return items.length > 0 ? { items } : findFallback("none_in_range");
 }

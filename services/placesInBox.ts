@@ -3,24 +3,24 @@ import { listPlaces, type PlaceFilters, type PlaceSummary } from "@/contract/pla
 
 import type { Api } from "./api/client";
 
-/** In degrees: about a kilometre. */
-const GRID = 0.01;
-const HALF_GRID = GRID / 2;
+/** About a kilometre. */
+const GRID_DEGREES = 0.01;
 
-/** A range that holds the given one, and tells its middle no more exactly than the grid. */
-function blur(low: number, high: number): [number, number] {
-  const middle = Math.round((low + high) / 2 / GRID) * GRID;
-  const reach = (Math.ceil((high - low) / GRID) + 1) * HALF_GRID;
-  return [middle - reach, middle + reach];
+/** Returns a range that contains `min` to `max` and has its midpoint on the grid. */
+function expandToGrid(min: number, max: number): [number, number] {
+  const midpoint = Math.round((min + max) / 2 / GRID_DEGREES) * GRID_DEGREES;
+  const cellCount = Math.ceil((max - min) / GRID_DEGREES) + 1;
+  const halfSpan = (cellCount * GRID_DEGREES) / 2;
+  return [midpoint - halfSpan, midpoint + halfSpan];
 }
 
 /**
- * What to ask the server for an area that may be centred on the user: a larger box around a rounded
- * centre. Null when it lies outside the prefecture, where no place is.
+ * Returns a `bbox` parameter that covers `area` around a rounded centre, since `area` may be centred
+ * on the user. Returns null when it lies outside the prefecture.
  */
-export function coarseBbox(area: Box): string | null {
-  const [left, right] = blur(area.west, area.east);
-  const [bottom, top] = blur(area.south, area.north);
+export function formatCoarseBbox(area: Box): string | null {
+  const [left, right] = expandToGrid(area.west, area.east);
+  const [bottom, top] = expandToGrid(area.south, area.north);
   const west = Math.max(left, OSAKA_PREFECTURE.west);
   const south = Math.max(bottom, OSAKA_PREFECTURE.south);
   const east = Math.min(right, OSAKA_PREFECTURE.east);
@@ -29,14 +29,13 @@ export function coarseBbox(area: Box): string | null {
   return west <= east && south <= north ? edges.join() : null;
 }
 
-/** Every verified place in the area, however many pages that takes, and some beyond its edges. */
-export async function loadPlacesAround(
+/** Requests every page of verified places in `bbox`. A null `bbox` contains none. */
+export async function loadPlacesInBox(
   api: Api,
-  area: Box,
+  bbox: string | null,
   filters: PlaceFilters,
   signal?: AbortSignal,
 ): Promise<PlaceSummary[]> {
-  const bbox = coarseBbox(area);
   if (!bbox) return [];
   const places: PlaceSummary[] = [];
   let cursor: string | undefined;

@@ -11,14 +11,26 @@ import { spreadPins } from "@/services/mapLayout";
 interface MapCardProps extends MapProps, PropsWithChildren {
   /** Without one, the card fills the space that is left. */
   height?: number;
+  /** Incrementing it moves the map back to `focus` after the user has panned away. */
+  focusVersion?: number;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The device's map in a rounded card, with `children` laid over it. */
-export function MapCard({ height, style, children, ...map }: MapCardProps): ReactNode {
+export function MapCard({
+  height,
+  focusVersion,
+  style,
+  children,
+  ...map
+}: MapCardProps): ReactNode {
   const { Map } = useDevice();
   const { west, south, east, north } = map.focus;
-  const focus = useMemo(() => ({ west, south, east, north }), [west, south, east, north]);
+  // The adapters move the map whenever the identity of `focus` changes.
+  const focus = useMemo(
+    () => ({ west, south, east, north, focusVersion }),
+    [west, south, east, north, focusVersion],
+  );
   const pins = useMemo(() => spreadPins(map.pins), [map.pins]);
 
   if (!Map) {

@@ -11,11 +11,14 @@ interface PagedListProps<Item> extends Pick<
   "renderRow" | "header" | "empty" | "extraBottom" | "separate"
 > {
   pages: Pages<Item>;
+  /** What pull-to-refresh runs instead of refetching `pages`, when `header` has queries of its own. */
+  refresh?(): Promise<unknown>;
 }
 
 /** A list from the server: endless scroll, pull to refresh, and its loading and failed states. */
 export function PagedList<Item extends { id: string }>({
   pages,
+  refresh,
   header,
   empty,
   ...props
@@ -37,7 +40,7 @@ export function PagedList<Item extends { id: string }>({
   return (
     <GroupedList
       {...props}
-      {...usePullToRefresh(refetch)}
+      {...usePullToRefresh(refresh ?? refetch)}
       items={data ?? []}
       header={
         (header || staleNotice) && (

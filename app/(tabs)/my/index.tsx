@@ -28,6 +28,11 @@ export default function MyTab(): ReactNode {
                 onPress={() => router.navigate("/my/posts")}
               />
               <Row
+                title="내 장소"
+                leading={<IconTile icon="shop" hue="orange" size={30} />}
+                onPress={() => router.navigate("/my/places")}
+              />
+              <Row
                 title="차단한 회원"
                 leading={<IconTile icon="block" hue="gray" size={30} />}
                 onPress={() => router.navigate("/my/blocks")}

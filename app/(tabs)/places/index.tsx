@@ -1,7 +1,84 @@
-import type { ReactNode } from "react";
+import { useRouter } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
 
+import { FilterChips } from "@/components/places/FilterChips";
+import { PlaceList } from "@/components/places/PlaceList";
+import { PlaceMap } from "@/components/places/PlaceMap";
+import { IconButton } from "@/components/ui/IconButton";
+import { SearchField } from "@/components/ui/SearchField";
 import { TabScreen } from "@/components/ui/TabScreen";
+import { GAP } from "@/constants/spacing";
+import type { PlaceFilters } from "@/contract/places";
+import { submitSearch } from "@/contract/popularTerms";
+import { useApiMutation } from "@/hooks/useApiMutation";
+import { useLocationFix } from "@/hooks/useLocationFix";
+import { useMemberGate } from "@/hooks/useMemberGate";
+import { useSearchLink } from "@/hooks/useSearchLink";
+import { useSearchText } from "@/hooks/useSearchText";
+import { getPosition } from "@/services/location";
 
 export default function PlacesTab(): ReactNode {
-  return <TabScreen title="장소" />;
+  const router = useRouter();
+  const requireMember = useMemberGate();
+  const position = getPosition(useLocationFix().data);
+  const searchLog = useApiMutation(submitSearch, { quiet: true });
+  const { field, query } = useSearchText();
+  const [chipFilters, setChipFilters] = useState<PlaceFilters>({});
+  const [isMapShown, setIsMapShown] = useState(false);
+  const filters = { ...chipFilters, q: query };
+
+  useSearchLink((searchText) => {
+    field.onChangeText(searchText);
+    setChipFilters({});
+    setIsMapShown(false);
+  });
+
+  function logSearch(): void {
+    if (field.value.trim() && !field.error) searchLog.mutate({ body: { term: field.value } });
+  }
+
+  function toggleMap(): void {
+    Keyboard.dismiss();
+    setIsMapShown(!isMapShown);
+  }
+
+  function openRegistration(): void {
+    requireMember(() => router.navigate("/register-place"));
+  }
+
+  return (
+    <TabScreen
+      title="장소"
+      actions={
+        <>
+          <IconButton
+            icon={isMapShown ? "list" : "map"}
+            label={isMapShown ? "목록으로 보기" : "지도로 보기"}
+            onPress={toggleMap}
+          />
+          <IconButton icon="add" label="장소 등록" onPress={openRegistration} />
+        </>
+      }
+    >
+      <View style={styles.controls}>
+        <SearchField placeholder="가게 이름, 동네, 진료과" {...field} onSubmitEditing={logSearch} />
+        <FilterChips filters={chipFilters} onChange={setChipFilters} />
+      </View>
+      {isMapShown ? (
+        <PlaceMap filters={filters} position={position} />
+      ) : (
+        <PlaceList
+          filters={filters}
+          position={position}
+          onSelectTerm={field.onChangeText}
+          onRegister={openRegistration}
+        />
+      )}
+    </TabScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  controls: { gap: GAP.md, paddingHorizontal: GAP.lg, paddingTop: GAP.xs, paddingBottom: GAP.sm },
+});

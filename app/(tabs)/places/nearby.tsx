@@ -1,0 +1,40 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+
+import { NearbyFallbackBanner } from "@/components/places/NearbyFallbackBanner";
+import { PlaceRow } from "@/components/places/PlaceRow";
+import { GroupedList } from "@/components/ui/GroupedList";
+import { Screen } from "@/components/ui/Screen";
+import { EmptyState, PendingState } from "@/components/ui/States";
+import { CATEGORY_NAMES, listPlaces } from "@/contract/places";
+import { useNearby } from "@/hooks/useNearby";
+import { joinDetails } from "@/services/format";
+
+const filtersSchema = listPlaces.query.pick({ category: true, korean_spoken: true }).catch({});
+
+export default function NearbyScreen(): ReactNode {
+  const filters = filtersSchema.parse(useLocalSearchParams());
+  const nearby = useNearby(filters);
+  const fallbackReason = nearby.data?.fallbackReason;
+  const title = joinDetails(
+    "내 주변",
+    filters.category && CATEGORY_NAMES[filters.category],
+    filters.korean_spoken && "한국어",
+  );
+  return (
+    <Screen title={title}>
+      <GroupedList
+        items={nearby.data?.items ?? []}
+        header={fallbackReason && <NearbyFallbackBanner reason={fallbackReason} />}
+        renderRow={(place) => <PlaceRow place={place} distanceMetres={place.distanceMetres} />}
+        empty={
+          nearby.data ? (
+            <EmptyState icon="pin" title="주변에 장소가 없어요" message="다른 분류로 찾아보세요" />
+          ) : (
+            <PendingState query={nearby} />
+          )
+        }
+      />
+    </Screen>
+  );
+}

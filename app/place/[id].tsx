@@ -1,0 +1,72 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+import { type ReactNode, useState } from "react";
+
+import { PlaceDetail } from "@/components/places/PlaceDetail";
+import { PlaceHeader } from "@/components/places/PlaceHeader";
+import { ReportSheet } from "@/components/reports/ReportSheet";
+import { IconButton } from "@/components/ui/IconButton";
+import { Screen } from "@/components/ui/Screen";
+import { ScrollBody } from "@/components/ui/ScrollBody";
+import { FailureBanner, FailureState, PendingState } from "@/components/ui/States";
+import { getPlace, PLACE_LISTS, type PlaceBase } from "@/contract/places";
+import { useAccount } from "@/hooks/useAccount";
+import { useApiQuery } from "@/hooks/useApiQuery";
+import { useGoBack } from "@/hooks/useGoBack";
+import { useMemberGate } from "@/hooks/useMemberGate";
+import { usePlaceMenu } from "@/hooks/usePlaceMenu";
+import { findCachedItem } from "@/services/api/cachedItems";
+import { codeOf } from "@/services/api/failure";
+
+export default function PlaceScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const queryClient = useQueryClient();
+  const account = useAccount();
+  const requireMember = useMemberGate();
+  const openMenu = usePlaceMenu(useGoBack());
+  // Held here because signing in clears the cache, which unmounts PlaceDetail.
+  const [isReporting, setIsReporting] = useState(false);
+  const query = useApiQuery(getPlace, { params: { id } }, { staleTime: 0 });
+  const { data: place, error, refetch } = query;
+
+  // Checked before `place`, which may be a cached copy from before it was hidden or deleted.
+  if (codeOf(error) === "not_found") {
+    return (
+      <Screen title="장소">
+        <FailureState error={error} onRetry={refetch} />
+      </Screen>
+    );
+  }
+
+  if (!place) {
+    const listItem = findCachedItem<PlaceBase>(queryClient, PLACE_LISTS, id);
+    return (
+      <Screen title="장소">
+        <ScrollBody>
+          {listItem && <PlaceHeader place={listItem} />}
+          <PendingState query={query} />
+        </ScrollBody>
+      </Screen>
+    );
+  }
+
+  const isOwner = place.owner_id === account?.id;
+  const canReport = place.status === "verified" && !isOwner;
+  const openReport = (): void => requireMember(() => setIsReporting(true));
+  return (
+    <Screen
+      title="장소"
+      actions={
+        isOwner && <IconButton icon="more" label="장소 관리" onPress={() => openMenu(place)} />
+      }
+    >
+      <ScrollBody>
+        {error && <FailureBanner error={error} onRetry={refetch} />}
+        <PlaceDetail place={place} onReport={canReport ? openReport : undefined} />
+      </ScrollBody>
+      {canReport && isReporting && (
+        <ReportSheet targetType="place" targetId={place.id} onClose={() => setIsReporting(false)} />
+      )}
+    </Screen>
+  );
+}

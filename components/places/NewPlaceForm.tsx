@@ -1,0 +1,47 @@
+import { useNavigation, useRouter } from "expo-router";
+import type { ReactNode } from "react";
+
+import { createPlace, updatePlace } from "@/contract/places";
+import { useCreateOnce } from "@/hooks/useCreateOnce";
+import { useForm } from "@/hooks/useForm";
+import { useSavePlace } from "@/hooks/useSavePlace";
+import { EMPTY_PLACE_DRAFT, placeDraftSchema } from "@/services/placeDraft";
+import { showToast } from "@/stores/dialogs";
+
+import { PlaceFormScreen } from "./PlaceFormScreen";
+
+const DRAFT_KEY = "place.new";
+
+export function NewPlaceForm(): ReactNode {
+  const router = useRouter();
+  const navigation = useNavigation();
+  const createOnce = useCreateOnce(DRAFT_KEY);
+  const sendCreate = useSavePlace(createPlace);
+  const sendUpdate = useSavePlace(updatePlace);
+
+  const form = useForm({
+    initialValues: EMPTY_PLACE_DRAFT,
+    schema: placeDraftSchema,
+    draftKey: DRAFT_KEY,
+    async onSubmit(body) {
+      const place = await createOnce.send({
+        create: (id) => sendCreate({ body: { ...body, id } }),
+        edit: ({ id }) => sendUpdate({ params: { id }, body }),
+      });
+      showToast("장소를 등록했어요");
+      if (navigation.isFocused())
+        router.replace({ pathname: "/place/[id]", params: { id: place.id } });
+    },
+  });
+
+  return (
+    <PlaceFormScreen
+      title="장소 등록"
+      note="운영진이 확인한 뒤에 공개돼요. 결과는 알림으로 알려 드려요."
+      submitLabel="등록하기"
+      form={form}
+      initialValues={EMPTY_PLACE_DRAFT}
+      onDiscard={createOnce.forget}
+    />
+  );
+}

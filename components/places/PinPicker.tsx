@@ -1,0 +1,67 @@
+import { type ReactNode, useState } from "react";
+import { useWindowDimensions, View } from "react-native";
+
+import { MapCard } from "@/components/map/MapCard";
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { FieldError } from "@/components/ui/Footnote";
+import { isInBox, OSAKA_PREFECTURE, type Point } from "@/contract/geography";
+import { OUTSIDE_PREFECTURE_ERROR } from "@/contract/placeFields";
+import { useMapFocus } from "@/hooks/useMapFocus";
+import { CENTRAL_OSAKA, getStreetLevelBox } from "@/services/placePins";
+
+import { LocateButton } from "./LocateButton";
+
+/** Small enough that the sheet does not scroll, which would intercept the map's gestures. */
+const MAP_HEIGHT_RATIO = 0.4;
+const PIN_APPEARANCE = { id: "picked", label: "선택한 위치", mark: "shop", hue: "blue" } as const;
+
+interface PinPickerProps {
+  /** Null when the address could not be geocoded. */
+  initialPoint: Point | null;
+  onConfirm(point: Point): void;
+}
+
+export function PinPicker({ initialPoint, onConfirm }: PinPickerProps): ReactNode {
+  const mapHeight = useWindowDimensions().height * MAP_HEIGHT_RATIO;
+  const [point, setPoint] = useState(initialPoint);
+  const [mapFocus, moveMap] = useMapFocus(
+    initialPoint ? getStreetLevelBox(initialPoint) : CENTRAL_OSAKA,
+  );
+  const isOutside = point !== null && !isInBox(point, OSAKA_PREFECTURE);
+
+  function movePinToUser(position: Point): void {
+    setPoint(position);
+    moveMap(getStreetLevelBox(position));
+  }
+
+  return (
+    <>
+      {initialPoint ? (
+        <Banner message="위치가 다르면 지도를 눌러 핀을 옮겨 주세요" />
+      ) : (
+        <Banner
+          tone="warning"
+          message="주소로 위치를 찾지 못했어요. 지도를 눌러 핀을 놓아 주세요"
+        />
+      )}
+      {/* A sibling of the card, so that a build without a map can still set the pin. */}
+      <View>
+        <MapCard
+          {...mapFocus}
+          height={mapHeight}
+          pins={point ? [{ ...point, ...PIN_APPEARANCE }] : []}
+          selectedId={PIN_APPEARANCE.id}
+          onPick={setPoint}
+        />
+        <LocateButton onLocate={movePinToUser} />
+      </View>
+      {isOutside && <FieldError message={OUTSIDE_PREFECTURE_ERROR} />}
+      <Button
+        label="이 위치로 정하기"
+        disabled={!point || isOutside}
+        onPress={() => point && onConfirm(point)}
+      />
+    </>
+  );
+}

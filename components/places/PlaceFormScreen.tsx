@@ -1,0 +1,70 @@
+import type { ReactNode } from "react";
+
+import { FieldError, Footnote } from "@/components/ui/Footnote";
+import { IconButton } from "@/components/ui/IconButton";
+import { Screen } from "@/components/ui/Screen";
+import { ScrollBody } from "@/components/ui/ScrollBody";
+import { SubmitButton } from "@/components/ui/SubmitButton";
+import type { Form } from "@/hooks/useForm";
+import type { PlaceDraft } from "@/services/placeDraft";
+import { confirm } from "@/stores/dialogs";
+
+import { PlaceFields } from "./PlaceFields";
+
+interface PlaceFormScreenProps {
+  title: string;
+  note: string;
+  submitLabel: string;
+  form: Form<PlaceDraft>;
+  /** The values that discarding the draft restores. */
+  initialValues: PlaceDraft;
+  /** Replaces `form.submitForm` as the button's action. */
+  onSubmit?(): void;
+  onDiscard?(): void;
+}
+
+export function PlaceFormScreen({
+  title,
+  note,
+  submitLabel,
+  form,
+  initialValues,
+  onSubmit,
+  onDiscard,
+}: PlaceFormScreenProps): ReactNode {
+  const hasDraft = JSON.stringify(form.values) !== JSON.stringify(initialValues);
+  const hasErrors = form.submitCount > 0 && !form.isValid;
+
+  async function discardDraft(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: "입력한 내용을 지울까요?",
+      message: "저장하지 않은 내용이 모두 사라져요.",
+      label: "지우기",
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    form.resetForm({ values: initialValues });
+    onDiscard?.();
+  }
+
+  return (
+    <Screen
+      title={title}
+      actions={
+        hasDraft && <IconButton icon="retry" label="입력한 내용 지우기" onPress={discardDraft} />
+      }
+      footer={
+        <>
+          {/* The invalid field may be scrolled out of view. */}
+          {hasErrors && <FieldError message="빨간색으로 표시된 항목을 확인해 주세요" />}
+          <SubmitButton form={form} label={submitLabel} onPress={onSubmit} />
+        </>
+      }
+    >
+      <ScrollBody>
+        <PlaceFields form={form} />
+        <Footnote>{note}</Footnote>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { useQueryClient } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+
+import { PagedList } from "@/components/ui/PagedList";
+import { Section } from "@/components/ui/Section";
+import { EmptyState } from "@/components/ui/States";
+import { metresBetween, type Point } from "@/contract/geography";
+import { listPlaces, type PlaceFilters } from "@/contract/places";
+import { useApiPages } from "@/hooks/useApiPages";
+
+import { NearbySection } from "./NearbySection";
+import { PlaceRow } from "./PlaceRow";
+import { PopularTerms } from "./PopularTerms";
+
+interface PlaceListProps {
+  filters: PlaceFilters;
+  /** The user's position, from which each row's distance is measured. */
+  position?: Point;
+  onSelectTerm(term: string): void;
+  onRegister(): void;
+}
+
+/** Search results or, without `filters.q`, the popular terms and Nearby above the newest places. */
+export function PlaceList({
+  filters,
+  position,
+  onSelectTerm,
+  onRegister,
+}: PlaceListProps): ReactNode {
+  const queryClient = useQueryClient();
+  const pages = useApiPages(listPlaces, { query: filters }, { keepPrevious: true });
+  const isFiltered = Object.values(filters).some(Boolean);
+  const hasSections = !filters.q && !pages.isLoadingError;
+
+  return (
+    <PagedList
+      // Remounting resets the scroll offset, which belongs to the previous results.
+      key={JSON.stringify(filters)}
+      pages={pages}
+      refresh={() => queryClient.refetchQueries({ type: "active" })}
+      header={
+        hasSections && (
+          <>
+            {!isFiltered && <PopularTerms onSelect={onSelectTerm} />}
+            <NearbySection filters={filters} />
+            <Section title="새로 올라온 곳" />
+          </>
+        )
+      }
+      renderRow={(place) => (
+        <PlaceRow place={place} distanceMetres={position && metresBetween(position, place)} />
+      )}
+      empty={
+        <EmptyState
+          icon={isFiltered ? "search" : "pin"}
+          title={isFiltered ? "찾는 장소가 없어요" : "아직 등록된 장소가 없어요"}
+          message={
+            isFiltered
+              ? "검색어나 필터를 바꿔 보세요. 아는 곳이라면 직접 등록할 수 있어요"
+              : "자주 가는 가게나 병원을 알려 주세요"
+          }
+          action={{ label: "장소 등록하기", onPress: onRegister }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import { type ReactNode, useMemo, useState } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { MapCard } from "@/components/map/MapCard";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Inline } from "@/components/ui/Inline";
+import { FailureBanner } from "@/components/ui/States";
+import { GAP, RADIUS, TOUCH_TARGET } from "@/constants/spacing";
+import { type Box, boxAround, isInBox, OSAKA_PREFECTURE, type Point } from "@/contract/geography";
+import type { PlaceFilters, PlaceSummary } from "@/contract/places";
+import { useMapFocus } from "@/hooks/useMapFocus";
+import { usePalette } from "@/hooks/usePalette";
+import { usePlacesInViewport } from "@/hooks/usePlacesInViewport";
+import { formatNumber } from "@/services/format";
+import { NEARBY_RADIUS_METRES } from "@/services/nearby";
+import { CENTRAL_OSAKA, createPlacePin } from "@/services/placePins";
+
+import { LocateButton } from "./LocateButton";
+import { PlaceSheet } from "./PlaceSheet";
+
+interface PlaceMapProps {
+  filters: PlaceFilters;
+  /** The user's position, on which the map opens if it is in the prefecture. */
+  position?: Point;
+}
+
+function getFocus(position?: Point): Box {
+  const isInOsaka = position && isInBox(position, OSAKA_PREFECTURE);
+  return isInOsaka ? boxAround(position, NEARBY_RADIUS_METRES) : CENTRAL_OSAKA;
+}
+
+export function PlaceMap({ filters, position }: PlaceMapProps): ReactNode {
+  const palette = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  const [mapFocus, moveMap] = useMapFocus(getFocus(position));
+  const [viewport, setViewport] = useState(mapFocus.focus);
+  const [selectedPlace, setSelectedPlace] = useState<PlaceSummary>();
+  const { data, error, isFetching, refetch } = usePlacesInViewport(viewport, filters);
+  const pins = useMemo(() => data?.items.map(createPlacePin) ?? [], [data]);
+  const visibleCount = pins.filter((pin) => isInBox(pin, viewport)).length;
+
+  return (
+    <View style={[styles.container, { paddingBottom: bottom + GAP.md }]}>
+      {error && <FailureBanner error={error} onRetry={refetch} />}
+      <MapCard
+        {...mapFocus}
+        clustered
+        pins={pins}
+        selectedId={selectedPlace?.id}
+        onViewChange={setViewport}
+        onPressPin={(id) => setSelectedPlace(data?.items.find((place) => place.id === id))}
+      >
+        {!error && (
+          <Inline gap={GAP.sm} style={[styles.status, { backgroundColor: palette.card }]}>
+            {isFetching && <ActivityIndicator aria-hidden color={palette.muted} />}
+            <AppText variant="label" bold aria-live="polite" maxFontSizeMultiplier={1.3}>
+              {isFetching ? "찾는 중" : `이 지역 ${formatNumber(visibleCount)}곳`}
+            </AppText>
+            {!isFetching && visibleCount === 0 && (
+              <Button
+                kind="plain"
+                small
+                label="넓게 보기"
+                onPress={() => moveMap(OSAKA_PREFECTURE)}
+              />
+            )}
+          </Inline>
+        )}
+        <LocateButton onLocate={(point) => moveMap(getFocus(point))} />
+      </MapCard>
+      {selectedPlace && (
+        <PlaceSheet
+          place={selectedPlace}
+          position={position}
+          onClose={() => setSelectedPlace(undefined)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, gap: GAP.sm, paddingHorizontal: GAP.lg, paddingTop: GAP.xs },
+  status: {
+    position: "absolute",
+    top: GAP.md,
+    left: GAP.md,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: GAP.lg,
+    borderRadius: RADIUS.capsule,
+  },
+});

@@ -1,0 +1,71 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Inline } from "@/components/ui/Inline";
+import { Sheet } from "@/components/ui/Sheet";
+import { Surface } from "@/components/ui/Surface";
+import { GAP } from "@/constants/spacing";
+import { metresBetween, type Point } from "@/contract/geography";
+import type { PlaceSummary } from "@/contract/places";
+import { useDirections } from "@/hooks/useDirections";
+import { formatDistance } from "@/services/placeFormat";
+
+import { PlaceImage } from "./PlaceImage";
+import { PlaceMeta } from "./PlaceMeta";
+
+interface PlaceSheetProps {
+  place: PlaceSummary;
+  /** The user's position. */
+  position?: Point;
+  onClose(): void;
+}
+
+/** The summary that a map pin opens. */
+export function PlaceSheet({ place, position, onClose }: PlaceSheetProps): ReactNode {
+  const router = useRouter();
+  const openDirections = useDirections();
+
+  function openDetail(): void {
+    onClose();
+    router.navigate({ pathname: "/place/[id]", params: { id: place.id } });
+  }
+
+  return (
+    <Sheet title={place.name} onClose={onClose}>
+      <Surface>
+        <Inline gap={GAP.md}>
+          <PlaceImage category={place.category} photoUrl={place.photo_url} />
+          <View style={styles.texts}>
+            <PlaceMeta place={place} />
+            <AppText variant="label" japanese>
+              {place.address}
+            </AppText>
+          </View>
+          {position && (
+            <AppText variant="caption" ink="muted">
+              {formatDistance(metresBetween(position, place))}
+            </AppText>
+          )}
+        </Inline>
+      </Surface>
+      <Inline gap={GAP.sm}>
+        <Button
+          kind="soft"
+          icon="directions"
+          label="길찾기"
+          style={styles.button}
+          onPress={() => openDirections(place)}
+        />
+        <Button label="자세히 보기" style={styles.button} onPress={openDetail} />
+      </Inline>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { flex: 1, gap: 2 },
+  button: { flex: 1 },
+});

@@ -1,0 +1,35 @@
+import { useRouter } from "expo-router";
+
+import { deletePlace, PLACE_LISTS, type PlaceBase } from "@/contract/places";
+import { confirm, showMenu, showToast } from "@/stores/dialogs";
+
+import { useApiMutation } from "./useApiMutation";
+
+/** Returns a function that opens the owner's menu, with edit and delete, for `place`. */
+export function usePlaceMenu(onDeleted?: () => void): (place: PlaceBase) => void {
+  const router = useRouter();
+  const deletion = useApiMutation(deletePlace, {
+    refreshes: PLACE_LISTS,
+    onSuccess: () => showToast("장소를 삭제했어요"),
+  });
+
+  async function confirmDeletion(id: string): Promise<void> {
+    const isConfirmed = await confirm({
+      title: "장소를 삭제할까요?",
+      message: "사진도 함께 지워지고, 되돌릴 수 없어요.",
+      label: "삭제",
+      destructive: true,
+    });
+    if (isConfirmed) deletion.mutate({ params: { id } }, { onSuccess: onDeleted });
+  }
+
+  return ({ id, name }) =>
+    showMenu(name, [
+      {
+        label: "수정",
+        icon: "edit",
+        onPress: () => router.navigate({ pathname: "/register-place", params: { id } }),
+      },
+      { label: "삭제", icon: "trash", destructive: true, onPress: () => confirmDeletion(id) },
+    ]);
+}

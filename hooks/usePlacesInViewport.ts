@@ -1,0 +1,23 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+
+import type { Box } from "@/contract/geography";
+import { listPlaces, type PlaceFilters, type PlaceSummary } from "@/contract/places";
+import { useConnection } from "@/providers/ConnectionProvider";
+import { keyOf } from "@/services/api/cache";
+import { formatCoarseBbox, loadPlacesInBox } from "@/services/placesInBox";
+
+/** Loads the places in and just around `viewport`. A pan within one grid cell hits the cache. */
+export function usePlacesInViewport(
+  viewport: Box,
+  filters: PlaceFilters,
+): UseQueryResult<{ items: PlaceSummary[] }> {
+  const { api } = useConnection();
+  const bbox = formatCoarseBbox(viewport);
+  return useQuery({
+    queryKey: [...keyOf(listPlaces), "viewport", bbox, filters],
+    queryFn: async ({ signal }) => ({ items: await loadPlacesInBox(api, bbox, filters, signal) }),
+    placeholderData: keepPreviousData,
+    enabled: useIsFocused(),
+  });
+}

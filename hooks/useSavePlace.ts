@@ -1,0 +1,26 @@
+import { useQueryClient } from "@tanstack/react-query";
+
+import type { Sent } from "@/contract/endpoint";
+import {
+  type createPlace,
+  getPlace,
+  type Place,
+  PLACE_LISTS,
+  type updatePlace,
+} from "@/contract/places";
+import { keyOf } from "@/services/api/cache";
+
+import { useApiMutation } from "./useApiMutation";
+
+/** Returns a function that sends a request to `endpoint` and caches the saved place. It throws on failure. */
+export function useSavePlace<E extends typeof createPlace | typeof updatePlace>(
+  endpoint: E,
+): (request: Sent<E>) => Promise<Place> {
+  const queryClient = useQueryClient();
+  return useApiMutation(endpoint, {
+    quiet: true,
+    refreshes: PLACE_LISTS,
+    onSuccess: (place: Place) =>
+      queryClient.setQueryData(keyOf(getPlace, { params: { id: place.id } }), place),
+  }).mutateAsync;
+}
