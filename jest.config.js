@@ -34,6 +34,7 @@ module.exports = {
         ...moduleNameMapper,
         "^@react-native-async-storage/async-storage$":
           "@react-native-async-storage/async-storage/jest/async-storage-mock",
+        "^expo-crypto$": "<rootDir>/test-utils/nodeCrypto.ts",
       },
       transform: {
         "\\.m?[jt]s$": [

@@ -3,6 +3,8 @@ import { drizzle } from "drizzle-orm/node-postgres";
 import fastify from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 
+import { JSON_BODY_LIMIT } from "@/contract/sync";
+
 import { createMemberFinder } from "./accounts/sessions";
 import type { Context } from "./context";
 import { FEATURES } from "./features";
@@ -14,8 +16,6 @@ import { createRouter } from "./http/router";
 import { createJobRunner } from "./jobs/runner";
 import { createLimits } from "./limits/limits";
 import type { ServerParts } from "./parts";
-
-const JSON_BODY_LIMIT = 256 * 1024;
 
 /** Assembles the server on a migrated database. The caller starts its jobs and makes it listen. */
 export async function buildServer(parts: ServerParts): Promise<Context> {

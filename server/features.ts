@@ -11,11 +11,14 @@ import { registerModerationRoutes } from "./moderation/routes";
 import { registerNoticeRoutes } from "./notices/routes";
 import { registerPhotoRoutes } from "./photos/routes";
 import { registerPlaceRoutes } from "./places/routes";
+import { registerPlanRoutes } from "./plans/routes";
 import { registerPopularTermRoutes } from "./popularTerms/routes";
 import { postRoutes } from "./posts/routes";
 import { registerPushRoutes } from "./push/routes";
 import { registerReportRoutes } from "./reports/routes";
 import { registerStudyRoutes } from "./study/routes";
+import { scheduleReceiptCleanup } from "./sync/receipts";
+import { registerTickRoutes } from "./ticks/routes";
 
 export const FEATURES: Feature[] = [
   healthRoutes,
@@ -35,4 +38,7 @@ export const FEATURES: Feature[] = [
   registerModerationRoutes,
   registerFeedRoutes,
   registerConfigRoutes,
+  registerPlanRoutes,
+  registerTickRoutes,
+  scheduleReceiptCleanup,
 ];

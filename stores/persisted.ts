@@ -1,6 +1,7 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { z } from "zod";
 import { create, type StoreApi, type UseBoundStore } from "zustand";
+
+import { createChunkedStorage } from "./chunkedStorage";
 
 export type StoreFault = "unreadable" | "damaged" | "unwritable";
 export type FaultListener = (storeName: string, fault: StoreFault) => void;
@@ -34,7 +35,8 @@ export function createPersistedStore<State extends object>(
   definition: StoreDefinition<State>,
 ): PersistedStore<State> {
   const { name, scope, version, schema, initial, migrate } = definition;
-  const key = `maido.${name}`;
+  const storage = createChunkedStorage(`maido.${name}`);
+  const damagedBackup = createChunkedStorage(`maido.${name}.damaged`);
   const store = create<State>(() => initial);
   let stopSaving: (() => void) | undefined;
   let writes = Promise.resolve();
@@ -54,7 +56,7 @@ export function createPersistedStore<State extends object>(
       .then(async () => {
         // Of a burst of changes, only the last is worth writing.
         if (state !== store.getState()) return;
-        await AsyncStorage.setItem(key, JSON.stringify({ version, state }));
+        await storage.writeText(JSON.stringify({ version, state }));
       })
       .catch(() => onFault(name, "unwritable"));
   }
@@ -63,12 +65,12 @@ export function createPersistedStore<State extends object>(
     stopSaving?.();
     await writes;
     try {
-      const text = await AsyncStorage.getItem(key);
+      const text = await storage.readText();
       const state = text === null ? initial : decode(text);
       store.setState(state ?? initial, true);
       if (!state && text !== null) {
-        await AsyncStorage.setItem(`${key}.damaged`, text);
-        await AsyncStorage.removeItem(key);
+        await damagedBackup.writeText(text);
+        await storage.removeText();
         onFault(name, "damaged");
       }
       stopSaving = store.subscribe((changed) => save(changed, onFault));
@@ -81,7 +83,7 @@ export function createPersistedStore<State extends object>(
   async function erase(): Promise<void> {
     store.setState(initial, true);
     await writes;
-    await AsyncStorage.multiRemove([key, `${key}.damaged`]);
+    await Promise.all([storage.removeText(), damagedBackup.removeText()]);
   }
 
   return Object.assign(store, { scope, load, erase, saved: () => writes });

@@ -1,10 +1,12 @@
 import { useAccountStore } from "./account";
+import { useChecklistSettingsStore, useTickStore } from "./checklists";
 import { useCollectionDayStore } from "./collectionDays";
 import { useDraftStore } from "./drafts";
 import { useFeedStore } from "./feeds";
 import { useHomeAddressStore } from "./homeAddress";
 import { useOpenedPushStore } from "./openedPushes";
 import type { FaultListener, Persistence } from "./persisted";
+import { usePlannerStore } from "./planner";
 import { useReadingStore } from "./reading";
 import { useStudyStore } from "./study";
 
@@ -17,6 +19,9 @@ const PERSISTED_STORES: Persistence[] = [
   useStudyStore,
   useFeedStore,
   useHomeAddressStore,
+  usePlannerStore,
+  useTickStore,
+  useChecklistSettingsStore,
 ];
 
 export async function loadStores(onFault: FaultListener): Promise<void> {

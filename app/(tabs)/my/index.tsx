@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
 import { ProfileSummary } from "@/components/account/ProfileSummary";
+import { PlanningSection } from "@/components/planner/PlanningSection";
 import { IconTile } from "@/components/ui/IconTile";
 import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
@@ -19,6 +20,7 @@ export default function MyTab(): ReactNode {
     <TabScreen title="마이">
       <ScrollBody>
         <ProfileSummary />
+        <PlanningSection />
         {account && (
           <Section title="내 활동">
             <RowGroup>

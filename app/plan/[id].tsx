@@ -1,0 +1,111 @@
+import { useLocalSearchParams } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+import Animated, { useAnimatedRef } from "react-native-reanimated";
+
+import { PlanHeaderCard } from "@/components/planner/PlanHeaderCard";
+import { PlanMap } from "@/components/planner/PlanMap";
+import { StopList } from "@/components/planner/StopList";
+import { StopSheet } from "@/components/planner/StopSheet";
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { Footnote } from "@/components/ui/Footnote";
+import { IconButton } from "@/components/ui/IconButton";
+import { Screen } from "@/components/ui/Screen";
+import { EmptyState } from "@/components/ui/States";
+import { GAP } from "@/constants/spacing";
+import type { PlanRefusal } from "@/contract/plans";
+import { useGoBack } from "@/hooks/useGoBack";
+import { usePagePadding } from "@/hooks/usePagePadding";
+import { usePlanActions } from "@/hooks/usePlanActions";
+import { type SavedPlan, usePlans } from "@/hooks/usePlans";
+import { canAddStop, STOP_LIMIT_MESSAGE } from "@/services/plans";
+import { showToast } from "@/stores/dialogs";
+
+const REFUSAL_MESSAGES: Record<PlanRefusal, string> = {
+  too_many: "계정에 일정이 가득 차서 이 휴대폰에만 있어요. 지난 일정을 지우면 저장돼요.",
+  too_large: "내용이 너무 커서 이 휴대폰에만 있어요. 메모를 줄이면 계정에 저장돼요.",
+  invalid: "계정에 저장할 수 없는 내용이 있어요. 이름과 메모를 확인해 주세요.",
+};
+
+function PlanEditor({ plan, onDeleted }: { plan: SavedPlan; onDeleted(): void }): ReactNode {
+  const { sharePlan, confirmAndDeletePlan } = usePlanActions();
+  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const pagePadding = usePagePadding();
+  const [isAddingStop, setIsAddingStop] = useState(false);
+
+  function openStopSheet(): void {
+    if (canAddStop(plan)) setIsAddingStop(true);
+    else showToast(STOP_LIMIT_MESSAGE);
+  }
+
+  async function requestDeletion(): Promise<void> {
+    if (await confirmAndDeletePlan(plan)) onDeleted();
+  }
+
+  return (
+    <Screen
+      title="일정"
+      actions={
+        <>
+          <IconButton icon="share" label="일정 공유" size={24} onPress={() => sharePlan(plan)} />
+          <IconButton icon="trash" label="일정 삭제" size={24} onPress={requestDeletion} />
+        </>
+      }
+      footer={<Button icon="add" label="장소 추가" onPress={openStopSheet} />}
+    >
+      <Animated.ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, pagePadding]}
+      >
+        <Banner tone="warning" message={plan.refusal && REFUSAL_MESSAGES[plan.refusal]} />
+        <PlanHeaderCard plan={plan} />
+        <PlanMap stops={plan.stops} />
+        {plan.stops.length === 0 ? (
+          <EmptyState
+            icon="pin"
+            title="아직 담은 곳이 없어요"
+            message="아래 버튼으로 직접 적거나, 장소와 축제 화면에서 담아 보세요"
+          />
+        ) : (
+          <StopList plan={plan} scrollViewRef={scrollViewRef} />
+        )}
+        {plan.stops.length > 1 && (
+          <Footnote>오른쪽 손잡이를 끌거나 장소를 눌러 순서를 바꿀 수 있어요.</Footnote>
+        )}
+      </Animated.ScrollView>
+      {isAddingStop && <StopSheet planId={plan.id} onClose={() => setIsAddingStop(false)} />}
+    </Screen>
+  );
+}
+
+export default function PlanScreen(): ReactNode {
+  const { id } = useLocalSearchParams();
+  const goBack = useGoBack();
+  const [isClosing, setIsClosing] = useState(false);
+  const plan = usePlans().find((candidate) => candidate.id === id);
+
+  function closeScreen(): void {
+    setIsClosing(true);
+    goBack();
+  }
+
+  if (plan) return <PlanEditor plan={plan} onDeleted={closeScreen} />;
+  return (
+    <Screen title="일정">
+      {!isClosing && (
+        <EmptyState
+          icon="calendar"
+          title="일정을 찾을 수 없어요"
+          message="삭제됐거나 이 휴대폰에 없는 일정이에요"
+          action={{ label: "돌아가기", onPress: goBack }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: GAP.md },
+});

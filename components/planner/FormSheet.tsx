@@ -1,0 +1,36 @@
+import type { PropsWithChildren, ReactNode } from "react";
+
+import { Sheet } from "@/components/ui/Sheet";
+import { SubmitButton } from "@/components/ui/SubmitButton";
+import type { Form } from "@/hooks/useForm";
+import { ask } from "@/stores/dialogs";
+
+interface FormSheetProps<Values> extends PropsWithChildren {
+  title: string;
+  form: Form<Values>;
+  onClose(): void;
+}
+
+/** A sheet with a save button. It asks before closing when `form` has unsaved changes. */
+export function FormSheet<Values>({
+  title,
+  form,
+  onClose,
+  children,
+}: FormSheetProps<Values>): ReactNode {
+  function requestClose(): void {
+    if (!form.dirty) return onClose();
+    ask({
+      title: "저장하지 않고 닫을까요?",
+      message: "입력한 내용이 사라져요.",
+      choices: [{ label: "저장하지 않고 닫기", destructive: true, onPress: onClose }],
+    });
+  }
+
+  return (
+    <Sheet title={title} onClose={requestClose}>
+      {children}
+      <SubmitButton form={form} label="저장" />
+    </Sheet>
+  );
+}

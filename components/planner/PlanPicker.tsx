@@ -1,0 +1,66 @@
+import { type ReactNode, useState } from "react";
+
+import { Button } from "@/components/ui/Button";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { Sheet } from "@/components/ui/Sheet";
+import type { JapanDate } from "@/contract/japanTime";
+import { PAGE_SIZE } from "@/contract/paging";
+import { usePlanActions } from "@/hooks/usePlanActions";
+import { type SavedPlan, usePlans } from "@/hooks/usePlans";
+import { useToday } from "@/hooks/useToday";
+import { canAddStop, STOP_LIMIT_MESSAGE } from "@/services/plans";
+import { showToast } from "@/stores/dialogs";
+import { addStop, type StopDraft } from "@/stores/planner";
+
+import { PlanRow } from "./PlanRow";
+import { PlanSheet } from "./PlanSheet";
+
+interface PlanPickerProps {
+  stop: StopDraft;
+  date?: JapanDate;
+  onClose(): void;
+}
+
+/** Asks which plan receives `stop`. With no plans, it opens the new-plan form directly. */
+export function PlanPicker({ stop, date, onClose }: PlanPickerProps): ReactNode {
+  const plans = usePlans();
+  const today = useToday();
+  const { createAndOpenPlan } = usePlanActions();
+  const [isCreating, setIsCreating] = useState(plans.length === 0);
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+
+  function addToPlan(plan: SavedPlan): void {
+    onClose();
+    if (!canAddStop(plan)) return showToast(STOP_LIMIT_MESSAGE);
+    addStop(plan.id, stop);
+    showToast(`‘${plan.title}’에 담았어요`);
+  }
+
+  if (isCreating) {
+    return (
+      <PlanSheet
+        title="새 일정에 담기"
+        initialValues={{ title: stop.name, date: date && date > today ? date : today }}
+        onSave={(header) => createAndOpenPlan(header, [stop])}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <Sheet title="어느 일정에 담을까요?" onClose={onClose}>
+      <Button kind="soft" icon="add" label="새 일정에 담기" onPress={() => setIsCreating(true)} />
+      <RowGroup>
+        {plans.slice(0, visibleCount).map((plan) => (
+          <PlanRow key={plan.id} plan={plan} today={today} onPress={() => addToPlan(plan)} />
+        ))}
+      </RowGroup>
+      {plans.length > visibleCount && (
+        <Button
+          kind="plain"
+          label="더 보기"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </Sheet>
+  );
+}

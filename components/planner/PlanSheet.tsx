@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+
+import { DateField } from "@/components/ui/DateField";
+import { FormField } from "@/components/ui/FormField";
+import { PLAN_LIMITS, type PlanHeader, planHeaderSchema } from "@/contract/plans";
+import { useForm } from "@/hooks/useForm";
+
+import { FormSheet } from "./FormSheet";
+
+interface PlanSheetProps {
+  title: string;
+  initialValues: PlanHeader;
+  onSave(header: PlanHeader): void;
+  onClose(): void;
+}
+
+/** The form for a plan's title and date. */
+export function PlanSheet({ title, initialValues, onSave, onClose }: PlanSheetProps): ReactNode {
+  const form = useForm({
+    initialValues,
+    schema: planHeaderSchema,
+    onSubmit(header) {
+      onClose();
+      onSave(header);
+    },
+  });
+
+  return (
+    <FormSheet title={title} form={form} onClose={onClose}>
+      <FormField
+        form={form}
+        name="title"
+        label="일정 이름"
+        placeholder="예: 주말 교토 나들이"
+        limit={PLAN_LIMITS.title}
+        enterKeyHint="done"
+      />
+      <DateField
+        label="날짜"
+        value={form.values.date}
+        error={form.errors.date}
+        onChange={(date) => void form.setFieldValue("date", date)}
+      />
+    </FormSheet>
+  );
+}

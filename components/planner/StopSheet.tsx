@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+
+import { FormField } from "@/components/ui/FormField";
+import { PLAN_LIMITS, type Stop, stopTextSchema } from "@/contract/plans";
+import { useForm } from "@/hooks/useForm";
+import { addStop, editStop } from "@/stores/planner";
+
+import { FormSheet } from "./FormSheet";
+
+interface StopSheetProps {
+  planId: string;
+  /** The stop to edit. Without it, the form adds a stop. */
+  stop?: Stop;
+  onClose(): void;
+}
+
+export function StopSheet({ planId, stop, onClose }: StopSheetProps): ReactNode {
+  const form = useForm({
+    initialValues: { name: stop?.name ?? "", time: stop?.time ?? "", memo: stop?.memo ?? "" },
+    schema: stopTextSchema,
+    onSubmit(values) {
+      if (stop) editStop(planId, stop.id, values);
+      else addStop(planId, values);
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet title={stop ? "장소 수정" : "새 장소"} form={form} onClose={onClose}>
+      <FormField
+        form={form}
+        name="name"
+        label="장소나 할 일"
+        placeholder="예: 구로몬 시장에서 점심"
+        limit={PLAN_LIMITS.stopName}
+      />
+      <FormField
+        form={form}
+        name="time"
+        label="시간 (선택)"
+        placeholder="예: 14:30, 오후 2시 반"
+        autoCorrect={false}
+      />
+      <FormField form={form} name="memo" label="메모 (선택)" limit={PLAN_LIMITS.memo} multiline />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,101 @@
+import { z } from "zod";
+
+import { endpoint } from "./endpoint";
+import { dateField, idField, textField } from "./fields";
+import { pageOf, pageQuery } from "./paging";
+import { timeField } from "./planTime";
+import { editSchema } from "./sync";
+
+export const PLAN_LIMITS = { plans: 1000, stops: 50, title: 80, stopName: 80, memo: 500 };
+export const PLAN_CHANGES_PER_REQUEST = 50;
+
+export const planHeaderSchema = z.object({
+  title: textField({ min: 1, max: PLAN_LIMITS.title }),
+  date: dateField,
+});
+export type PlanHeader = z.infer<typeof planHeaderSchema>;
+
+export const stopTextSchema = z.object({
+  name: textField({ min: 1, max: PLAN_LIMITS.stopName }),
+  time: timeField.nullable(),
+  memo: textField({ max: PLAN_LIMITS.memo, multiline: true }),
+});
+
+const stopInputSchema = stopTextSchema.extend({
+  id: idField,
+  lat: z.number().min(-90).max(90).nullable(),
+  lng: z.number().min(-180).max(180).nullable(),
+});
+
+const planInputSchema = planHeaderSchema.extend({
+  stops: z
+    .array(stopInputSchema)
+    .max(PLAN_LIMITS.stops)
+    .refine((stops) => new Set(stops.map(({ id }) => id)).size === stops.length),
+});
+
+const stopSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  /** HH:mm */
+  time: z.string().nullable(),
+  memo: z.string(),
+});
+export type Stop = z.infer<typeof stopSchema>;
+
+/** A plan's shape without its limits, for data that was validated when it was written. */
+export const planSchema = z.object({
+  title: z.string(),
+  date: z.string(),
+  stops: z.array(stopSchema),
+});
+export type Plan = z.infer<typeof planSchema>;
+
+export const planVersionSchema = z.object({
+  id: z.string(),
+  /** Increases with each change that the server applies for the member. 0 before the first. */
+  revision: z.number(),
+  /** Null once deleted. */
+  plan: planSchema.nullable(),
+});
+export type PlanVersion = z.infer<typeof planVersionSchema>;
+
+const planChangeSchema = z.object({
+  id: idField,
+  /** The revision that the change is based on. */
+  revision: z.int().nonnegative(),
+  edit: editSchema,
+  // An invalid plan is rejected individually, so that the rest of the batch is applied.
+  plan: z.union([planInputSchema, z.null(), z.unknown().transform(() => "invalid" as const)]),
+});
+export type PlanChange = z.output<typeof planChangeSchema>;
+
+export const planRefusalSchema = z.enum(["too_many", "too_large", "invalid"]);
+export type PlanRefusal = z.infer<typeof planRefusalSchema>;
+
+const planResultSchema = z.discriminatedUnion("outcome", [
+  z.object({ outcome: z.literal("saved"), revision: z.number() }),
+  /** An earlier request saved it, and another phone has changed it since. */
+  z.object({ outcome: z.literal("superseded"), latest: planVersionSchema }),
+  z.object({ outcome: z.literal("conflict"), latest: planVersionSchema }),
+  z.object({ outcome: z.literal("refused"), reason: planRefusalSchema }),
+]);
+export type PlanResult = z.infer<typeof planResultSchema>;
+
+export const listPlans = endpoint({
+  method: "GET",
+  url: "/plans",
+  summary: "List my plans and deletions, oldest change first, after the revision given as cursor",
+  query: pageQuery,
+  reply: pageOf(planVersionSchema),
+});
+
+export const changePlans = endpoint({
+  method: "POST",
+  url: "/plans/changes",
+  summary: "Save or delete plans; each change gets its own result, by plan id",
+  body: z.object({ changes: z.array(planChangeSchema).max(PLAN_CHANGES_PER_REQUEST) }),
+  reply: z.object({ results: z.record(z.string(), planResultSchema) }),
+});

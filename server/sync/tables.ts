@@ -1,0 +1,21 @@
+import { bigint, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+
+import { users } from "@/server/accounts/tables";
+import { instant } from "@/server/database/columns";
+
+/** The last applied change of each edit sequence, which makes repeated requests idempotent. */
+export const editReceipts = pgTable(
+  "edit_receipts",
+  {
+    user_id: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    id: uuid().notNull(),
+    count: integer().notNull(),
+    /** For a plan: the revision that the change produced, and a digest of its content. */
+    revision: bigint({ mode: "number" }),
+    digest: text(),
+    applied_at: instant().notNull(),
+  },
+  (receipt) => [primaryKey({ columns: [receipt.user_id, receipt.id] })],
+);

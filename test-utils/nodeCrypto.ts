@@ -1,0 +1,2 @@
+// Replaces expo-crypto for tests that run in plain Node.
+export { randomUUID } from "node:crypto";
