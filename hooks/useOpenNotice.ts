@@ -1,5 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { type Href, useRouter } from "expo-router";
+import { useRouter } from "expo-router";
 
 import { listComments } from "@/contract/comments";
 import { INBOX_ENDPOINTS, markNoticesRead } from "@/contract/notices";
@@ -21,7 +21,7 @@ export function useOpenNotice(): (payload: PushPayload) => void {
   return (payload) => {
     invalidateEndpoints(queryClient, [getPost, listComments, getPlace]);
     const isPost = "postId" in payload;
-    router.navigate((isPost ? `/post/${payload.postId}` : `/place/${payload.placeId}`) as Href);
+    router.navigate(isPost ? `/post/${payload.postId}` : `/place/${payload.placeId}`);
     const body = isPost ? { post_id: payload.postId } : { place_id: payload.placeId };
     if (account) markRead.mutate({ body });
   };

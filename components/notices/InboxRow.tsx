@@ -13,7 +13,7 @@ export function InboxRow(): ReactNode {
   return (
     <Row
       title="알림함"
-      leading={<IconTile icon="bell" hue="red" />}
+      leading={<IconTile icon="bell" hue="red" size={30} />}
       badge={!!unreadBadge && <Badge tone="danger" label={`새 알림 ${unreadBadge}`} />}
       onPress={() => router.navigate("/inbox")}
     />

@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
 import { ProfileSummary } from "@/components/account/ProfileSummary";
+import { InboxRow } from "@/components/notices/InboxRow";
 import { PlanningSection } from "@/components/planner/PlanningSection";
 import { IconTile } from "@/components/ui/IconTile";
 import { Row } from "@/components/ui/Row";
@@ -24,6 +25,7 @@ export default function MyTab(): ReactNode {
         {account && (
           <Section title="내 활동">
             <RowGroup>
+              <InboxRow />
               <Row
                 title="내가 쓴 글"
                 leading={<IconTile icon="document" hue="blue" size={30} />}
@@ -44,6 +46,11 @@ export default function MyTab(): ReactNode {
         )}
         <Section title="설정">
           <RowGroup>
+            <Row
+              title="키워드 알림"
+              leading={<IconTile icon="bellAdd" hue="orange" size={30} />}
+              onPress={() => router.navigate("/keywords")}
+            />
             <Row
               title="앱 정보"
               leading={<IconTile icon="info" hue="gray" size={30} />}
