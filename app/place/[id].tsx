@@ -4,6 +4,7 @@ import { type ReactNode, useState } from "react";
 
 import { PlaceDetail } from "@/components/places/PlaceDetail";
 import { PlaceHeader } from "@/components/places/PlaceHeader";
+import { AddToPlannerButton } from "@/components/planner/AddToPlannerButton";
 import { ReportSheet } from "@/components/reports/ReportSheet";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
@@ -58,6 +59,12 @@ export default function PlaceScreen(): ReactNode {
       title="장소"
       actions={
         isOwner && <IconButton icon="more" label="장소 관리" onPress={() => openMenu(place)} />
+      }
+      footer={
+        <AddToPlannerButton
+          kind="soft"
+          stop={{ name: place.name, memo: place.address, lat: place.lat, lng: place.lng }}
+        />
       }
     >
       <ScrollBody>

@@ -5,8 +5,12 @@ import { IconTile } from "@/components/ui/IconTile";
 import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
+import { type Checklist, CHECKLISTS } from "@/content/checklists/lists";
+import { useDoneStepIds } from "@/hooks/useDoneStepIds";
 import { usePlans } from "@/hooks/usePlans";
+import { useSettlementList } from "@/hooks/useSettlementList";
 import { useToday } from "@/hooks/useToday";
+import { countDoneSteps } from "@/services/checklists";
 import { formatDate, joinDetails } from "@/services/format";
 
 /** The My tab's links to the planner and the checklists. */
@@ -14,6 +18,14 @@ export function PlanningSection(): ReactNode {
   const router = useRouter();
   const today = useToday();
   const nextPlan = usePlans().find(({ date }) => date >= today);
+  const doneStepIds = useDoneStepIds();
+  const { listId } = useSettlementList();
+
+  function formatProgress(checklist: Checklist): string | undefined {
+    const doneCount = countDoneSteps(checklist, doneStepIds);
+    return doneCount > 0 ? `${checklist.steps.length}개 중 ${doneCount}개 완료` : undefined;
+  }
+
   return (
     <Section title="일정과 준비">
       <RowGroup>
@@ -26,6 +38,18 @@ export function PlanningSection(): ReactNode {
           }
           leading={<IconTile icon="calendar" hue="orange" />}
           onPress={() => router.navigate("/my/planner")}
+        />
+        <Row
+          title="정착 체크리스트"
+          detail={formatProgress(CHECKLISTS[listId]) ?? "전입신고부터 은행 계좌까지"}
+          leading={<IconTile icon="checklist" hue="indigo" />}
+          onPress={() => router.navigate("/my/checklists")}
+        />
+        <Row
+          title={CHECKLISTS.leaving.title}
+          detail={formatProgress(CHECKLISTS.leaving) ?? "떠나기 전에 정리할 일"}
+          leading={<IconTile icon="work" hue="teal" />}
+          onPress={() => router.navigate("/my/leaving")}
         />
       </RowGroup>
     </Section>

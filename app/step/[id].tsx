@@ -1,0 +1,119 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import MissingScreen from "@/app/+not-found";
+import { DueDateCard } from "@/components/checklists/DueDateCard";
+import { LocationSection } from "@/components/checklists/LocationSection";
+import { UtteranceRow } from "@/components/learn/UtteranceRow";
+import { AddToPlannerButton } from "@/components/planner/AddToPlannerButton";
+import { AppText } from "@/components/ui/AppText";
+import { Badge } from "@/components/ui/Badge";
+import { Button } from "@/components/ui/Button";
+import { Footnote } from "@/components/ui/Footnote";
+import { Icon } from "@/components/ui/Icon";
+import { Inline } from "@/components/ui/Inline";
+import { Row } from "@/components/ui/Row";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { Screen } from "@/components/ui/Screen";
+import { ScrollBody } from "@/components/ui/ScrollBody";
+import { Section } from "@/components/ui/Section";
+import { SourceNote } from "@/components/ui/SourceNote";
+import { Surface } from "@/components/ui/Surface";
+import { GAP } from "@/constants/spacing";
+import { CHECKLIST_NOTE, CHECKLIST_SOURCE, CHECKLIST_STEPS } from "@/content/checklists/lists";
+import type { ChecklistStep } from "@/content/checklists/step";
+import { SENTENCES } from "@/content/learning/sentences";
+import { useDoneStepIds } from "@/hooks/useDoneStepIds";
+import { useToday } from "@/hooks/useToday";
+import { formatStepLocation, getDueDate, getStepOffice } from "@/services/checklists";
+import { setTick, useChecklistSettingsStore } from "@/stores/checklists";
+import type { StopDraft } from "@/stores/planner";
+
+function createStopDraft(step: ChecklistStep, wardId: string | null): StopDraft {
+  const office = getStepOffice(step, wardId);
+  const memoLines = [formatStepLocation(step, wardId)];
+  if (step.bring.length > 0) memoLines.push(`준비물: ${step.bring.join(", ")}`);
+  return { name: step.title, memo: memoLines.join("\n"), lat: office?.lat, lng: office?.lng };
+}
+
+function StepDetail({ step }: { step: ChecklistStep }): ReactNode {
+  const settings = useChecklistSettingsStore();
+  const isDone = useDoneStepIds().has(step.id);
+  const dueDate = getDueDate(step, settings, useToday());
+  const sentences = (step.sentenceIds ?? []).flatMap((sentenceId) =>
+    SENTENCES.filter(({ id }) => id === sentenceId),
+  );
+
+  return (
+    <Screen
+      title={step.stage}
+      footer={
+        <Inline gap={GAP.sm}>
+          <AddToPlannerButton
+            kind="soft"
+            stop={createStopDraft(step, settings.wardId)}
+            style={styles.action}
+          />
+          <Button
+            kind={isDone ? "neutral" : "filled"}
+            label={isDone ? "완료 취소" : "완료"}
+            onPress={() => setTick(step.id, !isDone)}
+            style={styles.action}
+          />
+        </Inline>
+      }
+    >
+      <ScrollBody>
+        <Surface>
+          <Inline wrap>
+            <AppText variant="title" role="heading" aria-level={2} style={styles.title}>
+              {step.title}
+            </AppText>
+            {isDone && <Badge tone="success" label="완료했어요" />}
+          </Inline>
+          <AppText variant="prose" selectable>
+            {step.detail}
+          </AppText>
+        </Surface>
+        <DueDateCard step={step} dueDate={dueDate} isDone={isDone} />
+        {step.bring.length > 0 && (
+          <Section title="준비물">
+            <RowGroup>
+              {step.bring.map((item) => (
+                <Row
+                  key={item}
+                  title={item}
+                  leading={<Icon name="document" size={20} ink="muted" />}
+                />
+              ))}
+            </RowGroup>
+            <Footnote>{CHECKLIST_NOTE}</Footnote>
+          </Section>
+        )}
+        <LocationSection step={step} />
+        {sentences.length > 0 && (
+          <Section title="창구에서 할 말">
+            <RowGroup>
+              {sentences.map((sentence) => (
+                <UtteranceRow key={sentence.id} utterance={sentence} />
+              ))}
+            </RowGroup>
+          </Section>
+        )}
+        <SourceNote source={CHECKLIST_SOURCE} />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+export default function StepScreen(): ReactNode {
+  const { id } = useLocalSearchParams();
+  const step = CHECKLIST_STEPS.find((candidate) => candidate.id === id);
+  return step ? <StepDetail step={step} /> : <MissingScreen />;
+}
+
+const styles = StyleSheet.create({
+  title: { flexShrink: 1 },
+  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: GAP.md },
+});

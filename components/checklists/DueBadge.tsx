@@ -1,0 +1,19 @@
+import type { ReactNode } from "react";
+
+import { Badge } from "@/components/ui/Badge";
+import { type DueDate, formatCountdown } from "@/services/checklists";
+import { formatDate } from "@/services/format";
+
+const URGENT_WITHIN_DAYS = 14;
+
+/** Only a legal deadline counts down. An advised date is shown as a recommendation. */
+export function DueBadge({ dueDate }: { dueDate: DueDate }): ReactNode {
+  const { date, remainingDays, isLegal } = dueDate;
+  if (!isLegal) return <Badge tone="muted" label={`${formatDate(date)}까지 권장`} />;
+  return (
+    <Badge
+      tone={remainingDays <= URGENT_WITHIN_DAYS ? "danger" : "tint"}
+      label={formatCountdown(remainingDays)}
+    />
+  );
+}

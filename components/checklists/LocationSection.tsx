@@ -1,0 +1,71 @@
+import { type ReactNode, useState } from "react";
+
+import { AppText } from "@/components/ui/AppText";
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { ChoiceRows } from "@/components/ui/ChoiceRows";
+import { Footnote } from "@/components/ui/Footnote";
+import { Section } from "@/components/ui/Section";
+import { Sheet } from "@/components/ui/Sheet";
+import { SourceNote } from "@/components/ui/SourceNote";
+import { Surface } from "@/components/ui/Surface";
+import type { ChecklistStep } from "@/content/checklists/step";
+import { WARD_SOURCE, WARDS } from "@/content/wards";
+import { useDirections } from "@/hooks/useDirections";
+import { formatStepLocation, getStepOffice } from "@/services/checklists";
+import { useChecklistSettingsStore } from "@/stores/checklists";
+
+const WARD_LABELS: Record<string, string> = Object.fromEntries(
+  WARDS.map(({ id, name_ko }) => [id, name_ko]),
+);
+
+/** Where `step` is done. For a ward office, the user selects their ward once. */
+export function LocationSection({ step }: { step: ChecklistStep }): ReactNode {
+  const wardId = useChecklistSettingsStore((state) => state.wardId);
+  const openDirections = useDirections();
+  const [isPickingWard, setIsPickingWard] = useState(false);
+  const office = getStepOffice(step, wardId);
+  const isWardOffice = step.where === "ward_office";
+  const openWardPicker = (): void => setIsPickingWard(true);
+
+  function selectWard(selectedWardId: string): void {
+    useChecklistSettingsStore.setState({ wardId: selectedWardId });
+    setIsPickingWard(false);
+  }
+
+  return (
+    <Section
+      title="가는 곳"
+      action={isWardOffice && office ? { label: "구 바꾸기", onPress: openWardPicker } : undefined}
+    >
+      <Surface>
+        <AppText bold>{formatStepLocation(step, wardId)}</AppText>
+        {office && (
+          <>
+            <AppText variant="label" ink="muted" japanese selectable>
+              {`${office.name_ja}\n${office.address}`}
+            </AppText>
+            <Banner tone="warning" message={office.note} />
+            <Button
+              kind="soft"
+              small
+              icon="directions"
+              label="길찾기"
+              onPress={() => openDirections(office)}
+            />
+          </>
+        )}
+        {isWardOffice && !office && (
+          <Button kind="soft" small icon="pin" label="사는 구 고르기" onPress={openWardPicker} />
+        )}
+      </Surface>
+      {isWardOffice && office && <SourceNote source={WARD_SOURCE} />}
+      {isPickingWard && (
+        <Sheet title="어느 구에 살고 있나요?" onClose={() => setIsPickingWard(false)}>
+          <Footnote>오사카시 밖에 산다면 그 지역의 시청으로 가세요.</Footnote>
+          <ChoiceRows labels={WARD_LABELS} value={wardId} onChange={selectWard} />
+        </Sheet>
+      )}
+    </Section>
+  );
+}

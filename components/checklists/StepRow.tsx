@@ -1,0 +1,54 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { IconButton } from "@/components/ui/IconButton";
+import { Inline } from "@/components/ui/Inline";
+import { Row } from "@/components/ui/Row";
+import { Tick } from "@/components/ui/Tick";
+import { Touchable } from "@/components/ui/Touchable";
+import { GAP } from "@/constants/spacing";
+import type { ChecklistStep } from "@/content/checklists/step";
+import type { DueDate } from "@/services/checklists";
+import { setTick } from "@/stores/checklists";
+
+import { DueBadge } from "./DueBadge";
+
+interface StepRowProps {
+  step: ChecklistStep;
+  isDone: boolean;
+  dueDate: DueDate | null;
+}
+
+/** A tap on the row toggles the step. The button at its end opens the step's detail. */
+export function StepRow({ step, isDone, dueDate }: StepRowProps): ReactNode {
+  const router = useRouter();
+  return (
+    <Inline gap={0} style={styles.row}>
+      <Touchable
+        role="checkbox"
+        aria-checked={isDone}
+        onPress={() => setTick(step.id, !isDone)}
+        style={styles.checkbox}
+      >
+        <Row
+          title={step.title}
+          detail={step.summary}
+          leading={<Tick isOn={isDone} />}
+          badge={dueDate && !isDone && <DueBadge dueDate={dueDate} />}
+        />
+      </Touchable>
+      <IconButton
+        icon="info"
+        size={22}
+        label={`${step.title} 자세히`}
+        onPress={() => router.navigate(`/step/${step.id}`)}
+      />
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingRight: GAP.sm },
+  checkbox: { flex: 1, marginRight: -GAP.md },
+});

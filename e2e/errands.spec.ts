@@ -1,0 +1,86 @@
+import { expect, test } from "./support/fixtures";
+
+const DIRECTIONS_URL = "https://www.google.com/maps/**";
+const OFFLINE_GUEST = { offline: true, time: "2027-01-07T10:00+09:00" };
+
+test("a new guest completes the move-in errand with the API unreachable", async ({ openApp }) => {
+  const phone = await openApp("/", OFFLINE_GUEST);
+  const { page } = phone;
+  await phone.openTab("마이");
+  await phone.tap(/^정착 체크리스트/);
+
+  await test.step("the move-in date starts the countdown", async () => {
+    await phone.tap("입주일 정하기");
+    await phone.role("radio", "1월 3일 (일)").click();
+    await expect(phone.role("checkbox", /^전입신고 D-10/)).toBeVisible();
+  });
+
+  await test.step("the detail lists what to bring", async () => {
+    await phone.tap("전입신고 자세히");
+    await expect(phone.text("일본어로 적은 집 주소")).toBeVisible();
+  });
+
+  await test.step("directions lead to the selected ward's office", async () => {
+    await phone.tap("사는 구 고르기");
+    await phone.role("radio", "나니와구").click();
+    // The mocked 204 response keeps the request local and the app on its screen.
+    await page.route(DIRECTIONS_URL, (route) => route.fulfill({ status: 204 }));
+    const directionsRequest = page.waitForRequest(DIRECTIONS_URL);
+    await phone.tap("길찾기");
+    expect((await directionsRequest).url()).toContain("destination=34.65941%2C135.49947");
+  });
+
+  await test.step("a counter sentence loads its clip", async () => {
+    const clipResponse = page.waitForResponse(
+      (response) => response.request().resourceType() === "media",
+    );
+    await phone.button(/^듣기/).first().click();
+    expect((await clipResponse).ok()).toBe(true);
+  });
+
+  await test.step("the step is added to a new plan", async () => {
+    await phone.tap("내 일정에 담기");
+    await phone.tap("저장");
+    await expect(phone.button(/^1 전입신고 나니와구청\s준비물: 재류카드/)).toBeVisible();
+    await phone.tap("뒤로");
+  });
+
+  await phone.tap("완료");
+  await phone.tap("뒤로");
+  await expect(phone.role("checkbox", /^전입신고/)).toBeChecked();
+});
+
+test("a second step is added to an existing plan", async ({ openApp }) => {
+  const phone = await openApp("/step/moving-in", OFFLINE_GUEST);
+  await phone.tap("내 일정에 담기");
+  await phone.field("일정 이름").fill("구청 가는 날");
+  await phone.tap("저장");
+  await phone.button("장소 추가").waitFor();
+
+  await phone.page.goto("/step/health-insurance");
+  await phone.tap("내 일정에 담기");
+  await phone.tap(/^구청 가는 날/);
+  await phone.page.goto("/my/planner");
+  await expect(phone.button(/^구청 가는 날 .* 2곳$/)).toBeVisible();
+});
+
+test("the leaving checklist counts back from the departure date", async ({ openApp }) => {
+  const phone = await openApp("/my", OFFLINE_GUEST);
+  await phone.tap(/^귀국 준비/);
+  await phone.tap("출국일 정하기");
+  await phone.role("radio", "1월 30일 (토)").click();
+  await expect(phone.role("checkbox", /^전출신고 D-23/)).toBeVisible();
+  await expect(phone.role("checkbox", /^은행 계좌 정리 1월 27일까지 권장/)).toBeVisible();
+});
+
+test("a step shared by two checklists has one tick", async ({ openApp }) => {
+  const phone = await openApp("/my/checklists", OFFLINE_GUEST);
+  await phone.role("checkbox", /^전입신고/).click();
+  await phone.openTab("주재원");
+  await expect(phone.role("checkbox", /^전입신고/)).toBeChecked();
+});
+
+test("an unknown step id shows not found", async ({ openApp }) => {
+  const phone = await openApp("/step/constructor");
+  await expect(phone.text("없는 화면이에요")).toBeVisible();
+});

@@ -1,0 +1,83 @@
+import { expect, test } from "./support/fixtures";
+import { createPlan, expectStopOrder } from "./support/planner";
+
+const STOPS = ["오사카성", "우메다", "도톤보리"];
+let phone;
+
+test.beforeEach(async ({ openApp }) => {
+  phone = await openApp("/my/planner", { offline: true, time: "2027-01-08T10:00+09:00" });
+  await createPlan(phone, "주말 나들이", STOPS);
+});
+
+test("a dragged stop keeps its new position after a restart", async () => {
+  const { page } = phone;
+  const target = await page.getByTestId("drag-handle-2").boundingBox();
+  await page.getByTestId("drag-handle-0").hover();
+  await page.mouse.down();
+  await page.mouse.move(target.x + target.width / 2, target.y + target.height, { steps: 30 });
+  await page.mouse.up();
+  await expectStopOrder(phone, ["우메다", "도톤보리", "오사카성"]);
+
+  await phone.restart();
+  await expectStopOrder(phone, ["우메다", "도톤보리", "오사카성"]);
+});
+
+test("a stop is reordered from its menu without dragging", async () => {
+  await phone.tap(/도톤보리/);
+  await phone.tap("위로 옮기기");
+  await expectStopOrder(phone, ["오사카성", "도톤보리", "우메다"]);
+});
+
+test("a stop's time and memo are edited", async () => {
+  await phone.tap(/우메다/);
+  await phone.tap("수정");
+  await phone.field("시간 (선택)").fill("오후 2시 반");
+  await phone.field("메모 (선택)").fill("전망대 예약");
+  await phone.tap("저장");
+  await expect(phone.button("2 우메다 14:30 전망대 예약")).toBeVisible();
+});
+
+test("cancelling the discard prompt keeps the typed text", async () => {
+  await phone.tap("장소 추가");
+  await phone.field("장소나 할 일").fill("신세카이");
+  await phone.tap("닫기");
+  await phone.confirm("취소");
+  await expect(phone.field("장소나 할 일")).toHaveValue("신세카이");
+});
+
+test("deleting a stop renumbers the others", async () => {
+  await phone.tap(/오사카성/);
+  await phone.tap("일정에서 빼기");
+  await phone.confirm("빼기");
+  await expectStopOrder(phone, ["우메다", "도톤보리"]);
+});
+
+test("the list shows a plan's new title and date", async () => {
+  await phone.tap("이름과 날짜 바꾸기");
+  await phone.field("일정 이름").fill("부모님과 하루");
+  await phone.tap(/^날짜, /);
+  await phone.role("radio", "1월 16일 (토)").click();
+  await phone.tap("저장");
+  await phone.tap("뒤로");
+  await expect(phone.button("부모님과 하루 1월 16일 (토) · 3곳")).toBeVisible();
+});
+
+test("a plan is shared as text", async () => {
+  await phone.page.evaluate(() => {
+    navigator.share = async ({ text }) => sessionStorage.setItem("sharedText", text);
+  });
+  await phone.tap("일정 공유");
+  expect(await phone.page.evaluate(() => sessionStorage.getItem("sharedText"))).toBe(
+    "주말 나들이\n1월 8일 (금)\n\n1. 오사카성\n2. 우메다\n3. 도톤보리",
+  );
+});
+
+test("a deleted plan leaves the list and its link shows not found", async () => {
+  const planUrl = phone.page.url();
+  await phone.tap("일정 삭제");
+  await phone.confirm("삭제");
+  await expect(phone.text("아직 일정이 없어요")).toBeVisible();
+
+  await phone.page.goto(planUrl);
+  await expect(phone.text("일정을 찾을 수 없어요")).toBeVisible();
+});
