@@ -9,8 +9,10 @@ import type { Database } from "@/server/database/connection";
 import { Refusal } from "@/server/http/refusal";
 import { notify } from "@/server/notices/notify";
 import { changePlaceStatus, lockPlace } from "@/server/places/status";
+import { setPostStatus } from "@/server/posts/status";
 import { posts } from "@/server/posts/tables";
-import { resolveReports } from "@/server/reports/openReports";
+import { hasTarget, resolveReports } from "@/server/reports/openReports";
+import { reports } from "@/server/reports/tables";
 import type { Target } from "@/server/reports/targets";
 
 import { selectTargets, TARGET_TABLES } from "./lists";
@@ -38,6 +40,15 @@ async function lockTarget(
   return target;
 }
 
+/** Moderators read hidden comments, so hiding must not reveal an unreported secret one. */
+async function assertCommentWasReported(tx: Database, commentId: string): Promise<void> {
+  const reportCount = await tx.$count(
+    reports,
+    hasTarget({ target_type: "comment", target_id: commentId }),
+  );
+  if (reportCount === 0) throw new Refusal("forbidden");
+}
+
 async function hideTarget(tx: Database, target: Target, reason: string, now: Date): Promise<void> {
   const { id, author_id, comment } = target;
   if (target.target_type === "place") {
@@ -47,11 +58,12 @@ async function hideTarget(tx: Database, target: Target, reason: string, now: Dat
   }
   if (target.status === "hidden") return;
   if (comment) {
+    if (comment.secret) await assertCommentWasReported(tx, id);
     await setCommentStatus(tx, id, "hidden", reason);
     const { post_id } = comment;
     await notify(tx, { kind: "comment_hidden", to: author_id, post_id, comment_id: id }, now);
   } else {
-    await tx.update(posts).set({ status: "hidden", hidden_reason: reason }).where(eq(posts.id, id));
+    await setPostStatus(tx, id, "hidden", reason);
     await notify(tx, { kind: "post_hidden", to: author_id, post_id: id }, now);
   }
 }
@@ -64,7 +76,7 @@ async function restoreTarget(tx: Database, target: Target, now: Date): Promise<v
   } else if (target_type === "comment") {
     await setCommentStatus(tx, id, "visible");
   } else {
-    await tx.update(posts).set({ status: "visible", hidden_reason: null }).where(eq(posts.id, id));
+    await setPostStatus(tx, id, "visible");
   }
 }
 

@@ -1,0 +1,53 @@
+import { NAMBA_STATION } from "@/contract/geography";
+import { listReportedTargets, moderateTarget } from "@/contract/moderation";
+import { createPlace, setPlaceStatus } from "@/contract/places";
+import { createReport, type TargetRef, type TargetType } from "@/contract/reports";
+import type { Caller } from "@/dev/server/callers";
+
+import { submitComment, submitPost } from "./community";
+
+export function submitPendingPlace(owner: Caller, fields = {}) {
+  const body = { name: "서울치과", category: "hospital", address: "大阪市中央区難波3-1" };
+  return owner.call(createPlace, { body: { ...body, ...NAMBA_STATION, ...fields } });
+}
+
+/** Creates a publicly visible post, comment or place of `author`. */
+export async function createTarget(
+  targetType: TargetType,
+  author: Caller,
+  moderator: Caller,
+): Promise<TargetRef> {
+  const factories = {
+    post: () => submitPost(author),
+    comment: async () => submitComment(author, await submitPost(moderator)),
+    async place() {
+      const { id } = await submitPendingPlace(author);
+      return moderator.call(setPlaceStatus, { params: { id }, body: { status: "verified" } });
+    },
+  };
+  const { id } = await factories[targetType]();
+  return { target_type: targetType, target_id: id };
+}
+
+export function submitReport(reporter: Caller, target: TargetRef, reason = "광고예요") {
+  return reporter.call(createReport, { body: { ...target, reason } });
+}
+
+export function submitAction(moderator: Caller, action: string, target: TargetRef, fields = {}) {
+  const body = { ...target, action, reason: "운영 정책 위반", ...fields };
+  return moderator.call(moderateTarget, { body });
+}
+
+export async function fetchQueue(moderator: Caller, cursor?: string) {
+  const { items, next_cursor } = await moderator.call(listReportedTargets, {
+    query: cursor ? { cursor } : {},
+  });
+  return next_cursor ? [...items, ...(await fetchQueue(moderator, next_cursor))] : items;
+}
+
+export async function fetchQueueItem(moderator: Caller, target: TargetRef) {
+  const queue = await fetchQueue(moderator);
+  return queue.find(
+    (item) => item.id === target.target_id && item.target_type === target.target_type,
+  );
+}
