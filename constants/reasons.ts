@@ -6,7 +6,7 @@ export const TARGET_LABELS: Record<TargetType, string> = {
   place: "장소",
 };
 
-const TEXT_FAULTS = [
+const TEXT_REASONS = [
   "스팸이나 광고예요",
   "욕설이나 혐오 표현이 있어요",
   "사기가 의심돼요",
@@ -15,9 +15,9 @@ const TEXT_FAULTS = [
 ];
 
 /** The common reasons to report or hide something. */
-export const FAULTS: Record<TargetType, readonly string[]> = {
-  post: TEXT_FAULTS,
-  comment: TEXT_FAULTS,
+export const REPORT_REASONS: Record<TargetType, readonly string[]> = {
+  post: TEXT_REASONS,
+  comment: TEXT_REASONS,
   place: [
     "폐업했거나 없는 곳이에요",
     "주소나 전화번호가 달라요",

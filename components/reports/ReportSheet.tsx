@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { FAULTS, TARGET_LABELS } from "@/constants/reasons";
+import { REPORT_REASONS, TARGET_LABELS } from "@/constants/reasons";
 import { createReport, type TargetType } from "@/contract/reports";
 import { useApiMutation } from "@/hooks/useApiMutation";
 import { showToast } from "@/stores/dialogs";
@@ -33,7 +33,7 @@ export function ReportSheet({
     <ReasonSheet
       title={`${TARGET_LABELS[targetType]} 신고`}
       note="누가 신고했는지는 상대에게 알리지 않아요."
-      reasons={FAULTS[targetType]}
+      reasons={REPORT_REASONS[targetType]}
       submitLabel="신고하기"
       draftKey={`report.${targetId}`}
       onSubmit={(reason) =>

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { ProfileSummary } from "@/components/account/ProfileSummary";
 import { InboxRow } from "@/components/notices/InboxRow";
 import { PlanningSection } from "@/components/planner/PlanningSection";
+import { ModerationEntry } from "@/components/moderation/ModerationEntry";
 import { IconTile } from "@/components/ui/IconTile";
 import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
@@ -21,6 +22,7 @@ export default function MyTab(): ReactNode {
     <TabScreen title="마이">
       <ScrollBody>
         <ProfileSummary />
+        <ModerationEntry />
         <PlanningSection />
         {account && (
           <Section title="내 활동">

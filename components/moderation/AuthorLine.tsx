@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Badge } from "@/components/ui/Badge";
+import { Icon } from "@/components/ui/Icon";
+import { Inline } from "@/components/ui/Inline";
+import { GAP, TOUCH_TARGET } from "@/constants/spacing";
+import type { Author } from "@/contract/moderation";
+import { useAccount } from "@/hooks/useAccount";
+
+import { SuspensionButton } from "./SuspensionButton";
+
+export function AuthorLine({ author }: { author: Author | null }): ReactNode {
+  const account = useAccount();
+  return (
+    <Inline spread style={styles.line}>
+      <Inline style={styles.shrink}>
+        <Icon name="person" size={16} ink="muted" />
+        <AppText variant="label" ink="muted" style={styles.shrink}>
+          {author?.nickname ?? "탈퇴한 회원"}
+        </AppText>
+        {!!author?.suspended_at && <Badge tone="danger" label="정지 중" />}
+      </Inline>
+      {author && author.id !== account?.id && <SuspensionButton member={author} />}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { minHeight: TOUCH_TARGET, marginVertical: -GAP.sm },
+  shrink: { flexShrink: 1 },
+});

@@ -1,0 +1,34 @@
+import { type ReactNode, useState } from "react";
+
+import { EmptyState } from "@/components/ui/States";
+import { TARGET_LABELS } from "@/constants/reasons";
+import { listHiddenTargets } from "@/contract/moderation";
+import type { TargetType } from "@/contract/reports";
+import { useApiPages } from "@/hooks/useApiPages";
+
+import { ChipSelect } from "./ChipSelect";
+import { TargetList } from "./TargetList";
+
+const EMPTY_TITLES: Record<TargetType, string> = {
+  post: "숨긴 글이 없어요",
+  comment: "숨긴 댓글이 없어요",
+  place: "숨긴 장소가 없어요",
+};
+
+export function HiddenTargets(): ReactNode {
+  const [targetType, setTargetType] = useState<TargetType>("post");
+  const pages = useApiPages(listHiddenTargets, { query: { target_type: targetType } });
+  return (
+    <TargetList
+      pages={pages}
+      header={<ChipSelect labels={TARGET_LABELS} value={targetType} onChange={setTargetType} />}
+      empty={
+        <EmptyState
+          icon="hidden"
+          title={EMPTY_TITLES[targetType]}
+          message="숨긴 내용은 여기서 언제든 복구할 수 있어요"
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactNode } from "react";
+
+import { MapCard } from "@/components/map/MapCard";
+import { PhotoStrip } from "@/components/photos/PhotoStrip";
+import { AppText } from "@/components/ui/AppText";
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { Surface } from "@/components/ui/Surface";
+import { RADIUS } from "@/constants/spacing";
+import { boxAround } from "@/contract/geography";
+import type { PlaceReview } from "@/contract/moderation";
+import { CATEGORY_NAMES } from "@/contract/places";
+import { formatAgo, joinDetails } from "@/services/format";
+
+import { AuthorLine } from "./AuthorLine";
+import { ButtonRow } from "./ButtonRow";
+
+const MAP_HEIGHT = 150;
+const MAP_RADIUS_METRES = 250;
+
+interface PlaceReviewCardProps {
+  place: PlaceReview;
+  isVerifying: boolean;
+  onVerify(): void;
+  onReject(): void;
+  onHide(): void;
+}
+
+export function PlaceReviewCard({
+  place,
+  isVerifying,
+  onVerify,
+  onReject,
+  onHide,
+}: PlaceReviewCardProps): ReactNode {
+  const { id, name, lat, lng, status } = place;
+  const details = [place.address, place.phone, place.hours_text, place.description];
+  return (
+    <Surface>
+      <AppText variant="caption" ink="muted">
+        {joinDetails(
+          CATEGORY_NAMES[place.category],
+          place.korean_spoken && "한국어 가능",
+          `${formatAgo(place.created_at)} 등록`,
+        )}
+      </AppText>
+      <AppText bold>{name}</AppText>
+      <AppText variant="label" selectable>
+        {details.filter(Boolean).join("\n")}
+      </AppText>
+      <MapCard
+        still
+        height={MAP_HEIGHT}
+        focus={boxAround(place, MAP_RADIUS_METRES)}
+        pins={[{ id, lat, lng, label: name, mark: "pin", hue: "red" }]}
+        style={{ borderRadius: RADIUS.control }}
+      />
+      <PhotoStrip small urls={place.photo_urls} />
+      <Banner tone="warning" message={place.status_reason ?? undefined} />
+      <AuthorLine author={place.author} />
+      <ButtonRow>
+        <Button small kind="danger" label="숨기기" onPress={onHide} />
+        {status === "pending" && <Button small kind="neutral" label="반려" onPress={onReject} />}
+        {status !== "verified" && (
+          <Button small label="인증" busy={isVerifying} onPress={onVerify} />
+        )}
+      </ButtonRow>
+    </Surface>
+  );
+}

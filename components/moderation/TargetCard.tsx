@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+
+import { Button } from "@/components/ui/Button";
+import { Surface } from "@/components/ui/Surface";
+import type { ReportedTarget, TargetDetail } from "@/contract/moderation";
+
+import { AuthorLine } from "./AuthorLine";
+import { ButtonRow } from "./ButtonRow";
+import { OpenReports } from "./OpenReports";
+import { TargetContent } from "./TargetContent";
+
+interface TargetCardProps {
+  target: TargetDetail | ReportedTarget;
+  /** A restore or dismiss request is in progress. */
+  isBusy: boolean;
+  onHide(): void;
+  onRestore(): void;
+  onDismiss(): void;
+}
+
+export function TargetCard({
+  target,
+  isBusy,
+  onHide,
+  onRestore,
+  onDismiss,
+}: TargetCardProps): ReactNode {
+  const isReported = "reports" in target;
+  const isHidden = target.status === "hidden";
+  return (
+    <Surface>
+      <TargetContent target={target} />
+      <AuthorLine author={target.author} />
+      {isReported && <OpenReports reports={target.reports} totalCount={target.report_count} />}
+      <ButtonRow>
+        {isHidden ? (
+          <Button small kind="soft" label="복구" busy={isBusy} onPress={onRestore} />
+        ) : (
+          <Button small kind="neutral" label="신고 닫기" busy={isBusy} onPress={onDismiss} />
+        )}
+        {isReported && target.status !== "deleted" && (
+          <Button small kind="danger" label={isHidden ? "숨김 유지" : "숨기기"} onPress={onHide} />
+        )}
+      </ButtonRow>
+    </Surface>
+  );
+}
