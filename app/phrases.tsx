@@ -1,9 +1,9 @@
 import { type ReactNode, useMemo } from "react";
 
 import { PhraseHeading } from "@/components/learn/PhraseHeading";
+import { ReadingScreen } from "@/components/learn/ReadingScreen";
 import { UtteranceRow } from "@/components/learn/UtteranceRow";
 import { GroupedList } from "@/components/ui/GroupedList";
-import { Screen } from "@/components/ui/Screen";
 import { phraseOfDay, PHRASES } from "@/content/learning/phrases";
 import { addDays } from "@/contract/japanTime";
 import { useToday } from "@/hooks/useToday";
@@ -11,7 +11,7 @@ import { formatDay, joinDetails } from "@/services/format";
 
 export default function PhraseArchive(): ReactNode {
   const today = useToday();
-  // One turn of the cycle: earlier days would only repeat it.
+  // Lists `PHRASES.length` days, because earlier dates repeat the same phrases.
   const days = useMemo(
     () =>
       PHRASES.map((_, daysAgo) => {
@@ -21,7 +21,7 @@ export default function PhraseArchive(): ReactNode {
     [today],
   );
   return (
-    <Screen title="지난 한마디">
+    <ReadingScreen title="지난 한마디">
       <GroupedList
         items={days}
         renderRow={(phrase) => {
@@ -30,6 +30,6 @@ export default function PhraseArchive(): ReactNode {
           return <UtteranceRow utterance={phrase} header={header} note={phrase.note} />;
         }}
       />
-    </Screen>
+    </ReadingScreen>
   );
 }

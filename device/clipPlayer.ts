@@ -1,10 +1,9 @@
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from "expo-audio";
 
+import { CLIPS } from "@/assets/audio/clips";
 import type { ClipPlayer } from "@/services/clipPlayer";
 
-const CLIPS: Record<string, number> = {};
-
-interface Turn {
+interface Playback {
   audioFile: string;
   rate: number;
   onEnd(hasFailed: boolean): void;
@@ -12,45 +11,46 @@ interface Turn {
 
 export function createClipPlayer(): ClipPlayer {
   let player: AudioPlayer | undefined;
-  let current: Turn | undefined;
+  let activePlayback: Playback | undefined;
 
-  function end(turn: Turn | undefined, hasFailed: boolean): void {
-    if (!turn || turn !== current) return;
-    current = undefined;
+  /** Does nothing unless `playback` is the active one, so `onEnd` is called at most once. */
+  function endPlayback(playback: Playback | undefined, hasFailed: boolean): void {
+    if (!playback || playback !== activePlayback) return;
+    activePlayback = undefined;
     player?.pause();
-    turn.onEnd(hasFailed);
+    playback.onEnd(hasFailed);
   }
 
-  function openPlayer(): AudioPlayer {
-    const opened = createAudioPlayer();
-    // A clip that can't be loaded or decoded throws nothing: only this event tells of it.
-    opened.addListener("playbackStatusUpdate", ({ error, didJustFinish }) => {
-      if (error || didJustFinish) end(current, Boolean(error));
+  function createNativePlayer(): AudioPlayer {
+    const nativePlayer = createAudioPlayer();
+    // Load and decode errors are reported only through this event, never thrown.
+    nativePlayer.addListener("playbackStatusUpdate", ({ error, didJustFinish }) => {
+      if (error || didJustFinish) endPlayback(activePlayback, Boolean(error));
     });
-    return opened;
+    return nativePlayer;
   }
 
-  async function start(turn: Turn): Promise<void> {
-    // iOS obeys the mute switch unless told otherwise.
+  async function startPlayback(playback: Playback): Promise<void> {
+    // By default, iOS silences playback while the mute switch is on.
     if (!player)
       await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: "duckOthers" });
-    if (turn !== current) return;
-    const clip = CLIPS[turn.audioFile];
-    if (clip === undefined) throw new Error(`${turn.audioFile} is not bundled.`);
-    player ??= openPlayer();
-    // Loading it anew rewinds a finished clip, and gives a failed one another try.
+    if (playback !== activePlayback) return;
+    const clip = CLIPS[playback.audioFile];
+    if (clip === undefined) throw new Error(`audioFile "${playback.audioFile}" is not in CLIPS.`);
+    player ??= createNativePlayer();
+    // Replacing the source rewinds a finished clip and retries a failed one.
     player.replace(clip);
-    player.setPlaybackRate(turn.rate, "high");
+    player.setPlaybackRate(playback.rate, "high");
     player.play();
   }
 
   return {
     play(audioFile, rate, onEnd) {
-      end(current, false);
-      const turn = { audioFile, rate, onEnd };
-      current = turn;
-      start(turn).catch(() => end(turn, true));
-      return () => end(turn, false);
+      endPlayback(activePlayback, false);
+      const playback = { audioFile, rate, onEnd };
+      activePlayback = playback;
+      startPlayback(playback).catch(() => endPlayback(playback, true));
+      return () => endPlayback(playback, false);
     },
   };
 }

@@ -3,27 +3,29 @@ import type { ReactNode } from "react";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import type { Utterance } from "@/content/learning/types";
-import { usePlayback } from "@/hooks/usePlayback";
+import { type PlaybackOptions, usePlayback } from "@/hooks/usePlayback";
 
-interface PlayButtonProps {
+interface PlayButtonProps extends PlaybackOptions {
   utterance: Utterance;
-  slow?: boolean;
-  /** A capsule with its name on it that shares a row's width, in place of the disc. */
+  /** Renders a labelled button that fills its row instead of an icon button. */
   wide?: boolean;
+  /** Overrides the accessibility label, which by default includes `utterance.ko`. */
+  label?: string;
 }
 
-export function PlayButton({ utterance, slow, wide }: PlayButtonProps): ReactNode {
-  const { isPlaying, play } = usePlayback(utterance.audio_file, { slow });
+export function PlayButton({ utterance, wide, label, ...options }: PlayButtonProps): ReactNode {
+  const { isPlaying, play } = usePlayback(utterance.audio_file, options);
+  const { slow } = options;
   const icon = slow ? "slow" : "speaker";
   if (wide) {
     const kind = isPlaying ? "filled" : "soft";
-    const label = slow ? "천천히" : "듣기";
-    return <Button kind={kind} icon={icon} label={label} onPress={play} style={{ flex: 1 }} />;
+    const title = slow ? "천천히" : "듣기";
+    return <Button kind={kind} icon={icon} label={title} onPress={play} style={{ flex: 1 }} />;
   }
   return (
     <IconButton
       icon={icon}
-      label={`${slow ? "천천히 듣기" : "듣기"}: ${utterance.ko}`}
+      label={label ?? `${slow ? "천천히 듣기" : "듣기"}: ${utterance.ko}`}
       ink={isPlaying ? "onSolid" : "tint"}
       ground={isPlaying ? "solid" : "tintSoft"}
       onPress={play}

@@ -1,7 +1,66 @@
+import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
+import { QuizModeCard } from "@/components/learn/QuizModeCard";
+import { StreakCard } from "@/components/learn/StreakCard";
+import { IconTile } from "@/components/ui/IconTile";
+import { Inline } from "@/components/ui/Inline";
+import { Row } from "@/components/ui/Row";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { ScrollBody } from "@/components/ui/ScrollBody";
 import { TabScreen } from "@/components/ui/TabScreen";
+import { GAP } from "@/constants/spacing";
+import { SENTENCES } from "@/content/learning/sentences";
+import type { RankingEntry } from "@/contract/study";
+import { useRanking } from "@/hooks/useRanking";
+import { formatNumber, joinDetails } from "@/services/format";
+import { isInErrorNote } from "@/services/study/errorNote";
+import { useStudyStore } from "@/stores/study";
+
+function formatOwnRank({ rank, correct_count }: RankingEntry): string {
+  return joinDetails(`이번 주 ${formatNumber(rank)}위`, `${formatNumber(correct_count)}개 정답`);
+}
 
 export default function LearnTab(): ReactNode {
-  return <TabScreen title="학습" />;
+  const router = useRouter();
+  const ownRank = useRanking().data?.me;
+  const statsByWordId = useStudyStore((state) => state.progress.words);
+  const missedCount = Object.values(statsByWordId).filter(isInErrorNote).length;
+  return (
+    <TabScreen title="학습">
+      <ScrollBody>
+        <StreakCard />
+        <Inline gap={GAP.md}>
+          <QuizModeCard mode="reading" />
+          <QuizModeCard mode="listening" />
+        </Inline>
+        <RowGroup>
+          <Row
+            title="오답 노트"
+            detail={missedCount > 0 ? `다시 볼 단어 ${missedCount}개` : "틀린 단어가 여기에 모여요"}
+            leading={<IconTile icon="note" hue="red" />}
+            onPress={() => router.navigate("/learn/error-note")}
+          />
+          <Row
+            title="주간 랭킹"
+            detail={ownRank ? formatOwnRank(ownRank) : "이번 주에 많이 맞힌 사람들"}
+            leading={<IconTile icon="trophy" hue="orange" />}
+            onPress={() => router.navigate("/learn/ranking")}
+          />
+          <Row
+            title="상황별 회화"
+            detail={`병원, 부동산, 관공서 등 ${SENTENCES.length}문장`}
+            leading={<IconTile icon="chat" hue="green" />}
+            onPress={() => router.navigate("/learn/conversation")}
+          />
+          <Row
+            title="지난 한마디"
+            detail="놓친 표현 다시 보기"
+            leading={<IconTile icon="history" hue="indigo" />}
+            onPress={() => router.navigate("/phrases")}
+          />
+        </RowGroup>
+      </ScrollBody>
+    </TabScreen>
+  );
 }

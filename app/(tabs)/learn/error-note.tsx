@@ -1,0 +1,70 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { EmptyErrorNote } from "@/components/learn/EmptyErrorNote";
+import { ReadingScreen } from "@/components/learn/ReadingScreen";
+import { WordRow } from "@/components/learn/WordRow";
+import { Badge } from "@/components/ui/Badge";
+import { Button } from "@/components/ui/Button";
+import { Footnote } from "@/components/ui/Footnote";
+import { GroupedList } from "@/components/ui/GroupedList";
+import { Inline } from "@/components/ui/Inline";
+import { GAP } from "@/constants/spacing";
+import type { QuizMode } from "@/contract/study";
+import { listMissedWords, type MissedWord } from "@/services/study/errorNote";
+import { useStudyStore } from "@/stores/study";
+
+function renderMissedWord(word: MissedWord): ReactNode {
+  const badges = (
+    <>
+      <Badge tone="danger" label={`${word.miss_count}번 틀림`} />
+      {word.correct_run > 0 && <Badge tone="success" label="한 번만 더" />}
+    </>
+  );
+  return <WordRow word={word} badges={badges} />;
+}
+
+export default function ErrorNoteScreen(): ReactNode {
+  const router = useRouter();
+  const missedWords = listMissedWords(useStudyStore((state) => state.progress.words));
+  const hasWords = missedWords.length > 0;
+
+  function startRetryRound(mode: QuizMode): void {
+    router.navigate({ pathname: "/quiz", params: { mode, retry: "true" } });
+  }
+
+  return (
+    <ReadingScreen
+      title="오답 노트"
+      footer={
+        hasWords && (
+          <Inline gap={GAP.sm}>
+            <Button
+              kind="soft"
+              label="듣고 풀기"
+              onPress={() => startRetryRound("listening")}
+              style={styles.action}
+            />
+            <Button
+              label="다시 풀기"
+              onPress={() => startRetryRound("reading")}
+              style={styles.action}
+            />
+          </Inline>
+        )
+      }
+    >
+      <GroupedList
+        items={missedWords}
+        renderRow={renderMissedWord}
+        header={hasWords && <Footnote>두 번 연속으로 맞히면 노트에서 빠져요</Footnote>}
+        empty={<EmptyErrorNote onStartQuiz={() => router.navigate("/quiz")} />}
+      />
+    </ReadingScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flex: 1 },
+});

@@ -1,0 +1,70 @@
+import type { ReactNode } from "react";
+
+import { OwnRankCard } from "@/components/learn/OwnRankCard";
+import { RankingRow } from "@/components/learn/RankingRow";
+import { Banner } from "@/components/ui/Banner";
+import { Footnote } from "@/components/ui/Footnote";
+import { GroupedList } from "@/components/ui/GroupedList";
+import { Screen } from "@/components/ui/Screen";
+import { Section } from "@/components/ui/Section";
+import { EmptyState, FailureBanner, PendingState } from "@/components/ui/States";
+import { addDays, mondayOf } from "@/contract/japanTime";
+import { useAccount } from "@/hooks/useAccount";
+import { usePullToRefresh } from "@/hooks/usePullToRefresh";
+import { useRanking } from "@/hooks/useRanking";
+import { useToday } from "@/hooks/useToday";
+import { formatDate } from "@/services/format";
+import { hasUnsyncedAttempts } from "@/services/study/studyState";
+import { useStudyStore } from "@/stores/study";
+
+const RULES_NOTE =
+  "50위까지 보여요. 정답 수가 같으면 먼저 도달한 사람이 앞서고, 일본 시간으로 월요일 0시에 새로 시작해요.";
+
+export default function RankingScreen(): ReactNode {
+  const account = useAccount();
+  const weekStart = mondayOf(useToday());
+  const hasUnsynced = useStudyStore(hasUnsyncedAttempts);
+  const query = useRanking();
+  const { data: ranking, error, refetch } = query;
+  const refreshProps = usePullToRefresh(refetch);
+
+  const header = (
+    <>
+      {account && hasUnsynced && (
+        <Banner message="푼 문제는 휴대폰에 저장했어요. 연결되면 랭킹에 반영돼요." />
+      )}
+      {ranking && (
+        <>
+          {error && <FailureBanner error={error} onRetry={refetch} />}
+          <OwnRankCard entry={ranking.me} />
+          <Section
+            title="이번 주"
+            note={`${formatDate(weekStart)} ~ ${formatDate(addDays(weekStart, 6))}`}
+          />
+        </>
+      )}
+    </>
+  );
+  const empty = ranking ? (
+    <EmptyState
+      icon="trophy"
+      title="아직 아무도 없어요"
+      message="퀴즈를 풀고 이번 주 첫 1위가 되어 보세요"
+    />
+  ) : (
+    <PendingState query={query} />
+  );
+
+  return (
+    <Screen title="주간 랭킹">
+      <GroupedList
+        {...refreshProps}
+        items={ranking?.items.map((entry) => ({ ...entry, id: entry.rank })) ?? []}
+        renderRow={(entry) => <RankingRow entry={entry} isOwn={entry.rank === ranking?.me?.rank} />}
+        header={header}
+        empty={empty}
+        footer={ranking && <Footnote>{RULES_NOTE}</Footnote>}
+      />
+    </Screen>
+  );
+}

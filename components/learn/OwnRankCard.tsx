@@ -1,0 +1,71 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { type Action, Button } from "@/components/ui/Button";
+import { IconTile } from "@/components/ui/IconTile";
+import { Inline } from "@/components/ui/Inline";
+import { Surface } from "@/components/ui/Surface";
+import { GAP } from "@/constants/spacing";
+import type { RankingEntry } from "@/contract/study";
+import { useAccount } from "@/hooks/useAccount";
+import { formatNumber } from "@/services/format";
+
+interface RankCardProps {
+  title: string;
+  detail: string;
+  action?: Action;
+}
+
+function RankCard({ title, detail, action }: RankCardProps): ReactNode {
+  return (
+    <Surface style={styles.card}>
+      <Inline gap={GAP.md}>
+        <IconTile icon="trophy" hue="orange" />
+        <View style={styles.texts}>
+          <AppText variant="heading">{title}</AppText>
+          <AppText variant="caption" ink="muted">
+            {detail}
+          </AppText>
+        </View>
+      </Inline>
+      {action && <Button small {...action} />}
+    </Surface>
+  );
+}
+
+/** Shows the viewer's rank, or how to get one when `entry` is null. */
+export function OwnRankCard({ entry }: { entry: RankingEntry | null }): ReactNode {
+  const router = useRouter();
+  const account = useAccount();
+  if (!account) {
+    return (
+      <RankCard
+        title="랭킹에 참여해 보세요"
+        detail="로그인한 뒤에 맞힌 문제부터 집계돼요"
+        action={{ label: "로그인하고 참여하기", onPress: () => router.navigate("/sign-in") }}
+      />
+    );
+  }
+  if (!entry) {
+    return (
+      <RankCard
+        title="아직 순위가 없어요"
+        detail="한 문제만 맞혀도 랭킹에 올라요"
+        action={{ label: "퀴즈 풀기", onPress: () => router.navigate("/quiz") }}
+      />
+    );
+  }
+  return (
+    <RankCard
+      title={`내 순위 ${formatNumber(entry.rank)}위`}
+      detail={`이번 주에 ${formatNumber(entry.correct_count)}개 맞혔어요`}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: GAP.md },
+  texts: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,63 @@
+import { type ReactNode, useState } from "react";
+import { useStore } from "zustand";
+
+import { Button } from "@/components/ui/Button";
+import { ProgressBar } from "@/components/ui/ProgressBar";
+import { Screen } from "@/components/ui/Screen";
+import { ScrollBody } from "@/components/ui/ScrollBody";
+import { createQuizStore, type QuizConfig } from "@/stores/quiz";
+
+import { EmptyErrorNote } from "./EmptyErrorNote";
+import { QuizFeedback } from "./QuizFeedback";
+import { QuizOptions } from "./QuizOptions";
+import { QuizPrompt } from "./QuizPrompt";
+import { QuizSummary } from "./QuizSummary";
+
+interface QuizRoundProps extends QuizConfig {
+  onRestart(next: Pick<QuizConfig, "isRetry">): void;
+}
+
+export function QuizRound({ mode, isRetry, onRestart }: QuizRoundProps): ReactNode {
+  const [quizStore] = useState(() => createQuizStore({ mode, isRetry }));
+  const { questions, questionIndex, selections, selectOption, advanceQuestion } =
+    useStore(quizStore);
+  const question = questions[questionIndex];
+  const selection = selections[questionIndex];
+
+  if (questions.length === 0) {
+    return (
+      <Screen title="오답 다시 풀기">
+        <EmptyErrorNote onStartQuiz={() => onRestart({ isRetry: false })} />
+      </Screen>
+    );
+  }
+  if (!question) {
+    const results = questions.map(({ word }, index) => ({
+      word,
+      isCorrect: selections[index]?.id === word.id,
+    }));
+    return <QuizSummary results={results} onRestart={onRestart} />;
+  }
+
+  const { word } = question;
+  const isLastQuestion = questionIndex === questions.length - 1;
+  return (
+    <Screen
+      title={`${questionIndex + 1} / ${questions.length}`}
+      footer={
+        selection && (
+          <>
+            <QuizFeedback wordId={word.id} isCorrect={selection.id === word.id} />
+            <Button label={isLastQuestion ? "결과 보기" : "다음"} onPress={advanceQuestion} />
+          </>
+        )
+      }
+    >
+      <ScrollBody key={word.id}>
+        <ProgressBar label="퀴즈 진행" done={questionIndex + 1} total={questions.length} />
+        <QuizPrompt word={word} mode={mode} isAnswered={!!selection} />
+        <QuizOptions question={question} selection={selection} onSelect={selectOption} />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import { useQueryClient, type UseQueryResult } from "@tanstack/react-query";
+import { useEffect } from "react";
+
+import { mondayOf } from "@/contract/japanTime";
+import { getRanking, type Ranking } from "@/contract/study";
+import { keyOf } from "@/services/api/cache";
+import { useStudyStore } from "@/stores/study";
+
+import { useApiQuery } from "./useApiQuery";
+import { useToday } from "./useToday";
+
+/** This week's ranking, refetched when attempts sync and when a new week starts. */
+export function useRanking(): UseQueryResult<Ranking> {
+  const queryClient = useQueryClient();
+  const revision = useStudyStore((state) => state.revision);
+  const weekStart = mondayOf(useToday());
+  useEffect(() => {
+    void queryClient.invalidateQueries({ queryKey: keyOf(getRanking) });
+  }, [queryClient, revision, weekStart]);
+  return useApiQuery(getRanking, {});
+}

@@ -1,0 +1,43 @@
+import { addDays, DAY_MS, type JapanDate, mondayOf } from "@/contract/japanTime";
+import type { Progress } from "@/contract/studyProgress";
+
+type StudyDays = Progress["days"];
+
+/** Days since the Unix epoch. Streaks span years, and this is far cheaper than `addDays`. */
+function getEpochDay(date: JapanDate): number {
+  return Date.parse(date) / DAY_MS;
+}
+
+/** Counts consecutive study days ending `today`, or yesterday while `today` has no answer. */
+export function getCurrentStreak(days: StudyDays, today: JapanDate): number {
+  const epochDays = new Set(Object.keys(days).map(getEpochDay));
+  const lastDay = getEpochDay(days[today] ? today : addDays(today, -1));
+  let streak = 0;
+  while (epochDays.has(lastDay - streak)) streak += 1;
+  return streak;
+}
+
+export function getLongestStreak(days: StudyDays): number {
+  const epochDays = Object.keys(days).sort().map(getEpochDay);
+  let streak = 0;
+  let longestStreak = 0;
+  epochDays.forEach((day, index) => {
+    streak = epochDays[index - 1] === day - 1 ? streak + 1 : 1;
+    longestStreak = Math.max(longestStreak, streak);
+  });
+  return longestStreak;
+}
+
+export function sumAnswers(days: StudyDays): { questionCount: number; correctCount: number } {
+  const dayStats = Object.values(days);
+  return {
+    questionCount: dayStats.reduce((sum, day) => sum + day.questions, 0),
+    correctCount: dayStats.reduce((sum, day) => sum + day.correct, 0),
+  };
+}
+
+/** Returns Monday to Sunday of the week that contains `date`. */
+export function listWeekDates(date: JapanDate): JapanDate[] {
+  const monday = mondayOf(date);
+  return Array.from({ length: 7 }, (_, offset) => addDays(monday, offset));
+}
