@@ -1,0 +1,85 @@
+import { listMyPlaces } from "@/contract/places";
+import { submitPost } from "@/test-utils/community";
+import { createTarget, submitPendingPlace, submitReport } from "@/test-utils/moderation";
+import { outcomeOf } from "@/test-utils/server";
+
+import { expect, test } from "./support/fixtures";
+
+let author, moderator;
+
+test.beforeEach(async ({ server }) => {
+  author = await server.newMember();
+  moderator = await server.newMember({ moderator: true });
+});
+
+test("a reported post is hidden and then restored", async ({ openApp, server }) => {
+  const post = await submitPost(author, { title: "고수익 부업" });
+  const reader = await openApp(`/post/${post.id}`, { as: await server.newMember() });
+  await reader.tap("글 메뉴");
+  await reader.tap("신고");
+  await reader.role("radio", "사기가 의심돼요").click();
+  await reader.tap("신고하기");
+  await expect(reader.text(/신고했어요/)).toBeVisible();
+
+  const queue = await openApp("/my/moderation", { as: moderator });
+  await expect(queue.text("사기가 의심돼요")).toBeVisible();
+  await queue.tap("숨기기");
+  await queue.role("radio", "스팸이나 광고예요").click();
+  await queue.tap("숨기고 알리기");
+  await expect(queue.text("확인할 신고가 없어요")).toBeVisible();
+  await reader.restart();
+  await expect(reader.text("찾을 수 없어요")).toBeVisible();
+
+  await queue.openTab("숨김");
+  await queue.tap("복구");
+  await expect(queue.text("숨긴 글이 없어요")).toBeVisible();
+  await reader.restart();
+  await expect(reader.text("고수익 부업")).toBeVisible();
+});
+
+test("a dismissed report leaves the queue", async ({ openApp, server }) => {
+  await submitReport(await server.newMember(), await createTarget("comment", author, moderator));
+  const queue = await openApp("/my/moderation", { as: moderator });
+  await queue.tap("신고 닫기");
+  await queue.confirm("신고 닫기");
+  await expect(queue.text("확인할 신고가 없어요")).toBeVisible();
+});
+
+test("a suspension blocks posting until it is lifted", async ({ openApp, server }) => {
+  await submitReport(await server.newMember(), await createTarget("post", author, moderator));
+  const queue = await openApp("/my/moderation", { as: moderator });
+  await queue.tap("이용 정지");
+  await queue.confirm("이용 정지");
+  await expect(queue.text("정지 중")).toBeVisible();
+  expect(await outcomeOf(submitPost(author))).toBe("suspended");
+
+  await queue.openTab("정지");
+  await queue.tap("정지 해제");
+  await expect(queue.text("정지된 회원이 없어요")).toBeVisible();
+  expect(await outcomeOf(submitPost(author))).toBe("ok");
+});
+
+test("a typed rejection reason is kept through a network failure", async ({ openApp }) => {
+  await submitPendingPlace(author);
+  const queue = await openApp("/my/moderation", { as: moderator });
+  await queue.openTab("장소 1");
+  await queue.tap("반려");
+  await queue.role("radio", "직접 입력").click();
+  await queue.field("사유").fill("간판 사진을 올려 주세요");
+  await queue.goOffline();
+  await queue.tap("반려하고 알리기");
+  await expect(queue.page.getByRole("dialog").getByText(/오프라인 상태예요/)).toBeVisible();
+
+  await queue.goOnline();
+  await queue.tap("반려하고 알리기");
+  await expect(queue.text("검토할 장소가 없어요")).toBeVisible();
+  const { items } = await author.call(listMyPlaces, { query: {} });
+  expect(items).toMatchObject([{ status: "rejected", status_reason: "간판 사진을 올려 주세요" }]);
+});
+
+test("a member who opens the queue by link is told that it is for moderators", async ({
+  openApp,
+}) => {
+  const phone = await openApp("/my/moderation", { as: author });
+  await expect(phone.text("운영진만 볼 수 있어요")).toBeVisible();
+});
