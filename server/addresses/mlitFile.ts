@@ -9,6 +9,7 @@ import { toPlainAscii } from "@/contract/text";
 import type { AddressRecord } from "./importer";
 
 const PREFECTURE = "大阪府";
+const PREFECTURE_NAME = /^\p{sc=Han}{2,3}[都道府県]$/u;
 const MAX_HEADER_LINE = 100;
 
 /** Column names of the town-level and block-level formats, without punctuation. */
@@ -29,8 +30,11 @@ const MISSING_HEADER_MESSAGE =
   "No header row has the columns 都道府県名, 市区町村名, 大字町丁目名 (or 大字・丁目名), 緯度 and 経度. " +
   "Expected MLIT's 位置参照情報 CSV, unzipped and encoded as Shift_JIS (not UTF-8 or UTF-16).";
 
-/** The index of each column, or -1 if it is absent. */
-type Header = Record<Column, number>;
+interface Header {
+  /** -1 for an absent column. */
+  indexes: Record<Column, number>;
+  namedColumnCount: number;
+}
 
 interface CsvRow {
   record: string[];
@@ -54,6 +58,11 @@ function readCsvRows(path: string): AsyncIterable<CsvRow> {
   return pipeline(createReadStream(path), decoder, parser, () => undefined);
 }
 
+/** Spreadsheets and data frames may save the integer 3 as 3.0. */
+function normalizeCell(cell = ""): string {
+  return toPlainAscii(cell).replace(/^(\d+)\.0+$/, "$1");
+}
+
 /** Returns undefined when `cells` lacks a required column name. */
 function parseHeader(cells: string[]): Header | undefined {
   const names = cells.map((cell) => toPlainAscii(cell).replace(/\p{P}/gu, ""));
@@ -61,17 +70,26 @@ function parseHeader(cells: string[]): Header | undefined {
     column,
     names.findIndex((name) => pattern.test(name)),
   ]);
-  const header = Object.fromEntries(entries) as Header;
-  return REQUIRED_COLUMNS.every((column) => header[column] >= 0) ? header : undefined;
+  const indexes = Object.fromEntries(entries) as Header["indexes"];
+  if (REQUIRED_COLUMNS.some((column) => indexes[column] < 0)) return undefined;
+  return { indexes, namedColumnCount: names.filter(Boolean).length };
 }
 
-/** Returns undefined for a note or another prefecture's row. Throws for an invalid Osaka row. */
+/** Returns undefined for a note, another prefecture or an unnamed area. Throws for an invalid row. */
 function parseRecord({ record: cells, info }: CsvRow, header: Header): AddressRecord | undefined {
-  const getCell = (column: Column): string => toPlainAscii(cells[header[column]] ?? "");
-  if (!getCell("prefecture") && getCell("town")) {
-    throw new Error(`Line ${info.lines}: 都道府県名 is empty.`);
+  const getCell = (column: Column): string => normalizeCell(cells[header.indexes[column]]);
+  const prefecture = getCell("prefecture");
+  const hasLatitude = Number(getCell("lat")) > 0;
+  if (hasLatitude && !PREFECTURE_NAME.test(prefecture)) {
+    throw new Error(`Line ${info.lines}: 都道府県名 "${prefecture}" is not a prefecture name.`);
   }
-  if (getCell("prefecture") !== PREFECTURE) return undefined;
+  if (prefecture !== PREFECTURE) return undefined;
+  if (cells.length < header.namedColumnCount) {
+    throw new Error(
+      `Line ${info.lines}: expected ${header.namedColumnCount} cells but found ${cells.length}. ` +
+        "The file may be truncated.",
+    );
+  }
   if (!getCell("city")) throw new Error(`Line ${info.lines}: 市区町村名 is empty.`);
 
   const point = { lat: Number(getCell("lat")), lng: Number(getCell("lng")) };
@@ -81,10 +99,12 @@ function parseRecord({ record: cells, info }: CsvRow, header: Header): AddressRe
         "in Osaka Prefecture. Expected decimal degrees, such as 34.6668 and 135.5003.",
     );
   }
+  const town = getCell("town") + getCell("subdivision");
+  if (!town) return undefined;
   return {
     ...point,
     city: getCell("city"),
-    town: getCell("town") + getCell("subdivision"),
+    town,
     block: getCell("block"),
     representative: getCell("representative") === "1",
   };
@@ -111,5 +131,6 @@ export async function* readMlitFile(path: string): AsyncGenerator<AddressRecord>
     if (header || !(error instanceof CsvError)) throw error;
   }
   if (!header) throw new Error(MISSING_HEADER_MESSAGE);
-  if (recordCount === 0) throw new Error(`The file has no row whose 都道府県名 is ${PREFECTURE}.`);
+  if (recordCount === 0)
+    throw new Error(`The file has no row with a town name whose 都道府県名 is ${PREFECTURE}.`);
 }
