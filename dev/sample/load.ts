@@ -3,8 +3,10 @@ import { buildDevServer, type DevServer } from "@/dev/server/devServer";
 import { users } from "@/server/accounts/tables";
 import type { ServerParts } from "@/server/parts";
 
+import { loadSampleAddresses } from "./addresses";
 import { loadSampleKeywords } from "./keywords";
 import { type SampleMembers, signInSampleMembers } from "./members";
+import { loadSamplePlaces, loadSamplePopularTerms } from "./places/load";
 import { loadSampleStudy } from "./study";
 
 /** What each part of the sample data is made with. Moving the clock dates what is created. */
@@ -14,7 +16,13 @@ export interface Stage {
   members: SampleMembers;
 }
 
-const PARTS: ((stage: Stage) => Promise<void>)[] = [loadSampleKeywords, loadSampleStudy];
+const PARTS: ((stage: Stage) => Promise<void>)[] = [
+  loadSampleAddresses,
+  loadSamplePlaces,
+  loadSamplePopularTerms,
+  loadSampleKeywords,
+  loadSampleStudy,
+];
 
 /** Fills a database that has no members yet, through the server's own routes. */
 export async function loadSampleData(

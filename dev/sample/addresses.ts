@@ -1,0 +1,61 @@
+import { type AddressRecord, importAddressRecords } from "@/server/addresses/importer";
+
+import type { Stage } from "./load";
+
+/** The sample places' towns and the main districts. Points: Geolonia 住所データ (CC BY 4.0), rounded. */
+const TOWNS: AddressRecord[] = [
+  { city: "大阪市中央区", town: "難波三丁目", lat: 34.6661, lng: 135.5016 },
+  { city: "大阪市中央区", town: "難波千日前", lat: 34.6643, lng: 135.5039 },
+  { city: "大阪市中央区", town: "千日前二丁目", lat: 34.6662, lng: 135.5042 },
+  { city: "大阪市中央区", town: "道頓堀一丁目", lat: 34.6685, lng: 135.5032 },
+  { city: "大阪市中央区", town: "西心斎橋二丁目", lat: 34.6708, lng: 135.4986 },
+  { city: "大阪市中央区", town: "西心斎橋一丁目", lat: 34.6734, lng: 135.4987 },
+  { city: "大阪市中央区", town: "東心斎橋一丁目", lat: 34.6734, lng: 135.5043 },
+  { city: "大阪市中央区", town: "心斎橋筋二丁目", lat: 34.6705, lng: 135.5013 },
+  { city: "大阪市中央区", town: "島之内二丁目", lat: 34.6704, lng: 135.5085 },
+  { city: "大阪市中央区", town: "日本橋一丁目", lat: 34.6669, lng: 135.5073 },
+  { city: "大阪市中央区", town: "南船場三丁目", lat: 34.6765, lng: 135.5019 },
+  { city: "大阪市中央区", town: "本町三丁目", lat: 34.6836, lng: 135.5021 },
+  { city: "大阪市中央区", town: "谷町六丁目", lat: 34.6746, lng: 135.5152 },
+  { city: "大阪市中央区", town: "大阪城", lat: 34.6866, lng: 135.5275 },
+  { city: "大阪市浪速区", town: "日本橋四丁目", lat: 34.66, lng: 135.5061 },
+  { city: "大阪市浪速区", town: "難波中二丁目", lat: 34.6614, lng: 135.5027 },
+  { city: "大阪市浪速区", town: "難波中三丁目", lat: 34.661, lng: 135.4991 },
+  { city: "大阪市浪速区", town: "元町一丁目", lat: 34.665, lng: 135.4969 },
+  { city: "大阪市浪速区", town: "大国一丁目", lat: 34.6532, lng: 135.497 },
+  { city: "大阪市浪速区", town: "桜川二丁目", lat: 34.666, lng: 135.4886 },
+  { city: "大阪市浪速区", town: "恵美須東一丁目", lat: 34.6532, lng: 135.5066 },
+  { city: "大阪市西区", town: "南堀江一丁目", lat: 34.6708, lng: 135.4946 },
+  { city: "大阪市西区", town: "北堀江一丁目", lat: 34.6738, lng: 135.4952 },
+  { city: "大阪市西区", town: "新町一丁目", lat: 34.6772, lng: 135.4954 },
+  { city: "大阪市北区", town: "梅田一丁目", lat: 34.7, lng: 135.4977 },
+  { city: "大阪市北区", town: "梅田三丁目", lat: 34.7008, lng: 135.4939 },
+  { city: "大阪市北区", town: "茶屋町", lat: 34.7068, lng: 135.4995 },
+  { city: "大阪市北区", town: "曾根崎二丁目", lat: 34.7001, lng: 135.5008 },
+  { city: "大阪市北区", town: "中崎西一丁目", lat: 34.7072, lng: 135.5044 },
+  { city: "大阪市北区", town: "天神橋五丁目", lat: 34.7077, lng: 135.5115 },
+  { city: "大阪市北区", town: "中之島一丁目", lat: 34.6928, lng: 135.5054 },
+  { city: "大阪市福島区", town: "福島五丁目", lat: 34.6965, lng: 135.4876 },
+  { city: "大阪市生野区", town: "鶴橋二丁目", lat: 34.6639, lng: 135.5327 },
+  { city: "大阪市生野区", town: "鶴橋一丁目", lat: 34.6638, lng: 135.5308 },
+  { city: "大阪市生野区", town: "桃谷四丁目", lat: 34.6599, lng: 135.5371 },
+  { city: "大阪市生野区", town: "桃谷三丁目", lat: 34.66, lng: 135.5351 },
+  { city: "大阪市生野区", town: "新今里三丁目", lat: 34.6604, lng: 135.5465 },
+  { city: "大阪市東成区", town: "東小橋三丁目", lat: 34.6669, lng: 135.5329 },
+  { city: "大阪市天王寺区", town: "上本町六丁目", lat: 34.665, lng: 135.5191 },
+  { city: "大阪市天王寺区", town: "堀越町", lat: 34.6495, lng: 135.5139 },
+  { city: "大阪市阿倍野区", town: "阿倍野筋一丁目", lat: 34.6457, lng: 135.5133 },
+  { city: "大阪市都島区", town: "東野田町二丁目", lat: 34.6974, lng: 135.5318 },
+  { city: "大阪市淀川区", town: "西中島五丁目", lat: 34.7313, lng: 135.5001 },
+  { city: "大阪市淀川区", town: "十三本町一丁目", lat: 34.7192, lng: 135.4803 },
+  { city: "大阪市港区", town: "弁天一丁目", lat: 34.6695, lng: 135.4595 },
+  { city: "大阪市港区", town: "海岸通一丁目", lat: 34.6538, lng: 135.4292 },
+  { city: "大阪市住吉区", town: "長居東四丁目", lat: 34.6098, lng: 135.513 },
+  { city: "吹田市", town: "江坂町一丁目", lat: 34.7609, lng: 135.499 },
+  { city: "東大阪市", town: "長堂一丁目", lat: 34.6664, lng: 135.5635 },
+  { city: "堺市堺区", town: "三国ヶ丘御幸通", lat: 34.5749, lng: 135.4845 },
+];
+
+export async function loadSampleAddresses({ server }: Stage): Promise<void> {
+  await importAddressRecords(server.db, TOWNS);
+}
