@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, fireEventAsync, renderAsync, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import MapView, { Polyline } from "react-native-maps";
 
@@ -21,7 +21,7 @@ const PINS = [
 const nativeMap = () => screen.UNSAFE_getByType(MapView);
 const drawnAt = (label) => pointOf(screen.getByLabelText(label).props.coordinate);
 
-function renderMap(props, hasAndroidMapsKey = true) {
+async function renderMap(props, hasAndroidMapsKey = true) {
   const buildSettings = jest.requireMock("@/device/buildSettings");
   const settings = { ...buildSettings.readBuildSettings(), hasAndroidMapsKey };
   jest.spyOn(buildSettings, "readBuildSettings").mockReturnValueOnce(settings);
@@ -31,12 +31,12 @@ function renderMap(props, hasAndroidMapsKey = true) {
       <AppearanceProvider>{children}</AppearanceProvider>
     </DeviceContext>
   );
-  render(<MapCard focus={CITY} pins={PINS} {...props} />, { wrapper });
+  await renderAsync(<MapCard focus={CITY} pins={PINS} {...props} />, { wrapper });
 }
 
 /** Plays the native view's part: it gets ready, and arrives wherever it is sent. */
 async function openMap(props) {
-  renderMap(props);
+  await renderMap(props);
   const { instance } = nativeMap();
   instance.getMapBoundaries = async () =>
     instance.boundingBoxForRegion(instance.props.initialRegion);
@@ -51,19 +51,21 @@ test("a cluster opens into its pins, even those at the very same point", async (
   expect(drawnAt("성 앞 식당")).toEqual(CASTLE);
   expect(screen.queryByLabelText("1층 식당")).toBeNull();
 
-  const press = (name) =>
-    fireEvent.press(screen.getByRole("button", { name }), { stopPropagation() {} });
-  press("2곳 확대해서 보기");
+  const pressMarker = (name) =>
+    fireEventAsync.press(screen.getByRole("button", { name }), { stopPropagation() {} });
+  await pressMarker("2곳 확대해서 보기");
   expect(metresBetween(drawnAt("1층 식당"), drawnAt("2층 식당"))).toBeGreaterThan(15);
-  press("2층 식당");
+  await pressMarker("2층 식당");
   expect(onPressPin.mock.calls).toEqual([["2층 식당"]]);
 });
 
 test("the view is reported at first, and follows the focus only when that changes", async () => {
   const onViewChange = jest.fn();
   await openMap({ onViewChange });
-  screen.rerender(<MapCard focus={{ ...CITY }} pins={[]} onViewChange={onViewChange} />);
-  screen.rerender(<MapCard focus={boxAround(CASTLE, 100)} pins={[]} onViewChange={onViewChange} />);
+  await screen.rerenderAsync(<MapCard focus={{ ...CITY }} pins={[]} onViewChange={onViewChange} />);
+  await screen.rerenderAsync(
+    <MapCard focus={boxAround(CASTLE, 100)} pins={[]} onViewChange={onViewChange} />,
+  );
   const seen = onViewChange.mock.calls.map(([view]) =>
     [NAMBA_STATION, CASTLE].filter((point) => isInBox(point, view)),
   );
@@ -89,8 +91,8 @@ test("stops are numbered and joined in their order", async () => {
   expect(screen.UNSAFE_getByType(Polyline).props.coordinates.map(pointOf)).toEqual(stops);
 });
 
-test("without a Maps key, Android explains itself and mounts no map", () => {
-  renderMap({}, false);
+test("without a Maps key, Android explains itself and mounts no map", async () => {
+  await renderMap({}, false);
   const shown = [
     screen.UNSAFE_queryAllByType(MapView),
     screen.queryAllByText(/지도를 볼 수 없어요/),
