@@ -46,3 +46,8 @@ export function getFestivalStatus(
   const dayCount = daysBetween(today, dates.start);
   return dayCount <= MAX_COUNTDOWN_DAYS ? { phase: "upcoming", label: `D-${dayCount}` } : undefined;
 }
+
+/** Returns the festival's start date if it is known and later than `earliestDate`, else `earliestDate`. */
+export function suggestVisitDate({ dates }: DatedFestival, earliestDate: JapanDate): JapanDate {
+  return dates && dates.start > earliestDate ? dates.start : earliestDate;
+}

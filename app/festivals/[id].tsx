@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import MissingScreen from "@/app/+not-found";
+import { AddToPlannerButton } from "@/components/planner/AddToPlannerButton";
 import { FestivalBadge } from "@/components/travel/FestivalBadge";
 import { FestivalVenue } from "@/components/travel/FestivalVenue";
 import { AppText } from "@/components/ui/AppText";
@@ -20,8 +21,9 @@ import { GAP } from "@/constants/spacing";
 import { FESTIVAL_NOTE, FESTIVAL_SOURCE } from "@/content/festivals";
 import { startOfDate } from "@/contract/japanTime";
 import { useToday } from "@/hooks/useToday";
-import { parseMonthParam } from "@/services/festivalCalendar";
+import { parseMonthParam, suggestVisitDate } from "@/services/festivalCalendar";
 import { upcomingFestival } from "@/services/festivals";
+import { joinDetails } from "@/services/format";
 
 /** Shows the festival's first occurrence that has not ended, from the `month` parameter onward. */
 export default function FestivalDetailScreen(): ReactNode {
@@ -30,9 +32,11 @@ export default function FestivalDetailScreen(): ReactNode {
   const festival = calendarMonth && upcomingFestival(params.id, calendarMonth.earliestDate);
   if (!festival) return <MissingScreen />;
 
-  const { name, name_ja, description, dates, dateLabel, location } = festival;
+  const { name, name_ja, description, dates, dateLabel, location, lat, lng } = festival;
+  const stop = { name, lat, lng, memo: joinDetails(dateLabel, location) };
+  const visitDate = suggestVisitDate(festival, calendarMonth.earliestDate);
   return (
-    <Screen title="축제">
+    <Screen title="축제" footer={<AddToPlannerButton stop={stop} date={visitDate} />}>
       <ScrollBody>
         <Surface style={styles.header}>
           <Inline gap={GAP.md}>

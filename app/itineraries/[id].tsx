@@ -2,6 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import MissingScreen from "@/app/+not-found";
+import { AddItineraryButton } from "@/components/planner/AddToPlannerButton";
 import { ItineraryMap } from "@/components/travel/ItineraryMap";
 import { ItineraryStopRow } from "@/components/travel/ItineraryStopRow";
 import { AppText } from "@/components/ui/AppText";
@@ -14,7 +15,7 @@ import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SourceNote } from "@/components/ui/SourceNote";
 import { Surface } from "@/components/ui/Surface";
 import { ITINERARIES, ITINERARY_NOTE, ITINERARY_SOURCE } from "@/content/itineraries";
-import { formatItineraryMeta } from "@/services/itineraries";
+import { createStopDraft, formatItineraryMeta } from "@/services/itineraries";
 
 export default function ItineraryDetailScreen(): ReactNode {
   const params = useLocalSearchParams();
@@ -24,7 +25,10 @@ export default function ItineraryDetailScreen(): ReactNode {
 
   const { title, summary, stops } = itinerary;
   return (
-    <Screen title={title}>
+    <Screen
+      title={title}
+      footer={<AddItineraryButton title={title} stops={stops.map(createStopDraft)} />}
+    >
       <ItineraryMap stops={stops} selectedName={selectedName} onSelect={setSelectedName} />
       <ScrollBody>
         <Surface>
