@@ -2,7 +2,7 @@ import { foldText, keyMatcher, matchKey, searchKeys } from "@/contract/matching"
 
 import { AS_WRITTEN, HALF_TYPED, INITIAL_CONSONANTS, ROMAJI, type Spelling } from "./spellings";
 
-type SearchFields = {
+export type SearchFields = {
   /** Titles and kana readings. These and the aliases are found however they are spelled. */
   names: readonly string[];
   aliases?: readonly string[];

@@ -2,7 +2,7 @@ import { plainNames, WASTE_ITEMS, type WasteItem } from "@/content/waste/items";
 import { NON_BURNABLE_NOTICE, WASTE_STREAMS, type WasteStreamId } from "@/content/waste/streams";
 import { matchKey } from "@/contract/matching";
 
-import { createSearch } from "./localSearch";
+import { createSearch, type SearchFields } from "./localSearch";
 
 type WasteResults = { items: WasteItem[]; notice: string | null };
 
@@ -17,10 +17,19 @@ const STREAM_BY_NAME = new Map<string, WasteStreamId>(
   ),
 );
 
-const searchItems = createSearch(WASTE_ITEMS, ({ name_ko, name_ja, reading, synonyms }) => ({
-  names: [name_ko, name_ja, ...plainNames(reading)],
-  aliases: [...plainNames(name_ko), ...plainNames(name_ja), ...synonyms],
-}));
+export function getWasteSearchFields({
+  name_ko,
+  name_ja,
+  reading,
+  synonyms,
+}: WasteItem): SearchFields {
+  return {
+    names: [name_ko, name_ja, ...plainNames(reading)],
+    aliases: [...plainNames(name_ko), ...plainNames(name_ja), ...synonyms],
+  };
+}
+
+const searchItems = createSearch(WASTE_ITEMS, getWasteSearchFields);
 
 /** The items that a query names, best first, and after them those of a stream that it names. */
 export function searchWaste(query: string): WasteResults {

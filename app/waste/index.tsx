@@ -1,27 +1,14 @@
-import { useLocalSearchParams } from "expo-router";
-import { type ReactNode, useDeferredValue } from "react";
-import { StyleSheet, View } from "react-native";
+import type { ReactNode } from "react";
 
-import { Screen } from "@/components/ui/Screen";
-import { SearchField } from "@/components/ui/SearchField";
+import { SearchScreen } from "@/components/ui/SearchScreen";
 import { WasteList } from "@/components/waste/WasteList";
-import { GAP } from "@/constants/spacing";
 import { useSearchText } from "@/hooks/useSearchText";
 
 export default function WasteDictionaryScreen(): ReactNode {
-  const { q } = useLocalSearchParams<{ q?: string }>();
-  const { field } = useSearchText(q);
-  const query = useDeferredValue(field.error ? "" : field.value.trim());
+  const { field, deferredQuery } = useSearchText();
   return (
-    <Screen title="분리수거 사전">
-      <View style={styles.search}>
-        <SearchField placeholder="버릴 물건 (한국어, 일본어)" {...field} />
-      </View>
-      <WasteList query={query} />
-    </Screen>
+    <SearchScreen title="분리수거 사전" placeholder="버릴 물건 (한국어, 일본어)" {...field}>
+      <WasteList query={deferredQuery} />
+    </SearchScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: GAP.lg, paddingBottom: GAP.sm },
-});

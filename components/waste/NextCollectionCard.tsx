@@ -13,7 +13,7 @@ import {
 import { useCollectionDayStore } from "@/stores/collectionDays";
 
 function openSettings(): void {
-  router.push("/waste/days");
+  router.navigate("/waste/days");
 }
 
 /** Shows what goes out next. With no weekday set it is an invitation, or nothing if `hideUnset`. */

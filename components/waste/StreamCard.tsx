@@ -27,11 +27,11 @@ export function StreamCard({ stream }: { stream: WasteStream }): ReactNode {
         <Row
           title="다음 수거일"
           value={nextCollection || "요일 정하기"}
-          onPress={() => router.push("/waste/days")}
+          onPress={() => router.navigate("/waste/days")}
         />
       )}
       {stream.id === "bulky" && (
-        <Row title="예약하는 방법" ink="tint" onPress={() => router.push("/waste/bulky")} />
+        <Row title="예약하는 방법" ink="tint" onPress={() => router.navigate("/waste/bulky")} />
       )}
     </RowGroup>
   );

@@ -21,7 +21,7 @@ export const WasteItemRow = memo(function WasteItemRow({ item }: { item: WasteIt
     nextCollection && `${nextCollection} 수거`,
   );
   return (
-    <Touchable style={styles.row} onPress={() => router.push(`/waste/${item.id}`)}>
+    <Touchable style={styles.row} onPress={() => router.navigate(`/waste/${item.id}`)}>
       <Inline>
         <Inline wrap style={styles.names}>
           <AppText bold style={styles.name}>

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { RefreshControl } from "react-native";
 
@@ -6,8 +7,10 @@ import { HelperGrid } from "@/components/home/HelperGrid";
 import { MonthFestivals } from "@/components/home/MonthFestivals";
 import { PhraseOfDay } from "@/components/learn/PhraseOfDay";
 import { InboxButton } from "@/components/notices/InboxButton";
+import { IconButton } from "@/components/ui/IconButton";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { TabScreen } from "@/components/ui/TabScreen";
+import { NextCollectionCard } from "@/components/waste/NextCollectionCard";
 import { WeatherCredit } from "@/components/weather/WeatherCredit";
 import { useFeed } from "@/hooks/useFeed";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
@@ -21,10 +24,19 @@ export default function HomeTab(): ReactNode {
     Promise.all([weather, rate, config].map(({ query }) => query.refetch())),
   );
   return (
-    <TabScreen title="마이도" actions={<InboxButton />}>
+    <TabScreen
+      title="마이도"
+      actions={
+        <>
+          <IconButton icon="search" label="검색" onPress={() => router.navigate("/search")} />
+          <InboxButton />
+        </>
+      }
+    >
       <ScrollBody refreshControl={<RefreshControl {...refresh} />}>
         <PhraseOfDay />
         <FeedCards weather={weather} rate={rate} />
+        <NextCollectionCard hideUnset />
         <HelperGrid />
         <MonthFestivals />
         {weather.value && <WeatherCredit />}

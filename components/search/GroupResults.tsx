@@ -1,0 +1,48 @@
+import type { ReactNode } from "react";
+
+import { PostRow } from "@/components/community/PostRow";
+import { PlaceRow } from "@/components/places/PlaceRow";
+import { GroupedList } from "@/components/ui/GroupedList";
+import { PagedList } from "@/components/ui/PagedList";
+import type { SearchGroupKind } from "@/constants/searchGroups";
+import { listPlaces } from "@/contract/places";
+import { listPosts } from "@/contract/posts";
+import { useApiPages } from "@/hooks/useApiPages";
+import { searchBundledContent } from "@/services/bundledSearch";
+
+import { BundledResultRow } from "./BundledResultRow";
+import { NoResults } from "./NoResults";
+
+function PlaceResults({ query }: { query: string }): ReactNode {
+  return (
+    <PagedList
+      pages={useApiPages(listPlaces, { query: { q: query } })}
+      renderRow={(place) => <PlaceRow place={place} />}
+      empty={<NoResults />}
+    />
+  );
+}
+
+function PostResults({ query }: { query: string }): ReactNode {
+  return (
+    <PagedList
+      pages={useApiPages(listPosts, { query: { q: query } })}
+      renderRow={(post) => <PostRow post={post} showsBoard />}
+      empty={<NoResults />}
+    />
+  );
+}
+
+/** Every result of the group `kind` for `query`. */
+export function GroupResults({ kind, query }: { kind: SearchGroupKind; query: string }): ReactNode {
+  if (kind === "place") return <PlaceResults query={query} />;
+  if (kind === "post") return <PostResults query={query} />;
+  const group = searchBundledContent(query).find((candidate) => candidate.kind === kind);
+  return (
+    <GroupedList
+      items={group?.results ?? []}
+      renderRow={(result) => <BundledResultRow result={result} />}
+      empty={<NoResults />}
+    />
+  );
+}

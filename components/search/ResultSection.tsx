@@ -1,0 +1,41 @@
+import { router } from "expo-router";
+import { Fragment, type ReactNode } from "react";
+
+import { RowGroup } from "@/components/ui/RowGroup";
+import { Section } from "@/components/ui/Section";
+import { SEARCH_GROUP_LABELS, type SearchGroupKind } from "@/constants/searchGroups";
+
+const PREVIEW_ROW_COUNT = 3;
+
+interface ResultSectionProps<Item> {
+  kind: SearchGroupKind;
+  query: string;
+  items: readonly Item[];
+  renderRow(item: Item): ReactNode;
+}
+
+/** The first results of one group, with a link to the rest. Renders nothing if `items` is empty. */
+export function ResultSection<Item extends { id: string | number }>({
+  kind,
+  query,
+  items,
+  renderRow,
+}: ResultSectionProps<Item>): ReactNode {
+  if (items.length === 0) return null;
+  const showAll = {
+    label: "더 보기",
+    onPress: () => router.navigate({ pathname: "/search/[kind]", params: { kind, q: query } }),
+  };
+  return (
+    <Section
+      title={SEARCH_GROUP_LABELS[kind]}
+      action={items.length > PREVIEW_ROW_COUNT ? showAll : undefined}
+    >
+      <RowGroup>
+        {items.slice(0, PREVIEW_ROW_COUNT).map((item) => (
+          <Fragment key={item.id}>{renderRow(item)}</Fragment>
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
