@@ -24,8 +24,15 @@ export default function MyTab(): ReactNode {
         <ProfileSummary />
         <ModerationEntry />
         <PlanningSection />
-        {account && (
-          <Section title="내 활동">
+        <Section title="내 활동">
+          <RowGroup>
+            <Row
+              title="학습 기록"
+              leading={<IconTile icon="stats" hue="green" size={30} />}
+              onPress={() => router.navigate("/my/study")}
+            />
+          </RowGroup>
+          {account && (
             <RowGroup>
               <InboxRow />
               <Row
@@ -44,10 +51,15 @@ export default function MyTab(): ReactNode {
                 onPress={() => router.navigate("/my/blocks")}
               />
             </RowGroup>
-          </Section>
-        )}
+          )}
+        </Section>
         <Section title="설정">
           <RowGroup>
+            <Row
+              title="읽기 도움"
+              leading={<IconTile icon="translate" hue="indigo" size={30} />}
+              onPress={() => router.navigate("/my/reading")}
+            />
             <Row
               title="키워드 알림"
               leading={<IconTile icon="bellAdd" hue="orange" size={30} />}
