@@ -1,0 +1,68 @@
+import { ApiFailure } from "@/services/api/failure";
+import { createSyncRunner } from "@/stores/sync/runner";
+
+let token, channel, otherChannel, runner, reportError, stopWatching;
+
+function createMockChannel() {
+  const mockChannel = {
+    sync: jest.fn(async () => undefined),
+    hasUnsynced: () => true,
+    subscribe(listener) {
+      mockChannel.emitChange = listener;
+      return jest.fn();
+    },
+  };
+  return mockChannel;
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  token = "token";
+  channel = createMockChannel();
+  otherChannel = createMockChannel();
+  reportError = jest.fn();
+  runner = createSyncRunner([channel, otherChannel], { getToken: () => token, reportError });
+  stopWatching = runner.watchChanges();
+});
+afterEach(() => stopWatching());
+
+test("several changes within a second start one run", async () => {
+  channel.emitChange();
+  channel.emitChange();
+  await jest.runAllTimersAsync();
+  expect(channel.sync).toHaveBeenCalledTimes(1);
+});
+
+test("a guest's change starts no run", async () => {
+  token = null;
+  channel.emitChange();
+  await jest.runAllTimersAsync();
+  expect(channel.sync).not.toHaveBeenCalled();
+});
+
+test("a failing run is retried after 2, 4 and 8 seconds", async () => {
+  const startTime = Date.now();
+  const runTimes = [];
+  channel.sync.mockImplementation(async () => {
+    runTimes.push(Date.now() - startTime);
+    throw new ApiFailure("offline");
+  });
+  await runner.syncNow();
+  await jest.advanceTimersByTimeAsync(15_000);
+  expect(runTimes).toEqual([0, 2000, 6000, 14_000]);
+});
+
+test("a stalled channel does not block another", async () => {
+  channel.sync.mockReturnValue(new Promise(jest.fn()));
+  void runner.syncNow();
+  await jest.runAllTimersAsync();
+  expect(otherChannel.sync).toHaveBeenCalledTimes(1);
+});
+
+test("only errors other than ApiFailure are reported", async () => {
+  const error = new TypeError("unexpected");
+  channel.sync.mockRejectedValue(error);
+  otherChannel.sync.mockRejectedValue(new ApiFailure("offline"));
+  await runner.syncNow();
+  expect(reportError.mock.calls).toEqual([[error]]);
+});
