@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { AndroidConfig, withGradleProperties } from "expo/config-plugins";
 
 import { version } from "./package.json";
 
@@ -86,4 +87,12 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+/** AsyncStorage's default cap is 6 MB. 1,000 full plans take about 90 MB, twice that mid-write. */
+export default withGradleProperties(config, (gradleConfig) => {
+  AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+    gradleConfig.modResults,
+    "AsyncStorage_db_size_in_MB",
+    "256",
+  );
+  return gradleConfig;
+});
