@@ -17,7 +17,7 @@ export function AuthorLine({ author }: { author: Author | null }): ReactNode {
     <Inline spread style={styles.line}>
       <Inline style={styles.shrink}>
         <Icon name="person" size={16} ink="muted" />
-        <AppText variant="label" ink="muted" style={styles.shrink}>
+        <AppText variant="label" ink="muted" numberOfLines={1} style={styles.shrink}>
           {author?.nickname ?? "탈퇴한 회원"}
         </AppText>
         {!!author?.suspended_at && <Badge tone="danger" label="정지 중" />}

@@ -34,7 +34,7 @@ export function PlaceReviewCard({
   onHide,
 }: PlaceReviewCardProps): ReactNode {
   const { id, name, lat, lng, status } = place;
-  const details = [place.address, place.phone, place.hours_text, place.description];
+  const details = [place.phone, place.hours_text, place.description].filter(Boolean).join("\n");
   return (
     <Surface>
       <AppText variant="caption" ink="muted">
@@ -45,9 +45,14 @@ export function PlaceReviewCard({
         )}
       </AppText>
       <AppText bold>{name}</AppText>
-      <AppText variant="label" selectable>
-        {details.filter(Boolean).join("\n")}
+      <AppText variant="label" japanese selectable>
+        {place.address}
       </AppText>
+      {!!details && (
+        <AppText variant="label" selectable>
+          {details}
+        </AppText>
+      )}
       <MapCard
         still
         height={MAP_HEIGHT}

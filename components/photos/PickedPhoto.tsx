@@ -33,9 +33,11 @@ export function PickedPhoto({
     <View>
       <Thumbnail url={photo} size={TILE_SIZE} />
       {!isPhotoUrl(photo) && (
-        <View style={[StyleSheet.absoluteFill, styles.veil, { backgroundColor: palette.scrim }]}>
+        <View style={[StyleSheet.absoluteFill, styles.overlay, { backgroundColor: palette.scrim }]}>
           {hasFailed ? (
-            <Icon name="alert" size={28} ink="onSolid" />
+            <View style={[styles.errorBadge, { backgroundColor: palette.card }]}>
+              <Icon name="alert" size={22} ink="danger" />
+            </View>
           ) : (
             <View style={[styles.track, { backgroundColor: palette.card }]}>
               <ProgressBar label={`${label} 올리는 중`} done={progress * 100} total={100} />
@@ -53,12 +55,13 @@ export function PickedPhoto({
 }
 
 const styles = StyleSheet.create({
-  veil: {
+  overlay: {
     alignItems: "center",
     justifyContent: "center",
     padding: GAP.md,
     borderRadius: RADIUS.control,
   },
+  errorBadge: { padding: GAP.sm, borderRadius: RADIUS.capsule },
   track: { alignSelf: "stretch", borderRadius: RADIUS.capsule },
   corner: {
     position: "absolute",

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { z } from "zod";
 
+import { Button } from "@/components/ui/Button";
 import { ChoiceRows } from "@/components/ui/ChoiceRows";
 import { FieldError, Footnote } from "@/components/ui/Footnote";
 import { FormField } from "@/components/ui/FormField";
@@ -8,9 +9,10 @@ import { Sheet } from "@/components/ui/Sheet";
 import { SubmitButton } from "@/components/ui/SubmitButton";
 import { REASON_LIMIT, reasonField } from "@/contract/reports";
 import { useForm } from "@/hooks/useForm";
+import { readDraft } from "@/stores/drafts";
 
-const OWN_WORDS = "직접 입력";
-const schema = z.object({ reason: reasonField });
+const CUSTOM_OPTION = "직접 입력";
+const customReasonSchema = z.object({ reason: reasonField });
 
 interface ReasonSheetProps {
   title: string;
@@ -18,14 +20,14 @@ interface ReasonSheetProps {
   note: string;
   reasons: readonly string[];
   submitLabel: string;
-  /** Keeps typed words when the sheet is closed unsent. */
+  /** Persists a custom reason when the sheet closes before submission. */
   draftKey: string;
   /** The sheet closes when this succeeds. */
   onSubmit(reason: string): Promise<unknown>;
   onClose(): void;
 }
 
-/** Asks for one of the common reasons, or for one in the user's own words. */
+/** Prompts for one of the preset `reasons`, or for a custom reason. */
 export function ReasonSheet({
   title,
   note,
@@ -35,34 +37,39 @@ export function ReasonSheet({
   onSubmit,
   onClose,
 }: ReasonSheetProps): ReactNode {
-  const [picked, setPicked] = useState<string>();
-  const common = picked === OWN_WORDS ? undefined : picked;
+  const [selection, setSelection] = useState(() => (readDraft(draftKey) ? CUSTOM_OPTION : null));
+  const isCustom = selection === CUSTOM_OPTION;
+  const presetReason = isCustom ? null : selection;
   const form = useForm({
     initialValues: { reason: "" },
-    schema: common ? z.transform(() => ({ reason: common })) : schema,
+    schema: presetReason ? z.transform(() => ({ reason: presetReason })) : customReasonSchema,
     draftKey,
     async onSubmit({ reason }) {
       await onSubmit(reason);
       onClose();
     },
   });
-  const choice = picked ?? (form.initialValues.reason ? OWN_WORDS : undefined);
-  const labels = Object.fromEntries([...reasons, OWN_WORDS].map((label) => [label, label]));
+  const labels = Object.fromEntries([...reasons, CUSTOM_OPTION].map((label) => [label, label]));
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <ChoiceRows labels={labels} value={choice} onChange={setPicked} />
-      {choice === OWN_WORDS && (
-        <FormField
-          form={form}
-          name="reason"
-          label="사유"
-          limit={REASON_LIMIT}
-          autoFocus
-          onSubmitEditing={form.submitForm}
-        />
+      {/* The field replaces the list, so that it and the submit button fit above the keyboard. */}
+      {isCustom ? (
+        <>
+          <FormField
+            form={form}
+            name="reason"
+            label="사유"
+            limit={REASON_LIMIT}
+            autoFocus
+            onSubmitEditing={form.submitForm}
+          />
+          <Button small kind="plain" label="목록에서 고르기" onPress={() => setSelection(null)} />
+        </>
+      ) : (
+        <ChoiceRows labels={labels} value={selection} onChange={setSelection} />
       )}
-      {!choice && form.submitCount > 0 && <FieldError message="사유를 골라 주세요" />}
+      {!selection && form.submitCount > 0 && <FieldError message="사유를 골라 주세요" />}
       <Footnote>{note}</Footnote>
       <SubmitButton form={form} label={submitLabel} />
     </Sheet>
