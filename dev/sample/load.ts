@@ -7,6 +7,7 @@ import { loadSampleAddresses } from "./addresses";
 import { loadSampleKeywords } from "./keywords";
 import { type SampleMembers, signInSampleMembers } from "./members";
 import { loadSamplePlaces, loadSamplePopularTerms } from "./places/load";
+import { loadSampleReports } from "./reports";
 import { loadSampleStudy } from "./study";
 
 /** What each part of the sample data is made with. Moving the clock dates what is created. */
@@ -21,6 +22,7 @@ const PARTS: ((stage: Stage) => Promise<void>)[] = [
   loadSamplePlaces,
   loadSamplePopularTerms,
   loadSampleKeywords,
+  loadSampleReports,
   loadSampleStudy,
 ];
 
