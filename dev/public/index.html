@@ -29,6 +29,10 @@
       body :is([dir="auto"], input, textarea) {
         font-family: -apple-system, "Noto Sans CJK KR", system-ui, sans-serif;
       }
+      /* A word wider than its row wraps, as on the phone. */
+      body [dir="auto"] {
+        overflow-wrap: anywhere;
+      }
       [lang="ja"] {
         word-break: normal;
       }
