@@ -2,9 +2,8 @@ import { z } from "zod";
 
 import { messagesByField } from "@/contract/fields";
 import { inJapan, japanDate } from "@/contract/japanTime";
+import { timeField } from "@/contract/planTime";
 import { type Board, type Post, postContent } from "@/contract/posts";
-
-const timeField = z.iso.time({ precision: -1, error: "19:00처럼 입력해 주세요" });
 
 const EMPTY_TEXT_FIELDS = {
   title: "",

@@ -63,7 +63,7 @@ export default function PostScreen(): ReactNode {
       {post ? (
         <PostThread
           post={post}
-          onRefresh={query.refetch}
+          refetchPost={query.refetch}
           onReply={(comment) => runAsMember(() => commentBox.current?.startReply(comment))}
           onMenu={(comment) => menus.openCommentMenu(post, comment)}
         />

@@ -48,7 +48,7 @@ export function AnswerCard({ question, answer, onMenu }: AnswerCardProps): React
           </AppText>
         </Inline>
       )}
-      <CommentBody comment={answer} action={action} onMenu={onMenu} />
+      <CommentBody post={question} comment={answer} action={action} onMenu={onMenu} />
     </Surface>
   );
 }

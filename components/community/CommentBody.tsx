@@ -2,15 +2,18 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
+import { Badge } from "@/components/ui/Badge";
 import { IconButton } from "@/components/ui/IconButton";
 import { Inline } from "@/components/ui/Inline";
 import { GAP } from "@/constants/spacing";
 import type { Comment } from "@/contract/comments";
-import { formatByline, getAuthorName } from "@/services/postFormat";
+import type { Post } from "@/contract/posts";
+import { formatByline, getAuthorName, getCommentLabel } from "@/services/postFormat";
 
 import { HiddenBanner } from "./HiddenBanner";
 
 interface CommentBodyProps {
+  post: Post;
   comment: Comment;
   /** Rendered next to the menu button. */
   action: ReactNode;
@@ -18,21 +21,23 @@ interface CommentBodyProps {
 }
 
 /** The text of a comment or answer, followed by its byline and buttons. */
-export function CommentBody({ comment, action, onMenu }: CommentBodyProps): ReactNode {
+export function CommentBody({ post, comment, action, onMenu }: CommentBodyProps): ReactNode {
+  const isByPostAuthor = comment.author_id !== null && comment.author_id === post.author_id;
   return (
     <>
       {comment.hidden && <HiddenBanner reason={comment.hidden_reason} />}
       <AppText variant="prose" selectable>
         {comment.body}
       </AppText>
-      <Inline gap={0} style={styles.footer}>
+      <Inline gap={GAP.xs} style={styles.footer}>
+        {isByPostAuthor && <Badge label="글쓴이" />}
         <AppText variant="caption" ink="muted" style={styles.byline}>
           {formatByline(comment)}
         </AppText>
         {!comment.hidden && action}
         <IconButton
           icon="more"
-          label={`${getAuthorName(comment)} 님의 댓글 메뉴`}
+          label={`${getAuthorName(comment)} 님의 ${getCommentLabel(post.board)} 메뉴`}
           ink="muted"
           size={20}
           onPress={onMenu}

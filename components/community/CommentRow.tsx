@@ -7,17 +7,19 @@ import { Icon } from "@/components/ui/Icon";
 import { Inline } from "@/components/ui/Inline";
 import { GAP } from "@/constants/spacing";
 import type { Comment } from "@/contract/comments";
+import type { Post } from "@/contract/posts";
 
 import { CommentBody } from "./CommentBody";
 
 interface CommentRowProps {
+  post: Post;
   comment: Comment;
   /** Undefined when the post accepts no comments. */
   onReply?(): void;
   onMenu(): void;
 }
 
-export function CommentRow({ comment, onReply, onMenu }: CommentRowProps): ReactNode {
+export function CommentRow({ post, comment, onReply, onMenu }: CommentRowProps): ReactNode {
   const { body, deleted, secret, parent_id } = comment;
   const action = onReply && <Button kind="plain" small label="답글" onPress={onReply} />;
   return (
@@ -37,7 +39,7 @@ export function CommentRow({ comment, onReply, onMenu }: CommentRowProps): React
             </AppText>
           </Inline>
         )}
-        {!!body && <CommentBody comment={comment} action={action} onMenu={onMenu} />}
+        {!!body && <CommentBody post={post} comment={comment} action={action} onMenu={onMenu} />}
       </View>
     </View>
   );

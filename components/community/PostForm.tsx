@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactNode } from "react";
+import { Keyboard } from "react-native";
 
 import { PhotoField } from "@/components/photos/PhotoField";
 import { FormField } from "@/components/ui/FormField";
@@ -23,7 +24,13 @@ interface PostFormProps extends PropsWithChildren {
 export function PostForm({ form, title, submitLabel, children }: PostFormProps): ReactNode {
   const runAsMember = useMemberGate();
   const prompts = BOARD_PROMPTS[form.values.board];
-  const submitAsMember = (): void => runAsMember(form.submitForm);
+
+  function submitAsMember(): void {
+    // The keyboard would cover the validation errors of lower fields.
+    Keyboard.dismiss();
+    runAsMember(form.submitForm);
+  }
+
   return (
     <Screen
       title={title}

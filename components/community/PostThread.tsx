@@ -18,28 +18,29 @@ import { WorkNotice } from "./WorkNotice";
 
 interface PostThreadProps {
   post: Post;
-  /** Refetches `post` on pull to refresh. */
-  onRefresh(): void;
+  refetchPost(): Promise<unknown>;
   onReply(comment: Comment): void;
   onMenu(comment: Comment): void;
 }
 
 /** A post followed by its answers or comments. */
-export function PostThread({ post, onRefresh, onReply, onMenu }: PostThreadProps): ReactNode {
+export function PostThread({ post, refetchPost, onReply, onMenu }: PostThreadProps): ReactNode {
   const pages = useApiPages(listComments, { params: { id: post.id }, query: {} }, { staleTime: 0 });
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const commentLabel = getCommentLabel(post.board);
   const isQuestion = post.board === "qa";
   const canComment = post.status === "visible";
 
-  const refetchThread: typeof pages.refetch = (options) => {
-    onRefresh();
-    return pages.refetch(options);
-  };
+  // `comment_count` includes comments by blocked members, which `pages` omits.
+  const emptyMessage =
+    post.comment_count > 0
+      ? `볼 수 있는 ${commentLabel}이 없어요.`
+      : `아직 ${commentLabel}이 없어요. 첫 ${commentLabel}을 남겨 보세요.`;
 
   return (
     <PagedList
-      pages={{ ...pages, refetch: refetchThread }}
+      pages={pages}
+      refresh={() => Promise.all([refetchPost(), pages.refetch()])}
       separate={isQuestion}
       extraBottom={keyboardHeight}
       header={
@@ -51,16 +52,13 @@ export function PostThread({ post, onRefresh, onReply, onMenu }: PostThreadProps
           </View>
         </>
       }
-      empty={
-        canComment && (
-          <Footnote>{`아직 ${commentLabel}이 없어요. 첫 ${commentLabel}을 남겨 보세요.`}</Footnote>
-        )
-      }
+      empty={canComment && <Footnote>{emptyMessage}</Footnote>}
       renderRow={(comment) =>
         isQuestion ? (
           <AnswerCard question={post} answer={comment} onMenu={() => onMenu(comment)} />
         ) : (
           <CommentRow
+            post={post}
             comment={comment}
             onReply={canComment ? () => onReply(comment) : undefined}
             onMenu={() => onMenu(comment)}

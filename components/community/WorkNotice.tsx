@@ -18,7 +18,7 @@ export function WorkNotice(): ReactNode {
   return (
     <>
       <Banner
-        message={`${EFFECTIVE_DATE_TEXT} ${WAGE_TEXT}이에요. 비자마다 일할 수 있는 시간과 업종이 달라요.`}
+        message={`${WAGE_TEXT}이에요(${EFFECTIVE_DATE_TEXT}). 비자별 근무 제한도 확인하세요.`}
         action={{ label: "자세히", onPress: () => setIsOpen(true) }}
       />
       {isOpen && (

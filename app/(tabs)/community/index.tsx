@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useNavigation, useRouter } from "expo-router";
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { BoardList } from "@/components/community/BoardList";
@@ -10,25 +10,16 @@ import { Segments } from "@/components/ui/Segments";
 import { TabScreen } from "@/components/ui/TabScreen";
 import { BOARD_LABELS } from "@/constants/boards";
 import { GAP } from "@/constants/spacing";
-import { boardField } from "@/contract/posts";
+import { type Board, boardField } from "@/contract/posts";
+import { useSearchLink } from "@/hooks/useSearchLink";
 import { useSearchText } from "@/hooks/useSearchText";
-
-type RouteParams = { board?: string; q?: string };
 
 export default function CommunityTab(): ReactNode {
   const router = useRouter();
-  const { setParams } = useNavigation<{ setParams(params: RouteParams): void }>();
-  const params = useLocalSearchParams<RouteParams>();
-  const board = boardField.catch("qa").parse(params.board);
+  const { setParams } = useNavigation<{ setParams(params: { board: Board }): void }>();
+  const board = boardField.catch("qa").parse(useLocalSearchParams().board);
   const { field, query } = useSearchText();
-  const { onChangeText } = field;
-
-  // The tab stays mounted, so `q` is consumed and cleared to let the next link set it again.
-  useEffect(() => {
-    if (params.q === undefined) return;
-    onChangeText(String(params.q));
-    setParams({ q: undefined });
-  }, [params.q, onChangeText, setParams]);
+  useSearchLink(field.onChangeText);
 
   return (
     <TabScreen
