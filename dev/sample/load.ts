@@ -8,6 +8,7 @@ import { loadSampleKeywords } from "./keywords";
 import { type SampleMembers, signInSampleMembers } from "./members";
 import { loadSamplePlaces, loadSamplePopularTerms } from "./places/load";
 import { loadSampleReports } from "./reports";
+import { loadSamplePosts } from "./posts/load";
 import { loadSampleStudy } from "./study";
 
 /** What each part of the sample data is made with. Moving the clock dates what is created. */
@@ -22,6 +23,7 @@ const PARTS: ((stage: Stage) => Promise<void>)[] = [
   loadSamplePlaces,
   loadSamplePopularTerms,
   loadSampleKeywords,
+  loadSamplePosts,
   loadSampleReports,
   loadSampleStudy,
 ];

@@ -1,0 +1,80 @@
+import { createComment } from "@/contract/comments";
+import type { Sent } from "@/contract/endpoint";
+import { HOUR_MS, inJapan, MINUTE_MS } from "@/contract/japanTime";
+import { uploadPhoto } from "@/contract/photos";
+import { createPost, selectAnswer, updatePost } from "@/contract/posts";
+import type { Stage } from "@/dev/sample/load";
+import type { Caller } from "@/dev/server/callers";
+import { injectPhoto } from "@/dev/server/photoUpload";
+
+import { renderJpeg } from "./illustrations";
+import { SAMPLE_JOBS } from "./jobs";
+import { SAMPLE_MEETUPS } from "./meetups";
+import { SAMPLE_QUESTIONS } from "./questions";
+import { SAMPLE_SALES } from "./sales";
+import type { SampleMeetup, SamplePost, SampleSale } from "./types";
+
+const LAST_ROUND_AGE_MS = 90 * MINUTE_MS;
+const ROUND_INTERVAL_MS = 7 * HOUR_MS;
+const COMMENT_INTERVAL_MS = 8 * MINUTE_MS;
+
+async function uploadIllustration(uploader: Caller, illustration: string): Promise<string> {
+  const response = await injectPhoto(uploader, await renderJpeg(illustration));
+  return uploadPhoto.reply.parse(response.json()).url;
+}
+
+/** Creates the post with its comments and returns its id. */
+async function createThread(
+  { members, clock }: Stage,
+  { author, comments = [], ...content }: SamplePost & Sent<typeof createPost>["body"],
+): Promise<string> {
+  const post = await members[author].call(createPost, { body: content });
+  const params = { id: post.id };
+  let previousCommentId: string | undefined;
+  for (const [commenter, body, { secret, isReply, isSelected } = {}] of comments) {
+    clock.advance(COMMENT_INTERVAL_MS);
+    const parent_id = isReply ? previousCommentId : null;
+    const comment = await members[commenter].call(createComment, {
+      params,
+      body: { body, secret, parent_id },
+    });
+    if (isSelected)
+      await members[author].call(selectAnswer, { params, body: { comment_id: comment.id } });
+    previousCommentId = comment.id;
+  }
+  return post.id;
+}
+
+async function createSale(
+  stage: Stage,
+  { illustration, isSold, ...sale }: SampleSale,
+): Promise<void> {
+  const seller = stage.members[sale.author];
+  const photo_urls = illustration ? [await uploadIllustration(seller, illustration)] : [];
+  const id = await createThread(stage, { ...sale, board: "trade", photo_urls });
+  if (isSold) await seller.call(updatePost, { params: { id }, body: { trade_status: "sold" } });
+}
+
+async function createMeetup(stage: Stage, { schedule, ...meetup }: SampleMeetup): Promise<void> {
+  const nextWeek = inJapan(Date.now()).add(1, "week");
+  const meet_at = nextWeek.day(schedule.weekday).hour(schedule.hour).startOf("hour").toISOString();
+  await createThread(stage, { ...meetup, board: "meetup", meet_at });
+}
+
+/** Each board's samples are ordered newest first. Boards are interleaved so `seq` follows time. */
+export async function loadSamplePosts(stage: Stage): Promise<void> {
+  const boards = [SAMPLE_QUESTIONS, SAMPLE_JOBS, SAMPLE_MEETUPS, SAMPLE_SALES];
+  const roundCount = Math.max(...boards.map((samples) => samples.length));
+  for (let index = roundCount - 1; index >= 0; index--) {
+    stage.clock.set(Date.now() - LAST_ROUND_AGE_MS - index * ROUND_INTERVAL_MS);
+    const question = SAMPLE_QUESTIONS[index];
+    const job = SAMPLE_JOBS[index];
+    const meetup = SAMPLE_MEETUPS[index];
+    const sale = SAMPLE_SALES[index];
+    if (question) await createThread(stage, { ...question, board: "qa" });
+    if (job) await createThread(stage, { ...job, board: "job" });
+    if (meetup) await createMeetup(stage, meetup);
+    if (sale) await createSale(stage, sale);
+  }
+  stage.clock.set(Date.now());
+}
