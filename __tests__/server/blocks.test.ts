@@ -1,0 +1,71 @@
+import { randomUUID } from "node:crypto";
+
+import { blockMember, listBlocks, unblockMember } from "@/contract/blocks";
+import { updateComment } from "@/contract/comments";
+import {
+  fetchComments,
+  fetchPost,
+  fetchPostIds,
+  submitComment,
+  submitPost,
+} from "@/test-utils/community";
+import { outcomeOf, serverForFile } from "@/test-utils/server";
+
+const server = serverForFile();
+let blocker, blocked, blockerPost, blockedPost, blockedComment;
+beforeEach(async () => {
+  [blocker, blocked] = await Promise.all([server.newMember(), server.newMember()]);
+  blockerPost = await submitPost(blocker);
+  blockedPost = await submitPost(blocked);
+  blockedComment = await submitComment(blocked, blockerPost);
+  await submitBlock(blocked.id);
+});
+
+function submitBlock(id) {
+  return blocker.call(blockMember, { params: { id } });
+}
+
+test.each([{}, { board: "qa" }, { q: "제목" }])(
+  "the post list with query %j excludes a blocked member's posts",
+  async (query) => {
+    const [newestId] = await fetchPostIds(blocker, query);
+    expect(newestId).toBe(blockerPost.id);
+  },
+);
+
+test("a blocked member's post is not found by id", async () => {
+  expect(await outcomeOf(fetchPost(blocker, blockedPost))).toBe("not_found");
+});
+
+test("a blocked member's comment is excluded only for the blocker", async () => {
+  expect(await fetchComments(blocker, blockerPost)).toEqual([]);
+  expect(await fetchComments(server.guest, blockerPost)).toEqual([blockedComment]);
+});
+
+test("a blocked member cannot comment on the blocker's post", async () => {
+  expect(await outcomeOf(submitComment(blocked, blockerPost))).toBe("blocked");
+});
+
+test("a blocked member cannot edit an earlier comment on the blocker's post", async () => {
+  const request = { params: { id: blockedComment.id }, body: { body: "변경" } };
+  expect(await outcomeOf(blocked.call(updateComment, request))).toBe("blocked");
+});
+
+test("blocking twice lists the member once", async () => {
+  await submitBlock(blocked.id);
+  const { items } = await blocker.call(listBlocks);
+  expect(items).toMatchObject([{ id: blocked.id, nickname: blocked.nickname }]);
+});
+
+test("unblocking lists the member's posts again", async () => {
+  await blocker.call(unblockMember, { params: { id: blocked.id } });
+  expect(await fetchPostIds(blocker)).toContain(blockedPost.id);
+});
+
+test("members cannot block themselves", async () => {
+  expect(await outcomeOf(submitBlock(blocker.id))).toBe("forbidden");
+});
+
+test("an unknown member id is not found", async () => {
+  expect(await outcomeOf(submitBlock(randomUUID()))).toBe("not_found");
+});

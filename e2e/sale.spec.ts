@@ -1,0 +1,96 @@
+import { FRIDGE, MICROWAVE, renderJpeg } from "@/dev/sample/posts/illustrations";
+import { fetchComments, submitSale } from "@/test-utils/community";
+
+import { expect, test } from "./support/fixtures";
+
+async function publishSaleWithPhotos(phone) {
+  await phone.tap("글쓰기");
+  await phone.field("제목").fill("소형 냉장고 팝니다");
+  await phone.field("가격 (엔)").fill("５，０００");
+  await phone.field("내용").fill("1년 썼어요");
+  const fileChooser = phone.page.waitForEvent("filechooser");
+  await phone.tap("사진 추가");
+  await (
+    await fileChooser
+  ).setFiles([
+    { name: "1.jpg", mimeType: "image/jpeg", buffer: await renderJpeg(FRIDGE) },
+    { name: "2.jpg", mimeType: "image/jpeg", buffer: await renderJpeg(MICROWAVE) },
+  ]);
+  await expect(phone.text("2/5")).toBeVisible();
+  await expect(phone.role("progressbar", /올리는 중/)).toHaveCount(0);
+  await phone.tap("등록");
+  await expect(phone.text("5,000엔")).toBeVisible();
+}
+
+test("a sale with photos is arranged in secret comments and marked sold", async ({
+  openApp,
+  server,
+}) => {
+  const sellerPhone = await openApp("/community?board=trade", { as: await server.newMember() });
+  await publishSaleWithPhotos(sellerPhone);
+
+  const buyerPhone = await openApp(sellerPhone.page.url(), { as: await server.newMember() });
+  await buyerPhone.tap("사진 2 크게 보기");
+  await expect(buyerPhone.text(/^2 ?\/ ?2$/)).toBeVisible();
+  await buyerPhone.tap("닫기");
+  await buyerPhone.tap("비밀 댓글로 쓰기");
+  await buyerPhone.field("댓글 쓰기").fill("080-0000-0000으로 연락 주세요");
+  await buyerPhone.tap("보내기");
+  await expect(buyerPhone.page.getByRole("article")).toHaveCount(1);
+
+  await sellerPhone.restart();
+  await sellerPhone.tap("답글");
+  await sellerPhone.field("댓글 쓰기").fill("302호로 오세요");
+  await sellerPhone.tap("보내기");
+  await expect(sellerPhone.page.getByRole("article")).toHaveText([/080-0000-0000/, /302호/]);
+  await sellerPhone.tap("판매 완료로 바꾸기");
+  await expect(sellerPhone.text("판매 완료")).toBeVisible();
+
+  const guestPhone = await openApp(sellerPhone.page.url());
+  await expect(guestPhone.text("비밀 댓글이에요")).toHaveCount(2);
+  await expect(guestPhone.text(/080-0000-0000|302호/)).toHaveCount(0);
+});
+
+test("a board requests only the thumbnail of a post's first photo", async ({ openApp, server }) => {
+  await publishSaleWithPhotos(
+    await openApp("/community?board=trade", { as: await server.newMember() }),
+  );
+  const phone = await openApp("/community");
+  const photoUrls = new Set();
+  phone.page.on("request", (request) => {
+    if (request.url().includes("/api/photos/")) photoUrls.add(request.url());
+  });
+  const thumbnailResponse = phone.page.waitForResponse("**/thumbnail");
+  await phone.openTab("중고");
+  expect((await thumbnailResponse).status()).toBe(200);
+  expect(photoUrls.size).toBe(1);
+});
+
+test("a secret comment's draft is still secret after a restart", async ({ openApp, server }) => {
+  const post = await submitSale(await server.newMember());
+  const phone = await openApp(`/post/${post.id}`, { as: await server.newMember() });
+  await phone.tap("비밀 댓글로 쓰기");
+  await phone.field("댓글 쓰기").fill("080-0000-0000");
+  await phone.restart();
+  await phone.tap("보내기");
+  await expect(phone.page.getByRole("article")).toHaveText(/080-0000-0000/);
+  expect(await fetchComments(server.guest, post)).toMatchObject([{ secret: true, body: null }]);
+});
+
+test("a comment sent during IME composition is saved whole, once, and clears the field", async ({
+  openApp,
+  server,
+}) => {
+  const post = await submitSale(await server.newMember());
+  const phone = await openApp(`/post/${post.id}`, { as: await server.newMember() });
+  await phone.field("댓글 쓰기").fill("찜");
+  const devTools = await phone.page.context().newCDPSession(phone.page);
+  await devTools.send("Input.imeSetComposition", {
+    text: "닭",
+    selectionStart: 1,
+    selectionEnd: 1,
+  });
+  await phone.tap("보내기");
+  await expect(phone.field("댓글 쓰기")).toHaveValue("");
+  expect(await fetchComments(server.guest, post)).toMatchObject([{ body: "찜닭" }]);
+});
