@@ -1,0 +1,91 @@
+import fc from "fast-check";
+
+import { addKeyword, updateKeyword } from "@/contract/keywords";
+import { foldText, matchKey } from "@/contract/matching";
+import { findMatchingAlertIds, isAlertMatch } from "@/server/keywords/matching";
+import { keywordAlerts } from "@/server/keywords/tables";
+import { collectPushes, createSubscriber, createTradePost } from "@/test-utils/notices";
+import { serverForFile } from "@/test-utils/server";
+
+const server = serverForFile();
+
+test.each([
+  ["냉장고", "냉장고 팝니다".normalize("NFD"), 1],
+  ["冷蔵庫", "小型冷蔵庫あげます", 1],
+  ["세탁기", "세탁기를 드려요", 1],
+  ["ps5", "ＰＳ５ 판매", 1],
+  ["전자레인지", "전자 레인지를 팝니다", 1],
+  ["이사", "많이 사용했어요", 0],
+  ["가방", "제가 방금 왔어요", 0],
+  ["c++", "C++ 교재", 1],
+  ["%_", "책상 팝니다", 0],
+  [".*", "책상 팝니다", 0],
+  ["냉장고", "小型冷蔵庫あげます", 1],
+  ["冷蔵庫", "냉장고 팝니다", 1],
+  ["냉장고", "냉장고(冷蔵庫) 팝니다", 1],
+  ["난바", "マイナンバーカード", 0],
+])("keyword %j and title %j produce %i push(es)", async (keyword, title, expectedCount) => {
+  const subscriber = await createSubscriber(server, keyword);
+  await createTradePost(await server.newMember(), title);
+  expect(await collectPushes(server, subscriber.id)).toHaveLength(expectedCount);
+});
+
+test("a keyword at the end of a maximum-length body matches", async () => {
+  const subscriber = await createSubscriber(server, "선풍기");
+  await createTradePost(await server.newMember(), "귀국 정리", {
+    body: `${"가".repeat(4997)}선풍기`,
+  });
+  expect(await collectPushes(server, subscriber.id)).toHaveLength(1);
+});
+
+test("a match cannot span the title and the body", async () => {
+  const subscriber = await createSubscriber(server, "전자레인지");
+  await createTradePost(await server.newMember(), "전자", { body: "레인지" });
+  expect(await collectPushes(server, subscriber.id)).toEqual([]);
+});
+
+test("with equivalents disabled, only the keyword itself matches", async () => {
+  const subscriber = await createSubscriber(server);
+  const { id } = await subscriber.call(addKeyword, { body: { keyword: "냉장고" } });
+  await subscriber.call(updateKeyword, { params: { id }, body: { with_equivalents: false } });
+  const author = await server.newMember();
+  await createTradePost(author, "冷蔵庫あげます");
+  await createTradePost(author, "냉장고 드려요");
+  expect(await collectPushes(server, subscriber.id)).toMatchObject([{ message: "냉장고 드려요" }]);
+});
+
+test("the index lookup returns the same alerts as a full scan", async () => {
+  const fragment = fc.constantFrom(
+    ...'가나aＡ😀𠮷ナな %"\\{,',
+    "냉장고",
+    "冷蔵庫",
+    "電子レンジ",
+    "전자 레인지",
+  );
+  const createTextArbitrary = (maxLength) => fc.string({ unit: fragment, minLength: 1, maxLength });
+  const keywords = fc
+    .sample(createTextArbitrary(3), { seed: 1, numRuns: 1500 })
+    .filter((keyword) => addKeyword.body.safeParse({ keyword }).success);
+  const owner = await server.newMember();
+  const rows = keywords.map((keyword, index) => ({
+    user_id: owner.id,
+    keyword,
+    match_key: matchKey(keyword),
+    with_equivalents: index % 2 === 0,
+    created_at: server.clock.now(),
+  }));
+  await server.db.insert(keywordAlerts).values(rows).onConflictDoNothing();
+  const alerts = await server.db.select().from(keywordAlerts);
+
+  await fc.assert(
+    fc.asyncProperty(createTextArbitrary(6), createTextArbitrary(12), async (title, body) => {
+      const foldedText = foldText(title, body);
+      const expectedIds = alerts
+        .filter((alert) => isAlertMatch(alert, foldedText))
+        .map(({ id }) => id);
+      const actualIds = await findMatchingAlertIds(server.db, { title, body });
+      expect(actualIds.sort()).toEqual(expectedIds.sort());
+    }),
+    { seed: 1, numRuns: 100 },
+  );
+});

@@ -1,0 +1,102 @@
+import { randomUUID } from "node:crypto";
+
+import { blockMember, unblockMember } from "@/contract/blocks";
+import { addDays, japanDate } from "@/contract/japanTime";
+import { countUnreadNotices } from "@/contract/notices";
+import { deletePost, updatePost } from "@/contract/posts";
+import { notifyKeywordMatches } from "@/server/keywords/fanOut";
+import { collectPushes, createSubscriber, createTradePost, listInbox } from "@/test-utils/notices";
+import { serverForFile } from "@/test-utils/server";
+
+const server = serverForFile();
+let author;
+let subscriber;
+beforeEach(async () => {
+  author = await createSubscriber(server, "침대");
+  subscriber = await createSubscriber(server, "침대", "나눔");
+});
+
+function createMatchingPosts(postCount) {
+  return Promise.all(
+    Array.from({ length: postCount }, () => createTradePost(author, "침대 팝니다")),
+  );
+}
+
+test("a post that matches two keywords sends one push", async () => {
+  const post = await createTradePost(author, "침대 나눔");
+  expect(await collectPushes(server, subscriber.id)).toMatchObject([
+    { title: "‘침대’ 새 글이 올라왔어요", message: "침대 나눔", payload: { postId: post.id } },
+  ]);
+});
+
+test("the author gets no push for their own post", async () => {
+  await createTradePost(author, "침대 나눔");
+  expect(await collectPushes(server, author.id)).toEqual([]);
+});
+
+test("editing a post and marking it sold sends no further push", async () => {
+  const { id } = await createTradePost(author, "침대 나눔");
+  await server.jobs.runDue();
+  for (const body of [
+    { body: "침대" },
+    { body: "나눔" },
+    { title: "침대" },
+    { trade_status: "sold" },
+  ]) {
+    await author.call(updatePost, { params: { id }, body });
+  }
+  expect(await collectPushes(server, subscriber.id)).toHaveLength(1);
+});
+
+test("a retried create request sends one push", async () => {
+  const id = randomUUID();
+  await createTradePost(author, "침대 나눔", { id });
+  await createTradePost(author, "침대 나눔", { id });
+  expect(await collectPushes(server, subscriber.id)).toHaveLength(1);
+});
+
+test("the matching job is idempotent under concurrent and repeated runs", async () => {
+  const { id } = await createTradePost(author, "침대 나눔");
+  await Promise.all([notifyKeywordMatches(server, id), notifyKeywordMatches(server, id)]);
+  expect(await collectPushes(server, subscriber.id)).toHaveLength(1);
+  expect(await listInbox(subscriber)).toHaveLength(1);
+});
+
+test("a post deleted before its job runs sends no push", async () => {
+  const { id } = await createTradePost(author, "침대 나눔");
+  await author.call(deletePost, { params: { id } });
+  expect(await collectPushes(server, subscriber.id)).toEqual([]);
+});
+
+test("a blocked author's post creates no notice", async () => {
+  await subscriber.call(blockMember, { params: { id: author.id } });
+  await createTradePost(author, "침대 나눔");
+  expect(await collectPushes(server, subscriber.id)).toEqual([]);
+  await subscriber.call(unblockMember, { params: { id: author.id } });
+  expect(await listInbox(subscriber)).toEqual([]);
+});
+
+describe("the daily cap", () => {
+  const today = japanDate(new Date());
+  beforeEach(() => server.clock.set(`${today}T23:50:00+09:00`));
+
+  test("25 concurrently matched posts send exactly 20 pushes", async () => {
+    const posts = await createMatchingPosts(25);
+    await Promise.all(posts.map(({ id }) => notifyKeywordMatches(server, id)));
+    expect(await collectPushes(server, subscriber.id)).toHaveLength(20);
+  });
+
+  test("notices over the cap still reach the inbox", async () => {
+    await createMatchingPosts(21);
+    await server.jobs.runDue();
+    expect(await subscriber.call(countUnreadNotices)).toEqual({ count: 21 });
+  });
+
+  test("the count resets at midnight Japan time", async () => {
+    await createMatchingPosts(21);
+    await server.jobs.runDue();
+    server.clock.set(`${addDays(today, 1)}T00:00:00+09:00`);
+    await createMatchingPosts(1);
+    expect(await collectPushes(server, subscriber.id)).toHaveLength(21);
+  });
+});
