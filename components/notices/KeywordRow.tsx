@@ -58,9 +58,9 @@ export function KeywordRow({ alert }: { alert: KeywordAlert }): ReactNode {
   return (
     <SwipeToDelete onDelete={deleteAlert}>
       <Inline style={styles.head}>
-        <AppText bold style={styles.grow}>
-          {alert.keyword}
-        </AppText>
+        <View style={styles.grow}>
+          <AppText bold>{alert.keyword}</AppText>
+        </View>
         <IconButton
           icon="trash"
           label={`${alert.keyword} 삭제`}

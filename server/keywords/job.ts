@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import type { Job } from "@/server/jobs/queue";
 
-/** Tells the members whose keywords stand in a post. Queued once, in the new post's transaction. */
+/** Notifies the members whose keywords match `postId`. Enqueued in the post's transaction. */
 export const matchKeywordsJob: Job<{ postId: string }> = {
   name: "match_keywords",
   payload: z.object({ postId: z.string() }),

@@ -16,20 +16,20 @@ type Subject =
   | { kind: "post_hidden"; post_id: string }
   | { kind: Extract<NoticeKind, `place_${string}`>; place_id: string };
 
-type Occasion = Subject & {
-  /** Null for a member who has left. */
+type NoticeEvent = Subject & {
+  /** The recipient's id, or null for a deleted account. */
   to: string | null;
-  /** The member who acted. Left out for moderation, which no block silences. */
+  /** The actor's id. Omitted for moderation, to which blocks do not apply. */
   by?: string;
 };
 
 /**
- * Puts a notice in a member's inbox and queues its push, unless they did the thing themselves or
- * have blocked who did. A comment reaches a member once, so tell of a "reply" before a "comment".
+ * Inserts a notice for `to` and queues its push, unless `to` equals or has blocked `by`. A comment
+ * has at most one notice per recipient, so send its "reply" notice before its "comment" notice.
  */
 export async function notify(
   tx: Database,
-  { to, by, ...subject }: Occasion,
+  { to, by, ...subject }: NoticeEvent,
   now: Date,
 ): Promise<void> {
   if (!to || to === by) return;
