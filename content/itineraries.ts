@@ -54,7 +54,7 @@ export const ITINERARIES: readonly Itinerary[] = [
   {
     id: "umeda",
     title: "우메다 골목과 야경",
-    area: "기타",
+    area: "우메다",
     summary: "옛 거리와 카페 골목을 지나 쇼핑을 하고, 공중정원의 야경으로 하루를 마쳐요.",
     stops: [
       stop("오사카 주택박물관", 34.71031, 135.51169, 75, "에도 시대 거리를 실물 크기로 걸어요. 화요일과 연말연시에 쉬어요."),

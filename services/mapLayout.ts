@@ -11,7 +11,8 @@ const SAME_SPOT_METRES = 6;
 const SPREAD_METRES = 11;
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 const CLUSTER_MARGIN_METRES = 25;
-const VIEW_MARGIN = 0.2;
+/** The top margin is largest because a pin is drawn above its point. */
+const MARGIN_RATIOS = { top: 0.38, side: 0.2, bottom: 0.1 };
 
 /** Lays a pile out like a sunflower's seeds, which stay evenly apart however many they are. */
 function fanOut(pile: MapPin[]): MapPin[] {
@@ -42,11 +43,16 @@ export function spreadPins(pins: readonly MapPin[]): MapPin[] {
   return pins.map((pin) => movedById.get(pin.id) ?? pin);
 }
 
-/** Leaves room for the heads of pins that stand on the box's edge. */
-export function withMargin({ west, south, east, north }: Box): Box {
-  const across = (east - west) * VIEW_MARGIN;
-  const down = (north - south) * VIEW_MARGIN;
-  return { west: west - across, south: south - down, east: east + across, north: north + down };
+/** Pads a box so that pins on its edges are fully visible. */
+export function addMargin({ west, south, east, north }: Box): Box {
+  const width = east - west;
+  const height = north - south;
+  return {
+    west: west - width * MARGIN_RATIOS.side,
+    south: south - height * MARGIN_RATIOS.bottom,
+    east: east + width * MARGIN_RATIOS.side,
+    north: north + height * MARGIN_RATIOS.top,
+  };
 }
 
 /** A pin or cluster as the clustering of both maps gives it: GeoJSON, longitude first. */

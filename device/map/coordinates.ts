@@ -1,7 +1,7 @@
 import type { LatLng, Region } from "react-native-maps";
 
 import type { Box, Point } from "@/contract/geography";
-import { withMargin } from "@/services/mapLayout";
+import { addMargin } from "@/services/mapLayout";
 
 export interface CoordinateEvent {
   nativeEvent: { coordinate: LatLng };
@@ -16,7 +16,7 @@ export function pointOf({ latitude, longitude }: LatLng): Point {
 }
 
 export function regionShowing(focus: Box): Region {
-  const { west, south, east, north } = withMargin(focus);
+  const { west, south, east, north } = addMargin(focus);
   return {
     latitude: (south + north) / 2,
     longitude: (west + east) / 2,

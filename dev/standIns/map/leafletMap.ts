@@ -1,7 +1,7 @@
 import { control, latLngBounds, map as leafletMap, type Map as LeafletMap, svg } from "leaflet";
 
 import type { Box } from "@/contract/geography";
-import { withMargin } from "@/services/mapLayout";
+import { addMargin } from "@/services/mapLayout";
 
 import { drawOsaka } from "./drawing";
 
@@ -30,7 +30,7 @@ export function createMap(element: HTMLElement, still: boolean): LeafletMap {
 }
 
 export function fitInto(map: LeafletMap, focus: Box): void {
-  const { west, south, east, north } = withMargin(focus);
+  const { west, south, east, north } = addMargin(focus);
   map.fitBounds(latLngBounds([south, west], [north, east]), { animate: false });
 }
 
