@@ -2,14 +2,13 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Sortable from "react-native-sortables";
 
-import { AppText } from "@/components/ui/AppText";
+import { StopNumber } from "@/components/map/StopNumber";
 import { Badge } from "@/components/ui/Badge";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
-import { GAP, RADIUS, TOUCH_TARGET } from "@/constants/spacing";
+import { GAP, TOUCH_TARGET } from "@/constants/spacing";
 import type { Stop } from "@/contract/plans";
-import { usePalette } from "@/hooks/usePalette";
 
 interface StopCardProps {
   stop: Stop;
@@ -18,7 +17,6 @@ interface StopCardProps {
 }
 
 export function StopCard({ stop, index, onPress }: StopCardProps): ReactNode {
-  const backgroundColor = usePalette().solid;
   return (
     <RowGroup>
       <Row
@@ -26,13 +24,7 @@ export function StopCard({ stop, index, onPress }: StopCardProps): ReactNode {
         detail={stop.memo}
         badge={stop.time && <Badge label={stop.time} />}
         onPress={onPress}
-        leading={
-          <View style={[styles.number, { backgroundColor }]}>
-            <AppText variant="label" ink="onSolid" bold maxFontSizeMultiplier={1.3}>
-              {index + 1}
-            </AppText>
-          </View>
-        }
+        leading={<StopNumber value={index + 1} />}
         trailing={
           <Sortable.Handle>
             <View testID={`drag-handle-${index}`} style={styles.handle}>
@@ -46,13 +38,6 @@ export function StopCard({ stop, index, onPress }: StopCardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  number: {
-    alignItems: "center",
-    justifyContent: "center",
-    width: 30,
-    height: 30,
-    borderRadius: RADIUS.capsule,
-  },
   handle: {
     alignItems: "flex-end",
     justifyContent: "center",

@@ -8,7 +8,7 @@ import { rankTerms } from "@/server/popularTerms/ranking";
 import { drawPlaceIllustrations } from "./illustrations";
 import { SAMPLE_LISTINGS } from "./listings";
 
-const HUE_STEP_DEGREES = 47;
+const HUE_STEP_DEGREES = 53;
 const REJECTION_REASON = "이 주소에서 가게를 찾지 못했어요. 건물 이름과 층을 적어 주세요.";
 
 /** In rank order. */

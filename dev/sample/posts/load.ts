@@ -1,13 +1,11 @@
 import { createComment } from "@/contract/comments";
 import type { Sent } from "@/contract/endpoint";
 import { HOUR_MS, inJapan, MINUTE_MS } from "@/contract/japanTime";
-import { uploadPhoto } from "@/contract/photos";
 import { createPost, selectAnswer, updatePost } from "@/contract/posts";
 import type { Stage } from "@/dev/sample/load";
-import type { Caller } from "@/dev/server/callers";
-import { injectPhoto } from "@/dev/server/photoUpload";
+import { uploadIllustration } from "@/dev/sample/photos";
 
-import { renderJpeg } from "./illustrations";
+import { drawScene } from "./illustrations";
 import { SAMPLE_JOBS } from "./jobs";
 import { SAMPLE_MEETUPS } from "./meetups";
 import { SAMPLE_QUESTIONS } from "./questions";
@@ -17,11 +15,6 @@ import type { SampleMeetup, SamplePost, SampleSale } from "./types";
 const LAST_ROUND_AGE_MS = 90 * MINUTE_MS;
 const ROUND_INTERVAL_MS = 7 * HOUR_MS;
 const COMMENT_INTERVAL_MS = 8 * MINUTE_MS;
-
-async function uploadIllustration(uploader: Caller, illustration: string): Promise<string> {
-  const response = await injectPhoto(uploader, await renderJpeg(illustration));
-  return uploadPhoto.reply.parse(response.json()).url;
-}
 
 /** Creates the post with its comments and returns its id. */
 async function createThread(
@@ -50,7 +43,9 @@ async function createSale(
   { illustration, isSold, ...sale }: SampleSale,
 ): Promise<void> {
   const seller = stage.members[sale.author];
-  const photo_urls = illustration ? [await uploadIllustration(seller, illustration)] : [];
+  const photo_urls = illustration
+    ? [await uploadIllustration(seller, drawScene(illustration))]
+    : [];
   const id = await createThread(stage, { ...sale, board: "trade", photo_urls });
   if (isSold) await seller.call(updatePost, { params: { id }, body: { trade_status: "sold" } });
 }
