@@ -8,6 +8,7 @@ import { useOpenedPushStore } from "./openedPushes";
 import type { FaultListener, Persistence } from "./persisted";
 import { usePlannerStore } from "./planner";
 import { useReadingStore } from "./reading";
+import { useRecentSearchStore } from "./recentSearches";
 import { useStudyStore } from "./study";
 
 const PERSISTED_STORES: Persistence[] = [
@@ -16,6 +17,7 @@ const PERSISTED_STORES: Persistence[] = [
   useCollectionDayStore,
   useOpenedPushStore,
   useReadingStore,
+  useRecentSearchStore,
   useStudyStore,
   useFeedStore,
   useHomeAddressStore,
