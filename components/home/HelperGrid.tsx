@@ -15,14 +15,18 @@ const HELPERS: (Tile & { label: string; href: Href })[] = [
   { label: "사이즈", icon: "ruler", hue: "purple", href: "/sizes" },
   { label: "추천 코스", icon: "route", hue: "blue", href: "/itineraries" },
   { label: "축제", icon: "festival", hue: "pink", href: "/festivals" },
+  { label: "정착 준비", icon: "checklist", hue: "indigo", href: "/my/checklists" },
+  { label: "내 일정", icon: "calendar", hue: "orange", href: "/my/planner" },
 ];
 
 export function HelperGrid(): ReactNode {
   const router = useRouter();
+  // `withAnchor` puts the My screen under a helper that opens in the My tab.
+  const openHelper = (href: Href): void => router.navigate(href, { withAnchor: true });
   return (
     <Surface style={styles.grid}>
       {HELPERS.map(({ label, icon, hue, href }) => (
-        <Touchable key={label} onPress={() => router.navigate(href)} style={styles.cell}>
+        <Touchable key={label} onPress={() => openHelper(href)} style={styles.cell}>
           <IconTile icon={icon} hue={hue} />
           <AppText variant="caption" centered>
             {label}

@@ -1,0 +1,100 @@
+import { mkdtemp, rm, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+
+import { createThrowawayDatabase } from "@/dev/server/database";
+import { readContactsFile } from "@/server/config/contactsFile";
+import { startReleaseServer } from "@/test-utils/release";
+import { startSmtpListener } from "@/test-utils/smtp";
+import {
+  FRANKFURTER_RESPONSE,
+  OPEN_METEO_RESPONSE,
+  startMockUpstream,
+} from "@/test-utils/upstream";
+
+let directory;
+beforeAll(async () => {
+  directory = await mkdtemp(path.join(tmpdir(), "maido-config-"));
+});
+afterAll(() => rm(directory, { recursive: true }));
+
+async function writeContactsFile(overrides) {
+  const filePath = path.join(directory, "contacts.json");
+  await writeFile(filePath, JSON.stringify(overrides));
+  return filePath;
+}
+
+describe("readContactsFile", () => {
+  test.each([
+    [{ id: "police", number: "112" }, "[0].id"],
+    [{ id: "fire_ambulance", number: "911" }, "[0].id"],
+    [{ id: "embassy", number: "03-0000-0000" }, "[0].id"],
+    [{ id: "nurse_line", number: "#7119" }, "[0].number"],
+    [{ id: "consulate", number: "06-0000-0000", hour: "24시간" }, '"hour"'],
+  ])("rejects %j and names %s", async (override, expectedField) => {
+    const filePath = await writeContactsFile([override]);
+    await expect(readContactsFile(filePath)).rejects.toThrow(expectedField);
+  });
+
+  test("names the setting when the file is missing", async () => {
+    const filePath = path.join(directory, "missing.json");
+    await expect(readContactsFile(filePath)).rejects.toThrow("EMERGENCY_CONTACTS_FILE");
+  });
+});
+
+describe("the release server", () => {
+  let database, smtp, rateUpstream, weatherUpstream, server;
+
+  beforeAll(async () => {
+    database = await createThrowawayDatabase();
+    smtp = await startSmtpListener();
+    rateUpstream = await startMockUpstream(FRANKFURTER_RESPONSE);
+    weatherUpstream = await startMockUpstream(OPEN_METEO_RESPONSE);
+    server = await startReleaseServer({
+      DATABASE_URL: database.url,
+      SMTP_URL: smtp.url,
+      RATE_URL: rateUpstream.baseUrl,
+      WEATHER_URL: weatherUpstream.baseUrl,
+      SUPPORT_EMAIL: "help@example.com",
+      EMERGENCY_CONTACTS_FILE: await writeContactsFile([
+        { id: "consulate", number: "06-0000-0000" },
+      ]),
+    });
+  });
+
+  afterAll(async () => {
+    await server?.stop();
+    await Promise.all([
+      smtp.close(),
+      rateUpstream.close(),
+      weatherUpstream.close(),
+      database.drop(),
+    ]);
+  });
+
+  const getJson = async (url) => (await server.request("GET", url)).json();
+
+  test("serves /rate from RATE_URL", async () => {
+    expect(await getJson("/rate?base=JPY&quote=KRW")).toEqual({
+      rate: 9.29,
+      fetched_at: expect.any(String),
+    });
+  });
+
+  test("serves /weather from WEATHER_URL", async () => {
+    expect(await getJson("/weather")).toMatchObject({ temp_c: 16.4, condition: "구름 조금" });
+  });
+
+  test("serves SUPPORT_EMAIL in /config", async () => {
+    expect((await getJson("/config")).support_email).toBe("help@example.com");
+  });
+
+  test("serves EMERGENCY_CONTACTS_FILE over the bundled contacts in /config", async () => {
+    const { emergency_contacts } = await getJson("/config");
+    expect(emergency_contacts.slice(0, 3)).toMatchObject([
+      { label: "화재 · 구급", number: "119" },
+      { label: "경찰", number: "110" },
+      { label: "주오사카 총영사관", number: "06-0000-0000" },
+    ]);
+  });
+});

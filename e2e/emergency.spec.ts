@@ -1,0 +1,92 @@
+import { getDialerLink } from "./support/dialer";
+import { expect, test } from "./support/fixtures";
+
+const ADDRESS = "大阪市浪速区日本橋3-1-1 201号室";
+const PRONUNCIATION = "오사카시 나니와쿠 닛폰바시 산초메";
+
+async function saveAddress(phone) {
+  await phone.field("일본어 주소").fill(ADDRESS);
+  await phone.field("읽는 법 (선택)").fill(PRONUNCIATION);
+  await phone.tap("저장");
+  await phone.button("주소 복사").waitFor();
+}
+
+test("the copy-number sheet copies the number when the device cannot call", async ({ openApp }) => {
+  const phone = await openApp("/emergency", { permissions: ["clipboard-read", "clipboard-write"] });
+  await phone.tap(/^영사콜센터/);
+  await phone.tap("전화를 걸 수 없는 기기");
+  await phone.tap("+82-2-3210-0404 번호 복사");
+  await expect(phone.text("번호를 복사했어요")).toBeVisible();
+  expect(await phone.page.evaluate(() => navigator.clipboard.readText())).toBe("+82-2-3210-0404");
+});
+
+test("a configured number replaces the bundled one, also after an offline restart", async ({
+  openApp,
+}) => {
+  const phone = await openApp("/emergency", { offline: true });
+  const json = {
+    emergency_contacts: [{ id: "consulate", number: "06-0000-0000" }],
+    support_email: null,
+  };
+  await phone.page.route("**/api/config", (route) => route.fulfill({ json }));
+  await phone.restart();
+  await phone.button(/06-0000-0000/).waitFor();
+
+  await phone.page.unroute("**/api/config");
+  await phone.restart();
+  await phone.tap(/^주오사카 총영사관/);
+  await expect(getDialerLink(phone)).toHaveAttribute("href", "tel:0600000000");
+});
+
+test("an offline guest shows a large Japanese card in three taps from Home", async ({
+  openApp,
+}) => {
+  const phone = await openApp("/", { offline: true });
+  await phone.tap("긴급 전화");
+  await phone.tap(/^보여 주는 카드/);
+  await phone.tap("구급차를 불러 주세요.");
+  await expect(phone.role("heading", "보여 주기")).toBeVisible();
+  await expect(phone.text("救急車")).toBeVisible();
+});
+
+test("an offline guest reads the 119 script in Hangul, with the data-only SIM notice", async ({
+  openApp,
+}) => {
+  const phone = await openApp("/", { offline: true });
+  await phone.tap("긴급 전화");
+  await phone.tap(/^119에 할 말/);
+  await expect(phone.text(/^카지데스/)).toBeVisible();
+  await expect(phone.text(/^데이터 전용 유심/)).toBeVisible();
+});
+
+test("an offline guest's address appears in the 119 script after a restart", async ({
+  openApp,
+}) => {
+  const phone = await openApp("/help/119", { offline: true });
+  await phone.tap(/^내 주소/);
+  await saveAddress(phone);
+  await phone.tap("뒤로");
+  await phone.page.waitForURL("**/help/119");
+  await phone.restart();
+  await expect(phone.text(ADDRESS)).toBeVisible();
+  await expect(phone.text(PRONUNCIATION)).toBeVisible();
+});
+
+test("deleting the address leaves an empty form", async ({ openApp }) => {
+  const phone = await openApp("/help/address", { offline: true });
+  await saveAddress(phone);
+  await phone.tap("주소 삭제");
+  await phone.confirm("삭제");
+  await expect(phone.field("일본어 주소")).toHaveValue("");
+});
+
+test("signing out erases the address", async ({ openApp, server }) => {
+  const phone = await openApp("/help/address", { as: await server.newMember() });
+  await saveAddress(phone);
+  await phone.page.goto("/my");
+  await phone.tap("로그아웃");
+  await phone.confirm("로그아웃");
+  await phone.button("로그인").waitFor();
+  await phone.page.goto("/help/address");
+  await expect(phone.field("일본어 주소")).toHaveValue("");
+});
