@@ -70,10 +70,17 @@ export function ConnectionProvider({ children }: PropsWithChildren): ReactNode {
   useEffect(
     () =>
       useAccountStore.subscribe(({ account }, before) => {
-        if (account?.id !== before.account?.id) void queries.resetQueries();
+        if (account?.id === before.account?.id) return;
+        for (const query of queries.getQueryCache().getAll()) query.reset();
       }),
     [queries],
   );
+
+  // Refetching waits for the render, which disables member-only queries after a sign-out.
+  const accountId = useAccountStore((state) => state.account?.id);
+  useEffect(() => {
+    void queries.refetchQueries({ type: "active" }, { cancelRefetch: false });
+  }, [queries, accountId]);
 
   return (
     <ConnectionContext value={connection}>
