@@ -8,25 +8,40 @@ import { Surface } from "@/components/ui/Surface";
 import { Touchable } from "@/components/ui/Touchable";
 import { GAP } from "@/constants/spacing";
 
-const HELPERS: (Tile & { label: string; href: Href })[] = [
+interface Helper extends Tile {
+  label: string;
+  href: Href;
+  /** For an `href` in another tab: puts that tab's first screen under it. */
+  withAnchor?: boolean;
+}
+
+const HELPERS: Helper[] = [
   { label: "긴급 전화", icon: "phone", hue: "red", href: "/emergency" },
   { label: "환율 계산", icon: "yen", hue: "green", href: "/exchange" },
   { label: "분리수거", icon: "recycle", hue: "teal", href: "/waste" },
   { label: "사이즈", icon: "ruler", hue: "purple", href: "/sizes" },
   { label: "추천 코스", icon: "route", hue: "blue", href: "/itineraries" },
   { label: "축제", icon: "festival", hue: "pink", href: "/festivals" },
-  { label: "정착 준비", icon: "checklist", hue: "indigo", href: "/my/checklists" },
-  { label: "내 일정", icon: "calendar", hue: "orange", href: "/my/planner" },
+  {
+    label: "정착 준비",
+    icon: "checklist",
+    hue: "indigo",
+    href: "/my/checklists",
+    withAnchor: true,
+  },
+  { label: "내 일정", icon: "calendar", hue: "orange", href: "/my/planner", withAnchor: true },
 ];
 
 export function HelperGrid(): ReactNode {
   const router = useRouter();
-  // `withAnchor` puts the My screen under a helper that opens in the My tab.
-  const openHelper = (href: Href): void => router.navigate(href, { withAnchor: true });
   return (
     <Surface style={styles.grid}>
-      {HELPERS.map(({ label, icon, hue, href }) => (
-        <Touchable key={label} onPress={() => openHelper(href)} style={styles.cell}>
+      {HELPERS.map(({ label, icon, hue, href, withAnchor }) => (
+        <Touchable
+          key={label}
+          onPress={() => router.navigate(href, { withAnchor })}
+          style={styles.cell}
+        >
           <IconTile icon={icon} hue={hue} />
           <AppText variant="caption" centered>
             {label}
