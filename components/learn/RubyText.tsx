@@ -3,11 +3,11 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { rubyOf } from "@/services/japanese/ruby";
-import { type Cell, phrasesOf } from "@/services/study/lineBreaks";
+import { splitSegments, type TextUnit } from "@/services/study/lineBreaks";
 import { useReadingStore } from "@/stores/reading";
 
-/** The system font size grows text up to this, so that a long run of kanji still fits a line. */
-const LARGEST_SIZE = 40;
+/** Caps system font scaling, so that a long kanji run still fits one line. */
+const MAX_SCALED_SIZE = 40;
 
 interface RubyTextProps {
   ja: string;
@@ -16,7 +16,7 @@ interface RubyTextProps {
   size?: number;
   bold?: boolean;
   centered?: boolean;
-  /** Withholds the reading, whatever the setting. */
+  /** Hides `reading` regardless of the furigana setting. */
   concealed?: boolean;
 }
 
@@ -30,42 +30,42 @@ export function RubyText({
   concealed,
 }: RubyTextProps): ReactNode {
   const hasRuby = useReadingStore((state) => state.furigana) && ja !== reading;
-  const phrases = useMemo(() => phrasesOf(rubyOf(ja, reading)), [ja, reading]);
+  const segments = useMemo(() => splitSegments(rubyOf(ja, reading)), [ja, reading]);
   const rubySize = Math.max(11, Math.round(size * 0.38));
-  const rubyLook = { fontSize: rubySize, lineHeight: rubySize + 2, marginHorizontal: -size / 4 };
-  const rubyRoom = hasRuby && { paddingTop: rubyLook.lineHeight };
-  const look = { fontSize: size, lineHeight: Math.round(size * 1.3) };
-  const type = { japanese: true, maxFontSizeMultiplier: Math.max(1, LARGEST_SIZE / size) };
+  const rubyStyle = { fontSize: rubySize, lineHeight: rubySize + 2, marginHorizontal: -size / 4 };
+  const rubyPadding = hasRuby && { paddingTop: rubyStyle.lineHeight };
+  const textStyle = { fontSize: size, lineHeight: Math.round(size * 1.3) };
+  const textProps = { japanese: true, maxFontSizeMultiplier: Math.max(1, MAX_SCALED_SIZE / size) };
 
-  function drawCell({ text, ruby, tail }: Cell, index: number): ReactNode {
+  function renderUnit({ text, ruby, suffix }: TextUnit, index: number): ReactNode {
     if (!ruby || !hasRuby || concealed) {
       return (
-        <AppText key={index} {...type} bold={bold} style={[look, rubyRoom]}>
-          {text + tail}
+        <AppText key={index} {...textProps} bold={bold} style={[textStyle, rubyPadding]}>
+          {text + suffix}
         </AppText>
       );
     }
     return (
-      <View key={index} style={styles.cell}>
+      <View key={index} style={styles.unit}>
         <View style={styles.stack}>
-          <AppText {...type} aria-hidden ink="muted" style={rubyLook}>
+          <AppText {...textProps} aria-hidden ink="muted" style={rubyStyle}>
             {ruby}
           </AppText>
-          <AppText {...type} bold={bold} style={look}>
+          <AppText {...textProps} bold={bold} style={textStyle}>
             {text}
           </AppText>
         </View>
-        {!!tail && drawCell({ text: tail, tail: "" }, index)}
+        {!!suffix && renderUnit({ text: suffix, suffix: "" }, index)}
       </View>
     );
   }
 
-  const line = [styles.cell, styles.wrap, centered && styles.centered];
+  const lineStyle = [styles.unit, styles.wrap, centered && styles.centered];
   return (
-    <View accessible role="group" aria-label={ja} accessibilityLanguage="ja" style={line}>
-      {phrases.map((cells, index) => (
-        <View key={index} style={line}>
-          {cells.map(drawCell)}
+    <View accessible role="group" aria-label={ja} accessibilityLanguage="ja" style={lineStyle}>
+      {segments.map((units, index) => (
+        <View key={index} style={lineStyle}>
+          {units.map(renderUnit)}
         </View>
       ))}
     </View>
@@ -73,7 +73,7 @@ export function RubyText({
 }
 
 const styles = StyleSheet.create({
-  cell: { flexDirection: "row", alignItems: "flex-end" },
+  unit: { flexDirection: "row", alignItems: "flex-end" },
   wrap: { flexWrap: "wrap", maxWidth: "100%" },
   centered: { justifyContent: "center" },
   stack: { alignItems: "center" },

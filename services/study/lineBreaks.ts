@@ -1,43 +1,49 @@
 import type { RubyRun } from "@/services/japanese/ruby";
 
-/** What no line breaks within: a run of kanji or one other character, and the marks that follow. */
-export interface Cell extends RubyRun {
-  tail: string;
+/** An unbreakable unit: a kanji run or one other character. */
+export interface TextUnit extends RubyRun {
+  /** Trailing characters that must not start a line. */
+  suffix: string;
 }
 
-const NEVER_STARTS_A_LINE = /[、。，．・？！?!…」』）)ー〜ぁぃぅぇぉっゃゅょァィゥェォッャュョ]/;
-const ENDS_A_CLAUSE = /[、。？！]/;
-const HIRAGANA = /^[ぁ-ゖ]/;
-const POLITE_PREFIX = /^[おご]$/;
-const AUXILIARY = /^(くださ|いただ|ありま|ござい|もらえ|いいで)/;
+const NO_LINE_START = /[、。，．・？！?!…」』）)ー〜ぁぃぅぇぉっゃゅょァィゥェォッャュョ]/;
+/** Punctuation, を, or は after a noun in kanji or katakana. */
+const SEGMENT_END = /([、。？！を]|[^ぁ-ゖ、。]は)$/;
+/** Hiragana other than the polite prefixes お and ご. */
+const HIRAGANA_END = /(?![おご])[ぁ-ゖ]$/;
+const WORD_START = /^[おご]?[^ぁ-ゖ、。？！]/;
+const AUXILIARY_START = /^(くださ|いただ|ありま|ござい|もらえ|いいで)/;
 
-function cellsOf(runs: RubyRun[]): Cell[] {
-  const cells: Cell[] = [];
-  const pieces = runs.flatMap((run): RubyRun[] =>
+function splitUnits(runs: RubyRun[]): TextUnit[] {
+  const units: TextUnit[] = [];
+  const tokens = runs.flatMap((run): RubyRun[] =>
     run.ruby ? [run] : Array.from(run.text, (text) => ({ text })),
   );
-  for (const piece of pieces) {
-    const last = cells.at(-1);
-    if (last && !piece.ruby && NEVER_STARTS_A_LINE.test(piece.text)) last.tail += piece.text;
-    else cells.push({ ...piece, tail: "" });
+  for (const token of tokens) {
+    const previous = units.at(-1);
+    if (previous && !token.ruby && NO_LINE_START.test(token.text)) previous.suffix += token.text;
+    else units.push({ ...token, suffix: "" });
   }
-  return cells;
+  return units;
 }
 
-function startsPhrase(before: Cell, rest: Cell[]): boolean {
-  if (ENDS_A_CLAUSE.test(before.tail)) return true;
-  if (!HIRAGANA.test(before.text) || POLITE_PREFIX.test(before.text)) return false;
-  const text = rest.map((cell) => cell.text + cell.tail).join("");
-  return AUXILIARY.test(text) || /^[おご]?[^ぁ-ゖ、。？！]/.test(text);
+function joinUnits(units: TextUnit[]): string {
+  return units.map(({ text, suffix }) => text + suffix).join("");
 }
 
-/** Groups text into words with their particles and endings, between which a line breaks best. */
-export function phrasesOf(runs: RubyRun[]): Cell[][] {
-  const phrases: Cell[][] = [];
-  cellsOf(runs).forEach((cell, index, cells) => {
-    const before = cells[index - 1];
-    if (!before || startsPhrase(before, cells.slice(index))) phrases.push([]);
-    phrases.at(-1)?.push(cell);
+function isSegmentBoundary(before: string, after: string): boolean {
+  if (before === "" || SEGMENT_END.test(before)) return true;
+  return HIRAGANA_END.test(before) && (WORD_START.test(after) || AUXILIARY_START.test(after));
+}
+
+/** Splits `runs` into words with their particles and endings. Lines wrap between segments first. */
+export function splitSegments(runs: RubyRun[]): TextUnit[][] {
+  const segments: TextUnit[][] = [];
+  splitUnits(runs).forEach((unit, index, units) => {
+    const before = joinUnits(units.slice(0, index));
+    const after = joinUnits(units.slice(index));
+    if (isSegmentBoundary(before, after)) segments.push([]);
+    segments.at(-1)?.push(unit);
   });
-  return phrases;
+  return segments;
 }
