@@ -1,0 +1,29 @@
+import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
+import { fireEvent, screen, waitFor } from "expo-router/testing-library";
+
+import { renderApp } from "@/test-utils/renderApp";
+
+beforeEach(() => jest.clearAllMocks());
+
+/** Returns the mocked native player once the first question's clip has started. */
+async function startListeningQuiz() {
+  renderApp("/quiz?mode=listening");
+  await screen.findByRole("button", { name: "다시 듣기" });
+  await waitFor(() => expect(createAudioPlayer).toHaveBeenCalled());
+  return createAudioPlayer.mock.results[0].value;
+}
+
+test("clips play while the phone is muted", async () => {
+  await startListeningQuiz();
+  expect(setAudioModeAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ playsInSilentMode: true }),
+  );
+});
+
+test("each replay reloads the clip, so it plays from the start", async () => {
+  const player = await startListeningQuiz();
+  fireEvent.press(screen.getByRole("button", { name: "다시 듣기" }));
+  fireEvent.press(screen.getByRole("button", { name: "다시 듣기" }));
+  expect(player.replace).toHaveBeenCalledTimes(3);
+  expect(player.play).toHaveBeenCalledTimes(3);
+});

@@ -1,0 +1,85 @@
+import { getRanking, getStudyChanges, submitAttempts } from "@/contract/study";
+import { outcomeOf, serverForFile } from "@/test-utils/server";
+import { createAttempt, createAttempts, submitCorrectAttempts } from "@/test-utils/study";
+
+const NOW = "2027-01-13T12:00:00+09:00";
+const TODAY = { answered_at: NOW };
+
+const server = serverForFile();
+let member;
+
+beforeEach(async () => {
+  server.clock.set(NOW);
+  member = await server.newMember();
+});
+
+async function getScore() {
+  return (await member.call(getRanking)).me?.correct_count ?? 0;
+}
+
+test("7 correct answers, each repeated 3 times in 3 concurrent requests, score 7", async () => {
+  const round = [...createAttempts(7, TODAY), ...createAttempts(3, { ...TODAY, correct: false })];
+  const body = { attempts: [...round, ...round, ...round] };
+  await Promise.all([1, 2, 3].map(() => member.call(submitAttempts, { body })));
+  expect(await getScore()).toBe(7);
+});
+
+test("attempt ids are scoped to the member", async () => {
+  const body = { attempts: [createAttempt(TODAY)] };
+  await (await server.newMember()).call(submitAttempts, { body });
+  await member.call(submitAttempts, { body });
+  expect(await getScore()).toBe(1);
+});
+
+test.each([
+  ["2027-01-10T14:59:59.999Z", 0],
+  ["2027-01-10T15:00:00.000Z", 1],
+])("an attempt answered at %s adds %i to the week of January 11", async (answered_at, expected) => {
+  await submitCorrectAttempts(member, 1, { answered_at });
+  expect(await getScore()).toBe(expected);
+});
+
+test("the score resets at Monday 00:00 Japan time", async () => {
+  await submitCorrectAttempts(member, 3, TODAY);
+  server.clock.set("2027-01-17T23:59:00+09:00");
+  expect(await getScore()).toBe(3);
+  server.clock.set("2027-01-18T00:00:00+09:00");
+  expect(await getScore()).toBe(0);
+});
+
+test("an attempt dated in the future counts as now", async () => {
+  const { days } = await submitCorrectAttempts(member, 1, { answered_at: "2030-01-01T00:00:00Z" });
+  expect(Object.keys(days)).toEqual(["2027-01-13"]);
+  expect(await getScore()).toBe(1);
+});
+
+test("guest attempts count as study but are not ranked", async () => {
+  const { days } = await submitCorrectAttempts(member, 2, { ...TODAY, as_guest: true });
+  expect(days).toEqual({ "2027-01-13": { questions: 2, correct: 2 } });
+  expect(await getScore()).toBe(0);
+});
+
+test("attempts past the 2,000th of a day are not ranked", async () => {
+  for (const count of [1000, 995, 10, 10]) await submitCorrectAttempts(member, count, TODAY);
+  expect(await getScore()).toBe(2000);
+});
+
+test("GET /study returns only what changed after `since`", async () => {
+  const { revision: since } = await submitCorrectAttempts(member, 1, { word_id: 1 });
+  await submitCorrectAttempts(member, 1, { word_id: 2 });
+  const { words } = await member.call(getStudyChanges, { query: { since } });
+  expect(Object.keys(words)).toEqual(["2"]);
+});
+
+test.each([{ word_id: 0 }, { word_id: 201 }, { mode: "writing" }, { answered_at: "today" }])(
+  "an attempt with %j is rejected with status 400",
+  async (overrides) => {
+    await expect(submitCorrectAttempts(member, 1, overrides)).rejects.toMatchObject({
+      status: 400,
+    });
+  },
+);
+
+test("a guest can't submit attempts", async () => {
+  expect(await outcomeOf(submitCorrectAttempts(server.guest, 1))).toBe("sign_in_required");
+});

@@ -1,0 +1,91 @@
+import { getRanking } from "@/contract/study";
+import { serverForFile } from "@/test-utils/server";
+import { submitCorrectAttempts } from "@/test-utils/study";
+
+const NOW = "2027-01-13T12:00:00+09:00";
+const TODAY = { answered_at: NOW };
+
+const server = serverForFile();
+
+beforeEach(async () => {
+  server.clock.set(NOW);
+  await server.pool.query("truncate weekly_scores, score_histogram");
+});
+
+async function createRankedMember(score, attempt = TODAY) {
+  const member = await server.newMember();
+  await submitCorrectAttempts(member, score, attempt);
+  return member;
+}
+
+/** Inserts `memberCount` members whose scores cycle from 1 to `maxScore`, all reached before `NOW`. */
+async function insertScores(memberCount, maxScore) {
+  await server.pool.query(
+    `with inserted as (
+       insert into users (id, email, nickname, nickname_key, created_at)
+       select id, id, id, id, '2027-01-01' from (select gen_random_uuid() as id from generate_series(1, $1)) ids
+       returning id)
+     insert into weekly_scores (user_id, week_start, correct_count, reached_at)
+     select id, '2027-01-11', 1 + row_number() over () % $2, '2027-01-12' from inserted`,
+    [memberCount, maxScore],
+  );
+}
+
+async function listNicknames() {
+  return (await server.guest.call(getRanking)).items.map(({ nickname }) => nickname);
+}
+
+test("a guest gets ranks, nicknames and counts, highest first", async () => {
+  const second = await createRankedMember(2);
+  const first = await createRankedMember(5);
+  expect(await server.guest.call(getRanking)).toEqual({
+    items: [
+      { rank: 1, nickname: first.nickname, correct_count: 5 },
+      { rank: 2, nickname: second.nickname, correct_count: 2 },
+    ],
+    me: null,
+  });
+});
+
+test("a tie goes to the count that reached the server first, regardless of answered_at", async () => {
+  const first = await createRankedMember(3);
+  const backdated = await createRankedMember(3, { answered_at: "2027-01-11T01:00:00+09:00" });
+  expect(await listNicknames()).toEqual([first.nickname, backdated.nickname]);
+});
+
+test("a later wrong answer doesn't change the tie order", async () => {
+  const first = await createRankedMember(3);
+  const second = await createRankedMember(3);
+  await submitCorrectAttempts(first, 1, { ...TODAY, correct: false });
+  expect(await listNicknames()).toEqual([first.nickname, second.nickname]);
+});
+
+test("a member outside the top 50 is ranked after earlier ties", async () => {
+  await insertScores(120, 60);
+  const member = await createRankedMember(10);
+  const { items, me } = await member.call(getRanking);
+  expect(items).toHaveLength(50);
+  expect(me).toEqual({ rank: 103, nickname: member.nickname, correct_count: 10 });
+});
+
+test("own rank stays exact after concurrent score updates", async () => {
+  await insertScores(60, 60);
+  const member = await createRankedMember(1);
+  const others = await Promise.all([1, 2, 3, 4].map((score) => createRankedMember(score)));
+  await Promise.all([...others, ...others].map((other) => submitCorrectAttempts(other, 1, TODAY)));
+  expect((await member.call(getRanking)).me.rank).toBe(65);
+});
+
+test("own rank improves when a higher-ranked member is purged", async () => {
+  await insertScores(60, 60);
+  const purged = await createRankedMember(5);
+  const member = await createRankedMember(1);
+  await server.pool.query("delete from users where id = $1", [purged.id]);
+  expect((await member.call(getRanking)).me.rank).toBe(61);
+});
+
+test("own rank is exact among 50,000 ranked members", async () => {
+  await insertScores(50_000, 500);
+  const member = await createRankedMember(2);
+  expect((await member.call(getRanking)).me.rank).toBe(49_901);
+});

@@ -1,0 +1,54 @@
+import { SENTENCES } from "@/content/learning/sentences";
+import { hangulOf } from "@/services/japanese/hangul";
+import { rubyOf } from "@/services/japanese/ruby";
+
+import { expect, test } from "./support/fixtures";
+import { recordPlayedClips } from "./support/quiz";
+
+const [SENTENCE] = SENTENCES;
+const SITUATION_PATH = `/learn/conversation/${SENTENCE.situation}`;
+
+test("a situation's sentence plays at normal and slow speed", async ({ openApp }) => {
+  const phone = await openApp("/learn", { offline: true });
+  const playedClips = await recordPlayedClips(phone);
+  await phone.tap(/상황별 회화/);
+  await phone.tap(/병원·약국/);
+
+  await phone.tap(`듣기: ${SENTENCE.ko}`);
+  await expect.poll(() => playedClips[0]).toEqual({ name: "sentence_001", rate: 1 });
+  await phone.tap(`천천히 듣기: ${SENTENCE.ko}`);
+  await expect.poll(() => playedClips[1]).toEqual({ name: "sentence_001", rate: 0.7 });
+});
+
+test("a sentence opens full screen for a clerk", async ({ openApp }) => {
+  const phone = await openApp(SITUATION_PATH);
+  await phone.tap(`크게 보여 주기: ${SENTENCE.ko}`);
+  await expect(phone.role("heading", "보여 주기")).toBeVisible();
+  await expect(phone.role("group", SENTENCE.ja)).toBeVisible();
+});
+
+const READING_AIDS = [
+  { label: "후리가나", text: rubyOf(SENTENCE.ja, SENTENCE.reading).find((run) => run.ruby).ruby },
+  { label: "한글 발음", text: hangulOf(SENTENCE.spoken) },
+];
+
+for (const { label, text } of READING_AIDS) {
+  test(`the ${label} switch hides its text, also after a restart`, async ({ openApp }) => {
+    const phone = await openApp(SITUATION_PATH);
+    await expect(phone.text(text).first()).toBeVisible();
+    await phone.tap("읽기 도움");
+    await phone.role("switch", label).click();
+    await expect(phone.text(text)).toHaveCount(0);
+
+    await phone.restart();
+    await expect(phone.text(SENTENCE.ko)).toBeVisible();
+    await expect(phone.text(text)).toHaveCount(0);
+  });
+}
+
+test("an invalid link parameter shows the not-found screen", async ({ openApp }) => {
+  for (const path of ["/learn/conversation/space", "/quiz?mode=writing", "/show/word_999"]) {
+    const phone = await openApp(path);
+    await expect(phone.text("없는 화면이에요")).toBeVisible();
+  }
+});

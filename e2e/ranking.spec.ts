@@ -1,0 +1,28 @@
+import { submitCorrectAttempts } from "@/test-utils/study";
+
+import { expect, test } from "./support/fixtures";
+import { answerQuestion } from "./support/quiz";
+
+test("offline attempts reach the ranking after reconnecting", async ({ openApp, server }) => {
+  await submitCorrectAttempts(await server.newMember(), 5);
+  const member = await server.newMember({ nickname: "워홀새내기" });
+  const phone = await openApp("/learn", { as: member, offline: true });
+  await phone.tap(/읽기 퀴즈/);
+  for (const correct of [true, false, true]) await answerQuestion(phone, { correct });
+  await phone.tap("닫기");
+  await phone.tap(/주간 랭킹/);
+  await expect(phone.text(/연결되면 랭킹에 반영돼요/)).toBeVisible();
+
+  await phone.goOnline();
+  await expect(phone.role("group", "2위, 워홀새내기, 2개 정답")).toBeVisible();
+  await expect(phone.text("내 순위 2위")).toBeVisible();
+  await expect(phone.text(/연결되면 랭킹에 반영돼요/)).toHaveCount(0);
+});
+
+test("a guest sees the ranking and an invitation to sign in", async ({ openApp, server }) => {
+  await submitCorrectAttempts(await server.newMember({ nickname: "난바주민" }), 5);
+  const phone = await openApp("/learn/ranking");
+  await expect(phone.role("group", "1위, 난바주민, 5개 정답")).toBeVisible();
+  await phone.tap("로그인하고 참여하기");
+  await expect(phone.field("이메일")).toBeVisible();
+});
