@@ -1,5 +1,5 @@
 import { expect, test } from "./support/fixtures";
-import { createPlan, expectStopOrder } from "./support/planner";
+import { createPlan, dragStop, expectStopOrder } from "./support/planner";
 
 const STOPS = ["오사카성", "우메다", "도톤보리"];
 let phone;
@@ -10,12 +10,7 @@ test.beforeEach(async ({ openApp }) => {
 });
 
 test("a dragged stop keeps its new position after a restart", async () => {
-  const { page } = phone;
-  const target = await page.getByTestId("drag-handle-2").boundingBox();
-  await page.getByTestId("drag-handle-0").hover();
-  await page.mouse.down();
-  await page.mouse.move(target.x + target.width / 2, target.y + target.height, { steps: 30 });
-  await page.mouse.up();
+  await dragStop(phone, 0, 2);
   await expectStopOrder(phone, ["우메다", "도톤보리", "오사카성"]);
 
   await phone.restart();

@@ -1,3 +1,7 @@
+import { NAMBA_STATION } from "@/contract/geography";
+import { createPlace } from "@/contract/places";
+import { listPlans } from "@/contract/plans";
+
 import { expect, test } from "./support/fixtures";
 import { addStop, createPlan } from "./support/planner";
 
@@ -29,6 +33,23 @@ test("a tick made offline reaches a second phone after reconnecting", async ({
 
   const second = await openApp("/my/checklists", { as: member });
   await expect(second.role("checkbox", /^전입신고/)).toBeChecked();
+});
+
+test("a place added from its detail syncs with its coordinates", async ({ openApp, server }) => {
+  const member = await server.newMember();
+  const body = {
+    name: "서울치과",
+    category: "hospital",
+    address: "大阪市中央区難波3-1",
+    ...NAMBA_STATION,
+  };
+  const place = await member.call(createPlace, { body });
+  const phone = await openApp(`/place/${place.id}`, { as: member });
+  await phone.tap("내 일정에 담기");
+  await phone.tap("저장");
+  await expect
+    .poll(() => member.call(listPlans))
+    .toMatchObject({ items: [{ plan: { stops: [{ name: "서울치과", ...NAMBA_STATION }] } }] });
 });
 
 test("conflicting edits on two phones keep both plans", async ({ openApp, server }) => {

@@ -30,16 +30,19 @@ test("plans that exceed the body limit together are sent in batches", async () =
 });
 
 test.each([
-  ["invalid", [...createFullStops("a"), { name: "51st stop" }]],
-  ["invalid", [{ name: "난바", memo: "가".repeat(PLAN_LIMITS.memo + 1) }]],
-  ["too_large", createFullStops("👨‍👩‍👧")],
-])("a plan refused as %s does not block the next plan", async (reason, stops) => {
-  device.addPlan("refused", stops);
-  device.addPlan("accepted");
-  await device.sync();
-  expect(getRefusals()).toEqual([reason]);
-  expect(await getAccountTitles()).toEqual(["accepted"]);
-});
+  ["51 stops", "invalid", [...createFullStops("a"), { name: "51st stop" }]],
+  ["a 501-character memo", "invalid", [{ name: "난바", memo: "가".repeat(PLAN_LIMITS.memo + 1) }]],
+  ["over 256 KB of text", "too_large", createFullStops("👨‍👩‍👧")],
+])(
+  "a plan with %s is refused as %s without blocking the next",
+  async (_description, reason, stops) => {
+    device.addPlan("refused", stops);
+    device.addPlan("accepted");
+    await device.sync();
+    expect(getRefusals()).toEqual([reason]);
+    expect(await getAccountTitles()).toEqual(["accepted"]);
+  },
+);
 
 test("a refusal is announced once, however often it is retried", async () => {
   device.addPlan("");

@@ -36,19 +36,19 @@ export function PlanningSection(): ReactNode {
               ? joinDetails(formatDate(nextPlan.date), nextPlan.title)
               : "하루 일정을 짜 보세요"
           }
-          leading={<IconTile icon="calendar" hue="orange" />}
+          leading={<IconTile icon="calendar" hue="orange" size={30} />}
           onPress={() => router.navigate("/my/planner")}
         />
         <Row
           title="정착 체크리스트"
           detail={formatProgress(CHECKLISTS[listId]) ?? "전입신고부터 은행 계좌까지"}
-          leading={<IconTile icon="checklist" hue="indigo" />}
+          leading={<IconTile icon="checklist" hue="indigo" size={30} />}
           onPress={() => router.navigate("/my/checklists")}
         />
         <Row
           title={CHECKLISTS.leaving.title}
           detail={formatProgress(CHECKLISTS.leaving) ?? "떠나기 전에 정리할 일"}
-          leading={<IconTile icon="work" hue="teal" />}
+          leading={<IconTile icon="work" hue="teal" size={30} />}
           onPress={() => router.navigate("/my/leaving")}
         />
       </RowGroup>

@@ -1,14 +1,15 @@
 import { type ReactNode, useState } from "react";
+import { AccessibilityInfo } from "react-native";
 import type Animated from "react-native-reanimated";
 import type { AnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
 
-import { GAP } from "@/constants/spacing";
+import { GAP, TOUCH_TARGET } from "@/constants/spacing";
 import type { Stop } from "@/contract/plans";
 import { useDirections } from "@/hooks/useDirections";
 import type { SavedPlan } from "@/hooks/usePlans";
 import { getStopPoint } from "@/services/plans";
-import { ask, showMenu, showToast } from "@/stores/dialogs";
+import { ask, showMenu } from "@/stores/dialogs";
 import { deleteStop, moveStop } from "@/stores/planner";
 
 import { StopCard } from "./StopCard";
@@ -27,7 +28,7 @@ export function StopList({ plan, scrollViewRef }: StopListProps): ReactNode {
 
   function moveAndAnnounceStop(stop: Stop, toIndex: number): void {
     moveStop(plan.id, stop.id, toIndex);
-    showToast(`${toIndex + 1}번째로 옮겼어요`);
+    AccessibilityInfo.announceForAccessibility(`${toIndex + 1}번째로 옮겼어요`);
   }
 
   function confirmAndDeleteStop(stop: Stop): void {
@@ -78,6 +79,8 @@ export function StopList({ plan, scrollViewRef }: StopListProps): ReactNode {
         }}
         customHandle
         dragActivationDelay={0}
+        // The default of 5 points cancels a drag that starts moving within its first frame.
+        dragActivationFailOffset={TOUCH_TARGET}
         activeItemScale={1.03}
         overDrag="vertical"
         rowGap={GAP.sm}

@@ -17,6 +17,19 @@ export async function addStop(phone: Phone, name: string) {
   await phone.tap("저장");
 }
 
+export async function dragStop({ page }: Phone, fromIndex: number, toIndex: number) {
+  const getHandle = (index: number) => page.getByTestId(`drag-handle-${index}`);
+  await getHandle(fromIndex).hover();
+  const source = await getHandle(fromIndex).boundingBox();
+  const target = await getHandle(toIndex).boundingBox();
+  await page.mouse.down();
+  // The stop scales up once the drag is active.
+  await expect.poll(() => getHandle(fromIndex).boundingBox()).not.toEqual(source);
+  const targetY = toIndex > fromIndex ? target.y + target.height : target.y;
+  await page.mouse.move(target.x + target.width / 2, targetY, { steps: 30 });
+  await page.mouse.up();
+}
+
 /** Asserts that the open plan numbers its stops in the order of `stopNames`. */
 export async function expectStopOrder(phone: Phone, stopNames: string[]) {
   for (const [index, name] of stopNames.entries())

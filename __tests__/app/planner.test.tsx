@@ -1,0 +1,41 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, screen } from "expo-router/testing-library";
+
+import { setTick, useTickStore } from "@/stores/checklists";
+import { createPlan, usePlannerStore } from "@/stores/planner";
+import { renderApp } from "@/test-utils/renderApp";
+
+jest.mock("expo-crypto", () => jest.requireActual("@/test-utils/nodeCrypto"));
+// expo-router's testing library mocks Reanimated, and the mock lacks what the sortable list uses.
+jest.dontMock("react-native-reanimated");
+
+test("a stop's menu reorders the sortable list", async () => {
+  await usePlannerStore.load(jest.fn());
+  const planId = createPlan({ title: "나들이", date: "2027-01-09" }, [
+    { name: "난바" },
+    { name: "우메다" },
+  ]);
+  renderApp(`/plan/${planId}`);
+
+  fireEvent.press(await screen.findByText("우메다"));
+  fireEvent.press(await screen.findByText("위로 옮기기"));
+
+  expect(await screen.findByRole("button", { name: "우메다" })).toHaveTextContent("1우메다");
+});
+
+test("with storage reads delayed 2 s, no step can be tapped before the ticks have loaded", async () => {
+  await useTickStore.load(jest.fn());
+  setTick("moving-in", true);
+  AsyncStorage.getItem.mockImplementation(async (key) => {
+    await new Promise((resolve) => setTimeout(resolve, 2000));
+    const [[, value]] = await AsyncStorage.multiGet([key]);
+    return value;
+  });
+  renderApp("/my/checklists");
+
+  await act(() => jest.advanceTimersByTimeAsync(1900));
+  expect(screen.queryAllByRole("checkbox")).toEqual([]);
+
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  expect(await screen.findByRole("checkbox", { name: "전입신고" })).toBeChecked();
+});
