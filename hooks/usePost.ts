@@ -1,8 +1,7 @@
-import { type InfiniteData, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
+import { useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 
-import type { Page } from "@/contract/paging";
 import { getPost, type Post, type PostSummary } from "@/contract/posts";
-import { keyOf } from "@/services/api/cache";
+import { findCachedItem } from "@/services/api/cachedItems";
 import { POST_LIST_QUERIES } from "@/services/api/communityQueries";
 
 import { useApiQuery } from "./useApiQuery";
@@ -12,14 +11,7 @@ export function usePost(id: string): UseQueryResult<Post> {
   const queryClient = useQueryClient();
 
   function findCachedPost(): Post | undefined {
-    const summary = POST_LIST_QUERIES.flatMap((list) =>
-      queryClient.getQueriesData<InfiniteData<Page<PostSummary>> | Page<PostSummary>>({
-        queryKey: keyOf(list),
-      }),
-    )
-      .flatMap(([, data]) => (data && "pages" in data ? data.pages : (data ?? [])))
-      .flatMap((page) => page.items)
-      .find((post) => post.id === id);
+    const summary = findCachedItem<PostSummary>(queryClient, POST_LIST_QUERIES, id);
     return summary && { ...summary, body: "", hidden_reason: null };
   }
 
