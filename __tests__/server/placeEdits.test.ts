@@ -1,0 +1,123 @@
+import { listNotices } from "@/contract/notices";
+import {
+  deletePlace,
+  getPlace,
+  listMyPlaces,
+  setPlaceStatus,
+  updatePlace,
+} from "@/contract/places";
+import {
+  createVerifiedPlace,
+  fetchPlaceNames,
+  submitPlaceStatus,
+  UMEDA_STATION,
+} from "@/test-utils/places";
+import { outcomeOf, serverForFile } from "@/test-utils/server";
+
+const server = serverForFile();
+let owner;
+let place;
+let params;
+
+beforeEach(async () => {
+  owner = await server.newMember();
+  place = await createVerifiedPlace(server, { phone: "06-1111-2222" }, owner);
+  params = { id: place.id };
+});
+
+const editPlace = (body) => owner.call(updatePlace, { params, body });
+const setStatus = (status, fields = {}) =>
+  submitPlaceStatus(server, place.id, { status, ...fields });
+
+describe("editing", () => {
+  test.each([{ hours_text: "10:00–19:00" }, { korean_spoken: true }])(
+    "%j applies at once and changes no other field",
+    async (edit) => {
+      expect(await editPlace(edit)).toEqual({ ...place, ...edit, revision: 2 });
+    },
+  );
+
+  test.each([
+    { name: "새 이름" },
+    { category: "other" },
+    { phone: null },
+    { description: "새 소개" },
+    UMEDA_STATION,
+  ])("%j makes a verified place pending", async (edit) => {
+    expect(await editPlace(edit)).toMatchObject({ ...edit, status: "pending", verified_at: null });
+  });
+
+  test("resending the current values changes nothing", async () => {
+    expect(await editPlace(place)).toEqual(place);
+  });
+
+  test("an edit makes a rejected place pending and clears the reason", async () => {
+    await setStatus("rejected", { reason: "주소가 달라요" });
+    expect(await editPlace({ name: "새 이름" })).toMatchObject({
+      status: "pending",
+      status_reason: null,
+    });
+  });
+
+  test("a hidden place stays hidden", async () => {
+    await setStatus("hidden");
+    expect(await editPlace({ name: "새 이름" })).toMatchObject({ status: "hidden" });
+  });
+
+  test("search uses the edited text and category", async () => {
+    await editPlace({ name: "모퉁이", category: "salon" });
+    await setStatus("verified");
+    expect(await fetchPlaceNames(server.guest, { q: "모퉁이", category: "salon" })).toEqual([
+      "모퉁이",
+    ]);
+  });
+
+  test("only the owner may edit", async () => {
+    const moderator = await server.newMember({ moderator: true });
+    const request = moderator.call(updatePlace, { params, body: { name: "새 이름" } });
+    expect(await outcomeOf(request)).toBe("forbidden");
+  });
+});
+
+describe("deletion", () => {
+  test("a deleted place is not found", async () => {
+    await owner.call(deletePlace, { params });
+    expect(await outcomeOf(owner.call(getPlace, { params }))).toBe("not_found");
+  });
+
+  test("only the owner may delete", async () => {
+    const otherMember = await server.newMember();
+    expect(await outcomeOf(otherMember.call(deletePlace, { params }))).toBe("forbidden");
+  });
+});
+
+describe("status", () => {
+  test("only a moderator may set it", async () => {
+    const request = owner.call(setPlaceStatus, { params, body: { status: "verified" } });
+    expect(await outcomeOf(request)).toBe("forbidden");
+  });
+
+  test("a decision on an outdated revision is refused", async () => {
+    await editPlace({ name: "새 이름" });
+    expect(await outcomeOf(setStatus("verified", { revision: place.revision }))).toBe(
+      "wrong_state",
+    );
+  });
+
+  test("the owner's list has the status and reason", async () => {
+    await setStatus("rejected", { reason: "주소가 달라요" });
+    const { items } = await owner.call(listMyPlaces);
+    expect(items).toMatchObject([{ status: "rejected", status_reason: "주소가 달라요" }]);
+  });
+
+  test("the owner gets one notice per change of status", async () => {
+    for (const status of ["hidden", "hidden", "verified", "rejected"]) await setStatus(status);
+    const { items } = await owner.call(listNotices);
+    expect(items.map((notice) => notice.kind)).toEqual([
+      "place_rejected",
+      "place_restored",
+      "place_hidden",
+      "place_verified",
+    ]);
+  });
+});

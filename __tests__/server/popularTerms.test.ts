@@ -1,0 +1,91 @@
+import { DAY_MS } from "@/contract/japanTime";
+import { listPopularTerms, submitSearch } from "@/contract/popularTerms";
+import { searchLogs } from "@/server/popularTerms/tables";
+import { submitPendingPlace } from "@/test-utils/moderation";
+import { createVerifiedPlace, fetchPlaceNames, submitPlaceStatus } from "@/test-utils/places";
+import { serverForFile } from "@/test-utils/server";
+
+const server = serverForFile();
+const DISHES = "국밥 냉면 족발 보쌈 김밥 순대 잡채 갈비 곱창 파전 만두".split(" ");
+
+beforeAll(async () => {
+  await createVerifiedPlace(server, { name: "BBQ 한국마트", description: DISHES.join(", ") });
+  await submitPendingPlace(await server.newMember(), { name: "미확인 가게" });
+});
+beforeEach(() => server.db.delete(searchLogs));
+
+async function submitSearches(...terms) {
+  for (const term of terms) await server.guest.call(submitSearch, { body: { term } });
+}
+
+async function fetchRanking() {
+  const { items } = await server.guest.call(listPopularTerms);
+  return items.map((item) => item.term);
+}
+
+async function rankAndFetch() {
+  await server.runScheduled("rank_terms");
+  return fetchRanking();
+}
+
+test("terms are ranked by search count", async () => {
+  await submitSearches("국밥", "국밥", "냉면");
+  expect(await rankAndFetch()).toEqual(["국밥", "냉면"]);
+});
+
+test("a tie goes to the most recent search", async () => {
+  await submitSearches("국밥", "냉면");
+  expect(await rankAndFetch()).toEqual(["냉면", "국밥"]);
+});
+
+test("the ranking has at most 10 terms", async () => {
+  await submitSearches(...DISHES);
+  expect(await rankAndFetch()).toHaveLength(10);
+});
+
+test("spellings with one match key count as one term", async () => {
+  await submitSearches("한국마트", "한국 마트", "한국마트", "국밥", "국밥");
+  expect(await rankAndFetch()).toEqual(["한국마트", "국밥"]);
+});
+
+test("a term is shown trimmed and lowercased", async () => {
+  await submitSearches("  BBQ ");
+  expect(await rankAndFetch()).toEqual(["bbq"]);
+});
+
+test.each([
+  ["has one character", "국"],
+  ["is in no place", "카톡 abc123"],
+  ["is only in a pending place", "미확인"],
+  ["matches only word by word", "만두 국밥"],
+])("a term that %s is not logged", async (_, term) => {
+  await submitSearches(term);
+  expect(await server.db.select().from(searchLogs)).toEqual([]);
+});
+
+test("a search that is not submitted does not count", async () => {
+  await fetchPlaceNames(server.guest, { q: "국밥" });
+  expect(await rankAndFetch()).toEqual([]);
+});
+
+test("the ranking changes only when the job runs", async () => {
+  await submitSearches("국밥");
+  await rankAndFetch();
+  await submitSearches("냉면");
+  expect(await fetchRanking()).toEqual(["국밥"]);
+});
+
+test("a search stops counting after 24 hours", async () => {
+  await submitSearches("국밥");
+  server.clock.advance(DAY_MS / 2);
+  await submitSearches("냉면");
+  server.clock.advance(DAY_MS / 2);
+  expect(await rankAndFetch()).toEqual(["냉면"]);
+});
+
+test("a term leaves the ranking when its only place is hidden", async () => {
+  const place = await createVerifiedPlace(server, { name: "온돌식당" });
+  await submitSearches("온돌식당");
+  await submitPlaceStatus(server, place.id, { status: "hidden" });
+  expect(await rankAndFetch()).toEqual([]);
+});

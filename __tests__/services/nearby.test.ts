@@ -1,0 +1,114 @@
+import fc from "fast-check";
+
+import { boxAround, NAMBA_STATION } from "@/contract/geography";
+import { BOX_PAGE_SIZE } from "@/contract/places";
+import { places } from "@/server/places/tables";
+import { createApi } from "@/services/api/client";
+import { findNearby } from "@/services/nearby";
+import { formatCoarseBbox } from "@/services/placesInBox";
+import { createVerifiedPlace, offsetNorth, UMEDA_STATION } from "@/test-utils/places";
+import { serverForFile } from "@/test-utils/server";
+
+const server = serverForFile();
+const SEED = 20270108;
+const SEOUL = { lat: 37.5665, lng: 126.978 };
+let api;
+let storedPlaces;
+
+function generatePointsAround(centre, spreadDegrees) {
+  const offset = fc
+    .noBias(fc.integer({ min: -1e6, max: 1e6 }))
+    .map((value) => (value / 1e6) * spreadDegrees);
+  return fc
+    .tuple(offset, offset)
+    .map(([north, east]) => ({ lat: centre.lat + north, lng: centre.lng + east }));
+}
+
+/** Independent of the implementation under test. */
+function computeHaversine(from, to) {
+  const toRadians = (degrees) => (degrees * Math.PI) / 180;
+  const haversine =
+    Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(toRadians(from.lat)) *
+      Math.cos(toRadians(to.lat)) *
+      Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
+  return 2 * 6_371_000 * Math.atan2(Math.sqrt(haversine), Math.sqrt(1 - haversine));
+}
+
+function scanPlaces(centre, radiusMetres) {
+  return storedPlaces
+    .map((place) => ({ ...place, distance: computeHaversine(centre, place) }))
+    .filter((place) => place.status === "verified" && place.distance <= radiusMetres)
+    .sort((left, right) => left.distance - right.distance);
+}
+
+const getIds = (items) => items.map((item) => item.id);
+
+beforeAll(async () => {
+  const baseUrl = await server.app.listen({ host: "127.0.0.1", port: 0 });
+  api = createApi({ baseUrl, getToken: () => null, onUnauthorized: jest.fn() });
+});
+
+beforeAll(async () => {
+  const points = [
+    ...fc.sample(generatePointsAround(UMEDA_STATION, 0.003), { seed: SEED, numRuns: 2500 }),
+    ...fc.sample(generatePointsAround(UMEDA_STATION, 0.05), { seed: SEED + 1, numRuns: 1500 }),
+  ];
+  const rows = points.map((point, index) => ({
+    ...point,
+    name: `장소 ${index}`,
+    category: index % 3 === 0 ? "salon" : "other",
+    address: "大阪市",
+    status: index % 10 === 0 ? "pending" : "verified",
+    created_at: server.clock.now(),
+  }));
+  storedPlaces = await server.db.insert(places).values(rows).returning();
+});
+
+test.each([
+  ["more places than one page", 0.005, BOX_PAGE_SIZE],
+  ["any density", 0.05, 0],
+])("Nearby equals a haversine scan with %s in range", (_, spreadDegrees, minCount) =>
+  fc.assert(
+    fc.asyncProperty(generatePointsAround(UMEDA_STATION, spreadDegrees), async (position) => {
+      const { items } = await findNearby(api, position, {});
+      expect(getIds(items)).toEqual(getIds(scanPlaces(position, 1500)));
+      expect(items.length).toBeGreaterThan(minCount);
+    }),
+    { seed: SEED, numRuns: 20 },
+  ),
+);
+
+test("filters apply to Nearby", async () => {
+  const { items } = await findNearby(api, NAMBA_STATION, { category: "salon" });
+  const expected = scanPlaces(NAMBA_STATION, 1500).filter((place) => place.category === "salon");
+  expect(getIds(items)).toEqual(getIds(expected));
+});
+
+test("a place at exactly 1,500 m is in range and one at 1,501 m is not", async () => {
+  const position = { lat: 34.45, lng: 135.4 };
+  const inRange = await createVerifiedPlace(server, offsetNorth(position, 1500));
+  await createVerifiedPlace(server, offsetNorth(position, 1501));
+  expect(getIds((await findNearby(api, position, {})).items)).toEqual([inRange.id]);
+});
+
+test.each([
+  ["disabled", "disabled"],
+  ["unavailable", "unavailable"],
+  [SEOUL, "none_in_range"],
+])("fix %j falls back to the 10 places nearest Namba Station", async (fix, expectedReason) => {
+  const { items, fallbackReason } = await findNearby(api, fix, {});
+  expect(fallbackReason).toBe(expectedReason);
+  expect(getIds(items)).toEqual(getIds(scanPlaces(NAMBA_STATION, Infinity).slice(0, 10)));
+});
+
+test("all positions in one grid cell send the same bbox", () => {
+  const cellCentre = { lat: 34.67, lng: 135.5 };
+  const expected = formatCoarseBbox(boxAround(cellCentre, 1500));
+  fc.assert(
+    fc.property(generatePointsAround(cellCentre, 0.0049), (position) => {
+      expect(formatCoarseBbox(boxAround(position, 1500))).toBe(expected);
+    }),
+    { seed: SEED },
+  );
+});
