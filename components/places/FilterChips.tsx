@@ -17,7 +17,7 @@ export function FilterChips({ filters, onChange }: FilterChipsProps): ReactNode 
     <ChipBar>
       <Chip
         label="한국어"
-        icon={isKoreanOnly ? "check" : "translate"}
+        icon={isKoreanOnly ? "check" : undefined}
         selected={isKoreanOnly}
         onPress={() => onChange({ ...filters, korean_spoken: isKoreanOnly ? undefined : "true" })}
       />
