@@ -53,7 +53,6 @@ export function PlaceDetail({ place, onReport }: PlaceDetailProps): ReactNode {
           tone={PLACE_STATUS_BADGES[place.status].tone}
           message={formatStatusMessage(place)}
         />
-        <PhotoStrip urls={place.photo_urls} />
         <Inline gap={GAP.sm}>
           <Button
             icon="directions"
@@ -71,6 +70,7 @@ export function PlaceDetail({ place, onReport }: PlaceDetailProps): ReactNode {
             />
           )}
         </Inline>
+        <PhotoStrip urls={place.photo_urls} />
       </PlaceHeader>
       <PlaceInfo place={place} />
       {!!place.description && (

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
-import { FieldError, Footnote } from "@/components/ui/Footnote";
+import { Banner } from "@/components/ui/Banner";
+import { Footnote } from "@/components/ui/Footnote";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
@@ -51,12 +52,12 @@ export function PlaceFormScreen({
     <Screen
       title={title}
       actions={
-        hasDraft && <IconButton icon="retry" label="입력한 내용 지우기" onPress={discardDraft} />
+        hasDraft && <IconButton icon="trash" label="입력한 내용 지우기" onPress={discardDraft} />
       }
       footer={
         <>
           {/* The invalid field may be scrolled out of view. */}
-          {hasErrors && <FieldError message="빨간색으로 표시된 항목을 확인해 주세요" />}
+          {hasErrors && <Banner tone="danger" message="빠졌거나 잘못된 항목이 있어요" />}
           <SubmitButton form={form} label={submitLabel} onPress={onSubmit} />
         </>
       }
