@@ -4,21 +4,22 @@ import { keyPattern } from "@/contract/matching";
 import { CATEGORY_NAMES, PLACE_CATEGORIES } from "@/contract/places";
 import type { Database } from "@/server/database/connection";
 import { gramsOfKey } from "@/server/search/grams";
-import { createTextSearch } from "@/server/search/textSearch";
+import { createTextSearch, type SearchEntry } from "@/server/search/textSearch";
 
 import { type PlaceRecord, places, placeSearchEntries as entries } from "./tables";
 import { IS_LISTED } from "./visibility";
 
 export const placeSearch = createTextSearch(entries, places.seq, PLACE_CATEGORIES);
 
+type IndexedFields = Pick<PlaceRecord, "seq" | "category" | "name" | "address" | "description">;
+
+export function buildPlaceSearchEntry(place: IndexedFields): SearchEntry {
+  const fields = [place.name, place.address, place.description, CATEGORY_NAMES[place.category]];
+  return placeSearch.buildEntry(place.seq, place.category, fields);
+}
+
 export function indexPlace(tx: Database, place: PlaceRecord): Promise<void> {
-  const { seq, category, name, address, description } = place;
-  return placeSearch.index(tx, seq, category, [
-    name,
-    address,
-    description,
-    CATEGORY_NAMES[category],
-  ]);
+  return placeSearch.upsertEntry(tx, buildPlaceSearchEntry(place));
 }
 
 /** Whether one field of a verified place contains the match key `key`. Equivalents do not count. */

@@ -25,9 +25,16 @@ interface Search<Shelf> {
   limit?: number;
 }
 
+export interface SearchEntry {
+  seq: number;
+  folded: string;
+  grams: SQL;
+}
+
 export interface TextSearch<Shelf> {
-  /** Call it in the transaction that writes the row's text or shelf. */
-  index(db: Database, seq: number, shelf: Shelf, fields: string[]): Promise<void>;
+  buildEntry(seq: number, shelf: Shelf, fields: string[]): SearchEntry;
+  /** Call it in the transaction that writes the row that `entry` was built from. */
+  upsertEntry(db: Database, entry: SearchEntry): Promise<void>;
   forget(db: Database, seq: number): Promise<void>;
   /** A condition that picks the newest page of matching rows. The caller orders them. */
   finds(search: Search<Shelf>): SQL;
@@ -61,14 +68,18 @@ export function createTextSearch<Shelf extends string>(
   const numberOf = (shelf?: Shelf): number => (shelf ? shelves.indexOf(shelf) + 1 : 0);
 
   return {
-    async index(db, rowSeq, shelf, fields) {
+    buildEntry(rowSeq, shelf, fields) {
       const folded = foldText(...fields);
       const bucket = literal(Math.floor(rowSeq / BUCKET_SIZE));
       const grams = sql`${sql.param(gramsOfText(folded))}::int[]
         || array[${bucketGram(bucket, numberOf())}, ${bucketGram(bucket, numberOf(shelf))}]`;
+      return { seq: rowSeq, folded, grams };
+    },
+
+    async upsertEntry(db, entry) {
       await db
         .insert(entries)
-        .values({ seq: rowSeq, folded, grams })
+        .values(entry)
         .onConflictDoUpdate({
           target: entries.seq,
           set: { folded: sql`excluded.folded`, grams: sql`excluded.grams` },
