@@ -8,9 +8,9 @@ import { confirm, type MenuChoice, showMenu } from "@/stores/dialogs";
 
 import { useAccount } from "./useAccount";
 import { useApiMutation } from "./useApiMutation";
-import type { ReportAndBlock } from "./useReportAndBlock";
 import { useDeletePost } from "./useDeletePost";
 import { useGoBack } from "./useGoBack";
+import type { ReportAndBlock } from "./useReportAndBlock";
 
 interface PostMenus {
   openPostMenu(post: Post): void;

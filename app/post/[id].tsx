@@ -12,11 +12,11 @@ import { PendingState } from "@/components/ui/States";
 import { BOARD_LABELS } from "@/constants/boards";
 import type { Comment } from "@/contract/comments";
 import { useAccount } from "@/hooks/useAccount";
-import { useReportAndBlock } from "@/hooks/useReportAndBlock";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useMemberGate } from "@/hooks/useMemberGate";
 import { usePost } from "@/hooks/usePost";
 import { usePostMenus } from "@/hooks/usePostMenus";
+import { useReportAndBlock } from "@/hooks/useReportAndBlock";
 import { codeOf } from "@/services/api/failure";
 import { getCommentLabel } from "@/services/postFormat";
 
