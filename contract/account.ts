@@ -78,3 +78,10 @@ export const updateAccount = endpoint({
   }),
   reply: accountSchema,
 });
+
+export const deleteAccount = endpoint({
+  method: "DELETE",
+  url: "/me",
+  summary: "Delete my account and, with `delete_content`, my posts and comments",
+  query: z.object({ delete_content: z.stringbool().default(false) }),
+});

@@ -10,6 +10,7 @@ export const REFUSALS = {
   sign_in_required: [401, "Sign in first."],
   forbidden: [403, "You may not do this."],
   suspended: [403, "A suspended member cannot publish or report."],
+  email_on_hold: [403, "The address belongs to a suspended account that is not yet purged."],
   blocked: [403, "The author takes no comments from you."],
   not_found: [404, "Not found."],
   id_taken: [409, "Something else has this id."],

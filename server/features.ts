@@ -4,11 +4,13 @@ import { blockRoutes } from "./blocks/routes";
 import { commentRoutes } from "./comments/routes";
 import { registerConfigRoutes } from "./config/routes";
 import type { Feature } from "./context";
+import { registerDeletionRoutes } from "./deletion/routes";
 import { registerFeedRoutes } from "./feeds/routes";
 import { healthRoutes } from "./health/routes";
 import { registerKeywordRoutes } from "./keywords/routes";
 import { registerModerationRoutes } from "./moderation/routes";
 import { registerNoticeRoutes } from "./notices/routes";
+import { registerPageRoutes } from "./pages/routes";
 import { registerPhotoRoutes } from "./photos/routes";
 import { registerPlaceRoutes } from "./places/routes";
 import { registerPlanRoutes } from "./plans/routes";
@@ -41,4 +43,6 @@ export const FEATURES: Feature[] = [
   registerPlanRoutes,
   registerTickRoutes,
   scheduleReceiptCleanup,
+  registerDeletionRoutes,
+  registerPageRoutes,
 ];

@@ -10,6 +10,10 @@ import { Refusal } from "@/server/http/refusal";
 import { signInCodes } from "./tables";
 
 const MAX_TRIES = 5;
+const MAIL_SUBJECTS = { signIn: "마이도 인증 코드", deletion: "마이도 계정 삭제 인증 코드" };
+
+/** A code is valid only for the purpose that its mail names. */
+type CodePurpose = keyof typeof MAIL_SUBJECTS;
 
 /**
  * Mails a code and returns the id of its request. The id salts the code's hash and is itself stored
@@ -17,6 +21,7 @@ const MAX_TRIES = 5;
  */
 export async function mailCode(
   { db, clock, mailer, limits }: Context,
+  purpose: CodePurpose,
   email: string,
   network: string,
 ): Promise<string> {
@@ -27,18 +32,19 @@ export async function mailCode(
   const requestId = randomUUID();
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, "0");
   await db.insert(signInCodes).values({
-    request_hash: digest(requestId),
+    request_hash: digest(purpose, requestId),
     code_hash: digest(requestId, code),
     email,
     expires_at: new Date(clock.now().getTime() + CODE_MINUTES * MINUTE_MS),
   });
 
+  const subject = MAIL_SUBJECTS[purpose];
   const text = [
-    `마이도 인증 코드: ${code}`,
+    `${subject}: ${code}`,
     `${CODE_MINUTES}분 안에 입력해 주세요. 이 코드는 누구에게도 알려 주지 마세요.`,
     "요청한 적이 없다면 이 메일은 무시해도 괜찮아요.",
   ].join("\n\n");
-  await mailer.send({ to: email, subject: "마이도 인증 코드", text }).catch((cause: unknown) => {
+  await mailer.send({ to: email, subject, text }).catch((cause: unknown) => {
     throw new Refusal("mail_unavailable", { cause });
   });
   return requestId;
@@ -47,10 +53,11 @@ export async function mailCode(
 /** Uses the code up and returns the address that it was mailed to. */
 export async function redeemCode(
   { db, clock }: Context,
+  purpose: CodePurpose,
   requestId: string,
   code: string,
 ): Promise<string> {
-  const isRequest = eq(signInCodes.request_hash, digest(requestId));
+  const isRequest = eq(signInCodes.request_hash, digest(purpose, requestId));
   // The try is counted before the code is compared, so that concurrent guesses share five tries.
   const [request] = await db
     .update(signInCodes)

@@ -8,8 +8,9 @@ import {
   updateAccount,
 } from "@/contract/account";
 import type { Context } from "@/server/context";
-import { onlyRow, violates } from "@/server/database/results";
+import { violates } from "@/server/database/results";
 import { Refusal } from "@/server/http/refusal";
+import { getClientNetwork } from "@/server/limits/network";
 
 import { deleteExpiredCodes, mailCode, redeemCode } from "./codes";
 import { deleteIdleSessions, openSession } from "./sessions";
@@ -20,11 +21,11 @@ export function accountRoutes(context: Context): void {
   const { route, db, clock, jobs } = context;
 
   route(requestCode, async ({ body, request }) => ({
-    request_id: await mailCode(context, body.email, request.ip),
+    request_id: await mailCode(context, "signIn", body.email, getClientNetwork(request.ip)),
   }));
 
   route(startSession, async ({ body }) => {
-    const email = await redeemCode(context, body.request_id, body.code);
+    const email = await redeemCode(context, "signIn", body.request_id, body.code);
     const user = await findOrCreateUser(db, email, clock.now());
     return { token: await openSession(db, user.id, clock.now()), user };
   });
@@ -38,14 +39,17 @@ export function accountRoutes(context: Context): void {
   route(updateAccount, async ({ member, body: { nickname, profile_type } }) => {
     if (nickname === undefined && profile_type === undefined) return member;
     const naming = nickname && { ...nicknameColumns(nickname), nickname_chosen: true };
-    return db
+    const [user] = await db
       .update(users)
       .set({ ...naming, profile_type })
       .where(eq(users.id, member.id))
       .returning()
-      .then(onlyRow, (error: unknown) => {
+      .catch((error: unknown) => {
         throw violates(error, UNIQUE_NICKNAME) ? new Refusal("nickname_taken") : error;
       });
+    // A concurrent request deleted the account.
+    if (!user) throw new Refusal("sign_in_required");
+    return user;
   });
 
   jobs.schedule("sweep_sign_ins", "*/10 * * * *", async () => {

@@ -1,8 +1,9 @@
-import { and, eq, isNull, type SQL } from "drizzle-orm";
+import { and, eq, isNotNull, isNull, type SQL } from "drizzle-orm";
 import { randomInt } from "node:crypto";
 
 import { matchKey } from "@/contract/matching";
 import type { Database } from "@/server/database/connection";
+import { Refusal } from "@/server/http/refusal";
 
 import { type User, users } from "./tables";
 
@@ -16,9 +17,17 @@ export function nicknameColumns(nickname: string): Pick<User, "nickname" | "nick
   return { nickname, nickname_key: matchKey(nickname) };
 }
 
+export async function findUserByEmail(db: Database, email: string): Promise<User | undefined> {
+  const [user] = await db.select().from(users).where(hasEmail(email));
+  return user;
+}
+
+/** Throws email_on_hold while the tombstone of a suspended account retains `email`. */
 export async function findOrCreateUser(db: Database, email: string, now: Date): Promise<User> {
-  const [known] = await db.select().from(users).where(hasEmail(email));
-  if (known) return known;
+  const existingUser = await findUserByEmail(db, email);
+  if (existingUser) return existingUser;
+  const isOnHold = and(eq(users.email, email), isNotNull(users.suspended_at));
+  if (await db.$count(users, isOnHold)) throw new Refusal("email_on_hold");
 
   const nickname = `${NICKNAME_STEMS[randomInt(NICKNAME_STEMS.length)]}${randomInt(1e5, 1e6)}`;
   const [created] = await db

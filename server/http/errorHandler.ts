@@ -1,5 +1,7 @@
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 
+import { hasSqlState } from "@/server/database/results";
+
 import { Refusal } from "./refusal";
 
 function toRefusal(error: FastifyError | Refusal): Refusal {
@@ -13,8 +15,17 @@ function toRefusal(error: FastifyError | Refusal): Refusal {
     ]);
     return new Refusal("invalid_input", { fields: Object.fromEntries(entries.reverse()) });
   }
+  // A concurrent request deleted the referenced row, such as the account or the session.
+  if (hasSqlState(error, "foreignKeyViolation")) return new Refusal("not_found");
   if (error.statusCode === 413) return new Refusal("body_too_large");
   return new Refusal((error.statusCode ?? 500) < 500 ? "invalid_input" : "internal");
+}
+
+/** Converts `error` to the refusal to respond with, and logs it if its status is 5xx. */
+export function reportError(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
+  const refusal = toRefusal(error);
+  if (refusal.status >= 500) request.log.error({ err: error }, "request failed");
+  return refusal;
 }
 
 export function sendError(
@@ -22,8 +33,7 @@ export function sendError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { status, code, message, fields } = toRefusal(error);
-  if (status >= 500) request.log.error({ err: error }, "request failed");
+  const { status, code, message, fields } = reportError(error, request);
   reply.status(status).send({ code, message, fields });
 }
 

@@ -2,6 +2,7 @@ import { matchKey } from "@/contract/matching";
 import { listPopularTerms, RANKING_INTERVAL_MINUTES, submitSearch } from "@/contract/popularTerms";
 import { countCharacters, dropInvisible } from "@/contract/text";
 import type { Context } from "@/server/context";
+import { getClientNetwork } from "@/server/limits/network";
 import { isTermInListedPlace } from "@/server/places/search";
 
 import { rankTerms } from "./ranking";
@@ -19,7 +20,7 @@ export function registerPopularTermRoutes({ route, db, clock, jobs, limits }: Co
   });
 
   route(submitSearch, async ({ body, request }) => {
-    await limits.spend("searchesFromNetwork", request.ip);
+    await limits.spend("searchesFromNetwork", getClientNetwork(request.ip));
     const key = matchKey(body.term);
     // Logging only text that is already public keeps private text and adverts out of the ranking.
     if (countCharacters(key) < MIN_TERM_LENGTH || !(await isTermInListedPlace(db, key))) return;

@@ -1,0 +1,103 @@
+import { and, eq, inArray, ne, or } from "drizzle-orm";
+
+import type { ContentStatus } from "@/contract/posts";
+import { signInCodes, type User, users } from "@/server/accounts/tables";
+import { setCommentStatus } from "@/server/comments/status";
+import { comments } from "@/server/comments/tables";
+import type { Context } from "@/server/context";
+import type { Database } from "@/server/database/connection";
+import { onlyRow } from "@/server/database/results";
+import { runWithLockRetry } from "@/server/database/retry";
+import { photos } from "@/server/photos/tables";
+import { places } from "@/server/places/tables";
+import { posts } from "@/server/posts/tables";
+import { erasePost } from "@/server/posts/writing";
+import { reports } from "@/server/reports/tables";
+
+interface Deletion {
+  userId: string;
+  /** Whether visible posts and comments are erased too, instead of only losing their author. */
+  deleteContent: boolean;
+}
+
+/** Locks each post in which a concurrent comment or report could read `userId` and reference it. */
+async function lockThreads(tx: Database, userId: string): Promise<void> {
+  const ownPostIds = tx.select({ id: posts.id }).from(posts).where(eq(posts.author_id, userId));
+  const commentedPostIds = tx
+    .select({ id: comments.post_id })
+    .from(comments)
+    .where(or(eq(comments.author_id, userId), eq(comments.addressee_id, userId)));
+  await tx
+    .select({ id: posts.id })
+    .from(posts)
+    .where(inArray(posts.id, ownPostIds.union(commentedPostIds)))
+    .orderBy(posts.id)
+    .for("no key update");
+}
+
+async function eraseContent(
+  tx: Database,
+  userId: string,
+  statuses: ContentStatus[],
+): Promise<void> {
+  const ownComments = await tx
+    .select({ id: comments.id })
+    .from(comments)
+    .where(and(eq(comments.author_id, userId), inArray(comments.status, statuses)));
+  for (const { id } of ownComments) await setCommentStatus(tx, id, "deleted");
+
+  const ownPosts = await tx
+    .select()
+    .from(posts)
+    .where(and(eq(posts.author_id, userId), inArray(posts.status, statuses)));
+  for (const post of ownPosts) await erasePost(tx, post);
+}
+
+async function deleteUnverifiedPlaces(tx: Database, userId: string): Promise<void> {
+  const isOwned = eq(places.owner_id, userId);
+  // The lock stops a concurrent edit from making a verified place pending after the delete.
+  await tx.select({ id: places.id }).from(places).where(isOwned).for("no key update");
+  await tx.delete(places).where(and(isOwned, ne(places.status, "verified")));
+}
+
+/**
+ * Moves the photos and reports of `user` to a tombstone: a nameless `users` row with a new id, which
+ * the purge job deletes. It retains `email` only for a suspended member, to block a new sign-up.
+ */
+async function moveToTombstone(tx: Database, user: User, now: Date): Promise<void> {
+  const { id } = await tx
+    .insert(users)
+    .values({
+      email: user.suspended_at ? user.email : "",
+      nickname: "",
+      nickname_key: "",
+      suspended_at: user.suspended_at,
+      deletion_requested_at: now,
+      created_at: now,
+    })
+    .returning({ id: users.id })
+    .then(onlyRow);
+  await tx.update(photos).set({ uploader_id: id }).where(eq(photos.uploader_id, user.id));
+  await tx.update(reports).set({ author_id: id }).where(eq(reports.author_id, user.id));
+  await tx.update(reports).set({ reporter_id: id }).where(eq(reports.reporter_id, user.id));
+}
+
+/**
+ * Deletes the `users` row of `userId`, if it still exists. Its foreign keys then delete the member's
+ * private data, clear their authorship, and reject any write of theirs that is still in flight.
+ */
+export function deleteUser(
+  { db, clock }: Context,
+  { userId, deleteContent }: Deletion,
+): Promise<void> {
+  return runWithLockRetry(db, async (tx) => {
+    const [user] = await tx.select().from(users).where(eq(users.id, userId)).for("update");
+    if (!user) return;
+    await lockThreads(tx, userId);
+    await eraseContent(tx, userId, deleteContent ? ["visible", "hidden"] : ["hidden"]);
+    await deleteUnverifiedPlaces(tx, userId);
+    await tx.delete(signInCodes).where(eq(signInCodes.email, user.email));
+    await moveToTombstone(tx, user, clock.now());
+    await tx.delete(users).where(eq(users.id, userId));
+  });
+}
