@@ -74,6 +74,7 @@ export default function MyTab(): ReactNode {
         </Section>
         {account && (
           <RowGroup>
+            <Row title="계정 삭제" onPress={() => router.navigate("/my/delete-account")} />
             <Row title="로그아웃" ink="danger" trailing={null} onPress={signOut} />
           </RowGroup>
         )}

@@ -1,0 +1,45 @@
+import { randomUUID } from "node:crypto";
+
+import { NAMBA_STATION } from "@/contract/geography";
+
+export function createPlanChanges() {
+  const stop = {
+    id: randomUUID(),
+    name: "도톤보리",
+    time: "10:00",
+    memo: "메모",
+    ...NAMBA_STATION,
+  };
+  const plan = { title: "난바 산책", date: "2030-04-01", stops: [stop] };
+  return {
+    changes: [{ id: randomUUID(), revision: 0, edit: { id: randomUUID(), count: 1 }, plan }],
+  };
+}
+
+export function createTickChanges() {
+  return {
+    changes: [{ item_id: "residence-card", done: true, edit: { id: randomUUID(), count: 1 } }],
+  };
+}
+
+export function createAttemptBatch(answeredAt: Date) {
+  const answered_at = answeredAt.toISOString();
+  return {
+    since: 0,
+    attempts: [
+      {
+        id: randomUUID(),
+        mode: "reading",
+        word_id: 1,
+        correct: true,
+        answered_at,
+        as_guest: false,
+      },
+    ],
+    summary: {
+      id: randomUUID(),
+      words: { 2: { miss_count: 1, correct_run: 0, last_missed_at: answered_at } },
+      days: { "2025-04-01": { questions: 2, correct: 1 } },
+    },
+  };
+}
