@@ -38,6 +38,8 @@ export function accountRoutes(context: Context): void {
 
   route(updateAccount, async ({ member, body: { nickname, profile_type } }) => {
     if (nickname === undefined && profile_type === undefined) return member;
+    // A nickname is public text, so changing it counts as publishing.
+    if (nickname && member.suspended_at) throw new Refusal("suspended");
     const naming = nickname && { ...nicknameColumns(nickname), nickname_chosen: true };
     const [user] = await db
       .update(users)

@@ -1,0 +1,104 @@
+import { readdir } from "node:fs/promises";
+import path from "node:path";
+
+import { requestCode } from "@/contract/account";
+import { blockMember } from "@/contract/blocks";
+import { DAY_MS } from "@/contract/japanTime";
+import { suspendMember } from "@/contract/moderation";
+import { setPlaceStatus } from "@/contract/places";
+import { changePlans } from "@/contract/plans";
+import { submitAttempts } from "@/contract/study";
+import { changeTicks } from "@/contract/ticks";
+import { users } from "@/server/accounts/tables";
+import { fetchPost, submitComment, submitSale } from "@/test-utils/community";
+import { findTablesContaining, submitDeletion } from "@/test-utils/deletion";
+import { submitPendingPlace, submitReport } from "@/test-utils/moderation";
+import { createSubscriber } from "@/test-utils/notices";
+import { listPhotoFiles, uploadTestPhoto } from "@/test-utils/photos";
+import {
+  createAttemptBatch,
+  createPlanChanges,
+  createTickChanges,
+} from "@/test-utils/routes/bodies";
+import { serverForFile } from "@/test-utils/server";
+
+const REPORT_REASON = "탈퇴할 회원의 신고";
+
+/** Creates a suspended `member` with data in every feature, and a `moderator` with one post. */
+async function createFixture(server) {
+  const member = await createSubscriber(server, "냉장고");
+  const moderator = await server.newMember({ moderator: true });
+  // The fourth photo remains a draft.
+  const photoUrls = await Promise.all(Array.from({ length: 4 }, () => uploadTestPhoto(member)));
+
+  const ownPost = await submitSale(member, { photo_urls: [photoUrls[0]] });
+  const otherPost = await submitSale(moderator, {
+    title: "냉장고",
+    photo_urls: [await uploadTestPhoto(moderator)],
+  });
+  const comment = await submitComment(member, otherPost, { secret: true });
+  await submitComment(moderator, otherPost, { parent_id: comment.id });
+  await submitPendingPlace(member, { photo_urls: [photoUrls[1]] });
+  const { id } = await submitPendingPlace(member, { photo_urls: [photoUrls[2]] });
+  await moderator.call(setPlaceStatus, { params: { id }, body: { status: "verified" } });
+  await submitReport(member, { target_type: "post", target_id: otherPost.id }, REPORT_REASON);
+  await submitReport(moderator, { target_type: "post", target_id: ownPost.id });
+  await member.call(changePlans, { body: createPlanChanges() });
+  await member.call(changeTicks, { body: createTickChanges() });
+  await member.call(submitAttempts, { body: createAttemptBatch(server.clock.now()) });
+  await member.call(requestCode, { body: { email: member.email } });
+  await server.jobs.runDue();
+  await member.call(blockMember, { params: { id: moderator.id } });
+  await moderator.call(blockMember, { params: { id: member.id } });
+  await moderator.call(suspendMember, { params: { id: member.id } });
+  return { member, moderator, photoUrls, otherPost };
+}
+
+describe.each([false, true])("30 days after a deletion with deleteContent=%s", (deleteContent) => {
+  const server = serverForFile();
+  let fixture, populatedTables;
+
+  beforeAll(async () => {
+    fixture = await createFixture(server);
+    populatedTables = await findTablesContaining(server, fixture.member.id);
+    await submitDeletion(fixture.member, { deleteContent });
+    server.clock.advance(30 * DAY_MS);
+    await server.runScheduled("purge_deleted_accounts");
+  });
+
+  test("the fixture had populated every table that references `users`", async () => {
+    const { rows } = await server.pool.query(
+      "select distinct conrelid::regclass::text as name from pg_constraint where confrelid = 'users'::regclass",
+    );
+    expect(populatedTables).toEqual(
+      expect.arrayContaining(["users", ...rows.map(({ name }) => name)]),
+    );
+  });
+
+  test.each(["id", "email", "nickname"])("no table contains the member's %s", async (field) => {
+    expect(await findTablesContaining(server, fixture.member[field])).toEqual([]);
+  });
+
+  test("the tombstone is deleted", async () => {
+    expect(await server.db.select({ id: users.id }).from(users)).toEqual([
+      { id: fixture.moderator.id },
+    ]);
+  });
+
+  test("no table contains the member's report", async () => {
+    expect(await findTablesContaining(server, REPORT_REASON)).toEqual([]);
+  });
+
+  test("no table references the member's photos", async () => {
+    for (const url of fixture.photoUrls) {
+      expect(await findTablesContaining(server, path.posix.basename(url))).toEqual([]);
+    }
+  });
+
+  test("the photo directory contains only the other member's two files", async () => {
+    const { photo_urls } = await fetchPost(server.guest, fixture.otherPost);
+    const otherFiles = await listPhotoFiles(server.photoDirectory, photo_urls[0]);
+    expect(otherFiles).toHaveLength(2);
+    expect(await readdir(server.photoDirectory)).toEqual(otherFiles);
+  });
+});

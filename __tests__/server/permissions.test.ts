@@ -1,0 +1,53 @@
+import { subscribe, unsubscribe } from "node:diagnostics_channel";
+
+import { updateAccount } from "@/contract/account";
+import { suspendMember } from "@/contract/moderation";
+import { ROUTE_CASES } from "@/test-utils/routes/cases";
+import { ROLES, sendRequest } from "@/test-utils/routes/routeCase";
+import { serverForFile } from "@/test-utils/server";
+
+const registeredRoutes = [];
+
+function recordRoutes({ fastify }) {
+  fastify.addHook("onRoute", ({ method, url }) => registeredRoutes.push(`${method} ${url}`));
+}
+
+beforeAll(() => subscribe("fastify.initialization", recordRoutes));
+afterAll(() => void unsubscribe("fastify.initialization", recordRoutes));
+const server = serverForFile();
+
+/** Sends the request on new resources, and returns "ok" or the error code. */
+async function getOutcome(role, { route, createRequest }) {
+  const owner = await server.newMember();
+  const moderator = await server.newMember({ moderator: true });
+  const request = await createRequest({ server, owner, moderator });
+  if (role === "suspended") await moderator.call(suspendMember, { params: { id: owner.id } });
+
+  const callers = { guest: server.guest, owner, suspended: owner, moderator };
+  const caller = role === "other" ? await server.newMember() : callers[role];
+  const response = await sendRequest(caller, route, request);
+  return response.statusCode < 300 ? "ok" : response.json().code;
+}
+
+test("the table lists every registered route", async () => {
+  await server.app.ready();
+  // Fastify derives HEAD from GET. Only the dev server has OPTIONS (for CORS) and /dev.
+  const releaseRoutes = registeredRoutes.filter(
+    (route) => !/^(HEAD|OPTIONS|\w+ \/dev\/)/.test(route),
+  );
+  expect(ROUTE_CASES.map(({ route }) => route).sort()).toEqual(releaseRoutes.sort());
+});
+
+test.each(ROUTE_CASES)("$route admits only the roles in the table", async (routeCase) => {
+  const outcomes = {};
+  for (const role of ROLES) outcomes[role] = await getOutcome(role, routeCase);
+  expect(outcomes).toEqual(routeCase.permissions);
+});
+
+test("a suspended member can change `profile_type`, which is private", async () => {
+  const member = await server.newMember();
+  const moderator = await server.newMember({ moderator: true });
+  await moderator.call(suspendMember, { params: { id: member.id } });
+  const body = { profile_type: "expat" };
+  expect(await member.call(updateAccount, { body })).toMatchObject(body);
+});

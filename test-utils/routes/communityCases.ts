@@ -1,0 +1,120 @@
+import { randomUUID } from "node:crypto";
+import path from "node:path";
+
+import { createPhotoForm } from "@/dev/server/photoUpload";
+import { submitComment, submitPost, submitSale } from "@/test-utils/community";
+import { createImage, uploadTestPhoto } from "@/test-utils/photos";
+
+import {
+  type Actors,
+  getIdParams,
+  MEMBERS,
+  OWNER,
+  PRIVATE,
+  PUBLIC,
+  PUBLISHERS,
+  PUBLISHING_OWNER,
+  type RouteCase,
+} from "./routeCase";
+
+const DRAFT_UPLOADER = { ...PRIVATE, guest: "not_found" } as const;
+const POST_TEXT = { title: "새 제목", body: "새 본문" };
+
+async function createPostRequest({ owner }: Actors) {
+  return { params: await getIdParams(submitPost(owner)) };
+}
+
+async function createCommentParams({ owner, moderator }: Actors) {
+  return getIdParams(submitComment(owner, await submitPost(moderator)));
+}
+
+async function createDraftPhotoRequest({ owner }: Actors) {
+  return { params: { id: path.posix.basename(await uploadTestPhoto(owner)) } };
+}
+
+async function createBlockRequest({ server }: Actors) {
+  return { params: await getIdParams(server.newMember()) };
+}
+
+export const COMMUNITY_CASES: RouteCase[] = [
+  ["GET /posts", PUBLIC, () => ({ query: { board: "qa", q: "제목", cursor: "99" } })],
+  ["GET /me/posts", MEMBERS, () => ({ query: { cursor: "99" } })],
+  ["GET /posts/:id", PUBLIC, createPostRequest],
+  [
+    "POST /posts",
+    PUBLISHERS,
+    () => ({
+      body: {
+        ...POST_TEXT,
+        id: randomUUID(),
+        board: "meetup",
+        meet_at: "2100-01-01T10:00:00Z",
+        meet_place: "난바",
+        photo_urls: [],
+      },
+    }),
+  ],
+  [
+    "PATCH /posts/:id",
+    PUBLISHING_OWNER,
+    async ({ owner }) => ({
+      params: await getIdParams(submitSale(owner)),
+      body: {
+        ...POST_TEXT,
+        board: "trade",
+        price_yen: 100,
+        trade_status: "sold",
+        photo_urls: [await uploadTestPhoto(owner)],
+      },
+    }),
+  ],
+  ["DELETE /posts/:id", OWNER, createPostRequest],
+  [
+    "PUT /posts/:id/answer",
+    PUBLISHING_OWNER,
+    async ({ owner, moderator }) => {
+      const params = await getIdParams(submitPost(owner));
+      return { params, body: { comment_id: (await submitComment(moderator, params)).id } };
+    },
+  ],
+
+  [
+    "GET /posts/:id/comments",
+    PUBLIC,
+    async (actors) => ({ ...(await createPostRequest(actors)), query: { cursor: "0" } }),
+  ],
+  [
+    "POST /posts/:id/comments",
+    PUBLISHERS,
+    async ({ owner }) => {
+      const params = await getIdParams(submitSale(owner));
+      const parent = await submitComment(owner, params);
+      return {
+        params,
+        body: { id: randomUUID(), body: "답글", secret: true, parent_id: parent.id },
+      };
+    },
+  ],
+  [
+    "PATCH /comments/:id",
+    PUBLISHING_OWNER,
+    async (actors) => ({ params: await createCommentParams(actors), body: { body: "새 댓글" } }),
+  ],
+  [
+    "DELETE /comments/:id",
+    OWNER,
+    async (actors) => ({ params: await createCommentParams(actors) }),
+  ],
+
+  [
+    "POST /photos",
+    PUBLISHERS,
+    async () => ({ body: createPhotoForm(await createImage().jpeg().toBuffer()) }),
+  ],
+  ["GET /photos/:id", DRAFT_UPLOADER, createDraftPhotoRequest],
+  ["GET /photos/:id/thumbnail", DRAFT_UPLOADER, createDraftPhotoRequest],
+
+  ["GET /blocks", MEMBERS, () => ({ query: { cursor: "99" } })],
+  ["PUT /blocks/:id", MEMBERS, createBlockRequest],
+  ["DELETE /blocks/:id", MEMBERS, createBlockRequest],
+];

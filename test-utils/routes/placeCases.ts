@@ -1,0 +1,83 @@
+import { randomUUID } from "node:crypto";
+
+import { NAMBA_STATION } from "@/contract/geography";
+import { addressPoints } from "@/server/addresses/tables";
+import { createTarget, submitPendingPlace } from "@/test-utils/moderation";
+
+import {
+  type Actors,
+  getIdParams,
+  MEMBERS,
+  MODERATORS,
+  OWNER,
+  PUBLIC,
+  PUBLISHERS,
+  PUBLISHING_OWNER,
+  type RouteCase,
+} from "./routeCase";
+
+const PLACE_FIELDS = {
+  name: "난바식당",
+  category: "restaurant",
+  address: "大阪市中央区難波3-2",
+  description: "설명",
+  phone: "06-1234-5678",
+  hours_text: "11:00~21:00",
+  korean_spoken: true,
+  photo_urls: [],
+  ...NAMBA_STATION,
+};
+
+async function createVerifiedPlaceParams({ owner, moderator }: Actors) {
+  return { id: (await createTarget("place", owner, moderator)).target_id };
+}
+
+async function createGeocodeRequest({ server }: Actors) {
+  const point = { city: "大阪市中央区", town: "難波", chome: "3", block: "2", ...NAMBA_STATION };
+  await server.db.insert(addressPoints).values(point).onConflictDoNothing();
+  return { query: { address: PLACE_FIELDS.address } };
+}
+
+export const PLACE_CASES: RouteCase[] = [
+  [
+    "GET /places",
+    PUBLIC,
+    () => ({
+      query: {
+        q: "치과",
+        category: "hospital",
+        korean_spoken: "true",
+        bbox: "135,34,136,35",
+        cursor: "99",
+      },
+    }),
+  ],
+  ["GET /me/places", MEMBERS, () => ({ query: { cursor: "99" } })],
+  [
+    "GET /places/:id",
+    { ...PUBLIC, guest: "not_found", other: "not_found" },
+    async ({ owner }) => ({ params: await getIdParams(submitPendingPlace(owner)) }),
+  ],
+  ["POST /places", PUBLISHERS, () => ({ body: { ...PLACE_FIELDS, id: randomUUID() } })],
+  [
+    "PATCH /places/:id",
+    PUBLISHING_OWNER,
+    async (actors) => ({ params: await createVerifiedPlaceParams(actors), body: PLACE_FIELDS }),
+  ],
+  [
+    "DELETE /places/:id",
+    OWNER,
+    async (actors) => ({ params: await createVerifiedPlaceParams(actors) }),
+  ],
+  [
+    "PUT /places/:id/status",
+    MODERATORS,
+    async ({ owner }) => ({
+      params: await getIdParams(submitPendingPlace(owner)),
+      body: { status: "rejected", reason: "주소가 달라요", revision: 1 },
+    }),
+  ],
+  ["GET /geocode", PUBLIC, createGeocodeRequest],
+  ["GET /popular-terms", PUBLIC],
+  ["POST /searches", PUBLIC, () => ({ body: { term: "치과" } })],
+];
