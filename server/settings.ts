@@ -11,6 +11,22 @@ const upstreamUrl = z.url({
   error: "Expected an http:// or https:// base URL.",
 });
 
+const proxyRange = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(["loopback", "linklocal", "uniquelocal"]),
+]);
+
+/** Fastify would read "1" as the address 0.0.0.1, and silently trust no proxy. */
+const proxyList = z
+  .string()
+  .refine(
+    (list) => list.split(",").every((entry) => proxyRange.safeParse(entry.trim()).success),
+    "Expected the proxies' addresses or CIDR ranges, such as 127.0.0.1,10.0.0.0/8.",
+  );
+
 export const serverSettings = databaseSettings.extend({
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
@@ -22,7 +38,7 @@ export const serverSettings = databaseSettings.extend({
   HOST: z.string().default("127.0.0.1"),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   PHOTO_DIR: z.string().default("photos"),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: proxyList.optional(),
   SUPPORT_EMAIL: z.email("It must be an e-mail address.").optional(),
   EMERGENCY_CONTACTS_FILE: z.string().optional(),
   RATE_URL: upstreamUrl.optional(),
