@@ -1,4 +1,5 @@
 import { endSession, getAccount } from "@/contract/account";
+import { suspendMember } from "@/contract/moderation";
 import { outcomeOf } from "@/test-utils/server";
 
 import { expect, test } from "./support/fixtures";
@@ -71,4 +72,17 @@ test("an unknown link leads Home", async ({ openApp }) => {
   const phone = await openApp("/no/such/screen");
   await phone.tap("홈으로 가기");
   await expect(phone.role("tab", "홈")).toHaveAttribute("aria-selected", "true");
+});
+
+test("a suspended member with a generated nickname skips the nickname step", async ({
+  openApp,
+  server,
+}) => {
+  const member = await server.newMember();
+  const moderator = await server.newMember({ moderator: true });
+  await moderator.call(suspendMember, { params: { id: member.id } });
+  const phone = await openApp("/my");
+  await phone.tap("로그인");
+  await phone.signIn(member.email);
+  await expect(phone.text(member.nickname)).toBeVisible();
 });

@@ -6,9 +6,15 @@ import { NicknameForm } from "@/components/account/NicknameForm";
 import { StepHeading } from "@/components/account/StepHeading";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
+import type { Account } from "@/contract/account";
 import { useAccount } from "@/hooks/useAccount";
 import { useGoBack } from "@/hooks/useGoBack";
 import { takeDeferredAction } from "@/stores/afterSignIn";
+
+/** A suspended member skips the step, because the server would refuse the change. */
+function needsNickname(account: Account): boolean {
+  return !account.nickname_chosen && !account.suspended_at;
+}
 
 export default function SignInScreen(): ReactNode {
   const account = useAccount();
@@ -31,7 +37,7 @@ export default function SignInScreen(): ReactNode {
   }
 
   function renderStep(): ReactNode {
-    if (account && !account.nickname_chosen) {
+    if (account && needsNickname(account)) {
       return (
         <>
           <StepHeading title="어떻게 불러 드릴까요?" message="닉네임은 언제든 바꿀 수 있어요." />
@@ -47,7 +53,7 @@ export default function SignInScreen(): ReactNode {
         request={request}
         onRequested={onRequested}
         onChangeEmail={() => setStep("email")}
-        onSignedIn={(member) => member.nickname_chosen && finish()}
+        onSignedIn={(member) => !needsNickname(member) && finish()}
       />
     );
   }
