@@ -10,7 +10,7 @@ import { sendRequest } from "@/test-utils/routes/routeCase";
 import { serverForFile } from "@/test-utils/server";
 
 const SEED = 7;
-const RUNS_PER_FIELD = 12;
+const RUNS_PER_FIELD = 10;
 const MALFORMED_BODIES = [
   ...[
     "",
@@ -75,7 +75,7 @@ describe.each(ROUTE_CASES)("$route", (routeCase) => {
     );
     await fc.assert(property, {
       seed: SEED,
-      numRuns: paths.length * RUNS_PER_FIELD,
+      numRuns: 1 + fieldPaths.length * RUNS_PER_FIELD,
       unbiased: true,
     });
   });

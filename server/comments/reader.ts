@@ -1,4 +1,4 @@
-import { and, eq, exists, isNull, not, or, type SQL, sql } from "drizzle-orm";
+import { and, eq, exists, not, or, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { z } from "zod";
 
@@ -56,10 +56,7 @@ export function createCommentReader(db: Database): CommentReader {
       .select(SHOWN)
       .from(comments)
       .innerJoin(posts, eq(posts.id, comments.post_id))
-      .leftJoin(
-        users,
-        and(eq(users.id, comments.author_id), isNull(users.deletion_requested_at), isReadable),
-      )
+      .leftJoin(users, and(eq(users.id, comments.author_id), isReadable))
       .where(and(...conditions));
 
   const reply = alias(comments, "reply");

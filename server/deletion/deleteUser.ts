@@ -2,7 +2,6 @@ import { and, eq, inArray, ne, or } from "drizzle-orm";
 
 import type { ContentStatus } from "@/contract/posts";
 import { signInCodes, type User, users } from "@/server/accounts/tables";
-import { setCommentStatus } from "@/server/comments/status";
 import { comments } from "@/server/comments/tables";
 import type { Context } from "@/server/context";
 import type { Database } from "@/server/database/connection";
@@ -11,8 +10,9 @@ import { runWithLockRetry } from "@/server/database/retry";
 import { photos } from "@/server/photos/tables";
 import { places } from "@/server/places/tables";
 import { posts } from "@/server/posts/tables";
-import { erasePost } from "@/server/posts/writing";
 import { reports } from "@/server/reports/tables";
+
+import { eraseAuthorComments, eraseAuthorPosts } from "./eraseContent";
 
 interface Deletion {
   userId: string;
@@ -33,24 +33,6 @@ async function lockThreads(tx: Database, userId: string): Promise<void> {
     .where(inArray(posts.id, ownPostIds.union(commentedPostIds)))
     .orderBy(posts.id)
     .for("no key update");
-}
-
-async function eraseContent(
-  tx: Database,
-  userId: string,
-  statuses: ContentStatus[],
-): Promise<void> {
-  const ownComments = await tx
-    .select({ id: comments.id })
-    .from(comments)
-    .where(and(eq(comments.author_id, userId), inArray(comments.status, statuses)));
-  for (const { id } of ownComments) await setCommentStatus(tx, id, "deleted");
-
-  const ownPosts = await tx
-    .select()
-    .from(posts)
-    .where(and(eq(posts.author_id, userId), inArray(posts.status, statuses)));
-  for (const post of ownPosts) await erasePost(tx, post);
 }
 
 async function deleteUnverifiedPlaces(tx: Database, userId: string): Promise<void> {
@@ -90,11 +72,13 @@ export function deleteUser(
   { db, clock }: Context,
   { userId, deleteContent }: Deletion,
 ): Promise<void> {
+  const statusesToErase: ContentStatus[] = deleteContent ? ["visible", "hidden"] : ["hidden"];
   return runWithLockRetry(db, async (tx) => {
     const [user] = await tx.select().from(users).where(eq(users.id, userId)).for("update");
     if (!user) return;
     await lockThreads(tx, userId);
-    await eraseContent(tx, userId, deleteContent ? ["visible", "hidden"] : ["hidden"]);
+    await eraseAuthorComments(tx, userId, statusesToErase);
+    await eraseAuthorPosts(tx, userId, statusesToErase);
     await deleteUnverifiedPlaces(tx, userId);
     await tx.delete(signInCodes).where(eq(signInCodes.email, user.email));
     await moveToTombstone(tx, user, clock.now());

@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, isNull, lt, ne, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, lt, ne, type SQL, sql } from "drizzle-orm";
 
 import type { Page } from "@/contract/paging";
 import type { Board } from "@/contract/posts";
@@ -28,11 +28,7 @@ interface PostReader {
 
 const { body, hidden_reason, revision, ...listed } = getTableColumns(posts);
 const SUMMARY = { ...listed, author_id: users.id, author_nickname: users.nickname };
-const isShownAuthor = and(
-  eq(users.id, posts.author_id),
-  ne(posts.status, "deleted"),
-  isNull(users.deletion_requested_at),
-);
+const isShownAuthor = and(eq(users.id, posts.author_id), ne(posts.status, "deleted"));
 
 export function createPostReader(db: Database): PostReader {
   // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.

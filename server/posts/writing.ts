@@ -71,24 +71,23 @@ export async function editPost(tx: Database, post: PostRow, edit: Edit, now: Dat
   await indexPost(tx, edited);
 }
 
+export const ERASED_POST_FIELDS: Partial<PostRow> = {
+  status: "deleted",
+  title: "",
+  body: "",
+  photo_urls: [],
+  price_yen: null,
+  trade_status: null,
+  wage_text: null,
+  meet_at: null,
+  meet_place: null,
+  accepted_answer_id: null,
+  hidden_reason: null,
+};
+
 /** Clears the content of `post`. The row is shown as a stub while `comment_count` is above 0. */
 export async function erasePost(tx: Database, post: PostRow): Promise<void> {
-  await tx
-    .update(posts)
-    .set({
-      status: "deleted",
-      title: "",
-      body: "",
-      photo_urls: [],
-      price_yen: null,
-      trade_status: null,
-      wage_text: null,
-      meet_at: null,
-      meet_place: null,
-      accepted_answer_id: null,
-      hidden_reason: null,
-    })
-    .where(eq(posts.id, post.id));
+  await tx.update(posts).set(ERASED_POST_FIELDS).where(eq(posts.id, post.id));
   await setPhotos(tx, { post_id: post.id }, post.author_id, []);
   await postSearch.forget(tx, post.seq);
 }

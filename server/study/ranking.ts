@@ -1,4 +1,4 @@
-import { and, count, desc, eq, gt, isNull, sql, sum } from "drizzle-orm";
+import { and, count, desc, eq, gt, sql, sum } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 
 import type { JapanDate } from "@/contract/japanTime";
@@ -18,7 +18,7 @@ export function createRankingReader(db: Database): RankingReader {
     .select({ user_id, nickname: users.nickname, correct_count })
     .from(weeklyScores)
     .innerJoin(users, eq(users.id, user_id))
-    .where(and(eq(week_start, week), isNull(users.deletion_requested_at)))
+    .where(eq(week_start, week))
     .orderBy(desc(correct_count), reached_at, user_id)
     .limit(RANKING_SIZE)
     .prepare("ranking_top_scores");

@@ -87,6 +87,18 @@ test("`delete_content` clears a selected answer and its count", async () => {
   });
 });
 
+test("`delete_content` keeps another member's selected answer", async () => {
+  const post = await submitPost(other);
+  const answer = await submitComment(moderator, post);
+  await Promise.all([submitComment(member, post), submitComment(member, post)]);
+  await other.call(selectAnswer, { params: { id: post.id }, body: { comment_id: answer.id } });
+  await submitDeletion(member, { deleteContent: true });
+  expect(await fetchPost(other, post)).toMatchObject({
+    accepted_answer_id: answer.id,
+    comment_count: 1,
+  });
+});
+
 test("a hidden post is erased even without `delete_content`", async () => {
   const post = await submitPost(member, { body: "숨긴내용" });
   await submitAction(moderator, "hide", { target_type: "post", target_id: post.id });

@@ -1,9 +1,7 @@
-import { eq } from "drizzle-orm";
-
 import { suspendMember } from "@/contract/moderation";
 import { listNotices } from "@/contract/notices";
 import { getPlace, setPlaceStatus, updatePlace } from "@/contract/places";
-import { users } from "@/server/accounts/tables";
+import { submitDeletion } from "@/test-utils/deletion";
 import { createTarget, fetchQueueItem, submitAction, submitReport } from "@/test-utils/moderation";
 import { outcomeOf, serverForFile } from "@/test-utils/server";
 
@@ -91,10 +89,7 @@ test("a suspended member's earlier report is not counted", async () => {
 
 test("a deleted member's earlier report is not counted", async () => {
   await submitReport(reporters[0], target);
-  await server.db
-    .update(users)
-    .set({ deletion_requested_at: server.clock.now() })
-    .where(eq(users.id, reporters[0].id));
+  await submitDeletion(reporters[0]);
   await submitReports(reporters.slice(1));
   expect(await fetchStatus()).toBe("verified");
 });
