@@ -14,7 +14,18 @@ export async function startTestServer(parts: Partial<ServerParts> = {}) {
   const database = await createThrowawayDatabase();
   const clock = createMovableClock();
   const photoDirectory = await mkdtemp(path.join(tmpdir(), "maido-photos-"));
-  const server = await buildDevServer(database.url, { clock, photoDirectory, ...parts });
+
+  async function deleteStorage() {
+    await database.drop();
+    await rm(photoDirectory, { recursive: true, force: true });
+  }
+
+  const server = await buildDevServer(database.url, { clock, photoDirectory, ...parts }).catch(
+    async (error) => {
+      await deleteStorage();
+      throw error;
+    },
+  );
   return {
     ...server,
     clock,
@@ -26,11 +37,7 @@ export async function startTestServer(parts: Partial<ServerParts> = {}) {
       await server.pool.query("select graphile_worker.add_job($1)", [name]);
       await server.jobs.runDue();
     },
-    async close() {
-      await server.close();
-      await database.drop();
-      await rm(photoDirectory, { recursive: true });
-    },
+    close: () => server.close().finally(deleteStorage),
   };
 }
 
@@ -40,7 +47,8 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export function serverForFile(parts?: Partial<ServerParts>): TestServer {
   const server = {} as TestServer;
   beforeAll(async () => Object.assign(server, await startTestServer(parts)));
-  afterAll(() => server.close());
+  // `close` is undefined if the setup failed.
+  afterAll(() => server.close?.());
   return server;
 }
 

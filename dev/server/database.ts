@@ -1,6 +1,6 @@
 import { randomBytes } from "node:crypto";
 import { userInfo } from "node:os";
-import { Client, DatabaseError, escapeIdentifier } from "pg";
+import { Client, DatabaseError, escapeIdentifier, escapeLiteral } from "pg";
 
 import { causeOf } from "@/server/exit";
 
@@ -45,6 +45,16 @@ export async function createDatabaseIfMissing(url: string): Promise<void> {
   });
 }
 
+/** Avoids WITH (FORCE), which a role that is no superuser cannot use while autovacuum is running. */
+async function dropDatabase(url: string, name: string): Promise<void> {
+  await administer(
+    url,
+    `select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = ${escapeLiteral(name)} and usename = current_user`,
+  );
+  await administer(url, `drop database ${escapeIdentifier(name)}`);
+}
+
 export interface ThrowawayDatabase {
   url: string;
   drop(): Promise<void>;
@@ -55,5 +65,5 @@ export async function createThrowawayDatabase(): Promise<ThrowawayDatabase> {
   const name = `maido_throwaway_${randomBytes(6).toString("hex")}`;
   const url = withDatabase(devDatabaseUrl(), name);
   await administer(url, `create database ${name}`);
-  return { url, drop: () => administer(url, `drop database ${name} with (force)`) };
+  return { url, drop: () => dropDatabase(url, name) };
 }

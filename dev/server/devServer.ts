@@ -1,5 +1,6 @@
 import cors from "@fastify/cors";
 import path from "node:path";
+import type { Pool } from "pg";
 
 import { buildServer } from "@/server/build";
 import type { Context } from "@/server/context";
@@ -27,7 +28,16 @@ export async function buildDevServer(
   parts: Partial<ServerParts> = {},
 ): Promise<DevServer> {
   const pool = openPool(databaseUrl);
-  await migrateDatabase(pool);
+  try {
+    await migrateDatabase(pool);
+    return await buildWithStandIns(pool, parts);
+  } catch (error) {
+    await pool.end();
+    throw error;
+  }
+}
+
+async function buildWithStandIns(pool: Pool, parts: Partial<ServerParts>): Promise<DevServer> {
   const mailbox = createMailbox();
   const pushSender = createMemoryPushSender();
   const context = await buildServer({
