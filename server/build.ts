@@ -1,5 +1,4 @@
 import helmet from "@fastify/helmet";
-import { drizzle } from "drizzle-orm/node-postgres";
 import fastify from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 
@@ -7,12 +6,14 @@ import { JSON_BODY_LIMIT } from "@/contract/sync";
 
 import { createMemberFinder } from "./accounts/sessions";
 import type { Context } from "./context";
+import { createDatabase } from "./database/connection";
 import { FEATURES } from "./features";
 import { enforceAccess } from "./http/access";
 import { answerErrors, sendError } from "./http/errorHandler";
 import { LOG_SERIALIZERS } from "./http/logging";
 import { serveOpenApi } from "./http/openApi";
 import { createRouter } from "./http/router";
+import { enforceResponseTimeout } from "./http/timeout";
 import { createJobRunner } from "./jobs/runner";
 import { createLimits } from "./limits/limits";
 import type { ServerParts } from "./parts";
@@ -25,7 +26,7 @@ export async function buildServer(parts: ServerParts): Promise<Context> {
     logger: { level: parts.logLevel, serializers: LOG_SERIALIZERS },
     frameworkErrors: sendError,
   });
-  const db = drizzle(parts.pool);
+  const db = createDatabase(parts.pool);
   const context: Context = {
     ...parts,
     app,
@@ -38,6 +39,7 @@ export async function buildServer(parts: ServerParts): Promise<Context> {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   answerErrors(app);
+  enforceResponseTimeout(app);
   await app.register(helmet);
   enforceAccess(app, createMemberFinder(db, parts.clock));
   await serveOpenApi(app);

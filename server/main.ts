@@ -2,6 +2,7 @@ import closeWithGrace from "close-with-grace";
 
 import { buildServer } from "./build";
 import { readContactsFile } from "./config/contactsFile";
+import { isDatabaseUnavailable } from "./database/availability";
 import { openPool } from "./database/connection";
 import { migrateDatabase } from "./database/migrate";
 import { exitWithCause } from "./exit";
@@ -12,13 +13,18 @@ import { systemClock } from "./parts";
 import { createGorushSender } from "./push/gorush";
 import { readSettings, serverSettings } from "./settings";
 
+/** Frees the pool of connections that stopped responding without closing, as after a failover. */
+const QUERY_TIMEOUT_MS = 30_000;
+
 async function serve(): Promise<void> {
   const settings = readSettings(serverSettings);
   const { EMERGENCY_CONTACTS_FILE: contactsPath, RATE_URL, WEATHER_URL } = settings;
   const contactOverrides = contactsPath ? await readContactsFile(contactsPath) : [];
-  const pool = openPool(settings.DATABASE_URL);
-  await migrateDatabase(pool);
+  const migrationPool = openPool(settings.DATABASE_URL);
+  await migrateDatabase(migrationPool);
+  await migrationPool.end();
 
+  const pool = openPool(settings.DATABASE_URL, QUERY_TIMEOUT_MS);
   const { app, jobs } = await buildServer({
     pool,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
@@ -32,7 +38,13 @@ async function serve(): Promise<void> {
     logLevel: "info",
     trustProxy: settings.TRUST_PROXY,
   });
-  closeWithGrace({ logger: app.log }, async ({ err }) => {
+  // graphile-worker does not await the query that records a job's result, so an outage during a job
+  // causes an unhandled rejection. The job runs again when its lock expires.
+  process.on("unhandledRejection", (error) => {
+    if (!isDatabaseUnavailable(error)) throw error;
+    app.log.error({ err: error }, "background query failed");
+  });
+  closeWithGrace({ logger: app.log, skip: ["unhandledRejection"] }, async ({ err }) => {
     if (err) app.log.fatal({ err }, "server failed");
     await app.close();
     await pool.end();

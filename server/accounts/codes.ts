@@ -44,7 +44,10 @@ export async function mailCode(
     `${CODE_MINUTES}분 안에 입력해 주세요. 이 코드는 누구에게도 알려 주지 마세요.`,
     "요청한 적이 없다면 이 메일은 무시해도 괜찮아요.",
   ].join("\n\n");
-  await mailer.send({ to: email, subject, text }).catch((cause: unknown) => {
+  await mailer.send({ to: email, subject, text }).catch(async (cause: unknown) => {
+    // Retries during an SMTP outage must not lock `email` out after it.
+    await limits.refund("codesForEmailFromNetwork", email, network);
+    await limits.refund("codesForEmail", email);
     throw new Refusal("mail_unavailable", { cause });
   });
   return requestId;

@@ -1,16 +1,48 @@
-import type { NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
+import { drizzle, type NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
 import type { PgDatabase } from "drizzle-orm/pg-core";
 import { Pool } from "pg";
+
+import { isDatabaseUnavailable } from "./availability";
 
 /** The database, or a transaction on it. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECT_TIMEOUT_MS = 5000;
+/** Makes PostgreSQL release the locks of a server that became unreachable in a transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
-export function openPool(connectionString: string): Pool {
-  const pool = new Pool({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
-  // A cut connection fails its query and is replaced. Unheard, its event would end the process.
+/** Without `queryTimeoutMs`, a query may take any time, as migrations and imports require. */
+export function openPool(connectionString: string, queryTimeoutMs?: number): Pool {
+  const pool = new Pool({
+    connectionString,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    query_timeout: queryTimeoutMs,
+  });
+  // A lost connection fails its query and is replaced. An unhandled `error` event would be fatal.
   pool.on("error", () => undefined);
   pool.on("connect", (client) => client.on("error", () => undefined));
   return pool;
+}
+
+/**
+ * Wraps `pool` in Drizzle, but checks out the client of each transaction here. Drizzle's own
+ * checkout leaks the client when BEGIN fails, and reuses it when ROLLBACK has timed out.
+ */
+export function createDatabase(pool: Pool): Database {
+  const db: Database = drizzle(pool);
+  db.transaction = async (callback, config) => {
+    const client = await pool.connect();
+    const connection: Database = drizzle(client);
+    let shouldDestroyClient = false;
+    try {
+      return await connection.transaction(callback, config);
+    } catch (error) {
+      shouldDestroyClient = isDatabaseUnavailable(error);
+      throw error;
+    } finally {
+      client.release(shouldDestroyClient);
+    }
+  };
+  return db;
 }

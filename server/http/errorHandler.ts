@@ -1,5 +1,6 @@
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 
+import { isDatabaseUnavailable } from "@/server/database/availability";
 import { hasSqlState } from "@/server/database/results";
 
 import { Refusal } from "./refusal";
@@ -18,7 +19,8 @@ function toRefusal(error: FastifyError | Refusal): Refusal {
   // A concurrent request deleted the referenced row, such as the account or the session.
   if (hasSqlState(error, "foreignKeyViolation")) return new Refusal("not_found");
   if (error.statusCode === 413) return new Refusal("body_too_large");
-  return new Refusal((error.statusCode ?? 500) < 500 ? "invalid_input" : "internal");
+  if ((error.statusCode ?? 500) < 500) return new Refusal("invalid_input");
+  return new Refusal(isDatabaseUnavailable(error) ? "unavailable" : "internal");
 }
 
 /** Converts `error` to the refusal to respond with, and logs it if its status is 5xx. */

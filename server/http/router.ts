@@ -38,6 +38,8 @@ export function createRouter(app: FastifyInstance): Router {
         const { member, params, query, body } = request;
         const call = { member, params, query, body, request } as Call<typeof endpoint>;
         const answer = await handler(call);
+        // True after a timeout. A second `send` would log the URL, which can hold search text.
+        if (response.sent) return response;
         return response.status(status).send(reply && answer);
       },
     });

@@ -12,15 +12,20 @@ import {
 import type { Pool } from "pg";
 import { z } from "zod";
 
+import { releaseExpiredLocks } from "./locks";
+import { createPollMonitor, type PollMonitor } from "./pollMonitor";
 import type { Job } from "./queue";
 
 const CONCURRENT_JOBS = 4;
+const LOCK_CHECK_INTERVAL_MS = 5000;
 
 export interface JobRunner {
   handle<Payload>(job: Job<Payload>, handler: (payload: Payload) => Promise<void>): void;
   /** Runs `work` at the times of a cron pattern (in UTC), on one server only. */
   schedule(name: string, pattern: string, work: () => Promise<void>): void;
   start(): Promise<void>;
+  /** True if the last poll of the queue failed, or the runner has stopped. */
+  isStalled(): boolean;
   /** Runs the jobs that are due, then returns. */
   runDue(): Promise<void>;
   stop(): Promise<void>;
@@ -38,6 +43,14 @@ export function createJobRunner(pool: Pool, log: FastifyBaseLogger): JobRunner {
     }),
   };
   let runner: Runner | undefined;
+  let lockTimer: ReturnType<typeof setInterval> | undefined;
+  let pollMonitor: PollMonitor | undefined;
+
+  function checkLocks(): void {
+    releaseExpiredLocks(pool).catch((error: unknown) => {
+      log.error({ err: error }, "job lock check failed");
+    });
+  }
 
   const handle: JobRunner["handle"] = (job, handler) => {
     taskList[job.name] = (payload) =>
@@ -56,9 +69,20 @@ export function createJobRunner(pool: Pool, log: FastifyBaseLogger): JobRunner {
     },
     async start() {
       const parsedCronItems = parseCronItems(timetable);
-      runner = await run({ ...options, concurrency: CONCURRENT_JOBS, parsedCronItems });
+      pollMonitor = createPollMonitor();
+      const { events } = pollMonitor;
+      runner = await run({ ...options, concurrency: CONCURRENT_JOBS, parsedCronItems, events });
+      await pollMonitor.firstPoll;
+      // graphile-worker caches a failure of its first poll, and would never run a job.
+      if (pollMonitor.isStalled()) throw new Error("The first poll of the job queue failed.");
+      checkLocks();
+      lockTimer = setInterval(checkLocks, LOCK_CHECK_INTERVAL_MS);
     },
+    isStalled: () => pollMonitor?.isStalled() ?? false,
     runDue: () => runOnce({ ...options }),
-    stop: async () => runner?.stop(),
+    async stop() {
+      clearInterval(lockTimer);
+      await runner?.stop();
+    },
   };
 }

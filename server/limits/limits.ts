@@ -28,24 +28,35 @@ export interface Limits {
    * so call it before opening a transaction.
    */
   spend(allowance: Allowance, ...spender: string[]): Promise<void>;
+  /** Reverts one `spend` with the same arguments. */
+  refund(allowance: Allowance, ...spender: string[]): Promise<void>;
 }
 
 /** Counts in PostgreSQL, so that all servers share them, under hashes that name no one. */
 export function createLimits(pool: Pool): Limits {
   const limiters: Partial<Record<Allowance, RateLimiterPostgres>> = {};
+
+  function getLimiter(allowance: Allowance): RateLimiterPostgres {
+    return (limiters[allowance] ??= new RateLimiterPostgres({
+      ...ALLOWANCES[allowance],
+      keyPrefix: allowance,
+      storeClient: pool,
+      storeType: "pool",
+      tableName: getTableName(rateLimits),
+      tableCreated: true,
+    }));
+  }
+
   return {
     async spend(allowance, ...spender) {
-      const limiter = (limiters[allowance] ??= new RateLimiterPostgres({
-        ...ALLOWANCES[allowance],
-        keyPrefix: allowance,
-        storeClient: pool,
-        storeType: "pool",
-        tableName: getTableName(rateLimits),
-        tableCreated: true,
-      }));
-      await limiter.consume(digest(...spender)).catch((error: unknown) => {
-        throw error instanceof RateLimiterRes ? new Refusal("rate_limited") : error;
-      });
+      await getLimiter(allowance)
+        .consume(digest(...spender))
+        .catch((error: unknown) => {
+          throw error instanceof RateLimiterRes ? new Refusal("rate_limited") : error;
+        });
+    },
+    async refund(allowance, ...spender) {
+      await getLimiter(allowance).reward(digest(...spender));
     },
   };
 }

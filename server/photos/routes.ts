@@ -12,6 +12,9 @@ import { getPhotoPaths } from "./paths";
 import { storePhoto } from "./upload";
 import { createPhotoVisibilityCheck } from "./visibility";
 
+/** Includes the transfer of the file, which the app allows 90 seconds. */
+const UPLOAD_TIMEOUT_MS = 120_000;
+
 const DOWNLOAD_ROUTES = [
   [getPhoto, "full"],
   [getThumbnail, "thumbnail"],
@@ -36,6 +39,9 @@ export async function registerPhotoRoutes(context: Context): Promise<void> {
   // An encapsulated scope keeps the multipart parser and its hooks off every other route.
   await app.register(async (scope) => {
     await scope.register(multipart);
+    scope.addHook("onRoute", (options) => {
+      options.config = { ...options.config, timeoutMs: UPLOAD_TIMEOUT_MS };
+    });
     const route = createRouter(scope);
     route(uploadPhoto, async ({ member, request }) => {
       await limits.spend("photos", member.id);
@@ -49,7 +55,7 @@ export async function registerPhotoRoutes(context: Context): Promise<void> {
     app.get<{ Params: { id: string } }>(url, options, async ({ member, params: { id } }, reply) => {
       if (!(await canViewPhoto(member, id))) throw new Refusal("not_found");
       const jpeg = await readFile(getPhotoPaths(photoDirectory, id)[size]).catch(throwReadError);
-      return reply.headers(PHOTO_HEADERS).send(jpeg);
+      return reply.sent ? reply : reply.headers(PHOTO_HEADERS).send(jpeg);
     });
   }
 

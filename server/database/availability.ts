@@ -1,0 +1,31 @@
+import { DatabaseError } from "pg";
+
+/** Connection exception, insufficient resources, operator intervention, read-only standby. */
+const UNAVAILABLE_SQLSTATE = /^(080|53|57|25006)/;
+
+const SOCKET_SYSCALLS = ["connect", "getaddrinfo"];
+const SOCKET_ERROR_CODES = ["ECONNREFUSED", "ECONNRESET", "EHOSTUNREACH", "EPIPE", "ETIMEDOUT"];
+
+/** node-postgres sets no `code` on these errors. */
+const DRIVER_MESSAGES = [
+  "Client has encountered a connection error and is not queryable",
+  "Connection terminated due to connection timeout",
+  "Connection terminated unexpectedly",
+  "Query read timeout",
+  "timeout exceeded when trying to connect",
+];
+
+/** Whether `error`, or a cause of it, shows a database outage rather than an invalid query. */
+export function isDatabaseUnavailable(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
+  if (error instanceof DatabaseError) {
+    return error.severity === "FATAL" || UNAVAILABLE_SQLSTATE.test(error.code ?? "");
+  }
+  const { code = "", syscall = "" }: NodeJS.ErrnoException = error;
+  return (
+    SOCKET_SYSCALLS.includes(syscall) ||
+    SOCKET_ERROR_CODES.includes(code) ||
+    DRIVER_MESSAGES.includes(error.message) ||
+    isDatabaseUnavailable(error.cause)
+  );
+}
