@@ -18,6 +18,7 @@ interface StoreDefinition<State> {
 }
 
 export interface Persistence {
+  storageKey: string;
   scope: "account" | "device";
   /** Reads the stored state. Nothing is written before this has succeeded. */
   load(onFault: FaultListener): Promise<void>;
@@ -35,8 +36,9 @@ export function createPersistedStore<State extends object>(
   definition: StoreDefinition<State>,
 ): PersistedStore<State> {
   const { name, scope, version, schema, initial, migrate } = definition;
-  const storage = createChunkedStorage(`maido.${name}`);
-  const damagedBackup = createChunkedStorage(`maido.${name}.damaged`);
+  const storageKey = `maido.${name}`;
+  const storage = createChunkedStorage(storageKey);
+  const damagedBackup = createChunkedStorage(`${storageKey}.damaged`);
   const store = create<State>(() => initial);
   let stopSaving: (() => void) | undefined;
   let writes = Promise.resolve();
@@ -86,5 +88,5 @@ export function createPersistedStore<State extends object>(
     await Promise.all([storage.removeText(), damagedBackup.removeText()]);
   }
 
-  return Object.assign(store, { scope, load, erase, saved: () => writes });
+  return Object.assign(store, { storageKey, scope, load, erase, saved: () => writes });
 }

@@ -11,7 +11,7 @@ import { useReadingStore } from "./reading";
 import { useRecentSearchStore } from "./recentSearches";
 import { useStudyStore } from "./study";
 
-const PERSISTED_STORES: Persistence[] = [
+export const PERSISTED_STORES: Persistence[] = [
   useAccountStore,
   useDraftStore,
   useCollectionDayStore,

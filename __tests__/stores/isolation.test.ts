@@ -1,0 +1,66 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import { version } from "@/package.json";
+import { loadStores, PERSISTED_STORES } from "@/stores/registry";
+import { readPhoneStorage } from "@/test-utils/upgradeFixture/files";
+
+const STORAGE = readPhoneStorage(version);
+const DEFAULT_IMPLEMENTATIONS = {
+  getItem: AsyncStorage.getItem.getMockImplementation(),
+  setItem: AsyncStorage.setItem.getMockImplementation(),
+};
+const onError = jest.fn();
+
+function mockFailure(method, failingKey) {
+  AsyncStorage[method].mockImplementation(async (key, value) => {
+    if (key === failingKey) throw new Error(`${method} failed for ${key}.`);
+    return DEFAULT_IMPLEMENTATIONS[method](key, value);
+  });
+}
+
+beforeEach(async () => {
+  AsyncStorage.getItem.mockImplementation(DEFAULT_IMPLEMENTATIONS.getItem);
+  AsyncStorage.setItem.mockImplementation(DEFAULT_IMPLEMENTATIONS.setItem);
+  onError.mockClear();
+  // Loading empty storage resets every store to its initial state.
+  await AsyncStorage.clear();
+  await loadStores(onError);
+  await AsyncStorage.multiSet(Object.entries(STORAGE));
+});
+
+describe.each(Object.keys(STORAGE))("%s", (key) => {
+  const storeName = key.replace("maido.", "");
+  const otherStores = PERSISTED_STORES.filter(({ storageKey }) => storageKey !== key);
+
+  function expectOtherStoresLoaded() {
+    for (const store of otherStores) {
+      expect(store.getState()).toMatchObject(JSON.parse(STORAGE[store.storageKey]).state);
+    }
+  }
+
+  test("a corrupt value is reported, and the other stores load", async () => {
+    await AsyncStorage.setItem(key, STORAGE[key].slice(0, -5));
+    await loadStores(onError);
+    expect(onError.mock.calls).toEqual([[storeName, "damaged"]]);
+    expectOtherStoresLoaded();
+  });
+
+  test("a failed read is reported, and the other stores load", async () => {
+    mockFailure("getItem", key);
+    await loadStores(onError);
+    expect(onError.mock.calls).toEqual([[storeName, "unreadable"]]);
+    expectOtherStoresLoaded();
+  });
+
+  test("a failed write is reported, and the other stores are saved", async () => {
+    await loadStores(onError);
+    await AsyncStorage.clear();
+    mockFailure("setItem", key);
+
+    for (const store of PERSISTED_STORES) store.setState({ ...store.getState() });
+    await loadStores(onError);
+
+    expect(onError.mock.calls).toEqual([[storeName, "unwritable"]]);
+    expectOtherStoresLoaded();
+  });
+});

@@ -1,0 +1,96 @@
+import { cp, mkdtemp, readdir, readFile, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { Client, escapeIdentifier } from "pg";
+
+import { callerOf } from "@/dev/server/callers";
+import { createMovableClock } from "@/dev/server/clock";
+import { createThrowawayDatabase } from "@/dev/server/database";
+import { buildDevServer } from "@/dev/server/devServer";
+import { MINUTE_MS } from "@/contract/japanTime";
+import {
+  FIXTURE_TIME,
+  getFixturePaths,
+  listFixtureVersions,
+} from "@/test-utils/upgradeFixture/files";
+
+/** Returns the rows of every application table, by table name. */
+async function readTables(client) {
+  const tables = await client.query("select tablename from pg_tables where schemaname = 'public'");
+  const rowsByTable = {};
+  for (const { tablename } of tables.rows) {
+    const { rows } = await client.query(`select * from public.${escapeIdentifier(tablename)}`);
+    rowsByTable[tablename] = rows;
+  }
+  return rowsByTable;
+}
+
+/** Returns the restored rows, by table name. */
+async function restoreDump(databaseUrl, dumpPath) {
+  const client = new Client(databaseUrl);
+  await client.connect();
+  try {
+    await client.query(await readFile(dumpPath, "utf8"));
+    return await readTables(client);
+  } finally {
+    await client.end();
+  }
+}
+
+describe.each(listFixtureVersions())("the database of version %s", (version) => {
+  const paths = getFixturePaths(version);
+  let database, photoDirectory, server, originalTables;
+
+  beforeAll(async () => {
+    database = await createThrowawayDatabase();
+    originalTables = await restoreDump(database.url, paths.databaseDump);
+    photoDirectory = await mkdtemp(join(tmpdir(), "maido-photos-"));
+    await cp(paths.photoDirectory, photoDirectory, { recursive: true });
+    const clock = createMovableClock();
+    clock.set(Date.parse(FIXTURE_TIME) + MINUTE_MS);
+    server = await buildDevServer(database.url, { clock, photoDirectory });
+  });
+
+  afterAll(async () => {
+    await server?.close();
+    await database?.drop();
+    if (photoDirectory) await rm(photoDirectory, { recursive: true });
+  });
+
+  test("has rows in every table", () => {
+    const emptyTables = Object.keys(originalTables).filter((name) => !originalTables[name].length);
+    expect(emptyTables).toEqual([]);
+  });
+
+  test("keeps every value through the migrations", async () => {
+    const migratedTables = await readTables(server.pool);
+    for (const [name, rows] of Object.entries(originalTables)) {
+      const expectedRows = rows.map((row) => expect.objectContaining(row));
+      expect(migratedTables).toHaveProperty(name, expect.arrayContaining(expectedRows));
+    }
+  });
+
+  test("gives its sessions the responses that its own release gave", async () => {
+    const expectedResponses = JSON.parse(await readFile(paths.responses, "utf8"));
+    for (const { path, token, body } of expectedResponses) {
+      const response = await callerOf(server, token).inject({ url: path });
+      expect({ path, body: response.json() }).toMatchObject({ path, body });
+    }
+  });
+
+  test("serves its photo and thumbnail", async () => {
+    const [url] = originalTables.posts.flatMap((post) => post.photo_urls);
+    const fileNames = (await readdir(paths.photoDirectory)).sort();
+    const [photo, thumbnail] = await Promise.all(
+      fileNames.map((name) => readFile(join(paths.photoDirectory, name))),
+    );
+    expect((await server.app.inject(url)).rawPayload).toEqual(photo);
+    expect((await server.app.inject(`${url}/thumbnail`)).rawPayload).toEqual(thumbnail);
+  });
+
+  test("sends its queued push and runs its queued fan-out", async () => {
+    const [{ token }] = originalTables.push_tokens;
+    await server.jobs.runDue();
+    expect(server.pushSender.listPushes(token)).toHaveLength(2);
+  });
+});

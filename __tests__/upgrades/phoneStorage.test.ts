@@ -1,0 +1,30 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import { version as currentVersion } from "@/package.json";
+import { loadStores, PERSISTED_STORES } from "@/stores/registry";
+import { listFixtureVersions, readPhoneStorage } from "@/test-utils/upgradeFixture/files";
+
+test("the fixture of the current version has every persisted store", () => {
+  const expectedKeys = PERSISTED_STORES.map((store) => store.storageKey);
+  expect(Object.keys(readPhoneStorage(currentVersion)).sort()).toEqual(expectedKeys.sort());
+});
+
+describe.each(listFixtureVersions())("the phone storage of version %s", (version) => {
+  const storage = readPhoneStorage(version);
+  const onError = jest.fn();
+
+  beforeAll(async () => {
+    await AsyncStorage.clear();
+    await AsyncStorage.multiSet(Object.entries(storage));
+    await loadStores(onError);
+  });
+
+  test("loads without an error", () => {
+    expect(onError).not.toHaveBeenCalled();
+  });
+
+  test.each(Object.keys(storage))("keeps every value of %s", (key) => {
+    const store = PERSISTED_STORES.find(({ storageKey }) => storageKey === key);
+    expect(store.getState()).toMatchObject(JSON.parse(storage[key]).state);
+  });
+});

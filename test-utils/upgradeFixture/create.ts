@@ -1,0 +1,65 @@
+// `npm run fixture`. Jest runs this file because the stores need its AsyncStorage mock.
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { execFileSync } from "node:child_process";
+import { cp, mkdir, rm, writeFile } from "node:fs/promises";
+
+import { callerOf } from "@/dev/server/callers";
+import { version } from "@/package.json";
+import { loadStores, PERSISTED_STORES } from "@/stores/registry";
+import { serverForFile } from "@/test-utils/server";
+
+import { FIXTURE_TIME, getFixturePaths } from "./files";
+import { createPhoneData } from "./phoneData";
+import { createServerData } from "./serverData";
+
+const DUMP_OPTIONS = ["--inserts", "--no-owner", "--no-privileges", "--no-comments"];
+/** Comments, blank lines, psql commands, and a setting that PostgreSQL before 17 rejects. */
+const OMITTED_DUMP_LINES = /^(--.*|\\.*|SET transaction_timeout .*|)\n/gm;
+
+const paths = getFixturePaths(version);
+const server = serverForFile();
+
+function writeJson(filePath: string, value: unknown) {
+  return writeFile(filePath, `${JSON.stringify(value, null, 2)}\n`);
+}
+
+async function savePhoneStorage() {
+  await Promise.all(PERSISTED_STORES.map((store) => store.saved()));
+  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  await writeJson(paths.phoneStorage, Object.fromEntries(entries));
+}
+
+async function saveResponses(requests: { path: string; token: string }[]) {
+  const responses = [];
+  for (const { path, token } of requests) {
+    const response = await callerOf(server, token).inject({ url: path });
+    if (response.statusCode !== 200) throw new Error(`GET ${path} failed: ${response.body}`);
+    responses.push({ path, token, body: response.json() });
+  }
+  await writeJson(paths.responses, responses);
+}
+
+async function saveDatabase() {
+  await server.pool.query(
+    "select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), $1)",
+    [FIXTURE_TIME],
+  );
+  const dump = execFileSync("pg_dump", [...DUMP_OPTIONS, server.databaseUrl], { encoding: "utf8" });
+  await writeFile(paths.databaseDump, dump.replace(OMITTED_DUMP_LINES, ""));
+  await cp(server.photoDirectory, paths.photoDirectory, { recursive: true });
+}
+
+test(`writes the upgrade fixture of version ${version}`, async () => {
+  const onStoreError = jest.fn();
+  server.clock.set(FIXTURE_TIME);
+  await loadStores(onStoreError);
+  const { member, requests } = await createServerData(server);
+  await createPhoneData(member);
+
+  await rm(paths.directory, { recursive: true, force: true });
+  await mkdir(paths.directory, { recursive: true });
+  await savePhoneStorage();
+  await saveResponses(requests);
+  await saveDatabase();
+  expect(onStoreError).not.toHaveBeenCalled();
+});

@@ -1,0 +1,76 @@
+import { randomUUID } from "node:crypto";
+
+import { getAccount } from "@/contract/account";
+import { getConfig } from "@/contract/config";
+import { getRate } from "@/contract/rate";
+import { getWeather } from "@/contract/weather";
+import type { MemberCaller } from "@/dev/server/callers";
+import { createEmptyDraft } from "@/services/postDraft";
+import { useAccountStore } from "@/stores/account";
+import { setTick, useChecklistSettingsStore } from "@/stores/checklists";
+import { toggleCollectionWeekday } from "@/stores/collectionDays";
+import { keepDraft } from "@/stores/drafts";
+import { useFeedStore } from "@/stores/feeds";
+import { useHomeAddressStore } from "@/stores/homeAddress";
+import { recordOpenedPush } from "@/stores/openedPushes";
+import { createPlan } from "@/stores/planner";
+import { useReadingStore } from "@/stores/reading";
+import { addRecentSearch } from "@/stores/recentSearches";
+import { recordAttempt } from "@/stores/study";
+import { SYNC_CHANNELS } from "@/stores/sync/channels";
+
+function recordAttempts(attemptCount: number) {
+  for (let index = 0; index < attemptCount; index++) {
+    const word_id = (index % 7) + 1;
+    recordAttempt({ id: randomUUID(), mode: "reading", word_id, correct: index % 4 > 0 });
+  }
+}
+
+/** Creates guest data, syncs it to the account of `member`, then adds unsynced changes. */
+async function fillSyncedStores(member: MemberCaller) {
+  // More than a guest's queue holds, so that a summary is synced too.
+  recordAttempts(105);
+  setTick("residence-card", true);
+  createPlan({ title: "부모님과 오사카성", date: "2025-04-19" }, [
+    { name: "大阪城", lat: 34.687, lng: 135.526, time: "10:00", memo: "표는 미리 사기 🎫" },
+    { name: "쓰루하시에서 점심" },
+  ]);
+
+  useAccountStore.setState({ account: await member.call(getAccount), dataOwnerId: member.id });
+  // Only the attempts of a signed-in member are ranked.
+  recordAttempts(10);
+  for (const channel of SYNC_CHANNELS) await channel.sync(member.call, () => undefined);
+
+  recordAttempts(3);
+  setTick("moving-in", true);
+  createPlan({ title: "교토 당일치기", date: "2025-05-03" }, [{ name: "후시미 이나리" }]);
+}
+
+async function fillFeedStore(member: MemberCaller) {
+  const endpoints = { rate: getRate, weather: getWeather, config: getConfig };
+  for (const [name, endpoint] of Object.entries(endpoints)) {
+    useFeedStore.setState({ [name]: { ...(await member.call(endpoint)), receivedAt: Date.now() } });
+  }
+}
+
+/** Writes to every persisted store. The stores must have loaded. */
+export async function createPhoneData(member: MemberCaller) {
+  await fillSyncedStores(member);
+  await fillFeedStore(member);
+  keepDraft("post.new", { ...createEmptyDraft("trade"), title: "전자레인지", price_yen: "3,000" });
+  toggleCollectionWeekday("regular", 1);
+  toggleCollectionWeekday("regular", 4);
+  recordOpenedPush(randomUUID());
+  addRecentSearch("재류카드");
+  addRecentSearch("ゴミ");
+  useReadingStore.setState({ hangul: false });
+  useHomeAddressStore.setState({
+    address: "大阪市中央区難波3-1",
+    pronunciation: "오사카시 주오쿠 난바 산노 이치",
+  });
+  useChecklistSettingsStore.setState({
+    selection: { listId: "working_holiday", profileType: null },
+    wardId: "naniwa",
+    move_in: "2025-04-01",
+  });
+}

@@ -1,0 +1,95 @@
+import { deleteAccount, requestCode } from "@/contract/account";
+import { blockMember } from "@/contract/blocks";
+import { submitSearch } from "@/contract/popularTerms";
+import { selectAnswer } from "@/contract/posts";
+import { importAddressRecords } from "@/server/addresses/importer";
+import { submitComment, submitPost } from "@/test-utils/community";
+import { createTarget, submitPendingPlace, submitReport } from "@/test-utils/moderation";
+import { createSubscriber, createTradePost } from "@/test-utils/notices";
+import { uploadTestPhoto } from "@/test-utils/photos";
+import type { TestServer } from "@/test-utils/server";
+
+const MEMBER_PATHS = [
+  "/me",
+  "/me/posts",
+  "/me/places",
+  "/posts",
+  "/posts?q=냉장고",
+  "/places?q=치과",
+  "/popular-terms",
+  "/geocode?address=大阪市中央区難波3丁目",
+  "/keywords",
+  "/notices",
+  "/blocks",
+  "/plans",
+  "/ticks",
+  "/study",
+  "/ranking",
+  "/rate",
+  "/weather",
+];
+
+/** Creates a post on each board, with comments. Returns the paths that read them. */
+async function createPosts(member, neighbor): Promise<string[]> {
+  const question = await submitPost(member, {
+    title: "転入届는 어디에 내나요?",
+    body: "난바로 이사했어요 🏠\n'구약소'에 가면 되나요?",
+  });
+  const answer = await submitComment(neighbor, question, { body: "14일 안에 구청에 내면 돼요." });
+  await member.call(selectAnswer, { params: { id: question.id }, body: { comment_id: answer.id } });
+  const sale = await createTradePost(neighbor, "냉장고 팝니다", {
+    photo_urls: [await uploadTestPhoto(neighbor)],
+  });
+  const offer = await submitComment(member, sale, { body: "토요일에 갈게요.", secret: true });
+  await submitComment(neighbor, sale, { body: "좋아요!", parent_id: offer.id });
+  const job = await submitPost(neighbor, {
+    board: "job",
+    title: "주말 홀 직원 구해요",
+    wage_text: "시급 1,200엔",
+  });
+  const meetup = await submitPost(neighbor, {
+    board: "meetup",
+    title: "같이 꽃놀이 가요",
+    meet_at: "2025-04-12T14:00:00+09:00",
+    meet_place: "오사카성 공원",
+  });
+  return [question, sale, job, meetup].flatMap(({ id }) => [
+    `/posts/${id}`,
+    `/posts/${id}/comments`,
+  ]);
+}
+
+/**
+ * Fills the tables that the phone's sync does not. Returns the member who owns the phone, and the
+ * GET requests that read the data back.
+ */
+export async function createServerData(server: TestServer) {
+  const member = await createSubscriber(server, "냉장고", "자전거");
+  const neighbor = await server.newMember({ nickname: "난바주민" });
+  const moderator = await server.newMember({ nickname: "동네지킴이", moderator: true });
+  const deletedMember = await server.newMember();
+  await submitPost(deletedMember, { title: "귀국 전에 연금은 어떻게 하나요?" });
+  await deletedMember.call(deleteAccount);
+  await member.call(blockMember, { params: { id: (await server.newMember()).id } });
+  await server.guest.call(requestCode, { body: { email: "mina@example.com" } });
+
+  const town = { city: "大阪市中央区", town: "難波三丁目", lat: 34.666, lng: 135.501 };
+  await importAddressRecords(server.db, [town]);
+  const place = await createTarget("place", neighbor, moderator);
+  await submitReport(member, place, "문을 닫았어요");
+  await submitPendingPlace(member, { name: "난바 한의원" });
+  await server.guest.call(submitSearch, { body: { term: "치과" } });
+
+  const postPaths = await createPosts(member, neighbor);
+  await server.runScheduled("rank_terms");
+  // No job runs after this, which leaves a fan-out and a push in their queues.
+  await createTradePost(neighbor, "자전거 팝니다");
+  await submitComment(neighbor, await submitPost(member));
+
+  const memberPaths = [...MEMBER_PATHS, ...postPaths, `/places/${place.target_id}`];
+  const requests = [
+    ...memberPaths.map((path) => ({ path, token: member.token })),
+    { path: "/moderation/reports", token: moderator.token },
+  ];
+  return { member, requests };
+}
