@@ -38,7 +38,7 @@ export const CREDITS: readonly Credit[] = [
   },
   { topic: "긴급 전화", ...EMERGENCY_SOURCE },
   { topic: "분리수거", name: WASTE_CREDIT, url: WASTE_SOURCE.url },
-  { topic: "정착 체크리스트", ...CHECKLIST_SOURCE },
+  { topic: "정착 준비", ...CHECKLIST_SOURCE },
   { topic: "최저임금과 비자", ...WORK_SOURCE },
   { topic: "구청 위치", ...WARD_SOURCE },
   { topic: "축제", ...FESTIVAL_SOURCE },

@@ -7,7 +7,7 @@ test("a new guest completes the move-in errand with the API unreachable", async 
   const phone = await openApp("/", OFFLINE_GUEST);
   const { page } = phone;
   await phone.openTab("마이");
-  await phone.tap(/^정착 체크리스트/);
+  await phone.tap(/^정착 준비/);
 
   await test.step("the move-in date starts the countdown", async () => {
     await phone.tap("입주일 정하기");
@@ -63,7 +63,7 @@ test("a second step is added to an existing plan", async ({ openApp }) => {
   await phone.page.goto("/step/health-insurance");
   await phone.tap("내 일정에 담기");
   await phone.tap(/^구청 가는 날/);
-  await phone.page.goto("/my/planner");
+  await phone.page.goto("/planner");
   await expect(phone.button(/^구청 가는 날 .* 2곳$/)).toBeVisible();
 });
 
@@ -77,7 +77,7 @@ test("the leaving checklist counts back from the departure date", async ({ openA
 });
 
 test("a step shared by two checklists has one tick", async ({ openApp }) => {
-  const phone = await openApp("/my/checklists", OFFLINE_GUEST);
+  const phone = await openApp("/checklists", OFFLINE_GUEST);
   await phone.role("checkbox", /^전입신고/).click();
   await phone.openTab("주재원");
   await expect(phone.role("checkbox", /^전입신고/)).toBeChecked();

@@ -91,9 +91,11 @@ test("an amount over the cap shows the cap message", async ({ openApp }) => {
   await expect(phone.text("10억까지 계산할 수 있어요")).toBeVisible();
 });
 
-test("a helper that opens in the My tab leaves the My screen reachable", async ({ openApp }) => {
-  const phone = await openApp("/", { offline: true });
-  await phone.tap("내 일정");
-  await phone.tap("뒤로");
-  await expect(phone.role("heading", "마이")).toBeVisible();
-});
+for (const label of ["정착 준비", "내 일정"]) {
+  test(`Back from ${label}, which My also opens, returns to Home`, async ({ openApp }) => {
+    const phone = await openApp("/", { offline: true });
+    await phone.tap(label);
+    await phone.tap("뒤로");
+    await expect(phone.role("heading", "마이도")).toBeVisible();
+  });
+}

@@ -5,7 +5,7 @@ const STOPS = ["오사카성", "우메다", "도톤보리"];
 let phone;
 
 test.beforeEach(async ({ openApp }) => {
-  phone = await openApp("/my/planner", { offline: true, time: "2027-01-08T10:00+09:00" });
+  phone = await openApp("/planner", { offline: true, time: "2027-01-08T10:00+09:00" });
   await createPlan(phone, "주말 나들이", STOPS);
 });
 

@@ -9,7 +9,7 @@ const SYNCED_NOTE = "계정에 저장했어요.";
 
 test("a guest's plan reaches a second phone after sign-in", async ({ openApp, server }) => {
   const member = await server.newMember({ nickname: "난바주민" });
-  const first = await openApp("/my/planner");
+  const first = await openApp("/planner");
   await createPlan(first, "교토 당일치기", ["기요미즈데라"]);
   await first.page.goto("/my");
   await first.tap("로그인");
@@ -17,7 +17,7 @@ test("a guest's plan reaches a second phone after sign-in", async ({ openApp, se
   await first.tap(/^내 일정/);
   await expect(first.text(SYNCED_NOTE)).toBeVisible();
 
-  const second = await openApp("/my/planner", { as: member });
+  const second = await openApp("/planner", { as: member });
   await expect(second.button(/^교토 당일치기 .* 1곳$/)).toBeVisible();
 });
 
@@ -26,12 +26,12 @@ test("a tick made offline reaches a second phone after reconnecting", async ({
   server,
 }) => {
   const member = await server.newMember();
-  const first = await openApp("/my/checklists", { as: member, offline: true });
+  const first = await openApp("/checklists", { as: member, offline: true });
   await first.role("checkbox", /^전입신고/).click();
   await first.goOnline();
   await expect(first.text(SYNCED_NOTE)).toBeVisible();
 
-  const second = await openApp("/my/checklists", { as: member });
+  const second = await openApp("/checklists", { as: member });
   await expect(second.role("checkbox", /^전입신고/)).toBeChecked();
 });
 
@@ -54,11 +54,11 @@ test("a place added from its detail syncs with its coordinates", async ({ openAp
 
 test("conflicting edits on two phones keep both plans", async ({ openApp, server }) => {
   const member = await server.newMember();
-  const first = await openApp("/my/planner", { as: member });
+  const first = await openApp("/planner", { as: member });
   await createPlan(first, "나라 여행");
   await first.tap("뒤로");
   await expect(first.text(SYNCED_NOTE)).toBeVisible();
-  const second = await openApp("/my/planner", { as: member });
+  const second = await openApp("/planner", { as: member });
   await second.tap(/^나라 여행/);
   await second.goOffline();
 
@@ -75,7 +75,7 @@ test("conflicting edits on two phones keep both plans", async ({ openApp, server
 });
 
 test("sign-out warns before it erases an unsynced plan", async ({ openApp, server }) => {
-  const phone = await openApp("/my/planner", { as: await server.newMember(), offline: true });
+  const phone = await openApp("/planner", { as: await server.newMember(), offline: true });
   await createPlan(phone, "고베 야경");
   await phone.page.goto("/my");
   await phone.tap("로그아웃");

@@ -31,7 +31,7 @@ test("with storage reads delayed 2 s, no step can be tapped before the ticks hav
     const [[, value]] = await AsyncStorage.multiGet([key]);
     return value;
   });
-  renderApp("/my/checklists");
+  renderApp("/checklists");
 
   await act(() => jest.advanceTimersByTimeAsync(1900));
   expect(screen.queryAllByRole("checkbox")).toEqual([]);

@@ -42,7 +42,7 @@ export function ProfileSummary(): ReactNode {
             <AppText variant="title">{nickname}</AppText>
             <AppText variant="caption" ink="muted" numberOfLines={2}>
               {joinDetails(
-                role === "moderator" && "운영자",
+                role === "moderator" && "운영진",
                 profile_type && PROFILE_LABELS[profile_type],
                 email,
               )}

@@ -11,8 +11,6 @@ import { GAP } from "@/constants/spacing";
 interface Helper extends Tile {
   label: string;
   href: Href;
-  /** For an `href` in another tab: puts that tab's first screen under it. */
-  withAnchor?: boolean;
 }
 
 const HELPERS: Helper[] = [
@@ -22,26 +20,16 @@ const HELPERS: Helper[] = [
   { label: "사이즈", icon: "ruler", hue: "purple", href: "/sizes" },
   { label: "추천 코스", icon: "route", hue: "blue", href: "/itineraries" },
   { label: "축제", icon: "festival", hue: "pink", href: "/festivals" },
-  {
-    label: "정착 준비",
-    icon: "checklist",
-    hue: "indigo",
-    href: "/my/checklists",
-    withAnchor: true,
-  },
-  { label: "내 일정", icon: "calendar", hue: "orange", href: "/my/planner", withAnchor: true },
+  { label: "정착 준비", icon: "checklist", hue: "indigo", href: "/checklists" },
+  { label: "내 일정", icon: "calendar", hue: "orange", href: "/planner" },
 ];
 
 export function HelperGrid(): ReactNode {
   const router = useRouter();
   return (
     <Surface style={styles.grid}>
-      {HELPERS.map(({ label, icon, hue, href, withAnchor }) => (
-        <Touchable
-          key={label}
-          onPress={() => router.navigate(href, { withAnchor })}
-          style={styles.cell}
-        >
+      {HELPERS.map(({ label, icon, hue, href }) => (
+        <Touchable key={label} onPress={() => router.navigate(href)} style={styles.cell}>
           <IconTile icon={icon} hue={hue} />
           <AppText variant="caption" centered>
             {label}

@@ -37,19 +37,19 @@ export function PlanningSection(): ReactNode {
               : "하루 일정을 짜 보세요"
           }
           leading={<IconTile icon="calendar" hue="orange" size={30} />}
-          onPress={() => router.navigate("/my/planner")}
+          onPress={() => router.navigate("/planner")}
         />
         <Row
-          title="정착 체크리스트"
+          title="정착 준비"
           detail={formatProgress(CHECKLISTS[listId]) ?? "전입신고부터 은행 계좌까지"}
           leading={<IconTile icon="checklist" hue="indigo" size={30} />}
-          onPress={() => router.navigate("/my/checklists")}
+          onPress={() => router.navigate("/checklists")}
         />
         <Row
           title={CHECKLISTS.leaving.title}
           detail={formatProgress(CHECKLISTS.leaving) ?? "떠나기 전에 정리할 일"}
           leading={<IconTile icon="work" hue="teal" size={30} />}
-          onPress={() => router.navigate("/my/leaving")}
+          onPress={() => router.navigate("/leaving")}
         />
       </RowGroup>
     </Section>

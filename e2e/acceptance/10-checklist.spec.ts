@@ -6,7 +6,7 @@ test("10. three working holiday ticks show as 3/N and survive a restart", async 
   const stepCount = CHECKLISTS.working_holiday.steps.length;
   const phone = await openApp("/", { offline: true });
   await phone.openTab("마이");
-  await phone.tap(/^정착 체크리스트/);
+  await phone.tap(/^정착 준비/);
   await phone.openTab("워킹홀리데이");
   await expect(phone.text(`0 / ${stepCount}`)).toBeVisible();
 

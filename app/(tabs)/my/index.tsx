@@ -31,27 +31,22 @@ export default function MyTab(): ReactNode {
               leading={<IconTile icon="stats" hue="green" size={30} />}
               onPress={() => router.navigate("/my/study")}
             />
-          </RowGroup>
-          {account && (
-            <RowGroup>
-              <InboxRow />
+            {account && <InboxRow />}
+            {account && (
               <Row
                 title="내가 쓴 글"
                 leading={<IconTile icon="document" hue="blue" size={30} />}
                 onPress={() => router.navigate("/my/posts")}
               />
+            )}
+            {account && (
               <Row
                 title="내 장소"
                 leading={<IconTile icon="shop" hue="orange" size={30} />}
                 onPress={() => router.navigate("/my/places")}
               />
-              <Row
-                title="차단한 회원"
-                leading={<IconTile icon="block" hue="gray" size={30} />}
-                onPress={() => router.navigate("/my/blocks")}
-              />
-            </RowGroup>
-          )}
+            )}
+          </RowGroup>
         </Section>
         <Section title="설정">
           <RowGroup>
@@ -65,6 +60,13 @@ export default function MyTab(): ReactNode {
               leading={<IconTile icon="bellAdd" hue="orange" size={30} />}
               onPress={() => router.navigate("/keywords")}
             />
+            {account && (
+              <Row
+                title="차단한 회원"
+                leading={<IconTile icon="block" hue="gray" size={30} />}
+                onPress={() => router.navigate("/my/blocks")}
+              />
+            )}
             <Row
               title="앱 정보"
               leading={<IconTile icon="info" hue="gray" size={30} />}

@@ -34,7 +34,7 @@ function Profile({ account }: { account: Account }): ReactNode {
           value={update.isPending ? update.variables.body.profile_type : account.profile_type}
           onChange={(profile_type) => update.mutate({ body: { profile_type } })}
         />
-        <Footnote>나에게 맞는 정착 체크리스트를 먼저 보여 드려요.</Footnote>
+        <Footnote>나에게 맞는 정착 준비 목록을 먼저 보여 드려요.</Footnote>
       </Section>
       {isRenaming && (
         <Sheet title="닉네임 바꾸기" onClose={stopRenaming}>

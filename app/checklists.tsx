@@ -16,7 +16,7 @@ const LIST_LABELS = {
 export default function SettlementChecklistScreen(): ReactNode {
   const { listId, selectList } = useSettlementList();
   return (
-    <Screen title="정착 체크리스트">
+    <Screen title="정착 준비">
       <ScrollBody>
         <Segments labels={LIST_LABELS} value={listId} onChange={selectList} />
         <ChecklistBody checklist={CHECKLISTS[listId]} />
