@@ -35,7 +35,7 @@ export const ICONS = {
   edit: ["pencil", "edit"],
   expand: ["arrow.up.left.and.arrow.down.right", "open_in_full"],
   external: ["arrow.up.right", "open_in_new"],
-  festival: ["party.popper.fill", "festival"],
+  festival: ["party.popper.fill", "celebration"],
   flag: ["flag.fill", "flag"],
   flame: ["flame.fill", "local_fire_department"],
   fog: ["cloud.fog.fill", "foggy"],

@@ -9,7 +9,7 @@ async function publishSaleWithPhotos(phone) {
   await phone.field("가격 (엔)").fill("５，０００");
   await phone.field("내용").fill("1년 썼어요");
   const fileChooser = phone.page.waitForEvent("filechooser");
-  await phone.tap("사진 추가");
+  await phone.tap(/^사진 추가/);
   await (
     await fileChooser
   ).setFiles([

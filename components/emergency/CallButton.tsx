@@ -23,8 +23,7 @@ export function CallButton({ contact }: { contact: EmergencyContact<MainContactI
   const isShortCode = number.length === 3;
   return (
     <Surface
-      aria-label={`${label} ${number} 전화 걸기`}
-      accessibilityHint={hours}
+      accessibilityHint="전화를 걸어요"
       onPress={() => dialNumber(number)}
       style={[styles.button, { backgroundColor }]}
     >

@@ -75,7 +75,7 @@ export function PhotoField<Values>({ form, name }: PhotoFieldProps<Values>): Rea
         ))}
         {photos.length < PHOTO_LIMIT && (
           <Touchable
-            aria-label="사진 추가"
+            aria-label={`사진 추가 ${photos.length}/${PHOTO_LIMIT}`}
             onPress={pick}
             style={[styles.add, { backgroundColor }]}
           >

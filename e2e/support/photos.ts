@@ -5,7 +5,7 @@ import type { Phone } from "./phone";
 /** Picks one file per item of `buffers` in the open form's photo field. */
 export async function pickPhotos(phone: Phone, buffers: Buffer[]) {
   const fileChooser = phone.page.waitForEvent("filechooser");
-  await phone.tap("사진 추가");
+  await phone.tap(/^사진 추가/);
   const files = buffers.map((buffer, index) => ({
     name: `${index}.jpg`,
     mimeType: "image/jpeg",

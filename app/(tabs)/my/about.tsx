@@ -43,7 +43,11 @@ export default function AboutScreen(): ReactNode {
     <Screen title="앱 정보">
       <ScrollBody>
         <View style={styles.header}>
-          <Image alt="" source={require("@/assets/images/icon.png")} style={styles.icon} />
+          <Image
+            accessibilityLabel="마이도 아이콘"
+            source={require("@/assets/images/icon.png")}
+            style={styles.icon}
+          />
           <AppText variant="title">마이도</AppText>
           <AppText variant="label" ink="muted">
             버전 {Constants.expoConfig?.version}

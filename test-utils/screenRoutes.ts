@@ -1,0 +1,37 @@
+import { readdirSync } from "node:fs";
+
+/** The pathname pattern of every screen file: "(tabs)/my/index.tsx" gives "/my". */
+export const SCREEN_ROUTES = readdirSync("app", { recursive: true, encoding: "utf8" })
+  .filter((file) => file.endsWith(".tsx") && !/_layout|\+not-found/.test(file))
+  .map((file) => "/" + file.replace(/\(\w+\)\//g, "").replace(/(\/?index)?\.tsx$/, ""))
+  .sort();
+
+export const TAB_ROUTES = ["/", "/places", "/community", "/learn", "/my"];
+
+/** Matches the not-found and error states. */
+export const FAILURE_TEXT = /없는 화면이에요|찾을 수 없어요|불러오지 못했어요|다시 시도/;
+
+interface RouteParams {
+  postId: string;
+  placeId: string;
+  planId: string;
+  photoUrls: string[];
+}
+
+/** Fills in the parameters of `route`. A dynamic route without an entry fails the route tests. */
+export function buildScreenUrl(route: string, params: RouteParams): string {
+  const urls = {
+    "/festivals/[id]": "/festivals/toka-ebisu",
+    "/itineraries/[id]": "/itineraries/dotonbori",
+    "/learn/conversation/[situation]": "/learn/conversation/hospital",
+    "/photos": `/photos?urls=${params.photoUrls.join()}`,
+    "/place/[id]": `/place/${params.placeId}`,
+    "/plan/[id]": `/plan/${params.planId}`,
+    "/post/[id]": `/post/${params.postId}`,
+    "/search/[kind]": "/search/post?q=냉장고",
+    "/show/[clip]": "/show/sentence_012",
+    "/step/[id]": "/step/moving-in",
+    "/waste/[id]": "/waste/876",
+  };
+  return urls[route] ?? route;
+}
