@@ -11,6 +11,8 @@ import { serverForFile } from "@/test-utils/server";
 
 const SEED = 7;
 const RUNS_PER_FIELD = 10;
+/** PostgreSQL rejects these in text, jsonb or integer columns. Every field receives them. */
+const UNSTORABLE_VALUES = ["가\0나", "가\ud800나", Number.MAX_SAFE_INTEGER];
 const MALFORMED_BODIES = [
   ...[
     "",
@@ -77,6 +79,7 @@ describe.each(ROUTE_CASES)("$route", (routeCase) => {
       seed: SEED,
       numRuns: 1 + fieldPaths.length * RUNS_PER_FIELD,
       unbiased: true,
+      examples: fieldPaths.flatMap((path) => UNSTORABLE_VALUES.map((value) => [path, value])),
     });
   });
 
