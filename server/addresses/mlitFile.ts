@@ -11,6 +11,7 @@ import type { AddressRecord } from "./importer";
 const PREFECTURE = "大阪府";
 const PREFECTURE_NAME = /^\p{sc=Han}{2,3}[都道府県]$/u;
 const MAX_HEADER_LINE = 100;
+const DECIMAL_DEGREES = /^\d{2,3}\.\d+$/;
 
 /** Column names of the town-level and block-level formats, without punctuation. */
 const COLUMN_NAMES = {
@@ -34,6 +35,8 @@ interface Header {
   /** -1 for an absent column. */
   indexes: Record<Column, number>;
   namedColumnCount: number;
+  /** Includes unnamed columns, such as the index of a data frame. */
+  columnCount: number;
 }
 
 interface CsvRow {
@@ -72,15 +75,19 @@ function parseHeader(cells: string[]): Header | undefined {
   ]);
   const indexes = Object.fromEntries(entries) as Header["indexes"];
   if (REQUIRED_COLUMNS.some((column) => indexes[column] < 0)) return undefined;
-  return { indexes, namedColumnCount: names.filter(Boolean).length };
+  return { indexes, namedColumnCount: names.filter(Boolean).length, columnCount: names.length };
+}
+
+/** Checks every cell, because an unquoted delimiter moves a coordinate out of its column. */
+function hasCoordinate(cells: string[]): boolean {
+  return cells.some((cell) => DECIMAL_DEGREES.test(normalizeCell(cell)));
 }
 
 /** Returns undefined for a note, another prefecture or an unnamed area. Throws for an invalid row. */
 function parseRecord({ record: cells, info }: CsvRow, header: Header): AddressRecord | undefined {
   const getCell = (column: Column): string => normalizeCell(cells[header.indexes[column]]);
   const prefecture = getCell("prefecture");
-  const hasLatitude = Number(getCell("lat")) > 0;
-  if (hasLatitude && !PREFECTURE_NAME.test(prefecture)) {
+  if (!PREFECTURE_NAME.test(prefecture) && hasCoordinate(cells)) {
     throw new Error(`Line ${info.lines}: 都道府県名 "${prefecture}" is not a prefecture name.`);
   }
   if (prefecture !== PREFECTURE) return undefined;
@@ -88,6 +95,12 @@ function parseRecord({ record: cells, info }: CsvRow, header: Header): AddressRe
     throw new Error(
       `Line ${info.lines}: expected ${header.namedColumnCount} cells but found ${cells.length}. ` +
         "The file may be truncated.",
+    );
+  }
+  if (cells.slice(header.columnCount).some(Boolean)) {
+    throw new Error(
+      `Line ${info.lines}: expected ${header.columnCount} cells but found ${cells.length}. ` +
+        "A value may contain an unquoted comma, semicolon, tab or |.",
     );
   }
   if (!getCell("city")) throw new Error(`Line ${info.lines}: 市区町村名 is empty.`);
