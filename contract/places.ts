@@ -67,6 +67,7 @@ export const placeSchema = placeBaseSchema.extend({
   photo_urls: z.array(z.string()),
   /** Why it was rejected or hidden. */
   status_reason: z.string().nullable(),
+  /** Set for a verified place, and for a hidden one that was verified until then. */
   verified_at: instantField.nullable(),
   /** Rises with each edit that changes something. */
   revision: z.number(),

@@ -41,7 +41,7 @@ export function PlaceDetail({ place, onReport }: PlaceDetailProps): ReactNode {
   return (
     <>
       <PlaceHeader place={place}>
-        {verified_at && (
+        {place.status === "verified" && verified_at && (
           <Inline>
             <Icon name="verified" size={18} />
             <AppText variant="label" ink="tint" style={styles.fill}>

@@ -8,7 +8,7 @@ import { comments } from "@/server/comments/tables";
 import type { Database } from "@/server/database/connection";
 import { Refusal } from "@/server/http/refusal";
 import { notify } from "@/server/notices/notify";
-import { changePlaceStatus, lockPlace } from "@/server/places/status";
+import { changePlaceStatus, lockPlace, restorePlace } from "@/server/places/status";
 import { setPostStatus } from "@/server/posts/status";
 import { posts } from "@/server/posts/tables";
 import { hasTarget, resolveReports } from "@/server/reports/openReports";
@@ -72,7 +72,7 @@ async function restoreTarget(tx: Database, target: Target, now: Date): Promise<v
   const { id, target_type, status } = target;
   if (status !== "hidden") return;
   if (target_type === "place") {
-    await changePlaceStatus(tx, await lockPlace(tx, id), { status: "verified" }, now);
+    await restorePlace(tx, id, now);
   } else if (target_type === "comment") {
     await setCommentStatus(tx, id, "visible");
   } else {

@@ -8,6 +8,8 @@ import { notify } from "@/server/notices/notify";
 
 import { type PlaceRecord, places } from "./tables";
 
+export const PENDING_STATE = { status: "pending", status_reason: null, verified_at: null } as const;
+
 interface Decision {
   status: Exclude<PlaceStatus, "pending">;
   /** Shown to the owner of a rejected or hidden place. */
@@ -38,14 +40,23 @@ export async function changePlaceStatus(
     const kind = `place_${isRestored ? "restored" : status}` as const;
     await notify(tx, { kind, to: place.owner_id, place_id: place.id }, now);
   }
-  const statusFields =
-    status === "verified"
-      ? { status_reason: null, verified_at: now }
-      : { status_reason: reason || null, verified_at: null };
+  const statusFields = {
+    verified: { status_reason: null, verified_at: now },
+    rejected: { status_reason: reason || null, verified_at: null },
+    // `verified_at` is kept for `restorePlace`.
+    hidden: { status_reason: reason || null },
+  }[status];
   return tx
     .update(places)
     .set({ status, ...statusFields })
     .where(eq(places.id, place.id))
     .returning()
     .then(onlyRow);
+}
+
+/** Unhides the place `id`. One that was not verified when it was hidden returns to pending. */
+export async function restorePlace(tx: Database, id: string, now: Date): Promise<void> {
+  const place = await lockPlace(tx, id);
+  if (place.verified_at) await changePlaceStatus(tx, place, { status: "verified" }, now);
+  else await tx.update(places).set(PENDING_STATE).where(eq(places.id, id));
 }

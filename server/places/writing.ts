@@ -10,11 +10,9 @@ import { setPhotos } from "@/server/photos/attachments";
 
 import { resolvePin } from "./pin";
 import { indexPlace } from "./search";
-import { lockPlace } from "./status";
+import { lockPlace, PENDING_STATE } from "./status";
 import { type PlaceRecord, places } from "./tables";
 import { maySeePlace, ownsPlace } from "./visibility";
-
-const PENDING_STATE = { status: "pending", status_reason: null, verified_at: null } as const;
 
 /** Throws not_found if the place `id` is invisible to `member`, and forbidden if it is another's. */
 async function lockOwnedPlace(tx: Database, member: Member, id: string): Promise<PlaceRecord> {
