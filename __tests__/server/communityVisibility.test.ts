@@ -87,6 +87,19 @@ describe("a secret comment", () => {
     await submitComment(buyer, post, { body: "양보할게요", parent_id: parent.id, secret: true });
     expect(await findViewersOfText("양보할게요")).toEqual(["seller", "buyer", "otherMember"]);
   });
+
+  test("as a reply to one's own secret reply reaches the same readers", async () => {
+    const ownReply = await submitComment(seller, post, { parent_id: comment.id });
+    await submitComment(seller, post, { body: "302호", parent_id: ownReply.id });
+    expect(await findViewersOfText("302호")).toEqual(["seller", "buyer"]);
+  });
+
+  test("as a reply to one's own public reply reaches no third member", async () => {
+    const parent = await submitComment(otherMember, post);
+    const ownReply = await submitComment(buyer, post, { parent_id: parent.id });
+    await submitComment(buyer, post, { body: "302호", parent_id: ownReply.id, secret: true });
+    expect(await findViewersOfText("302호")).toEqual(["seller", "buyer"]);
+  });
 });
 
 describe("a hidden post", () => {

@@ -22,12 +22,18 @@ async function checkWelcome(db: Database, post: PostRow, writerId: string): Prom
   if (await db.$count(blocks, isBlockBy(post.author_id, writerId))) throw new Refusal("blocked");
 }
 
-/** A reply to a reply joins its thread. One to the writer's own goes to whom that one went. */
-function placeUnder(target: CommentRow, writerId: string): Partial<CommentRow> {
+/** A reply to the writer's own secret reply continues that conversation, with the same readers. */
+function getAddresseeId(target: CommentRow, writerId: string): string | null {
+  if (target.author_id !== writerId) return target.author_id;
+  return target.secret ? target.addressee_id : null;
+}
+
+/** A reply to a reply joins the thread of `target`. */
+function getReplyFields(target: CommentRow, writerId: string): Partial<CommentRow> {
   return {
     parent_id: target.parent_id ?? target.id,
     parent_seq: target.parent_seq ?? target.seq,
-    addressee_id: target.author_id === writerId ? target.addressee_id : target.author_id,
+    addressee_id: getAddresseeId(target, writerId),
     ...(target.secret && { secret: true }),
   };
 }
@@ -41,18 +47,20 @@ export async function addComment(tx: Database, comment: NewComment, now: Date): 
     throw new Refusal("invalid_input", { fields });
   }
   await checkWelcome(tx, post, author_id);
-  const place = parent_id
-    ? placeUnder(await findLiveComment(tx, post_id, parent_id, author_id), author_id)
+  const replyFields = parent_id
+    ? getReplyFields(await findLiveComment(tx, post_id, parent_id, author_id), author_id)
     : {};
 
-  await tx.insert(comments).values({ ...comment, ...place, created_at: now, updated_at: now });
+  await tx
+    .insert(comments)
+    .values({ ...comment, ...replyFields, created_at: now, updated_at: now });
   await tx
     .update(posts)
     .set({ comment_count: post.comment_count + 1 })
     .where(eq(posts.id, post_id));
 
   const about = { post_id, comment_id: id, by: author_id };
-  await notify(tx, { kind: "reply", to: place.addressee_id ?? null, ...about }, now);
+  await notify(tx, { kind: "reply", to: replyFields.addressee_id ?? null, ...about }, now);
   await notify(tx, { kind: "comment", to: post.author_id, ...about }, now);
 }
 
