@@ -33,6 +33,12 @@ export function createSession(
     await tokenStore.write("active", null);
   }
 
+  /** Ends the session on the phone, and queues its token for `settleSignOuts`. */
+  async function discardToken(): Promise<void> {
+    if (token) await tokenStore.write("ended", [...(await endedTokens()), token].join(" "));
+    await expire();
+  }
+
   return {
     getToken: () => token,
     expire,
@@ -40,10 +46,12 @@ export function createSession(
     async restore() {
       token = await tokenStore.read("active");
       // iOS keeps the token through a reinstall, which wipes the account beside it.
-      if (Boolean(token) !== Boolean(useAccountStore.getState().account)) await expire();
+      if (Boolean(token) !== Boolean(useAccountStore.getState().account)) await discardToken();
     },
 
     async begin(newToken, account) {
+      // A link can open sign-in during a session, whose sync must stop before the stores are erased.
+      if (token) await discardToken();
       const { dataOwnerId } = useAccountStore.getState();
       if (dataOwnerId && dataOwnerId !== account.id) await eraseAccountStores();
       await tokenStore.write("active", newToken);
@@ -52,8 +60,7 @@ export function createSession(
     },
 
     async signOut() {
-      if (token) await tokenStore.write("ended", [...(await endedTokens()), token].join(" "));
-      await expire();
+      await discardToken();
       await eraseAccountStores();
       useAccountStore.setState({ dataOwnerId: null });
     },

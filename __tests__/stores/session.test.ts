@@ -6,7 +6,7 @@ import { loadStores } from "@/stores/registry";
 import { createSession } from "@/stores/session";
 
 const DRAFT = { title: "냉장고 팝니다" };
-let tokens, session;
+let tokens, revokeToken, session;
 
 beforeEach(async () => {
   await useAccountStore.saved();
@@ -17,13 +17,28 @@ beforeEach(async () => {
     read: async (slot) => tokens[slot] ?? null,
     write: async (slot, value) => void (tokens[slot] = value),
   };
-  session = createSession(tokenStore, async () => true);
+  revokeToken = jest.fn(async () => true);
+  session = createSession(tokenStore, revokeToken);
 });
 
 test("a token found on a fresh install is discarded", async () => {
   tokens.active = "from before the reinstall";
   await session.restore();
   expect([session.getToken(), tokens.active]).toEqual([null, null]);
+});
+
+test("a token found on a fresh install is revoked, which ends its pushes", async () => {
+  tokens.active = "before-reinstall";
+  await session.restore();
+  await session.settleSignOuts();
+  expect(revokeToken.mock.calls).toEqual([["before-reinstall"]]);
+});
+
+test("signing in during a session revokes its token", async () => {
+  await session.begin("first-token", { id: "mina" });
+  await session.begin("second-token", { id: "junho" });
+  await session.settleSignOuts();
+  expect(revokeToken.mock.calls).toEqual([["first-token"]]);
 });
 
 test("a guest's work passes to the account, and leaves the phone at sign-out", async () => {
