@@ -56,7 +56,7 @@ test("an offline guest reads the 119 script in Hangul, with the data-only SIM no
   await phone.tap("긴급 전화");
   await phone.tap(/^119에 할 말/);
   await expect(phone.text(/^카지데스/)).toBeVisible();
-  await expect(phone.text(/^데이터 전용 유심/)).toBeVisible();
+  await expect(phone.text(/^데이터 전용 유심.*통신사에 미리 확인/)).toBeVisible();
 });
 
 test("an offline guest's address appears in the 119 script after a restart", async ({
