@@ -12,16 +12,20 @@ export const PROFILE_TYPES = ["student", "working_holiday", "expat", "traveler"]
 export type ProfileType = (typeof PROFILE_TYPES)[number];
 
 const RESERVED_NAMES = ["운영자", "관리자", "마이도"];
+/** Reverses the text after it, so that 자영운 is drawn as 운영자 but has another match key. */
+const RIGHT_TO_LEFT_OVERRIDE = "\u202e";
 const BAD_CODE = `숫자 ${CODE_DIGITS}자리를 입력해 주세요`;
 
 export const codeField = typedField(BAD_CODE)
   .overwrite((code) => code.replace(/-/g, ""))
   .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), BAD_CODE);
 
-export const nicknameField = textField({ min: 2, max: NICKNAME_LIMIT }).refine(
-  (nickname) => !RESERVED_NAMES.some((name) => matchKey(nickname).includes(name)),
-  `${RESERVED_NAMES.join(", ")}는 닉네임에 쓸 수 없어요`,
-);
+export const nicknameField = textField({ min: 2, max: NICKNAME_LIMIT })
+  .refine((nickname) => !nickname.includes(RIGHT_TO_LEFT_OVERRIDE), "쓸 수 없는 문자가 있어요")
+  .refine(
+    (nickname) => !RESERVED_NAMES.some((name) => matchKey(nickname).includes(name)),
+    `${RESERVED_NAMES.join(", ")}는 닉네임에 쓸 수 없어요`,
+  );
 
 /** A member's own account. No other reply carries an e-mail address. */
 export const accountSchema = z.object({

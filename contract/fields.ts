@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { cleanText, countCharacters, dropInvisible, toPlainAscii } from "./text";
+import { cleanText, countCharacters, dropInvisible, replaceBlanks, toPlainAscii } from "./text";
 
 /** The longest real character, an emoji sequence, takes 15 UTF-16 units. */
 const MAX_UNITS_PER_CHARACTER = 16;
@@ -32,7 +32,7 @@ export function textField({ min = 0, max, multiline }: TextRule): z.ZodType<stri
     })
     .overwrite((raw) => cleanText(multiline ? raw : raw.replace(/[\t\r\n]+/g, " ")))
     .overwrite((text) => (countCharacters(text) === 0 ? "" : text))
-    .refine((text) => countCharacters(text) >= min, tooShort)
+    .refine((text) => countCharacters(replaceBlanks(text)) >= min, tooShort)
     .refine((text) => countCharacters(text) <= max, tooLong)
     .describe(`${min} to ${max} characters`);
 }
@@ -42,9 +42,12 @@ export function typedField(error: string): z.ZodString {
   return z.string({ error }).max(MAX_TYPED_LENGTH, { error, abort: true }).overwrite(toPlainAscii);
 }
 
-/** Reads "１０，０００", "¥5,000" or "3000엔". Gives null for what is no plain, unambiguous amount. */
-export function readAmount(typed: string): number | null {
-  const digits = toPlainAscii(typed).replace(/^[¥₩]|[엔원円]$/g, "");
+const CURRENCY_MARKS = { JPY: /^¥|[엔円]$/g, KRW: /^₩|원$/g };
+export type Currency = keyof typeof CURRENCY_MARKS;
+
+/** Parses "１０，０００", "¥5,000" or "3000엔". Returns null unless `typed` is a whole amount of `currency`. */
+export function readAmount(typed: string, currency: Currency): number | null {
+  const digits = toPlainAscii(typed).replace(CURRENCY_MARKS[currency], "");
   return /^(\d+|\d{1,3}(,\d{3})+)$/.test(digits) ? Number(digits.replace(/,/g, "")) : null;
 }
 

@@ -21,7 +21,7 @@ export const boardField = z.enum(BOARDS);
 
 const priceField = z
   .union([z.number(), z.string().max(32, BAD_PRICE)], BAD_PRICE)
-  .transform((price) => (typeof price === "string" ? readAmount(price) : price))
+  .transform((price) => (typeof price === "string" ? readAmount(price, "JPY") : price))
   .pipe(z.int(BAD_PRICE).min(0, BAD_PRICE).max(PRICE_LIMIT, BAD_PRICE));
 
 const common = {
@@ -61,6 +61,7 @@ const postSummary = z.object({
   meet_at: instantField.nullable(),
   meet_place: z.string().nullable(),
   accepted_answer_id: z.string().nullable(),
+  /** Excludes the comments of members whom the viewer has blocked. */
   comment_count: z.number(),
   created_at: instantField,
   /** When the content last changed. */

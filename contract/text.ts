@@ -2,6 +2,11 @@ import { countGraphemes } from "unicode-segmenter/grapheme";
 
 /** Zero-width marks, Hangul fillers and the blank braille cell: none of them draws anything. */
 const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\u2800]/gu;
+/** The invisible characters that have the width of a space. */
+const BLANK = /[\u3164\uffa0\u2800]/g;
+/** The other invisible characters, except for a joiner that is part of an emoji sequence. */
+const ZERO_WIDTH =
+  /(?![\u3164\uffa0]|\u200d\p{Extended_Pictographic})\p{Default_Ignorable_Code_Point}/gu;
 /** Control characters other than tab and newline, and lone surrogates, which PostgreSQL refuses. */
 const UNSTORABLE = /[^\P{Cc}\t\n]|\p{Cs}/gu;
 
@@ -16,7 +21,13 @@ export function dropInvisible(text: string): string {
 
 /** How many characters a person sees in the trimmed text. Text with nothing visible has none. */
 export function countCharacters(text: string): number {
-  return dropInvisible(text).trim() === "" ? 0 : countGraphemes(text.trim());
+  if (dropInvisible(text).trim() === "") return 0;
+  return countGraphemes(text.replace(ZERO_WIDTH, "").trim());
+}
+
+/** Replaces the blank-looking characters of `text` with spaces. */
+export function replaceBlanks(text: string): string {
+  return text.replace(BLANK, " ");
 }
 
 /** A number, code or address as typed on any keyboard: half-width, no spaces, plain hyphens. */

@@ -1,7 +1,5 @@
-import { readAmount } from "@/contract/fields";
+import { type Currency, readAmount } from "@/contract/fields";
 import { toPlainAscii } from "@/contract/text";
-
-export type Currency = "JPY" | "KRW";
 
 export const CURRENCIES = {
   JPY: { name: "일본 엔", unit: "엔", quickAmounts: [500, 1000, 5000, 10_000, 50_000, 100_000] },
@@ -40,8 +38,11 @@ export function formatWonPer100Yen(wonPerYen: number): string {
 }
 
 /** Parses the amount field. Empty `text` is 0; invalid `text` gives an error for the user. */
-export function parseAmount(text: string): { amount: number | null; error?: string } {
-  const amount = text.trim() === "" ? 0 : readAmount(text);
+export function parseAmount(
+  text: string,
+  currency: Currency,
+): { amount: number | null; error?: string } {
+  const amount = text.trim() === "" ? 0 : readAmount(text, currency);
   if (amount === null) return { amount, error: "소수점 없이 숫자만 입력해 주세요" };
   if (amount > MAX_AMOUNT) return { amount: null, error: "10억까지 계산할 수 있어요" };
   return { amount };

@@ -12,6 +12,20 @@ test("length is counted in the characters that a person sees", () => {
   expect(messageOf(title, "🇯🇵")).toBe("2자 이상 입력해 주세요");
 });
 
+test.each([
+  ["a zero-width space", "가\u200b나", 2],
+  ["direction marks around it", "\u202a가나\u202c", 2],
+  ["a space before a zero-width joiner", "가 \u200d", 1],
+  ["a Hangul filler as a space", "가\u3164나", 3],
+  ["joined emoji", "👩‍👩‍👧❤️‍🔥", 2],
+])("text with %s counts only what is drawn", (_, text, expected) => {
+  expect(countCharacters(text)).toBe(expected);
+});
+
+test("a Hangul filler does not pad text to the minimum length", () => {
+  expect(messageOf(title, "가\u3164")).toBe("2자 이상 입력해 주세요");
+});
+
 test("text is stored trimmed, as NFC and without what PostgreSQL refuses", () => {
   expect(title.parse(` ${"냉장고".normalize("NFD")}\0\ud800\nＰＳ５ `)).toBe("냉장고 ＰＳ５");
   expect(textField({ max: 9, multiline: true }).parse("한 줄\r\n두 줄")).toBe("한 줄\n두 줄");
@@ -33,10 +47,12 @@ test.each([
   ["0", 0],
   ["1.234", null],
   ["12,34", null],
+  ["5,000원", null],
+  ["₩5000", null],
   ["-5", null],
   ["", null],
-])("the amount %j reads as %j", (typed, amount) => {
-  expect(readAmount(typed)).toBe(amount);
+])("the yen amount %j reads as %j", (typed, amount) => {
+  expect(readAmount(typed, "JPY")).toBe(amount);
 });
 
 test("addresses and codes are read as people type them", () => {
@@ -48,4 +64,8 @@ test("addresses and codes are read as people type them", () => {
 test("a nickname cannot pose as staff, however it is spaced", () => {
   expect(nicknameField.safeParse("진짜 운 영\u200b자").success).toBe(false);
   expect(nicknameField.parse(`${"가".repeat(15)}닭`)).toHaveLength(16);
+});
+
+test("a nickname cannot pose as staff through a right-to-left override", () => {
+  expect(messageOf(nicknameField, "\u202e자영운")).toBe("쓸 수 없는 문자가 있어요");
 });

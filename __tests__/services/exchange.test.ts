@@ -6,10 +6,11 @@ test.each([
   ["１０，０００", "JPY", 92_900],
   ["50", "JPY", 465],
   ["92,900", "KRW", 10_000],
+  ["92,900원", "KRW", 10_000],
   ["1,000,000,000", "JPY", 9_290_000_000],
   ["", "JPY", 0],
 ])("at rate 9.29, %j %s converts to %i", (text, source, expected) => {
-  expect(convertAmount(parseAmount(text).amount, source, 9.29)).toBe(expected);
+  expect(convertAmount(parseAmount(text, source).amount, source, 9.29)).toBe(expected);
 });
 
 test("won to yen rounds an exact half up", () => {
@@ -29,11 +30,21 @@ test("yen to won equals integer half-up rounding for any four-decimal rate", () 
 });
 
 test.each(["1000000001", "9".repeat(30)])("%s is over the cap", (text) => {
-  expect(parseAmount(text)).toEqual({ amount: null, error: "10억까지 계산할 수 있어요" });
+  expect(parseAmount(text, "JPY")).toEqual({ amount: null, error: "10억까지 계산할 수 있어요" });
 });
 
 test.each(["1.5", "-100", "1e3", "만"])("%s is not an amount", (text) => {
-  expect(parseAmount(text)).toEqual({ amount: null, error: "소수점 없이 숫자만 입력해 주세요" });
+  expect(parseAmount(text, "JPY")).toEqual({
+    amount: null,
+    error: "소수점 없이 숫자만 입력해 주세요",
+  });
+});
+
+test.each([
+  ["92,900원", "JPY"],
+  ["¥10,000", "KRW"],
+])("%s is not an amount of %s", (text, source) => {
+  expect(parseAmount(text, source).amount).toBeNull();
 });
 
 test.each([

@@ -8,7 +8,8 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Inline } from "@/components/ui/Inline";
 import { Surface } from "@/components/ui/Surface";
 import { GAP } from "@/constants/spacing";
-import { convertAmount, CURRENCIES, type Currency, parseAmount } from "@/services/exchange";
+import type { Currency } from "@/contract/fields";
+import { convertAmount, CURRENCIES, parseAmount } from "@/services/exchange";
 import { formatNumber } from "@/services/format";
 
 import { AmountInput } from "./AmountInput";
@@ -17,7 +18,7 @@ export function Calculator({ wonPerYen }: { wonPerYen: number }): ReactNode {
   const [source, setSource] = useState<Currency>("JPY");
   const [text, setText] = useState("");
   const target = source === "JPY" ? "KRW" : "JPY";
-  const { amount, error } = parseAmount(text);
+  const { amount, error } = parseAmount(text, source);
   const result =
     amount === null
       ? "–"
