@@ -1,11 +1,12 @@
 import { randomUUID } from "node:crypto";
 
 import { blockMember, listBlocks, unblockMember } from "@/contract/blocks";
-import { updateComment } from "@/contract/comments";
+import { deleteComment, updateComment } from "@/contract/comments";
 import {
   fetchComments,
   fetchPost,
   fetchPostIds,
+  fetchPosts,
   submitComment,
   submitPost,
 } from "@/test-utils/community";
@@ -40,6 +41,25 @@ test("a blocked member's post is not found by id", async () => {
 test("a blocked member's comment is excluded only for the blocker", async () => {
   expect(await fetchComments(blocker, blockerPost)).toEqual([]);
   expect(await fetchComments(server.guest, blockerPost)).toEqual([blockedComment]);
+});
+
+test("comment_count excludes a blocked member's comment only for the blocker", async () => {
+  expect((await fetchPost(blocker, blockerPost)).comment_count).toBe(0);
+  expect((await fetchPost(server.guest, blockerPost)).comment_count).toBe(1);
+});
+
+test.each([{}, { board: "qa" }, { q: "제목" }])(
+  "comment_count in the post list with query %j excludes a blocked member's comment",
+  async (query) => {
+    const [newestPost] = await fetchPosts(blocker, query);
+    expect(newestPost.comment_count).toBe(0);
+  },
+);
+
+test("a blocked member's deleted comment is not subtracted from comment_count", async () => {
+  await submitComment(blocker, blockerPost);
+  await blocked.call(deleteComment, { params: { id: blockedComment.id } });
+  expect((await fetchPost(blocker, blockerPost)).comment_count).toBe(1);
 });
 
 test("a blocked member cannot comment on the blocker's post", async () => {

@@ -30,12 +30,7 @@ export function PostThread({ post, refetchPost, onReply, onMenu }: PostThreadPro
   const commentLabel = getCommentLabel(post.board);
   const isQuestion = post.board === "qa";
   const canComment = post.status === "visible";
-
-  // `comment_count` includes comments by blocked members, which `pages` omits.
-  const emptyMessage =
-    post.comment_count > 0
-      ? `볼 수 있는 ${commentLabel}이 없어요.`
-      : `아직 ${commentLabel}이 없어요. 첫 ${commentLabel}을 남겨 보세요.`;
+  const emptyMessage = `아직 ${commentLabel}이 없어요. 첫 ${commentLabel}을 남겨 보세요.`;
 
   return (
     <PagedList

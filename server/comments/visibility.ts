@@ -1,6 +1,7 @@
 import { type Column, type SQL, sql } from "drizzle-orm";
 
-import { hasBlocked, type MemberId } from "@/server/blocks/visibility";
+import { blocks } from "@/server/blocks/tables";
+import { hasBlocked, isBlockBy, type MemberId } from "@/server/blocks/visibility";
 import { posts } from "@/server/posts/tables";
 import { mayOpenPost } from "@/server/posts/visibility";
 
@@ -20,4 +21,14 @@ export function mayReadComment(reader: MemberId): SQL<boolean> {
   const confidants = sql`${comments.author_id}, ${comments.addressee_id}, ${posts.author_id}`;
   return sql`(${mayOpenPost(reader)} and ${isCommentPresentFor(reader)}
     and (not ${comments.secret} or (${reader}::uuid in (${confidants})) is true))`;
+}
+
+/** The `comment_count` of the query's post, less the comments of members whom `reader` has blocked. */
+export function countUnblockedComments(reader: MemberId): SQL<number> {
+  // Evaluated once per statement, so a reader without blocks causes no read of `comments`.
+  const hasBlocks = sql`exists (select from ${blocks} where ${blocks.blocker_id} = ${reader})`;
+  const blockedCount = sql`(
+    select count(*)::int from ${comments} join ${blocks} on ${isBlockBy(reader, comments.author_id)}
+    where ${comments.post_id} = ${posts.id} and ${comments.status} = 'visible')`;
+  return sql`${posts.comment_count} - case when ${hasBlocks} then ${blockedCount} else 0 end`;
 }

@@ -3,6 +3,7 @@ import { and, desc, eq, getTableColumns, lt, ne, type SQL, sql } from "drizzle-o
 import type { Page } from "@/contract/paging";
 import type { Board } from "@/contract/posts";
 import { users } from "@/server/accounts/tables";
+import { countUnblockedComments } from "@/server/comments/visibility";
 import type { Database } from "@/server/database/connection";
 import { PAGE_LIMIT, toPage } from "@/server/http/paging";
 import { Refusal } from "@/server/http/refusal";
@@ -26,8 +27,14 @@ interface PostReader {
   open(id: string, reader: string | null): Promise<Detail>;
 }
 
+const theReader = sql.placeholder("reader");
 const { body, hidden_reason, revision, ...listed } = getTableColumns(posts);
-const SUMMARY = { ...listed, author_id: users.id, author_nickname: users.nickname };
+const SUMMARY = {
+  ...listed,
+  author_id: users.id,
+  author_nickname: users.nickname,
+  comment_count: countUnblockedComments(theReader),
+};
 const isShownAuthor = and(eq(users.id, posts.author_id), ne(posts.status, "deleted"));
 
 export function createPostReader(db: Database): PostReader {
@@ -41,7 +48,6 @@ export function createPostReader(db: Database): PostReader {
       .orderBy(desc(posts.seq))
       .limit(PAGE_LIMIT);
 
-  const theReader = sql.placeholder("reader");
   const isOlder = lt(posts.seq, sql.placeholder("cursor"));
   const isListed = and(isOlder, isPostListedFor(theReader));
   const ofAllBoards = newest(isListed).prepare("posts_of_all_boards");
@@ -61,7 +67,9 @@ export function createPostReader(db: Database): PostReader {
   return {
     async list({ board, q, cursor = Number.MAX_SAFE_INTEGER }, reader) {
       const rows = q
-        ? newest(postSearch.finds({ q, shelf: board, cursor, where: isPostLiveFor(reader) }))
+        ? newest(
+            postSearch.finds({ q, shelf: board, cursor, where: isPostLiveFor(reader) }),
+          ).execute({ reader })
         : (board ? ofBoard : ofAllBoards).execute({ board, cursor, reader });
       return toPage(await rows);
     },
