@@ -8,7 +8,7 @@ const KATAKANA_OFFSET = 0x60;
  * What stands before the start of a word: space, punctuation, symbols and emoji. The ranges are
  * spelled out so that JavaScript and PostgreSQL, under any locale, read them alike.
  */
-const WORD_BREAK =
+export const WORD_BREAK =
   "[\n -/:-@\\[-`{-~\u00a1-\u00bf\u2010-\u2bff\u3001-\u3003\u3008-\u301f\u30fb\u{1f000}-\u{1faff}]";
 
 function toHiragana(katakana: string): string {

@@ -4,7 +4,8 @@ import type { z } from "zod";
 import { type Page, PAGE_SIZE } from "@/contract/paging";
 import { BOX_PAGE_SIZE, type listPlaces, type PlaceSummary } from "@/contract/places";
 import type { Database } from "@/server/database/connection";
-import { ROWS_TO_FETCH, toPage } from "@/server/http/paging";
+import { createStatementCache } from "@/server/database/statementCache";
+import { createLiteralLimit, ROWS_TO_FETCH, toPage } from "@/server/http/paging";
 
 import { placeSearch } from "./search";
 import { type PlaceRecord, places } from "./tables";
@@ -12,10 +13,6 @@ import { IS_LISTED } from "./visibility";
 
 type ListQuery = z.output<typeof listPlaces.query>;
 type SummaryRow = PlaceSummary & { seq: number };
-
-interface Statement {
-  execute(values: Record<string, unknown>): Promise<SummaryRow[]>;
-}
 
 const SUMMARY_COLUMNS = {
   id: places.id,
@@ -48,40 +45,33 @@ function getPageSize(query: ListQuery): number {
   return query.bbox ? BOX_PAGE_SIZE : PAGE_SIZE;
 }
 
-function buildSearchStatement(db: Database, q: string, query: ListQuery): Statement {
-  const matchesSearch = placeSearch.finds({
-    q,
-    shelf: query.category,
-    cursor: query.cursor,
-    limit: getPageSize(query) + 1,
-    where: buildFilter(query),
-  });
-  return db.select(SUMMARY_COLUMNS).from(places).where(matchesSearch).orderBy(desc(places.seq));
+/** Each combination of filters has its own statement, so that each is planned on its own index. */
+function getStatementName(query: ListQuery): string {
+  const flags = [query.category, query.korean_spoken, query.bbox].map((value) => (value ? 1 : 0));
+  return `list_places_${flags.join("")}`;
 }
 
 export function createPlaceLister(db: Database): (query: ListQuery) => Promise<Page<SummaryRow>> {
-  const statementCache: Record<string, Statement> = {};
-
-  /** Prepares one statement per combination of filters, so that each is planned on its own index. */
-  function getListStatement(query: ListQuery): Statement {
-    const flags = [query.category, query.korean_spoken, query.bbox].map((value) => (value ? 1 : 0));
-    const name = `list_places_${flags.join("")}`;
-    // A literal, since PostgreSQL replans a statement with a bound LIMIT on each execution.
-    const limit = sql.raw(String(getPageSize(query) + 1));
-    statementCache[name] ??= db
-      .select(SUMMARY_COLUMNS)
-      .from(places)
-      .where(and(buildFilter(query), lt(places.seq, sql.placeholder("cursor"))))
-      .orderBy(sql`${places.seq} desc limit ${limit}`)
-      .prepare(name);
-    return statementCache[name];
-  }
+  const getStatement = createStatementCache<SummaryRow>();
 
   return async (query) => {
     const { q, category, bbox, cursor = Number.MAX_SAFE_INTEGER } = query;
-    const statement = q ? buildSearchStatement(db, q, query) : getListStatement(query);
-    const rows = await statement.execute({ ...bbox, category, cursor });
-    return toPage(rows, getPageSize(query));
+    const pageSize = getPageSize(query);
+    const search = q ? placeSearch.parseSearch({ q, partition: category, cursor }) : undefined;
+    const listName = getStatementName(query);
+    const statement = getStatement(search ? search.getStatementName(listName) : listName, () => {
+      const condition = search
+        ? search.buildCondition(buildFilter(query), pageSize + 1)
+        : and(buildFilter(query), lt(places.seq, sql.placeholder("cursor")));
+      return db
+        .select(SUMMARY_COLUMNS)
+        .from(places)
+        .where(condition)
+        .orderBy(desc(places.seq))
+        .limit(createLiteralLimit(pageSize + 1));
+    });
+    const rows = await statement.execute({ ...bbox, category, cursor, ...search?.values });
+    return toPage(rows, pageSize);
   };
 }
 

@@ -3,7 +3,7 @@ import { and, arrayContains, eq, sql } from "drizzle-orm";
 import { keyPattern } from "@/contract/matching";
 import { CATEGORY_NAMES, PLACE_CATEGORIES } from "@/contract/places";
 import type { Database } from "@/server/database/connection";
-import { gramsOfKey } from "@/server/search/grams";
+import { getKeyGrams } from "@/server/search/grams";
 import { createTextSearch, type SearchEntry } from "@/server/search/textSearch";
 
 import { type PlaceRecord, places, placeSearchEntries as entries } from "./tables";
@@ -29,7 +29,7 @@ export async function isTermInListedPlace(db: Database, key: string): Promise<bo
     .select({ seq: entries.seq })
     .from(entries)
     .innerJoin(places, eq(places.seq, entries.seq))
-    .where(and(arrayContains(entries.grams, gramsOfKey(key)), containsKey, IS_LISTED))
+    .where(and(arrayContains(entries.grams, getKeyGrams(key)), containsKey, IS_LISTED))
     .limit(1);
   return found.length > 0;
 }

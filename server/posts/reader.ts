@@ -5,6 +5,7 @@ import type { Board } from "@/contract/posts";
 import { users } from "@/server/accounts/tables";
 import { countUnblockedComments } from "@/server/comments/visibility";
 import type { Database } from "@/server/database/connection";
+import { createStatementCache } from "@/server/database/statementCache";
 import { PAGE_LIMIT, toPage } from "@/server/http/paging";
 import { Refusal } from "@/server/http/refusal";
 
@@ -63,15 +64,17 @@ export function createPostReader(db: Database): PostReader {
     .leftJoin(users, isShownAuthor)
     .where(and(eq(posts.id, sql.placeholder("id")), mayOpenPost(theReader)))
     .prepare("post_by_id");
+  const getSearchStatement = createStatementCache<Summary>();
 
   return {
     async list({ board, q, cursor = Number.MAX_SAFE_INTEGER }, reader) {
-      const rows = q
-        ? newest(
-            postSearch.finds({ q, shelf: board, cursor, where: isPostLiveFor(reader) }),
-          ).execute({ reader })
-        : (board ? ofBoard : ofAllBoards).execute({ board, cursor, reader });
-      return toPage(await rows);
+      if (!q)
+        return toPage(await (board ? ofBoard : ofAllBoards).execute({ board, cursor, reader }));
+      const search = postSearch.parseSearch({ q, partition: board, cursor });
+      const statement = getSearchStatement(search.getStatementName("search_posts"), () =>
+        newest(search.buildCondition(isPostLiveFor(theReader))),
+      );
+      return toPage(await statement.execute({ ...search.values, reader }));
     },
 
     async listOwn(reader, cursor = Number.MAX_SAFE_INTEGER) {

@@ -89,5 +89,5 @@ export const ERASED_POST_FIELDS: Partial<PostRow> = {
 export async function erasePost(tx: Database, post: PostRow): Promise<void> {
   await tx.update(posts).set(ERASED_POST_FIELDS).where(eq(posts.id, post.id));
   await setPhotos(tx, { post_id: post.id }, post.author_id, []);
-  await postSearch.forget(tx, post.seq);
+  await postSearch.deleteEntry(tx, post.seq);
 }

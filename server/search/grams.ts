@@ -1,9 +1,12 @@
-const LONGEST_GRAM = 3;
+import { WORD_BREAK } from "@/contract/matching";
+
 const FNV_OFFSET = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
+const SPACE_AFTER_WORD_START = new RegExp(`(?<=(?:^|${WORD_BREAK}).) `, "gu");
 
 /** Hashes each run of `size` characters to a positive int4. A collision only costs a recheck. */
-function hashRuns(characters: string[], size: number): number[] {
+function hashRuns(text: string, size: number): number[] {
+  const characters = [...text];
   return characters.slice(size - 1).map((_, start) => {
     let hash = FNV_OFFSET;
     for (const character of characters.slice(start, start + size)) {
@@ -13,17 +16,24 @@ function hashRuns(characters: string[], size: number): number[] {
   });
 }
 
-/** Every run of one to three characters within a field of folded text, spaces left out. */
-export function gramsOfText(folded: string): number[] {
+/**
+ * The unigrams and trigrams of each field of `folded`, spaces left out, and the bigrams with which
+ * a match can begin: 준비 자료 has no bigram 비자, so it is not a candidate for that key.
+ */
+export function getTextGrams(folded: string): number[] {
   const fields = folded.replaceAll(" ", "").split("\n");
-  const grams = fields.flatMap((field) =>
-    [1, 2, LONGEST_GRAM].flatMap((size) => hashRuns([...field], size)),
-  );
+  const bigramSpans = folded.replace(SPACE_AFTER_WORD_START, "").split(/[ \n]/);
+  const grams = [
+    ...fields.flatMap((field) => hashRuns(field, 1)),
+    ...bigramSpans.flatMap((span) => hashRuns(span, 2)),
+    ...fields.flatMap((field) => hashRuns(field, 3)),
+  ];
   return [...new Set(grams)];
 }
 
-/** Grams that every text which holds the match key has. */
-export function gramsOfKey(key: string): number[] {
-  const characters = [...key];
-  return [...new Set(hashRuns(characters, Math.min(characters.length, LONGEST_GRAM)))];
+/** Grams that `getTextGrams` returns for every text that matches the match key `key`. */
+export function getKeyGrams(key: string): number[] {
+  const [firstBigram] = hashRuns(key, 2);
+  if (firstBigram === undefined) return hashRuns(key, 1);
+  return [...new Set([firstBigram, ...hashRuns(key, 3)])];
 }

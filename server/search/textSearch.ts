@@ -1,28 +1,33 @@
-import { and, eq, or, type SQL, sql } from "drizzle-orm";
+import { eq, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import type { AnyPgColumn } from "drizzle-orm/pg-core";
 
-import { type Spelling, spellingsOf } from "@/content/glossary/spellings";
-import { foldText, searchKeys } from "@/contract/matching";
+import { foldText } from "@/contract/matching";
 import type { Database } from "@/server/database/connection";
 import { ROWS_TO_FETCH } from "@/server/http/paging";
 
-import { gramsOfKey, gramsOfText } from "./grams";
+import { getTextGrams } from "./grams";
 import type { SearchTable } from "./searchTable";
+import { parseSearchText, type SearchText } from "./searchText";
 
 /** A search sorts no more candidates than this at a time, however common its words. */
 export const BUCKET_SIZE = 4096;
-/** Shelves are numbered from 1, and 0 stands for all of them. */
-const SHELF_NUMBERS = 16;
+/** Partitions are numbered from 1, and 0 stands for all of them. */
+const PARTITION_NUMBER_COUNT = 16;
 
-interface Search<Shelf> {
+interface SearchRequest<Partition> {
   /** Has at least one visible character. */
   q: string;
-  shelf?: Shelf;
+  partition?: Partition;
   /** Finds only rows older than this `seq`. */
   cursor?: number;
-  /** What else a row of the searched table must meet. It may name no other joined table. */
-  where?: SQL;
-  limit?: number;
+}
+
+interface Search extends Pick<SearchText, "values" | "getStatementName"> {
+  /**
+   * Selects the newest `limit` matching rows that meet `filter`, which may name no other joined
+   * table. The caller orders them, and executes the query with `values`.
+   */
+  buildCondition(filter: SQL | undefined, limit?: number): SQL;
 }
 
 export interface SearchEntry {
@@ -31,48 +36,72 @@ export interface SearchEntry {
   grams: SQL;
 }
 
-export interface TextSearch<Shelf> {
-  buildEntry(seq: number, shelf: Shelf, fields: string[]): SearchEntry;
+export interface TextSearch<Partition> {
+  buildEntry(seq: number, partition: Partition, fields: string[]): SearchEntry;
   /** Call it in the transaction that writes the row that `entry` was built from. */
   upsertEntry(db: Database, entry: SearchEntry): Promise<void>;
-  forget(db: Database, seq: number): Promise<void>;
-  /** A condition that picks the newest page of matching rows. The caller orders them. */
-  finds(search: Search<Shelf>): SQL;
+  deleteEntry(db: Database, seq: number): Promise<void>;
+  parseSearch(request: SearchRequest<Partition>): Search;
 }
 
-/** Each word in one of its spellings, or else an equivalent of the whole: 전자 레인지 as 電子レンジ. */
-function requirement(q: string): (has: (spelling: Spelling) => SQL) => SQL | undefined {
-  const words = searchKeys(q).map(spellingsOf);
-  const wholes = words.length > 1 ? spellingsOf(q).slice(1) : [];
-  return (has) => or(and(...words.map((word) => or(...word.map(has)))), ...wholes.map(has));
-}
-
-/** The gram that marks a shelf's rows in a bucket. It is negative, unlike those of text. */
-function bucketGram(bucket: SQL, shelfNumber: number): SQL {
-  return sql`(-1 - ${bucket} * ${literal(SHELF_NUMBERS)} - ${literal(shelfNumber)})::int`;
-}
-
-function literal(value: number): SQL {
+function inlineNumber(value: number): SQL {
   return sql.raw(String(value));
 }
 
+/** The gram that marks a partition's rows in a bucket. It is negative, unlike those of text. */
+function buildBucketGram(bucket: SQL, partitionNumber: SQLWrapper): SQL {
+  return sql`(-1 - ${bucket} * ${inlineNumber(PARTITION_NUMBER_COUNT)} - ${partitionNumber})::int`;
+}
+
 /**
- * Substring search over the table that owns `seq`, whose rows each lie on one of the `shelves`, such
- * as a board. Their order is stored in the index, so add new ones at the end.
+ * Substring search over the table that owns `seq`, whose rows each belong to one of `partitions`,
+ * such as a board. Their order is stored in the index, so add new ones at the end.
  */
-export function createTextSearch<Shelf extends string>(
+export function createTextSearch<Partition extends string>(
   entries: SearchTable,
   seq: AnyPgColumn,
-  shelves: readonly Shelf[],
-): TextSearch<Shelf> {
-  const numberOf = (shelf?: Shelf): number => (shelf ? shelves.indexOf(shelf) + 1 : 0);
+  partitions: readonly Partition[],
+): TextSearch<Partition> {
+  function getPartitionNumber(partition?: Partition): number {
+    return partition ? partitions.indexOf(partition) + 1 : 0;
+  }
+
+  function buildCondition(text: SearchText, filter = sql`true`, limit = ROWS_TO_FETCH): SQL {
+    const cursor = sql.placeholder("cursor");
+    const bucketGram = buildBucketGram(sql`walk.bucket`, sql.placeholder("partitionNumber"));
+    // Given a separate bucket condition, the planner may read the whole bucket and filter its rows.
+    const hasGrams = text.combineConditions(
+      ({ grams }) => sql`(grams @> ${grams}::int[] and grams @> array[${bucketGram}])`,
+    );
+    // Ordering by `seq + 0` keeps the planner on the gram index and off the primary key.
+    // `offset 0` keeps the recheck outside the sort, so that it stops at a full page.
+    return sql`${seq} = any(array(
+      select found.seq
+      from generate_series(
+        (select max(seq) from ${entries} where seq < ${cursor}) / ${inlineNumber(BUCKET_SIZE)}, 0, -1
+      ) with ordinality as walk(bucket, step)
+      cross join lateral (
+        select candidate.seq
+        from (
+          select seq + 0 as seq, folded from ${entries}
+          where ${hasGrams} and seq + 0 < ${cursor}
+          order by 1 desc offset 0
+        ) candidate
+        where ${text.combineConditions(({ pattern }) => sql`candidate.folded ~ ${pattern}`)}
+          and (select ${filter} from ${seq.table} where ${seq} = candidate.seq)
+        order by candidate.seq desc limit ${inlineNumber(limit)}
+      ) found
+      order by walk.step limit ${inlineNumber(limit)}))`;
+  }
 
   return {
-    buildEntry(rowSeq, shelf, fields) {
+    buildEntry(rowSeq, partition, fields) {
       const folded = foldText(...fields);
-      const bucket = literal(Math.floor(rowSeq / BUCKET_SIZE));
-      const grams = sql`${sql.param(gramsOfText(folded))}::int[]
-        || array[${bucketGram(bucket, numberOf())}, ${bucketGram(bucket, numberOf(shelf))}]`;
+      const bucket = inlineNumber(Math.floor(rowSeq / BUCKET_SIZE));
+      const bucketGrams = [getPartitionNumber(), getPartitionNumber(partition)].map((number) =>
+        buildBucketGram(bucket, inlineNumber(number)),
+      );
+      const grams = sql`${sql.param(getTextGrams(folded))}::int[] || array[${sql.join(bucketGrams, sql`, `)}]`;
       return { seq: rowSeq, folded, grams };
     },
 
@@ -86,33 +115,17 @@ export function createTextSearch<Shelf extends string>(
         });
     },
 
-    async forget(db, rowSeq) {
+    async deleteEntry(db, rowSeq) {
       await db.delete(entries).where(eq(entries.seq, rowSeq));
     },
 
-    finds({ q, shelf, cursor = Number.MAX_SAFE_INTEGER, where, limit = ROWS_TO_FETCH }) {
-      const needs = requirement(q);
-      // Ordering by `seq + 0` keeps the planner on the gram index and off the primary key.
-      // `offset 0` keeps the recheck outside the sort, so that it stops at a full page.
-      return sql`${seq} = any(array(
-        select found.seq
-        from generate_series(
-          (select max(seq) from ${entries} where seq < ${cursor}) / ${literal(BUCKET_SIZE)}, 0, -1
-        ) with ordinality as walk(bucket, step)
-        cross join lateral (
-          select candidate.seq
-          from (
-            select seq + 0 as seq, folded from ${entries}
-            where grams @> array[${bucketGram(sql`walk.bucket`, numberOf(shelf))}]
-              and ${needs(({ key }) => sql`grams @> ${sql.param(gramsOfKey(key))}::int[]`)}
-              and seq + 0 < ${cursor}
-            order by 1 desc offset 0
-          ) candidate
-          where ${needs(({ pattern }) => sql`candidate.folded ~ ${pattern}`)}
-            and (select ${where ?? sql`true`} from ${seq.table} where ${seq} = candidate.seq)
-          order by candidate.seq desc limit ${literal(limit)}
-        ) found
-        order by walk.step limit ${literal(limit)}))`;
+    parseSearch({ q, partition, cursor = Number.MAX_SAFE_INTEGER }) {
+      const text = parseSearchText(q);
+      return {
+        values: { ...text.values, cursor, partitionNumber: getPartitionNumber(partition) },
+        getStatementName: text.getStatementName,
+        buildCondition: (filter, limit) => buildCondition(text, filter, limit),
+      };
     },
   };
 }
