@@ -3,7 +3,7 @@ import { type AddressRecord, importAddressRecords } from "@/server/addresses/imp
 import type { Stage } from "./load";
 
 /** The sample places' towns and the main districts. Points: Geolonia 住所データ (CC BY 4.0), rounded. */
-const TOWNS: AddressRecord[] = [
+export const SAMPLE_TOWNS: AddressRecord[] = [
   { city: "大阪市中央区", town: "難波三丁目", lat: 34.6661, lng: 135.5016 },
   { city: "大阪市中央区", town: "難波千日前", lat: 34.6643, lng: 135.5039 },
   { city: "大阪市中央区", town: "千日前二丁目", lat: 34.6662, lng: 135.5042 },
@@ -57,5 +57,5 @@ const TOWNS: AddressRecord[] = [
 ];
 
 export async function loadSampleAddresses({ server }: Stage): Promise<void> {
-  await importAddressRecords(server.db, TOWNS);
+  await importAddressRecords(server.db, SAMPLE_TOWNS);
 }
