@@ -1,4 +1,3 @@
-import helmet from "@fastify/helmet";
 import fastify from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 
@@ -10,9 +9,10 @@ import { createDatabase } from "./database/connection";
 import { FEATURES } from "./features";
 import { enforceAccess } from "./http/access";
 import { answerErrors, sendError } from "./http/errorHandler";
-import { LOG_SERIALIZERS } from "./http/logging";
+import { LOG_SERIALIZERS, SingleLineLogController } from "./http/logging";
 import { serveOpenApi } from "./http/openApi";
 import { createRouter } from "./http/router";
+import { addSecurityHeaders } from "./http/securityHeaders";
 import { enforceResponseTimeout } from "./http/timeout";
 import { createJobRunner } from "./jobs/runner";
 import { createLimits } from "./limits/limits";
@@ -24,6 +24,7 @@ export async function buildServer(parts: ServerParts): Promise<Context> {
     bodyLimit: JSON_BODY_LIMIT,
     trustProxy: parts.trustProxy,
     logger: { level: parts.logLevel, serializers: LOG_SERIALIZERS },
+    logController: new SingleLineLogController(),
     frameworkErrors: sendError,
   });
   const db = createDatabase(parts.pool);
@@ -40,7 +41,7 @@ export async function buildServer(parts: ServerParts): Promise<Context> {
   app.setSerializerCompiler(serializerCompiler);
   answerErrors(app);
   enforceResponseTimeout(app);
-  await app.register(helmet);
+  addSecurityHeaders(app);
   enforceAccess(app, createMemberFinder(db, parts.clock));
   await serveOpenApi(app);
   for (const addFeature of FEATURES) await addFeature(context);

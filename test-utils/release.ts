@@ -3,7 +3,7 @@ import { once } from "node:events";
 
 /** Runs one of the server's entry points as its own process, with only the given settings. */
 export function runEntry(file: string, settings: Record<string, string>, ...args: string[]) {
-  const child = spawn(process.execPath, ["--import", "tsx", file, ...args], {
+  const child = spawn(process.execPath, ["--require", "tsx/cjs", file, ...args], {
     env: { PATH: process.env.PATH, ...settings },
   });
   const run = { child, output: "", exitCode: once(child, "close").then(([code]) => code) };

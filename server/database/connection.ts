@@ -1,6 +1,6 @@
 import { drizzle, type NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
 import type { PgDatabase } from "drizzle-orm/pg-core";
-import { Pool } from "pg";
+import { type ClientBase, Pool } from "pg";
 
 import { isDatabaseUnavailable } from "./availability";
 
@@ -11,6 +11,16 @@ const CONNECT_TIMEOUT_MS = 5000;
 /** Makes PostgreSQL release the locks of a server that became unreachable in a transaction. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
+/** A lost connection fails its query and is replaced. An unhandled `error` event would be fatal. */
+function ignoreConnectionError(): void {}
+
+async function configureClient(client: ClientBase): Promise<void> {
+  // The pool emits `connect`, which adds the same listener, only after this function resolves.
+  client.on("error", ignoreConnectionError);
+  // The planner overestimates the cost of a search, and JIT-compiling one takes about 30 ms.
+  await client.query("set jit = off");
+}
+
 /** Without `queryTimeoutMs`, a query may take any time, as migrations and imports require. */
 export function openPool(connectionString: string, queryTimeoutMs?: number): Pool {
   const pool = new Pool({
@@ -18,10 +28,10 @@ export function openPool(connectionString: string, queryTimeoutMs?: number): Poo
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     query_timeout: queryTimeoutMs,
+    onConnect: configureClient,
   });
-  // A lost connection fails its query and is replaced. An unhandled `error` event would be fatal.
-  pool.on("error", () => undefined);
-  pool.on("connect", (client) => client.on("error", () => undefined));
+  pool.on("error", ignoreConnectionError);
+  pool.on("connect", (client) => client.on("error", ignoreConnectionError));
   return pool;
 }
 

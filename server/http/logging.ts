@@ -1,4 +1,4 @@
-import type { FastifyError, FastifyRequest } from "fastify";
+import { type FastifyError, type FastifyReply, type FastifyRequest, LogController } from "fastify";
 
 function rootCause(error: Error): Error {
   return error.cause instanceof Error ? rootCause(error.cause) : error;
@@ -23,3 +23,18 @@ export const LOG_SERIALIZERS = {
     };
   },
 };
+
+/** Logs each request once, on completion. Fastify's default also logs it on arrival. */
+export class SingleLineLogController extends LogController {
+  override incomingRequest(): void {}
+
+  override requestCompleted(
+    error: Error | null,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    const fields = { req: request, res: reply, responseTime: reply.elapsedTime };
+    if (error) reply.log.error({ ...fields, err: error }, "request errored");
+    else reply.log.info(fields, "request completed");
+  }
+}
