@@ -46,9 +46,9 @@ function getPageSize(query: ListQuery): number {
 }
 
 /** Each combination of filters has its own statement, so that each is planned on its own index. */
-function getStatementName(query: ListQuery): string {
+function getStatementName(query: ListQuery, searchVariant?: number): string {
   const flags = [query.category, query.korean_spoken, query.bbox].map((value) => (value ? 1 : 0));
-  return `list_places_${flags.join("")}`;
+  return `places_${flags.join("")}_${searchVariant ?? "list"}`;
 }
 
 export function createPlaceLister(db: Database): (query: ListQuery) => Promise<Page<SummaryRow>> {
@@ -58,8 +58,8 @@ export function createPlaceLister(db: Database): (query: ListQuery) => Promise<P
     const { q, category, bbox, cursor = Number.MAX_SAFE_INTEGER } = query;
     const pageSize = getPageSize(query);
     const search = q ? placeSearch.parseSearch({ q, partition: category, cursor }) : undefined;
-    const listName = getStatementName(query);
-    const statement = getStatement(search ? search.getStatementName(listName) : listName, () => {
+    const name = getStatementName(query, search?.variant);
+    const statement = getStatement(name, () => {
       const condition = search
         ? search.buildCondition(buildFilter(query), pageSize + 1)
         : and(buildFilter(query), lt(places.seq, sql.placeholder("cursor")));

@@ -71,7 +71,7 @@ export function createPostReader(db: Database): PostReader {
       if (!q)
         return toPage(await (board ? ofBoard : ofAllBoards).execute({ board, cursor, reader }));
       const search = postSearch.parseSearch({ q, partition: board, cursor });
-      const statement = getSearchStatement(search.getStatementName("search_posts"), () =>
+      const statement = getSearchStatement(`search_posts_${search.variant}`, () =>
         newest(search.buildCondition(isPostLiveFor(theReader))),
       );
       return toPage(await statement.execute({ ...search.values, reader }));

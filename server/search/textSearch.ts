@@ -1,4 +1,4 @@
-import { eq, type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { and, eq, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import type { AnyPgColumn } from "drizzle-orm/pg-core";
 
 import { foldText } from "@/contract/matching";
@@ -7,7 +7,7 @@ import { ROWS_TO_FETCH } from "@/server/http/paging";
 
 import { getTextGrams } from "./grams";
 import type { SearchTable } from "./searchTable";
-import { parseSearchText, type SearchText } from "./searchText";
+import { parseSearchText } from "./searchText";
 
 /** A search sorts no more candidates than this at a time, however common its words. */
 export const BUCKET_SIZE = 4096;
@@ -22,7 +22,10 @@ interface SearchRequest<Partition> {
   cursor?: number;
 }
 
-interface Search extends Pick<SearchText, "values" | "getStatementName"> {
+interface Search {
+  /** Searches of the same variant have the same SQL, so they can share a prepared statement. */
+  variant: number;
+  values: Record<string, unknown>;
   /**
    * Selects the newest `limit` matching rows that meet `filter`, which may name no other joined
    * table. The caller orders them, and executes the query with `values`.
@@ -66,12 +69,13 @@ export function createTextSearch<Partition extends string>(
     return partition ? partitions.indexOf(partition) + 1 : 0;
   }
 
-  function buildCondition(text: SearchText, filter = sql`true`, limit = ROWS_TO_FETCH): SQL {
+  function buildCondition(gramSetNames: string[], filter = sql`true`, limit = ROWS_TO_FETCH): SQL {
     const cursor = sql.placeholder("cursor");
     const bucketGram = buildBucketGram(sql`walk.bucket`, sql.placeholder("partitionNumber"));
-    // Given a separate bucket condition, the planner may read the whole bucket and filter its rows.
-    const hasGrams = text.combineConditions(
-      ({ grams }) => sql`(grams @> ${grams}::int[] and grams @> array[${bucketGram}])`,
+    const hasGrams = and(
+      sql`grams @> array[${bucketGram}]`,
+      sql`grams @> ${sql.placeholder("requiredGrams")}::int[]`,
+      ...gramSetNames.map((name) => sql`grams && ${sql.placeholder(name)}::int[]`),
     );
     // Ordering by `seq + 0` keeps the planner on the gram index and off the primary key.
     // `offset 0` keeps the recheck outside the sort, so that it stops at a full page.
@@ -87,7 +91,7 @@ export function createTextSearch<Partition extends string>(
           where ${hasGrams} and seq + 0 < ${cursor}
           order by 1 desc offset 0
         ) candidate
-        where ${text.combineConditions(({ pattern }) => sql`candidate.folded ~ ${pattern}`)}
+        where candidate.folded ~ all(${sql.placeholder("patterns")}::text[])
           and (select ${filter} from ${seq.table} where ${seq} = candidate.seq)
         order by candidate.seq desc limit ${inlineNumber(limit)}
       ) found
@@ -120,11 +124,16 @@ export function createTextSearch<Partition extends string>(
     },
 
     parseSearch({ q, partition, cursor = Number.MAX_SAFE_INTEGER }) {
-      const text = parseSearchText(q);
+      const { requiredGrams, alternativeGramSets, patterns } = parseSearchText(q);
+      const gramSetsByName = Object.fromEntries(
+        alternativeGramSets.map((grams, index) => [`gramSet${index}`, grams]),
+      );
+      const partitionNumber = getPartitionNumber(partition);
       return {
-        values: { ...text.values, cursor, partitionNumber: getPartitionNumber(partition) },
-        getStatementName: text.getStatementName,
-        buildCondition: (filter, limit) => buildCondition(text, filter, limit),
+        variant: alternativeGramSets.length,
+        values: { ...gramSetsByName, requiredGrams, patterns, partitionNumber, cursor },
+        buildCondition: (filter, limit) =>
+          buildCondition(Object.keys(gramSetsByName), filter, limit),
       };
     },
   };
