@@ -21,6 +21,7 @@ let smtp, proxy, release;
 const sendPost = (author) => release.request("POST", "/posts", QUESTION, author.token);
 
 async function restoreDatabase() {
+  await expireJobLocks(server);
   proxy.restoreTraffic();
   await waitUntil(async () => (await release.request("GET", "/health")).ok);
 }
@@ -44,6 +45,9 @@ beforeAll(async () => {
     PHOTO_DIR: server.photoDirectory,
     SMTP_URL: smtp.url,
   });
+});
+beforeEach(() => {
+  release.output = "";
 });
 afterEach(restoreDatabase);
 afterAll(async () => {
@@ -88,7 +92,6 @@ test("a fan-out interrupted by an outage gives exactly one notice, without a res
   await lock.interruptWriter(proxy.refuseConnections);
   await waitUntil(() => release.output.includes("background query failed"));
 
-  await expireJobLocks(server);
   await restoreDatabase();
   await waitForEmptyJobQueue(server);
 
