@@ -7,22 +7,25 @@ import { waitForEmptyJobQueue } from "@/test-utils/failures";
 import { createTarget } from "@/test-utils/moderation";
 import { createSubscriber, createTradePost } from "@/test-utils/notices";
 import { uploadTestPhoto } from "@/test-utils/photos";
-import { outcomeOf, serverForFile } from "@/test-utils/server";
+import { outcomeOf, startTestServer } from "@/test-utils/server";
 import { waitUntil } from "@/test-utils/waitUntil";
 
 const HOURLY_POST_LIMIT = 30;
 
-const first = serverForFile();
-let second;
+let first, second;
 
 beforeAll(async () => {
+  first = await startTestServer();
   const { databaseUrl, clock, photoDirectory } = first;
   // Noon in Japan, so that no test spans two days of the push cap.
   clock.set("2027-01-08T12:00:00+09:00");
   second = await buildDevServer(databaseUrl, { clock, photoDirectory });
 });
 afterEach(() => jest.useRealTimers());
-afterAll(() => second?.close());
+afterAll(async () => {
+  await second?.close();
+  await first?.close();
+});
 
 /** Returns `callerCount` callers signed in as `member`, alternating between the two servers. */
 function createAlternatingCallers(member, callerCount) {

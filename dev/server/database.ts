@@ -47,6 +47,7 @@ export async function createDatabaseIfMissing(url: string): Promise<void> {
 
 /** Avoids WITH (FORCE), which a role that is no superuser cannot use while autovacuum is running. */
 async function dropDatabase(url: string, name: string): Promise<void> {
+  await administer(url, `alter database ${escapeIdentifier(name)} allow_connections false`);
   await administer(
     url,
     `select pg_terminate_backend(pid) from pg_stat_activity

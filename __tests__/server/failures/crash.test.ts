@@ -4,11 +4,11 @@ import { fetchPostIds } from "@/test-utils/community";
 import { expireJobLocks, lockTable, waitForEmptyJobQueue } from "@/test-utils/failures";
 import { createSubscriber, createTradePost, listInbox } from "@/test-utils/notices";
 import { startReleaseServer } from "@/test-utils/release";
-import { serverForFile } from "@/test-utils/server";
+import { startTestServer } from "@/test-utils/server";
 import { startSmtpListener } from "@/test-utils/smtp";
 
 /** Creates and reads data on the release server's database. It runs no jobs. */
-const server = serverForFile();
+let server;
 let smtp, release;
 
 async function startRelease() {
@@ -25,10 +25,14 @@ function sendPost(author, id) {
 }
 
 beforeAll(async () => {
+  server = await startTestServer();
   smtp = await startSmtpListener();
   await startRelease();
 });
-afterAll(() => Promise.all([release?.stop(), smtp?.close()]));
+afterAll(async () => {
+  await release?.stop();
+  await Promise.all([smtp?.close(), server?.close()]);
+});
 
 test("every post acknowledged before a SIGKILL is served after the restart", async () => {
   const author = await server.newMember();

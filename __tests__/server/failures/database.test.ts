@@ -6,7 +6,7 @@ import {
 } from "@/test-utils/failures";
 import { createSubscriber, createTradePost, listInbox } from "@/test-utils/notices";
 import { startReleaseServer } from "@/test-utils/release";
-import { serverForFile } from "@/test-utils/server";
+import { startTestServer } from "@/test-utils/server";
 import { startSmtpListener } from "@/test-utils/smtp";
 import { startTcpProxy } from "@/test-utils/tcpProxy";
 import { waitUntil } from "@/test-utils/waitUntil";
@@ -15,7 +15,7 @@ const POOL_SIZE = 10;
 const QUESTION = { board: "qa", title: "제목", body: "본문" };
 
 /** Creates and reads data on the release server's database, bypassing the proxy. */
-const server = serverForFile();
+let server;
 let smtp, proxy, release;
 
 const sendPost = (author) => release.request("POST", "/posts", QUESTION, author.token);
@@ -38,6 +38,7 @@ async function collectErrors(member) {
 }
 
 beforeAll(async () => {
+  server = await startTestServer();
   smtp = await startSmtpListener();
   proxy = await startTcpProxy(server.databaseUrl);
   release = await startReleaseServer({
@@ -52,7 +53,7 @@ beforeEach(() => {
 afterEach(restoreDatabase);
 afterAll(async () => {
   await release?.stop("SIGKILL");
-  await Promise.all([proxy?.close(), smtp?.close()]);
+  await Promise.all([proxy?.close(), smtp?.close(), server?.close()]);
 });
 
 test("requests get 503 unavailable while the database refuses connections", async () => {

@@ -5,7 +5,7 @@ import { formatErrorResponse, waitForEmptyJobQueue } from "@/test-utils/failures
 import { startMockGorush } from "@/test-utils/gorush";
 import { createSubscriber, createTradePost, listInbox } from "@/test-utils/notices";
 import { startReleaseServer } from "@/test-utils/release";
-import { serverForFile } from "@/test-utils/server";
+import { startTestServer } from "@/test-utils/server";
 import { startSmtpListener } from "@/test-utils/smtp";
 import { startTcpProxy } from "@/test-utils/tcpProxy";
 import { startMockUpstream } from "@/test-utils/upstream";
@@ -14,12 +14,13 @@ import { waitUntil } from "@/test-utils/waitUntil";
 const HOURLY_CODE_LIMIT = 5;
 
 /** Creates and reads data on the release server's database. It runs no jobs. */
-const server = serverForFile();
+let server;
 let smtp, smtpProxy, relay, feeds, release;
 
 const requestCode = (email) => release.request("POST", "/auth/code", { email });
 
 beforeAll(async () => {
+  server = await startTestServer();
   smtp = await startSmtpListener();
   smtpProxy = await startTcpProxy(smtp.url);
   relay = await startMockGorush();
@@ -42,7 +43,7 @@ beforeEach(() => {
 
 afterAll(async () => {
   await release?.stop();
-  await Promise.all([smtpProxy, smtp, relay, feeds].map((listener) => listener?.close()));
+  await Promise.all([smtpProxy, smtp, relay, feeds, server].map((service) => service?.close()));
 });
 
 test("a code request gets 503 mail_unavailable during an SMTP outage", async () => {
