@@ -16,15 +16,23 @@ const config: ExpoConfig = {
   platforms: ["ios", "android"],
   orientation: "portrait",
   userInterfaceStyle: "automatic",
+  primaryColor: BRAND_BLUE,
   icon: "./assets/images/icon.png",
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleDevelopmentRegion: "ko" },
+    infoPlist: { CFBundleDevelopmentRegion: "ko", LSApplicationQueriesSchemes: ["tel"] },
   },
   android: {
     package: APP_ID,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    // Expo's template and modules declare these, and the app calls nothing that needs them.
+    blockedPermissions: [
+      "android.permission.ACCESS_WIFI_STATE",
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+    ],
     adaptiveIcon: {
       foregroundImage: "./assets/images/adaptive-icon.png",
       monochromeImage: "./assets/images/adaptive-icon.png",

@@ -1,8 +1,17 @@
-import { openURL } from "expo-linking";
+import { canOpenURL, openURL } from "expo-linking";
+import { Platform } from "react-native";
 
 import type { Dialer } from "@/services/dialer";
 
-// `canOpenURL` is not consulted: on Android 11+ it returns false for "tel:" on a working phone.
 export const dialer: Dialer = {
-  open: (dialString) => openURL(`tel:${dialString}`).catch(() => false),
+  async open(dialString) {
+    const url = `tel:${dialString}`;
+    try {
+      // Not guarded by `canOpenURL`, which is false for "tel:" on a working Android 11+ phone.
+      return await openURL(url);
+    } catch {
+      // iOS also rejects when the user cancels its call prompt, which is not a failure to open.
+      return Platform.OS === "ios" && canOpenURL(url).catch(() => false);
+    }
+  },
 };

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 
 import { closeDialogs } from "@/stores/dialogs";
 import { renderApp } from "@/test-utils/renderApp";
@@ -22,7 +22,15 @@ test("110 is dialed without the copy sheet even when canOpenURL returns false", 
   expect(screen.queryByText(COPY_LABEL)).toBeNull();
 });
 
-test("the copy sheet opens when openURL rejects", async () => {
+test("a rejection on a phone that can call counts as a cancelled prompt on iOS only", async () => {
+  jest.spyOn(Linking, "canOpenURL").mockResolvedValue(true);
+  jest.spyOn(Linking, "openURL").mockRejectedValue(new Error("Unable to open URL: tel:110"));
+  await pressPoliceButton();
+  expect(screen.queryAllByText(COPY_LABEL).length).toBe(Platform.OS === "ios" ? 0 : 1);
+});
+
+test("the copy sheet opens when openURL rejects on a device that cannot call", async () => {
+  jest.spyOn(Linking, "canOpenURL").mockResolvedValue(false);
   jest.spyOn(Linking, "openURL").mockRejectedValue(new Error("Unable to open URL: tel:110"));
   await pressPoliceButton();
   expect(screen.getByText(COPY_LABEL)).toBeOnTheScreen();
