@@ -5,6 +5,8 @@ import helmet from "helmet";
 export function addSecurityHeaders(app: FastifyInstance): void {
   const setHeaders = helmet();
   app.addHook("onRequest", (request, reply, done) => {
+    // iOS and Android otherwise write responses to a disk cache that outlives a sign-out.
+    reply.header("cache-control", "no-store");
     setHeaders(request.raw, reply.raw, () => done());
   });
 }

@@ -1,0 +1,10 @@
+import { getAccount } from "@/contract/account";
+import { serverForFile } from "@/test-utils/server";
+
+const server = serverForFile();
+
+test("a member's response may not be stored in the phone's HTTP cache", async () => {
+  const member = await server.newMember();
+  const response = await member.inject({ url: getAccount.url });
+  expect(response.headers["cache-control"]).toBe("no-store");
+});
