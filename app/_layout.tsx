@@ -6,8 +6,9 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { stackOptions } from "@/components/navigation/stackOptions";
 import { DialogHost } from "@/components/ui/DialogHost";
-import { ToastHost } from "@/components/ui/ToastHost";
+import { RootToastHost } from "@/components/ui/ToastHost";
 import { useCollectionReminders } from "@/hooks/useCollectionReminders";
+import { usePhotoCacheCleanup } from "@/hooks/usePhotoCacheCleanup";
 import { usePushes } from "@/hooks/usePushes";
 import { useSessionUpkeep } from "@/hooks/useSessionUpkeep";
 import { useStartUp } from "@/hooks/useStartUp";
@@ -24,6 +25,7 @@ void SplashScreen.preventAutoHideAsync();
 
 function RootStack(): ReactNode {
   useSessionUpkeep();
+  usePhotoCacheCleanup();
   usePushes();
   useSync();
   useCollectionReminders();
@@ -43,7 +45,7 @@ export default function AppShell(): ReactNode {
           <ConnectionProvider>
             <StartUpGate />
             <DialogHost />
-            <ToastHost />
+            <RootToastHost />
           </ConnectionProvider>
         </AppearanceProvider>
       </KeyboardProvider>

@@ -11,4 +11,7 @@ export const TYPE_SCALE = {
   micro: { fontSize: 11, lineHeight: 15 },
 } as const;
 
+/** Android's largest system font scale. iOS goes up to 3.6, where a footer would fill the screen. */
+export const MAX_FONT_SCALE = 2;
+
 export type TypeStyle = keyof typeof TYPE_SCALE;

@@ -4,11 +4,12 @@ import { useCallback, useEffect, useEffectEvent } from "react";
 import { listComments } from "@/contract/comments";
 import { INBOX_ENDPOINTS } from "@/contract/notices";
 import { getPost } from "@/contract/posts";
-import { setPushToken } from "@/contract/push";
+import { type PushPayload, setPushToken } from "@/contract/push";
 import { useConnection } from "@/providers/ConnectionProvider";
 import { useDevice } from "@/providers/DeviceContext";
 import { invalidateEndpoints } from "@/services/api/cache";
 import { ApiFailure } from "@/services/api/failure";
+import { closeDialogs } from "@/stores/dialogs";
 
 import { useAccount } from "./useAccount";
 import { useOpenNotice } from "./useOpenNotice";
@@ -40,7 +41,11 @@ function usePushTokenUpload(): void {
 export function usePushes(): void {
   const { push } = useDevice();
   const queryClient = useQueryClient();
-  const openNotice = useEffectEvent(useOpenNotice());
+  const openNotice = useOpenNotice();
+  const handlePushTap = useEffectEvent((payload: PushPayload) => {
+    closeDialogs();
+    openNotice(payload);
+  });
 
   usePushTokenUpload();
 
@@ -49,5 +54,5 @@ export function usePushes(): void {
     return push.onReceive(() => invalidateEndpoints(queryClient, staleEndpoints));
   }, [push, queryClient]);
 
-  useEffect(() => push.onOpen((payload) => openNotice(payload)), [push]);
+  useEffect(() => push.onOpen((payload) => handlePushTap(payload)), [push]);
 }

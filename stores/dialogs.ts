@@ -1,5 +1,4 @@
 import { AccessibilityInfo } from "react-native";
-import Toast from "react-native-toast-message";
 import { create } from "zustand";
 
 import type { IconName } from "@/constants/icons";
@@ -56,7 +55,14 @@ export function showMenu(title: string, choices: (MenuChoice | false)[]): void {
   useDialogStore.setState({ menu: { title, choices: choices.filter((choice) => !!choice) } });
 }
 
+/** `toast` is a new object for each `showToast` call, so a repeated message is shown again. */
+export const useToastStore = create<{ toast: { message: string } | null }>(() => ({ toast: null }));
+
 export function showToast(message: string): void {
-  Toast.show({ text1: message });
+  useToastStore.setState({ toast: { message } });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function clearToast(): void {
+  useToastStore.setState({ toast: null });
 }

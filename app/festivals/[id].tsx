@@ -42,7 +42,7 @@ export default function FestivalDetailScreen(): ReactNode {
           <Inline gap={GAP.md}>
             <IconTile icon="festival" hue="pink" size={56} />
             <View style={styles.names}>
-              <AppText variant="title" role="heading" aria-level={2}>
+              <AppText variant="title" role="heading">
                 {name}
               </AppText>
               <AppText variant="label" ink="muted" japanese selectable>

@@ -67,7 +67,7 @@ function StepDetail({ step }: { step: ChecklistStep }): ReactNode {
       <ScrollBody>
         <Surface>
           <Inline wrap>
-            <AppText variant="title" role="heading" aria-level={2} style={styles.title}>
+            <AppText variant="title" role="heading" style={styles.title}>
               {step.title}
             </AppText>
             {isDone && <Badge tone="success" label="완료했어요" />}

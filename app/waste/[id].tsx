@@ -26,7 +26,7 @@ export default function WasteItemScreen(): ReactNode {
           <Inline>
             <CategoryBadge category={item.category} />
           </Inline>
-          <AppText variant="title" role="heading" aria-level={2}>
+          <AppText variant="title" role="heading">
             {item.name_ko}
           </AppText>
           <AppText variant="label" ink="muted" japanese selectable>

@@ -5,7 +5,7 @@ import { FieldError, Footnote } from "@/components/ui/Footnote";
 import { IconButton } from "@/components/ui/IconButton";
 import { Inline } from "@/components/ui/Inline";
 import { GAP, TOUCH_TARGET } from "@/constants/spacing";
-import { TYPE_SCALE } from "@/constants/typeScale";
+import { MAX_FONT_SCALE, TYPE_SCALE } from "@/constants/typeScale";
 import type { Comment } from "@/contract/comments";
 import type { Post } from "@/contract/posts";
 import { useCommentForm } from "@/hooks/useCommentForm";
@@ -87,6 +87,7 @@ export function CommentBox({ post, ref }: { post: Post; ref: Ref<CommentBoxHandl
           aria-label={`${commentLabel} 쓰기`}
           placeholder={`${secret ? "비밀 " : ""}${commentLabel} 쓰기`}
           placeholderTextColor={palette.muted}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           multiline
           readOnly={form.isSubmitting}
           value={body}

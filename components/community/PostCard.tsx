@@ -61,7 +61,7 @@ export function PostCard({ post }: { post: Post }): ReactNode {
       <Surface style={styles.card}>
         <View style={styles.header}>
           <PostBadge post={post} />
-          <AppText variant="title" role="heading" aria-level={2} selectable>
+          <AppText variant="title" role="heading" selectable>
             {post.title}
           </AppText>
           <AppText variant="caption" ink="muted">

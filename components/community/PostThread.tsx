@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { Footnote } from "@/components/ui/Footnote";
 import { PagedList } from "@/components/ui/PagedList";
@@ -9,6 +8,7 @@ import { GAP } from "@/constants/spacing";
 import { type Comment, listComments } from "@/contract/comments";
 import type { Post } from "@/contract/posts";
 import { useApiPages } from "@/hooks/useApiPages";
+import { useKeyboardHeight } from "@/hooks/useKeyboardHeight";
 import { getCommentLabel } from "@/services/postFormat";
 
 import { AnswerCard } from "./AnswerCard";
@@ -26,7 +26,7 @@ interface PostThreadProps {
 /** A post followed by its answers or comments. */
 export function PostThread({ post, refetchPost, onReply, onMenu }: PostThreadProps): ReactNode {
   const pages = useApiPages(listComments, { params: { id: post.id }, query: {} }, { staleTime: 0 });
-  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const commentLabel = getCommentLabel(post.board);
   const isQuestion = post.board === "qa";
   const canComment = post.status === "visible";

@@ -42,15 +42,11 @@ export function Calculator({ wonPerYen }: { wonPerYen: number }): ReactNode {
         <AppText variant="caption" ink="muted">
           {CURRENCIES[target].name}
         </AppText>
-        <AppText
-          variant="figure"
-          ink="tint"
-          aria-live="polite"
-          maxFontSizeMultiplier={1.3}
-          style={styles.result}
-        >
-          {result}
-        </AppText>
+        <View aria-live="polite">
+          <AppText variant="figure" ink="tint" maxFontSizeMultiplier={1.3} style={styles.result}>
+            {result}
+          </AppText>
+        </View>
       </Surface>
       <ChipBar>
         {CURRENCIES[source].quickAmounts.map(formatNumber).map((quickAmount) => (

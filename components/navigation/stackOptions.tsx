@@ -20,7 +20,8 @@ export function stackOptions({ route }: { route: { name: string } }): NativeStac
   const isModal = route.name.startsWith("(modals)/");
   return {
     title: "",
-    presentation: isModal ? "modal" : "card",
+    // On iOS an explicit "card" is pushed behind an open modal. The default is presented above it.
+    presentation: isModal ? "modal" : undefined,
     headerShown: route.name !== "(tabs)" && route.name !== "index",
     headerShadowVisible: false,
     headerBackVisible: false,

@@ -55,7 +55,7 @@ export function PhotoViewer({ urls, start }: { urls: string[]; start: number }):
         <IconButton icon="close" label="닫기" ink="onSolid" ground="toast" onPress={goBack} />
       </View>
       {urls.length > 1 && (
-        <Inline style={[styles.pager, { bottom: bottom + GAP.lg }]}>
+        <Inline aria-live="polite" style={[styles.pager, { bottom: bottom + GAP.lg }]}>
           <IconButton
             icon="left"
             label="이전 사진"
@@ -63,7 +63,7 @@ export function PhotoViewer({ urls, start }: { urls: string[]; start: number }):
             disabled={index === 0}
             onPress={() => gallery.current?.setIndex(index - 1)}
           />
-          <AppText variant="label" ink="onSolid" bold aria-live="polite">
+          <AppText variant="label" ink="onSolid" bold>
             {index + 1} / {urls.length}
           </AppText>
           <IconButton

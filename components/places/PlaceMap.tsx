@@ -53,9 +53,13 @@ export function PlaceMap({ filters, position }: PlaceMapProps): ReactNode {
         onPressPin={(id) => setSelectedPlace(data?.items.find((place) => place.id === id))}
       >
         {!error && (
-          <Inline gap={GAP.sm} style={[styles.status, { backgroundColor: palette.card }]}>
+          <Inline
+            aria-live="polite"
+            gap={GAP.sm}
+            style={[styles.status, { backgroundColor: palette.card }]}
+          >
             {isFetching && <ActivityIndicator aria-hidden color={palette.muted} />}
-            <AppText variant="label" bold aria-live="polite" maxFontSizeMultiplier={1.3}>
+            <AppText variant="label" bold maxFontSizeMultiplier={1.3}>
               {isFetching ? "찾는 중" : `이 지역 ${formatNumber(visibleCount)}곳`}
             </AppText>
             {!isFetching && visibleCount === 0 && (

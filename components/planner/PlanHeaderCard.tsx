@@ -18,7 +18,7 @@ export function PlanHeaderCard({ plan }: { plan: SavedPlan }): ReactNode {
   return (
     <Surface style={styles.card}>
       <View style={styles.texts}>
-        <AppText variant="title" role="heading" aria-level={2}>
+        <AppText variant="title" role="heading">
           {plan.title}
         </AppText>
         <AppText variant="label" ink="muted">

@@ -2,8 +2,10 @@ import type { ReactNode } from "react";
 import { Platform, StyleSheet, Text, type TextProps } from "react-native";
 
 import type { Ink } from "@/constants/palette";
-import { TYPE_SCALE, type TypeStyle } from "@/constants/typeScale";
+import { MAX_FONT_SCALE, TYPE_SCALE, type TypeStyle } from "@/constants/typeScale";
 import { usePalette } from "@/hooks/usePalette";
+
+const JAPANESE_FONT_FAMILY = Platform.OS === "android" ? "M PLUS 1p" : "Hiragino Sans";
 
 export interface AppTextProps extends TextProps {
   variant?: TypeStyle;
@@ -27,14 +29,15 @@ export function AppText({
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
-      {...(japanese && { lang: "ja", accessibilityLanguage: "ja" })}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      accessibilityLanguage={japanese ? "ja" : undefined}
       {...props}
       style={[
         styles[variant],
         { color: palette[ink] },
         bold && styles.bold,
         centered && styles.centered,
-        japanese && styles.japanese,
+        japanese && { fontFamily: JAPANESE_FONT_FAMILY },
         style,
       ]}
     />
@@ -45,5 +48,4 @@ const styles = StyleSheet.create({
   ...TYPE_SCALE,
   bold: { fontWeight: "700" },
   centered: { textAlign: "center" },
-  japanese: { fontFamily: Platform.select({ ios: "Hiragino Sans", android: "M PLUS 1p" }) },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import type { IconName } from "@/constants/icons";
 import { softInk, type Tone } from "@/constants/palette";
 import { GAP, RADIUS } from "@/constants/spacing";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { usePalette } from "@/hooks/usePalette";
 
 import { AppText } from "./AppText";
@@ -21,8 +22,9 @@ interface BannerProps {
 
 export function Banner({ message, tone = "tint", icon, action }: BannerProps): ReactNode {
   const backgroundColor = usePalette()[softInk(tone)];
-  if (!message) return null;
   const isFailure = tone === "danger";
+  useAnnouncement(isFailure ? message : undefined);
+  if (!message) return null;
   return (
     <Inline gap={GAP.sm} style={[styles.banner, { backgroundColor }]}>
       <Icon name={icon ?? (isFailure ? "alert" : "info")} size={20} ink={tone} />

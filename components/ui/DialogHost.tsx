@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { GAP } from "@/constants/spacing";
 import { closeDialogs, type Menu, type Question, useDialogStore } from "@/stores/dialogs";
@@ -24,23 +24,29 @@ function QuestionDialog({ title, message, choices, onCancel }: Question): ReactN
   return (
     <Overlay style={styles.window} onClose={closeThen(onCancel)}>
       <Surface role="alertdialog" aria-label={title} style={styles.dialog}>
-        <AppText variant="heading" style={!message && styles.lastText}>
-          {title}
-        </AppText>
-        {!!message && (
-          <AppText variant="label" ink="muted" style={styles.lastText}>
-            {message}
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <AppText variant="heading" style={!message && styles.lastText}>
+            {title}
           </AppText>
-        )}
-        {choices.map(({ label, destructive, onPress }, index) => (
-          <Button
-            key={label}
-            kind={destructive ? "danger" : index === 0 ? "filled" : "soft"}
-            label={label}
-            onPress={closeThen(onPress)}
-          />
-        ))}
-        <Button kind="neutral" label="취소" onPress={closeThen(onCancel)} />
+          {!!message && (
+            <AppText variant="label" ink="muted" style={styles.lastText}>
+              {message}
+            </AppText>
+          )}
+          {choices.map(({ label, destructive, onPress }, index) => (
+            <Button
+              key={label}
+              kind={destructive ? "danger" : index === 0 ? "filled" : "soft"}
+              label={label}
+              onPress={closeThen(onPress)}
+            />
+          ))}
+          <Button kind="neutral" label="취소" onPress={closeThen(onCancel)} />
+        </ScrollView>
       </Surface>
     </Overlay>
   );
@@ -73,7 +79,13 @@ export function DialogHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  window: { alignItems: "center", justifyContent: "center", paddingHorizontal: GAP.xl },
-  dialog: { width: "100%", maxWidth: 320, padding: 20 },
+  window: {
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: GAP.xl,
+    paddingVertical: 72,
+  },
+  dialog: { flexShrink: 1, width: "100%", maxWidth: 320, padding: 0, overflow: "hidden" },
+  content: { gap: GAP.sm, padding: 20 },
   lastText: { marginBottom: GAP.sm },
 });

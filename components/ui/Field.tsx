@@ -2,7 +2,7 @@ import { type ReactNode, type Ref, useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
 import { GAP, RADIUS } from "@/constants/spacing";
-import { TYPE_SCALE } from "@/constants/typeScale";
+import { MAX_FONT_SCALE, TYPE_SCALE } from "@/constants/typeScale";
 import { usePalette } from "@/hooks/usePalette";
 
 import { FieldError, Footnote } from "./Footnote";
@@ -47,6 +47,7 @@ export function Field({ label, hint, error, trailing, style, ...props }: FieldPr
         <TextInput
           aria-label={label}
           placeholderTextColor={palette.muted}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...props}
           onFocus={() => setHasFocus(true)}
           onBlur={(event) => {

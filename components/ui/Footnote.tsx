@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { GAP } from "@/constants/spacing";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 import { AppText, type AppTextProps } from "./AppText";
 
@@ -12,9 +13,10 @@ export function Footnote({ style, ...props }: AppTextProps): ReactNode {
 
 /** Draws nothing without a message. */
 export function FieldError({ message }: { message?: string }): ReactNode {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <Footnote role="alert" aria-live="polite" ink="danger">
+    <Footnote role="alert" ink="danger">
       {message}
     </Footnote>
   );

@@ -6,6 +6,8 @@ import { FullWindowOverlay } from "react-native-screens";
 
 import { usePalette } from "@/hooks/usePalette";
 
+import { ToastHost } from "./ToastHost";
+
 interface OverlayProps extends PropsWithChildren {
   /** Places the content within the window. */
   style: ViewStyle;
@@ -20,10 +22,13 @@ export function Overlay({ style, onClose, children }: OverlayProps): ReactNode {
   }, []);
 
   const content = (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor }, style]}>
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-      {children}
-    </KeyboardAvoidingView>
+    <>
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor }, style]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        {children}
+      </KeyboardAvoidingView>
+      <ToastHost />
+    </>
   );
 
   // iOS can't present a Modal over a modal screen, or while another one is closing.

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
 import { GAP, RADIUS, TOUCH_TARGET } from "@/constants/spacing";
-import { TYPE_SCALE } from "@/constants/typeScale";
+import { MAX_FONT_SCALE, TYPE_SCALE } from "@/constants/typeScale";
 import { usePalette } from "@/hooks/usePalette";
 
 import { FieldError } from "./Footnote";
@@ -30,6 +30,7 @@ export function SearchField({ error, ...props }: SearchFieldProps): ReactNode {
           autoCorrect={false}
           enterKeyHint="search"
           placeholderTextColor={palette.muted}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...props}
           style={[styles.input, { color: palette.text }]}
         />

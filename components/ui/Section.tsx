@@ -18,7 +18,7 @@ export function Section({ title, note, action, children }: SectionProps): ReactN
   return (
     <View>
       <Inline spread style={styles.head}>
-        <AppText variant="heading" role="heading" aria-level={2} style={styles.shrink}>
+        <AppText variant="heading" role="heading" style={styles.shrink}>
           {title}
         </AppText>
         {!!note && (

@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import type { PropsWithChildren, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { initialWindowMetrics } from "react-native-safe-area-context";
@@ -18,9 +19,11 @@ interface SheetProps extends PropsWithChildren {
   onClose(): void;
 }
 
-/** A panel at the bottom of the window. It is open for as long as it is rendered. */
+/** A panel at the bottom of the window. It is open while it is rendered on the focused screen. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const { page, separator } = usePalette();
+  // An overlay is drawn above every screen, including one that a push or an expired session opens.
+  if (!useIsFocused()) return null;
   return (
     <Overlay style={styles.window} onClose={onClose}>
       <View style={[styles.sheet, { backgroundColor: page, borderColor: separator }]}>

@@ -37,7 +37,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
 export function LoadingState(): ReactNode {
   return (
     <View style={styles.state}>
-      <ActivityIndicator aria-label="불러오는 중" color={usePalette().muted} />
+      <ActivityIndicator accessible accessibilityLabel="불러오는 중" color={usePalette().muted} />
     </View>
   );
 }

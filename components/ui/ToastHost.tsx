@@ -1,20 +1,25 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FullWindowOverlay } from "react-native-screens";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 
 import { GAP, RADIUS } from "@/constants/spacing";
+import { useIsTopLayer } from "@/hooks/useIsTopLayer";
+import { useKeyboardHeight } from "@/hooks/useKeyboardHeight";
 import { usePalette } from "@/hooks/usePalette";
+import { clearToast, useToastStore } from "@/stores/dialogs";
 
 import { AppText } from "./AppText";
 
 /** Clears the tab bar and a floating button above it. */
 const BOTTOM_CLEARANCE = 132;
+/** Clears a footer above the keyboard. */
+const KEYBOARD_CLEARANCE = 84;
 
-function Note({ message }: { message?: string }): ReactNode {
+function ToastBody({ message }: { message?: string }): ReactNode {
   return (
-    <View style={[styles.note, { backgroundColor: usePalette().toast }]}>
+    <View style={[styles.body, { backgroundColor: usePalette().toast }]}>
       <AppText variant="label" ink="onSolid" centered>
         {message}
       </AppText>
@@ -22,33 +27,51 @@ function Note({ message }: { message?: string }): ReactNode {
   );
 }
 
-const LAYOUTS: ToastConfig = { note: ({ text1 }) => <Note message={text1} /> };
+const LAYOUTS: ToastConfig = { plain: ({ text1 }) => <ToastBody message={text1} /> };
 
-/** Draws what `showToast` says. */
+/** Renders the message of `showToast`. Each overlay has a host, and only the topmost one renders. */
 export function ToastHost(): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  const toast = (
+  // The library avoids the keyboard on iOS only.
+  const keyboardHeight = useKeyboardHeight();
+  const isTopLayer = useIsTopLayer();
+  const toast = useToastStore((state) => state.toast);
+
+  // An earlier toast would cover the content of the overlay that has just opened.
+  useEffect(clearToast, []);
+  useEffect(() => {
+    if (isTopLayer && toast) Toast.show({ text1: toast.message });
+  }, [isTopLayer, toast]);
+
+  if (!isTopLayer) return null;
+  return (
     <Toast
       config={LAYOUTS}
-      type="note"
+      type="plain"
       position="bottom"
-      bottomOffset={bottom + BOTTOM_CLEARANCE}
+      bottomOffset={Math.max(bottom + BOTTOM_CLEARANCE, keyboardHeight + KEYBOARD_CLEARANCE)}
+      swipeable={false}
+      onHide={clearToast}
     />
   );
-  if (Platform.OS !== "ios") return toast;
-  // A modal screen on iOS covers all that the root draws.
+}
+
+/** The root layout's host. On iOS it is a window overlay, because a modal screen covers the root. */
+export function RootToastHost(): ReactNode {
+  if (Platform.OS !== "ios") return <ToastHost />;
   return (
     <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
-      {toast}
+      <ToastHost />
     </FullWindowOverlay>
   );
 }
 
 const styles = StyleSheet.create({
-  note: {
+  body: {
     marginHorizontal: GAP.xl,
     paddingHorizontal: 20,
     paddingVertical: GAP.md,
     borderRadius: RADIUS.card,
+    pointerEvents: "none",
   },
 });

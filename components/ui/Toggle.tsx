@@ -12,15 +12,14 @@ interface ToggleProps {
 
 export function Toggle({ label, isOn, onChange }: ToggleProps): ReactNode {
   const palette = usePalette();
-  // react-native-web reads the thumb colour of the on state from `activeThumbColor`.
-  const thumbColors = { thumbColor: palette.onSolid, activeThumbColor: palette.onSolid };
   return (
     <Switch
-      aria-label={label}
+      // Switch ignores `aria-label`.
+      accessibilityLabel={label}
       value={isOn}
       onValueChange={onChange}
       trackColor={{ true: palette.solid, false: palette.separator }}
-      {...thumbColors}
+      thumbColor={palette.onSolid}
     />
   );
 }

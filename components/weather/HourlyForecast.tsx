@@ -42,7 +42,6 @@ export function HourlyForecast({ hours }: { hours: HourForecast[] }): ReactNode 
       <Surface style={styles.card}>
         <ScrollView
           horizontal
-          tabIndex={0}
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.columns}
         >

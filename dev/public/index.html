@@ -33,8 +33,15 @@
       body [dir="auto"] {
         overflow-wrap: anywhere;
       }
-      [lang="ja"] {
+      /* Japanese text names the iOS font inline. It gets Japanese glyph forms and line breaks. */
+      body [style*="Hiragino Sans"] {
+        font-family: "Hiragino Sans", "Noto Sans CJK JP", sans-serif !important;
+        -webkit-locale: "ja";
         word-break: normal;
+      }
+      /* react-native-web ignores `thumbColor` while a switch is on. */
+      div:has(+ input[role="switch"]) {
+        background-color: #fff !important;
       }
       input,
       textarea {

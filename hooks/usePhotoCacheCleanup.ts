@@ -1,0 +1,21 @@
+import { Image } from "expo-image";
+import { useEffect } from "react";
+
+import { useDevice } from "@/providers/DeviceContext";
+import { useAccountStore } from "@/stores/account";
+
+/**
+ * Clears the image caches when a member's data is erased from the phone. They are keyed by URL
+ * alone, and hold photos that only that member's token could load.
+ */
+export function usePhotoCacheCleanup(): void {
+  const { crashReporter } = useDevice();
+  useEffect(
+    () =>
+      useAccountStore.subscribe(({ dataOwnerId }, previous) => {
+        if (previous.dataOwnerId === null || previous.dataOwnerId === dataOwnerId) return;
+        Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]).catch(crashReporter.report);
+      }),
+    [crashReporter],
+  );
+}
