@@ -51,6 +51,11 @@
       textarea {
         field-sizing: content;
       }
+      /* A covered screen keeps its layout, as on the phone. FlashList would cache row heights of 0. */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
       * {
         scrollbar-width: none;
       }
