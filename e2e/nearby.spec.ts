@@ -61,3 +61,9 @@ test("turning location on replaces the fallback", async ({ openApp, server }) =>
   await phone.tap("위치 켜기");
   await expect(phone.text("1.5km 이내")).toBeVisible();
 });
+
+test("the map marks the user's position", async ({ openApp }) => {
+  const phone = await openApp("/places", AT_UMEDA);
+  await phone.tap("지도로 보기");
+  await expect(phone.role("img", "내 위치")).toBeVisible();
+});

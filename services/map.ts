@@ -24,6 +24,8 @@ export interface MapProps {
   still?: boolean;
   /** This pin is drawn larger and above the others. */
   selectedId?: string | null;
+  /** Shown as a dot. Set it only while location is permitted: iOS would otherwise prompt. */
+  userPosition?: Point;
   onPressPin?: (id: string) => void;
   /** Makes the map a picker: gives the point that was tapped, or that a pin was dragged to. */
   onPick?: (point: Point) => void;

@@ -99,3 +99,11 @@ test("without a Maps key, Android explains itself and mounts no map", async () =
   ];
   expect(shown.map((found) => found.length)).toEqual(Platform.OS === "android" ? [0, 1] : [1, 0]);
 });
+
+test.each([
+  [NAMBA_STATION, true],
+  [undefined, false],
+])("userPosition %j sets showsUserLocation to %s", async (userPosition, expected) => {
+  await renderMap({ userPosition });
+  expect(nativeMap().props.showsUserLocation).toBe(expected);
+});

@@ -49,6 +49,7 @@ export function PlaceMap({ filters, position }: PlaceMapProps): ReactNode {
         clustered
         pins={pins}
         selectedId={selectedPlace?.id}
+        userPosition={position}
         onViewChange={setViewport}
         onPressPin={(id) => setSelectedPlace(data?.items.find((place) => place.id === id))}
       >

@@ -24,6 +24,7 @@ export function NativeMap({
   clustered = false,
   joined,
   selectedId,
+  userPosition,
   onPressPin,
   onPick,
   onViewChange,
@@ -70,6 +71,10 @@ export function NativeMap({
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
+      // The system draws its own dot, which follows the user. `LocateButton` replaces its button.
+      showsUserLocation={userPosition !== undefined}
+      showsMyLocationButton={false}
+      userLocationAnnotationTitle="내 위치"
       moveOnMarkerPress={false}
       onMapReady={() => {
         setReady(true);

@@ -8,11 +8,12 @@ import { usePalette } from "@/hooks/usePalette";
 import type { MapProps } from "@/services/map";
 
 import { createMap, fitInto, readView, type MapView } from "./leafletMap";
+import { LeafletMarker } from "./LeafletMarker";
 import { Pins } from "./Pins";
 
 /** Stands in for the phone's map: Leaflet over a drawing of Osaka, with no tiles and no network. */
 export function BrowserMap(props: MapProps): ReactNode {
-  const { focus, pins, joined, still = false, onPick, onViewChange } = props;
+  const { focus, pins, joined, still = false, userPosition, onPick, onViewChange } = props;
   const { tint } = usePalette();
   const [map, setMap] = useState<LeafletMap>();
   const [view, setView] = useState<MapView>();
@@ -66,6 +67,9 @@ export function BrowserMap(props: MapProps): ReactNode {
   return (
     <div ref={mount} role="group" aria-label="지도" className="osaka-map">
       {map && view && <Pins {...props} map={map} view={view} />}
+      {map && userPosition && (
+        <LeafletMarker map={map} kind="user" point={userPosition} label="내 위치" />
+      )}
     </div>
   );
 }

@@ -6,7 +6,7 @@ import type { Point } from "@/contract/geography";
 
 interface LeafletMarkerProps extends PropsWithChildren {
   map: LeafletMap;
-  kind: "pin" | "cluster";
+  kind: "pin" | "cluster" | "user";
   point: Point;
   label: string;
   raised?: boolean;

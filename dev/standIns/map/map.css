@@ -11,7 +11,7 @@
   font-family: -apple-system, "Noto Sans CJK KR", system-ui, sans-serif;
 }
 
-.osaka-map :is(.pin, .cluster, .name) > * {
+.osaka-map :is(.pin, .cluster, .user, .name) > * {
   position: absolute;
   translate: -50% -50%;
 }
@@ -22,6 +22,15 @@
 
 .osaka-map .pin > * {
   translate: -50% -100%;
+}
+
+.osaka-map .user [role="img"] {
+  width: 14px;
+  height: 14px;
+  border: 3px solid #ffffff;
+  border-radius: 50%;
+  background: #007aff;
+  box-shadow: 0 0 0 8px rgb(0 122 255 / 20%);
 }
 
 .osaka-map button {
