@@ -1,22 +1,26 @@
-import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
 import { CallButton } from "@/components/emergency/CallButton";
 import { ContactRow } from "@/components/emergency/ContactRow";
 import { DataSimNotice } from "@/components/emergency/DataSimNotice";
-import { IconTile } from "@/components/ui/IconTile";
+import { ShortcutRow } from "@/components/navigation/ShortcutRow";
 import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Section } from "@/components/ui/Section";
 import { SourceNote } from "@/components/ui/SourceNote";
+import { SHORTCUTS } from "@/constants/shortcuts";
 import { applyContactOverrides } from "@/content/contactOverrides";
-import { EMERGENCY_SOURCE, MAIN_CONTACTS, SUPPORT_CONTACTS } from "@/content/emergency";
+import {
+  EMERGENCY_SOURCE,
+  MAIN_CONTACTS,
+  SUPPORT_CONTACTS,
+  SUPPORT_TOPIC_LABELS,
+} from "@/content/emergency";
 import { useFeed } from "@/hooks/useFeed";
 
 export default function EmergencyScreen(): ReactNode {
-  const router = useRouter();
   const overrides = useFeed("config").value?.emergency_contacts;
   const mainContacts = applyContactOverrides(MAIN_CONTACTS, overrides);
   const supportContacts = applyContactOverrides(SUPPORT_CONTACTS, overrides);
@@ -27,27 +31,22 @@ export default function EmergencyScreen(): ReactNode {
           <CallButton key={contact.id} contact={contact} />
         ))}
         <RowGroup>
-          <Row
-            title="119에 할 말"
-            detail="묻는 순서대로, 한글 발음과 함께"
-            leading={<IconTile icon="chat" hue="red" />}
-            onPress={() => router.navigate("/help/119")}
-          />
-          <Row
-            title="보여 주는 카드"
-            detail="증상과 내 주소를 일본어로 크게"
-            leading={<IconTile icon="translate" hue="orange" />}
-            onPress={() => router.navigate("/help/cards")}
-          />
+          <ShortcutRow shortcut={SHORTCUTS.callScript} />
+          <ShortcutRow shortcut={SHORTCUTS.helpCards} />
+          <ShortcutRow shortcut={SHORTCUTS.hospitals} />
         </RowGroup>
         <DataSimNotice />
-        <Section title="상담과 통역">
-          <RowGroup>
-            {supportContacts.map((contact) => (
-              <ContactRow key={contact.id} contact={contact} />
-            ))}
-          </RowGroup>
-        </Section>
+        {Object.entries(SUPPORT_TOPIC_LABELS).map(([topic, label]) => (
+          <Section key={topic} title={label}>
+            <RowGroup>
+              {supportContacts
+                .filter((contact) => contact.topic === topic)
+                .map((contact) => (
+                  <ContactRow key={contact.id} contact={contact} />
+                ))}
+            </RowGroup>
+          </Section>
+        ))}
         <Section title="알아 두세요">
           <RowGroup>
             {mainContacts.map(({ id, label, note }) => (

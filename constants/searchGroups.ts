@@ -1,8 +1,9 @@
 export const SEARCH_GROUP_LABELS = {
+  shortcut: "바로 가기",
   waste: "버리는 법",
   word: "일본어 단어",
   sentence: "이렇게 말해요",
-  step: "정착 준비",
+  step: "정착·귀국 준비",
   festival: "축제",
   itinerary: "추천 코스",
   place: "장소",

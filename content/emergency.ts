@@ -46,10 +46,17 @@ export const MAIN_CONTACTS: readonly EmergencyContact<MainContactId>[] = [
   },
 ];
 
+export const SUPPORT_TOPIC_LABELS = { medical: "아플 때 전화 상담", consular: "사건·사고와 통역" };
+
+type SupportContact = EmergencyContact<SupportContactId> & {
+  topic: keyof typeof SUPPORT_TOPIC_LABELS;
+};
+
 // The nurse lines use their ordinary numbers, since IP phones can't dial #7119 and #8000.
-export const SUPPORT_CONTACTS: readonly EmergencyContact<SupportContactId>[] = [
+export const SUPPORT_CONTACTS: readonly SupportContact[] = [
   {
     id: "consulate_night",
+    topic: "consular",
     label: "총영사관 야간·휴일 긴급",
     number: "090-3050-0746",
     hours: "근무 시간 외",
@@ -58,6 +65,7 @@ export const SUPPORT_CONTACTS: readonly EmergencyContact<SupportContactId>[] = [
   },
   {
     id: "consular_call_center",
+    topic: "consular",
     label: "영사콜센터",
     number: "+82-2-3210-0404",
     hours: "24시간",
@@ -66,6 +74,7 @@ export const SUPPORT_CONTACTS: readonly EmergencyContact<SupportContactId>[] = [
   },
   {
     id: "visitor_hotline",
+    topic: "medical",
     label: "JNTO 여행자 핫라인",
     number: "050-3816-2787",
     hours: "24시간",
@@ -74,6 +83,7 @@ export const SUPPORT_CONTACTS: readonly EmergencyContact<SupportContactId>[] = [
   },
   {
     id: "nurse_line",
+    topic: "medical",
     label: "구급차를 불러야 할까요?",
     number: "06-6582-7119",
     hours: "24시간",
@@ -82,6 +92,7 @@ export const SUPPORT_CONTACTS: readonly EmergencyContact<SupportContactId>[] = [
   },
   {
     id: "child_nurse_line",
+    topic: "medical",
     label: "밤에 아이가 아플 때",
     number: "06-6765-3650",
     hours: "19:00–08:00",

@@ -29,7 +29,7 @@ test("bundled results appear with the API unreachable", async ({ openApp }) => {
 
   await searchFromHome(phone, "전입신고");
 
-  await expect(phone.role("heading", "정착 준비")).toBeVisible();
+  await expect(phone.role("heading", "정착·귀국 준비")).toBeVisible();
   await expect(phone.text("장소와 글은 불러오지 못했어요")).toBeVisible();
 });
 

@@ -1,3 +1,4 @@
+import { type Shortcut, SHORTCUTS } from "@/constants/shortcuts";
 import { CHECKLIST_STEPS } from "@/content/checklists/lists";
 import type { ChecklistStep } from "@/content/checklists/step";
 import { type Festival, FESTIVALS } from "@/content/festivals";
@@ -13,6 +14,7 @@ import { createSearch, type SearchFields } from "./localSearch";
 import { getWasteSearchFields } from "./wasteSearch";
 
 type BundledItem =
+  | { kind: "shortcut"; item: Shortcut }
   | { kind: "waste"; item: WasteItem }
   | { kind: "word"; item: Word }
   | { kind: "sentence"; item: Utterance }
@@ -29,6 +31,7 @@ export interface ResultGroup {
 }
 
 const BUNDLED_ITEMS: BundledItem[] = [
+  ...Object.values(SHORTCUTS).map((item) => ({ kind: "shortcut" as const, item })),
   ...WASTE_ITEMS.map((item) => ({ kind: "waste" as const, item })),
   ...WORDS.map((item) => ({ kind: "word" as const, item })),
   ...[...SENTENCES, ...HELP_CARDS].map((item) => ({ kind: "sentence" as const, item })),
@@ -39,6 +42,8 @@ const BUNDLED_ITEMS: BundledItem[] = [
 
 function getSearchFields({ kind, item }: BundledItem): SearchFields {
   switch (kind) {
+    case "shortcut":
+      return { names: [item.title], aliases: item.aliases };
     case "waste":
       return getWasteSearchFields(item);
     case "word":

@@ -24,6 +24,12 @@ export interface Nearby {
   fallbackReason?: FallbackReason;
 }
 
+export function sortByDistance(places: readonly PlaceSummary[], centre: Point): NearbyPlace[] {
+  return places
+    .map((place) => ({ ...place, distanceMetres: metresBetween(centre, place) }))
+    .sort((left, right) => left.distanceMetres - right.distanceMetres);
+}
+
 export async function findNearby(
   api: Api,
   fix: Fix,
@@ -33,10 +39,9 @@ export async function findNearby(
   async function findWithin(centre: Point, radiusMetres: number): Promise<NearbyPlace[]> {
     const bbox = formatCoarseBbox(boxAround(centre, radiusMetres));
     const candidates = await loadPlacesInBox(api, bbox, filters, signal);
-    return candidates
-      .map((place) => ({ ...place, distanceMetres: metresBetween(centre, place) }))
-      .filter((place) => place.distanceMetres <= radiusMetres + TOLERANCE_METRES)
-      .sort((left, right) => left.distanceMetres - right.distanceMetres);
+    return sortByDistance(candidates, centre).filter(
+      (place) => place.distanceMetres <= radiusMetres + TOLERANCE_METRES,
+    );
   }
 
   async function findFallback(fallbackReason: FallbackReason): Promise<Nearby> {

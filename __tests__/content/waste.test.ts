@@ -1,4 +1,4 @@
-import { plainNames, WASTE_ITEMS } from "@/content/waste/items";
+import { isWorthSelling, plainNames, WASTE_ITEMS } from "@/content/waste/items";
 import { BULKY_BOOKING, WASTE_STREAMS } from "@/content/waste/streams";
 import { matchKey } from "@/contract/matching";
 
@@ -46,4 +46,13 @@ test("bulky waste is booked on the city's own numbers", () => {
     "06-6530-1530",
     "0120-79-0053",
   ]);
+});
+
+test.each([
+  ["냉장고·냉동고", true],
+  ["전자레인지", true],
+  ["주삿바늘", false],
+  ["티백", false],
+])("isWorthSelling(%s) is %s", (name, expected) => {
+  expect(isWorthSelling(WASTE_ITEMS.find(({ name_ko }) => name_ko === name))).toBe(expected);
 });

@@ -5,6 +5,9 @@ function findBestMatch(query, kind) {
 }
 
 test.each([
+  ["응급", "shortcut", { href: "/emergency" }],
+  ["119", "shortcut", { href: "/emergency" }],
+  ["귀국", "shortcut", { href: "/leaving" }],
   ["냉장고", "waste", { name_ko: expect.stringContaining("냉장고") }],
   ["냉장고", "word", { ja: "冷蔵庫" }],
   ["구급차", "sentence", { ja: expect.stringContaining("救急") }],

@@ -6,6 +6,7 @@ import MissingScreen from "@/app/+not-found";
 import { DueDateCard } from "@/components/checklists/DueDateCard";
 import { LocationSection } from "@/components/checklists/LocationSection";
 import { UtteranceRow } from "@/components/learn/UtteranceRow";
+import { ShortcutRow } from "@/components/navigation/ShortcutRow";
 import { AddToPlannerButton } from "@/components/planner/AddToPlannerButton";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
@@ -20,6 +21,7 @@ import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Section } from "@/components/ui/Section";
 import { SourceNote } from "@/components/ui/SourceNote";
 import { Surface } from "@/components/ui/Surface";
+import { SHORTCUTS } from "@/constants/shortcuts";
 import { GAP } from "@/constants/spacing";
 import { CHECKLIST_NOTE, CHECKLIST_SOURCE, CHECKLIST_STEPS } from "@/content/checklists/lists";
 import type { ChecklistStep } from "@/content/checklists/step";
@@ -77,6 +79,13 @@ function StepDetail({ step }: { step: ChecklistStep }): ReactNode {
           </AppText>
         </Surface>
         <DueDateCard step={step} dueDate={dueDate} isDone={isDone} />
+        {step.shortcutIds && (
+          <RowGroup>
+            {step.shortcutIds.map((id) => (
+              <ShortcutRow key={id} shortcut={SHORTCUTS[id]} />
+            ))}
+          </RowGroup>
+        )}
         {step.bring.length > 0 && (
           <Section title="준비물">
             <RowGroup>
@@ -101,6 +110,9 @@ function StepDetail({ step }: { step: ChecklistStep }): ReactNode {
             </RowGroup>
           </Section>
         )}
+        <RowGroup>
+          <ShortcutRow shortcut={SHORTCUTS.ask} />
+        </RowGroup>
         <SourceNote source={CHECKLIST_SOURCE} />
       </ScrollBody>
     </Screen>

@@ -2,8 +2,10 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import MissingScreen from "@/app/+not-found";
+import { ShortcutRow } from "@/components/navigation/ShortcutRow";
 import { AppText } from "@/components/ui/AppText";
 import { Inline } from "@/components/ui/Inline";
+import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Section } from "@/components/ui/Section";
@@ -11,7 +13,8 @@ import { Surface } from "@/components/ui/Surface";
 import { CategoryBadge } from "@/components/waste/CategoryBadge";
 import { StreamCard } from "@/components/waste/StreamCard";
 import { WasteSource } from "@/components/waste/WasteSource";
-import { WASTE_ITEMS } from "@/content/waste/items";
+import { SHORTCUTS } from "@/constants/shortcuts";
+import { isWorthSelling, WASTE_ITEMS } from "@/content/waste/items";
 import { formatNumber, joinDetails } from "@/services/format";
 
 export default function WasteItemScreen(): ReactNode {
@@ -37,6 +40,11 @@ export default function WasteItemScreen(): ReactNode {
             <AppText bold>대형 쓰레기 수수료 {formatNumber(item.fee_yen)}엔</AppText>
           )}
         </Surface>
+        {isWorthSelling(item) && (
+          <RowGroup>
+            <ShortcutRow shortcut={SHORTCUTS.sell} />
+          </RowGroup>
+        )}
         <Section title="내는 방법">
           <StreamCard stream={item.stream} />
         </Section>

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { MapCard } from "@/components/map/MapCard";
+import { ShortcutRow } from "@/components/navigation/ShortcutRow";
 import { PhotoStrip } from "@/components/photos/PhotoStrip";
 import { AppText } from "@/components/ui/AppText";
 import { Banner } from "@/components/ui/Banner";
@@ -13,6 +14,7 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
 import { Surface } from "@/components/ui/Surface";
 import { PLACE_STATUS_BADGES } from "@/constants/places";
+import { SHORTCUTS } from "@/constants/shortcuts";
 import { GAP } from "@/constants/spacing";
 import { japanDate } from "@/contract/japanTime";
 import type { Place } from "@/contract/places";
@@ -73,6 +75,11 @@ export function PlaceDetail({ place, onReport }: PlaceDetailProps): ReactNode {
         <PhotoStrip urls={place.photo_urls} />
       </PlaceHeader>
       <PlaceInfo place={place} />
+      {place.category === "hospital" && (
+        <RowGroup>
+          <ShortcutRow shortcut={SHORTCUTS.helpCards} />
+        </RowGroup>
+      )}
       {!!place.description && (
         <Section title="소개">
           <Surface>

@@ -1,10 +1,12 @@
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
+import { ShortcutRow } from "@/components/navigation/ShortcutRow";
 import { IconTile } from "@/components/ui/IconTile";
 import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
+import { SHORTCUTS } from "@/constants/shortcuts";
 import { type Checklist, CHECKLISTS } from "@/content/checklists/lists";
 import { useDoneStepIds } from "@/hooks/useDoneStepIds";
 import { usePlans } from "@/hooks/usePlans";
@@ -39,17 +41,15 @@ export function PlanningSection(): ReactNode {
           leading={<IconTile icon="calendar" hue="orange" size={30} />}
           onPress={() => router.navigate("/planner")}
         />
-        <Row
-          title="정착 준비"
-          detail={formatProgress(CHECKLISTS[listId]) ?? "전입신고부터 은행 계좌까지"}
-          leading={<IconTile icon="checklist" hue="indigo" size={30} />}
-          onPress={() => router.navigate("/checklists")}
+        <ShortcutRow
+          shortcut={SHORTCUTS.settlement}
+          detail={formatProgress(CHECKLISTS[listId])}
+          tileSize={30}
         />
-        <Row
-          title={CHECKLISTS.leaving.title}
-          detail={formatProgress(CHECKLISTS.leaving) ?? "떠나기 전에 정리할 일"}
-          leading={<IconTile icon="work" hue="teal" size={30} />}
-          onPress={() => router.navigate("/leaving")}
+        <ShortcutRow
+          shortcut={SHORTCUTS.leaving}
+          detail={formatProgress(CHECKLISTS.leaving)}
+          tileSize={30}
         />
       </RowGroup>
     </Section>

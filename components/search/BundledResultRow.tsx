@@ -3,6 +3,7 @@ import { memo, type ReactNode } from "react";
 
 import { UtteranceRow } from "@/components/learn/UtteranceRow";
 import { WordRow } from "@/components/learn/WordRow";
+import { ShortcutRow } from "@/components/navigation/ShortcutRow";
 import { Row } from "@/components/ui/Row";
 import { WasteItemRow } from "@/components/waste/WasteItemRow";
 import type { BundledResult } from "@/services/bundledSearch";
@@ -15,6 +16,8 @@ export const BundledResultRow = memo(function BundledResultRow({
 }): ReactNode {
   const { kind, item } = result;
   switch (kind) {
+    case "shortcut":
+      return <ShortcutRow shortcut={item} />;
     case "waste":
       return <WasteItemRow item={item} />;
     case "word":

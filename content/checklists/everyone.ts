@@ -33,6 +33,7 @@ export const EVERYONE = {
     where: "ward_office",
     due: { days: 14, legal: true },
     sentenceIds: [34, 35, 46, 47],
+    shortcutIds: ["homeAddress"],
   },
   healthInsurance: {
     id: "health-insurance",
@@ -45,6 +46,7 @@ export const EVERYONE = {
     where: "ward_office",
     due: { days: 14, legal: true },
     sentenceIds: [37, 38, 39],
+    shortcutIds: ["hospitals"],
   },
   pension: {
     id: "national-pension",
@@ -122,6 +124,7 @@ export const EVERYONE = {
     bring: [],
     where: { text: "건물 게시판이나 관리 회사" },
     sentenceIds: [28],
+    shortcutIds: ["collectionDays", "wasteDictionary"],
   },
   overseasRegistration: {
     id: "overseas-registration",

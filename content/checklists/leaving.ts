@@ -27,6 +27,7 @@ export const LEAVING_STEPS: readonly ChecklistStep[] = [
     bring: ["제조사와 크기를 적은 메모"],
     where: { text: "중고 게시판이나 산 가게" },
     due: advisedBefore(30),
+    shortcutIds: ["sell"],
   },
   {
     id: "leaving-bulky-waste",
@@ -39,6 +40,7 @@ export const LEAVING_STEPS: readonly ChecklistStep[] = [
     where: { text: "오사카시 대형 쓰레기 접수 센터(인터넷·전화)" },
     due: advisedBefore(30),
     sentenceIds: [81, 75],
+    shortcutIds: ["bulkyWaste", "sell"],
   },
   {
     id: "leaving-resident-tax",

@@ -1,3 +1,5 @@
+import type { ShortcutId } from "@/constants/shortcuts";
+
 /** The user's own ward office, the immigration bureau, or a place that only words can give. */
 export type StepPlace = "ward_office" | "immigration" | { text: string };
 
@@ -17,6 +19,8 @@ export type ChecklistStep = {
   due?: { days: number; legal: boolean };
   /** What to say at the counter. */
   sentenceIds?: readonly number[];
+  /** The screens that help with the step. */
+  shortcutIds?: readonly ShortcutId[];
 };
 
 export const STAGE = {

@@ -1,4 +1,4 @@
-import { WASTE_ROWS } from "./rows";
+import { APPLIANCE_ACT, WASTE_ROWS } from "./rows";
 import { WASTE_STREAMS, type WasteCategory, type WasteStream } from "./streams";
 
 export type WasteItem = {
@@ -30,6 +30,11 @@ export const WASTE_ITEMS: readonly WasteItem[] = WASTE_STREAMS.flatMap((stream) 
     fee_yen: fee ?? null,
   })),
 ).sort((a, b) => (a.name_ko < b.name_ko ? -1 : 1));
+
+/** True for furniture and appliances, which are cheaper to sell or give away than to dispose of. */
+export function isWorthSelling({ stream, note }: WasteItem): boolean {
+  return ["bulky", "courier", "computers"].includes(stream.id) || note === APPLIANCE_ACT;
+}
 
 /** The things that an item's name lists: "의자·좌식 의자(1인용)" gives 의자 and 좌식 의자. */
 export function plainNames(name: string): string[] {

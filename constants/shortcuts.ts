@@ -1,0 +1,133 @@
+import type { Href } from "expo-router";
+
+import type { IconName } from "./icons";
+import type { Hue } from "./palette";
+
+export interface Shortcut {
+  title: string;
+  detail: string;
+  icon: IconName;
+  hue: Hue;
+  /** A screen on the root stack, so that Back returns to the screen that linked to it. */
+  href: Href;
+  /** Search terms other than `title`. */
+  aliases: readonly string[];
+}
+
+/** The screens that other features link to, and that the search on Home finds. */
+export const SHORTCUTS = {
+  emergency: {
+    title: "긴급 전화",
+    detail: "119, 110, 총영사관과 전화 상담",
+    icon: "phone",
+    hue: "red",
+    href: "/emergency",
+    aliases: ["119", "110", "응급실", "구급차", "화재", "경찰", "영사관", "여권 분실", "아플 때"],
+  },
+  callScript: {
+    title: "119에 할 말",
+    detail: "묻는 순서대로, 한글 발음과 함께",
+    icon: "chat",
+    hue: "red",
+    href: "/help/119",
+    aliases: ["구급차"],
+  },
+  helpCards: {
+    title: "보여 주는 카드",
+    detail: "증상과 내 주소를 일본어로 크게",
+    icon: "translate",
+    hue: "orange",
+    href: "/help/cards",
+    aliases: ["증상", "알레르기", "아플 때"],
+  },
+  hospitals: {
+    title: "한국어가 통하는 병원",
+    detail: "가까운 곳부터 보여 드려요",
+    icon: "hospital",
+    hue: "green",
+    href: "/help/hospitals",
+    aliases: ["아플 때"],
+  },
+  homeAddress: {
+    title: "내 주소",
+    detail: "저장해 두고 일본어로 크게 보여 줘요",
+    icon: "home",
+    hue: "green",
+    href: "/help/address",
+    aliases: [],
+  },
+  exchange: {
+    title: "환율 계산",
+    detail: "엔을 원으로, 원을 엔으로",
+    icon: "yen",
+    hue: "green",
+    href: "/exchange",
+    aliases: ["환전", "엔화", "계산기"],
+  },
+  sizes: {
+    title: "사이즈",
+    detail: "한국과 일본의 옷, 신발 치수",
+    icon: "ruler",
+    hue: "purple",
+    href: "/sizes",
+    aliases: ["치수", "옷 사이즈", "신발 사이즈"],
+  },
+  wasteDictionary: {
+    title: "분리수거 사전",
+    detail: "물건마다 버리는 법을 찾아봐요",
+    icon: "recycle",
+    hue: "teal",
+    href: "/waste",
+    aliases: ["쓰레기", "재활용"],
+  },
+  collectionDays: {
+    title: "수거 요일 정하기",
+    detail: "한 번 정해 두면 내는 날을 알려 드려요",
+    icon: "trash",
+    hue: "teal",
+    href: "/waste/days",
+    aliases: ["쓰레기 요일"],
+  },
+  bulkyWaste: {
+    title: "대형 쓰레기 예약하는 방법",
+    detail: "예약 사이트와 전화번호",
+    icon: "trash",
+    hue: "orange",
+    href: "/waste/bulky",
+    aliases: ["粗大ごみ"],
+  },
+  sell: {
+    title: "중고로 팔거나 나누기",
+    detail: "쓸 만하다면 버리기 전에 올려 보세요",
+    icon: "tag",
+    hue: "blue",
+    href: "/compose?board=trade",
+    aliases: ["판매", "팔기"],
+  },
+  ask: {
+    title: "질문 올리기",
+    detail: "먼저 겪어 본 이웃에게 물어보세요",
+    icon: "question",
+    hue: "indigo",
+    href: "/compose?board=qa",
+    aliases: [],
+  },
+  settlement: {
+    title: "정착 준비",
+    detail: "전입신고부터 은행 계좌까지",
+    icon: "checklist",
+    hue: "indigo",
+    href: "/checklists",
+    aliases: ["체크리스트", "워홀", "워킹홀리데이", "유학생", "주재원"],
+  },
+  leaving: {
+    title: "귀국 준비",
+    detail: "떠나기 전에 정리할 일",
+    icon: "work",
+    hue: "teal",
+    href: "/leaving",
+    aliases: ["체크리스트", "귀국 정리", "출국"],
+  },
+} satisfies Record<string, Shortcut>;
+
+export type ShortcutId = keyof typeof SHORTCUTS;

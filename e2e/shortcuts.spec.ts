@@ -1,0 +1,46 @@
+import { createVerifiedPlace, offsetNorth, UMEDA_STATION } from "@/test-utils/places";
+
+import { expect, test } from "./support/fixtures";
+import { grantLocation } from "./support/location";
+
+for (const [source, path] of [
+  ["the fridge in the waste dictionary", "/waste/1028"],
+  ["the leaving checklist's appliance step", "/step/leaving-appliances"],
+]) {
+  test(`${source} opens the form for a trade post`, async ({ openApp }) => {
+    const phone = await openApp(path);
+    await phone.tap(/^중고로 팔거나 나누기/);
+    await expect(phone.field("가격 (엔)")).toBeVisible();
+  });
+}
+
+test("Back from a shortcut that the search found returns to the search", async ({ openApp }) => {
+  const phone = await openApp("/search", { offline: true });
+  await phone.field("무엇이든 찾아보세요").fill("응급");
+  await phone.tap(/^긴급 전화/);
+  await phone.role("heading", "긴급 전화").waitFor();
+  await phone.tap("뒤로");
+  await expect(phone.field("무엇이든 찾아보세요")).toHaveValue("응급");
+});
+
+test("Emergency leads to the Korean-speaking hospitals at any distance, nearest first", async ({
+  openApp,
+  server,
+}) => {
+  const hospital = { category: "hospital", korean_spoken: true, ...UMEDA_STATION };
+  for (const fields of [
+    { name: "가까운 소아과", ...offsetNorth(UMEDA_STATION, 500) },
+    { name: "먼 소아과", ...offsetNorth(UMEDA_STATION, -4000) },
+    { name: "일본어 소아과", korean_spoken: false },
+    { name: "소아과 옆 식당", category: "restaurant" },
+  ])
+    await createVerifiedPlace(server, { ...hospital, ...fields });
+
+  const phone = await openApp("/emergency", grantLocation(UMEDA_STATION));
+  await phone.tap(/^한국어가 통하는 병원/);
+  await expect(phone.button(/소아과/)).toHaveCount(2);
+  // FlashList positions its rows absolutely, so DOM order is not the visible order.
+  const nearRow = await phone.button(/^가까운 소아과 .* 500m$/).boundingBox();
+  const farRow = await phone.button(/^먼 소아과 .* 4km$/).boundingBox();
+  expect(nearRow.y).toBeLessThan(farRow.y);
+});
