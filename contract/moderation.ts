@@ -28,7 +28,12 @@ export const targetDetailSchema = z.object({
   hidden_reason: z.string().nullable(),
   /** Set for a comment only. */
   comment: z
-    .object({ post_id: z.string(), post_title: z.string(), secret: z.boolean() })
+    .object({
+      post_id: z.string(),
+      post_title: z.string(),
+      post_hidden: z.boolean(),
+      secret: z.boolean(),
+    })
     .optional(),
 });
 export type TargetDetail = z.input<typeof targetDetailSchema>;

@@ -1,6 +1,11 @@
 import { listMyPlaces } from "@/contract/places";
-import { submitPost } from "@/test-utils/community";
-import { createTarget, submitPendingPlace, submitReport } from "@/test-utils/moderation";
+import { submitComment, submitPost } from "@/test-utils/community";
+import {
+  createTarget,
+  submitAction,
+  submitPendingPlace,
+  submitReport,
+} from "@/test-utils/moderation";
 import { outcomeOf } from "@/test-utils/server";
 
 import { expect, test } from "./support/fixtures";
@@ -82,4 +87,17 @@ test("a member who opens the queue by link is told that it is for moderators", a
 }) => {
   const phone = await openApp("/my/moderation", { as: author });
   await expect(phone.text("운영진만 볼 수 있어요")).toBeVisible();
+});
+
+test("a reported comment on a hidden post has no link to that post", async ({
+  openApp,
+  server,
+}) => {
+  const post = await submitPost(author);
+  const comment = await submitComment(author, post);
+  await submitReport(await server.newMember(), { target_type: "comment", target_id: comment.id });
+  await submitAction(moderator, "hide", { target_type: "post", target_id: post.id });
+  const phone = await openApp("/my/moderation", { as: moderator });
+  await expect(phone.text("원문 숨겨짐")).toBeVisible();
+  await expect(phone.button("원문 보기")).toBeHidden();
 });

@@ -16,7 +16,7 @@ import type { TargetDetail } from "@/contract/moderation";
 function getTargetHref({ id, target_type, status, comment }: TargetDetail): Href | undefined {
   if (status === "deleted") return undefined;
   if (target_type === "place") return `/place/${id}`;
-  if (comment) return `/post/${comment.post_id}`;
+  if (comment) return comment.post_hidden ? undefined : `/post/${comment.post_id}`;
   return status === "visible" ? `/post/${id}` : undefined;
 }
 
@@ -31,6 +31,7 @@ export function TargetContent({ target }: { target: TargetDetail }): ReactNode {
           <Badge label={comment?.secret ? "비밀 댓글" : TARGET_LABELS[target_type]} />
           {status === "hidden" && <Badge tone="warning" label="숨겨짐" />}
           {status === "deleted" && <Badge tone="muted" label="삭제됨" />}
+          {comment?.post_hidden && <Badge tone="muted" label="원문 숨겨짐" />}
         </Inline>
         {href && (
           <Button

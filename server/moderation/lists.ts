@@ -38,13 +38,13 @@ export async function selectTargets(
     }
     case "comment": {
       const rows = await db
-        .select({ comment: comments, postTitle: posts.title })
+        .select({ comment: comments, post: { title: posts.title, status: posts.status } })
         .from(comments)
         .innerJoin(posts, eq(posts.id, comments.post_id))
         .where(condition)
         .orderBy(order)
         .limit(ROWS_TO_FETCH);
-      return rows.map(({ comment, postTitle }) => toCommentTarget(comment, postTitle));
+      return rows.map(({ comment, post }) => toCommentTarget(comment, post));
     }
     case "place": {
       const rows = await db

@@ -35,7 +35,7 @@ export async function lockReportableTarget(
       if (!row) throw new Refusal("not_found");
       const post = await lockPost(tx, row.postId, reporter.id);
       const comment = await findLiveComment(tx, post.id, target_id, reporter.id);
-      return toCommentTarget(comment, post.title);
+      return toCommentTarget(comment, post);
     }
     case "place": {
       const place = await lockPlace(tx, target_id);

@@ -25,9 +25,17 @@ export function toPostTarget(post: PostRow): Target {
   return { ...post, target_type: "post", body };
 }
 
-export function toCommentTarget(comment: CommentRow, postTitle: string): Target {
+export function toCommentTarget(
+  comment: CommentRow,
+  post: Pick<PostRow, "title" | "status">,
+): Target {
   const { post_id, secret } = comment;
-  const context = { post_id, post_title: postTitle, secret };
+  const context = {
+    post_id,
+    post_title: post.title,
+    post_hidden: post.status === "hidden",
+    secret,
+  };
   return { ...comment, target_type: "comment", title: "", photo_urls: [], comment: context };
 }
 
