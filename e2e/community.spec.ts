@@ -1,5 +1,6 @@
 import { PAGE_SIZE } from "@/contract/paging";
 import { submitComment, submitPost, submitSale } from "@/test-utils/community";
+import { fetchQueue } from "@/test-utils/moderation";
 
 import { expect, test } from "./support/fixtures";
 
@@ -111,4 +112,47 @@ test("blocking an author hides their posts until unblocked", async ({ openApp, s
   await expect(phone.text("차단한 회원이 없어요")).toBeVisible();
   await phone.openTab("커뮤니티");
   await expect(phone.text("광고 글")).toBeVisible();
+});
+
+test("report and block files the report and blocks the author", async ({ openApp, server }) => {
+  const post = await submitPost(await server.newMember(), { title: "고수익 보장" });
+  const phone = await openApp("/community", { as: await server.newMember() });
+  await phone.tap(/고수익 보장/);
+  await phone.tap("글 메뉴");
+  await phone.tap("작성자 차단");
+  await phone.confirm("신고하고 차단");
+  await phone.role("radio", "스팸이나 광고예요").click();
+  await phone.tap("신고하기");
+
+  await expect(phone.text("아직 글이 없어요")).toBeVisible();
+  const moderator = await server.newMember({ moderator: true });
+  expect(await fetchQueue(moderator)).toMatchObject([{ id: post.id }]);
+});
+
+test("a new comment is scrolled into view past unloaded pages", async ({ openApp, server }) => {
+  const seller = await server.newMember();
+  const post = await submitSale(seller);
+  for (let index = 0; index < 3 * PAGE_SIZE; index++) await submitComment(seller, post);
+  const phone = await openApp(`/post/${post.id}`, { as: await server.newMember() });
+  await phone.field("댓글 쓰기").fill("제가 살게요");
+  await phone.tap("보내기");
+  await expect(phone.page.getByRole("article").getByText("제가 살게요")).toBeInViewport();
+});
+
+test("a board lists the post of a guest who signed in to submit it", async ({
+  openApp,
+  server,
+}) => {
+  const member = await server.newMember({ nickname: "난바주민" });
+  await submitPost(member);
+  const phone = await openApp("/community");
+  await phone.text("제목").waitFor();
+  await phone.tap("글쓰기");
+  await phone.field("제목").fill("계좌 질문");
+  await phone.field("내용").fill("온 지 사흘 됐어요");
+  await phone.tap("등록");
+  await phone.signIn(member.email);
+  await phone.role("heading", "계좌 질문").waitFor();
+  await phone.tap("뒤로");
+  await expect(phone.button(/계좌 질문/)).toBeInViewport();
 });

@@ -69,3 +69,12 @@ test("an eleventh keyword stays in the field until another is deleted", async ({
   await phone.tap("추가");
   await expect(phone.button("세탁기 삭제")).toBeVisible();
 });
+
+test("a guest's search with no results becomes a keyword alert after sign-in", async ({
+  openApp,
+}) => {
+  const phone = await openApp("/community?board=trade&q=김치냉장고");
+  await phone.tap("‘김치냉장고’ 새 글 알림 받기");
+  await phone.signIn("buyer@example.com", "구매자");
+  await expect(phone.button("김치냉장고 삭제")).toBeVisible();
+});

@@ -1,23 +1,14 @@
-import { FRIDGE, MICROWAVE, renderJpeg } from "@/dev/sample/posts/illustrations";
-import { fetchComments, submitSale } from "@/test-utils/community";
+import { fetchComments, fetchPosts, submitComment, submitSale } from "@/test-utils/community";
 
 import { expect, test } from "./support/fixtures";
+import { addPhotos } from "./support/photos";
 
 async function publishSaleWithPhotos(phone) {
   await phone.tap("글쓰기");
   await phone.field("제목").fill("소형 냉장고 팝니다");
   await phone.field("가격 (엔)").fill("５，０００");
   await phone.field("내용").fill("1년 썼어요");
-  const fileChooser = phone.page.waitForEvent("filechooser");
-  await phone.tap(/^사진 추가/);
-  await (
-    await fileChooser
-  ).setFiles([
-    { name: "1.jpg", mimeType: "image/jpeg", buffer: await renderJpeg(FRIDGE) },
-    { name: "2.jpg", mimeType: "image/jpeg", buffer: await renderJpeg(MICROWAVE) },
-  ]);
-  await expect(phone.text("2/5")).toBeVisible();
-  await expect(phone.role("progressbar", /올리는 중/)).toHaveCount(0);
+  await addPhotos(phone, 2);
   await phone.tap("등록");
   await expect(phone.text("5,000엔")).toBeVisible();
 }
@@ -44,6 +35,7 @@ test("a sale with photos is arranged in secret comments and marked sold", async 
   await sellerPhone.tap("보내기");
   await expect(sellerPhone.page.getByRole("article")).toHaveText([/080-0000-0000/, /302호/]);
   await sellerPhone.tap("판매 완료로 바꾸기");
+  await expect(sellerPhone.text("판매 완료로 바꿨어요")).toBeVisible();
   await expect(sellerPhone.text("판매 완료")).toBeVisible();
 
   const guestPhone = await openApp(sellerPhone.page.url());
@@ -93,4 +85,33 @@ test("a comment sent during IME composition is saved whole, once, and clears the
   await phone.tap("보내기");
   await expect(phone.field("댓글 쓰기")).toHaveValue("");
   expect(await fetchComments(server.guest, post)).toMatchObject([{ body: "찜닭" }]);
+});
+
+test("a seller with no keyword alert gets a push for the first comment", async ({
+  openApp,
+  server,
+}) => {
+  const phone = await openApp("/community?board=trade", { as: await server.newMember() });
+  const tokenUpload = phone.page.waitForResponse("**/me/push-token");
+  await publishSaleWithPhotos(phone);
+  await tokenUpload;
+  const [post] = await fetchPosts(server.guest);
+  await submitComment(await server.newMember(), post, { body: "제가 살게요" });
+  await expect(phone.role("complementary", "푸시 알림")).toBeVisible();
+});
+
+test("a sale without comments tells a buyer about secret comments", async ({ openApp, server }) => {
+  const post = await submitSale(await server.newMember());
+  const phone = await openApp(`/post/${post.id}`);
+  await expect(phone.text(/연락처는 .* 비밀 댓글로/)).toBeVisible();
+});
+
+test("a sale without comments tells its seller that a notice will follow", async ({
+  openApp,
+  server,
+}) => {
+  const seller = await server.newMember();
+  const post = await submitSale(seller);
+  const phone = await openApp(`/post/${post.id}`, { as: seller });
+  await expect(phone.text("댓글이 달리면 알려 드릴게요.")).toBeVisible();
 });

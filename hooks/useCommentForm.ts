@@ -7,6 +7,7 @@ import { COMMUNITY_QUERIES } from "@/services/api/communityQueries";
 import { useApiMutation } from "./useApiMutation";
 import { useCreateOnce } from "./useCreateOnce";
 import { type Form, useForm } from "./useForm";
+import { usePushPermission } from "./usePushPermission";
 
 /** `secret` and `replyTo` are persisted with the text, so a restart never makes a draft public. */
 const commentDraftSchema = commentText.extend({
@@ -25,8 +26,12 @@ type CommentDraft = z.infer<typeof commentDraftSchema>;
 const EMPTY_DRAFT: CommentDraft = { body: "", secret: false, replyTo: null };
 const MUTATION_OPTIONS = { quiet: true, refreshes: COMMUNITY_QUERIES };
 
-export function useCommentForm(postId: string, onSubmitted: () => void): Form<CommentDraft> {
+export function useCommentForm(
+  postId: string,
+  onSubmitted: (commentId: string) => void,
+): Form<CommentDraft> {
   const draftKey = `comment.new.${postId}`;
+  const { requestPermission } = usePushPermission();
   const createOnce = useCreateOnce(draftKey);
   const createMutation = useApiMutation(createComment, MUTATION_OPTIONS);
   const updateMutation = useApiMutation(updateComment, MUTATION_OPTIONS);
@@ -38,7 +43,7 @@ export function useCommentForm(postId: string, onSubmitted: () => void): Form<Co
     draftKey,
     async onSubmit({ body, secret, replyTo }) {
       const threadId = replyTo && (replyTo.parent_id ?? replyTo.id);
-      await createOnce.send({
+      const comment = await createOnce.send({
         create: (id) =>
           createMutation.mutateAsync({
             params: { id: postId },
@@ -54,7 +59,8 @@ export function useCommentForm(postId: string, onSubmitted: () => void): Form<Co
         },
       });
       form.resetForm({ values: EMPTY_DRAFT });
-      onSubmitted();
+      onSubmitted(comment.id);
+      requestPermission();
     },
   });
 

@@ -15,6 +15,7 @@ import { useApiQuery } from "./useApiQuery";
 import { useCreateOnce } from "./useCreateOnce";
 import { type Form, useForm } from "./useForm";
 import { usePostMutation } from "./usePostMutation";
+import { usePushPermission } from "./usePushPermission";
 
 const DRAFT_KEY = "post.new";
 
@@ -27,6 +28,7 @@ interface NewPostForm {
 export function useNewPostForm(initialBoard: Board): NewPostForm {
   const router = useRouter();
   const navigation = useNavigation();
+  const { requestPermission } = usePushPermission();
   const createOnce = useCreateOnce(DRAFT_KEY);
   const createMutation = usePostMutation(createPost, { quiet: true });
   const updateMutation = usePostMutation(updatePost, { quiet: true });
@@ -48,6 +50,7 @@ export function useNewPostForm(initialBoard: Board): NewPostForm {
         },
       });
       if (navigation.isFocused()) router.replace({ pathname: "/post/[id]", params: { id } });
+      requestPermission();
     },
   });
 

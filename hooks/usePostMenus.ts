@@ -59,7 +59,7 @@ export function usePostMenus(
         () => confirmDeleteComment(comment.id, commentLabel),
       );
       if (comment.author_id === memberId) showMenu(`내 ${commentLabel}`, authorChoices);
-      else showMenu(`${getAuthorName(comment)} 님의 ${commentLabel}`, getMenuChoices(comment));
+      else showMenu(`${getAuthorName(comment)}님의 ${commentLabel}`, getMenuChoices(comment));
     },
   };
 }

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useEffectEvent } from "react";
 
 import { listComments } from "@/contract/comments";
 import { INBOX_ENDPOINTS } from "@/contract/notices";
+import { getPlace, PLACE_LISTS } from "@/contract/places";
 import { getPost } from "@/contract/posts";
 import { type PushPayload, setPushToken } from "@/contract/push";
 import { useConnection } from "@/providers/ConnectionProvider";
@@ -50,7 +51,7 @@ export function usePushes(): void {
   usePushTokenUpload();
 
   useEffect(() => {
-    const staleEndpoints = [...INBOX_ENDPOINTS, getPost, listComments];
+    const staleEndpoints = [...INBOX_ENDPOINTS, getPost, listComments, getPlace, ...PLACE_LISTS];
     return push.onReceive(() => invalidateEndpoints(queryClient, staleEndpoints));
   }, [push, queryClient]);
 

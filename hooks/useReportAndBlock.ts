@@ -35,7 +35,7 @@ export function useReportAndBlock(onBlocked: (memberId: string) => void): Report
     const blockAuthor = (): void =>
       blockMutation.mutate({ params: { id: memberId } }, { onSuccess: () => onBlocked(memberId) });
     ask({
-      title: `${nickname} 님을 차단할까요?`,
+      title: `${nickname}님을 차단할까요?`,
       message:
         "이 회원의 글, 댓글, 알림이 보이지 않고, 이 회원은 내 글에 댓글을 달 수 없어요. 규칙을 어긴 내용이라면 먼저 신고해 주세요.",
       choices: [

@@ -29,6 +29,7 @@ export default function PostScreen(): ReactNode {
   const post = codeOf(query.error) === "not_found" ? undefined : query.data;
   const commentBox = useRef<CommentBoxHandle>(null);
   const [editedComment, setEditedComment] = useState<Comment>();
+  const [newCommentId, setNewCommentId] = useState<string>();
   const reportAndBlock = useReportAndBlock((blockedId) => {
     if (blockedId === post?.author_id) goBack();
   });
@@ -38,7 +39,7 @@ export default function PostScreen(): ReactNode {
   const footer =
     post?.status === "visible" &&
     (account ? (
-      <CommentBox key={post.id} ref={commentBox} post={post} />
+      <CommentBox key={post.id} ref={commentBox} post={post} onSubmitted={setNewCommentId} />
     ) : (
       <Button
         kind="soft"
@@ -63,6 +64,7 @@ export default function PostScreen(): ReactNode {
       {post ? (
         <PostThread
           post={post}
+          scrollToCommentId={newCommentId}
           refetchPost={query.refetch}
           onReply={(comment) => runAsMember(() => commentBox.current?.startReply(comment))}
           onMenu={(comment) => menus.openCommentMenu(post, comment)}

@@ -6,17 +6,20 @@ import { EmptyState, LoadingState } from "@/components/ui/States";
 import { BOARD_ICONS, BOARD_PROMPTS } from "@/constants/boards";
 import { type Board, listPosts } from "@/contract/posts";
 import { useApiPages } from "@/hooks/useApiPages";
+import { useKeywordAction } from "@/hooks/useKeywordAction";
 
 import { PostRow } from "./PostRow";
 import { WorkNotice } from "./WorkNotice";
 
 export function BoardList({ board, q }: { board: Board; q?: string }): ReactNode {
   const pages = useApiPages(listPosts, { query: { board, q } }, { keepPrevious: true });
+  const keywordAction = useKeywordAction(q);
   const empty = q ? (
     <EmptyState
       icon="search"
       title="검색 결과가 없어요"
       message="더 짧은 말로 찾거나 다른 게시판을 살펴보세요"
+      action={keywordAction}
     />
   ) : (
     <EmptyState

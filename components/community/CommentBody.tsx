@@ -37,7 +37,7 @@ export function CommentBody({ post, comment, action, onMenu }: CommentBodyProps)
         {!comment.hidden && action}
         <IconButton
           icon="more"
-          label={`${getAuthorName(comment)} 님의 ${getCommentLabel(post.board)} 메뉴`}
+          label={`${getAuthorName(comment)}님의 ${getCommentLabel(post.board)} 메뉴`}
           ink="muted"
           size={20}
           onPress={onMenu}

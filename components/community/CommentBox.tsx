@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
-import { StyleSheet, TextInput } from "react-native";
+import { AccessibilityInfo, StyleSheet, TextInput } from "react-native";
 
 import { FieldError, Footnote } from "@/components/ui/Footnote";
 import { IconButton } from "@/components/ui/IconButton";
@@ -17,15 +17,23 @@ export interface CommentBoxHandle {
   startReply(comment: Comment): void;
 }
 
-export function CommentBox({ post, ref }: { post: Post; ref: Ref<CommentBoxHandle> }): ReactNode {
+interface CommentBoxProps {
+  post: Post;
+  ref: Ref<CommentBoxHandle>;
+  onSubmitted(commentId: string): void;
+}
+
+export function CommentBox({ post, ref, onSubmitted }: CommentBoxProps): ReactNode {
   const palette = usePalette();
   const input = useRef<TextInput>(null);
   const commentLabel = getCommentLabel(post.board);
   // Remounts the input after each submit: an IME re-inserts its composing syllable into a cleared one.
   const [submitCount, setSubmitCount] = useState(0);
-  const form = useCommentForm(post.id, () => {
+  const form = useCommentForm(post.id, (commentId) => {
     setSubmitCount((count) => count + 1);
-    showToast(`${commentLabel}을 남겼어요`);
+    // A toast would cover the new comment.
+    AccessibilityInfo.announceForAccessibility(`${commentLabel}을 남겼어요`);
+    onSubmitted(commentId);
   });
   const { body, secret, replyTo } = form.values;
   const isEmpty = body.trim() === "";
@@ -53,7 +61,7 @@ export function CommentBox({ post, ref }: { post: Post; ref: Ref<CommentBoxHandl
       {replyTo && (
         <Inline style={styles.replyingTo}>
           <Footnote bold style={styles.fill}>
-            {getAuthorName(replyTo)} 님에게 답글 쓰는 중
+            {getAuthorName(replyTo)}님에게 답글 쓰는 중
           </Footnote>
           <IconButton
             icon="closeCircle"

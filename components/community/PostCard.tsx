@@ -13,6 +13,7 @@ import { type Post, updatePost } from "@/contract/posts";
 import { useAccount } from "@/hooks/useAccount";
 import { usePostMutation } from "@/hooks/usePostMutation";
 import { formatByline, formatMeetingTime, formatPrice } from "@/services/postFormat";
+import { showToast } from "@/stores/dialogs";
 
 import { HiddenBanner } from "./HiddenBanner";
 import { PostBadge } from "./PostBadge";
@@ -33,14 +34,18 @@ function SaleToggle({ post: { id, trade_status, price_yen } }: { post: Post }): 
   const updateMutation = usePostMutation(updatePost);
   const isSold = trade_status === "sold";
   const tradeLabel = price_yen === 0 ? "나눔" : "판매";
+  const nextStatusLabel = isSold ? `${tradeLabel} 중으로` : `${tradeLabel} 완료로`;
   return (
     <Button
       kind={isSold ? "neutral" : "soft"}
       small
-      label={isSold ? `${tradeLabel} 중으로 바꾸기` : `${tradeLabel} 완료로 바꾸기`}
+      label={`${nextStatusLabel} 바꾸기`}
       busy={updateMutation.isPending}
       onPress={() =>
-        updateMutation.mutate({ params: { id }, body: { trade_status: isSold ? "open" : "sold" } })
+        updateMutation.mutate(
+          { params: { id }, body: { trade_status: isSold ? "open" : "sold" } },
+          { onSuccess: () => showToast(`${nextStatusLabel} 바꿨어요`) },
+        )
       }
     />
   );

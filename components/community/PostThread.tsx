@@ -7,6 +7,7 @@ import { Section } from "@/components/ui/Section";
 import { GAP } from "@/constants/spacing";
 import { type Comment, listComments } from "@/contract/comments";
 import type { Post } from "@/contract/posts";
+import { useAccount } from "@/hooks/useAccount";
 import { useApiPages } from "@/hooks/useApiPages";
 import { useKeyboardHeight } from "@/hooks/useKeyboardHeight";
 import { getCommentLabel } from "@/services/postFormat";
@@ -18,24 +19,40 @@ import { WorkNotice } from "./WorkNotice";
 
 interface PostThreadProps {
   post: Post;
+  scrollToCommentId?: string;
   refetchPost(): Promise<unknown>;
   onReply(comment: Comment): void;
   onMenu(comment: Comment): void;
 }
 
+function formatEmptyMessage({ board, trade_status }: Post, isAuthor: boolean): string {
+  const label = getCommentLabel(board);
+  if (isAuthor) return `${label}이 달리면 알려 드릴게요.`;
+  if (trade_status === "open")
+    return "거래하고 싶다면 댓글을 남겨 보세요. 연락처는 자물쇠를 눌러 비밀 댓글로 보내요.";
+  return `아직 ${label}이 없어요. 첫 ${label}을 남겨 보세요.`;
+}
+
 /** A post followed by its answers or comments. */
-export function PostThread({ post, refetchPost, onReply, onMenu }: PostThreadProps): ReactNode {
+export function PostThread({
+  post,
+  scrollToCommentId,
+  refetchPost,
+  onReply,
+  onMenu,
+}: PostThreadProps): ReactNode {
   const pages = useApiPages(listComments, { params: { id: post.id }, query: {} }, { staleTime: 0 });
   const keyboardHeight = useKeyboardHeight();
   const commentLabel = getCommentLabel(post.board);
   const isQuestion = post.board === "qa";
   const canComment = post.status === "visible";
-  const emptyMessage = `아직 ${commentLabel}이 없어요. 첫 ${commentLabel}을 남겨 보세요.`;
+  const isAuthor = useAccount()?.id === post.author_id;
 
   return (
     <PagedList
       pages={pages}
       refresh={() => Promise.all([refetchPost(), pages.refetch()])}
+      scrollToId={scrollToCommentId}
       separate={isQuestion}
       extraBottom={keyboardHeight}
       header={
@@ -47,7 +64,7 @@ export function PostThread({ post, refetchPost, onReply, onMenu }: PostThreadPro
           </View>
         </>
       }
-      empty={canComment && <Footnote>{emptyMessage}</Footnote>}
+      empty={canComment && <Footnote>{formatEmptyMessage(post, isAuthor)}</Footnote>}
       renderRow={(comment) =>
         isQuestion ? (
           <AnswerCard question={post} answer={comment} onMenu={() => onMenu(comment)} />

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { createPlace, updatePlace } from "@/contract/places";
 import { useCreateOnce } from "@/hooks/useCreateOnce";
 import { useForm } from "@/hooks/useForm";
+import { usePushPermission } from "@/hooks/usePushPermission";
 import { useSavePlace } from "@/hooks/useSavePlace";
 import { EMPTY_PLACE_DRAFT, placeDraftSchema } from "@/services/placeDraft";
 import { showToast } from "@/stores/dialogs";
@@ -15,6 +16,7 @@ const DRAFT_KEY = "place.new";
 export function NewPlaceForm(): ReactNode {
   const router = useRouter();
   const navigation = useNavigation();
+  const { requestPermission } = usePushPermission();
   const createOnce = useCreateOnce(DRAFT_KEY);
   const sendCreate = useSavePlace(createPlace);
   const sendUpdate = useSavePlace(updatePlace);
@@ -31,6 +33,7 @@ export function NewPlaceForm(): ReactNode {
       showToast("장소를 등록했어요");
       if (navigation.isFocused())
         router.replace({ pathname: "/place/[id]", params: { id: place.id } });
+      requestPermission();
     },
   });
 

@@ -9,6 +9,7 @@ import { listPlaces, type PlaceFilters } from "@/contract/places";
 import { useApiPages } from "@/hooks/useApiPages";
 
 import { NearbySection } from "./NearbySection";
+import { PendingPlaceBanner } from "./PendingPlaceBanner";
 import { PlaceRow } from "./PlaceRow";
 import { PopularTerms } from "./PopularTerms";
 
@@ -51,16 +52,19 @@ export function PlaceList({
         <PlaceRow place={place} distanceMetres={position && metresBetween(position, place)} />
       )}
       empty={
-        <EmptyState
-          icon={isFiltered ? "search" : "pin"}
-          title={isFiltered ? "찾는 장소가 없어요" : "아직 등록된 장소가 없어요"}
-          message={
-            isFiltered
-              ? "검색어나 필터를 바꿔 보세요. 아는 곳이라면 직접 등록할 수 있어요"
-              : "자주 가는 가게나 병원을 알려 주세요"
-          }
-          action={{ label: "장소 등록하기", onPress: onRegister }}
-        />
+        <>
+          <PendingPlaceBanner />
+          <EmptyState
+            icon={isFiltered ? "search" : "pin"}
+            title={isFiltered ? "찾는 장소가 없어요" : "아직 등록된 장소가 없어요"}
+            message={
+              isFiltered
+                ? "검색어나 필터를 바꿔 보세요. 아는 곳이라면 직접 등록할 수 있어요"
+                : "자주 가는 가게나 병원을 알려 주세요"
+            }
+            action={{ label: "장소 등록하기", onPress: onRegister }}
+          />
+        </>
       }
     />
   );

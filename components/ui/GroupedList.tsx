@@ -26,6 +26,8 @@ export interface GroupedListProps<Item> extends Pick<
   separate?: boolean;
   /** The list scrolls to the top whenever this value changes, e.g. for a new search. */
   scrollResetKey?: string;
+  /** The list scrolls to the item with this `id` once `items` contains it. */
+  scrollToId?: string;
 }
 
 /** A list of any length, drawn as one rounded card. */
@@ -38,6 +40,7 @@ export function GroupedList<Item extends { id: string | number }>({
   extraBottom,
   separate,
   scrollResetKey,
+  scrollToId,
   ...props
 }: GroupedListProps<Item>): ReactNode {
   const backgroundColor = usePalette().card;
@@ -45,6 +48,15 @@ export function GroupedList<Item extends { id: string | number }>({
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
+
+  const scrolledToId = useRef<string>(undefined);
+  useEffect(() => {
+    if (scrollToId === scrolledToId.current) return;
+    const index = items.findIndex(({ id }) => id === scrollToId);
+    if (index < 0) return;
+    scrolledToId.current = scrollToId;
+    void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+  }, [items, scrollToId]);
 
   return (
     <FlashList

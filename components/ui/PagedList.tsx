@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 
 import type { Pages } from "@/hooks/useApiPages";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
@@ -8,7 +8,7 @@ import { FailureBanner, LoadingState, PendingState } from "./States";
 
 interface PagedListProps<Item> extends Pick<
   GroupedListProps<Item>,
-  "renderRow" | "header" | "empty" | "extraBottom" | "separate"
+  "renderRow" | "header" | "empty" | "extraBottom" | "separate" | "scrollToId"
 > {
   pages: Pages<Item>;
   /** What pull-to-refresh runs instead of refetching `pages`, when `header` has queries of its own. */
@@ -30,6 +30,13 @@ export function PagedList<Item extends { id: string }>({
   ) : (
     <LoadingState />
   );
+
+  // The item with `scrollToId` may be on a page that is not loaded yet.
+  const isItemMissing = !!props.scrollToId && !data?.some(({ id }) => id === props.scrollToId);
+  const canFetchNextPage = hasNextPage && !pages.isFetching && !pages.isError;
+  useEffect(() => {
+    if (isItemMissing && canFetchNextPage) void fetchNextPage({ cancelRefetch: false });
+  }, [isItemMissing, canFetchNextPage, fetchNextPage, data]);
 
   async function loadMore(): Promise<void> {
     // The end is announced once, so a refresh that is under way is awaited, not skipped.

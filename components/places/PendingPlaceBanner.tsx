@@ -1,0 +1,24 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+
+import { Banner } from "@/components/ui/Banner";
+import { listMyPlaces } from "@/contract/places";
+import { useAccount } from "@/hooks/useAccount";
+import { useApiPages } from "@/hooks/useApiPages";
+
+/** Links to the member's newest pending place, which search omits, so that it isn't registered twice. */
+export function PendingPlaceBanner(): ReactNode {
+  const router = useRouter();
+  const isSignedIn = useAccount() !== null;
+  const ownPlaces = useApiPages(listMyPlaces, { query: {} }, { enabled: isSignedIn });
+  const place = ownPlaces.data?.find(({ status }) => status === "pending");
+  if (!place) return null;
+
+  return (
+    <Banner
+      icon="clock"
+      message={`‘${place.name}’ 등록을 운영진이 확인하고 있어요`}
+      action={{ label: "보기", onPress: () => router.navigate(`/place/${place.id}`) }}
+    />
+  );
+}

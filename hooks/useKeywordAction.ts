@@ -1,0 +1,30 @@
+import { useRouter } from "expo-router";
+
+import { addKeyword, listKeywords } from "@/contract/keywords";
+import { type Choice, showToast } from "@/stores/dialogs";
+
+import { useApiMutation } from "./useApiMutation";
+import { useMemberGate } from "./useMemberGate";
+import { usePushPermission } from "./usePushPermission";
+
+/** Returns an action that adds `searchText` as a keyword alert, or undefined if it is not a valid keyword. */
+export function useKeywordAction(searchText: string | undefined): Choice | undefined {
+  const router = useRouter();
+  const runAsMember = useMemberGate();
+  const { requestPermission } = usePushPermission();
+  const addMutation = useApiMutation(addKeyword, {
+    refreshes: [listKeywords],
+    onSuccess() {
+      showToast("키워드를 추가했어요");
+      router.navigate("/keywords");
+      requestPermission();
+    },
+  });
+  const body = addKeyword.body.safeParse({ keyword: searchText }).data;
+  if (!body) return undefined;
+
+  return {
+    label: `‘${body.keyword}’ 새 글 알림 받기`,
+    onPress: () => runAsMember(() => addMutation.mutate({ body })),
+  };
+}
