@@ -1,6 +1,7 @@
 import { foldText, keyMatcher, matchKey, searchKeys } from "@/contract/matching";
 
-import { AS_WRITTEN, HALF_TYPED, INITIAL_CONSONANTS, ROMAJI, type Spelling } from "./spellings";
+import { findCompletions } from "./hangulCompletion";
+import { AS_WRITTEN, INITIAL_CONSONANTS, ROMAJI, type Spelling } from "./spellings";
 
 export type SearchFields = {
   /** Titles and kana readings. These and the aliases are found however they are spelled. */
@@ -10,7 +11,7 @@ export type SearchFields = {
   text?: readonly string[];
 };
 
-type Field = { kind: keyof SearchFields; folded: string; unspaced: string; words: string };
+type Field = { kind: keyof SearchFields; folded: string; unspaced: string };
 /** An item's fields in one spelling. `unspaced` rules most items out with one comparison. */
 type Entry = { fields: Field[]; unspaced: string };
 
@@ -19,98 +20,125 @@ const FIT_RANK = { whole: 0, word: 2, wordStart: 4, midWord: 6 };
 const KIND_RANK = { names: 0, aliases: 1, text: 8 };
 const NO_MATCH = Infinity;
 
-const FULLY_TYPED = [AS_WRITTEN, ROMAJI, INITIAL_CONSONANTS];
+const FIELD_KINDS = ["names", "aliases", "text"] as const;
+const SPELLINGS = [AS_WRITTEN, ROMAJI, INITIAL_CONSONANTS];
+/** A completion counts only at the start of a word, so 비자 doesn't return 티비장. */
+const AT_WORD_START: Spelling = { ...AS_WRITTEN, midWordFrom: Infinity };
 const PUNCTUATION = /[\p{P}\p{S}]/gu;
 
-function toEntry(source: SearchFields, spelling: Spelling): Entry {
-  const kinds: Field["kind"][] =
-    spelling === AS_WRITTEN ? ["names", "aliases", "text"] : ["names", "aliases"];
-  const fields = kinds.flatMap((kind) =>
-    [...new Set(source[kind])].map((value) => {
-      const folded = spelling.convert(foldText(value));
-      const words = ` ${folded.replace(PUNCTUATION, " ")} `;
-      return { kind, folded, unspaced: folded.replace(/ /g, ""), words };
-    }),
-  );
+function createField(kind: Field["kind"], folded: string): Field {
+  return { kind, folded, unspaced: folded.replace(/ /g, "") };
+}
+
+function createEntry(fields: Field[]): Entry {
   return { fields, unspaced: fields.map(({ unspaced }) => unspaced).join("\n") };
 }
 
-function rankerFor(typed: string, spelling: Spelling): (entry: Entry) => number {
-  const key = spelling.convert(typed);
-  const mayBeMidWord = key.length >= spelling.midWordFrom;
-  let acrossSpaces: ((folded: string) => boolean) | undefined;
+function foldFields(source: SearchFields): Field[] {
+  return FIELD_KINDS.flatMap((kind) =>
+    [...new Set(source[kind])].map((value) => createField(kind, foldText(value))),
+  );
+}
 
-  function fit({ folded, unspaced, words }: Field): number {
+function convertFields(fields: Field[], spelling: Spelling): Field[] {
+  return fields
+    .filter(({ kind }) => kind !== "text")
+    .map(({ kind, folded }) => createField(kind, spelling.convert(folded)));
+}
+
+function createRanker(typedKey: string, spelling: Spelling): (entry: Entry) => number {
+  const key = spelling.convert(typedKey);
+  const mayBeMidWord = key.length >= spelling.midWordFrom;
+  let matchesAcrossSpaces: ((folded: string) => boolean) | undefined;
+
+  function rankFit({ folded, unspaced }: Field): number {
     if (!unspaced.includes(key)) return NO_MATCH;
     if (unspaced === key) return FIT_RANK.whole;
+    const words = ` ${folded.replace(PUNCTUATION, " ")} `;
     if (words.includes(` ${key} `)) return FIT_RANK.word;
     if (words.includes(` ${key}`)) return FIT_RANK.wordStart;
     if (folded.includes(key)) return mayBeMidWord ? FIT_RANK.midWord : NO_MATCH;
-    acrossSpaces ??= keyMatcher(key);
-    return acrossSpaces(folded) ? FIT_RANK.wordStart : NO_MATCH;
+    matchesAcrossSpaces ??= keyMatcher(key);
+    return matchesAcrossSpaces(folded) ? FIT_RANK.wordStart : NO_MATCH;
   }
 
-  function rank(field: Field): number {
-    return fit(field) + KIND_RANK[field.kind] + field.unspaced.length / (field.unspaced.length + 1);
+  function rankField(field: Field): number {
+    const { length } = field.unspaced;
+    return rankFit(field) + KIND_RANK[field.kind] + length / (length + 1);
   }
 
   return ({ fields, unspaced }) =>
-    unspaced.includes(key) ? Math.min(...fields.map(rank)) : NO_MATCH;
+    unspaced.includes(key) ? Math.min(...fields.map(rankField)) : NO_MATCH;
 }
 
 /**
- * A search over bundled items, by match key, romaji or initial consonants, best match first. An item
- * needs every word of the query. Only when nothing has them is the last syllable read as half
- * typed, so 가스 doesn't bring up 가습기. Each spelling is indexed when a query first needs it.
+ * A search over `items` by match key, romaji or initial consonants, best match first. An item needs
+ * every word of the query. The last syllable is treated as half typed only when nothing matches
+ * otherwise, so 가스 doesn't return 가습기. Each spelling is indexed when a query first needs it.
  */
 export function createSearch<Item>(
   items: readonly Item[],
-  fieldsOf: (item: Item) => SearchFields,
+  getFields: (item: Item) => SearchFields,
 ): (query: string) => Item[] {
-  const indexes = new Map<Spelling, Entry[]>();
+  const entriesBySpelling = new Map<Spelling, Entry[]>();
 
-  function indexOf(spelling: Spelling): Entry[] {
-    const index = indexes.get(spelling) ?? items.map((item) => toEntry(fieldsOf(item), spelling));
-    indexes.set(spelling, index);
-    return index;
+  function buildEntries(spelling: Spelling): Entry[] {
+    if (spelling === AS_WRITTEN)
+      return items.map((item) => createEntry(foldFields(getFields(item))));
+    return getEntries(AS_WRITTEN).map(({ fields }) => createEntry(convertFields(fields, spelling)));
   }
 
-  /** Each item's best rank for the key among the spellings that the key may be in. */
-  function ranksOf(key: string, spellings: Spelling[]): number[] {
-    const best = items.map(() => NO_MATCH);
-    for (const spelling of spellings.filter(({ keys }) => keys.test(key))) {
-      const rank = rankerFor(key, spelling);
-      indexOf(spelling).forEach((entry, at) => {
-        best[at] = Math.min(best[at] ?? NO_MATCH, rank(entry));
-      });
-    }
-    return best;
+  function getEntries(spelling: Spelling): Entry[] {
+    const entries = entriesBySpelling.get(spelling) ?? buildEntries(spelling);
+    entriesBySpelling.set(spelling, entries);
+    return entries;
   }
 
-  function having(keys: string[], lastSpellings: Spelling[]): Item[] {
-    const ranksByKey = keys.map((key, at) =>
-      ranksOf(key, at === keys.length - 1 ? lastSpellings : FULLY_TYPED),
+  function getBestRanks(rankLists: number[][]): number[] {
+    return items.map((_, index) =>
+      rankLists.reduce((bestRank, ranks) => Math.min(bestRank, ranks[index] ?? NO_MATCH), NO_MATCH),
+    );
+  }
+
+  /** Returns each item's best rank for `key`, among the spellings that `key` may be in. */
+  function rankByKey(key: string): number[] {
+    const spellings = SPELLINGS.filter(({ keys }) => keys.test(key));
+    return getBestRanks(
+      spellings.map((spelling) => getEntries(spelling).map(createRanker(key, spelling))),
+    );
+  }
+
+  /** Returns each item's best rank for any completion of `halfTypedKey`. */
+  function rankByCompletions(halfTypedKey: string): number[] {
+    const entries = getEntries(AS_WRITTEN);
+    const keys = findCompletions(halfTypedKey, entries.map(({ unspaced }) => unspaced).join("\n"));
+    return getBestRanks(keys.map((key) => entries.map(createRanker(key, AT_WORD_START))));
+  }
+
+  function findByKeys(keys: string[], isHalfTyped: boolean): Item[] {
+    const ranksByKey = keys.map((key, index) =>
+      isHalfTyped && index === keys.length - 1 ? rankByCompletions(key) : rankByKey(key),
     );
     return items
-      .map((item, at) => ({
+      .map((item, index) => ({
         item,
-        rank: ranksByKey.reduce((sum, ranks) => sum + (ranks[at] ?? NO_MATCH), 0),
+        rank: ranksByKey.reduce((sum, ranks) => sum + (ranks[index] ?? NO_MATCH), 0),
       }))
       .filter(({ rank }) => rank < NO_MATCH)
       .sort((a, b) => a.rank - b.rank)
       .map(({ item }) => item);
   }
 
-  function find(query: string, lastSpellings: Spelling[]): Item[] {
+  function findByQuery(query: string, { isHalfTyped }: { isHalfTyped: boolean }): Item[] {
     const keys = searchKeys(query);
     if (keys.length === 0) return [];
     // 전자 레인지 is first of all 전자레인지, and only then two words in any order.
-    const readings = keys.length > 1 ? [[matchKey(query)], keys] : [keys];
-    return [...new Set(readings.flatMap((reading) => having(reading, lastSpellings)))];
+    const keyLists = keys.length > 1 ? [[matchKey(query)], keys] : [keys];
+    return [...new Set(keyLists.flatMap((keyList) => findByKeys(keyList, isHalfTyped)))];
   }
 
   return (query) => {
-    const found = find(query, FULLY_TYPED);
-    return found.length > 0 ? found : find(query, [HALF_TYPED]);
+    const results = findByQuery(query, { isHalfTyped: false });
+    return results.length > 0 ? results : findByQuery(query, { isHalfTyped: true });
   };
 }

@@ -47,10 +47,3 @@ export const INITIAL_CONSONANTS: Spelling = {
   convert: (folded) => disassemble(getChoseong(folded, { keepNonHangul: true })),
   midWordFrom: 3,
 };
-
-/** 냉ㅈ and 냉자 on the way to 냉장고. Never a lone syllable: 공 is a word, not half of 고양이. */
-export const HALF_TYPED: Spelling = {
-  keys: /[가-힣][가-힣ㄱ-ㅎ]$/,
-  convert: disassemble,
-  midWordFrom: Infinity,
-};

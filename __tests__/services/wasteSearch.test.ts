@@ -1,8 +1,16 @@
-import { WASTE_ITEMS } from "@/content/waste/items";
+import { assemble, disassemble } from "es-hangul";
+
+import { plainNames, WASTE_ITEMS } from "@/content/waste/items";
 import { NON_BURNABLE_NOTICE } from "@/content/waste/streams";
 import { searchWaste } from "@/services/wasteSearch";
 
 const best = (query) => searchWaste(query).items[0];
+
+/** Returns the field's text after each keystroke of `text` on a Korean keyboard. */
+function listKeystrokes(text) {
+  const jamo = [...disassemble(text)];
+  return jamo.map((_, index) => assemble(jamo.slice(0, index + 1)));
+}
 
 test.each([
   "ペットボトル",
@@ -80,4 +88,12 @@ test.each(["", "코끼리", "비자", "zzz", "냉장곰탕"])("%j gets no guess"
 
 test("AA finds batteries alone", () => {
   expect(searchWaste("AA").items.map(({ reading }) => reading)).toEqual(["かんでんち"]);
+});
+
+test("no keystroke of any item's Korean name returns an empty result", () => {
+  const names = WASTE_ITEMS.flatMap(({ name_ko }) => plainNames(name_ko));
+  const emptyQueries = names
+    .flatMap(listKeystrokes)
+    .filter((query) => searchWaste(query).items.length === 0);
+  expect(emptyQueries).toEqual([]);
 });

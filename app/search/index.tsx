@@ -5,11 +5,14 @@ import { SearchOverview } from "@/components/search/SearchOverview";
 import { SearchSuggestions } from "@/components/search/SearchSuggestions";
 import { SearchScreen } from "@/components/ui/SearchScreen";
 import { useSearchText } from "@/hooks/useSearchText";
+import { useSearchWarmUp } from "@/hooks/useSearchWarmUp";
+import { searchBundledContent } from "@/services/bundledSearch";
 import { addRecentSearch } from "@/stores/recentSearches";
 
 export default function UnifiedSearchScreen(): ReactNode {
   const { field, query, deferredQuery } = useSearchText();
   const isFocused = useIsFocused();
+  useSearchWarmUp(searchBundledContent);
 
   // The screen loses focus when a result is opened, which counts as submitting the search.
   useEffect(() => {

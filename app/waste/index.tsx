@@ -3,9 +3,12 @@ import type { ReactNode } from "react";
 import { SearchScreen } from "@/components/ui/SearchScreen";
 import { WasteList } from "@/components/waste/WasteList";
 import { useSearchText } from "@/hooks/useSearchText";
+import { useSearchWarmUp } from "@/hooks/useSearchWarmUp";
+import { searchWaste } from "@/services/wasteSearch";
 
 export default function WasteDictionaryScreen(): ReactNode {
   const { field, deferredQuery } = useSearchText();
+  useSearchWarmUp(searchWaste);
   return (
     <SearchScreen title="분리수거 사전" placeholder="버릴 물건 (한국어, 일본어)" {...field}>
       <WasteList query={deferredQuery} />
