@@ -19,6 +19,11 @@ function splitText(text: string): string[] {
   return [text.slice(0, end), ...splitText(text.slice(end))];
 }
 
+/** Returns the key that `storedKey` is a chunk of, or `storedKey` itself if it is not a chunk. */
+export function getBaseKey(storedKey: string): string {
+  return storedKey.replace(/#.*/, "");
+}
+
 /**
  * Stores text of any length under `key` in AsyncStorage. Long text is written as a new generation
  * of chunks before the manifest points at it, so an interrupted write leaves the old text intact.

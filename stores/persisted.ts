@@ -2,6 +2,7 @@ import { z } from "zod";
 import { create, type StoreApi, type UseBoundStore } from "zustand";
 
 import { createChunkedStorage } from "./chunkedStorage";
+import { createDocumentStorage, type StoredDocument } from "./documentStorage";
 
 export type StoreFault = "unreadable" | "damaged" | "unwritable";
 export type FaultListener = (storeName: string, fault: StoreFault) => void;
@@ -15,6 +16,8 @@ interface StoreDefinition<State> {
   schema: z.ZodType<State>;
   initial: NoInfer<State>;
   migrate?: (stored: unknown, fromVersion: number) => unknown;
+  /** A long array of objects. Each is stored under its own key, so a save writes only changed ones. */
+  listField?: keyof NoInfer<State>;
 }
 
 export interface Persistence {
@@ -29,25 +32,37 @@ export interface Persistence {
 
 export type PersistedStore<State> = UseBoundStore<StoreApi<State>> & Persistence;
 
-const envelope = z.object({ version: z.number(), state: z.unknown() });
+const envelope = z.object({ version: z.number(), state: z.looseObject({}) });
 
 /** A zustand store kept in AsyncStorage under a key of its own. List it in `registry.ts`. */
 export function createPersistedStore<State extends object>(
   definition: StoreDefinition<State>,
 ): PersistedStore<State> {
-  const { name, scope, version, schema, initial, migrate } = definition;
+  const { name, scope, version, schema, initial, migrate, listField } = definition;
   const storageKey = `maido.${name}`;
-  const storage = createChunkedStorage(storageKey);
+  const storage = createDocumentStorage(storageKey);
   const damagedBackup = createChunkedStorage(`${storageKey}.damaged`);
   const store = create<State>(() => initial);
   let stopSaving: (() => void) | undefined;
   let writes = Promise.resolve();
 
-  function decode(text: string): State | null {
+  function getItems(state: State): object[] {
+    return listField ? (state[listField] as object[]) : [];
+  }
+
+  function replaceItems(state: object, items: unknown[]): object {
+    return listField ? { ...state, [listField]: items } : state;
+  }
+
+  function decodeState({ rootText, itemTexts }: StoredDocument): State | null {
     try {
-      const stored = envelope.parse(JSON.parse(text));
-      const isCurrent = stored.version === version;
-      return schema.parse(isCurrent ? stored.state : migrate?.(stored.state, stored.version));
+      const root = envelope.parse(JSON.parse(rootText));
+      const items = itemTexts.map((itemText) => JSON.parse(itemText));
+      const storedState = items.length > 0 ? replaceItems(root.state, items) : root.state;
+      if (root.version !== version) return schema.parse(migrate?.(storedState, root.version));
+      const state = schema.parse(storedState);
+      storage.markItemsStored(getItems(state));
+      return state;
     } catch {
       return null;
     }
@@ -58,7 +73,7 @@ export function createPersistedStore<State extends object>(
       .then(async () => {
         // Of a burst of changes, only the last is worth writing.
         if (state !== store.getState()) return;
-        await storage.writeText(JSON.stringify({ version, state }));
+        await storage.writeDocument({ version, state: replaceItems(state, []) }, getItems(state));
       })
       .catch(() => onFault(name, "unwritable"));
   }
@@ -67,12 +82,12 @@ export function createPersistedStore<State extends object>(
     stopSaving?.();
     await writes;
     try {
-      const text = await storage.readText();
-      const state = text === null ? initial : decode(text);
+      const stored = await storage.readDocument();
+      const state = stored ? decodeState(stored) : initial;
       store.setState(state ?? initial, true);
-      if (!state && text !== null) {
-        await damagedBackup.writeText(text);
-        await storage.removeText();
+      if (!state && stored) {
+        await damagedBackup.writeText([stored.rootText, ...stored.itemTexts].join("\n"));
+        await storage.removeDocument();
         onFault(name, "damaged");
       }
       stopSaving = store.subscribe((changed) => save(changed, onFault));
@@ -85,7 +100,7 @@ export function createPersistedStore<State extends object>(
   async function erase(): Promise<void> {
     store.setState(initial, true);
     await writes;
-    await Promise.all([storage.removeText(), damagedBackup.removeText()]);
+    await Promise.all([storage.removeDocument(), damagedBackup.removeText()]);
   }
 
   return Object.assign(store, { storageKey, scope, load, erase, saved: () => writes });

@@ -34,6 +34,7 @@ export const usePlannerStore = createPersistedStore({
     cursor: z.number(),
   }),
   initial: { entries: [], cursor: 0 },
+  listField: "entries",
 });
 
 function createStop({ name, lat = null, lng = null, time = null, memo = "" }: StopDraft): Stop {

@@ -2,9 +2,10 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { version } from "@/package.json";
 import { loadStores, PERSISTED_STORES } from "@/stores/registry";
-import { readPhoneStorage } from "@/test-utils/upgradeFixture/files";
+import { readPhoneStates, readPhoneStorage } from "@/test-utils/upgradeFixture/files";
 
 const STORAGE = readPhoneStorage(version);
+const EXPECTED_STATES = readPhoneStates(version);
 const DEFAULT_IMPLEMENTATIONS = {
   getItem: AsyncStorage.getItem.getMockImplementation(),
   setItem: AsyncStorage.setItem.getMockImplementation(),
@@ -28,13 +29,13 @@ beforeEach(async () => {
   await AsyncStorage.multiSet(Object.entries(STORAGE));
 });
 
-describe.each(Object.keys(STORAGE))("%s", (key) => {
+describe.each(Object.keys(EXPECTED_STATES))("%s", (key) => {
   const storeName = key.replace("maido.", "");
   const otherStores = PERSISTED_STORES.filter(({ storageKey }) => storageKey !== key);
 
   function expectOtherStoresLoaded() {
     for (const store of otherStores) {
-      expect(store.getState()).toMatchObject(JSON.parse(STORAGE[store.storageKey]).state);
+      expect(store.getState()).toMatchObject(EXPECTED_STATES[store.storageKey]);
     }
   }
 
@@ -57,7 +58,7 @@ describe.each(Object.keys(STORAGE))("%s", (key) => {
     await AsyncStorage.clear();
     mockFailure("setItem", key);
 
-    for (const store of PERSISTED_STORES) store.setState({ ...store.getState() });
+    for (const store of PERSISTED_STORES) store.setState(structuredClone(store.getState()));
     await loadStores(onError);
 
     expect(onError.mock.calls).toEqual([[storeName, "unwritable"]]);

@@ -2,15 +2,20 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { version as currentVersion } from "@/package.json";
 import { loadStores, PERSISTED_STORES } from "@/stores/registry";
-import { listFixtureVersions, readPhoneStorage } from "@/test-utils/upgradeFixture/files";
+import {
+  listFixtureVersions,
+  readPhoneStates,
+  readPhoneStorage,
+} from "@/test-utils/upgradeFixture/files";
 
 test("the fixture of the current version has every persisted store", () => {
   const expectedKeys = PERSISTED_STORES.map((store) => store.storageKey);
-  expect(Object.keys(readPhoneStorage(currentVersion)).sort()).toEqual(expectedKeys.sort());
+  expect(Object.keys(readPhoneStates(currentVersion)).sort()).toEqual(expectedKeys.sort());
 });
 
 describe.each(listFixtureVersions())("the phone storage of version %s", (version) => {
   const storage = readPhoneStorage(version);
+  const expectedStates = readPhoneStates(version);
   const onError = jest.fn();
 
   beforeAll(async () => {
@@ -23,8 +28,8 @@ describe.each(listFixtureVersions())("the phone storage of version %s", (version
     expect(onError).not.toHaveBeenCalled();
   });
 
-  test.each(Object.keys(storage))("keeps every value of %s", (key) => {
+  test.each(Object.keys(expectedStates))("keeps every value of %s", (key) => {
     const store = PERSISTED_STORES.find(({ storageKey }) => storageKey === key);
-    expect(store.getState()).toMatchObject(JSON.parse(storage[key]).state);
+    expect(store.getState()).toMatchObject(expectedStates[key]);
   });
 });

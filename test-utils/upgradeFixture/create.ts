@@ -27,6 +27,8 @@ async function savePhoneStorage() {
   await Promise.all(PERSISTED_STORES.map((store) => store.saved()));
   const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   await writeJson(paths.phoneStorage, Object.fromEntries(entries));
+  const states = PERSISTED_STORES.map((store) => [store.storageKey, store.getState()]);
+  await writeFile(paths.phoneStates, `${JSON.stringify(Object.fromEntries(states))}\n`);
 }
 
 async function saveResponses(requests: { path: string; token: string }[]) {

@@ -14,6 +14,7 @@ export function getFixturePaths(version: string) {
     photoDirectory: path.join(directory, "photos"),
     responses: path.join(directory, "responses.json"),
     phoneStorage: path.join(directory, "phoneStorage.json"),
+    phoneStates: path.join(directory, "phoneStates.json"),
   };
 }
 
@@ -25,4 +26,9 @@ export function listFixtureVersions(): string[] {
 /** The AsyncStorage values of release `version`, by key. */
 export function readPhoneStorage(version: string): Record<string, string> {
   return JSON.parse(readFileSync(getFixturePaths(version).phoneStorage, "utf8"));
+}
+
+/** The state that each store of release `version` had saved, by `storageKey`. */
+export function readPhoneStates(version: string): Record<string, object> {
+  return JSON.parse(readFileSync(getFixturePaths(version).phoneStates, "utf8"));
 }

@@ -1,0 +1,108 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { z } from "zod";
+
+import { createPersistedStore } from "@/stores/persisted";
+
+const KEY = "maido.notes";
+const FIRST = { text: "first" };
+const SECOND = { text: "second" };
+const EDITED = { text: "edited" };
+const onError = jest.fn();
+
+async function loadStore(overrides = {}) {
+  const store = createPersistedStore({
+    name: "notes",
+    scope: "account",
+    version: 1,
+    schema: z.object({ notes: z.array(z.object({ text: z.string() })) }),
+    initial: { notes: [] },
+    listField: "notes",
+    ...overrides,
+  });
+  await store.load(onError);
+  return store;
+}
+
+async function saveNotes(notes) {
+  const store = await loadStore();
+  store.setState({ notes });
+  await store.saved();
+}
+
+async function replaceSecondNote(store) {
+  store.setState(({ notes }) => ({ notes: [notes[0], EDITED] }));
+  await store.saved();
+}
+
+async function loadNotes(overrides) {
+  return (await loadStore(overrides)).getState().notes;
+}
+
+async function getItemKeys() {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(`${KEY}/`));
+}
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  await saveNotes([FIRST, SECOND]);
+  AsyncStorage.setItem.mockClear();
+  onError.mockClear();
+});
+
+test("an edited list reloads in order", async () => {
+  await replaceSecondNote(await loadStore());
+  expect(await loadNotes()).toEqual([FIRST, EDITED]);
+});
+
+test("a save after a restart writes only the changed item", async () => {
+  await replaceSecondNote(await loadStore());
+  const itemWrites = AsyncStorage.setItem.mock.calls.filter(([key]) => key !== KEY);
+  expect(itemWrites.map(([, value]) => JSON.parse(value))).toEqual([EDITED]);
+});
+
+test("a save removes the replaced item", async () => {
+  await replaceSecondNote(await loadStore());
+  expect(await getItemKeys()).toHaveLength(2);
+});
+
+test("a save that fails between the item and the root leaves the previous list", async () => {
+  const store = await loadStore();
+  AsyncStorage.setItem
+    .mockImplementationOnce((key, value) => AsyncStorage.multiSet([[key, value]]))
+    .mockRejectedValueOnce(new Error("disk is full"));
+  await replaceSecondNote(store);
+  expect(await loadNotes()).toEqual([FIRST, SECOND]);
+});
+
+test("an item that spans several chunks survives the save of another item", async () => {
+  const longNote = { text: "가".repeat(1_200_000) };
+  await saveNotes([longNote, SECOND]);
+  await replaceSecondNote(await loadStore());
+  expect(await loadNotes()).toEqual([longNote, EDITED]);
+});
+
+test("a list that is stored inside the root survives the next save", async () => {
+  const state = { notes: [{ text: "inline" }, SECOND] };
+  await AsyncStorage.setItem(KEY, JSON.stringify({ version: 1, state }));
+  await replaceSecondNote(await loadStore());
+  expect(await loadNotes()).toEqual([{ text: "inline" }, EDITED]);
+});
+
+test("migrated items are rewritten by the next save", async () => {
+  const migrate = ({ notes }) => ({ notes: notes.map(({ text }) => ({ text: `${text}!` })) });
+  await replaceSecondNote(await loadStore({ version: 2, migrate }));
+  expect(await loadNotes({ version: 2 })).toEqual([{ text: "first!" }, EDITED]);
+});
+
+test("a missing item is reported as damage, and the backup has the other items", async () => {
+  const [firstKey] = await getItemKeys();
+  await AsyncStorage.removeItem(firstKey);
+  await loadStore();
+  expect(onError).toHaveBeenCalledWith("notes", "damaged");
+  expect(await AsyncStorage.getItem(`${KEY}.damaged`)).toContain(JSON.stringify(SECOND));
+});
+
+test("erase removes every item", async () => {
+  await (await loadStore()).erase();
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
