@@ -4,12 +4,13 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
 
 import type { Endpoint, Received, Sent } from "@/contract/endpoint";
 import type { Page } from "@/contract/paging";
 import { useConnection } from "@/providers/ConnectionProvider";
 import { keyOf } from "@/services/api/cache";
+
+import { useDeferredFocus } from "./useDeferredFocus";
 
 type ItemOf<E extends Endpoint> = Received<E> extends Page<infer Item> ? Item : never;
 
@@ -34,7 +35,7 @@ export function useApiPages<E extends Endpoint>(
   { enabled = true, keepPrevious, ...options }: Options = {},
 ): Pages<ItemOf<E>> {
   const { api } = useConnection();
-  const isFocused = useIsFocused();
+  const isFocused = useDeferredFocus();
   return useInfiniteQuery({
     queryKey: [...keyOf(endpoint, sent), "pages"],
     async queryFn({ pageParam: cursor, signal }) {

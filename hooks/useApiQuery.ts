@@ -1,9 +1,10 @@
 import { useQuery, type UseQueryOptions, type UseQueryResult } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
 
 import type { Endpoint, Received, Sent } from "@/contract/endpoint";
 import { useConnection } from "@/providers/ConnectionProvider";
 import { keyOf } from "@/services/api/cache";
+
+import { useDeferredFocus } from "./useDeferredFocus";
 
 type Options<Data> = Omit<UseQueryOptions<Data>, "queryKey" | "queryFn" | "enabled"> & {
   enabled?: boolean;
@@ -16,7 +17,7 @@ export function useApiQuery<E extends Endpoint>(
   { enabled = true, ...options }: Options<Received<E>> = {},
 ): UseQueryResult<Received<E>> {
   const { api } = useConnection();
-  const isFocused = useIsFocused();
+  const isFocused = useDeferredFocus();
   return useQuery({
     queryKey: keyOf(endpoint, sent),
     queryFn: ({ signal }) => api.call(endpoint, sent, { signal }),

@@ -1,5 +1,4 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
 
 import { getConfig } from "@/contract/config";
 import { HOUR_MS, MINUTE_MS } from "@/contract/japanTime";
@@ -8,6 +7,8 @@ import { getWeather } from "@/contract/weather";
 import { useConnection } from "@/providers/ConnectionProvider";
 import type { Api } from "@/services/api/client";
 import { type FeedCache, feedCache, useFeedStore } from "@/stores/feeds";
+
+import { useDeferredFocus } from "./useDeferredFocus";
 
 type FeedName = keyof FeedCache;
 
@@ -41,7 +42,7 @@ export function useFeed<Name extends FeedName>(name: Name): Feed<FeedCache[Name]
       useFeedStore.setState(feedCache.parse({ [name]: entry }));
       return entry;
     },
-    enabled: useIsFocused(),
+    enabled: useDeferredFocus(),
     initialData: value,
     // A `receivedAt` in the future means that the clock was set back, and counts as expired.
     initialDataUpdatedAt: () => (value && value.receivedAt <= Date.now() ? value.receivedAt : 0),

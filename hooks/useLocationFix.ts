@@ -1,8 +1,9 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
 
 import { useDevice } from "@/providers/DeviceContext";
 import { type Fix, readFix } from "@/services/location";
+
+import { useDeferredFocus } from "./useDeferredFocus";
 
 export const FIX_QUERY_KEY = ["locationFix"];
 
@@ -15,7 +16,7 @@ export function useLocationFix(): UseQueryResult<Fix> {
       await locator.requestPermissionOnce().catch(crashReporter.report);
       return readFix(locator);
     },
-    enabled: useIsFocused(),
+    enabled: useDeferredFocus(),
     // The user may be returning from Settings with the permission changed.
     refetchOnWindowFocus: "always",
   });

@@ -1,11 +1,11 @@
 import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
 
 import { listPlaces, type PlaceFilters } from "@/contract/places";
 import { useConnection } from "@/providers/ConnectionProvider";
 import { keyOf } from "@/services/api/cache";
 import { findNearby, type Nearby } from "@/services/nearby";
 
+import { useDeferredFocus } from "./useDeferredFocus";
 import { useLocationFix } from "./useLocationFix";
 
 export function useNearby(filters: PlaceFilters): UseQueryResult<Nearby> {
@@ -15,6 +15,6 @@ export function useNearby(filters: PlaceFilters): UseQueryResult<Nearby> {
     queryKey: [...keyOf(listPlaces), "nearby", fix, filters],
     queryFn: fix ? ({ signal }) => findNearby(api, fix, filters, signal) : skipToken,
     placeholderData: keepPreviousData,
-    enabled: useIsFocused(),
+    enabled: useDeferredFocus(),
   });
 }

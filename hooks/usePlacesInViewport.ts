@@ -1,11 +1,12 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
 
 import type { Box } from "@/contract/geography";
 import { listPlaces, type PlaceFilters, type PlaceSummary } from "@/contract/places";
 import { useConnection } from "@/providers/ConnectionProvider";
 import { keyOf } from "@/services/api/cache";
 import { formatCoarseBbox, loadPlacesInBox } from "@/services/placesInBox";
+
+import { useDeferredFocus } from "./useDeferredFocus";
 
 /** Loads the places in and just around `viewport`. A pan within one grid cell hits the cache. */
 export function usePlacesInViewport(
@@ -18,6 +19,6 @@ export function usePlacesInViewport(
     queryKey: [...keyOf(listPlaces), "viewport", bbox, filters],
     queryFn: async ({ signal }) => ({ items: await loadPlacesInBox(api, bbox, filters, signal) }),
     placeholderData: keepPreviousData,
-    enabled: useIsFocused(),
+    enabled: useDeferredFocus(),
   });
 }

@@ -1,10 +1,19 @@
 import { focusManager } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
 
-import { addDays, japanDate, type JapanDate, startOfDate } from "@/contract/japanTime";
+import { DAY_MS, japanDate, type JapanDate, startOfDate } from "@/contract/japanTime";
 
-function today(): JapanDate {
-  return japanDate(Date.now());
+/** Cached, because every row of a list may read the date on each render. */
+let cachedDay = { date: "", startMs: 0, endMs: 0 };
+
+function getCurrentDay(): typeof cachedDay {
+  const nowMs = Date.now();
+  if (nowMs < cachedDay.startMs || nowMs >= cachedDay.endMs) {
+    const date = japanDate(nowMs);
+    const startMs = startOfDate(date).valueOf();
+    cachedDay = { date, startMs, endMs: startMs + DAY_MS };
+  }
+  return cachedDay;
 }
 
 function watchDate(onChange: () => void): () => void {
@@ -12,7 +21,7 @@ function watchDate(onChange: () => void): () => void {
   function check(): void {
     onChange();
     clearTimeout(timer);
-    timer = setTimeout(check, startOfDate(addDays(today(), 1)).diff(Date.now()));
+    timer = setTimeout(check, getCurrentDay().endMs - Date.now());
   }
   check();
   // Timers stand still while the app is in the background.
@@ -25,5 +34,5 @@ function watchDate(onChange: () => void): () => void {
 
 /** The date in Japan, which turns over at its midnight. */
 export function useToday(): JapanDate {
-  return useSyncExternalStore(watchDate, today);
+  return useSyncExternalStore(watchDate, () => getCurrentDay().date);
 }

@@ -13,7 +13,7 @@ import { Surface } from "@/components/ui/Surface";
 import { type Checklist, CHECKLIST_NOTE, CHECKLIST_SOURCE } from "@/content/checklists/lists";
 import { useDoneStepIds } from "@/hooks/useDoneStepIds";
 import { useToday } from "@/hooks/useToday";
-import { countDoneSteps, getDueDate } from "@/services/checklists";
+import { countDoneSteps } from "@/services/checklists";
 import { useChecklistSettingsStore, useTickStore } from "@/stores/checklists";
 
 import { BaseDateButton } from "./BaseDateButton";
@@ -51,7 +51,8 @@ export function ChecklistBody({ checklist }: { checklist: Checklist }): ReactNod
                   key={step.id}
                   step={step}
                   isDone={doneStepIds.has(step.id)}
-                  dueDate={getDueDate(step, settings, today)}
+                  baseDates={settings}
+                  today={today}
                 />
               ))}
           </RowGroup>

@@ -1,5 +1,5 @@
 import { useRouter } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { IconButton } from "@/components/ui/IconButton";
@@ -9,7 +9,8 @@ import { Tick } from "@/components/ui/Tick";
 import { Touchable } from "@/components/ui/Touchable";
 import { GAP } from "@/constants/spacing";
 import type { ChecklistStep } from "@/content/checklists/step";
-import type { DueDate } from "@/services/checklists";
+import type { JapanDate } from "@/contract/japanTime";
+import { type BaseDates, getDueDate } from "@/services/checklists";
 import { setTick } from "@/stores/checklists";
 
 import { DueBadge } from "./DueBadge";
@@ -17,12 +18,19 @@ import { DueBadge } from "./DueBadge";
 interface StepRowProps {
   step: ChecklistStep;
   isDone: boolean;
-  dueDate: DueDate | null;
+  baseDates: BaseDates;
+  today: JapanDate;
 }
 
 /** A tap on the row toggles the step. The button at its end opens the step's detail. */
-export function StepRow({ step, isDone, dueDate }: StepRowProps): ReactNode {
+export const StepRow = memo(function StepRow({
+  step,
+  isDone,
+  baseDates,
+  today,
+}: StepRowProps): ReactNode {
   const router = useRouter();
+  const dueDate = getDueDate(step, baseDates, today);
   return (
     <Inline gap={0} style={styles.row}>
       <Touchable
@@ -46,7 +54,7 @@ export function StepRow({ step, isDone, dueDate }: StepRowProps): ReactNode {
       />
     </Inline>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingRight: GAP.sm },

@@ -1,5 +1,5 @@
 import { type Href, useRouter } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -24,7 +24,7 @@ const HELPERS: Helper[] = [
   { label: "내 일정", icon: "calendar", hue: "orange", href: "/planner" },
 ];
 
-export function HelperGrid(): ReactNode {
+export const HelperGrid = memo(function HelperGrid(): ReactNode {
   const router = useRouter();
   return (
     <Surface style={styles.grid}>
@@ -38,7 +38,7 @@ export function HelperGrid(): ReactNode {
       ))}
     </Surface>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: 0, padding: GAP.sm },

@@ -1,5 +1,5 @@
 import { useRouter } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
 import { FestivalRow } from "@/components/travel/FestivalRow";
 import { Row } from "@/components/ui/Row";
@@ -12,7 +12,7 @@ import { festivalsOfMonth } from "@/services/festivals";
 const MAX_ROW_COUNT = 3;
 
 /** The first festivals of the current month in Japan that have not ended. */
-export function MonthFestivals(): ReactNode {
+export const MonthFestivals = memo(function MonthFestivals(): ReactNode {
   const router = useRouter();
   const today = useToday();
   const date = startOfDate(today);
@@ -45,4 +45,4 @@ export function MonthFestivals(): ReactNode {
       </RowGroup>
     </Section>
   );
-}
+});

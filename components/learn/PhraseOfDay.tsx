@@ -1,5 +1,5 @@
 import { useRouter } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { Surface } from "@/components/ui/Surface";
@@ -13,7 +13,7 @@ import { PhraseHeading } from "./PhraseHeading";
 import { PlayButton } from "./PlayButton";
 import { UtteranceText } from "./UtteranceText";
 
-export function PhraseOfDay(): ReactNode {
+export const PhraseOfDay = memo(function PhraseOfDay(): ReactNode {
   const router = useRouter();
   const today = useToday();
   const phrase = phraseOfDay(today);
@@ -30,7 +30,7 @@ export function PhraseOfDay(): ReactNode {
       <PlayButton utterance={phrase} />
     </Surface>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center" },

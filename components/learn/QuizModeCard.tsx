@@ -1,5 +1,5 @@
 import { useRouter } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -12,7 +12,7 @@ const MODE_CARDS: Record<QuizMode, Tile & { title: string; detail: string }> = {
   listening: { icon: "headphones", hue: "purple", title: "듣기 퀴즈", detail: "듣고 뜻 고르기" },
 };
 
-export function QuizModeCard({ mode }: { mode: QuizMode }): ReactNode {
+export const QuizModeCard = memo(function QuizModeCard({ mode }: { mode: QuizMode }): ReactNode {
   const router = useRouter();
   const { title, detail, ...tile } = MODE_CARDS[mode];
   return (
@@ -29,7 +29,7 @@ export function QuizModeCard({ mode }: { mode: QuizMode }): ReactNode {
       </View>
     </Surface>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flex: 1, alignSelf: "stretch" },

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -6,10 +6,10 @@ import { Icon } from "@/components/ui/Icon";
 import { Inline } from "@/components/ui/Inline";
 import { Surface } from "@/components/ui/Surface";
 import { GAP } from "@/constants/spacing";
+import { useDeferredProgress } from "@/hooks/useDeferredProgress";
 import { useToday } from "@/hooks/useToday";
 import { formatNumber } from "@/services/format";
 import { getCurrentStreak } from "@/services/study/stats";
-import { useStudyStore } from "@/stores/study";
 
 import { WeekStrip } from "./WeekStrip";
 
@@ -18,9 +18,9 @@ function formatStreakHint(streak: number, todayCount: number): string {
   return streak > 0 ? "오늘 한 문제만 풀어도 이어져요" : "한 문제만 풀어도 기록이 시작돼요";
 }
 
-export function StreakCard(): ReactNode {
+export const StreakCard = memo(function StreakCard(): ReactNode {
   const today = useToday();
-  const days = useStudyStore((state) => state.progress.days);
+  const { days } = useDeferredProgress();
   const streak = getCurrentStreak(days, today);
   return (
     <Surface style={styles.card}>
@@ -36,7 +36,7 @@ export function StreakCard(): ReactNode {
       <WeekStrip days={days} today={today} />
     </Surface>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: GAP.md },

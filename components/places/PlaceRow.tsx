@@ -1,5 +1,5 @@
 import { useRouter } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -19,7 +19,10 @@ interface PlaceRowProps {
 }
 
 /** A verified place in a list. A tap opens its detail screen. */
-export function PlaceRow({ place, distanceMetres }: PlaceRowProps): ReactNode {
+export const PlaceRow = memo(function PlaceRow({
+  place,
+  distanceMetres,
+}: PlaceRowProps): ReactNode {
   const router = useRouter();
   return (
     <Touchable
@@ -45,7 +48,7 @@ export function PlaceRow({ place, distanceMetres }: PlaceRowProps): ReactNode {
       )}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -1,18 +1,14 @@
-import { type ReactNode, useState } from "react";
-import { AccessibilityInfo } from "react-native";
+import { type ReactNode, useCallback, useState } from "react";
 import type Animated from "react-native-reanimated";
 import type { AnimatedRef } from "react-native-reanimated";
-import Sortable from "react-native-sortables";
+import Sortable, { type SortableGridRenderItem } from "react-native-sortables";
 
 import { GAP, TOUCH_TARGET } from "@/constants/spacing";
 import type { Stop } from "@/contract/plans";
-import { useDirections } from "@/hooks/useDirections";
 import type { SavedPlan } from "@/hooks/usePlans";
-import { getStopPoint } from "@/services/plans";
-import { ask, showMenu } from "@/stores/dialogs";
-import { deleteStop, moveStop } from "@/stores/planner";
+import { moveStop } from "@/stores/planner";
 
-import { StopCard } from "./StopCard";
+import { StopRow } from "./StopRow";
 import { StopSheet } from "./StopSheet";
 
 interface StopListProps {
@@ -23,57 +19,28 @@ interface StopListProps {
 
 /** A plan's stops, reordered by dragging a handle or, without gestures, from a stop's menu. */
 export function StopList({ plan, scrollViewRef }: StopListProps): ReactNode {
-  const openDirections = useDirections();
+  const stopCount = plan.stops.length;
   const [editedStop, setEditedStop] = useState<Stop | null>(null);
 
-  function moveAndAnnounceStop(stop: Stop, toIndex: number): void {
-    moveStop(plan.id, stop.id, toIndex);
-    AccessibilityInfo.announceForAccessibility(`${toIndex + 1}번째로 옮겼어요`);
-  }
-
-  function confirmAndDeleteStop(stop: Stop): void {
-    ask({
-      title: "이 장소를 일정에서 뺄까요?",
-      message: stop.name,
-      choices: [{ label: "빼기", destructive: true, onPress: () => deleteStop(plan.id, stop.id) }],
-    });
-  }
-
-  function showStopMenu(stop: Stop, index: number): void {
-    const point = getStopPoint(stop);
-    showMenu(stop.name, [
-      { label: "수정", icon: "edit", onPress: () => setEditedStop(stop) },
-      point !== null && {
-        label: "길찾기",
-        icon: "directions",
-        onPress: () => openDirections(point),
-      },
-      index > 0 && {
-        label: "위로 옮기기",
-        icon: "up",
-        onPress: () => moveAndAnnounceStop(stop, index - 1),
-      },
-      index < plan.stops.length - 1 && {
-        label: "아래로 옮기기",
-        icon: "down",
-        onPress: () => moveAndAnnounceStop(stop, index + 1),
-      },
-      {
-        label: "일정에서 빼기",
-        icon: "trash",
-        destructive: true,
-        onPress: () => confirmAndDeleteStop(stop),
-      },
-    ]);
-  }
+  // With a stable `renderItem`, the grid re-renders only the stops that changed or moved.
+  const renderStop = useCallback<SortableGridRenderItem<Stop>>(
+    ({ item, index }) => (
+      <StopRow
+        planId={plan.id}
+        stop={item}
+        index={index}
+        isLast={index === stopCount - 1}
+        onEdit={setEditedStop}
+      />
+    ),
+    [plan.id, stopCount],
+  );
 
   return (
     <>
       <Sortable.Grid
         data={plan.stops}
-        renderItem={({ item, index }) => (
-          <StopCard stop={item} index={index} onPress={() => showStopMenu(item, index)} />
-        )}
+        renderItem={renderStop}
         onDragEnd={({ key, fromIndex, toIndex }) => {
           if (toIndex !== fromIndex) moveStop(plan.id, key, toIndex);
         }}

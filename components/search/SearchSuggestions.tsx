@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
 import { Chip } from "@/components/ui/Chip";
 import { Footnote } from "@/components/ui/Footnote";
@@ -19,7 +19,11 @@ import {
 const EXAMPLE_QUERIES = ["냉장고", "전입신고", "치과", "난바", "자전거", "불꽃"];
 
 /** Recent searches and examples, shown while the search field is empty. */
-export function SearchSuggestions({ onSelect }: { onSelect(query: string): void }): ReactNode {
+export const SearchSuggestions = memo(function SearchSuggestions({
+  onSelect,
+}: {
+  onSelect(query: string): void;
+}): ReactNode {
   const recentQueries = useRecentSearchStore((state) => state.queries);
   return (
     <ScrollBody>
@@ -62,4 +66,4 @@ export function SearchSuggestions({ onSelect }: { onSelect(query: string): void 
       </Section>
     </ScrollBody>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { Stack } from "expo-router";
-import type { PropsWithChildren, ReactNode } from "react";
+import { type PropsWithChildren, type ReactNode, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -29,10 +29,14 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const backgroundColor = usePalette()[footerGround];
   const { bottom } = useSafeAreaInsets();
-  const headerRight = actions ? (): ReactNode => <Inline gap={0}>{actions}</Inline> : undefined;
+  // A new `options` object re-renders the whole stack, which a keystroke should not.
+  const options = useMemo(() => {
+    const renderActions = (): ReactNode => <Inline gap={0}>{actions}</Inline>;
+    return { title, headerRight: actions ? renderActions : undefined };
+  }, [title, actions]);
   return (
     <View style={styles.screen}>
-      <Stack.Screen options={{ title, headerRight }} />
+      <Stack.Screen options={options} />
       <View style={styles.screen}>{children}</View>
       {!!footer && (
         <KeyboardStickyView offset={{ opened: bottom }}>

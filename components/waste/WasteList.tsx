@@ -18,38 +18,33 @@ function renderRow(item: WasteItem): ReactNode {
   return <WasteItemRow item={item} />;
 }
 
-function StreamBrowser(): ReactNode {
-  const [selectedStream, setSelectedStream] = useState<WasteStream | null>(null);
-  const header = (
+interface StreamFilterProps {
+  selectedStream: WasteStream | null;
+  onSelect(stream: WasteStream | null): void;
+}
+
+function StreamFilter({ selectedStream, onSelect }: StreamFilterProps): ReactNode {
+  return (
     <>
       <ChipBar>
-        <Chip label="전체" selected={!selectedStream} onPress={() => setSelectedStream(null)} />
+        <Chip label="전체" selected={!selectedStream} onPress={() => onSelect(null)} />
         {WASTE_STREAMS.map((stream) => (
           <Chip
             key={stream.id}
             label={stream.name_ko}
             selected={stream === selectedStream}
-            onPress={() => setSelectedStream(stream)}
+            onPress={() => onSelect(stream)}
           />
         ))}
       </ChipBar>
       {selectedStream ? <StreamCard stream={selectedStream} /> : <NextCollectionCard />}
     </>
   );
-  return (
-    <GroupedList
-      items={WASTE_ITEMS.filter(({ stream }) => !selectedStream || stream === selectedStream)}
-      renderRow={renderRow}
-      header={header}
-      footer={<WasteSource />}
-    />
-  );
 }
 
-function SearchResults({ query }: { query: string }): ReactNode {
+function NoMatch(): ReactNode {
   const openLink = useOpenLink();
-  const { items, notice } = searchWaste(query);
-  const noMatch = (
+  return (
     <EmptyState
       icon="search"
       title="사전에 없는 물건이에요"
@@ -57,19 +52,31 @@ function SearchResults({ query }: { query: string }): ReactNode {
       action={{ label: "오사카시 품목표 열기", onPress: () => openLink(WASTE_SOURCE.url) }}
     />
   );
-  return (
-    <GroupedList
-      items={items}
-      renderRow={renderRow}
-      scrollResetKey={query}
-      header={notice && <Banner message={notice} />}
-      empty={!notice && noMatch}
-      footer={<WasteSource />}
-    />
-  );
 }
 
 /** Lists the items that match `query`, or every item by stream when `query` is empty. */
 export const WasteList = memo(function WasteList({ query }: { query: string }): ReactNode {
-  return query === "" ? <StreamBrowser /> : <SearchResults query={query} />;
+  const [selectedStream, setSelectedStream] = useState<WasteStream | null>(null);
+  // Both branches return the same list, so the first keystroke recycles the mounted rows.
+  const listProps = { renderRow, scrollResetKey: query, footer: <WasteSource /> };
+
+  if (query === "") {
+    return (
+      <GroupedList
+        {...listProps}
+        items={WASTE_ITEMS.filter(({ stream }) => !selectedStream || stream === selectedStream)}
+        header={<StreamFilter selectedStream={selectedStream} onSelect={setSelectedStream} />}
+      />
+    );
+  }
+
+  const { items, notice } = searchWaste(query);
+  return (
+    <GroupedList
+      {...listProps}
+      items={items}
+      header={notice && <Banner message={notice} />}
+      empty={!notice && <NoMatch />}
+    />
+  );
 });

@@ -12,10 +12,10 @@ import { TabScreen } from "@/components/ui/TabScreen";
 import { GAP } from "@/constants/spacing";
 import { SENTENCES } from "@/content/learning/sentences";
 import type { RankingEntry } from "@/contract/study";
+import { useDeferredProgress } from "@/hooks/useDeferredProgress";
 import { useRanking } from "@/hooks/useRanking";
 import { formatNumber, joinDetails } from "@/services/format";
 import { isInErrorNote } from "@/services/study/errorNote";
-import { useStudyStore } from "@/stores/study";
 
 function formatOwnRank({ rank, correct_count }: RankingEntry): string {
   return joinDetails(`이번 주 ${formatNumber(rank)}위`, `${formatNumber(correct_count)}개 정답`);
@@ -24,8 +24,7 @@ function formatOwnRank({ rank, correct_count }: RankingEntry): string {
 export default function LearnTab(): ReactNode {
   const router = useRouter();
   const ownRank = useRanking().data?.me;
-  const statsByWordId = useStudyStore((state) => state.progress.words);
-  const missedCount = Object.values(statsByWordId).filter(isInErrorNote).length;
+  const missedCount = Object.values(useDeferredProgress().words).filter(isInErrorNote).length;
   return (
     <TabScreen title="학습">
       <ScrollBody>
