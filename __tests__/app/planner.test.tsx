@@ -9,6 +9,8 @@ jest.mock("expo-crypto", () => jest.requireActual("@/test-utils/nodeCrypto"));
 // expo-router's testing library mocks Reanimated, and the mock lacks what the sortable list uses.
 jest.dontMock("react-native-reanimated");
 
+beforeEach(() => AsyncStorage.clear());
+
 test("a stop's menu reorders the sortable list", async () => {
   await usePlannerStore.load(jest.fn());
   const planId = createPlan({ title: "나들이", date: "2027-01-09" }, [
