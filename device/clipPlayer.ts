@@ -46,7 +46,8 @@ export function createClipPlayer(): ClipPlayer {
 
   return {
     play(audioFile, rate, onEnd) {
-      endPlayback(activePlayback, false);
+      // Not paused first: iOS would deactivate the audio session 100 ms later, mid-load.
+      activePlayback?.onEnd(false);
       const playback = { audioFile, rate, onEnd };
       activePlayback = playback;
       startPlayback(playback).catch(() => endPlayback(playback, true));

@@ -27,3 +27,9 @@ test("each replay reloads the clip, so it plays from the start", async () => {
   expect(player.replace).toHaveBeenCalledTimes(3);
   expect(player.play).toHaveBeenCalledTimes(3);
 });
+
+test("interrupting a clip does not call `pause`, which deactivates the iOS audio session", async () => {
+  const player = await startListeningQuiz();
+  fireEvent.press(screen.getByRole("button", { name: "천천히 듣기" }));
+  expect(player.pause).not.toHaveBeenCalled();
+});
