@@ -2,7 +2,7 @@ import Constants from "expo-constants";
 import { z } from "zod";
 
 const buildSettings = z.object({
-  apiUrl: z.string("Set API_URL when building the app."),
+  apiUrl: z.url({ protocol: /^https?$/, error: "API_URL must be an http(s) URL at build time." }),
   sentryDsn: z.string().optional(),
   hasAndroidMapsKey: z.boolean(),
 });
