@@ -6,6 +6,10 @@ jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
+// Metro bundles this source. In the CommonJS build, the worklets plugin misses the gesture callbacks.
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
+  jest.requireActual("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
+);
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );
