@@ -5,6 +5,7 @@ import type { z } from "zod";
 import type { createComment } from "@/contract/comments";
 import type { Page } from "@/contract/paging";
 import { users } from "@/server/accounts/tables";
+import { createMemberPlaceholder } from "@/server/blocks/visibility";
 import type { Database } from "@/server/database/connection";
 import { PAGE_LIMIT, toPage } from "@/server/http/paging";
 import { Refusal } from "@/server/http/refusal";
@@ -21,7 +22,7 @@ interface CommentReader {
   open(id: string, reader: string): Promise<Shown>;
 }
 
-const theReader = sql.placeholder("reader");
+const theReader = createMemberPlaceholder("reader");
 const theId = sql.placeholder("id");
 const isPresent = isCommentPresentFor(theReader);
 const isReadable = mayReadComment(theReader);

@@ -1,6 +1,7 @@
 import { eq, sql } from "drizzle-orm";
 
 import type { Member } from "@/server/accounts/sessions";
+import { createMemberPlaceholder } from "@/server/blocks/visibility";
 import type { Database } from "@/server/database/connection";
 import { isModerator } from "@/server/http/access";
 import { places } from "@/server/places/tables";
@@ -17,7 +18,7 @@ export function createPhotoVisibilityCheck(db: Database): VisibilityCheck {
   const photoById = db
     .select({
       photo: photos,
-      canOpenPost: mayOpenPost(sql.placeholder("viewerId")),
+      canOpenPost: mayOpenPost(createMemberPlaceholder("viewerId")),
       place: { status: places.status, owner_id: places.owner_id },
     })
     .from(photos)

@@ -3,6 +3,7 @@ import { and, desc, eq, getTableColumns, lt, ne, type SQL, sql } from "drizzle-o
 import type { Page } from "@/contract/paging";
 import type { Board } from "@/contract/posts";
 import { users } from "@/server/accounts/tables";
+import { createMemberPlaceholder } from "@/server/blocks/visibility";
 import { countUnblockedComments } from "@/server/comments/visibility";
 import type { Database } from "@/server/database/connection";
 import { createStatementCache } from "@/server/database/statementCache";
@@ -28,7 +29,7 @@ interface PostReader {
   open(id: string, reader: string | null): Promise<Detail>;
 }
 
-const theReader = sql.placeholder("reader");
+const theReader = createMemberPlaceholder("reader");
 const { body, hidden_reason, revision, ...listed } = getTableColumns(posts);
 const SUMMARY = {
   ...listed,
@@ -40,22 +41,25 @@ const isShownAuthor = and(eq(users.id, posts.author_id), ne(posts.status, "delet
 
 export function createPostReader(db: Database): PostReader {
   // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
-  const newest = (where: SQL | undefined) =>
+  const selectNewest = (where: SQL | undefined, ...leadingOrder: SQL[]) =>
     db
       .select(SUMMARY)
       .from(posts)
       .leftJoin(users, isShownAuthor)
       .where(where)
-      .orderBy(desc(posts.seq))
+      .orderBy(...leadingOrder, desc(posts.seq))
       .limit(PAGE_LIMIT);
 
   const isOlder = lt(posts.seq, sql.placeholder("cursor"));
   const isListed = and(isOlder, isPostListedFor(theReader));
-  const ofAllBoards = newest(isListed).prepare("posts_of_all_boards");
-  const ofBoard = newest(and(eq(posts.board, sql.placeholder("board")), isListed)).prepare(
+  const ofAllBoards = selectNewest(isListed).prepare("posts_of_all_boards");
+  // Unlike `=`, `= any` keeps `board` in the sort order, which only the (board, seq) index provides.
+  // Otherwise the generic plan filters the `seq` index, and reads every post for an empty board.
+  const isOnBoard = sql`${posts.board} = any(array[${sql.placeholder("board")}::text])`;
+  const ofBoard = selectNewest(and(isOnBoard, isListed), desc(posts.board)).prepare(
     "posts_of_board",
   );
-  const ofAuthor = newest(
+  const ofAuthor = selectNewest(
     and(eq(posts.author_id, theReader), isOlder, ne(posts.status, "deleted")),
   ).prepare("posts_of_author");
   const byId = db
@@ -72,7 +76,7 @@ export function createPostReader(db: Database): PostReader {
         return toPage(await (board ? ofBoard : ofAllBoards).execute({ board, cursor, reader }));
       const search = postSearch.parseSearch({ q, partition: board, cursor });
       const statement = getSearchStatement(`search_posts_${search.variant}`, () =>
-        newest(search.buildCondition(isPostLiveFor(theReader))),
+        selectNewest(search.buildCondition(isPostLiveFor(theReader))),
       );
       return toPage(await statement.execute({ ...search.values, reader }));
     },

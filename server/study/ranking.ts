@@ -5,6 +5,7 @@ import type { JapanDate } from "@/contract/japanTime";
 import { type Ranking, RANKING_SIZE } from "@/contract/study";
 import { type User, users } from "@/server/accounts/tables";
 import type { Database } from "@/server/database/connection";
+import { createLiteralLimit } from "@/server/http/paging";
 
 import { scoreHistogram, weeklyScores } from "./tables";
 
@@ -20,7 +21,7 @@ export function createRankingReader(db: Database): RankingReader {
     .innerJoin(users, eq(users.id, user_id))
     .where(eq(week_start, week))
     .orderBy(desc(correct_count), reached_at, user_id)
-    .limit(RANKING_SIZE)
+    .limit(createLiteralLimit(RANKING_SIZE))
     .prepare("ranking_top_scores");
 
   const ownScore = alias(weeklyScores, "own_score");
