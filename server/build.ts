@@ -1,5 +1,5 @@
 import fastify from "fastify";
-import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+import { validatorCompiler } from "fastify-type-provider-zod";
 
 import { JSON_BODY_LIMIT } from "@/contract/sync";
 
@@ -13,6 +13,7 @@ import { LOG_SERIALIZERS, SingleLineLogController } from "./http/logging";
 import { serveOpenApi } from "./http/openApi";
 import { createRouter } from "./http/router";
 import { addSecurityHeaders } from "./http/securityHeaders";
+import { compileSerializer } from "./http/serializer";
 import { enforceResponseTimeout } from "./http/timeout";
 import { createJobRunner } from "./jobs/runner";
 import { createLimits } from "./limits/limits";
@@ -38,7 +39,7 @@ export async function buildServer(parts: ServerParts): Promise<Context> {
   };
 
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   answerErrors(app);
   enforceResponseTimeout(app);
   addSecurityHeaders(app);

@@ -11,6 +11,7 @@ import { type ServerParts, systemClock } from "@/server/parts";
 import { createFixedFeeds } from "./feeds";
 import { codeIn, createMailbox, type Mailbox } from "./mailbox";
 import { createMemoryPushSender, type MemoryPushSender } from "./memoryPushSender";
+import { addResponseCheck } from "./responseCheck";
 
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
@@ -52,6 +53,7 @@ async function buildWithStandIns(pool: Pool, parts: Partial<ServerParts>): Promi
     ...parts,
   });
   const { app } = context;
+  addResponseCheck(app);
 
   // Only a browser needs this: the preview is served from another port.
   const methods = ["GET", "POST", "PUT", "PATCH", "DELETE"];
