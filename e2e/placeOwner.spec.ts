@@ -77,6 +77,20 @@ test("a draft that failed offline is sent after a restart", async ({ openApp }) 
   await expect(phone.role("heading", "헤어 모퉁이")).toBeVisible();
 });
 
+test("a draft whose response was lost says that its place is already registered", async ({
+  openApp,
+}) => {
+  const phone = await openApp("/register-place", { as: owner });
+  await fillRequiredFields(phone, KNOWN_ADDRESS);
+  await confirmSuggestedPin(phone);
+  await phone.dropNextResponse("**/api/places");
+  await phone.tap("등록하기");
+  await expect(phone.text(/오프라인 상태예요/)).toBeVisible();
+
+  await phone.restart();
+  await expect(phone.text(/이 장소는 이미 등록됐어요/)).toBeVisible();
+});
+
 test("edited hours are shown at once, with no review", async ({ openApp, server }) => {
   const place = await createVerifiedPlace(server, {}, owner);
   const phone = await openApp(`/place/${place.id}`, { as: owner });

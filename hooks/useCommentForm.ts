@@ -44,16 +44,18 @@ export function useCommentForm(
     async onSubmit({ body, secret, replyTo }) {
       const threadId = replyTo && (replyTo.parent_id ?? replyTo.id);
       const comment = await createOnce.send({
+        replyToId: replyTo?.id,
         create: (id) =>
           createMutation.mutateAsync({
             params: { id: postId },
             body: { id, body, secret, parent_id: replyTo?.id },
           }),
-        async edit(saved) {
+        async edit(saved, firstReplyToId) {
           const params = { id: saved.id };
-          if (saved.secret === secret && saved.parent_id === threadId)
+          const hasSameTarget = saved.parent_id === threadId && firstReplyToId === replyTo?.id;
+          if (saved.secret === secret && hasSameTarget)
             return updateMutation.mutateAsync({ params, body: { body } });
-          // `secret` and `parent_id` are immutable, so changing either replaces the comment.
+          // `secret` and `replyTo` fix who can read the comment, so changing either replaces it.
           await deleteMutation.mutateAsync({ params });
           return null;
         },

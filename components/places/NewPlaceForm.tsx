@@ -1,7 +1,8 @@
 import { useNavigation, useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
-import { createPlace, updatePlace } from "@/contract/places";
+import { createPlace, getPlace, updatePlace } from "@/contract/places";
+import { useApiQuery } from "@/hooks/useApiQuery";
 import { useCreateOnce } from "@/hooks/useCreateOnce";
 import { useForm } from "@/hooks/useForm";
 import { usePushPermission } from "@/hooks/usePushPermission";
@@ -12,6 +13,8 @@ import { showToast } from "@/stores/dialogs";
 import { PlaceFormScreen } from "./PlaceFormScreen";
 
 const DRAFT_KEY = "place.new";
+const ALREADY_REGISTERED_WARNING =
+  "이 장소는 이미 등록됐어요. 고쳐서 다시 등록하면 그 장소가 수정되고, 다시 확인을 받아요.";
 
 export function NewPlaceForm(): ReactNode {
   const router = useRouter();
@@ -37,10 +40,19 @@ export function NewPlaceForm(): ReactNode {
     },
   });
 
+  // If the server saved a request that failed on the client, the next submit edits that place.
+  const retryId = form.isSubmitting ? undefined : createOnce.unansweredId();
+  const savedPlace = useApiQuery(
+    getPlace,
+    { params: { id: retryId ?? "" } },
+    { enabled: !!retryId },
+  );
+
   return (
     <PlaceFormScreen
       title="장소 등록"
       note="운영진이 확인한 뒤에 공개돼요. 결과는 알림으로 알려 드려요."
+      warning={savedPlace.isSuccess ? ALREADY_REGISTERED_WARNING : undefined}
       submitLabel="등록하기"
       form={form}
       initialValues={EMPTY_PLACE_DRAFT}

@@ -15,6 +15,8 @@ import { PlaceFields } from "./PlaceFields";
 interface PlaceFormScreenProps {
   title: string;
   note: string;
+  /** Shown above the fields. */
+  warning?: string;
   submitLabel: string;
   form: Form<PlaceDraft>;
   /** The values that discarding the draft restores. */
@@ -27,6 +29,7 @@ interface PlaceFormScreenProps {
 export function PlaceFormScreen({
   title,
   note,
+  warning,
   submitLabel,
   form,
   initialValues,
@@ -63,6 +66,7 @@ export function PlaceFormScreen({
       }
     >
       <ScrollBody>
+        <Banner tone="warning" message={warning} />
         <PlaceFields form={form} />
         <Footnote>{note}</Footnote>
       </ScrollBody>

@@ -36,6 +36,9 @@ export function phoneOn(page: Page, server: TestServer) {
       await page.context().setOffline(true);
       await page.context().setOffline(false);
     },
+    /** The next request to `urlPattern` reaches the server, but its response is lost. */
+    dropNextResponse: (urlPattern: string) =>
+      page.route(urlPattern, (route) => route.fetch().then(() => route.abort()), { times: 1 }),
     /** Goes through the open sign-in screen. A new member also gives a nickname. */
     async signIn(email: string, nickname?: string) {
       await phone.field("이메일").fill(email);
