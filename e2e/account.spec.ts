@@ -1,5 +1,6 @@
 import { endSession, getAccount } from "@/contract/account";
 import { suspendMember } from "@/contract/moderation";
+import { submitPost } from "@/test-utils/community";
 import { outcomeOf } from "@/test-utils/server";
 
 import { expect, test } from "./support/fixtures";
@@ -54,6 +55,20 @@ test("a session that the server ended leads to sign-in and back", async ({ openA
   await expect(phone.role("radio", "유학생")).toBeChecked();
   await phone.tap("뒤로");
   await expect(phone.text(/^유학생 · /)).toBeVisible();
+});
+
+test("a changed nickname shows on a board that was already loaded", async ({ openApp, server }) => {
+  const member = await server.newMember({ nickname: "난바주민" });
+  await submitPost(member);
+  const phone = await openApp("/community", { as: member });
+  await expect(phone.text(/^난바주민 · /)).toBeVisible();
+  await phone.openTab("마이");
+  await phone.tap(/^난바주민/);
+  await phone.tap(/^닉네임/);
+  await phone.field("닉네임").fill("우메다주민");
+  await phone.tap("저장");
+  await phone.openTab("커뮤니티");
+  await expect(phone.text(/^우메다주민 · /)).toBeVisible();
 });
 
 test("an offline sign-out reaches the server once it can", async ({ openApp, server }) => {

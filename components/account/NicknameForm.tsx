@@ -3,8 +3,10 @@ import type { ReactNode } from "react";
 import { FormField } from "@/components/ui/FormField";
 import { SubmitButton } from "@/components/ui/SubmitButton";
 import { NICKNAME_LIMIT, updateAccount } from "@/contract/account";
+import { getRanking } from "@/contract/study";
+import { useApiMutation } from "@/hooks/useApiMutation";
 import { useForm } from "@/hooks/useForm";
-import { useConnection } from "@/providers/ConnectionProvider";
+import { COMMUNITY_QUERIES } from "@/services/api/communityQueries";
 import { refreshAccount } from "@/stores/account";
 
 interface NicknameFormProps {
@@ -14,13 +16,16 @@ interface NicknameFormProps {
 }
 
 export function NicknameForm({ nickname, submitLabel, onSaved }: NicknameFormProps): ReactNode {
-  const { api } = useConnection();
+  const updateMutation = useApiMutation(updateAccount, {
+    quiet: true,
+    refreshes: [...COMMUNITY_QUERIES, getRanking],
+  });
   const form = useForm({
     initialValues: { nickname },
     schema: updateAccount.body,
     refusalFields: { nickname_taken: "nickname" },
     async onSubmit(body) {
-      refreshAccount(await api.call(updateAccount, { body }));
+      refreshAccount(await updateMutation.mutateAsync({ body }));
       onSaved();
     },
   });
