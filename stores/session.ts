@@ -1,3 +1,5 @@
+import { create } from "zustand";
+
 import type { Account } from "@/contract/account";
 import type { TokenStore } from "@/services/device";
 
@@ -15,6 +17,9 @@ export interface Session {
   /** Tells the server of sign-outs that it has not heard of. */
   settleSignOuts(): Promise<void>;
 }
+
+/** While `signOut` erases the stores, the account store looks the same as after a 401. */
+export const useSignOutStore = create(() => ({ isSigningOut: false }));
 
 /** `revoke` ends a token on the server, and resolves false when the server could not be told. */
 export function createSession(
@@ -60,9 +65,14 @@ export function createSession(
     },
 
     async signOut() {
-      await discardToken();
-      await eraseAccountStores();
-      useAccountStore.setState({ dataOwnerId: null });
+      useSignOutStore.setState({ isSigningOut: true });
+      try {
+        await discardToken();
+        await eraseAccountStores();
+        useAccountStore.setState({ dataOwnerId: null });
+      } finally {
+        useSignOutStore.setState({ isSigningOut: false });
+      }
     },
 
     async settleSignOuts() {

@@ -11,6 +11,7 @@ import { useForm } from "@/hooks/useForm";
 import { useLegalLinks } from "@/hooks/useLegalLinks";
 import { useConnection } from "@/providers/ConnectionProvider";
 
+import { ExpiredSessionBanner } from "./ExpiredSessionBanner";
 import { StepHeading } from "./StepHeading";
 
 export interface CodeRequest {
@@ -51,6 +52,7 @@ export function EmailStep({ email = "", onRequested }: EmailStepProps): ReactNod
         onSubmitEditing={form.submitForm}
       />
       <SubmitButton form={form} label="코드 받기" />
+      <ExpiredSessionBanner />
       <Footnote centered>로그인하면 아래 내용에 동의하게 돼요.</Footnote>
       <Inline wrap gap={GAP.xl} style={{ justifyContent: "center", marginTop: -GAP.md }}>
         {legalLinks.map((link) => (

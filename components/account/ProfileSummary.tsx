@@ -15,6 +15,8 @@ import { useAccount } from "@/hooks/useAccount";
 import { ApiFailure, wordFailure } from "@/services/api/failure";
 import { joinDetails } from "@/services/format";
 
+import { ExpiredSessionBanner } from "./ExpiredSessionBanner";
+
 /** The head of My: who is signed in, or the invitation to sign in. */
 export function ProfileSummary(): ReactNode {
   const router = useRouter();
@@ -22,13 +24,16 @@ export function ProfileSummary(): ReactNode {
 
   if (!account) {
     return (
-      <Surface>
-        <AppText variant="heading">로그인하고 더 편하게</AppText>
-        <AppText variant="label" ink="muted" style={{ marginBottom: GAP.xs }}>
-          글을 쓰고 키워드 알림을 받을 수 있어요. 일정과 학습 기록은 새 휴대폰에서도 이어져요.
-        </AppText>
-        <Button label="로그인" onPress={() => router.navigate("/sign-in")} />
-      </Surface>
+      <>
+        <Surface>
+          <AppText variant="heading">로그인하고 더 편하게</AppText>
+          <AppText variant="label" ink="muted" style={{ marginBottom: GAP.xs }}>
+            글을 쓰고 키워드 알림을 받을 수 있어요. 일정과 학습 기록은 새 휴대폰에서도 이어져요.
+          </AppText>
+          <Button label="로그인" onPress={() => router.navigate("/sign-in")} />
+        </Surface>
+        <ExpiredSessionBanner />
+      </>
     );
   }
 
