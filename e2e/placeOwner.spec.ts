@@ -146,3 +146,20 @@ test("a search with no results tells the owner about their pending place", async
   const phone = await openApp("/places?q=헤어 소라", { as: owner });
   await expect(phone.text("‘헤어 소라’ 등록을 운영진이 확인하고 있어요")).toBeVisible();
 });
+
+test("the push about a verification updates the owner's open screen", async ({
+  openApp,
+  server,
+}) => {
+  const phone = await openApp("/register-place", { as: owner });
+  await fillRequiredFields(phone, KNOWN_ADDRESS);
+  await confirmSuggestedPin(phone);
+  const tokenUpload = phone.page.waitForResponse("**/me/push-token");
+  await phone.tap("등록하기");
+  await tokenUpload;
+  await phone.text(/운영진이 확인하고 있어요/).waitFor();
+
+  const [place] = await fetchOwnedPlaces();
+  await submitPlaceStatus(server, place.id, { status: "verified" });
+  await expect(phone.text(/^인증됨/)).toBeVisible();
+});
