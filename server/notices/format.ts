@@ -41,7 +41,7 @@ const HEADLINES: Record<NoticeKind, (source: NoticeSource) => string> = {
   place_verified: () => "등록한 장소가 인증됐어요",
   place_rejected: () => "등록한 장소가 반려됐어요",
   place_hidden: () => "등록한 장소가 숨겨졌어요",
-  place_restored: () => "등록한 장소가 다시 공개됐어요",
+  place_restored: () => "숨겨졌던 장소가 복구됐어요",
 };
 
 function truncateQuote(text: string): string {

@@ -57,6 +57,10 @@ export async function changePlaceStatus(
 /** Unhides the place `id`. One that was not verified when it was hidden returns to pending. */
 export async function restorePlace(tx: Database, id: string, now: Date): Promise<void> {
   const place = await lockPlace(tx, id);
-  if (place.verified_at) await changePlaceStatus(tx, place, { status: "verified" }, now);
-  else await tx.update(places).set(PENDING_STATE).where(eq(places.id, id));
+  if (place.verified_at) {
+    await changePlaceStatus(tx, place, { status: "verified" }, now);
+  } else {
+    await tx.update(places).set(PENDING_STATE).where(eq(places.id, id));
+    await notify(tx, { kind: "place_restored", to: place.owner_id, place_id: id }, now);
+  }
 }

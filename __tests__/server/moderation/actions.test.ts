@@ -138,13 +138,25 @@ test("restoring fails when the target was edited after `revision`", async () => 
   expect(await outcomeOf(request)).toBe("wrong_state");
 });
 
-test("a place that was hidden before verification is restored as pending", async () => {
-  const { id } = await submitPendingPlace(author);
-  const target = { target_type: "place", target_id: id };
-  await submitAction(moderator, "hide", target);
-  await submitAction(moderator, "restore", target);
-  const place = await author.call(getPlace, { params: { id } });
-  expect(place).toMatchObject({ status: "pending", status_reason: null });
+describe("restoring a place that was hidden before verification", () => {
+  let id;
+
+  beforeEach(async () => {
+    ({ id } = await submitPendingPlace(author));
+    const target = { target_type: "place", target_id: id };
+    await submitAction(moderator, "hide", target);
+    await submitAction(moderator, "restore", target);
+  });
+
+  test("makes it pending", async () => {
+    const place = await author.call(getPlace, { params: { id } });
+    expect(place).toMatchObject({ status: "pending", status_reason: null });
+  });
+
+  test("notifies its owner", async () => {
+    const { items } = await author.call(listNotices);
+    expect(items.map(({ kind }) => kind)).toEqual(["place_restored", "place_hidden"]);
+  });
 });
 
 test("a verified place that was hidden twice is restored as verified", async () => {
