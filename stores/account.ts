@@ -18,6 +18,28 @@ export const useAccountStore = createPersistedStore({
   initial: { account: null, dataOwnerId: null },
 });
 
+/** A copy of `dataOwnerId`, so that a corrupt account store cannot make member data guest data. */
+export const useOwnerBackupStore = createPersistedStore({
+  name: "ownerBackup",
+  scope: "device",
+  version: 1,
+  schema: z.object({ dataOwnerId: z.string().nullable() }),
+  initial: { dataOwnerId: null },
+});
+
+export function restoreDataOwner(): void {
+  const { dataOwnerId } = useOwnerBackupStore.getState();
+  if (dataOwnerId && !useAccountStore.getState().dataOwnerId)
+    useAccountStore.setState({ dataOwnerId });
+}
+
+/** Signs `account` in or, with null, out, and makes it the owner of the account stores. */
+export function setDataOwner(account: Account | null): void {
+  const dataOwnerId = account?.id ?? null;
+  useOwnerBackupStore.setState({ dataOwnerId });
+  useAccountStore.setState({ account, dataOwnerId });
+}
+
 /** Takes the server's newer copy, unless its member has signed out meanwhile. */
 export function refreshAccount(account: Account): void {
   if (useAccountStore.getState().account?.id === account.id) useAccountStore.setState({ account });

@@ -1,4 +1,4 @@
-import { useAccountStore } from "./account";
+import { useAccountStore, useOwnerBackupStore } from "./account";
 import { useChecklistSettingsStore, useTickStore } from "./checklists";
 import { useCollectionDayStore } from "./collectionDays";
 import { useDraftStore } from "./drafts";
@@ -13,6 +13,7 @@ import { useStudyStore } from "./study";
 
 export const PERSISTED_STORES: Persistence[] = [
   useAccountStore,
+  useOwnerBackupStore,
   useDraftStore,
   useCollectionDayStore,
   useOpenedPushStore,

@@ -3,7 +3,7 @@ import { create } from "zustand";
 import type { Account } from "@/contract/account";
 import type { TokenStore } from "@/services/device";
 
-import { useAccountStore } from "./account";
+import { restoreDataOwner, setDataOwner, useAccountStore } from "./account";
 import { eraseAccountStores } from "./registry";
 
 export interface Session {
@@ -49,6 +49,7 @@ export function createSession(
     expire,
 
     async restore() {
+      restoreDataOwner();
       token = await tokenStore.read("active");
       // iOS keeps the token through a reinstall, which wipes the account beside it.
       if (Boolean(token) !== Boolean(useAccountStore.getState().account)) await discardToken();
@@ -61,7 +62,7 @@ export function createSession(
       if (dataOwnerId && dataOwnerId !== account.id) await eraseAccountStores();
       await tokenStore.write("active", newToken);
       token = newToken;
-      useAccountStore.setState({ account, dataOwnerId: account.id });
+      setDataOwner(account);
     },
 
     async signOut() {
@@ -69,7 +70,7 @@ export function createSession(
       try {
         await discardToken();
         await eraseAccountStores();
-        useAccountStore.setState({ dataOwnerId: null });
+        setDataOwner(null);
       } finally {
         useSignOutStore.setState({ isSigningOut: false });
       }

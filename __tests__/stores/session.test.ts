@@ -59,3 +59,19 @@ test.each([
   await session.begin("next token", { id });
   expect(readDraft("post")).toEqual(draft);
 });
+
+test.each([
+  ["mina", DRAFT],
+  ["junho", undefined],
+])("after Mina's account store is corrupted, %s signs in and finds %j", async (id, expected) => {
+  await session.begin("token", { id: "mina" });
+  keepDraft("post", DRAFT);
+  await useAccountStore.saved();
+  await AsyncStorage.setItem(useAccountStore.storageKey, "{");
+  await loadStores(jest.fn());
+  await session.restore();
+
+  await session.begin("next token", { id });
+
+  expect(readDraft("post")).toEqual(expected);
+});

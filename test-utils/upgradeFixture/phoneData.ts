@@ -6,7 +6,7 @@ import { getRate } from "@/contract/rate";
 import { getWeather } from "@/contract/weather";
 import type { MemberCaller } from "@/dev/server/callers";
 import { createEmptyDraft } from "@/services/postDraft";
-import { useAccountStore } from "@/stores/account";
+import { setDataOwner } from "@/stores/account";
 import { setTick, useChecklistSettingsStore } from "@/stores/checklists";
 import { toggleCollectionWeekday } from "@/stores/collectionDays";
 import { keepDraft } from "@/stores/drafts";
@@ -36,7 +36,7 @@ async function fillSyncedStores(member: MemberCaller) {
     { name: "쓰루하시에서 점심" },
   ]);
 
-  useAccountStore.setState({ account: await member.call(getAccount), dataOwnerId: member.id });
+  setDataOwner(await member.call(getAccount));
   // Only the attempts of a signed-in member are ranked.
   recordAttempts(10);
   for (const channel of SYNC_CHANNELS) await channel.sync(member.call, () => undefined);
