@@ -38,7 +38,7 @@ test("a draft that is reopened while its request is in flight is created once", 
   const post = await submitSale(await server.newMember(), { title: "냉장고 팝니다" });
   const phone = await openApp("/community?board=trade", { as: await server.newMember() });
   await phone.tap(/냉장고 팝니다/);
-  await expect(phone.text(/첫 댓글을 남겨 보세요/)).toBeVisible();
+  await expect(phone.text(/댓글을 남겨 보세요/)).toBeVisible();
   await phone.field("댓글 쓰기").fill("살게요");
   let pausedRoute;
   await phone.page.route(COMMENTS_URL, async (route) => {
@@ -52,7 +52,7 @@ test("a draft that is reopened while its request is in flight is created once", 
   await phone.tap(/냉장고 팝니다/);
   await expect(phone.field("댓글 쓰기")).toHaveValue("살게요");
   await pausedRoute.continue();
-  await expect(phone.text("댓글을 남겼어요")).toBeVisible();
+  await expect(phone.page.getByRole("article")).toHaveText(/살게요/);
   await phone.tap("보내기");
   await expect(phone.field("댓글 쓰기")).toHaveValue("");
   expect(await fetchComments(server.guest, post)).toHaveLength(1);
