@@ -15,7 +15,15 @@ import { BundledResultRow } from "./BundledResultRow";
 import { NoResults } from "./NoResults";
 import { ResultSection } from "./ResultSection";
 
-function RemoteResults({ query, empty }: { query: string; empty: ReactNode }): ReactNode {
+interface RemoteResultsProps {
+  query: string;
+  hasBundledResults: boolean;
+}
+
+const RemoteResults = memo(function RemoteResults({
+  query,
+  hasBundledResults,
+}: RemoteResultsProps): ReactNode {
   const places = useApiPages(listPlaces, { query: { q: query } }, { keepPrevious: true });
   const posts = useApiPages(listPosts, { query: { q: query } }, { keepPrevious: true });
   const lists = [places, posts];
@@ -23,7 +31,7 @@ function RemoteResults({ query, empty }: { query: string; empty: ReactNode }): R
   const hasResults = lists.some(({ data }) => data?.length);
 
   if (!hasResults && lists.some(({ isFetching }) => isFetching)) return <LoadingState />;
-  if (!hasResults && !hasError) return empty;
+  if (!hasResults && !hasError) return !hasBundledResults && <NoResults />;
   return (
     <>
       <ResultSection
@@ -48,7 +56,7 @@ function RemoteResults({ query, empty }: { query: string; empty: ReactNode }): R
       )}
     </>
   );
-}
+});
 
 interface SearchOverviewProps {
   query: string;
@@ -73,7 +81,7 @@ export const SearchOverview = memo(function SearchOverview({
         />
       ))}
       {debouncedQuery !== undefined && (
-        <RemoteResults query={debouncedQuery} empty={groups.length === 0 && <NoResults />} />
+        <RemoteResults query={debouncedQuery} hasBundledResults={groups.length > 0} />
       )}
     </ScrollBody>
   );
