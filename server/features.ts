@@ -1,12 +1,12 @@
-import { accountRoutes } from "./accounts/routes";
+import { registerAccountRoutes } from "./accounts/routes";
 import { registerAddressRoutes } from "./addresses/routes";
-import { blockRoutes } from "./blocks/routes";
-import { commentRoutes } from "./comments/routes";
+import { registerBlockRoutes } from "./blocks/routes";
+import { registerCommentRoutes } from "./comments/routes";
 import { registerConfigRoutes } from "./config/routes";
 import type { Feature } from "./context";
 import { registerDeletionRoutes } from "./deletion/routes";
 import { registerFeedRoutes } from "./feeds/routes";
-import { healthRoutes } from "./health/routes";
+import { registerHealthRoutes } from "./health/routes";
 import { registerKeywordRoutes } from "./keywords/routes";
 import { registerModerationRoutes } from "./moderation/routes";
 import { registerNoticeRoutes } from "./notices/routes";
@@ -15,7 +15,7 @@ import { registerPhotoRoutes } from "./photos/routes";
 import { registerPlaceRoutes } from "./places/routes";
 import { registerPlanRoutes } from "./plans/routes";
 import { registerPopularTermRoutes } from "./popularTerms/routes";
-import { postRoutes } from "./posts/routes";
+import { registerPostRoutes } from "./posts/routes";
 import { registerPushRoutes } from "./push/routes";
 import { registerReportRoutes } from "./reports/routes";
 import { registerStudyRoutes } from "./study/routes";
@@ -23,11 +23,11 @@ import { scheduleReceiptCleanup } from "./sync/receipts";
 import { registerTickRoutes } from "./ticks/routes";
 
 export const FEATURES: Feature[] = [
-  healthRoutes,
-  accountRoutes,
-  postRoutes,
-  commentRoutes,
-  blockRoutes,
+  registerHealthRoutes,
+  registerAccountRoutes,
+  registerPostRoutes,
+  registerCommentRoutes,
+  registerBlockRoutes,
   registerPlaceRoutes,
   registerPopularTermRoutes,
   registerPhotoRoutes,

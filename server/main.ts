@@ -16,7 +16,7 @@ import { readSettings, serverSettings } from "./settings";
 /** Frees the pool of connections that stopped responding without closing, as after a failover. */
 const QUERY_TIMEOUT_MS = 30_000;
 
-async function serve(): Promise<void> {
+async function startServer(): Promise<void> {
   const settings = readSettings(serverSettings);
   const { EMERGENCY_CONTACTS_FILE: contactsPath, RATE_URL, WEATHER_URL } = settings;
   const contactOverrides = contactsPath ? await readContactsFile(contactsPath) : [];
@@ -53,4 +53,4 @@ async function serve(): Promise<void> {
   await app.listen({ host: settings.HOST, port: settings.PORT });
 }
 
-serve().catch(exitWithCause);
+startServer().catch(exitWithCause);

@@ -14,7 +14,7 @@ export interface Clock {
 
 export const systemClock: Clock = { now: () => new Date() };
 
-/** All that the server takes from outside. Each entry point hands in its own. */
+/** The server's dependencies, injected by each entry point. */
 export interface ServerParts {
   pool: Pool;
   mailer: Mailer;

@@ -43,8 +43,8 @@ export async function startTestServer(parts: Partial<ServerParts> = {}) {
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
-/** One test server for all the tests of a Jest file. Read its fields inside tests and hooks. */
-export function serverForFile(parts?: Partial<ServerParts>): TestServer {
+/** Starts one server for the enclosing Jest file or block. Its fields are set in `beforeAll`. */
+export function setUpTestServer(parts?: Partial<ServerParts>): TestServer {
   const server = {} as TestServer;
   beforeAll(async () => Object.assign(server, await startTestServer(parts)));
   // `close` is undefined if the setup failed.

@@ -1,6 +1,6 @@
 import type { MemberCaller } from "@/dev/server/callers";
 
-import { serverForFile } from "./server";
+import { setUpTestServer } from "./server";
 
 type Send = () => Promise<unknown>;
 /** Decides what happens to one request. `send` delivers it to the server. */
@@ -96,7 +96,7 @@ async function startDevice(baseUrl: string, keychain: Record<string, string | nu
 
 /** Starts one loopback server for a Jest file, and returns factories of devices that use it. */
 export function setUpSyncTests() {
-  const server = serverForFile();
+  const server = setUpTestServer();
   let baseUrl: string;
   beforeAll(async () => {
     baseUrl = await server.app.listen({ host: "127.0.0.1", port: 0 });

@@ -9,7 +9,7 @@ import { importAddressRecords } from "@/server/addresses/importer";
 import { readMlitFile } from "@/server/addresses/mlitFile";
 import { addressPoints } from "@/server/addresses/tables";
 import { runEntry } from "@/test-utils/release";
-import { serverForFile } from "@/test-utils/server";
+import { setUpTestServer } from "@/test-utils/server";
 
 const TOWN_CSV = `"都道府県コード","都道府県名","市区町村コード","市区町村名","大字町丁目コード","大字町丁目名","緯度","経度","原典資料コード","大字・字・丁目区分コード"
 "27","大阪府","27128","大阪市中央区","1","西心斎橋二丁目","34.671","135.498","0","3"
@@ -25,7 +25,7 @@ const BLOCK_CSV = `都道府県名,市区町村名,大字・丁目名,小字・�
 大阪府,大阪市中央区,西心斎橋二丁目,,4,6,0,0,34.666,135.5,1,1,0,0
 `;
 
-const server = serverForFile();
+const server = setUpTestServer();
 const directory = mkdtempSync(path.join(tmpdir(), "maido-addresses-"));
 const filePath = path.join(directory, "addresses.csv");
 

@@ -1,11 +1,11 @@
 import { getRanking, getStudyChanges, submitAttempts } from "@/contract/study";
-import { outcomeOf, serverForFile } from "@/test-utils/server";
+import { outcomeOf, setUpTestServer } from "@/test-utils/server";
 import { createAttempt, createAttempts, submitCorrectAttempts } from "@/test-utils/study";
 
 const NOW = "2027-01-13T12:00:00+09:00";
 const TODAY = { answered_at: NOW };
 
-const server = serverForFile();
+const server = setUpTestServer();
 let member;
 
 beforeEach(async () => {

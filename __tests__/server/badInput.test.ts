@@ -7,7 +7,7 @@ import { createImage } from "@/test-utils/photos";
 import { ROUTE_CASES } from "@/test-utils/routes/cases";
 import { listPaths, mutateRequest, unusualValue } from "@/test-utils/routes/mutation";
 import { sendRequest } from "@/test-utils/routes/routeCase";
-import { serverForFile } from "@/test-utils/server";
+import { setUpTestServer } from "@/test-utils/server";
 
 const SEED = 7;
 const RUNS_PER_FIELD = 10;
@@ -34,7 +34,7 @@ const MALFORMED_BODIES = [
   [";", "{}"],
 ];
 
-const server = serverForFile();
+const server = setUpTestServer();
 
 /** Creates a valid request and a caller who is permitted to send it. */
 async function createFixture({ permissions, createRequest }) {

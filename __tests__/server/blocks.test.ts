@@ -10,9 +10,9 @@ import {
   submitComment,
   submitPost,
 } from "@/test-utils/community";
-import { outcomeOf, serverForFile } from "@/test-utils/server";
+import { outcomeOf, setUpTestServer } from "@/test-utils/server";
 
-const server = serverForFile();
+const server = setUpTestServer();
 let blocker, blocked, blockerPost, blockedPost, blockedComment;
 beforeEach(async () => {
   [blocker, blocked] = await Promise.all([server.newMember(), server.newMember()]);

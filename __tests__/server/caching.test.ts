@@ -1,7 +1,7 @@
 import { getAccount } from "@/contract/account";
-import { serverForFile } from "@/test-utils/server";
+import { setUpTestServer } from "@/test-utils/server";
 
-const server = serverForFile();
+const server = setUpTestServer();
 
 test("a member's response may not be stored in the phone's HTTP cache", async () => {
   const member = await server.newMember();

@@ -11,9 +11,9 @@ import {
   submitPost,
   submitSale,
 } from "@/test-utils/community";
-import { outcomeOf, serverForFile } from "@/test-utils/server";
+import { outcomeOf, setUpTestServer } from "@/test-utils/server";
 
-const server = serverForFile();
+const server = setUpTestServer();
 let author, commenter;
 beforeEach(async () => {
   [author, commenter] = await Promise.all([server.newMember(), server.newMember()]);

@@ -9,9 +9,9 @@ import {
   submitComment,
   submitSale,
 } from "@/test-utils/community";
-import { outcomeOf, serverForFile } from "@/test-utils/server";
+import { outcomeOf, setUpTestServer } from "@/test-utils/server";
 
-const server = serverForFile();
+const server = setUpTestServer();
 let seller, buyer, otherMember, moderator;
 let post, title;
 let postCount = 0;

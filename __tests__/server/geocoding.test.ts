@@ -1,8 +1,8 @@
 import { geocodeAddress } from "@/contract/geocoding";
 import { importAddressRecords } from "@/server/addresses/importer";
-import { serverForFile } from "@/test-utils/server";
+import { setUpTestServer } from "@/test-utils/server";
 
-const server = serverForFile();
+const server = setUpTestServer();
 
 /** Real names, each with an invented point of its own. */
 const RECORDS = [

@@ -4,9 +4,9 @@ import { createPlace, setPlaceStatus } from "@/contract/places";
 import { selectAnswer } from "@/contract/posts";
 import { submitComment, submitPost } from "@/test-utils/community";
 import { collectPushes, createSubscriber, createTradePost, listInbox } from "@/test-utils/notices";
-import { serverForFile } from "@/test-utils/server";
+import { setUpTestServer } from "@/test-utils/server";
 
-const server = serverForFile();
+const server = setUpTestServer();
 let author;
 let commenter;
 let post;

@@ -5,9 +5,9 @@ import { foldText, matchKey } from "@/contract/matching";
 import { findMatchingAlertIds, isAlertMatch } from "@/server/keywords/matching";
 import { keywordAlerts } from "@/server/keywords/tables";
 import { collectPushes, createSubscriber, createTradePost } from "@/test-utils/notices";
-import { serverForFile } from "@/test-utils/server";
+import { setUpTestServer } from "@/test-utils/server";
 
-const server = serverForFile();
+const server = setUpTestServer();
 
 test.each([
   ["냉장고", "냉장고 팝니다".normalize("NFD"), 1],

@@ -6,9 +6,9 @@ import { countUnreadNotices } from "@/contract/notices";
 import { deletePost, updatePost } from "@/contract/posts";
 import { notifyKeywordMatches } from "@/server/keywords/fanOut";
 import { collectPushes, createSubscriber, createTradePost, listInbox } from "@/test-utils/notices";
-import { serverForFile } from "@/test-utils/server";
+import { setUpTestServer } from "@/test-utils/server";
 
-const server = serverForFile();
+const server = setUpTestServer();
 let author;
 let subscriber;
 beforeEach(async () => {

@@ -1,7 +1,7 @@
 import { addKeyword, deleteKeyword, listKeywords, updateKeyword } from "@/contract/keywords";
-import { outcomeOf, serverForFile } from "@/test-utils/server";
+import { outcomeOf, setUpTestServer } from "@/test-utils/server";
 
-const server = serverForFile();
+const server = setUpTestServer();
 let member;
 beforeEach(async () => {
   member = await server.newMember();

@@ -4,12 +4,12 @@ import { listPlaces } from "@/contract/places";
 import { listPosts } from "@/contract/posts";
 import { submitComment, submitPost } from "@/test-utils/community";
 import { submitPendingPlace } from "@/test-utils/moderation";
-import { outcomeOf, serverForFile } from "@/test-utils/server";
+import { outcomeOf, setUpTestServer } from "@/test-utils/server";
 
 // All addresses are labels on injected requests; no socket is opened.
 const PROXY_ADDRESS = "127.0.0.2";
-const server = serverForFile();
-const proxiedServer = serverForFile({ trustProxy: PROXY_ADDRESS });
+const server = setUpTestServer();
+const proxiedServer = setUpTestServer({ trustProxy: PROXY_ADDRESS });
 
 const createEmail = () => `${randomUUID()}@example.com`;
 

@@ -1,10 +1,10 @@
 import { startReleaseServer } from "@/test-utils/release";
-import { serverForFile } from "@/test-utils/server";
+import { setUpTestServer } from "@/test-utils/server";
 import { startSmtpListener } from "@/test-utils/smtp";
 
 const MEMBER_TEXT = 'member-text\n{"level":60}';
 
-const testServer = serverForFile();
+const testServer = setUpTestServer();
 let logOutput;
 
 beforeAll(async () => {

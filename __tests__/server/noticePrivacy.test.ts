@@ -7,9 +7,9 @@ import { notifyKeywordMatches } from "@/server/keywords/fanOut";
 import { setPostStatus } from "@/server/posts/status";
 import { submitComment } from "@/test-utils/community";
 import { collectPushes, createSubscriber, createTradePost, listInbox } from "@/test-utils/notices";
-import { serverForFile } from "@/test-utils/server";
+import { setUpTestServer } from "@/test-utils/server";
 
-const server = serverForFile();
+const server = setUpTestServer();
 let recipient;
 let writer;
 beforeEach(async () => {

@@ -1,9 +1,9 @@
 import { getAccount, requestCode, startSession } from "@/contract/account";
 import { MINUTE_MS } from "@/contract/japanTime";
 import { fetchPost, submitPost } from "@/test-utils/community";
-import { outcomeOf, serverForFile } from "@/test-utils/server";
+import { outcomeOf, setUpTestServer } from "@/test-utils/server";
 
-const server = serverForFile({ supportEmail: "help@example.com" });
+const server = setUpTestServer({ supportEmail: "help@example.com" });
 
 function submitForm(url: string, fields: Record<string, string>) {
   const headers = { "content-type": "application/x-www-form-urlencoded" };

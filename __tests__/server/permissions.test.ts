@@ -4,7 +4,7 @@ import { updateAccount } from "@/contract/account";
 import { suspendMember } from "@/contract/moderation";
 import { ROUTE_CASES } from "@/test-utils/routes/cases";
 import { ROLES, sendRequest } from "@/test-utils/routes/routeCase";
-import { serverForFile } from "@/test-utils/server";
+import { setUpTestServer } from "@/test-utils/server";
 
 const registeredRoutes = [];
 
@@ -14,7 +14,7 @@ function recordRoutes({ fastify }) {
 
 beforeAll(() => subscribe("fastify.initialization", recordRoutes));
 afterAll(() => void unsubscribe("fastify.initialization", recordRoutes));
-const server = serverForFile();
+const server = setUpTestServer();
 
 /** Sends the request on new resources, and returns "ok" or the error code. */
 async function getOutcome(role, { route, createRequest }) {

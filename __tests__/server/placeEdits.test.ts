@@ -12,9 +12,9 @@ import {
   submitPlaceStatus,
   UMEDA_STATION,
 } from "@/test-utils/places";
-import { outcomeOf, serverForFile } from "@/test-utils/server";
+import { outcomeOf, setUpTestServer } from "@/test-utils/server";
 
-const server = serverForFile();
+const server = setUpTestServer();
 let owner;
 let place;
 let params;

@@ -4,9 +4,9 @@ import { getPlace, listMyPlaces, updatePlace } from "@/contract/places";
 import { importAddressRecords } from "@/server/addresses/importer";
 import { submitPendingPlace } from "@/test-utils/moderation";
 import { fetchPlaceNames, submitPlaceStatus, UMEDA_STATION } from "@/test-utils/places";
-import { outcomeOf, serverForFile } from "@/test-utils/server";
+import { outcomeOf, setUpTestServer } from "@/test-utils/server";
 
-const server = serverForFile();
+const server = setUpTestServer();
 const NO_PIN = { lat: undefined, lng: undefined };
 const TOWN_POSITION = { lat: 34.6705, lng: 135.4985 };
 let owner;

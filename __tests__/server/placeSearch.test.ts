@@ -1,9 +1,9 @@
 import { PAGE_SIZE } from "@/contract/paging";
 import { listPlaces } from "@/contract/places";
 import { createVerifiedPlace, fetchPlaceNames, UMEDA_STATION } from "@/test-utils/places";
-import { outcomeOf, serverForFile } from "@/test-utils/server";
+import { outcomeOf, setUpTestServer } from "@/test-utils/server";
 
-const server = serverForFile();
+const server = setUpTestServer();
 const SHOP_NAMES = Array.from({ length: PAGE_SIZE + 3 }, (_, index) => `잡화점 ${index}`);
 const FIXTURES = [
   ...SHOP_NAMES.map((name) => ({ name, category: "other", address: "生野区桃谷1-1" })),

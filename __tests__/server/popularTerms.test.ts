@@ -3,9 +3,9 @@ import { listPopularTerms, submitSearch } from "@/contract/popularTerms";
 import { searchLogs } from "@/server/popularTerms/tables";
 import { submitPendingPlace } from "@/test-utils/moderation";
 import { createVerifiedPlace, fetchPlaceNames, submitPlaceStatus } from "@/test-utils/places";
-import { serverForFile } from "@/test-utils/server";
+import { setUpTestServer } from "@/test-utils/server";
 
-const server = serverForFile();
+const server = setUpTestServer();
 const DISHES = "국밥 냉면 족발 보쌈 김밥 순대 잡채 갈비 곱창 파전 만두".split(" ");
 
 beforeAll(async () => {

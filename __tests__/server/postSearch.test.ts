@@ -1,6 +1,6 @@
 import { listPosts, updatePost } from "@/contract/posts";
 import { fetchPosts, submitPost } from "@/test-utils/community";
-import { outcomeOf, serverForFile } from "@/test-utils/server";
+import { outcomeOf, setUpTestServer } from "@/test-utils/server";
 
 const DENTIST = "난바에서 치과를 찾아요";
 const ROOM = "방을 구합니다";
@@ -12,7 +12,7 @@ const JAPANESE_MICROWAVE = "電子レンジ譲ります";
 const DISCOUNT = "50% 할인 (새것)";
 const MY_NUMBER = "マイナンバー 준비 자료";
 
-const server = serverForFile();
+const server = setUpTestServer();
 let author;
 beforeAll(async () => {
   author = await server.newMember();

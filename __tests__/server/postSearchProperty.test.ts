@@ -3,7 +3,7 @@ import { array, assert, asyncProperty, constantFrom, option, record, sample } fr
 import { foldText, keyMatcher, searchKeys } from "@/contract/matching";
 import { BUCKET_SIZE } from "@/server/search/textSearch";
 import { fetchPostIds, submitPost } from "@/test-utils/community";
-import { serverForFile } from "@/test-utils/server";
+import { setUpTestServer } from "@/test-utils/server";
 
 const SEED = 20270108;
 /** Few enough characters that queries often match. They spell no glossary term. */
@@ -26,7 +26,7 @@ const postArbitrary = record({
   body: createTextArbitrary(1, 10),
 });
 
-const server = serverForFile();
+const server = setUpTestServer();
 const postsNewestFirst = [];
 beforeAll(async () => {
   for (const seq of BATCH_START_SEQS) {

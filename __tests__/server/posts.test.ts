@@ -4,9 +4,9 @@ import { HOUR_MS } from "@/contract/japanTime";
 import { PAGE_SIZE } from "@/contract/paging";
 import { deletePost, listMyPosts, listPosts, updatePost } from "@/contract/posts";
 import { fetchPost, fetchPostIds, submitPost, submitSale } from "@/test-utils/community";
-import { outcomeOf, serverForFile } from "@/test-utils/server";
+import { outcomeOf, setUpTestServer } from "@/test-utils/server";
 
-const server = serverForFile();
+const server = setUpTestServer();
 let author, otherMember;
 beforeEach(async () => {
   [author, otherMember] = await Promise.all([server.newMember(), server.newMember()]);

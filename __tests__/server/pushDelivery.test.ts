@@ -6,9 +6,9 @@ import { notifyKeywordMatches } from "@/server/keywords/fanOut";
 import { submitComment } from "@/test-utils/community";
 import { startMockGorush } from "@/test-utils/gorush";
 import { createSubscriber, createTradePost, listInbox } from "@/test-utils/notices";
-import { serverForFile } from "@/test-utils/server";
+import { setUpTestServer } from "@/test-utils/server";
 
-const server = serverForFile();
+const server = setUpTestServer();
 let relay;
 let recipient;
 beforeEach(async () => {

@@ -1,10 +1,10 @@
 import { startMockGorush } from "@/test-utils/gorush";
 import { createSubscriber, createTradePost } from "@/test-utils/notices";
 import { startReleaseServer } from "@/test-utils/release";
-import { serverForFile } from "@/test-utils/server";
+import { setUpTestServer } from "@/test-utils/server";
 import { startSmtpListener } from "@/test-utils/smtp";
 
-const server = serverForFile();
+const server = setUpTestServer();
 
 test("the release server runs a job queued before its start and pushes to PUSH_RELAY_URL", async () => {
   const subscriber = await createSubscriber(server, "冷蔵庫");

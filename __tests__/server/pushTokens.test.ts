@@ -1,9 +1,9 @@
 import { endSession } from "@/contract/account";
 import { setPushToken } from "@/contract/push";
 import { collectPushes, createSubscriber, createTradePost } from "@/test-utils/notices";
-import { outcomeOf, serverForFile } from "@/test-utils/server";
+import { outcomeOf, setUpTestServer } from "@/test-utils/server";
 
-const server = serverForFile();
+const server = setUpTestServer();
 let author;
 let subscriber;
 beforeEach(async () => {

@@ -1,11 +1,11 @@
 import { getRanking } from "@/contract/study";
-import { serverForFile } from "@/test-utils/server";
+import { setUpTestServer } from "@/test-utils/server";
 import { submitCorrectAttempts } from "@/test-utils/study";
 
 const NOW = "2027-01-13T12:00:00+09:00";
 const TODAY = { answered_at: NOW };
 
-const server = serverForFile();
+const server = setUpTestServer();
 
 beforeEach(async () => {
   server.clock.set(NOW);

@@ -1,11 +1,11 @@
 import { listPlaces } from "@/contract/places";
 import { listPopularTerms } from "@/contract/popularTerms";
 import { loadSampleData } from "@/dev/sample/load";
-import { serverForFile } from "@/test-utils/server";
+import { setUpTestServer } from "@/test-utils/server";
 
 const LOAD_TIMEOUT_MS = 120_000;
 
-const server = serverForFile();
+const server = setUpTestServer();
 
 beforeAll(
   () => loadSampleData(server.databaseUrl, { photoDirectory: server.photoDirectory }),

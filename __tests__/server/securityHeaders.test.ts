@@ -1,6 +1,6 @@
-import { serverForFile } from "@/test-utils/server";
+import { setUpTestServer } from "@/test-utils/server";
 
-const server = serverForFile();
+const server = setUpTestServer();
 
 test.each(["/posts", "/terms", "/me", "/unknown"])("%s has the security headers", async (url) => {
   const { headers } = await server.guest.inject({ url });

@@ -6,9 +6,9 @@ import {
   updateAccount,
 } from "@/contract/account";
 import { DAY_MS, MINUTE_MS } from "@/contract/japanTime";
-import { outcomeOf, serverForFile } from "@/test-utils/server";
+import { outcomeOf, setUpTestServer } from "@/test-utils/server";
 
-const server = serverForFile();
+const server = setUpTestServer();
 
 async function ask(email) {
   const { request_id } = await server.guest.call(requestCode, { body: { email } });

@@ -7,9 +7,9 @@ import { createApi } from "@/services/api/client";
 import { findNearby } from "@/services/nearby";
 import { formatCoarseBbox } from "@/services/placesInBox";
 import { createVerifiedPlace, offsetNorth, UMEDA_STATION } from "@/test-utils/places";
-import { serverForFile } from "@/test-utils/server";
+import { setUpTestServer } from "@/test-utils/server";
 
-const server = serverForFile();
+const server = setUpTestServer();
 const SEED = 20270108;
 const SEOUL = { lat: 37.5665, lng: 126.978 };
 let api;

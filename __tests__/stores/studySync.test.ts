@@ -5,7 +5,7 @@ import { useAccountStore } from "@/stores/account";
 import { createQuizStore } from "@/stores/quiz";
 import { recordAttempt, useStudyStore } from "@/stores/study";
 import { studyChannel } from "@/stores/studySync";
-import { serverForFile } from "@/test-utils/server";
+import { setUpTestServer } from "@/test-utils/server";
 import {
   createAttempt,
   createThreeYearState,
@@ -13,7 +13,7 @@ import {
   THREE_YEARS_IN_DAYS,
 } from "@/test-utils/study";
 
-const server = serverForFile();
+const server = setUpTestServer();
 let member;
 
 beforeEach(async () => {

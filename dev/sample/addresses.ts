@@ -1,6 +1,6 @@
 import { type AddressRecord, importAddressRecords } from "@/server/addresses/importer";
 
-import type { Stage } from "./load";
+import type { SampleContext } from "./load";
 
 /** The sample places' towns and the main districts. Points: Geolonia 住所データ (CC BY 4.0), rounded. */
 export const SAMPLE_TOWNS: AddressRecord[] = [
@@ -56,6 +56,6 @@ export const SAMPLE_TOWNS: AddressRecord[] = [
   { city: "堺市堺区", town: "三国ヶ丘御幸通", lat: 34.5749, lng: 135.4845 },
 ];
 
-export async function loadSampleAddresses({ server }: Stage): Promise<void> {
+export async function loadSampleAddresses({ server }: SampleContext): Promise<void> {
   await importAddressRecords(server.db, SAMPLE_TOWNS);
 }

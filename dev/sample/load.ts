@@ -11,14 +11,14 @@ import { loadSampleReports } from "./reports";
 import { loadSamplePosts } from "./posts/load";
 import { loadSampleStudy } from "./study";
 
-/** What each part of the sample data is made with. Moving the clock dates what is created. */
-export interface Stage {
+/** Passed to each loader. Setting `clock` backdates the rows that the loader creates. */
+export interface SampleContext {
   server: DevServer;
   clock: MovableClock;
   members: SampleMembers;
 }
 
-const PARTS: ((stage: Stage) => Promise<void>)[] = [
+const LOADERS: ((context: SampleContext) => Promise<void>)[] = [
   loadSampleAddresses,
   loadSamplePlaces,
   loadSamplePopularTerms,
@@ -38,7 +38,7 @@ export async function loadSampleData(
   try {
     if ((await server.db.$count(users)) > 0) return;
     const members = await signInSampleMembers(server);
-    for (const load of PARTS) await load({ server, clock, members });
+    for (const load of LOADERS) await load({ server, clock, members });
   } finally {
     await server.close();
   }

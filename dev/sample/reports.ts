@@ -3,10 +3,10 @@ import { MINUTE_MS } from "@/contract/japanTime";
 import { createPost } from "@/contract/posts";
 import { createReport } from "@/contract/reports";
 
-import type { Stage } from "./load";
+import type { SampleContext } from "./load";
 
 /** Fills the report queue with one post and one comment. */
-export async function loadSampleReports({ members, clock }: Stage): Promise<void> {
+export async function loadSampleReports({ members, clock }: SampleContext): Promise<void> {
   const { seojun, mina, hana, junho } = members;
   clock.set(Date.now() - 20 * MINUTE_MS);
   const post = await seojun.call(createPost, {

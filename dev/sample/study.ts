@@ -3,7 +3,7 @@ import { randomInt, randomUUID } from "node:crypto";
 import { DAY_MS } from "@/contract/japanTime";
 import { type Attempt, MAX_WORD_ID, submitAttempts } from "@/contract/study";
 
-import type { Stage } from "./load";
+import type { SampleContext } from "./load";
 
 const DAYS_AGO = [6, 5, 4, 3, 2, 1, 0];
 const ACCURACY_PERCENT = 90;
@@ -20,7 +20,7 @@ function createDayAttempts(timestamp: number): Attempt[] {
 }
 
 /** Submits seven days of attempts for every sample member, which fills the ranking. */
-export async function loadSampleStudy({ clock, members }: Stage): Promise<void> {
+export async function loadSampleStudy({ clock, members }: SampleContext): Promise<void> {
   const now = Date.now();
   clock.set(now);
   for (const member of Object.values(members)) {

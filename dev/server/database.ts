@@ -26,34 +26,35 @@ async function runStatement(url: string, statement: string): Promise<void> {
   }
 }
 
-function explain(error: unknown): never {
+function throwSetupError(error: unknown): never {
   throw new Error(
     `PostgreSQL can't be used: ${causeOf(error)}\n` +
       "Start it, or set DATABASE_URL=postgres://user:password@host:5432/maido_dev for a role that may create databases.",
   );
 }
 
-function administer(url: string, statement: string): Promise<void> {
-  return runStatement(withDatabase(url, "postgres"), statement).catch(explain);
+function runAdminStatement(url: string, statement: string): Promise<void> {
+  return runStatement(withDatabase(url, "postgres"), statement).catch(throwSetupError);
 }
 
 export async function createDatabaseIfMissing(url: string): Promise<void> {
   await runStatement(url, "select 1").catch((error: unknown) => {
-    if (!(error instanceof DatabaseError) || error.code !== NO_SUCH_DATABASE) explain(error);
+    if (!(error instanceof DatabaseError) || error.code !== NO_SUCH_DATABASE)
+      throwSetupError(error);
     const name = decodeURIComponent(new URL(url).pathname.slice(1));
-    return administer(url, `create database ${escapeIdentifier(name)}`);
+    return runAdminStatement(url, `create database ${escapeIdentifier(name)}`);
   });
 }
 
 /** Avoids WITH (FORCE), which a role that is no superuser cannot use while autovacuum is running. */
 async function dropDatabase(url: string, name: string): Promise<void> {
-  await administer(url, `alter database ${escapeIdentifier(name)} allow_connections false`);
-  await administer(
+  await runAdminStatement(url, `alter database ${escapeIdentifier(name)} allow_connections false`);
+  await runAdminStatement(
     url,
     `select pg_terminate_backend(pid) from pg_stat_activity
     where datname = ${escapeLiteral(name)} and usename = current_user`,
   );
-  await administer(url, `drop database ${escapeIdentifier(name)}`);
+  await runAdminStatement(url, `drop database ${escapeIdentifier(name)}`);
 }
 
 export interface ThrowawayDatabase {
@@ -65,6 +66,6 @@ export interface ThrowawayDatabase {
 export async function createThrowawayDatabase(): Promise<ThrowawayDatabase> {
   const name = `maido_throwaway_${randomBytes(6).toString("hex")}`;
   const url = withDatabase(devDatabaseUrl(), name);
-  await administer(url, `create database ${name}`);
+  await runAdminStatement(url, `create database ${name}`);
   return { url, drop: () => dropDatabase(url, name) };
 }

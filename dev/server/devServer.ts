@@ -31,14 +31,17 @@ export async function buildDevServer(
   const pool = openPool(databaseUrl);
   try {
     await migrateDatabase(pool);
-    return await buildWithStandIns(pool, parts);
+    return await buildServerWithStandIns(pool, parts);
   } catch (error) {
     await pool.end();
     throw error;
   }
 }
 
-async function buildWithStandIns(pool: Pool, parts: Partial<ServerParts>): Promise<DevServer> {
+async function buildServerWithStandIns(
+  pool: Pool,
+  parts: Partial<ServerParts>,
+): Promise<DevServer> {
   const mailbox = createMailbox();
   const pushSender = createMemoryPushSender();
   const context = await buildServer({

@@ -6,7 +6,7 @@ import { UTTERANCES } from "@/content/learning/utterances";
 import { parseSpoken } from "@/services/japanese/spoken";
 
 import { generateClip } from "./generateClip";
-import { measureClip, type Verdict } from "./measure";
+import { measureClip, type PitchResult } from "./measure";
 
 function resolveAssetPath(name: string): string {
   return path.resolve("assets/audio", name);
@@ -33,13 +33,13 @@ function writeClipMap(): void {
 }
 
 function reportPitch(voicePath: string): void {
-  const totals: Record<string, Record<Verdict, number>> = {};
+  const totals: Record<string, Record<PitchResult, number>> = {};
   for (const { audio_file, spoken } of UTTERANCES) {
-    const verdicts = measureClip(resolveAssetPath(audio_file), voicePath, parseSpoken(spoken));
+    const results = measureClip(resolveAssetPath(audio_file), voicePath, parseSpoken(spoken));
     const kind = audio_file.replace(/_.*/, "");
     const total = (totals[kind] ??= { matches: 0, differs: 0, unmeasurable: 0 });
-    for (const verdict of verdicts) total[verdict] += 1;
-    if (verdicts.includes("differs")) console.log(audio_file, spoken, verdicts.join(" "));
+    for (const result of results) total[result] += 1;
+    if (results.includes("differs")) console.log(audio_file, spoken, results.join(" "));
   }
   console.table(totals);
 }

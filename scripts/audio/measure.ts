@@ -3,7 +3,7 @@ import type { Clause, Mora } from "@/services/japanese/spoken";
 import { runFfmpeg, withTemporaryDirectory, runPraat } from "./programs";
 import { type Span, synthesizeSpeech } from "./synthesize";
 
-export type Verdict = "matches" | "differs" | "unmeasurable";
+export type PitchResult = "matches" | "differs" | "unmeasurable";
 
 interface MeasuredMora {
   high: boolean;
@@ -14,7 +14,7 @@ const MIN_MARKED_CHANGE_SEMITONES = 1;
 const MAX_UNMARKED_FALL_SEMITONES = 2;
 
 /** Checks that the pitch of `morae` changes where `high` changes, and has no earlier fall. */
-function judgePitchPattern(morae: MeasuredMora[]): Verdict {
+function checkPitchPattern(morae: MeasuredMora[]): PitchResult {
   if (morae.length < 2) return "unmeasurable";
   const matches = morae.every((mora, index) => {
     const previous = morae[index - 1] ?? mora;
@@ -43,8 +43,8 @@ function getVowelPitch(
   return part.sort((a, b) => a - b)[Math.floor(part.length / 2)];
 }
 
-/** Returns a verdict per accent phrase. Timings come from synthesis, so recordings are unsupported. */
-export function measureClip(file: string, voicePath: string, clauses: Clause[]): Verdict[] {
+/** Returns a result per accent phrase. Timings come from synthesis, so recordings are unsupported. */
+export function measureClip(file: string, voicePath: string, clauses: Clause[]): PitchResult[] {
   return withTemporaryDirectory((directory) => {
     const { clip, getVowelSpan } = synthesizeSpeech(directory, voicePath, clauses);
     runFfmpeg(directory, [
@@ -64,7 +64,7 @@ export function measureClip(file: string, voicePath: string, clauses: Clause[]):
         const semitones = getVowelPitch(frames, getVowelSpan(mora), mora === questionMora);
         return semitones === undefined ? [] : [{ high: mora.high, semitones }];
       };
-      return phrases.map(({ morae }) => judgePitchPattern(morae.flatMap(measureMora)));
+      return phrases.map(({ morae }) => checkPitchPattern(morae.flatMap(measureMora)));
     });
   });
 }

@@ -9,15 +9,15 @@ import { Refusal } from "@/server/http/refusal";
 
 import { signInCodes } from "./tables";
 
-const MAX_TRIES = 5;
+const MAX_ATTEMPTS = 5;
 const MAIL_SUBJECTS = { signIn: "마이도 인증 코드", deletion: "마이도 계정 삭제 인증 코드" };
 
 /** A code is valid only for the purpose that its mail names. */
 type CodePurpose = keyof typeof MAIL_SUBJECTS;
 
 /**
- * Mails a code and returns the id of its request. The id salts the code's hash and is itself stored
- * only as a hash, so the million possible codes can't be tried against a copy of the database.
+ * Mails a code to `email` and returns the request id. The id salts the code's hash and is itself
+ * stored only as a hash, so a copy of the database is not enough to brute-force the code.
  */
 export async function mailCode(
   { db, clock, mailer, limits }: Context,
@@ -25,9 +25,9 @@ export async function mailCode(
   email: string,
   network: string,
 ): Promise<string> {
-  await limits.spend("codesFromNetwork", network);
-  await limits.spend("codesForEmailFromNetwork", email, network);
-  await limits.spend("codesForEmail", email);
+  await limits.consumeQuota("codesFromNetwork", network);
+  await limits.consumeQuota("codesForEmailFromNetwork", email, network);
+  await limits.consumeQuota("codesForEmail", email);
 
   const requestId = randomUUID();
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, "0");
@@ -46,14 +46,14 @@ export async function mailCode(
   ].join("\n\n");
   await mailer.send({ to: email, subject, text }).catch(async (cause: unknown) => {
     // Retries during an SMTP outage must not lock `email` out after it.
-    await limits.refund("codesForEmailFromNetwork", email, network);
-    await limits.refund("codesForEmail", email);
+    await limits.refundQuota("codesForEmailFromNetwork", email, network);
+    await limits.refundQuota("codesForEmail", email);
     throw new Refusal("mail_unavailable", { cause });
   });
   return requestId;
 }
 
-/** Uses the code up and returns the address that it was mailed to. */
+/** Consumes `code` and returns its e-mail address. Throws wrong_code or code_expired. */
 export async function redeemCode(
   { db, clock }: Context,
   purpose: CodePurpose,
@@ -61,12 +61,12 @@ export async function redeemCode(
   code: string,
 ): Promise<string> {
   const isRequest = eq(signInCodes.request_hash, digest(purpose, requestId));
-  // The try is counted before the code is compared, so that concurrent guesses share five tries.
+  // `tries` is incremented before the comparison, so that concurrent requests share `MAX_ATTEMPTS`.
   const [request] = await db
     .update(signInCodes)
     .set({ tries: sql`${signInCodes.tries} + 1` })
     .where(
-      and(isRequest, lt(signInCodes.tries, MAX_TRIES), gt(signInCodes.expires_at, clock.now())),
+      and(isRequest, lt(signInCodes.tries, MAX_ATTEMPTS), gt(signInCodes.expires_at, clock.now())),
     )
     .returning();
   if (!request) throw new Refusal("code_expired");

@@ -8,7 +8,7 @@ import {
   updateAccount,
 } from "@/contract/account";
 import type { Context } from "@/server/context";
-import { violates } from "@/server/database/results";
+import { isConstraintViolation } from "@/server/database/results";
 import { Refusal } from "@/server/http/refusal";
 import { getClientNetwork } from "@/server/limits/network";
 
@@ -17,7 +17,7 @@ import { deleteIdleSessions, openSession } from "./sessions";
 import { sessions, UNIQUE_NICKNAME, users } from "./tables";
 import { findOrCreateUser, nicknameColumns } from "./users";
 
-export function accountRoutes(context: Context): void {
+export function registerAccountRoutes(context: Context): void {
   const { route, db, clock, jobs } = context;
 
   route(requestCode, async ({ body, request }) => ({
@@ -40,14 +40,14 @@ export function accountRoutes(context: Context): void {
     if (nickname === undefined && profile_type === undefined) return member;
     // A nickname is public text, so changing it counts as publishing.
     if (nickname && member.suspended_at) throw new Refusal("suspended");
-    const naming = nickname && { ...nicknameColumns(nickname), nickname_chosen: true };
+    const nicknameFields = nickname && { ...nicknameColumns(nickname), nickname_chosen: true };
     const [user] = await db
       .update(users)
-      .set({ ...naming, profile_type })
+      .set({ ...nicknameFields, profile_type })
       .where(eq(users.id, member.id))
       .returning()
       .catch((error: unknown) => {
-        throw violates(error, UNIQUE_NICKNAME) ? new Refusal("nickname_taken") : error;
+        throw isConstraintViolation(error, UNIQUE_NICKNAME) ? new Refusal("nickname_taken") : error;
       });
     // A concurrent request deleted the account.
     if (!user) throw new Refusal("sign_in_required");

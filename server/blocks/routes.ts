@@ -11,7 +11,7 @@ import { isBlockBy } from "./visibility";
 
 const hasNotLeft = isNull(users.deletion_requested_at);
 
-export function blockRoutes({ route, db, clock }: Context): void {
+export function registerBlockRoutes({ route, db, clock }: Context): void {
   route(listBlocks, ({ query: { cursor = Number.MAX_SAFE_INTEGER }, member }) =>
     db
       .select({

@@ -15,20 +15,20 @@ import { mayOpenPost } from "@/server/posts/visibility";
 import { comments } from "./tables";
 import { isCommentPresentFor, mayReadComment } from "./visibility";
 
-type Shown = z.output<typeof createComment.reply>;
+type CommentView = z.output<typeof createComment.reply>;
 
 interface CommentReader {
-  list(postId: string, reader: string | null, cursor?: number): Promise<Page<Shown>>;
-  open(id: string, reader: string): Promise<Shown>;
+  listComments(postId: string, reader: string | null, cursor?: number): Promise<Page<CommentView>>;
+  getComment(id: string, reader: string): Promise<CommentView>;
 }
 
-const theReader = createMemberPlaceholder("reader");
-const theId = sql.placeholder("id");
-const isPresent = isCommentPresentFor(theReader);
-const isReadable = mayReadComment(theReader);
+const READER_PARAM = createMemberPlaceholder("reader");
+const ID_PARAM = sql.placeholder("id");
+const isPresent = isCommentPresentFor(READER_PARAM);
+const isReadable = mayReadComment(READER_PARAM);
 
 /** What the reader may not see never leaves the database. */
-const SHOWN = {
+const VIEW_COLUMNS = {
   id: comments.id,
   seq: comments.seq,
   post_id: comments.post_id,
@@ -40,62 +40,64 @@ const SHOWN = {
   deleted: not(isPresent).mapWith(Boolean),
   hidden: sql<boolean>`${comments.status} = 'hidden' and ${isPresent}`,
   hidden_reason: sql<string | null>`
-    case when ${comments.author_id} = ${theReader} then ${comments.hidden_reason} end`,
+    case when ${comments.author_id} = ${READER_PARAM} then ${comments.hidden_reason} end`,
   created_at: comments.created_at,
   updated_at: comments.updated_at,
 };
 
 const THREAD_ORDER = sql`coalesce(${comments.parent_seq}, ${comments.seq}), ${comments.seq}`;
-const theCursor = sql`${sql.placeholder("cursor")}::bigint`;
-const followsCursor = sql`(${THREAD_ORDER}) > (
-  coalesce((select parent_seq from ${comments} where seq = ${theCursor}), ${theCursor}), ${theCursor})`;
+const CURSOR_PARAM = sql`${sql.placeholder("cursor")}::bigint`;
+const isAfterCursor = sql`(${THREAD_ORDER}) > (
+  coalesce((select parent_seq from ${comments} where seq = ${CURSOR_PARAM}), ${CURSOR_PARAM}), ${CURSOR_PARAM})`;
 
 export function createCommentReader(db: Database): CommentReader {
   // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
-  const shown = (...conditions: (SQL | undefined)[]) =>
+  const selectComments = (...conditions: (SQL | undefined)[]) =>
     db
-      .select(SHOWN)
+      .select(VIEW_COLUMNS)
       .from(comments)
       .innerJoin(posts, eq(posts.id, comments.post_id))
       .leftJoin(users, and(eq(users.id, comments.author_id), isReadable))
       .where(and(...conditions));
 
   const reply = alias(comments, "reply");
-  const holdsReplies = exists(
+  const hasReplies = exists(
     db
       .select({ id: reply.id })
       .from(reply)
-      .where(and(eq(reply.parent_id, comments.id), isCommentPresentFor(theReader, reply))),
+      .where(and(eq(reply.parent_id, comments.id), isCommentPresentFor(READER_PARAM, reply))),
   );
-  const unselected = shown(
-    eq(comments.post_id, theId),
-    followsCursor,
+  const pageQuery = selectComments(
+    eq(comments.post_id, ID_PARAM),
+    isAfterCursor,
     sql`${comments.id} is distinct from ${posts.accepted_answer_id}`,
-    or(isPresent, holdsReplies),
+    or(isPresent, hasReplies),
   )
     .orderBy(THREAD_ORDER)
     .limit(PAGE_LIMIT)
     .prepare("comments_of_post");
-  const byId = shown(eq(comments.id, theId), isReadable).prepare("comment_by_id");
-  const postById = db
+  const commentQuery = selectComments(eq(comments.id, ID_PARAM), isReadable).prepare(
+    "comment_by_id",
+  );
+  const postQuery = db
     .select({ answerId: posts.accepted_answer_id })
     .from(posts)
-    .where(and(eq(posts.id, theId), mayOpenPost(theReader)))
+    .where(and(eq(posts.id, ID_PARAM), mayOpenPost(READER_PARAM)))
     .prepare("post_of_comments");
 
   return {
-    async list(id, reader, cursor = 0) {
-      const [post] = await postById.execute({ id, reader });
+    async listComments(id, reader, cursor = 0) {
+      const [post] = await postQuery.execute({ id, reader });
       if (!post) throw new Refusal("not_found");
       const [selected, others] = await Promise.all([
-        post.answerId && cursor === 0 ? byId.execute({ id: post.answerId, reader }) : [],
-        unselected.execute({ id, reader, cursor }).then(toPage),
+        post.answerId && cursor === 0 ? commentQuery.execute({ id: post.answerId, reader }) : [],
+        pageQuery.execute({ id, reader, cursor }).then(toPage),
       ]);
       return { ...others, items: [...selected, ...others.items] };
     },
 
-    async open(id, reader) {
-      const [comment] = await byId.execute({ id, reader });
+    async getComment(id, reader) {
+      const [comment] = await commentQuery.execute({ id, reader });
       if (!comment) throw new Refusal("not_found");
       return comment;
     },

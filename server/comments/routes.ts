@@ -7,11 +7,11 @@ import { setCommentStatus } from "./status";
 import { comments } from "./tables";
 import { addComment, editComment, findOwnComment } from "./writing";
 
-export function commentRoutes({ route, db, clock, limits }: Context): void {
+export function registerCommentRoutes({ route, db, clock, limits }: Context): void {
   const reader = createCommentReader(db);
 
   route(listComments, ({ params, query, member }) =>
-    reader.list(params.id, member?.id ?? null, query.cursor),
+    reader.listComments(params.id, member?.id ?? null, query.cursor),
   );
 
   route(createComment, async ({ params, body, member }) => {
@@ -20,18 +20,18 @@ export function commentRoutes({ route, db, clock, limits }: Context): void {
       id: body.id,
       creatorId: member.id,
       async create(id) {
-        await limits.spend("comments", member.id);
+        await limits.consumeQuota("comments", member.id);
         const comment = { ...body, id, post_id: params.id, author_id: member.id };
         await db.transaction((tx) => addComment(tx, comment, clock.now()));
       },
     });
-    return reader.open(id, member.id);
+    return reader.getComment(id, member.id);
   });
 
   route(updateComment, async ({ params: { id }, body, member }) => {
     const edit = { ...body, id, author_id: member.id };
     await db.transaction((tx) => editComment(tx, edit, clock.now()));
-    return reader.open(id, member.id);
+    return reader.getComment(id, member.id);
   });
 
   route(deleteComment, async ({ params: { id }, member }) => {

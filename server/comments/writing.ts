@@ -16,9 +16,9 @@ import { type CommentRow, comments } from "./tables";
 type NewComment = z.output<typeof createComment.body> &
   Record<"id" | "post_id" | "author_id", string>;
 
-const ANSWERS_ARE_PLAIN = "질문에는 비밀 댓글이나 답글을 달 수 없어요";
+const QUESTION_COMMENT_ERROR = "질문에는 비밀 댓글이나 답글을 달 수 없어요";
 
-async function checkWelcome(db: Database, post: PostRow, writerId: string): Promise<void> {
+async function assertNotBlocked(db: Database, post: PostRow, writerId: string): Promise<void> {
   if (await db.$count(blocks, isBlockBy(post.author_id, writerId))) throw new Refusal("blocked");
 }
 
@@ -43,10 +43,10 @@ export async function addComment(tx: Database, comment: NewComment, now: Date): 
   const post = await lockPost(tx, post_id, author_id);
   if (post.status !== "visible") throw new Refusal("wrong_state");
   if (post.board === "qa" && (secret || parent_id)) {
-    const fields = { [secret ? "secret" : "parent_id"]: ANSWERS_ARE_PLAIN };
+    const fields = { [secret ? "secret" : "parent_id"]: QUESTION_COMMENT_ERROR };
     throw new Refusal("invalid_input", { fields });
   }
-  await checkWelcome(tx, post, author_id);
+  await assertNotBlocked(tx, post, author_id);
   const replyFields = parent_id
     ? getReplyFields(await findLiveComment(tx, post_id, parent_id, author_id), author_id)
     : {};
@@ -59,9 +59,9 @@ export async function addComment(tx: Database, comment: NewComment, now: Date): 
     .set({ comment_count: post.comment_count + 1 })
     .where(eq(posts.id, post_id));
 
-  const about = { post_id, comment_id: id, by: author_id };
-  await notify(tx, { kind: "reply", to: replyFields.addressee_id ?? null, ...about }, now);
-  await notify(tx, { kind: "comment", to: post.author_id, ...about }, now);
+  const subject = { post_id, comment_id: id, by: author_id };
+  await notify(tx, { kind: "reply", to: replyFields.addressee_id ?? null, ...subject }, now);
+  await notify(tx, { kind: "comment", to: post.author_id, ...subject }, now);
 }
 
 export async function findOwnComment(
@@ -80,7 +80,7 @@ export async function editComment(
   now: Date,
 ): Promise<void> {
   const { post_id } = await findOwnComment(tx, id, author_id);
-  await checkWelcome(tx, await lockPost(tx, post_id, author_id), author_id);
+  await assertNotBlocked(tx, await lockPost(tx, post_id, author_id), author_id);
   // Read again under the lock, so that text is never written into a comment deleted meanwhile.
   const comment = await findOwnComment(tx, id, author_id);
   if (comment.body === body) return;

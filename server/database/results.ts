@@ -22,6 +22,6 @@ export function hasSqlState(error: unknown, state: keyof typeof SQL_STATES): boo
 }
 
 /** Whether a query failed because of the named constraint or unique index. */
-export function violates(error: unknown, constraint: string): boolean {
+export function isConstraintViolation(error: unknown, constraint: string): boolean {
   return getDatabaseError(error)?.constraint === constraint;
 }

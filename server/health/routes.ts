@@ -11,7 +11,7 @@ async function checkDependencies({ pool, photoDirectory, jobs }: Context): Promi
   if (jobs.isStalled()) throw new Error("The job runner cannot poll its queue.");
 }
 
-export function healthRoutes(context: Context): void {
+export function registerHealthRoutes(context: Context): void {
   context.route(getHealth, async () => {
     await checkDependencies(context).catch((cause: unknown) => {
       throw new Refusal("unavailable", { cause });

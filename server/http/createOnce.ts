@@ -12,7 +12,7 @@ interface Creation {
   /** The id that the app chose, if it chose one. */
   id: string | undefined;
   creatorId: string;
-  /** Spends the allowance, checks and inserts. A retry skips all of it. */
+  /** Consumes the quota, validates and inserts. A retry skips all of it. */
   create(id: string): Promise<void>;
 }
 

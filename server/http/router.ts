@@ -6,16 +6,16 @@ import { errorReply } from "@/contract/errors";
 import type { Member } from "@/server/accounts/sessions";
 
 /** A request as its handler sees it: validated, and allowed by the endpoint's access rule. */
-type Call<E extends Endpoint> = { [Part in keyof E & InputPart]: z.output<E[Part]> } & {
+type HandlerInput<E extends Endpoint> = { [Part in keyof E & InputPart]: z.output<E[Part]> } & {
   member: E extends { access: "anyone" } ? Member | null : Member;
   request: FastifyRequest;
 };
 
-type Answer<E extends Endpoint> = E extends { reply: infer Reply } ? z.output<Reply> : void;
+type HandlerResult<E extends Endpoint> = E extends { reply: infer Reply } ? z.output<Reply> : void;
 
 export type Router = <E extends Endpoint>(
   endpoint: E,
-  handler: (call: Call<E>) => Answer<E> | Promise<Answer<E>>,
+  handler: (input: HandlerInput<E>) => HandlerResult<E> | Promise<HandlerResult<E>>,
 ) => void;
 
 export function createRouter(app: FastifyInstance): Router {
@@ -36,11 +36,11 @@ export function createRouter(app: FastifyInstance): Router {
       },
       async handler(request, response) {
         const { member, params, query, body } = request;
-        const call = { member, params, query, body, request } as Call<typeof endpoint>;
-        const answer = await handler(call);
+        const input = { member, params, query, body, request } as HandlerInput<typeof endpoint>;
+        const result = await handler(input);
         // True after a timeout. A second `send` would log the URL, which can hold search text.
         if (response.sent) return response;
-        return response.status(status).send(reply && answer);
+        return response.status(status).send(reply && result);
       },
     });
   };

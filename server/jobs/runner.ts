@@ -33,7 +33,7 @@ export interface JobRunner {
 
 export function createJobRunner(pool: Pool, log: FastifyBaseLogger): JobRunner {
   const taskList: TaskList = {};
-  const timetable: CronItem[] = [];
+  const cronItems: CronItem[] = [];
   const options: RunnerOptions = {
     pgPool: pool,
     taskList,
@@ -65,10 +65,10 @@ export function createJobRunner(pool: Pool, log: FastifyBaseLogger): JobRunner {
     handle,
     schedule(name, pattern, work) {
       handle({ name, payload: z.unknown() }, work);
-      timetable.push({ task: name, match: pattern, options: { backfillPeriod: 0, jobKey: name } });
+      cronItems.push({ task: name, match: pattern, options: { backfillPeriod: 0, jobKey: name } });
     },
     async start() {
-      const parsedCronItems = parseCronItems(timetable);
+      const parsedCronItems = parseCronItems(cronItems);
       pollMonitor = createPollMonitor();
       const { events } = pollMonitor;
       runner = await run({ ...options, concurrency: CONCURRENT_JOBS, parsedCronItems, events });

@@ -7,39 +7,39 @@ import { Refusal } from "@/server/http/refusal";
 
 import { rateLimits } from "./tables";
 
-const HOUR = 3600;
+const HOUR_SECONDS = 3600;
 
-const ALLOWANCES = {
-  codesForEmailFromNetwork: { points: 5, duration: HOUR },
-  codesForEmail: { points: 30, duration: 24 * HOUR },
-  codesFromNetwork: { points: 300, duration: HOUR },
-  searchesFromNetwork: { points: 120, duration: HOUR },
-  posts: { points: 30, duration: HOUR },
-  comments: { points: 120, duration: HOUR },
-  reports: { points: 30, duration: HOUR },
-  places: { points: 10, duration: HOUR },
-  photos: { points: 150, duration: HOUR },
+const QUOTAS = {
+  codesForEmailFromNetwork: { points: 5, duration: HOUR_SECONDS },
+  codesForEmail: { points: 30, duration: 24 * HOUR_SECONDS },
+  codesFromNetwork: { points: 300, duration: HOUR_SECONDS },
+  searchesFromNetwork: { points: 120, duration: HOUR_SECONDS },
+  posts: { points: 30, duration: HOUR_SECONDS },
+  comments: { points: 120, duration: HOUR_SECONDS },
+  reports: { points: 30, duration: HOUR_SECONDS },
+  places: { points: 10, duration: HOUR_SECONDS },
+  photos: { points: 150, duration: HOUR_SECONDS },
 };
-type Allowance = keyof typeof ALLOWANCES;
+type QuotaName = keyof typeof QUOTAS;
 
 export interface Limits {
   /**
-   * Counts one use by `spender`, or refuses with `rate_limited`. It takes a connection of its own,
-   * so call it before opening a transaction.
+   * Counts one request under the key made of `keyParts`. Throws rate_limited when the quota is used
+   * up. It checks out its own connection, so call it before opening a transaction.
    */
-  spend(allowance: Allowance, ...spender: string[]): Promise<void>;
-  /** Reverts one `spend` with the same arguments. */
-  refund(allowance: Allowance, ...spender: string[]): Promise<void>;
+  consumeQuota(name: QuotaName, ...keyParts: string[]): Promise<void>;
+  /** Reverts one `consumeQuota` with the same arguments. */
+  refundQuota(name: QuotaName, ...keyParts: string[]): Promise<void>;
 }
 
-/** Counts in PostgreSQL, so that all servers share them, under hashes that name no one. */
+/** The counters are in PostgreSQL, so all servers share them. Their keys are stored hashed. */
 export function createLimits(pool: Pool): Limits {
-  const limiters: Partial<Record<Allowance, RateLimiterPostgres>> = {};
+  const limiters: Partial<Record<QuotaName, RateLimiterPostgres>> = {};
 
-  function getLimiter(allowance: Allowance): RateLimiterPostgres {
-    return (limiters[allowance] ??= new RateLimiterPostgres({
-      ...ALLOWANCES[allowance],
-      keyPrefix: allowance,
+  function getLimiter(name: QuotaName): RateLimiterPostgres {
+    return (limiters[name] ??= new RateLimiterPostgres({
+      ...QUOTAS[name],
+      keyPrefix: name,
       storeClient: pool,
       storeType: "pool",
       tableName: getTableName(rateLimits),
@@ -48,15 +48,15 @@ export function createLimits(pool: Pool): Limits {
   }
 
   return {
-    async spend(allowance, ...spender) {
-      await getLimiter(allowance)
-        .consume(digest(...spender))
+    async consumeQuota(name, ...keyParts) {
+      await getLimiter(name)
+        .consume(digest(...keyParts))
         .catch((error: unknown) => {
           throw error instanceof RateLimiterRes ? new Refusal("rate_limited") : error;
         });
     },
-    async refund(allowance, ...spender) {
-      await getLimiter(allowance).reward(digest(...spender));
+    async refundQuota(name, ...keyParts) {
+      await getLimiter(name).reward(digest(...keyParts));
     },
   };
 }

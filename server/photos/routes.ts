@@ -44,7 +44,7 @@ export async function registerPhotoRoutes(context: Context): Promise<void> {
     });
     const route = createRouter(scope);
     route(uploadPhoto, async ({ member, request }) => {
-      await limits.spend("photos", member.id);
+      await limits.consumeQuota("photos", member.id);
       const id = await storePhoto(context, request, member.id);
       return { url: pathOf(getPhoto, { id }) };
     });

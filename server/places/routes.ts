@@ -49,7 +49,7 @@ export function registerPlaceRoutes({ route, db, clock, limits }: Context): void
       creatorId: member.id,
       async create(id) {
         const pin = await resolvePin(db, body);
-        await limits.spend("places", member.id);
+        await limits.consumeQuota("places", member.id);
         const values = { ...body, ...pin, id, owner_id: member.id, created_at: clock.now() };
         await db.transaction((tx) => insertPlace(tx, values));
       },

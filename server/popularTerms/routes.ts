@@ -20,7 +20,7 @@ export function registerPopularTermRoutes({ route, db, clock, jobs, limits }: Co
   });
 
   route(submitSearch, async ({ body, request }) => {
-    await limits.spend("searchesFromNetwork", getClientNetwork(request.ip));
+    await limits.consumeQuota("searchesFromNetwork", getClientNetwork(request.ip));
     const key = matchKey(body.term);
     // Logging only text that is already public keeps private text and adverts out of the ranking.
     if (countCharacters(key) < MIN_TERM_LENGTH || !(await isTermInListedPlace(db, key))) return;

@@ -17,25 +17,25 @@ import { isPostListedFor, isPostLiveFor, mayOpenPost } from "./visibility";
 type Detail = Omit<PostRow, "revision"> & { author_nickname: string | null };
 type Summary = Omit<Detail, "body" | "hidden_reason">;
 
-interface Listing {
+interface ListQuery {
   board?: Board;
   q?: string;
   cursor?: number;
 }
 
 interface PostReader {
-  list(listing: Listing, reader: string | null): Promise<Page<Summary>>;
-  listOwn(reader: string, cursor?: number): Promise<Page<Summary>>;
-  open(id: string, reader: string | null): Promise<Detail>;
+  listPosts(query: ListQuery, reader: string | null): Promise<Page<Summary>>;
+  listOwnPosts(reader: string, cursor?: number): Promise<Page<Summary>>;
+  getPost(id: string, reader: string | null): Promise<Detail>;
 }
 
-const theReader = createMemberPlaceholder("reader");
-const { body, hidden_reason, revision, ...listed } = getTableColumns(posts);
-const SUMMARY = {
-  ...listed,
+const READER_PARAM = createMemberPlaceholder("reader");
+const { body, hidden_reason, revision, ...listedColumns } = getTableColumns(posts);
+const SUMMARY_COLUMNS = {
+  ...listedColumns,
   author_id: users.id,
   author_nickname: users.nickname,
-  comment_count: countUnblockedComments(theReader),
+  comment_count: countUnblockedComments(READER_PARAM),
 };
 const isShownAuthor = and(eq(users.id, posts.author_id), ne(posts.status, "deleted"));
 
@@ -43,7 +43,7 @@ export function createPostReader(db: Database): PostReader {
   // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
   const selectNewest = (where: SQL | undefined, ...leadingOrder: SQL[]) =>
     db
-      .select(SUMMARY)
+      .select(SUMMARY_COLUMNS)
       .from(posts)
       .leftJoin(users, isShownAuthor)
       .where(where)
@@ -51,42 +51,44 @@ export function createPostReader(db: Database): PostReader {
       .limit(PAGE_LIMIT);
 
   const isOlder = lt(posts.seq, sql.placeholder("cursor"));
-  const isListed = and(isOlder, isPostListedFor(theReader));
-  const ofAllBoards = selectNewest(isListed).prepare("posts_of_all_boards");
+  const isListed = and(isOlder, isPostListedFor(READER_PARAM));
+  const allBoardsQuery = selectNewest(isListed).prepare("posts_of_all_boards");
   // Unlike `=`, `= any` keeps `board` in the sort order, which only the (board, seq) index provides.
   // Otherwise the generic plan filters the `seq` index, and reads every post for an empty board.
   const isOnBoard = sql`${posts.board} = any(array[${sql.placeholder("board")}::text])`;
-  const ofBoard = selectNewest(and(isOnBoard, isListed), desc(posts.board)).prepare(
+  const boardQuery = selectNewest(and(isOnBoard, isListed), desc(posts.board)).prepare(
     "posts_of_board",
   );
-  const ofAuthor = selectNewest(
-    and(eq(posts.author_id, theReader), isOlder, ne(posts.status, "deleted")),
+  const authorQuery = selectNewest(
+    and(eq(posts.author_id, READER_PARAM), isOlder, ne(posts.status, "deleted")),
   ).prepare("posts_of_author");
-  const byId = db
-    .select({ ...SUMMARY, body, hidden_reason })
+  const detailQuery = db
+    .select({ ...SUMMARY_COLUMNS, body, hidden_reason })
     .from(posts)
     .leftJoin(users, isShownAuthor)
-    .where(and(eq(posts.id, sql.placeholder("id")), mayOpenPost(theReader)))
+    .where(and(eq(posts.id, sql.placeholder("id")), mayOpenPost(READER_PARAM)))
     .prepare("post_by_id");
   const getSearchStatement = createStatementCache<Summary>();
 
   return {
-    async list({ board, q, cursor = Number.MAX_SAFE_INTEGER }, reader) {
-      if (!q)
-        return toPage(await (board ? ofBoard : ofAllBoards).execute({ board, cursor, reader }));
+    async listPosts({ board, q, cursor = Number.MAX_SAFE_INTEGER }, reader) {
+      if (!q) {
+        const query = board ? boardQuery : allBoardsQuery;
+        return toPage(await query.execute({ board, cursor, reader }));
+      }
       const search = postSearch.parseSearch({ q, partition: board, cursor });
       const statement = getSearchStatement(`search_posts_${search.variant}`, () =>
-        selectNewest(search.buildCondition(isPostLiveFor(theReader))),
+        selectNewest(search.buildCondition(isPostLiveFor(READER_PARAM))),
       );
       return toPage(await statement.execute({ ...search.values, reader }));
     },
 
-    async listOwn(reader, cursor = Number.MAX_SAFE_INTEGER) {
-      return toPage(await ofAuthor.execute({ reader, cursor }));
+    async listOwnPosts(reader, cursor = Number.MAX_SAFE_INTEGER) {
+      return toPage(await authorQuery.execute({ reader, cursor }));
     },
 
-    async open(id, reader) {
-      const [post] = await byId.execute({ id, reader });
+    async getPost(id, reader) {
+      const [post] = await detailQuery.execute({ id, reader });
       if (!post) throw new Refusal("not_found");
       return post;
     },

@@ -16,14 +16,14 @@ import { createPostReader } from "./reader";
 import { posts } from "./tables";
 import { editPost, erasePost, publishPost } from "./writing";
 
-export function postRoutes({ route, db, clock, limits }: Context): void {
+export function registerPostRoutes({ route, db, clock, limits }: Context): void {
   const reader = createPostReader(db);
 
-  route(listPosts, ({ query, member }) => reader.list(query, member?.id ?? null));
+  route(listPosts, ({ query, member }) => reader.listPosts(query, member?.id ?? null));
 
-  route(listMyPosts, ({ query, member }) => reader.listOwn(member.id, query.cursor));
+  route(listMyPosts, ({ query, member }) => reader.listOwnPosts(member.id, query.cursor));
 
-  route(getPost, ({ params, member }) => reader.open(params.id, member?.id ?? null));
+  route(getPost, ({ params, member }) => reader.getPost(params.id, member?.id ?? null));
 
   route(createPost, async ({ body, member }) => {
     const id = await createOnce(db, {
@@ -31,19 +31,19 @@ export function postRoutes({ route, db, clock, limits }: Context): void {
       id: body.id,
       creatorId: member.id,
       async create(id) {
-        await limits.spend("posts", member.id);
+        await limits.consumeQuota("posts", member.id);
         const content = { ...body, id, author_id: member.id };
         await db.transaction((tx) => publishPost(tx, content, clock.now()));
       },
     });
-    return reader.open(id, member.id);
+    return reader.getPost(id, member.id);
   });
 
   route(updatePost, async ({ params: { id }, body, member }) => {
     await db.transaction(async (tx) =>
       editPost(tx, await lockOwnPost(tx, id, member.id), body, clock.now()),
     );
-    return reader.open(id, member.id);
+    return reader.getPost(id, member.id);
   });
 
   route(deletePost, ({ params: { id }, member }) =>
@@ -53,6 +53,6 @@ export function postRoutes({ route, db, clock, limits }: Context): void {
   route(selectAnswer, async ({ params: { id }, body, member }) => {
     const selection = { ...body, post_id: id, by: member.id };
     await db.transaction((tx) => setAnswer(tx, selection, clock.now()));
-    return reader.open(id, member.id);
+    return reader.getPost(id, member.id);
   });
 }

@@ -12,7 +12,7 @@ import { getTargetText } from "./targets";
 
 export function registerReportRoutes({ route, db, clock, limits }: Context): void {
   route(createReport, async ({ body, member }) => {
-    await limits.spend("reports", member.id);
+    await limits.consumeQuota("reports", member.id);
     return db.transaction(async (tx) => {
       const target = await lockReportableTarget(tx, body, member);
       const isDuplicate = and(

@@ -71,7 +71,7 @@ export function createTextSearch<Partition extends string>(
 
   function buildCondition(gramSetNames: string[], filter = sql`true`, limit = ROWS_TO_FETCH): SQL {
     const cursor = sql.placeholder("cursor");
-    const bucketGram = buildBucketGram(sql`walk.bucket`, sql.placeholder("partitionNumber"));
+    const bucketGram = buildBucketGram(sql`buckets.bucket`, sql.placeholder("partitionNumber"));
     const hasGrams = and(
       sql`grams @> array[${bucketGram}]`,
       sql`grams @> ${sql.placeholder("requiredGrams")}::int[]`,
@@ -83,7 +83,7 @@ export function createTextSearch<Partition extends string>(
       select found.seq
       from generate_series(
         (select max(seq) from ${entries} where seq < ${cursor}) / ${inlineNumber(BUCKET_SIZE)}, 0, -1
-      ) with ordinality as walk(bucket, step)
+      ) with ordinality as buckets(bucket, step)
       cross join lateral (
         select candidate.seq
         from (
@@ -95,7 +95,7 @@ export function createTextSearch<Partition extends string>(
           and (select ${filter} from ${seq.table} where ${seq} = candidate.seq)
         order by candidate.seq desc limit ${inlineNumber(limit)}
       ) found
-      order by walk.step limit ${inlineNumber(limit)}))`;
+      order by buckets.step limit ${inlineNumber(limit)}))`;
   }
 
   return {

@@ -6,7 +6,7 @@ import { cp, mkdir, rm, writeFile } from "node:fs/promises";
 import { callerOf } from "@/dev/server/callers";
 import { version } from "@/package.json";
 import { loadStores, PERSISTED_STORES } from "@/stores/registry";
-import { serverForFile } from "@/test-utils/server";
+import { setUpTestServer } from "@/test-utils/server";
 
 import { FIXTURE_TIME, getFixturePaths } from "./files";
 import { createPhoneData } from "./phoneData";
@@ -17,7 +17,7 @@ const DUMP_OPTIONS = ["--inserts", "--no-owner", "--no-privileges", "--no-commen
 const OMITTED_DUMP_LINES = /^(--.*|\\.*|SET transaction_timeout .*|)\n/gm;
 
 const paths = getFixturePaths(version);
-const server = serverForFile();
+const server = setUpTestServer();
 
 function writeJson(filePath: string, value: unknown) {
   return writeFile(filePath, `${JSON.stringify(value, null, 2)}\n`);

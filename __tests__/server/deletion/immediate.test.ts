@@ -22,10 +22,10 @@ import {
 } from "@/test-utils/moderation";
 import { collectPushes, createSubscriber, listInbox } from "@/test-utils/notices";
 import { createAttemptBatch } from "@/test-utils/routes/bodies";
-import { outcomeOf, serverForFile } from "@/test-utils/server";
+import { outcomeOf, setUpTestServer } from "@/test-utils/server";
 
 const NO_AUTHOR = { author_id: null, author_nickname: null };
-const server = serverForFile();
+const server = setUpTestServer();
 let member, other, moderator;
 
 beforeEach(async () => {

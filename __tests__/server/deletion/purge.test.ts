@@ -20,7 +20,7 @@ import {
   createPlanChanges,
   createTickChanges,
 } from "@/test-utils/routes/bodies";
-import { serverForFile } from "@/test-utils/server";
+import { setUpTestServer } from "@/test-utils/server";
 
 const REPORT_REASON = "탈퇴할 회원의 신고";
 
@@ -55,7 +55,7 @@ async function createFixture(server) {
 }
 
 describe.each([false, true])("30 days after a deletion with deleteContent=%s", (deleteContent) => {
-  const server = serverForFile();
+  const server = setUpTestServer();
   let fixture, populatedTables;
 
   beforeAll(async () => {

@@ -6,9 +6,9 @@ import { submitComment, submitPost, submitSale } from "@/test-utils/community";
 import { findTablesContaining, submitDeletion } from "@/test-utils/deletion";
 import { ROUTE_CASES } from "@/test-utils/routes/cases";
 import { sendRequest } from "@/test-utils/routes/routeCase";
-import { outcomeOf, serverForFile } from "@/test-utils/server";
+import { outcomeOf, setUpTestServer } from "@/test-utils/server";
 
-const server = serverForFile();
+const server = setUpTestServer();
 const userIdsToDelete = new Set();
 
 beforeAll(() => {

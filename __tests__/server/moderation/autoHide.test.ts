@@ -3,9 +3,9 @@ import { listNotices } from "@/contract/notices";
 import { getPlace, setPlaceStatus, updatePlace } from "@/contract/places";
 import { submitDeletion } from "@/test-utils/deletion";
 import { createTarget, fetchQueueItem, submitAction, submitReport } from "@/test-utils/moderation";
-import { outcomeOf, serverForFile } from "@/test-utils/server";
+import { outcomeOf, setUpTestServer } from "@/test-utils/server";
 
-const server = serverForFile();
+const server = setUpTestServer();
 let owner, moderator, reporters, target, params;
 
 function createMembers(length) {

@@ -14,9 +14,9 @@ import {
 } from "@/contract/moderation";
 import { fetchPost, submitComment, submitPost } from "@/test-utils/community";
 import { submitPendingPlace, submitReport } from "@/test-utils/moderation";
-import { outcomeOf, serverForFile } from "@/test-utils/server";
+import { outcomeOf, setUpTestServer } from "@/test-utils/server";
 
-const server = serverForFile();
+const server = setUpTestServer();
 let member, moderator, params;
 
 beforeEach(async () => {

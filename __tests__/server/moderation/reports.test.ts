@@ -14,9 +14,9 @@ import {
   submitPendingPlace,
   submitReport,
 } from "@/test-utils/moderation";
-import { outcomeOf, serverForFile } from "@/test-utils/server";
+import { outcomeOf, setUpTestServer } from "@/test-utils/server";
 
-const server = serverForFile();
+const server = setUpTestServer();
 let author, reporter, moderator;
 
 beforeEach(async () => {

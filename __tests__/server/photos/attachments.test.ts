@@ -6,9 +6,9 @@ import { photoCleanupJob } from "@/server/photos/cleanup";
 import { submitPost } from "@/test-utils/community";
 import { submitAction, submitPendingPlace } from "@/test-utils/moderation";
 import { listPhotoFiles, uploadTestPhoto } from "@/test-utils/photos";
-import { outcomeOf, serverForFile } from "@/test-utils/server";
+import { outcomeOf, setUpTestServer } from "@/test-utils/server";
 
-const server = serverForFile();
+const server = setUpTestServer();
 let uploader, otherMember, moderator, url;
 
 beforeAll(async () => {

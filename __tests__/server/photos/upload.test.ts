@@ -5,11 +5,11 @@ import { suspendMember } from "@/contract/moderation";
 import { thumbnailUrl } from "@/contract/photos";
 import { injectPhoto } from "@/dev/server/photoUpload";
 import { createImage, uploadTestPhoto } from "@/test-utils/photos";
-import { serverForFile } from "@/test-utils/server";
+import { setUpTestServer } from "@/test-utils/server";
 
 const TEN_MEGABYTES = 10 * 1024 * 1024;
 
-const server = serverForFile();
+const server = setUpTestServer();
 let member;
 
 beforeEach(async () => {

@@ -1,7 +1,7 @@
 import { DAY_MS } from "@/contract/japanTime";
 import { createPlace, PLACE_CATEGORIES, setPlaceStatus } from "@/contract/places";
 import { submitSearch } from "@/contract/popularTerms";
-import type { Stage } from "@/dev/sample/load";
+import type { SampleContext } from "@/dev/sample/load";
 import { uploadIllustration } from "@/dev/sample/photos";
 import { rankTerms } from "@/server/popularTerms/ranking";
 
@@ -23,7 +23,7 @@ const LISTINGS = PLACE_CATEGORIES.flatMap((category) =>
   .reverse();
 
 /** Requires the sample addresses, from which the server geocodes each place. */
-export async function loadSamplePlaces({ clock, members }: Stage): Promise<void> {
+export async function loadSamplePlaces({ clock, members }: SampleContext): Promise<void> {
   const { moderator, ...regularMembers } = members;
   const owners = Object.values(regularMembers);
 
@@ -52,7 +52,11 @@ export async function loadSamplePlaces({ clock, members }: Stage): Promise<void>
 }
 
 /** Requires the sample places, since only a term that matches a place is counted. */
-export async function loadSamplePopularTerms({ server, clock, members }: Stage): Promise<void> {
+export async function loadSamplePopularTerms({
+  server,
+  clock,
+  members,
+}: SampleContext): Promise<void> {
   // Equal counts rank by recency, so the last term submitted ranks first.
   for (const term of [...POPULAR_TERMS].reverse()) {
     await members.mina.call(submitSearch, { body: { term } });

@@ -2,7 +2,7 @@ import { createComment } from "@/contract/comments";
 import type { Sent } from "@/contract/endpoint";
 import { HOUR_MS, inJapan, MINUTE_MS } from "@/contract/japanTime";
 import { createPost, selectAnswer, updatePost } from "@/contract/posts";
-import type { Stage } from "@/dev/sample/load";
+import type { SampleContext } from "@/dev/sample/load";
 import { uploadIllustration } from "@/dev/sample/photos";
 
 import { drawScene } from "./illustrations";
@@ -18,7 +18,7 @@ const COMMENT_INTERVAL_MS = 8 * MINUTE_MS;
 
 /** Creates the post with its comments and returns its id. */
 async function createThread(
-  { members, clock }: Stage,
+  { members, clock }: SampleContext,
   { author, comments = [], ...content }: SamplePost & Sent<typeof createPost>["body"],
 ): Promise<string> {
   const post = await members[author].call(createPost, { body: content });
@@ -39,37 +39,40 @@ async function createThread(
 }
 
 async function createSale(
-  stage: Stage,
+  context: SampleContext,
   { illustration, isSold, ...sale }: SampleSale,
 ): Promise<void> {
-  const seller = stage.members[sale.author];
+  const seller = context.members[sale.author];
   const photo_urls = illustration
     ? [await uploadIllustration(seller, drawScene(illustration))]
     : [];
-  const id = await createThread(stage, { ...sale, board: "trade", photo_urls });
+  const id = await createThread(context, { ...sale, board: "trade", photo_urls });
   if (isSold) await seller.call(updatePost, { params: { id }, body: { trade_status: "sold" } });
 }
 
-async function createMeetup(stage: Stage, { schedule, ...meetup }: SampleMeetup): Promise<void> {
+async function createMeetup(
+  context: SampleContext,
+  { schedule, ...meetup }: SampleMeetup,
+): Promise<void> {
   const nextWeek = inJapan(Date.now()).add(1, "week");
   const meet_at = nextWeek.day(schedule.weekday).hour(schedule.hour).startOf("hour").toISOString();
-  await createThread(stage, { ...meetup, board: "meetup", meet_at });
+  await createThread(context, { ...meetup, board: "meetup", meet_at });
 }
 
 /** Each board's samples are ordered newest first. Boards are interleaved so `seq` follows time. */
-export async function loadSamplePosts(stage: Stage): Promise<void> {
+export async function loadSamplePosts(context: SampleContext): Promise<void> {
   const boards = [SAMPLE_QUESTIONS, SAMPLE_JOBS, SAMPLE_MEETUPS, SAMPLE_SALES];
   const roundCount = Math.max(...boards.map((samples) => samples.length));
   for (let index = roundCount - 1; index >= 0; index--) {
-    stage.clock.set(Date.now() - LAST_ROUND_AGE_MS - index * ROUND_INTERVAL_MS);
+    context.clock.set(Date.now() - LAST_ROUND_AGE_MS - index * ROUND_INTERVAL_MS);
     const question = SAMPLE_QUESTIONS[index];
     const job = SAMPLE_JOBS[index];
     const meetup = SAMPLE_MEETUPS[index];
     const sale = SAMPLE_SALES[index];
-    if (question) await createThread(stage, { ...question, board: "qa" });
-    if (job) await createThread(stage, { ...job, board: "job" });
-    if (meetup) await createMeetup(stage, meetup);
-    if (sale) await createSale(stage, sale);
+    if (question) await createThread(context, { ...question, board: "qa" });
+    if (job) await createThread(context, { ...job, board: "job" });
+    if (meetup) await createMeetup(context, meetup);
+    if (sale) await createSale(context, sale);
   }
-  stage.clock.set(Date.now());
+  context.clock.set(Date.now());
 }

@@ -7,7 +7,7 @@ import { type ReactNode, useCallback, useEffect, useEffectEvent, useState } from
 import { usePalette } from "@/hooks/usePalette";
 import type { MapProps } from "@/services/map";
 
-import { createMap, fitInto, readView, type MapView } from "./leafletMap";
+import { createMap, fitMapToBox, readView, type MapView } from "./leafletMap";
 import { LeafletMarker } from "./LeafletMarker";
 import { Pins } from "./Pins";
 
@@ -18,7 +18,7 @@ export function BrowserMap(props: MapProps): ReactNode {
   const [map, setMap] = useState<LeafletMap>();
   const [view, setView] = useState<MapView>();
 
-  const mount = useCallback(
+  const mountMap = useCallback(
     (element: HTMLDivElement) => {
       const created = createMap(element, still);
       // A screen that is covered has no size, and nothing can be fitted into that.
@@ -36,26 +36,26 @@ export function BrowserMap(props: MapProps): ReactNode {
     [still],
   );
 
-  const moved = useEffectEvent((next: MapView) => {
+  const handleMove = useEffectEvent((next: MapView) => {
     setView(next);
     onViewChange?.(next.box);
   });
-  const clicked = useEffectEvent(({ latlng: { lat, lng } }: LeafletMouseEvent) =>
+  const handleClick = useEffectEvent(({ latlng: { lat, lng } }: LeafletMouseEvent) =>
     onPick?.({ lat, lng }),
   );
 
   useEffect(() => {
     if (!map) return;
     const listeners = {
-      moveend: () => moved(readView(map)),
-      click: (event: LeafletMouseEvent) => clicked(event),
+      moveend: () => handleMove(readView(map)),
+      click: (event: LeafletMouseEvent) => handleClick(event),
     };
     map.on(listeners);
     return () => void map.off(listeners);
   }, [map]);
 
   useEffect(() => {
-    if (map) fitInto(map, focus);
+    if (map) fitMapToBox(map, focus);
   }, [map, focus]);
 
   useEffect(() => {
@@ -65,7 +65,7 @@ export function BrowserMap(props: MapProps): ReactNode {
   }, [map, joined, pins, tint]);
 
   return (
-    <div ref={mount} role="group" aria-label="지도" className="osaka-map">
+    <div ref={mountMap} role="group" aria-label="지도" className="osaka-map">
       {map && view && <Pins {...props} map={map} view={view} />}
       {map && userPosition && (
         <LeafletMarker map={map} kind="user" point={userPosition} label="내 위치" />

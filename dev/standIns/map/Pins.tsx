@@ -7,7 +7,7 @@ import { PinFace } from "@/components/map/PinFace";
 import type { MapPin, MapProps } from "@/services/map";
 import { CLUSTER_RADIUS, clusterFocus, LAST_CLUSTER_ZOOM, pointOfLeaf } from "@/services/mapLayout";
 
-import { fitInto, type MapView } from "./leafletMap";
+import { fitMapToBox, type MapView } from "./leafletMap";
 import { LeafletMarker } from "./LeafletMarker";
 
 function indexPins(pins: readonly MapPin[]): Supercluster<MapPin> {
@@ -60,7 +60,7 @@ export function Pins({
         kind="cluster"
         point={pointOfLeaf(feature)}
         label={clusterLabel(count)}
-        onPress={() => fitInto(map, clusterFocus(index.getLeaves(id, Infinity)))}
+        onPress={() => fitMapToBox(map, clusterFocus(index.getLeaves(id, Infinity)))}
       >
         <ClusterFace count={count} />
       </LeafletMarker>

@@ -29,7 +29,7 @@ export function createMap(element: HTMLElement, still: boolean): LeafletMap {
   return map;
 }
 
-export function fitInto(map: LeafletMap, focus: Box): void {
+export function fitMapToBox(map: LeafletMap, focus: Box): void {
   const { west, south, east, north } = addMargin(focus);
   map.fitBounds(latLngBounds([south, west], [north, east]), { animate: false });
 }
