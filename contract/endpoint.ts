@@ -21,6 +21,8 @@ export interface Endpoint {
   creates?: true;
 }
 
+export const MAX_JSON_BODY_BYTES = 256 * 1024;
+
 export type InputPart = "params" | "query" | "body";
 
 /** What a caller sends. */

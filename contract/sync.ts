@@ -2,9 +2,6 @@ import { z } from "zod";
 
 import { idField } from "./fields";
 
-/** In bytes. */
-export const JSON_BODY_LIMIT = 256 * 1024;
-
 /**
  * Identifies one device's sequence of changes to one item. `id` lasts until the server has confirmed
  * them all and `count` increases with each, so the server can detect a repeated or late request.

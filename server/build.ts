@@ -1,7 +1,7 @@
 import fastify from "fastify";
 import { validatorCompiler } from "fastify-type-provider-zod";
 
-import { JSON_BODY_LIMIT } from "@/contract/sync";
+import { MAX_JSON_BODY_BYTES } from "@/contract/endpoint";
 
 import { createMemberFinder } from "./accounts/sessions";
 import type { Context } from "./context";
@@ -22,7 +22,7 @@ import type { ServerParts } from "./parts";
 /** Assembles the server on a migrated database. The caller starts its jobs and makes it listen. */
 export async function buildServer(parts: ServerParts): Promise<Context> {
   const app = fastify({
-    bodyLimit: JSON_BODY_LIMIT,
+    bodyLimit: MAX_JSON_BODY_BYTES,
     trustProxy: parts.trustProxy,
     logger: { level: parts.logLevel, serializers: LOG_SERIALIZERS },
     logController: new SingleLineLogController(),

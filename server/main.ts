@@ -2,8 +2,8 @@ import closeWithGrace from "close-with-grace";
 
 import { buildServer } from "./build";
 import { readContactsFile } from "./config/contactsFile";
-import { isDatabaseUnavailable } from "./database/availability";
 import { openPool } from "./database/connection";
+import { isDatabaseUnavailable } from "./database/errors";
 import { migrateDatabase } from "./database/migrate";
 import { exitWithCause } from "./exit";
 import { createFrankfurterClient } from "./feeds/frankfurter";

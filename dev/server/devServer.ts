@@ -6,6 +6,7 @@ import { buildServer } from "@/server/build";
 import type { Context } from "@/server/context";
 import { openPool } from "@/server/database/connection";
 import { migrateDatabase } from "@/server/database/migrate";
+import { NON_API_ROUTE_OPTIONS } from "@/server/http/openApi";
 import { type ServerParts, systemClock } from "@/server/parts";
 
 import { createFixedFeeds } from "./feeds";
@@ -14,8 +15,6 @@ import { createMemoryPushSender, type MemoryPushSender } from "./memoryPushSende
 import { addResponseCheck } from "./responseCheck";
 
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
-
-export const DEV_ROUTE = { config: { access: "anyone" }, schema: { hide: true } } as const;
 
 export interface DevServer extends Context {
   mailbox: Mailbox;
@@ -64,12 +63,15 @@ async function buildServerWithStandIns(
   app.addHook("onRequest", async (_request, reply) => {
     reply.header("cross-origin-resource-policy", "cross-origin");
   });
-  app.get("/dev/mailbox", DEV_ROUTE, () => {
+  app.get("/dev/mailbox", NON_API_ROUTE_OPTIONS, () => {
     const lines = mailbox.mails.map(({ to, text }) => `${codeIn(text)}  ${to}`);
     return ["Sign-in codes, newest first", "", ...lines].join("\n");
   });
-  app.get<{ Params: { token: string } }>("/dev/pushes/:token", DEV_ROUTE, ({ params }, reply) =>
-    reply.type("text/event-stream").send(pushSender.openEventStream(params.token)),
+  app.get<{ Params: { token: string } }>(
+    "/dev/pushes/:token",
+    NON_API_ROUTE_OPTIONS,
+    ({ params }, reply) =>
+      reply.type("text/event-stream").send(pushSender.openEventStream(params.token)),
   );
 
   return {

@@ -8,7 +8,7 @@ import {
   updateAccount,
 } from "@/contract/account";
 import type { Context } from "@/server/context";
-import { isConstraintViolation } from "@/server/database/results";
+import { isConstraintViolation } from "@/server/database/errors";
 import { Refusal } from "@/server/http/refusal";
 import { getClientNetwork } from "@/server/limits/network";
 

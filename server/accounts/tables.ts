@@ -28,14 +28,22 @@ export const users = pgTable(
 );
 export type User = typeof users.$inferSelect;
 
+/** Excludes the tombstones of deleted accounts. */
+export const IS_NOT_TOMBSTONE = isNull(users.deletion_requested_at);
+
+/** A required reference to a user, whose deletion also deletes the row. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
+export const createUserIdColumn = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: "cascade" });
+
 export const sessions = pgTable(
   "sessions",
   {
     id: uuid().primaryKey().defaultRandom(),
     token_hash: text().notNull().unique(),
-    user_id: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    user_id: createUserIdColumn(),
     last_used_at: instant().notNull(),
   },
   (session) => [index().on(session.user_id)],

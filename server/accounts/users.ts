@@ -1,16 +1,16 @@
-import { and, eq, isNotNull, isNull, type SQL } from "drizzle-orm";
+import { and, eq, isNotNull, type SQL } from "drizzle-orm";
 import { randomInt } from "node:crypto";
 
 import { matchKey } from "@/contract/matching";
 import type { Database } from "@/server/database/connection";
 import { Refusal } from "@/server/http/refusal";
 
-import { type User, users } from "./tables";
+import { IS_NOT_TOMBSTONE, type User, users } from "./tables";
 
 const NICKNAME_STEMS = ["타코야키", "쿠시카츠", "도톤보리", "오사카성", "우메다", "쓰텐카쿠"];
 
 function hasEmail(email: string): SQL | undefined {
-  return and(eq(users.email, email), isNull(users.deletion_requested_at));
+  return and(eq(users.email, email), IS_NOT_TOMBSTONE);
 }
 
 export function nicknameColumns(nickname: string): Pick<User, "nickname" | "nickname_key"> {
@@ -43,4 +43,9 @@ export async function findOrCreateUser(db: Database, email: string, now: Date): 
 export async function makeModerator(db: Database, email: string): Promise<boolean> {
   const made = await db.update(users).set({ role: "moderator" }).where(hasEmail(email)).returning();
   return made.length > 0;
+}
+
+/** Serializes the transactions of `userId` by locking their `users` row until `tx` ends. */
+export async function lockUser(tx: Database, userId: string): Promise<void> {
+  await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("no key update");
 }

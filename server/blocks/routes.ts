@@ -1,15 +1,13 @@
-import { and, desc, eq, isNull, lt } from "drizzle-orm";
+import { and, desc, eq, lt } from "drizzle-orm";
 
 import { blockMember, listBlocks, unblockMember } from "@/contract/blocks";
-import { users } from "@/server/accounts/tables";
+import { IS_NOT_TOMBSTONE, users } from "@/server/accounts/tables";
 import type { Context } from "@/server/context";
 import { ROWS_TO_FETCH, toPage } from "@/server/http/paging";
 import { Refusal } from "@/server/http/refusal";
 
 import { blocks } from "./tables";
 import { isBlockBy } from "./visibility";
-
-const hasNotLeft = isNull(users.deletion_requested_at);
 
 export function registerBlockRoutes({ route, db, clock }: Context): void {
   route(listBlocks, ({ query: { cursor = Number.MAX_SAFE_INTEGER }, member }) =>
@@ -22,7 +20,7 @@ export function registerBlockRoutes({ route, db, clock }: Context): void {
       })
       .from(blocks)
       .innerJoin(users, eq(users.id, blocks.blocked_id))
-      .where(and(eq(blocks.blocker_id, member.id), lt(blocks.seq, cursor), hasNotLeft))
+      .where(and(eq(blocks.blocker_id, member.id), lt(blocks.seq, cursor), IS_NOT_TOMBSTONE))
       .orderBy(desc(blocks.seq))
       .limit(ROWS_TO_FETCH)
       .then(toPage),
@@ -30,7 +28,7 @@ export function registerBlockRoutes({ route, db, clock }: Context): void {
 
   route(blockMember, async ({ params: { id }, member }) => {
     if (id === member.id) throw new Refusal("forbidden");
-    if (!(await db.$count(users, and(eq(users.id, id), hasNotLeft))))
+    if (!(await db.$count(users, and(eq(users.id, id), IS_NOT_TOMBSTONE))))
       throw new Refusal("not_found");
     await db
       .insert(blocks)

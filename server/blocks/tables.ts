@@ -1,17 +1,13 @@
-import { index, pgTable, primaryKey, uuid } from "drizzle-orm/pg-core";
+import { index, pgTable, primaryKey } from "drizzle-orm/pg-core";
 
-import { users } from "@/server/accounts/tables";
+import { createUserIdColumn } from "@/server/accounts/tables";
 import { instant, sequence } from "@/server/database/columns";
 
 export const blocks = pgTable(
   "blocks",
   {
-    blocker_id: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
-    blocked_id: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    blocker_id: createUserIdColumn(),
+    blocked_id: createUserIdColumn(),
     seq: sequence(),
     created_at: instant().notNull(),
   },

@@ -5,14 +5,6 @@ import { blocks } from "./tables";
 /** A member's id, or a column or placeholder that holds one. Null is a guest, or one who has left. */
 export type MemberId = string | null | SQLWrapper;
 
-/**
- * A placeholder for a member id that may be null. The subquery hides the value from the planner,
- * which would otherwise find a cheaper plan for null and replan on every guest request.
- */
-export function createMemberPlaceholder(name: string): SQL {
-  return sql`(select ${sql.placeholder(name)}::uuid)`;
-}
-
 /** Picks a row of `blocks`. */
 export function isBlockBy(blocker: MemberId, other: MemberId): SQL {
   return sql`${blocks.blocker_id} = ${blocker} and ${blocks.blocked_id} = ${other}`;

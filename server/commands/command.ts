@@ -1,6 +1,4 @@
-import { drizzle } from "drizzle-orm/node-postgres";
-
-import { type Database, openPool } from "@/server/database/connection";
+import { createDatabase, type Database, openPool } from "@/server/database/connection";
 import { migrateDatabase } from "@/server/database/migrate";
 import { exitWithCause } from "@/server/exit";
 import { databaseSettings, readSettings } from "@/server/settings";
@@ -14,6 +12,6 @@ export function runCommand(
   if (!argument || surplus.length > 0) exitWithCause(`Usage: ${usage}`);
   const pool = openPool(readSettings(databaseSettings).DATABASE_URL);
   migrateDatabase(pool)
-    .then(() => work(drizzle(pool), argument))
+    .then(() => work(createDatabase(pool), argument))
     .then(() => pool.end(), exitWithCause);
 }

@@ -2,7 +2,7 @@ import { drizzle, type NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
 import type { PgDatabase } from "drizzle-orm/pg-core";
 import { type ClientBase, Pool } from "pg";
 
-import { isDatabaseUnavailable } from "./availability";
+import { isDatabaseUnavailable } from "./errors";
 
 /** The database, or a transaction on it. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
@@ -15,7 +15,6 @@ const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 function ignoreConnectionError(): void {}
 
 async function configureClient(client: ClientBase): Promise<void> {
-  // The pool emits `connect`, which adds the same listener, only after this function resolves.
   client.on("error", ignoreConnectionError);
   // The planner overestimates the cost of a search, and JIT-compiling one takes about 30 ms.
   await client.query("set jit = off");
@@ -31,7 +30,6 @@ export function openPool(connectionString: string, queryTimeoutMs?: number): Poo
     onConnect: configureClient,
   });
   pool.on("error", ignoreConnectionError);
-  pool.on("connect", (client) => client.on("error", ignoreConnectionError));
   return pool;
 }
 

@@ -1,7 +1,7 @@
 import { sql } from "drizzle-orm";
 
 import type { Database } from "./connection";
-import { hasSqlState } from "./results";
+import { hasSqlState } from "./errors";
 
 /** Well below PostgreSQL's default `deadlock_timeout` of 1 s. */
 const LOCK_TIMEOUT = "200ms";

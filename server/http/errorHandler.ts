@@ -1,7 +1,6 @@
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 
-import { isDatabaseUnavailable } from "@/server/database/availability";
-import { hasSqlState } from "@/server/database/results";
+import { hasSqlState, isDatabaseUnavailable } from "@/server/database/errors";
 
 import { Refusal } from "./refusal";
 

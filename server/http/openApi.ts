@@ -2,6 +2,12 @@ import swagger from "@fastify/swagger";
 import type { FastifyInstance } from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
 
+/** For a route that requires no session and is omitted from the OpenAPI document. */
+export const NON_API_ROUTE_OPTIONS = {
+  config: { access: "anyone" },
+  schema: { hide: true },
+} as const;
+
 /** Describes the routes that are added after it. */
 export async function serveOpenApi(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
@@ -12,6 +18,5 @@ export async function serveOpenApi(app: FastifyInstance): Promise<void> {
     },
     transform: jsonSchemaTransform,
   });
-  const options = { config: { access: "anyone" }, schema: { hide: true } } as const;
-  app.get("/openapi.json", options, () => app.swagger());
+  app.get("/openapi.json", NON_API_ROUTE_OPTIONS, () => app.swagger());
 }

@@ -1,18 +1,9 @@
-import { type Placeholder, sql } from "drizzle-orm";
-
 import { type Page, PAGE_SIZE } from "@/contract/paging";
+import { createLiteralLimit } from "@/server/database/preparedStatements";
 
 /** One row more than a page holds tells whether another page follows. */
 export const ROWS_TO_FETCH = PAGE_SIZE + 1;
 export const PAGE_LIMIT = createLiteralLimit(ROWS_TO_FETCH);
-
-/**
- * Inlines `rowCount` into a prepared statement: PostgreSQL replans a bound LIMIT on each execution.
- * Drizzle accepts SQL as a limit, although its types allow only placeholders.
- */
-export function createLiteralLimit(rowCount: number): Placeholder {
-  return sql.raw(String(rowCount)) as unknown as Placeholder;
-}
 
 export function toPage<Row extends { seq: number }>(rows: Row[], pageSize = PAGE_SIZE): Page<Row> {
   const items = rows.slice(0, pageSize);

@@ -10,7 +10,7 @@ import {
 } from "@/contract/keywords";
 import { matchKey } from "@/contract/matching";
 import type { Member } from "@/server/accounts/sessions";
-import { users } from "@/server/accounts/tables";
+import { lockUser } from "@/server/accounts/users";
 import type { Context } from "@/server/context";
 import type { Database } from "@/server/database/connection";
 import { onlyRow } from "@/server/database/results";
@@ -49,7 +49,7 @@ export function registerKeywordRoutes(context: Context): void {
   route(addKeyword, ({ member, body: { keyword } }) =>
     db.transaction(async (tx) => {
       // The row lock serializes concurrent requests, which could otherwise exceed MAX_KEYWORDS.
-      await tx.select().from(users).where(eq(users.id, member.id)).for("no key update");
+      await lockUser(tx, member.id);
       const alerts = await listAlerts(tx, member);
       const match_key = matchKey(keyword);
       const duplicate = alerts.find((alert) => alert.match_key === match_key);

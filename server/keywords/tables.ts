@@ -11,7 +11,7 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 
-import { users } from "@/server/accounts/tables";
+import { createUserIdColumn } from "@/server/accounts/tables";
 import { instant, sequence } from "@/server/database/columns";
 
 export const STEM_LENGTH = 4;
@@ -21,9 +21,7 @@ export const keywordAlerts = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     seq: sequence(),
-    user_id: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    user_id: createUserIdColumn(),
     keyword: text().notNull(),
     match_key: text().notNull(),
     /** The key's first code points, by which a post's substrings find it. */
@@ -44,9 +42,7 @@ export const keywordAlerts = pgTable(
 export const keywordPushCounts = pgTable(
   "keyword_push_counts",
   {
-    user_id: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    user_id: createUserIdColumn(),
     japan_date: date().notNull(),
     pushes: smallint().notNull(),
   },

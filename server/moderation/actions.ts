@@ -1,16 +1,15 @@
-import { eq, inArray } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import type { z } from "zod";
 
 import type { moderateTarget } from "@/contract/moderation";
 import type { TargetRef } from "@/contract/reports";
+import { lockCommentPost } from "@/server/comments/lock";
 import { setCommentStatus } from "@/server/comments/status";
-import { comments } from "@/server/comments/tables";
 import type { Database } from "@/server/database/connection";
 import { Refusal } from "@/server/http/refusal";
 import { notify } from "@/server/notices/notify";
 import { changePlaceStatus, lockPlace, restorePlace } from "@/server/places/status";
 import { setPostStatus } from "@/server/posts/status";
-import { posts } from "@/server/posts/tables";
 import { hasTarget, resolveReports } from "@/server/reports/openReports";
 import { reports } from "@/server/reports/tables";
 import type { Target } from "@/server/reports/targets";
@@ -27,12 +26,7 @@ async function lockTarget(
   const table = TARGET_TABLES[target_type];
   const isTarget = eq(table.id, target_id);
   if (target_type === "comment") {
-    const postId = tx.select({ id: comments.post_id }).from(comments).where(isTarget);
-    await tx
-      .select({ id: posts.id })
-      .from(posts)
-      .where(inArray(posts.id, postId))
-      .for("no key update");
+    await lockCommentPost(tx, target_id);
   } else {
     await tx.select({ id: table.id }).from(table).where(isTarget).for("no key update");
   }

@@ -1,6 +1,6 @@
-import { and, desc, eq, inArray, isNotNull, isNull, sql } from "drizzle-orm";
+import { and, desc, eq, inArray, isNotNull, sql } from "drizzle-orm";
 
-import { type User, users } from "@/server/accounts/tables";
+import { IS_NOT_TOMBSTONE, type User, users } from "@/server/accounts/tables";
 import type { Database } from "@/server/database/connection";
 import { Refusal } from "@/server/http/refusal";
 
@@ -8,7 +8,6 @@ type Author = Pick<User, "id" | "nickname" | "suspended_at">;
 export type WithAuthor<Item> = Item & { author: Author | null };
 
 const AUTHOR_COLUMNS = { id: users.id, nickname: users.nickname, suspended_at: users.suspended_at };
-const IS_NOT_DELETED = isNull(users.deletion_requested_at);
 
 /** Adds `author` to each of `items`, with one query. It is null for a deleted account. */
 export async function attachAuthors<Item extends { author_id: string | null }>(
@@ -19,7 +18,7 @@ export async function attachAuthors<Item extends { author_id: string | null }>(
   const authors = await db
     .select(AUTHOR_COLUMNS)
     .from(users)
-    .where(and(inArray(users.id, authorIds), IS_NOT_DELETED));
+    .where(and(inArray(users.id, authorIds), IS_NOT_TOMBSTONE));
   return items.map((item) => ({
     ...item,
     author: authors.find((author) => author.id === item.author_id) ?? null,
@@ -30,7 +29,7 @@ export function selectSuspendedMembers(db: Database): Promise<Author[]> {
   return db
     .select(AUTHOR_COLUMNS)
     .from(users)
-    .where(and(isNotNull(users.suspended_at), IS_NOT_DELETED))
+    .where(and(isNotNull(users.suspended_at), IS_NOT_TOMBSTONE))
     .orderBy(desc(users.suspended_at));
 }
 
@@ -43,6 +42,6 @@ export async function setSuspension(
   const { rowCount } = await db
     .update(users)
     .set({ suspended_at: suspendedAt && sql`coalesce(${users.suspended_at}, ${suspendedAt})` })
-    .where(and(eq(users.id, memberId), IS_NOT_DELETED));
+    .where(and(eq(users.id, memberId), IS_NOT_TOMBSTONE));
   if (!rowCount) throw new Refusal("not_found");
 }

@@ -1,7 +1,6 @@
-import { sql } from "drizzle-orm";
-
 import type { NoticeKind } from "@/contract/notices";
-import { hasBlocked } from "@/server/blocks/visibility";
+import { blocks } from "@/server/blocks/tables";
+import { isBlockBy } from "@/server/blocks/visibility";
 import type { Database } from "@/server/database/connection";
 import { queuePushes } from "@/server/push/queue";
 
@@ -33,7 +32,7 @@ export async function notify(
   now: Date,
 ): Promise<void> {
   if (!to || to === by) return;
-  if (by && (await tx.execute(sql`select where ${hasBlocked(to, by)}`)).rowCount) return;
+  if (by && (await tx.$count(blocks, isBlockBy(to, by))) > 0) return;
   const [notice] = await tx
     .insert(notices)
     .values({ user_id: to, ...subject, created_at: now })

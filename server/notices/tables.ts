@@ -2,7 +2,7 @@ import { isNotNull, isNull, sql } from "drizzle-orm";
 import { index, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 
 import { NOTICE_KINDS } from "@/contract/notices";
-import { users } from "@/server/accounts/tables";
+import { createUserIdColumn } from "@/server/accounts/tables";
 import { comments } from "@/server/comments/tables";
 import { instant, sequence } from "@/server/database/columns";
 import { places } from "@/server/places/tables";
@@ -14,9 +14,7 @@ export const notices = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     seq: sequence(),
-    user_id: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    user_id: createUserIdColumn(),
     kind: text({ enum: NOTICE_KINDS }).notNull(),
     post_id: uuid().references(() => posts.id, { onDelete: "cascade" }),
     comment_id: uuid().references(() => comments.id, { onDelete: "cascade" }),

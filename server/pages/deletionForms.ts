@@ -9,9 +9,10 @@ import { findUserByEmail } from "@/server/accounts/users";
 import type { Context } from "@/server/context";
 import { deleteUser } from "@/server/deletion/deleteUser";
 import { reportError } from "@/server/http/errorHandler";
+import { NON_API_ROUTE_OPTIONS } from "@/server/http/openApi";
 import { getClientNetwork } from "@/server/limits/network";
 
-import { PAGE_ROUTE_OPTIONS, type PageName, type PageSender } from "./templates";
+import type { PageName, PageSender } from "./templates";
 
 const emailForm = requestCode.body;
 const codeForm = startSession.body.extend(deleteAccount.query.shape);
@@ -38,7 +39,7 @@ export async function registerDeletionForms(context: Context, sendPage: PageSend
   /** Validates the request with `body`, and responds to an error with `formPage` and a message. */
   function createFormOptions(formPage: PageName, body: z.ZodType): RouteShorthandOptions {
     return {
-      ...PAGE_ROUTE_OPTIONS,
+      ...NON_API_ROUTE_OPTIONS,
       schema: { hide: true, body },
       errorHandler(cause, request, reply) {
         const { status, code, fields } = reportError(cause, request);

@@ -1,19 +1,20 @@
 import type { Context } from "@/server/context";
+import { NON_API_ROUTE_OPTIONS } from "@/server/http/openApi";
 
 import { registerDeletionForms } from "./deletionForms";
-import { createPageSender, PAGE_ROUTE_OPTIONS, STYLESHEET } from "./templates";
+import { createPageSender, STYLESHEET } from "./templates";
 
 /** All pages are one path segment deep, so their relative links work under any URL prefix. */
 export async function registerPageRoutes(context: Context): Promise<void> {
   const { app, supportEmail } = context;
   const sendPage = createPageSender(supportEmail);
 
-  app.get("/pages.css", PAGE_ROUTE_OPTIONS, (_request, reply) =>
+  app.get("/pages.css", NON_API_ROUTE_OPTIONS, (_request, reply) =>
     reply.type("text/css; charset=utf-8").send(STYLESHEET),
   );
-  app.get("/terms", PAGE_ROUTE_OPTIONS, (_request, reply) => sendPage(reply, "terms"));
-  app.get("/privacy", PAGE_ROUTE_OPTIONS, (_request, reply) => sendPage(reply, "privacy"));
-  app.get("/delete-account", PAGE_ROUTE_OPTIONS, (_request, reply) =>
+  app.get("/terms", NON_API_ROUTE_OPTIONS, (_request, reply) => sendPage(reply, "terms"));
+  app.get("/privacy", NON_API_ROUTE_OPTIONS, (_request, reply) => sendPage(reply, "privacy"));
+  app.get("/delete-account", NON_API_ROUTE_OPTIONS, (_request, reply) =>
     sendPage(reply, "deletionEmail"),
   );
 

@@ -3,8 +3,6 @@ import Mustache from "mustache";
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
-export const PAGE_ROUTE_OPTIONS = { config: { access: "anyone" }, schema: { hide: true } } as const;
-
 function readPageFile(fileName: string): string {
   return readFileSync(path.join(__dirname, "../../pages", fileName), "utf8");
 }

@@ -1,8 +1,8 @@
 import { eq, sql } from "drizzle-orm";
 
 import type { Member } from "@/server/accounts/sessions";
-import { createMemberPlaceholder } from "@/server/blocks/visibility";
 import type { Database } from "@/server/database/connection";
+import { createMemberPlaceholder } from "@/server/database/preparedStatements";
 import { isModerator } from "@/server/http/access";
 import { places } from "@/server/places/tables";
 import { maySeePlace } from "@/server/places/visibility";

@@ -4,8 +4,8 @@ import type { z } from "zod";
 import { type Page, PAGE_SIZE } from "@/contract/paging";
 import { BOX_PAGE_SIZE, type listPlaces, type PlaceSummary } from "@/contract/places";
 import type { Database } from "@/server/database/connection";
-import { createStatementCache } from "@/server/database/statementCache";
-import { createLiteralLimit, ROWS_TO_FETCH, toPage } from "@/server/http/paging";
+import { createLiteralLimit, createStatementCache } from "@/server/database/preparedStatements";
+import { ROWS_TO_FETCH, toPage } from "@/server/http/paging";
 
 import { placeSearch } from "./search";
 import { type PlaceRecord, places } from "./tables";

@@ -10,6 +10,12 @@ import { type PlaceRecord, places } from "./tables";
 
 export const PENDING_STATE = { status: "pending", status_reason: null, verified_at: null } as const;
 
+const NOTICE_KIND_BY_STATUS = {
+  verified: "place_verified",
+  rejected: "place_rejected",
+  hidden: "place_hidden",
+} as const;
+
 interface Decision {
   status: Exclude<PlaceStatus, "pending">;
   /** Shown to the owner of a rejected or hidden place. */
@@ -37,7 +43,7 @@ export async function changePlaceStatus(
   if (isRepeat && (status === "verified" || !reason)) return place;
   if (!isRepeat) {
     const isRestored = place.status === "hidden" && status === "verified";
-    const kind = `place_${isRestored ? "restored" : status}` as const;
+    const kind = isRestored ? "place_restored" : NOTICE_KIND_BY_STATUS[status];
     await notify(tx, { kind, to: place.owner_id, place_id: place.id }, now);
   }
   const statusFields = {

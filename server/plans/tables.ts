@@ -1,14 +1,12 @@
 import { bigint, jsonb, pgTable, primaryKey, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 
 import type { Plan } from "@/contract/plans";
-import { users } from "@/server/accounts/tables";
+import { createUserIdColumn } from "@/server/accounts/tables";
 
 export const dayPlans = pgTable(
   "day_plans",
   {
-    user_id: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    user_id: createUserIdColumn(),
     id: uuid().notNull(),
     revision: bigint({ mode: "number" }).notNull(),
     /** Null once deleted. The row remains as a tombstone for the member's other devices. */

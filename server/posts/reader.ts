@@ -3,10 +3,12 @@ import { and, desc, eq, getTableColumns, lt, ne, type SQL, sql } from "drizzle-o
 import type { Page } from "@/contract/paging";
 import type { Board } from "@/contract/posts";
 import { users } from "@/server/accounts/tables";
-import { createMemberPlaceholder } from "@/server/blocks/visibility";
 import { countUnblockedComments } from "@/server/comments/visibility";
 import type { Database } from "@/server/database/connection";
-import { createStatementCache } from "@/server/database/statementCache";
+import {
+  createMemberPlaceholder,
+  createStatementCache,
+} from "@/server/database/preparedStatements";
 import { PAGE_LIMIT, toPage } from "@/server/http/paging";
 import { Refusal } from "@/server/http/refusal";
 

@@ -1,6 +1,6 @@
 import { and, countDistinct, eq, isNull, sql } from "drizzle-orm";
 
-import { users } from "@/server/accounts/tables";
+import { IS_NOT_TOMBSTONE, users } from "@/server/accounts/tables";
 import type { Database } from "@/server/database/connection";
 import { onlyRow } from "@/server/database/results";
 import { changePlaceStatus, lockPlace } from "@/server/places/status";
@@ -33,7 +33,7 @@ export async function hidePlaceAtThreshold(
         IS_OPEN,
         sql`${users.id} is distinct from ${place.owner_id}`,
         isNull(users.suspended_at),
-        isNull(users.deletion_requested_at),
+        IS_NOT_TOMBSTONE,
       ),
     )
     .then(onlyRow);

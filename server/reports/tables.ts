@@ -2,7 +2,7 @@ import { isNull } from "drizzle-orm";
 import { index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 
 import { TARGET_TYPES } from "@/contract/reports";
-import { users } from "@/server/accounts/tables";
+import { createUserIdColumn, users } from "@/server/accounts/tables";
 import { instant, sequence } from "@/server/database/columns";
 
 export const reports = pgTable(
@@ -17,9 +17,7 @@ export const reports = pgTable(
     /** A copy of the target's text at `target_revision`. Cleared when the report is resolved. */
     reported_text: text().notNull(),
     author_id: uuid().references(() => users.id, { onDelete: "cascade" }),
-    reporter_id: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    reporter_id: createUserIdColumn(),
     reason: text().notNull(),
     created_at: instant().notNull(),
     /** Null while the report is open. */

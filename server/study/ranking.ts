@@ -5,7 +5,7 @@ import type { JapanDate } from "@/contract/japanTime";
 import { type Ranking, RANKING_SIZE } from "@/contract/study";
 import { type User, users } from "@/server/accounts/tables";
 import type { Database } from "@/server/database/connection";
-import { createLiteralLimit } from "@/server/http/paging";
+import { createLiteralLimit } from "@/server/database/preparedStatements";
 
 import { scoreHistogram, weeklyScores } from "./tables";
 

@@ -13,13 +13,9 @@ import {
 } from "drizzle-orm/pg-core";
 
 import { QUIZ_MODES } from "@/contract/study";
-import { users } from "@/server/accounts/tables";
+import { createUserIdColumn } from "@/server/accounts/tables";
 import { instant } from "@/server/database/columns";
 
-const createUserIdColumn = () =>
-  uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: "cascade" });
 const createCounterColumn = () => bigint({ mode: "number" }).notNull();
 
 export const quizAttempts = pgTable(

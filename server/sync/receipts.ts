@@ -2,14 +2,14 @@ import { and, eq, inArray, lt, sql } from "drizzle-orm";
 
 import { DAY_MS } from "@/contract/japanTime";
 import type { Edit } from "@/contract/sync";
-import { users } from "@/server/accounts/tables";
+import { lockUser } from "@/server/accounts/users";
 import type { Context } from "@/server/context";
 import type { Database } from "@/server/database/connection";
 
 import { editReceipts } from "./tables";
 
 /** A plan change that is repeated after this period at worst creates a copy. */
-const RETENTION_DAYS = 365;
+const RETENTION_MS = 365 * DAY_MS;
 
 type Receipt = Omit<typeof editReceipts.$inferInsert, "user_id" | "applied_at">;
 
@@ -31,7 +31,7 @@ export function runSyncTransaction<Result>(
   applyChanges: (transaction: Database, receipts: Receipts) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction(async (tx) => {
-    await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("no key update");
+    await lockUser(tx, userId);
     const editIds = changes.map(({ edit }) => edit.id);
     const rows = await tx
       .select()
@@ -67,7 +67,7 @@ export function runSyncTransaction<Result>(
 
 export function scheduleReceiptCleanup({ db, clock, jobs }: Context): void {
   jobs.schedule("delete_expired_edit_receipts", "40 18 * * *", async () => {
-    const cutoff = new Date(clock.now().getTime() - RETENTION_DAYS * DAY_MS);
+    const cutoff = new Date(clock.now().getTime() - RETENTION_MS);
     await db.delete(editReceipts).where(lt(editReceipts.applied_at, cutoff));
   });
 }

@@ -1,15 +1,13 @@
 import { bigint, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 
-import { users } from "@/server/accounts/tables";
+import { createUserIdColumn } from "@/server/accounts/tables";
 import { instant } from "@/server/database/columns";
 
 /** The last applied change of each edit sequence, which makes repeated requests idempotent. */
 export const editReceipts = pgTable(
   "edit_receipts",
   {
-    user_id: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    user_id: createUserIdColumn(),
     id: uuid().notNull(),
     count: integer().notNull(),
     /** For a plan: the revision that the change produced, and a digest of its content. */

@@ -1,5 +1,5 @@
+import { MAX_JSON_BODY_BYTES } from "@/contract/endpoint";
 import { PLAN_CHANGES_PER_REQUEST } from "@/contract/plans";
-import { JSON_BODY_LIMIT } from "@/contract/sync";
 
 function countJsonBytes(value: unknown): number {
   return new TextEncoder().encode(JSON.stringify(value)).length;
@@ -11,7 +11,7 @@ export function getFirstBatch<Change>(changes: Change[]): Change[] {
   let byteCount = countJsonBytes({ changes: [] });
   for (const change of changes.slice(0, PLAN_CHANGES_PER_REQUEST)) {
     byteCount += countJsonBytes(change) + ",".length;
-    if (byteCount > JSON_BODY_LIMIT) break;
+    if (byteCount > MAX_JSON_BODY_BYTES) break;
     batch.push(change);
   }
   return batch;

@@ -1,5 +1,10 @@
 import { DatabaseError } from "pg";
 
+const SQL_STATES = {
+  foreignKeyViolation: "23503",
+  deadlockDetected: "40P01",
+  lockNotAvailable: "55P03",
+};
 /** Connection exception, insufficient resources, operator intervention, read-only standby. */
 const UNAVAILABLE_SQLSTATE = /^(080|53|57|25006)/;
 
@@ -28,4 +33,18 @@ export function isDatabaseUnavailable(error: unknown): boolean {
     DRIVER_MESSAGES.includes(error.message) ||
     isDatabaseUnavailable(error.cause)
   );
+}
+
+function getDatabaseError(error: unknown): DatabaseError | undefined {
+  const cause = error instanceof Error ? error.cause : undefined;
+  return cause instanceof DatabaseError ? cause : undefined;
+}
+
+export function hasSqlState(error: unknown, state: keyof typeof SQL_STATES): boolean {
+  return getDatabaseError(error)?.code === SQL_STATES[state];
+}
+
+/** Whether `error` is a violation of `constraint`, the name of a constraint or unique index. */
+export function isConstraintViolation(error: unknown, constraint: string): boolean {
+  return getDatabaseError(error)?.constraint === constraint;
 }

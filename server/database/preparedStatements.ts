@@ -1,0 +1,35 @@
+import { type Placeholder, type SQL, sql } from "drizzle-orm";
+
+interface Statement<Row> {
+  execute(placeholderValues: Record<string, unknown>): Promise<Row[]>;
+}
+
+type StatementGetter<Row> = (
+  name: string,
+  buildQuery: () => { prepare(name: string): Statement<Row> },
+) => Statement<Row>;
+
+/**
+ * Prepares the variants of a query on first use. `name` must determine the SQL that `buildQuery`
+ * returns, and have a bounded number of values.
+ */
+export function createStatementCache<Row>(): StatementGetter<Row> {
+  const statements: Record<string, Statement<Row>> = {};
+  return (name, buildQuery) => (statements[name] ??= buildQuery().prepare(name));
+}
+
+/**
+ * Inlines `rowCount` into a prepared statement: PostgreSQL replans a bound LIMIT on each execution.
+ * Drizzle accepts SQL as a limit, although its types allow only placeholders.
+ */
+export function createLiteralLimit(rowCount: number): Placeholder {
+  return sql.raw(String(rowCount)) as unknown as Placeholder;
+}
+
+/**
+ * A placeholder for a member id that may be null. The subquery hides the value from the planner,
+ * which would otherwise find a cheaper plan for null and replan on every guest request.
+ */
+export function createMemberPlaceholder(name: string): SQL {
+  return sql`(select ${sql.placeholder(name)}::uuid)`;
+}
