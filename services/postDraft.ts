@@ -1,8 +1,8 @@
 import { z } from "zod";
 
 import { messagesByField } from "@/contract/fields";
-import { inJapan, japanDate } from "@/contract/japanTime";
-import { timeField } from "@/contract/planTime";
+import { addDays, inJapan, japanDate } from "@/contract/japanTime";
+import { isNextDayTime, timeField } from "@/contract/planTime";
 import { type Board, type Post, postContent } from "@/contract/posts";
 
 const EMPTY_TEXT_FIELDS = {
@@ -52,9 +52,14 @@ function getMeetingErrors({ meet_date, meet_at }: PostDraft): Record<string, str
   return errors;
 }
 
+function buildMeetingTimestamp({ meet_date, meet_at }: PostDraft): string {
+  const date = meet_date && isNextDayTime(meet_at) ? addDays(meet_date, 1) : meet_date;
+  return `${date}T${timeField.safeParse(meet_at).data}:00+09:00`;
+}
+
 /** Converts a draft to a request body, validated by the same schema as on the server. */
 export const postDraftSchema = z.custom<PostDraft>().transform((draft, context): PostContent => {
-  const meet_at = `${draft.meet_date}T${timeField.safeParse(draft.meet_at).data}:00+09:00`;
+  const meet_at = buildMeetingTimestamp(draft);
   const { data, error } = postContent.safeParse({ ...draft, meet_at });
   if (data) return data.board === "meetup" ? { ...data, meet_at } : data;
 

@@ -34,6 +34,20 @@ test.each([
   expect(Object.keys(messagesByField(parseDraft("meetup", fields).error))).toEqual(expected);
 });
 
+test.each([
+  ["24:00", "2027-03-02T00:00"],
+  ["２４：３０", "2027-03-02T00:30"],
+  ["자정", "2027-03-02T00:00"],
+  ["밤 12시", "2027-03-02T00:00"],
+  ["밤 1시", "2027-03-02T01:00"],
+  ["밤 11시", "2027-03-01T23:00"],
+  ["00:00", "2027-03-01T00:00"],
+  ["240", "2027-03-01T02:40"],
+])("a meetup at %s on March 1 starts at %s", (meet_at, expected) => {
+  const { data } = parseDraft("meetup", { meet_date: "2027-03-01", meet_at });
+  expect(data.meet_at).toBe(`${expected}:00+09:00`);
+});
+
 test("editing a meetup splits meet_at into a Japan date and time", () => {
   const draft = createDraftFromPost({ board: "meetup", meet_at: "2027-02-28T23:30:00.000Z" });
   expect(draft).toMatchObject({ meet_date: "2027-03-01", meet_at: "08:30" });
