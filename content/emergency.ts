@@ -1,7 +1,7 @@
 import type { Source } from "./source";
 
 export type MainContactId = "fire_ambulance" | "police" | "consulate";
-export type SupportContactId =
+type SupportContactId =
   | "consulate_night"
   | "consular_call_center"
   | "visitor_hotline"

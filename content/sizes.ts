@@ -1,7 +1,7 @@
 import type { Source } from "./source";
 
 export type SizeKind = "clothing_men" | "clothing_women" | "shoes";
-export type SizeRow = { kr: string; jp: string };
+type SizeRow = { kr: string; jp: string };
 export type SizeChart = {
   kind: SizeKind;
   title: string;

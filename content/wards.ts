@@ -37,7 +37,7 @@ const WARD_ROWS = [
   ["hirano", "히라노구", "平野区", "背戸口3-8-19", 34.62113, 135.54611],
 ] as const;
 
-export type WardId = (typeof WARD_ROWS)[number][0];
+type WardId = (typeof WARD_ROWS)[number][0];
 export type Ward = { id: WardId; name_ko: string; name_ja: string; office: Office };
 
 const OFFICE_NOTES: Partial<Record<WardId, string>> = {

@@ -8,7 +8,7 @@ const MAX_UNITS_PER_CHARACTER = 16;
 const PILE_OF_MARKS = /[\p{M}\uff9e\uff9f]{10}/u;
 const MAX_TYPED_LENGTH = 320;
 
-export const SEARCH_TEXT_LIMIT = 100;
+const SEARCH_TEXT_LIMIT = 100;
 
 interface TextRule {
   min?: number;

@@ -8,7 +8,7 @@ export interface Page<Item> {
 }
 
 /** The sequence number of the last row already seen. Clients treat it as opaque text. */
-export const cursorField = z
+const cursorField = z
   .string()
   .regex(/^\d{1,15}$/)
   .transform(Number)

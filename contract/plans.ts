@@ -46,7 +46,7 @@ const stopSchema = z.object({
 export type Stop = z.infer<typeof stopSchema>;
 
 /** A plan's shape without its limits, for data that was validated when it was written. */
-export const planSchema = z.object({
+const planSchema = z.object({
   title: z.string(),
   date: z.string(),
   stops: z.array(stopSchema),

@@ -23,7 +23,7 @@ type BundledItem =
   | { kind: "itinerary"; item: Itinerary };
 
 export type BundledResult = BundledItem & { id: number };
-export type BundledKind = BundledItem["kind"];
+type BundledKind = BundledItem["kind"];
 
 export interface ResultGroup {
   kind: BundledKind;

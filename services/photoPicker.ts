@@ -1,5 +1,5 @@
 /** What FormData takes as a file: a Blob or, in React Native, a description of a local file. */
-export type FilePart = Blob | { uri: string; name: string; type: string };
+type FilePart = Blob | { uri: string; name: string; type: string };
 
 export interface PhotoPicker {
   /** Opens the system's picker, and gives the local addresses of the chosen photos. */

@@ -1,7 +1,7 @@
 import type { ShortcutId } from "@/constants/shortcuts";
 
 /** The user's own ward office, the immigration bureau, or a place that only words can give. */
-export type StepPlace = "ward_office" | "immigration" | { text: string };
+type StepPlace = "ward_office" | "immigration" | { text: string };
 
 export type ChecklistStep = {
   /** Ticks are stored under it, so it never changes. A step in several lists has one tick. */

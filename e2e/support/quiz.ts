@@ -12,7 +12,7 @@ export function getWordLocator(phone: Phone) {
   return phone.role("group", new RegExp(`^(${WORDS.map((word) => word.ja).join("|")})$`));
 }
 
-export async function readVisibleWord(phone: Phone): Promise<Word> {
+async function readVisibleWord(phone: Phone): Promise<Word> {
   await phone.text("무슨 뜻일까요?").waitFor();
   const text = await getWordLocator(phone).getAttribute("aria-label");
   return WORDS.find((word) => word.ja === text);

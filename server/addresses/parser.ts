@@ -13,7 +13,7 @@ const SECOND_NUMBER = new RegExp(
 );
 
 /** The numbers before 丁目 and 番. Either is empty when the address has none. */
-export interface Numbering {
+interface Numbering {
   chome: string;
   block: string;
 }
