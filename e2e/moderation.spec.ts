@@ -1,11 +1,7 @@
 import { listMyPlaces } from "@/contract/places";
 import { submitComment, submitPost } from "@/test-utils/community";
-import {
-  createTarget,
-  submitAction,
-  submitPendingPlace,
-  submitReport,
-} from "@/test-utils/moderation";
+import { createTarget, submitAction, submitReport } from "@/test-utils/moderation";
+import { submitPendingPlace } from "@/test-utils/places";
 import { outcomeOf } from "@/test-utils/server";
 
 import { expect, test } from "./support/fixtures";

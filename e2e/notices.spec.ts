@@ -1,5 +1,5 @@
-import { submitComment } from "@/test-utils/community";
-import { createSubscriber, createTradePost } from "@/test-utils/notices";
+import { submitComment, submitSale } from "@/test-utils/community";
+import { createSubscriber } from "@/test-utils/notices";
 
 import { expect, test } from "./support/fixtures";
 
@@ -7,7 +7,7 @@ async function createMemberWithTwoNotices(server) {
   const member = await server.newMember();
   const buyer = await server.newMember();
   for (const item of ["책상", "의자"]) {
-    const post = await createTradePost(member, `${item} 팝니다`);
+    const post = await submitSale(member, { title: `${item} 팝니다`, body: "상태 좋아요" });
     await submitComment(buyer, post, { body: `${item} 살게요` });
   }
   return member;

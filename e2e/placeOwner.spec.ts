@@ -1,8 +1,7 @@
 import { NAMBA_STATION } from "@/contract/geography";
 import { listMyPlaces } from "@/contract/places";
 import { importAddressRecords } from "@/server/addresses/importer";
-import { submitPendingPlace } from "@/test-utils/moderation";
-import { createVerifiedPlace, submitPlaceStatus } from "@/test-utils/places";
+import { createVerifiedPlace, submitPendingPlace, submitPlaceStatus } from "@/test-utils/places";
 
 import { expect, test } from "./support/fixtures";
 

@@ -2,6 +2,8 @@ import { createComment, listComments } from "@/contract/comments";
 import { createPost, getPost, listPosts } from "@/contract/posts";
 import type { Caller } from "@/dev/server/callers";
 
+import { fetchAllPages } from "./paging";
+
 /** Creates a question, unless `fields` names another board. */
 export function submitPost(author: Caller, fields = {}) {
   const body = { board: "qa", title: "제목", body: "본문", ...fields };
@@ -18,16 +20,6 @@ export function submitComment(author: Caller, post: { id: string }, fields = {})
 
 export function fetchPost(viewer: Caller, post: { id: string }) {
   return viewer.call(getPost, { params: { id: post.id } });
-}
-
-async function fetchAllPages(viewer: Caller, endpoint, { params, query }) {
-  let page = await viewer.call(endpoint, { params, query });
-  const items = [...page.items];
-  while (page.next_cursor) {
-    page = await viewer.call(endpoint, { params, query: { ...query, cursor: page.next_cursor } });
-    items.push(...page.items);
-  }
-  return items;
 }
 
 export function fetchPosts(viewer: Caller, query = {}) {

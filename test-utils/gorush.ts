@@ -1,13 +1,10 @@
 import fastify from "fastify";
-import { EventEmitter, once } from "node:events";
 
 const MAX_NOTIFICATIONS = 100;
-const WAIT_TIMEOUT_MS = 120_000;
 
 /** A loopback server with the request limit and response format of Gorush in sync mode. */
 export async function startMockGorush() {
   const app = fastify({ forceCloseConnections: true });
-  const events = new EventEmitter();
   const relay = {
     url: "",
     mode: "up" as "up" | "down" | "unresponsive",
@@ -15,9 +12,6 @@ export async function startMockGorush() {
     errorsByToken: new Map<string, string>(),
     /** Every accepted notification, including the failed ones. */
     notifications: [],
-    /** Resolves to the notifications of the next accepted request. */
-    waitForNotifications: () =>
-      once(events, "accepted", { signal: AbortSignal.timeout(WAIT_TIMEOUT_MS) }),
     close: () => app.close(),
   };
 
@@ -28,7 +22,6 @@ export async function startMockGorush() {
       return reply.status(400).send({ code: 400, message: "Invalid number of notifications" });
     }
     relay.notifications.push(...notifications);
-    events.emit("accepted", ...notifications);
     const logs = notifications
       .filter(({ tokens }) => relay.errorsByToken.has(tokens[0]))
       .map(({ notif_id, platform, tokens, message }) => ({

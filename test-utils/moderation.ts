@@ -1,15 +1,11 @@
-import { NAMBA_STATION } from "@/contract/geography";
 import { listReportedTargets, moderateTarget } from "@/contract/moderation";
-import { createPlace, setPlaceStatus } from "@/contract/places";
+import { setPlaceStatus } from "@/contract/places";
 import { createReport, type TargetRef, type TargetType } from "@/contract/reports";
 import type { Caller } from "@/dev/server/callers";
 
 import { submitComment, submitPost } from "./community";
-
-export function submitPendingPlace(owner: Caller, fields = {}) {
-  const body = { name: "서울치과", category: "hospital", address: "大阪市中央区難波3-1" };
-  return owner.call(createPlace, { body: { ...body, ...NAMBA_STATION, ...fields } });
-}
+import { fetchAllPages } from "./paging";
+import { submitPendingPlace } from "./places";
 
 /** Creates a publicly visible post, comment or place of `author`. */
 export async function createTarget(
@@ -38,11 +34,8 @@ export function submitAction(moderator: Caller, action: string, target: TargetRe
   return moderator.call(moderateTarget, { body });
 }
 
-export async function fetchQueue(moderator: Caller, cursor?: string) {
-  const { items, next_cursor } = await moderator.call(listReportedTargets, {
-    query: cursor ? { cursor } : {},
-  });
-  return next_cursor ? [...items, ...(await fetchQueue(moderator, next_cursor))] : items;
+export function fetchQueue(moderator: Caller) {
+  return fetchAllPages(moderator, listReportedTargets);
 }
 
 export async function fetchQueueItem(moderator: Caller, target: TargetRef) {

@@ -3,7 +3,6 @@ import { listNotices } from "@/contract/notices";
 import { setPushToken } from "@/contract/push";
 import type { MemberCaller } from "@/dev/server/callers";
 
-import { submitSale } from "./community";
 import type { TestServer } from "./server";
 
 /** Creates a member with alerts for `keywords`. The member's id is also their push token. */
@@ -12,10 +11,6 @@ export async function createSubscriber(server: TestServer, ...keywords: string[]
   await member.call(setPushToken, { body: { token: member.id, platform: "ios" } });
   for (const keyword of keywords) await member.call(addKeyword, { body: { keyword } });
   return member;
-}
-
-export function createTradePost(author: MemberCaller, title: string, fields = {}) {
-  return submitSale(author, { title, body: "상태 좋아요", ...fields });
 }
 
 /** Runs the due jobs, then returns every push sent to `token`. */

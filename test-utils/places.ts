@@ -1,8 +1,7 @@
-import type { Point } from "@/contract/geography";
-import { listPlaces, setPlaceStatus } from "@/contract/places";
+import { NAMBA_STATION, type Point } from "@/contract/geography";
+import { createPlace, listPlaces, setPlaceStatus } from "@/contract/places";
 import type { Caller } from "@/dev/server/callers";
 
-import { submitPendingPlace } from "./moderation";
 import type { TestServer } from "./server";
 
 const METRES_PER_DEGREE_OF_LATITUDE = (6_371_000 * Math.PI) / 180;
@@ -11,6 +10,11 @@ export const UMEDA_STATION = { lat: 34.7025, lng: 135.4959 };
 
 export function offsetNorth({ lat, lng }: Point, metres: number): Point {
   return { lat: lat + metres / METRES_PER_DEGREE_OF_LATITUDE, lng };
+}
+
+export function submitPendingPlace(owner: Caller, fields = {}) {
+  const body = { name: "서울치과", category: "hospital", address: "大阪市中央区難波3-1" };
+  return owner.call(createPlace, { body: { ...body, ...NAMBA_STATION, ...fields } });
 }
 
 export async function submitPlaceStatus(server: TestServer, id: string, body) {

@@ -1,7 +1,11 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 
-/** Runs one of the server's entry points as its own process, with only the given settings. */
+import { startSmtpListener } from "@/dev/server/smtpListener";
+
+const LISTENING_MESSAGE = /listening at (http:[^"]+)"/;
+
+/** Runs the entry point `file` in a child process whose environment is PATH and `settings`. */
 export function runEntry(file: string, settings: Record<string, string>, ...args: string[]) {
   const child = spawn(process.execPath, ["--require", "tsx/cjs", file, ...args], {
     env: { PATH: process.env.PATH, ...settings },
@@ -13,23 +17,33 @@ export function runEntry(file: string, settings: Record<string, string>, ...args
   return run;
 }
 
-/** The release server, listening on a free loopback port. */
+/** Starts the release server on a free loopback port. `SMTP_URL` defaults to its `smtp` listener. */
 export async function startReleaseServer(settings: Record<string, string>) {
-  const defaults = { PORT: "0", MAIL_FROM: "마이도 <no-reply@example.com>" };
+  const smtp = await startSmtpListener();
+  const defaults = { PORT: "0", SMTP_URL: smtp.url, MAIL_FROM: "마이도 <no-reply@example.com>" };
   const run = runEntry("server/main.ts", { ...defaults, ...settings });
+  const cleanup = run.exitCode.finally(smtp.close);
+
+  function stop(signal: NodeJS.Signals = "SIGTERM") {
+    run.child.kill(signal);
+    return cleanup;
+  }
+
   const url = await new Promise<string>((resolve, reject) => {
-    const watch = () => {
-      const address = /listening at (http:[^"]+)/.exec(run.output)?.[1];
+    function checkOutput() {
+      const address = LISTENING_MESSAGE.exec(run.output)?.[1];
       if (!address) return;
-      run.child.stdout.off("data", watch);
+      run.child.stdout.off("data", checkOutput);
       resolve(address);
-    };
-    run.child.stdout.on("data", watch);
+    }
+    run.child.stdout.on("data", checkOutput);
     run.exitCode.then(() => reject(new Error(run.output)));
   });
   return Object.assign(run, {
     url,
-    request: (method: string, path: string, body?: object, token?: string) =>
+    smtp,
+    stop,
+    sendRequest: (method: string, path: string, body?: object, token?: string) =>
       fetch(url + path, {
         method,
         headers: {
@@ -38,9 +52,5 @@ export async function startReleaseServer(settings: Record<string, string>) {
         },
         body: body && JSON.stringify(body),
       }),
-    stop(signal: NodeJS.Signals = "SIGTERM") {
-      run.child.kill(signal);
-      return run.exitCode;
-    },
   });
 }

@@ -5,7 +5,6 @@ import path from "node:path";
 import { createThrowawayDatabase } from "@/dev/server/database";
 import { readContactsFile } from "@/server/config/contactsFile";
 import { startReleaseServer } from "@/test-utils/release";
-import { startSmtpListener } from "@/test-utils/smtp";
 import {
   FRANKFURTER_RESPONSE,
   OPEN_METEO_RESPONSE,
@@ -43,16 +42,14 @@ describe("readContactsFile", () => {
 });
 
 describe("the release server", () => {
-  let database, smtp, rateUpstream, weatherUpstream, server;
+  let database, rateUpstream, weatherUpstream, server;
 
   beforeAll(async () => {
     database = await createThrowawayDatabase();
-    smtp = await startSmtpListener();
     rateUpstream = await startMockUpstream(FRANKFURTER_RESPONSE);
     weatherUpstream = await startMockUpstream(OPEN_METEO_RESPONSE);
     server = await startReleaseServer({
       DATABASE_URL: database.url,
-      SMTP_URL: smtp.url,
       RATE_URL: rateUpstream.baseUrl,
       WEATHER_URL: weatherUpstream.baseUrl,
       SUPPORT_EMAIL: "help@example.com",
@@ -64,15 +61,10 @@ describe("the release server", () => {
 
   afterAll(async () => {
     await server?.stop();
-    await Promise.all([
-      smtp.close(),
-      rateUpstream.close(),
-      weatherUpstream.close(),
-      database.drop(),
-    ]);
+    await Promise.all([rateUpstream.close(), weatherUpstream.close(), database.drop()]);
   });
 
-  const getJson = async (url) => (await server.request("GET", url)).json();
+  const getJson = async (url) => (await server.sendRequest("GET", url)).json();
 
   test("serves /rate from RATE_URL", async () => {
     expect(await getJson("/rate?base=JPY&quote=KRW")).toEqual({

@@ -1,9 +1,9 @@
 import { DAY_MS } from "@/contract/japanTime";
 import { countUnreadNotices, listNotices, markNoticesRead } from "@/contract/notices";
-import { createPlace, setPlaceStatus } from "@/contract/places";
 import { selectAnswer } from "@/contract/posts";
-import { submitComment, submitPost } from "@/test-utils/community";
-import { collectPushes, createSubscriber, createTradePost, listInbox } from "@/test-utils/notices";
+import { submitComment, submitPost, submitSale } from "@/test-utils/community";
+import { collectPushes, createSubscriber, listInbox } from "@/test-utils/notices";
+import { createVerifiedPlace } from "@/test-utils/places";
 import { setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();
@@ -13,7 +13,7 @@ let post;
 beforeEach(async () => {
   author = await createSubscriber(server);
   commenter = await server.newMember();
-  post = await createTradePost(author, "책상 팝니다");
+  post = await submitSale(author, { title: "책상 팝니다" });
 });
 
 test("a comment notifies the post's author", async () => {
@@ -60,17 +60,7 @@ test("an answer that is selected, cleared and selected again notifies once", asy
 });
 
 test("a place decision pushes `placeId` to the owner", async () => {
-  const body = {
-    name: "솔잎 치과",
-    category: "hospital",
-    address: "大阪市中央区難波1-1",
-    description: "한국어 진료",
-    lat: 34.6687,
-    lng: 135.5013,
-  };
-  const { id } = await author.call(createPlace, { body });
-  const moderator = await server.newMember({ moderator: true });
-  await moderator.call(setPlaceStatus, { params: { id }, body: { status: "verified" } });
+  const { id } = await createVerifiedPlace(server, { name: "솔잎 치과" }, author);
   expect(await collectPushes(server, author.id)).toMatchObject([
     { title: "등록한 장소가 인증됐어요", message: "솔잎 치과", payload: { placeId: id } },
   ]);
@@ -91,7 +81,7 @@ test("the inbox is paged by cursor, newest first", async () => {
 });
 
 test("marking by `post_id` leaves other posts' notices unread", async () => {
-  const otherPost = await createTradePost(author, "의자 팝니다");
+  const otherPost = await submitSale(author, { title: "의자 팝니다" });
   await submitComment(commenter, post, { body: "책상 살게요" });
   await submitComment(commenter, otherPost, { body: "의자 살게요" });
   await author.call(markNoticesRead, { body: { post_id: post.id } });

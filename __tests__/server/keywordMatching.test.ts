@@ -4,7 +4,8 @@ import { addKeyword, updateKeyword } from "@/contract/keywords";
 import { foldText, matchKey } from "@/contract/matching";
 import { findMatchingAlertIds, isAlertMatch } from "@/server/keywords/matching";
 import { keywordAlerts } from "@/server/keywords/tables";
-import { collectPushes, createSubscriber, createTradePost } from "@/test-utils/notices";
+import { submitSale } from "@/test-utils/community";
+import { collectPushes, createSubscriber } from "@/test-utils/notices";
 import { setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();
@@ -26,13 +27,14 @@ test.each([
   ["난바", "マイナンバーカード", 0],
 ])("keyword %j and title %j produce %i push(es)", async (keyword, title, expectedCount) => {
   const subscriber = await createSubscriber(server, keyword);
-  await createTradePost(await server.newMember(), title);
+  await submitSale(await server.newMember(), { title });
   expect(await collectPushes(server, subscriber.id)).toHaveLength(expectedCount);
 });
 
 test("a keyword at the end of a maximum-length body matches", async () => {
   const subscriber = await createSubscriber(server, "선풍기");
-  await createTradePost(await server.newMember(), "귀국 정리", {
+  await submitSale(await server.newMember(), {
+    title: "귀국 정리",
     body: `${"가".repeat(4997)}선풍기`,
   });
   expect(await collectPushes(server, subscriber.id)).toHaveLength(1);
@@ -40,7 +42,7 @@ test("a keyword at the end of a maximum-length body matches", async () => {
 
 test("a match cannot span the title and the body", async () => {
   const subscriber = await createSubscriber(server, "전자레인지");
-  await createTradePost(await server.newMember(), "전자", { body: "레인지" });
+  await submitSale(await server.newMember(), { title: "전자", body: "레인지" });
   expect(await collectPushes(server, subscriber.id)).toEqual([]);
 });
 
@@ -49,8 +51,8 @@ test("with equivalents disabled, only the keyword itself matches", async () => {
   const { id } = await subscriber.call(addKeyword, { body: { keyword: "냉장고" } });
   await subscriber.call(updateKeyword, { params: { id }, body: { with_equivalents: false } });
   const author = await server.newMember();
-  await createTradePost(author, "冷蔵庫あげます");
-  await createTradePost(author, "냉장고 드려요");
+  await submitSale(author, { title: "冷蔵庫あげます" });
+  await submitSale(author, { title: "냉장고 드려요" });
   expect(await collectPushes(server, subscriber.id)).toMatchObject([{ message: "냉장고 드려요" }]);
 });
 

@@ -5,7 +5,8 @@ import { addDays, japanDate } from "@/contract/japanTime";
 import { countUnreadNotices } from "@/contract/notices";
 import { deletePost, updatePost } from "@/contract/posts";
 import { notifyKeywordMatches } from "@/server/keywords/fanOut";
-import { collectPushes, createSubscriber, createTradePost, listInbox } from "@/test-utils/notices";
+import { submitSale } from "@/test-utils/community";
+import { collectPushes, createSubscriber, listInbox } from "@/test-utils/notices";
 import { setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();
@@ -18,24 +19,24 @@ beforeEach(async () => {
 
 function createMatchingPosts(postCount) {
   return Promise.all(
-    Array.from({ length: postCount }, () => createTradePost(author, "침대 팝니다")),
+    Array.from({ length: postCount }, () => submitSale(author, { title: "침대 팝니다" })),
   );
 }
 
 test("a post that matches two keywords sends one push", async () => {
-  const post = await createTradePost(author, "침대 나눔");
+  const post = await submitSale(author, { title: "침대 나눔" });
   expect(await collectPushes(server, subscriber.id)).toMatchObject([
     { title: "‘침대’ 새 글이 올라왔어요", message: "침대 나눔", payload: { postId: post.id } },
   ]);
 });
 
 test("the author gets no push for their own post", async () => {
-  await createTradePost(author, "침대 나눔");
+  await submitSale(author, { title: "침대 나눔" });
   expect(await collectPushes(server, author.id)).toEqual([]);
 });
 
 test("editing a post and marking it sold sends no further push", async () => {
-  const { id } = await createTradePost(author, "침대 나눔");
+  const { id } = await submitSale(author, { title: "침대 나눔" });
   await server.jobs.runDue();
   for (const body of [
     { body: "침대" },
@@ -50,27 +51,27 @@ test("editing a post and marking it sold sends no further push", async () => {
 
 test("a retried create request sends one push", async () => {
   const id = randomUUID();
-  await createTradePost(author, "침대 나눔", { id });
-  await createTradePost(author, "침대 나눔", { id });
+  await submitSale(author, { title: "침대 나눔", id });
+  await submitSale(author, { title: "침대 나눔", id });
   expect(await collectPushes(server, subscriber.id)).toHaveLength(1);
 });
 
 test("the matching job is idempotent under concurrent and repeated runs", async () => {
-  const { id } = await createTradePost(author, "침대 나눔");
+  const { id } = await submitSale(author, { title: "침대 나눔" });
   await Promise.all([notifyKeywordMatches(server, id), notifyKeywordMatches(server, id)]);
   expect(await collectPushes(server, subscriber.id)).toHaveLength(1);
   expect(await listInbox(subscriber)).toHaveLength(1);
 });
 
 test("a post deleted before its job runs sends no push", async () => {
-  const { id } = await createTradePost(author, "침대 나눔");
+  const { id } = await submitSale(author, { title: "침대 나눔" });
   await author.call(deletePost, { params: { id } });
   expect(await collectPushes(server, subscriber.id)).toEqual([]);
 });
 
 test("a blocked author's post creates no notice", async () => {
   await subscriber.call(blockMember, { params: { id: author.id } });
-  await createTradePost(author, "침대 나눔");
+  await submitSale(author, { title: "침대 나눔" });
   expect(await collectPushes(server, subscriber.id)).toEqual([]);
   await subscriber.call(unblockMember, { params: { id: author.id } });
   expect(await listInbox(subscriber)).toEqual([]);

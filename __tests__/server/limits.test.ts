@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { listPlaces } from "@/contract/places";
 import { listPosts } from "@/contract/posts";
 import { submitComment, submitPost } from "@/test-utils/community";
-import { submitPendingPlace } from "@/test-utils/moderation";
+import { submitPendingPlace } from "@/test-utils/places";
 import { outcomeOf, setUpTestServer } from "@/test-utils/server";
 
 // All addresses are labels on injected requests; no socket is opened.

@@ -1,6 +1,5 @@
 import { startReleaseServer } from "@/test-utils/release";
 import { setUpTestServer } from "@/test-utils/server";
-import { startSmtpListener } from "@/test-utils/smtp";
 
 const MEMBER_TEXT = 'member-text\n{"level":60}';
 
@@ -11,25 +10,23 @@ beforeAll(async () => {
   const { token } = await testServer.newMember();
   // Makes the insert fail with an error that quotes its parameters.
   await testServer.pool.query("alter table posts add constraint reject_all check (false)");
-  const smtp = await startSmtpListener();
   const server = await startReleaseServer({
     DATABASE_URL: testServer.databaseUrl,
     PHOTO_DIR: testServer.photoDirectory,
-    SMTP_URL: smtp.url,
   });
   try {
     for (const prefix of ["/posts?q=", "/posts/", "/posts/%ff", "/"]) {
-      await server.request("GET", prefix + encodeURIComponent(MEMBER_TEXT));
+      await server.sendRequest("GET", prefix + encodeURIComponent(MEMBER_TEXT));
     }
-    await server.request("POST", "/delete-account", { email: MEMBER_TEXT });
-    await server.request(
+    await server.sendRequest("POST", "/delete-account", { email: MEMBER_TEXT });
+    await server.sendRequest(
       "POST",
       "/posts",
       { board: "qa", title: "제목", body: MEMBER_TEXT },
       token,
     );
   } finally {
-    await Promise.all([server.stop(), smtp.close()]);
+    await server.stop();
   }
   logOutput = server.output;
 });

@@ -5,8 +5,8 @@ import { deletePost } from "@/contract/posts";
 import { setCommentStatus } from "@/server/comments/status";
 import { notifyKeywordMatches } from "@/server/keywords/fanOut";
 import { setPostStatus } from "@/server/posts/status";
-import { submitComment } from "@/test-utils/community";
-import { collectPushes, createSubscriber, createTradePost, listInbox } from "@/test-utils/notices";
+import { submitComment, submitSale } from "@/test-utils/community";
+import { collectPushes, createSubscriber, listInbox } from "@/test-utils/notices";
 import { setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();
@@ -24,7 +24,7 @@ async function expectNoDelivery() {
 }
 
 test("a secret comment is announced without its body", async () => {
-  const post = await createTradePost(recipient, "의자 팝니다");
+  const post = await submitSale(recipient, { title: "의자 팝니다" });
   await submitComment(writer, post, { body: "080-1234-5678", secret: true });
   const pushes = await collectPushes(server, recipient.id);
   expect(pushes).toMatchObject([{ title: `${writer.nickname}님이 비밀 댓글을 남겼어요` }]);
@@ -36,7 +36,7 @@ test.each([
   ["hidden", (id) => setPostStatus(server.db, id, "hidden", "광고")],
   ["blocked", () => recipient.call(blockMember, { params: { id: writer.id } })],
 ])("a post %s after matching leaves the inbox and the push queue", async (_, removePost) => {
-  const post = await createTradePost(writer, "책상 팝니다");
+  const post = await submitSale(writer, { title: "책상 팝니다" });
   await submitComment(writer, post, { body: "가격 내렸어요" });
   await notifyKeywordMatches(server, post.id);
   expect(await listInbox(recipient)).toHaveLength(1);
@@ -49,7 +49,7 @@ test.each([
   ["hidden", (id) => setCommentStatus(server.db, id, "hidden", "광고")],
   ["blocked", () => recipient.call(blockMember, { params: { id: writer.id } })],
 ])("a %s comment leaves the inbox and the push queue", async (_, removeComment) => {
-  const post = await createTradePost(recipient, "의자 팝니다");
+  const post = await submitSale(recipient, { title: "의자 팝니다" });
   const comment = await submitComment(writer, post, { body: "살게요" });
   expect(await listInbox(recipient)).toHaveLength(1);
   await removeComment(comment.id);
@@ -59,7 +59,7 @@ test.each([
 describe("a reply notice", () => {
   let post;
   beforeEach(async () => {
-    post = await createTradePost(writer, "의자 팝니다");
+    post = await submitSale(writer, { title: "의자 팝니다" });
     const parent = await submitComment(recipient, post, { body: "살게요" });
     await submitComment(writer, post, { body: "네", parent_id: parent.id });
   });

@@ -1,19 +1,10 @@
-import { subscribe, unsubscribe } from "node:diagnostics_channel";
-
 import { updateAccount } from "@/contract/account";
 import { suspendMember } from "@/contract/moderation";
+import { listRegisteredRoutes } from "@/dev/server/registeredRoutes";
 import { ROUTE_CASES } from "@/test-utils/routes/cases";
 import { ROLES, sendRequest } from "@/test-utils/routes/routeCase";
 import { setUpTestServer } from "@/test-utils/server";
 
-const registeredRoutes = [];
-
-function recordRoutes({ fastify }) {
-  fastify.addHook("onRoute", ({ method, url }) => registeredRoutes.push(`${method} ${url}`));
-}
-
-beforeAll(() => subscribe("fastify.initialization", recordRoutes));
-afterAll(() => void unsubscribe("fastify.initialization", recordRoutes));
 const server = setUpTestServer();
 
 /** Sends the request on new resources, and returns "ok" or the error code. */
@@ -30,11 +21,7 @@ async function getOutcome(role, { route, createRequest }) {
 }
 
 test("the table lists every registered route", async () => {
-  await server.app.ready();
-  // Fastify derives HEAD from GET. Only the dev server has OPTIONS (for CORS) and /dev.
-  const releaseRoutes = registeredRoutes.filter(
-    (route) => !/^(HEAD|OPTIONS|\w+ \/dev\/)/.test(route),
-  );
+  const releaseRoutes = await listRegisteredRoutes(server.databaseUrl);
   expect(ROUTE_CASES.map(({ route }) => route).sort()).toEqual(releaseRoutes.sort());
 });
 

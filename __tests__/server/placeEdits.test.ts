@@ -1,4 +1,3 @@
-import { listNotices } from "@/contract/notices";
 import {
   deletePlace,
   getPlace,
@@ -6,6 +5,7 @@ import {
   setPlaceStatus,
   updatePlace,
 } from "@/contract/places";
+import { listInbox } from "@/test-utils/notices";
 import {
   createVerifiedPlace,
   fetchPlaceNames,
@@ -112,8 +112,8 @@ describe("status", () => {
 
   test("the owner gets one notice per change of status", async () => {
     for (const status of ["hidden", "hidden", "verified", "rejected"]) await setStatus(status);
-    const { items } = await owner.call(listNotices);
-    expect(items.map((notice) => notice.kind)).toEqual([
+    const notices = await listInbox(owner);
+    expect(notices.map((notice) => notice.kind)).toEqual([
       "place_rejected",
       "place_restored",
       "place_hidden",

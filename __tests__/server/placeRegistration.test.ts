@@ -2,8 +2,12 @@ import { randomUUID } from "node:crypto";
 
 import { getPlace, listMyPlaces, updatePlace } from "@/contract/places";
 import { importAddressRecords } from "@/server/addresses/importer";
-import { submitPendingPlace } from "@/test-utils/moderation";
-import { fetchPlaceNames, submitPlaceStatus, UMEDA_STATION } from "@/test-utils/places";
+import {
+  fetchPlaceNames,
+  submitPendingPlace,
+  submitPlaceStatus,
+  UMEDA_STATION,
+} from "@/test-utils/places";
 import { outcomeOf, setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();

@@ -1,8 +1,12 @@
 import { DAY_MS } from "@/contract/japanTime";
 import { listPopularTerms, submitSearch } from "@/contract/popularTerms";
 import { searchLogs } from "@/server/popularTerms/tables";
-import { submitPendingPlace } from "@/test-utils/moderation";
-import { createVerifiedPlace, fetchPlaceNames, submitPlaceStatus } from "@/test-utils/places";
+import {
+  createVerifiedPlace,
+  fetchPlaceNames,
+  submitPendingPlace,
+  submitPlaceStatus,
+} from "@/test-utils/places";
 import { setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();

@@ -3,9 +3,9 @@ import { deliverPushes } from "@/server/push/deliver";
 import { createGorushSender } from "@/server/push/gorush";
 import { pendingPushes } from "@/server/push/tables";
 import { notifyKeywordMatches } from "@/server/keywords/fanOut";
-import { submitComment } from "@/test-utils/community";
+import { submitComment, submitSale } from "@/test-utils/community";
 import { startMockGorush } from "@/test-utils/gorush";
-import { createSubscriber, createTradePost, listInbox } from "@/test-utils/notices";
+import { createSubscriber, listInbox } from "@/test-utils/notices";
 import { setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();
@@ -18,7 +18,7 @@ beforeEach(async () => {
 afterEach(() => relay.close());
 
 async function queuePush(member = recipient) {
-  const post = await createTradePost(member, "책상 팝니다");
+  const post = await submitSale(member, { title: "책상 팝니다" });
   await submitComment(await server.newMember(), post, { body: "살게요" });
 }
 
@@ -82,7 +82,7 @@ test("concurrent workers send each of 105 pushes once, within the relay's reques
   const expectedTokens = [];
   while (expectedTokens.length < 105)
     expectedTokens.push((await createSubscriber(server, "침대")).id);
-  const post = await createTradePost(recipient, "침대 나눔");
+  const post = await submitSale(recipient, { title: "침대 나눔" });
   await notifyKeywordMatches(server, post.id);
   await Promise.all([runDelivery(), runDelivery(), runDelivery()]);
   expect(listRelayedTokens().sort()).toEqual(expectedTokens.sort());

@@ -1,6 +1,7 @@
 import { endSession } from "@/contract/account";
 import { setPushToken } from "@/contract/push";
-import { collectPushes, createSubscriber, createTradePost } from "@/test-utils/notices";
+import { submitSale } from "@/test-utils/community";
+import { collectPushes, createSubscriber } from "@/test-utils/notices";
 import { outcomeOf, setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();
@@ -18,8 +19,8 @@ function registerToken(member, token) {
 test("a token moves to the member who registers it last", async () => {
   const token = subscriber.id;
   await registerToken(await createSubscriber(server, "책상"), token);
-  await createTradePost(author, "침대 팝니다");
-  await createTradePost(author, "책상 팝니다");
+  await submitSale(author, { title: "침대 팝니다" });
+  await submitSale(author, { title: "책상 팝니다" });
   expect(await collectPushes(server, token)).toMatchObject([{ message: "책상 팝니다" }]);
 });
 
@@ -30,21 +31,21 @@ test("concurrent registrations of one token both succeed", async () => {
 
 test("a new token replaces the session's previous token", async () => {
   await registerToken(subscriber, "rotated");
-  await createTradePost(author, "침대 팝니다");
+  await submitSale(author, { title: "침대 팝니다" });
   expect(await collectPushes(server, subscriber.id)).toEqual([]);
   expect(await collectPushes(server, "rotated")).toHaveLength(1);
 });
 
 test("each signed-in device receives the push", async () => {
   await registerToken(await server.newMember({ email: subscriber.email }), "tablet");
-  await createTradePost(author, "침대 팝니다");
+  await submitSale(author, { title: "침대 팝니다" });
   expect(await collectPushes(server, subscriber.id)).toHaveLength(1);
   expect(await collectPushes(server, "tablet")).toHaveLength(1);
 });
 
 test("signing out stops pushes to the device", async () => {
   await subscriber.call(endSession);
-  await createTradePost(author, "침대 팝니다");
+  await submitSale(author, { title: "침대 팝니다" });
   expect(await collectPushes(server, subscriber.id)).toEqual([]);
 });
 

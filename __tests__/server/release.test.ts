@@ -1,52 +1,80 @@
 import { createThrowawayDatabase } from "@/dev/server/database";
-import { codeIn } from "@/dev/server/mailbox";
 import { runEntry, startReleaseServer } from "@/test-utils/release";
-import { startSmtpListener } from "@/test-utils/smtp";
+import { waitUntil } from "@/test-utils/waitUntil";
 
-let database, smtp, server;
+let database, server;
 
 beforeAll(async () => {
-  [database, smtp] = await Promise.all([createThrowawayDatabase(), startSmtpListener()]);
-  server = await startReleaseServer({ DATABASE_URL: database.url, SMTP_URL: smtp.url });
+  database = await createThrowawayDatabase();
+  server = await startReleaseServer({ DATABASE_URL: database.url });
 });
 
 afterAll(async () => {
   await server?.stop();
-  await Promise.all([smtp.close(), database.drop()]);
+  await database.drop();
 });
 
-const json = async (...request) => (await server.request(...request)).json();
+const fetchJson = async (...request) => (await server.sendRequest(...request)).json();
 
 async function signIn(email) {
-  const { request_id } = await json("POST", "/auth/code", { email });
-  const code = codeIn(smtp.mails.at(-1).text);
-  return { request_id, code, ...(await json("POST", "/auth/session", { request_id, code })) };
+  const { request_id } = await fetchJson("POST", "/auth/code", { email });
+  const code = server.smtp.getLatestCode();
+  return { request_id, code, ...(await fetchJson("POST", "/auth/session", { request_id, code })) };
 }
 
-test("a member signs in with a code sent over SMTP, and the log keeps no secret", async () => {
-  const { request_id, code, token } = await signIn("mina@example.com");
-  expect(smtp.mails[0].to.text).toBe("mina@example.com");
-  expect(smtp.mails[0].subject).toBe("마이도 인증 코드");
-  expect(await json("GET", "/me", undefined, token)).toMatchObject({ email: "mina@example.com" });
-  expect((await json("POST", "/auth/session", { request_id, code })).code).toBe("code_expired");
+function runModeratorCommand(email) {
+  return runEntry("server/commands/moderator.ts", { DATABASE_URL: database.url }, email);
+}
 
-  expect(server.output).toContain('"url":"/auth/code"');
-  for (const secret of ["mina@", request_id, token]) expect(server.output).not.toContain(secret);
+describe("after a sign-in", () => {
+  const email = "mina@example.com";
+  let request_id, code, token;
+
+  beforeAll(async () => {
+    ({ request_id, code, token } = await signIn(email));
+  });
+
+  test("the code has been sent over SMTP", () => {
+    expect(server.smtp.mails.at(-1)).toMatchObject({
+      to: { text: email },
+      subject: "마이도 인증 코드",
+    });
+  });
+
+  test("the token authenticates the member", async () => {
+    expect(await fetchJson("GET", "/me", undefined, token)).toMatchObject({ email });
+  });
+
+  test("the code cannot be reused", async () => {
+    const response = await fetchJson("POST", "/auth/session", { request_id, code });
+    expect(response.code).toBe("code_expired");
+  });
+
+  test("the request log contains no address, request id or token", async () => {
+    await waitUntil(() => server.output.includes('"url":"/auth/session"'));
+    expect(server.output).toContain('"url":"/auth/code"');
+    for (const secret of ["mina@", request_id, token]) expect(server.output).not.toContain(secret);
+  });
 });
 
-test("the operator's command makes a moderator", async () => {
+test("the moderator command sets the member's role", async () => {
   const { token } = await signIn("staff@example.com");
-  const command = (email) =>
-    runEntry("server/commands/moderator.ts", { DATABASE_URL: database.url }, email);
-  const [known, unknown] = [command("Staff@Example.com"), command("nobody@example.com")];
-  expect([await known.exitCode, await unknown.exitCode]).toEqual([0, 1]);
-  expect(unknown.output).toContain("No member has the address nobody@example.com");
-  expect((await json("GET", "/me", undefined, token)).role).toBe("moderator");
+  expect(await runModeratorCommand("Staff@Example.com").exitCode).toBe(0);
+  expect((await fetchJson("GET", "/me", undefined, token)).role).toBe("moderator");
 });
 
-test("it describes its API and has no dev route", async () => {
-  expect((await json("GET", "/openapi.json")).paths).toHaveProperty(["/auth/code", "post"]);
-  expect((await json("GET", "/dev/mailbox")).code).toBe("not_found");
+test("the moderator command exits with code 1 for an unknown address", async () => {
+  const run = runModeratorCommand("nobody@example.com");
+  expect(await run.exitCode).toBe(1);
+  expect(run.output).toContain("No member has the address nobody@example.com");
+});
+
+test("it serves its OpenAPI document", async () => {
+  expect((await fetchJson("GET", "/openapi.json")).paths).toHaveProperty(["/auth/code", "post"]);
+});
+
+test("it has no dev route", async () => {
+  expect((await fetchJson("GET", "/dev/mailbox")).code).toBe("not_found");
 });
 
 test("it names each missing setting", async () => {

@@ -2,10 +2,10 @@ import { MAX_DAILY_KEYWORD_PUSHES } from "@/contract/keywords";
 import { listPopularTerms, submitSearch } from "@/contract/popularTerms";
 import { callerOf } from "@/dev/server/callers";
 import { buildDevServer } from "@/dev/server/devServer";
-import { submitPost } from "@/test-utils/community";
+import { submitPost, submitSale } from "@/test-utils/community";
 import { waitForEmptyJobQueue } from "@/test-utils/failures";
 import { createTarget } from "@/test-utils/moderation";
-import { createSubscriber, createTradePost } from "@/test-utils/notices";
+import { createSubscriber } from "@/test-utils/notices";
 import { uploadTestPhoto } from "@/test-utils/photos";
 import { outcomeOf, startTestServer } from "@/test-utils/server";
 import { waitUntil } from "@/test-utils/waitUntil";
@@ -50,7 +50,7 @@ test("a photo uploaded to one server is served by the other", async () => {
 test("the daily push cap holds when both servers run fan-out jobs", async () => {
   const subscriber = await createSubscriber(first, "자전거");
   const authors = createAlternatingCallers(await first.newMember(), MAX_DAILY_KEYWORD_PUSHES + 6);
-  await Promise.all(authors.map((author) => createTradePost(author, "자전거 팝니다")));
+  await Promise.all(authors.map((author) => submitSale(author, { title: "자전거 팝니다" })));
 
   await Promise.all([first.jobs.runDue(), second.jobs.runDue()]);
 

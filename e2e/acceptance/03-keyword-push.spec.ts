@@ -1,5 +1,5 @@
 import { expect, test } from "@/e2e/support/fixtures";
-import { createTradePost } from "@/test-utils/notices";
+import { submitSale } from "@/test-utils/community";
 
 test("3. a Trade post with a member's keyword sends one push that opens the post", async ({
   openApp,
@@ -12,7 +12,7 @@ test("3. a Trade post with a member's keyword sends one push that opens the post
   const { token } = (await tokenResponse).request().postDataJSON();
 
   const seller = await server.newMember();
-  const post = await createTradePost(seller, "冷蔵庫 팝니다", { body: "난바에서 직거래해요" });
+  const post = await submitSale(seller, { title: "冷蔵庫 팝니다", body: "난바에서 직거래해요" });
   await phone.role("complementary", "푸시 알림").getByText("冷蔵庫 팝니다").click();
 
   await expect(phone.page).toHaveURL(`/post/${post.id}`);

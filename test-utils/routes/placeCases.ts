@@ -2,7 +2,8 @@ import { randomUUID } from "node:crypto";
 
 import { NAMBA_STATION } from "@/contract/geography";
 import { addressPoints } from "@/server/addresses/tables";
-import { createTarget, submitPendingPlace } from "@/test-utils/moderation";
+import { createTarget } from "@/test-utils/moderation";
+import { submitPendingPlace } from "@/test-utils/places";
 
 import {
   type Actors,

@@ -3,10 +3,11 @@ import { blockMember } from "@/contract/blocks";
 import { submitSearch } from "@/contract/popularTerms";
 import { selectAnswer } from "@/contract/posts";
 import { importAddressRecords } from "@/server/addresses/importer";
-import { submitComment, submitPost } from "@/test-utils/community";
-import { createTarget, submitPendingPlace, submitReport } from "@/test-utils/moderation";
-import { createSubscriber, createTradePost } from "@/test-utils/notices";
+import { submitComment, submitPost, submitSale } from "@/test-utils/community";
+import { createTarget, submitReport } from "@/test-utils/moderation";
+import { createSubscriber } from "@/test-utils/notices";
 import { uploadTestPhoto } from "@/test-utils/photos";
+import { submitPendingPlace } from "@/test-utils/places";
 import type { TestServer } from "@/test-utils/server";
 
 const MEMBER_PATHS = [
@@ -37,7 +38,8 @@ async function createPosts(member, neighbor): Promise<string[]> {
   });
   const answer = await submitComment(neighbor, question, { body: "14일 안에 구청에 내면 돼요." });
   await member.call(selectAnswer, { params: { id: question.id }, body: { comment_id: answer.id } });
-  const sale = await createTradePost(neighbor, "냉장고 팝니다", {
+  const sale = await submitSale(neighbor, {
+    title: "냉장고 팝니다",
     photo_urls: [await uploadTestPhoto(neighbor)],
   });
   const offer = await submitComment(member, sale, { body: "토요일에 갈게요.", secret: true });
@@ -83,7 +85,7 @@ export async function createServerData(server: TestServer) {
   const postPaths = await createPosts(member, neighbor);
   await server.runScheduled("rank_terms");
   // No job runs after this, which leaves a fan-out and a push in their queues.
-  await createTradePost(neighbor, "자전거 팝니다");
+  await submitSale(neighbor, { title: "자전거 팝니다" });
   await submitComment(neighbor, await submitPost(member));
 
   const memberPaths = [...MEMBER_PATHS, ...postPaths, `/places/${place.target_id}`];

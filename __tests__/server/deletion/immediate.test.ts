@@ -13,14 +13,9 @@ import {
   submitSale,
 } from "@/test-utils/community";
 import { findTablesContaining, submitDeletion } from "@/test-utils/deletion";
-import {
-  createTarget,
-  fetchQueueItem,
-  submitAction,
-  submitPendingPlace,
-  submitReport,
-} from "@/test-utils/moderation";
+import { createTarget, fetchQueueItem, submitAction, submitReport } from "@/test-utils/moderation";
 import { collectPushes, createSubscriber, listInbox } from "@/test-utils/notices";
+import { submitPendingPlace } from "@/test-utils/places";
 import { createAttemptBatch } from "@/test-utils/routes/bodies";
 import { outcomeOf, setUpTestServer } from "@/test-utils/server";
 

@@ -12,9 +12,10 @@ import { changeTicks } from "@/contract/ticks";
 import { users } from "@/server/accounts/tables";
 import { fetchPost, submitComment, submitSale } from "@/test-utils/community";
 import { findTablesContaining, submitDeletion } from "@/test-utils/deletion";
-import { submitPendingPlace, submitReport } from "@/test-utils/moderation";
+import { submitReport } from "@/test-utils/moderation";
 import { createSubscriber } from "@/test-utils/notices";
 import { listPhotoFiles, uploadTestPhoto } from "@/test-utils/photos";
+import { submitPendingPlace } from "@/test-utils/places";
 import {
   createAttemptBatch,
   createPlanChanges,

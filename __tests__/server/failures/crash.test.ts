@@ -1,37 +1,34 @@
 import { randomUUID } from "node:crypto";
 
-import { fetchPostIds } from "@/test-utils/community";
+import { fetchPostIds, submitSale } from "@/test-utils/community";
 import { expireJobLocks, lockTable, waitForEmptyJobQueue } from "@/test-utils/failures";
-import { createSubscriber, createTradePost, listInbox } from "@/test-utils/notices";
+import { createSubscriber, listInbox } from "@/test-utils/notices";
 import { startReleaseServer } from "@/test-utils/release";
 import { startTestServer } from "@/test-utils/server";
-import { startSmtpListener } from "@/test-utils/smtp";
 
 /** Creates and reads data on the release server's database. It runs no jobs. */
 let server;
-let smtp, release;
+let release;
 
 async function startRelease() {
   release = await startReleaseServer({
     DATABASE_URL: server.databaseUrl,
     PHOTO_DIR: server.photoDirectory,
-    SMTP_URL: smtp.url,
   });
 }
 
 function sendPost(author, id) {
   const body = { id, board: "qa", title: "전입 신고", body: "본문" };
-  return release.request("POST", "/posts", body, author.token);
+  return release.sendRequest("POST", "/posts", body, author.token);
 }
 
 beforeAll(async () => {
   server = await startTestServer();
-  smtp = await startSmtpListener();
   await startRelease();
 });
 afterAll(async () => {
   await release?.stop();
-  await Promise.all([smtp?.close(), server?.close()]);
+  await server?.close();
 });
 
 test("every post acknowledged before a SIGKILL is served after the restart", async () => {
@@ -48,7 +45,7 @@ test("every post acknowledged before a SIGKILL is served after the restart", asy
   await startRelease();
 
   for (const id of acknowledgedIds) {
-    expect((await release.request("GET", `/posts/${id}`)).status).toBe(200);
+    expect((await release.sendRequest("GET", `/posts/${id}`)).status).toBe(200);
   }
 });
 
@@ -72,7 +69,7 @@ test("a fan-out interrupted by a SIGKILL gives each subscriber exactly one notic
   const subscribers = await Promise.all([1, 2, 3].map(() => createSubscriber(server, "냉장고")));
   // The fan-out writes to this table after it has inserted the notices.
   const lock = await lockTable(server, "keyword_push_counts");
-  const post = await createTradePost(await server.newMember(), "냉장고 팝니다");
+  const post = await submitSale(await server.newMember(), { title: "냉장고 팝니다" });
   await lock.interruptWriter(() => release.stop("SIGKILL"));
 
   await expireJobLocks(server);

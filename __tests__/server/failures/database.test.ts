@@ -1,13 +1,13 @@
+import { submitSale } from "@/test-utils/community";
 import {
   expireJobLocks,
   formatErrorResponse,
   lockTable,
   waitForEmptyJobQueue,
 } from "@/test-utils/failures";
-import { createSubscriber, createTradePost, listInbox } from "@/test-utils/notices";
+import { createSubscriber, listInbox } from "@/test-utils/notices";
 import { startReleaseServer } from "@/test-utils/release";
 import { startTestServer } from "@/test-utils/server";
-import { startSmtpListener } from "@/test-utils/smtp";
 import { startTcpProxy } from "@/test-utils/tcpProxy";
 import { waitUntil } from "@/test-utils/waitUntil";
 
@@ -16,35 +16,33 @@ const QUESTION = { board: "qa", title: "제목", body: "본문" };
 
 /** Creates and reads data on the release server's database, bypassing the proxy. */
 let server;
-let smtp, proxy, release;
+let proxy, release;
 
-const sendPost = (author) => release.request("POST", "/posts", QUESTION, author.token);
+const sendPost = (author) => release.sendRequest("POST", "/posts", QUESTION, author.token);
 
 async function restoreDatabase() {
   await expireJobLocks(server);
   proxy.restoreTraffic();
-  await waitUntil(async () => (await release.request("GET", "/health")).ok);
+  await waitUntil(async () => (await release.sendRequest("GET", "/health")).ok);
 }
 
 /** Sends a health check, a read, a write and a code request, and returns their errors. */
 async function collectErrors(member) {
   const responses = await Promise.all([
-    release.request("GET", "/health"),
-    release.request("GET", "/posts"),
+    release.sendRequest("GET", "/health"),
+    release.sendRequest("GET", "/posts"),
     sendPost(member),
-    release.request("POST", "/auth/code", { email: member.email }),
+    release.sendRequest("POST", "/auth/code", { email: member.email }),
   ]);
   return Promise.all(responses.map(formatErrorResponse));
 }
 
 beforeAll(async () => {
   server = await startTestServer();
-  smtp = await startSmtpListener();
   proxy = await startTcpProxy(server.databaseUrl);
   release = await startReleaseServer({
     DATABASE_URL: proxy.url,
     PHOTO_DIR: server.photoDirectory,
-    SMTP_URL: smtp.url,
   });
 });
 beforeEach(() => {
@@ -53,7 +51,7 @@ beforeEach(() => {
 afterEach(restoreDatabase);
 afterAll(async () => {
   await release?.stop("SIGKILL");
-  await Promise.all([proxy?.close(), smtp?.close(), server?.close()]);
+  await Promise.all([proxy?.close(), server?.close()]);
 });
 
 test("requests get 503 unavailable while the database refuses connections", async () => {
@@ -89,7 +87,7 @@ test("connections lost at the start of a transaction do not exhaust the pool", a
 test("a fan-out interrupted by an outage gives exactly one notice, without a restart", async () => {
   const subscriber = await createSubscriber(server, "냉장고");
   const lock = await lockTable(server, "keyword_push_counts");
-  const post = await createTradePost(await server.newMember(), "냉장고 팝니다");
+  const post = await submitSale(await server.newMember(), { title: "냉장고 팝니다" });
   await lock.interruptWriter(proxy.refuseConnections);
   await waitUntil(() => release.output.includes("background query failed"));
 
@@ -101,6 +99,6 @@ test("a fan-out interrupted by an outage gives exactly one notice, without a res
 
 test("/health is 503 while the job runner cannot poll its queue", async () => {
   proxy.disconnectOnMatch(/get_job/);
-  await waitUntil(async () => (await release.request("GET", "/health")).status === 503);
-  expect((await release.request("GET", "/posts")).status).toBe(200);
+  await waitUntil(async () => (await release.sendRequest("GET", "/health")).status === 503);
+  expect((await release.sendRequest("GET", "/posts")).status).toBe(200);
 });

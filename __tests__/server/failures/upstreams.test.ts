@@ -1,12 +1,13 @@
 import { mkdir, rm } from "node:fs/promises";
 
 import { DAY_MS } from "@/contract/japanTime";
+import { startSmtpListener } from "@/dev/server/smtpListener";
+import { submitSale } from "@/test-utils/community";
 import { formatErrorResponse, waitForEmptyJobQueue } from "@/test-utils/failures";
 import { startMockGorush } from "@/test-utils/gorush";
-import { createSubscriber, createTradePost, listInbox } from "@/test-utils/notices";
+import { createSubscriber, listInbox } from "@/test-utils/notices";
 import { startReleaseServer } from "@/test-utils/release";
 import { startTestServer } from "@/test-utils/server";
-import { startSmtpListener } from "@/test-utils/smtp";
 import { startTcpProxy } from "@/test-utils/tcpProxy";
 import { startMockUpstream } from "@/test-utils/upstream";
 import { waitUntil } from "@/test-utils/waitUntil";
@@ -17,7 +18,7 @@ const HOURLY_CODE_LIMIT = 5;
 let server;
 let smtp, smtpProxy, relay, feeds, release;
 
-const requestCode = (email) => release.request("POST", "/auth/code", { email });
+const requestCode = (email) => release.sendRequest("POST", "/auth/code", { email });
 
 beforeAll(async () => {
   server = await startTestServer();
@@ -60,7 +61,7 @@ test("code requests that failed during an SMTP outage do not count toward the li
 
 test("a notice created during a relay outage is pushed once after it", async () => {
   const subscriber = await createSubscriber(server, "냉장고");
-  await createTradePost(await server.newMember(), "냉장고 팝니다");
+  await submitSale(await server.newMember(), { title: "냉장고 팝니다" });
   await waitUntil(() => release.output.includes("Gorush responded with status 503"));
   expect(await listInbox(subscriber)).toHaveLength(1);
 
@@ -76,17 +77,17 @@ test.each(["/rate", "/weather"])("%s serves its last value during a feed outage"
   server.clock.set(Date.now());
   const requestCount = feeds.requestUrls.length;
 
-  expect(await (await release.request("GET", path)).json()).toEqual(expected);
+  expect(await (await release.sendRequest("GET", path)).json()).toEqual(expected);
   expect(feeds.requestUrls).toHaveLength(requestCount + 1);
 });
 
 test("/health is 200 while SMTP, the relay and both feeds are down", async () => {
-  expect((await release.request("GET", "/health")).status).toBe(200);
+  expect((await release.sendRequest("GET", "/health")).status).toBe(200);
 });
 
 test("/health is 503 while the photo directory is missing", async () => {
   await rm(server.photoDirectory, { recursive: true });
-  const response = await release.request("GET", "/health");
+  const response = await release.sendRequest("GET", "/health");
   await mkdir(server.photoDirectory);
   expect(await formatErrorResponse(response)).toBe("503 unavailable");
 });

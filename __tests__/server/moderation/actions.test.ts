@@ -1,5 +1,4 @@
 import { listHiddenTargets, listPlacesByStatus } from "@/contract/moderation";
-import { listNotices } from "@/contract/notices";
 import { PAGE_SIZE } from "@/contract/paging";
 import { getPlace, updatePlace } from "@/contract/places";
 import { deletePost, selectAnswer } from "@/contract/posts";
@@ -11,13 +10,9 @@ import {
   submitPost,
   submitSale,
 } from "@/test-utils/community";
-import {
-  createTarget,
-  fetchQueueItem,
-  submitAction,
-  submitPendingPlace,
-  submitReport,
-} from "@/test-utils/moderation";
+import { createTarget, fetchQueueItem, submitAction, submitReport } from "@/test-utils/moderation";
+import { listInbox } from "@/test-utils/notices";
+import { submitPendingPlace } from "@/test-utils/places";
 import { outcomeOf, setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();
@@ -63,8 +58,8 @@ describe.each(TARGET_TYPES)("a reported %s", (targetType) => {
 
   test("causes one notice when hidden twice concurrently", async () => {
     await Promise.all([1, 2].map(() => submitAction(moderator, "hide", target)));
-    const { items } = await author.call(listNotices, { query: {} });
-    expect(items.filter((notice) => notice.kind === `${targetType}_hidden`)).toHaveLength(1);
+    const notices = await listInbox(author);
+    expect(notices.filter((notice) => notice.kind === `${targetType}_hidden`)).toHaveLength(1);
   });
 });
 
@@ -154,8 +149,8 @@ describe("restoring a place that was hidden before verification", () => {
   });
 
   test("notifies its owner", async () => {
-    const { items } = await author.call(listNotices);
-    expect(items.map(({ kind }) => kind)).toEqual(["place_restored", "place_hidden"]);
+    const notices = await listInbox(author);
+    expect(notices.map(({ kind }) => kind)).toEqual(["place_restored", "place_hidden"]);
   });
 });
 

@@ -1,8 +1,8 @@
 import { suspendMember } from "@/contract/moderation";
-import { listNotices } from "@/contract/notices";
 import { getPlace, setPlaceStatus, updatePlace } from "@/contract/places";
 import { submitDeletion } from "@/test-utils/deletion";
 import { createTarget, fetchQueueItem, submitAction, submitReport } from "@/test-utils/moderation";
+import { listInbox } from "@/test-utils/notices";
 import { outcomeOf, setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();
@@ -56,8 +56,8 @@ test("of eight concurrent reports, exactly three are accepted before the place i
 
 test("three concurrent reports notify the owner once", async () => {
   await Promise.all(reporters.map((reporter) => submitReport(reporter, target)));
-  const { items } = await owner.call(listNotices, { query: {} });
-  expect(items.filter((notice) => notice.kind === "place_hidden")).toHaveLength(1);
+  const notices = await listInbox(owner);
+  expect(notices.filter((notice) => notice.kind === "place_hidden")).toHaveLength(1);
 });
 
 test("the owner's report is not counted", async () => {

@@ -13,7 +13,8 @@ import {
   suspendMember,
 } from "@/contract/moderation";
 import { fetchPost, submitComment, submitPost } from "@/test-utils/community";
-import { submitPendingPlace, submitReport } from "@/test-utils/moderation";
+import { submitReport } from "@/test-utils/moderation";
+import { submitPendingPlace } from "@/test-utils/places";
 import { outcomeOf, setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();

@@ -11,9 +11,9 @@ import {
   fetchQueue,
   fetchQueueItem,
   submitAction,
-  submitPendingPlace,
   submitReport,
 } from "@/test-utils/moderation";
+import { submitPendingPlace } from "@/test-utils/places";
 import { outcomeOf, setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();

@@ -4,8 +4,9 @@ import { deletePlace, setPlaceStatus } from "@/contract/places";
 import { deletePost, updatePost } from "@/contract/posts";
 import { photoCleanupJob } from "@/server/photos/cleanup";
 import { submitPost } from "@/test-utils/community";
-import { submitAction, submitPendingPlace } from "@/test-utils/moderation";
+import { submitAction } from "@/test-utils/moderation";
 import { listPhotoFiles, uploadTestPhoto } from "@/test-utils/photos";
+import { submitPendingPlace } from "@/test-utils/places";
 import { outcomeOf, setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();

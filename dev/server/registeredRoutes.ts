@@ -2,10 +2,11 @@ import type { FastifyInstance } from "fastify";
 import { subscribe, unsubscribe } from "node:diagnostics_channel";
 import { tmpdir } from "node:os";
 
-import { createMailbox } from "@/dev/server/mailbox";
 import { buildServer } from "@/server/build";
 import { openPool } from "@/server/database/connection";
 import { systemClock } from "@/server/parts";
+
+import { createMailbox } from "./mailbox";
 
 const INITIALIZATION_CHANNEL = "fastify.initialization";
 
