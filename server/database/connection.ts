@@ -15,6 +15,7 @@ const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 function ignoreConnectionError(): void {}
 
 async function configureClient(client: ClientBase): Promise<void> {
+  // The pool emits `connect`, which adds the same listener, only after this function resolves.
   client.on("error", ignoreConnectionError);
   // The planner overestimates the cost of a search, and JIT-compiling one takes about 30 ms.
   await client.query("set jit = off");
@@ -30,6 +31,8 @@ export function openPool(connectionString: string, queryTimeoutMs?: number): Poo
     onConnect: configureClient,
   });
   pool.on("error", ignoreConnectionError);
+  // graphile-worker warns about a pool that has no `connect` listener.
+  pool.on("connect", (client) => client.on("error", ignoreConnectionError));
   return pool;
 }
 
