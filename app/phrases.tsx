@@ -9,7 +9,7 @@ import { addDays } from "@/contract/japanTime";
 import { useToday } from "@/hooks/useToday";
 import { formatDay, joinDetails } from "@/services/format";
 
-export default function PhraseArchive(): ReactNode {
+export default function PhraseArchiveScreen(): ReactNode {
   const today = useToday();
   // Lists `PHRASES.length` days, because earlier dates repeat the same phrases.
   const days = useMemo(

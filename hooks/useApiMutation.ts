@@ -4,7 +4,7 @@ import type { Endpoint, Received, Sent } from "@/contract/endpoint";
 import { useConnection } from "@/providers/ConnectionProvider";
 import { invalidateEndpoints } from "@/services/api/cache";
 import { wordFailure } from "@/services/api/failure";
-import { showToast } from "@/stores/dialogs";
+import { showToast } from "@/stores/toast";
 
 interface Options<Data> {
   /** The reads that the change outdates. */

@@ -4,7 +4,7 @@ import { useEffect } from "react";
 import { useDevice } from "@/providers/DeviceContext";
 import { buildCollectionReminders } from "@/services/collectionDays";
 import { useCollectionDayStore } from "@/stores/collectionDays";
-import { showToast } from "@/stores/dialogs";
+import { showToast } from "@/stores/toast";
 
 import { useToday } from "./useToday";
 

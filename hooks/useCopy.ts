@@ -1,6 +1,6 @@
 import { setStringAsync } from "expo-clipboard";
 
-import { showToast } from "@/stores/dialogs";
+import { showToast } from "@/stores/toast";
 
 async function copyText(text: string, successMessage = "복사했어요"): Promise<void> {
   const isCopied = await setStringAsync(text).catch(() => false);

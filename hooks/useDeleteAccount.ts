@@ -4,7 +4,8 @@ import { deleteAccount } from "@/contract/account";
 import { useConnection } from "@/providers/ConnectionProvider";
 import { useDevice } from "@/providers/DeviceContext";
 import { wordFailure } from "@/services/api/failure";
-import { confirm, showToast } from "@/stores/dialogs";
+import { confirm } from "@/stores/dialogs";
+import { showToast } from "@/stores/toast";
 
 import { useApiMutation } from "./useApiMutation";
 

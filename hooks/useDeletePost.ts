@@ -1,7 +1,8 @@
 import { deletePost, type PostSummary } from "@/contract/posts";
 import { COMMUNITY_QUERIES } from "@/services/api/communityQueries";
 import { getCommentLabel } from "@/services/postFormat";
-import { confirm, showToast } from "@/stores/dialogs";
+import { confirm } from "@/stores/dialogs";
+import { showToast } from "@/stores/toast";
 
 import { useApiMutation } from "./useApiMutation";
 

@@ -2,7 +2,7 @@ import { openURL } from "expo-linking";
 import { Platform } from "react-native";
 
 import type { Point } from "@/contract/geography";
-import { showToast } from "@/stores/dialogs";
+import { showToast } from "@/stores/toast";
 
 /** In order of preference. The last opens Google Maps where it is installed, else the browser. */
 function directionLinks({ lat, lng }: Point): string[] {

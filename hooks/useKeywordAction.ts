@@ -1,7 +1,8 @@
 import { useRouter } from "expo-router";
 
 import { addKeyword, listKeywords } from "@/contract/keywords";
-import { type Choice, showToast } from "@/stores/dialogs";
+import type { Choice } from "@/stores/dialogs";
+import { showToast } from "@/stores/toast";
 
 import { useApiMutation } from "./useApiMutation";
 import { useMemberGate } from "./useMemberGate";

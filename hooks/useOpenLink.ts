@@ -1,6 +1,6 @@
 import { openURL } from "expo-linking";
 
-import { showToast } from "@/stores/dialogs";
+import { showToast } from "@/stores/toast";
 
 function openLink(url: string): void {
   openURL(url).catch(() => showToast("링크를 열 수 있는 앱이 없어요"));

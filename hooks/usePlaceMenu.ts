@@ -1,7 +1,8 @@
 import { useRouter } from "expo-router";
 
 import { deletePlace, PLACE_LISTS, type PlaceBase } from "@/contract/places";
-import { confirm, showMenu, showToast } from "@/stores/dialogs";
+import { confirm, showMenu } from "@/stores/dialogs";
+import { showToast } from "@/stores/toast";
 
 import { useApiMutation } from "./useApiMutation";
 

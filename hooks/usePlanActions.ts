@@ -4,8 +4,10 @@ import { Share } from "react-native";
 import { type Plan, PLAN_LIMITS, type PlanHeader } from "@/contract/plans";
 import { formatNumber } from "@/services/format";
 import { formatPlanText } from "@/services/plans";
-import { confirm, showToast } from "@/stores/dialogs";
-import { canCreatePlan, createPlan, deletePlan, type StopDraft } from "@/stores/planner";
+import type { StopDraft } from "@/services/stopDrafts";
+import { confirm } from "@/stores/dialogs";
+import { canCreatePlan, createPlan, deletePlan } from "@/stores/planner";
+import { showToast } from "@/stores/toast";
 
 import type { SavedPlan } from "./usePlans";
 

@@ -2,7 +2,7 @@ import { useFocusEffect } from "expo-router";
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { useDevice } from "@/providers/DeviceContext";
-import { showToast } from "@/stores/dialogs";
+import { showToast } from "@/stores/toast";
 
 const SLOW_RATE = 0.7;
 

@@ -5,7 +5,8 @@ import type { Comment } from "@/contract/comments";
 import type { Post } from "@/contract/posts";
 import { COMMUNITY_QUERIES } from "@/services/api/communityQueries";
 import { getAuthorName } from "@/services/postFormat";
-import { ask, type MenuChoice, showToast } from "@/stores/dialogs";
+import { ask, type MenuChoice } from "@/stores/dialogs";
+import { showToast } from "@/stores/toast";
 
 import { useApiMutation } from "./useApiMutation";
 import { useMemberGate } from "./useMemberGate";

@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/r
 
 import { useDevice } from "@/providers/DeviceContext";
 import { type Fix, readFix } from "@/services/location";
-import { showToast } from "@/stores/dialogs";
+import { showToast } from "@/stores/toast";
 
 import { FIX_QUERY_KEY } from "./useLocationFix";
 

@@ -1,7 +1,8 @@
 import { useRef } from "react";
 
 import { useConnection } from "@/providers/ConnectionProvider";
-import { confirm, showToast } from "@/stores/dialogs";
+import { confirm } from "@/stores/dialogs";
+import { showToast } from "@/stores/toast";
 
 const FINAL_SYNC_TIMEOUT_MS = 3000;
 

@@ -2,9 +2,9 @@ import { useEffect, useState } from "react";
 
 import { useConnection } from "@/providers/ConnectionProvider";
 import { useDevice } from "@/providers/DeviceContext";
-import { showToast } from "@/stores/dialogs";
 import type { StoreFault } from "@/stores/persisted";
 import { loadStores } from "@/stores/registry";
+import { showToast } from "@/stores/toast";
 
 const FAULT_WORDING: Record<StoreFault, string> = {
   unreadable: "저장된 내용을 읽지 못했어요. 앱을 다시 열어 주세요",

@@ -9,10 +9,10 @@ import { type Api, createApi } from "@/services/api/client";
 import { codeOf } from "@/services/api/failure";
 import type { Device } from "@/services/device";
 import { useAccountStore } from "@/stores/account";
-import { showToast } from "@/stores/dialogs";
 import { createSession, type Session } from "@/stores/session";
 import { SYNC_CHANNELS } from "@/stores/sync/channels";
 import { createSyncRunner, type SyncRunner } from "@/stores/sync/runner";
+import { showToast } from "@/stores/toast";
 
 import { useDevice } from "./DeviceContext";
 import { createRequiredContext } from "./requiredContext";

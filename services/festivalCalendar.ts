@@ -1,6 +1,6 @@
 import { daysBetween, japanDate, type JapanDate, startOfDate } from "@/contract/japanTime";
 
-import type { DatedFestival } from "./festivals";
+import { type DatedFestival, festivalsOfMonth } from "./festivals";
 
 export const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 
@@ -14,12 +14,23 @@ export interface CalendarMonth {
   earliestDate: JapanDate;
 }
 
+/** Returns the month of `date`, from 1 to 12. */
+export function getMonth(date: JapanDate): number {
+  return startOfDate(date).month() + 1;
+}
+
+/** Returns the festivals in the month of `today` that have not ended, including undated ones. */
+export function listRemainingFestivals(today: JapanDate): DatedFestival[] {
+  const festivals = festivalsOfMonth(startOfDate(today).year(), getMonth(today));
+  return festivals.filter(({ dates }) => !dates || dates.end >= today);
+}
+
 /** Defaults to the month of `today`. Returns undefined unless `monthParam` is absent or 1 to 12. */
 export function parseMonthParam(
   monthParam: string | string[] | undefined,
   today: JapanDate,
 ): CalendarMonth | undefined {
-  const currentMonth = startOfDate(today).month() + 1;
+  const currentMonth = getMonth(today);
   const month = Number(monthParam ?? currentMonth);
   if (!MONTHS.includes(month)) return undefined;
   const monthOffset = (month - currentMonth + MONTHS.length) % MONTHS.length;

@@ -1,5 +1,4 @@
-import type { Itinerary, ItineraryStop } from "@/content/itineraries";
-import type { Stop } from "@/contract/plans";
+import type { Itinerary } from "@/content/itineraries";
 
 import { joinDetails } from "./format";
 
@@ -15,10 +14,4 @@ export function formatDuration(totalMinutes: number): string {
 export function formatItineraryMeta({ area, stops }: Itinerary): string {
   const totalMinutes = stops.reduce((sum, stop) => sum + stop.minutes, 0);
   return joinDetails(area, `${stops.length}곳`, `약 ${formatDuration(totalMinutes)}`);
-}
-
-/** Converts an itinerary's stop to a planner stop, with its duration and tip as the memo. */
-export function createStopDraft(stop: ItineraryStop): Omit<Stop, "id" | "time"> {
-  const { name, lat, lng, minutes, tip } = stop;
-  return { name, lat, lng, memo: joinDetails(`약 ${formatDuration(minutes)}`, tip) };
 }

@@ -1,4 +1,3 @@
-import { AccessibilityInfo } from "react-native";
 import { create } from "zustand";
 
 import type { IconName } from "@/constants/icons";
@@ -53,16 +52,4 @@ export function confirm({
 /** Opens a sheet of actions. Choices that are `false` are left out. */
 export function showMenu(title: string, choices: (MenuChoice | false)[]): void {
   useDialogStore.setState({ menu: { title, choices: choices.filter((choice) => !!choice) } });
-}
-
-/** `toast` is a new object for each `showToast` call, so a repeated message is shown again. */
-export const useToastStore = create<{ toast: { message: string } | null }>(() => ({ toast: null }));
-
-export function showToast(message: string): void {
-  useToastStore.setState({ toast: { message } });
-  AccessibilityInfo.announceForAccessibility(message);
-}
-
-export function clearToast(): void {
-  useToastStore.setState({ toast: null });
 }

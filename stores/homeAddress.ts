@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { keepDraft } from "./drafts";
 import { createPersistedStore } from "./persisted";
 
 export const ADDRESS_DRAFT_KEY = "homeAddress";
@@ -12,3 +13,9 @@ export const useHomeAddressStore = createPersistedStore({
   schema: z.object({ address: z.string(), pronunciation: z.string() }),
   initial: { address: "", pronunciation: "" },
 });
+
+/** Deletes the saved address and any unsaved edit of it. */
+export function deleteHomeAddress(): void {
+  keepDraft(ADDRESS_DRAFT_KEY, null);
+  useHomeAddressStore.setState(useHomeAddressStore.getInitialState());
+}

@@ -10,6 +10,7 @@ import {
   type Stop,
 } from "@/contract/plans";
 import { editSchema } from "@/contract/sync";
+import type { StopDraft } from "@/services/stopDrafts";
 
 import { createPersistedStore } from "./persisted";
 import { createEdit, isGuestData } from "./sync/edits";
@@ -21,8 +22,6 @@ const entrySchema = planVersionSchema.extend({
   refusal: planRefusalSchema.optional(),
 });
 export type PlanEntry = z.infer<typeof entrySchema>;
-
-export type StopDraft = Pick<Stop, "name"> & Partial<Omit<Stop, "id">>;
 
 export const usePlannerStore = createPersistedStore({
   name: "planner",

@@ -2,8 +2,8 @@ import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { z } from "zod";
 
-import MissingScreen from "@/app/+not-found";
 import { QuizRound } from "@/components/learn/QuizRound";
+import { NotFoundScreen } from "@/components/navigation/NotFoundScreen";
 import { QUIZ_MODES } from "@/contract/study";
 
 const paramsSchema = z.object({
@@ -14,7 +14,7 @@ const paramsSchema = z.object({
 export default function QuizScreen(): ReactNode {
   const params = paramsSchema.safeParse(useLocalSearchParams()).data;
   const [round, setRound] = useState({ index: 0, isRetry: params?.retry ?? false });
-  if (!params) return <MissingScreen />;
+  if (!params) return <NotFoundScreen />;
   return (
     <QuizRound
       key={round.index}

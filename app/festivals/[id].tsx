@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import MissingScreen from "@/app/+not-found";
+import { NotFoundScreen } from "@/components/navigation/NotFoundScreen";
 import { AddToPlannerButton } from "@/components/planner/AddToPlannerButton";
 import { FestivalBadge } from "@/components/travel/FestivalBadge";
 import { FestivalVenue } from "@/components/travel/FestivalVenue";
@@ -23,17 +23,17 @@ import { startOfDate } from "@/contract/japanTime";
 import { useToday } from "@/hooks/useToday";
 import { parseMonthParam, suggestVisitDate } from "@/services/festivalCalendar";
 import { upcomingFestival } from "@/services/festivals";
-import { joinDetails } from "@/services/format";
+import { createFestivalStop } from "@/services/stopDrafts";
 
 /** Shows the festival's first occurrence that has not ended, from the `month` parameter onward. */
 export default function FestivalDetailScreen(): ReactNode {
   const params = useLocalSearchParams<{ id: string; month?: string }>();
   const calendarMonth = parseMonthParam(params.month, useToday());
   const festival = calendarMonth && upcomingFestival(params.id, calendarMonth.earliestDate);
-  if (!festival) return <MissingScreen />;
+  if (!festival) return <NotFoundScreen />;
 
-  const { name, name_ja, description, dates, dateLabel, location, lat, lng } = festival;
-  const stop = { name, lat, lng, memo: joinDetails(dateLabel, location) };
+  const { name, name_ja, description, dates, dateLabel, location } = festival;
+  const stop = createFestivalStop(festival);
   const visitDate = suggestVisitDate(festival, calendarMonth.earliestDate);
   return (
     <Screen title="축제" footer={<AddToPlannerButton stop={stop} date={visitDate} />}>

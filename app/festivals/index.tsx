@@ -1,7 +1,7 @@
 import { useLocalSearchParams, useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
-import MissingScreen from "@/app/+not-found";
+import { NotFoundScreen } from "@/components/navigation/NotFoundScreen";
 import { FestivalRow } from "@/components/travel/FestivalRow";
 import { MonthPicker } from "@/components/travel/MonthPicker";
 import { Footnote } from "@/components/ui/Footnote";
@@ -19,7 +19,7 @@ export default function FestivalListScreen(): ReactNode {
   const router = useRouter();
   const params = useLocalSearchParams();
   const calendarMonth = parseMonthParam(params.month, useToday());
-  if (!calendarMonth) return <MissingScreen />;
+  if (!calendarMonth) return <NotFoundScreen />;
 
   const { year, month } = calendarMonth;
   const festivals = festivalsOfMonth(year, month);

@@ -11,18 +11,15 @@ import { Surface } from "@/components/ui/Surface";
 import { GAP } from "@/constants/spacing";
 import { useCopy } from "@/hooks/useCopy";
 import { confirm } from "@/stores/dialogs";
-import { keepDraft } from "@/stores/drafts";
-import { ADDRESS_DRAFT_KEY, useHomeAddressStore } from "@/stores/homeAddress";
+import { deleteHomeAddress, useHomeAddressStore } from "@/stores/homeAddress";
 
-async function deleteAddress(): Promise<void> {
+async function confirmAndDeleteAddress(): Promise<void> {
   const isConfirmed = await confirm({
     title: "저장한 주소를 삭제할까요?",
     label: "삭제",
     destructive: true,
   });
-  if (!isConfirmed) return;
-  keepDraft(ADDRESS_DRAFT_KEY, null);
-  useHomeAddressStore.setState(useHomeAddressStore.getInitialState());
+  if (isConfirmed) deleteHomeAddress();
 }
 
 export default function AddressScreen(): ReactNode {
@@ -36,7 +33,7 @@ export default function AddressScreen(): ReactNode {
       actions={
         <>
           <IconButton icon="edit" label="주소 수정" size={22} onPress={() => setIsEditing(true)} />
-          <IconButton icon="trash" label="주소 삭제" size={22} onPress={deleteAddress} />
+          <IconButton icon="trash" label="주소 삭제" size={22} onPress={confirmAndDeleteAddress} />
         </>
       }
       footer={

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 
-import MissingScreen from "@/app/+not-found";
-import { AddItineraryButton } from "@/components/planner/AddToPlannerButton";
+import { NotFoundScreen } from "@/components/navigation/NotFoundScreen";
+import { AddItineraryButton } from "@/components/travel/AddItineraryButton";
 import { ItineraryMap } from "@/components/travel/ItineraryMap";
 import { ItineraryStopRow } from "@/components/travel/ItineraryStopRow";
 import { AppText } from "@/components/ui/AppText";
@@ -15,20 +15,17 @@ import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SourceNote } from "@/components/ui/SourceNote";
 import { Surface } from "@/components/ui/Surface";
 import { ITINERARIES, ITINERARY_NOTE, ITINERARY_SOURCE } from "@/content/itineraries";
-import { createStopDraft, formatItineraryMeta } from "@/services/itineraries";
+import { formatItineraryMeta } from "@/services/itineraries";
 
 export default function ItineraryDetailScreen(): ReactNode {
   const params = useLocalSearchParams();
   const [selectedName, setSelectedName] = useState<string | null>(null);
   const itinerary = ITINERARIES.find(({ id }) => id === params.id);
-  if (!itinerary) return <MissingScreen />;
+  if (!itinerary) return <NotFoundScreen />;
 
   const { title, summary, stops } = itinerary;
   return (
-    <Screen
-      title={title}
-      footer={<AddItineraryButton title={title} stops={stops.map(createStopDraft)} />}
-    >
+    <Screen title={title} footer={<AddItineraryButton itinerary={itinerary} />}>
       <ItineraryMap stops={stops} selectedName={selectedName} onSelect={setSelectedName} />
       <ScrollBody>
         <Surface>

@@ -18,6 +18,7 @@ import { useMemberGate } from "@/hooks/useMemberGate";
 import { usePlaceMenu } from "@/hooks/usePlaceMenu";
 import { findCachedItem } from "@/services/api/cachedItems";
 import { codeOf } from "@/services/api/failure";
+import { createPlaceStop } from "@/services/stopDrafts";
 
 export default function PlaceScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -60,12 +61,7 @@ export default function PlaceScreen(): ReactNode {
       actions={
         isOwner && <IconButton icon="more" label="장소 관리" onPress={() => openMenu(place)} />
       }
-      footer={
-        <AddToPlannerButton
-          kind="soft"
-          stop={{ name: place.name, memo: place.address, lat: place.lat, lng: place.lng }}
-        />
-      }
+      footer={<AddToPlannerButton kind="soft" stop={createPlaceStop(place)} />}
     >
       <ScrollBody>
         {error && <FailureBanner error={error} onRetry={refetch} />}

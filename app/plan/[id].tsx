@@ -20,7 +20,7 @@ import { usePagePadding } from "@/hooks/usePagePadding";
 import { usePlanActions } from "@/hooks/usePlanActions";
 import { type SavedPlan, usePlans } from "@/hooks/usePlans";
 import { canAddStop, STOP_LIMIT_MESSAGE } from "@/services/plans";
-import { showToast } from "@/stores/dialogs";
+import { showToast } from "@/stores/toast";
 
 const REFUSAL_MESSAGES: Record<PlanRefusal, string> = {
   too_many: "계정에 일정이 가득 차서 이 휴대폰에만 있어요. 지난 일정을 지우면 저장돼요.",

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import MissingScreen from "@/app/+not-found";
+import { NotFoundScreen } from "@/components/navigation/NotFoundScreen";
 import { GroupResults } from "@/components/search/GroupResults";
 import { Screen } from "@/components/ui/Screen";
 import { SEARCH_GROUP_KINDS, SEARCH_GROUP_LABELS } from "@/constants/searchGroups";
@@ -11,7 +11,7 @@ export default function SearchGroupScreen(): ReactNode {
   const params = useLocalSearchParams();
   const kind = SEARCH_GROUP_KINDS.find((candidate) => candidate === params.kind);
   const query = searchField.safeParse(params.q).data;
-  if (!kind || !query) return <MissingScreen />;
+  if (!kind || !query) return <NotFoundScreen />;
   return (
     <Screen title={SEARCH_GROUP_LABELS[kind]}>
       <GroupResults kind={kind} query={query} />

@@ -2,10 +2,10 @@ import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
-import MissingScreen from "@/app/+not-found";
 import { HangulLine } from "@/components/learn/HangulLine";
 import { PlayButton } from "@/components/learn/PlayButton";
 import { RubyText } from "@/components/learn/RubyText";
+import { NotFoundScreen } from "@/components/navigation/NotFoundScreen";
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
 import { Inline } from "@/components/ui/Inline";
@@ -17,11 +17,11 @@ import { UTTERANCES } from "@/content/learning/utterances";
 import { clipNameOf } from "@/services/study/clipName";
 
 /** One sentence, large enough to be read across a counter. */
-export default function ShowToClerk(): ReactNode {
+export default function ShowUtteranceScreen(): ReactNode {
   const { clip } = useLocalSearchParams();
   const [isFlipped, setIsFlipped] = useState(false);
   const utterance = UTTERANCES.find((candidate) => clipNameOf(candidate) === clip);
-  if (!utterance) return <MissingScreen />;
+  if (!utterance) return <NotFoundScreen />;
   return (
     <Screen
       title="보여 주기"

@@ -2,10 +2,10 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import MissingScreen from "@/app/+not-found";
 import { DueDateCard } from "@/components/checklists/DueDateCard";
 import { LocationSection } from "@/components/checklists/LocationSection";
 import { UtteranceRow } from "@/components/learn/UtteranceRow";
+import { NotFoundScreen } from "@/components/navigation/NotFoundScreen";
 import { ShortcutRow } from "@/components/navigation/ShortcutRow";
 import { AddToPlannerButton } from "@/components/planner/AddToPlannerButton";
 import { AppText } from "@/components/ui/AppText";
@@ -25,27 +25,17 @@ import { SHORTCUTS } from "@/constants/shortcuts";
 import { GAP } from "@/constants/spacing";
 import { CHECKLIST_NOTE, CHECKLIST_SOURCE, CHECKLIST_STEPS } from "@/content/checklists/lists";
 import type { ChecklistStep } from "@/content/checklists/step";
-import { SENTENCES } from "@/content/learning/sentences";
 import { useDoneStepIds } from "@/hooks/useDoneStepIds";
 import { useToday } from "@/hooks/useToday";
-import { formatStepLocation, getDueDate, getStepOffice } from "@/services/checklists";
+import { getDueDate, getStepSentences } from "@/services/checklists";
+import { createChecklistStop } from "@/services/stopDrafts";
 import { setTick, useChecklistSettingsStore } from "@/stores/checklists";
-import type { StopDraft } from "@/stores/planner";
-
-function createStopDraft(step: ChecklistStep, wardId: string | null): StopDraft {
-  const office = getStepOffice(step, wardId);
-  const memoLines = [formatStepLocation(step, wardId)];
-  if (step.bring.length > 0) memoLines.push(`준비물: ${step.bring.join(", ")}`);
-  return { name: step.title, memo: memoLines.join("\n"), lat: office?.lat, lng: office?.lng };
-}
 
 function StepDetail({ step }: { step: ChecklistStep }): ReactNode {
   const settings = useChecklistSettingsStore();
   const isDone = useDoneStepIds().has(step.id);
   const dueDate = getDueDate(step, settings, useToday());
-  const sentences = (step.sentenceIds ?? []).flatMap((sentenceId) =>
-    SENTENCES.filter(({ id }) => id === sentenceId),
-  );
+  const sentences = getStepSentences(step);
 
   return (
     <Screen
@@ -54,7 +44,7 @@ function StepDetail({ step }: { step: ChecklistStep }): ReactNode {
         <Inline gap={GAP.sm}>
           <AddToPlannerButton
             kind="soft"
-            stop={createStopDraft(step, settings.wardId)}
+            stop={createChecklistStop(step, settings.wardId)}
             style={styles.action}
           />
           <Button
@@ -122,7 +112,7 @@ function StepDetail({ step }: { step: ChecklistStep }): ReactNode {
 export default function StepScreen(): ReactNode {
   const { id } = useLocalSearchParams();
   const step = CHECKLIST_STEPS.find((candidate) => candidate.id === id);
-  return step ? <StepDetail step={step} /> : <MissingScreen />;
+  return step ? <StepDetail step={step} /> : <NotFoundScreen />;
 }
 
 const styles = StyleSheet.create({

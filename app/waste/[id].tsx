@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import MissingScreen from "@/app/+not-found";
+import { NotFoundScreen } from "@/components/navigation/NotFoundScreen";
 import { ShortcutRow } from "@/components/navigation/ShortcutRow";
 import { AppText } from "@/components/ui/AppText";
 import { Inline } from "@/components/ui/Inline";
@@ -20,7 +20,7 @@ import { formatNumber, joinDetails } from "@/services/format";
 export default function WasteItemScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const item = WASTE_ITEMS.find((candidate) => String(candidate.id) === id);
-  if (!item) return <MissingScreen />;
+  if (!item) return <NotFoundScreen />;
 
   return (
     <Screen title="분리수거 사전">

@@ -15,7 +15,7 @@ import {
 import { useApiMutation } from "@/hooks/useApiMutation";
 import { useForm } from "@/hooks/useForm";
 import { useConnection } from "@/providers/ConnectionProvider";
-import { showToast } from "@/stores/dialogs";
+import { showToast } from "@/stores/toast";
 
 import type { CodeRequest } from "./EmailStep";
 import { StepHeading } from "./StepHeading";

@@ -3,8 +3,9 @@ import type { ReactNode } from "react";
 import { Banner } from "@/components/ui/Banner";
 import { useConnection } from "@/providers/ConnectionProvider";
 import { useAccountStore } from "@/stores/account";
-import { confirm, showToast } from "@/stores/dialogs";
+import { confirm } from "@/stores/dialogs";
 import { useSignOutStore } from "@/stores/session";
+import { showToast } from "@/stores/toast";
 
 /** Renders nothing unless the phone holds the data of a member whose session ended with a 401. */
 export function ExpiredSessionBanner(): ReactNode {

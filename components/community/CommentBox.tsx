@@ -11,7 +11,7 @@ import type { Post } from "@/contract/posts";
 import { useCommentForm } from "@/hooks/useCommentForm";
 import { usePalette } from "@/hooks/usePalette";
 import { getAuthorName, getCommentLabel } from "@/services/postFormat";
-import { showToast } from "@/stores/dialogs";
+import { showToast } from "@/stores/toast";
 
 export interface CommentBoxHandle {
   startReply(comment: Comment): void;

@@ -13,7 +13,7 @@ import { type Post, updatePost } from "@/contract/posts";
 import { useAccount } from "@/hooks/useAccount";
 import { usePostMutation } from "@/hooks/usePostMutation";
 import { formatByline, formatMeetingTime, formatPrice } from "@/services/postFormat";
-import { showToast } from "@/stores/dialogs";
+import { showToast } from "@/stores/toast";
 
 import { HiddenBanner } from "./HiddenBanner";
 import { PostBadge } from "./PostBadge";

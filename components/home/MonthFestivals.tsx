@@ -5,9 +5,8 @@ import { FestivalRow } from "@/components/travel/FestivalRow";
 import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
-import { startOfDate } from "@/contract/japanTime";
 import { useToday } from "@/hooks/useToday";
-import { festivalsOfMonth } from "@/services/festivals";
+import { getMonth, listRemainingFestivals } from "@/services/festivalCalendar";
 
 const MAX_ROW_COUNT = 3;
 
@@ -15,12 +14,9 @@ const MAX_ROW_COUNT = 3;
 export const MonthFestivals = memo(function MonthFestivals(): ReactNode {
   const router = useRouter();
   const today = useToday();
-  const date = startOfDate(today);
-  const currentMonth = date.month() + 1;
+  const currentMonth = getMonth(today);
   const nextMonth = (currentMonth % 12) + 1;
-  const festivals = festivalsOfMonth(date.year(), currentMonth)
-    .filter(({ dates }) => !dates || dates.end >= today)
-    .slice(0, MAX_ROW_COUNT);
+  const festivals = listRemainingFestivals(today).slice(0, MAX_ROW_COUNT);
 
   function openCalendar(month: number): void {
     router.navigate({ pathname: "/festivals", params: { month } });

@@ -6,7 +6,7 @@ import { moderateTarget } from "@/contract/moderation";
 import type { TargetType } from "@/contract/reports";
 import { useApiMutation } from "@/hooks/useApiMutation";
 import { MODERATION_QUERIES } from "@/services/api/moderationQueries";
-import { showToast } from "@/stores/dialogs";
+import { showToast } from "@/stores/toast";
 
 interface HideSheetProps {
   targetType: TargetType;

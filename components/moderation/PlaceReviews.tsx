@@ -9,7 +9,7 @@ import { setPlaceStatus } from "@/contract/places";
 import { useApiMutation } from "@/hooks/useApiMutation";
 import { useApiPages } from "@/hooks/useApiPages";
 import { MODERATION_QUERIES } from "@/services/api/moderationQueries";
-import { showToast } from "@/stores/dialogs";
+import { showToast } from "@/stores/toast";
 
 import { ChipSelect } from "./ChipSelect";
 import { HideSheet } from "./HideSheet";

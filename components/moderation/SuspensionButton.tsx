@@ -4,7 +4,8 @@ import { Button } from "@/components/ui/Button";
 import { type Author, liftSuspension, suspendMember } from "@/contract/moderation";
 import { useApiMutation } from "@/hooks/useApiMutation";
 import { MODERATION_QUERIES } from "@/services/api/moderationQueries";
-import { confirm, showToast } from "@/stores/dialogs";
+import { confirm } from "@/stores/dialogs";
+import { showToast } from "@/stores/toast";
 
 /** Suspends `member` after a confirmation, or lifts the current suspension. */
 export function SuspensionButton({ member }: { member: Author }): ReactNode {

@@ -5,7 +5,8 @@ import { moderateTarget, type ReportedTarget, type TargetDetail } from "@/contra
 import { useApiMutation } from "@/hooks/useApiMutation";
 import type { Pages } from "@/hooks/useApiPages";
 import { MODERATION_QUERIES } from "@/services/api/moderationQueries";
-import { confirm, showToast } from "@/stores/dialogs";
+import { confirm } from "@/stores/dialogs";
+import { showToast } from "@/stores/toast";
 
 import { HideSheet } from "./HideSheet";
 import { TargetCard } from "./TargetCard";

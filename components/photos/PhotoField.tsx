@@ -13,7 +13,7 @@ import type { Form } from "@/hooks/useForm";
 import { usePalette } from "@/hooks/usePalette";
 import { usePhotoUploads } from "@/hooks/usePhotoUploads";
 import { useDevice } from "@/providers/DeviceContext";
-import { showToast } from "@/stores/dialogs";
+import { showToast } from "@/stores/toast";
 
 import { PickedPhoto, TILE_SIZE } from "./PickedPhoto";
 

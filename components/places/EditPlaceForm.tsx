@@ -7,7 +7,8 @@ import { useForm } from "@/hooks/useForm";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useSavePlace } from "@/hooks/useSavePlace";
 import { createPlaceDraft, placeDraftSchema } from "@/services/placeDraft";
-import { confirm, showToast } from "@/stores/dialogs";
+import { confirm } from "@/stores/dialogs";
+import { showToast } from "@/stores/toast";
 
 import { PlaceFormScreen } from "./PlaceFormScreen";
 

@@ -6,7 +6,7 @@ import { GAP } from "@/constants/spacing";
 import { isInBox, OSAKA_PREFECTURE, type Point } from "@/contract/geography";
 import { useRequestLocation } from "@/hooks/useRequestLocation";
 import { type Fix, getPosition } from "@/services/location";
-import { showToast } from "@/stores/dialogs";
+import { showToast } from "@/stores/toast";
 
 /** A button in a map's corner. Calls `onLocate` with the user's position if it is in the prefecture. */
 export function LocateButton({ onLocate }: { onLocate(position: Point): void }): ReactNode {

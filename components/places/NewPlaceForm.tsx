@@ -8,7 +8,7 @@ import { useForm } from "@/hooks/useForm";
 import { usePushPermission } from "@/hooks/usePushPermission";
 import { useSavePlace } from "@/hooks/useSavePlace";
 import { EMPTY_PLACE_DRAFT, placeDraftSchema } from "@/services/placeDraft";
-import { showToast } from "@/stores/dialogs";
+import { showToast } from "@/stores/toast";
 
 import { PlaceFormScreen } from "./PlaceFormScreen";
 

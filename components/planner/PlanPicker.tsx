@@ -9,8 +9,9 @@ import { usePlanActions } from "@/hooks/usePlanActions";
 import { type SavedPlan, usePlans } from "@/hooks/usePlans";
 import { useToday } from "@/hooks/useToday";
 import { canAddStop, STOP_LIMIT_MESSAGE } from "@/services/plans";
-import { showToast } from "@/stores/dialogs";
-import { addStop, type StopDraft } from "@/stores/planner";
+import type { StopDraft } from "@/services/stopDrafts";
+import { addStop } from "@/stores/planner";
+import { showToast } from "@/stores/toast";
 
 import { PlanRow } from "./PlanRow";
 import { PlanSheet } from "./PlanSheet";

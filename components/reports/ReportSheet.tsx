@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { REPORT_REASONS, TARGET_LABELS } from "@/constants/reasons";
 import { createReport, type TargetType } from "@/contract/reports";
 import { useApiMutation } from "@/hooks/useApiMutation";
-import { showToast } from "@/stores/dialogs";
+import { showToast } from "@/stores/toast";
 
 import { ReasonSheet } from "./ReasonSheet";
 

@@ -5,10 +5,9 @@ import { AppText } from "@/components/ui/AppText";
 import { Surface } from "@/components/ui/Surface";
 import { Touchable } from "@/components/ui/Touchable";
 import { GAP, RADIUS, TOUCH_TARGET } from "@/constants/spacing";
-import { startOfDate } from "@/contract/japanTime";
 import { usePalette } from "@/hooks/usePalette";
 import { useToday } from "@/hooks/useToday";
-import { MONTHS } from "@/services/festivalCalendar";
+import { getMonth, MONTHS } from "@/services/festivalCalendar";
 
 interface MonthPickerProps {
   value: number;
@@ -17,7 +16,7 @@ interface MonthPickerProps {
 
 export function MonthPicker({ value, onChange }: MonthPickerProps): ReactNode {
   const palette = usePalette();
-  const currentMonth = startOfDate(useToday()).month() + 1;
+  const currentMonth = getMonth(useToday());
   return (
     <Surface role="radiogroup" aria-label="달 선택" style={styles.grid}>
       {MONTHS.map((month) => {

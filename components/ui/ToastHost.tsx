@@ -8,7 +8,7 @@ import { GAP, RADIUS } from "@/constants/spacing";
 import { useIsTopLayer } from "@/hooks/useIsTopLayer";
 import { useKeyboardHeight } from "@/hooks/useKeyboardHeight";
 import { usePalette } from "@/hooks/usePalette";
-import { clearToast, useToastStore } from "@/stores/dialogs";
+import { clearToast, useToastStore } from "@/stores/toast";
 
 import { AppText } from "./AppText";
 

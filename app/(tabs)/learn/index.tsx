@@ -15,7 +15,7 @@ import type { RankingEntry } from "@/contract/study";
 import { useDeferredProgress } from "@/hooks/useDeferredProgress";
 import { useRanking } from "@/hooks/useRanking";
 import { formatNumber, joinDetails } from "@/services/format";
-import { isInErrorNote } from "@/services/study/errorNote";
+import { listMissedWords } from "@/services/study/errorNote";
 
 function formatOwnRank({ rank, correct_count }: RankingEntry): string {
   return joinDetails(`이번 주 ${formatNumber(rank)}위`, `${formatNumber(correct_count)}개 정답`);
@@ -24,7 +24,7 @@ function formatOwnRank({ rank, correct_count }: RankingEntry): string {
 export default function LearnTab(): ReactNode {
   const router = useRouter();
   const ownRank = useRanking().data?.me;
-  const missedCount = Object.values(useDeferredProgress().words).filter(isInErrorNote).length;
+  const missedCount = listMissedWords(useDeferredProgress().words).length;
   return (
     <TabScreen title="학습">
       <ScrollBody>

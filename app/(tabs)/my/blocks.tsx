@@ -12,7 +12,7 @@ import { useApiMutation } from "@/hooks/useApiMutation";
 import { useApiPages } from "@/hooks/useApiPages";
 import { COMMUNITY_QUERIES } from "@/services/api/communityQueries";
 import { formatDate } from "@/services/format";
-import { showToast } from "@/stores/dialogs";
+import { showToast } from "@/stores/toast";
 
 function BlockedMembers(): ReactNode {
   const pages = useApiPages(listBlocks, { query: {} });

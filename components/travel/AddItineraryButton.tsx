@@ -1,0 +1,23 @@
+import { useNavigation } from "expo-router";
+import type { ReactNode } from "react";
+
+import { Button } from "@/components/ui/Button";
+import type { Itinerary } from "@/content/itineraries";
+import { usePlanActions } from "@/hooks/usePlanActions";
+import { useToday } from "@/hooks/useToday";
+import { createItineraryStops } from "@/services/stopDrafts";
+
+/** Copies `itinerary` into a new plan dated today, and opens that plan. */
+export function AddItineraryButton({ itinerary }: { itinerary: Itinerary }): ReactNode {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { createAndOpenPlan } = usePlanActions();
+
+  function addItinerary(): void {
+    // The second tap of a double tap arrives after the new plan's screen has taken the focus.
+    if (!navigation.isFocused()) return;
+    createAndOpenPlan({ title: itinerary.title, date: today }, createItineraryStops(itinerary));
+  }
+
+  return <Button icon="calendar" label="내 일정에 담기" onPress={addItinerary} />;
+}
