@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { CallButton } from "@/components/emergency/CallButton";
 import { ContactRow } from "@/components/emergency/ContactRow";
 import { DataSimNotice } from "@/components/emergency/DataSimNotice";
-import { ShortcutRow } from "@/components/navigation/ShortcutRow";
+import { LinkRow } from "@/components/navigation/LinkRow";
 import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
@@ -31,9 +31,9 @@ export default function EmergencyScreen(): ReactNode {
           <CallButton key={contact.id} contact={contact} />
         ))}
         <RowGroup>
-          <ShortcutRow shortcut={SHORTCUTS.callScript} />
-          <ShortcutRow shortcut={SHORTCUTS.helpCards} />
-          <ShortcutRow shortcut={SHORTCUTS.hospitals} />
+          <LinkRow {...SHORTCUTS.callScript} />
+          <LinkRow {...SHORTCUTS.helpCards} />
+          <LinkRow {...SHORTCUTS.hospitals} />
         </RowGroup>
         <DataSimNotice />
         {Object.entries(SUPPORT_TOPIC_LABELS).map(([topic, label]) => (

@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 
 import { deletePlace, PLACE_LISTS, type PlaceBase } from "@/contract/places";
-import { confirm, showMenu } from "@/stores/dialogs";
+import { confirm, createOwnerChoices, showMenu } from "@/stores/dialogs";
 import { showToast } from "@/stores/toast";
 
 import { useApiMutation } from "./useApiMutation";
@@ -24,13 +24,11 @@ export function usePlaceMenu(onDeleted?: () => void): (place: PlaceBase) => void
     if (isConfirmed) deletion.mutate({ params: { id } }, { onSuccess: onDeleted });
   }
 
-  return ({ id, name }) =>
-    showMenu(name, [
-      {
-        label: "수정",
-        icon: "edit",
-        onPress: () => router.navigate({ pathname: "/register-place", params: { id } }),
-      },
-      { label: "삭제", icon: "trash", destructive: true, onPress: () => confirmDeletion(id) },
-    ]);
+  return ({ id, name }) => {
+    const choices = createOwnerChoices(
+      () => router.navigate({ pathname: "/register-place", params: { id } }),
+      () => confirmDeletion(id),
+    );
+    showMenu(name, choices);
+  };
 }

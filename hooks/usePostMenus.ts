@@ -4,7 +4,7 @@ import { type Comment, deleteComment } from "@/contract/comments";
 import type { Post } from "@/contract/posts";
 import { COMMUNITY_QUERIES } from "@/services/api/communityQueries";
 import { getAuthorName, getCommentLabel } from "@/services/postFormat";
-import { confirm, type MenuChoice, showMenu } from "@/stores/dialogs";
+import { confirm, createOwnerChoices, showMenu } from "@/stores/dialogs";
 
 import { useAccount } from "./useAccount";
 import { useApiMutation } from "./useApiMutation";
@@ -15,13 +15,6 @@ import type { ReportAndBlock } from "./useReportAndBlock";
 interface PostMenus {
   openPostMenu(post: Post): void;
   openCommentMenu(post: Post, comment: Comment): void;
-}
-
-function createAuthorChoices(onEdit: () => void, onDelete: () => void): MenuChoice[] {
-  return [
-    { label: "수정", icon: "edit", onPress: onEdit },
-    { label: "삭제", icon: "trash", destructive: true, onPress: onDelete },
-  ];
 }
 
 /** The post screen's menus: edit and delete for the author, report and block for other viewers. */
@@ -46,7 +39,7 @@ export function usePostMenus(
 
   return {
     openPostMenu(post) {
-      const authorChoices = createAuthorChoices(
+      const authorChoices = createOwnerChoices(
         () => router.navigate({ pathname: "/compose", params: { id: post.id } }),
         () => confirmDeletePost(post),
       );
@@ -54,7 +47,7 @@ export function usePostMenus(
     },
     openCommentMenu({ board }, comment) {
       const commentLabel = getCommentLabel(board);
-      const authorChoices = createAuthorChoices(
+      const authorChoices = createOwnerChoices(
         () => onEditComment(comment),
         () => confirmDeleteComment(comment.id, commentLabel),
       );

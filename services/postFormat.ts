@@ -4,8 +4,13 @@ import type { Board, PostSummary } from "@/contract/posts";
 
 import { formatAgo, formatDay, formatNumber, joinDetails } from "./format";
 
+/** `nickname` is null for a member who deleted their account. */
+export function formatNickname(nickname: string | null): string {
+  return nickname ?? "탈퇴한 회원";
+}
+
 export function getAuthorName({ author_nickname }: { author_nickname: string | null }): string {
-  return author_nickname ?? "탈퇴한 회원";
+  return formatNickname(author_nickname);
 }
 
 /** "난바주민 · 3분 전 · 수정됨" */

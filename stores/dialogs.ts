@@ -53,3 +53,11 @@ export function confirm({
 export function showMenu(title: string, choices: (MenuChoice | false)[]): void {
   useDialogStore.setState({ menu: { title, choices: choices.filter((choice) => !!choice) } });
 }
+
+/** Returns the menu choices for the member's own post, comment or place. */
+export function createOwnerChoices(onEdit: () => void, onDelete: () => void): MenuChoice[] {
+  return [
+    { label: "수정", icon: "edit", onPress: onEdit },
+    { label: "삭제", icon: "trash", destructive: true, onPress: onDelete },
+  ];
+}

@@ -6,7 +6,7 @@ import { DueDateCard } from "@/components/checklists/DueDateCard";
 import { LocationSection } from "@/components/checklists/LocationSection";
 import { UtteranceRow } from "@/components/learn/UtteranceRow";
 import { NotFoundScreen } from "@/components/navigation/NotFoundScreen";
-import { ShortcutRow } from "@/components/navigation/ShortcutRow";
+import { LinkRow } from "@/components/navigation/LinkRow";
 import { AddToPlannerButton } from "@/components/planner/AddToPlannerButton";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
@@ -72,7 +72,7 @@ function StepDetail({ step }: { step: ChecklistStep }): ReactNode {
         {step.shortcutIds && (
           <RowGroup>
             {step.shortcutIds.map((id) => (
-              <ShortcutRow key={id} shortcut={SHORTCUTS[id]} />
+              <LinkRow key={id} {...SHORTCUTS[id]} />
             ))}
           </RowGroup>
         )}
@@ -101,7 +101,7 @@ function StepDetail({ step }: { step: ChecklistStep }): ReactNode {
           </Section>
         )}
         <RowGroup>
-          <ShortcutRow shortcut={SHORTCUTS.ask} />
+          <LinkRow {...SHORTCUTS.ask} />
         </RowGroup>
         <SourceNote source={CHECKLIST_SOURCE} />
       </ScrollBody>

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { NotFoundScreen } from "@/components/navigation/NotFoundScreen";
-import { ShortcutRow } from "@/components/navigation/ShortcutRow";
+import { LinkRow } from "@/components/navigation/LinkRow";
 import { AppText } from "@/components/ui/AppText";
 import { Inline } from "@/components/ui/Inline";
 import { RowGroup } from "@/components/ui/RowGroup";
@@ -42,7 +42,7 @@ export default function WasteItemScreen(): ReactNode {
         </Surface>
         {isWorthSelling(item) && (
           <RowGroup>
-            <ShortcutRow shortcut={SHORTCUTS.sell} />
+            <LinkRow {...SHORTCUTS.sell} />
           </RowGroup>
         )}
         <Section title="내는 방법">

@@ -30,8 +30,7 @@ export function BoardList({ board, q }: { board: Board; q?: string }): ReactNode
   );
   return (
     <PagedList
-      // Remounting resets the scroll position when `q` changes.
-      key={q}
+      scrollResetKey={q}
       pages={pages}
       header={board === "job" && !q && <WorkNotice />}
       empty={pages.isPlaceholderData ? <LoadingState /> : empty}

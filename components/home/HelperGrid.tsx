@@ -6,33 +6,34 @@ import { AppText } from "@/components/ui/AppText";
 import { IconTile, type Tile } from "@/components/ui/IconTile";
 import { Surface } from "@/components/ui/Surface";
 import { Touchable } from "@/components/ui/Touchable";
+import { SHORTCUTS } from "@/constants/shortcuts";
 import { GAP } from "@/constants/spacing";
 
 interface Helper extends Tile {
-  label: string;
+  title: string;
   href: Href;
 }
 
 const HELPERS: Helper[] = [
-  { label: "긴급 전화", icon: "phone", hue: "red", href: "/emergency" },
-  { label: "환율 계산", icon: "yen", hue: "green", href: "/exchange" },
-  { label: "분리수거", icon: "recycle", hue: "teal", href: "/waste" },
-  { label: "사이즈", icon: "ruler", hue: "purple", href: "/sizes" },
-  { label: "추천 코스", icon: "route", hue: "blue", href: "/itineraries" },
-  { label: "축제", icon: "festival", hue: "pink", href: "/festivals" },
-  { label: "정착 준비", icon: "checklist", hue: "indigo", href: "/checklists" },
-  { label: "내 일정", icon: "calendar", hue: "orange", href: "/planner" },
+  SHORTCUTS.emergency,
+  SHORTCUTS.exchange,
+  { ...SHORTCUTS.wasteDictionary, title: "분리수거" },
+  SHORTCUTS.sizes,
+  { title: "추천 코스", icon: "route", hue: "blue", href: "/itineraries" },
+  { title: "축제", icon: "festival", hue: "pink", href: "/festivals" },
+  SHORTCUTS.settlement,
+  { title: "내 일정", icon: "calendar", hue: "orange", href: "/planner" },
 ];
 
 export const HelperGrid = memo(function HelperGrid(): ReactNode {
   const router = useRouter();
   return (
     <Surface style={styles.grid}>
-      {HELPERS.map(({ label, icon, hue, href }) => (
-        <Touchable key={label} onPress={() => router.navigate(href)} style={styles.cell}>
+      {HELPERS.map(({ title, icon, hue, href }) => (
+        <Touchable key={title} onPress={() => router.navigate(href)} style={styles.cell}>
           <IconTile icon={icon} hue={hue} />
           <AppText variant="caption" centered>
-            {label}
+            {title}
           </AppText>
         </Touchable>
       ))}

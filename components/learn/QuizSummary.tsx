@@ -3,8 +3,8 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Icon } from "@/components/ui/Icon";
-import { Inline } from "@/components/ui/Inline";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
@@ -45,14 +45,10 @@ export function QuizSummary({ results, onRestart }: QuizSummaryProps): ReactNode
     <Screen
       title="퀴즈 결과"
       footer={
-        <Inline gap={GAP.sm}>
-          <Button kind="soft" label="끝내기" onPress={goBack} style={styles.action} />
-          <Button
-            label="새 문제 풀기"
-            onPress={() => onRestart({ isRetry: false })}
-            style={styles.action}
-          />
-        </Inline>
+        <ButtonRow>
+          <Button kind="soft" label="끝내기" onPress={goBack} />
+          <Button label="새 문제 풀기" onPress={() => onRestart({ isRetry: false })} />
+        </ButtonRow>
       }
     >
       <ScrollBody>
@@ -85,5 +81,4 @@ export function QuizSummary({ results, onRestart }: QuizSummaryProps): ReactNode
 
 const styles = StyleSheet.create({
   score: { alignItems: "center", paddingVertical: GAP.xl },
-  action: { flex: 1 },
 });

@@ -8,6 +8,7 @@ import { Inline } from "@/components/ui/Inline";
 import { GAP, TOUCH_TARGET } from "@/constants/spacing";
 import type { Author } from "@/contract/moderation";
 import { useAccount } from "@/hooks/useAccount";
+import { formatNickname } from "@/services/postFormat";
 
 import { SuspensionButton } from "./SuspensionButton";
 
@@ -18,7 +19,7 @@ export function AuthorLine({ author }: { author: Author | null }): ReactNode {
       <Inline style={styles.shrink}>
         <Icon name="person" size={16} ink="muted" />
         <AppText variant="label" ink="muted" numberOfLines={1} style={styles.shrink}>
-          {author?.nickname ?? "탈퇴한 회원"}
+          {formatNickname(author?.nickname ?? null)}
         </AppText>
         {!!author?.suspended_at && <Badge tone="danger" label="정지 중" />}
       </Inline>

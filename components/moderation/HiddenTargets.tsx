@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from "react";
 
+import { ChipSelect } from "@/components/ui/ChipSelect";
 import { EmptyState } from "@/components/ui/States";
 import { TARGET_LABELS } from "@/constants/reasons";
 import { listHiddenTargets } from "@/contract/moderation";
 import type { TargetType } from "@/contract/reports";
 import { useApiPages } from "@/hooks/useApiPages";
 
-import { ChipSelect } from "./ChipSelect";
 import { TargetList } from "./TargetList";
 
 const EMPTY_TITLES: Record<TargetType, string> = {

@@ -1,8 +1,6 @@
-import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
-import { IconTile } from "@/components/ui/IconTile";
-import { Row } from "@/components/ui/Row";
+import { LinkRow } from "@/components/navigation/LinkRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { getQueueCounts } from "@/contract/moderation";
 import { useApiQuery } from "@/hooks/useApiQuery";
@@ -11,7 +9,6 @@ import { formatNumber } from "@/services/format";
 
 /** The My tab's link to the queue. Renders nothing unless the member is a moderator. */
 export function ModerationEntry(): ReactNode {
-  const router = useRouter();
   const isModerator = useIsModerator();
   const { data: counts } = useApiQuery(getQueueCounts, {}, { enabled: isModerator });
   if (!isModerator) return null;
@@ -19,11 +16,13 @@ export function ModerationEntry(): ReactNode {
   const itemCount = counts ? counts.reported_target_count + counts.pending_place_count : 0;
   return (
     <RowGroup>
-      <Row
+      <LinkRow
         title="신고와 장소 검토"
-        leading={<IconTile icon="shield" hue="indigo" size={30} />}
         value={itemCount > 0 ? `${formatNumber(itemCount)}건` : undefined}
-        onPress={() => router.navigate("/my/moderation")}
+        icon="shield"
+        hue="indigo"
+        href="/my/moderation"
+        small
       />
     </RowGroup>
   );

@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
 
+import { ListControls } from "@/components/ui/ListControls";
 import { Segments } from "@/components/ui/Segments";
-import { GAP } from "@/constants/spacing";
 import { getQueueCounts } from "@/contract/moderation";
 import { useApiQuery } from "@/hooks/useApiQuery";
 
@@ -30,9 +29,9 @@ export function ModerationQueue(): ReactNode {
   };
   return (
     <>
-      <View style={styles.segments}>
+      <ListControls>
         <Segments<Segment> labels={labels} value={segment} onChange={setSegment} />
-      </View>
+      </ListControls>
       {segment === "reports" && <ReportedTargets />}
       {segment === "places" && <PlaceReviews />}
       {segment === "hidden" && <HiddenTargets />}
@@ -40,7 +39,3 @@ export function ModerationQueue(): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  segments: { paddingHorizontal: GAP.lg, paddingTop: GAP.xs, paddingBottom: GAP.sm },
-});

@@ -7,6 +7,7 @@ import { GAP, RADIUS } from "@/constants/spacing";
 import type { OpenReport } from "@/contract/moderation";
 import { usePalette } from "@/hooks/usePalette";
 import { formatAgo, formatNumber, joinDetails } from "@/services/format";
+import { formatNickname } from "@/services/postFormat";
 
 interface OpenReportsProps {
   reports: OpenReport[];
@@ -25,7 +26,7 @@ export function OpenReports({ reports, totalCount }: OpenReportsProps): ReactNod
           <View style={styles.texts}>
             <AppText variant="label">{reason}</AppText>
             <AppText variant="caption" ink="muted">
-              {joinDetails(reporter_nickname ?? "탈퇴한 회원", formatAgo(created_at))}
+              {joinDetails(formatNickname(reporter_nickname), formatAgo(created_at))}
             </AppText>
           </View>
         </View>

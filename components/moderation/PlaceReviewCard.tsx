@@ -5,15 +5,15 @@ import { PhotoStrip } from "@/components/photos/PhotoStrip";
 import { AppText } from "@/components/ui/AppText";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Surface } from "@/components/ui/Surface";
-import { RADIUS } from "@/constants/spacing";
+import { GAP, RADIUS } from "@/constants/spacing";
 import { boxAround } from "@/contract/geography";
 import type { PlaceReview } from "@/contract/moderation";
 import { CATEGORY_NAMES } from "@/contract/places";
 import { formatAgo, joinDetails } from "@/services/format";
 
 import { AuthorLine } from "./AuthorLine";
-import { ButtonRow } from "./ButtonRow";
 
 const MAP_HEIGHT = 150;
 const MAP_RADIUS_METRES = 250;
@@ -63,7 +63,7 @@ export function PlaceReviewCard({
       <PhotoStrip small urls={place.photo_urls} />
       <Banner tone="warning" message={place.status_reason ?? undefined} />
       <AuthorLine author={place.author} />
-      <ButtonRow>
+      <ButtonRow style={{ marginTop: GAP.xs }}>
         <Button small kind="danger" label="숨기기" onPress={onHide} />
         {status === "pending" && <Button small kind="neutral" label="반려" onPress={onReject} />}
         {status !== "verified" && (

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 
 import { ReasonSheet } from "@/components/reports/ReasonSheet";
+import { ChipSelect } from "@/components/ui/ChipSelect";
 import { PagedList } from "@/components/ui/PagedList";
 import { EmptyState } from "@/components/ui/States";
 import { REPORT_REASONS } from "@/constants/reasons";
@@ -11,7 +12,6 @@ import { useApiPages } from "@/hooks/useApiPages";
 import { MODERATION_QUERIES } from "@/services/api/moderationQueries";
 import { showToast } from "@/stores/toast";
 
-import { ChipSelect } from "./ChipSelect";
 import { HideSheet } from "./HideSheet";
 import { PlaceReviewCard } from "./PlaceReviewCard";
 

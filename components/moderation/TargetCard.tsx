@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Surface } from "@/components/ui/Surface";
+import { GAP } from "@/constants/spacing";
 import type { ReportedTarget, TargetDetail } from "@/contract/moderation";
 
 import { AuthorLine } from "./AuthorLine";
-import { ButtonRow } from "./ButtonRow";
 import { OpenReports } from "./OpenReports";
 import { TargetContent } from "./TargetContent";
 
@@ -32,7 +33,7 @@ export function TargetCard({
       <TargetContent target={target} />
       <AuthorLine author={target.author} />
       {isReported && <OpenReports reports={target.reports} totalCount={target.report_count} />}
-      <ButtonRow>
+      <ButtonRow style={{ marginTop: GAP.xs }}>
         {isHidden ? (
           <Button small kind="soft" label="복구" busy={isBusy} onPress={onRestore} />
         ) : (

@@ -2,11 +2,12 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { MapCard } from "@/components/map/MapCard";
-import { ShortcutRow } from "@/components/navigation/ShortcutRow";
+import { LinkRow } from "@/components/navigation/LinkRow";
 import { PhotoStrip } from "@/components/photos/PhotoStrip";
 import { AppText } from "@/components/ui/AppText";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Icon } from "@/components/ui/Icon";
 import { Inline } from "@/components/ui/Inline";
 import { Row } from "@/components/ui/Row";
@@ -15,7 +16,6 @@ import { Section } from "@/components/ui/Section";
 import { Surface } from "@/components/ui/Surface";
 import { PLACE_STATUS_BADGES } from "@/constants/places";
 import { SHORTCUTS } from "@/constants/shortcuts";
-import { GAP } from "@/constants/spacing";
 import { japanDate } from "@/contract/japanTime";
 import type { Place } from "@/contract/places";
 import { useDial } from "@/hooks/useDial";
@@ -55,29 +55,18 @@ export function PlaceDetail({ place, onReport }: PlaceDetailProps): ReactNode {
           tone={PLACE_STATUS_BADGES[place.status].tone}
           message={formatStatusMessage(place)}
         />
-        <Inline gap={GAP.sm}>
-          <Button
-            icon="directions"
-            label="길찾기"
-            style={styles.fill}
-            onPress={() => openDirections(place)}
-          />
+        <ButtonRow>
+          <Button icon="directions" label="길찾기" onPress={() => openDirections(place)} />
           {!!phone && (
-            <Button
-              kind="soft"
-              icon="phone"
-              label="전화"
-              style={styles.fill}
-              onPress={() => dialNumber(phone)}
-            />
+            <Button kind="soft" icon="phone" label="전화" onPress={() => dialNumber(phone)} />
           )}
-        </Inline>
+        </ButtonRow>
         <PhotoStrip urls={place.photo_urls} />
       </PlaceHeader>
       <PlaceInfo place={place} />
       {place.category === "hospital" && (
         <RowGroup>
-          <ShortcutRow shortcut={SHORTCUTS.helpCards} />
+          <LinkRow {...SHORTCUTS.helpCards} />
         </RowGroup>
       )}
       {!!place.description && (

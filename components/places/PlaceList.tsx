@@ -35,8 +35,7 @@ export function PlaceList({
 
   return (
     <PagedList
-      // Remounting resets the scroll offset, which belongs to the previous results.
-      key={JSON.stringify(filters)}
+      scrollResetKey={JSON.stringify(filters)}
       pages={pages}
       refresh={() => queryClient.refetchQueries({ type: "active" })}
       header={

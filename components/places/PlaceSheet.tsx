@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Inline } from "@/components/ui/Inline";
 import { Sheet } from "@/components/ui/Sheet";
 import { Surface } from "@/components/ui/Surface";
@@ -51,21 +52,19 @@ export function PlaceSheet({ place, position, onClose }: PlaceSheetProps): React
           )}
         </Inline>
       </Surface>
-      <Inline gap={GAP.sm}>
+      <ButtonRow>
         <Button
           kind="soft"
           icon="directions"
           label="길찾기"
-          style={styles.button}
           onPress={() => openDirections(place)}
         />
-        <Button label="자세히 보기" style={styles.button} onPress={openDetail} />
-      </Inline>
+        <Button label="자세히 보기" onPress={openDetail} />
+      </ButtonRow>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },
-  button: { flex: 1 },
 });

@@ -1,9 +1,6 @@
-import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
-import { ShortcutRow } from "@/components/navigation/ShortcutRow";
-import { IconTile } from "@/components/ui/IconTile";
-import { Row } from "@/components/ui/Row";
+import { LinkRow } from "@/components/navigation/LinkRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
 import { SHORTCUTS } from "@/constants/shortcuts";
@@ -17,7 +14,6 @@ import { formatDate, joinDetails } from "@/services/format";
 
 /** The My tab's links to the planner and the checklists. */
 export function PlanningSection(): ReactNode {
-  const router = useRouter();
   const today = useToday();
   const nextPlan = usePlans().find(({ date }) => date >= today);
   const doneStepIds = useDoneStepIds();
@@ -31,26 +27,20 @@ export function PlanningSection(): ReactNode {
   return (
     <Section title="일정과 준비">
       <RowGroup>
-        <Row
+        <LinkRow
           title="내 일정"
           detail={
             nextPlan
               ? joinDetails(formatDate(nextPlan.date), nextPlan.title)
               : "하루 일정을 짜 보세요"
           }
-          leading={<IconTile icon="calendar" hue="orange" size={30} />}
-          onPress={() => router.navigate("/planner")}
+          icon="calendar"
+          hue="orange"
+          href="/planner"
+          small
         />
-        <ShortcutRow
-          shortcut={SHORTCUTS.settlement}
-          detail={formatProgress(CHECKLISTS[listId])}
-          tileSize={30}
-        />
-        <ShortcutRow
-          shortcut={SHORTCUTS.leaving}
-          detail={formatProgress(CHECKLISTS.leaving)}
-          tileSize={30}
-        />
+        <LinkRow {...SHORTCUTS.settlement} detail={formatProgress(CHECKLISTS[listId])} small />
+        <LinkRow {...SHORTCUTS.leaving} detail={formatProgress(CHECKLISTS.leaving)} small />
       </RowGroup>
     </Section>
   );

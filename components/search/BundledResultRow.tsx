@@ -3,7 +3,7 @@ import { memo, type ReactNode } from "react";
 
 import { UtteranceRow } from "@/components/learn/UtteranceRow";
 import { WordRow } from "@/components/learn/WordRow";
-import { ShortcutRow } from "@/components/navigation/ShortcutRow";
+import { LinkRow } from "@/components/navigation/LinkRow";
 import { Row } from "@/components/ui/Row";
 import { WasteItemRow } from "@/components/waste/WasteItemRow";
 import type { BundledResult } from "@/services/bundledSearch";
@@ -17,7 +17,7 @@ export const BundledResultRow = memo(function BundledResultRow({
   const { kind, item } = result;
   switch (kind) {
     case "shortcut":
-      return <ShortcutRow shortcut={item} />;
+      return <LinkRow {...item} />;
     case "waste":
       return <WasteItemRow item={item} />;
     case "word":

@@ -8,7 +8,7 @@ import { FailureBanner, LoadingState, PendingState } from "./States";
 
 interface PagedListProps<Item> extends Pick<
   GroupedListProps<Item>,
-  "renderRow" | "header" | "empty" | "extraBottom" | "separate" | "scrollToId"
+  "renderRow" | "header" | "empty" | "extraBottom" | "separate" | "scrollResetKey" | "scrollToId"
 > {
   pages: Pages<Item>;
   /** What pull-to-refresh runs instead of refetching `pages`, when `header` has queries of its own. */

@@ -1,9 +1,8 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { IconTile } from "@/components/ui/IconTile";
-import { Row } from "@/components/ui/Row";
+import { LinkRow } from "@/components/navigation/LinkRow";
 import { RowGroup } from "@/components/ui/RowGroup";
+import { SHORTCUTS } from "@/constants/shortcuts";
 import { useToday } from "@/hooks/useToday";
 import {
   formatCollectionDate,
@@ -11,10 +10,6 @@ import {
   getUpcomingCollections,
 } from "@/services/collectionDays";
 import { useCollectionDayStore } from "@/stores/collectionDays";
-
-function openSettings(): void {
-  router.navigate("/waste/days");
-}
 
 /** Shows what goes out next. With no weekday set it is an invitation, or nothing if `hideUnset`. */
 export function NextCollectionCard({ hideUnset }: { hideUnset?: boolean }): ReactNode {
@@ -24,24 +19,15 @@ export function NextCollectionCard({ hideUnset }: { hideUnset?: boolean }): Reac
   const isUnset = collections.length === 0;
   if (isUnset && hideUnset) return null;
 
-  const tile = <IconTile icon="trash" hue="teal" />;
   return (
     <RowGroup>
-      {isUnset && (
-        <Row
-          leading={tile}
-          title="수거 요일 정하기"
-          detail="한 번 정해 두면 내는 날을 알려 드려요"
-          onPress={openSettings}
-        />
-      )}
+      {isUnset && <LinkRow {...SHORTCUTS.collectionDays} />}
       {collections.map(({ date, streams }) => (
-        <Row
+        <LinkRow
           key={date}
-          leading={tile}
+          {...SHORTCUTS.collectionDays}
           title={formatStreamNames(streams)}
           detail={`${formatCollectionDate(date, today)} 내는 쓰레기`}
-          onPress={openSettings}
         />
       ))}
     </RowGroup>

@@ -1,15 +1,14 @@
 import { useLocalSearchParams, useNavigation, useRouter } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { BoardList } from "@/components/community/BoardList";
 import { FloatingButton } from "@/components/ui/FloatingButton";
 import { IconButton } from "@/components/ui/IconButton";
+import { ListControls } from "@/components/ui/ListControls";
 import { SearchField } from "@/components/ui/SearchField";
 import { Segments } from "@/components/ui/Segments";
 import { TabScreen } from "@/components/ui/TabScreen";
 import { BOARD_LABELS } from "@/constants/boards";
-import { GAP } from "@/constants/spacing";
 import { type Board, boardField } from "@/contract/posts";
 import { useSearchLink } from "@/hooks/useSearchLink";
 import { useSearchText } from "@/hooks/useSearchText";
@@ -32,10 +31,10 @@ export default function CommunityTab(): ReactNode {
         />
       }
     >
-      <View style={styles.controls}>
+      <ListControls>
         <Segments labels={BOARD_LABELS} value={board} onChange={(board) => setParams({ board })} />
         <SearchField placeholder={`${BOARD_LABELS[board]} 글 검색`} {...field} />
-      </View>
+      </ListControls>
       <BoardList key={board} board={board} q={query} />
       <FloatingButton
         icon="edit"
@@ -45,7 +44,3 @@ export default function CommunityTab(): ReactNode {
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { gap: GAP.md, paddingHorizontal: GAP.lg, paddingTop: GAP.xs, paddingBottom: GAP.sm },
-});

@@ -1,16 +1,14 @@
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
 
 import { EmptyErrorNote } from "@/components/learn/EmptyErrorNote";
 import { ReadingScreen } from "@/components/learn/ReadingScreen";
 import { WordRow } from "@/components/learn/WordRow";
 import { Badge } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Footnote } from "@/components/ui/Footnote";
 import { GroupedList } from "@/components/ui/GroupedList";
-import { Inline } from "@/components/ui/Inline";
-import { GAP } from "@/constants/spacing";
 import type { QuizMode } from "@/contract/study";
 import { listMissedWords, type MissedWord } from "@/services/study/errorNote";
 import { useStudyStore } from "@/stores/study";
@@ -39,19 +37,10 @@ export default function ErrorNoteScreen(): ReactNode {
       title="오답 노트"
       footer={
         hasWords && (
-          <Inline gap={GAP.sm}>
-            <Button
-              kind="soft"
-              label="듣고 풀기"
-              onPress={() => startRetryRound("listening")}
-              style={styles.action}
-            />
-            <Button
-              label="다시 풀기"
-              onPress={() => startRetryRound("reading")}
-              style={styles.action}
-            />
-          </Inline>
+          <ButtonRow>
+            <Button kind="soft" label="듣고 풀기" onPress={() => startRetryRound("listening")} />
+            <Button label="다시 풀기" onPress={() => startRetryRound("reading")} />
+          </ButtonRow>
         )
       }
     >
@@ -64,7 +53,3 @@ export default function ErrorNoteScreen(): ReactNode {
     </ReadingScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { flex: 1 },
-});

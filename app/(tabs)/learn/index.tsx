@@ -1,11 +1,9 @@
-import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
 import { QuizModeCard } from "@/components/learn/QuizModeCard";
 import { StreakCard } from "@/components/learn/StreakCard";
-import { IconTile } from "@/components/ui/IconTile";
+import { LinkRow } from "@/components/navigation/LinkRow";
 import { Inline } from "@/components/ui/Inline";
-import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { TabScreen } from "@/components/ui/TabScreen";
@@ -22,7 +20,6 @@ function formatOwnRank({ rank, correct_count }: RankingEntry): string {
 }
 
 export default function LearnTab(): ReactNode {
-  const router = useRouter();
   const ownRank = useRanking().data?.me;
   const missedCount = listMissedWords(useDeferredProgress().words).length;
   return (
@@ -34,29 +31,33 @@ export default function LearnTab(): ReactNode {
           <QuizModeCard mode="listening" />
         </Inline>
         <RowGroup>
-          <Row
+          <LinkRow
             title="오답 노트"
             detail={missedCount > 0 ? `다시 볼 단어 ${missedCount}개` : "틀린 단어가 여기에 모여요"}
-            leading={<IconTile icon="note" hue="red" />}
-            onPress={() => router.navigate("/learn/error-note")}
+            icon="note"
+            hue="red"
+            href="/learn/error-note"
           />
-          <Row
+          <LinkRow
             title="주간 랭킹"
             detail={ownRank ? formatOwnRank(ownRank) : "이번 주에 많이 맞힌 사람들"}
-            leading={<IconTile icon="trophy" hue="orange" />}
-            onPress={() => router.navigate("/learn/ranking")}
+            icon="trophy"
+            hue="orange"
+            href="/learn/ranking"
           />
-          <Row
+          <LinkRow
             title="상황별 회화"
             detail={`병원, 부동산, 관공서 등 ${SENTENCES.length}문장`}
-            leading={<IconTile icon="chat" hue="green" />}
-            onPress={() => router.navigate("/learn/conversation")}
+            icon="chat"
+            hue="green"
+            href="/learn/conversation"
           />
-          <Row
+          <LinkRow
             title="지난 한마디"
             detail="놓친 표현 다시 보기"
-            leading={<IconTile icon="history" hue="indigo" />}
-            onPress={() => router.navigate("/phrases")}
+            icon="history"
+            hue="indigo"
+            href="/phrases"
           />
         </RowGroup>
       </ScrollBody>

@@ -2,10 +2,10 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
 import { ProfileSummary } from "@/components/account/ProfileSummary";
+import { LinkRow } from "@/components/navigation/LinkRow";
 import { InboxRow } from "@/components/notices/InboxRow";
 import { PlanningSection } from "@/components/planner/PlanningSection";
 import { ModerationEntry } from "@/components/moderation/ModerationEntry";
-import { IconTile } from "@/components/ui/IconTile";
 import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { ScrollBody } from "@/components/ui/ScrollBody";
@@ -26,52 +26,24 @@ export default function MyTab(): ReactNode {
         <PlanningSection />
         <Section title="내 활동">
           <RowGroup>
-            <Row
-              title="학습 기록"
-              leading={<IconTile icon="stats" hue="green" size={30} />}
-              onPress={() => router.navigate("/my/study")}
-            />
+            <LinkRow title="학습 기록" icon="stats" hue="green" href="/my/study" small />
             {account && <InboxRow />}
             {account && (
-              <Row
-                title="내가 쓴 글"
-                leading={<IconTile icon="document" hue="blue" size={30} />}
-                onPress={() => router.navigate("/my/posts")}
-              />
+              <LinkRow title="내가 쓴 글" icon="document" hue="blue" href="/my/posts" small />
             )}
             {account && (
-              <Row
-                title="내 장소"
-                leading={<IconTile icon="shop" hue="orange" size={30} />}
-                onPress={() => router.navigate("/my/places")}
-              />
+              <LinkRow title="내 장소" icon="shop" hue="orange" href="/my/places" small />
             )}
           </RowGroup>
         </Section>
         <Section title="설정">
           <RowGroup>
-            <Row
-              title="읽기 도움"
-              leading={<IconTile icon="translate" hue="indigo" size={30} />}
-              onPress={() => router.navigate("/my/reading")}
-            />
-            <Row
-              title="키워드 알림"
-              leading={<IconTile icon="bellAdd" hue="orange" size={30} />}
-              onPress={() => router.navigate("/keywords")}
-            />
+            <LinkRow title="읽기 도움" icon="translate" hue="indigo" href="/my/reading" small />
+            <LinkRow title="키워드 알림" icon="bellAdd" hue="orange" href="/keywords" small />
             {account && (
-              <Row
-                title="차단한 회원"
-                leading={<IconTile icon="block" hue="gray" size={30} />}
-                onPress={() => router.navigate("/my/blocks")}
-              />
+              <LinkRow title="차단한 회원" icon="block" hue="gray" href="/my/blocks" small />
             )}
-            <Row
-              title="앱 정보"
-              leading={<IconTile icon="info" hue="gray" size={30} />}
-              onPress={() => router.navigate("/my/about")}
-            />
+            <LinkRow title="앱 정보" icon="info" hue="gray" href="/my/about" small />
           </RowGroup>
         </Section>
         {account && (

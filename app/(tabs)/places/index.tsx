@@ -1,14 +1,14 @@
 import { useRouter } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard } from "react-native";
 
 import { FilterChips } from "@/components/places/FilterChips";
 import { PlaceList } from "@/components/places/PlaceList";
 import { PlaceMap } from "@/components/places/PlaceMap";
 import { IconButton } from "@/components/ui/IconButton";
+import { ListControls } from "@/components/ui/ListControls";
 import { SearchField } from "@/components/ui/SearchField";
 import { TabScreen } from "@/components/ui/TabScreen";
-import { GAP } from "@/constants/spacing";
 import type { PlaceFilters } from "@/contract/places";
 import { submitSearch } from "@/contract/popularTerms";
 import { useApiMutation } from "@/hooks/useApiMutation";
@@ -61,10 +61,10 @@ export default function PlacesTab(): ReactNode {
         </>
       }
     >
-      <View style={styles.controls}>
+      <ListControls>
         <SearchField placeholder="가게 이름, 동네, 진료과" {...field} onSubmitEditing={logSearch} />
         <FilterChips filters={chipFilters} onChange={setChipFilters} />
-      </View>
+      </ListControls>
       {isMapShown ? (
         <PlaceMap filters={filters} position={position} />
       ) : (
@@ -78,7 +78,3 @@ export default function PlacesTab(): ReactNode {
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { gap: GAP.md, paddingHorizontal: GAP.lg, paddingTop: GAP.xs, paddingBottom: GAP.sm },
-});

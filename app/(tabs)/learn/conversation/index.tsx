@@ -1,9 +1,8 @@
-import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
+import { LinkRow } from "@/components/navigation/LinkRow";
 import { Footnote } from "@/components/ui/Footnote";
-import { IconTile, type Tile } from "@/components/ui/IconTile";
-import { Row } from "@/components/ui/Row";
+import type { Tile } from "@/components/ui/IconTile";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
@@ -23,18 +22,17 @@ const SITUATION_TILES: Record<Situation, Tile> = {
 };
 
 export default function SituationListScreen(): ReactNode {
-  const router = useRouter();
   return (
     <Screen title="상황별 회화">
       <ScrollBody>
         <RowGroup>
           {SITUATIONS.map(({ id, label }) => (
-            <Row
+            <LinkRow
               key={id}
               title={label}
               value={`${SENTENCES.filter(({ situation }) => situation === id).length}문장`}
-              leading={<IconTile {...SITUATION_TILES[id]} />}
-              onPress={() => router.navigate(`/learn/conversation/${id}`)}
+              {...SITUATION_TILES[id]}
+              href={`/learn/conversation/${id}`}
             />
           ))}
         </RowGroup>

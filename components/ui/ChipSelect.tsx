@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { Chip, ChipBar } from "@/components/ui/Chip";
+import { Chip, ChipBar } from "./Chip";
 
 interface ChipSelectProps<Value extends string> {
   /** The label of each value, in display order. */
