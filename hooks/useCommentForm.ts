@@ -5,7 +5,7 @@ import { commentText, createComment, deleteComment, updateComment } from "@/cont
 import { COMMUNITY_QUERIES } from "@/services/api/communityQueries";
 
 import { useApiMutation } from "./useApiMutation";
-import { useCreateOnce } from "./useCreateOnce";
+import { useIdempotentCreate } from "./useIdempotentCreate";
 import { type Form, useForm } from "./useForm";
 import { usePushPermission } from "./usePushPermission";
 
@@ -32,7 +32,7 @@ export function useCommentForm(
 ): Form<CommentDraft> {
   const draftKey = `comment.new.${postId}`;
   const { requestPermission } = usePushPermission();
-  const createOnce = useCreateOnce(draftKey);
+  const { submitDraft, clearRetryId } = useIdempotentCreate(draftKey);
   const createMutation = useApiMutation(createComment, MUTATION_OPTIONS);
   const updateMutation = useApiMutation(updateComment, MUTATION_OPTIONS);
   const deleteMutation = useApiMutation(deleteComment, MUTATION_OPTIONS);
@@ -43,14 +43,14 @@ export function useCommentForm(
     draftKey,
     async onSubmit({ body, secret, replyTo }) {
       const threadId = replyTo && (replyTo.parent_id ?? replyTo.id);
-      const comment = await createOnce.send({
+      const comment = await submitDraft({
         replyToId: replyTo?.id,
-        create: (id) =>
+        createItem: (id) =>
           createMutation.mutateAsync({
             params: { id: postId },
             body: { id, body, secret, parent_id: replyTo?.id },
           }),
-        async edit(saved, firstReplyToId) {
+        async updateItem(saved, firstReplyToId) {
           const params = { id: saved.id };
           const hasSameTarget = saved.parent_id === threadId && firstReplyToId === replyTo?.id;
           if (saved.secret === secret && hasSameTarget)
@@ -68,9 +68,9 @@ export function useCommentForm(
 
   // Text typed after the field was emptied is a new comment, not a retry.
   const isEmpty = form.values.body === "";
-  const clearRetryId = useEffectEvent(createOnce.forget);
+  const handleEmptyDraft = useEffectEvent(clearRetryId);
   useEffect(() => {
-    if (isEmpty) clearRetryId();
+    if (isEmpty) handleEmptyDraft();
   }, [isEmpty]);
 
   return form;

@@ -12,7 +12,7 @@ import { keepDraft } from "@/stores/drafts";
 
 import { useApiMutation } from "./useApiMutation";
 import { useApiQuery } from "./useApiQuery";
-import { useCreateOnce } from "./useCreateOnce";
+import { useIdempotentCreate } from "./useIdempotentCreate";
 import { type Form, useForm } from "./useForm";
 import { usePostMutation } from "./usePostMutation";
 import { usePushPermission } from "./usePushPermission";
@@ -29,7 +29,7 @@ export function useNewPostForm(initialBoard: Board): NewPostForm {
   const router = useRouter();
   const navigation = useNavigation();
   const { requestPermission } = usePushPermission();
-  const createOnce = useCreateOnce(DRAFT_KEY);
+  const { submitDraft, getRetryId, clearRetryId } = useIdempotentCreate(DRAFT_KEY);
   const createMutation = usePostMutation(createPost, { quiet: true });
   const updateMutation = usePostMutation(updatePost, { quiet: true });
   const deleteMutation = useApiMutation(deletePost, { quiet: true });
@@ -39,9 +39,9 @@ export function useNewPostForm(initialBoard: Board): NewPostForm {
     schema: postDraftSchema,
     draftKey: DRAFT_KEY,
     async onSubmit(body) {
-      const { id } = await createOnce.send({
-        create: (id) => createMutation.mutateAsync({ body: { ...body, id } }),
-        async edit(saved) {
+      const { id } = await submitDraft({
+        createItem: (id) => createMutation.mutateAsync({ body: { ...body, id } }),
+        async updateItem(saved) {
           const params = { id: saved.id };
           if (saved.board === body.board) return updateMutation.mutateAsync({ params, body });
           // `board` is immutable, so changing it replaces the post.
@@ -56,14 +56,14 @@ export function useNewPostForm(initialBoard: Board): NewPostForm {
 
   // A board selection alone is not persisted, and text typed into an emptied form is not a retry.
   const isEmpty = isDraftEmpty(form.values);
-  const clearRetryId = useEffectEvent(createOnce.forget);
+  const handleEmptyDraft = useEffectEvent(clearRetryId);
   useEffect(() => {
     if (!isEmpty) return;
     keepDraft(DRAFT_KEY, null);
-    clearRetryId();
+    handleEmptyDraft();
   }, [isEmpty, form.values.board]);
 
-  const retryId = isEmpty || form.isSubmitting ? undefined : createOnce.unansweredId();
+  const retryId = isEmpty || form.isSubmitting ? undefined : getRetryId();
   const savedPost = useApiQuery(getPost, { params: { id: retryId ?? "" } }, { enabled: !!retryId });
   return { form, isAlreadyPosted: savedPost.isSuccess && savedPost.data.status !== "deleted" };
 }
