@@ -9,17 +9,18 @@ import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { EmptyState } from "@/components/ui/States";
-import { INBOX_ENDPOINTS, listNotices, markNoticesRead } from "@/contract/notices";
+import { listNotices, markNoticesRead } from "@/contract/notices";
 import { getPushPayload } from "@/contract/push";
 import { useApiMutation } from "@/hooks/useApiMutation";
 import { useApiPages } from "@/hooks/useApiPages";
 import { useOpenNotice } from "@/hooks/useOpenNotice";
 import { useUnreadBadge } from "@/hooks/useUnreadBadge";
+import { INBOX_QUERIES } from "@/services/api/queryGroups";
 
 function Inbox({ onAddKeyword }: { onAddKeyword(): void }): ReactNode {
   const notices = useApiPages(listNotices, { query: {} }, { staleTime: 0 });
   const unreadBadge = useUnreadBadge();
-  const markRead = useApiMutation(markNoticesRead, { refreshes: INBOX_ENDPOINTS });
+  const markRead = useApiMutation(markNoticesRead, { refreshes: INBOX_QUERIES });
   const openNotice = useOpenNotice();
 
   return (

@@ -58,6 +58,3 @@ export const markNoticesRead = endpoint({
   summary: "Mark my notices as read: those about one post or place, or else all",
   body: z.object({ post_id: idField.optional(), place_id: idField.optional() }),
 });
-
-/** The endpoints to invalidate when a notice is created or marked as read. */
-export const INBOX_ENDPOINTS = [listNotices, countUnreadNotices];

@@ -113,9 +113,6 @@ export const listMyPlaces = endpoint({
   reply: pageOf(placeSchema),
 });
 
-/** The endpoints whose responses contain lists of places. */
-export const PLACE_LISTS = [listPlaces, listMyPlaces];
-
 export const getPlace = endpoint({
   method: "GET",
   url: "/places/:id",

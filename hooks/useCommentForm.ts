@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from "react";
 import { z } from "zod";
 
 import { commentText, createComment, deleteComment, updateComment } from "@/contract/comments";
-import { COMMUNITY_QUERIES } from "@/services/api/communityQueries";
+import { COMMUNITY_QUERIES } from "@/services/api/queryGroups";
 
 import { useApiMutation } from "./useApiMutation";
 import { useIdempotentCreate } from "./useIdempotentCreate";

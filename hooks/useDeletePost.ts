@@ -1,5 +1,5 @@
 import { deletePost, type PostSummary } from "@/contract/posts";
-import { COMMUNITY_QUERIES } from "@/services/api/communityQueries";
+import { COMMUNITY_QUERIES } from "@/services/api/queryGroups";
 import { getCommentLabel } from "@/services/postFormat";
 import { confirm } from "@/stores/dialogs";
 import { showToast } from "@/stores/toast";

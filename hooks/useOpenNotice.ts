@@ -2,11 +2,12 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useRouter } from "expo-router";
 
 import { listComments } from "@/contract/comments";
-import { INBOX_ENDPOINTS, markNoticesRead } from "@/contract/notices";
+import { markNoticesRead } from "@/contract/notices";
 import { getPlace } from "@/contract/places";
 import { getPost } from "@/contract/posts";
 import type { PushPayload } from "@/contract/push";
 import { invalidateEndpoints } from "@/services/api/cache";
+import { INBOX_QUERIES } from "@/services/api/queryGroups";
 
 import { useAccount } from "./useAccount";
 import { useApiMutation } from "./useApiMutation";
@@ -16,7 +17,7 @@ export function useOpenNotice(): (payload: PushPayload) => void {
   const router = useRouter();
   const queryClient = useQueryClient();
   const account = useAccount();
-  const markRead = useApiMutation(markNoticesRead, { refreshes: INBOX_ENDPOINTS, quiet: true });
+  const markRead = useApiMutation(markNoticesRead, { refreshes: INBOX_QUERIES, quiet: true });
 
   return (payload) => {
     invalidateEndpoints(queryClient, [getPost, listComments, getPlace]);

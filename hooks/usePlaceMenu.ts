@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 
-import { deletePlace, PLACE_LISTS, type PlaceBase } from "@/contract/places";
+import { deletePlace, type PlaceBase } from "@/contract/places";
+import { PLACE_LIST_QUERIES } from "@/services/api/queryGroups";
 import { confirm, createOwnerChoices, showMenu } from "@/stores/dialogs";
 import { showToast } from "@/stores/toast";
 
@@ -10,7 +11,7 @@ import { useApiMutation } from "./useApiMutation";
 export function usePlaceMenu(onDeleted?: () => void): (place: PlaceBase) => void {
   const router = useRouter();
   const deletion = useApiMutation(deletePlace, {
-    refreshes: PLACE_LISTS,
+    refreshes: PLACE_LIST_QUERIES,
     onSuccess: () => showToast("장소를 삭제했어요"),
   });
 

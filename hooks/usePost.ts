@@ -2,7 +2,7 @@ import { useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 
 import { getPost, type Post, type PostSummary } from "@/contract/posts";
 import { findCachedItem } from "@/services/api/cachedItems";
-import { POST_LIST_QUERIES } from "@/services/api/communityQueries";
+import { POST_LIST_QUERIES } from "@/services/api/queryGroups";
 
 import { useApiQuery } from "./useApiQuery";
 

@@ -2,7 +2,7 @@ import { useRouter } from "expo-router";
 
 import { type Comment, deleteComment } from "@/contract/comments";
 import type { Post } from "@/contract/posts";
-import { COMMUNITY_QUERIES } from "@/services/api/communityQueries";
+import { COMMUNITY_QUERIES } from "@/services/api/queryGroups";
 import { getAuthorName, getCommentLabel } from "@/services/postFormat";
 import { confirm, createOwnerChoices, showMenu } from "@/stores/dialogs";
 

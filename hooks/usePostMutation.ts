@@ -3,7 +3,7 @@ import { type UseMutationResult, useQueryClient } from "@tanstack/react-query";
 import type { Endpoint, Received, Sent } from "@/contract/endpoint";
 import { getPost, type Post } from "@/contract/posts";
 import { keyOf } from "@/services/api/cache";
-import { COMMUNITY_QUERIES } from "@/services/api/communityQueries";
+import { COMMUNITY_QUERIES } from "@/services/api/queryGroups";
 
 import { useApiMutation } from "./useApiMutation";
 

@@ -2,14 +2,14 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useCallback, useEffect, useEffectEvent } from "react";
 
 import { listComments } from "@/contract/comments";
-import { INBOX_ENDPOINTS } from "@/contract/notices";
-import { getPlace, PLACE_LISTS } from "@/contract/places";
+import { getPlace } from "@/contract/places";
 import { getPost } from "@/contract/posts";
 import { type PushPayload, setPushToken } from "@/contract/push";
 import { useConnection } from "@/providers/ConnectionProvider";
 import { useDevice } from "@/providers/DeviceContext";
 import { invalidateEndpoints } from "@/services/api/cache";
 import { ApiFailure } from "@/services/api/failure";
+import { INBOX_QUERIES, PLACE_LIST_QUERIES } from "@/services/api/queryGroups";
 import { closeDialogs } from "@/stores/dialogs";
 
 import { useAccount } from "./useAccount";
@@ -51,7 +51,13 @@ export function usePushes(): void {
   usePushTokenUpload();
 
   useEffect(() => {
-    const staleEndpoints = [...INBOX_ENDPOINTS, getPost, listComments, getPlace, ...PLACE_LISTS];
+    const staleEndpoints = [
+      ...INBOX_QUERIES,
+      getPost,
+      listComments,
+      getPlace,
+      ...PLACE_LIST_QUERIES,
+    ];
     return push.onReceive(() => invalidateEndpoints(queryClient, staleEndpoints));
   }, [push, queryClient]);
 

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { blockMember, listBlocks } from "@/contract/blocks";
 import type { Comment } from "@/contract/comments";
 import type { Post } from "@/contract/posts";
-import { COMMUNITY_QUERIES } from "@/services/api/communityQueries";
+import { COMMUNITY_QUERIES } from "@/services/api/queryGroups";
 import { getAuthorName } from "@/services/postFormat";
 import { ask, type MenuChoice } from "@/stores/dialogs";
 import { showToast } from "@/stores/toast";

@@ -1,14 +1,9 @@
 import { useQueryClient } from "@tanstack/react-query";
 
 import type { Sent } from "@/contract/endpoint";
-import {
-  type createPlace,
-  getPlace,
-  type Place,
-  PLACE_LISTS,
-  type updatePlace,
-} from "@/contract/places";
+import { type createPlace, getPlace, type Place, type updatePlace } from "@/contract/places";
 import { keyOf } from "@/services/api/cache";
+import { PLACE_LIST_QUERIES } from "@/services/api/queryGroups";
 
 import { useApiMutation } from "./useApiMutation";
 
@@ -19,7 +14,7 @@ export function useSavePlace<E extends typeof createPlace | typeof updatePlace>(
   const queryClient = useQueryClient();
   return useApiMutation(endpoint, {
     quiet: true,
-    refreshes: PLACE_LISTS,
+    refreshes: PLACE_LIST_QUERIES,
     onSuccess: (place: Place) =>
       queryClient.setQueryData(keyOf(getPlace, { params: { id: place.id } }), place),
   }).mutateAsync;

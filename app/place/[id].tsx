@@ -10,7 +10,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { FailureBanner, FailureState, PendingState } from "@/components/ui/States";
-import { getPlace, PLACE_LISTS, type PlaceBase } from "@/contract/places";
+import { getPlace, type PlaceBase } from "@/contract/places";
 import { useAccount } from "@/hooks/useAccount";
 import { useApiQuery } from "@/hooks/useApiQuery";
 import { useGoBack } from "@/hooks/useGoBack";
@@ -18,6 +18,7 @@ import { useMemberGate } from "@/hooks/useMemberGate";
 import { usePlaceMenu } from "@/hooks/usePlaceMenu";
 import { findCachedItem } from "@/services/api/cachedItems";
 import { codeOf } from "@/services/api/failure";
+import { PLACE_LIST_QUERIES } from "@/services/api/queryGroups";
 import { createPlaceStop } from "@/services/stopDrafts";
 
 export default function PlaceScreen(): ReactNode {
@@ -41,7 +42,7 @@ export default function PlaceScreen(): ReactNode {
   }
 
   if (!place) {
-    const listItem = findCachedItem<PlaceBase>(queryClient, PLACE_LISTS, id);
+    const listItem = findCachedItem<PlaceBase>(queryClient, PLACE_LIST_QUERIES, id);
     return (
       <Screen title="장소">
         <ScrollBody>

@@ -6,7 +6,7 @@ import { NICKNAME_LIMIT, updateAccount } from "@/contract/account";
 import { getRanking } from "@/contract/study";
 import { useApiMutation } from "@/hooks/useApiMutation";
 import { useForm } from "@/hooks/useForm";
-import { COMMUNITY_QUERIES } from "@/services/api/communityQueries";
+import { COMMUNITY_QUERIES } from "@/services/api/queryGroups";
 import { refreshAccount } from "@/stores/account";
 
 interface NicknameFormProps {

@@ -6,7 +6,7 @@ import { SubmitButton } from "@/components/ui/SubmitButton";
 import { type Comment, COMMENT_LIMIT, commentText, updateComment } from "@/contract/comments";
 import { useApiMutation } from "@/hooks/useApiMutation";
 import { useForm } from "@/hooks/useForm";
-import { COMMUNITY_QUERIES } from "@/services/api/communityQueries";
+import { COMMUNITY_QUERIES } from "@/services/api/queryGroups";
 
 interface CommentEditSheetProps {
   comment: Comment;

@@ -5,7 +5,7 @@ import { REPORT_REASONS, TARGET_LABELS } from "@/constants/reasons";
 import { moderateTarget } from "@/contract/moderation";
 import type { TargetType } from "@/contract/reports";
 import { useApiMutation } from "@/hooks/useApiMutation";
-import { MODERATION_QUERIES } from "@/services/api/moderationQueries";
+import { MODERATION_QUERIES } from "@/services/api/queryGroups";
 import { showToast } from "@/stores/toast";
 
 interface HideSheetProps {

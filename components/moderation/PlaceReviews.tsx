@@ -9,7 +9,7 @@ import { listPlacesByStatus, type ReviewStatus } from "@/contract/moderation";
 import { setPlaceStatus } from "@/contract/places";
 import { useApiMutation } from "@/hooks/useApiMutation";
 import { useApiPages } from "@/hooks/useApiPages";
-import { MODERATION_QUERIES } from "@/services/api/moderationQueries";
+import { MODERATION_QUERIES } from "@/services/api/queryGroups";
 import { showToast } from "@/stores/toast";
 
 import { HideSheet } from "./HideSheet";

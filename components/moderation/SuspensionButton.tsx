@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Button } from "@/components/ui/Button";
 import { type Author, liftSuspension, suspendMember } from "@/contract/moderation";
 import { useApiMutation } from "@/hooks/useApiMutation";
-import { MODERATION_QUERIES } from "@/services/api/moderationQueries";
+import { MODERATION_QUERIES } from "@/services/api/queryGroups";
 import { confirm } from "@/stores/dialogs";
 import { showToast } from "@/stores/toast";
 

@@ -4,7 +4,7 @@ import { PagedList } from "@/components/ui/PagedList";
 import { moderateTarget, type ReportedTarget, type TargetDetail } from "@/contract/moderation";
 import { useApiMutation } from "@/hooks/useApiMutation";
 import type { Pages } from "@/hooks/useApiPages";
-import { MODERATION_QUERIES } from "@/services/api/moderationQueries";
+import { MODERATION_QUERIES } from "@/services/api/queryGroups";
 import { confirm } from "@/stores/dialogs";
 import { showToast } from "@/stores/toast";
 

@@ -10,7 +10,7 @@ import { listBlocks, unblockMember } from "@/contract/blocks";
 import { japanDate } from "@/contract/japanTime";
 import { useApiMutation } from "@/hooks/useApiMutation";
 import { useApiPages } from "@/hooks/useApiPages";
-import { COMMUNITY_QUERIES } from "@/services/api/communityQueries";
+import { COMMUNITY_QUERIES } from "@/services/api/queryGroups";
 import { formatDate } from "@/services/format";
 import { showToast } from "@/stores/toast";
 
