@@ -4,7 +4,7 @@ import { type ReactNode, useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
-import { stackOptions } from "@/components/navigation/stackOptions";
+import { getStackOptions } from "@/components/navigation/getStackOptions";
 import { DialogHost } from "@/components/ui/DialogHost";
 import { RootToastHost } from "@/components/ui/ToastHost";
 import { useCollectionReminders } from "@/hooks/useCollectionReminders";
@@ -30,7 +30,7 @@ function RootStack(): ReactNode {
   useSync();
   useCollectionReminders();
   useEffect(() => SplashScreen.hide(), []);
-  return <Stack screenOptions={stackOptions} />;
+  return <Stack screenOptions={getStackOptions} />;
 }
 
 function StartUpGate(): ReactNode {

@@ -20,7 +20,7 @@ import { INBOX_QUERIES } from "@/services/api/queryGroups";
 function Inbox({ onAddKeyword }: { onAddKeyword(): void }): ReactNode {
   const notices = useApiPages(listNotices, { query: {} }, { staleTime: 0 });
   const unreadBadge = useUnreadBadge();
-  const markRead = useApiMutation(markNoticesRead, { refreshes: INBOX_QUERIES });
+  const markReadMutation = useApiMutation(markNoticesRead, { refreshes: INBOX_QUERIES });
   const openNotice = useOpenNotice();
 
   return (
@@ -32,7 +32,7 @@ function Inbox({ onAddKeyword }: { onAddKeyword(): void }): ReactNode {
           {!!unreadBadge && (
             <Section
               title={`새 알림 ${unreadBadge}`}
-              action={{ label: "모두 읽음", onPress: () => markRead.mutate({ body: {} }) }}
+              action={{ label: "모두 읽음", onPress: () => markReadMutation.mutate({ body: {} }) }}
             />
           )}
         </>

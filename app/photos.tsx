@@ -11,7 +11,9 @@ export default function PhotosScreen(): ReactNode {
   // A link may name any address, and photos are fetched with the member's token.
   const urls = String(params.urls).split(",").filter(isPhotoUrl);
   if (urls.length > 0) {
-    return <PhotoViewer urls={urls} start={Math.max(0, urls.indexOf(String(params.first)))} />;
+    return (
+      <PhotoViewer urls={urls} initialIndex={Math.max(0, urls.indexOf(String(params.first)))} />
+    );
   }
   return (
     <Screen title="사진">

@@ -7,7 +7,7 @@ import { wordFailure } from "@/services/api/failure";
 import { showToast } from "@/stores/toast";
 
 interface Options<Data> {
-  /** The reads that the change outdates. */
+  /** The endpoints whose cached responses the mutation invalidates. */
   refreshes?: Endpoint[];
   /** Leaves a failure to the caller, such as a form, instead of showing a toast. */
   quiet?: boolean;
@@ -19,12 +19,12 @@ export function useApiMutation<E extends Endpoint>(
   { refreshes = [], quiet, onSuccess }: Options<Received<E>> = {},
 ): UseMutationResult<Received<E>, Error, Sent<E>> {
   const { api } = useConnection();
-  const queries = useQueryClient();
+  const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (sent: Sent<E>) => api.call(endpoint, sent),
+    mutationFn: (request: Sent<E>) => api.call(endpoint, request),
     onSuccess,
     onError: quiet ? undefined : (error) => showToast(wordFailure(error)),
-    // Also after a failure, since a call that timed out may have gone through.
-    onSettled: () => invalidateEndpoints(queries, refreshes),
+    // Also after a failure, since the server may have applied a request that timed out.
+    onSettled: () => invalidateEndpoints(queryClient, refreshes),
   });
 }

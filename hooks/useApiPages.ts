@@ -31,16 +31,16 @@ function flatten<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
 /** Reads a cursor list page by page, while the screen has focus. */
 export function useApiPages<E extends Endpoint>(
   endpoint: E,
-  sent: Sent<E> & { query: object },
+  request: Sent<E> & { query: object },
   { enabled = true, keepPrevious, ...options }: Options = {},
 ): Pages<ItemOf<E>> {
   const { api } = useConnection();
   const isFocused = useDeferredFocus();
   return useInfiniteQuery({
-    queryKey: [...keyOf(endpoint, sent), "pages"],
+    queryKey: [...keyOf(endpoint, request), "pages"],
     async queryFn({ pageParam: cursor, signal }) {
-      const query = { ...sent.query, cursor };
-      return (await api.call(endpoint, { ...sent, query }, { signal })) as Page<ItemOf<E>>;
+      const query = { ...request.query, cursor };
+      return (await api.call(endpoint, { ...request, query }, { signal })) as Page<ItemOf<E>>;
     },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.next_cursor,

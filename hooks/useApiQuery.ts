@@ -13,14 +13,14 @@ type Options<Data> = Omit<UseQueryOptions<Data>, "queryKey" | "queryFn" | "enabl
 /** Reads an endpoint while the screen has focus, since native tabs mount all five at start. */
 export function useApiQuery<E extends Endpoint>(
   endpoint: E,
-  sent: Sent<E>,
+  request: Sent<E>,
   { enabled = true, ...options }: Options<Received<E>> = {},
 ): UseQueryResult<Received<E>> {
   const { api } = useConnection();
   const isFocused = useDeferredFocus();
   return useQuery({
-    queryKey: keyOf(endpoint, sent),
-    queryFn: ({ signal }) => api.call(endpoint, sent, { signal }),
+    queryKey: keyOf(endpoint, request),
+    queryFn: ({ signal }) => api.call(endpoint, request, { signal }),
     enabled: enabled && isFocused,
     ...options,
   });

@@ -6,7 +6,7 @@ import { getRate } from "@/contract/rate";
 import { getWeather } from "@/contract/weather";
 import { useConnection } from "@/providers/ConnectionProvider";
 import type { Api } from "@/services/api/client";
-import { type FeedCache, feedCache, useFeedStore } from "@/stores/feeds";
+import { type FeedCache, feedCacheSchema, useFeedStore } from "@/stores/feeds";
 
 import { useDeferredFocus } from "./useDeferredFocus";
 
@@ -39,7 +39,7 @@ export function useFeed<Name extends FeedName>(name: Name): Feed<FeedCache[Name]
     async queryFn() {
       const entry = { ...(await fetchValue(api)), receivedAt: Date.now() };
       // Parsing keeps an invalid response from replacing the cached value.
-      useFeedStore.setState(feedCache.parse({ [name]: entry }));
+      useFeedStore.setState(feedCacheSchema.parse({ [name]: entry }));
       return entry;
     },
     enabled: useDeferredFocus(),

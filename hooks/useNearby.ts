@@ -3,7 +3,7 @@ import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from "@tan
 import { listPlaces, type PlaceFilters } from "@/contract/places";
 import { useConnection } from "@/providers/ConnectionProvider";
 import { keyOf } from "@/services/api/cache";
-import { findNearby, type Nearby } from "@/services/nearby";
+import { findNearbyPlaces, type Nearby } from "@/services/nearby";
 
 import { useDeferredFocus } from "./useDeferredFocus";
 import { useLocationFix } from "./useLocationFix";
@@ -13,7 +13,7 @@ export function useNearby(filters: PlaceFilters): UseQueryResult<Nearby> {
   const fix = useLocationFix().data;
   return useQuery({
     queryKey: [...keyOf(listPlaces), "nearby", fix, filters],
-    queryFn: fix ? ({ signal }) => findNearby(api, fix, filters, signal) : skipToken,
+    queryFn: fix ? ({ signal }) => findNearbyPlaces(api, fix, filters, signal) : skipToken,
     placeholderData: keepPreviousData,
     enabled: useDeferredFocus(),
   });

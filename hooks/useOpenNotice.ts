@@ -17,13 +17,16 @@ export function useOpenNotice(): (payload: PushPayload) => void {
   const router = useRouter();
   const queryClient = useQueryClient();
   const account = useAccount();
-  const markRead = useApiMutation(markNoticesRead, { refreshes: INBOX_QUERIES, quiet: true });
+  const markReadMutation = useApiMutation(markNoticesRead, {
+    refreshes: INBOX_QUERIES,
+    quiet: true,
+  });
 
   return (payload) => {
     invalidateEndpoints(queryClient, [getPost, listComments, getPlace]);
     const isPost = "postId" in payload;
     router.navigate(isPost ? `/post/${payload.postId}` : `/place/${payload.placeId}`);
     const body = isPost ? { post_id: payload.postId } : { place_id: payload.placeId };
-    if (account) markRead.mutate({ body });
+    if (account) markReadMutation.mutate({ body });
   };
 }

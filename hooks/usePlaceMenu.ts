@@ -10,7 +10,7 @@ import { useApiMutation } from "./useApiMutation";
 /** Returns a function that opens the owner's menu, with edit and delete, for `place`. */
 export function usePlaceMenu(onDeleted?: () => void): (place: PlaceBase) => void {
   const router = useRouter();
-  const deletion = useApiMutation(deletePlace, {
+  const deleteMutation = useApiMutation(deletePlace, {
     refreshes: PLACE_LIST_QUERIES,
     onSuccess: () => showToast("장소를 삭제했어요"),
   });
@@ -22,7 +22,7 @@ export function usePlaceMenu(onDeleted?: () => void): (place: PlaceBase) => void
       label: "삭제",
       destructive: true,
     });
-    if (isConfirmed) deletion.mutate({ params: { id } }, { onSuccess: onDeleted });
+    if (isConfirmed) deleteMutation.mutate({ params: { id } }, { onSuccess: onDeleted });
   }
 
   return ({ id, name }) => {

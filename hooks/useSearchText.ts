@@ -3,21 +3,21 @@ import { useDebounce } from "use-debounce";
 
 import { searchField } from "@/contract/fields";
 
-const PAUSE_MS = 150;
+const DEBOUNCE_MS = 150;
 
 export interface SearchText {
   /** Spread into a SearchField. */
   field: { value: string; error?: string; onChangeText(text: string): void };
-  /** What to ask the server: the text once typing has paused, or undefined when there is none. */
+  /** The debounced text for a server search, or undefined if it is empty or invalid. */
   query: string | undefined;
   /** The text for a local search. It updates after the field has rendered, and is "" if invalid. */
   deferredQuery: string;
 }
 
-export function useSearchText(initial = ""): SearchText {
-  const [value, onChangeText] = useState(initial);
+export function useSearchText(): SearchText {
+  const [value, onChangeText] = useState("");
   const { data, error } = searchField.safeParse(value);
-  const [query] = useDebounce(data, PAUSE_MS);
+  const [query] = useDebounce(data, DEBOUNCE_MS);
   const deferredQuery = useDeferredValue(data ?? "");
   return {
     deferredQuery,

@@ -25,13 +25,13 @@ export function useSignOut(): () => Promise<void> {
 
   return async () => {
     if (isSyncing.current) return showToast("기록을 계정에 저장하고 있어요");
-    if (sync.hasUnsynced()) {
+    if (sync.hasUnsyncedChanges()) {
       isSyncing.current = true;
       const timeout = new Promise((resolve) => setTimeout(resolve, FINAL_SYNC_TIMEOUT_MS));
       await Promise.race([sync.syncNow(), timeout]);
       isSyncing.current = false;
     }
-    const prompt = sync.hasUnsynced() ? UNSYNCED_PROMPT : SYNCED_PROMPT;
+    const prompt = sync.hasUnsyncedChanges() ? UNSYNCED_PROMPT : SYNCED_PROMPT;
     if (!(await confirm({ ...prompt, destructive: true }))) return;
     await session.signOut().catch(() => showToast("로그아웃하지 못했어요. 다시 시도해 주세요"));
   };

@@ -2,11 +2,11 @@ import { useEffect, useState } from "react";
 
 import { useConnection } from "@/providers/ConnectionProvider";
 import { useDevice } from "@/providers/DeviceContext";
-import type { StoreFault } from "@/stores/persisted";
+import type { StoreErrorCode } from "@/stores/persisted";
 import { loadStores } from "@/stores/registry";
 import { showToast } from "@/stores/toast";
 
-const FAULT_WORDING: Record<StoreFault, string> = {
+const ERROR_MESSAGES: Record<StoreErrorCode, string> = {
   unreadable: "저장된 내용을 읽지 못했어요. 앱을 다시 열어 주세요",
   damaged: "저장된 내용 일부가 손상돼 불러오지 못했어요",
   unwritable: "휴대폰에 저장하지 못했어요. 저장 공간을 확인해 주세요",
@@ -19,9 +19,9 @@ export function useStartUp(): boolean {
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    loadStores((storeName, fault) => {
-      crashReporter.report(new Error(`The ${storeName} store is ${fault}.`));
-      showToast(FAULT_WORDING[fault]);
+    loadStores((storeName, errorCode) => {
+      crashReporter.report(new Error(`Store "${storeName}" is ${errorCode}.`));
+      showToast(ERROR_MESSAGES[errorCode]);
     })
       .then(session.restore)
       .catch(crashReporter.report)

@@ -18,21 +18,21 @@ function getCurrentDay(): typeof cachedDay {
 
 function watchDate(onChange: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;
-  function check(): void {
+  function notifyAndReschedule(): void {
     onChange();
     clearTimeout(timer);
-    timer = setTimeout(check, getCurrentDay().endMs - Date.now());
+    timer = setTimeout(notifyAndReschedule, getCurrentDay().endMs - Date.now());
   }
-  check();
-  // Timers stand still while the app is in the background.
-  const stopWatchingFocus = focusManager.subscribe(check);
+  notifyAndReschedule();
+  // Timers are suspended while the app is in the background.
+  const stopWatchingFocus = focusManager.subscribe(notifyAndReschedule);
   return () => {
     clearTimeout(timer);
     stopWatchingFocus();
   };
 }
 
-/** The date in Japan, which turns over at its midnight. */
+/** The current date in Japan. The caller re-renders when it changes. */
 export function useToday(): JapanDate {
   return useSyncExternalStore(watchDate, () => getCurrentDay().date);
 }

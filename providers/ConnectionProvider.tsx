@@ -26,7 +26,7 @@ interface Connection {
 const [ConnectionContext, useConnection] = createRequiredContext<Connection>("connection");
 export { useConnection };
 
-function connect({ apiUrl: baseUrl, tokenStore, crashReporter }: Device): Connection {
+function createConnection({ apiUrl: baseUrl, tokenStore, crashReporter }: Device): Connection {
   const session = createSession(tokenStore, (token) =>
     createApi({ baseUrl, getToken: () => token, onUnauthorized: () => undefined })
       .call(endSession, {})
@@ -55,8 +55,8 @@ function connect({ apiUrl: baseUrl, tokenStore, crashReporter }: Device): Connec
 /** Wires the API client to the session, and the query cache to the member, network and app state. */
 export function ConnectionProvider({ children }: PropsWithChildren): ReactNode {
   const device = useDevice();
-  const [connection] = useState(() => connect(device));
-  const [queries] = useState(createQueryClient);
+  const [connection] = useState(() => createConnection(device));
+  const [queryClient] = useState(createQueryClient);
 
   useEffect(() => {
     onlineManager.setEventListener(device.network.onChange);
@@ -66,25 +66,25 @@ export function ConnectionProvider({ children }: PropsWithChildren): ReactNode {
     return () => subscription.remove();
   }, [device]);
 
-  // No cached reply passes from one member to the next.
+  // Resets the cache when `account.id` changes, so that no response reaches another member.
   useEffect(
     () =>
-      useAccountStore.subscribe(({ account }, before) => {
-        if (account?.id === before.account?.id) return;
-        for (const query of queries.getQueryCache().getAll()) query.reset();
+      useAccountStore.subscribe(({ account }, previous) => {
+        if (account?.id === previous.account?.id) return;
+        for (const query of queryClient.getQueryCache().getAll()) query.reset();
       }),
-    [queries],
+    [queryClient],
   );
 
   // Refetching waits for the render, which disables member-only queries after a sign-out.
   const accountId = useAccountStore((state) => state.account?.id);
   useEffect(() => {
-    void queries.refetchQueries({ type: "active" }, { cancelRefetch: false });
-  }, [queries, accountId]);
+    void queryClient.refetchQueries({ type: "active" }, { cancelRefetch: false });
+  }, [queryClient, accountId]);
 
   return (
     <ConnectionContext value={connection}>
-      <QueryClientProvider client={queries}>{children}</QueryClientProvider>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
     </ConnectionContext>
   );
 }

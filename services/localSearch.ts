@@ -16,7 +16,7 @@ type Field = { kind: keyof SearchFields; folded: string; unspaced: string };
 type Entry = { fields: Field[]; unspaced: string };
 
 // A rank is the sum of these and of a fraction for the field's length. The lowest comes first.
-const FIT_RANK = { whole: 0, word: 2, wordStart: 4, midWord: 6 };
+const MATCH_RANK = { whole: 0, word: 2, wordStart: 4, midWord: 6 };
 const KIND_RANK = { names: 0, aliases: 1, text: 8 };
 const NO_MATCH = Infinity;
 
@@ -48,23 +48,23 @@ function convertFields(fields: Field[], spelling: Spelling): Field[] {
 
 function createRanker(typedKey: string, spelling: Spelling): (entry: Entry) => number {
   const key = spelling.convert(typedKey);
-  const mayBeMidWord = key.length >= spelling.midWordFrom;
+  const canMatchMidWord = key.length >= spelling.midWordFrom;
   let matchesAcrossSpaces: ((folded: string) => boolean) | undefined;
 
-  function rankFit({ folded, unspaced }: Field): number {
+  function rankMatch({ folded, unspaced }: Field): number {
     if (!unspaced.includes(key)) return NO_MATCH;
-    if (unspaced === key) return FIT_RANK.whole;
+    if (unspaced === key) return MATCH_RANK.whole;
     const words = ` ${folded.replace(PUNCTUATION, " ")} `;
-    if (words.includes(` ${key} `)) return FIT_RANK.word;
-    if (words.includes(` ${key}`)) return FIT_RANK.wordStart;
-    if (folded.includes(key)) return mayBeMidWord ? FIT_RANK.midWord : NO_MATCH;
+    if (words.includes(` ${key} `)) return MATCH_RANK.word;
+    if (words.includes(` ${key}`)) return MATCH_RANK.wordStart;
+    if (folded.includes(key)) return canMatchMidWord ? MATCH_RANK.midWord : NO_MATCH;
     matchesAcrossSpaces ??= keyMatcher(key);
-    return matchesAcrossSpaces(folded) ? FIT_RANK.wordStart : NO_MATCH;
+    return matchesAcrossSpaces(folded) ? MATCH_RANK.wordStart : NO_MATCH;
   }
 
   function rankField(field: Field): number {
     const { length } = field.unspaced;
-    return rankFit(field) + KIND_RANK[field.kind] + length / (length + 1);
+    return rankMatch(field) + KIND_RANK[field.kind] + length / (length + 1);
   }
 
   return ({ fields, unspaced }) =>
@@ -73,7 +73,7 @@ function createRanker(typedKey: string, spelling: Spelling): (entry: Entry) => n
 
 /**
  * A search over `items` by match key, romaji or initial consonants, best match first. An item needs
- * every word of the query. The last syllable is treated as half typed only when nothing matches
+ * every word of the query. The last syllable is treated as incomplete only when nothing matches
  * otherwise, so 가스 doesn't return 가습기. Each spelling is indexed when a query first needs it.
  */
 export function createSearch<Item>(
@@ -108,16 +108,16 @@ export function createSearch<Item>(
     );
   }
 
-  /** Returns each item's best rank for any completion of `halfTypedKey`. */
-  function rankByCompletions(halfTypedKey: string): number[] {
+  /** Returns each item's best rank for any completion of `composingKey`. */
+  function rankByCompletions(composingKey: string): number[] {
     const entries = getEntries(AS_WRITTEN);
-    const keys = findCompletions(halfTypedKey, entries.map(({ unspaced }) => unspaced).join("\n"));
+    const keys = findCompletions(composingKey, entries.map(({ unspaced }) => unspaced).join("\n"));
     return getBestRanks(keys.map((key) => entries.map(createRanker(key, AT_WORD_START))));
   }
 
-  function findByKeys(keys: string[], isHalfTyped: boolean): Item[] {
+  function findItemsByKeys(keys: string[], isComposing: boolean): Item[] {
     const ranksByKey = keys.map((key, index) =>
-      isHalfTyped && index === keys.length - 1 ? rankByCompletions(key) : rankByKey(key),
+      isComposing && index === keys.length - 1 ? rankByCompletions(key) : rankByKey(key),
     );
     return items
       .map((item, index) => ({
@@ -129,16 +129,16 @@ export function createSearch<Item>(
       .map(({ item }) => item);
   }
 
-  function findByQuery(query: string, { isHalfTyped }: { isHalfTyped: boolean }): Item[] {
+  function findItemsByQuery(query: string, { isComposing }: { isComposing: boolean }): Item[] {
     const keys = searchKeys(query);
     if (keys.length === 0) return [];
     // 전자 레인지 is first of all 전자레인지, and only then two words in any order.
     const keyLists = keys.length > 1 ? [[matchKey(query)], keys] : [keys];
-    return [...new Set(keyLists.flatMap((keyList) => findByKeys(keyList, isHalfTyped)))];
+    return [...new Set(keyLists.flatMap((keyList) => findItemsByKeys(keyList, isComposing)))];
   }
 
   return (query) => {
-    const results = findByQuery(query, { isHalfTyped: false });
-    return results.length > 0 ? results : findByQuery(query, { isHalfTyped: true });
+    const results = findItemsByQuery(query, { isComposing: false });
+    return results.length > 0 ? results : findItemsByQuery(query, { isComposing: true });
   };
 }

@@ -30,13 +30,13 @@ export function sortByDistance(places: readonly PlaceSummary[], centre: Point): 
     .sort((left, right) => left.distanceMetres - right.distanceMetres);
 }
 
-export async function findNearby(
+export async function findNearbyPlaces(
   api: Api,
   fix: Fix,
   filters: PlaceFilters,
   signal?: AbortSignal,
 ): Promise<Nearby> {
-  async function findWithin(centre: Point, radiusMetres: number): Promise<NearbyPlace[]> {
+  async function findPlacesWithin(centre: Point, radiusMetres: number): Promise<NearbyPlace[]> {
     const bbox = formatCoarseBbox(boxAround(centre, radiusMetres));
     const candidates = await loadPlacesInBox(api, bbox, filters, signal);
     return sortByDistance(candidates, centre).filter(
@@ -44,16 +44,16 @@ export async function findNearby(
     );
   }
 
-  async function findFallback(fallbackReason: FallbackReason): Promise<Nearby> {
+  async function findFallbackPlaces(fallbackReason: FallbackReason): Promise<Nearby> {
     let items: NearbyPlace[] = [];
     for (const radiusMetres of FALLBACK_RADII_METRES) {
-      items = await findWithin(NAMBA_STATION, radiusMetres);
+      items = await findPlacesWithin(NAMBA_STATION, radiusMetres);
       if (items.length >= FALLBACK_PLACE_COUNT) break;
     }
     return { items: items.slice(0, FALLBACK_PLACE_COUNT), fallbackReason };
   }
 
-  if (typeof fix === "string") return findFallback(fix);
-  const items = await findWithin(fix, NEARBY_RADIUS_METRES);
-  return items.length > 0 ? { items } : findFallback("none_in_range");
+  if (typeof fix === "string") return findFallbackPlaces(fix);
+  const items = await findPlacesWithin(fix, NEARBY_RADIUS_METRES);
+  return items.length > 0 ? { items } : findFallbackPlaces("none_in_range");
 }

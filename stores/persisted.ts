@@ -4,8 +4,8 @@ import { create, type StoreApi, type UseBoundStore } from "zustand";
 import { createChunkedStorage } from "./chunkedStorage";
 import { createDocumentStorage, type StoredDocument } from "./documentStorage";
 
-export type StoreFault = "unreadable" | "damaged" | "unwritable";
-export type FaultListener = (storeName: string, fault: StoreFault) => void;
+export type StoreErrorCode = "unreadable" | "damaged" | "unwritable";
+export type StoreErrorListener = (storeName: string, errorCode: StoreErrorCode) => void;
 
 interface StoreDefinition<State> {
   name: string;
@@ -24,7 +24,7 @@ export interface Persistence {
   storageKey: string;
   scope: "account" | "device";
   /** Reads the stored state. Nothing is written before this has succeeded. */
-  load(onFault: FaultListener): Promise<void>;
+  load(onError: StoreErrorListener): Promise<void>;
   /** Resolves once every change so far has been written. */
   saved(): Promise<void>;
   erase(): Promise<void>;
@@ -32,7 +32,7 @@ export interface Persistence {
 
 export type PersistedStore<State> = UseBoundStore<StoreApi<State>> & Persistence;
 
-const envelope = z.object({ version: z.number(), state: z.looseObject({}) });
+const envelopeSchema = z.object({ version: z.number(), state: z.looseObject({}) });
 
 /** A zustand store kept in AsyncStorage under a key of its own. List it in `registry.ts`. */
 export function createPersistedStore<State extends object>(
@@ -43,8 +43,8 @@ export function createPersistedStore<State extends object>(
   const storage = createDocumentStorage(storageKey);
   const damagedBackup = createChunkedStorage(`${storageKey}.damaged`);
   const store = create<State>(() => initial);
-  let stopSaving: (() => void) | undefined;
-  let writes = Promise.resolve();
+  let unsubscribe: (() => void) | undefined;
+  let writeQueue = Promise.resolve();
 
   function getItems(state: State): object[] {
     return listField ? (state[listField] as object[]) : [];
@@ -56,7 +56,7 @@ export function createPersistedStore<State extends object>(
 
   function decodeState({ rootText, itemTexts }: StoredDocument): State | null {
     try {
-      const root = envelope.parse(JSON.parse(rootText));
+      const root = envelopeSchema.parse(JSON.parse(rootText));
       const items = itemTexts.map((itemText) => JSON.parse(itemText));
       const storedState = items.length > 0 ? replaceItems(root.state, items) : root.state;
       if (root.version !== version) return schema.parse(migrate?.(storedState, root.version));
@@ -68,19 +68,19 @@ export function createPersistedStore<State extends object>(
     }
   }
 
-  function save(state: State, onFault: FaultListener): void {
-    writes = writes
+  function saveState(state: State, onError: StoreErrorListener): void {
+    writeQueue = writeQueue
       .then(async () => {
-        // Of a burst of changes, only the last is worth writing.
+        // Skips a `state` that a later change has superseded.
         if (state !== store.getState()) return;
         await storage.writeDocument({ version, state: replaceItems(state, []) }, getItems(state));
       })
-      .catch(() => onFault(name, "unwritable"));
+      .catch(() => onError(name, "unwritable"));
   }
 
-  async function load(onFault: FaultListener): Promise<void> {
-    stopSaving?.();
-    await writes;
+  async function load(onError: StoreErrorListener): Promise<void> {
+    unsubscribe?.();
+    await writeQueue;
     try {
       const stored = await storage.readDocument();
       const state = stored ? decodeState(stored) : initial;
@@ -88,20 +88,20 @@ export function createPersistedStore<State extends object>(
       if (!state && stored) {
         await damagedBackup.writeText([stored.rootText, ...stored.itemTexts].join("\n"));
         await storage.removeDocument();
-        onFault(name, "damaged");
+        onError(name, "damaged");
       }
-      stopSaving = store.subscribe((changed) => save(changed, onFault));
+      unsubscribe = store.subscribe((changed) => saveState(changed, onError));
     } catch {
-      // The data may read well at the next start, so it is left untouched until then.
-      onFault(name, "unreadable");
+      // The read may succeed at the next start, so nothing is written until then.
+      onError(name, "unreadable");
     }
   }
 
   async function erase(): Promise<void> {
     store.setState(initial, true);
-    await writes;
+    await writeQueue;
     await Promise.all([storage.removeDocument(), damagedBackup.removeText()]);
   }
 
-  return Object.assign(store, { storageKey, scope, load, erase, saved: () => writes });
+  return Object.assign(store, { storageKey, scope, load, erase, saved: () => writeQueue });
 }

@@ -5,7 +5,7 @@ import { useDraftStore } from "./drafts";
 import { useFeedStore } from "./feeds";
 import { useHomeAddressStore } from "./homeAddress";
 import { useOpenedPushStore } from "./openedPushes";
-import type { FaultListener, Persistence } from "./persisted";
+import type { StoreErrorListener, Persistence } from "./persisted";
 import { usePlannerStore } from "./planner";
 import { useReadingStore } from "./reading";
 import { useRecentSearchStore } from "./recentSearches";
@@ -27,8 +27,8 @@ export const PERSISTED_STORES: Persistence[] = [
   useChecklistSettingsStore,
 ];
 
-export async function loadStores(onFault: FaultListener): Promise<void> {
-  await Promise.all(PERSISTED_STORES.map((store) => store.load(onFault)));
+export async function loadStores(onError: StoreErrorListener): Promise<void> {
+  await Promise.all(PERSISTED_STORES.map((store) => store.load(onError)));
 }
 
 export async function eraseAccountStores(): Promise<void> {

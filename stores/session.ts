@@ -8,7 +8,7 @@ import { eraseAccountStores } from "./registry";
 
 export interface Session {
   getToken(): string | null;
-  /** Picks up the last run's session. The stores must have loaded. */
+  /** Restores the previous run's session. The stores must have loaded. */
   restore(): Promise<void>;
   begin(token: string, account: Account): Promise<void>;
   /** The server no longer knows the token. The member's data stays, for their next sign-in. */
@@ -21,14 +21,14 @@ export interface Session {
 /** While `signOut` erases the stores, the account store looks the same as after a 401. */
 export const useSignOutStore = create(() => ({ isSigningOut: false }));
 
-/** `revoke` ends a token on the server, and resolves false when the server could not be told. */
+/** `revokeToken` ends a token on the server, and resolves to false if the request failed. */
 export function createSession(
   tokenStore: TokenStore,
-  revoke: (token: string) => Promise<boolean>,
+  revokeToken: (token: string) => Promise<boolean>,
 ): Session {
   let token: string | null = null;
 
-  async function endedTokens(): Promise<string[]> {
+  async function readEndedTokens(): Promise<string[]> {
     return (await tokenStore.read("ended"))?.split(" ") ?? [];
   }
 
@@ -40,7 +40,7 @@ export function createSession(
 
   /** Ends the session on the phone, and queues its token for `settleSignOuts`. */
   async function discardToken(): Promise<void> {
-    if (token) await tokenStore.write("ended", [...(await endedTokens()), token].join(" "));
+    if (token) await tokenStore.write("ended", [...(await readEndedTokens()), token].join(" "));
     await expire();
   }
 
@@ -51,7 +51,7 @@ export function createSession(
     async restore() {
       restoreDataOwner();
       token = await tokenStore.read("active");
-      // iOS keeps the token through a reinstall, which wipes the account beside it.
+      // On iOS the keychain survives a reinstall, but the account store does not.
       if (Boolean(token) !== Boolean(useAccountStore.getState().account)) await discardToken();
     },
 
@@ -77,9 +77,9 @@ export function createSession(
     },
 
     async settleSignOuts() {
-      for (const ended of await endedTokens()) {
-        if (!(await revoke(ended))) return;
-        const others = (await endedTokens()).filter((other) => other !== ended);
+      for (const ended of await readEndedTokens()) {
+        if (!(await revokeToken(ended))) return;
+        const others = (await readEndedTokens()).filter((other) => other !== ended);
         await tokenStore.write("ended", others.join(" ") || null);
       }
     },

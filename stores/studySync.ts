@@ -6,7 +6,7 @@ import type { SyncChannel } from "./sync/channel";
 
 export const studyChannel: SyncChannel = {
   subscribe: useStudyStore.subscribe,
-  hasUnsynced: () => hasUnsyncedAttempts(useStudyStore.getState()),
+  hasUnsyncedChanges: () => hasUnsyncedAttempts(useStudyStore.getState()),
 
   async sync(sendRequest) {
     do {
@@ -18,6 +18,6 @@ export const studyChannel: SyncChannel = {
         ? await sendRequest(submitAttempts, { body: { ...inFlight, since } })
         : await sendRequest(getStudyChanges, { query: { since } });
       useStudyStore.setState((state) => applyServerChanges(state, changes));
-    } while (studyChannel.hasUnsynced());
+    } while (studyChannel.hasUnsyncedChanges());
   },
 };

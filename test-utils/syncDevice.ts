@@ -61,7 +61,7 @@ async function startDevice(baseUrl: string, keychain: Record<string, string | nu
     session,
     network: deliverRequest,
     messages: [],
-    hasUnsynced: runner.hasUnsynced,
+    hasUnsyncedChanges: runner.hasUnsyncedChanges,
     addPlan: (title: string, stops = []) => app.createPlan({ title, date: "2027-01-09" }, stops),
     signIn: (member: MemberCaller) => {
       const { token, call, inject, ...account } = member;

@@ -4,7 +4,7 @@ import { boxAround, NAMBA_STATION } from "@/contract/geography";
 import { BOX_PAGE_SIZE } from "@/contract/places";
 import { places } from "@/server/places/tables";
 import { createApi } from "@/services/api/client";
-import { findNearby } from "@/services/nearby";
+import { findNearbyPlaces } from "@/services/nearby";
 import { formatCoarseBbox } from "@/services/placesInBox";
 import { createVerifiedPlace, offsetNorth, UMEDA_STATION } from "@/test-utils/places";
 import { setUpTestServer } from "@/test-utils/server";
@@ -71,7 +71,7 @@ test.each([
 ])("Nearby equals a haversine scan with %s in range", (_, spreadDegrees, minCount) =>
   fc.assert(
     fc.asyncProperty(generatePointsAround(UMEDA_STATION, spreadDegrees), async (position) => {
-      const { items } = await findNearby(api, position, {});
+      const { items } = await findNearbyPlaces(api, position, {});
       expect(getIds(items)).toEqual(getIds(scanPlaces(position, 1500)));
       expect(items.length).toBeGreaterThan(minCount);
     }),
@@ -80,7 +80,7 @@ test.each([
 );
 
 test("filters apply to Nearby", async () => {
-  const { items } = await findNearby(api, NAMBA_STATION, { category: "salon" });
+  const { items } = await findNearbyPlaces(api, NAMBA_STATION, { category: "salon" });
   const expected = scanPlaces(NAMBA_STATION, 1500).filter((place) => place.category === "salon");
   expect(getIds(items)).toEqual(getIds(expected));
 });
@@ -89,7 +89,7 @@ test("a place at exactly 1,500 m is in range and one at 1,501 m is not", async (
   const position = { lat: 34.45, lng: 135.4 };
   const inRange = await createVerifiedPlace(server, offsetNorth(position, 1500));
   await createVerifiedPlace(server, offsetNorth(position, 1501));
-  expect(getIds((await findNearby(api, position, {})).items)).toEqual([inRange.id]);
+  expect(getIds((await findNearbyPlaces(api, position, {})).items)).toEqual([inRange.id]);
 });
 
 test.each([
@@ -97,7 +97,7 @@ test.each([
   ["unavailable", "unavailable"],
   [SEOUL, "none_in_range"],
 ])("fix %j falls back to the 10 places nearest Namba Station", async (fix, expectedReason) => {
-  const { items, fallbackReason } = await findNearby(api, fix, {});
+  const { items, fallbackReason } = await findNearbyPlaces(api, fix, {});
   expect(fallbackReason).toBe(expectedReason);
   expect(getIds(items)).toEqual(getIds(scanPlaces(NAMBA_STATION, Infinity).slice(0, 10)));
 });

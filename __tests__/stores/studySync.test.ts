@@ -75,7 +75,7 @@ test("an answer recorded during a request is synced in the same run", async () =
   recordAttempt(createAttempt());
   await studyChannel.sync(sendRequest);
   expect(await getScore()).toBe(2);
-  expect(studyChannel.hasUnsynced()).toBe(false);
+  expect(studyChannel.hasUnsyncedChanges()).toBe(false);
 });
 
 test("a new phone restores the error note and study days", async () => {

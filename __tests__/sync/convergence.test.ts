@@ -85,7 +85,7 @@ test("two devices converge and lose no plan despite lost, late and repeated requ
         const expectedStopNames = await runOperations(devices, operations);
         for (const device of [first, second, first]) await device.sync();
 
-        expect(devices.map((device) => device.hasUnsynced())).toEqual([false, false]);
+        expect(devices.map((device) => device.hasUnsyncedChanges())).toEqual([false, false]);
         expect(getSortedPlans(first)).toEqual(getSortedPlans(second));
         expect(first.getDoneStepIds()).toEqual(second.getDoneStepIds());
         expect(getStopNames(first.getPlans())).toEqual(expect.arrayContaining(expectedStopNames));

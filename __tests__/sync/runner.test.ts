@@ -6,7 +6,7 @@ let token, channel, otherChannel, runner, reportError, stopWatching;
 function createMockChannel() {
   const mockChannel = {
     sync: jest.fn(async () => undefined),
-    hasUnsynced: () => true,
+    hasUnsyncedChanges: () => true,
     subscribe(listener) {
       mockChannel.emitChange = listener;
       return jest.fn();

@@ -22,16 +22,16 @@ export default function SignInScreen(): ReactNode {
   const [request, setRequest] = useState<CodeRequest>();
   const [step, setStep] = useState<"email" | "code">("email");
 
-  // Closing the screen gives up what the guest was about to do.
+  // Closing the screen discards the deferred action.
   useEffect(() => () => void takeDeferredAction(), []);
 
-  function finish(): void {
+  function completeSignIn(): void {
     const action = takeDeferredAction();
     goBack();
     action?.();
   }
 
-  function onRequested(requested: CodeRequest): void {
+  function showCodeStep(requested: CodeRequest): void {
     setRequest(requested);
     setStep("code");
   }
@@ -41,19 +41,23 @@ export default function SignInScreen(): ReactNode {
       return (
         <>
           <StepHeading title="어떻게 불러 드릴까요?" message="닉네임은 언제든 바꿀 수 있어요." />
-          <NicknameForm nickname={account.nickname} submitLabel="시작하기" onSaved={finish} />
+          <NicknameForm
+            nickname={account.nickname}
+            submitLabel="시작하기"
+            onSaved={completeSignIn}
+          />
         </>
       );
     }
     if (step === "email" || !request) {
-      return <EmailStep email={request?.email} onRequested={onRequested} />;
+      return <EmailStep email={request?.email} onRequested={showCodeStep} />;
     }
     return (
       <CodeStep
         request={request}
-        onRequested={onRequested}
+        onRequested={showCodeStep}
         onChangeEmail={() => setStep("email")}
-        onSignedIn={(member) => !needsNickname(member) && finish()}
+        onSignedIn={(member) => !needsNickname(member) && completeSignIn()}
       />
     );
   }

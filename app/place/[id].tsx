@@ -25,7 +25,7 @@ export default function PlaceScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const queryClient = useQueryClient();
   const account = useAccount();
-  const requireMember = useMemberGate();
+  const runAsMember = useMemberGate();
   const openMenu = usePlaceMenu(useGoBack());
   // Held here because signing in clears the cache, which unmounts PlaceDetail.
   const [isReporting, setIsReporting] = useState(false);
@@ -55,7 +55,7 @@ export default function PlaceScreen(): ReactNode {
 
   const isOwner = place.owner_id === account?.id;
   const canReport = place.status === "verified" && !isOwner;
-  const openReport = (): void => requireMember(() => setIsReporting(true));
+  const openReport = (): void => runAsMember(() => setIsReporting(true));
   return (
     <Screen
       title="장소"

@@ -14,7 +14,7 @@ import { useDial } from "@/hooks/useDial";
 import { useOpenLink } from "@/hooks/useOpenLink";
 
 export default function BulkyWasteScreen(): ReactNode {
-  const dial = useDial();
+  const dialNumber = useDial();
   const openLink = useOpenLink();
   return (
     <Screen
@@ -53,7 +53,7 @@ export default function BulkyWasteScreen(): ReactNode {
                     icon="phone"
                     ground="tintSoft"
                     label={`${number}에 전화하기`}
-                    onPress={() => dial(number)}
+                    onPress={() => dialNumber(number)}
                   />
                 }
               />

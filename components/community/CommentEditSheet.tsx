@@ -15,13 +15,16 @@ interface CommentEditSheetProps {
 }
 
 export function CommentEditSheet({ comment, title, onClose }: CommentEditSheetProps): ReactNode {
-  const update = useApiMutation(updateComment, { quiet: true, refreshes: COMMUNITY_QUERIES });
+  const updateMutation = useApiMutation(updateComment, {
+    quiet: true,
+    refreshes: COMMUNITY_QUERIES,
+  });
   const form = useForm({
     initialValues: { body: comment.body ?? "" },
     schema: commentText,
     draftKey: `comment.${comment.id}`,
     async onSubmit(body) {
-      await update.mutateAsync({ params: { id: comment.id }, body });
+      await updateMutation.mutateAsync({ params: { id: comment.id }, body });
       onClose();
     },
   });

@@ -25,8 +25,8 @@ interface KeywordFormProps {
 
 export function KeywordForm({ alerts, onAdded }: KeywordFormProps): ReactNode {
   const options = { refreshes: [listKeywords], onSuccess: onAdded };
-  const addTyped = useApiMutation(addKeyword, { ...options, quiet: true });
-  const addSuggested = useApiMutation(addKeyword, options);
+  const formMutation = useApiMutation(addKeyword, { ...options, quiet: true });
+  const suggestionMutation = useApiMutation(addKeyword, options);
   const isNew = (keyword: string): boolean =>
     !alerts.some((alert) => matchKey(alert.keyword) === matchKey(keyword));
 
@@ -40,7 +40,7 @@ export function KeywordForm({ alerts, onAdded }: KeywordFormProps): ReactNode {
     async onSubmit(body) {
       // Commits the IME composition, whose last syllable would otherwise reappear after the reset.
       Keyboard.dismiss();
-      await addTyped.mutateAsync({ body });
+      await formMutation.mutateAsync({ body });
       form.resetForm();
     },
   });
@@ -68,7 +68,7 @@ export function KeywordForm({ alerts, onAdded }: KeywordFormProps): ReactNode {
               key={keyword}
               icon="add"
               label={keyword}
-              onPress={() => addSuggested.mutate({ body: { keyword } })}
+              onPress={() => suggestionMutation.mutate({ body: { keyword } })}
             />
           ))}
         </ChipBar>

@@ -17,7 +17,7 @@ import { keyOf } from "@/services/api/cache";
 function Equivalents({ alert }: { alert: KeywordAlert }): ReactNode {
   const { id, keyword, equivalents } = alert;
   const queryClient = useQueryClient();
-  const update = useApiMutation(updateKeyword, {
+  const updateMutation = useApiMutation(updateKeyword, {
     refreshes: [listKeywords],
     // Updates the cache so that the switch does not revert while the list is refetched.
     onSuccess: (saved) =>
@@ -43,9 +43,13 @@ function Equivalents({ alert }: { alert: KeywordAlert }): ReactNode {
       </View>
       <Toggle
         label={`${keyword}, 같은 뜻의 말도 알림`}
-        isOn={update.isPending ? update.variables.body.with_equivalents : alert.with_equivalents}
+        isOn={
+          updateMutation.isPending
+            ? updateMutation.variables.body.with_equivalents
+            : alert.with_equivalents
+        }
         onChange={(with_equivalents) =>
-          update.mutate({ params: { id }, body: { with_equivalents } })
+          updateMutation.mutate({ params: { id }, body: { with_equivalents } })
         }
       />
     </Inline>
@@ -53,8 +57,8 @@ function Equivalents({ alert }: { alert: KeywordAlert }): ReactNode {
 }
 
 export function KeywordRow({ alert }: { alert: KeywordAlert }): ReactNode {
-  const deletion = useApiMutation(deleteKeyword, { refreshes: [listKeywords] });
-  const deleteAlert = (): void => deletion.mutate({ params: { id: alert.id } });
+  const deleteMutation = useApiMutation(deleteKeyword, { refreshes: [listKeywords] });
+  const deleteAlert = (): void => deleteMutation.mutate({ params: { id: alert.id } });
   return (
     <SwipeToDelete onDelete={deleteAlert}>
       <Inline style={styles.head}>
@@ -66,8 +70,8 @@ export function KeywordRow({ alert }: { alert: KeywordAlert }): ReactNode {
           label={`${alert.keyword} 삭제`}
           ink="muted"
           size={22}
-          busy={deletion.isPending}
-          disabled={deletion.isSuccess}
+          busy={deleteMutation.isPending}
+          disabled={deleteMutation.isSuccess}
           onPress={deleteAlert}
         />
       </Inline>

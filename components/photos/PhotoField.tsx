@@ -27,39 +27,39 @@ export function PhotoField<Values>({ form, name }: PhotoFieldProps<Values>): Rea
   const { photoPicker } = useDevice();
   const backgroundColor = usePalette().card;
   const { value: photos, error } = form.getFieldMeta<string[]>(name);
-  const awaitsSignIn = !useAccount() && !photos.every(isPhotoUrl);
+  const needsSignIn = !useAccount() && !photos.every(isPhotoUrl);
 
-  // Reads the values afresh, since an upload may end while the picker is open.
-  function change(edit: (photos: string[]) => string[]): void {
+  // Uses the latest `values`, since an upload may finish while the picker is open.
+  function updatePhotos(edit: (photos: string[]) => string[]): void {
     void form.setValues((values) => ({ ...values, [name]: edit(values[name] as string[]) }));
   }
 
   const uploads = usePhotoUploads(photos, (uploaded, url) =>
-    change((all) => all.map((photo) => (photo === uploaded ? url : photo))),
+    updatePhotos((all) => all.map((photo) => (photo === uploaded ? url : photo))),
   );
   const failure = photos.map((photo) => uploads.failures[photo]).find(Boolean);
 
-  async function pick(): Promise<void> {
-    const room = PHOTO_LIMIT - photos.length;
-    const picked = await photoPicker.pick(room).catch(() => {
+  async function pickPhotos(): Promise<void> {
+    const remainingCount = PHOTO_LIMIT - photos.length;
+    const picked = await photoPicker.pick(remainingCount).catch(() => {
       showToast("사진을 가져오지 못했어요. 다른 사진을 골라 주세요");
       return [];
     });
-    // Not every system picker keeps to the limit.
-    if (picked.length > room) showToast(TOO_MANY_PHOTOS);
-    change((all) => [...new Set([...all, ...picked])].slice(0, PHOTO_LIMIT));
+    // Some system pickers ignore the selection limit.
+    if (picked.length > remainingCount) showToast(TOO_MANY_PHOTOS);
+    updatePhotos((all) => [...new Set([...all, ...picked])].slice(0, PHOTO_LIMIT));
   }
 
-  // The field may be out of sight when it holds the form back.
-  const explainRefusal = useEffectEvent(() => error && showToast(error));
+  // The field may be scrolled out of view when its `error` blocks the submit.
+  const showValidationError = useEffectEvent(() => error && showToast(error));
   useEffect(() => {
-    if (form.submitCount > 0) explainRefusal();
+    if (form.submitCount > 0) showValidationError();
   }, [form.submitCount]);
 
   return (
     <Labelled
       label="사진"
-      hint={awaitsSignIn ? "로그인하면 사진이 올라가요." : undefined}
+      hint={needsSignIn ? "로그인하면 사진이 올라가요." : undefined}
       error={form.submitCount > 0 ? error : undefined}
     >
       <View style={styles.tiles}>
@@ -70,13 +70,13 @@ export function PhotoField<Values>({ form, name }: PhotoFieldProps<Values>): Rea
             label={`사진 ${index + 1}`}
             progress={uploads.progressOf(photo)}
             hasFailed={!!uploads.failures[photo]}
-            onRemove={() => change((all) => all.filter((other) => other !== photo))}
+            onRemove={() => updatePhotos((all) => all.filter((other) => other !== photo))}
           />
         ))}
         {photos.length < PHOTO_LIMIT && (
           <Touchable
             aria-label={`사진 추가 ${photos.length}/${PHOTO_LIMIT}`}
-            onPress={pick}
+            onPress={pickPhotos}
             style={[styles.add, { backgroundColor }]}
           >
             <Icon name="camera" size={26} />

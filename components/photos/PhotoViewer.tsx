@@ -31,11 +31,17 @@ function renderPhoto(url: string): ReactElement {
 }
 
 /** Photos on the whole screen: swipe to page, pinch or tap twice to zoom, swipe down to leave. */
-export function PhotoViewer({ urls, start }: { urls: string[]; start: number }): ReactNode {
+export function PhotoViewer({
+  urls,
+  initialIndex,
+}: {
+  urls: string[];
+  initialIndex: number;
+}): ReactNode {
   const goBack = useGoBack();
   const { top, bottom } = useSafeAreaInsets();
   const gallery = useRef<GalleryRefType>(null);
-  const [index, setIndex] = useState(start);
+  const [index, setIndex] = useState(initialIndex);
 
   return (
     <View style={styles.viewer}>
@@ -45,7 +51,7 @@ export function PhotoViewer({ urls, start }: { urls: string[]; start: number }):
       <Gallery
         ref={gallery}
         data={urls}
-        initialIndex={start}
+        initialIndex={initialIndex}
         gap={GAP.lg}
         renderItem={renderPhoto}
         onIndexChange={setIndex}

@@ -22,7 +22,7 @@ export function ReportSheet({
   onReported,
   onClose,
 }: ReportSheetProps): ReactNode {
-  const report = useApiMutation(createReport, {
+  const reportMutation = useApiMutation(createReport, {
     quiet: true,
     onSuccess() {
       showToast("신고했어요. 운영진이 확인할게요");
@@ -37,7 +37,9 @@ export function ReportSheet({
       submitLabel="신고하기"
       draftKey={`report.${targetId}`}
       onSubmit={(reason) =>
-        report.mutateAsync({ body: { target_type: targetType, target_id: targetId, reason } })
+        reportMutation.mutateAsync({
+          body: { target_type: targetType, target_id: targetId, reason },
+        })
       }
       onClose={onClose}
     />

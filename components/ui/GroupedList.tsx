@@ -9,7 +9,7 @@ import { usePalette } from "@/hooks/usePalette";
 import { Hairline } from "./Hairline";
 
 /** FlashList would otherwise hold the old first row in place, and hide new rows above it. */
-const FOLLOW_THE_TOP = { disabled: true };
+const NO_SCROLL_ANCHORING = { disabled: true };
 
 export interface GroupedListProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -65,7 +65,7 @@ export function GroupedList<Item extends { id: string | number }>({
       keyExtractor={(item) => String(item.id)}
       renderItem={({ item, index }) =>
         separate ? (
-          <View style={index > 0 && styles.apart}>{renderRow(item, index)}</View>
+          <View style={index > 0 && styles.separateRow}>{renderRow(item, index)}</View>
         ) : (
           <View
             style={[
@@ -84,7 +84,7 @@ export function GroupedList<Item extends { id: string | number }>({
       ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
       ListEmptyComponent={<>{empty}</>}
       contentContainerStyle={usePagePadding(extraBottom)}
-      maintainVisibleContentPosition={FOLLOW_THE_TOP}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       onEndReachedThreshold={1}
@@ -95,7 +95,7 @@ export function GroupedList<Item extends { id: string | number }>({
 
 const styles = StyleSheet.create({
   row: { overflow: "hidden" },
-  apart: { paddingTop: GAP.md },
+  separateRow: { paddingTop: GAP.md },
   first: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   header: { gap: GAP.md, paddingBottom: GAP.md },

@@ -24,8 +24,10 @@ export function PagedList<Item extends { id: string }>({
   ...props
 }: PagedListProps<Item>): ReactNode {
   const { data, error, hasNextPage, isFetchNextPageError, fetchNextPage, refetch } = pages;
-  const staleNotice = pages.isRefetchError && <FailureBanner error={error} onRetry={refetch} />;
-  const moreToCome = isFetchNextPageError ? (
+  const refetchErrorBanner = pages.isRefetchError && (
+    <FailureBanner error={error} onRetry={refetch} />
+  );
+  const nextPageStatus = isFetchNextPageError ? (
     <FailureBanner error={error} onRetry={fetchNextPage} />
   ) : (
     <LoadingState />
@@ -38,8 +40,8 @@ export function PagedList<Item extends { id: string }>({
     if (isItemMissing && canFetchNextPage) void fetchNextPage({ cancelRefetch: false });
   }, [isItemMissing, canFetchNextPage, fetchNextPage, data]);
 
-  async function loadMore(): Promise<void> {
-    // The end is announced once, so a refresh that is under way is awaited, not skipped.
+  async function loadNextPage(): Promise<void> {
+    // `onEndReached` fires once, so a refetch in progress is awaited instead of skipping the page.
     if (pages.isRefetching) await refetch({ cancelRefetch: false });
     await fetchNextPage({ cancelRefetch: false });
   }
@@ -50,16 +52,16 @@ export function PagedList<Item extends { id: string }>({
       {...usePullToRefresh(refresh ?? refetch)}
       items={data ?? []}
       header={
-        (header || staleNotice) && (
+        (header || refetchErrorBanner) && (
           <>
             {header}
-            {staleNotice}
+            {refetchErrorBanner}
           </>
         )
       }
       empty={data ? empty : <PendingState query={pages} />}
-      footer={hasNextPage && moreToCome}
-      onEndReached={hasNextPage && !isFetchNextPageError ? loadMore : undefined}
+      footer={hasNextPage && nextPageStatus}
+      onEndReached={hasNextPage && !isFetchNextPageError ? loadNextPage : undefined}
     />
   );
 }

@@ -12,7 +12,7 @@ import { Inline } from "./Inline";
 import { Overlay } from "./Overlay";
 
 /** The window's own inset: a sheet covers the tab bar, which a screen's insets allow for. */
-const HOME_BAR = initialWindowMetrics?.insets.bottom ?? 0;
+const BOTTOM_INSET = initialWindowMetrics?.insets.bottom ?? 0;
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
   },
   head: { padding: GAP.sm, paddingLeft: 20 },
   title: { flex: 1 },
-  content: { gap: GAP.md, paddingHorizontal: GAP.lg, paddingBottom: HOME_BAR + GAP.lg },
+  content: { gap: GAP.md, paddingHorizontal: GAP.lg, paddingBottom: BOTTOM_INSET + GAP.lg },
 });

@@ -14,7 +14,7 @@ import {
   LAST_CLUSTER_ZOOM,
 } from "@/services/mapLayout";
 
-import { boxOf, type CoordinateEvent, coordinateOf, pointOf, regionShowing } from "./coordinates";
+import { boxOf, type CoordinateEvent, coordinateOf, pointOf, getPaddedRegion } from "./coordinates";
 import { type Cluster, ClusterMarker, PinMarker } from "./markers";
 
 /** Apple's map on iOS and Google's on Android. */
@@ -32,13 +32,13 @@ export function NativeMap({
   const palette = usePalette();
   const map = useRef<MapView>(null);
   const [isReady, setReady] = useState(false);
-  const [initialRegion] = useState(() => regionShowing(focus));
+  const [initialRegion] = useState(() => getPaddedRegion(focus));
   const shownFocus = useRef(focus);
 
   useEffect(() => {
     if (!isReady || shownFocus.current === focus) return;
     shownFocus.current = focus;
-    map.current?.animateToRegion(regionShowing(focus));
+    map.current?.animateToRegion(getPaddedRegion(focus));
   }, [focus, isReady]);
 
   // iOS reports no region until the map has moved.
@@ -47,7 +47,7 @@ export function NativeMap({
     return corners ? boxHolding([corners.southWest, corners.northEast].map(pointOf), 0) : focus;
   }
 
-  const pick =
+  const handlePick =
     onPick && ((event: CoordinateEvent) => onPick(pointOf(event.nativeEvent.coordinate)));
 
   return (
@@ -55,7 +55,7 @@ export function NativeMap({
       // The library's types call these two a ref and markers; they are the map and GeoJSON points.
       mapRef={(view: unknown) => (map.current = view as MapView)}
       onClusterPress={(_, leaves: unknown) =>
-        map.current?.animateToRegion(regionShowing(clusterFocus(leaves as ClusterLeaf[])))
+        map.current?.animateToRegion(getPaddedRegion(clusterFocus(leaves as ClusterLeaf[])))
       }
       preserveClusterPressBehavior
       clusteringEnabled={clustered}
@@ -81,9 +81,9 @@ export function NativeMap({
         if (onViewChange) void readFirstView().then(onViewChange);
       }}
       onRegionChangeComplete={(region) => onViewChange?.(boxOf(region))}
-      onPress={pick}
+      onPress={handlePick}
       // On Android a tap on a shop's name is no tap on the map.
-      onPoiClick={pick}
+      onPoiClick={handlePick}
     >
       {joined && (
         <Polyline coordinates={pins.map(coordinateOf)} strokeColor={palette.tint} strokeWidth={3} />
@@ -96,7 +96,7 @@ export function NativeMap({
           pin={pin}
           selected={pin.id === selectedId}
           onPress={onPressPin && (() => onPressPin(pin.id))}
-          onDragEnd={pick}
+          onDragEnd={handlePick}
         />
       ))}
     </ClusteredMapView>

@@ -15,7 +15,7 @@ export function pointOf({ latitude, longitude }: LatLng): Point {
   return { lat: latitude, lng: longitude };
 }
 
-export function regionShowing(focus: Box): Region {
+export function getPaddedRegion(focus: Box): Region {
   const { west, south, east, north } = addMargin(focus);
   return {
     latitude: (south + north) / 2,

@@ -4,7 +4,7 @@ import type { MemberCaller } from "@/dev/server/callers";
 import { hostPreview } from "@/dev/server/previewHost";
 import { startTestServer, type TestServer } from "@/test-utils/server";
 
-import { type Phone, phoneOn, signedInStorage } from "./phone";
+import { type Phone, createPhoneDriver, signedInStorage } from "./phone";
 
 interface PhoneOptions extends BrowserContextOptions {
   /** Starts signed in as this member. */
@@ -41,7 +41,7 @@ export const test = base.extend<Fixtures>({
       contexts.push(context);
       const page = await context.newPage();
       page.on("pageerror", (error) => crashes.push(error));
-      const phone = phoneOn(page, server);
+      const phone = createPhoneDriver(page, server);
       if (time) await page.clock.install({ time });
       if (offline) await phone.goOffline();
       await page.goto(path);

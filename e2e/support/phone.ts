@@ -14,8 +14,8 @@ export function signedInStorage(origin: string, { token, call, inject, ...accoun
   return { cookies: [], origins: [{ origin, localStorage }] };
 }
 
-/** The app as a user handles it. A string must match a whole name; a pattern, part of one. */
-export function phoneOn(page: Page, server: TestServer) {
+/** Returns locators and actions for `page`. A string must match a whole name; a pattern, part of one. */
+export function createPhoneDriver(page: Page, server: TestServer) {
   const role = (kind, name: string | RegExp) => page.getByRole(kind, { name, exact: true });
   const phone = {
     page,
@@ -56,4 +56,4 @@ export function phoneOn(page: Page, server: TestServer) {
   return phone;
 }
 
-export type Phone = ReturnType<typeof phoneOn>;
+export type Phone = ReturnType<typeof createPhoneDriver>;

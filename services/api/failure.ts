@@ -3,7 +3,7 @@ import { MAX_KEYWORDS } from "@/contract/keywords";
 
 export type FailureCode = ErrorCode | "offline" | "timeout";
 
-const WORDING: Record<FailureCode, string> = {
+const FAILURE_MESSAGES: Record<FailureCode, string> = {
   offline: "오프라인 상태예요. 다시 시도해 주세요",
   timeout: "응답이 늦어지고 있어요. 다시 시도해 주세요",
   invalid_input: "입력한 내용을 확인해 주세요",
@@ -49,5 +49,5 @@ export function codeOf(error: unknown): FailureCode {
 /** What to tell the user. */
 export function wordFailure(error: unknown): string {
   const [fieldMessage] = error instanceof ApiFailure ? Object.values(error.fields) : [];
-  return fieldMessage ?? WORDING[codeOf(error)];
+  return fieldMessage ?? FAILURE_MESSAGES[codeOf(error)];
 }

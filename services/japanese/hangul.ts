@@ -21,21 +21,21 @@ const SYLLABLES = new Map(
 const FINAL = { k: "\u11A8", n: "\u11AB", m: "\u11B7", p: "\u11B8", s: "\u11BA", ng: "\u11BC" };
 const FINAL_AFTER_LONG_VOWEL = /-([\u11A8-\u11C2])/g;
 
-/** ン and ッ are made where the next consonant is: at the soft palate, the lips or the teeth. */
-function finalOf(kana: "ン" | "ッ", next: string): string {
-  const nasal = kana === "ン";
-  if (/^[カ-ゴ]/.test(next)) return nasal ? FINAL.ng : FINAL.k;
-  if (/^[バビブベボパピプペポマ-モ]/.test(next)) return nasal ? FINAL.m : FINAL.p;
+/** Returns the final jamo for `kana`, which takes the place of articulation of the `next` kana. */
+function getFinalConsonant(kana: "ン" | "ッ", next: string): string {
+  const isNasal = kana === "ン";
+  if (/^[カ-ゴ]/.test(next)) return isNasal ? FINAL.ng : FINAL.k;
+  if (/^[バビブベボパピプペポマ-モ]/.test(next)) return isNasal ? FINAL.m : FINAL.p;
   // A Korean reader would carry ㄴ over to a following vowel, turning ジカンオ into 지카노.
-  if (nasal && /^[アイウエオヤユヨワ]/.test(next)) return FINAL.ng;
-  return nasal ? FINAL.n : FINAL.s;
+  if (isNasal && /^[アイウエオヤユヨワ]/.test(next)) return FINAL.ng;
+  return isNasal ? FINAL.n : FINAL.s;
 }
 
 function spell({ morae }: AccentPhrase): string {
   return morae
     .map(({ kana }, index) =>
       kana === "ン" || kana === "ッ"
-        ? finalOf(kana, morae[index + 1]?.kana ?? "")
+        ? getFinalConsonant(kana, morae[index + 1]?.kana ?? "")
         : (SYLLABLES.get(kana) ?? kana),
     )
     .join("")

@@ -4,7 +4,7 @@ import type { Api } from "@/services/api/client";
  * Sends a request in the session that the sync run started with. Once that session has ended it
  * throws, before sending and in place of a response, so its result is safe to store immediately.
  */
-export type SyncCall = Api["call"];
+export type SendRequest = Api["call"];
 
 /** Shows `message` to the member, for example about an item that the server rejected. */
 export type ShowMessage = (message: string) => void;
@@ -14,7 +14,7 @@ export interface SyncChannel {
   /** Invokes `listener` on each change to the data; a store's own `subscribe` will do. */
   subscribe(listener: () => void): () => void;
   /** Whether the phone holds changes that the server has not confirmed. It must be cheap. */
-  hasUnsynced(): boolean;
+  hasUnsyncedChanges(): boolean;
   /** Pushes those changes and pulls the server's. It is retried with backoff when it throws. */
-  sync(sendRequest: SyncCall, showMessage: ShowMessage): Promise<void>;
+  sync(sendRequest: SendRequest, showMessage: ShowMessage): Promise<void>;
 }

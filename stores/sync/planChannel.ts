@@ -2,7 +2,7 @@ import { changePlans, listPlans, type PlanResult, type PlanVersion } from "@/con
 import type { Edit } from "@/contract/sync";
 import { usePlannerStore } from "@/stores/planner";
 
-import type { ShowMessage, SyncCall, SyncChannel } from "./channel";
+import type { ShowMessage, SendRequest, SyncChannel } from "./channel";
 import { getFirstBatch } from "./planBatches";
 import { applyResult, mergeVersions } from "./planMerge";
 
@@ -40,7 +40,7 @@ function storeResults(
   for (const message of messages) showMessage(message);
 }
 
-async function pushChanges(sendRequest: SyncCall, showMessage: ShowMessage): Promise<void> {
+async function pushChanges(sendRequest: SendRequest, showMessage: ShowMessage): Promise<void> {
   const attemptedEditIds = new Set<string>();
   while (true) {
     const changes = listPendingChanges().filter(({ edit }) => !attemptedEditIds.has(edit.id));
@@ -58,7 +58,7 @@ async function pushChanges(sendRequest: SyncCall, showMessage: ShowMessage): Pro
   }
 }
 
-async function pullChanges(sendRequest: SyncCall): Promise<void> {
+async function pullChanges(sendRequest: SendRequest): Promise<void> {
   const query = { cursor: String(usePlannerStore.getState().cursor) };
   const { items, next_cursor } = await sendRequest(listPlans, { query });
   const cursor = items.at(-1)?.revision;
@@ -73,7 +73,7 @@ export const planChannel: SyncChannel = {
     usePlannerStore.subscribe(({ entries }) => {
       if (entries.some(({ edit, refusal }) => edit && !refusal)) listener();
     }),
-  hasUnsynced: () => usePlannerStore.getState().entries.some(({ edit }) => edit),
+  hasUnsyncedChanges: () => usePlannerStore.getState().entries.some(({ edit }) => edit),
   async sync(sendRequest, showMessage) {
     await pushChanges(sendRequest, showMessage);
     await pullChanges(sendRequest);

@@ -1,7 +1,7 @@
 import type { Api } from "@/services/api/client";
 import { ApiFailure } from "@/services/api/failure";
 
-import type { ShowMessage, SyncCall, SyncChannel } from "./channel";
+import type { ShowMessage, SendRequest, SyncChannel } from "./channel";
 
 /** Changes made within this delay are batched into one run. */
 const CHANGE_DELAY_MS = 1000;
@@ -13,7 +13,7 @@ export interface SyncRunner {
   watchChanges(): () => void;
   /** Resolves when a run that started after this invocation has ended. Never rejects. */
   syncNow(): Promise<unknown>;
-  hasUnsynced(): boolean;
+  hasUnsyncedChanges(): boolean;
 }
 
 interface RunnerOptions {
@@ -24,7 +24,7 @@ interface RunnerOptions {
   reportError(error: unknown): void;
 }
 
-function bindToSession(token: string, { api, getToken }: RunnerOptions): SyncCall {
+function bindToSession(token: string, { api, getToken }: RunnerOptions): SendRequest {
   function assertSession(): void {
     if (getToken() !== token) throw new ApiFailure("sign_in_required");
   }
@@ -76,7 +76,7 @@ function createChannelRunner(channel: SyncChannel, options: RunnerOptions): Sync
   function watchChanges(): () => void {
     isWatching = true;
     const unsubscribe = channel.subscribe(() => {
-      if (options.getToken() && channel.hasUnsynced()) scheduleRun(CHANGE_DELAY_MS);
+      if (options.getToken() && channel.hasUnsyncedChanges()) scheduleRun(CHANGE_DELAY_MS);
     });
     return () => {
       isWatching = false;
@@ -85,7 +85,7 @@ function createChannelRunner(channel: SyncChannel, options: RunnerOptions): Sync
     };
   }
 
-  return { watchChanges, syncNow, hasUnsynced: () => channel.hasUnsynced() };
+  return { watchChanges, syncNow, hasUnsyncedChanges: () => channel.hasUnsyncedChanges() };
 }
 
 /** Each of `channels` has one run at a time and its own backoff, so none blocks another. */
@@ -97,6 +97,6 @@ export function createSyncRunner(channels: SyncChannel[], options: RunnerOptions
       return () => cleanups.forEach((cleanup) => cleanup());
     },
     syncNow: () => Promise.all(runners.map((runner) => runner.syncNow())),
-    hasUnsynced: () => runners.some((runner) => runner.hasUnsynced()),
+    hasUnsyncedChanges: () => runners.some((runner) => runner.hasUnsyncedChanges()),
   };
 }

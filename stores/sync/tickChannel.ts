@@ -1,12 +1,12 @@
 import { changeTicks, listTicks } from "@/contract/ticks";
 import { useTickStore } from "@/stores/checklists";
 
-import type { ShowMessage, SyncCall, SyncChannel } from "./channel";
+import type { ShowMessage, SendRequest, SyncChannel } from "./channel";
 import { isSameEdit } from "./edits";
 
 const REFUSAL_MESSAGE = "체크한 항목 일부를 계정에 저장하지 못했어요. 이 휴대폰에는 남아 있어요";
 
-async function pushTicks(sendRequest: SyncCall, showMessage: ShowMessage): Promise<void> {
+async function pushTicks(sendRequest: SendRequest, showMessage: ShowMessage): Promise<void> {
   const changes = useTickStore
     .getState()
     .ticks.flatMap(({ item_id, done, edit }) => (edit ? { item_id, done, edit } : []));
@@ -27,7 +27,7 @@ async function pushTicks(sendRequest: SyncCall, showMessage: ShowMessage): Promi
   });
 }
 
-async function pullTicks(sendRequest: SyncCall): Promise<void> {
+async function pullTicks(sendRequest: SendRequest): Promise<void> {
   const { items } = await sendRequest(listTicks, {});
   const pendingTicks = useTickStore.getState().ticks.filter(({ edit }) => edit);
   const ticksById = new Map([...items, ...pendingTicks].map((tick) => [tick.item_id, tick]));
@@ -40,7 +40,7 @@ export const tickChannel: SyncChannel = {
     useTickStore.subscribe(({ ticks }) => {
       if (ticks.some(({ edit, isRefused }) => edit && !isRefused)) listener();
     }),
-  hasUnsynced: () => useTickStore.getState().ticks.some(({ edit }) => edit),
+  hasUnsyncedChanges: () => useTickStore.getState().ticks.some(({ edit }) => edit),
   async sync(sendRequest, showMessage) {
     await pushTicks(sendRequest, showMessage);
     await pullTicks(sendRequest);

@@ -23,14 +23,14 @@ const RULES_NOTE =
 export default function RankingScreen(): ReactNode {
   const account = useAccount();
   const weekStart = mondayOf(useToday());
-  const hasUnsynced = useStudyStore(hasUnsyncedAttempts);
+  const hasUnsyncedChanges = useStudyStore(hasUnsyncedAttempts);
   const query = useRanking();
   const { data: ranking, error, refetch } = query;
   const refreshProps = usePullToRefresh(refetch);
 
   const header = (
     <>
-      {account && hasUnsynced && (
+      {account && hasUnsyncedChanges && (
         <Banner message="푼 문제는 휴대폰에 저장했어요. 연결되면 랭킹에 반영돼요." />
       )}
       {ranking && (

@@ -18,7 +18,7 @@ import { refreshAccount } from "@/stores/account";
 
 function Profile({ account }: { account: Account }): ReactNode {
   const [isRenaming, setIsRenaming] = useState(false);
-  const update = useApiMutation(updateAccount, { onSuccess: refreshAccount });
+  const updateMutation = useApiMutation(updateAccount, { onSuccess: refreshAccount });
   const stopRenaming = (): void => setIsRenaming(false);
 
   return (
@@ -31,8 +31,12 @@ function Profile({ account }: { account: Account }): ReactNode {
       <Section title="오사카에서 나는">
         <ChoiceRows
           labels={PROFILE_LABELS}
-          value={update.isPending ? update.variables.body.profile_type : account.profile_type}
-          onChange={(profile_type) => update.mutate({ body: { profile_type } })}
+          value={
+            updateMutation.isPending
+              ? updateMutation.variables.body.profile_type
+              : account.profile_type
+          }
+          onChange={(profile_type) => updateMutation.mutate({ body: { profile_type } })}
         />
         <Footnote>나에게 맞는 정착 준비 목록을 먼저 보여 드려요.</Footnote>
       </Section>

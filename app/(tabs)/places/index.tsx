@@ -20,9 +20,9 @@ import { getPosition } from "@/services/location";
 
 export default function PlacesTab(): ReactNode {
   const router = useRouter();
-  const requireMember = useMemberGate();
+  const runAsMember = useMemberGate();
   const position = getPosition(useLocationFix().data);
-  const searchLog = useApiMutation(submitSearch, { quiet: true });
+  const logMutation = useApiMutation(submitSearch, { quiet: true });
   const { field, query } = useSearchText();
   const [chipFilters, setChipFilters] = useState<PlaceFilters>({});
   const [isMapShown, setIsMapShown] = useState(false);
@@ -35,7 +35,7 @@ export default function PlacesTab(): ReactNode {
   });
 
   function logSearch(): void {
-    if (field.value.trim() && !field.error) searchLog.mutate({ body: { term: field.value } });
+    if (field.value.trim() && !field.error) logMutation.mutate({ body: { term: field.value } });
   }
 
   function toggleMap(): void {
@@ -44,7 +44,7 @@ export default function PlacesTab(): ReactNode {
   }
 
   function openRegistration(): void {
-    requireMember(() => router.navigate("/register-place"));
+    runAsMember(() => router.navigate("/register-place"));
   }
 
   return (

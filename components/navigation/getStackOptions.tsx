@@ -15,8 +15,12 @@ function LeaveButton({ isModal }: { isModal: boolean }): ReactNode {
   );
 }
 
-/** The options of every stack. A screen under app/(modals) opens as a modal. */
-export function stackOptions({ route }: { route: { name: string } }): NativeStackNavigationOptions {
+/** Returns the stack options for `route`. A screen under app/(modals) opens as a modal. */
+export function getStackOptions({
+  route,
+}: {
+  route: { name: string };
+}): NativeStackNavigationOptions {
   const isModal = route.name.startsWith("(modals)/");
   return {
     title: "",
