@@ -45,7 +45,8 @@ export function getUpcomingCollections(
 
 /** Returns "오늘", "내일" or "1월 12일 (화)". */
 export function formatCollectionDate(date: JapanDate, today: JapanDate): string {
-  return ["오늘", "내일"][daysBetween(today, date)] ?? formatDay(date);
+  if (date === today) return "오늘";
+  return daysBetween(today, date) === 1 ? "내일" : formatDay(date);
 }
 
 export function formatStreamNames(streams: WasteStream[]): string {

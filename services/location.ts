@@ -13,11 +13,17 @@ export interface Locator {
   readPosition(): Promise<Point>;
 }
 
+export type FixFailure = "disabled" | "unavailable";
+
 /** The phone's position, or the reason that it is unknown. */
-export type Fix = Point | "disabled" | "unavailable";
+export type Fix = Point | FixFailure;
+
+export function isFixFailure(fix: Fix | undefined): fix is FixFailure {
+  return typeof fix === "string";
+}
 
 export function getPosition(fix: Fix | undefined): Point | undefined {
-  return typeof fix === "object" ? fix : undefined;
+  return isFixFailure(fix) ? undefined : fix;
 }
 
 async function readFixWithoutTimeout(locator: Locator): Promise<Fix> {

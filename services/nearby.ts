@@ -2,7 +2,7 @@ import { boxAround, metresBetween, NAMBA_STATION, type Point } from "@/contract/
 import type { PlaceFilters, PlaceSummary } from "@/contract/places";
 
 import type { Api } from "./api/client";
-import type { Fix } from "./location";
+import { type Fix, type FixFailure, isFixFailure } from "./location";
 import { formatCoarseBbox, loadPlacesInBox } from "./placesInBox";
 
 export const NEARBY_RADIUS_METRES = 1500;
@@ -15,7 +15,7 @@ const FALLBACK_RADII_METRES = [NEARBY_RADIUS_METRES, 6000, 100_000];
 
 type NearbyPlace = PlaceSummary & { distanceMetres: number };
 
-export type FallbackReason = Exclude<Fix, Point> | "none_in_range";
+export type FallbackReason = FixFailure | "none_in_range";
 
 export interface Nearby {
   /** Sorted by `distanceMetres`. */
@@ -53,7 +53,7 @@ export async function findNearbyPlaces(
     return { items: items.slice(0, FALLBACK_PLACE_COUNT), fallbackReason };
   }
 
-  if (typeof fix === "string") return findFallbackPlaces(fix);
+  if (isFixFailure(fix)) return findFallbackPlaces(fix);
   const items = await findPlacesWithin(fix, NEARBY_RADIUS_METRES);
   return items.length > 0 ? { items } : findFallbackPlaces("none_in_range");
 }

@@ -52,9 +52,12 @@ function getMeetingErrors({ meet_date, meet_at }: PostDraft): Record<string, str
   return errors;
 }
 
+/** Combines the date and time fields into a timestamp in Japan time, or "" if either is invalid. */
 function buildMeetingTimestamp({ meet_date, meet_at }: PostDraft): string {
-  const date = meet_date && isNextDayTime(meet_at) ? addDays(meet_date, 1) : meet_date;
-  return `${date}T${timeField.safeParse(meet_at).data}:00+09:00`;
+  const time = timeField.safeParse(meet_at).data;
+  if (!meet_date || !time) return "";
+  const date = isNextDayTime(meet_at) ? addDays(meet_date, 1) : meet_date;
+  return `${date}T${time}:00+09:00`;
 }
 
 /** Converts a draft to a request body, validated by the same schema as on the server. */

@@ -11,7 +11,7 @@ import { NAMBA_STATION, OSAKA_PREFECTURE } from "@/contract/geography";
 import type { PlaceFilters } from "@/contract/places";
 import { useLocationFix } from "@/hooks/useLocationFix";
 import { usePlacesInViewport } from "@/hooks/usePlacesInViewport";
-import { getPosition } from "@/services/location";
+import { getPosition, isFixFailure } from "@/services/location";
 import { sortByDistance } from "@/services/nearby";
 
 const FILTERS: PlaceFilters = { category: "hospital", korean_spoken: "true" };
@@ -32,9 +32,7 @@ export default function HospitalsScreen(): ReactNode {
               tone="warning"
               message="밤이나 휴일에는 진료하는지 먼저 전화해 보세요. 위급하면 바로 119에 걸어 주세요."
             />
-            {typeof fix === "string" && hospitals.length > 0 && (
-              <NearbyFallbackBanner reason={fix} />
-            )}
+            {isFixFailure(fix) && hospitals.length > 0 && <NearbyFallbackBanner reason={fix} />}
           </>
         }
         renderRow={(place) => (

@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { Sheet } from "@/components/ui/Sheet";
 import { SubmitButton } from "@/components/ui/SubmitButton";
 import type { Form } from "@/hooks/useForm";
-import { ask } from "@/stores/dialogs";
+import { confirm } from "@/stores/dialogs";
 
 interface FormSheetProps<Values> extends PropsWithChildren {
   title: string;
@@ -18,13 +18,15 @@ export function FormSheet<Values>({
   onClose,
   children,
 }: FormSheetProps<Values>): ReactNode {
-  function requestClose(): void {
+  async function requestClose(): Promise<void> {
     if (!form.dirty) return onClose();
-    ask({
+    const isConfirmed = await confirm({
       title: "저장하지 않고 닫을까요?",
       message: "입력한 내용이 사라져요.",
-      choices: [{ label: "저장하지 않고 닫기", destructive: true, onPress: onClose }],
+      label: "저장하지 않고 닫기",
+      destructive: true,
     });
+    if (isConfirmed) onClose();
   }
 
   return (

@@ -4,7 +4,7 @@ import { AccessibilityInfo } from "react-native";
 import type { Stop } from "@/contract/plans";
 import { useDirections } from "@/hooks/useDirections";
 import { getStopPoint } from "@/services/plans";
-import { ask, showMenu } from "@/stores/dialogs";
+import { confirm, showMenu } from "@/stores/dialogs";
 import { deleteStop, moveStop } from "@/stores/planner";
 
 import { StopCard } from "./StopCard";
@@ -26,12 +26,14 @@ export function StopRow({ planId, stop, index, isLast, onEdit }: StopRowProps): 
     AccessibilityInfo.announceForAccessibility(`${toIndex + 1}번째로 옮겼어요`);
   }
 
-  function confirmAndDeleteStop(): void {
-    ask({
+  async function confirmAndDeleteStop(): Promise<void> {
+    const isConfirmed = await confirm({
       title: "이 장소를 일정에서 뺄까요?",
       message: stop.name,
-      choices: [{ label: "빼기", destructive: true, onPress: () => deleteStop(planId, stop.id) }],
+      label: "빼기",
+      destructive: true,
     });
+    if (isConfirmed) deleteStop(planId, stop.id);
   }
 
   function showStopMenu(): void {

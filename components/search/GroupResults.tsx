@@ -14,9 +14,10 @@ import { BundledResultRow } from "./BundledResultRow";
 import { NoResults } from "./NoResults";
 
 function PlaceResults({ query }: { query: string }): ReactNode {
+  const pages = useApiPages(listPlaces, { query: { q: query } });
   return (
     <PagedList
-      pages={useApiPages(listPlaces, { query: { q: query } })}
+      pages={pages}
       renderRow={(place) => <PlaceRow place={place} />}
       empty={<NoResults />}
     />
@@ -24,9 +25,10 @@ function PlaceResults({ query }: { query: string }): ReactNode {
 }
 
 function PostResults({ query }: { query: string }): ReactNode {
+  const pages = useApiPages(listPosts, { query: { q: query } });
   return (
     <PagedList
-      pages={useApiPages(listPosts, { query: { q: query } })}
+      pages={pages}
       renderRow={(post) => <PostRow post={post} showsBoard />}
       empty={<NoResults />}
     />

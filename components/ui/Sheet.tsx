@@ -22,8 +22,9 @@ interface SheetProps extends PropsWithChildren {
 /** A panel at the bottom of the window. It is open while it is rendered on the focused screen. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const { page, separator } = usePalette();
+  const isFocused = useIsFocused();
   // An overlay is drawn above every screen, including one that a push or an expired session opens.
-  if (!useIsFocused()) return null;
+  if (!isFocused) return null;
   return (
     <Overlay style={styles.window} onClose={onClose}>
       <View style={[styles.sheet, { backgroundColor: page, borderColor: separator }]}>
