@@ -1,6 +1,6 @@
+import { mockDirectionsPage } from "./support/directions";
 import { expect, test } from "./support/fixtures";
 
-const DIRECTIONS_URL = "https://www.google.com/maps/**";
 const OFFLINE_GUEST = { offline: true, time: "2027-01-07T10:00+09:00" };
 
 test("a new guest completes the move-in errand with the API unreachable", async ({ openApp }) => {
@@ -46,7 +46,7 @@ test("a new guest completes the move-in errand with the API unreachable", async 
 
 test("directions lead to the selected ward's office", async ({ openApp }) => {
   const phone = await openApp("/step/moving-in", OFFLINE_GUEST);
-  await phone.page.route(DIRECTIONS_URL, (route) => route.fulfill({ body: "" }));
+  await mockDirectionsPage(phone);
   await phone.tap("사는 구 고르기");
   await phone.role("radio", "나니와구").click();
   await phone.tap("길찾기");

@@ -2,6 +2,7 @@ import { NAMBA_STATION } from "@/contract/geography";
 import { rankTerms } from "@/server/popularTerms/ranking";
 import { createVerifiedPlace, offsetNorth, UMEDA_STATION } from "@/test-utils/places";
 
+import { mockDirectionsPage } from "./support/directions";
 import { expect, test } from "./support/fixtures";
 import { grantLocation } from "./support/location";
 
@@ -65,9 +66,7 @@ test("map, pin, sheet and detail lead to directions to the place's coordinates",
   openApp,
 }) => {
   const phone = await openApp("/places");
-  await phone.page
-    .context()
-    .route("https://www.google.com/**", (route) => route.fulfill({ body: "" }));
+  await mockDirectionsPage(phone);
   await phone.tap("지도로 보기");
   await phone.tap("솔잎 치과");
   await phone.tap("자세히 보기");

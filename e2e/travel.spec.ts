@@ -1,3 +1,4 @@
+import { mockDirectionsPage } from "./support/directions";
 import { expect, test } from "./support/fixtures";
 
 /** Still June 30 in the browser's time zone. */
@@ -16,14 +17,12 @@ test("an itinerary's pins are numbered in stop order", async ({ openApp }) => {
 
 test("a stop's directions use its coordinates", async ({ openApp }) => {
   const phone = await openApp("/itineraries/bay", { offline: true });
-  await phone.page
-    .context()
-    .route("https://www.google.com/**", (route) => route.fulfill({ body: "" }));
-  const request = phone.page
-    .context()
-    .waitForEvent("request", (sent) => sent.url().includes("/maps/dir/"));
+  await mockDirectionsPage(phone);
+
   await phone.tap("가이유칸 길찾기");
-  expect((await request).url()).toContain("destination=34.65447%2C135.42889");
+  await expect(phone.page).toHaveURL(
+    "https://www.google.com/maps/dir/?api=1&destination=34.65447%2C135.42889",
+  );
 });
 
 test("the festival calendar opens on the current month in Japan", async ({ openApp }) => {

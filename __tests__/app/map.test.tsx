@@ -34,7 +34,7 @@ async function renderMap(props, hasAndroidMapsKey = true) {
   await renderAsync(<MapCard focus={CITY} pins={PINS} {...props} />, { wrapper });
 }
 
-/** Plays the native view's part: it gets ready, and arrives wherever it is sent. */
+/** Renders the map and mocks its native view, which fires `onMapReady` and completes each move. */
 async function openMap(props) {
   await renderMap(props);
   const { instance } = nativeMap();
@@ -45,7 +45,7 @@ async function openMap(props) {
   await act(async () => host.props.onMapReady());
 }
 
-test("a cluster opens into its pins, even those at the very same point", async () => {
+test("pressing a cluster separates its pins, including those with equal coordinates", async () => {
   const onPressPin = jest.fn();
   await openMap({ clustered: true, onPressPin });
   expect(drawnAt("성 앞 식당")).toEqual(CASTLE);
@@ -59,17 +59,17 @@ test("a cluster opens into its pins, even those at the very same point", async (
   expect(onPressPin.mock.calls).toEqual([["2층 식당"]]);
 });
 
-test("the view is reported at first, and follows the focus only when that changes", async () => {
+test("`onViewChange` fires when the map is ready and when the value of `focus` changes", async () => {
   const onViewChange = jest.fn();
   await openMap({ onViewChange });
   await screen.rerenderAsync(<MapCard focus={{ ...CITY }} pins={[]} onViewChange={onViewChange} />);
   await screen.rerenderAsync(
     <MapCard focus={boxAround(CASTLE, 100)} pins={[]} onViewChange={onViewChange} />,
   );
-  const seen = onViewChange.mock.calls.map(([view]) =>
+  const visiblePoints = onViewChange.mock.calls.map(([view]) =>
     [NAMBA_STATION, CASTLE].filter((point) => isInBox(point, view)),
   );
-  expect(seen).toEqual([[NAMBA_STATION, CASTLE], [CASTLE]]);
+  expect(visiblePoints).toEqual([[NAMBA_STATION, CASTLE], [CASTLE]]);
 });
 
 test("a picker gives the point that is tapped or dragged to", async () => {
@@ -91,13 +91,11 @@ test("stops are numbered and joined in their order", async () => {
   expect(screen.UNSAFE_getByType(Polyline).props.coordinates.map(pointOf)).toEqual(stops);
 });
 
-test("without a Maps key, Android explains itself and mounts no map", async () => {
+test("without a Maps key, Android shows a notice instead of the map", async () => {
   await renderMap({}, false);
-  const shown = [
-    screen.UNSAFE_queryAllByType(MapView),
-    screen.queryAllByText(/지도를 볼 수 없어요/),
-  ];
-  expect(shown.map((found) => found.length)).toEqual(Platform.OS === "android" ? [0, 1] : [1, 0]);
+  const isAndroid = Platform.OS === "android";
+  expect(screen.UNSAFE_queryAllByType(MapView).length).toBe(isAndroid ? 0 : 1);
+  expect(screen.queryAllByText(/지도를 볼 수 없어요/).length).toBe(isAndroid ? 1 : 0);
 });
 
 test.each([

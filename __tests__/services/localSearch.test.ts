@@ -69,7 +69,7 @@ test.each([
   expect(among("전자레인지", "우산")(query)).toEqual(["전자레인지"]),
 );
 
-test("a finished word is not read as half of another", () => {
+test("a query with a direct match returns no completions", () => {
   expect(among("가스레인지", "가습기")("가스")).toEqual(["가스레인지"]);
   expect(among("고양이 모래", "축구공")("공")).toEqual(["축구공"]);
 });
@@ -80,7 +80,7 @@ test.each([
   ["a compound final consonant", "핉", "필통"],
   ["a consonant after a Latin letter", "tㅅ", "T셔츠"],
   ["the second of two words", "모래 공", "고양이 모래"],
-])("%s is completed while half typed", (_, query, expected) => {
+])("%s is completed during IME composition", (_, query, expected) => {
   expect(among(expected, "우산")(query)).toEqual([expected]);
 });
 

@@ -36,7 +36,7 @@ test("a step that the guest unticked stays ticked in the account", async () => {
   device.setTick("phone", false);
   await device.signIn(member);
   await device.sync();
-  expect(device.getDoneStepIds()).toContain("phone");
+  expect(device.getDoneStepIds()).toEqual(["moving-in", "phone"]);
 });
 
 test("a reinstall with a surviving token is a guest until sign-in restores the plans", async () => {

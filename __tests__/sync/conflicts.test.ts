@@ -47,7 +47,8 @@ test("the conflict copy of a plan with a maximum-length title syncs", async () =
   first.editPlan(planId, { title: "A" });
   second.editPlan(planId, { title: "👨‍👩‍👧".repeat(PLAN_LIMITS.title) });
   await syncInOrder(first, second, first);
-  expect(first.getTitles()).toHaveLength(2);
+  const truncatedTitle = "👨‍👩‍👧".repeat(PLAN_LIMITS.title - " (사본)".length);
+  expect(first.getTitles()).toEqual(["A", `${truncatedTitle} (사본)`]);
 });
 
 test("two identical edits stay one plan", async () => {

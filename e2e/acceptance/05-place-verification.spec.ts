@@ -1,10 +1,8 @@
 import { expect, test } from "../support/fixtures";
+import { grantLocation } from "../support/location";
 import { addPhotos } from "../support/photos";
 
-const LOCATED_IN_NAMBA = {
-  permissions: ["geolocation"],
-  geolocation: { latitude: 34.6668, longitude: 135.5003 },
-};
+const LOCATED_IN_NAMBA = grantLocation({ lat: 34.6668, lng: 135.5003 });
 
 test("5. a registered place is listed, with a badge, only after a moderator verifies it", async ({
   openApp,

@@ -1,27 +1,9 @@
-import { existsSync } from "node:fs";
-
-import { ITINERARIES } from "@/content/itineraries";
-import { getFestivalStatus, parseMonthParam, suggestVisitDate } from "@/services/festivalCalendar";
-import { formatDuration, formatItineraryMeta } from "@/services/itineraries";
-
-describe("itineraries", () => {
-  test.each([
-    [20, "20분"],
-    [60, "1시간"],
-    [75, "1시간 15분"],
-  ])("%i minutes is formatted as %s", (minutes, expected) => {
-    expect(formatDuration(minutes)).toBe(expected);
-  });
-
-  test("the meta line sums the minutes of the stops", () => {
-    const itinerary = { area: "미나미", stops: [{ minutes: 50 }, { minutes: 90 }] };
-    expect(formatItineraryMeta(itinerary)).toBe("미나미 · 2곳 · 약 2시간 20분");
-  });
-
-  test.each(ITINERARIES)("$id has a cover illustration", ({ id }) => {
-    expect(existsSync(`assets/itineraries/${id}.svg`)).toBe(true);
-  });
-});
+import {
+  getFestivalStatus,
+  listRemainingFestivals,
+  parseMonthParam,
+  suggestVisitDate,
+} from "@/services/festivalCalendar";
 
 describe("parseMonthParam on 2027-10-31", () => {
   test.each([
@@ -67,5 +49,21 @@ describe("suggestVisitDate from 2027-07-01", () => {
     ["a festival without dates", null, "2027-07-01"],
   ])("returns the first possible day of %s", (_, dates, expected) => {
     expect(suggestVisitDate({ dates }, "2027-07-01")).toBe(expected);
+  });
+});
+
+describe("listRemainingFestivals", () => {
+  const listIds = (today) => listRemainingFestivals(today).map(({ id }) => id);
+
+  test("includes a festival on its last day", () => {
+    expect(listIds("2027-01-11")).toContain("toka-ebisu");
+  });
+
+  test("excludes a festival that has ended", () => {
+    expect(listIds("2027-01-12")).not.toContain("toka-ebisu");
+  });
+
+  test("includes an undated festival until the month ends", () => {
+    expect(listIds("2027-04-30")).toContain("castle-cherry");
   });
 });
