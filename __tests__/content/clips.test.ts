@@ -5,9 +5,9 @@ import { UTTERANCES } from "@/content/learning/utterances";
 const CLIP_DIRECTORY = "assets/audio";
 const files = UTTERANCES.map(({ audio_file }) => audio_file).sort();
 
-test("every entry has a clip of its own, and no clip is left over", () => {
-  const present = readdirSync(CLIP_DIRECTORY).filter((name) => name.endsWith(".mp3"));
-  expect(present.sort()).toEqual(files);
+test("the MP3 files equal the `audio_file` values of the entries", () => {
+  const actualFiles = readdirSync(CLIP_DIRECTORY).filter((name) => name.endsWith(".mp3"));
+  expect(actualFiles.sort()).toEqual(files);
 });
 
 test("no clip is empty", () => {

@@ -41,18 +41,21 @@ test.each([
   expect(Math.min(...sizes)).toBeGreaterThanOrEqual(minCount);
 });
 
-test("no two entries share a text, a meaning or a sound", () => {
-  const stripPunctuation = (text) => text.replace(/[\p{P}\s]/gu, "");
-  expect(findDuplicates(UTTERANCES.map(({ ja }) => stripPunctuation(ja)))).toEqual([]);
-  expect(findDuplicates(UTTERANCES.map(({ ko }) => stripPunctuation(ko)))).toEqual([]);
+test.each(["ja", "ko"])("no two entries have the same `%s`, punctuation aside", (field) => {
+  const texts = UTTERANCES.map((entry) => entry[field].replace(/[\p{P}\s]/gu, ""));
+  expect(findDuplicates(texts)).toEqual([]);
+});
+
+test("no two entries have the same phonetic key", () => {
   expect(findDuplicates(UTTERANCES.map(({ spoken }) => toPhonetic(spoken)))).toEqual([]);
 });
 
-test("readings are kana and meanings are Korean", () => {
-  for (const { reading, ko } of UTTERANCES) {
-    expect(reading).toMatch(/^[ぁ-んァ-ヴー、。？]+$/);
-    expect(ko).toMatch(/[가-힣]/);
-  }
+test("every `reading` is kana", () => {
+  for (const { reading } of UTTERANCES) expect(reading).toMatch(/^[ぁ-んァ-ヴー、。？]+$/);
+});
+
+test("every `ko` contains Hangul", () => {
+  for (const { ko } of UTTERANCES) expect(ko).toMatch(/[가-힣]/);
 });
 
 test("each spoken form matches its reading", () => {
@@ -65,8 +68,11 @@ test("each spoken form matches its reading", () => {
   }
 });
 
-test("each accent phrase rises once and falls at most once", () => {
+test("no accent phrase has two rises or two falls", () => {
   expect(UTTERANCES.filter(({ spoken }) => /(['^])[^ 、。？]*\1/.test(spoken))).toEqual([]);
+});
+
+test("every accent phrase has a high mora", () => {
   const hasPhraseWithoutRise = ({ spoken }) =>
     parseSpoken(spoken)
       .flatMap(({ phrases }) => phrases)

@@ -3,13 +3,13 @@ import { emailField, readAmount, textField } from "@/contract/fields";
 import { countCharacters } from "@/contract/text";
 
 const title = textField({ min: 2, max: 80 });
-const messageOf = (schema, value) => schema.safeParse(value).error?.issues[0].message;
+const getErrorMessage = (schema, value) => schema.safeParse(value).error?.issues[0].message;
 
 test("length is counted in the characters that a person sees", () => {
   expect(countCharacters("냉장고 팝니다".normalize("NFD"))).toBe(7);
-  expect(messageOf(title, `${"가".repeat(79)}🇯🇵`)).toBeUndefined();
-  expect(messageOf(title, `${"가".repeat(80)}🇯🇵`)).toBe("80자까지 쓸 수 있어요");
-  expect(messageOf(title, "🇯🇵")).toBe("2자 이상 입력해 주세요");
+  expect(getErrorMessage(title, `${"가".repeat(79)}🇯🇵`)).toBeUndefined();
+  expect(getErrorMessage(title, `${"가".repeat(80)}🇯🇵`)).toBe("80자까지 쓸 수 있어요");
+  expect(getErrorMessage(title, "🇯🇵")).toBe("2자 이상 입력해 주세요");
 });
 
 test.each([
@@ -18,12 +18,12 @@ test.each([
   ["a space before a zero-width joiner", "가 \u200d", 1],
   ["a Hangul filler as a space", "가\u3164나", 3],
   ["joined emoji", "👩‍👩‍👧❤️‍🔥", 2],
-])("text with %s counts only what is drawn", (_, text, expected) => {
+])("text with %s counts only visible graphemes", (_, text, expected) => {
   expect(countCharacters(text)).toBe(expected);
 });
 
 test("a Hangul filler does not pad text to the minimum length", () => {
-  expect(messageOf(title, "가\u3164")).toBe("2자 이상 입력해 주세요");
+  expect(getErrorMessage(title, "가\u3164")).toBe("2자 이상 입력해 주세요");
 });
 
 test("text is stored trimmed, as NFC and without what PostgreSQL refuses", () => {
@@ -33,11 +33,11 @@ test("text is stored trimmed, as NFC and without what PostgreSQL refuses", () =>
 
 test("text with nothing visible is empty", () => {
   expect(textField({ max: 5 }).parse("\u3164\u200b \u2800")).toBe("");
-  expect(messageOf(title, "\u3164\u3164\u3164")).toBe("2자 이상 입력해 주세요");
+  expect(getErrorMessage(title, "\u3164\u3164\u3164")).toBe("2자 이상 입력해 주세요");
 });
 
 test("a pile of combining marks is refused", () => {
-  expect(messageOf(title, `가나${"\u0301".repeat(50)}`)).toBe("쓸 수 없는 문자가 있어요");
+  expect(getErrorMessage(title, `가나${"\u0301".repeat(50)}`)).toBe("쓸 수 없는 문자가 있어요");
 });
 
 test.each([
@@ -66,6 +66,6 @@ test("a nickname cannot pose as staff, however it is spaced", () => {
   expect(nicknameField.parse(`${"가".repeat(15)}닭`)).toHaveLength(16);
 });
 
-test("a nickname cannot pose as staff through a right-to-left override", () => {
-  expect(messageOf(nicknameField, "\u202e자영운")).toBe("쓸 수 없는 문자가 있어요");
+test("a nickname with a right-to-left override is rejected", () => {
+  expect(getErrorMessage(nicknameField, "\u202e자영운")).toBe("쓸 수 없는 문자가 있어요");
 });

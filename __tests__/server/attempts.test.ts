@@ -65,8 +65,8 @@ test("attempts past the 2,000th of a day are not ranked", async () => {
 });
 
 test("GET /study returns only what changed after `since`", async () => {
-  const { revision: since } = await submitCorrectAttempts(member, 1, { word_id: 1 });
-  await submitCorrectAttempts(member, 1, { word_id: 2 });
+  const { revision: since } = await submitCorrectAttempts(member, 1, { ...TODAY, word_id: 1 });
+  await submitCorrectAttempts(member, 1, { ...TODAY, word_id: 2 });
   const { words } = await member.call(getStudyChanges, { query: { since } });
   expect(Object.keys(words)).toEqual(["2"]);
 });

@@ -47,7 +47,7 @@ async function resolveName(address) {
   return city + town + block;
 }
 
-test("the response holds the imported lat and lng", async () => {
+test("the response contains the imported lat and lng", async () => {
   expect(await requestPoint("西心斎橋1-2-3")).toEqual({ lat: 34.5, lng: 135.5 });
 });
 

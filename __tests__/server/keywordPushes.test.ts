@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 
 import { blockMember, unblockMember } from "@/contract/blocks";
-import { addDays, japanDate } from "@/contract/japanTime";
 import { countUnreadNotices } from "@/contract/notices";
 import { deletePost, updatePost } from "@/contract/posts";
 import { notifyKeywordMatches } from "@/server/keywords/fanOut";
@@ -13,6 +12,7 @@ const server = setUpTestServer();
 let author;
 let subscriber;
 beforeEach(async () => {
+  server.clock.set("2027-01-13T23:50:00+09:00");
   author = await createSubscriber(server, "침대");
   subscriber = await createSubscriber(server, "침대", "나눔");
 });
@@ -78,9 +78,6 @@ test("a blocked author's post creates no notice", async () => {
 });
 
 describe("the daily cap", () => {
-  const today = japanDate(new Date());
-  beforeEach(() => server.clock.set(`${today}T23:50:00+09:00`));
-
   test("25 concurrently matched posts send exactly 20 pushes", async () => {
     const posts = await createMatchingPosts(25);
     await Promise.all(posts.map(({ id }) => notifyKeywordMatches(server, id)));
@@ -96,7 +93,7 @@ describe("the daily cap", () => {
   test("the count resets at midnight Japan time", async () => {
     await createMatchingPosts(21);
     await server.jobs.runDue();
-    server.clock.set(`${addDays(today, 1)}T00:00:00+09:00`);
+    server.clock.set("2027-01-14T00:00:00+09:00");
     await createMatchingPosts(1);
     expect(await collectPushes(server, subscriber.id)).toHaveLength(21);
   });

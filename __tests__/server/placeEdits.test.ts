@@ -97,7 +97,7 @@ describe("status", () => {
     expect(await outcomeOf(request)).toBe("forbidden");
   });
 
-  test("a decision on an outdated revision is refused", async () => {
+  test("a decision on an outdated revision is rejected", async () => {
     await editPlace({ name: "새 이름" });
     expect(await outcomeOf(setStatus("verified", { revision: place.revision }))).toBe(
       "wrong_state",

@@ -62,6 +62,6 @@ test.each([{ category: "other" }, { q: "잡화점" }])(
   },
 );
 
-test.each(["135,34,136", "136,34,135,35", "a,b,c,d"])("bbox %s is refused", async (bbox) => {
+test.each(["135,34,136", "136,34,135,35", "a,b,c,d"])("bbox %s is rejected", async (bbox) => {
   expect(await outcomeOf(fetchPlaceNames(server.guest, { bbox }))).toBe("invalid_input");
 });

@@ -1,6 +1,6 @@
-import { getRanking } from "@/contract/study";
+import { getRanking, submitAttempts } from "@/contract/study";
 import { setUpTestServer } from "@/test-utils/server";
-import { submitCorrectAttempts } from "@/test-utils/study";
+import { createAttempt, submitCorrectAttempts } from "@/test-utils/study";
 
 const NOW = "2027-01-13T12:00:00+09:00";
 const TODAY = { answered_at: NOW };
@@ -56,7 +56,8 @@ test("a tie goes to the count that reached the server first, regardless of answe
 test("a later wrong answer doesn't change the tie order", async () => {
   const first = await createRankedMember(3);
   const second = await createRankedMember(3);
-  await submitCorrectAttempts(first, 1, { ...TODAY, correct: false });
+  const attempts = [createAttempt({ ...TODAY, correct: false })];
+  await first.call(submitAttempts, { body: { attempts } });
   expect(await listNicknames()).toEqual([first.nickname, second.nickname]);
 });
 

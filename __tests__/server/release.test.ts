@@ -83,7 +83,7 @@ test("it names each missing setting", async () => {
   expect(run.output).toMatch(/DATABASE_URL: .*\nSMTP_URL: .*\nMAIL_FROM: /);
 });
 
-test("it refuses a TRUST_PROXY that is not a list of addresses", async () => {
+test("it rejects a TRUST_PROXY that is not a list of addresses", async () => {
   const run = runEntry("server/main.ts", { TRUST_PROXY: "1" });
   await run.exitCode;
   expect(run.output).toContain("TRUST_PROXY: Expected");

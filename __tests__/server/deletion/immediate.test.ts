@@ -24,6 +24,8 @@ const server = setUpTestServer();
 let member, other, moderator;
 
 beforeEach(async () => {
+  // A Wednesday, so that no test spans the weekly reset of the ranking.
+  server.clock.set("2027-01-13T12:00:00+09:00");
   member = await createSubscriber(server, "냉장고");
   other = await server.newMember();
   moderator = await server.newMember({ moderator: true });
@@ -61,7 +63,9 @@ test("a secret comment without an author stays secret from guests", async () => 
   const post = await submitSale(member);
   await submitComment(member, post, { body: "비밀 연락처", secret: true });
   await submitDeletion(member);
-  expect(JSON.stringify(await fetchComments(server.guest, post))).not.toContain("비밀 연락처");
+  const comments = await fetchComments(server.guest, post);
+  expect(comments).toMatchObject([{ secret: true, body: null }]);
+  expect(JSON.stringify(comments)).not.toContain("비밀 연락처");
 });
 
 test("`delete_content` removes the text of posts and comments from every table", async () => {

@@ -7,6 +7,7 @@ import { findTablesContaining, submitDeletion } from "@/test-utils/deletion";
 import { ROUTE_CASES } from "@/test-utils/routes/cases";
 import { sendRequest } from "@/test-utils/routes/routeCase";
 import { outcomeOf, setUpTestServer } from "@/test-utils/server";
+import { waitUntil } from "@/test-utils/waitUntil";
 
 const server = setUpTestServer();
 const userIdsToDelete = new Set();
@@ -22,6 +23,13 @@ beforeAll(() => {
 /** Starts `write` 8 times, 4 ms apart, so that some calls overlap a concurrent deletion. */
 function startWrites(write) {
   return Array.from({ length: 8 }, (_, index) => outcomeOf(setTimeout(index * 4).then(write)));
+}
+
+async function hasLockWaiter() {
+  const { rowCount } = await server.pool.query(
+    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+  );
+  return rowCount > 0;
 }
 
 test.each(
@@ -71,7 +79,7 @@ test("a deletion retries instead of deadlocking with a writer that locked a post
   await writer.query("begin");
   await writer.query("select from posts where id = $1 for no key update", [post.id]);
   const deletion = submitDeletion(member);
-  await setTimeout(100);
+  await waitUntil(hasLockWaiter);
   await writer.query("select from users where id = $1 for key share", [member.id]);
   await writer.query("commit");
   writer.release();

@@ -165,7 +165,8 @@ describe("the queue", () => {
       await submitReport(await server.newMember(), target);
     }
     const item = await fetchQueueItem(moderator, target);
-    expect([item.report_count, item.reports.length]).toEqual([11, 10]);
+    expect(item.report_count).toBe(11);
+    expect(item.reports).toHaveLength(10);
   });
 
   test("lists each target once across pages, ordered by its oldest report", async () => {
