@@ -4,7 +4,7 @@ import type { z } from "zod";
 
 import { messagesByField } from "@/contract/fields";
 import { ApiFailure, codeOf, type FailureCode, wordFailure } from "@/services/api/failure";
-import { useAccountStore } from "@/stores/account";
+import { subscribeToDataErasure } from "@/stores/account";
 import { keepDraft, readDraft } from "@/stores/drafts";
 
 /** Formik's state. `status` holds the message of a failure that belongs to no field. */
@@ -32,7 +32,7 @@ export function useForm<Values extends object, Parsed>({
     ...initialValues,
     ...(draftKey && readDraft(draftKey)),
   }));
-  const [blank] = useState(() => JSON.stringify(initialValues));
+  const [initialJson] = useState(() => JSON.stringify(initialValues));
   const isSending = useRef(false);
 
   const form = useFormik<Values>({
@@ -49,8 +49,8 @@ export function useForm<Values extends object, Parsed>({
         await onSubmit(schema.parse(values));
         if (draftKey) keepDraft(draftKey, null);
       } catch (error) {
-        const refused = error instanceof ApiFailure ? Object.keys(error.fields)[0] : undefined;
-        const field = refusalFields?.[codeOf(error)] ?? refused;
+        const invalidField = error instanceof ApiFailure ? Object.keys(error.fields)[0] : undefined;
+        const field = refusalFields?.[codeOf(error)] ?? invalidField;
         const message = wordFailure(error);
         if (field && field in values) setErrors({ [field]: message } as FormikErrors<Values>);
         else setStatus(message);
@@ -61,19 +61,16 @@ export function useForm<Values extends object, Parsed>({
   });
 
   const { values, resetForm } = form;
-  const isUntouched = JSON.stringify(values) === blank;
+  const isUntouched = JSON.stringify(values) === initialJson;
   useEffect(() => {
     if (draftKey) keepDraft(draftKey, isUntouched ? null : values);
   }, [draftKey, values, isUntouched]);
 
-  // A form that stays open through a sign-in keeps a guest's words, but never another member's.
+  // A form that stays open through a sign-in keeps a guest's draft, but never another member's.
   useEffect(() => {
     if (!draftKey) return;
-    return useAccountStore.subscribe(({ dataOwnerId }, before) => {
-      if (before.dataOwnerId && before.dataOwnerId !== dataOwnerId)
-        resetForm({ values: JSON.parse(blank) });
-    });
-  }, [draftKey, blank, resetForm]);
+    return subscribeToDataErasure(() => resetForm({ values: JSON.parse(initialJson) }));
+  }, [draftKey, initialJson, resetForm]);
 
   return form;
 }

@@ -2,7 +2,7 @@ import { Image } from "expo-image";
 import { useEffect } from "react";
 
 import { useDevice } from "@/providers/DeviceContext";
-import { useAccountStore } from "@/stores/account";
+import { subscribeToDataErasure } from "@/stores/account";
 
 /**
  * Clears the image caches when a member's data is erased from the phone. They are keyed by URL
@@ -12,8 +12,7 @@ export function usePhotoCacheCleanup(): void {
   const { crashReporter } = useDevice();
   useEffect(
     () =>
-      useAccountStore.subscribe(({ dataOwnerId }, previous) => {
-        if (previous.dataOwnerId === null || previous.dataOwnerId === dataOwnerId) return;
+      subscribeToDataErasure(() => {
         Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]).catch(crashReporter.report);
       }),
     [crashReporter],

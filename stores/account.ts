@@ -44,3 +44,13 @@ export function setDataOwner(account: Account | null): void {
 export function refreshAccount(account: Account): void {
   if (useAccountStore.getState().account?.id === account.id) useAccountStore.setState({ account });
 }
+
+/**
+ * Calls `listener` when a member's data leaves the phone, at sign-out or at another member's
+ * sign-in. Returns an unsubscribe function.
+ */
+export function subscribeToDataErasure(listener: () => void): () => void {
+  return useAccountStore.subscribe(({ dataOwnerId }, previous) => {
+    if (previous.dataOwnerId !== null && previous.dataOwnerId !== dataOwnerId) listener();
+  });
+}
