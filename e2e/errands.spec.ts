@@ -87,3 +87,9 @@ test("an unknown step id shows not found", async ({ openApp }) => {
   const phone = await openApp("/step/constructor");
   await expect(phone.text("없는 화면이에요")).toBeVisible();
 });
+
+test("My describes a checklist that has no ticks", async ({ openApp }) => {
+  const phone = await openApp("/my", OFFLINE_GUEST);
+  await expect(phone.button("정착 준비 전입신고부터 은행 계좌까지")).toBeVisible();
+  await expect(phone.button("귀국 준비 떠나기 전에 정리할 일")).toBeVisible();
+});

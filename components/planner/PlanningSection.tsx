@@ -39,8 +39,16 @@ export function PlanningSection(): ReactNode {
           href="/planner"
           small
         />
-        <LinkRow {...SHORTCUTS.settlement} detail={formatProgress(CHECKLISTS[listId])} small />
-        <LinkRow {...SHORTCUTS.leaving} detail={formatProgress(CHECKLISTS.leaving)} small />
+        <LinkRow
+          {...SHORTCUTS.settlement}
+          detail={formatProgress(CHECKLISTS[listId]) ?? SHORTCUTS.settlement.detail}
+          small
+        />
+        <LinkRow
+          {...SHORTCUTS.leaving}
+          detail={formatProgress(CHECKLISTS.leaving) ?? SHORTCUTS.leaving.detail}
+          small
+        />
       </RowGroup>
     </Section>
   );
