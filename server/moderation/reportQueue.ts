@@ -3,7 +3,7 @@ import type { z } from "zod";
 
 import { MAX_LISTED_REPORTS, type reportedTargetSchema } from "@/contract/moderation";
 import type { Page } from "@/contract/paging";
-import { TARGET_TYPES, type TargetRef } from "@/contract/reports";
+import type { TargetRef } from "@/contract/reports";
 import { users } from "@/server/accounts/tables";
 import type { Database } from "@/server/database/connection";
 import { ROWS_TO_FETCH, toPage } from "@/server/http/paging";
@@ -56,7 +56,8 @@ async function selectListedReports(db: Database, groups: ReportGroup[]): Promise
 
 async function selectGroupTargets(db: Database, groups: ReportGroup[]): Promise<Target[]> {
   const targetIds = groups.map((group) => group.target_id);
-  const queries = TARGET_TYPES.map((targetType) =>
+  const targetTypes = new Set(groups.map((group) => group.target_type));
+  const queries = [...targetTypes].map((targetType) =>
     selectTargets(db, targetType, inArray(TARGET_TABLES[targetType].id, targetIds)),
   );
   return (await Promise.all(queries)).flat();
@@ -83,8 +84,10 @@ export async function loadReportPage(
   cursor = 0,
 ): Promise<Page<z.output<typeof reportedTargetSchema>>> {
   const groups = await selectReportGroups(db, cursor);
-  const listedReports = await selectListedReports(db, groups);
-  const targets = await selectGroupTargets(db, groups);
+  const [listedReports, targets] = await Promise.all([
+    selectListedReports(db, groups),
+    selectGroupTargets(db, groups),
+  ]);
 
   const items = groups.map((group) => {
     const groupReports = listedReports.filter(({ id }) => group.listedReportIds.includes(id));
