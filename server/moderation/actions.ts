@@ -14,7 +14,7 @@ import { hasTarget, resolveReports } from "@/server/reports/openReports";
 import { reports } from "@/server/reports/tables";
 import type { Target } from "@/server/reports/targets";
 
-import { selectTargets, TARGET_TABLES } from "./lists";
+import { selectTargets, TARGET_TABLES } from "./targetQueries";
 
 type ModerationRequest = z.output<typeof moderateTarget.body>;
 

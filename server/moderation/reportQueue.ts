@@ -1,10 +1,10 @@
-import { and, count, eq, gt, inArray, isNull, min, sql } from "drizzle-orm";
+import { and, count, eq, gt, inArray, min, sql } from "drizzle-orm";
 import type { z } from "zod";
 
 import { MAX_LISTED_REPORTS, type reportedTargetSchema } from "@/contract/moderation";
 import type { Page } from "@/contract/paging";
 import type { TargetRef } from "@/contract/reports";
-import { users } from "@/server/accounts/tables";
+import { IS_NOT_TOMBSTONE, users } from "@/server/accounts/tables";
 import type { Database } from "@/server/database/connection";
 import { ROWS_TO_FETCH, toPage } from "@/server/http/paging";
 import { IS_OPEN } from "@/server/reports/openReports";
@@ -12,7 +12,7 @@ import { type ReportRow, reports } from "@/server/reports/tables";
 import { getTargetText, type Target } from "@/server/reports/targets";
 
 import { attachAuthors } from "./authors";
-import { selectTargets, TARGET_TABLES } from "./lists";
+import { selectTargets, TARGET_TABLES } from "./targetQueries";
 
 /** The open reports of one target. */
 interface ReportGroup extends TargetRef {
@@ -48,7 +48,7 @@ async function selectListedReports(db: Database, groups: ReportGroup[]): Promise
   const rows = await db
     .select({ report: reports, nickname: users.nickname })
     .from(reports)
-    .leftJoin(users, and(eq(users.id, reports.reporter_id), isNull(users.deletion_requested_at)))
+    .leftJoin(users, and(eq(users.id, reports.reporter_id), IS_NOT_TOMBSTONE))
     .where(inArray(reports.id, reportIds))
     .orderBy(reports.seq);
   return rows.map(({ report, nickname }) => ({ ...report, reporter_nickname: nickname }));
