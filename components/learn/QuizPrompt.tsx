@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -20,7 +20,11 @@ interface QuizPromptProps {
 }
 
 /** Presents `word` as text or audio. Readings stay hidden until `isAnswered`. */
-export function QuizPrompt({ word, mode, isAnswered }: QuizPromptProps): ReactNode {
+export const QuizPrompt = memo(function QuizPrompt({
+  word,
+  mode,
+  isAnswered,
+}: QuizPromptProps): ReactNode {
   const [hasClipFailed, setHasClipFailed] = useState(false);
   const isListening = mode === "listening";
   const handleFailure = (): void => setHasClipFailed(true);
@@ -58,7 +62,7 @@ export function QuizPrompt({ word, mode, isAnswered }: QuizPromptProps): ReactNo
       )}
     </Surface>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // `minHeight` fits the answered state, so the options don't shift on answer.

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { useStore } from "zustand";
 
 import { Button } from "@/components/ui/Button";
@@ -23,6 +23,9 @@ export function QuizRound({ mode, isRetry, onRestart }: QuizRoundProps): ReactNo
     useStore(quizStore);
   const question = questions[questionIndex];
   const selection = selections[questionIndex];
+  // The options show their marks first; the reading and the footer mount after that paint.
+  const deferredSelection = useDeferredValue(selection);
+  const isRevealed = selection !== undefined && selection === deferredSelection;
 
   if (questions.length === 0) {
     return (
@@ -45,7 +48,7 @@ export function QuizRound({ mode, isRetry, onRestart }: QuizRoundProps): ReactNo
     <Screen
       title={`${questionIndex + 1} / ${questions.length}`}
       footer={
-        selection && (
+        isRevealed && (
           <>
             <QuizFeedback wordId={word.id} isCorrect={selection.id === word.id} />
             <Button label={isLastQuestion ? "결과 보기" : "다음"} onPress={advanceQuestion} />
@@ -55,7 +58,7 @@ export function QuizRound({ mode, isRetry, onRestart }: QuizRoundProps): ReactNo
     >
       <ScrollBody key={word.id}>
         <ProgressBar label="퀴즈 진행" done={questionIndex + 1} total={questions.length} />
-        <QuizPrompt word={word} mode={mode} isAnswered={!!selection} />
+        <QuizPrompt word={word} mode={mode} isAnswered={isRevealed} />
         <QuizOptions question={question} selection={selection} onSelect={selectOption} />
       </ScrollBody>
     </Screen>

@@ -1,6 +1,6 @@
 import { MaterialIcons_400Regular } from "@expo-google-fonts/material-icons/400Regular";
 import { SymbolView } from "expo-symbols";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { PixelRatio, Platform, View } from "react-native";
 
 import { type IconName, ICONS } from "@/constants/icons";
@@ -25,7 +25,12 @@ interface IconProps {
 }
 
 /** A decorative symbol: the control or text beside it carries the label. */
-export function Icon({ name, size = 24, ink = "tint", hue }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  size = 24,
+  ink = "tint",
+  hue,
+}: IconProps): ReactNode {
   const palette = usePalette();
   const [ios, material] = ICONS[name];
   // Android draws the symbol as text, which a large system font would grow past its box.
@@ -46,4 +51,4 @@ export function Icon({ name, size = 24, ink = "tint", hue }: IconProps): ReactNo
       />
     </View>
   );
-}
+});
