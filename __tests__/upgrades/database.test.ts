@@ -90,6 +90,10 @@ describe.each(listFixtureVersions())("the database of version %s", (version) => 
 
   test("sends its queued push and runs its queued fan-out", async () => {
     const [{ token }] = originalTables.push_tokens;
+    const queuedJobs = JSON.parse(await readFile(paths.queuedJobs, "utf8"));
+    for (const { task_identifier, payload } of queuedJobs) {
+      await server.pool.query("select graphile_worker.add_job($1, $2)", [task_identifier, payload]);
+    }
     await server.jobs.runDue();
     expect(server.pushSender.listPushes(token)).toHaveLength(2);
   });

@@ -12,7 +12,14 @@ import { FIXTURE_TIME, getFixturePaths } from "./files";
 import { createPhoneData } from "./phoneData";
 import { createServerData } from "./serverData";
 
-const DUMP_OPTIONS = ["--inserts", "--no-owner", "--no-privileges", "--no-comments"];
+const DUMP_OPTIONS = [
+  "--inserts",
+  "--no-owner",
+  "--no-privileges",
+  "--no-comments",
+  // The queue library creates its own schema. `saveQueuedJobs` keeps its contents.
+  "--exclude-schema=graphile_worker",
+];
 /** Comments, blank lines, psql commands, and a setting that PostgreSQL before 17 rejects. */
 const OMITTED_DUMP_LINES = /^(--.*|\\.*|SET transaction_timeout .*|)\n/gm;
 
@@ -41,11 +48,17 @@ async function saveResponses(requests: { path: string; token: string }[]) {
   await writeJson(paths.responses, responses);
 }
 
+async function saveQueuedJobs() {
+  // The `jobs` view omits `payload`, but `reschedule_jobs` returns it.
+  const { rows } = await server.pool.query(`
+    select task_identifier, payload
+    from graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs))
+    join graphile_worker.jobs using (id)
+    order by id`);
+  await writeJson(paths.queuedJobs, rows);
+}
+
 async function saveDatabase() {
-  await server.pool.query(
-    "select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), $1)",
-    [FIXTURE_TIME],
-  );
   const dump = execFileSync("pg_dump", [...DUMP_OPTIONS, server.databaseUrl], { encoding: "utf8" });
   await writeFile(paths.databaseDump, dump.replace(OMITTED_DUMP_LINES, ""));
   await cp(server.photoDirectory, paths.photoDirectory, { recursive: true });
@@ -62,6 +75,7 @@ test(`writes the upgrade fixture of version ${version}`, async () => {
   await mkdir(paths.directory, { recursive: true });
   await savePhoneStorage();
   await saveResponses(requests);
+  await saveQueuedJobs();
   await saveDatabase();
   expect(onStoreError).not.toHaveBeenCalled();
 });

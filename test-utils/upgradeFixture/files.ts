@@ -11,6 +11,7 @@ export function getFixturePaths(version: string) {
   return {
     directory,
     databaseDump: path.join(directory, "database.sql"),
+    queuedJobs: path.join(directory, "queuedJobs.json"),
     photoDirectory: path.join(directory, "photos"),
     responses: path.join(directory, "responses.json"),
     phoneStorage: path.join(directory, "phoneStorage.json"),
