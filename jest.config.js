@@ -25,6 +25,8 @@ function phoneProject(platform) {
 module.exports = {
   // The first render of the routes compiles React Native.
   testTimeout: 240_000,
+  // The heap grows with each test file, so a worker is restarted once it exceeds this limit.
+  workerIdleMemoryLimit: "1GB",
   projects: [
     {
       displayName: "node",
