@@ -26,17 +26,19 @@ export const MAX_JSON_BODY_BYTES = 256 * 1024;
 export type InputPart = "params" | "query" | "body";
 
 /** What a caller sends. */
-export type Sent<E extends Endpoint> = { [Part in keyof E & InputPart]: z.input<E[Part]> };
+export type EndpointInput<E extends Endpoint> = { [Part in keyof E & InputPart]: z.input<E[Part]> };
 
 /** What a caller gets back, as it stands in the JSON. */
-export type Received<E extends Endpoint> = E extends { reply: infer Reply } ? z.input<Reply> : void;
+export type EndpointReply<E extends Endpoint> = E extends { reply: infer Reply }
+  ? z.input<Reply>
+  : void;
 
 export function endpoint<const E extends Endpoint>(definition: E): E {
   return definition;
 }
 
 /** The route's path with its `:name` parts filled in. */
-export function pathOf({ url }: Endpoint, params: unknown): string {
+export function buildPath({ url }: Endpoint, params: unknown): string {
   const values = params as Record<string, string | number>;
   return url.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(String(values[name])));
 }

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 /** Every refusal of the API: its stable code, HTTP status and meaning. The app words them itself. */
-export const REFUSALS = {
+export const API_ERRORS = {
   invalid_input: [400, "The request is not valid."],
   wrong_code: [400, "The sign-in code is wrong."],
   code_expired: [400, "The sign-in code has expired, was used, or was tried too often."],
@@ -25,10 +25,10 @@ export const REFUSALS = {
   mail_unavailable: [503, "The mail could not be sent."],
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 
-export type ErrorCode = keyof typeof REFUSALS;
+export type ErrorCode = keyof typeof API_ERRORS;
 
 export const errorReply = z.object({
-  code: z.enum(Object.keys(REFUSALS) as ErrorCode[]),
+  code: z.enum(Object.keys(API_ERRORS) as ErrorCode[]),
   message: z.string(),
   /** For `invalid_input`: what is wrong with each field, in Korean. */
   fields: z.record(z.string(), z.string()).optional(),

@@ -1,7 +1,7 @@
 import { endSession, getAccount } from "@/contract/account";
 import { suspendMember } from "@/contract/moderation";
 import { submitPost } from "@/test-utils/community";
-import { outcomeOf } from "@/test-utils/server";
+import { getResultCode } from "@/test-utils/server";
 
 import { expect, test } from "./support/fixtures";
 
@@ -77,10 +77,10 @@ test("an offline sign-out reaches the server once it can", async ({ openApp, ser
   await phone.tap("로그아웃");
   await phone.confirm("로그아웃");
   await expect(phone.button("로그인")).toBeVisible();
-  expect(await outcomeOf(member.call(getAccount))).toBe("ok");
+  expect(await getResultCode(member.call(getAccount))).toBe("ok");
 
   await phone.goOnline();
-  await expect.poll(() => outcomeOf(member.call(getAccount))).toBe("sign_in_required");
+  await expect.poll(() => getResultCode(member.call(getAccount))).toBe("sign_in_required");
 });
 
 test("an unknown link leads Home", async ({ openApp }) => {

@@ -2,7 +2,7 @@ import { getAccount } from "@/contract/account";
 import { changePlans } from "@/contract/plans";
 import { fetchPost, submitPost } from "@/test-utils/community";
 import { createPlanChanges } from "@/test-utils/routes/bodies";
-import { outcomeOf } from "@/test-utils/server";
+import { getResultCode } from "@/test-utils/server";
 
 import { expect, test } from "./support/fixtures";
 
@@ -50,7 +50,7 @@ test("the switch also deletes the member's posts", async ({ openApp, server }) =
   await confirmDeletion(phone);
   await phone.text("계정을 삭제했어요").waitFor();
 
-  expect(await outcomeOf(fetchPost(server.guest, post))).toBe("not_found");
+  expect(await getResultCode(fetchPost(server.guest, post))).toBe("not_found");
 });
 
 test("an offline deletion shows the error and keeps the member signed in", async ({
@@ -85,5 +85,5 @@ test("the web page deletes an account after a mistyped code, keeping the choice"
 
   await submitCode(server.mailbox.codeFor(member.email));
   await expect(page.getByText("계정을 삭제했어요")).toBeVisible();
-  expect(await outcomeOf(member.call(getAccount))).toBe("sign_in_required");
+  expect(await getResultCode(member.call(getAccount))).toBe("sign_in_required");
 });

@@ -2,7 +2,7 @@ import { listMyPlaces } from "@/contract/places";
 import { submitComment, submitPost } from "@/test-utils/community";
 import { createTarget, submitAction, submitReport } from "@/test-utils/moderation";
 import { submitPendingPlace } from "@/test-utils/places";
-import { outcomeOf } from "@/test-utils/server";
+import { getResultCode } from "@/test-utils/server";
 
 import { expect, test } from "./support/fixtures";
 
@@ -52,12 +52,12 @@ test("a suspension blocks posting until it is lifted", async ({ openApp, server 
   await queue.tap("이용 정지");
   await queue.confirm("이용 정지");
   await expect(queue.text("정지 중")).toBeVisible();
-  expect(await outcomeOf(submitPost(author))).toBe("suspended");
+  expect(await getResultCode(submitPost(author))).toBe("suspended");
 
   await queue.openTab("정지");
   await queue.tap("정지 해제");
   await expect(queue.text("정지된 회원이 없어요")).toBeVisible();
-  expect(await outcomeOf(submitPost(author))).toBe("ok");
+  expect(await getResultCode(submitPost(author))).toBe("ok");
 });
 
 test("a typed rejection reason is kept through a network failure", async ({ openApp }) => {

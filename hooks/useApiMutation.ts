@@ -1,9 +1,9 @@
 import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/react-query";
 
-import type { Endpoint, Received, Sent } from "@/contract/endpoint";
+import type { Endpoint, EndpointReply, EndpointInput } from "@/contract/endpoint";
 import { useConnection } from "@/providers/ConnectionProvider";
 import { invalidateEndpoints } from "@/services/api/cache";
-import { wordFailure } from "@/services/api/failure";
+import { getFailureMessage } from "@/services/api/failure";
 import { showToast } from "@/stores/toast";
 
 interface Options<Data> {
@@ -16,14 +16,14 @@ interface Options<Data> {
 
 export function useApiMutation<E extends Endpoint>(
   endpoint: E,
-  { refreshes = [], quiet, onSuccess }: Options<Received<E>> = {},
-): UseMutationResult<Received<E>, Error, Sent<E>> {
+  { refreshes = [], quiet, onSuccess }: Options<EndpointReply<E>> = {},
+): UseMutationResult<EndpointReply<E>, Error, EndpointInput<E>> {
   const { api } = useConnection();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (request: Sent<E>) => api.call(endpoint, request),
+    mutationFn: (request: EndpointInput<E>) => api.call(endpoint, request),
     onSuccess,
-    onError: quiet ? undefined : (error) => showToast(wordFailure(error)),
+    onError: quiet ? undefined : (error) => showToast(getFailureMessage(error)),
     // Also after a failure, since the server may have applied a request that timed out.
     onSettled: () => invalidateEndpoints(queryClient, refreshes),
   });

@@ -5,14 +5,14 @@ import {
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
 
-import type { Endpoint, Received, Sent } from "@/contract/endpoint";
+import type { Endpoint, EndpointReply, EndpointInput } from "@/contract/endpoint";
 import type { Page } from "@/contract/paging";
 import { useConnection } from "@/providers/ConnectionProvider";
-import { keyOf } from "@/services/api/cache";
+import { getQueryKey } from "@/services/api/cache";
 
 import { useDeferredFocus } from "./useDeferredFocus";
 
-type ItemOf<E extends Endpoint> = Received<E> extends Page<infer Item> ? Item : never;
+type ItemOf<E extends Endpoint> = EndpointReply<E> extends Page<infer Item> ? Item : never;
 
 /** `data` holds the items of all the pages loaded so far. */
 export type Pages<Item> = UseInfiniteQueryResult<Item[]>;
@@ -31,13 +31,13 @@ function flatten<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
 /** Reads a cursor list page by page, while the screen has focus. */
 export function useApiPages<E extends Endpoint>(
   endpoint: E,
-  request: Sent<E> & { query: object },
+  request: EndpointInput<E> & { query: object },
   { enabled = true, keepPrevious, ...options }: Options = {},
 ): Pages<ItemOf<E>> {
   const { api } = useConnection();
   const isFocused = useDeferredFocus();
   return useInfiniteQuery({
-    queryKey: [...keyOf(endpoint, request), "pages"],
+    queryKey: [...getQueryKey(endpoint, request), "pages"],
     async queryFn({ pageParam: cursor, signal }) {
       const query = { ...request.query, cursor };
       return (await api.call(endpoint, { ...request, query }, { signal })) as Page<ItemOf<E>>;

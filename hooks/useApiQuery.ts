@@ -1,8 +1,8 @@
 import { useQuery, type UseQueryOptions, type UseQueryResult } from "@tanstack/react-query";
 
-import type { Endpoint, Received, Sent } from "@/contract/endpoint";
+import type { Endpoint, EndpointReply, EndpointInput } from "@/contract/endpoint";
 import { useConnection } from "@/providers/ConnectionProvider";
-import { keyOf } from "@/services/api/cache";
+import { getQueryKey } from "@/services/api/cache";
 
 import { useDeferredFocus } from "./useDeferredFocus";
 
@@ -13,13 +13,13 @@ type Options<Data> = Omit<UseQueryOptions<Data>, "queryKey" | "queryFn" | "enabl
 /** Reads an endpoint while the screen has focus, since native tabs mount all five at start. */
 export function useApiQuery<E extends Endpoint>(
   endpoint: E,
-  request: Sent<E>,
-  { enabled = true, ...options }: Options<Received<E>> = {},
-): UseQueryResult<Received<E>> {
+  request: EndpointInput<E>,
+  { enabled = true, ...options }: Options<EndpointReply<E>> = {},
+): UseQueryResult<EndpointReply<E>> {
   const { api } = useConnection();
   const isFocused = useDeferredFocus();
   return useQuery({
-    queryKey: keyOf(endpoint, request),
+    queryKey: getQueryKey(endpoint, request),
     queryFn: ({ signal }) => api.call(endpoint, request, { signal }),
     enabled: enabled && isFocused,
     ...options,

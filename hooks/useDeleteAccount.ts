@@ -3,7 +3,7 @@ import { useRouter } from "expo-router";
 import { deleteAccount } from "@/contract/account";
 import { useConnection } from "@/providers/ConnectionProvider";
 import { useDevice } from "@/providers/DeviceContext";
-import { wordFailure } from "@/services/api/failure";
+import { getFailureMessage } from "@/services/api/failure";
 import { confirm } from "@/stores/dialogs";
 import { showToast } from "@/stores/toast";
 
@@ -42,5 +42,5 @@ export function useDeleteAccount(): AccountDeletion {
     if (isConfirmed) mutate({ query: { delete_content: String(deleteContent) } });
   }
 
-  return { requestDeletion, isPending, errorMessage: error ? wordFailure(error) : undefined };
+  return { requestDeletion, isPending, errorMessage: error ? getFailureMessage(error) : undefined };
 }

@@ -3,9 +3,14 @@ import { useEffect, useRef, useState } from "react";
 import type { z } from "zod";
 
 import { messagesByField } from "@/contract/fields";
-import { ApiFailure, codeOf, type FailureCode, wordFailure } from "@/services/api/failure";
+import {
+  ApiFailure,
+  getFailureCode,
+  type FailureCode,
+  getFailureMessage,
+} from "@/services/api/failure";
 import { subscribeToDataErasure } from "@/stores/account";
-import { keepDraft, readDraft } from "@/stores/drafts";
+import { saveDraft, readDraft } from "@/stores/drafts";
 
 /** Formik's state. `status` holds the message of a failure that belongs to no field. */
 export type Form<Values> = FormikContextType<Values>;
@@ -16,7 +21,7 @@ interface FormDefinition<Values, Parsed> {
   /** Keeps what is typed, through restarts, until it is sent or reset to `initialValues`. */
   draftKey?: string;
   /** The field at which a refusal is shown. */
-  refusalFields?: Partial<Record<FailureCode, keyof NoInfer<Values>>>;
+  errorFields?: Partial<Record<FailureCode, keyof NoInfer<Values>>>;
   /** A failure that it throws is shown in the form, and what was typed stays. */
   onSubmit(parsed: Parsed): Promise<void> | void;
 }
@@ -25,7 +30,7 @@ export function useForm<Values extends object, Parsed>({
   initialValues,
   schema,
   draftKey,
-  refusalFields,
+  errorFields,
   onSubmit,
 }: FormDefinition<Values, Parsed>): Form<Values> {
   const [startValues] = useState(() => ({
@@ -47,11 +52,11 @@ export function useForm<Values extends object, Parsed>({
       setStatus(undefined);
       try {
         await onSubmit(schema.parse(values));
-        if (draftKey) keepDraft(draftKey, null);
+        if (draftKey) saveDraft(draftKey, null);
       } catch (error) {
         const invalidField = error instanceof ApiFailure ? Object.keys(error.fields)[0] : undefined;
-        const field = refusalFields?.[codeOf(error)] ?? invalidField;
-        const message = wordFailure(error);
+        const field = errorFields?.[getFailureCode(error)] ?? invalidField;
+        const message = getFailureMessage(error);
         if (field && field in values) setErrors({ [field]: message } as FormikErrors<Values>);
         else setStatus(message);
       } finally {
@@ -63,7 +68,7 @@ export function useForm<Values extends object, Parsed>({
   const { values, resetForm } = form;
   const isUntouched = JSON.stringify(values) === initialJson;
   useEffect(() => {
-    if (draftKey) keepDraft(draftKey, isUntouched ? null : values);
+    if (draftKey) saveDraft(draftKey, isUntouched ? null : values);
   }, [draftKey, values, isUntouched]);
 
   // A form that stays open through a sign-in keeps a guest's draft, but never another member's.

@@ -2,8 +2,8 @@ import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { z } from "zod";
 
-import { codeOf } from "@/services/api/failure";
-import { keepDraft, readDraft } from "@/stores/drafts";
+import { getFailureCode } from "@/services/api/failure";
+import { saveDraft, readDraft } from "@/stores/drafts";
 
 interface Creation<Item> {
   /** An immutable input that the response omits. `updateItem` receives the first attempt's value. */
@@ -37,13 +37,13 @@ export function useIdempotentCreate(draftKey: string): IdempotentCreate {
   const getLastAttempt = (): Attempt | undefined => readStoredAttempt() ?? restoredAttempt;
 
   function clearRetryId(): void {
-    keepDraft(attemptKey, null);
+    saveDraft(attemptKey, null);
     setRestoredAttempt(undefined);
   }
 
   function startAttempt<Item>({ createItem, replyToId }: Creation<Item>): Promise<Item> {
     const id = randomUUID();
-    keepDraft(attemptKey, { id, replyToId });
+    saveDraft(attemptKey, { id, replyToId });
     return createItem(id);
   }
 
@@ -55,7 +55,8 @@ export function useIdempotentCreate(draftKey: string): IdempotentCreate {
       return await updateItem(await createItem(id), replyToId);
     } catch (error) {
       // The item with `id` was created and has been deleted since.
-      if (codeOf(error) === "not_found" || codeOf(error) === "id_taken") return null;
+      if (getFailureCode(error) === "not_found" || getFailureCode(error) === "id_taken")
+        return null;
       throw error;
     }
   }

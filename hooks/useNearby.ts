@@ -2,7 +2,7 @@ import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from "@tan
 
 import { listPlaces, type PlaceFilters } from "@/contract/places";
 import { useConnection } from "@/providers/ConnectionProvider";
-import { keyOf } from "@/services/api/cache";
+import { getQueryKey } from "@/services/api/cache";
 import { findNearbyPlaces, type Nearby } from "@/services/nearby";
 
 import { useDeferredFocus } from "./useDeferredFocus";
@@ -12,7 +12,7 @@ export function useNearby(filters: PlaceFilters): UseQueryResult<Nearby> {
   const { api } = useConnection();
   const fix = useLocationFix().data;
   return useQuery({
-    queryKey: [...keyOf(listPlaces), "nearby", fix, filters],
+    queryKey: [...getQueryKey(listPlaces), "nearby", fix, filters],
     queryFn: fix ? ({ signal }) => findNearbyPlaces(api, fix, filters, signal) : skipToken,
     placeholderData: keepPreviousData,
     enabled: useDeferredFocus(),

@@ -8,7 +8,7 @@ import {
   type PostDraft,
   postDraftSchema,
 } from "@/services/postDraft";
-import { keepDraft } from "@/stores/drafts";
+import { saveDraft } from "@/stores/drafts";
 
 import { useApiMutation } from "./useApiMutation";
 import { useApiQuery } from "./useApiQuery";
@@ -59,7 +59,7 @@ export function useNewPostForm(initialBoard: Board): NewPostForm {
   const handleEmptyDraft = useEffectEvent(clearRetryId);
   useEffect(() => {
     if (!isEmpty) return;
-    keepDraft(DRAFT_KEY, null);
+    saveDraft(DRAFT_KEY, null);
     handleEmptyDraft();
   }, [isEmpty, form.values.board]);
 

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { isPhotoUrl, PHOTO_FIELD, uploadPhoto } from "@/contract/photos";
 import { useConnection } from "@/providers/ConnectionProvider";
 import { useDevice } from "@/providers/DeviceContext";
-import { ApiFailure, wordFailure } from "@/services/api/failure";
+import { ApiFailure, getFailureMessage } from "@/services/api/failure";
 
 import { useAccount } from "./useAccount";
 
@@ -58,7 +58,7 @@ export function usePhotoUploads(
 
     upload(next).catch((error: unknown) => {
       if (sending.signal.aborted) return;
-      setFailures((earlier) => ({ ...earlier, [next]: wordFailure(error) }));
+      setFailures((earlier) => ({ ...earlier, [next]: getFailureMessage(error) }));
     });
     return () => sending.abort();
   }, [next, api, photoPicker]);

@@ -3,16 +3,16 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { geocodeAddress } from "@/contract/geocoding";
 import { metresBetween, type Point } from "@/contract/geography";
 import { useConnection } from "@/providers/ConnectionProvider";
-import { keyOf } from "@/services/api/cache";
+import { getQueryKey } from "@/services/api/cache";
 import type { Api } from "@/services/api/client";
-import { codeOf } from "@/services/api/failure";
+import { getFailureCode } from "@/services/api/failure";
 import type { ConfirmedPin } from "@/services/placeDraft";
 
 async function findPosition(api: Api, address: string): Promise<Point | null> {
   try {
     return await api.call(geocodeAddress, { query: { address } });
   } catch (error) {
-    if (codeOf(error) === "not_found") return null;
+    if (getFailureCode(error) === "not_found") return null;
     throw error;
   }
 }
@@ -37,7 +37,7 @@ export function usePinSuggestion(
 ): UseQueryResult<Point | null> {
   const { api } = useConnection();
   return useQuery({
-    queryKey: [...keyOf(geocodeAddress), "suggestion", address, pin],
+    queryKey: [...getQueryKey(geocodeAddress), "suggestion", address, pin],
     queryFn: () => suggestPin(api, address, pin),
   });
 }

@@ -3,7 +3,7 @@ import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react
 import type { Box } from "@/contract/geography";
 import { listPlaces, type PlaceFilters, type PlaceSummary } from "@/contract/places";
 import { useConnection } from "@/providers/ConnectionProvider";
-import { keyOf } from "@/services/api/cache";
+import { getQueryKey } from "@/services/api/cache";
 import { formatCoarseBbox, loadPlacesInBox } from "@/services/placesInBox";
 
 import { useDeferredFocus } from "./useDeferredFocus";
@@ -16,7 +16,7 @@ export function usePlacesInViewport(
   const { api } = useConnection();
   const bbox = formatCoarseBbox(viewport);
   return useQuery({
-    queryKey: [...keyOf(listPlaces), "viewport", bbox, filters],
+    queryKey: [...getQueryKey(listPlaces), "viewport", bbox, filters],
     queryFn: async ({ signal }) => ({ items: await loadPlacesInBox(api, bbox, filters, signal) }),
     placeholderData: keepPreviousData,
     enabled: useDeferredFocus(),

@@ -1,8 +1,8 @@
 import { type UseMutationResult, useQueryClient } from "@tanstack/react-query";
 
-import type { Endpoint, Received, Sent } from "@/contract/endpoint";
+import type { Endpoint, EndpointReply, EndpointInput } from "@/contract/endpoint";
 import { getPost, type Post } from "@/contract/posts";
-import { keyOf } from "@/services/api/cache";
+import { getQueryKey } from "@/services/api/cache";
 import { COMMUNITY_QUERIES } from "@/services/api/queryGroups";
 
 import { useApiMutation } from "./useApiMutation";
@@ -11,14 +11,14 @@ import { useApiMutation } from "./useApiMutation";
 export function usePostMutation<E extends Endpoint & Pick<typeof getPost, "reply">>(
   endpoint: E,
   { quiet = false } = {},
-): UseMutationResult<Received<E>, Error, Sent<E>> {
+): UseMutationResult<EndpointReply<E>, Error, EndpointInput<E>> {
   const queryClient = useQueryClient();
   return useApiMutation(endpoint, {
     quiet,
     refreshes: COMMUNITY_QUERIES,
     onSuccess(response) {
       const post = response as Post;
-      queryClient.setQueryData(keyOf(getPost, { params: { id: post.id } }), post);
+      queryClient.setQueryData(getQueryKey(getPost, { params: { id: post.id } }), post);
     },
   });
 }

@@ -3,7 +3,7 @@ import { useEffect } from "react";
 
 import { mondayOf } from "@/contract/japanTime";
 import { getRanking, type Ranking } from "@/contract/study";
-import { keyOf } from "@/services/api/cache";
+import { getQueryKey } from "@/services/api/cache";
 import { useStudyStore } from "@/stores/study";
 
 import { useApiQuery } from "./useApiQuery";
@@ -15,7 +15,7 @@ export function useRanking(): UseQueryResult<Ranking> {
   const revision = useStudyStore((state) => state.revision);
   const weekStart = mondayOf(useToday());
   useEffect(() => {
-    void queryClient.invalidateQueries({ queryKey: keyOf(getRanking) });
+    void queryClient.invalidateQueries({ queryKey: getQueryKey(getRanking) });
   }, [queryClient, revision, weekStart]);
   return useApiQuery(getRanking, {});
 }

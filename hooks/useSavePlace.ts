@@ -1,8 +1,8 @@
 import { useQueryClient } from "@tanstack/react-query";
 
-import type { Sent } from "@/contract/endpoint";
+import type { EndpointInput } from "@/contract/endpoint";
 import { type createPlace, getPlace, type Place, type updatePlace } from "@/contract/places";
-import { keyOf } from "@/services/api/cache";
+import { getQueryKey } from "@/services/api/cache";
 import { PLACE_LIST_QUERIES } from "@/services/api/queryGroups";
 
 import { useApiMutation } from "./useApiMutation";
@@ -10,12 +10,12 @@ import { useApiMutation } from "./useApiMutation";
 /** Returns a function that sends a request to `endpoint` and caches the saved place. It throws on failure. */
 export function useSavePlace<E extends typeof createPlace | typeof updatePlace>(
   endpoint: E,
-): (request: Sent<E>) => Promise<Place> {
+): (request: EndpointInput<E>) => Promise<Place> {
   const queryClient = useQueryClient();
   return useApiMutation(endpoint, {
     quiet: true,
     refreshes: PLACE_LIST_QUERIES,
     onSuccess: (place: Place) =>
-      queryClient.setQueryData(keyOf(getPlace, { params: { id: place.id } }), place),
+      queryClient.setQueryData(getQueryKey(getPlace, { params: { id: place.id } }), place),
   }).mutateAsync;
 }

@@ -6,7 +6,7 @@ import { AppState } from "react-native";
 import { endSession } from "@/contract/account";
 import { createQueryClient } from "@/services/api/cache";
 import { type Api, createApi } from "@/services/api/client";
-import { codeOf } from "@/services/api/failure";
+import { getFailureCode } from "@/services/api/failure";
 import type { Device } from "@/services/device";
 import { useAccountStore } from "@/stores/account";
 import { createSession, type Session } from "@/stores/session";
@@ -32,7 +32,7 @@ function createConnection({ apiUrl: baseUrl, tokenStore, crashReporter }: Device
       .call(endSession, {})
       .then(
         () => true,
-        (error: unknown) => codeOf(error) === "sign_in_required",
+        (error: unknown) => getFailureCode(error) === "sign_in_required",
       ),
   );
   const api = createApi({

@@ -17,25 +17,25 @@ import { compileSerializer } from "./http/serializer";
 import { enforceResponseTimeout } from "./http/timeout";
 import { createJobRunner } from "./jobs/runner";
 import { createLimits } from "./limits/limits";
-import type { ServerParts } from "./parts";
+import type { ServerDependencies } from "./dependencies";
 
 /** Assembles the server on a migrated database. The caller starts its jobs and makes it listen. */
-export async function buildServer(parts: ServerParts): Promise<Context> {
+export async function buildServer(dependencies: ServerDependencies): Promise<Context> {
   const app = fastify({
     bodyLimit: MAX_JSON_BODY_BYTES,
-    trustProxy: parts.trustProxy,
-    logger: { level: parts.logLevel, serializers: LOG_SERIALIZERS },
+    trustProxy: dependencies.trustProxy,
+    logger: { level: dependencies.logLevel, serializers: LOG_SERIALIZERS },
     logController: new SingleLineLogController(),
     frameworkErrors: sendError,
   });
-  const db = createDatabase(parts.pool);
+  const db = createDatabase(dependencies.pool);
   const context: Context = {
-    ...parts,
+    ...dependencies,
     app,
     db,
     route: createRouter(app),
-    jobs: createJobRunner(parts.pool, app.log),
-    limits: createLimits(parts.pool),
+    jobs: createJobRunner(dependencies.pool, app.log),
+    limits: createLimits(dependencies.pool),
   };
 
   app.setValidatorCompiler(validatorCompiler);
@@ -43,7 +43,7 @@ export async function buildServer(parts: ServerParts): Promise<Context> {
   answerErrors(app);
   enforceResponseTimeout(app);
   addSecurityHeaders(app);
-  enforceAccess(app, createMemberFinder(db, parts.clock));
+  enforceAccess(app, createMemberFinder(db, dependencies.clock));
   await serveOpenApi(app);
   for (const addFeature of FEATURES) await addFeature(context);
   app.addHook("onClose", () => context.jobs.stop());

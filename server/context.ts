@@ -4,10 +4,10 @@ import type { Database } from "./database/connection";
 import type { Router } from "./http/router";
 import type { JobRunner } from "./jobs/runner";
 import type { Limits } from "./limits/limits";
-import type { ServerParts } from "./parts";
+import type { ServerDependencies } from "./dependencies";
 
 /** What a feature works with. */
-export interface Context extends ServerParts {
+export interface Context extends ServerDependencies {
   app: FastifyInstance;
   db: Database;
   route: Router;

@@ -9,7 +9,7 @@ import { exitWithCause } from "./exit";
 import { createFrankfurterClient } from "./feeds/frankfurter";
 import { createOpenMeteoClient } from "./feeds/openMeteo";
 import { createSmtpMailer } from "./mail/mailer";
-import { systemClock } from "./parts";
+import { systemClock } from "./dependencies";
 import { createGorushSender } from "./push/gorush";
 import { readSettings, serverSettings } from "./settings";
 

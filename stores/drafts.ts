@@ -18,7 +18,7 @@ export function readDraft(key: string): object | undefined {
 }
 
 /** Keeps a form's unsent values, or forgets them when given null. */
-export function keepDraft(key: string, values: object | null): void {
+export function saveDraft(key: string, values: object | null): void {
   useDraftStore.setState(({ drafts }) => {
     const others = drafts.filter((draft) => draft.key !== key);
     const kept = values ? [{ key, values: { ...values } }, ...others] : others;

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { keepDraft } from "./drafts";
+import { saveDraft } from "./drafts";
 import { createPersistedStore } from "./persisted";
 
 export const ADDRESS_DRAFT_KEY = "homeAddress";
@@ -16,6 +16,6 @@ export const useHomeAddressStore = createPersistedStore({
 
 /** Deletes the saved address and any unsaved edit of it. */
 export function deleteHomeAddress(): void {
-  keepDraft(ADDRESS_DRAFT_KEY, null);
+  saveDraft(ADDRESS_DRAFT_KEY, null);
   useHomeAddressStore.setState(useHomeAddressStore.getInitialState());
 }

@@ -3,14 +3,14 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-import { callerOf, type Persona, signInAs } from "@/dev/server/callers";
+import { createCaller, type Persona, signInAs } from "@/dev/server/callers";
 import { createMovableClock } from "@/dev/server/clock";
 import { createThrowawayDatabase } from "@/dev/server/database";
 import { buildDevServer } from "@/dev/server/devServer";
-import type { ServerParts } from "@/server/parts";
+import type { ServerDependencies } from "@/server/dependencies";
 
 /** The dev server, in process, on a throwaway database. Jobs run only when a test asks. */
-export async function startTestServer(parts: Partial<ServerParts> = {}) {
+export async function startTestServer(dependencies: Partial<ServerDependencies> = {}) {
   const database = await createThrowawayDatabase();
   const clock = createMovableClock();
   const photoDirectory = await mkdtemp(path.join(tmpdir(), "maido-photos-"));
@@ -20,17 +20,19 @@ export async function startTestServer(parts: Partial<ServerParts> = {}) {
     await rm(photoDirectory, { recursive: true, force: true });
   }
 
-  const server = await buildDevServer(database.url, { clock, photoDirectory, ...parts }).catch(
-    async (error) => {
-      await deleteStorage();
-      throw error;
-    },
-  );
+  const server = await buildDevServer(database.url, {
+    clock,
+    photoDirectory,
+    ...dependencies,
+  }).catch(async (error) => {
+    await deleteStorage();
+    throw error;
+  });
   return {
     ...server,
     clock,
     databaseUrl: database.url,
-    guest: callerOf(server),
+    guest: createCaller(server),
     newMember: (persona: Partial<Persona> = {}) =>
       signInAs(server, { email: `${randomUUID()}@example.com`, ...persona }),
     async runScheduled(name: string) {
@@ -44,16 +46,16 @@ export async function startTestServer(parts: Partial<ServerParts> = {}) {
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** Starts one server for the enclosing Jest file or block. Its fields are set in `beforeAll`. */
-export function setUpTestServer(parts?: Partial<ServerParts>): TestServer {
+export function setUpTestServer(dependencies?: Partial<ServerDependencies>): TestServer {
   const server = {} as TestServer;
-  beforeAll(async () => Object.assign(server, await startTestServer(parts)));
+  beforeAll(async () => Object.assign(server, await startTestServer(dependencies)));
   // `close` is undefined if the setup failed.
   afterAll(() => server.close?.());
   return server;
 }
 
 /** "ok", or the code with which the call was refused. */
-export function outcomeOf(call: Promise<unknown>): Promise<string> {
+export function getResultCode(call: Promise<unknown>): Promise<string> {
   return call.then(
     () => "ok",
     (refusal) => refusal.code ?? Promise.reject(refusal),

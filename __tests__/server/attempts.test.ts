@@ -1,5 +1,5 @@
 import { getRanking, getStudyChanges, submitAttempts } from "@/contract/study";
-import { outcomeOf, setUpTestServer } from "@/test-utils/server";
+import { getResultCode, setUpTestServer } from "@/test-utils/server";
 import { createAttempt, createAttempts, submitCorrectAttempts } from "@/test-utils/study";
 
 const NOW = "2027-01-13T12:00:00+09:00";
@@ -81,5 +81,5 @@ test.each([{ word_id: 0 }, { word_id: 201 }, { mode: "writing" }, { answered_at:
 );
 
 test("a guest can't submit attempts", async () => {
-  expect(await outcomeOf(submitCorrectAttempts(server.guest, 1))).toBe("sign_in_required");
+  expect(await getResultCode(submitCorrectAttempts(server.guest, 1))).toBe("sign_in_required");
 });

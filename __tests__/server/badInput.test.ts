@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { REFUSALS } from "@/contract/errors";
+import { API_ERRORS } from "@/contract/errors";
 import { injectPhoto } from "@/dev/server/photoUpload";
 import { rateLimits } from "@/server/limits/tables";
 import { createImage } from "@/test-utils/photos";
@@ -50,7 +50,7 @@ function expectHandled(response) {
   expect(response.statusCode).toBeLessThan(500);
   if (response.statusCode < 400 || response.headers["content-type"].startsWith("text/html")) return;
   const { code, message } = response.json();
-  expect([response.statusCode, message]).toEqual(REFUSALS[code]);
+  expect([response.statusCode, message]).toEqual(API_ERRORS[code]);
 }
 
 describe.each(ROUTE_CASES)("$route", (routeCase) => {

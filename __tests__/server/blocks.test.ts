@@ -10,7 +10,7 @@ import {
   submitComment,
   submitPost,
 } from "@/test-utils/community";
-import { outcomeOf, setUpTestServer } from "@/test-utils/server";
+import { getResultCode, setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();
 let blocker, blocked, blockerPost, blockedPost, blockedComment;
@@ -35,7 +35,7 @@ test.each([{}, { board: "qa" }, { q: "제목" }])(
 );
 
 test("a blocked member's post is not found by id", async () => {
-  expect(await outcomeOf(fetchPost(blocker, blockedPost))).toBe("not_found");
+  expect(await getResultCode(fetchPost(blocker, blockedPost))).toBe("not_found");
 });
 
 test("a blocked member's comment is excluded only for the blocker", async () => {
@@ -63,12 +63,12 @@ test("a blocked member's deleted comment is not subtracted from comment_count", 
 });
 
 test("a blocked member cannot comment on the blocker's post", async () => {
-  expect(await outcomeOf(submitComment(blocked, blockerPost))).toBe("blocked");
+  expect(await getResultCode(submitComment(blocked, blockerPost))).toBe("blocked");
 });
 
 test("a blocked member cannot edit an earlier comment on the blocker's post", async () => {
   const request = { params: { id: blockedComment.id }, body: { body: "변경" } };
-  expect(await outcomeOf(blocked.call(updateComment, request))).toBe("blocked");
+  expect(await getResultCode(blocked.call(updateComment, request))).toBe("blocked");
 });
 
 test("blocking twice lists the member once", async () => {
@@ -83,9 +83,9 @@ test("unblocking lists the member's posts again", async () => {
 });
 
 test("members cannot block themselves", async () => {
-  expect(await outcomeOf(submitBlock(blocker.id))).toBe("forbidden");
+  expect(await getResultCode(submitBlock(blocker.id))).toBe("forbidden");
 });
 
 test("an unknown member id is not found", async () => {
-  expect(await outcomeOf(submitBlock(randomUUID()))).toBe("not_found");
+  expect(await getResultCode(submitBlock(randomUUID()))).toBe("not_found");
 });

@@ -11,7 +11,7 @@ import {
   submitPost,
   submitSale,
 } from "@/test-utils/community";
-import { outcomeOf, setUpTestServer } from "@/test-utils/server";
+import { getResultCode, setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();
 let author, commenter;
@@ -47,7 +47,7 @@ describe("comments", () => {
 
   test("parent_id must belong to the same post", async () => {
     const request = submitComment(author, await submitSale(author), { parent_id: comment.id });
-    expect(await outcomeOf(request)).toBe("not_found");
+    expect(await getResultCode(request)).toBe("not_found");
   });
 
   test("concurrent requests with one id create one comment", async () => {
@@ -71,11 +71,11 @@ describe("comments", () => {
 
   test("the post's author cannot edit another member's comment", async () => {
     const request = author.call(updateComment, { params, body: { body: "변경" } });
-    expect(await outcomeOf(request)).toBe("forbidden");
+    expect(await getResultCode(request)).toBe("forbidden");
   });
 
   test("the post's author cannot delete another member's comment", async () => {
-    expect(await outcomeOf(author.call(deleteComment, { params }))).toBe("forbidden");
+    expect(await getResultCode(author.call(deleteComment, { params }))).toBe("forbidden");
   });
 });
 
@@ -105,12 +105,12 @@ describe("answers", () => {
   });
 
   test("another member cannot select", async () => {
-    expect(await outcomeOf(submitSelection(commenter, firstAnswer.id))).toBe("forbidden");
+    expect(await getResultCode(submitSelection(commenter, firstAnswer.id))).toBe("forbidden");
   });
 
   test("an answer to another question cannot be selected", async () => {
     const unrelatedAnswer = await submitComment(commenter, await submitPost(author));
-    expect(await outcomeOf(submitSelection(author, unrelatedAnswer.id))).toBe("not_found");
+    expect(await getResultCode(submitSelection(author, unrelatedAnswer.id))).toBe("not_found");
   });
 
   test("deleting the selected answer clears the selection", async () => {
@@ -125,11 +125,11 @@ describe("answers", () => {
 
   test("an answer cannot be secret", async () => {
     const request = submitComment(commenter, question, { secret: true });
-    expect(await outcomeOf(request)).toBe("invalid_input");
+    expect(await getResultCode(request)).toBe("invalid_input");
   });
 
   test("an answer accepts no replies", async () => {
     const request = submitComment(author, question, { parent_id: firstAnswer.id });
-    expect(await outcomeOf(request)).toBe("invalid_input");
+    expect(await getResultCode(request)).toBe("invalid_input");
   });
 });

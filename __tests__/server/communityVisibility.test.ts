@@ -9,7 +9,7 @@ import {
   submitComment,
   submitSale,
 } from "@/test-utils/community";
-import { outcomeOf, setUpTestServer } from "@/test-utils/server";
+import { getResultCode, setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();
 let seller, buyer, otherMember, moderator;
@@ -73,7 +73,7 @@ describe("a secret comment", () => {
 
   test("accepts no reply from a member who cannot read it", async () => {
     const request = submitComment(otherMember, post, { parent_id: comment.id });
-    expect(await outcomeOf(request)).toBe("not_found");
+    expect(await getResultCode(request)).toBe("not_found");
   });
 
   test("stays secret after an edit that sends secret: false", async () => {
@@ -166,7 +166,7 @@ describe("a deleted post with a comment", () => {
   });
 
   test("accepts no new comment", async () => {
-    expect(await outcomeOf(submitComment(buyer, post))).toBe("wrong_state");
+    expect(await getResultCode(submitComment(buyer, post))).toBe("wrong_state");
   });
 
   test("cannot be restored", async () => {
@@ -175,7 +175,7 @@ describe("a deleted post with a comment", () => {
 
   test("is removed with its last comment", async () => {
     await buyer.call(deleteComment, { params: { id: comment.id } });
-    expect(await outcomeOf(fetchPost(buyer, post))).toBe("not_found");
+    expect(await getResultCode(fetchPost(buyer, post))).toBe("not_found");
   });
 });
 

@@ -1,5 +1,5 @@
 import { addKeyword, deleteKeyword, listKeywords, updateKeyword } from "@/contract/keywords";
-import { outcomeOf, setUpTestServer } from "@/test-utils/server";
+import { getResultCode, setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();
 let member;
@@ -24,12 +24,14 @@ test("a keyword with an existing match key returns the existing alert", async ()
 test.each(["방", "방\u200b", "  ", "가".repeat(21)])(
   "the keyword %j is invalid",
   async (keyword) => {
-    expect(await outcomeOf(addAlert(keyword))).toBe("invalid_input");
+    expect(await getResultCode(addAlert(keyword))).toBe("invalid_input");
   },
 );
 
 test("exactly 10 of 12 concurrent additions succeed", async () => {
-  const requests = Array.from({ length: 12 }, (_, index) => outcomeOf(addAlert(`키워드${index}`)));
+  const requests = Array.from({ length: 12 }, (_, index) =>
+    getResultCode(addAlert(`키워드${index}`)),
+  );
   const errors = (await Promise.all(requests)).filter((outcome) => outcome !== "ok");
   expect(errors).toEqual(["too_many_keywords", "too_many_keywords"]);
 });
@@ -43,12 +45,12 @@ test("a deleted alert is no longer listed", async () => {
 test("another member cannot delete an alert", async () => {
   const { id } = await addAlert("냉장고");
   const other = await server.newMember();
-  expect(await outcomeOf(other.call(deleteKeyword, { params: { id } }))).toBe("not_found");
+  expect(await getResultCode(other.call(deleteKeyword, { params: { id } }))).toBe("not_found");
 });
 
 test("another member cannot update an alert", async () => {
   const { id } = await addAlert("냉장고");
   const other = await server.newMember();
   const request = other.call(updateKeyword, { params: { id }, body: { with_equivalents: false } });
-  expect(await outcomeOf(request)).toBe("not_found");
+  expect(await getResultCode(request)).toBe("not_found");
 });

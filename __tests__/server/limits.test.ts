@@ -4,7 +4,7 @@ import { listPlaces } from "@/contract/places";
 import { listPosts } from "@/contract/posts";
 import { submitComment, submitPost } from "@/test-utils/community";
 import { submitPendingPlace } from "@/test-utils/places";
-import { outcomeOf, setUpTestServer } from "@/test-utils/server";
+import { getResultCode, setUpTestServer } from "@/test-utils/server";
 
 // All addresses are labels on injected requests; no socket is opened.
 const PROXY_ADDRESS = "127.0.0.2";
@@ -26,7 +26,8 @@ async function sendCodeRequest(target, email: string, options = {}) {
 /** Calls `send` `requestCount` times and counts the successes. Each failure must be rate_limited. */
 async function countAccepted(requestCount: number, send: (index: number) => Promise<unknown>) {
   const outcomes = [];
-  for (let index = 0; index < requestCount; index++) outcomes.push(await outcomeOf(send(index)));
+  for (let index = 0; index < requestCount; index++)
+    outcomes.push(await getResultCode(send(index)));
   for (const outcome of outcomes) expect(outcome).toMatch(/^(ok|rate_limited)$/);
   return outcomes.filter((outcome) => outcome === "ok").length;
 }
@@ -48,7 +49,7 @@ test.each([listPosts, listPlaces])(
   "$url accepts search text of at most 100 characters",
   async (endpoint) => {
     const searchWithLength = (length) =>
-      outcomeOf(server.guest.call(endpoint, { query: { q: "가".repeat(length) } }));
+      getResultCode(server.guest.call(endpoint, { query: { q: "가".repeat(length) } }));
     expect([await searchWithLength(100), await searchWithLength(101)]).toEqual([
       "ok",
       "invalid_input",
@@ -138,5 +139,5 @@ test.each([
   "a@example.com,b@example.com",
   '"Name" <a@example.com>',
 ])("the address %j cannot add mail headers or recipients", async (email) => {
-  expect(await outcomeOf(sendCodeRequest(server, email))).toBe("invalid_input");
+  expect(await getResultCode(sendCodeRequest(server, email))).toBe("invalid_input");
 });

@@ -1,7 +1,7 @@
 import { getAccount, requestCode, startSession } from "@/contract/account";
 import { MINUTE_MS } from "@/contract/japanTime";
 import { fetchPost, submitPost } from "@/test-utils/community";
-import { outcomeOf, setUpTestServer } from "@/test-utils/server";
+import { getResultCode, setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer({ supportEmail: "help@example.com" });
 
@@ -33,7 +33,7 @@ test.each(["/terms", "/privacy", "/delete-account"])(
 test("the mailed code deletes the account", async () => {
   const member = await server.newMember();
   await submitForm("/confirm-deletion", await requestDeletionCode(member.email));
-  expect(await outcomeOf(member.call(getAccount))).toBe("sign_in_required");
+  expect(await getResultCode(member.call(getAccount))).toBe("sign_in_required");
 });
 
 test.each([
@@ -46,7 +46,7 @@ test.each([
     ...(await requestDeletionCode(member.email)),
     ...fields,
   });
-  expect(await outcomeOf(fetchPost(server.guest, post))).toBe(expected);
+  expect(await getResultCode(fetchPost(server.guest, post))).toBe(expected);
 });
 
 test("the `email` field cannot redirect a deletion to another account", async () => {
@@ -54,7 +54,7 @@ test("the `email` field cannot redirect a deletion to another account", async ()
   const credentials = await requestDeletionCode("unregistered@example.com");
   const response = await submitForm("/confirm-deletion", { ...credentials, email: member.email });
   expect(response.body).toContain("가입한 계정이 없어요");
-  expect(await outcomeOf(member.call(getAccount))).toBe("ok");
+  expect(await getResultCode(member.call(getAccount))).toBe("ok");
 });
 
 test("an expired code returns to the e-mail form", async () => {
@@ -69,12 +69,12 @@ test("a sign-in code does not delete an account", async () => {
   const member = await server.newMember();
   const { request_id } = await server.guest.call(requestCode, { body: { email: member.email } });
   await submitForm("/confirm-deletion", { request_id, code: server.mailbox.codeFor(member.email) });
-  expect(await outcomeOf(member.call(getAccount))).toBe("ok");
+  expect(await getResultCode(member.call(getAccount))).toBe("ok");
 });
 
 test("a deletion code does not sign in", async () => {
   const body = await requestDeletionCode("purpose@example.com");
-  expect(await outcomeOf(server.guest.call(startSession, { body }))).toBe("code_expired");
+  expect(await getResultCode(server.guest.call(startSession, { body }))).toBe("code_expired");
 });
 
 test("deletion and sign-in codes share one rate limit", async () => {

@@ -12,7 +12,7 @@ import {
   submitPlaceStatus,
   UMEDA_STATION,
 } from "@/test-utils/places";
-import { outcomeOf, setUpTestServer } from "@/test-utils/server";
+import { getResultCode, setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();
 let owner;
@@ -75,31 +75,31 @@ describe("editing", () => {
   test("only the owner may edit", async () => {
     const moderator = await server.newMember({ moderator: true });
     const request = moderator.call(updatePlace, { params, body: { name: "새 이름" } });
-    expect(await outcomeOf(request)).toBe("forbidden");
+    expect(await getResultCode(request)).toBe("forbidden");
   });
 });
 
 describe("deletion", () => {
   test("a deleted place is not found", async () => {
     await owner.call(deletePlace, { params });
-    expect(await outcomeOf(owner.call(getPlace, { params }))).toBe("not_found");
+    expect(await getResultCode(owner.call(getPlace, { params }))).toBe("not_found");
   });
 
   test("only the owner may delete", async () => {
     const otherMember = await server.newMember();
-    expect(await outcomeOf(otherMember.call(deletePlace, { params }))).toBe("forbidden");
+    expect(await getResultCode(otherMember.call(deletePlace, { params }))).toBe("forbidden");
   });
 });
 
 describe("status", () => {
   test("only a moderator may set it", async () => {
     const request = owner.call(setPlaceStatus, { params, body: { status: "verified" } });
-    expect(await outcomeOf(request)).toBe("forbidden");
+    expect(await getResultCode(request)).toBe("forbidden");
   });
 
   test("a decision on an outdated revision is rejected", async () => {
     await editPlace({ name: "새 이름" });
-    expect(await outcomeOf(setStatus("verified", { revision: place.revision }))).toBe(
+    expect(await getResultCode(setStatus("verified", { revision: place.revision }))).toBe(
       "wrong_state",
     );
   });

@@ -8,7 +8,7 @@ import {
   submitPlaceStatus,
   UMEDA_STATION,
 } from "@/test-utils/places";
-import { outcomeOf, setUpTestServer } from "@/test-utils/server";
+import { getResultCode, setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();
 const NO_PIN = { lat: undefined, lng: undefined };
@@ -31,7 +31,7 @@ describe("registration", () => {
   });
 
   test("a guest cannot register", async () => {
-    expect(await outcomeOf(submitPendingPlace(server.guest))).toBe("sign_in_required");
+    expect(await getResultCode(submitPendingPlace(server.guest))).toBe("sign_in_required");
   });
 
   test("a retry with the same id creates one place", async () => {
@@ -76,11 +76,13 @@ describe("position", () => {
 
   test("an unknown address without a pin is rejected", async () => {
     const request = submitPendingPlace(owner, { address: "存在しない町1-1", ...NO_PIN });
-    expect(await outcomeOf(request)).toBe("pin_required");
+    expect(await getResultCode(request)).toBe("pin_required");
   });
 
   test("lat without lng is rejected", async () => {
-    expect(await outcomeOf(submitPendingPlace(owner, { lng: undefined }))).toBe("invalid_input");
+    expect(await getResultCode(submitPendingPlace(owner, { lng: undefined }))).toBe(
+      "invalid_input",
+    );
   });
 
   test("an edited address without a pin is geocoded", async () => {
@@ -109,7 +111,7 @@ describe.each(["pending", "rejected", "hidden"])("a %s place", (status) => {
 
   test("is not found for anyone else", async () => {
     for (const viewer of [server.guest, await server.newMember()])
-      expect(await outcomeOf(viewer.call(getPlace, { params }))).toBe("not_found");
+      expect(await getResultCode(viewer.call(getPlace, { params }))).toBe("not_found");
   });
 
   test.each([{}, { q: "서울치과" }, { bbox: "135,34,136,35" }])(

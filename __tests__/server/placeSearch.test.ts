@@ -1,7 +1,7 @@
 import { PAGE_SIZE } from "@/contract/paging";
 import { listPlaces } from "@/contract/places";
 import { createVerifiedPlace, fetchPlaceNames, UMEDA_STATION } from "@/test-utils/places";
-import { outcomeOf, setUpTestServer } from "@/test-utils/server";
+import { getResultCode, setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();
 const SHOP_NAMES = Array.from({ length: PAGE_SIZE + 3 }, (_, index) => `잡화점 ${index}`);
@@ -63,5 +63,5 @@ test.each([{ category: "other" }, { q: "잡화점" }])(
 );
 
 test.each(["135,34,136", "136,34,135,35", "a,b,c,d"])("bbox %s is rejected", async (bbox) => {
-  expect(await outcomeOf(fetchPlaceNames(server.guest, { bbox }))).toBe("invalid_input");
+  expect(await getResultCode(fetchPlaceNames(server.guest, { bbox }))).toBe("invalid_input");
 });

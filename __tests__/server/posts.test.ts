@@ -4,7 +4,7 @@ import { HOUR_MS } from "@/contract/japanTime";
 import { PAGE_SIZE } from "@/contract/paging";
 import { deletePost, listMyPosts, listPosts, updatePost } from "@/contract/posts";
 import { fetchPost, fetchPostIds, submitPost, submitSale } from "@/test-utils/community";
-import { outcomeOf, setUpTestServer } from "@/test-utils/server";
+import { getResultCode, setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();
 let author, otherMember;
@@ -28,7 +28,7 @@ async function submitPosts(postCount) {
 
 describe("creating a post", () => {
   test("requires a session", async () => {
-    expect(await outcomeOf(submitPost(server.guest))).toBe("sign_in_required");
+    expect(await getResultCode(submitPost(server.guest))).toBe("sign_in_required");
   });
 
   test.each([
@@ -53,7 +53,7 @@ describe("creating a post", () => {
     [0, "invalid_input"],
   ])("a title of %i syllables and a flag emoji is %s", async (syllableCount, expected) => {
     const title = `${"가".repeat(syllableCount)}🇯🇵`;
-    expect(await outcomeOf(submitPost(author, { title }))).toBe(expected);
+    expect(await getResultCode(submitPost(author, { title }))).toBe(expected);
   });
 
   test("stores an NFD title as NFC", async () => {
@@ -68,7 +68,7 @@ describe("creating a post", () => {
 
   test("is rate limited after 30 posts in an hour", async () => {
     await submitPosts(30);
-    expect(await outcomeOf(submitPost(author))).toBe("rate_limited");
+    expect(await getResultCode(submitPost(author))).toBe("rate_limited");
   });
 });
 
@@ -88,12 +88,12 @@ describe("retrying a create request", () => {
   test("does not recreate a deleted post", async () => {
     const { id } = await submitPost(author);
     await author.call(deletePost, { params: { id } });
-    expect(await outcomeOf(submitPost(author, { id }))).toBe("not_found");
+    expect(await getResultCode(submitPost(author, { id }))).toBe("not_found");
   });
 
   test("another member's id is a conflict", async () => {
     const { id } = await submitPost(author);
-    expect(await outcomeOf(submitPost(otherMember, { id }))).toBe("id_taken");
+    expect(await getResultCode(submitPost(otherMember, { id }))).toBe("id_taken");
   });
 });
 
@@ -130,17 +130,17 @@ describe("changing a post", () => {
 
   test("another member cannot edit it", async () => {
     const post = await submitPost(author);
-    expect(await outcomeOf(patchPost(otherMember, post, { title: "변경" }))).toBe("forbidden");
+    expect(await getResultCode(patchPost(otherMember, post, { title: "변경" }))).toBe("forbidden");
   });
 
   test("another member cannot delete it", async () => {
     const { id } = await submitPost(author);
-    expect(await outcomeOf(otherMember.call(deletePost, { params: { id } }))).toBe("forbidden");
+    expect(await getResultCode(otherMember.call(deletePost, { params: { id } }))).toBe("forbidden");
   });
 
   test("the board is immutable", async () => {
     const post = await submitPost(author);
-    expect(await outcomeOf(patchPost(author, post, { board: "job" }))).toBe("invalid_input");
+    expect(await getResultCode(patchPost(author, post, { board: "job" }))).toBe("invalid_input");
   });
 
   test("marking a sale sold changes only trade_status", async () => {
@@ -151,7 +151,9 @@ describe("changing a post", () => {
 
   test("a question cannot be marked sold", async () => {
     const post = await submitPost(author);
-    expect(await outcomeOf(patchPost(author, post, { trade_status: "sold" }))).toBe("wrong_state");
+    expect(await getResultCode(patchPost(author, post, { trade_status: "sold" }))).toBe(
+      "wrong_state",
+    );
   });
 
   test("a past meetup stays editable while meet_at is unchanged", async () => {

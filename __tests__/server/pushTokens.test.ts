@@ -2,7 +2,7 @@ import { endSession } from "@/contract/account";
 import { setPushToken } from "@/contract/push";
 import { submitSale } from "@/test-utils/community";
 import { collectPushes, createSubscriber } from "@/test-utils/notices";
-import { outcomeOf, setUpTestServer } from "@/test-utils/server";
+import { getResultCode, setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();
 let author;
@@ -25,7 +25,9 @@ test("a token moves to the member who registers it last", async () => {
 });
 
 test("concurrent registrations of one token both succeed", async () => {
-  const requests = [author, subscriber].map((member) => outcomeOf(registerToken(member, "shared")));
+  const requests = [author, subscriber].map((member) =>
+    getResultCode(registerToken(member, "shared")),
+  );
   expect(await Promise.all(requests)).toEqual(["ok", "ok"]);
 });
 
@@ -50,5 +52,5 @@ test("signing out stops pushes to the device", async () => {
 });
 
 test("a token with URL path characters is invalid", async () => {
-  expect(await outcomeOf(registerToken(subscriber, "ab/cd"))).toBe("invalid_input");
+  expect(await getResultCode(registerToken(subscriber, "ab/cd"))).toBe("invalid_input");
 });

@@ -6,7 +6,7 @@ import {
   updateAccount,
 } from "@/contract/account";
 import { DAY_MS, MINUTE_MS } from "@/contract/japanTime";
-import { outcomeOf, setUpTestServer } from "@/test-utils/server";
+import { getResultCode, setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();
 
@@ -18,7 +18,7 @@ const redeem = (body) => server.guest.call(startSession, { body });
 const guess = (request) =>
   redeem({ ...request, code: request.code === "000000" ? "000001" : "000000" });
 const together = (count, call) =>
-  Promise.all(Array.from({ length: count }, () => outcomeOf(call())));
+  Promise.all(Array.from({ length: count }, () => getResultCode(call())));
 const countOf = (outcomes, wanted) => outcomes.filter((outcome) => outcome === wanted).length;
 
 test("any spelling of an address opens the same account", async () => {
@@ -32,28 +32,28 @@ test("any spelling of an address opens the same account", async () => {
 test("a code is good for ten minutes", async () => {
   const [early, late] = [await ask("late@example.com"), await ask("late@example.com")];
   server.clock.advance(9 * MINUTE_MS);
-  expect(await outcomeOf(redeem(early))).toBe("ok");
+  expect(await getResultCode(redeem(early))).toBe("ok");
   server.clock.advance(MINUTE_MS);
-  expect(await outcomeOf(redeem(late))).toBe("code_expired");
+  expect(await getResultCode(redeem(late))).toBe("code_expired");
 });
 
 test("a code is used once, also by concurrent requests", async () => {
   const request = await ask("once@example.com");
   expect(countOf(await together(10, () => redeem(request)), "ok")).toBe(1);
-  expect(await outcomeOf(redeem(request))).toBe("code_expired");
+  expect(await getResultCode(redeem(request))).toBe("code_expired");
 });
 
 test("concurrent guesses share five tries, after which the right code fails too", async () => {
   const request = await ask("guessed@example.com");
   expect(countOf(await together(30, () => guess(request)), "wrong_code")).toBe(5);
-  expect(await outcomeOf(redeem(request))).toBe("code_expired");
+  expect(await getResultCode(redeem(request))).toBe("code_expired");
 });
 
 test("a stranger's requests and guesses don't spoil the owner's code", async () => {
   const own = await ask("owner@example.com");
   const strangers = await ask("owner@example.com");
   await together(6, () => guess(strangers));
-  expect(await outcomeOf(redeem(own))).toBe("ok");
+  expect(await getResultCode(redeem(own))).toBe("ok");
 });
 
 test("one network gets five codes an hour for an address", async () => {
@@ -74,12 +74,12 @@ test("the database holds no code, request id or token", async () => {
 test("a session ends on sign-out, or after 90 days unused", async () => {
   const [leaver, idler, regular] = await Promise.all([1, 2, 3].map(() => server.newMember()));
   await leaver.call(endSession);
-  expect(await outcomeOf(leaver.call(getAccount))).toBe("sign_in_required");
+  expect(await getResultCode(leaver.call(getAccount))).toBe("sign_in_required");
 
   server.clock.advance(89 * DAY_MS);
   await regular.call(getAccount);
   server.clock.advance(DAY_MS);
-  expect(await outcomeOf(idler.call(getAccount))).toBe("sign_in_required");
+  expect(await getResultCode(idler.call(getAccount))).toBe("sign_in_required");
   await server.runScheduled("sweep_sign_ins");
   const { rows } = await server.pool.query("select user_id from sessions");
   expect(rows).toEqual([{ user_id: regular.id }]);
@@ -89,7 +89,7 @@ test("nicknames are unique however they are spelled", async () => {
   const first = await server.newMember({ nickname: "Osaka 새내기" });
   const second = await server.newMember();
   const rename = (member) => member.call(updateAccount, { body: { nickname: "ＯＳＡＫＡ새내기" } });
-  expect(await outcomeOf(rename(second))).toBe("nickname_taken");
+  expect(await getResultCode(rename(second))).toBe("nickname_taken");
   expect(await rename(first)).toMatchObject({
     nickname: "ＯＳＡＫＡ새내기",
     nickname_chosen: true,

@@ -1,13 +1,13 @@
 import { MAX_DAILY_KEYWORD_PUSHES } from "@/contract/keywords";
 import { listPopularTerms, submitSearch } from "@/contract/popularTerms";
-import { callerOf } from "@/dev/server/callers";
+import { createCaller } from "@/dev/server/callers";
 import { buildDevServer } from "@/dev/server/devServer";
 import { submitPost, submitSale } from "@/test-utils/community";
 import { waitForEmptyJobQueue } from "@/test-utils/failures";
 import { createTarget } from "@/test-utils/moderation";
 import { createSubscriber } from "@/test-utils/notices";
 import { uploadTestPhoto } from "@/test-utils/photos";
-import { outcomeOf, startTestServer } from "@/test-utils/server";
+import { getResultCode, startTestServer } from "@/test-utils/server";
 import { waitUntil } from "@/test-utils/waitUntil";
 
 const HOURLY_POST_LIMIT = 30;
@@ -30,20 +30,20 @@ afterAll(async () => {
 /** Returns `callerCount` callers signed in as `member`, alternating between the two servers. */
 function createAlternatingCallers(member, callerCount) {
   return Array.from({ length: callerCount }, (_, index) =>
-    callerOf(index % 2 === 0 ? first : second, member.token),
+    createCaller(index % 2 === 0 ? first : second, member.token),
   );
 }
 
 test("a rate limit counts concurrent requests to both servers", async () => {
   const callers = createAlternatingCallers(await first.newMember(), HOURLY_POST_LIMIT + 4);
-  const outcomes = await Promise.all(callers.map((caller) => outcomeOf(submitPost(caller))));
+  const outcomes = await Promise.all(callers.map((caller) => getResultCode(submitPost(caller))));
   expect(outcomes.filter((outcome) => outcome !== "ok")).toEqual(Array(4).fill("rate_limited"));
 });
 
 test("a photo uploaded to one server is served by the other", async () => {
   const author = await first.newMember();
   const url = await uploadTestPhoto(author);
-  await submitPost(callerOf(second, author.token), { photo_urls: [url] });
+  await submitPost(createCaller(second, author.token), { photo_urls: [url] });
   expect((await second.app.inject(url)).headers["content-type"]).toBe("image/jpeg");
 });
 
@@ -61,13 +61,13 @@ test("the daily push cap holds when both servers run fan-out jobs", async () => 
 test("popular terms rank the searches sent to both servers", async () => {
   const moderator = await first.newMember({ moderator: true });
   await createTarget("place", await first.newMember(), moderator);
-  await callerOf(first).call(submitSearch, { body: { term: "치과" } });
-  await callerOf(second).call(submitSearch, { body: { term: "치과" } });
-  await callerOf(first).call(submitSearch, { body: { term: "서울" } });
+  await createCaller(first).call(submitSearch, { body: { term: "치과" } });
+  await createCaller(second).call(submitSearch, { body: { term: "치과" } });
+  await createCaller(first).call(submitSearch, { body: { term: "서울" } });
 
   await first.runScheduled("rank_terms");
 
-  const { items } = await callerOf(second).call(listPopularTerms);
+  const { items } = await createCaller(second).call(listPopularTerms);
   expect(items.map(({ term }) => term)).toEqual(["치과", "서울"]);
 });
 

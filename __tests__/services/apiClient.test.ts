@@ -3,7 +3,7 @@ import { createServer } from "node:http";
 
 import { getAccount } from "@/contract/account";
 import { createApi } from "@/services/api/client";
-import { codeOf } from "@/services/api/failure";
+import { getFailureCode } from "@/services/api/failure";
 
 const onUnauthorized = jest.fn();
 let api, answer, token;
@@ -20,7 +20,7 @@ beforeEach(() => {
   onUnauthorized.mockClear();
 });
 
-const failureOfCall = (options?) => api.call(getAccount, {}, options).catch(codeOf);
+const failureOfCall = (options?) => api.call(getAccount, {}, options).catch(getFailureCode);
 const refuse = (response) =>
   response.writeHead(401).end('{"code":"sign_in_required","message":""}');
 

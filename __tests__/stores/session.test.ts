@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { useAccountStore } from "@/stores/account";
-import { keepDraft, readDraft } from "@/stores/drafts";
+import { saveDraft, readDraft } from "@/stores/drafts";
 import { loadStores } from "@/stores/registry";
 import { createSession } from "@/stores/session";
 
@@ -42,7 +42,7 @@ test("signing in during a session revokes its token", async () => {
 });
 
 test("a guest's work passes to the account, and leaves the phone at sign-out", async () => {
-  keepDraft("post", DRAFT);
+  saveDraft("post", DRAFT);
   await session.begin("token", { id: "mina" });
   expect(readDraft("post")).toEqual(DRAFT);
   await session.signOut();
@@ -54,7 +54,7 @@ test.each([
   ["junho", undefined],
 ])("after Mina's session expires, %s signs in and finds %j", async (id, draft) => {
   await session.begin("token", { id: "mina" });
-  keepDraft("post", DRAFT);
+  saveDraft("post", DRAFT);
   await session.expire();
   await session.begin("next token", { id });
   expect(readDraft("post")).toEqual(draft);
@@ -65,7 +65,7 @@ test.each([
   ["junho", undefined],
 ])("after Mina's account store is corrupted, %s signs in and finds %j", async (id, expected) => {
   await session.begin("token", { id: "mina" });
-  keepDraft("post", DRAFT);
+  saveDraft("post", DRAFT);
   await useAccountStore.saved();
   await AsyncStorage.setItem(useAccountStore.storageKey, "{");
   await loadStores(jest.fn());

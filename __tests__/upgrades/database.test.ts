@@ -3,7 +3,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { Client, escapeIdentifier } from "pg";
 
-import { callerOf } from "@/dev/server/callers";
+import { createCaller } from "@/dev/server/callers";
 import { createMovableClock } from "@/dev/server/clock";
 import { createThrowawayDatabase } from "@/dev/server/database";
 import { buildDevServer } from "@/dev/server/devServer";
@@ -73,7 +73,7 @@ describe.each(listFixtureVersions())("the database of version %s", (version) => 
   test("gives its sessions the responses that its own release gave", async () => {
     const expectedResponses = JSON.parse(await readFile(paths.responses, "utf8"));
     for (const { path, token, body } of expectedResponses) {
-      const response = await callerOf(server, token).inject({ url: path });
+      const response = await createCaller(server, token).inject({ url: path });
       expect({ path, body: response.json() }).toMatchObject({ path, body });
     }
   });

@@ -17,7 +17,7 @@ import { useGoBack } from "@/hooks/useGoBack";
 import { useMemberGate } from "@/hooks/useMemberGate";
 import { usePlaceMenu } from "@/hooks/usePlaceMenu";
 import { findCachedItem } from "@/services/api/cachedItems";
-import { codeOf } from "@/services/api/failure";
+import { getFailureCode } from "@/services/api/failure";
 import { PLACE_LIST_QUERIES } from "@/services/api/queryGroups";
 import { createPlaceStop } from "@/services/stopDrafts";
 
@@ -33,7 +33,7 @@ export default function PlaceScreen(): ReactNode {
   const { data: place, error, refetch } = query;
 
   // Checked before `place`, which may be a cached copy from before it was hidden or deleted.
-  if (codeOf(error) === "not_found") {
+  if (getFailureCode(error) === "not_found") {
     return (
       <Screen title="장소">
         <FailureState error={error} onRetry={refetch} />

@@ -17,7 +17,7 @@ import { useMemberGate } from "@/hooks/useMemberGate";
 import { usePost } from "@/hooks/usePost";
 import { usePostMenus } from "@/hooks/usePostMenus";
 import { useReportAndBlock } from "@/hooks/useReportAndBlock";
-import { codeOf } from "@/services/api/failure";
+import { getFailureCode } from "@/services/api/failure";
 import { getCommentLabel } from "@/services/postFormat";
 
 export default function PostScreen(): ReactNode {
@@ -26,7 +26,7 @@ export default function PostScreen(): ReactNode {
   const account = useAccount();
   const runAsMember = useMemberGate();
   const query = usePost(useLocalSearchParams<{ id: string }>().id);
-  const post = codeOf(query.error) === "not_found" ? undefined : query.data;
+  const post = getFailureCode(query.error) === "not_found" ? undefined : query.data;
   const commentBox = useRef<CommentBoxHandle>(null);
   const [editedComment, setEditedComment] = useState<Comment>();
   const [newCommentId, setNewCommentId] = useState<string>();

@@ -39,7 +39,7 @@ export function CodeStep({
   const form = useForm({
     initialValues: { code: "" },
     schema: codeSchema,
-    refusalFields: { wrong_code: "code", code_expired: "code" },
+    errorFields: { wrong_code: "code", code_expired: "code" },
     async onSubmit({ code }) {
       const { token, user } = await api.call(startSession, { body: { request_id, code } });
       await session.begin(token, user);

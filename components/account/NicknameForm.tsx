@@ -23,7 +23,7 @@ export function NicknameForm({ nickname, submitLabel, onSaved }: NicknameFormPro
   const form = useForm({
     initialValues: { nickname },
     schema: updateAccount.body,
-    refusalFields: { nickname_taken: "nickname" },
+    errorFields: { nickname_taken: "nickname" },
     async onSubmit(body) {
       refreshAccount(await updateMutation.mutateAsync({ body }));
       onSaved();

@@ -12,7 +12,7 @@ import { Surface } from "@/components/ui/Surface";
 import { PROFILE_LABELS } from "@/constants/profiles";
 import { GAP } from "@/constants/spacing";
 import { useAccount } from "@/hooks/useAccount";
-import { ApiFailure, wordFailure } from "@/services/api/failure";
+import { ApiFailure, getFailureMessage } from "@/services/api/failure";
 import { joinDetails } from "@/services/format";
 
 import { ExpiredSessionBanner } from "./ExpiredSessionBanner";
@@ -57,7 +57,7 @@ export function ProfileSummary(): ReactNode {
         </Inline>
       </Surface>
       {!!suspended_at && (
-        <Banner tone="danger" message={wordFailure(new ApiFailure("suspended"))} />
+        <Banner tone="danger" message={getFailureMessage(new ApiFailure("suspended"))} />
       )}
     </>
   );

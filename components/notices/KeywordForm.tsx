@@ -36,7 +36,7 @@ export function KeywordForm({ alerts, onAdded }: KeywordFormProps): ReactNode {
       path: ["keyword"],
       error: "이미 등록한 키워드예요",
     }),
-    refusalFields: { too_many_keywords: "keyword" },
+    errorFields: { too_many_keywords: "keyword" },
     async onSubmit(body) {
       // Commits the IME composition, whose last syllable would otherwise reappear after the reset.
       Keyboard.dismiss();

@@ -12,7 +12,7 @@ import { GAP } from "@/constants/spacing";
 import { deleteKeyword, type KeywordAlert, listKeywords, updateKeyword } from "@/contract/keywords";
 import type { Page } from "@/contract/paging";
 import { useApiMutation } from "@/hooks/useApiMutation";
-import { keyOf } from "@/services/api/cache";
+import { getQueryKey } from "@/services/api/cache";
 
 function Equivalents({ alert }: { alert: KeywordAlert }): ReactNode {
   const { id, keyword, equivalents } = alert;
@@ -22,7 +22,7 @@ function Equivalents({ alert }: { alert: KeywordAlert }): ReactNode {
     // Updates the cache so that the switch does not revert while the list is refetched.
     onSuccess: (saved) =>
       queryClient.setQueryData<Page<KeywordAlert>>(
-        keyOf(listKeywords, {}),
+        getQueryKey(listKeywords, {}),
         (page) =>
           page && { ...page, items: page.items.map((item) => (item.id === id ? saved : item)) },
       ),

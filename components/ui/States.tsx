@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import type { IconName } from "@/constants/icons";
 import { GAP } from "@/constants/spacing";
 import { usePalette } from "@/hooks/usePalette";
-import { codeOf, wordFailure } from "@/services/api/failure";
+import { getFailureCode, getFailureMessage } from "@/services/api/failure";
 
 import { AppText } from "./AppText";
 import { Banner } from "./Banner";
@@ -52,8 +52,8 @@ function retryAction(onRetry: FailureProps["onRetry"]): Action {
 }
 
 export function FailureState({ error, onRetry }: FailureProps): ReactNode {
-  const code = codeOf(error);
-  const message = wordFailure(error);
+  const code = getFailureCode(error);
+  const message = getFailureMessage(error);
   if (code === "not_found")
     return <EmptyState icon="search" title="찾을 수 없어요" message={message} />;
   return (
@@ -68,7 +68,7 @@ export function FailureState({ error, onRetry }: FailureProps): ReactNode {
 
 /** For a failure beside content that is still worth showing. */
 export function FailureBanner({ error, onRetry }: FailureProps): ReactNode {
-  return <Banner tone="warning" message={wordFailure(error)} action={retryAction(onRetry)} />;
+  return <Banner tone="warning" message={getFailureMessage(error)} action={retryAction(onRetry)} />;
 }
 
 interface PendingQuery {

@@ -1,7 +1,7 @@
 import { createMovableClock, type MovableClock } from "@/dev/server/clock";
 import { buildDevServer, type DevServer } from "@/dev/server/devServer";
 import { users } from "@/server/accounts/tables";
-import type { ServerParts } from "@/server/parts";
+import type { ServerDependencies } from "@/server/dependencies";
 
 import { loadSampleAddresses } from "./addresses";
 import { loadSampleKeywords } from "./keywords";
@@ -31,7 +31,7 @@ const LOADERS: ((context: SampleContext) => Promise<void>)[] = [
 /** Fills a database that has no members yet, through the server's own routes. */
 export async function loadSampleData(
   databaseUrl: string,
-  parts: Partial<ServerParts> = {},
+  parts: Partial<ServerDependencies> = {},
 ): Promise<void> {
   const clock = createMovableClock();
   const server = await buildDevServer(databaseUrl, { ...parts, clock });

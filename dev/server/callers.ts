@@ -4,9 +4,9 @@ import { type Account, getAccount, updateAccount } from "@/contract/account";
 import {
   type Endpoint,
   type InputPart,
-  pathOf,
-  type Received,
-  type Sent,
+  buildPath,
+  type EndpointReply,
+  type EndpointInput,
 } from "@/contract/endpoint";
 import { openSession } from "@/server/accounts/sessions";
 import { findOrCreateUser, makeModerator } from "@/server/accounts/users";
@@ -15,7 +15,7 @@ import type { Context } from "@/server/context";
 /** Calls the server's routes in process, as sample data and tests do. */
 export interface Caller {
   /** The reply's body. A refusal is thrown, with its `status`, `code` and `fields`. */
-  call<E extends Endpoint>(endpoint: E, sent?: Sent<E>): Promise<Received<E>>;
+  call<E extends Endpoint>(endpoint: E, input?: EndpointInput<E>): Promise<EndpointReply<E>>;
   /** Any request, with this caller's token. */
   inject(options: InjectOptions): Promise<LightMyRequestResponse>;
 }
@@ -28,16 +28,16 @@ export interface Persona {
   moderator?: boolean;
 }
 
-export function callerOf({ app }: Context, token?: string): Caller {
+export function createCaller({ app }: Context, token?: string): Caller {
   const authorization = token && { authorization: `Bearer ${token}` };
   const inject: Caller["inject"] = (options) =>
     app.inject({ ...options, headers: { ...authorization, ...options.headers } });
   return {
     inject,
-    async call(endpoint, sent) {
-      const { params, query, body } = (sent ?? {}) as Record<InputPart, Record<string, string>>;
+    async call(endpoint, input) {
+      const { params, query, body } = (input ?? {}) as Record<InputPart, Record<string, string>>;
       const { method } = endpoint;
-      const response = await inject({ method, url: pathOf(endpoint, params), query, body });
+      const response = await inject({ method, url: buildPath(endpoint, params), query, body });
       const reply = response.body ? response.json() : undefined;
       if (response.statusCode < 400) return reply;
       const { code, fields } = reply;
@@ -54,7 +54,7 @@ export async function signInAs(context: Context, persona: Persona): Promise<Memb
   const user = await findOrCreateUser(db, email, clock.now());
   if (moderator) await makeModerator(db, email);
   const token = await openSession(db, user.id, clock.now());
-  const caller = callerOf(context, token);
+  const caller = createCaller(context, token);
   if (nickname) await caller.call(updateAccount, { body: { nickname } });
   return { ...caller, ...(await caller.call(getAccount)), token };
 }

@@ -2,7 +2,7 @@ import { randomBytes } from "node:crypto";
 import { userInfo } from "node:os";
 import { Client, DatabaseError, escapeIdentifier, escapeLiteral } from "pg";
 
-import { causeOf } from "@/server/exit";
+import { describeCause } from "@/server/exit";
 
 const NO_SUCH_DATABASE = "3D000";
 
@@ -28,7 +28,7 @@ async function runStatement(url: string, statement: string): Promise<void> {
 
 function throwSetupError(error: unknown): never {
   throw new Error(
-    `PostgreSQL can't be used: ${causeOf(error)}\n` +
+    `PostgreSQL can't be used: ${describeCause(error)}\n` +
       "Start it, or set DATABASE_URL=postgres://user:password@host:5432/maido_dev for a role that may create databases.",
   );
 }

@@ -7,7 +7,7 @@ import type { Context } from "@/server/context";
 import { openPool } from "@/server/database/connection";
 import { migrateDatabase } from "@/server/database/migrate";
 import { NON_API_ROUTE_OPTIONS } from "@/server/http/openApi";
-import { type ServerParts, systemClock } from "@/server/parts";
+import { type ServerDependencies, systemClock } from "@/server/dependencies";
 
 import { createFixedFeeds } from "./feeds";
 import { codeIn, createMailbox, type Mailbox } from "./mailbox";
@@ -25,12 +25,12 @@ export interface DevServer extends Context {
 /** The real server on a real database, with stand-ins for all that lies beyond it. */
 export async function buildDevServer(
   databaseUrl: string,
-  parts: Partial<ServerParts> = {},
+  dependencies: Partial<ServerDependencies> = {},
 ): Promise<DevServer> {
   const pool = openPool(databaseUrl);
   try {
     await migrateDatabase(pool);
-    return await buildServerWithStandIns(pool, parts);
+    return await buildServerWithStandIns(pool, dependencies);
   } catch (error) {
     await pool.end();
     throw error;
@@ -39,7 +39,7 @@ export async function buildDevServer(
 
 async function buildServerWithStandIns(
   pool: Pool,
-  parts: Partial<ServerParts>,
+  dependencies: Partial<ServerDependencies>,
 ): Promise<DevServer> {
   const mailbox = createMailbox();
   const pushSender = createMemoryPushSender();
@@ -51,8 +51,8 @@ async function buildServerWithStandIns(
     photoDirectory: path.join(__dirname, "../photos"),
     logLevel: "error",
     supportEmail: "support@example.com",
-    ...createFixedFeeds(parts.clock ?? systemClock),
-    ...parts,
+    ...createFixedFeeds(dependencies.clock ?? systemClock),
+    ...dependencies,
   });
   const { app } = context;
   addResponseCheck(app);

@@ -1,11 +1,13 @@
 import { addDays, inJapan, japanDate } from "@/contract/japanTime";
 import { weatherValue } from "@/contract/weather";
-import type { Clock, ServerParts } from "@/server/parts";
+import type { Clock, ServerDependencies } from "@/server/dependencies";
 
 import fixture from "./feeds.json";
 
 /** Stand-ins that serve feeds.json, with the forecast dated from the current hour of `clock`. */
-export function createFixedFeeds(clock: Clock): Pick<ServerParts, "fetchRate" | "fetchWeather"> {
+export function createFixedFeeds(
+  clock: Clock,
+): Pick<ServerDependencies, "fetchRate" | "fetchWeather"> {
   return {
     fetchRate: async () => ({ rate: fixture.rate }),
     async fetchWeather() {

@@ -4,7 +4,7 @@ import { tmpdir } from "node:os";
 
 import { buildServer } from "@/server/build";
 import { openPool } from "@/server/database/connection";
-import { systemClock } from "@/server/parts";
+import { systemClock } from "@/server/dependencies";
 
 import { createMailbox } from "./mailbox";
 

@@ -5,7 +5,7 @@ import { CODE_DIGITS, CODE_MINUTES } from "@/contract/account";
 import { MINUTE_MS } from "@/contract/japanTime";
 import type { Context } from "@/server/context";
 import { digest } from "@/server/digest";
-import { Refusal } from "@/server/http/refusal";
+import { ApiError } from "@/server/http/apiError";
 
 import { signInCodes } from "./tables";
 
@@ -48,7 +48,7 @@ export async function mailCode(
     // Retries during an SMTP outage must not lock `email` out after it.
     await limits.refundQuota("codesForEmailFromNetwork", email, network);
     await limits.refundQuota("codesForEmail", email);
-    throw new Refusal("mail_unavailable", { cause });
+    throw new ApiError("mail_unavailable", { cause });
   });
   return requestId;
 }
@@ -69,11 +69,11 @@ export async function redeemCode(
       and(isRequest, lt(signInCodes.tries, MAX_ATTEMPTS), gt(signInCodes.expires_at, clock.now())),
     )
     .returning();
-  if (!request) throw new Refusal("code_expired");
-  if (request.code_hash !== digest(requestId, code)) throw new Refusal("wrong_code");
+  if (!request) throw new ApiError("code_expired");
+  if (request.code_hash !== digest(requestId, code)) throw new ApiError("wrong_code");
 
   const [used] = await db.delete(signInCodes).where(isRequest).returning();
-  if (!used) throw new Refusal("code_expired");
+  if (!used) throw new ApiError("code_expired");
   return used.email;
 }
 

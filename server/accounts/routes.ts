@@ -9,7 +9,7 @@ import {
 } from "@/contract/account";
 import type { Context } from "@/server/context";
 import { isConstraintViolation } from "@/server/database/errors";
-import { Refusal } from "@/server/http/refusal";
+import { ApiError } from "@/server/http/apiError";
 import { getClientNetwork } from "@/server/limits/network";
 
 import { deleteExpiredCodes, mailCode, redeemCode } from "./codes";
@@ -39,7 +39,7 @@ export function registerAccountRoutes(context: Context): void {
   route(updateAccount, async ({ member, body: { nickname, profile_type } }) => {
     if (nickname === undefined && profile_type === undefined) return member;
     // A nickname is public text, so changing it counts as publishing.
-    if (nickname && member.suspended_at) throw new Refusal("suspended");
+    if (nickname && member.suspended_at) throw new ApiError("suspended");
     const nicknameFields = nickname && { ...nicknameColumns(nickname), nickname_chosen: true };
     const [user] = await db
       .update(users)
@@ -47,10 +47,12 @@ export function registerAccountRoutes(context: Context): void {
       .where(eq(users.id, member.id))
       .returning()
       .catch((error: unknown) => {
-        throw isConstraintViolation(error, UNIQUE_NICKNAME) ? new Refusal("nickname_taken") : error;
+        throw isConstraintViolation(error, UNIQUE_NICKNAME)
+          ? new ApiError("nickname_taken")
+          : error;
       });
     // A concurrent request deleted the account.
-    if (!user) throw new Refusal("sign_in_required");
+    if (!user) throw new ApiError("sign_in_required");
     return user;
   });
 

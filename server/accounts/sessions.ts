@@ -4,7 +4,7 @@ import { randomBytes } from "node:crypto";
 import { DAY_MS, HOUR_MS } from "@/contract/japanTime";
 import type { Database } from "@/server/database/connection";
 import { digest } from "@/server/digest";
-import type { Clock } from "@/server/parts";
+import type { Clock } from "@/server/dependencies";
 
 import { sessions, type User, users } from "./tables";
 

@@ -3,7 +3,7 @@ import { randomInt } from "node:crypto";
 
 import { matchKey } from "@/contract/matching";
 import type { Database } from "@/server/database/connection";
-import { Refusal } from "@/server/http/refusal";
+import { ApiError } from "@/server/http/apiError";
 
 import { IS_NOT_TOMBSTONE, type User, users } from "./tables";
 
@@ -27,7 +27,7 @@ export async function findOrCreateUser(db: Database, email: string, now: Date): 
   const existingUser = await findUserByEmail(db, email);
   if (existingUser) return existingUser;
   const isOnHold = and(eq(users.email, email), isNotNull(users.suspended_at));
-  if (await db.$count(users, isOnHold)) throw new Refusal("email_on_hold");
+  if (await db.$count(users, isOnHold)) throw new ApiError("email_on_hold");
 
   const nickname = `${NICKNAME_STEMS[randomInt(NICKNAME_STEMS.length)]}${randomInt(1e5, 1e6)}`;
   const [created] = await db

@@ -1,6 +1,6 @@
 import { geocodeAddress } from "@/contract/geocoding";
 import type { Context } from "@/server/context";
-import { Refusal } from "@/server/http/refusal";
+import { ApiError } from "@/server/http/apiError";
 
 import { createGeocoder } from "./geocoder";
 
@@ -9,7 +9,7 @@ export function registerAddressRoutes({ route, db }: Context): void {
 
   route(geocodeAddress, async ({ query }) => {
     const point = await findPoint(query.address);
-    if (!point) throw new Refusal("not_found");
+    if (!point) throw new ApiError("not_found");
     return point;
   });
 }

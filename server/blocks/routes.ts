@@ -4,7 +4,7 @@ import { blockMember, listBlocks, unblockMember } from "@/contract/blocks";
 import { IS_NOT_TOMBSTONE, users } from "@/server/accounts/tables";
 import type { Context } from "@/server/context";
 import { ROWS_TO_FETCH, toPage } from "@/server/http/paging";
-import { Refusal } from "@/server/http/refusal";
+import { ApiError } from "@/server/http/apiError";
 
 import { blocks } from "./tables";
 import { isBlockBy } from "./visibility";
@@ -27,9 +27,9 @@ export function registerBlockRoutes({ route, db, clock }: Context): void {
   );
 
   route(blockMember, async ({ params: { id }, member }) => {
-    if (id === member.id) throw new Refusal("forbidden");
+    if (id === member.id) throw new ApiError("forbidden");
     if (!(await db.$count(users, and(eq(users.id, id), IS_NOT_TOMBSTONE))))
-      throw new Refusal("not_found");
+      throw new ApiError("not_found");
     await db
       .insert(blocks)
       .values({ blocker_id: member.id, blocked_id: id, created_at: clock.now() })

@@ -2,7 +2,7 @@ import path from "node:path";
 
 import { importAddressRecords } from "@/server/addresses/importer";
 import { readMlitFile } from "@/server/addresses/mlitFile";
-import { causeOf } from "@/server/exit";
+import { describeCause } from "@/server/exit";
 
 import { runCommand } from "./command";
 
@@ -17,6 +17,8 @@ runCommand("npm run addresses -- FILE", async (db, file) => {
     const rowCount = await importAddressRecords(db, records, logProgress);
     console.log(`Rows imported for Osaka Prefecture: ${rowCount.toLocaleString("en-US")}`);
   } catch (error) {
-    throw new Error(`Cannot import ${file}: ${causeOf(error)}\nThe address data is unchanged.`);
+    throw new Error(
+      `Cannot import ${file}: ${describeCause(error)}\nThe address data is unchanged.`,
+    );
   }
 });

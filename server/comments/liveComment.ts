@@ -1,7 +1,7 @@
 import { and, eq, getTableColumns } from "drizzle-orm";
 
 import type { Database } from "@/server/database/connection";
-import { Refusal } from "@/server/http/refusal";
+import { ApiError } from "@/server/http/apiError";
 import { posts } from "@/server/posts/tables";
 
 import { type CommentRow, comments } from "./tables";
@@ -19,6 +19,6 @@ export async function findLiveComment(
     .from(comments)
     .innerJoin(posts, eq(posts.id, comments.post_id))
     .where(and(eq(comments.id, id), eq(posts.id, postId), mayReadComment(memberId)));
-  if (comment?.status !== "visible") throw new Refusal("not_found");
+  if (comment?.status !== "visible") throw new ApiError("not_found");
   return comment;
 }

@@ -8,7 +8,7 @@ import { users } from "@/server/accounts/tables";
 import type { Database } from "@/server/database/connection";
 import { createMemberPlaceholder } from "@/server/database/preparedStatements";
 import { PAGE_LIMIT, toPage } from "@/server/http/paging";
-import { Refusal } from "@/server/http/refusal";
+import { ApiError } from "@/server/http/apiError";
 import { posts } from "@/server/posts/tables";
 import { mayOpenPost } from "@/server/posts/visibility";
 
@@ -88,7 +88,7 @@ export function createCommentReader(db: Database): CommentReader {
   return {
     async listComments(id, reader, cursor = 0) {
       const [post] = await postQuery.execute({ id, reader });
-      if (!post) throw new Refusal("not_found");
+      if (!post) throw new ApiError("not_found");
       const [selected, others] = await Promise.all([
         post.answerId && cursor === 0 ? commentQuery.execute({ id: post.answerId, reader }) : [],
         pageQuery.execute({ id, reader, cursor }).then(toPage),
@@ -98,7 +98,7 @@ export function createCommentReader(db: Database): CommentReader {
 
     async getComment(id, reader) {
       const [comment] = await commentQuery.execute({ id, reader });
-      if (!comment) throw new Refusal("not_found");
+      if (!comment) throw new ApiError("not_found");
       return comment;
     },
   };

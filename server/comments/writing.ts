@@ -5,7 +5,7 @@ import type { createComment } from "@/contract/comments";
 import { blocks } from "@/server/blocks/tables";
 import { isBlockBy } from "@/server/blocks/visibility";
 import type { Database } from "@/server/database/connection";
-import { Refusal } from "@/server/http/refusal";
+import { ApiError } from "@/server/http/apiError";
 import { notify } from "@/server/notices/notify";
 import { lockPost } from "@/server/posts/lock";
 import { type PostRow, posts } from "@/server/posts/tables";
@@ -19,7 +19,7 @@ type NewComment = z.output<typeof createComment.body> &
 const QUESTION_COMMENT_ERROR = "질문에는 비밀 댓글이나 답글을 달 수 없어요";
 
 async function assertNotBlocked(db: Database, post: PostRow, writerId: string): Promise<void> {
-  if (await db.$count(blocks, isBlockBy(post.author_id, writerId))) throw new Refusal("blocked");
+  if (await db.$count(blocks, isBlockBy(post.author_id, writerId))) throw new ApiError("blocked");
 }
 
 /** A reply to the writer's own secret reply continues that conversation, with the same readers. */
@@ -41,10 +41,10 @@ function getReplyFields(target: CommentRow, writerId: string): Partial<CommentRo
 export async function addComment(tx: Database, comment: NewComment, now: Date): Promise<void> {
   const { id, post_id, author_id, parent_id, secret } = comment;
   const post = await lockPost(tx, post_id, author_id);
-  if (post.status !== "visible") throw new Refusal("wrong_state");
+  if (post.status !== "visible") throw new ApiError("wrong_state");
   if (post.board === "qa" && (secret || parent_id)) {
     const fields = { [secret ? "secret" : "parent_id"]: QUESTION_COMMENT_ERROR };
-    throw new Refusal("invalid_input", { fields });
+    throw new ApiError("invalid_input", { fields });
   }
   await assertNotBlocked(tx, post, author_id);
   const replyFields = parent_id
@@ -71,7 +71,7 @@ export async function findOwnComment(
 ): Promise<CommentRow> {
   const [comment] = await db.select().from(comments).where(eq(comments.id, id));
   if (comment?.author_id === memberId && comment.status !== "deleted") return comment;
-  throw new Refusal(comment?.status === "visible" ? "forbidden" : "not_found");
+  throw new ApiError(comment?.status === "visible" ? "forbidden" : "not_found");
 }
 
 export async function editComment(

@@ -2,8 +2,8 @@ import { eq } from "drizzle-orm";
 import type { z } from "zod";
 
 import type { Context } from "@/server/context";
-import { causeOf } from "@/server/exit";
-import { Refusal } from "@/server/http/refusal";
+import { describeCause } from "@/server/exit";
+import { ApiError } from "@/server/http/apiError";
 
 import { feedSnapshots } from "./tables";
 import type { FeedClient } from "./upstream";
@@ -57,7 +57,7 @@ export function createFeedReader<Value extends object>(
         .onConflictDoUpdate({ target: feedSnapshots.name, set: snapshot });
     } catch (error) {
       retryAt = clock.now().getTime() + RETRY_DELAY_MS;
-      app.log.warn({ feed: name, reason: causeOf(error) }, "feed refresh failed");
+      app.log.warn({ feed: name, reason: describeCause(error) }, "feed refresh failed");
     }
   }
 
@@ -66,7 +66,7 @@ export function createFeedReader<Value extends object>(
       pendingRefresh ??= refreshSnapshot().finally(() => (pendingRefresh = undefined));
       await pendingRefresh;
     }
-    if (!snapshot) throw new Refusal("unavailable");
+    if (!snapshot) throw new ApiError("unavailable");
     return { ...snapshot.value, fetched_at: snapshot.fetched_at.toISOString() };
   };
 }

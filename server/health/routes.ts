@@ -2,7 +2,7 @@ import { access, constants } from "node:fs/promises";
 
 import { getHealth } from "@/contract/health";
 import type { Context } from "@/server/context";
-import { Refusal } from "@/server/http/refusal";
+import { ApiError } from "@/server/http/apiError";
 
 /** SMTP, the relay and the feeds are not checked: all other requests succeed without them. */
 async function checkDependencies({ pool, photoDirectory, jobs }: Context): Promise<void> {
@@ -14,7 +14,7 @@ async function checkDependencies({ pool, photoDirectory, jobs }: Context): Promi
 export function registerHealthRoutes(context: Context): void {
   context.route(getHealth, async () => {
     await checkDependencies(context).catch((cause: unknown) => {
-      throw new Refusal("unavailable", { cause });
+      throw new ApiError("unavailable", { cause });
     });
     return { status: "ok" as const };
   });

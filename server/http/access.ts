@@ -3,7 +3,7 @@ import type { FastifyInstance } from "fastify";
 import type { Access } from "@/contract/endpoint";
 import type { Member, MemberFinder } from "@/server/accounts/sessions";
 
-import { Refusal } from "./refusal";
+import { ApiError } from "./apiError";
 
 declare module "fastify" {
   interface FastifyRequest {
@@ -20,9 +20,9 @@ export function isModerator(member: Member | null): boolean {
 
 function checkAccess(access: Access, member: Member | null): void {
   if (access === "anyone") return;
-  if (!member) throw new Refusal("sign_in_required");
-  if (access === "publisher" && member.suspended_at) throw new Refusal("suspended");
-  if (access === "moderator" && !isModerator(member)) throw new Refusal("forbidden");
+  if (!member) throw new ApiError("sign_in_required");
+  if (access === "publisher" && member.suspended_at) throw new ApiError("suspended");
+  if (access === "moderator" && !isModerator(member)) throw new ApiError("forbidden");
 }
 
 /** Requires sign-in on every route that doesn't say otherwise, before its body is read. */
@@ -34,7 +34,7 @@ export function enforceAccess(app: FastifyInstance, findMember: MemberFinder): v
     if (authorization) {
       request.member = await findMember(authorization.replace(/^Bearer /i, ""));
       // Also on public routes, so that the app learns at once that its session has ended.
-      if (!request.member) throw new Refusal("sign_in_required");
+      if (!request.member) throw new ApiError("sign_in_required");
     }
     checkAccess(request.routeOptions.config.access ?? "member", request.member);
   });

@@ -4,7 +4,7 @@ import { randomUUID } from "node:crypto";
 
 import type { Database } from "@/server/database/connection";
 
-import { Refusal } from "./refusal";
+import { ApiError } from "./apiError";
 
 interface Creation {
   /** The table's primary key, and its column that names who made a row. */
@@ -26,7 +26,7 @@ export async function createOnce(db: Database, creation: Creation): Promise<stri
       .select({ creator: columns.creator })
       .from(columns.id.table)
       .where(eq(columns.id, id));
-    if (row && row.creator !== creatorId) throw new Refusal("id_taken");
+    if (row && row.creator !== creatorId) throw new ApiError("id_taken");
     return !!row;
   }
 

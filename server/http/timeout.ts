@@ -1,6 +1,6 @@
 import type { FastifyInstance } from "fastify";
 
-import { Refusal } from "./refusal";
+import { ApiError } from "./apiError";
 
 declare module "fastify" {
   interface FastifyContextConfig {
@@ -20,7 +20,7 @@ export function enforceResponseTimeout(app: FastifyInstance): void {
     const { timeoutMs = DEFAULT_TIMEOUT_MS } = request.routeOptions.config;
     const timer = setTimeout(() => {
       const cause = new Error(`No response after ${timeoutMs} ms.`);
-      if (!reply.raw.headersSent) reply.send(new Refusal("unavailable", { cause }));
+      if (!reply.raw.headersSent) reply.send(new ApiError("unavailable", { cause }));
     }, timeoutMs).unref();
     reply.raw.once("close", () => clearTimeout(timer));
     done();

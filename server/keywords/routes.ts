@@ -14,7 +14,7 @@ import { lockUser } from "@/server/accounts/users";
 import type { Context } from "@/server/context";
 import type { Database } from "@/server/database/connection";
 import { onlyRow } from "@/server/database/results";
-import { Refusal } from "@/server/http/refusal";
+import { ApiError } from "@/server/http/apiError";
 
 import { deleteOldPushCounts, notifyKeywordMatches } from "./fanOut";
 import { matchKeywordsJob } from "./job";
@@ -54,7 +54,7 @@ export function registerKeywordRoutes(context: Context): void {
       const match_key = matchKey(keyword);
       const duplicate = alerts.find((alert) => alert.match_key === match_key);
       if (duplicate) return addEquivalents(duplicate);
-      if (alerts.length >= MAX_KEYWORDS) throw new Refusal("too_many_keywords");
+      if (alerts.length >= MAX_KEYWORDS) throw new ApiError("too_many_keywords");
       const alert = { user_id: member.id, keyword, match_key, created_at: clock.now() };
       return addEquivalents(onlyRow(await tx.insert(keywordAlerts).values(alert).returning()));
     }),
@@ -66,13 +66,13 @@ export function registerKeywordRoutes(context: Context): void {
       .set(body)
       .where(isOwnAlert(member, params.id))
       .returning();
-    if (!alert) throw new Refusal("not_found");
+    if (!alert) throw new ApiError("not_found");
     return addEquivalents(alert);
   });
 
   route(deleteKeyword, async ({ member, params }) => {
     const { rowCount } = await db.delete(keywordAlerts).where(isOwnAlert(member, params.id));
-    if (!rowCount) throw new Refusal("not_found");
+    if (!rowCount) throw new ApiError("not_found");
   });
 
   jobs.handle(matchKeywordsJob, ({ postId }) => notifyKeywordMatches(context, postId));

@@ -3,7 +3,7 @@ import type { Pool } from "pg";
 import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
 
 import { digest } from "@/server/digest";
-import { Refusal } from "@/server/http/refusal";
+import { ApiError } from "@/server/http/apiError";
 
 import { rateLimits } from "./tables";
 
@@ -52,7 +52,7 @@ export function createLimits(pool: Pool): Limits {
       await getLimiter(name)
         .consume(digest(...keyParts))
         .catch((error: unknown) => {
-          throw error instanceof RateLimiterRes ? new Refusal("rate_limited") : error;
+          throw error instanceof RateLimiterRes ? new ApiError("rate_limited") : error;
         });
     },
     async refundQuota(name, ...keyParts) {

@@ -6,7 +6,7 @@ import type { TargetRef } from "@/contract/reports";
 import { lockCommentPost } from "@/server/comments/lock";
 import { setCommentStatus } from "@/server/comments/status";
 import type { Database } from "@/server/database/connection";
-import { Refusal } from "@/server/http/refusal";
+import { ApiError } from "@/server/http/apiError";
 import { notify } from "@/server/notices/notify";
 import { changePlaceStatus, lockPlace, restorePlace } from "@/server/places/status";
 import { setPostStatus } from "@/server/posts/status";
@@ -40,7 +40,7 @@ async function assertCommentWasReported(tx: Database, commentId: string): Promis
     reports,
     hasTarget({ target_type: "comment", target_id: commentId }),
   );
-  if (reportCount === 0) throw new Refusal("forbidden");
+  if (reportCount === 0) throw new ApiError("forbidden");
 }
 
 async function hideTarget(tx: Database, target: Target, reason: string, now: Date): Promise<void> {
@@ -85,12 +85,12 @@ export async function applyModerationAction(
 ): Promise<void> {
   const target = await lockTarget(tx, request);
   if (!target || target.status === "deleted") {
-    if (request.action !== "dismiss") throw new Refusal("not_found");
+    if (request.action !== "dismiss") throw new ApiError("not_found");
   } else if (request.action === "hide") {
     await hideTarget(tx, target, request.reason, now);
   } else {
     const { revision = target.revision } = request;
-    if (revision !== target.revision) throw new Refusal("wrong_state");
+    if (revision !== target.revision) throw new ApiError("wrong_state");
     if (request.action === "restore") await restoreTarget(tx, target, now);
   }
   await resolveReports(tx, request, now);

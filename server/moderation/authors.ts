@@ -2,7 +2,7 @@ import { and, desc, eq, inArray, isNotNull, sql } from "drizzle-orm";
 
 import { IS_NOT_TOMBSTONE, type User, users } from "@/server/accounts/tables";
 import type { Database } from "@/server/database/connection";
-import { Refusal } from "@/server/http/refusal";
+import { ApiError } from "@/server/http/apiError";
 
 type Author = Pick<User, "id" | "nickname" | "suspended_at">;
 export type WithAuthor<Item> = Item & { author: Author | null };
@@ -43,5 +43,5 @@ export async function setSuspension(
     .update(users)
     .set({ suspended_at: suspendedAt && sql`coalesce(${users.suspended_at}, ${suspendedAt})` })
     .where(and(eq(users.id, memberId), IS_NOT_TOMBSTONE));
-  if (!rowCount) throw new Refusal("not_found");
+  if (!rowCount) throw new ApiError("not_found");
 }

@@ -11,7 +11,7 @@ import {
   suspendMember,
 } from "@/contract/moderation";
 import type { Context } from "@/server/context";
-import { Refusal } from "@/server/http/refusal";
+import { ApiError } from "@/server/http/apiError";
 import { places } from "@/server/places/tables";
 
 import { applyModerationAction } from "./actions";
@@ -41,7 +41,7 @@ export function registerModerationRoutes({ route, db, clock }: Context): void {
   }));
 
   route(suspendMember, async ({ params, member }) => {
-    if (params.id === member.id) throw new Refusal("forbidden");
+    if (params.id === member.id) throw new ApiError("forbidden");
     await setSuspension(db, params.id, clock.now());
   });
 

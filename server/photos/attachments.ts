@@ -2,7 +2,7 @@ import { and, eq, inArray, isNotNull, notInArray, or } from "drizzle-orm";
 import path from "node:path";
 
 import type { Database } from "@/server/database/connection";
-import { Refusal } from "@/server/http/refusal";
+import { ApiError } from "@/server/http/apiError";
 import { enqueue } from "@/server/jobs/queue";
 
 import { photoCleanupJob } from "./cleanup";
@@ -45,6 +45,6 @@ export async function setPhotos(
   const invalidOrdinals = ids.flatMap((id, index) => (attachedIds.has(id) ? [] : [index + 1]));
   if (invalidOrdinals.length > 0) {
     const message = `${invalidOrdinals.join(", ")}번째 사진은 이제 쓸 수 없어요. 지우고 다시 골라 주세요`;
-    throw new Refusal("invalid_input", { fields: { photo_urls: message } });
+    throw new ApiError("invalid_input", { fields: { photo_urls: message } });
   }
 }

@@ -3,7 +3,7 @@ import { buffer } from "node:stream/consumers";
 import sharp from "sharp";
 
 import { PHOTO_EDGE } from "@/contract/photos";
-import { Refusal } from "@/server/http/refusal";
+import { ApiError } from "@/server/http/apiError";
 
 const MAX_PIXELS = 50_000_000;
 const THUMBNAIL_EDGE = 256;
@@ -21,7 +21,7 @@ interface ConvertedPhoto {
 }
 
 function throwUnreadablePhoto(cause?: unknown): never {
-  throw new Refusal("unreadable_photo", { cause });
+  throw new ApiError("unreadable_photo", { cause });
 }
 
 async function encodeJpegs(filePath: string): Promise<ConvertedPhoto> {
@@ -31,7 +31,7 @@ async function encodeJpegs(filePath: string): Promise<ConvertedPhoto> {
   // Some phones write JPEGs that decode completely but with a warning, hence `failOn`.
   const image = sharp(filePath, { autoOrient: true, failOn: "error", limitInputPixels: false });
   const { width, height } = await image.metadata().catch(throwUnreadablePhoto);
-  if (width * height > MAX_PIXELS) throw new Refusal("photo_too_large");
+  if (width * height > MAX_PIXELS) throw new ApiError("photo_too_large");
 
   const full = await image
     .resize(PHOTO_EDGE, PHOTO_EDGE, { fit: "inside", withoutEnlargement: true })

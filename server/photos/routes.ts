@@ -1,10 +1,10 @@
 import multipart from "@fastify/multipart";
 import { mkdir, readFile } from "node:fs/promises";
 
-import { pathOf } from "@/contract/endpoint";
+import { buildPath } from "@/contract/endpoint";
 import { getPhoto, getThumbnail, uploadPhoto } from "@/contract/photos";
 import type { Context } from "@/server/context";
-import { Refusal } from "@/server/http/refusal";
+import { ApiError } from "@/server/http/apiError";
 import { createRouter } from "@/server/http/router";
 
 import { deleteUnusedPhotos, photoCleanupJob } from "./cleanup";
@@ -28,7 +28,7 @@ const PHOTO_HEADERS = {
 
 /** The cleanup job can delete a file between the visibility check and the read. */
 function throwReadError(error: NodeJS.ErrnoException): never {
-  throw error.code === "ENOENT" ? new Refusal("not_found") : error;
+  throw error.code === "ENOENT" ? new ApiError("not_found") : error;
 }
 
 export async function registerPhotoRoutes(context: Context): Promise<void> {
@@ -46,14 +46,14 @@ export async function registerPhotoRoutes(context: Context): Promise<void> {
     route(uploadPhoto, async ({ member, request }) => {
       await limits.consumeQuota("photos", member.id);
       const id = await storePhoto(context, request, member.id);
-      return { url: pathOf(getPhoto, { id }) };
+      return { url: buildPath(getPhoto, { id }) };
     });
   });
 
   for (const [{ url, access, summary, params }, size] of DOWNLOAD_ROUTES) {
     const options = { config: { access }, schema: { summary, params } };
     app.get<{ Params: { id: string } }>(url, options, async ({ member, params: { id } }, reply) => {
-      if (!(await canViewPhoto(member, id))) throw new Refusal("not_found");
+      if (!(await canViewPhoto(member, id))) throw new ApiError("not_found");
       const jpeg = await readFile(getPhotoPaths(photoDirectory, id)[size]).catch(throwReadError);
       return reply.sent ? reply : reply.headers(PHOTO_HEADERS).send(jpeg);
     });

@@ -5,7 +5,7 @@ import { DAY_MS } from "@/contract/japanTime";
 import { PHOTO_FIELD } from "@/contract/photos";
 import type { Context } from "@/server/context";
 import { onlyRow } from "@/server/database/results";
-import { Refusal } from "@/server/http/refusal";
+import { ApiError } from "@/server/http/apiError";
 
 import { deletePhoto } from "./cleanup";
 import { convertPhoto } from "./convert";
@@ -19,17 +19,17 @@ const DRAFT_LIFETIME_MS = 7 * DAY_MS;
 
 /** A failed system call is a server error. Any other error comes from a malformed request. */
 function throwUploadError(cause: NodeJS.ErrnoException): never {
-  throw cause.syscall ? cause : new Refusal("invalid_input", { cause });
+  throw cause.syscall ? cause : new ApiError("invalid_input", { cause });
 }
 
 async function writeUpload(request: FastifyRequest, filePath: string): Promise<void> {
   if (Number(request.headers["content-length"]) > MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES) {
-    throw new Refusal("photo_too_large");
+    throw new ApiError("photo_too_large");
   }
   const part = await request.file({ limits: MULTIPART_LIMITS }).catch(throwUploadError);
-  if (part?.fieldname !== PHOTO_FIELD) throw new Refusal("invalid_input");
+  if (part?.fieldname !== PHOTO_FIELD) throw new ApiError("invalid_input");
   await writeFile(filePath, part.file).catch(throwUploadError);
-  if (part.file.truncated) throw new Refusal("photo_too_large");
+  if (part.file.truncated) throw new ApiError("photo_too_large");
 }
 
 /** Stores the photo in `request` as a draft of `uploaderId`, and returns its id. */

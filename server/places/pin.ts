@@ -1,7 +1,7 @@
 import { isInBox, OSAKA_PREFECTURE, type Point } from "@/contract/geography";
 import { createGeocoder } from "@/server/addresses/geocoder";
 import type { Database } from "@/server/database/connection";
-import { Refusal } from "@/server/http/refusal";
+import { ApiError } from "@/server/http/apiError";
 
 /**
  * Returns `lat` and `lng` or, when they are omitted, the position of `address`. Throws pin_required
@@ -14,6 +14,6 @@ export async function resolvePin(
   if (lat !== undefined && lng !== undefined) return { lat, lng };
   const geocode = createGeocoder(db);
   const position = await geocode(address);
-  if (!position || !isInBox(position, OSAKA_PREFECTURE)) throw new Refusal("pin_required");
+  if (!position || !isInBox(position, OSAKA_PREFECTURE)) throw new ApiError("pin_required");
   return position;
 }

@@ -12,7 +12,7 @@ import {
 import type { Member } from "@/server/accounts/sessions";
 import type { Context } from "@/server/context";
 import { createOnce } from "@/server/http/createOnce";
-import { Refusal } from "@/server/http/refusal";
+import { ApiError } from "@/server/http/apiError";
 import { resolveReports } from "@/server/reports/openReports";
 
 import { createPlaceLister, listOwnedPlaces } from "./lists";
@@ -32,7 +32,7 @@ export function registerPlaceRoutes({ route, db, clock, limits }: Context): void
 
   async function readPlace(member: Member | null, id: string): Promise<PlaceRecord> {
     const [place] = await selectById.execute({ id });
-    if (!place || !maySeePlace(member, place)) throw new Refusal("not_found");
+    if (!place || !maySeePlace(member, place)) throw new ApiError("not_found");
     return place;
   }
 
@@ -68,7 +68,7 @@ export function registerPlaceRoutes({ route, db, clock, limits }: Context): void
   route(setPlaceStatus, ({ params, body: { revision, ...decision } }) =>
     db.transaction(async (tx) => {
       const place = await lockPlace(tx, params.id);
-      if (revision !== undefined && revision !== place.revision) throw new Refusal("wrong_state");
+      if (revision !== undefined && revision !== place.revision) throw new ApiError("wrong_state");
       const hidesOrRestores = place.status === "hidden" || decision.status === "hidden";
       if (hidesOrRestores) {
         await resolveReports(tx, { target_type: "place", target_id: place.id }, clock.now());

@@ -3,7 +3,7 @@ import { eq } from "drizzle-orm";
 import type { PlaceStatus } from "@/contract/places";
 import type { Database } from "@/server/database/connection";
 import { onlyRow } from "@/server/database/results";
-import { Refusal } from "@/server/http/refusal";
+import { ApiError } from "@/server/http/apiError";
 import { notify } from "@/server/notices/notify";
 
 import { type PlaceRecord, places } from "./tables";
@@ -25,7 +25,7 @@ interface Decision {
 /** Selects the place `id` with a row lock held until `tx` ends. Throws not_found if there is none. */
 export async function lockPlace(tx: Database, id: string): Promise<PlaceRecord> {
   const [place] = await tx.select().from(places).where(eq(places.id, id)).for("no key update");
-  if (!place) throw new Refusal("not_found");
+  if (!place) throw new ApiError("not_found");
   return place;
 }
 

@@ -5,7 +5,7 @@ import type { PlaceContent } from "@/contract/places";
 import type { Member } from "@/server/accounts/sessions";
 import type { Database } from "@/server/database/connection";
 import { onlyRow } from "@/server/database/results";
-import { Refusal } from "@/server/http/refusal";
+import { ApiError } from "@/server/http/apiError";
 import { setPhotos } from "@/server/photos/attachments";
 
 import { resolvePin } from "./pin";
@@ -17,8 +17,8 @@ import { maySeePlace, ownsPlace } from "./visibility";
 /** Throws not_found if the place `id` is invisible to `member`, and forbidden if it is another's. */
 async function lockOwnedPlace(tx: Database, member: Member, id: string): Promise<PlaceRecord> {
   const place = await lockPlace(tx, id);
-  if (!maySeePlace(member, place)) throw new Refusal("not_found");
-  if (!ownsPlace(member, place)) throw new Refusal("forbidden");
+  if (!maySeePlace(member, place)) throw new ApiError("not_found");
+  if (!ownsPlace(member, place)) throw new ApiError("forbidden");
   return place;
 }
 

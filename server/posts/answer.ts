@@ -2,7 +2,7 @@ import { eq } from "drizzle-orm";
 
 import { findLiveComment } from "@/server/comments/liveComment";
 import type { Database } from "@/server/database/connection";
-import { Refusal } from "@/server/http/refusal";
+import { ApiError } from "@/server/http/apiError";
 import { notify } from "@/server/notices/notify";
 
 import { lockOwnPost } from "./lock";
@@ -18,7 +18,7 @@ interface Selection {
 export async function setAnswer(tx: Database, selection: Selection, now: Date): Promise<void> {
   const { post_id, comment_id, by } = selection;
   const post = await lockOwnPost(tx, post_id, by);
-  if (post.board !== "qa" || post.status !== "visible") throw new Refusal("wrong_state");
+  if (post.board !== "qa" || post.status !== "visible") throw new ApiError("wrong_state");
   if (comment_id === post.accepted_answer_id) return;
 
   const answer = comment_id && (await findLiveComment(tx, post_id, comment_id, by));

@@ -1,7 +1,7 @@
 import { and, eq } from "drizzle-orm";
 
 import type { Database } from "@/server/database/connection";
-import { Refusal } from "@/server/http/refusal";
+import { ApiError } from "@/server/http/apiError";
 
 import { type PostRow, posts } from "./tables";
 import { mayOpenPost } from "./visibility";
@@ -13,13 +13,13 @@ export async function lockPost(tx: Database, id: string, memberId: string): Prom
     .from(posts)
     .where(and(eq(posts.id, id), mayOpenPost(memberId)))
     .for("no key update");
-  if (!post) throw new Refusal("not_found");
+  if (!post) throw new ApiError("not_found");
   return post;
 }
 
 export async function lockOwnPost(tx: Database, id: string, memberId: string): Promise<PostRow> {
   const post = await lockPost(tx, id, memberId);
-  if (post.status === "deleted") throw new Refusal("not_found");
-  if (post.author_id !== memberId) throw new Refusal("forbidden");
+  if (post.status === "deleted") throw new ApiError("not_found");
+  if (post.author_id !== memberId) throw new ApiError("forbidden");
   return post;
 }

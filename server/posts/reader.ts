@@ -10,7 +10,7 @@ import {
   createStatementCache,
 } from "@/server/database/preparedStatements";
 import { PAGE_LIMIT, toPage } from "@/server/http/paging";
-import { Refusal } from "@/server/http/refusal";
+import { ApiError } from "@/server/http/apiError";
 
 import { postSearch } from "./search";
 import { type PostRow, posts } from "./tables";
@@ -91,7 +91,7 @@ export function createPostReader(db: Database): PostReader {
 
     async getPost(id, reader) {
       const [post] = await detailQuery.execute({ id, reader });
-      if (!post) throw new Refusal("not_found");
+      if (!post) throw new ApiError("not_found");
       return post;
     },
   };

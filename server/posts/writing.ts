@@ -5,7 +5,7 @@ import type { z } from "zod";
 import { type Board, type createPost, PAST_MEETING, type updatePost } from "@/contract/posts";
 import type { Database } from "@/server/database/connection";
 import { onlyRow } from "@/server/database/results";
-import { Refusal } from "@/server/http/refusal";
+import { ApiError } from "@/server/http/apiError";
 import { enqueue } from "@/server/jobs/queue";
 import { matchKeywordsJob } from "@/server/keywords/job";
 import { setPhotos } from "@/server/photos/attachments";
@@ -26,7 +26,7 @@ const EXTRA_FIELDS: Record<Board, (keyof Edit)[]> = {
 
 function validateMeetingTime(meetAt: Date | undefined, now: Date): void {
   if (meetAt && meetAt <= now)
-    throw new Refusal("invalid_input", { fields: { meet_at: PAST_MEETING } });
+    throw new ApiError("invalid_input", { fields: { meet_at: PAST_MEETING } });
 }
 
 export async function publishPost(tx: Database, content: NewPost, now: Date): Promise<void> {
@@ -54,8 +54,8 @@ function getChangedFields(post: PostRow, edit: Edit): Edit {
 export async function editPost(tx: Database, post: PostRow, edit: Edit, now: Date): Promise<void> {
   const { board = post.board, trade_status } = edit;
   if (board !== post.board)
-    throw new Refusal("invalid_input", { fields: { board: "게시판은 바꿀 수 없어요" } });
-  if (trade_status && board !== "trade") throw new Refusal("wrong_state");
+    throw new ApiError("invalid_input", { fields: { board: "게시판은 바꿀 수 없어요" } });
+  if (trade_status && board !== "trade") throw new ApiError("wrong_state");
   if (trade_status) await tx.update(posts).set({ trade_status }).where(eq(posts.id, post.id));
 
   const changes = getChangedFields(post, edit);

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { PUSH_CHANNEL } from "@/contract/push";
-import { causeOf } from "@/server/exit";
+import { describeCause } from "@/server/exit";
 
 import type { Push, PushFailure, PushSender } from "./sender";
 
@@ -67,7 +67,7 @@ export function createGorushSender(relayUrl: string, timeoutMs = DEFAULT_TIMEOUT
   return {
     sendPushes: (pushes) =>
       postNotifications(pushes).catch((error: unknown) =>
-        pushes.map((push) => ({ push, kind: "transient", reason: causeOf(error) })),
+        pushes.map((push) => ({ push, kind: "transient", reason: describeCause(error) })),
       ),
   };
 }

@@ -5,7 +5,7 @@ import type { Member } from "@/server/accounts/sessions";
 import { findLiveComment } from "@/server/comments/liveComment";
 import { comments } from "@/server/comments/tables";
 import type { Database } from "@/server/database/connection";
-import { Refusal } from "@/server/http/refusal";
+import { ApiError } from "@/server/http/apiError";
 import { lockPlace } from "@/server/places/status";
 import { maySeePlace } from "@/server/places/visibility";
 import { lockPost } from "@/server/posts/lock";
@@ -24,7 +24,7 @@ export async function lockReportableTarget(
   switch (target_type) {
     case "post": {
       const post = await lockPost(tx, target_id, reporter.id);
-      if (post.status !== "visible") throw new Refusal("not_found");
+      if (post.status !== "visible") throw new ApiError("not_found");
       return toPostTarget(post);
     }
     case "comment": {
@@ -32,14 +32,14 @@ export async function lockReportableTarget(
         .select({ postId: comments.post_id })
         .from(comments)
         .where(eq(comments.id, target_id));
-      if (!row) throw new Refusal("not_found");
+      if (!row) throw new ApiError("not_found");
       const post = await lockPost(tx, row.postId, reporter.id);
       const comment = await findLiveComment(tx, post.id, target_id, reporter.id);
       return toCommentTarget(comment, post);
     }
     case "place": {
       const place = await lockPlace(tx, target_id);
-      if (!maySeePlace(reporter, place)) throw new Refusal("not_found");
+      if (!maySeePlace(reporter, place)) throw new ApiError("not_found");
       return toPlaceTarget(place);
     }
   }

@@ -1,6 +1,6 @@
 import { QueryClient, type QueryKey } from "@tanstack/react-query";
 
-import type { Endpoint, Sent } from "@/contract/endpoint";
+import type { Endpoint, EndpointInput } from "@/contract/endpoint";
 
 export function createQueryClient(): QueryClient {
   // "always" makes a call fail at once when offline, with a message, instead of waiting unseen.
@@ -12,14 +12,14 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-/** The cache key of one call or, without `sent`, the prefix of all calls to the endpoint. */
-export function keyOf<E extends Endpoint>(endpoint: E, sent?: Sent<E>): QueryKey {
-  return sent ? [endpoint.url, sent] : [endpoint.url];
+/** The cache key of one call or, without `input`, the prefix of all calls to the endpoint. */
+export function getQueryKey<E extends Endpoint>(endpoint: E, input?: EndpointInput<E>): QueryKey {
+  return input ? [endpoint.url, input] : [endpoint.url];
 }
 
 /** Marks every cached response of `endpoints` as stale and refetches the active ones. */
 export function invalidateEndpoints(queryClient: QueryClient, endpoints: Endpoint[]): void {
   for (const endpoint of endpoints) {
-    void queryClient.invalidateQueries({ queryKey: keyOf(endpoint) });
+    void queryClient.invalidateQueries({ queryKey: getQueryKey(endpoint) });
   }
 }

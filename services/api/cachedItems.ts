@@ -2,7 +2,7 @@ import type { InfiniteData, QueryClient } from "@tanstack/react-query";
 
 import type { Endpoint } from "@/contract/endpoint";
 
-import { keyOf } from "./cache";
+import { getQueryKey } from "./cache";
 
 type CachedList<Item> = { items: Item[] } | InfiniteData<{ items: Item[] }>;
 
@@ -19,7 +19,7 @@ export function findCachedItem<Item extends { id: string }>(
 ): Item | undefined {
   return endpoints
     .flatMap((endpoint) =>
-      queryClient.getQueriesData<CachedList<Item>>({ queryKey: keyOf(endpoint) }),
+      queryClient.getQueriesData<CachedList<Item>>({ queryKey: getQueryKey(endpoint) }),
     )
     .flatMap(([, list]) => getItems(list))
     .find((item) => item.id === id);

@@ -3,13 +3,13 @@ import axios, { AxiosError, type AxiosRequestConfig, isAxiosError } from "axios"
 import {
   type Endpoint,
   type InputPart,
-  pathOf,
-  type Received,
-  type Sent,
+  buildPath,
+  type EndpointReply,
+  type EndpointInput,
 } from "@/contract/endpoint";
 import { errorReply } from "@/contract/errors";
 
-import { ApiFailure, codeOf } from "./failure";
+import { ApiFailure, getFailureCode } from "./failure";
 
 const TIMEOUT_MS = 10_000;
 
@@ -17,14 +17,14 @@ export interface Api {
   /** Throws an ApiFailure. `options` goes to axios, for an abort signal or an upload. */
   call<E extends Endpoint>(
     endpoint: E,
-    sent: Sent<E>,
+    input: EndpointInput<E>,
     options?: AxiosRequestConfig,
-  ): Promise<Received<E>>;
+  ): Promise<EndpointReply<E>>;
   /** The address and headers that fetch a path of the server as the present user. */
   locate(path: string): { uri: string; headers?: Record<string, string> };
 }
 
-interface ApiParts {
+interface ApiDependencies {
   baseUrl: string;
   getToken(): string | null;
   onUnauthorized(): void;
@@ -44,7 +44,7 @@ function toFailure(error: unknown): unknown {
   return new ApiFailure(refusal?.code ?? "internal", refusal?.fields);
 }
 
-export function createApi({ baseUrl, getToken, onUnauthorized }: ApiParts): Api {
+export function createApi({ baseUrl, getToken, onUnauthorized }: ApiDependencies): Api {
   const http = axios.create({
     baseURL: baseUrl,
     timeout: TIMEOUT_MS,
@@ -54,13 +54,13 @@ export function createApi({ baseUrl, getToken, onUnauthorized }: ApiParts): Api 
 
   return {
     locate: (path) => ({ uri: http.getUri({ url: path }), headers: bearer(getToken()) }),
-    async call(endpoint, sent, options) {
-      const { params, query, body } = sent as Partial<Record<InputPart, unknown>>;
+    async call(endpoint, input, options) {
+      const { params, query, body } = input as Partial<Record<InputPart, unknown>>;
       const token = getToken();
       try {
         const response = await http.request({
           method: endpoint.method,
-          url: pathOf(endpoint, params),
+          url: buildPath(endpoint, params),
           params: query,
           data: body,
           ...options,
@@ -70,7 +70,8 @@ export function createApi({ baseUrl, getToken, onUnauthorized }: ApiParts): Api 
       } catch (error) {
         const failure = toFailure(error);
         // A late 401 for an earlier session must not end the present one.
-        if (codeOf(failure) === "sign_in_required" && token === getToken()) onUnauthorized();
+        if (getFailureCode(failure) === "sign_in_required" && token === getToken())
+          onUnauthorized();
         throw failure;
       }
     },

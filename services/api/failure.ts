@@ -42,12 +42,12 @@ export class ApiFailure extends Error {
   }
 }
 
-export function codeOf(error: unknown): FailureCode {
+export function getFailureCode(error: unknown): FailureCode {
   return error instanceof ApiFailure ? error.code : "internal";
 }
 
 /** What to tell the user. */
-export function wordFailure(error: unknown): string {
+export function getFailureMessage(error: unknown): string {
   const [fieldMessage] = error instanceof ApiFailure ? Object.values(error.fields) : [];
-  return fieldMessage ?? FAILURE_MESSAGES[codeOf(error)];
+  return fieldMessage ?? FAILURE_MESSAGES[getFailureCode(error)];
 }

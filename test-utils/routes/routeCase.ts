@@ -1,4 +1,4 @@
-import { pathOf } from "@/contract/endpoint";
+import { buildPath } from "@/contract/endpoint";
 import type { ErrorCode } from "@/contract/errors";
 import type { Caller, MemberCaller } from "@/dev/server/callers";
 import type { TestServer } from "@/test-utils/server";
@@ -60,5 +60,5 @@ export function sendRequest(
   { params, ...request }: RouteRequest = {},
 ) {
   const [method, url] = route.split(" ");
-  return caller.inject({ method, url: pathOf({ url }, params), ...request });
+  return caller.inject({ method, url: buildPath({ url }, params), ...request });
 }

@@ -3,7 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { execFileSync } from "node:child_process";
 import { cp, mkdir, rm, writeFile } from "node:fs/promises";
 
-import { callerOf } from "@/dev/server/callers";
+import { createCaller } from "@/dev/server/callers";
 import { version } from "@/package.json";
 import { loadStores, PERSISTED_STORES } from "@/stores/registry";
 import { setUpTestServer } from "@/test-utils/server";
@@ -41,7 +41,7 @@ async function savePhoneStorage() {
 async function saveResponses(requests: { path: string; token: string }[]) {
   const responses = [];
   for (const { path, token } of requests) {
-    const response = await callerOf(server, token).inject({ url: path });
+    const response = await createCaller(server, token).inject({ url: path });
     if (response.statusCode !== 200) throw new Error(`GET ${path} failed: ${response.body}`);
     responses.push({ path, token, body: response.json() });
   }

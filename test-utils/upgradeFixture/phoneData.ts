@@ -9,7 +9,7 @@ import { createEmptyDraft } from "@/services/postDraft";
 import { setDataOwner } from "@/stores/account";
 import { setTick, useChecklistSettingsStore } from "@/stores/checklists";
 import { toggleCollectionWeekday } from "@/stores/collectionDays";
-import { keepDraft } from "@/stores/drafts";
+import { saveDraft } from "@/stores/drafts";
 import { useFeedStore } from "@/stores/feeds";
 import { useHomeAddressStore } from "@/stores/homeAddress";
 import { recordOpenedPush } from "@/stores/openedPushes";
@@ -57,7 +57,7 @@ async function fillFeedStore(member: MemberCaller) {
 export async function createPhoneData(member: MemberCaller) {
   await fillSyncedStores(member);
   await fillFeedStore(member);
-  keepDraft("post.new", { ...createEmptyDraft("trade"), title: "전자레인지", price_yen: "3,000" });
+  saveDraft("post.new", { ...createEmptyDraft("trade"), title: "전자레인지", price_yen: "3,000" });
   toggleCollectionWeekday("regular", 1);
   toggleCollectionWeekday("regular", 4);
   recordOpenedPush(randomUUID());

@@ -17,7 +17,7 @@ import { createTarget, fetchQueueItem, submitAction, submitReport } from "@/test
 import { collectPushes, createSubscriber, listInbox } from "@/test-utils/notices";
 import { submitPendingPlace } from "@/test-utils/places";
 import { createAttemptBatch } from "@/test-utils/routes/bodies";
-import { outcomeOf, setUpTestServer } from "@/test-utils/server";
+import { getResultCode, setUpTestServer } from "@/test-utils/server";
 
 const NO_AUTHOR = { author_id: null, author_nickname: null };
 const server = setUpTestServer();
@@ -41,7 +41,7 @@ async function signInByCode(email: string) {
 test("the sessions of all devices end", async () => {
   const secondDevice = await server.newMember({ email: member.email });
   await submitDeletion(member);
-  expect(await outcomeOf(secondDevice.call(getAccount))).toBe("sign_in_required");
+  expect(await getResultCode(secondDevice.call(getAccount))).toBe("sign_in_required");
 });
 
 test("neither a queued push nor a later keyword match is delivered", async () => {
@@ -138,7 +138,7 @@ test("a verified place remains public", async () => {
 test("a pending place is deleted", async () => {
   const { id } = await submitPendingPlace(member);
   await submitDeletion(member);
-  expect(await outcomeOf(moderator.call(getPlace, { params: { id } }))).toBe("not_found");
+  expect(await getResultCode(moderator.call(getPlace, { params: { id } }))).toBe("not_found");
 });
 
 test("a report about the member stays in the queue, without an author", async () => {
@@ -161,7 +161,7 @@ test("a suspended member's address is available only after the purge", async () 
   for (const dayCount of [27, 3]) {
     server.clock.advance(dayCount * DAY_MS);
     await server.runScheduled("purge_deleted_accounts");
-    outcomes.push(await outcomeOf(signInByCode(member.email)));
+    outcomes.push(await getResultCode(signInByCode(member.email)));
   }
   expect(outcomes).toEqual(["email_on_hold", "ok"]);
 });

@@ -6,7 +6,7 @@ import { submitComment, submitPost, submitSale } from "@/test-utils/community";
 import { findTablesContaining, submitDeletion } from "@/test-utils/deletion";
 import { ROUTE_CASES } from "@/test-utils/routes/cases";
 import { sendRequest } from "@/test-utils/routes/routeCase";
-import { outcomeOf, setUpTestServer } from "@/test-utils/server";
+import { getResultCode, setUpTestServer } from "@/test-utils/server";
 import { waitUntil } from "@/test-utils/waitUntil";
 
 const server = setUpTestServer();
@@ -22,7 +22,7 @@ beforeAll(() => {
 
 /** Starts `write` 8 times, 4 ms apart, so that some calls overlap a concurrent deletion. */
 function startWrites(write) {
-  return Array.from({ length: 8 }, (_, index) => outcomeOf(setTimeout(index * 4).then(write)));
+  return Array.from({ length: 8 }, (_, index) => getResultCode(setTimeout(index * 4).then(write)));
 }
 
 async function hasLockWaiter() {
@@ -85,5 +85,5 @@ test("a deletion retries instead of deadlocking with a writer that locked a post
   writer.release();
 
   await deletion;
-  expect(await outcomeOf(member.call(getAccount))).toBe("sign_in_required");
+  expect(await getResultCode(member.call(getAccount))).toBe("sign_in_required");
 });

@@ -13,7 +13,7 @@ import {
 import { createTarget, fetchQueueItem, submitAction, submitReport } from "@/test-utils/moderation";
 import { listInbox } from "@/test-utils/notices";
 import { submitPendingPlace } from "@/test-utils/places";
-import { outcomeOf, setUpTestServer } from "@/test-utils/server";
+import { getResultCode, setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();
 let author, otherMember, moderator;
@@ -80,7 +80,7 @@ describe("a hidden post", () => {
   });
 
   test("is not found by another member", async () => {
-    expect(await outcomeOf(fetchPost(otherMember, post))).toBe("not_found");
+    expect(await getResultCode(fetchPost(otherMember, post))).toBe("not_found");
   });
 
   test("is restored unchanged", async () => {
@@ -90,7 +90,7 @@ describe("a hidden post", () => {
 
   test("cannot be restored after its author deletes it", async () => {
     await author.call(deletePost, { params: { id: post.id } });
-    expect(await outcomeOf(submitAction(moderator, "restore", target))).toBe("not_found");
+    expect(await getResultCode(submitAction(moderator, "restore", target))).toBe("not_found");
   });
 });
 
@@ -113,7 +113,7 @@ test("a restored comment is listed again", async () => {
 test("a moderator cannot reveal an unreported secret comment by hiding it", async () => {
   const { id } = await submitComment(author, await submitSale(otherMember), { secret: true });
   const request = submitAction(moderator, "hide", { target_type: "comment", target_id: id });
-  expect(await outcomeOf(request)).toBe("forbidden");
+  expect(await getResultCode(request)).toBe("forbidden");
 });
 
 test("the reports of a deleted post can be dismissed", async () => {
@@ -130,7 +130,7 @@ test("restoring fails when the target was edited after `revision`", async () => 
   const { revision } = await fetchHiddenItem(target);
   await author.call(updatePlace, { params: { id: target.target_id }, body: { name: "새 이름" } });
   const request = submitAction(moderator, "restore", target, { revision });
-  expect(await outcomeOf(request)).toBe("wrong_state");
+  expect(await getResultCode(request)).toBe("wrong_state");
 });
 
 describe("restoring a place that was hidden before verification", () => {

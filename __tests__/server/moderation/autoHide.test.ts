@@ -3,7 +3,7 @@ import { getPlace, setPlaceStatus, updatePlace } from "@/contract/places";
 import { submitDeletion } from "@/test-utils/deletion";
 import { createTarget, fetchQueueItem, submitAction, submitReport } from "@/test-utils/moderation";
 import { listInbox } from "@/test-utils/notices";
-import { outcomeOf, setUpTestServer } from "@/test-utils/server";
+import { getResultCode, setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();
 let owner, moderator, reporters, target, params;
@@ -49,7 +49,7 @@ test("an automatically hidden place stays in the queue", async () => {
 test("of eight concurrent reports, exactly three are accepted before the place is hidden", async () => {
   const members = await createMembers(8);
   const outcomes = await Promise.all(
-    members.map((member) => outcomeOf(submitReport(member, target))),
+    members.map((member) => getResultCode(submitReport(member, target))),
   );
   expect(outcomes.sort()).toEqual([...Array(5).fill("not_found"), ...Array(3).fill("ok")]);
 });

@@ -14,7 +14,7 @@ import {
   submitReport,
 } from "@/test-utils/moderation";
 import { submitPendingPlace } from "@/test-utils/places";
-import { outcomeOf, setUpTestServer } from "@/test-utils/server";
+import { getResultCode, setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();
 let author, reporter, moderator;
@@ -62,24 +62,24 @@ describe("submitting", () => {
 
   test.each(TARGET_TYPES)("an unknown %s is not found", async (target_type) => {
     const request = submitReport(reporter, { target_type, target_id: randomUUID() });
-    expect(await outcomeOf(request)).toBe("not_found");
+    expect(await getResultCode(request)).toBe("not_found");
   });
 
   test.each(TARGET_TYPES)("a hidden %s is not found", async (targetType) => {
     const target = await createTarget(targetType, author, moderator);
     await submitAction(moderator, "hide", target);
-    expect(await outcomeOf(submitReport(reporter, target))).toBe("not_found");
+    expect(await getResultCode(submitReport(reporter, target))).toBe("not_found");
   });
 
   test("another member's pending place is not found", async () => {
     const { id } = await submitPendingPlace(author);
     const request = submitReport(reporter, { target_type: "place", target_id: id });
-    expect(await outcomeOf(request)).toBe("not_found");
+    expect(await getResultCode(request)).toBe("not_found");
   });
 
   test("a moderator cannot reveal a secret comment by reporting it", async () => {
     const target = await createSecretComment();
-    expect(await outcomeOf(submitReport(moderator, target))).toBe("not_found");
+    expect(await getResultCode(submitReport(moderator, target))).toBe("not_found");
   });
 
   test.each([
@@ -92,13 +92,13 @@ describe("submitting", () => {
 
   test("a guest cannot report", async () => {
     const request = submitReport(server.guest, await createPostTarget());
-    expect(await outcomeOf(request)).toBe("sign_in_required");
+    expect(await getResultCode(request)).toBe("sign_in_required");
   });
 
   test("the 31st report in an hour is rate limited", async () => {
     const target = await createPostTarget();
     for (let index = 0; index < 30; index++) await submitReport(reporter, target);
-    expect(await outcomeOf(submitReport(reporter, target))).toBe("rate_limited");
+    expect(await getResultCode(submitReport(reporter, target))).toBe("rate_limited");
   });
 });
 

@@ -6,7 +6,7 @@ import { liftSuspension, listSuspendedMembers, suspendMember } from "@/contract/
 import { fetchPost, submitComment, submitPost } from "@/test-utils/community";
 import { submitReport } from "@/test-utils/moderation";
 import { submitPendingPlace } from "@/test-utils/places";
-import { outcomeOf, setUpTestServer } from "@/test-utils/server";
+import { getResultCode, setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();
 let member, moderator, params;
@@ -21,17 +21,17 @@ test("a suspended moderator cannot moderate", async () => {
   const otherModerator = await server.newMember({ moderator: true });
   await otherModerator.call(suspendMember, { params: { id: moderator.id } });
   const request = moderator.call(liftSuspension, { params: { id: moderator.id } });
-  expect(await outcomeOf(request)).toBe("forbidden");
+  expect(await getResultCode(request)).toBe("forbidden");
 });
 
 test("moderators cannot suspend themselves", async () => {
   const request = moderator.call(suspendMember, { params: { id: moderator.id } });
-  expect(await outcomeOf(request)).toBe("forbidden");
+  expect(await getResultCode(request)).toBe("forbidden");
 });
 
 test("suspending an unknown member is not found", async () => {
   const request = moderator.call(suspendMember, { params: { id: randomUUID() } });
-  expect(await outcomeOf(request)).toBe("not_found");
+  expect(await getResultCode(request)).toBe("not_found");
 });
 
 describe("a suspended member", () => {
@@ -48,7 +48,7 @@ describe("a suspended member", () => {
     ["place", () => submitPendingPlace(member)],
     ["report", () => submitReport(member, { target_type: "post", target_id: post.id })],
   ])("cannot submit a %s", async (_type, sendRequest) => {
-    expect(await outcomeOf(sendRequest())).toBe("suspended");
+    expect(await getResultCode(sendRequest())).toBe("suspended");
   });
 
   test("can read", async () => {
@@ -69,6 +69,6 @@ describe("a suspended member", () => {
 
   test("can post after the suspension is lifted", async () => {
     await moderator.call(liftSuspension, { params });
-    expect(await outcomeOf(submitPost(member))).toBe("ok");
+    expect(await getResultCode(submitPost(member))).toBe("ok");
   });
 });

@@ -7,7 +7,7 @@ import { submitPost } from "@/test-utils/community";
 import { submitAction } from "@/test-utils/moderation";
 import { listPhotoFiles, uploadTestPhoto } from "@/test-utils/photos";
 import { submitPendingPlace } from "@/test-utils/places";
-import { outcomeOf, setUpTestServer } from "@/test-utils/server";
+import { getResultCode, setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();
 let uploader, otherMember, moderator, url;
@@ -45,17 +45,17 @@ describe("attaching", () => {
 
   test("another member's photo cannot be attached to a place", async () => {
     const request = submitPendingPlace(otherMember, { photo_urls: [url] });
-    expect(await outcomeOf(request)).toBe("invalid_input");
+    expect(await getResultCode(request)).toBe("invalid_input");
   });
 
   test("only one of two concurrent posts can attach the same photo", async () => {
-    const requests = [1, 2].map(() => outcomeOf(submitPost(uploader, { photo_urls: [url] })));
+    const requests = [1, 2].map(() => getResultCode(submitPost(uploader, { photo_urls: [url] })));
     expect((await Promise.all(requests)).sort()).toEqual(["invalid_input", "ok"]);
   });
 
   test("an absolute URL is rejected", async () => {
     const request = submitPost(uploader, { photo_urls: [`https://example.com${url}`] });
-    expect(await outcomeOf(request)).toBe("invalid_input");
+    expect(await getResultCode(request)).toBe("invalid_input");
   });
 
   test.each([
@@ -63,7 +63,7 @@ describe("attaching", () => {
     [6, "invalid_input"],
   ])("attaching %i photos results in %s", async (length, expected) => {
     const photo_urls = await Promise.all(Array.from({ length }, () => uploadTestPhoto(uploader)));
-    expect(await outcomeOf(submitPost(uploader, { photo_urls }))).toBe(expected);
+    expect(await getResultCode(submitPost(uploader, { photo_urls }))).toBe(expected);
   });
 });
 

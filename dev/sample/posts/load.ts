@@ -1,5 +1,5 @@
 import { createComment } from "@/contract/comments";
-import type { Sent } from "@/contract/endpoint";
+import type { EndpointInput } from "@/contract/endpoint";
 import { HOUR_MS, inJapan, MINUTE_MS } from "@/contract/japanTime";
 import { createPost, selectAnswer, updatePost } from "@/contract/posts";
 import type { SampleContext } from "@/dev/sample/load";
@@ -19,7 +19,7 @@ const COMMENT_INTERVAL_MS = 8 * MINUTE_MS;
 /** Creates the post with its comments and returns its id. */
 async function createThread(
   { members, clock }: SampleContext,
-  { author, comments = [], ...content }: SamplePost & Sent<typeof createPost>["body"],
+  { author, comments = [], ...content }: SamplePost & EndpointInput<typeof createPost>["body"],
 ): Promise<string> {
   const post = await members[author].call(createPost, { body: content });
   const params = { id: post.id };

@@ -1,13 +1,13 @@
-import { type ErrorCode, type ErrorReply, REFUSALS } from "@/contract/errors";
+import { type ErrorCode, type ErrorReply, API_ERRORS } from "@/contract/errors";
 
 /** Thrown anywhere in a request to answer with one of the API's error codes. */
-export class Refusal extends Error {
+export class ApiError extends Error {
   readonly code: ErrorCode;
   readonly status: number;
   readonly fields: ErrorReply["fields"];
 
   constructor(code: ErrorCode, details: ErrorOptions & Pick<ErrorReply, "fields"> = {}) {
-    const [status, message] = REFUSALS[code];
+    const [status, message] = API_ERRORS[code];
     super(message, details);
     this.code = code;
     this.status = status;

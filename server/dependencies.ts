@@ -15,7 +15,7 @@ export interface Clock {
 export const systemClock: Clock = { now: () => new Date() };
 
 /** The server's dependencies, injected by each entry point. */
-export interface ServerParts {
+export interface ServerDependencies {
   pool: Pool;
   mailer: Mailer;
   /** If undefined, notices are delivered to the inbox only. */
