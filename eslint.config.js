@@ -82,7 +82,7 @@ module.exports = defineConfig([
         { object: "Object", property: "groupBy", message: notInHermes },
         { object: "Map", property: "groupBy", message: notInHermes },
         { property: "toSorted", message: notInHermes },
-        { object: "Alert", property: "alert", message: "Use confirm() from stores/dialogs." },
+        { object: "Alert", property: "alert", message: "Use confirm() from stores/ui/dialogs." },
       ],
       "no-restricted-syntax": [
         "error",

@@ -7,12 +7,12 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { getStackOptions } from "@/components/navigation/getStackOptions";
 import { DialogHost } from "@/components/ui/DialogHost";
 import { RootToastHost } from "@/components/ui/ToastHost";
-import { useCollectionReminders } from "@/hooks/useCollectionReminders";
-import { usePhotoCacheCleanup } from "@/hooks/usePhotoCacheCleanup";
-import { usePushes } from "@/hooks/usePushes";
-import { useSessionUpkeep } from "@/hooks/useSessionUpkeep";
-import { useStartUp } from "@/hooks/useStartUp";
-import { useSync } from "@/hooks/useSync";
+import { useCollectionReminders } from "@/hooks/waste/useCollectionReminders";
+import { usePhotoCacheCleanup } from "@/hooks/photos/usePhotoCacheCleanup";
+import { usePushes } from "@/hooks/notices/usePushes";
+import { useSessionUpkeep } from "@/hooks/account/useSessionUpkeep";
+import { useStartUp } from "@/hooks/navigation/useStartUp";
+import { useSync } from "@/hooks/sync/useSync";
 import { AppearanceProvider } from "@/providers/AppearanceProvider";
 import { ConnectionProvider } from "@/providers/ConnectionProvider";
 

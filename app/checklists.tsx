@@ -5,7 +5,7 @@ import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Segments } from "@/components/ui/Segments";
 import { CHECKLISTS } from "@/content/checklists/lists";
-import { useSettlementList } from "@/hooks/useSettlementList";
+import { useSettlementList } from "@/hooks/checklists/useSettlementList";
 
 const LIST_LABELS = {
   student: CHECKLISTS.student.title,

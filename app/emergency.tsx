@@ -18,7 +18,7 @@ import {
   SUPPORT_CONTACTS,
   SUPPORT_TOPIC_LABELS,
 } from "@/content/emergency";
-import { useFeed } from "@/hooks/useFeed";
+import { useFeed } from "@/hooks/api/useFeed";
 
 export default function EmergencyScreen(): ReactNode {
   const overrides = useFeed("config").value?.emergency_contacts;

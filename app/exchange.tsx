@@ -7,9 +7,9 @@ import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { PendingState } from "@/components/ui/States";
-import { useFeed } from "@/hooks/useFeed";
-import { formatWonPer100Yen } from "@/services/exchange";
-import { formatTime } from "@/services/format";
+import { useFeed } from "@/hooks/api/useFeed";
+import { formatWonPer100Yen } from "@/services/exchange/exchange";
+import { formatTime } from "@/services/ui/format";
 
 export default function ExchangeScreen(): ReactNode {
   const { value, query } = useFeed("rate");

@@ -11,10 +11,10 @@ import { Section } from "@/components/ui/Section";
 import { EmptyState } from "@/components/ui/States";
 import { listNotices, markNoticesRead } from "@/contract/notices";
 import { getPushPayload } from "@/contract/push";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useApiPages } from "@/hooks/useApiPages";
-import { useOpenNotice } from "@/hooks/useOpenNotice";
-import { useUnreadBadge } from "@/hooks/useUnreadBadge";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useApiPages } from "@/hooks/api/useApiPages";
+import { useOpenNotice } from "@/hooks/notices/useOpenNotice";
+import { useUnreadBadge } from "@/hooks/notices/useUnreadBadge";
 import { INBOX_QUERIES } from "@/services/api/queryGroups";
 
 function Inbox({ onAddKeyword }: { onAddKeyword(): void }): ReactNode {

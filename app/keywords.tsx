@@ -11,8 +11,8 @@ import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Section } from "@/components/ui/Section";
 import { EmptyState, FailureBanner, PendingState } from "@/components/ui/States";
 import { MAX_DAILY_KEYWORD_PUSHES, listKeywords, MAX_KEYWORDS } from "@/contract/keywords";
-import { useApiQuery } from "@/hooks/useApiQuery";
-import { usePushPermission } from "@/hooks/usePushPermission";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { usePushPermission } from "@/hooks/notices/usePushPermission";
 
 function Keywords(): ReactNode {
   const keywords = useApiQuery(listKeywords, {});

@@ -6,8 +6,8 @@ import { UtteranceRow } from "@/components/learn/UtteranceRow";
 import { GroupedList } from "@/components/ui/GroupedList";
 import { phraseOfDay, PHRASES } from "@/content/learning/phrases";
 import { addDays } from "@/contract/japanTime";
-import { useToday } from "@/hooks/useToday";
-import { formatDay, joinDetails } from "@/services/format";
+import { useToday } from "@/hooks/ui/useToday";
+import { formatDay, joinDetails } from "@/services/ui/format";
 
 export default function PhraseArchiveScreen(): ReactNode {
   const today = useToday();

@@ -8,10 +8,10 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { EmptyState } from "@/components/ui/States";
 import { SwipeToDelete } from "@/components/ui/SwipeToDelete";
-import { usePlanActions } from "@/hooks/usePlanActions";
-import { usePlans } from "@/hooks/usePlans";
-import { usePullToRefresh } from "@/hooks/usePullToRefresh";
-import { useToday } from "@/hooks/useToday";
+import { usePlanActions } from "@/hooks/planner/usePlanActions";
+import { usePlans } from "@/hooks/planner/usePlans";
+import { usePullToRefresh } from "@/hooks/ui/usePullToRefresh";
+import { useToday } from "@/hooks/ui/useToday";
 import { useConnection } from "@/providers/ConnectionProvider";
 
 export default function PlannerScreen(): ReactNode {

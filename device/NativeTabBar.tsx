@@ -4,7 +4,7 @@ import { Platform } from "react-native";
 
 import { ICONS } from "@/constants/icons";
 import { TABS } from "@/constants/tabs";
-import { usePalette } from "@/hooks/usePalette";
+import { usePalette } from "@/hooks/ui/usePalette";
 
 export function NativeTabBar(): ReactNode {
   const palette = usePalette();

@@ -1,7 +1,7 @@
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from "expo-audio";
 
 import { CLIPS } from "@/assets/audio/clips";
-import type { ClipPlayer } from "@/services/clipPlayer";
+import type { ClipPlayer } from "@/services/learn/clipPlayer";
 
 interface Playback {
   audioFile: string;

@@ -1,7 +1,7 @@
 import { canOpenURL, openURL } from "expo-linking";
 import { Platform } from "react-native";
 
-import type { Dialer } from "@/services/dialer";
+import type { Dialer } from "@/services/emergency/dialer";
 
 export const dialer: Dialer = {
   async open(dialString) {

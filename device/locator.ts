@@ -3,7 +3,7 @@ import * as Location from "expo-location";
 import { Platform } from "react-native";
 
 import { MINUTE_MS } from "@/contract/japanTime";
-import type { Locator } from "@/services/location";
+import type { Locator } from "@/services/map/location";
 
 const CACHED_POSITION_OPTIONS = { maxAge: MINUTE_MS, requiredAccuracy: 100 };
 /** Android would otherwise raise a dialog of its own each time the tab opens. */

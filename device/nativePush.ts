@@ -3,8 +3,8 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
 import { PUSH_CHANNEL, pushAddress, pushPayload } from "@/contract/push";
-import type { PushGateway, PushPermission } from "@/services/pushGateway";
-import { recordOpenedPush } from "@/stores/openedPushes";
+import type { PushGateway, PushPermission } from "@/services/notices/pushGateway";
+import { recordOpenedPush } from "@/stores/notices/openedPushes";
 
 /** Ignores `status`, which Android 13 reports as "denied" before the first prompt. */
 function parsePermission(response: Notifications.NotificationPermissionsStatus): PushPermission {

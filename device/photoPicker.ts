@@ -2,7 +2,7 @@ import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
 
 import { PHOTO_EDGE } from "@/contract/photos";
-import type { PhotoPicker } from "@/services/photoPicker";
+import type { PhotoPicker } from "@/services/photos/photoPicker";
 
 const JPEG = { format: SaveFormat.JPEG, compress: 0.85 };
 

@@ -1,7 +1,7 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
-import type { ReminderScheduler, WeeklyReminder } from "@/services/reminders";
+import type { ReminderScheduler, WeeklyReminder } from "@/services/notices/reminders";
 
 const CHANNEL_ID = "reminders";
 

@@ -1,6 +1,6 @@
 import { SENTENCES } from "@/content/learning/sentences";
-import { hangulOf } from "@/services/japanese/hangul";
-import { rubyOf } from "@/services/japanese/ruby";
+import { hangulOf } from "@/services/learn/hangul";
+import { rubyOf } from "@/services/learn/ruby";
 
 import { expect, test } from "./support/fixtures";
 import { recordPlayedClips } from "./support/quiz";

@@ -8,11 +8,11 @@ import { createQueryClient } from "@/services/api/cache";
 import { type Api, createApi } from "@/services/api/client";
 import { getFailureCode } from "@/services/api/failure";
 import type { Device } from "@/services/device";
-import { useAccountStore } from "@/stores/account";
-import { createSession, type Session } from "@/stores/session";
+import { useAccountStore } from "@/stores/account/account";
+import { createSession, type Session } from "@/stores/account/session";
 import { SYNC_CHANNELS } from "@/stores/sync/channels";
 import { createSyncRunner, type SyncRunner } from "@/stores/sync/runner";
-import { showToast } from "@/stores/toast";
+import { showToast } from "@/stores/ui/toast";
 
 import { useDevice } from "./DeviceContext";
 import { createRequiredContext } from "./requiredContext";

@@ -1,12 +1,12 @@
 import type { ComponentType } from "react";
 
-import type { MapProps } from "./map";
-import type { ClipPlayer } from "./clipPlayer";
-import type { Dialer } from "./dialer";
-import type { Locator } from "./location";
-import type { PhotoPicker } from "./photoPicker";
-import type { PushGateway } from "./pushGateway";
-import type { ReminderScheduler } from "./reminders";
+import type { MapProps } from "./map/map";
+import type { ClipPlayer } from "./learn/clipPlayer";
+import type { Dialer } from "./emergency/dialer";
+import type { Locator } from "./map/location";
+import type { PhotoPicker } from "./photos/photoPicker";
+import type { PushGateway } from "./notices/pushGateway";
+import type { ReminderScheduler } from "./notices/reminders";
 
 /** "active" holds the session's token; "ended" those that the server has yet to hear the end of. */
 export type TokenSlot = "active" | "ended";

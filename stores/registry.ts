@@ -1,15 +1,15 @@
-import { useAccountStore, useOwnerBackupStore } from "./account";
-import { useChecklistSettingsStore, useTickStore } from "./checklists";
-import { useCollectionDayStore } from "./collectionDays";
-import { useDraftStore } from "./drafts";
-import { useFeedStore } from "./feeds";
-import { useHomeAddressStore } from "./homeAddress";
-import { useOpenedPushStore } from "./openedPushes";
-import type { StoreErrorListener, Persistence } from "./persisted";
-import { usePlannerStore } from "./planner";
-import { useReadingStore } from "./reading";
-import { useRecentSearchStore } from "./recentSearches";
-import { useStudyStore } from "./study";
+import { useAccountStore, useOwnerBackupStore } from "./account/account";
+import { useChecklistSettingsStore, useTickStore } from "./checklists/checklists";
+import { useCollectionDayStore } from "./waste/collectionDays";
+import { useDraftStore } from "./ui/drafts";
+import { useFeedStore } from "./api/feeds";
+import { useHomeAddressStore } from "./emergency/homeAddress";
+import { useOpenedPushStore } from "./notices/openedPushes";
+import type { StoreErrorListener, Persistence } from "./storage/persisted";
+import { usePlannerStore } from "./planner/planner";
+import { useReadingStore } from "./learn/reading";
+import { useRecentSearchStore } from "./search/recentSearches";
+import { useStudyStore } from "./learn/study";
 
 export const PERSISTED_STORES: Persistence[] = [
   useAccountStore,

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { DAY_MS } from "@/contract/japanTime";
 import { type Attempt, submitAttempts } from "@/contract/study";
 import type { Caller } from "@/dev/server/callers";
-import { enqueueAttempts, INITIAL_STUDY_STATE, type StudyState } from "@/services/study/studyState";
+import { enqueueAttempts, INITIAL_STUDY_STATE, type StudyState } from "@/services/learn/studyState";
 
 export const THREE_YEARS_IN_DAYS = 1096;
 

@@ -21,13 +21,13 @@ function loadAppModules() {
   jest.isolateModules(() => {
     modules = {
       ...jest.requireActual("@/services/api/client"),
-      ...jest.requireActual("@/stores/checklists"),
-      ...jest.requireActual("@/stores/planner"),
+      ...jest.requireActual("@/stores/checklists/checklists"),
+      ...jest.requireActual("@/stores/planner/planner"),
       ...jest.requireActual("@/stores/registry"),
-      ...jest.requireActual("@/stores/session"),
-      ...jest.requireActual("@/stores/sync/planChannel"),
+      ...jest.requireActual("@/stores/account/session"),
+      ...jest.requireActual("@/stores/planner/planChannel"),
       ...jest.requireActual("@/stores/sync/runner"),
-      ...jest.requireActual("@/stores/sync/tickChannel"),
+      ...jest.requireActual("@/stores/checklists/tickChannel"),
     };
   });
   return modules;

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { Linking, Platform } from "react-native";
 
-import { closeDialogs } from "@/stores/dialogs";
+import { closeDialogs } from "@/stores/ui/dialogs";
 import { renderApp } from "@/test-utils/renderApp";
 
 const COPY_LABEL = "110 번호 복사";

@@ -5,7 +5,7 @@ import { Platform } from "react-native";
 
 import { PUSH_CHANNEL } from "@/contract/push";
 import { createNativePush } from "@/device/nativePush";
-import { useOpenedPushStore } from "@/stores/openedPushes";
+import { useOpenedPushStore } from "@/stores/notices/openedPushes";
 import { renderApp } from "@/test-utils/renderApp";
 
 const POST_ID = "7c9e6679-7425-40de-944b-e07fc1f90ae7";

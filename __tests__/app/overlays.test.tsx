@@ -3,7 +3,7 @@ import { act, fireEventAsync, screen, within } from "expo-router/testing-library
 import { ScreenStackItem } from "react-native-screens";
 
 import { Overlay } from "@/components/ui/Overlay";
-import { showToast } from "@/stores/toast";
+import { showToast } from "@/stores/ui/toast";
 import { renderApp } from "@/test-utils/renderApp";
 
 const TOAST_MESSAGE = "복사했어요";

@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import { act, screen } from "expo-router/testing-library";
 
-import { useAccountStore } from "@/stores/account";
+import { useAccountStore } from "@/stores/account/account";
 import { renderApp } from "@/test-utils/renderApp";
 
 test.each([

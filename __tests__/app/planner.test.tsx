@@ -1,8 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
-import { setTick, useTickStore } from "@/stores/checklists";
-import { createPlan, usePlannerStore } from "@/stores/planner";
+import { setTick, useTickStore } from "@/stores/checklists/checklists";
+import { createPlan, usePlannerStore } from "@/stores/planner/planner";
 import { renderApp } from "@/test-utils/renderApp";
 
 jest.mock("expo-crypto", () => jest.requireActual("@/test-utils/nodeCrypto"));

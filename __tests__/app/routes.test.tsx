@@ -4,8 +4,8 @@ import { screen, within } from "expo-router/testing-library";
 import { getItemAsync } from "expo-secure-store";
 import { ScreenStackItem } from "react-native-screens";
 
-import { useAccountStore } from "@/stores/account";
-import { createPlan } from "@/stores/planner";
+import { useAccountStore } from "@/stores/account/account";
+import { createPlan } from "@/stores/planner/planner";
 import { loadStores } from "@/stores/registry";
 import { renderApp } from "@/test-utils/renderApp";
 import { startSampleServer } from "@/test-utils/sampleServer/client";

@@ -8,7 +8,7 @@ import { SENTENCES, SITUATIONS } from "@/content/learning/sentences";
 import { UTTERANCES } from "@/content/learning/utterances";
 import { WORD_TOPICS, WORDS } from "@/content/learning/words";
 import { japanDate } from "@/contract/japanTime";
-import { parseSpoken } from "@/services/japanese/spoken";
+import { parseSpoken } from "@/services/learn/spoken";
 
 const findDuplicates = (values) => values.filter((value, index) => values.indexOf(value) !== index);
 

@@ -1,4 +1,4 @@
-import { searchBundledContent } from "@/services/bundledSearch";
+import { searchBundledContent } from "@/services/search/bundledSearch";
 
 function findBestMatch(query, kind) {
   return searchBundledContent(query).find((group) => group.kind === kind)?.results[0].item;

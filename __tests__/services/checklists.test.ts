@@ -1,5 +1,5 @@
 import { EVERYONE } from "@/content/checklists/everyone";
-import { formatCountdown, getDueDate } from "@/services/checklists";
+import { formatCountdown, getDueDate } from "@/services/checklists/checklists";
 
 test.each([
   ["2027-01-07", "D-10"],

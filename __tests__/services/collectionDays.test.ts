@@ -2,7 +2,7 @@ import {
   buildCollectionReminders,
   formatCollectionDate,
   getUpcomingCollections,
-} from "@/services/collectionDays";
+} from "@/services/waste/collectionDays";
 
 const [SUNDAY, TUESDAY, FRIDAY] = [0, 2, 5];
 const FRIDAY_DATE = "2027-01-08";

@@ -1,4 +1,4 @@
-import { formatDialString } from "@/services/dialer";
+import { formatDialString } from "@/services/emergency/dialer";
 
 test.each([
   ["０６（００００）００００", "0600000000"],

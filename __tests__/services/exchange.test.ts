@@ -1,6 +1,11 @@
 import fc from "fast-check";
 
-import { convertAmount, formatWonPer100Yen, groupDigits, parseAmount } from "@/services/exchange";
+import {
+  convertAmount,
+  formatWonPer100Yen,
+  groupDigits,
+  parseAmount,
+} from "@/services/exchange/exchange";
 
 test.each([
   ["１０，０００", "JPY", 92_900],

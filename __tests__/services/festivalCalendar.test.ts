@@ -3,7 +3,7 @@ import {
   listRemainingFestivals,
   parseMonthParam,
   suggestVisitDate,
-} from "@/services/festivalCalendar";
+} from "@/services/travel/festivalCalendar";
 
 describe("parseMonthParam on 2027-10-31", () => {
   test.each([

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { FESTIVALS } from "@/content/festivals";
-import { festivalsOfMonth, upcomingFestival } from "@/services/festivals";
+import { festivalsOfMonth, upcomingFestival } from "@/services/travel/festivals";
 
 const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
 const find = (id, year, month) => festivalsOfMonth(year, month).find((each) => each.id === id);

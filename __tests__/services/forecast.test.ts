@@ -1,4 +1,4 @@
-import { formatTemperature, getUpcomingForecast } from "@/services/forecast";
+import { formatTemperature, getUpcomingForecast } from "@/services/weather/forecast";
 
 test("a temperature that rounds to zero has no minus sign", () => {
   expect(formatTemperature(-0.3)).toBe("0°");

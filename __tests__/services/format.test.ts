@@ -1,4 +1,4 @@
-import { formatAgo, formatTime } from "@/services/format";
+import { formatAgo, formatTime } from "@/services/ui/format";
 
 const NOW = "2027-01-07T14:30:00+09:00";
 

@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs";
 
 import { ITINERARIES } from "@/content/itineraries";
-import { formatDuration, formatItineraryMeta } from "@/services/itineraries";
+import { formatDuration, formatItineraryMeta } from "@/services/travel/itineraries";
 
 test.each([
   [20, "20분"],

@@ -1,7 +1,7 @@
 import { UTTERANCES } from "@/content/learning/utterances";
-import { hangulOf } from "@/services/japanese/hangul";
-import { rubyOf } from "@/services/japanese/ruby";
-import { parseSpoken } from "@/services/japanese/spoken";
+import { hangulOf } from "@/services/learn/hangul";
+import { rubyOf } from "@/services/learn/ruby";
+import { parseSpoken } from "@/services/learn/spoken";
 
 describe("parseSpoken", () => {
   const pitchOf = (spoken) =>

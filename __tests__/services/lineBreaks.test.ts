@@ -1,6 +1,6 @@
 import { UTTERANCES } from "@/content/learning/utterances";
-import { rubyOf } from "@/services/japanese/ruby";
-import { splitSegments } from "@/services/study/lineBreaks";
+import { rubyOf } from "@/services/learn/ruby";
+import { splitSegments } from "@/services/learn/lineBreaks";
 
 function listSegmentTexts(ja, reading) {
   return splitSegments(rubyOf(ja, reading)).map((units) =>

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { foldText, keyMatcher, searchKeys } from "@/contract/matching";
-import { createSearch } from "@/services/localSearch";
+import { createSearch } from "@/services/search/localSearch";
 
 const among = (...names) => createSearch(names, (name) => ({ names: [name] }));
 

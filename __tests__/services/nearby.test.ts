@@ -4,8 +4,8 @@ import { boxAround, NAMBA_STATION } from "@/contract/geography";
 import { BOX_PAGE_SIZE } from "@/contract/places";
 import { places } from "@/server/places/tables";
 import { createApi } from "@/services/api/client";
-import { findNearbyPlaces } from "@/services/nearby";
-import { formatCoarseBbox } from "@/services/placesInBox";
+import { findNearbyPlaces } from "@/services/places/nearby";
+import { formatCoarseBbox } from "@/services/places/placesInBox";
 import { createVerifiedPlace, offsetNorth, UMEDA_STATION } from "@/test-utils/places";
 import { setUpTestServer } from "@/test-utils/server";
 

@@ -1,4 +1,4 @@
-import { formatDistance, formatPlaceMeta } from "@/services/placeFormat";
+import { formatDistance, formatPlaceMeta } from "@/services/places/placeFormat";
 
 test.each([
   [0, "10m"],

@@ -1,4 +1,4 @@
-import { formatPlanText, sortPlans } from "@/services/plans";
+import { formatPlanText, sortPlans } from "@/services/planner/plans";
 
 test("upcoming plans sort soonest first, ahead of past plans", () => {
   const plans = ["2027-01-01", "2027-02-01", "2027-01-07", "2027-01-08"].map((date) => ({ date }));

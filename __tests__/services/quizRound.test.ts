@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { WORDS } from "@/content/learning/words";
-import { createRound } from "@/services/study/round";
+import { createRound } from "@/services/learn/round";
 
 const MISSED = { miss_count: 1, correct_run: 0, last_missed_at: "2027-01-05T00:00:00.000Z" };
 const CLEARED = { ...MISSED, correct_run: 2 };

@@ -2,8 +2,8 @@ import fc from "fast-check";
 
 import { japanDate } from "@/contract/japanTime";
 import { aggregateAttempts, mergeProgress } from "@/contract/studyProgress";
-import { listMissedWords } from "@/services/study/errorNote";
-import { getCurrentStreak, getLongestStreak, listWeekDates } from "@/services/study/stats";
+import { listMissedWords } from "@/services/learn/errorNote";
+import { getCurrentStreak, getLongestStreak, listWeekDates } from "@/services/learn/stats";
 import { createAttempt } from "@/test-utils/study";
 
 function createStudyDays(...instants) {

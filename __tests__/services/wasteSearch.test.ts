@@ -2,7 +2,7 @@ import { assemble, disassemble } from "es-hangul";
 
 import { plainNames, WASTE_ITEMS } from "@/content/waste/items";
 import { NON_BURNABLE_NOTICE } from "@/content/waste/streams";
-import { searchWaste } from "@/services/wasteSearch";
+import { searchWaste } from "@/services/waste/wasteSearch";
 
 const best = (query) => searchWaste(query).items[0];
 

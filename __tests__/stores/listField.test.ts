@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { z } from "zod";
 
-import { createPersistedStore } from "@/stores/persisted";
+import { createPersistedStore } from "@/stores/storage/persisted";
 
 const KEY = "maido.notes";
 const FIRST = { text: "first" };

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { z } from "zod";
 
-import { createPersistedStore } from "@/stores/persisted";
+import { createPersistedStore } from "@/stores/storage/persisted";
 
 const KEY = "maido.tally";
 const stored = (version, state) => JSON.stringify({ version, state });

@@ -3,7 +3,9 @@ import { readdirSync } from "node:fs";
 import { loadStores } from "@/stores/registry";
 
 test("loadStores loads every persisted store", async () => {
-  const fileNames = readdirSync("stores").filter((name) => name.endsWith(".ts"));
+  const fileNames = readdirSync("stores", { recursive: true }).filter((name) =>
+    name.endsWith(".ts"),
+  );
   const allExports = fileNames.flatMap((name) =>
     Object.entries(jest.requireActual(`@/stores/${name}`)),
   );

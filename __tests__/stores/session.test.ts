@@ -1,9 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-import { useAccountStore } from "@/stores/account";
-import { saveDraft, readDraft } from "@/stores/drafts";
+import { useAccountStore } from "@/stores/account/account";
+import { saveDraft, readDraft } from "@/stores/ui/drafts";
 import { loadStores } from "@/stores/registry";
-import { createSession } from "@/stores/session";
+import { createSession } from "@/stores/account/session";
 
 const DRAFT = { title: "냉장고 팝니다" };
 let tokens, revokeToken, session;

@@ -1,10 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { getRanking, getStudyChanges } from "@/contract/study";
-import { useAccountStore } from "@/stores/account";
-import { createQuizStore } from "@/stores/quiz";
-import { recordAttempt, useStudyStore } from "@/stores/study";
-import { studyChannel } from "@/stores/studySync";
+import { useAccountStore } from "@/stores/account/account";
+import { createQuizStore } from "@/stores/learn/quiz";
+import { recordAttempt, useStudyStore } from "@/stores/learn/study";
+import { studyChannel } from "@/stores/learn/studySync";
 import { setUpTestServer } from "@/test-utils/server";
 import {
   createAttempt,

@@ -5,7 +5,7 @@ import { MembersOnly } from "@/components/account/MembersOnly";
 import { NewPlaceForm } from "@/components/places/NewPlaceForm";
 import { PlaceEditor } from "@/components/places/PlaceEditor";
 import { Screen } from "@/components/ui/Screen";
-import { useAccount } from "@/hooks/useAccount";
+import { useAccount } from "@/hooks/account/useAccount";
 
 /** Edits the place `id` or, without that parameter, registers a new one. */
 export default function RegisterPlaceScreen(): ReactNode {

@@ -7,9 +7,9 @@ import { StepHeading } from "@/components/account/StepHeading";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import type { Account } from "@/contract/account";
-import { useAccount } from "@/hooks/useAccount";
-import { useGoBack } from "@/hooks/useGoBack";
-import { takeDeferredAction } from "@/stores/afterSignIn";
+import { useAccount } from "@/hooks/account/useAccount";
+import { useGoBack } from "@/hooks/navigation/useGoBack";
+import { takeDeferredAction } from "@/stores/account/afterSignIn";
 
 /** A suspended member skips the step, because the server would refuse the change. */
 function needsNickname(account: Account): boolean {

@@ -20,10 +20,10 @@ import { Surface } from "@/components/ui/Surface";
 import { GAP } from "@/constants/spacing";
 import { FESTIVAL_NOTE, FESTIVAL_SOURCE } from "@/content/festivals";
 import { startOfDate } from "@/contract/japanTime";
-import { useToday } from "@/hooks/useToday";
-import { parseMonthParam, suggestVisitDate } from "@/services/festivalCalendar";
-import { upcomingFestival } from "@/services/festivals";
-import { createFestivalStop } from "@/services/stopDrafts";
+import { useToday } from "@/hooks/ui/useToday";
+import { parseMonthParam, suggestVisitDate } from "@/services/travel/festivalCalendar";
+import { upcomingFestival } from "@/services/travel/festivals";
+import { createFestivalStop } from "@/services/planner/stopDrafts";
 
 /** Shows the festival's first occurrence that has not ended, from the `month` parameter onward. */
 export default function FestivalDetailScreen(): ReactNode {

@@ -11,9 +11,9 @@ import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Section } from "@/components/ui/Section";
 import { SourceNote } from "@/components/ui/SourceNote";
 import { FESTIVAL_NOTE, FESTIVAL_SOURCE } from "@/content/festivals";
-import { useToday } from "@/hooks/useToday";
-import { parseMonthParam } from "@/services/festivalCalendar";
-import { festivalsOfMonth } from "@/services/festivals";
+import { useToday } from "@/hooks/ui/useToday";
+import { parseMonthParam } from "@/services/travel/festivalCalendar";
+import { festivalsOfMonth } from "@/services/travel/festivals";
 
 export default function FestivalListScreen(): ReactNode {
   const router = useRouter();

@@ -8,7 +8,7 @@ import { Footnote } from "@/components/ui/Footnote";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { HELP_CARDS } from "@/content/learning/helpCards";
-import { useDial } from "@/hooks/useDial";
+import { useDial } from "@/hooks/emergency/useDial";
 
 const SCRIPT = HELP_CARDS.filter(({ group }) => group === "call_119");
 /** The caller reads the address after this card, 今から住所を言います。 */

@@ -9,9 +9,9 @@ import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Surface } from "@/components/ui/Surface";
 import { GAP } from "@/constants/spacing";
-import { useCopy } from "@/hooks/useCopy";
-import { confirm } from "@/stores/dialogs";
-import { deleteHomeAddress, useHomeAddressStore } from "@/stores/homeAddress";
+import { copyText } from "@/hooks/ui/copyText";
+import { confirm } from "@/stores/ui/dialogs";
+import { deleteHomeAddress, useHomeAddressStore } from "@/stores/emergency/homeAddress";
 
 async function confirmAndDeleteAddress(): Promise<void> {
   const isConfirmed = await confirm({
@@ -25,7 +25,6 @@ async function confirmAndDeleteAddress(): Promise<void> {
 export default function AddressScreen(): ReactNode {
   const { address, pronunciation } = useHomeAddressStore();
   const [isEditing, setIsEditing] = useState(false);
-  const copyText = useCopy();
   if (isEditing || !address) return <AddressForm onSaved={() => setIsEditing(false)} />;
   return (
     <Screen

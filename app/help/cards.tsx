@@ -12,7 +12,7 @@ import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Section } from "@/components/ui/Section";
 import { HELP_CARDS, HELP_GROUPS } from "@/content/learning/helpCards";
 import type { HelpCard } from "@/content/learning/types";
-import { clipNameOf } from "@/services/study/clipName";
+import { clipNameOf } from "@/services/learn/clipName";
 
 const CARD_GROUPS = HELP_GROUPS.filter(({ id }) => id !== "call_119");
 

@@ -9,10 +9,10 @@ import { EmptyState, PendingState } from "@/components/ui/States";
 import { SHORTCUTS } from "@/constants/shortcuts";
 import { NAMBA_STATION, OSAKA_PREFECTURE } from "@/contract/geography";
 import type { PlaceFilters } from "@/contract/places";
-import { useLocationFix } from "@/hooks/useLocationFix";
-import { usePlacesInViewport } from "@/hooks/usePlacesInViewport";
-import { getPosition, isFixFailure } from "@/services/location";
-import { sortByDistance } from "@/services/nearby";
+import { useLocationFix } from "@/hooks/map/useLocationFix";
+import { usePlacesInViewport } from "@/hooks/places/usePlacesInViewport";
+import { getPosition, isFixFailure } from "@/services/map/location";
+import { sortByDistance } from "@/services/places/nearby";
 
 const FILTERS: PlaceFilters = { category: "hospital", korean_spoken: "true" };
 

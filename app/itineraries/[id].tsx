@@ -15,7 +15,7 @@ import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SourceNote } from "@/components/ui/SourceNote";
 import { Surface } from "@/components/ui/Surface";
 import { ITINERARIES, ITINERARY_NOTE, ITINERARY_SOURCE } from "@/content/itineraries";
-import { formatItineraryMeta } from "@/services/itineraries";
+import { formatItineraryMeta } from "@/services/travel/itineraries";
 
 export default function ItineraryDetailScreen(): ReactNode {
   const params = useLocalSearchParams();

@@ -11,15 +11,15 @@ import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { FailureBanner, FailureState, PendingState } from "@/components/ui/States";
 import { getPlace, type PlaceBase } from "@/contract/places";
-import { useAccount } from "@/hooks/useAccount";
-import { useApiQuery } from "@/hooks/useApiQuery";
-import { useGoBack } from "@/hooks/useGoBack";
-import { useMemberGate } from "@/hooks/useMemberGate";
-import { usePlaceMenu } from "@/hooks/usePlaceMenu";
+import { useAccount } from "@/hooks/account/useAccount";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { useGoBack } from "@/hooks/navigation/useGoBack";
+import { useMemberGate } from "@/hooks/account/useMemberGate";
+import { usePlaceMenu } from "@/hooks/places/usePlaceMenu";
 import { findCachedItem } from "@/services/api/cachedItems";
 import { getFailureCode } from "@/services/api/failure";
 import { PLACE_LIST_QUERIES } from "@/services/api/queryGroups";
-import { createPlaceStop } from "@/services/stopDrafts";
+import { createPlaceStop } from "@/services/planner/stopDrafts";
 
 export default function PlaceScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -15,12 +15,12 @@ import { Screen } from "@/components/ui/Screen";
 import { EmptyState } from "@/components/ui/States";
 import { GAP } from "@/constants/spacing";
 import type { PlanRefusal } from "@/contract/plans";
-import { useGoBack } from "@/hooks/useGoBack";
-import { usePagePadding } from "@/hooks/usePagePadding";
-import { usePlanActions } from "@/hooks/usePlanActions";
-import { type SavedPlan, usePlans } from "@/hooks/usePlans";
-import { canAddStop, STOP_LIMIT_MESSAGE } from "@/services/plans";
-import { showToast } from "@/stores/toast";
+import { useGoBack } from "@/hooks/navigation/useGoBack";
+import { usePagePadding } from "@/hooks/ui/usePagePadding";
+import { usePlanActions } from "@/hooks/planner/usePlanActions";
+import { type SavedPlan, usePlans } from "@/hooks/planner/usePlans";
+import { canAddStop, STOP_LIMIT_MESSAGE } from "@/services/planner/plans";
+import { showToast } from "@/stores/ui/toast";
 
 const REFUSAL_MESSAGES: Record<PlanRefusal, string> = {
   too_many: "계정에 일정이 가득 차서 이 휴대폰에만 있어요. 지난 일정을 지우면 저장돼요.",

@@ -11,14 +11,14 @@ import { Screen } from "@/components/ui/Screen";
 import { PendingState } from "@/components/ui/States";
 import { BOARD_LABELS } from "@/constants/boards";
 import type { Comment } from "@/contract/comments";
-import { useAccount } from "@/hooks/useAccount";
-import { useGoBack } from "@/hooks/useGoBack";
-import { useMemberGate } from "@/hooks/useMemberGate";
-import { usePost } from "@/hooks/usePost";
-import { usePostMenus } from "@/hooks/usePostMenus";
-import { useReportAndBlock } from "@/hooks/useReportAndBlock";
+import { useAccount } from "@/hooks/account/useAccount";
+import { useGoBack } from "@/hooks/navigation/useGoBack";
+import { useMemberGate } from "@/hooks/account/useMemberGate";
+import { usePost } from "@/hooks/community/usePost";
+import { usePostMenus } from "@/hooks/community/usePostMenus";
+import { useReportAndBlock } from "@/hooks/reports/useReportAndBlock";
 import { getFailureCode } from "@/services/api/failure";
-import { getCommentLabel } from "@/services/postFormat";
+import { getCommentLabel } from "@/services/community/postFormat";
 
 export default function PostScreen(): ReactNode {
   const router = useRouter();

@@ -4,10 +4,10 @@ import { type ReactNode, useEffect } from "react";
 import { SearchOverview } from "@/components/search/SearchOverview";
 import { SearchSuggestions } from "@/components/search/SearchSuggestions";
 import { SearchScreen } from "@/components/ui/SearchScreen";
-import { useSearchText } from "@/hooks/useSearchText";
-import { useSearchWarmUp } from "@/hooks/useSearchWarmUp";
-import { searchBundledContent } from "@/services/bundledSearch";
-import { addRecentSearch } from "@/stores/recentSearches";
+import { useSearchText } from "@/hooks/search/useSearchText";
+import { useSearchWarmUp } from "@/hooks/search/useSearchWarmUp";
+import { searchBundledContent } from "@/services/search/bundledSearch";
+import { addRecentSearch } from "@/stores/search/recentSearches";
 
 export default function UnifiedSearchScreen(): ReactNode {
   const { field, query, deferredQuery } = useSearchText();

@@ -14,7 +14,7 @@ import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Surface } from "@/components/ui/Surface";
 import { GAP } from "@/constants/spacing";
 import { UTTERANCES } from "@/content/learning/utterances";
-import { clipNameOf } from "@/services/study/clipName";
+import { clipNameOf } from "@/services/learn/clipName";
 
 /** One sentence, large enough to be read across a counter. */
 export default function ShowUtteranceScreen(): ReactNode {

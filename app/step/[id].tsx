@@ -25,11 +25,11 @@ import { SHORTCUTS } from "@/constants/shortcuts";
 import { GAP } from "@/constants/spacing";
 import { CHECKLIST_NOTE, CHECKLIST_SOURCE, CHECKLIST_STEPS } from "@/content/checklists/lists";
 import type { ChecklistStep } from "@/content/checklists/step";
-import { useDoneStepIds } from "@/hooks/useDoneStepIds";
-import { useToday } from "@/hooks/useToday";
-import { getDueDate, getStepSentences } from "@/services/checklists";
-import { createChecklistStop } from "@/services/stopDrafts";
-import { setTick, useChecklistSettingsStore } from "@/stores/checklists";
+import { useDoneStepIds } from "@/hooks/checklists/useDoneStepIds";
+import { useToday } from "@/hooks/ui/useToday";
+import { getDueDate, getStepSentences } from "@/services/checklists/checklists";
+import { createChecklistStop } from "@/services/planner/stopDrafts";
+import { setTick, useChecklistSettingsStore } from "@/stores/checklists/checklists";
 
 function StepDetail({ step }: { step: ChecklistStep }): ReactNode {
   const settings = useChecklistSettingsStore();

@@ -15,7 +15,7 @@ import { StreamCard } from "@/components/waste/StreamCard";
 import { WasteSource } from "@/components/waste/WasteSource";
 import { SHORTCUTS } from "@/constants/shortcuts";
 import { isWorthSelling, WASTE_ITEMS } from "@/content/waste/items";
-import { formatNumber, joinDetails } from "@/services/format";
+import { formatNumber, joinDetails } from "@/services/ui/format";
 
 export default function WasteItemScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -10,12 +10,11 @@ import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Section } from "@/components/ui/Section";
 import { BULKY_BOOKING } from "@/content/waste/streams";
-import { useDial } from "@/hooks/useDial";
-import { useOpenLink } from "@/hooks/useOpenLink";
+import { useDial } from "@/hooks/emergency/useDial";
+import { openLink } from "@/hooks/navigation/openLink";
 
 export default function BulkyWasteScreen(): ReactNode {
   const dialNumber = useDial();
-  const openLink = useOpenLink();
   return (
     <Screen
       title="대형 쓰레기 예약"

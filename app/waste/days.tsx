@@ -5,7 +5,7 @@ import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { ReminderSwitch } from "@/components/waste/ReminderSwitch";
 import { WeekdayPicker } from "@/components/waste/WeekdayPicker";
-import { WEEKLY_STREAMS } from "@/services/collectionDays";
+import { WEEKLY_STREAMS } from "@/services/waste/collectionDays";
 
 export default function CollectionDaysScreen(): ReactNode {
   return (

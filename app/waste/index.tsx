@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 
 import { SearchScreen } from "@/components/ui/SearchScreen";
 import { WasteList } from "@/components/waste/WasteList";
-import { useSearchText } from "@/hooks/useSearchText";
-import { useSearchWarmUp } from "@/hooks/useSearchWarmUp";
-import { searchWaste } from "@/services/wasteSearch";
+import { useSearchText } from "@/hooks/search/useSearchText";
+import { useSearchWarmUp } from "@/hooks/search/useSearchWarmUp";
+import { searchWaste } from "@/services/waste/wasteSearch";
 
 export default function WasteDictionaryScreen(): ReactNode {
   const { field, deferredQuery } = useSearchText();

@@ -12,10 +12,10 @@ import {
   requestCode,
   startSession,
 } from "@/contract/account";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useForm } from "@/hooks/useForm";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useForm } from "@/hooks/ui/useForm";
 import { useConnection } from "@/providers/ConnectionProvider";
-import { showToast } from "@/stores/toast";
+import { showToast } from "@/stores/ui/toast";
 
 import type { CodeRequest } from "./EmailStep";
 import { StepHeading } from "./StepHeading";

@@ -7,8 +7,8 @@ import { Inline } from "@/components/ui/Inline";
 import { SubmitButton } from "@/components/ui/SubmitButton";
 import { GAP } from "@/constants/spacing";
 import { requestCode } from "@/contract/account";
-import { useForm } from "@/hooks/useForm";
-import { useLegalLinks } from "@/hooks/useLegalLinks";
+import { useForm } from "@/hooks/ui/useForm";
+import { useLegalLinks } from "@/hooks/account/useLegalLinks";
 import { useConnection } from "@/providers/ConnectionProvider";
 
 import { ExpiredSessionBanner } from "./ExpiredSessionBanner";

@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/Banner";
 import { useConnection } from "@/providers/ConnectionProvider";
-import { useAccountStore } from "@/stores/account";
-import { confirm } from "@/stores/dialogs";
-import { useSignOutStore } from "@/stores/session";
-import { showToast } from "@/stores/toast";
+import { useAccountStore } from "@/stores/account/account";
+import { confirm } from "@/stores/ui/dialogs";
+import { useSignOutStore } from "@/stores/account/session";
+import { showToast } from "@/stores/ui/toast";
 
 /** Renders nothing unless the phone holds the data of a member whose session ended with a 401. */
 export function ExpiredSessionBanner(): ReactNode {

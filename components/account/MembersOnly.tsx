@@ -2,7 +2,7 @@ import { useRouter } from "expo-router";
 import type { PropsWithChildren, ReactNode } from "react";
 
 import { EmptyState } from "@/components/ui/States";
-import { useAccount } from "@/hooks/useAccount";
+import { useAccount } from "@/hooks/account/useAccount";
 
 /** Shows its children to a member, and to a guest the `reason` to sign in. */
 export function MembersOnly({

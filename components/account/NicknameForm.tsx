@@ -4,10 +4,10 @@ import { FormField } from "@/components/ui/FormField";
 import { SubmitButton } from "@/components/ui/SubmitButton";
 import { NICKNAME_LIMIT, updateAccount } from "@/contract/account";
 import { getRanking } from "@/contract/study";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useForm } from "@/hooks/useForm";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useForm } from "@/hooks/ui/useForm";
 import { COMMUNITY_QUERIES } from "@/services/api/queryGroups";
-import { refreshAccount } from "@/stores/account";
+import { refreshAccount } from "@/stores/account/account";
 
 interface NicknameFormProps {
   nickname: string;

@@ -11,9 +11,9 @@ import { Inline } from "@/components/ui/Inline";
 import { Surface } from "@/components/ui/Surface";
 import { PROFILE_LABELS } from "@/constants/profiles";
 import { GAP } from "@/constants/spacing";
-import { useAccount } from "@/hooks/useAccount";
+import { useAccount } from "@/hooks/account/useAccount";
 import { ApiFailure, getFailureMessage } from "@/services/api/failure";
-import { joinDetails } from "@/services/format";
+import { joinDetails } from "@/services/ui/format";
 
 import { ExpiredSessionBanner } from "./ExpiredSessionBanner";
 

@@ -5,9 +5,9 @@ import { Calendar } from "@/components/ui/Calendar";
 import { Footnote } from "@/components/ui/Footnote";
 import { Sheet } from "@/components/ui/Sheet";
 import type { JapanDate } from "@/contract/japanTime";
-import { BASE_DATE_LABELS, type BaseDateKind } from "@/services/checklists";
-import { formatDate } from "@/services/format";
-import { useChecklistSettingsStore } from "@/stores/checklists";
+import { BASE_DATE_LABELS, type BaseDateKind } from "@/services/checklists/checklists";
+import { formatDate } from "@/services/ui/format";
+import { useChecklistSettingsStore } from "@/stores/checklists/checklists";
 
 const HINTS: Record<BaseDateKind, string> = {
   move_in: "일본 집에 들어간 날을 고르면 신고 기한까지 남은 날을 세어 드려요.",

@@ -11,10 +11,10 @@ import { Section } from "@/components/ui/Section";
 import { SourceNote } from "@/components/ui/SourceNote";
 import { Surface } from "@/components/ui/Surface";
 import { type Checklist, CHECKLIST_NOTE, CHECKLIST_SOURCE } from "@/content/checklists/lists";
-import { useDoneStepIds } from "@/hooks/useDoneStepIds";
-import { useToday } from "@/hooks/useToday";
-import { countDoneSteps } from "@/services/checklists";
-import { useChecklistSettingsStore, useTickStore } from "@/stores/checklists";
+import { useDoneStepIds } from "@/hooks/checklists/useDoneStepIds";
+import { useToday } from "@/hooks/ui/useToday";
+import { countDoneSteps } from "@/services/checklists/checklists";
+import { useChecklistSettingsStore, useTickStore } from "@/stores/checklists/checklists";
 
 import { BaseDateButton } from "./BaseDateButton";
 import { StepRow } from "./StepRow";

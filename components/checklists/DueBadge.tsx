@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
 import { Badge } from "@/components/ui/Badge";
-import { type DueDate, formatCountdown } from "@/services/checklists";
-import { formatDate } from "@/services/format";
+import { type DueDate, formatCountdown } from "@/services/checklists/checklists";
+import { formatDate } from "@/services/ui/format";
 
 const URGENT_WITHIN_DAYS = 14;
 

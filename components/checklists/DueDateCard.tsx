@@ -6,8 +6,8 @@ import { Inline } from "@/components/ui/Inline";
 import { Surface } from "@/components/ui/Surface";
 import { GAP } from "@/constants/spacing";
 import type { ChecklistStep } from "@/content/checklists/step";
-import { BASE_DATE_LABELS, type DueDate, getBaseDateKind } from "@/services/checklists";
-import { formatDay } from "@/services/format";
+import { BASE_DATE_LABELS, type DueDate, getBaseDateKind } from "@/services/checklists/checklists";
+import { formatDay } from "@/services/ui/format";
 
 import { BaseDateButton } from "./BaseDateButton";
 import { DueBadge } from "./DueBadge";

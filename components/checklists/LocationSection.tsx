@@ -11,9 +11,9 @@ import { SourceNote } from "@/components/ui/SourceNote";
 import { Surface } from "@/components/ui/Surface";
 import type { ChecklistStep } from "@/content/checklists/step";
 import { WARD_SOURCE, WARDS } from "@/content/wards";
-import { useDirections } from "@/hooks/useDirections";
-import { formatStepLocation, getStepOffice } from "@/services/checklists";
-import { useChecklistSettingsStore } from "@/stores/checklists";
+import { openDirections } from "@/hooks/map/openDirections";
+import { formatStepLocation, getStepOffice } from "@/services/checklists/checklists";
+import { useChecklistSettingsStore } from "@/stores/checklists/checklists";
 
 const WARD_LABELS: Record<string, string> = Object.fromEntries(
   WARDS.map(({ id, name_ko }) => [id, name_ko]),
@@ -22,7 +22,6 @@ const WARD_LABELS: Record<string, string> = Object.fromEntries(
 /** Where `step` is done. For a ward office, the user selects their ward once. */
 export function LocationSection({ step }: { step: ChecklistStep }): ReactNode {
   const wardId = useChecklistSettingsStore((state) => state.wardId);
-  const openDirections = useDirections();
   const [isPickingWard, setIsPickingWard] = useState(false);
   const office = getStepOffice(step, wardId);
   const isWardOffice = step.where === "ward_office";

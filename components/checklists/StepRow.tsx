@@ -10,8 +10,8 @@ import { Touchable } from "@/components/ui/Touchable";
 import { GAP } from "@/constants/spacing";
 import type { ChecklistStep } from "@/content/checklists/step";
 import type { JapanDate } from "@/contract/japanTime";
-import { type BaseDates, getDueDate } from "@/services/checklists";
-import { setTick } from "@/stores/checklists";
+import { type BaseDates, getDueDate } from "@/services/checklists/checklists";
+import { setTick } from "@/stores/checklists/checklists";
 
 import { DueBadge } from "./DueBadge";
 

@@ -8,9 +8,9 @@ import { Surface } from "@/components/ui/Surface";
 import { GAP } from "@/constants/spacing";
 import type { Comment } from "@/contract/comments";
 import { type Post, selectAnswer } from "@/contract/posts";
-import { useAccount } from "@/hooks/useAccount";
-import { usePalette } from "@/hooks/usePalette";
-import { usePostMutation } from "@/hooks/usePostMutation";
+import { useAccount } from "@/hooks/account/useAccount";
+import { usePalette } from "@/hooks/ui/usePalette";
+import { usePostMutation } from "@/hooks/community/usePostMutation";
 
 import { CommentBody } from "./CommentBody";
 

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 
 import { DateField } from "@/components/ui/DateField";
 import { FormField } from "@/components/ui/FormField";
-import type { Form } from "@/hooks/useForm";
-import { useToday } from "@/hooks/useToday";
-import type { PostDraft } from "@/services/postDraft";
+import type { Form } from "@/hooks/ui/useForm";
+import { useToday } from "@/hooks/ui/useToday";
+import type { PostDraft } from "@/services/community/postDraft";
 
 import { WorkNotice } from "./WorkNotice";
 

@@ -5,8 +5,8 @@ import { PagedList } from "@/components/ui/PagedList";
 import { EmptyState, LoadingState } from "@/components/ui/States";
 import { BOARD_ICONS, BOARD_PROMPTS } from "@/constants/boards";
 import { type Board, listPosts } from "@/contract/posts";
-import { useApiPages } from "@/hooks/useApiPages";
-import { useKeywordAction } from "@/hooks/useKeywordAction";
+import { useApiPages } from "@/hooks/api/useApiPages";
+import { useKeywordAction } from "@/hooks/notices/useKeywordAction";
 
 import { PostRow } from "./PostRow";
 import { WorkNotice } from "./WorkNotice";

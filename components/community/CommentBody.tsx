@@ -8,7 +8,7 @@ import { Inline } from "@/components/ui/Inline";
 import { GAP } from "@/constants/spacing";
 import type { Comment } from "@/contract/comments";
 import type { Post } from "@/contract/posts";
-import { formatByline, getAuthorName, getCommentLabel } from "@/services/postFormat";
+import { formatByline, getAuthorName, getCommentLabel } from "@/services/community/postFormat";
 
 import { HiddenBanner } from "./HiddenBanner";
 

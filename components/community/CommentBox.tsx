@@ -8,10 +8,10 @@ import { GAP, TOUCH_TARGET } from "@/constants/spacing";
 import { MAX_FONT_SCALE, TYPE_SCALE } from "@/constants/typeScale";
 import type { Comment } from "@/contract/comments";
 import type { Post } from "@/contract/posts";
-import { useCommentForm } from "@/hooks/useCommentForm";
-import { usePalette } from "@/hooks/usePalette";
-import { getAuthorName, getCommentLabel } from "@/services/postFormat";
-import { showToast } from "@/stores/toast";
+import { useCommentForm } from "@/hooks/community/useCommentForm";
+import { usePalette } from "@/hooks/ui/usePalette";
+import { getAuthorName, getCommentLabel } from "@/services/community/postFormat";
+import { showToast } from "@/stores/ui/toast";
 
 export interface CommentBoxHandle {
   startReply(comment: Comment): void;

@@ -4,8 +4,8 @@ import { FormField } from "@/components/ui/FormField";
 import { Sheet } from "@/components/ui/Sheet";
 import { SubmitButton } from "@/components/ui/SubmitButton";
 import { type Comment, COMMENT_LIMIT, commentText, updateComment } from "@/contract/comments";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useForm } from "@/hooks/useForm";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useForm } from "@/hooks/ui/useForm";
 import { COMMUNITY_QUERIES } from "@/services/api/queryGroups";
 
 interface CommentEditSheetProps {

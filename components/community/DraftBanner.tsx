@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/Banner";
-import { confirm } from "@/stores/dialogs";
+import { confirm } from "@/stores/ui/dialogs";
 
 interface DraftBannerProps {
   message: string;

@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { Segments } from "@/components/ui/Segments";
 import { BOARD_LABELS } from "@/constants/boards";
 import type { Board } from "@/contract/posts";
-import { useNewPostForm } from "@/hooks/useNewPostForm";
-import { createEmptyDraft, isDraftEmpty } from "@/services/postDraft";
+import { useNewPostForm } from "@/hooks/community/useNewPostForm";
+import { createEmptyDraft, isDraftEmpty } from "@/services/community/postDraft";
 
 import { DraftBanner } from "./DraftBanner";
 import { PostForm } from "./PostForm";

@@ -10,10 +10,10 @@ import { Surface } from "@/components/ui/Surface";
 import type { IconName } from "@/constants/icons";
 import { GAP } from "@/constants/spacing";
 import { type Post, updatePost } from "@/contract/posts";
-import { useAccount } from "@/hooks/useAccount";
-import { usePostMutation } from "@/hooks/usePostMutation";
-import { formatByline, formatMeetingTime, formatPrice } from "@/services/postFormat";
-import { showToast } from "@/stores/toast";
+import { useAccount } from "@/hooks/account/useAccount";
+import { usePostMutation } from "@/hooks/community/usePostMutation";
+import { formatByline, formatMeetingTime, formatPrice } from "@/services/community/postFormat";
+import { showToast } from "@/stores/ui/toast";
 
 import { HiddenBanner } from "./HiddenBanner";
 import { PostBadge } from "./PostBadge";

@@ -8,9 +8,9 @@ import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SubmitButton } from "@/components/ui/SubmitButton";
 import { BOARD_PROMPTS } from "@/constants/boards";
 import { BODY_LIMIT, TITLE_LIMIT } from "@/contract/posts";
-import type { Form } from "@/hooks/useForm";
-import { useMemberGate } from "@/hooks/useMemberGate";
-import type { PostDraft } from "@/services/postDraft";
+import type { Form } from "@/hooks/ui/useForm";
+import { useMemberGate } from "@/hooks/account/useMemberGate";
+import type { PostDraft } from "@/services/community/postDraft";
 
 import { BoardExtras } from "./BoardExtras";
 

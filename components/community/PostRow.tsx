@@ -10,13 +10,13 @@ import { Touchable } from "@/components/ui/Touchable";
 import { BOARD_ICONS, BOARD_LABELS } from "@/constants/boards";
 import { GAP } from "@/constants/spacing";
 import type { PostSummary } from "@/contract/posts";
-import { formatAgo, joinDetails } from "@/services/format";
+import { formatAgo, joinDetails } from "@/services/ui/format";
 import {
   getAuthorName,
   getCommentLabel,
   formatMeetingTime,
   formatPrice,
-} from "@/services/postFormat";
+} from "@/services/community/postFormat";
 
 import { PostBadge } from "./PostBadge";
 

@@ -7,10 +7,10 @@ import { Section } from "@/components/ui/Section";
 import { GAP } from "@/constants/spacing";
 import { type Comment, listComments } from "@/contract/comments";
 import type { Post } from "@/contract/posts";
-import { useAccount } from "@/hooks/useAccount";
-import { useApiPages } from "@/hooks/useApiPages";
-import { useKeyboardHeight } from "@/hooks/useKeyboardHeight";
-import { getCommentLabel } from "@/services/postFormat";
+import { useAccount } from "@/hooks/account/useAccount";
+import { useApiPages } from "@/hooks/api/useApiPages";
+import { useKeyboardHeight } from "@/hooks/ui/useKeyboardHeight";
+import { getCommentLabel } from "@/services/community/postFormat";
 
 import { AnswerCard } from "./AnswerCard";
 import { CommentRow } from "./CommentRow";

@@ -7,7 +7,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import { SourceNote } from "@/components/ui/SourceNote";
 import { MINIMUM_WAGE, WORK_LIMITS, WORK_SOURCE } from "@/content/work";
 import { startOfDate } from "@/contract/japanTime";
-import { formatNumber } from "@/services/format";
+import { formatNumber } from "@/services/ui/format";
 
 const WAGE_TEXT = `오사카부 최저임금은 시급 ${formatNumber(MINIMUM_WAGE.yenPerHour)}엔`;
 const EFFECTIVE_DATE_TEXT = startOfDate(MINIMUM_WAGE.since).format("YYYY년 M월 D일부터");

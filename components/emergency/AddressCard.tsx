@@ -7,7 +7,7 @@ import { Icon } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { Surface } from "@/components/ui/Surface";
 import { GAP } from "@/constants/spacing";
-import { useHomeAddressStore } from "@/stores/homeAddress";
+import { useHomeAddressStore } from "@/stores/emergency/homeAddress";
 
 /** Shows the saved address, or a prompt to save one, and opens the address screen. */
 export function AddressCard(): ReactNode {

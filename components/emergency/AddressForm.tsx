@@ -8,8 +8,8 @@ import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SubmitButton } from "@/components/ui/SubmitButton";
 import { textField } from "@/contract/fields";
-import { useForm } from "@/hooks/useForm";
-import { ADDRESS_DRAFT_KEY, useHomeAddressStore } from "@/stores/homeAddress";
+import { useForm } from "@/hooks/ui/useForm";
+import { ADDRESS_DRAFT_KEY, useHomeAddressStore } from "@/stores/emergency/homeAddress";
 
 const MAX_LENGTH = 200;
 

@@ -8,7 +8,7 @@ import type { IconName } from "@/constants/icons";
 import { EMERGENCY_COLORS } from "@/constants/palette";
 import { GAP } from "@/constants/spacing";
 import type { EmergencyContact, MainContactId } from "@/content/emergency";
-import { useDial } from "@/hooks/useDial";
+import { useDial } from "@/hooks/emergency/useDial";
 
 const APPEARANCE: Record<MainContactId, { icon: IconName; backgroundColor: string }> = {
   fire_ambulance: { icon: "ambulance", backgroundColor: EMERGENCY_COLORS.red },

@@ -7,7 +7,7 @@ import { Inline } from "@/components/ui/Inline";
 import { Surface } from "@/components/ui/Surface";
 import { GAP } from "@/constants/spacing";
 import type { HelpCard } from "@/content/learning/types";
-import { hangulOf } from "@/services/japanese/hangul";
+import { hangulOf } from "@/services/learn/hangul";
 
 /** One line of the 119 script. It is read aloud, so its Hangul ignores the reading settings. */
 export function CallStep({ card }: { card: HelpCard }): ReactNode {

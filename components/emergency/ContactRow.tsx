@@ -4,8 +4,8 @@ import { Badge } from "@/components/ui/Badge";
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
 import type { EmergencyContact } from "@/content/emergency";
-import { useDial } from "@/hooks/useDial";
-import { joinDetails } from "@/services/format";
+import { useDial } from "@/hooks/emergency/useDial";
+import { joinDetails } from "@/services/ui/format";
 
 export function ContactRow({ contact }: { contact: EmergencyContact }): ReactNode {
   const dialNumber = useDial();

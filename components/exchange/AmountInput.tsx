@@ -6,8 +6,8 @@ import { FieldError } from "@/components/ui/Footnote";
 import { IconButton } from "@/components/ui/IconButton";
 import { Inline } from "@/components/ui/Inline";
 import { TYPE_SCALE } from "@/constants/typeScale";
-import { usePalette } from "@/hooks/usePalette";
-import { groupDigits } from "@/services/exchange";
+import { usePalette } from "@/hooks/ui/usePalette";
+import { groupDigits } from "@/services/exchange/exchange";
 
 interface AmountInputProps {
   label: string;

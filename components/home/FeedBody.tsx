@@ -4,7 +4,7 @@ import { RefreshControl } from "react-native";
 
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { FailureBanner } from "@/components/ui/States";
-import { usePullToRefresh } from "@/hooks/usePullToRefresh";
+import { usePullToRefresh } from "@/hooks/ui/usePullToRefresh";
 
 /** The scrolling body around a cached feed value, with pull to refresh and the refresh error. */
 export function FeedBody({

@@ -10,10 +10,10 @@ import { GAP } from "@/constants/spacing";
 import { TYPE_SCALE } from "@/constants/typeScale";
 import type { Rate } from "@/contract/rate";
 import type { Weather } from "@/contract/weather";
-import type { Feed } from "@/hooks/useFeed";
-import { formatWonPer100Yen } from "@/services/exchange";
-import { formatTemperature } from "@/services/forecast";
-import { formatTime, joinDetails } from "@/services/format";
+import type { Feed } from "@/hooks/api/useFeed";
+import { formatWonPer100Yen } from "@/services/exchange/exchange";
+import { formatTemperature } from "@/services/weather/forecast";
+import { formatTime, joinDetails } from "@/services/ui/format";
 
 interface FeedCardProps extends PropsWithChildren {
   title: string;

@@ -5,8 +5,8 @@ import { FestivalRow } from "@/components/travel/FestivalRow";
 import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
-import { useToday } from "@/hooks/useToday";
-import { getMonth, listRemainingFestivals } from "@/services/festivalCalendar";
+import { useToday } from "@/hooks/ui/useToday";
+import { getMonth, listRemainingFestivals } from "@/services/travel/festivalCalendar";
 
 const MAX_ROW_COUNT = 3;
 

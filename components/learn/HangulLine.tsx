@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
 import { AppText, type AppTextProps } from "@/components/ui/AppText";
-import { hangulOf } from "@/services/japanese/hangul";
-import { useReadingStore } from "@/stores/reading";
+import { hangulOf } from "@/services/learn/hangul";
+import { useReadingStore } from "@/stores/learn/reading";
 
 /** The pronunciation in Hangul, when its switch is on. */
 export function HangulLine({ spoken, ...props }: AppTextProps & { spoken: string }): ReactNode {

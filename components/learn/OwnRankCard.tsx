@@ -9,8 +9,8 @@ import { Inline } from "@/components/ui/Inline";
 import { Surface } from "@/components/ui/Surface";
 import { GAP } from "@/constants/spacing";
 import type { RankingEntry } from "@/contract/study";
-import { useAccount } from "@/hooks/useAccount";
-import { formatNumber } from "@/services/format";
+import { useAccount } from "@/hooks/account/useAccount";
+import { formatNumber } from "@/services/ui/format";
 
 interface RankCardProps {
   title: string;

@@ -6,8 +6,8 @@ import { Surface } from "@/components/ui/Surface";
 import { Touchable } from "@/components/ui/Touchable";
 import { GAP } from "@/constants/spacing";
 import { phraseOfDay } from "@/content/learning/phrases";
-import { useToday } from "@/hooks/useToday";
-import { formatDate, joinDetails } from "@/services/format";
+import { useToday } from "@/hooks/ui/useToday";
+import { formatDate, joinDetails } from "@/services/ui/format";
 
 import { PhraseHeading } from "./PhraseHeading";
 import { PlayButton } from "./PlayButton";

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import type { Utterance } from "@/content/learning/types";
-import { type PlaybackOptions, usePlayback } from "@/hooks/usePlayback";
+import { type PlaybackOptions, usePlayback } from "@/hooks/learn/usePlayback";
 
 interface PlayButtonProps extends PlaybackOptions {
   utterance: Utterance;

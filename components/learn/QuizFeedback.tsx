@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 
 import { AppText } from "@/components/ui/AppText";
 import type { WordStats } from "@/contract/studyProgress";
-import { isInErrorNote, isJustCleared } from "@/services/study/errorNote";
-import { useStudyStore } from "@/stores/study";
+import { isInErrorNote, isJustCleared } from "@/services/learn/errorNote";
+import { useStudyStore } from "@/stores/learn/study";
 
 function formatFeedback(isCorrect: boolean, stats: WordStats | undefined): string {
   if (!isCorrect) return "오답 노트에 담았어요";

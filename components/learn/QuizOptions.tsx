@@ -7,8 +7,8 @@ import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { GAP, RADIUS } from "@/constants/spacing";
 import type { Word } from "@/content/learning/types";
-import { usePalette } from "@/hooks/usePalette";
-import type { QuizQuestion } from "@/services/study/round";
+import { usePalette } from "@/hooks/ui/usePalette";
+import type { QuizQuestion } from "@/services/learn/round";
 
 const CORRECT_MARK = { ink: "success", icon: "checkCircle", label: "정답" } as const;
 const INCORRECT_MARK = { ink: "danger", icon: "closeCircle", label: "오답" } as const;

@@ -5,7 +5,7 @@ import { Button } from "@/components/ui/Button";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
-import { createQuizStore, type QuizConfig } from "@/stores/quiz";
+import { createQuizStore, type QuizConfig } from "@/stores/learn/quiz";
 
 import { EmptyErrorNote } from "./EmptyErrorNote";
 import { QuizFeedback } from "./QuizFeedback";

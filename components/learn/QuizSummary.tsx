@@ -12,7 +12,7 @@ import { Section } from "@/components/ui/Section";
 import { Surface } from "@/components/ui/Surface";
 import { GAP } from "@/constants/spacing";
 import type { Word } from "@/content/learning/types";
-import { useGoBack } from "@/hooks/useGoBack";
+import { useGoBack } from "@/hooks/navigation/useGoBack";
 
 import { WordRow } from "./WordRow";
 

@@ -6,8 +6,8 @@ import { Badge } from "@/components/ui/Badge";
 import { Row } from "@/components/ui/Row";
 import { GAP, RADIUS } from "@/constants/spacing";
 import type { RankingEntry } from "@/contract/study";
-import { usePalette } from "@/hooks/usePalette";
-import { formatNumber } from "@/services/format";
+import { usePalette } from "@/hooks/ui/usePalette";
+import { formatNumber } from "@/services/ui/format";
 
 const MAX_HIGHLIGHTED_RANK = 3;
 

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SwitchRow } from "@/components/ui/SwitchRow";
-import { useReadingStore } from "@/stores/reading";
+import { useReadingStore } from "@/stores/learn/reading";
 
 export function ReadingSwitches(): ReactNode {
   const { furigana, hangul } = useReadingStore();

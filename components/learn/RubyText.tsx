@@ -2,9 +2,9 @@ import { type ReactNode, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { rubyOf } from "@/services/japanese/ruby";
-import { splitSegments, type TextUnit } from "@/services/study/lineBreaks";
-import { useReadingStore } from "@/stores/reading";
+import { rubyOf } from "@/services/learn/ruby";
+import { splitSegments, type TextUnit } from "@/services/learn/lineBreaks";
+import { useReadingStore } from "@/stores/learn/reading";
 
 /** Caps system font scaling, so that a long kanji run still fits one line. */
 const MAX_SCALED_SIZE = 40;

@@ -6,10 +6,10 @@ import { Icon } from "@/components/ui/Icon";
 import { Inline } from "@/components/ui/Inline";
 import { Surface } from "@/components/ui/Surface";
 import { GAP } from "@/constants/spacing";
-import { useDeferredProgress } from "@/hooks/useDeferredProgress";
-import { useToday } from "@/hooks/useToday";
-import { formatNumber } from "@/services/format";
-import { getCurrentStreak } from "@/services/study/stats";
+import { useDeferredProgress } from "@/hooks/learn/useDeferredProgress";
+import { useToday } from "@/hooks/ui/useToday";
+import { formatNumber } from "@/services/ui/format";
+import { getCurrentStreak } from "@/services/learn/stats";
 
 import { WeekStrip } from "./WeekStrip";
 

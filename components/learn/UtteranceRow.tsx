@@ -8,7 +8,7 @@ import { Inline } from "@/components/ui/Inline";
 import { Touchable } from "@/components/ui/Touchable";
 import { GAP, TOUCH_TARGET } from "@/constants/spacing";
 import type { Utterance } from "@/content/learning/types";
-import { clipNameOf } from "@/services/study/clipName";
+import { clipNameOf } from "@/services/learn/clipName";
 
 import { PlayButton } from "./PlayButton";
 import { UtteranceText } from "./UtteranceText";

@@ -8,9 +8,9 @@ import { HUES } from "@/constants/palette";
 import { GAP, RADIUS } from "@/constants/spacing";
 import { type JapanDate, startOfDate } from "@/contract/japanTime";
 import type { Progress } from "@/contract/studyProgress";
-import { usePalette } from "@/hooks/usePalette";
-import { WEEKDAY_NAMES } from "@/services/format";
-import { listWeekDates } from "@/services/study/stats";
+import { usePalette } from "@/hooks/ui/usePalette";
+import { WEEKDAY_NAMES } from "@/services/ui/format";
+import { listWeekDates } from "@/services/learn/stats";
 
 interface WeekStripProps {
   days: Progress["days"];

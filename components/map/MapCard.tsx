@@ -5,8 +5,8 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Surface } from "@/components/ui/Surface";
 import { useDevice } from "@/providers/DeviceContext";
-import type { MapProps } from "@/services/map";
-import { spreadPins } from "@/services/mapLayout";
+import type { MapProps } from "@/services/map/map";
+import { spreadPins } from "@/services/map/mapLayout";
 
 interface MapCardProps extends MapProps, PropsWithChildren {
   /** Without one, the card fills the space that is left. */

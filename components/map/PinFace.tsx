@@ -5,8 +5,8 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { HUES } from "@/constants/palette";
 import { RADIUS, TOUCH_TARGET } from "@/constants/spacing";
-import { usePalette } from "@/hooks/usePalette";
-import type { MapPin } from "@/services/map";
+import { usePalette } from "@/hooks/ui/usePalette";
+import type { MapPin } from "@/services/map/map";
 
 const SELECTED_SIZE = 56;
 const TIP_HEIGHT = 6;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { RADIUS } from "@/constants/spacing";
-import { usePalette } from "@/hooks/usePalette";
+import { usePalette } from "@/hooks/ui/usePalette";
 
 /** A stop's number in a list, matching its pin on the map. */
 export function StopNumber({ value, soft }: { value: number; soft?: boolean }): ReactNode {

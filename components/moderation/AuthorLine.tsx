@@ -7,8 +7,8 @@ import { Icon } from "@/components/ui/Icon";
 import { Inline } from "@/components/ui/Inline";
 import { GAP, TOUCH_TARGET } from "@/constants/spacing";
 import type { Author } from "@/contract/moderation";
-import { useAccount } from "@/hooks/useAccount";
-import { formatNickname } from "@/services/postFormat";
+import { useAccount } from "@/hooks/account/useAccount";
+import { formatNickname } from "@/services/community/postFormat";
 
 import { SuspensionButton } from "./SuspensionButton";
 

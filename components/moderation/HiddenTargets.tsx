@@ -5,7 +5,7 @@ import { EmptyState } from "@/components/ui/States";
 import { TARGET_LABELS } from "@/constants/reasons";
 import { listHiddenTargets } from "@/contract/moderation";
 import type { TargetType } from "@/contract/reports";
-import { useApiPages } from "@/hooks/useApiPages";
+import { useApiPages } from "@/hooks/api/useApiPages";
 
 import { TargetList } from "./TargetList";
 

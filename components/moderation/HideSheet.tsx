@@ -4,9 +4,9 @@ import { ReasonSheet } from "@/components/reports/ReasonSheet";
 import { REPORT_REASONS, TARGET_LABELS } from "@/constants/reasons";
 import { moderateTarget } from "@/contract/moderation";
 import type { TargetType } from "@/contract/reports";
-import { useApiMutation } from "@/hooks/useApiMutation";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { MODERATION_QUERIES } from "@/services/api/queryGroups";
-import { showToast } from "@/stores/toast";
+import { showToast } from "@/stores/ui/toast";
 
 interface HideSheetProps {
   targetType: TargetType;

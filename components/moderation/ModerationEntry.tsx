@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { LinkRow } from "@/components/navigation/LinkRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { getQueueCounts } from "@/contract/moderation";
-import { useApiQuery } from "@/hooks/useApiQuery";
-import { useIsModerator } from "@/hooks/useIsModerator";
-import { formatNumber } from "@/services/format";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { useIsModerator } from "@/hooks/moderation/useIsModerator";
+import { formatNumber } from "@/services/ui/format";
 
 /** The My tab's link to the queue. Renders nothing unless the member is a moderator. */
 export function ModerationEntry(): ReactNode {

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 import { ListControls } from "@/components/ui/ListControls";
 import { Segments } from "@/components/ui/Segments";
 import { getQueueCounts } from "@/contract/moderation";
-import { useApiQuery } from "@/hooks/useApiQuery";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
 
 import { HiddenTargets } from "./HiddenTargets";
 import { PlaceReviews } from "./PlaceReviews";

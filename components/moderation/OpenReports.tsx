@@ -5,9 +5,9 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { GAP, RADIUS } from "@/constants/spacing";
 import type { OpenReport } from "@/contract/moderation";
-import { usePalette } from "@/hooks/usePalette";
-import { formatAgo, formatNumber, joinDetails } from "@/services/format";
-import { formatNickname } from "@/services/postFormat";
+import { usePalette } from "@/hooks/ui/usePalette";
+import { formatAgo, formatNumber, joinDetails } from "@/services/ui/format";
+import { formatNickname } from "@/services/community/postFormat";
 
 interface OpenReportsProps {
   reports: OpenReport[];

@@ -11,7 +11,7 @@ import { GAP, RADIUS } from "@/constants/spacing";
 import { boxAround } from "@/contract/geography";
 import type { PlaceReview } from "@/contract/moderation";
 import { CATEGORY_NAMES } from "@/contract/places";
-import { formatAgo, joinDetails } from "@/services/format";
+import { formatAgo, joinDetails } from "@/services/ui/format";
 
 import { AuthorLine } from "./AuthorLine";
 

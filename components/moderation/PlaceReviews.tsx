@@ -7,10 +7,10 @@ import { EmptyState } from "@/components/ui/States";
 import { REPORT_REASONS } from "@/constants/reasons";
 import { listPlacesByStatus, type ReviewStatus } from "@/contract/moderation";
 import { setPlaceStatus } from "@/contract/places";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useApiPages } from "@/hooks/useApiPages";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useApiPages } from "@/hooks/api/useApiPages";
 import { MODERATION_QUERIES } from "@/services/api/queryGroups";
-import { showToast } from "@/stores/toast";
+import { showToast } from "@/stores/ui/toast";
 
 import { HideSheet } from "./HideSheet";
 import { PlaceReviewCard } from "./PlaceReviewCard";

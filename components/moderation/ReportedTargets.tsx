@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { EmptyState } from "@/components/ui/States";
 import { listReportedTargets } from "@/contract/moderation";
-import { useApiPages } from "@/hooks/useApiPages";
+import { useApiPages } from "@/hooks/api/useApiPages";
 
 import { TargetList } from "./TargetList";
 

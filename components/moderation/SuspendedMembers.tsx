@@ -5,8 +5,8 @@ import { Row } from "@/components/ui/Row";
 import { EmptyState } from "@/components/ui/States";
 import { japanDate } from "@/contract/japanTime";
 import { listSuspendedMembers } from "@/contract/moderation";
-import { useApiPages } from "@/hooks/useApiPages";
-import { formatDate } from "@/services/format";
+import { useApiPages } from "@/hooks/api/useApiPages";
+import { formatDate } from "@/services/ui/format";
 
 import { SuspensionButton } from "./SuspensionButton";
 

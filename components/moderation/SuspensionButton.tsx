@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/Button";
 import { type Author, liftSuspension, suspendMember } from "@/contract/moderation";
-import { useApiMutation } from "@/hooks/useApiMutation";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { MODERATION_QUERIES } from "@/services/api/queryGroups";
-import { confirm } from "@/stores/dialogs";
-import { showToast } from "@/stores/toast";
+import { confirm } from "@/stores/ui/dialogs";
+import { showToast } from "@/stores/ui/toast";
 
 /** Suspends `member` after a confirmation, or lifts the current suspension. */
 export function SuspensionButton({ member }: { member: Author }): ReactNode {

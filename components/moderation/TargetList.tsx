@@ -2,11 +2,11 @@ import { type ReactNode, useState } from "react";
 
 import { PagedList } from "@/components/ui/PagedList";
 import { moderateTarget, type ReportedTarget, type TargetDetail } from "@/contract/moderation";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import type { Pages } from "@/hooks/useApiPages";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import type { Pages } from "@/hooks/api/useApiPages";
 import { MODERATION_QUERIES } from "@/services/api/queryGroups";
-import { confirm } from "@/stores/dialogs";
-import { showToast } from "@/stores/toast";
+import { confirm } from "@/stores/ui/dialogs";
+import { showToast } from "@/stores/ui/toast";
 
 import { HideSheet } from "./HideSheet";
 import { TargetCard } from "./TargetCard";

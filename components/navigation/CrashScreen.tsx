@@ -4,7 +4,7 @@ import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
 
 import { FailureState } from "@/components/ui/States";
-import { usePalette } from "@/hooks/usePalette";
+import { usePalette } from "@/hooks/ui/usePalette";
 import { AppearanceProvider } from "@/providers/AppearanceProvider";
 import { useDevice } from "@/providers/DeviceContext";
 

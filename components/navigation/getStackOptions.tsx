@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { TYPE_SCALE } from "@/constants/typeScale";
-import { useGoBack } from "@/hooks/useGoBack";
+import { useGoBack } from "@/hooks/navigation/useGoBack";
 
 /** Our own, since the native one is missing on a screen that a link opened. */
 function LeaveButton({ isModal }: { isModal: boolean }): ReactNode {

@@ -5,8 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
 import { RADIUS } from "@/constants/spacing";
-import { usePalette } from "@/hooks/usePalette";
-import { useUnreadBadge } from "@/hooks/useUnreadBadge";
+import { usePalette } from "@/hooks/ui/usePalette";
+import { useUnreadBadge } from "@/hooks/notices/useUnreadBadge";
 
 /** Header button that opens the inbox and shows the unread count as a badge. */
 export function InboxButton(): ReactNode {

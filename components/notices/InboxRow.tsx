@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { LinkRow } from "@/components/navigation/LinkRow";
 import { Badge } from "@/components/ui/Badge";
-import { useUnreadBadge } from "@/hooks/useUnreadBadge";
+import { useUnreadBadge } from "@/hooks/notices/useUnreadBadge";
 
 /** The My tab's link to the inbox, with the unread count. */
 export function InboxRow(): ReactNode {

@@ -13,8 +13,8 @@ import {
   MAX_KEYWORDS,
 } from "@/contract/keywords";
 import { matchKey } from "@/contract/matching";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useForm } from "@/hooks/useForm";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useForm } from "@/hooks/ui/useForm";
 
 const SUGGESTIONS = ["나눔", "냉장고", "자전거", "아르바이트", "셰어하우스", "귀국 정리"];
 

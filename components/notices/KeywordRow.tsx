@@ -11,7 +11,7 @@ import { Toggle } from "@/components/ui/Toggle";
 import { GAP } from "@/constants/spacing";
 import { deleteKeyword, type KeywordAlert, listKeywords, updateKeyword } from "@/contract/keywords";
 import type { Page } from "@/contract/paging";
-import { useApiMutation } from "@/hooks/useApiMutation";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { getQueryKey } from "@/services/api/cache";
 
 function Equivalents({ alert }: { alert: KeywordAlert }): ReactNode {

@@ -6,8 +6,8 @@ import { IconTile, type Tile } from "@/components/ui/IconTile";
 import { Touchable } from "@/components/ui/Touchable";
 import { GAP, RADIUS } from "@/constants/spacing";
 import type { Notice, NoticeKind } from "@/contract/notices";
-import { usePalette } from "@/hooks/usePalette";
-import { formatAgo, joinDetails } from "@/services/format";
+import { usePalette } from "@/hooks/ui/usePalette";
+import { formatAgo, joinDetails } from "@/services/ui/format";
 
 const TILES: Record<NoticeKind, Tile> = {
   keyword: { icon: "tag", hue: "orange" },

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/Banner";
-import { usePushPermission } from "@/hooks/usePushPermission";
+import { usePushPermission } from "@/hooks/notices/usePushPermission";
 
 /** Rendered while push permission is missing. Its action opens the system prompt or Settings. */
 export function PermissionBanner(): ReactNode {

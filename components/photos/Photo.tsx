@@ -4,7 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import type { IconName } from "@/constants/icons";
-import { usePalette } from "@/hooks/usePalette";
+import { usePalette } from "@/hooks/ui/usePalette";
 import { useConnection } from "@/providers/ConnectionProvider";
 
 interface PhotoProps extends Pick<ImageProps, "onLoad"> {

@@ -8,12 +8,12 @@ import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { GAP, RADIUS } from "@/constants/spacing";
 import { isPhotoUrl, PHOTO_LIMIT, TOO_MANY_PHOTOS } from "@/contract/photos";
-import { useAccount } from "@/hooks/useAccount";
-import type { Form } from "@/hooks/useForm";
-import { usePalette } from "@/hooks/usePalette";
-import { usePhotoUploads } from "@/hooks/usePhotoUploads";
+import { useAccount } from "@/hooks/account/useAccount";
+import type { Form } from "@/hooks/ui/useForm";
+import { usePalette } from "@/hooks/ui/usePalette";
+import { usePhotoUploads } from "@/hooks/photos/usePhotoUploads";
 import { useDevice } from "@/providers/DeviceContext";
-import { showToast } from "@/stores/toast";
+import { showToast } from "@/stores/ui/toast";
 
 import { PickedPhoto, TILE_SIZE } from "./PickedPhoto";
 

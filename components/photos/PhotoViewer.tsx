@@ -10,7 +10,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Inline } from "@/components/ui/Inline";
 import { PALETTES } from "@/constants/palette";
 import { GAP, RADIUS } from "@/constants/spacing";
-import { useGoBack } from "@/hooks/useGoBack";
+import { useGoBack } from "@/hooks/navigation/useGoBack";
 
 import { Photo } from "./Photo";
 

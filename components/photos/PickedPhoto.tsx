@@ -6,7 +6,7 @@ import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Touchable } from "@/components/ui/Touchable";
 import { GAP, RADIUS, TOUCH_TARGET } from "@/constants/spacing";
 import { isPhotoUrl } from "@/contract/photos";
-import { usePalette } from "@/hooks/usePalette";
+import { usePalette } from "@/hooks/ui/usePalette";
 
 import { Thumbnail } from "./Thumbnail";
 

@@ -3,12 +3,12 @@ import type { ReactNode } from "react";
 
 import { getChangedFields, requiresReview } from "@/contract/placeEdits";
 import { type Place, updatePlace } from "@/contract/places";
-import { useForm } from "@/hooks/useForm";
-import { useGoBack } from "@/hooks/useGoBack";
-import { useSavePlace } from "@/hooks/useSavePlace";
-import { createPlaceDraft, placeDraftSchema } from "@/services/placeDraft";
-import { confirm } from "@/stores/dialogs";
-import { showToast } from "@/stores/toast";
+import { useForm } from "@/hooks/ui/useForm";
+import { useGoBack } from "@/hooks/navigation/useGoBack";
+import { useSavePlace } from "@/hooks/places/useSavePlace";
+import { createPlaceDraft, placeDraftSchema } from "@/services/places/placeDraft";
+import { confirm } from "@/stores/ui/dialogs";
+import { showToast } from "@/stores/ui/toast";
 
 import { PlaceFormScreen } from "./PlaceFormScreen";
 

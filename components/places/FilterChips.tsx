@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Chip, ChipBar } from "@/components/ui/Chip";
 import { CATEGORY_NAMES, PLACE_CATEGORIES, type PlaceFilters } from "@/contract/places";
-import { usePalette } from "@/hooks/usePalette";
+import { usePalette } from "@/hooks/ui/usePalette";
 
 interface FilterChipsProps {
   filters: PlaceFilters;

@@ -4,9 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
 import { GAP } from "@/constants/spacing";
 import { isInBox, OSAKA_PREFECTURE, type Point } from "@/contract/geography";
-import { useRequestLocation } from "@/hooks/useRequestLocation";
-import { type Fix, getPosition } from "@/services/location";
-import { showToast } from "@/stores/toast";
+import { useRequestLocation } from "@/hooks/map/useRequestLocation";
+import { type Fix, getPosition } from "@/services/map/location";
+import { showToast } from "@/stores/ui/toast";
 
 /** A button in a map's corner. Calls `onLocate` with the user's position if it is in the prefecture. */
 export function LocateButton({ onLocate }: { onLocate(position: Point): void }): ReactNode {

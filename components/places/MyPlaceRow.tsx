@@ -6,7 +6,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
 import { PLACE_STATUS_BADGES } from "@/constants/places";
 import type { Place } from "@/contract/places";
-import { formatPlaceMeta, formatStatusMessage } from "@/services/placeFormat";
+import { formatPlaceMeta, formatStatusMessage } from "@/services/places/placeFormat";
 
 import { PlaceImage } from "./PlaceImage";
 

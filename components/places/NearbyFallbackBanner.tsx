@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/Banner";
-import { useRequestLocation } from "@/hooks/useRequestLocation";
-import { type FallbackReason, NEARBY_RADIUS_METRES } from "@/services/nearby";
-import { formatDistance } from "@/services/placeFormat";
+import { useRequestLocation } from "@/hooks/map/useRequestLocation";
+import { type FallbackReason, NEARBY_RADIUS_METRES } from "@/services/places/nearby";
+import { formatDistance } from "@/services/places/placeFormat";
 
 const EXPLANATIONS: Record<FallbackReason, { cause: string; actionLabel?: string }> = {
   disabled: { cause: "위치가 꺼져 있어서", actionLabel: "위치 켜기" },

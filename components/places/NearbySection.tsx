@@ -7,10 +7,10 @@ import { Section } from "@/components/ui/Section";
 import { PendingState } from "@/components/ui/States";
 import { Surface } from "@/components/ui/Surface";
 import type { PlaceFilters } from "@/contract/places";
-import { useNearby } from "@/hooks/useNearby";
-import { formatNumber } from "@/services/format";
-import { NEARBY_RADIUS_METRES } from "@/services/nearby";
-import { formatDistance } from "@/services/placeFormat";
+import { useNearby } from "@/hooks/places/useNearby";
+import { formatNumber } from "@/services/ui/format";
+import { NEARBY_RADIUS_METRES } from "@/services/places/nearby";
+import { formatDistance } from "@/services/places/placeFormat";
 
 import { NearbyFallbackBanner } from "./NearbyFallbackBanner";
 import { PlaceRow } from "./PlaceRow";

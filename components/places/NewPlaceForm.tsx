@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
-import { useNewPlaceForm } from "@/hooks/useNewPlaceForm";
-import { EMPTY_PLACE_DRAFT } from "@/services/placeDraft";
+import { useNewPlaceForm } from "@/hooks/places/useNewPlaceForm";
+import { EMPTY_PLACE_DRAFT } from "@/services/places/placeDraft";
 
 import { PlaceFormScreen } from "./PlaceFormScreen";
 

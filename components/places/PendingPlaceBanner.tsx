@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/Banner";
 import { listMyPlaces } from "@/contract/places";
-import { useAccount } from "@/hooks/useAccount";
-import { useApiPages } from "@/hooks/useApiPages";
+import { useAccount } from "@/hooks/account/useAccount";
+import { useApiPages } from "@/hooks/api/useApiPages";
 
 /** Links to the member's newest pending place, which search omits, so that it isn't registered twice. */
 export function PendingPlaceBanner(): ReactNode {

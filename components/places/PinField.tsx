@@ -7,9 +7,9 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { Sheet } from "@/components/ui/Sheet";
 import { PendingState } from "@/components/ui/States";
 import { addressField } from "@/contract/geocoding";
-import type { Form } from "@/hooks/useForm";
-import { usePinSuggestion } from "@/hooks/usePinSuggestion";
-import { type ConfirmedPin, isPinCurrent, type PlaceDraft } from "@/services/placeDraft";
+import type { Form } from "@/hooks/ui/useForm";
+import { usePinSuggestion } from "@/hooks/places/usePinSuggestion";
+import { type ConfirmedPin, isPinCurrent, type PlaceDraft } from "@/services/places/placeDraft";
 
 import { PinPicker } from "./PinPicker";
 

@@ -7,8 +7,8 @@ import { Button } from "@/components/ui/Button";
 import { FieldError } from "@/components/ui/Footnote";
 import { isInBox, OSAKA_PREFECTURE, type Point } from "@/contract/geography";
 import { OUTSIDE_PREFECTURE_ERROR } from "@/contract/placeFields";
-import { useMapFocus } from "@/hooks/useMapFocus";
-import { CENTRAL_OSAKA, getStreetLevelBox } from "@/services/placePins";
+import { useMapFocus } from "@/hooks/map/useMapFocus";
+import { CENTRAL_OSAKA, getStreetLevelBox } from "@/services/places/placePins";
 
 import { LocateButton } from "./LocateButton";
 

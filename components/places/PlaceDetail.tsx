@@ -18,11 +18,11 @@ import { PLACE_STATUS_BADGES } from "@/constants/places";
 import { SHORTCUTS } from "@/constants/shortcuts";
 import { japanDate } from "@/contract/japanTime";
 import type { Place } from "@/contract/places";
-import { useDial } from "@/hooks/useDial";
-import { useDirections } from "@/hooks/useDirections";
-import { formatDate } from "@/services/format";
-import { formatStatusMessage } from "@/services/placeFormat";
-import { createPlacePin, getStreetLevelBox } from "@/services/placePins";
+import { useDial } from "@/hooks/emergency/useDial";
+import { openDirections } from "@/hooks/map/openDirections";
+import { formatDate } from "@/services/ui/format";
+import { formatStatusMessage } from "@/services/places/placeFormat";
+import { createPlacePin, getStreetLevelBox } from "@/services/places/placePins";
 
 import { PlaceHeader } from "./PlaceHeader";
 import { PlaceInfo } from "./PlaceInfo";
@@ -36,7 +36,6 @@ interface PlaceDetailProps {
 }
 
 export function PlaceDetail({ place, onReport }: PlaceDetailProps): ReactNode {
-  const openDirections = useDirections();
   const dialNumber = useDial();
   const { phone, verified_at } = place;
 

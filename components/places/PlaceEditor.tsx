@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Screen } from "@/components/ui/Screen";
 import { EmptyState, PendingState } from "@/components/ui/States";
 import { getPlace } from "@/contract/places";
-import { useApiQuery } from "@/hooks/useApiQuery";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
 
 import { EditPlaceForm } from "./EditPlaceForm";
 

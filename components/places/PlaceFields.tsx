@@ -12,8 +12,8 @@ import { CATEGORY_TILES } from "@/constants/places";
 import { GAP } from "@/constants/spacing";
 import { ADDRESS_LIMIT } from "@/contract/geocoding";
 import { CATEGORY_NAMES, PLACE_CATEGORIES, PLACE_LIMITS } from "@/contract/places";
-import type { Form } from "@/hooks/useForm";
-import type { PlaceDraft } from "@/services/placeDraft";
+import type { Form } from "@/hooks/ui/useForm";
+import type { PlaceDraft } from "@/services/places/placeDraft";
 
 import { PinField } from "./PinField";
 

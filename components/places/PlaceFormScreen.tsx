@@ -6,9 +6,9 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SubmitButton } from "@/components/ui/SubmitButton";
-import type { Form } from "@/hooks/useForm";
-import type { PlaceDraft } from "@/services/placeDraft";
-import { confirm } from "@/stores/dialogs";
+import type { Form } from "@/hooks/ui/useForm";
+import type { PlaceDraft } from "@/services/places/placeDraft";
+import { confirm } from "@/stores/ui/dialogs";
 
 import { PlaceFields } from "./PlaceFields";
 

@@ -9,7 +9,7 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import type { IconName } from "@/constants/icons";
 import { GAP } from "@/constants/spacing";
 import type { Place } from "@/contract/places";
-import { useCopy } from "@/hooks/useCopy";
+import { copyText } from "@/hooks/ui/copyText";
 
 interface InfoRowProps extends PropsWithChildren {
   icon: IconName;
@@ -36,7 +36,6 @@ function InfoRow({ icon, label, value, japanese, children }: InfoRowProps): Reac
 }
 
 export function PlaceInfo({ place }: { place: Place }): ReactNode {
-  const copyText = useCopy();
   return (
     <RowGroup>
       <InfoRow icon="pin" label="주소" value={place.address} japanese>

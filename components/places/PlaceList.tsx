@@ -6,7 +6,7 @@ import { Section } from "@/components/ui/Section";
 import { EmptyState } from "@/components/ui/States";
 import { metresBetween, type Point } from "@/contract/geography";
 import { listPlaces, type PlaceFilters } from "@/contract/places";
-import { useApiPages } from "@/hooks/useApiPages";
+import { useApiPages } from "@/hooks/api/useApiPages";
 
 import { NearbySection } from "./NearbySection";
 import { PendingPlaceBanner } from "./PendingPlaceBanner";

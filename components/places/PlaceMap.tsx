@@ -10,12 +10,12 @@ import { FailureBanner } from "@/components/ui/States";
 import { GAP, RADIUS, TOUCH_TARGET } from "@/constants/spacing";
 import { type Box, boxAround, isInBox, OSAKA_PREFECTURE, type Point } from "@/contract/geography";
 import type { PlaceFilters, PlaceSummary } from "@/contract/places";
-import { useMapFocus } from "@/hooks/useMapFocus";
-import { usePalette } from "@/hooks/usePalette";
-import { usePlacesInViewport } from "@/hooks/usePlacesInViewport";
-import { formatNumber } from "@/services/format";
-import { NEARBY_RADIUS_METRES } from "@/services/nearby";
-import { CENTRAL_OSAKA, createPlacePin } from "@/services/placePins";
+import { useMapFocus } from "@/hooks/map/useMapFocus";
+import { usePalette } from "@/hooks/ui/usePalette";
+import { usePlacesInViewport } from "@/hooks/places/usePlacesInViewport";
+import { formatNumber } from "@/services/ui/format";
+import { NEARBY_RADIUS_METRES } from "@/services/places/nearby";
+import { CENTRAL_OSAKA, createPlacePin } from "@/services/places/placePins";
 
 import { LocateButton } from "./LocateButton";
 import { PlaceSheet } from "./PlaceSheet";

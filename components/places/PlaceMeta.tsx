@@ -4,7 +4,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
 import { Inline } from "@/components/ui/Inline";
 import type { PlaceBase } from "@/contract/places";
-import { formatPlaceMeta } from "@/services/placeFormat";
+import { formatPlaceMeta } from "@/services/places/placeFormat";
 
 /** The category, the ward and the Korean-spoken badge. */
 export function PlaceMeta({ place }: { place: PlaceBase }): ReactNode {

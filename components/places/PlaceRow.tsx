@@ -8,7 +8,7 @@ import { Inline } from "@/components/ui/Inline";
 import { Touchable } from "@/components/ui/Touchable";
 import { GAP } from "@/constants/spacing";
 import type { PlaceSummary } from "@/contract/places";
-import { formatDistance } from "@/services/placeFormat";
+import { formatDistance } from "@/services/places/placeFormat";
 
 import { PlaceImage } from "./PlaceImage";
 import { PlaceMeta } from "./PlaceMeta";

@@ -11,8 +11,8 @@ import { Surface } from "@/components/ui/Surface";
 import { GAP } from "@/constants/spacing";
 import { metresBetween, type Point } from "@/contract/geography";
 import type { PlaceSummary } from "@/contract/places";
-import { useDirections } from "@/hooks/useDirections";
-import { formatDistance } from "@/services/placeFormat";
+import { openDirections } from "@/hooks/map/openDirections";
+import { formatDistance } from "@/services/places/placeFormat";
 
 import { PlaceImage } from "./PlaceImage";
 import { PlaceMeta } from "./PlaceMeta";
@@ -27,7 +27,6 @@ interface PlaceSheetProps {
 /** The summary that a map pin opens. */
 export function PlaceSheet({ place, position, onClose }: PlaceSheetProps): ReactNode {
   const router = useRouter();
-  const openDirections = useDirections();
 
   function openDetail(): void {
     onClose();

@@ -8,8 +8,8 @@ import { Touchable } from "@/components/ui/Touchable";
 import { GAP, TOUCH_TARGET } from "@/constants/spacing";
 import { MINUTE_MS } from "@/contract/japanTime";
 import { listPopularTerms, RANKING_INTERVAL_MINUTES } from "@/contract/popularTerms";
-import { useApiQuery } from "@/hooks/useApiQuery";
-import { formatTime } from "@/services/format";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { formatTime } from "@/services/ui/format";
 
 const HIGHLIGHTED_RANK_COUNT = 3;
 const REFETCH_INTERVAL_MS = RANKING_INTERVAL_MINUTES * MINUTE_MS;

@@ -2,7 +2,7 @@ import { type ComponentProps, type ReactNode, useState } from "react";
 
 import { Button } from "@/components/ui/Button";
 import type { JapanDate } from "@/contract/japanTime";
-import type { StopDraft } from "@/services/stopDrafts";
+import type { StopDraft } from "@/services/planner/stopDrafts";
 
 import { PlanPicker } from "./PlanPicker";
 

@@ -2,8 +2,8 @@ import type { PropsWithChildren, ReactNode } from "react";
 
 import { Sheet } from "@/components/ui/Sheet";
 import { SubmitButton } from "@/components/ui/SubmitButton";
-import type { Form } from "@/hooks/useForm";
-import { confirm } from "@/stores/dialogs";
+import type { Form } from "@/hooks/ui/useForm";
+import { confirm } from "@/stores/ui/dialogs";
 
 interface FormSheetProps<Values> extends PropsWithChildren {
   title: string;

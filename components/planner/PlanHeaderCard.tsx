@@ -5,9 +5,9 @@ import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
 import { Surface } from "@/components/ui/Surface";
 import { GAP } from "@/constants/spacing";
-import type { SavedPlan } from "@/hooks/usePlans";
-import { formatPlanSummary } from "@/services/plans";
-import { editPlan } from "@/stores/planner";
+import type { SavedPlan } from "@/hooks/planner/usePlans";
+import { formatPlanSummary } from "@/services/planner/plans";
+import { editPlan } from "@/stores/planner/planner";
 
 import { PlanSheet } from "./PlanSheet";
 

@@ -3,8 +3,8 @@ import { type ReactNode, useMemo } from "react";
 import { MapCard } from "@/components/map/MapCard";
 import { boxHolding } from "@/contract/geography";
 import type { Stop } from "@/contract/plans";
-import type { MapPin } from "@/services/map";
-import { getStopPoint } from "@/services/plans";
+import type { MapPin } from "@/services/map/map";
+import { getStopPoint } from "@/services/planner/plans";
 
 const MARGIN_METRES = 200;
 

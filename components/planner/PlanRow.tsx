@@ -7,9 +7,9 @@ import { Row } from "@/components/ui/Row";
 import { softInk } from "@/constants/palette";
 import { RADIUS } from "@/constants/spacing";
 import { type JapanDate, startOfDate } from "@/contract/japanTime";
-import { usePalette } from "@/hooks/usePalette";
-import type { SavedPlan } from "@/hooks/usePlans";
-import { formatPlanSummary } from "@/services/plans";
+import { usePalette } from "@/hooks/ui/usePalette";
+import type { SavedPlan } from "@/hooks/planner/usePlans";
+import { formatPlanSummary } from "@/services/planner/plans";
 
 interface PlanRowProps {
   plan: SavedPlan;

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { DateField } from "@/components/ui/DateField";
 import { FormField } from "@/components/ui/FormField";
 import { PLAN_LIMITS, type PlanHeader, planHeaderSchema } from "@/contract/plans";
-import { useForm } from "@/hooks/useForm";
+import { useForm } from "@/hooks/ui/useForm";
 
 import { FormSheet } from "./FormSheet";
 

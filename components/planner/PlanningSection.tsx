@@ -5,12 +5,12 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
 import { SHORTCUTS } from "@/constants/shortcuts";
 import { type Checklist, CHECKLISTS } from "@/content/checklists/lists";
-import { useDoneStepIds } from "@/hooks/useDoneStepIds";
-import { usePlans } from "@/hooks/usePlans";
-import { useSettlementList } from "@/hooks/useSettlementList";
-import { useToday } from "@/hooks/useToday";
-import { countDoneSteps } from "@/services/checklists";
-import { formatDate, joinDetails } from "@/services/format";
+import { useDoneStepIds } from "@/hooks/checklists/useDoneStepIds";
+import { usePlans } from "@/hooks/planner/usePlans";
+import { useSettlementList } from "@/hooks/checklists/useSettlementList";
+import { useToday } from "@/hooks/ui/useToday";
+import { countDoneSteps } from "@/services/checklists/checklists";
+import { formatDate, joinDetails } from "@/services/ui/format";
 
 /** The My tab's links to the planner and the checklists. */
 export function PlanningSection(): ReactNode {

@@ -5,8 +5,8 @@ import Sortable, { type SortableGridRenderItem } from "react-native-sortables";
 
 import { GAP, TOUCH_TARGET } from "@/constants/spacing";
 import type { Stop } from "@/contract/plans";
-import type { SavedPlan } from "@/hooks/usePlans";
-import { moveStop } from "@/stores/planner";
+import type { SavedPlan } from "@/hooks/planner/usePlans";
+import { moveStop } from "@/stores/planner/planner";
 
 import { StopRow } from "./StopRow";
 import { StopSheet } from "./StopSheet";

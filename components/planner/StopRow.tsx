@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { AccessibilityInfo } from "react-native";
 
 import type { Stop } from "@/contract/plans";
-import { useDirections } from "@/hooks/useDirections";
-import { getStopPoint } from "@/services/plans";
-import { confirm, showMenu } from "@/stores/dialogs";
-import { deleteStop, moveStop } from "@/stores/planner";
+import { openDirections } from "@/hooks/map/openDirections";
+import { getStopPoint } from "@/services/planner/plans";
+import { confirm, showMenu } from "@/stores/ui/dialogs";
+import { deleteStop, moveStop } from "@/stores/planner/planner";
 
 import { StopCard } from "./StopCard";
 
@@ -19,8 +19,6 @@ interface StopRowProps {
 
 /** A stop's card with its menu. */
 export function StopRow({ planId, stop, index, isLast, onEdit }: StopRowProps): ReactNode {
-  const openDirections = useDirections();
-
   function moveAndAnnounceStop(toIndex: number): void {
     moveStop(planId, stop.id, toIndex);
     AccessibilityInfo.announceForAccessibility(`${toIndex + 1}번째로 옮겼어요`);

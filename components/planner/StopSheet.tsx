@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 
 import { FormField } from "@/components/ui/FormField";
 import { PLAN_LIMITS, type Stop, stopTextSchema } from "@/contract/plans";
-import { useForm } from "@/hooks/useForm";
-import { addStop, editStop } from "@/stores/planner";
+import { useForm } from "@/hooks/ui/useForm";
+import { addStop, editStop } from "@/stores/planner/planner";
 
 import { FormSheet } from "./FormSheet";
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Footnote } from "@/components/ui/Footnote";
-import { useAccount } from "@/hooks/useAccount";
+import { useAccount } from "@/hooks/account/useAccount";
 
 /** Says where the screen's data is stored: on this device only, or in the account too. */
 export function SyncNote({ isSynced }: { isSynced: boolean }): ReactNode {

@@ -8,8 +8,8 @@ import { FormField } from "@/components/ui/FormField";
 import { Sheet } from "@/components/ui/Sheet";
 import { SubmitButton } from "@/components/ui/SubmitButton";
 import { REASON_LIMIT, reasonField } from "@/contract/reports";
-import { useForm } from "@/hooks/useForm";
-import { readDraft } from "@/stores/drafts";
+import { useForm } from "@/hooks/ui/useForm";
+import { readDraft } from "@/stores/ui/drafts";
 
 const CUSTOM_OPTION = "직접 입력";
 const customReasonSchema = z.object({ reason: reasonField });

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 
 import { REPORT_REASONS, TARGET_LABELS } from "@/constants/reasons";
 import { createReport, type TargetType } from "@/contract/reports";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { showToast } from "@/stores/toast";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { showToast } from "@/stores/ui/toast";
 
 import { ReasonSheet } from "./ReasonSheet";
 

@@ -6,8 +6,8 @@ import { WordRow } from "@/components/learn/WordRow";
 import { LinkRow } from "@/components/navigation/LinkRow";
 import { Row } from "@/components/ui/Row";
 import { WasteItemRow } from "@/components/waste/WasteItemRow";
-import type { BundledResult } from "@/services/bundledSearch";
-import { joinDetails } from "@/services/format";
+import type { BundledResult } from "@/services/search/bundledSearch";
+import { joinDetails } from "@/services/ui/format";
 
 export const BundledResultRow = memo(function BundledResultRow({
   result,

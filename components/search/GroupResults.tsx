@@ -7,8 +7,8 @@ import { PagedList } from "@/components/ui/PagedList";
 import type { SearchGroupKind } from "@/constants/searchGroups";
 import { listPlaces } from "@/contract/places";
 import { listPosts } from "@/contract/posts";
-import { useApiPages } from "@/hooks/useApiPages";
-import { searchBundledContent } from "@/services/bundledSearch";
+import { useApiPages } from "@/hooks/api/useApiPages";
+import { searchBundledContent } from "@/services/search/bundledSearch";
 
 import { BundledResultRow } from "./BundledResultRow";
 import { NoResults } from "./NoResults";

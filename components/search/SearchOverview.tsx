@@ -8,8 +8,8 @@ import { ScrollBody } from "@/components/ui/ScrollBody";
 import { LoadingState } from "@/components/ui/States";
 import { listPlaces } from "@/contract/places";
 import { listPosts } from "@/contract/posts";
-import { useApiPages } from "@/hooks/useApiPages";
-import { searchBundledContent } from "@/services/bundledSearch";
+import { useApiPages } from "@/hooks/api/useApiPages";
+import { searchBundledContent } from "@/services/search/bundledSearch";
 
 import { BundledResultRow } from "./BundledResultRow";
 import { NoResults } from "./NoResults";

@@ -14,7 +14,7 @@ import {
   clearRecentSearches,
   removeRecentSearch,
   useRecentSearchStore,
-} from "@/stores/recentSearches";
+} from "@/stores/search/recentSearches";
 
 const EXAMPLE_QUERIES = ["냉장고", "전입신고", "치과", "난바", "자전거", "불꽃"];
 

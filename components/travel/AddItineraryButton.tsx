@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/Button";
 import type { Itinerary } from "@/content/itineraries";
-import { usePlanActions } from "@/hooks/usePlanActions";
-import { useToday } from "@/hooks/useToday";
-import { createItineraryStops } from "@/services/stopDrafts";
+import { usePlanActions } from "@/hooks/planner/usePlanActions";
+import { useToday } from "@/hooks/ui/useToday";
+import { createItineraryStops } from "@/services/planner/stopDrafts";
 
 /** Copies `itinerary` into a new plan dated today, and opens that plan. */
 export function AddItineraryButton({ itinerary }: { itinerary: Itinerary }): ReactNode {

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 
 import { Badge } from "@/components/ui/Badge";
 import type { Tone } from "@/constants/palette";
-import { useToday } from "@/hooks/useToday";
-import { type FestivalStatus, getFestivalStatus } from "@/services/festivalCalendar";
-import type { DatedFestival } from "@/services/festivals";
+import { useToday } from "@/hooks/ui/useToday";
+import { type FestivalStatus, getFestivalStatus } from "@/services/travel/festivalCalendar";
+import type { DatedFestival } from "@/services/travel/festivals";
 
 const TONES: Record<FestivalStatus["phase"], Tone> = {
   upcoming: "danger",

@@ -2,8 +2,8 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
 import { Row } from "@/components/ui/Row";
-import type { DatedFestival } from "@/services/festivals";
-import { joinDetails } from "@/services/format";
+import type { DatedFestival } from "@/services/travel/festivals";
+import { joinDetails } from "@/services/ui/format";
 
 import { FestivalBadge } from "./FestivalBadge";
 

@@ -4,14 +4,13 @@ import { MapCard } from "@/components/map/MapCard";
 import { Button } from "@/components/ui/Button";
 import type { Festival } from "@/content/festivals";
 import { boxAround } from "@/contract/geography";
-import { useDirections } from "@/hooks/useDirections";
+import { openDirections } from "@/hooks/map/openDirections";
 
 const MAP_HEIGHT = 180;
 const MAP_RADIUS_METRES = 500;
 
 /** Renders nothing when `festival` has no coordinates. */
 export function FestivalVenue({ festival }: { festival: Festival }): ReactNode {
-  const openDirections = useDirections();
   const { id, location, lat, lng } = festival;
   if (lat === undefined || lng === undefined) return null;
   const point = { lat, lng };

@@ -8,7 +8,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Surface } from "@/components/ui/Surface";
 import { GAP } from "@/constants/spacing";
 import type { Itinerary } from "@/content/itineraries";
-import { formatItineraryMeta } from "@/services/itineraries";
+import { formatItineraryMeta } from "@/services/travel/itineraries";
 
 export function ItineraryCard({ itinerary }: { itinerary: Itinerary }): ReactNode {
   const router = useRouter();

@@ -6,7 +6,7 @@ import { Chip } from "@/components/ui/Chip";
 import { GAP } from "@/constants/spacing";
 import type { ItineraryStop } from "@/content/itineraries";
 import { boxAround, boxHolding } from "@/contract/geography";
-import type { MapPin } from "@/services/map";
+import type { MapPin } from "@/services/map/map";
 
 const WINDOW_HEIGHT_RATIO = 0.32;
 const SELECTED_STOP_RADIUS_METRES = 120;

@@ -5,8 +5,8 @@ import { Badge } from "@/components/ui/Badge";
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
 import type { ItineraryStop } from "@/content/itineraries";
-import { useDirections } from "@/hooks/useDirections";
-import { formatDuration } from "@/services/itineraries";
+import { openDirections } from "@/hooks/map/openDirections";
+import { formatDuration } from "@/services/travel/itineraries";
 
 interface ItineraryStopRowProps {
   stop: ItineraryStop;
@@ -17,7 +17,6 @@ interface ItineraryStopRowProps {
 
 export function ItineraryStopRow(props: ItineraryStopRowProps): ReactNode {
   const { stop, stopNumber, selected, onPress } = props;
-  const openDirections = useDirections();
   return (
     <Row
       title={stop.name}

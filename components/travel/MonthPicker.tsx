@@ -5,9 +5,9 @@ import { AppText } from "@/components/ui/AppText";
 import { Surface } from "@/components/ui/Surface";
 import { Touchable } from "@/components/ui/Touchable";
 import { GAP, RADIUS, TOUCH_TARGET } from "@/constants/spacing";
-import { usePalette } from "@/hooks/usePalette";
-import { useToday } from "@/hooks/useToday";
-import { getMonth, MONTHS } from "@/services/festivalCalendar";
+import { usePalette } from "@/hooks/ui/usePalette";
+import { useToday } from "@/hooks/ui/useToday";
+import { getMonth, MONTHS } from "@/services/travel/festivalCalendar";
 
 interface MonthPickerProps {
   value: number;

@@ -3,7 +3,7 @@ import { Platform, StyleSheet, Text, type TextProps } from "react-native";
 
 import type { Ink } from "@/constants/palette";
 import { MAX_FONT_SCALE, TYPE_SCALE, type TypeStyle } from "@/constants/typeScale";
-import { usePalette } from "@/hooks/usePalette";
+import { usePalette } from "@/hooks/ui/usePalette";
 
 const JAPANESE_FONT_FAMILY = Platform.OS === "android" ? "M PLUS 1p" : "Hiragino Sans";
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { softInk, type Tone } from "@/constants/palette";
 import { RADIUS } from "@/constants/spacing";
-import { usePalette } from "@/hooks/usePalette";
+import { usePalette } from "@/hooks/ui/usePalette";
 
 import { AppText } from "./AppText";
 

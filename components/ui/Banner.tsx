@@ -4,8 +4,8 @@ import { StyleSheet } from "react-native";
 import type { IconName } from "@/constants/icons";
 import { softInk, type Tone } from "@/constants/palette";
 import { GAP, RADIUS } from "@/constants/spacing";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { usePalette } from "@/hooks/usePalette";
+import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
+import { usePalette } from "@/hooks/ui/usePalette";
 
 import { AppText } from "./AppText";
 import { type Action, Button } from "./Button";

@@ -4,7 +4,7 @@ import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from "r
 import type { IconName } from "@/constants/icons";
 import type { Ink } from "@/constants/palette";
 import { GAP, RADIUS, TOUCH_TARGET } from "@/constants/spacing";
-import { usePalette } from "@/hooks/usePalette";
+import { usePalette } from "@/hooks/ui/usePalette";
 
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";

@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { GAP, RADIUS, TOUCH_TARGET } from "@/constants/spacing";
 import { addDays, japanDate, type JapanDate, startOfDate } from "@/contract/japanTime";
-import { usePalette } from "@/hooks/usePalette";
-import { useToday } from "@/hooks/useToday";
-import { formatDay, WEEKDAY_NAMES } from "@/services/format";
+import { usePalette } from "@/hooks/ui/usePalette";
+import { useToday } from "@/hooks/ui/useToday";
+import { formatDay, WEEKDAY_NAMES } from "@/services/ui/format";
 
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";

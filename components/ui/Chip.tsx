@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import type { IconName } from "@/constants/icons";
 import { GAP, RADIUS, TOUCH_TARGET } from "@/constants/spacing";
-import { usePalette } from "@/hooks/usePalette";
+import { usePalette } from "@/hooks/ui/usePalette";
 
 import { AppText } from "./AppText";
 import type { Action } from "./Button";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { TOUCH_TARGET } from "@/constants/spacing";
-import { useOpenLink } from "@/hooks/useOpenLink";
+import { openLink } from "@/hooks/navigation/openLink";
 
 import { AppText } from "./AppText";
 import { Footnote } from "./Footnote";
@@ -17,7 +17,6 @@ interface CreditNoteProps {
 
 /** A footnote that credits `name`. It is a link when `url` is set. */
 export function CreditNote({ label, name, detail, url }: CreditNoteProps): ReactNode {
-  const openLink = useOpenLink();
   const note = (
     <Footnote>
       {label}:{" "}

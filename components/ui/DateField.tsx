@@ -3,8 +3,8 @@ import { StyleSheet } from "react-native";
 
 import { GAP, RADIUS } from "@/constants/spacing";
 import type { JapanDate } from "@/contract/japanTime";
-import { usePalette } from "@/hooks/usePalette";
-import { formatDay } from "@/services/format";
+import { usePalette } from "@/hooks/ui/usePalette";
+import { formatDay } from "@/services/ui/format";
 
 import { AppText } from "./AppText";
 import { Calendar } from "./Calendar";

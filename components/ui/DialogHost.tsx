@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { GAP } from "@/constants/spacing";
-import { closeDialogs, type Menu, type Question, useDialogStore } from "@/stores/dialogs";
+import { closeDialogs, type Menu, type Question, useDialogStore } from "@/stores/ui/dialogs";
 
 import { AppText } from "./AppText";
 import { Button } from "./Button";

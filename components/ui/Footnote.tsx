@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { GAP } from "@/constants/spacing";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useAnnouncement } from "@/hooks/ui/useAnnouncement";
 
 import { AppText, type AppTextProps } from "./AppText";
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { countCharacters } from "@/contract/text";
-import type { Form } from "@/hooks/useForm";
+import type { Form } from "@/hooks/ui/useForm";
 
 import { Field, type FieldProps } from "./Field";
 

@@ -3,8 +3,8 @@ import { type ReactNode, useEffect, useRef } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { GAP, RADIUS } from "@/constants/spacing";
-import { usePagePadding } from "@/hooks/usePagePadding";
-import { usePalette } from "@/hooks/usePalette";
+import { usePagePadding } from "@/hooks/ui/usePagePadding";
+import { usePalette } from "@/hooks/ui/usePalette";
 
 import { Hairline } from "./Hairline";
 

@@ -5,7 +5,7 @@ import { PixelRatio, Platform, View } from "react-native";
 
 import { type IconName, ICONS } from "@/constants/icons";
 import { type Hue, HUES, type Ink } from "@/constants/palette";
-import { usePalette } from "@/hooks/usePalette";
+import { usePalette } from "@/hooks/ui/usePalette";
 
 /** Material's filled font, to match the filled SF Symbols. */
 const WEIGHT = {

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 import type { IconName } from "@/constants/icons";
 import type { Ink } from "@/constants/palette";
 import { RADIUS, TOUCH_TARGET } from "@/constants/spacing";
-import { usePalette } from "@/hooks/usePalette";
+import { usePalette } from "@/hooks/ui/usePalette";
 
 import type { Action } from "./Button";
 import { Icon } from "./Icon";

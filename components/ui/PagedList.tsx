@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from "react";
 
-import type { Pages } from "@/hooks/useApiPages";
-import { usePullToRefresh } from "@/hooks/usePullToRefresh";
+import type { Pages } from "@/hooks/api/useApiPages";
+import { usePullToRefresh } from "@/hooks/ui/usePullToRefresh";
 
 import { GroupedList, type GroupedListProps } from "./GroupedList";
 import { FailureBanner, LoadingState, PendingState } from "./States";

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { RADIUS } from "@/constants/spacing";
-import { usePalette } from "@/hooks/usePalette";
+import { usePalette } from "@/hooks/ui/usePalette";
 
 interface ProgressBarProps {
   label: string;

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Ink } from "@/constants/palette";
 import { GAP } from "@/constants/spacing";
-import { usePalette } from "@/hooks/usePalette";
+import { usePalette } from "@/hooks/ui/usePalette";
 
 import { Inline } from "./Inline";
 

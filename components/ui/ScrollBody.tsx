@@ -3,7 +3,7 @@ import { type ScrollViewProps, StyleSheet } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 import { GAP } from "@/constants/spacing";
-import { usePagePadding } from "@/hooks/usePagePadding";
+import { usePagePadding } from "@/hooks/ui/usePagePadding";
 
 /** Keeps a focused field and its error above the keyboard and a footer riding on it. */
 const KEYBOARD_CLEARANCE = 120;

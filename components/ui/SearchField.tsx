@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
 import { GAP, RADIUS, TOUCH_TARGET } from "@/constants/spacing";
 import { MAX_FONT_SCALE, TYPE_SCALE } from "@/constants/typeScale";
-import { usePalette } from "@/hooks/usePalette";
+import { usePalette } from "@/hooks/ui/usePalette";
 
 import { FieldError } from "./Footnote";
 import { Icon } from "./Icon";

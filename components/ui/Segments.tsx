@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { GAP, RADIUS, TOUCH_TARGET } from "@/constants/spacing";
-import { usePalette } from "@/hooks/usePalette";
+import { usePalette } from "@/hooks/ui/usePalette";
 
 import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";

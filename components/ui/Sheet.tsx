@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { initialWindowMetrics } from "react-native-safe-area-context";
 
 import { GAP, RADIUS } from "@/constants/spacing";
-import { usePalette } from "@/hooks/usePalette";
+import { usePalette } from "@/hooks/ui/usePalette";
 
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import type { IconName } from "@/constants/icons";
 import { GAP } from "@/constants/spacing";
-import { usePalette } from "@/hooks/usePalette";
+import { usePalette } from "@/hooks/ui/usePalette";
 import { getFailureCode, getFailureMessage } from "@/services/api/failure";
 
 import { AppText } from "./AppText";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import type { Form } from "@/hooks/useForm";
+import type { Form } from "@/hooks/ui/useForm";
 
 import { Banner } from "./Banner";
 import { Button } from "./Button";

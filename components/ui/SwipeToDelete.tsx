@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { HUES } from "@/constants/palette";
-import { usePalette } from "@/hooks/usePalette";
+import { usePalette } from "@/hooks/ui/usePalette";
 
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";

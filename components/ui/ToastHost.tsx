@@ -5,10 +5,10 @@ import { FullWindowOverlay } from "react-native-screens";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 
 import { GAP, RADIUS } from "@/constants/spacing";
-import { useIsTopLayer } from "@/hooks/useIsTopLayer";
-import { useKeyboardHeight } from "@/hooks/useKeyboardHeight";
-import { usePalette } from "@/hooks/usePalette";
-import { clearToast, useToastStore } from "@/stores/toast";
+import { useIsTopLayer } from "@/hooks/ui/useIsTopLayer";
+import { useKeyboardHeight } from "@/hooks/ui/useKeyboardHeight";
+import { usePalette } from "@/hooks/ui/usePalette";
+import { clearToast, useToastStore } from "@/stores/ui/toast";
 
 import { AppText } from "./AppText";
 

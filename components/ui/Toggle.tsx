@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Switch } from "react-native";
 
-import { usePalette } from "@/hooks/usePalette";
+import { usePalette } from "@/hooks/ui/usePalette";
 
 interface ToggleProps {
   /** The accessibility label. */

@@ -3,13 +3,13 @@ import type { ReactNode } from "react";
 import { LinkRow } from "@/components/navigation/LinkRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SHORTCUTS } from "@/constants/shortcuts";
-import { useToday } from "@/hooks/useToday";
+import { useToday } from "@/hooks/ui/useToday";
 import {
   formatCollectionDate,
   formatStreamNames,
   getUpcomingCollections,
-} from "@/services/collectionDays";
-import { useCollectionDayStore } from "@/stores/collectionDays";
+} from "@/services/waste/collectionDays";
+import { useCollectionDayStore } from "@/stores/waste/collectionDays";
 
 /** Shows what goes out next. With no weekday set it is an invitation, or nothing if `hideUnset`. */
 export function NextCollectionCard({ hideUnset }: { hideUnset?: boolean }): ReactNode {

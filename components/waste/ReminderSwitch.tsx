@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { Banner } from "@/components/ui/Banner";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SwitchRow } from "@/components/ui/SwitchRow";
-import { usePushPermission } from "@/hooks/usePushPermission";
-import { REMINDER_HOUR } from "@/services/collectionDays";
-import { useCollectionDayStore } from "@/stores/collectionDays";
+import { usePushPermission } from "@/hooks/notices/usePushPermission";
+import { REMINDER_HOUR } from "@/services/waste/collectionDays";
+import { useCollectionDayStore } from "@/stores/waste/collectionDays";
 
 export function ReminderSwitch(): ReactNode {
   const isReminderOn = useCollectionDayStore((state) => state.isReminderOn);

@@ -7,7 +7,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Inline } from "@/components/ui/Inline";
 import { Surface } from "@/components/ui/Surface";
 import type { WasteStream } from "@/content/waste/streams";
-import { useNextCollectionText } from "@/hooks/useNextCollectionText";
+import { useNextCollectionText } from "@/hooks/waste/useNextCollectionText";
 
 /** Explains how `stream` is put out, and links to its collection days or its booking. */
 export function StreamCard({ stream }: { stream: WasteStream }): ReactNode {

@@ -8,8 +8,8 @@ import { Touchable } from "@/components/ui/Touchable";
 import { GAP } from "@/constants/spacing";
 import type { WasteItem } from "@/content/waste/items";
 import { WASTE_CATEGORY_LABELS } from "@/content/waste/streams";
-import { useNextCollectionText } from "@/hooks/useNextCollectionText";
-import { joinDetails } from "@/services/format";
+import { useNextCollectionText } from "@/hooks/waste/useNextCollectionText";
+import { joinDetails } from "@/services/ui/format";
 
 import { CategoryBadge } from "./CategoryBadge";
 

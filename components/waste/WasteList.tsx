@@ -6,8 +6,8 @@ import { GroupedList } from "@/components/ui/GroupedList";
 import { EmptyState } from "@/components/ui/States";
 import { WASTE_ITEMS, type WasteItem } from "@/content/waste/items";
 import { WASTE_SOURCE, WASTE_STREAMS, type WasteStream } from "@/content/waste/streams";
-import { useOpenLink } from "@/hooks/useOpenLink";
-import { searchWaste } from "@/services/wasteSearch";
+import { openLink } from "@/hooks/navigation/openLink";
+import { searchWaste } from "@/services/waste/wasteSearch";
 
 import { NextCollectionCard } from "./NextCollectionCard";
 import { StreamCard } from "./StreamCard";
@@ -43,7 +43,6 @@ function StreamFilter({ selectedStream, onSelect }: StreamFilterProps): ReactNod
 }
 
 function NoMatch(): ReactNode {
-  const openLink = useOpenLink();
   return (
     <EmptyState
       icon="search"

@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Surface } from "@/components/ui/Surface";
 import type { Weather } from "@/contract/weather";
-import { formatTemperature } from "@/services/forecast";
-import { formatTime, joinDetails } from "@/services/format";
+import { formatTemperature } from "@/services/weather/forecast";
+import { formatTime, joinDetails } from "@/services/ui/format";
 
 import { WeatherIcon } from "./WeatherIcon";
 

@@ -7,9 +7,9 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
 import { GAP } from "@/constants/spacing";
 import type { DayForecast } from "@/contract/weather";
-import { useToday } from "@/hooks/useToday";
-import { describeForecast, formatTemperature } from "@/services/forecast";
-import { formatDay } from "@/services/format";
+import { useToday } from "@/hooks/ui/useToday";
+import { describeForecast, formatTemperature } from "@/services/weather/forecast";
+import { formatDay } from "@/services/ui/format";
 
 import { WeatherIcon } from "./WeatherIcon";
 

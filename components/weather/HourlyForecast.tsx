@@ -7,7 +7,7 @@ import { Surface } from "@/components/ui/Surface";
 import { GAP } from "@/constants/spacing";
 import { inJapan } from "@/contract/japanTime";
 import type { HourForecast } from "@/contract/weather";
-import { describeForecast, formatTemperature } from "@/services/forecast";
+import { describeForecast, formatTemperature } from "@/services/weather/forecast";
 
 import { WeatherIcon } from "./WeatherIcon";
 

@@ -4,7 +4,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 
 import { Icon } from "@/components/ui/Icon";
 import { TABS } from "@/constants/tabs";
-import { usePalette } from "@/hooks/usePalette";
+import { usePalette } from "@/hooks/ui/usePalette";
 
 /** Keeps a tab that is not shown laid out but out of reach, as native tabs do. */
 function TabPage({ children }: PropsWithChildren): ReactNode {

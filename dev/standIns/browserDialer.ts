@@ -1,4 +1,4 @@
-import type { Dialer } from "@/services/dialer";
+import type { Dialer } from "@/services/emergency/dialer";
 
 const DIALOG_HTML = `
   <form method="dialog" style="display: grid; gap: 12px; width: 220px">

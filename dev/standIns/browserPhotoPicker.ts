@@ -1,5 +1,5 @@
 import { photoPicker } from "@/device/photoPicker";
-import type { PhotoPicker } from "@/services/photoPicker";
+import type { PhotoPicker } from "@/services/photos/photoPicker";
 
 /** The real picker, except that a browser's FormData takes a file only as a Blob. */
 export const browserPhotoPicker: PhotoPicker = {

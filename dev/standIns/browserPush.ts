@@ -1,5 +1,5 @@
 import type { Push } from "@/server/push/sender";
-import type { PushGateway, PushHandler, PushPermission } from "@/services/pushGateway";
+import type { PushGateway, PushHandler, PushPermission } from "@/services/notices/pushGateway";
 
 import { showPushBanner } from "./pushBanner";
 

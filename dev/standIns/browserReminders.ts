@@ -1,4 +1,4 @@
-import type { ReminderScheduler } from "@/services/reminders";
+import type { ReminderScheduler } from "@/services/notices/reminders";
 
 /** A browser cannot notify while closed, so the schedule is only recorded in localStorage. */
 export const browserReminders: ReminderScheduler = {

@@ -5,14 +5,14 @@ import type MapView from "react-native-maps";
 import { Polyline } from "react-native-maps";
 
 import { type Box, boxHolding } from "@/contract/geography";
-import { usePalette } from "@/hooks/usePalette";
-import type { MapProps } from "@/services/map";
+import { usePalette } from "@/hooks/ui/usePalette";
+import type { MapProps } from "@/services/map/map";
 import {
   CLUSTER_RADIUS,
   clusterFocus,
   type ClusterLeaf,
   LAST_CLUSTER_ZOOM,
-} from "@/services/mapLayout";
+} from "@/services/map/mapLayout";
 
 import { boxOf, type CoordinateEvent, coordinateOf, pointOf, getPaddedRegion } from "./coordinates";
 import { type Cluster, ClusterMarker, PinMarker } from "./markers";

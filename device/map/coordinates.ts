@@ -1,7 +1,7 @@
 import type { LatLng, Region } from "react-native-maps";
 
 import type { Box, Point } from "@/contract/geography";
-import { addMargin } from "@/services/mapLayout";
+import { addMargin } from "@/services/map/mapLayout";
 
 export interface CoordinateEvent {
   nativeEvent: { coordinate: LatLng };

@@ -4,8 +4,8 @@ import { type LatLng, type MapMarker, Marker } from "react-native-maps";
 
 import { ClusterFace, clusterLabel } from "@/components/map/ClusterFace";
 import { PinFace, pinSize } from "@/components/map/PinFace";
-import type { MapPin } from "@/services/map";
-import { type ClusterLeaf, pointOfLeaf } from "@/services/mapLayout";
+import type { MapPin } from "@/services/map/map";
+import { type ClusterLeaf, pointOfLeaf } from "@/services/map/mapLayout";
 
 import { type CoordinateEvent, coordinateOf } from "./coordinates";
 

@@ -1,4 +1,4 @@
-import type { Clause } from "@/services/japanese/spoken";
+import type { Clause } from "@/services/learn/spoken";
 
 import type { Timing } from "./synthesize";
 

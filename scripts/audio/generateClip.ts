@@ -1,7 +1,7 @@
 import { copyFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
-import type { Clause } from "@/services/japanese/spoken";
+import type { Clause } from "@/services/learn/spoken";
 
 import { buildPitchContour } from "./contour";
 import { runFfmpeg, withTemporaryDirectory, runPraat } from "./programs";

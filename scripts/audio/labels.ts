@@ -1,4 +1,4 @@
-import type { AccentPhrase, Clause } from "@/services/japanese/spoken";
+import type { AccentPhrase, Clause } from "@/services/learn/spoken";
 
 import type { Phoneme } from "./phonemes";
 

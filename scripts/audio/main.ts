@@ -3,7 +3,7 @@ import path from "node:path";
 import { parseArgs } from "node:util";
 
 import { UTTERANCES } from "@/content/learning/utterances";
-import { parseSpoken } from "@/services/japanese/spoken";
+import { parseSpoken } from "@/services/learn/spoken";
 
 import { generateClip } from "./generateClip";
 import { measureClip, type PitchResult } from "./measure";

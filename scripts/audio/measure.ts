@@ -1,4 +1,4 @@
-import type { Clause, Mora } from "@/services/japanese/spoken";
+import type { Clause, Mora } from "@/services/learn/spoken";
 
 import { runFfmpeg, withTemporaryDirectory, runPraat } from "./programs";
 import { type Span, synthesizeSpeech } from "./synthesize";

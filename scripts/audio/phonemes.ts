@@ -1,6 +1,6 @@
 import { toRomaji } from "wanakana";
 
-import type { Clause, Mora } from "@/services/japanese/spoken";
+import type { Clause, Mora } from "@/services/learn/spoken";
 
 /** One phoneme of the voice's phoneme set. `mora` is undefined for a silence. */
 export interface Phoneme {

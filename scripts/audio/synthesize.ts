@@ -1,7 +1,7 @@
 import { readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
-import type { Clause, Mora } from "@/services/japanese/spoken";
+import type { Clause, Mora } from "@/services/learn/spoken";
 
 import { buildLabels } from "./labels";
 import { toPhonemes } from "./phonemes";

@@ -1,7 +1,7 @@
-import { studyChannel } from "@/stores/studySync";
+import { studyChannel } from "@/stores/learn/studySync";
 
 import type { SyncChannel } from "./channel";
-import { planChannel } from "./planChannel";
-import { tickChannel } from "./tickChannel";
+import { planChannel } from "@/stores/planner/planChannel";
+import { tickChannel } from "@/stores/checklists/tickChannel";
 
 export const SYNC_CHANNELS: SyncChannel[] = [studyChannel, planChannel, tickChannel];

@@ -1,7 +1,7 @@
 import { randomUUID } from "expo-crypto";
 
 import type { Edit } from "@/contract/sync";
-import { useAccountStore } from "@/stores/account";
+import { useAccountStore } from "@/stores/account/account";
 
 /** Continues the sequence of the `unconfirmed` edit, or starts a new sequence without one. */
 export function createEdit(unconfirmed?: Edit): Edit {

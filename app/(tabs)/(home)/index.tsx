@@ -12,8 +12,8 @@ import { ScrollBody } from "@/components/ui/ScrollBody";
 import { TabScreen } from "@/components/ui/TabScreen";
 import { NextCollectionCard } from "@/components/waste/NextCollectionCard";
 import { WeatherCredit } from "@/components/weather/WeatherCredit";
-import { useFeed } from "@/hooks/useFeed";
-import { usePullToRefresh } from "@/hooks/usePullToRefresh";
+import { useFeed } from "@/hooks/api/useFeed";
+import { usePullToRefresh } from "@/hooks/ui/usePullToRefresh";
 
 export default function HomeTab(): ReactNode {
   const weather = useFeed("weather");

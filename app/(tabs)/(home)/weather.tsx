@@ -7,8 +7,8 @@ import { CurrentWeather } from "@/components/weather/CurrentWeather";
 import { DailyForecast } from "@/components/weather/DailyForecast";
 import { HourlyForecast } from "@/components/weather/HourlyForecast";
 import { WeatherCredit } from "@/components/weather/WeatherCredit";
-import { useFeed } from "@/hooks/useFeed";
-import { getUpcomingForecast } from "@/services/forecast";
+import { useFeed } from "@/hooks/api/useFeed";
+import { getUpcomingForecast } from "@/services/weather/forecast";
 
 function WeatherDetail(): ReactNode {
   const { value: weather, query } = useFeed("weather");

@@ -10,8 +10,8 @@ import { Segments } from "@/components/ui/Segments";
 import { TabScreen } from "@/components/ui/TabScreen";
 import { BOARD_LABELS } from "@/constants/boards";
 import { type Board, boardField } from "@/contract/posts";
-import { useSearchLink } from "@/hooks/useSearchLink";
-import { useSearchText } from "@/hooks/useSearchText";
+import { useSearchLink } from "@/hooks/search/useSearchLink";
+import { useSearchText } from "@/hooks/search/useSearchText";
 
 export default function CommunityTab(): ReactNode {
   const router = useRouter();

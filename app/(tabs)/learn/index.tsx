@@ -10,10 +10,10 @@ import { TabScreen } from "@/components/ui/TabScreen";
 import { GAP } from "@/constants/spacing";
 import { SENTENCES } from "@/content/learning/sentences";
 import type { RankingEntry } from "@/contract/study";
-import { useDeferredProgress } from "@/hooks/useDeferredProgress";
-import { useRanking } from "@/hooks/useRanking";
-import { formatNumber, joinDetails } from "@/services/format";
-import { listMissedWords } from "@/services/study/errorNote";
+import { useDeferredProgress } from "@/hooks/learn/useDeferredProgress";
+import { useRanking } from "@/hooks/learn/useRanking";
+import { formatNumber, joinDetails } from "@/services/ui/format";
+import { listMissedWords } from "@/services/learn/errorNote";
 
 function formatOwnRank({ rank, correct_count }: RankingEntry): string {
   return joinDetails(`이번 주 ${formatNumber(rank)}위`, `${formatNumber(correct_count)}개 정답`);

@@ -9,13 +9,13 @@ import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { EmptyState, FailureBanner, PendingState } from "@/components/ui/States";
 import { addDays, mondayOf } from "@/contract/japanTime";
-import { useAccount } from "@/hooks/useAccount";
-import { usePullToRefresh } from "@/hooks/usePullToRefresh";
-import { useRanking } from "@/hooks/useRanking";
-import { useToday } from "@/hooks/useToday";
-import { formatDate } from "@/services/format";
-import { hasUnsyncedAttempts } from "@/services/study/studyState";
-import { useStudyStore } from "@/stores/study";
+import { useAccount } from "@/hooks/account/useAccount";
+import { usePullToRefresh } from "@/hooks/ui/usePullToRefresh";
+import { useRanking } from "@/hooks/learn/useRanking";
+import { useToday } from "@/hooks/ui/useToday";
+import { formatDate } from "@/services/ui/format";
+import { hasUnsyncedAttempts } from "@/services/learn/studyState";
+import { useStudyStore } from "@/stores/learn/study";
 
 const RULES_NOTE =
   "50위까지 보여요. 정답 수가 같으면 먼저 도달한 사람이 앞서고, 일본 시간으로 월요일 0시에 새로 시작해요.";

@@ -14,15 +14,13 @@ import { Section } from "@/components/ui/Section";
 import { GAP } from "@/constants/spacing";
 import { CREDITS } from "@/content/credits";
 import { VOICE_NOTICE } from "@/content/learning/voice";
-import { useCopy } from "@/hooks/useCopy";
-import { useFeed } from "@/hooks/useFeed";
-import { useLegalLinks } from "@/hooks/useLegalLinks";
-import { useOpenLink } from "@/hooks/useOpenLink";
-import { joinDetails } from "@/services/format";
+import { copyText } from "@/hooks/ui/copyText";
+import { useFeed } from "@/hooks/api/useFeed";
+import { useLegalLinks } from "@/hooks/account/useLegalLinks";
+import { openLink } from "@/hooks/navigation/openLink";
+import { joinDetails } from "@/services/ui/format";
 
 function SupportRow({ email }: { email: string }): ReactNode {
-  const openLink = useOpenLink();
-  const copyText = useCopy();
   return (
     <Row
       title="문의하기"
@@ -37,7 +35,6 @@ function SupportRow({ email }: { email: string }): ReactNode {
 
 export default function AboutScreen(): ReactNode {
   const legalLinks = useLegalLinks();
-  const openLink = useOpenLink();
   const supportEmail = useFeed("config").value?.support_email;
   return (
     <Screen title="앱 정보">

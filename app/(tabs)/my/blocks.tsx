@@ -8,11 +8,11 @@ import { Screen } from "@/components/ui/Screen";
 import { EmptyState } from "@/components/ui/States";
 import { listBlocks, unblockMember } from "@/contract/blocks";
 import { japanDate } from "@/contract/japanTime";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useApiPages } from "@/hooks/useApiPages";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useApiPages } from "@/hooks/api/useApiPages";
 import { COMMUNITY_QUERIES } from "@/services/api/queryGroups";
-import { formatDate } from "@/services/format";
-import { showToast } from "@/stores/toast";
+import { formatDate } from "@/services/ui/format";
+import { showToast } from "@/stores/ui/toast";
 
 function BlockedMembers(): ReactNode {
   const pages = useApiPages(listBlocks, { query: {} });

@@ -12,8 +12,8 @@ import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Section } from "@/components/ui/Section";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import type { Account } from "@/contract/account";
-import { useAccount } from "@/hooks/useAccount";
-import { useDeleteAccount } from "@/hooks/useDeleteAccount";
+import { useAccount } from "@/hooks/account/useAccount";
+import { useDeleteAccount } from "@/hooks/account/useDeleteAccount";
 
 function DeletionForm({ account }: { account: Account }): ReactNode {
   const [deleteContent, setDeleteContent] = useState(false);

@@ -11,8 +11,8 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Section } from "@/components/ui/Section";
 import { TabScreen } from "@/components/ui/TabScreen";
-import { useAccount } from "@/hooks/useAccount";
-import { useSignOut } from "@/hooks/useSignOut";
+import { useAccount } from "@/hooks/account/useAccount";
+import { useSignOut } from "@/hooks/account/useSignOut";
 
 export default function MyTab(): ReactNode {
   const router = useRouter();

@@ -4,7 +4,7 @@ import { MembersOnly } from "@/components/account/MembersOnly";
 import { ModerationQueue } from "@/components/moderation/ModerationQueue";
 import { Screen } from "@/components/ui/Screen";
 import { EmptyState } from "@/components/ui/States";
-import { useIsModerator } from "@/hooks/useIsModerator";
+import { useIsModerator } from "@/hooks/moderation/useIsModerator";
 
 export default function ModerationScreen(): ReactNode {
   const isModerator = useIsModerator();

@@ -8,9 +8,9 @@ import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { EmptyState } from "@/components/ui/States";
 import { listMyPlaces } from "@/contract/places";
-import { useAccount } from "@/hooks/useAccount";
-import { useApiPages } from "@/hooks/useApiPages";
-import { usePlaceMenu } from "@/hooks/usePlaceMenu";
+import { useAccount } from "@/hooks/account/useAccount";
+import { useApiPages } from "@/hooks/api/useApiPages";
+import { usePlaceMenu } from "@/hooks/places/usePlaceMenu";
 
 export default function MyPlacesScreen(): ReactNode {
   const router = useRouter();

@@ -8,8 +8,8 @@ import { Screen } from "@/components/ui/Screen";
 import { EmptyState } from "@/components/ui/States";
 import { SwipeToDelete } from "@/components/ui/SwipeToDelete";
 import { listMyPosts } from "@/contract/posts";
-import { useApiPages } from "@/hooks/useApiPages";
-import { useDeletePost } from "@/hooks/useDeletePost";
+import { useApiPages } from "@/hooks/api/useApiPages";
+import { useDeletePost } from "@/hooks/community/useDeletePost";
 
 function MyPosts(): ReactNode {
   const router = useRouter();

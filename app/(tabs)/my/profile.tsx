@@ -12,9 +12,9 @@ import { Section } from "@/components/ui/Section";
 import { Sheet } from "@/components/ui/Sheet";
 import { PROFILE_LABELS } from "@/constants/profiles";
 import { type Account, updateAccount } from "@/contract/account";
-import { useAccount } from "@/hooks/useAccount";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { refreshAccount } from "@/stores/account";
+import { useAccount } from "@/hooks/account/useAccount";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { refreshAccount } from "@/stores/account/account";
 
 function Profile({ account }: { account: Account }): ReactNode {
   const [isRenaming, setIsRenaming] = useState(false);

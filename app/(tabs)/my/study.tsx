@@ -9,11 +9,11 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { WORDS } from "@/content/learning/words";
-import { useAccount } from "@/hooks/useAccount";
-import { formatNumber } from "@/services/format";
-import { listMissedWords } from "@/services/study/errorNote";
-import { getLongestStreak, sumAnswers } from "@/services/study/stats";
-import { useStudyStore } from "@/stores/study";
+import { useAccount } from "@/hooks/account/useAccount";
+import { formatNumber } from "@/services/ui/format";
+import { listMissedWords } from "@/services/learn/errorNote";
+import { getLongestStreak, sumAnswers } from "@/services/learn/stats";
+import { useStudyStore } from "@/stores/learn/study";
 
 export default function StudyStatsScreen(): ReactNode {
   const router = useRouter();

@@ -11,12 +11,12 @@ import { SearchField } from "@/components/ui/SearchField";
 import { TabScreen } from "@/components/ui/TabScreen";
 import type { PlaceFilters } from "@/contract/places";
 import { submitSearch } from "@/contract/popularTerms";
-import { useApiMutation } from "@/hooks/useApiMutation";
-import { useLocationFix } from "@/hooks/useLocationFix";
-import { useMemberGate } from "@/hooks/useMemberGate";
-import { useSearchLink } from "@/hooks/useSearchLink";
-import { useSearchText } from "@/hooks/useSearchText";
-import { getPosition } from "@/services/location";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useLocationFix } from "@/hooks/map/useLocationFix";
+import { useMemberGate } from "@/hooks/account/useMemberGate";
+import { useSearchLink } from "@/hooks/search/useSearchLink";
+import { useSearchText } from "@/hooks/search/useSearchText";
+import { getPosition } from "@/services/map/location";
 
 export default function PlacesTab(): ReactNode {
   const router = useRouter();

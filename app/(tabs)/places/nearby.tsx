@@ -7,8 +7,8 @@ import { GroupedList } from "@/components/ui/GroupedList";
 import { Screen } from "@/components/ui/Screen";
 import { EmptyState, PendingState } from "@/components/ui/States";
 import { CATEGORY_NAMES, listPlaces } from "@/contract/places";
-import { useNearby } from "@/hooks/useNearby";
-import { joinDetails } from "@/services/format";
+import { useNearby } from "@/hooks/places/useNearby";
+import { joinDetails } from "@/services/ui/format";
 
 const filtersSchema = listPlaces.query.pick({ category: true, korean_spoken: true }).catch({});
 

@@ -4,8 +4,8 @@ import "./map.css";
 import { type LeafletMouseEvent, type Map as LeafletMap, polyline } from "leaflet";
 import { type ReactNode, useCallback, useEffect, useEffectEvent, useState } from "react";
 
-import { usePalette } from "@/hooks/usePalette";
-import type { MapProps } from "@/services/map";
+import { usePalette } from "@/hooks/ui/usePalette";
+import type { MapProps } from "@/services/map/map";
 
 import { createMap, fitMapToBox, readView, type MapView } from "./leafletMap";
 import { LeafletMarker } from "./LeafletMarker";

@@ -4,8 +4,13 @@ import Supercluster from "supercluster";
 
 import { ClusterFace, clusterLabel } from "@/components/map/ClusterFace";
 import { PinFace } from "@/components/map/PinFace";
-import type { MapPin, MapProps } from "@/services/map";
-import { CLUSTER_RADIUS, clusterFocus, LAST_CLUSTER_ZOOM, pointOfLeaf } from "@/services/mapLayout";
+import type { MapPin, MapProps } from "@/services/map/map";
+import {
+  CLUSTER_RADIUS,
+  clusterFocus,
+  LAST_CLUSTER_ZOOM,
+  pointOfLeaf,
+} from "@/services/map/mapLayout";
 
 import { fitMapToBox, type MapView } from "./leafletMap";
 import { LeafletMarker } from "./LeafletMarker";

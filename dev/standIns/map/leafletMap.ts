@@ -1,7 +1,7 @@
 import { control, latLngBounds, map as leafletMap, type Map as LeafletMap, svg } from "leaflet";
 
 import type { Box } from "@/contract/geography";
-import { addMargin } from "@/services/mapLayout";
+import { addMargin } from "@/services/map/mapLayout";
 
 import { drawOsaka } from "./drawing";
 

@@ -1,0 +1,38 @@
+import { useRef } from "react";
+
+import { useConnection } from "@/providers/ConnectionProvider";
+import { confirm } from "@/stores/ui/dialogs";
+import { showToast } from "@/stores/ui/toast";
+
+const FINAL_SYNC_TIMEOUT_MS = 3000;
+
+const SYNCED_PROMPT = {
+  title: "로그아웃할까요?",
+  message: "이 휴대폰에서 내 기록이 지워져요. 다시 로그인하면 계정에 저장된 기록을 불러와요.",
+  label: "로그아웃",
+};
+const UNSYNCED_PROMPT = {
+  title: "아직 저장하지 못한 기록이 있어요",
+  message:
+    "지금 로그아웃하면 계정에 저장하지 못한 일정, 체크, 학습 기록이 사라져요. 인터넷 연결과 내 일정을 먼저 확인해 주세요.",
+  label: "지우고 로그아웃",
+};
+
+/** Attempts a final sync, then asks for confirmation, with a warning if data is still unsynced. */
+export function useSignOut(): () => Promise<void> {
+  const { session, sync } = useConnection();
+  const isSyncing = useRef(false);
+
+  return async () => {
+    if (isSyncing.current) return showToast("기록을 계정에 저장하고 있어요");
+    if (sync.hasUnsyncedChanges()) {
+      isSyncing.current = true;
+      const timeout = new Promise((resolve) => setTimeout(resolve, FINAL_SYNC_TIMEOUT_MS));
+      await Promise.race([sync.syncNow(), timeout]);
+      isSyncing.current = false;
+    }
+    const prompt = sync.hasUnsyncedChanges() ? UNSYNCED_PROMPT : SYNCED_PROMPT;
+    if (!(await confirm({ ...prompt, destructive: true }))) return;
+    await session.signOut().catch(() => showToast("로그아웃하지 못했어요. 다시 시도해 주세요"));
+  };
+}

@@ -1,0 +1,25 @@
+import { deletePost, type PostSummary } from "@/contract/posts";
+import { COMMUNITY_QUERIES } from "@/services/api/queryGroups";
+import { getCommentLabel } from "@/services/community/postFormat";
+import { confirm } from "@/stores/ui/dialogs";
+import { showToast } from "@/stores/ui/toast";
+
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+
+/** Returns a function that asks for confirmation and then deletes `post`. */
+export function useDeletePost(onDeleted?: () => void): (post: PostSummary) => Promise<void> {
+  const { mutate } = useApiMutation(deletePost, {
+    refreshes: COMMUNITY_QUERIES,
+    onSuccess: () => showToast("글을 삭제했어요"),
+  });
+  return async ({ id, board, comment_count }) => {
+    const commentsNote = comment_count > 0 ? ` 이미 달린 ${getCommentLabel(board)}은 남아요.` : "";
+    const isConfirmed = await confirm({
+      title: "글을 삭제할까요?",
+      message: `삭제한 글은 되돌릴 수 없어요.${commentsNote}`,
+      label: "삭제",
+      destructive: true,
+    });
+    if (isConfirmed) mutate({ params: { id } }, { onSuccess: onDeleted });
+  };
+}

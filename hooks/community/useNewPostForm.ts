@@ -1,0 +1,69 @@
+import { useNavigation, useRouter } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
+
+import { type Board, createPost, deletePost, getPost, updatePost } from "@/contract/posts";
+import {
+  createEmptyDraft,
+  isDraftEmpty,
+  type PostDraft,
+  postDraftSchema,
+} from "@/services/community/postDraft";
+import { saveDraft } from "@/stores/ui/drafts";
+
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { useIdempotentCreate } from "@/hooks/api/useIdempotentCreate";
+import { type Form, useForm } from "@/hooks/ui/useForm";
+import { usePostMutation } from "./usePostMutation";
+import { usePushPermission } from "@/hooks/notices/usePushPermission";
+
+const DRAFT_KEY = "post.new";
+
+interface NewPostForm {
+  form: Form<PostDraft>;
+  /** The server saved a request that failed on the client, so the next submit edits that post. */
+  isAlreadyPosted: boolean;
+}
+
+export function useNewPostForm(initialBoard: Board): NewPostForm {
+  const router = useRouter();
+  const navigation = useNavigation();
+  const { requestPermission } = usePushPermission();
+  const { submitDraft, getRetryId, clearRetryId } = useIdempotentCreate(DRAFT_KEY);
+  const createMutation = usePostMutation(createPost, { quiet: true });
+  const updateMutation = usePostMutation(updatePost, { quiet: true });
+  const deleteMutation = useApiMutation(deletePost, { quiet: true });
+
+  const form = useForm({
+    initialValues: createEmptyDraft(initialBoard),
+    schema: postDraftSchema,
+    draftKey: DRAFT_KEY,
+    async onSubmit(body) {
+      const { id } = await submitDraft({
+        createItem: (id) => createMutation.mutateAsync({ body: { ...body, id } }),
+        async updateItem(saved) {
+          const params = { id: saved.id };
+          if (saved.board === body.board) return updateMutation.mutateAsync({ params, body });
+          // `board` is immutable, so changing it replaces the post.
+          await deleteMutation.mutateAsync({ params });
+          return null;
+        },
+      });
+      if (navigation.isFocused()) router.replace({ pathname: "/post/[id]", params: { id } });
+      requestPermission();
+    },
+  });
+
+  // A board selection alone is not persisted, and text typed into an emptied form is not a retry.
+  const isEmpty = isDraftEmpty(form.values);
+  const handleEmptyDraft = useEffectEvent(clearRetryId);
+  useEffect(() => {
+    if (!isEmpty) return;
+    saveDraft(DRAFT_KEY, null);
+    handleEmptyDraft();
+  }, [isEmpty, form.values.board]);
+
+  const retryId = isEmpty || form.isSubmitting ? undefined : getRetryId();
+  const savedPost = useApiQuery(getPost, { params: { id: retryId ?? "" } }, { enabled: !!retryId });
+  return { form, isAlreadyPosted: savedPost.isSuccess && savedPost.data.status !== "deleted" };
+}

@@ -1,0 +1,58 @@
+import { useRouter } from "expo-router";
+
+import { type Comment, deleteComment } from "@/contract/comments";
+import type { Post } from "@/contract/posts";
+import { COMMUNITY_QUERIES } from "@/services/api/queryGroups";
+import { getAuthorName, getCommentLabel } from "@/services/community/postFormat";
+import { confirm, createOwnerChoices, showMenu } from "@/stores/ui/dialogs";
+
+import { useAccount } from "@/hooks/account/useAccount";
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useDeletePost } from "./useDeletePost";
+import { useGoBack } from "@/hooks/navigation/useGoBack";
+import type { ReportAndBlock } from "@/hooks/reports/useReportAndBlock";
+
+interface PostMenus {
+  openPostMenu(post: Post): void;
+  openCommentMenu(post: Post, comment: Comment): void;
+}
+
+/** The post screen's menus: edit and delete for the author, report and block for other viewers. */
+export function usePostMenus(
+  { getMenuChoices }: ReportAndBlock,
+  onEditComment: (comment: Comment) => void,
+): PostMenus {
+  const router = useRouter();
+  const memberId = useAccount()?.id;
+  const confirmDeletePost = useDeletePost(useGoBack());
+  const deleteMutation = useApiMutation(deleteComment, { refreshes: COMMUNITY_QUERIES });
+
+  async function confirmDeleteComment(id: string, commentLabel: string): Promise<void> {
+    const isConfirmed = await confirm({
+      title: `${commentLabel}을 삭제할까요?`,
+      message: `삭제한 ${commentLabel}은 되돌릴 수 없어요.`,
+      label: "삭제",
+      destructive: true,
+    });
+    if (isConfirmed) deleteMutation.mutate({ params: { id } });
+  }
+
+  return {
+    openPostMenu(post) {
+      const authorChoices = createOwnerChoices(
+        () => router.navigate({ pathname: "/compose", params: { id: post.id } }),
+        () => confirmDeletePost(post),
+      );
+      showMenu(post.title, post.author_id === memberId ? authorChoices : getMenuChoices(post));
+    },
+    openCommentMenu({ board }, comment) {
+      const commentLabel = getCommentLabel(board);
+      const authorChoices = createOwnerChoices(
+        () => onEditComment(comment),
+        () => confirmDeleteComment(comment.id, commentLabel),
+      );
+      if (comment.author_id === memberId) showMenu(`내 ${commentLabel}`, authorChoices);
+      else showMenu(`${getAuthorName(comment)}님의 ${commentLabel}`, getMenuChoices(comment));
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import { useRouter } from "expo-router";
+
+import { deletePlace, type PlaceBase } from "@/contract/places";
+import { PLACE_LIST_QUERIES } from "@/services/api/queryGroups";
+import { confirm, createOwnerChoices, showMenu } from "@/stores/ui/dialogs";
+import { showToast } from "@/stores/ui/toast";
+
+import { useApiMutation } from "@/hooks/api/useApiMutation";
+
+/** Returns a function that opens the owner's menu, with edit and delete, for `place`. */
+export function usePlaceMenu(onDeleted?: () => void): (place: PlaceBase) => void {
+  const router = useRouter();
+  const deleteMutation = useApiMutation(deletePlace, {
+    refreshes: PLACE_LIST_QUERIES,
+    onSuccess: () => showToast("장소를 삭제했어요"),
+  });
+
+  async function confirmDeletion(id: string): Promise<void> {
+    const isConfirmed = await confirm({
+      title: "장소를 삭제할까요?",
+      message: "사진도 함께 지워지고, 되돌릴 수 없어요.",
+      label: "삭제",
+      destructive: true,
+    });
+    if (isConfirmed) deleteMutation.mutate({ params: { id } }, { onSuccess: onDeleted });
+  }
+
+  return ({ id, name }) => {
+    const choices = createOwnerChoices(
+      () => router.navigate({ pathname: "/register-place", params: { id } }),
+      () => confirmDeletion(id),
+    );
+    showMenu(name, choices);
+  };
+}

@@ -1,0 +1,33 @@
+import type { Comment } from "@/contract/comments";
+import { inJapan, japanDate } from "@/contract/japanTime";
+import type { Board, PostSummary } from "@/contract/posts";
+
+import { formatAgo, formatDay, formatNumber, joinDetails } from "@/services/ui/format";
+
+/** `nickname` is null for a member who deleted their account. */
+export function formatNickname(nickname: string | null): string {
+  return nickname ?? "탈퇴한 회원";
+}
+
+export function getAuthorName({ author_nickname }: { author_nickname: string | null }): string {
+  return formatNickname(author_nickname);
+}
+
+/** "난바주민 · 3분 전 · 수정됨" */
+export function formatByline(content: PostSummary | Comment): string {
+  const isEdited = content.updated_at !== content.created_at;
+  return joinDetails(getAuthorName(content), formatAgo(content.created_at), isEdited && "수정됨");
+}
+
+export function getCommentLabel(board: Board): string {
+  return board === "qa" ? "답변" : "댓글";
+}
+
+export function formatPrice(priceYen: number): string {
+  return priceYen === 0 ? "나눔" : `${formatNumber(priceYen)}엔`;
+}
+
+/** "1월 9일 (토) 19:00", in Japan time. */
+export function formatMeetingTime(instant: string): string {
+  return `${formatDay(japanDate(instant))} ${inJapan(instant).format("HH:mm")}`;
+}

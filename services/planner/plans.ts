@@ -1,0 +1,40 @@
+import type { Point } from "@/contract/geography";
+import type { JapanDate } from "@/contract/japanTime";
+import { type Plan, PLAN_LIMITS, type Stop } from "@/contract/plans";
+
+import { formatDay, joinDetails } from "@/services/ui/format";
+
+export const STOP_LIMIT_MESSAGE = `한 일정에는 ${PLAN_LIMITS.stops}곳까지 담을 수 있어요`;
+
+export function canAddStop(plan: Plan): boolean {
+  return plan.stops.length < PLAN_LIMITS.stops;
+}
+
+export function getStopPoint({ lat, lng }: Stop): Point | null {
+  return lat === null || lng === null ? null : { lat, lng };
+}
+
+/** Plans from `today` on, soonest first, followed by past plans, most recent first. */
+export function sortPlans<Item extends Plan>(plans: readonly Item[], today: JapanDate): Item[] {
+  const sorted = [...plans].sort(
+    (first, second) => Date.parse(first.date) - Date.parse(second.date),
+  );
+  const upcoming = sorted.filter(({ date }) => date >= today);
+  const past = sorted.filter(({ date }) => date < today);
+  return [...upcoming, ...past.reverse()];
+}
+
+/** "1월 9일 (토) · 3곳" */
+export function formatPlanSummary({ date, stops }: Plan): string {
+  return joinDetails(formatDay(date), stops.length > 0 && `${stops.length}곳`);
+}
+
+/** The plan as plain text for the share sheet. */
+export function formatPlanText({ title, date, stops }: Plan): string {
+  const stopLines = stops.flatMap(({ name, time, memo }, index) => {
+    const heading = time ? `${index + 1}. ${time} ${name}` : `${index + 1}. ${name}`;
+    const memoLines = memo ? memo.split("\n").map((line) => `   ${line}`) : [];
+    return [heading, ...memoLines];
+  });
+  return [title, formatDay(date), "", ...stopLines].join("\n").trim();
+}

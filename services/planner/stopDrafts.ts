@@ -1,0 +1,37 @@
+import type { ChecklistStep } from "@/content/checklists/step";
+import type { Itinerary } from "@/content/itineraries";
+import type { Place } from "@/contract/places";
+import type { Stop } from "@/contract/plans";
+
+import { formatStepLocation, getStepOffice } from "@/services/checklists/checklists";
+import type { DatedFestival } from "@/services/travel/festivals";
+import { joinDetails } from "@/services/ui/format";
+import { formatDuration } from "@/services/travel/itineraries";
+
+/** A stop that is not in a plan yet. */
+export type StopDraft = Pick<Stop, "name"> & Partial<Omit<Stop, "id">>;
+
+export function createPlaceStop({ name, address, lat, lng }: Place): StopDraft {
+  return { name, lat, lng, memo: address };
+}
+
+export function createFestivalStop(festival: DatedFestival): StopDraft {
+  const { name, lat, lng, dateLabel, location } = festival;
+  return { name, lat, lng, memo: joinDetails(dateLabel, location) };
+}
+
+export function createChecklistStop(step: ChecklistStep, wardId: string | null): StopDraft {
+  const office = getStepOffice(step, wardId);
+  const memoLines = [formatStepLocation(step, wardId)];
+  if (step.bring.length > 0) memoLines.push(`준비물: ${step.bring.join(", ")}`);
+  return { name: step.title, lat: office?.lat, lng: office?.lng, memo: memoLines.join("\n") };
+}
+
+export function createItineraryStops({ stops }: Itinerary): StopDraft[] {
+  return stops.map(({ name, lat, lng, minutes, tip }) => ({
+    name,
+    lat,
+    lng,
+    memo: joinDetails(`약 ${formatDuration(minutes)}`, tip),
+  }));
+}

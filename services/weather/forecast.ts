@@ -1,0 +1,24 @@
+import { HOUR_MS, japanDate } from "@/contract/japanTime";
+import type { DayForecast, HourForecast, WeatherValue } from "@/contract/weather";
+
+import { joinDetails } from "@/services/ui/format";
+
+type Forecast = Pick<WeatherValue, "hours" | "days">;
+
+export function formatTemperature(celsius: number): string {
+  return `${Math.round(celsius)}°`;
+}
+
+/** Drops the hours and days that ended before `now`, which a cached forecast still holds. */
+export function getUpcomingForecast({ hours, days }: Forecast, now = Date.now()): Forecast {
+  return {
+    hours: hours.filter(({ time }) => Date.parse(time) + HOUR_MS > now),
+    days: days.filter(({ date }) => date >= japanDate(now)),
+  };
+}
+
+/** The screen reader label of one forecast entry: `details`, its condition and its rain chance. */
+export function describeForecast(entry: HourForecast | DayForecast, ...details: string[]): string {
+  const rainChance = entry.rain_percent !== null && `강수 확률 ${entry.rain_percent}%`;
+  return joinDetails(...details, entry.condition, rainChance);
+}

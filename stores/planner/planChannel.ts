@@ -1,0 +1,81 @@
+import { changePlans, listPlans, type PlanResult, type PlanVersion } from "@/contract/plans";
+import type { Edit } from "@/contract/sync";
+import { usePlannerStore } from "./planner";
+
+import type { ShowMessage, SendRequest, SyncChannel } from "@/stores/sync/channel";
+import { getFirstBatch } from "./planBatches";
+import { applyResult, mergeVersions } from "./planMerge";
+
+type Change = PlanVersion & { edit: Edit };
+
+const CONFLICT_MESSAGE = "다른 기기에서도 고친 일정이 있어서 둘 다 남겼어요";
+const REFUSAL_MESSAGE = "계정에 저장하지 못한 일정이 있어요. 내 일정에서 확인해 주세요";
+const TOO_LARGE: PlanResult = { outcome: "refused", reason: "too_large" };
+
+/** Deletions come first, since they free quota for new plans. */
+function listPendingChanges(): Change[] {
+  const changes = usePlannerStore
+    .getState()
+    .entries.flatMap(({ id, revision, plan, edit }) => (edit ? { id, revision, plan, edit } : []));
+  return [...changes.filter(({ plan }) => !plan), ...changes.filter(({ plan }) => plan)];
+}
+
+function storeResults(
+  batch: Change[],
+  results: Record<string, PlanResult>,
+  showMessage: ShowMessage,
+): void {
+  const sentEdits = new Map(batch.map(({ id, edit }) => [id, edit]));
+  const messages = new Set<string>();
+  const entries = usePlannerStore.getState().entries.flatMap((entry) => {
+    const sentEdit = sentEdits.get(entry.id);
+    const result = results[entry.id];
+    if (!sentEdit || !result) return [entry];
+    const replacements = applyResult(entry, sentEdit, result);
+    if (replacements.length > 1) messages.add(CONFLICT_MESSAGE);
+    if (result.outcome === "refused" && !entry.refusal) messages.add(REFUSAL_MESSAGE);
+    return replacements;
+  });
+  usePlannerStore.setState({ entries });
+  for (const message of messages) showMessage(message);
+}
+
+async function pushChanges(sendRequest: SendRequest, showMessage: ShowMessage): Promise<void> {
+  const attemptedEditIds = new Set<string>();
+  while (true) {
+    const changes = listPendingChanges().filter(({ edit }) => !attemptedEditIds.has(edit.id));
+    const [firstChange] = changes;
+    if (!firstChange) return;
+    const batch = getFirstBatch(changes);
+    if (batch.length === 0) {
+      attemptedEditIds.add(firstChange.edit.id);
+      storeResults([firstChange], { [firstChange.id]: TOO_LARGE }, showMessage);
+      continue;
+    }
+    for (const { edit } of batch) attemptedEditIds.add(edit.id);
+    const { results } = await sendRequest(changePlans, { body: { changes: batch } });
+    storeResults(batch, results, showMessage);
+  }
+}
+
+async function pullChanges(sendRequest: SendRequest): Promise<void> {
+  const query = { cursor: String(usePlannerStore.getState().cursor) };
+  const { items, next_cursor } = await sendRequest(listPlans, { query });
+  const cursor = items.at(-1)?.revision;
+  if (!cursor) return;
+  usePlannerStore.setState(({ entries }) => ({ entries: mergeVersions(entries, items), cursor }));
+  if (next_cursor) await pullChanges(sendRequest);
+}
+
+export const planChannel: SyncChannel = {
+  // A rejected plan is retried by the next run but does not trigger one.
+  subscribe: (listener) =>
+    usePlannerStore.subscribe(({ entries }) => {
+      if (entries.some(({ edit, refusal }) => edit && !refusal)) listener();
+    }),
+  hasUnsyncedChanges: () => usePlannerStore.getState().entries.some(({ edit }) => edit),
+  async sync(sendRequest, showMessage) {
+    await pushChanges(sendRequest, showMessage);
+    await pullChanges(sendRequest);
+  },
+};
