@@ -5,7 +5,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import sharp from "sharp";
 
-import { exitWithCause } from "@/server/exit";
+import { exitWithCause } from "@/server/infrastructure/exit";
 
 import { chromiumOptions } from "./chromium";
 import { exportPreview } from "./expo";

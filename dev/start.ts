@@ -1,7 +1,7 @@
 import closeWithGrace from "close-with-grace";
 import { z } from "zod";
 
-import { exitWithCause } from "@/server/exit";
+import { exitWithCause } from "@/server/infrastructure/exit";
 import { readSettings } from "@/server/settings";
 
 import { startExpo } from "./expo";

@@ -1,6 +1,6 @@
 import { NAMBA_STATION } from "@/contract/geography";
 import { listMyPlaces } from "@/contract/places";
-import { importAddressRecords } from "@/server/addresses/importer";
+import { importAddressRecords } from "@/server/features/addresses/importer";
 import { createVerifiedPlace, submitPendingPlace, submitPlaceStatus } from "@/test-utils/places";
 
 import { expect, test } from "./support/fixtures";

@@ -1,5 +1,5 @@
 import { NAMBA_STATION } from "@/contract/geography";
-import { rankTerms } from "@/server/popularTerms/ranking";
+import { rankTerms } from "@/server/features/popularTerms/ranking";
 import { createVerifiedPlace, offsetNorth, UMEDA_STATION } from "@/test-utils/places";
 
 import { mockDirectionsPage } from "./support/directions";

@@ -3,21 +3,21 @@ import { validatorCompiler } from "fastify-type-provider-zod";
 
 import { MAX_JSON_BODY_BYTES } from "@/contract/endpoint";
 
-import { createMemberFinder } from "./accounts/sessions";
 import type { Context } from "./context";
-import { createDatabase } from "./database/connection";
-import { FEATURES } from "./features";
-import { enforceAccess } from "./http/access";
-import { answerErrors, sendError } from "./http/errorHandler";
-import { LOG_SERIALIZERS, SingleLineLogController } from "./http/logging";
-import { serveOpenApi } from "./http/openApi";
-import { createRouter } from "./http/router";
-import { addSecurityHeaders } from "./http/securityHeaders";
-import { compileSerializer } from "./http/serializer";
-import { enforceResponseTimeout } from "./http/timeout";
-import { createJobRunner } from "./jobs/runner";
-import { createLimits } from "./limits/limits";
 import type { ServerDependencies } from "./dependencies";
+import { createDatabase } from "./infrastructure/database/connection";
+import { enforceAccess } from "./infrastructure/http/access";
+import { answerErrors, sendError } from "./infrastructure/http/errorHandler";
+import { LOG_SERIALIZERS, SingleLineLogController } from "./infrastructure/http/logging";
+import { serveOpenApi } from "./infrastructure/http/openApi";
+import { createRouter } from "./infrastructure/http/router";
+import { addSecurityHeaders } from "./infrastructure/http/securityHeaders";
+import { compileSerializer } from "./infrastructure/http/serializer";
+import { enforceResponseTimeout } from "./infrastructure/http/timeout";
+import { createMemberFinder } from "./infrastructure/identity/sessions";
+import { createJobRunner } from "./infrastructure/jobs/runner";
+import { createLimits } from "./infrastructure/limits/limits";
+import { FEATURES } from "./registry";
 
 /** Assembles the server on a migrated database. The caller starts its jobs and makes it listen. */
 export async function buildServer(dependencies: ServerDependencies): Promise<Context> {

@@ -1,10 +1,10 @@
 import type { FastifyInstance } from "fastify";
 
-import type { Database } from "./database/connection";
-import type { Router } from "./http/router";
-import type { JobRunner } from "./jobs/runner";
-import type { Limits } from "./limits/limits";
 import type { ServerDependencies } from "./dependencies";
+import type { Database } from "./infrastructure/database/connection";
+import type { Router } from "./infrastructure/http/router";
+import type { JobRunner } from "./infrastructure/jobs/runner";
+import type { Limits } from "./infrastructure/limits/limits";
 
 /** What a feature works with. */
 export interface Context extends ServerDependencies {

@@ -4,15 +4,12 @@ import type { ContactOverride } from "@/contract/config";
 import type { RateValue } from "@/contract/rate";
 import type { WeatherValue } from "@/contract/weather";
 
-import type { FeedClient } from "./feeds/upstream";
-import type { Mailer } from "./mail/mailer";
-import type { PushSender } from "./push/sender";
+import type { Clock } from "./infrastructure/clock";
+import type { Mailer } from "./infrastructure/mail/mailer";
+import type { PushSender } from "./infrastructure/pushRelay/sender";
 
-export interface Clock {
-  now(): Date;
-}
-
-export const systemClock: Clock = { now: () => new Date() };
+/** Fetches the current value of a feed. Rejects on a failed, late or invalid response. */
+export type FeedClient<Value> = () => Promise<Value>;
 
 /** The server's dependencies, injected by each entry point. */
 export interface ServerDependencies {

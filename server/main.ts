@@ -1,16 +1,16 @@
 import closeWithGrace from "close-with-grace";
 
 import { buildServer } from "./build";
-import { readContactsFile } from "./config/contactsFile";
-import { openPool } from "./database/connection";
-import { isDatabaseUnavailable } from "./database/errors";
-import { migrateDatabase } from "./database/migrate";
-import { exitWithCause } from "./exit";
-import { createFrankfurterClient } from "./feeds/frankfurter";
-import { createOpenMeteoClient } from "./feeds/openMeteo";
-import { createSmtpMailer } from "./mail/mailer";
-import { systemClock } from "./dependencies";
-import { createGorushSender } from "./push/gorush";
+import { readContactsFile } from "./features/config/contactsFile";
+import { createFrankfurterClient } from "./features/feeds/frankfurter";
+import { createOpenMeteoClient } from "./features/feeds/openMeteo";
+import { systemClock } from "./infrastructure/clock";
+import { openPool } from "./infrastructure/database/connection";
+import { isDatabaseUnavailable } from "./infrastructure/database/errors";
+import { migrateDatabase } from "./infrastructure/database/migrate";
+import { exitWithCause } from "./infrastructure/exit";
+import { createSmtpMailer } from "./infrastructure/mail/mailer";
+import { createGorushSender } from "./infrastructure/pushRelay/gorush";
 import { readSettings, serverSettings } from "./settings";
 
 /** Frees the pool of connections that stopped responding without closing, as after a failover. */

@@ -4,10 +4,10 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { gzipSync } from "node:zlib";
 
-import { createGeocoder } from "@/server/addresses/geocoder";
-import { importAddressRecords } from "@/server/addresses/importer";
-import { readMlitFile } from "@/server/addresses/mlitFile";
-import { addressPoints } from "@/server/addresses/tables";
+import { createGeocoder } from "@/server/features/addresses/geocoder";
+import { importAddressRecords } from "@/server/features/addresses/importer";
+import { readMlitFile } from "@/server/features/addresses/mlitFile";
+import { addressPoints } from "@/server/features/addresses/tables";
 import { runEntry } from "@/test-utils/release";
 import { setUpTestServer } from "@/test-utils/server";
 

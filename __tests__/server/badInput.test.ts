@@ -2,7 +2,7 @@ import fc from "fast-check";
 
 import { API_ERRORS } from "@/contract/errors";
 import { injectPhoto } from "@/dev/server/photoUpload";
-import { rateLimits } from "@/server/limits/tables";
+import { rateLimits } from "@/server/infrastructure/limits/tables";
 import { createImage } from "@/test-utils/photos";
 import { ROUTE_CASES } from "@/test-utils/routes/cases";
 import { listPaths, mutateRequest, unusualValue } from "@/test-utils/routes/mutation";

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { deleteComment, updateComment } from "@/contract/comments";
 import { PAGE_SIZE } from "@/contract/paging";
 import { selectAnswer } from "@/contract/posts";
-import { setCommentStatus } from "@/server/comments/status";
+import { setCommentStatus } from "@/server/features/community/commentStatus";
 import {
   fetchComments,
   fetchPost,

@@ -1,7 +1,7 @@
 import { deleteComment, updateComment } from "@/contract/comments";
 import { deletePost, listMyPosts, updatePost } from "@/contract/posts";
-import { setCommentStatus } from "@/server/comments/status";
-import { setPostStatus } from "@/server/posts/status";
+import { setCommentStatus } from "@/server/features/community/commentStatus";
+import { setPostStatus } from "@/server/features/community/postStatus";
 import {
   fetchComments,
   fetchPost,

@@ -1,7 +1,7 @@
 import { createThrowawayDatabase } from "@/dev/server/database";
-import { openPool } from "@/server/database/connection";
-import { migrateDatabase } from "@/server/database/migrate";
-import journal from "@/server/database/migrations/meta/_journal.json";
+import { openPool } from "@/server/infrastructure/database/connection";
+import { migrateDatabase } from "@/server/infrastructure/database/migrate";
+import journal from "@/server/infrastructure/database/migrations/meta/_journal.json";
 
 let database;
 let pools = [];

@@ -3,7 +3,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 
 import { createThrowawayDatabase } from "@/dev/server/database";
-import { readContactsFile } from "@/server/config/contactsFile";
+import { readContactsFile } from "@/server/features/config/contactsFile";
 import { startReleaseServer } from "@/test-utils/release";
 import {
   FRANKFURTER_RESPONSE,

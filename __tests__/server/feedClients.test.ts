@@ -1,8 +1,8 @@
 import { ZodError } from "zod";
 
-import { createFrankfurterClient } from "@/server/feeds/frankfurter";
-import { createOpenMeteoClient } from "@/server/feeds/openMeteo";
-import { describeSky } from "@/server/feeds/weatherCodes";
+import { createFrankfurterClient } from "@/server/features/feeds/frankfurter";
+import { createOpenMeteoClient } from "@/server/features/feeds/openMeteo";
+import { describeSky } from "@/server/features/feeds/weatherCodes";
 import {
   FRANKFURTER_RESPONSE,
   OPEN_METEO_RESPONSE,

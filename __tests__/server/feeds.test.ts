@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS } from "@/contract/japanTime";
 import { getRate } from "@/contract/rate";
 import { getWeather } from "@/contract/weather";
 import { buildDevServer } from "@/dev/server/devServer";
-import { createFrankfurterClient } from "@/server/feeds/frankfurter";
+import { createFrankfurterClient } from "@/server/features/feeds/frankfurter";
 import { startTestServer } from "@/test-utils/server";
 import { FRANKFURTER_RESPONSE, startMockUpstream } from "@/test-utils/upstream";
 

@@ -1,5 +1,5 @@
 import { geocodeAddress } from "@/contract/geocoding";
-import { importAddressRecords } from "@/server/addresses/importer";
+import { importAddressRecords } from "@/server/features/addresses/importer";
 import { setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();

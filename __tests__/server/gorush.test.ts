@@ -1,5 +1,5 @@
 import appConfig from "@/app.config";
-import { createGorushSender } from "@/server/push/gorush";
+import { createGorushSender } from "@/server/infrastructure/pushRelay/gorush";
 import { startMockGorush } from "@/test-utils/gorush";
 
 const CONTENT = { noticeId: "n1", title: "냉장고", message: "새 글", payload: { postId: "p1" } };

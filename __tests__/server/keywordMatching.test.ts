@@ -2,8 +2,8 @@ import fc from "fast-check";
 
 import { addKeyword, updateKeyword } from "@/contract/keywords";
 import { foldText, matchKey } from "@/contract/matching";
-import { findMatchingAlertIds, isAlertMatch } from "@/server/keywords/matching";
-import { keywordAlerts } from "@/server/keywords/tables";
+import { findMatchingAlertIds, isAlertMatch } from "@/server/features/keywords/matching";
+import { keywordAlerts } from "@/server/features/keywords/tables";
 import { submitSale } from "@/test-utils/community";
 import { collectPushes, createSubscriber } from "@/test-utils/notices";
 import { setUpTestServer } from "@/test-utils/server";

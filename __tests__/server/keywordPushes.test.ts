@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { blockMember, unblockMember } from "@/contract/blocks";
 import { countUnreadNotices } from "@/contract/notices";
 import { deletePost, updatePost } from "@/contract/posts";
-import { notifyKeywordMatches } from "@/server/keywords/fanOut";
+import { notifyKeywordMatches } from "@/server/features/keywords/fanOut";
 import { submitSale } from "@/test-utils/community";
 import { collectPushes, createSubscriber, listInbox } from "@/test-utils/notices";
 import { setUpTestServer } from "@/test-utils/server";

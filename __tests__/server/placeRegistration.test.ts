@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { getPlace, listMyPlaces, updatePlace } from "@/contract/places";
-import { importAddressRecords } from "@/server/addresses/importer";
+import { importAddressRecords } from "@/server/features/addresses/importer";
 import {
   fetchPlaceNames,
   submitPendingPlace,

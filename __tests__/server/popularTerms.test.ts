@@ -1,6 +1,6 @@
 import { DAY_MS } from "@/contract/japanTime";
 import { listPopularTerms, submitSearch } from "@/contract/popularTerms";
-import { searchLogs } from "@/server/popularTerms/tables";
+import { searchLogs } from "@/server/features/popularTerms/tables";
 import {
   createVerifiedPlace,
   fetchPlaceNames,

@@ -1,7 +1,7 @@
 import { array, assert, asyncProperty, constantFrom, option, record, sample } from "fast-check";
 
 import { foldText, keyMatcher, searchKeys } from "@/contract/matching";
-import { BUCKET_SIZE } from "@/server/search/textSearch";
+import { BUCKET_SIZE } from "@/server/services/search/textSearch";
 import { fetchPostIds, submitPost } from "@/test-utils/community";
 import { setUpTestServer } from "@/test-utils/server";
 

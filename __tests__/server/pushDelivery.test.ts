@@ -1,8 +1,8 @@
 import { HOUR_MS, MINUTE_MS } from "@/contract/japanTime";
-import { deliverPushes } from "@/server/push/deliver";
-import { createGorushSender } from "@/server/push/gorush";
-import { pendingPushes } from "@/server/push/tables";
-import { notifyKeywordMatches } from "@/server/keywords/fanOut";
+import { notifyKeywordMatches } from "@/server/features/keywords/fanOut";
+import { createGorushSender } from "@/server/infrastructure/pushRelay/gorush";
+import { deliverPushes } from "@/server/services/push/deliver";
+import { pendingPushes } from "@/server/services/push/tables";
 import { submitComment, submitSale } from "@/test-utils/community";
 import { startMockGorush } from "@/test-utils/gorush";
 import { createSubscriber, listInbox } from "@/test-utils/notices";

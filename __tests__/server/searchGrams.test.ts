@@ -1,7 +1,7 @@
 import { assert, constantFrom, property, string } from "fast-check";
 
 import { foldText, keyMatcher } from "@/contract/matching";
-import { getKeyGrams, getTextGrams } from "@/server/search/grams";
+import { getKeyGrams, getTextGrams } from "@/server/services/search/grams";
 
 function isCandidate(folded, key) {
   const textGrams = getTextGrams(folded);

@@ -1,6 +1,6 @@
 import { PgDialect } from "drizzle-orm/pg-core";
 
-import { postSearch } from "@/server/posts/search";
+import { postSearch } from "@/server/features/community/postSearch";
 
 const WORDS = ["요", "가야금", "냉장고", "치과", "미용실", "전자", "레인지"];
 

@@ -4,7 +4,7 @@ import { z } from "zod";
 
 import { instantField } from "@/contract/fields";
 import { addResponseCheck } from "@/dev/server/responseCheck";
-import { compileSerializer } from "@/server/http/serializer";
+import { compileSerializer } from "@/server/infrastructure/http/serializer";
 
 const schema = z.object({ title: z.string(), meet_at: instantField.nullable() });
 const serializePayload = compileSerializer({ schema });

@@ -2,7 +2,7 @@ import fc from "fast-check";
 
 import { boxAround, NAMBA_STATION } from "@/contract/geography";
 import { BOX_PAGE_SIZE } from "@/contract/places";
-import { places } from "@/server/places/tables";
+import { places } from "@/server/features/places/tables";
 import { createApi } from "@/services/api/client";
 import { findNearbyPlaces } from "@/services/places/nearby";
 import { formatCoarseBbox } from "@/services/places/placesInBox";

@@ -1,4 +1,4 @@
-import { type AddressRecord, importAddressRecords } from "@/server/addresses/importer";
+import { type AddressRecord, importAddressRecords } from "@/server/features/addresses/importer";
 
 import type { SampleContext } from "./load";
 

@@ -1,14 +1,14 @@
 import { createMovableClock, type MovableClock } from "@/dev/server/clock";
 import { buildDevServer, type DevServer } from "@/dev/server/devServer";
-import { users } from "@/server/accounts/tables";
 import type { ServerDependencies } from "@/server/dependencies";
+import { users } from "@/server/infrastructure/identity/tables";
 
 import { loadSampleAddresses } from "./addresses";
 import { loadSampleKeywords } from "./keywords";
 import { type SampleMembers, signInSampleMembers } from "./members";
 import { loadSamplePlaces, loadSamplePopularTerms } from "./places/load";
-import { loadSampleReports } from "./reports";
 import { loadSamplePosts } from "./posts/load";
+import { loadSampleReports } from "./reports";
 import { loadSampleStudy } from "./study";
 
 /** Passed to each loader. Setting `clock` backdates the rows that the loader creates. */

@@ -2,15 +2,15 @@ import type { InjectOptions, LightMyRequestResponse } from "fastify";
 
 import { type Account, getAccount, updateAccount } from "@/contract/account";
 import {
-  type Endpoint,
-  type InputPart,
   buildPath,
-  type EndpointReply,
+  type Endpoint,
   type EndpointInput,
+  type EndpointReply,
+  type InputPart,
 } from "@/contract/endpoint";
-import { openSession } from "@/server/accounts/sessions";
-import { findOrCreateUser, makeModerator } from "@/server/accounts/users";
 import type { Context } from "@/server/context";
+import { findOrCreateUser, makeModerator } from "@/server/features/accounts/users";
+import { openSession } from "@/server/infrastructure/identity/sessions";
 
 /** Calls the server's routes in process, as sample data and tests do. */
 export interface Caller {

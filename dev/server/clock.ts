@@ -1,5 +1,5 @@
 import type { Instant } from "@/contract/japanTime";
-import type { Clock } from "@/server/dependencies";
+import type { Clock } from "@/server/infrastructure/clock";
 
 /** A running clock that can be moved. */
 export interface MovableClock extends Clock {

@@ -2,7 +2,7 @@ import { randomBytes } from "node:crypto";
 import { userInfo } from "node:os";
 import { Client, DatabaseError, escapeIdentifier, escapeLiteral } from "pg";
 
-import { describeCause } from "@/server/exit";
+import { describeCause } from "@/server/infrastructure/exit";
 
 const NO_SUCH_DATABASE = "3D000";
 

@@ -4,10 +4,11 @@ import type { Pool } from "pg";
 
 import { buildServer } from "@/server/build";
 import type { Context } from "@/server/context";
-import { openPool } from "@/server/database/connection";
-import { migrateDatabase } from "@/server/database/migrate";
-import { NON_API_ROUTE_OPTIONS } from "@/server/http/openApi";
-import { type ServerDependencies, systemClock } from "@/server/dependencies";
+import type { ServerDependencies } from "@/server/dependencies";
+import { systemClock } from "@/server/infrastructure/clock";
+import { openPool } from "@/server/infrastructure/database/connection";
+import { migrateDatabase } from "@/server/infrastructure/database/migrate";
+import { NON_API_ROUTE_OPTIONS } from "@/server/infrastructure/http/openApi";
 
 import { createFixedFeeds } from "./feeds";
 import { codeIn, createMailbox, type Mailbox } from "./mailbox";

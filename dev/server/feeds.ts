@@ -1,6 +1,7 @@
 import { addDays, inJapan, japanDate } from "@/contract/japanTime";
 import { weatherValue } from "@/contract/weather";
-import type { Clock, ServerDependencies } from "@/server/dependencies";
+import type { ServerDependencies } from "@/server/dependencies";
+import type { Clock } from "@/server/infrastructure/clock";
 
 import fixture from "./feeds.json";
 

@@ -1,4 +1,4 @@
-import type { Mail, Mailer } from "@/server/mail/mailer";
+import type { Mail, Mailer } from "@/server/infrastructure/mail/mailer";
 
 export interface Mailbox extends Mailer {
   /** Newest first. */

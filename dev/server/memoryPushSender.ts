@@ -1,6 +1,6 @@
 import { PassThrough, type Readable } from "node:stream";
 
-import type { Push, PushSender } from "@/server/push/sender";
+import type { Push, PushSender } from "@/server/infrastructure/pushRelay/sender";
 
 export interface MemoryPushSender extends PushSender {
   /** Returns every push sent to `token`, oldest first. */

@@ -3,8 +3,8 @@ import { subscribe, unsubscribe } from "node:diagnostics_channel";
 import { tmpdir } from "node:os";
 
 import { buildServer } from "@/server/build";
-import { openPool } from "@/server/database/connection";
-import { systemClock } from "@/server/dependencies";
+import { systemClock } from "@/server/infrastructure/clock";
+import { openPool } from "@/server/infrastructure/database/connection";
 
 import { createMailbox } from "./mailbox";
 

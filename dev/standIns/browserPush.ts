@@ -1,4 +1,4 @@
-import type { Push } from "@/server/push/sender";
+import type { Push } from "@/server/infrastructure/pushRelay/sender";
 import type { PushGateway, PushHandler, PushPermission } from "@/services/notices/pushGateway";
 
 import { showPushBanner } from "./pushBanner";

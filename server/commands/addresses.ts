@@ -1,8 +1,8 @@
 import path from "node:path";
 
-import { importAddressRecords } from "@/server/addresses/importer";
-import { readMlitFile } from "@/server/addresses/mlitFile";
-import { describeCause } from "@/server/exit";
+import { importAddressRecords } from "@/server/features/addresses/importer";
+import { readMlitFile } from "@/server/features/addresses/mlitFile";
+import { describeCause } from "@/server/infrastructure/exit";
 
 import { runCommand } from "./command";
 

@@ -1,6 +1,10 @@
-import { createDatabase, type Database, openPool } from "@/server/database/connection";
-import { migrateDatabase } from "@/server/database/migrate";
-import { exitWithCause } from "@/server/exit";
+import {
+  createDatabase,
+  type Database,
+  openPool,
+} from "@/server/infrastructure/database/connection";
+import { migrateDatabase } from "@/server/infrastructure/database/migrate";
+import { exitWithCause } from "@/server/infrastructure/exit";
 import { databaseSettings, readSettings } from "@/server/settings";
 
 /** Runs an operator's command, which takes one argument, on the database at DATABASE_URL. */

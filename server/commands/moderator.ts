@@ -1,5 +1,5 @@
 import { emailField } from "@/contract/fields";
-import { makeModerator } from "@/server/accounts/users";
+import { makeModerator } from "@/server/features/accounts/users";
 
 import { runCommand } from "./command";
 

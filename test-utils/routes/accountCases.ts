@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { addKeyword } from "@/contract/keywords";
-import { mailCode } from "@/server/accounts/codes";
+import { mailCode } from "@/server/features/accounts/codes";
 
 import { createAttemptBatch, createPlanChanges, createTickChanges } from "./bodies";
 import {

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { NAMBA_STATION } from "@/contract/geography";
-import { addressPoints } from "@/server/addresses/tables";
+import { addressPoints } from "@/server/features/addresses/tables";
 import { createTarget } from "@/test-utils/moderation";
 import { submitPendingPlace } from "@/test-utils/places";
 

@@ -2,7 +2,7 @@ import { deleteAccount, requestCode } from "@/contract/account";
 import { blockMember } from "@/contract/blocks";
 import { submitSearch } from "@/contract/popularTerms";
 import { selectAnswer } from "@/contract/posts";
-import { importAddressRecords } from "@/server/addresses/importer";
+import { importAddressRecords } from "@/server/features/addresses/importer";
 import { submitComment, submitPost, submitSale } from "@/test-utils/community";
 import { createTarget, submitReport } from "@/test-utils/moderation";
 import { createSubscriber } from "@/test-utils/notices";

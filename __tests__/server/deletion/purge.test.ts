@@ -9,7 +9,7 @@ import { setPlaceStatus } from "@/contract/places";
 import { changePlans } from "@/contract/plans";
 import { submitAttempts } from "@/contract/study";
 import { changeTicks } from "@/contract/ticks";
-import { users } from "@/server/accounts/tables";
+import { users } from "@/server/infrastructure/identity/tables";
 import { fetchPost, submitComment, submitSale } from "@/test-utils/community";
 import { findTablesContaining, submitDeletion } from "@/test-utils/deletion";
 import { submitReport } from "@/test-utils/moderation";

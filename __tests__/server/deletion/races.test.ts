@@ -1,7 +1,7 @@
 import { setTimeout } from "node:timers/promises";
 
 import { getAccount } from "@/contract/account";
-import { deleteUser } from "@/server/deletion/deleteUser";
+import { deleteUser } from "@/server/features/deletion/deleteUser";
 import { submitComment, submitPost, submitSale } from "@/test-utils/community";
 import { findTablesContaining, submitDeletion } from "@/test-utils/deletion";
 import { ROUTE_CASES } from "@/test-utils/routes/cases";

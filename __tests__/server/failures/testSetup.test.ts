@@ -1,9 +1,9 @@
 import { Client } from "pg";
 
-import { migrateDatabase } from "@/server/database/migrate";
+import { migrateDatabase } from "@/server/infrastructure/database/migrate";
 import { startTestServer } from "@/test-utils/server";
 
-jest.mock("@/server/database/migrate");
+jest.mock("@/server/infrastructure/database/migrate");
 
 let pool;
 

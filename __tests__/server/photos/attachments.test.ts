@@ -2,7 +2,7 @@ import { DAY_MS } from "@/contract/japanTime";
 import { thumbnailUrl } from "@/contract/photos";
 import { deletePlace, setPlaceStatus } from "@/contract/places";
 import { deletePost, updatePost } from "@/contract/posts";
-import { photoCleanupJob } from "@/server/photos/cleanup";
+import { photoCleanupJob } from "@/server/services/photos/cleanup";
 import { submitPost } from "@/test-utils/community";
 import { submitAction } from "@/test-utils/moderation";
 import { listPhotoFiles, uploadTestPhoto } from "@/test-utils/photos";

@@ -3,7 +3,7 @@ import { createPlace, PLACE_CATEGORIES, setPlaceStatus } from "@/contract/places
 import { submitSearch } from "@/contract/popularTerms";
 import type { SampleContext } from "@/dev/sample/load";
 import { uploadIllustration } from "@/dev/sample/photos";
-import { rankTerms } from "@/server/popularTerms/ranking";
+import { rankTerms } from "@/server/features/popularTerms/ranking";
 
 import { drawPlaceIllustrations } from "./illustrations";
 import { SAMPLE_LISTINGS } from "./listings";

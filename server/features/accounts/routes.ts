@@ -1,0 +1,63 @@
+import { eq } from "drizzle-orm";
+
+import {
+  endSession,
+  getAccount,
+  requestCode,
+  startSession,
+  updateAccount,
+} from "@/contract/account";
+import type { Context } from "@/server/context";
+import { isConstraintViolation } from "@/server/infrastructure/database/errors";
+import { ApiError } from "@/server/infrastructure/http/apiError";
+import { deleteIdleSessions, openSession } from "@/server/infrastructure/identity/sessions";
+import { sessions, UNIQUE_NICKNAME, users } from "@/server/infrastructure/identity/tables";
+import { getClientNetwork } from "@/server/infrastructure/limits/network";
+
+import { deleteExpiredCodes, mailCode, redeemCode } from "./codes";
+import { findOrCreateUser, nicknameColumns } from "./users";
+
+export function registerAccountRoutes(context: Context): void {
+  const { route, db, clock, jobs } = context;
+
+  route(requestCode, async ({ body, request }) => ({
+    request_id: await mailCode(context, "signIn", body.email, getClientNetwork(request.ip)),
+  }));
+
+  route(startSession, async ({ body }) => {
+    const email = await redeemCode(context, "signIn", body.request_id, body.code);
+    const user = await findOrCreateUser(db, email, clock.now());
+    return { token: await openSession(db, user.id, clock.now()), user };
+  });
+
+  route(endSession, async ({ member }) => {
+    await db.delete(sessions).where(eq(sessions.id, member.session_id));
+  });
+
+  route(getAccount, ({ member }) => member);
+
+  route(updateAccount, async ({ member, body: { nickname, profile_type } }) => {
+    if (nickname === undefined && profile_type === undefined) return member;
+    // A nickname is public text, so changing it counts as publishing.
+    if (nickname && member.suspended_at) throw new ApiError("suspended");
+    const nicknameFields = nickname && { ...nicknameColumns(nickname), nickname_chosen: true };
+    const [user] = await db
+      .update(users)
+      .set({ ...nicknameFields, profile_type })
+      .where(eq(users.id, member.id))
+      .returning()
+      .catch((error: unknown) => {
+        throw isConstraintViolation(error, UNIQUE_NICKNAME)
+          ? new ApiError("nickname_taken")
+          : error;
+      });
+    // A concurrent request deleted the account.
+    if (!user) throw new ApiError("sign_in_required");
+    return user;
+  });
+
+  jobs.schedule("sweep_sign_ins", "*/10 * * * *", async () => {
+    await deleteExpiredCodes(context);
+    await deleteIdleSessions(db, clock.now());
+  });
+}

@@ -1,0 +1,66 @@
+import { and, desc, sql } from "drizzle-orm";
+
+import type { Point } from "@/contract/geography";
+import type { Database } from "@/server/infrastructure/database/connection";
+
+import { parseAddress } from "./parser";
+import { addressPoints } from "./tables";
+
+const DEFAULT_CITY = "大阪市";
+const MAX_TOWN_NAME_LENGTH = 24;
+
+type AddressRow = typeof addressPoints.$inferSelect;
+
+/** Resolves to null when the town in `address` is unknown or ambiguous. */
+export type Geocoder = (address: string) => Promise<Point | null>;
+
+/** An address may give `city` (大阪市中央区, 泉南郡岬町) in full, by either half, or not at all. */
+function listCitySpellings(city: string): string[] {
+  const halves = /^(.+?[市郡])(.+)$/.exec(city)?.slice(1) ?? [];
+  return [city, ...halves, ""];
+}
+
+function listSuffixes(text: string): string[] {
+  return Array.from({ length: text.length }, (_, index) => text.slice(index));
+}
+
+/** Returns the first of `matches`, preferring DEFAULT_CITY, or null if they span cities or wards. */
+function selectUnambiguousPoint(matches: AddressRow[]): Point | null {
+  const defaultCityMatches = matches.filter(({ city }) => city.startsWith(DEFAULT_CITY));
+  const [first, ...others] = defaultCityMatches.length > 0 ? defaultCityMatches : matches;
+  if (!first || others.some(({ city }) => city !== first.city)) return null;
+  return { lat: first.lat, lng: first.lng };
+}
+
+export function createGeocoder(db: Database): Geocoder {
+  const candidateQuery = db
+    .select()
+    .from(addressPoints)
+    .where(
+      and(
+        sql`${addressPoints.town} = any(${sql.placeholder("towns")})`,
+        sql`${addressPoints.chome} = any(${sql.placeholder("chomes")})`,
+        sql`${addressPoints.block} = any(${sql.placeholder("blocks")})`,
+      ),
+    )
+    // Sorts a block's row before its town's row, whose `block` is empty.
+    .orderBy(desc(addressPoints.block))
+    .prepare("address_candidates");
+
+  return async (address) => {
+    const { name, numberings } = parseAddress(address);
+    const candidates = await candidateQuery.execute({
+      // The boundary between city and town in `name` is unknown, so every suffix is a candidate.
+      towns: listSuffixes(name.slice(-MAX_TOWN_NAME_LENGTH)),
+      chomes: numberings.map(({ chome }) => chome),
+      blocks: ["", ...numberings.map(({ block }) => block)],
+    });
+    const nameMatches = candidates.filter(({ city, town }) =>
+      listCitySpellings(city).some((spelling) => spelling + town === name),
+    );
+    const matches = numberings.flatMap(({ chome, block }) =>
+      nameMatches.filter((row) => row.chome === chome && [block, ""].includes(row.block)),
+    );
+    return selectUnambiguousPoint(matches);
+  };
+}

@@ -1,0 +1,58 @@
+import {
+  createPost,
+  deletePost,
+  getPost,
+  listMyPosts,
+  listPosts,
+  selectAnswer,
+  updatePost,
+} from "@/contract/posts";
+import type { Context } from "@/server/context";
+import { createOnce } from "@/server/infrastructure/http/createOnce";
+
+import { setAnswer } from "./answer";
+import { lockOwnPost } from "./locks";
+import { createPostReader } from "./postReader";
+import { editPost, erasePost, publishPost } from "./postWriting";
+import { posts } from "./tables";
+
+export function registerPostRoutes({ route, db, clock, limits }: Context): void {
+  const reader = createPostReader(db);
+
+  route(listPosts, ({ query, member }) => reader.listPosts(query, member?.id ?? null));
+
+  route(listMyPosts, ({ query, member }) => reader.listOwnPosts(member.id, query.cursor));
+
+  route(getPost, ({ params, member }) => reader.getPost(params.id, member?.id ?? null));
+
+  route(createPost, async ({ body, member }) => {
+    const id = await createOnce(db, {
+      columns: { id: posts.id, creator: posts.author_id },
+      id: body.id,
+      creatorId: member.id,
+      async create(id) {
+        await limits.consumeQuota("posts", member.id);
+        const content = { ...body, id, author_id: member.id };
+        await db.transaction((tx) => publishPost(tx, content, clock.now()));
+      },
+    });
+    return reader.getPost(id, member.id);
+  });
+
+  route(updatePost, async ({ params: { id }, body, member }) => {
+    await db.transaction(async (tx) =>
+      editPost(tx, await lockOwnPost(tx, id, member.id), body, clock.now()),
+    );
+    return reader.getPost(id, member.id);
+  });
+
+  route(deletePost, ({ params: { id }, member }) =>
+    db.transaction(async (tx) => erasePost(tx, await lockOwnPost(tx, id, member.id))),
+  );
+
+  route(selectAnswer, async ({ params: { id }, body, member }) => {
+    const selection = { ...body, post_id: id, by: member.id };
+    await db.transaction((tx) => setAnswer(tx, selection, clock.now()));
+    return reader.getPost(id, member.id);
+  });
+}

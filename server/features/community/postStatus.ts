@@ -1,0 +1,23 @@
+import { and, eq } from "drizzle-orm";
+
+import type { Database } from "@/server/infrastructure/database/connection";
+
+import { posts } from "./tables";
+
+/**
+ * Hides or restores a post. Returns false when `postId` is unknown, deleted or already has `status`.
+ * The search entry stays, because every search filters by visibility.
+ */
+export async function setPostStatus(
+  tx: Database,
+  postId: string,
+  status: "visible" | "hidden",
+  hiddenReason: string | null = null,
+): Promise<boolean> {
+  const previousStatus = status === "hidden" ? "visible" : "hidden";
+  const { rowCount } = await tx
+    .update(posts)
+    .set({ status, hidden_reason: hiddenReason })
+    .where(and(eq(posts.id, postId), eq(posts.status, previousStatus)));
+  return rowCount === 1;
+}

@@ -1,0 +1,59 @@
+import { type Column, type SQL, sql } from "drizzle-orm";
+
+import { blocks } from "@/server/services/blocks/tables";
+import { hasBlocked, isBlockBy, type MemberId } from "@/server/services/blocks/visibility";
+
+import { comments, posts } from "./tables";
+
+const isPublished = sql`${posts.status} = 'visible'`;
+/** A deleted post stands for as long as it has a live comment. */
+const isStub = sql`(${posts.status} = 'deleted' and ${posts.comment_count} > 0)`;
+
+function isHiddenPostOf(reader: MemberId): SQL {
+  return sql`(${posts.status} = 'hidden' and (${posts.author_id} = ${reader}) is true)`;
+}
+
+function unlessBlocked(reader: MemberId, ...cases: SQL[]): SQL<boolean> {
+  return sql`((${sql.join(cases, sql` or `)}) and not ${hasBlocked(reader, posts.author_id)})`;
+}
+
+/** A search may find the post, and a notice may quote it. */
+export function isPostLiveFor(reader: MemberId): SQL<boolean> {
+  return unlessBlocked(reader, isPublished);
+}
+
+/** Its board lists the post or its stub. */
+export function isPostListedFor(reader: MemberId): SQL<boolean> {
+  return unlessBlocked(reader, isPublished, isStub);
+}
+
+/** A link opens the post or its stub. A hidden post opens for its author alone. */
+export function mayOpenPost(reader: MemberId): SQL<boolean> {
+  return unlessBlocked(reader, isPublished, isStub, isHiddenPostOf(reader));
+}
+
+/** The comment is there for the reader, if only as "a secret comment". A hidden one is for its writer. */
+export function isCommentPresentFor(
+  reader: MemberId,
+  { status, author_id }: Record<"status" | "author_id", Column> = comments,
+): SQL<boolean> {
+  const isOwnHidden = sql`${status} = 'hidden' and (${author_id} = ${reader}) is true`;
+  return sql`((${status} = 'visible' or ${isOwnHidden}) and not ${hasBlocked(reader, author_id)})`;
+}
+
+/** The reader may see the comment's text and writer. The query must join the comment's post. */
+export function mayReadComment(reader: MemberId): SQL<boolean> {
+  const confidants = sql`${comments.author_id}, ${comments.addressee_id}, ${posts.author_id}`;
+  return sql`(${mayOpenPost(reader)} and ${isCommentPresentFor(reader)}
+    and (not ${comments.secret} or (${reader}::uuid in (${confidants})) is true))`;
+}
+
+/** The `comment_count` of the query's post, less the comments of members whom `reader` has blocked. */
+export function countUnblockedComments(reader: MemberId): SQL<number> {
+  // Evaluated once per statement, so a reader without blocks causes no read of `comments`.
+  const hasBlocks = sql`exists (select from ${blocks} where ${blocks.blocker_id} = ${reader})`;
+  const blockedCount = sql`(
+    select count(*)::int from ${comments} join ${blocks} on ${isBlockBy(reader, comments.author_id)}
+    where ${comments.post_id} = ${posts.id} and ${comments.status} = 'visible')`;
+  return sql`${posts.comment_count} - case when ${hasBlocks} then ${blockedCount} else 0 end`;
+}

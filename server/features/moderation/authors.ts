@@ -1,0 +1,47 @@
+import { and, desc, eq, inArray, isNotNull, sql } from "drizzle-orm";
+
+import type { Database } from "@/server/infrastructure/database/connection";
+import { ApiError } from "@/server/infrastructure/http/apiError";
+import { IS_NOT_TOMBSTONE, type User, users } from "@/server/infrastructure/identity/tables";
+
+type Author = Pick<User, "id" | "nickname" | "suspended_at">;
+export type WithAuthor<Item> = Item & { author: Author | null };
+
+const AUTHOR_COLUMNS = { id: users.id, nickname: users.nickname, suspended_at: users.suspended_at };
+
+/** Adds `author` to each of `items`, with one query. It is null for a deleted account. */
+export async function attachAuthors<Item extends { author_id: string | null }>(
+  db: Database,
+  items: Item[],
+): Promise<WithAuthor<Item>[]> {
+  const authorIds = items.flatMap((item) => item.author_id ?? []);
+  const authors = await db
+    .select(AUTHOR_COLUMNS)
+    .from(users)
+    .where(and(inArray(users.id, authorIds), IS_NOT_TOMBSTONE));
+  return items.map((item) => ({
+    ...item,
+    author: authors.find((author) => author.id === item.author_id) ?? null,
+  }));
+}
+
+export function selectSuspendedMembers(db: Database): Promise<Author[]> {
+  return db
+    .select(AUTHOR_COLUMNS)
+    .from(users)
+    .where(and(isNotNull(users.suspended_at), IS_NOT_TOMBSTONE))
+    .orderBy(desc(users.suspended_at));
+}
+
+/** A null `suspendedAt` lifts the suspension. Suspending again keeps the first timestamp. */
+export async function setSuspension(
+  db: Database,
+  memberId: string,
+  suspendedAt: Date | null,
+): Promise<void> {
+  const { rowCount } = await db
+    .update(users)
+    .set({ suspended_at: suspendedAt && sql`coalesce(${users.suspended_at}, ${suspendedAt})` })
+    .where(and(eq(users.id, memberId), IS_NOT_TOMBSTONE));
+  if (!rowCount) throw new ApiError("not_found");
+}

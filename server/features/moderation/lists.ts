@@ -1,0 +1,42 @@
+import { and, asc, desc, eq, gt, lt } from "drizzle-orm";
+
+import type { ReviewStatus } from "@/contract/moderation";
+import type { Page } from "@/contract/paging";
+import type { TargetType } from "@/contract/reports";
+import { type PlaceRecord, places } from "@/server/features/places/tables";
+import type { Database } from "@/server/infrastructure/database/connection";
+import { ROWS_TO_FETCH, toPage } from "@/server/infrastructure/http/paging";
+import type { Target } from "@/server/services/reports/targets";
+
+import { attachAuthors, type WithAuthor } from "./authors";
+import { selectTargets, TARGET_TABLES } from "./targetQueries";
+
+export async function loadHiddenPage(
+  db: Database,
+  targetType: TargetType,
+  cursor = Number.MAX_SAFE_INTEGER,
+): Promise<Page<WithAuthor<Target>>> {
+  const table = TARGET_TABLES[targetType];
+  const condition = and(eq(table.status, "hidden"), lt(table.seq, cursor));
+  const targets = await selectTargets(db, targetType, condition);
+  return toPage(await attachAuthors(db, targets));
+}
+
+export async function loadPlacePage(
+  db: Database,
+  status: ReviewStatus,
+  cursor?: number,
+): Promise<Page<WithAuthor<PlaceRecord>>> {
+  const isOldestFirst = status === "pending";
+  const isAfterCursor = isOldestFirst
+    ? gt(places.seq, cursor ?? 0)
+    : lt(places.seq, cursor ?? Number.MAX_SAFE_INTEGER);
+  const rows = await db
+    .select()
+    .from(places)
+    .where(and(eq(places.status, status), isAfterCursor))
+    .orderBy(isOldestFirst ? asc(places.seq) : desc(places.seq))
+    .limit(ROWS_TO_FETCH);
+  const items = rows.map((place) => ({ ...place, author_id: place.owner_id }));
+  return toPage(await attachAuthors(db, items));
+}

@@ -1,0 +1,49 @@
+import { eq } from "drizzle-orm";
+
+import {
+  getQueueCounts,
+  liftSuspension,
+  listHiddenTargets,
+  listPlacesByStatus,
+  listReportedTargets,
+  listSuspendedMembers,
+  moderateTarget,
+  suspendMember,
+} from "@/contract/moderation";
+import type { Context } from "@/server/context";
+import { places } from "@/server/features/places/tables";
+import { ApiError } from "@/server/infrastructure/http/apiError";
+
+import { applyModerationAction } from "./actions";
+import { selectSuspendedMembers, setSuspension } from "./authors";
+import { loadHiddenPage, loadPlacePage } from "./lists";
+import { countReportedTargets, loadReportPage } from "./reportQueue";
+
+export function registerModerationRoutes({ route, db, clock }: Context): void {
+  route(getQueueCounts, async () => ({
+    reported_target_count: await countReportedTargets(db),
+    pending_place_count: await db.$count(places, eq(places.status, "pending")),
+  }));
+
+  route(listReportedTargets, ({ query }) => loadReportPage(db, query.cursor));
+
+  route(listHiddenTargets, ({ query }) => loadHiddenPage(db, query.target_type, query.cursor));
+
+  route(listPlacesByStatus, ({ query }) => loadPlacePage(db, query.status, query.cursor));
+
+  route(moderateTarget, ({ body }) =>
+    db.transaction((tx) => applyModerationAction(tx, body, clock.now())),
+  );
+
+  route(listSuspendedMembers, async () => ({
+    items: await selectSuspendedMembers(db),
+    next_cursor: null,
+  }));
+
+  route(suspendMember, async ({ params, member }) => {
+    if (params.id === member.id) throw new ApiError("forbidden");
+    await setSuspension(db, params.id, clock.now());
+  });
+
+  route(liftSuspension, ({ params }) => setSuspension(db, params.id, null));
+}

@@ -1,0 +1,93 @@
+import { and, between, desc, eq, lt, type SQL, sql } from "drizzle-orm";
+import type { z } from "zod";
+
+import { type Page, PAGE_SIZE } from "@/contract/paging";
+import { BOX_PAGE_SIZE, type listPlaces, type PlaceSummary } from "@/contract/places";
+import type { Database } from "@/server/infrastructure/database/connection";
+import {
+  createLiteralLimit,
+  createStatementCache,
+} from "@/server/infrastructure/database/preparedStatements";
+import { ROWS_TO_FETCH, toPage } from "@/server/infrastructure/http/paging";
+
+import { placeSearch } from "./search";
+import { type PlaceRecord, places } from "./tables";
+import { IS_LISTED } from "./visibility";
+
+type ListQuery = z.output<typeof listPlaces.query>;
+type SummaryRow = PlaceSummary & { seq: number };
+
+const SUMMARY_COLUMNS = {
+  id: places.id,
+  seq: places.seq,
+  name: places.name,
+  category: places.category,
+  address: places.address,
+  lat: places.lat,
+  lng: places.lng,
+  korean_spoken: places.korean_spoken,
+  status: places.status,
+  photo_url: sql<string | null>`${places.photo_urls}[1]`,
+};
+
+const IS_IN_BOX = and(
+  between(places.lat, sql.placeholder("south"), sql.placeholder("north")),
+  between(places.lng, sql.placeholder("west"), sql.placeholder("east")),
+);
+
+function buildFilter(query: ListQuery): SQL | undefined {
+  return and(
+    IS_LISTED,
+    query.category && eq(places.category, sql.placeholder("category")),
+    query.korean_spoken && sql`${places.korean_spoken}`,
+    query.bbox && IS_IN_BOX,
+  );
+}
+
+function getPageSize(query: ListQuery): number {
+  return query.bbox ? BOX_PAGE_SIZE : PAGE_SIZE;
+}
+
+/** Each combination of filters has its own statement, so that each is planned on its own index. */
+function getStatementName(query: ListQuery, searchVariant?: number): string {
+  const flags = [query.category, query.korean_spoken, query.bbox].map((value) => (value ? 1 : 0));
+  return `places_${flags.join("")}_${searchVariant ?? "list"}`;
+}
+
+export function createPlaceLister(db: Database): (query: ListQuery) => Promise<Page<SummaryRow>> {
+  const getStatement = createStatementCache<SummaryRow>();
+
+  return async (query) => {
+    const { q, category, bbox, cursor = Number.MAX_SAFE_INTEGER } = query;
+    const pageSize = getPageSize(query);
+    const search = q ? placeSearch.parseSearch({ q, partition: category, cursor }) : undefined;
+    const name = getStatementName(query, search?.variant);
+    const statement = getStatement(name, () => {
+      const condition = search
+        ? search.buildCondition(buildFilter(query), pageSize + 1)
+        : and(buildFilter(query), lt(places.seq, sql.placeholder("cursor")));
+      return db
+        .select(SUMMARY_COLUMNS)
+        .from(places)
+        .where(condition)
+        .orderBy(desc(places.seq))
+        .limit(createLiteralLimit(pageSize + 1));
+    });
+    const rows = await statement.execute({ ...bbox, category, cursor, ...search?.values });
+    return toPage(rows, pageSize);
+  };
+}
+
+export async function listOwnedPlaces(
+  db: Database,
+  ownerId: string,
+  cursor = Number.MAX_SAFE_INTEGER,
+): Promise<Page<PlaceRecord>> {
+  const rows = await db
+    .select()
+    .from(places)
+    .where(and(eq(places.owner_id, ownerId), lt(places.seq, cursor)))
+    .orderBy(desc(places.seq))
+    .limit(ROWS_TO_FETCH);
+  return toPage(rows);
+}

@@ -1,0 +1,20 @@
+import { sql } from "drizzle-orm";
+
+import { isModerator } from "@/server/infrastructure/http/access";
+import type { Member } from "@/server/infrastructure/identity/sessions";
+
+import { type PlaceRecord, places } from "./tables";
+
+/** What search, the map and Nearby show. A literal, so that prepared plans use the partial indexes. */
+export const IS_LISTED = sql`${places.status} = 'verified'`;
+
+export function ownsPlace(member: Member | null, place: Pick<PlaceRecord, "owner_id">): boolean {
+  return place.owner_id === member?.id;
+}
+
+export function maySeePlace(
+  member: Member | null,
+  place: Pick<PlaceRecord, "owner_id" | "status">,
+): boolean {
+  return place.status === "verified" || ownsPlace(member, place) || isModerator(member);
+}

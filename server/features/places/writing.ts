@@ -1,0 +1,59 @@
+import { eq } from "drizzle-orm";
+
+import { getChangedFields, requiresReview } from "@/contract/placeEdits";
+import type { PlaceContent } from "@/contract/places";
+import type { Database } from "@/server/infrastructure/database/connection";
+import { onlyRow } from "@/server/infrastructure/database/results";
+import { ApiError } from "@/server/infrastructure/http/apiError";
+import type { Member } from "@/server/infrastructure/identity/sessions";
+import { setPhotos } from "@/server/services/photos/attachments";
+
+import { resolvePin } from "./pin";
+import { indexPlace } from "./search";
+import { lockPlace, PENDING_STATE } from "./status";
+import { type PlaceRecord, places } from "./tables";
+import { maySeePlace, ownsPlace } from "./visibility";
+
+/** Throws not_found if the place `id` is invisible to `member`, and forbidden if it is another's. */
+async function lockOwnedPlace(tx: Database, member: Member, id: string): Promise<PlaceRecord> {
+  const place = await lockPlace(tx, id);
+  if (!maySeePlace(member, place)) throw new ApiError("not_found");
+  if (!ownsPlace(member, place)) throw new ApiError("forbidden");
+  return place;
+}
+
+export async function insertPlace(tx: Database, values: typeof places.$inferInsert): Promise<void> {
+  const place = await tx.insert(places).values(values).returning().then(onlyRow);
+  await setPhotos(tx, { place_id: place.id }, place.owner_id, place.photo_urls);
+  await indexPlace(tx, place);
+}
+
+export async function updateOwnedPlace(
+  tx: Database,
+  member: Member,
+  id: string,
+  edit: Partial<PlaceContent>,
+): Promise<PlaceRecord> {
+  const previous = await lockOwnedPlace(tx, member, id);
+  const newAddress = getChangedFields(previous, edit).address;
+  const pin = newAddress ? await resolvePin(tx, { ...edit, address: newAddress }) : {};
+  const changes = getChangedFields(previous, { ...edit, ...pin });
+  if (Object.keys(changes).length === 0) return previous;
+
+  const statusFields = requiresReview(previous.status, changes) ? PENDING_STATE : {};
+  const place = await tx
+    .update(places)
+    .set({ ...changes, ...statusFields, revision: previous.revision + 1 })
+    .where(eq(places.id, id))
+    .returning()
+    .then(onlyRow);
+  if (changes.photo_urls) await setPhotos(tx, { place_id: id }, member.id, changes.photo_urls);
+  await indexPlace(tx, place);
+  return place;
+}
+
+export async function deleteOwnedPlace(tx: Database, member: Member, id: string): Promise<void> {
+  await lockOwnedPlace(tx, member, id);
+  await setPhotos(tx, { place_id: id }, member.id, []);
+  await tx.delete(places).where(eq(places.id, id));
+}

@@ -1,0 +1,106 @@
+/* eslint-disable @typescript-eslint/explicit-function-return-type -- Drizzle infers builder types. */
+import {
+  bigint,
+  boolean,
+  date,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
+
+import { QUIZ_MODES } from "@/contract/study";
+import { instant } from "@/server/infrastructure/database/columns";
+import { createUserIdColumn } from "@/server/infrastructure/identity/tables";
+
+const createCounterColumn = () => bigint({ mode: "number" }).notNull();
+
+export const quizAttempts = pgTable(
+  "quiz_attempts",
+  {
+    user_id: createUserIdColumn(),
+    id: uuid().notNull(),
+    mode: text({ enum: QUIZ_MODES }).notNull(),
+    word_id: smallint().notNull(),
+    correct: boolean().notNull(),
+    answered_at: instant().notNull(),
+  },
+  (attempt) => [primaryKey({ columns: [attempt.user_id, attempt.id] })],
+);
+
+/** Ids of applied summaries, for idempotency. */
+export const studySummaries = pgTable(
+  "study_summaries",
+  { user_id: createUserIdColumn(), id: uuid().notNull() },
+  (summary) => [primaryKey({ columns: [summary.user_id, summary.id] })],
+);
+
+/** A per-member batch counter. Each word and day row stores the revision that last changed it. */
+export const studyRevisions = pgTable("study_revisions", {
+  user_id: createUserIdColumn().primaryKey(),
+  revision: createCounterColumn(),
+});
+
+export const studyWords = pgTable(
+  "study_words",
+  {
+    user_id: createUserIdColumn(),
+    word_id: smallint().notNull(),
+    miss_count: createCounterColumn(),
+    correct_run: createCounterColumn(),
+    last_missed_at: instant(),
+    revision: createCounterColumn(),
+  },
+  (word) => [primaryKey({ columns: [word.user_id, word.word_id] })],
+);
+
+export const studyDays = pgTable(
+  "study_days",
+  {
+    user_id: createUserIdColumn(),
+    date: date().notNull(),
+    questions: createCounterColumn(),
+    correct: createCounterColumn(),
+    revision: createCounterColumn(),
+  },
+  (day) => [
+    primaryKey({ columns: [day.user_id, day.date] }),
+    index().on(day.user_id, day.revision),
+  ],
+);
+
+export const weeklyScores = pgTable(
+  "weekly_scores",
+  {
+    user_id: createUserIdColumn(),
+    week_start: date().notNull(),
+    correct_count: integer().notNull(),
+    reached_at: instant().notNull(),
+  },
+  (score) => [
+    primaryKey({ columns: [score.user_id, score.week_start] }),
+    index("weekly_scores_ranking_index").on(
+      score.week_start,
+      score.correct_count.desc().nullsFirst(),
+      score.reached_at,
+      score.user_id,
+    ),
+  ],
+);
+
+/**
+ * Member count per weekly score, so that a rank sums distinct scores instead of counting members.
+ * The `update_score_histogram` trigger on `weekly_scores` maintains it.
+ */
+export const scoreHistogram = pgTable(
+  "score_histogram",
+  {
+    week_start: date().notNull(),
+    correct_count: integer().notNull(),
+    member_count: integer().notNull(),
+  },
+  (bucket) => [primaryKey({ columns: [bucket.week_start, bucket.correct_count] })],
+);

@@ -1,0 +1,41 @@
+import type { FastifyInstance } from "fastify";
+
+import type { Access } from "@/contract/endpoint";
+import type { Member, MemberFinder } from "@/server/infrastructure/identity/sessions";
+
+import { ApiError } from "./apiError";
+
+declare module "fastify" {
+  interface FastifyRequest {
+    member: Member | null;
+  }
+  interface FastifyContextConfig {
+    access?: Access;
+  }
+}
+
+export function isModerator(member: Member | null): boolean {
+  return member?.role === "moderator" && !member.suspended_at;
+}
+
+function checkAccess(access: Access, member: Member | null): void {
+  if (access === "anyone") return;
+  if (!member) throw new ApiError("sign_in_required");
+  if (access === "publisher" && member.suspended_at) throw new ApiError("suspended");
+  if (access === "moderator" && !isModerator(member)) throw new ApiError("forbidden");
+}
+
+/** Requires sign-in on every route that doesn't say otherwise, before its body is read. */
+export function enforceAccess(app: FastifyInstance, findMember: MemberFinder): void {
+  app.decorateRequest("member", null);
+  app.addHook("preParsing", async (request) => {
+    if (request.is404) return;
+    const { authorization } = request.headers;
+    if (authorization) {
+      request.member = await findMember(authorization.replace(/^Bearer /i, ""));
+      // Also on public routes, so that the app learns at once that its session has ended.
+      if (!request.member) throw new ApiError("sign_in_required");
+    }
+    checkAccess(request.routeOptions.config.access ?? "member", request.member);
+  });
+}

@@ -1,0 +1,11 @@
+import { type Page, PAGE_SIZE } from "@/contract/paging";
+import { createLiteralLimit } from "@/server/infrastructure/database/preparedStatements";
+
+/** One row more than a page holds tells whether another page follows. */
+export const ROWS_TO_FETCH = PAGE_SIZE + 1;
+export const PAGE_LIMIT = createLiteralLimit(ROWS_TO_FETCH);
+
+export function toPage<Row extends { seq: number }>(rows: Row[], pageSize = PAGE_SIZE): Page<Row> {
+  const items = rows.slice(0, pageSize);
+  return { items, next_cursor: rows.length > pageSize ? String(items.at(-1)?.seq) : null };
+}

@@ -1,0 +1,50 @@
+import { isNotNull, isNull } from "drizzle-orm";
+import { boolean, index, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+
+import { PROFILE_TYPES, ROLES } from "@/contract/account";
+import { instant } from "@/server/infrastructure/database/columns";
+
+export const UNIQUE_NICKNAME = "users_nickname_key_unique";
+
+export const users = pgTable(
+  "users",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    email: text().notNull(),
+    nickname: text().notNull(),
+    nickname_key: text().notNull(),
+    nickname_chosen: boolean().notNull().default(false),
+    role: text({ enum: ROLES }).notNull().default("member"),
+    profile_type: text({ enum: PROFILE_TYPES }),
+    suspended_at: instant(),
+    deletion_requested_at: instant(),
+    created_at: instant().notNull(),
+  },
+  (user) => [
+    index().on(user.suspended_at).where(isNotNull(user.suspended_at)),
+    uniqueIndex("users_email_unique").on(user.email).where(isNull(user.deletion_requested_at)),
+    uniqueIndex(UNIQUE_NICKNAME).on(user.nickname_key).where(isNull(user.deletion_requested_at)),
+  ],
+);
+export type User = typeof users.$inferSelect;
+
+/** Excludes the tombstones of deleted accounts. */
+export const IS_NOT_TOMBSTONE = isNull(users.deletion_requested_at);
+
+/** A required reference to a user, whose deletion also deletes the row. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
+export const createUserIdColumn = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: "cascade" });
+
+export const sessions = pgTable(
+  "sessions",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    token_hash: text().notNull().unique(),
+    user_id: createUserIdColumn(),
+    last_used_at: instant().notNull(),
+  },
+  (session) => [index().on(session.user_id)],
+);

@@ -1,0 +1,42 @@
+import { and, desc, eq, lt } from "drizzle-orm";
+
+import { blockMember, listBlocks, unblockMember } from "@/contract/blocks";
+import type { Context } from "@/server/context";
+import { ApiError } from "@/server/infrastructure/http/apiError";
+import { ROWS_TO_FETCH, toPage } from "@/server/infrastructure/http/paging";
+import { IS_NOT_TOMBSTONE, users } from "@/server/infrastructure/identity/tables";
+
+import { blocks } from "./tables";
+import { isBlockBy } from "./visibility";
+
+export function registerBlockRoutes({ route, db, clock }: Context): void {
+  route(listBlocks, ({ query: { cursor = Number.MAX_SAFE_INTEGER }, member }) =>
+    db
+      .select({
+        id: users.id,
+        nickname: users.nickname,
+        seq: blocks.seq,
+        created_at: blocks.created_at,
+      })
+      .from(blocks)
+      .innerJoin(users, eq(users.id, blocks.blocked_id))
+      .where(and(eq(blocks.blocker_id, member.id), lt(blocks.seq, cursor), IS_NOT_TOMBSTONE))
+      .orderBy(desc(blocks.seq))
+      .limit(ROWS_TO_FETCH)
+      .then(toPage),
+  );
+
+  route(blockMember, async ({ params: { id }, member }) => {
+    if (id === member.id) throw new ApiError("forbidden");
+    if (!(await db.$count(users, and(eq(users.id, id), IS_NOT_TOMBSTONE))))
+      throw new ApiError("not_found");
+    await db
+      .insert(blocks)
+      .values({ blocker_id: member.id, blocked_id: id, created_at: clock.now() })
+      .onConflictDoNothing();
+  });
+
+  route(unblockMember, async ({ params: { id }, member }) => {
+    await db.delete(blocks).where(isBlockBy(member.id, id));
+  });
+}

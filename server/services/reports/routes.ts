@@ -1,0 +1,42 @@
+import { and, eq } from "drizzle-orm";
+
+import { createReport } from "@/contract/reports";
+import type { Context } from "@/server/context";
+import { hidePlaceAtThreshold } from "@/server/features/places/autoHide";
+import { onlyRow } from "@/server/infrastructure/database/results";
+
+import { lockReportableTarget } from "./lock";
+import { hasTarget } from "./openReports";
+import { reports } from "./tables";
+import { getTargetText } from "./targets";
+
+export function registerReportRoutes({ route, db, clock, limits }: Context): void {
+  route(createReport, async ({ body, member }) => {
+    await limits.consumeQuota("reports", member.id);
+    return db.transaction(async (tx) => {
+      const target = await lockReportableTarget(tx, body, member);
+      const isDuplicate = and(
+        hasTarget(body),
+        eq(reports.reporter_id, member.id),
+        eq(reports.target_revision, target.revision),
+      );
+      const [existingReport] = await tx.select().from(reports).where(isDuplicate);
+      if (existingReport) return existingReport;
+
+      const report = await tx
+        .insert(reports)
+        .values({
+          ...body,
+          target_revision: target.revision,
+          reported_text: getTargetText(target),
+          author_id: target.author_id,
+          reporter_id: member.id,
+          created_at: clock.now(),
+        })
+        .returning()
+        .then(onlyRow);
+      if (target.target_type === "place") await hidePlaceAtThreshold(tx, target.id, clock.now());
+      return report;
+    });
+  });
+}

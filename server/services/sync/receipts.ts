@@ -1,0 +1,73 @@
+import { and, eq, inArray, lt, sql } from "drizzle-orm";
+
+import { DAY_MS } from "@/contract/japanTime";
+import type { Edit } from "@/contract/sync";
+import type { Context } from "@/server/context";
+import type { Database } from "@/server/infrastructure/database/connection";
+import { lockUser } from "@/server/infrastructure/identity/lock";
+
+import { editReceipts } from "./tables";
+
+/** A plan change that is repeated after this period at worst creates a copy. */
+const RETENTION_MS = 365 * DAY_MS;
+
+type Receipt = Omit<typeof editReceipts.$inferInsert, "user_id" | "applied_at">;
+
+export interface Receipts {
+  getReceipt(edit: Edit): Receipt | undefined;
+  /** Whether `edit`, or a later change of its sequence, has been applied. */
+  isApplied(edit: Edit): boolean;
+  addReceipt(receipt: Receipt): void;
+}
+
+/**
+ * Runs `applyChanges` in a transaction that locks the member's row, which serializes their devices.
+ * The receipts of `changes` are loaded before it, and the receipts that it adds are saved after it.
+ */
+export function runSyncTransaction<Result>(
+  { db, clock }: Context,
+  userId: string,
+  changes: { edit: Edit }[],
+  applyChanges: (transaction: Database, receipts: Receipts) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction(async (tx) => {
+    await lockUser(tx, userId);
+    const editIds = changes.map(({ edit }) => edit.id);
+    const rows = await tx
+      .select()
+      .from(editReceipts)
+      .where(and(eq(editReceipts.user_id, userId), inArray(editReceipts.id, editIds)));
+    const stored = new Map(rows.map((receipt) => [receipt.id, receipt]));
+    const added = new Map<string, Receipt>();
+    const getReceipt: Receipts["getReceipt"] = ({ id }) => added.get(id) ?? stored.get(id);
+
+    const result = await applyChanges(tx, {
+      getReceipt,
+      isApplied: (edit) => edit.count <= (getReceipt(edit)?.count ?? 0),
+      addReceipt: (receipt) => added.set(receipt.id, receipt),
+    });
+
+    if (added.size === 0) return result;
+    const applied_at = clock.now();
+    await tx
+      .insert(editReceipts)
+      .values([...added.values()].map((receipt) => ({ ...receipt, user_id: userId, applied_at })))
+      .onConflictDoUpdate({
+        target: [editReceipts.user_id, editReceipts.id],
+        set: {
+          count: sql`excluded.count`,
+          revision: sql`excluded.revision`,
+          digest: sql`excluded.digest`,
+          applied_at,
+        },
+      });
+    return result;
+  });
+}
+
+export function scheduleReceiptCleanup({ db, clock, jobs }: Context): void {
+  jobs.schedule("delete_expired_edit_receipts", "40 18 * * *", async () => {
+    const cutoff = new Date(clock.now().getTime() - RETENTION_MS);
+    await db.delete(editReceipts).where(lt(editReceipts.applied_at, cutoff));
+  });
+}
