@@ -5,13 +5,14 @@ import path from "node:path";
 
 import { createCaller, type Persona, signInAs } from "@/dev/server/callers";
 import { createMovableClock } from "@/dev/server/clock";
-import { createThrowawayDatabase } from "@/dev/server/database";
 import { buildDevServer } from "@/dev/server/devServer";
 import type { ServerDependencies } from "@/server/dependencies";
 
+import { createMigratedDatabase } from "./database";
+
 /** The dev server, in process, on a throwaway database. Jobs run only when a test asks. */
 export async function startTestServer(dependencies: Partial<ServerDependencies> = {}) {
-  const database = await createThrowawayDatabase();
+  const database = await createMigratedDatabase();
   const clock = createMovableClock();
   const photoDirectory = await mkdtemp(path.join(tmpdir(), "maido-photos-"));
 

@@ -5,6 +5,8 @@ import { Client, DatabaseError, escapeIdentifier, escapeLiteral } from "pg";
 import { describeCause } from "@/server/infrastructure/exit";
 
 const NO_SUCH_DATABASE = "3D000";
+const THROWAWAY_TTL_MS = 24 * 60 * 60 * 1000;
+const EXPIRY_COMMENT_PREFIX = "Maido throwaway database, expires at ";
 
 /** DATABASE_URL, or else the local PostgreSQL as the present user. */
 export function devDatabaseUrl(): string {
@@ -16,14 +18,14 @@ function withDatabase(url: string, name: string): string {
   return Object.assign(new URL(url), { pathname: name }).href;
 }
 
-async function runStatement(url: string, statement: string): Promise<void> {
+export function getDatabaseName(url: string): string {
+  return decodeURIComponent(new URL(url).pathname.slice(1));
+}
+
+async function openClient(url: string): Promise<Client> {
   const client = new Client({ connectionString: url, connectionTimeoutMillis: 5000 });
-  try {
-    await client.connect();
-    await client.query(statement);
-  } finally {
-    await client.end();
-  }
+  await client.connect();
+  return client;
 }
 
 function throwSetupError(error: unknown): never {
@@ -33,28 +35,45 @@ function throwSetupError(error: unknown): never {
   );
 }
 
-function runAdminStatement(url: string, statement: string): Promise<void> {
-  return runStatement(withDatabase(url, "postgres"), statement).catch(throwSetupError);
+/** Runs `callback` with a connection to the `postgres` database of the server at `url`. */
+export async function withAdminClient<Result>(
+  callback: (admin: Client) => Promise<Result>,
+  url = devDatabaseUrl(),
+): Promise<Result> {
+  const admin = await openClient(withDatabase(url, "postgres")).catch(throwSetupError);
+  try {
+    return await callback(admin);
+  } finally {
+    await admin.end();
+  }
+}
+
+async function createDatabase(admin: Client, name: string, template = "template1"): Promise<void> {
+  await admin
+    .query(`create database ${escapeIdentifier(name)} template ${escapeIdentifier(template)}`)
+    .catch(throwSetupError);
 }
 
 export async function createDatabaseIfMissing(url: string): Promise<void> {
-  await runStatement(url, "select 1").catch((error: unknown) => {
+  try {
+    const client = await openClient(url);
+    await client.end();
+  } catch (error) {
     if (!(error instanceof DatabaseError) || error.code !== NO_SUCH_DATABASE)
       throwSetupError(error);
-    const name = decodeURIComponent(new URL(url).pathname.slice(1));
-    return runAdminStatement(url, `create database ${escapeIdentifier(name)}`);
-  });
+    await withAdminClient((admin) => createDatabase(admin, getDatabaseName(url)), url);
+  }
 }
 
 /** Avoids WITH (FORCE), which a role that is no superuser cannot use while autovacuum is running. */
-async function dropDatabase(url: string, name: string): Promise<void> {
-  await runAdminStatement(url, `alter database ${escapeIdentifier(name)} allow_connections false`);
-  await runAdminStatement(
-    url,
+async function dropDatabase(admin: Client, name: string): Promise<void> {
+  await admin.query(`alter database ${escapeIdentifier(name)} allow_connections false`);
+  await admin.query(
     `select pg_terminate_backend(pid) from pg_stat_activity
-    where datname = ${escapeLiteral(name)} and usename = current_user`,
+    where datname = $1 and usename = current_user`,
+    [name],
   );
-  await runAdminStatement(url, `drop database ${escapeIdentifier(name)}`);
+  await admin.query(`drop database ${escapeIdentifier(name)}`);
 }
 
 export interface ThrowawayDatabase {
@@ -62,10 +81,27 @@ export interface ThrowawayDatabase {
   drop(): Promise<void>;
 }
 
-/** An empty database beside the dev one, for a test or a benchmark. */
-export async function createThrowawayDatabase(): Promise<ThrowawayDatabase> {
+/** A database beside the dev one, for a test or a benchmark: a copy of `template`, or else empty. */
+export async function createThrowawayDatabase(template?: string): Promise<ThrowawayDatabase> {
   const name = `maido_throwaway_${randomBytes(6).toString("hex")}`;
-  const url = withDatabase(devDatabaseUrl(), name);
-  await runAdminStatement(url, `create database ${name}`);
-  return { url, drop: () => dropDatabase(url, name) };
+  const comment = EXPIRY_COMMENT_PREFIX + new Date(Date.now() + THROWAWAY_TTL_MS).toISOString();
+  await withAdminClient(async (admin) => {
+    await createDatabase(admin, name, template);
+    await admin.query(`comment on database ${name} is ${escapeLiteral(comment)}`);
+  });
+  return {
+    url: withDatabase(devDatabaseUrl(), name),
+    drop: () => withAdminClient((admin) => dropDatabase(admin, name)),
+  };
+}
+
+/** Drops this role's throwaway databases, renamed ones included, older than `THROWAWAY_TTL_MS`. */
+export async function dropExpiredDatabases(admin: Client): Promise<void> {
+  const { rows } = await admin.query<{ datname: string }>(
+    `select datname from pg_database
+    where pg_get_userbyid(datdba) = current_user
+      and substring(shobj_description(oid, 'pg_database') from $1::text)::timestamptz < now()`,
+    [`^${EXPIRY_COMMENT_PREFIX}(.+)`],
+  );
+  for (const { datname } of rows) await dropDatabase(admin, datname);
 }

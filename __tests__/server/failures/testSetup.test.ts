@@ -1,13 +1,17 @@
 import { Client } from "pg";
 
-import { migrateDatabase } from "@/server/infrastructure/database/migrate";
+import * as migrations from "@/server/infrastructure/database/migrate";
+import { createMigratedDatabase } from "@/test-utils/database";
 import { startTestServer } from "@/test-utils/server";
-
-jest.mock("@/server/infrastructure/database/migrate");
 
 let pool;
 
 beforeAll(async () => {
+  // The template database must exist first, so that the failure is in the server's own setup.
+  const database = await createMigratedDatabase();
+  await database.drop();
+
+  const migrateDatabase = jest.spyOn(migrations, "migrateDatabase");
   migrateDatabase.mockRejectedValue(new Error("Migration failed."));
   await expect(startTestServer()).rejects.toThrow("Migration failed.");
   [pool] = migrateDatabase.mock.lastCall;
