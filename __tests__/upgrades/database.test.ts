@@ -1,7 +1,7 @@
 import { cp, mkdtemp, readdir, readFile, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { Client, escapeIdentifier } from "pg";
+import { Client } from "pg";
 
 import { createCaller } from "@/dev/server/callers";
 import { createMovableClock } from "@/dev/server/clock";
@@ -13,17 +13,7 @@ import {
   getFixturePaths,
   listFixtureVersions,
 } from "@/test-utils/upgradeFixture/files";
-
-/** Returns the rows of every application table, by table name. */
-async function readTables(client) {
-  const tables = await client.query("select tablename from pg_tables where schemaname = 'public'");
-  const rowsByTable = {};
-  for (const { tablename } of tables.rows) {
-    const { rows } = await client.query(`select * from public.${escapeIdentifier(tablename)}`);
-    rowsByTable[tablename] = rows;
-  }
-  return rowsByTable;
-}
+import { readTables } from "@/test-utils/upgradeFixture/tables";
 
 /** Returns the restored rows, by table name. */
 async function restoreDump(databaseUrl, dumpPath) {

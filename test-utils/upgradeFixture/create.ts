@@ -1,16 +1,13 @@
 // `npm run fixture`. Jest runs this file because the stores need its AsyncStorage mock.
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { execFileSync } from "node:child_process";
 import { cp, mkdir, rm, writeFile } from "node:fs/promises";
 
 import { createCaller } from "@/dev/server/callers";
 import { version } from "@/package.json";
-import { loadStores, PERSISTED_STORES } from "@/stores/registry";
 import { setUpTestServer } from "@/test-utils/server";
 
-import { FIXTURE_TIME, getFixturePaths } from "./files";
-import { createPhoneData } from "./phoneData";
-import { createServerData } from "./serverData";
+import { getFixturePaths } from "./files";
+import { generateFixtureData } from "./generator";
 
 const DUMP_OPTIONS = [
   "--inserts",
@@ -28,14 +25,6 @@ const server = setUpTestServer();
 
 function writeJson(filePath: string, value: unknown) {
   return writeFile(filePath, `${JSON.stringify(value, null, 2)}\n`);
-}
-
-async function savePhoneStorage() {
-  await Promise.all(PERSISTED_STORES.map((store) => store.saved()));
-  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  await writeJson(paths.phoneStorage, Object.fromEntries(entries));
-  const states = PERSISTED_STORES.map((store) => [store.storageKey, store.getState()]);
-  await writeFile(paths.phoneStates, `${JSON.stringify(Object.fromEntries(states))}\n`);
 }
 
 async function saveResponses(requests: { path: string; token: string }[]) {
@@ -65,17 +54,13 @@ async function saveDatabase() {
 }
 
 test(`writes the upgrade fixture of version ${version}`, async () => {
-  const onStoreError = jest.fn();
-  server.clock.set(FIXTURE_TIME);
-  await loadStores(onStoreError);
-  const { member, requests } = await createServerData(server);
-  await createPhoneData(member);
+  const { requests, phoneStorage, phoneStates } = await generateFixtureData(server);
 
   await rm(paths.directory, { recursive: true, force: true });
   await mkdir(paths.directory, { recursive: true });
-  await savePhoneStorage();
+  await writeJson(paths.phoneStorage, phoneStorage);
+  await writeFile(paths.phoneStates, `${JSON.stringify(phoneStates)}\n`);
   await saveResponses(requests);
   await saveQueuedJobs();
   await saveDatabase();
-  expect(onStoreError).not.toHaveBeenCalled();
 });
