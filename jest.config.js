@@ -3,7 +3,6 @@ const expoPreset = require("jest-expo/jest-preset");
 const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
 
 /** Packages that ship only ES modules, which Jest has to compile. */
-const ESM_FOR_NODE = ["cookie"];
 const ESM_FOR_PHONE = ["@shopify/flash-list", "supercluster", "kdbush"];
 
 function phoneProject(platform) {
@@ -48,7 +47,6 @@ module.exports = {
           },
         ],
       },
-      transformIgnorePatterns: [`/node_modules/(?!(${ESM_FOR_NODE.join("|")})/)`],
     },
     phoneProject("ios"),
     phoneProject("android"),

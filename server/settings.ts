@@ -1,3 +1,4 @@
+import { resolve, sep } from "node:path";
 import { z } from "zod";
 
 export const databaseSettings = z.object({
@@ -27,6 +28,15 @@ const proxyList = z
     "Expected the proxies' addresses or CIDR ranges, such as 127.0.0.1,10.0.0.0/8.",
   );
 
+/** The default is relative, so it would otherwise store photos inside the compiled server. */
+const photoDirectory = z
+  .string()
+  .refine(
+    (directory) => !resolve(directory).startsWith(__dirname + sep),
+    `Expected a directory outside ${__dirname}, which a build or an upgrade replaces.`,
+  )
+  .prefault("photos");
+
 export const serverSettings = databaseSettings.extend({
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
@@ -37,7 +47,7 @@ export const serverSettings = databaseSettings.extend({
     .includes("@", "It must hold an e-mail address."),
   HOST: z.string().default("127.0.0.1"),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  PHOTO_DIR: z.string().default("photos"),
+  PHOTO_DIR: photoDirectory,
   TRUST_PROXY: proxyList.optional(),
   SUPPORT_EMAIL: z.email("It must be an e-mail address.").optional(),
   EMERGENCY_CONTACTS_FILE: z.string().optional(),

@@ -1,9 +1,7 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 
-import { startSmtpListener } from "@/dev/server/smtpListener";
-
-const LISTENING_MESSAGE = /listening at (http:[^"]+)"/;
+import { type LaunchOptions, launchReleaseServer } from "@/dev/server/launcher";
 
 /** Runs the entry point `file` in a child process whose environment is PATH and `settings`. */
 export function runEntry(file: string, settings: Record<string, string>, ...args: string[]) {
@@ -17,40 +15,34 @@ export function runEntry(file: string, settings: Record<string, string>, ...args
   return run;
 }
 
-/** Starts the release server on a free loopback port. `SMTP_URL` defaults to its `smtp` listener. */
-export async function startReleaseServer(settings: Record<string, string>) {
-  const smtp = await startSmtpListener();
-  const defaults = { PORT: "0", SMTP_URL: smtp.url, MAIL_FROM: "마이도 <no-reply@example.com>" };
-  const run = runEntry("server/main.ts", { ...defaults, ...settings });
-  const cleanup = run.exitCode.finally(smtp.close);
+/** Launches the release server, and adds an HTTP client for it. */
+export async function startReleaseServer(
+  settings: Record<string, string>,
+  options?: LaunchOptions,
+) {
+  const server = await launchReleaseServer(settings, options);
 
-  function stop(signal: NodeJS.Signals = "SIGTERM") {
-    run.child.kill(signal);
-    return cleanup;
+  function sendRequest(method: string, path: string, body?: object, token?: string) {
+    return fetch(server.url + path, {
+      method,
+      headers: {
+        ...(body && { "content-type": "application/json" }),
+        ...(token && { authorization: `Bearer ${token}` }),
+      },
+      body: body && JSON.stringify(body),
+    });
   }
 
-  const url = await new Promise<string>((resolve, reject) => {
-    function checkOutput() {
-      const address = LISTENING_MESSAGE.exec(run.output)?.[1];
-      if (!address) return;
-      run.child.stdout.off("data", checkOutput);
-      resolve(address);
-    }
-    run.child.stdout.on("data", checkOutput);
-    run.exitCode.then(() => reject(new Error(run.output)));
-  });
-  return Object.assign(run, {
-    url,
-    smtp,
-    stop,
-    sendRequest: (method: string, path: string, body?: object, token?: string) =>
-      fetch(url + path, {
-        method,
-        headers: {
-          ...(body && { "content-type": "application/json" }),
-          ...(token && { authorization: `Bearer ${token}` }),
-        },
-        body: body && JSON.stringify(body),
-      }),
-  });
+  async function fetchJson(method: string, path: string, body?: object, token?: string) {
+    return (await sendRequest(method, path, body, token)).json();
+  }
+
+  async function signIn(email: string) {
+    const { request_id } = await fetchJson("POST", "/auth/code", { email });
+    const code = server.smtp.getLatestCode();
+    const { token } = await fetchJson("POST", "/auth/session", { request_id, code });
+    return { request_id, code, token };
+  }
+
+  return { ...server, sendRequest, fetchJson, signIn };
 }

@@ -28,7 +28,7 @@ beforeAll(async () => {
   } finally {
     await server.stop();
   }
-  logOutput = server.output;
+  logOutput = server.readOutput();
 });
 
 test("the log names the cause of a failed query", () => {

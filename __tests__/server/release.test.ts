@@ -6,21 +6,16 @@ let database, server;
 
 beforeAll(async () => {
   database = await createThrowawayDatabase();
-  server = await startReleaseServer({ DATABASE_URL: database.url });
+  server = await startReleaseServer(
+    { DATABASE_URL: database.url },
+    { command: "exec npm run server --no-update-notifier" },
+  );
 });
 
 afterAll(async () => {
   await server?.stop();
   await database.drop();
 });
-
-const fetchJson = async (...request) => (await server.sendRequest(...request)).json();
-
-async function signIn(email) {
-  const { request_id } = await fetchJson("POST", "/auth/code", { email });
-  const code = server.smtp.getLatestCode();
-  return { request_id, code, ...(await fetchJson("POST", "/auth/session", { request_id, code })) };
-}
 
 function runModeratorCommand(email) {
   return runEntry("server/commands/moderator.ts", { DATABASE_URL: database.url }, email);
@@ -31,7 +26,7 @@ describe("after a sign-in", () => {
   let request_id, code, token;
 
   beforeAll(async () => {
-    ({ request_id, code, token } = await signIn(email));
+    ({ request_id, code, token } = await server.signIn(email));
   });
 
   test("the code has been sent over SMTP", () => {
@@ -42,25 +37,26 @@ describe("after a sign-in", () => {
   });
 
   test("the token authenticates the member", async () => {
-    expect(await fetchJson("GET", "/me", undefined, token)).toMatchObject({ email });
+    expect(await server.fetchJson("GET", "/me", undefined, token)).toMatchObject({ email });
   });
 
   test("the code cannot be reused", async () => {
-    const response = await fetchJson("POST", "/auth/session", { request_id, code });
+    const response = await server.fetchJson("POST", "/auth/session", { request_id, code });
     expect(response.code).toBe("code_expired");
   });
 
   test("the request log contains no address, request id or token", async () => {
-    await waitUntil(() => server.output.includes('"url":"/auth/session"'));
-    expect(server.output).toContain('"url":"/auth/code"');
-    for (const secret of ["mina@", request_id, token]) expect(server.output).not.toContain(secret);
+    await waitUntil(() => server.readOutput().includes('"url":"/auth/session"'));
+    expect(server.readOutput()).toContain('"url":"/auth/code"');
+    for (const secret of ["mina@", request_id, token])
+      expect(server.readOutput()).not.toContain(secret);
   });
 });
 
 test("the moderator command sets the member's role", async () => {
-  const { token } = await signIn("staff@example.com");
+  const { token } = await server.signIn("staff@example.com");
   expect(await runModeratorCommand("Staff@Example.com").exitCode).toBe(0);
-  expect((await fetchJson("GET", "/me", undefined, token)).role).toBe("moderator");
+  expect((await server.fetchJson("GET", "/me", undefined, token)).role).toBe("moderator");
 });
 
 test("the moderator command exits with code 1 for an unknown address", async () => {
@@ -70,11 +66,14 @@ test("the moderator command exits with code 1 for an unknown address", async () 
 });
 
 test("it serves its OpenAPI document", async () => {
-  expect((await fetchJson("GET", "/openapi.json")).paths).toHaveProperty(["/auth/code", "post"]);
+  expect((await server.fetchJson("GET", "/openapi.json")).paths).toHaveProperty([
+    "/auth/code",
+    "post",
+  ]);
 });
 
 test("it has no dev route", async () => {
-  expect((await fetchJson("GET", "/dev/mailbox")).code).toBe("not_found");
+  expect((await server.fetchJson("GET", "/dev/mailbox")).code).toBe("not_found");
 });
 
 test("it names each missing setting", async () => {
@@ -89,6 +88,7 @@ test("it rejects a TRUST_PROXY that is not a list of addresses", async () => {
   expect(run.output).toContain("TRUST_PROXY: Expected");
 });
 
-test("it shuts down cleanly", async () => {
-  expect(await server.stop()).toBe(0);
+test("SIGTERM to npm shuts the server down cleanly", async () => {
+  expect(await server.stop("SIGTERM")).toBe(0);
+  await expect(server.sendRequest("GET", "/health")).rejects.toThrow("fetch failed");
 });

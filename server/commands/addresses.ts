@@ -1,10 +1,9 @@
 import path from "node:path";
 
+import { runCommand } from "@/server/command";
 import { importAddressRecords } from "@/server/features/addresses/importer";
 import { readMlitFile } from "@/server/features/addresses/mlitFile";
 import { describeCause } from "@/server/infrastructure/exit";
-
-import { runCommand } from "./command";
 
 function logProgress(rowCount: number): void {
   console.log(`Rows read: ${rowCount.toLocaleString("en-US")}`);

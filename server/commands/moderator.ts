@@ -1,7 +1,6 @@
 import { emailField } from "@/contract/fields";
+import { runCommand } from "@/server/command";
 import { makeModerator } from "@/server/features/accounts/users";
-
-import { runCommand } from "./command";
 
 runCommand("npm run moderator -- EMAIL", async (db, typed) => {
   const email = emailField.safeParse(typed).data;

@@ -46,7 +46,7 @@ beforeAll(async () => {
   });
 });
 beforeEach(() => {
-  release.output = "";
+  release.clearOutput();
 });
 afterEach(restoreDatabase);
 afterAll(async () => {
@@ -67,7 +67,7 @@ test("requests get 503 before the query timeout while the database is unresponsi
   await waitForEmptyJobQueue(server);
   proxy.dropTraffic();
   expect(await collectErrors(member)).toEqual(Array(4).fill("503 unavailable"));
-  expect(release.output).not.toContain("Query read timeout");
+  expect(release.readOutput()).not.toContain("Query read timeout");
 });
 
 test("a post whose commit is lost is not acknowledged", async () => {
@@ -89,7 +89,7 @@ test("a fan-out interrupted by an outage gives exactly one notice, without a res
   const lock = await lockTable(server, "keyword_push_counts");
   const post = await submitSale(await server.newMember(), { title: "냉장고 팝니다" });
   await lock.interruptWriter(proxy.refuseConnections);
-  await waitUntil(() => release.output.includes("background query failed"));
+  await waitUntil(() => release.readOutput().includes("background query failed"));
 
   await restoreDatabase();
   await waitForEmptyJobQueue(server);

@@ -1,10 +1,10 @@
 import type { FastifyReply } from "fastify";
 import Mustache from "mustache";
 import { readFileSync } from "node:fs";
-import path from "node:path";
 
+/** `imports` in package.json maps `#pages/`, both in the checkout and in the compiled server. */
 function readPageFile(fileName: string): string {
-  return readFileSync(path.join(__dirname, "../../../pages", fileName), "utf8");
+  return readFileSync(require.resolve(`#pages/${fileName}`), "utf8");
 }
 
 export const STYLESHEET = readPageFile("pages.css");

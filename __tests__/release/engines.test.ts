@@ -1,0 +1,16 @@
+import { satisfies, subset } from "semver";
+
+import { packages } from "@/package-lock.json";
+import { engines } from "@/package.json";
+
+test("every required dependency accepts each Node version in engines", () => {
+  const conflicts = Object.entries(packages)
+    .filter(([, dependency]) => !dependency.optional && dependency.engines?.node)
+    .filter(([, dependency]) => !subset(engines.node, dependency.engines.node))
+    .map(([name, dependency]) => `${name}: ${dependency.engines.node}`);
+  expect(conflicts).toEqual([]);
+});
+
+test("engines admits Node 20.19", () => {
+  expect(satisfies("20.19.4", engines.node)).toBe(true);
+});
