@@ -9,18 +9,17 @@ import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { EmptyState } from "@/components/ui/States";
-import { listNotices, markNoticesRead } from "@/contract/notices";
+import { listNotices } from "@/contract/notices";
 import { getPushPayload } from "@/contract/push";
-import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useApiPages } from "@/hooks/api/useApiPages";
+import { useMarkNoticesRead } from "@/hooks/notices/useMarkNoticesRead";
 import { useOpenNotice } from "@/hooks/notices/useOpenNotice";
 import { useUnreadBadge } from "@/hooks/notices/useUnreadBadge";
-import { INBOX_QUERIES } from "@/services/api/queryGroups";
 
 function Inbox({ onAddKeyword }: { onAddKeyword(): void }): ReactNode {
   const notices = useApiPages(listNotices, { query: {} }, { staleTime: 0 });
   const unreadBadge = useUnreadBadge();
-  const markReadMutation = useApiMutation(markNoticesRead, { refreshes: INBOX_QUERIES });
+  const markReadMutation = useMarkNoticesRead();
   const openNotice = useOpenNotice();
 
   return (

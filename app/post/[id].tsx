@@ -25,7 +25,8 @@ export default function PostScreen(): ReactNode {
   const goBack = useGoBack();
   const account = useAccount();
   const runAsMember = useMemberGate();
-  const query = usePost(useLocalSearchParams<{ id: string }>().id);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = usePost(id);
   const post = getFailureCode(query.error) === "not_found" ? undefined : query.data;
   const commentBox = useRef<CommentBoxHandle>(null);
   const [editedComment, setEditedComment] = useState<Comment>();
@@ -33,7 +34,7 @@ export default function PostScreen(): ReactNode {
   const reportAndBlock = useReportAndBlock((blockedId) => {
     if (blockedId === post?.author_id) goBack();
   });
-  const menus = usePostMenus(reportAndBlock, setEditedComment);
+  const menus = usePostMenus(id, reportAndBlock, setEditedComment);
   const commentLabel = post && getCommentLabel(post.board);
 
   const footer =

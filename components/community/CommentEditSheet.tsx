@@ -3,10 +3,9 @@ import type { ReactNode } from "react";
 import { FormField } from "@/components/ui/FormField";
 import { Sheet } from "@/components/ui/Sheet";
 import { SubmitButton } from "@/components/ui/SubmitButton";
-import { type Comment, COMMENT_LIMIT, commentText, updateComment } from "@/contract/comments";
-import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { type Comment, COMMENT_LIMIT, commentText } from "@/contract/comments";
+import { useUpdateComment } from "@/hooks/community/useCommentMutations";
 import { useForm } from "@/hooks/ui/useForm";
-import { COMMUNITY_QUERIES } from "@/services/api/queryGroups";
 
 interface CommentEditSheetProps {
   comment: Comment;
@@ -15,10 +14,7 @@ interface CommentEditSheetProps {
 }
 
 export function CommentEditSheet({ comment, title, onClose }: CommentEditSheetProps): ReactNode {
-  const updateMutation = useApiMutation(updateComment, {
-    quiet: true,
-    refreshes: COMMUNITY_QUERIES,
-  });
+  const updateMutation = useUpdateComment();
   const form = useForm({
     initialValues: { body: comment.body ?? "" },
     schema: commentText,

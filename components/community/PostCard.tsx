@@ -12,6 +12,8 @@ import { GAP } from "@/constants/spacing";
 import { type Post, updatePost } from "@/contract/posts";
 import { useAccount } from "@/hooks/account/useAccount";
 import { usePostMutation } from "@/hooks/community/usePostMutation";
+import { patchItem } from "@/services/api/cacheUpdates";
+import { POST_QUERIES } from "@/services/api/queryGroups";
 import { formatByline, formatMeetingTime, formatPrice } from "@/services/community/postFormat";
 import { showToast } from "@/stores/ui/toast";
 
@@ -31,7 +33,10 @@ function DetailLine({ icon, text }: { icon: IconName; text: string | null }): Re
 }
 
 function SaleToggle({ post: { id, trade_status, price_yen } }: { post: Post }): ReactNode {
-  const updateMutation = usePostMutation(updatePost);
+  const updateMutation = usePostMutation(updatePost, {
+    optimisticUpdate: ({ body }) =>
+      patchItem(POST_QUERIES, id, { trade_status: body.trade_status }),
+  });
   const isSold = trade_status === "sold";
   const tradeLabel = price_yen === 0 ? "나눔" : "판매";
   const nextStatusLabel = isSold ? `${tradeLabel} 중으로` : `${tradeLabel} 완료로`;
@@ -40,7 +45,6 @@ function SaleToggle({ post: { id, trade_status, price_yen } }: { post: Post }): 
       kind={isSold ? "neutral" : "soft"}
       small
       label={`${nextStatusLabel} 바꾸기`}
-      busy={updateMutation.isPending}
       onPress={() =>
         updateMutation.mutate(
           { params: { id }, body: { trade_status: isSold ? "open" : "sold" } },

@@ -1,4 +1,3 @@
-import { useQueryClient } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { isJapanese } from "wanakana";
@@ -10,22 +9,13 @@ import { SwipeToDelete } from "@/components/ui/SwipeToDelete";
 import { Toggle } from "@/components/ui/Toggle";
 import { GAP } from "@/constants/spacing";
 import { deleteKeyword, type KeywordAlert, listKeywords, updateKeyword } from "@/contract/keywords";
-import type { Page } from "@/contract/paging";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
-import { getQueryKey } from "@/services/api/cache";
+import { patchItem, removeItem } from "@/services/api/cacheUpdates";
 
 function Equivalents({ alert }: { alert: KeywordAlert }): ReactNode {
   const { id, keyword, equivalents } = alert;
-  const queryClient = useQueryClient();
   const updateMutation = useApiMutation(updateKeyword, {
-    refreshes: [listKeywords],
-    // Updates the cache so that the switch does not revert while the list is refetched.
-    onSuccess: (saved) =>
-      queryClient.setQueryData<Page<KeywordAlert>>(
-        getQueryKey(listKeywords, {}),
-        (page) =>
-          page && { ...page, items: page.items.map((item) => (item.id === id ? saved : item)) },
-      ),
+    optimisticUpdate: ({ body }) => patchItem([listKeywords], id, body),
   });
   return (
     <Inline gap={GAP.md} style={styles.equivalents}>
@@ -43,11 +33,7 @@ function Equivalents({ alert }: { alert: KeywordAlert }): ReactNode {
       </View>
       <Toggle
         label={`${keyword}, 같은 뜻의 말도 알림`}
-        isOn={
-          updateMutation.isPending
-            ? updateMutation.variables.body.with_equivalents
-            : alert.with_equivalents
-        }
+        isOn={alert.with_equivalents}
         onChange={(with_equivalents) =>
           updateMutation.mutate({ params: { id }, body: { with_equivalents } })
         }
@@ -57,7 +43,9 @@ function Equivalents({ alert }: { alert: KeywordAlert }): ReactNode {
 }
 
 export function KeywordRow({ alert }: { alert: KeywordAlert }): ReactNode {
-  const deleteMutation = useApiMutation(deleteKeyword, { refreshes: [listKeywords] });
+  const deleteMutation = useApiMutation(deleteKeyword, {
+    update: (_reply, { params }) => removeItem([listKeywords], params.id),
+  });
   const deleteAlert = (): void => deleteMutation.mutate({ params: { id: alert.id } });
   return (
     <SwipeToDelete onDelete={deleteAlert}>

@@ -1,10 +1,9 @@
 import { useEffect, useEffectEvent } from "react";
 import { z } from "zod";
 
-import { commentText, createComment, deleteComment, updateComment } from "@/contract/comments";
-import { COMMUNITY_QUERIES } from "@/services/api/queryGroups";
+import { commentText } from "@/contract/comments";
 
-import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useCreateComment, useDeleteComment, useUpdateComment } from "./useCommentMutations";
 import { useIdempotentCreate } from "@/hooks/api/useIdempotentCreate";
 import { type Form, useForm } from "@/hooks/ui/useForm";
 import { usePushPermission } from "@/hooks/notices/usePushPermission";
@@ -24,7 +23,6 @@ const commentDraftSchema = commentText.extend({
 type CommentDraft = z.infer<typeof commentDraftSchema>;
 
 const EMPTY_DRAFT: CommentDraft = { body: "", secret: false, replyTo: null };
-const MUTATION_OPTIONS = { quiet: true, refreshes: COMMUNITY_QUERIES };
 
 export function useCommentForm(
   postId: string,
@@ -33,9 +31,9 @@ export function useCommentForm(
   const draftKey = `comment.new.${postId}`;
   const { requestPermission } = usePushPermission();
   const { submitDraft, clearRetryId } = useIdempotentCreate(draftKey);
-  const createMutation = useApiMutation(createComment, MUTATION_OPTIONS);
-  const updateMutation = useApiMutation(updateComment, MUTATION_OPTIONS);
-  const deleteMutation = useApiMutation(deleteComment, MUTATION_OPTIONS);
+  const createMutation = useCreateComment(postId);
+  const updateMutation = useUpdateComment();
+  const deleteMutation = useDeleteComment(postId, { quiet: true });
 
   const form: Form<CommentDraft> = useForm({
     initialValues: EMPTY_DRAFT,

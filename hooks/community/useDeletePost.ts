@@ -1,5 +1,6 @@
-import { deletePost, type PostSummary } from "@/contract/posts";
-import { COMMUNITY_QUERIES } from "@/services/api/queryGroups";
+import { deletePost, getPost, type PostSummary } from "@/contract/posts";
+import { removeItem } from "@/services/api/cacheUpdates";
+import { POST_LIST_QUERIES } from "@/services/api/queryGroups";
 import { getCommentLabel } from "@/services/community/postFormat";
 import { confirm } from "@/stores/ui/dialogs";
 import { showToast } from "@/stores/ui/toast";
@@ -9,7 +10,8 @@ import { useApiMutation } from "@/hooks/api/useApiMutation";
 /** Returns a function that asks for confirmation and then deletes `post`. */
 export function useDeletePost(onDeleted?: () => void): (post: PostSummary) => Promise<void> {
   const { mutate } = useApiMutation(deletePost, {
-    refreshes: COMMUNITY_QUERIES,
+    update: (_reply, { params }) => removeItem(POST_LIST_QUERIES, params.id),
+    refreshes: [getPost],
     onSuccess: () => showToast("글을 삭제했어요"),
   });
   return async ({ id, board, comment_count }) => {

@@ -1,7 +1,10 @@
+import { useQueryClient } from "@tanstack/react-query";
 import { useNavigation, useRouter } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
 import { type Board, createPost, deletePost, getPost, updatePost } from "@/contract/posts";
+import { getQueryKey } from "@/services/api/cache";
+import { POST_QUERIES } from "@/services/api/queryGroups";
 import {
   createEmptyDraft,
   isDraftEmpty,
@@ -28,9 +31,15 @@ interface NewPostForm {
 export function useNewPostForm(initialBoard: Board): NewPostForm {
   const router = useRouter();
   const navigation = useNavigation();
+  const queryClient = useQueryClient();
   const { requestPermission } = usePushPermission();
   const { submitDraft, getRetryId, clearRetryId } = useIdempotentCreate(DRAFT_KEY);
-  const createMutation = usePostMutation(createPost, { quiet: true });
+  const createMutation = useApiMutation(createPost, {
+    quiet: true,
+    refreshes: POST_QUERIES,
+    onSuccess: (post) =>
+      queryClient.setQueryData(getQueryKey(getPost, { params: { id: post.id } }), post),
+  });
   const updateMutation = usePostMutation(updatePost, { quiet: true });
   const deleteMutation = useApiMutation(deletePost, { quiet: true });
 

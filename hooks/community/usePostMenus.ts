@@ -1,13 +1,12 @@
 import { useRouter } from "expo-router";
 
-import { type Comment, deleteComment } from "@/contract/comments";
+import type { Comment } from "@/contract/comments";
 import type { Post } from "@/contract/posts";
-import { COMMUNITY_QUERIES } from "@/services/api/queryGroups";
 import { getAuthorName, getCommentLabel } from "@/services/community/postFormat";
 import { confirm, createOwnerChoices, showMenu } from "@/stores/ui/dialogs";
 
 import { useAccount } from "@/hooks/account/useAccount";
-import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useDeleteComment } from "./useCommentMutations";
 import { useDeletePost } from "./useDeletePost";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 import type { ReportAndBlock } from "@/hooks/reports/useReportAndBlock";
@@ -19,13 +18,14 @@ interface PostMenus {
 
 /** The post screen's menus: edit and delete for the author, report and block for other viewers. */
 export function usePostMenus(
+  postId: string,
   { getMenuChoices }: ReportAndBlock,
   onEditComment: (comment: Comment) => void,
 ): PostMenus {
   const router = useRouter();
   const memberId = useAccount()?.id;
   const confirmDeletePost = useDeletePost(useGoBack());
-  const deleteMutation = useApiMutation(deleteComment, { refreshes: COMMUNITY_QUERIES });
+  const deleteMutation = useDeleteComment(postId);
 
   async function confirmDeleteComment(id: string, commentLabel: string): Promise<void> {
     const isConfirmed = await confirm({

@@ -1,24 +1,23 @@
-import { type UseMutationResult, useQueryClient } from "@tanstack/react-query";
+import type { Endpoint } from "@/contract/endpoint";
+import type { getPost, Post } from "@/contract/posts";
+import {
+  type ApiMutation,
+  type ApiMutationOptions,
+  useApiMutation,
+} from "@/hooks/api/useApiMutation";
+import { patchItem } from "@/services/api/cacheUpdates";
+import { POST_QUERIES } from "@/services/api/queryGroups";
 
-import type { Endpoint, EndpointReply, EndpointInput } from "@/contract/endpoint";
-import { getPost, type Post } from "@/contract/posts";
-import { getQueryKey } from "@/services/api/cache";
-import { COMMUNITY_QUERIES } from "@/services/api/queryGroups";
-
-import { useApiMutation } from "@/hooks/api/useApiMutation";
-
-/** A mutation whose response is a post, which is written to the `getPost` cache. */
+/** A mutation that responds with the changed post, which replaces every cached copy. */
 export function usePostMutation<E extends Endpoint & Pick<typeof getPost, "reply">>(
   endpoint: E,
-  { quiet = false } = {},
-): UseMutationResult<EndpointReply<E>, Error, EndpointInput<E>> {
-  const queryClient = useQueryClient();
+  options: Omit<ApiMutationOptions<E>, "update">,
+): ApiMutation<E> {
   return useApiMutation(endpoint, {
-    quiet,
-    refreshes: COMMUNITY_QUERIES,
-    onSuccess(response) {
-      const post = response as Post;
-      queryClient.setQueryData(getQueryKey(getPost, { params: { id: post.id } }), post);
+    ...options,
+    update(reply) {
+      const post = reply as Post;
+      return patchItem(POST_QUERIES, post.id, post);
     },
   });
 }

@@ -2,25 +2,20 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useRouter } from "expo-router";
 
 import { listComments } from "@/contract/comments";
-import { markNoticesRead } from "@/contract/notices";
 import { getPlace } from "@/contract/places";
 import { getPost } from "@/contract/posts";
 import type { PushPayload } from "@/contract/push";
 import { invalidateEndpoints } from "@/services/api/cache";
-import { INBOX_QUERIES } from "@/services/api/queryGroups";
 
 import { useAccount } from "@/hooks/account/useAccount";
-import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useMarkNoticesRead } from "./useMarkNoticesRead";
 
 /** Returns a function that opens the post or place in `payload` and marks its notices as read. */
 export function useOpenNotice(): (payload: PushPayload) => void {
   const router = useRouter();
   const queryClient = useQueryClient();
   const account = useAccount();
-  const markReadMutation = useApiMutation(markNoticesRead, {
-    refreshes: INBOX_QUERIES,
-    quiet: true,
-  });
+  const markReadMutation = useMarkNoticesRead({ quiet: true });
 
   return (payload) => {
     invalidateEndpoints(queryClient, [getPost, listComments, getPlace]);

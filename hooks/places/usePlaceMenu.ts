@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 
 import { deletePlace, type PlaceBase } from "@/contract/places";
+import { removeItem } from "@/services/api/cacheUpdates";
 import { PLACE_LIST_QUERIES } from "@/services/api/queryGroups";
 import { confirm, createOwnerChoices, showMenu } from "@/stores/ui/dialogs";
 import { showToast } from "@/stores/ui/toast";
@@ -11,7 +12,7 @@ import { useApiMutation } from "@/hooks/api/useApiMutation";
 export function usePlaceMenu(onDeleted?: () => void): (place: PlaceBase) => void {
   const router = useRouter();
   const deleteMutation = useApiMutation(deletePlace, {
-    refreshes: PLACE_LIST_QUERIES,
+    update: (_reply, { params }) => removeItem(PLACE_LIST_QUERIES, params.id),
     onSuccess: () => showToast("장소를 삭제했어요"),
   });
 

@@ -1,4 +1,4 @@
-import { QueryClient, type QueryKey } from "@tanstack/react-query";
+import { QueryClient, type QueryFilters, type QueryKey } from "@tanstack/react-query";
 
 import type { Endpoint, EndpointInput } from "@/contract/endpoint";
 
@@ -16,6 +16,11 @@ export function createQueryClient(): QueryClient {
 export function getQueryKey<E extends Endpoint>(endpoint: E, input?: EndpointInput<E>): QueryKey {
   return input ? [endpoint.url, input] : [endpoint.url];
 }
+
+/** Matches the queries whose keys come from `getQueryKey`, and not feeds or device state. */
+export const ENDPOINT_QUERY_FILTER: QueryFilters = {
+  predicate: ({ queryKey: [url] }) => String(url).startsWith("/"),
+};
 
 /** Marks every cached response of `endpoints` as stale and refetches the active ones. */
 export function invalidateEndpoints(queryClient: QueryClient, endpoints: Endpoint[]): void {

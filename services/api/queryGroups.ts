@@ -11,14 +11,17 @@ import { countUnreadNotices, listNotices } from "@/contract/notices";
 import { getPlace, listMyPlaces, listPlaces } from "@/contract/places";
 import { getPost, listMyPosts, listPosts } from "@/contract/posts";
 
-export const PLACE_LIST_QUERIES: Endpoint[] = [listPlaces, listMyPlaces];
+export const PLACE_LIST_QUERIES = [listPlaces, listMyPlaces];
 
-export const POST_LIST_QUERIES: Endpoint[] = [listPosts, listMyPosts];
+export const POST_LIST_QUERIES = [listPosts, listMyPosts];
 
-/** The queries to invalidate after a mutation of a post, comment or block. */
-export const COMMUNITY_QUERIES: Endpoint[] = [...POST_LIST_QUERIES, getPost, listComments];
+/** The queries that hold a copy of a post. */
+export const POST_QUERIES = [...POST_LIST_QUERIES, getPost];
 
-/** The queries to invalidate when a notice is created or marked as read. */
+/** The queries to invalidate when the viewer may see other posts or comments, as after a block. */
+export const COMMUNITY_QUERIES: Endpoint[] = [...POST_QUERIES, listComments];
+
+/** The queries to invalidate when a notice is created. */
 export const INBOX_QUERIES: Endpoint[] = [listNotices, countUnreadNotices];
 
 /** The queries to invalidate after a moderator's action. */
