@@ -7,6 +7,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { getStackOptions } from "@/components/navigation/getStackOptions";
 import { DialogHost } from "@/components/ui/DialogHost";
 import { RootToastHost } from "@/components/ui/ToastHost";
+import { useFeed } from "@/hooks/api/useFeed";
 import { useCollectionReminders } from "@/hooks/waste/useCollectionReminders";
 import { usePhotoCacheCleanup } from "@/hooks/photos/usePhotoCacheCleanup";
 import { usePushes } from "@/hooks/notices/usePushes";
@@ -24,6 +25,8 @@ export const unstable_settings = { anchor: "(tabs)" };
 void SplashScreen.preventAutoHideAsync();
 
 function RootStack(): ReactNode {
+  // Keeps `min_app_version` current on every screen.
+  useFeed("config");
   useSessionUpkeep();
   usePhotoCacheCleanup();
   usePushes();

@@ -9,7 +9,7 @@ import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { EmptyState } from "@/components/ui/States";
-import { listNotices } from "@/contract/notices";
+import { listNotices, type Notice } from "@/contract/notices";
 import { getPushPayload } from "@/contract/push";
 import { useApiPages } from "@/hooks/api/useApiPages";
 import { useMarkNoticesRead } from "@/hooks/notices/useMarkNoticesRead";
@@ -21,6 +21,11 @@ function Inbox({ onAddKeyword }: { onAddKeyword(): void }): ReactNode {
   const unreadBadge = useUnreadBadge();
   const markReadMutation = useMarkNoticesRead();
   const openNotice = useOpenNotice();
+
+  function handleNoticePress(notice: Notice): void {
+    if (notice.post_id || notice.place_id) openNotice(getPushPayload(notice));
+    else markReadMutation.mutate({ body: { id: notice.id } });
+  }
 
   return (
     <PagedList
@@ -37,7 +42,7 @@ function Inbox({ onAddKeyword }: { onAddKeyword(): void }): ReactNode {
         </>
       }
       renderRow={(notice) => (
-        <NoticeRow notice={notice} onPress={() => openNotice(getPushPayload(notice))} />
+        <NoticeRow notice={notice} onPress={() => handleNoticePress(notice)} />
       )}
       empty={
         <EmptyState

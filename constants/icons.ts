@@ -93,6 +93,7 @@ export const ICONS = {
   trash: ["trash.fill", "delete"],
   trophy: ["trophy.fill", "emoji_events"],
   up: ["chevron.up", "keyboard_arrow_up"],
+  update: ["arrow.down.app.fill", "system_update"],
   verified: ["checkmark.seal.fill", "verified"],
   work: ["briefcase.fill", "work"],
   yen: ["yensign", "currency_yen"],

@@ -15,10 +15,13 @@ export type ContactOverride = z.infer<typeof contactOverride>;
 export const getConfig = endpoint({
   method: "GET",
   url: "/config",
-  summary: "Read the current emergency contacts and the support address",
+  summary: "Read the emergency contacts, the support address and the oldest supported app version",
   access: "anyone",
   reply: z.object({
     emergency_contacts: z.array(contactOverride),
     support_email: z.email().nullable(),
+    /** `major.minor.patch`. An older app asks for an update. Null when every version is supported. */
+    min_app_version: z.string().nullable(),
+    store_urls: z.object({ ios: z.string().nullable(), android: z.string().nullable() }),
   }),
 });

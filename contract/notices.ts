@@ -55,6 +55,10 @@ export const countUnreadNotices = endpoint({
 export const markNoticesRead = endpoint({
   method: "POST",
   url: "/notices/read",
-  summary: "Mark my notices as read: those about one post or place, or else all",
-  body: z.object({ post_id: idField.optional(), place_id: idField.optional() }),
+  summary: "Mark my notices as read: one by id, those about one post or place, or else all",
+  body: z.object({
+    id: idField.optional(),
+    post_id: idField.optional(),
+    place_id: idField.optional(),
+  }),
 });

@@ -9,8 +9,15 @@ export const PUSH_PLATFORMS = ["ios", "android"] as const;
 /** The Android channel that the app creates and every push names. */
 export const PUSH_CHANNEL = "notices";
 
-/** What a push carries beside its text: the thing that a tap opens. */
-export const pushPayload = z.union([z.object({ postId: idField }), z.object({ placeId: idField })]);
+/**
+ * What a push carries beside its text: the thing that a tap opens. Any other payload, such as one
+ * from a newer server, parses as `{}` and opens the inbox.
+ */
+export const pushPayload = z.union([
+  z.object({ postId: idField }),
+  z.object({ placeId: idField }),
+  z.object({}),
+]);
 export type PushPayload = z.infer<typeof pushPayload>;
 
 export function getPushPayload(notice: Pick<Notice, "post_id" | "place_id">): PushPayload {

@@ -28,27 +28,40 @@ const wordIdKey = z
   .regex(/^[1-9]\d*$/)
   .refine((id) => Number(id) <= MAX_WORD_ID);
 
+/** Parses a record without the entries whose key or value is invalid. */
+function createLenientRecord<Value>(
+  keySchema: z.ZodType<string, string>,
+  valueSchema: z.ZodType<Value>,
+): z.ZodType<Record<string, Value>, Record<string, unknown>> {
+  const isValidEntry = ([key, value]: [string, unknown]): boolean =>
+    keySchema.safeParse(key).success && valueSchema.safeParse(value).success;
+  return z
+    .record(z.string(), z.unknown())
+    .transform((record) => Object.fromEntries(Object.entries(record).filter(isValidEntry)))
+    .pipe(z.record(keySchema, valueSchema));
+}
+
 /** Attempts that the app aggregated to bound its storage. They are never ranked. */
 const summarySchema = z.object({
   id: idField,
-  words: z.record(
+  words: createLenientRecord(
     wordIdKey,
     z.object({
       miss_count: countField,
       correct_run: countField,
       last_missed_at: instantField.in.nullable(),
     }),
-  ),
-  days: z
-    .record(
-      dateField,
-      z
-        .object({ questions: countField.min(1), correct: countField })
-        .refine((day) => day.correct <= day.questions),
-    )
-    .refine((days) => Object.keys(days).length <= MAX_SUMMARY_DAYS),
+  ).describe("{miss_count, correct_run, last_missed_at} by word id"),
+  days: createLenientRecord(
+    dateField,
+    z
+      .object({ questions: countField.min(1), correct: countField })
+      .refine((day) => day.correct <= day.questions),
+  )
+    .refine((days) => Object.keys(days).length <= MAX_SUMMARY_DAYS)
+    .describe("{questions, correct} by date"),
 });
-export type Summary = z.input<typeof summarySchema>;
+export type Summary = z.output<typeof summarySchema>;
 
 /** The current values of the words and days that changed after revision `since`. */
 const changesSchema = progressSchema.extend({ revision: z.number() });
@@ -57,11 +70,14 @@ export type StudyChanges = z.infer<typeof changesSchema>;
 export const submitAttempts = endpoint({
   method: "POST",
   url: "/attempts",
-  summary: "Add quiz attempts, idempotent by attempt id",
+  summary: "Add quiz attempts, idempotent by attempt id; invalid ones are skipped",
   body: z.object({
     /** Applied before `attempts`. */
     summary: summarySchema.optional(),
-    attempts: z.array(attemptSchema),
+    // The app resends a batch until it is accepted, so an invalid attempt must not fail the request.
+    attempts: z
+      .array(z.union([attemptSchema, z.unknown().transform(() => null)]))
+      .transform((attempts) => attempts.filter((attempt) => attempt !== null)),
     since: z.int().min(0).default(0),
   }),
   reply: changesSchema,

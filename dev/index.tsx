@@ -5,6 +5,7 @@ import { registerRootComponent } from "expo";
 import { createClipPlayer } from "@/device/clipPlayer";
 import { locator } from "@/device/locator";
 import { networkMonitor } from "@/device/networkMonitor";
+import packageJson from "@/package.json";
 import { Root } from "@/Root";
 import type { Device } from "@/services/device";
 
@@ -22,6 +23,7 @@ const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? `${window.location.origin}/api
 
 const browser: Device = {
   apiUrl,
+  appVersion: packageJson.version,
   crashReporter: { report: console.error },
   TabBar: BrowserTabBar,
   Map: BrowserMap,

@@ -2,7 +2,7 @@ import { openSettings } from "expo-linking";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
-import { PUSH_CHANNEL, pushAddress, pushPayload } from "@/contract/push";
+import { PUSH_CHANNEL, pushAddress, type PushPayload, pushPayload } from "@/contract/push";
 import type { PushGateway, PushPermission } from "@/services/notices/pushGateway";
 import { recordOpenedPush } from "@/stores/notices/openedPushes";
 
@@ -19,6 +19,15 @@ async function createChannel(): Promise<void> {
     name: "키워드와 댓글 알림",
     importance: Notifications.AndroidImportance.HIGH,
   });
+}
+
+/** Returns undefined for a local notification, such as a reminder. */
+function parsePayload({
+  trigger,
+  content,
+}: Notifications.NotificationRequest): PushPayload | undefined {
+  const isPush = !!trigger && "type" in trigger && trigger.type === "push";
+  return isPush ? pushPayload.parse(content.data ?? {}) : undefined;
 }
 
 /** Receives pushes from APNs and FCM with the native device token. */
@@ -53,7 +62,7 @@ export function createNativePush(): PushGateway {
 
     onReceive(handler) {
       const subscription = Notifications.addNotificationReceivedListener(({ request }) => {
-        const payload = pushPayload.safeParse(request.content.data).data;
+        const payload = parsePayload(request);
         if (payload) handler(payload);
       });
       return () => subscription.remove();
@@ -63,7 +72,7 @@ export function createNativePush(): PushGateway {
       function handleResponse({
         notification: { request },
       }: Notifications.NotificationResponse): void {
-        const payload = pushPayload.safeParse(request.content.data).data;
+        const payload = parsePayload(request);
         if (!payload) return;
         Notifications.clearLastNotificationResponse();
         if (recordOpenedPush(request.identifier)) handler(payload);

@@ -1,3 +1,4 @@
+import Constants from "expo-constants";
 import { Platform } from "react-native";
 
 import type { Device } from "@/services/device";
@@ -20,6 +21,7 @@ export function createPhone(): Device {
   const { apiUrl, sentryDsn, hasAndroidMapsKey } = readBuildSettings();
   return {
     apiUrl,
+    appVersion: Constants.expoConfig?.version,
     crashReporter: startSentry(sentryDsn),
     TabBar: NativeTabBar,
     // Google's map ends the app when it is mounted without a key.

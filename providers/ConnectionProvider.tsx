@@ -4,12 +4,14 @@ import { type PropsWithChildren, type ReactNode, useEffect, useState } from "rea
 import { AppState } from "react-native";
 
 import { endSession } from "@/contract/account";
-import { createQueryClient } from "@/services/api/cache";
+import { addVersionCheck } from "@/services/api/appVersion";
+import { createQueryClient, ENDPOINT_QUERY_FILTER } from "@/services/api/cache";
 import { type Api, createApi } from "@/services/api/client";
 import { getFailureCode } from "@/services/api/failure";
 import type { Device } from "@/services/device";
 import { useAccountStore } from "@/stores/account/account";
 import { createSession, type Session } from "@/stores/account/session";
+import { isAppOutdated, useFeedStore } from "@/stores/api/feeds";
 import { SYNC_CHANNELS } from "@/stores/sync/channels";
 import { createSyncRunner, type SyncRunner } from "@/stores/sync/runner";
 import { showToast } from "@/stores/ui/toast";
@@ -26,7 +28,12 @@ interface Connection {
 const [ConnectionContext, useConnection] = createRequiredContext<Connection>("connection");
 export { useConnection };
 
-function createConnection({ apiUrl: baseUrl, tokenStore, crashReporter }: Device): Connection {
+function createConnection({
+  apiUrl: baseUrl,
+  appVersion,
+  tokenStore,
+  crashReporter,
+}: Device): Connection {
   const session = createSession(tokenStore, (token) =>
     createApi({ baseUrl, getToken: () => token, onUnauthorized: () => undefined })
       .call(endSession, {})
@@ -35,7 +42,7 @@ function createConnection({ apiUrl: baseUrl, tokenStore, crashReporter }: Device
         (error: unknown) => getFailureCode(error) === "sign_in_required",
       ),
   );
-  const api = createApi({
+  const uncheckedApi = createApi({
     baseUrl,
     getToken: session.getToken,
     onUnauthorized() {
@@ -43,6 +50,9 @@ function createConnection({ apiUrl: baseUrl, tokenStore, crashReporter }: Device
       router.navigate("/sign-in");
     },
   });
+  const api = addVersionCheck(uncheckedApi, () =>
+    isAppOutdated(useFeedStore.getState(), appVersion),
+  );
   const sync = createSyncRunner(SYNC_CHANNELS, {
     api,
     getToken: session.getToken,
@@ -74,6 +84,16 @@ export function ConnectionProvider({ children }: PropsWithChildren): ReactNode {
         for (const query of queryClient.getQueryCache().getAll()) query.reset();
       }),
     [queryClient],
+  );
+
+  // Reloads the online screens when the server starts or stops requiring an update.
+  useEffect(
+    () =>
+      useFeedStore.subscribe((cache, previous) => {
+        if (isAppOutdated(cache, device.appVersion) !== isAppOutdated(previous, device.appVersion))
+          void queryClient.resetQueries(ENDPOINT_QUERY_FILTER);
+      }),
+    [queryClient, device],
   );
 
   // Refetching waits for the render, which disables member-only queries after a sign-out.

@@ -24,6 +24,9 @@ export interface ServerDependencies {
   fetchWeather?: FeedClient<WeatherValue>;
   contactOverrides?: ContactOverride[];
   supportEmail?: string;
+  /** An older app asks for an update. If undefined, every version is supported. */
+  minAppVersion?: string;
+  storeUrls?: { ios?: string; android?: string };
   logLevel: "info" | "warn" | "error" | "silent";
   /** The addresses or ranges of proxies whose forwarded-for headers count, separated by commas. */
   trustProxy?: string;

@@ -35,6 +35,8 @@ async function startServer(): Promise<void> {
     fetchWeather: WEATHER_URL ? createOpenMeteoClient({ baseUrl: WEATHER_URL }) : undefined,
     contactOverrides,
     supportEmail: settings.SUPPORT_EMAIL,
+    minAppVersion: settings.MIN_APP_VERSION,
+    storeUrls: { ios: settings.IOS_STORE_URL, android: settings.ANDROID_STORE_URL },
     logLevel: "info",
     trustProxy: settings.TRUST_PROXY,
   });

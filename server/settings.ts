@@ -12,6 +12,11 @@ const upstreamUrl = z.url({
   error: "Expected an http:// or https:// base URL.",
 });
 
+const storeUrl = z.url({
+  protocol: /^https$/,
+  error: "Expected the https:// URL of a store page.",
+});
+
 const proxyRange = z.union([
   z.ipv4(),
   z.ipv6(),
@@ -50,6 +55,12 @@ export const serverSettings = databaseSettings.extend({
   PHOTO_DIR: photoDirectory,
   TRUST_PROXY: proxyList.optional(),
   SUPPORT_EMAIL: z.email("It must be an e-mail address.").optional(),
+  MIN_APP_VERSION: z
+    .string()
+    .regex(/^\d+\.\d+\.\d+$/, "Expected a version such as 1.2.0.")
+    .optional(),
+  IOS_STORE_URL: storeUrl.optional(),
+  ANDROID_STORE_URL: storeUrl.optional(),
   EMERGENCY_CONTACTS_FILE: z.string().optional(),
   RATE_URL: upstreamUrl.optional(),
   WEATHER_URL: upstreamUrl.optional(),

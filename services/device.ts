@@ -28,6 +28,7 @@ export interface NetworkMonitor {
 /** All that the app takes from the device. Each entry point hands in its own. */
 export interface Device {
   apiUrl: string;
+  appVersion: string | undefined;
   TabBar: ComponentType;
   /** Null in a build that has no map. */
   Map: ComponentType<MapProps> | null;

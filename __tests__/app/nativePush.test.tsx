@@ -10,8 +10,12 @@ import { renderApp } from "@/test-utils/renderApp";
 
 const POST_ID = "7c9e6679-7425-40de-944b-e07fc1f90ae7";
 
-function createResponse(data: object = { postId: POST_ID }) {
-  return { notification: { request: { identifier: "notification-1", content: { data } } } };
+function createResponse(data: object = { postId: POST_ID }, triggerType = "push") {
+  return {
+    notification: {
+      request: { identifier: "notification-1", content: { data }, trigger: { type: triggerType } },
+    },
+  };
 }
 
 function emitResponse(response) {
@@ -61,10 +65,19 @@ test("a tap delivered both at launch and as an event calls the handler once", ()
   expect(handler.mock.calls).toEqual([[{ postId: POST_ID }]]);
 });
 
-test("a tap with an invalid `postId` is ignored", () => {
+test.each([{ couponId: POST_ID }, { postId: "not-a-uuid" }, null])(
+  "a push with the payload %j opens the inbox",
+  async (payload) => {
+    Notifications.getLastNotificationResponse.mockReturnValue(createResponse(payload));
+    renderApp();
+    await waitFor(() => expect(screen).toHavePathname("/inbox"));
+  },
+);
+
+test("a tap on a local reminder is ignored", () => {
   const handler = jest.fn();
   createNativePush().onOpen(handler);
-  emitResponse(createResponse({ postId: "not-a-uuid" }));
+  emitResponse(createResponse({}, "weekly"));
   expect(handler).not.toHaveBeenCalled();
 });
 

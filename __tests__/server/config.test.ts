@@ -53,6 +53,8 @@ describe("the release server", () => {
       RATE_URL: rateUpstream.baseUrl,
       WEATHER_URL: weatherUpstream.baseUrl,
       SUPPORT_EMAIL: "help@example.com",
+      MIN_APP_VERSION: "1.2.0",
+      IOS_STORE_URL: "https://store.example.com/maido",
       EMERGENCY_CONTACTS_FILE: await writeContactsFile([
         { id: "consulate", number: "06-0000-0000" },
       ]),
@@ -79,6 +81,13 @@ describe("the release server", () => {
 
   test("serves SUPPORT_EMAIL in /config", async () => {
     expect((await getJson("/config")).support_email).toBe("help@example.com");
+  });
+
+  test("serves MIN_APP_VERSION and the store URLs in /config", async () => {
+    expect(await getJson("/config")).toMatchObject({
+      min_app_version: "1.2.0",
+      store_urls: { ios: "https://store.example.com/maido", android: null },
+    });
   });
 
   test("serves EMERGENCY_CONTACTS_FILE over the bundled contacts in /config", async () => {

@@ -91,6 +91,14 @@ test("marking by `post_id` leaves other posts' notices unread", async () => {
   ]);
 });
 
+test("marking by `id` leaves the post's other notices unread", async () => {
+  await submitComment(commenter, post);
+  await submitComment(commenter, post);
+  const [{ id }] = await listInbox(author);
+  await author.call(markNoticesRead, { body: { id } });
+  expect(await listInbox(author)).toMatchObject([{ read: true }, { read: false }]);
+});
+
 test("marking all as read affects only the caller's notices", async () => {
   const parent = await submitComment(commenter, post, { body: "아직 있나요?" });
   await submitComment(author, post, { body: "네", parent_id: parent.id });

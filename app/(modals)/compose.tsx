@@ -3,11 +3,15 @@ import type { ReactNode } from "react";
 
 import { NewPost } from "@/components/community/NewPost";
 import { PostEditor } from "@/components/community/PostEditor";
+import { UpdateRequiredScreen } from "@/components/navigation/UpdateRequiredScreen";
 import { boardField } from "@/contract/posts";
+import { useIsUpdateRequired } from "@/hooks/api/useAppUpdate";
 
 /** Edits the post `id` or, without `id`, creates a post on `board`. */
 export default function ComposeScreen(): ReactNode {
   const { id, board } = useLocalSearchParams();
+  const isUpdateRequired = useIsUpdateRequired();
+  if (isUpdateRequired) return <UpdateRequiredScreen title={id ? "글 수정" : "글쓰기"} />;
   return id ? (
     <PostEditor id={String(id)} />
   ) : (

@@ -4,10 +4,12 @@ import { CodeStep } from "@/components/account/CodeStep";
 import { type CodeRequest, EmailStep } from "@/components/account/EmailStep";
 import { NicknameForm } from "@/components/account/NicknameForm";
 import { StepHeading } from "@/components/account/StepHeading";
+import { UpdateRequiredScreen } from "@/components/navigation/UpdateRequiredScreen";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import type { Account } from "@/contract/account";
 import { useAccount } from "@/hooks/account/useAccount";
+import { useIsUpdateRequired } from "@/hooks/api/useAppUpdate";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 import { takeDeferredAction } from "@/stores/account/afterSignIn";
 
@@ -19,6 +21,7 @@ function needsNickname(account: Account): boolean {
 export default function SignInScreen(): ReactNode {
   const account = useAccount();
   const goBack = useGoBack();
+  const isUpdateRequired = useIsUpdateRequired();
   const [request, setRequest] = useState<CodeRequest>();
   const [step, setStep] = useState<"email" | "code">("email");
 
@@ -62,6 +65,7 @@ export default function SignInScreen(): ReactNode {
     );
   }
 
+  if (isUpdateRequired) return <UpdateRequiredScreen title="로그인" />;
   return (
     <Screen title="로그인">
       <ScrollBody>{renderStep()}</ScrollBody>

@@ -22,6 +22,9 @@ const TILES: Record<NoticeKind, Tile> = {
   place_restored: { icon: "pin", hue: "green" },
 };
 
+/** For a kind that a newer server added. */
+const DEFAULT_TILE: Tile = { icon: "bell", hue: "blue" };
+
 export function NoticeRow({ notice, onPress }: { notice: Notice; onPress(): void }): ReactNode {
   const { tint } = usePalette();
   const { kind, headline, subject, quote, read, created_at } = notice;
@@ -32,7 +35,7 @@ export function NoticeRow({ notice, onPress }: { notice: Notice; onPress(): void
       onPress={onPress}
       style={styles.row}
     >
-      <IconTile {...TILES[kind]} size={36} />
+      <IconTile {...(TILES[kind] ?? DEFAULT_TILE)} size={36} />
       <View style={styles.texts}>
         <AppText variant="label" ink={read ? "muted" : "text"} bold={!read}>
           {headline}

@@ -5,10 +5,11 @@ import { PostRow } from "@/components/community/PostRow";
 import { PlaceRow } from "@/components/places/PlaceRow";
 import { Banner } from "@/components/ui/Banner";
 import { ScrollBody } from "@/components/ui/ScrollBody";
-import { LoadingState } from "@/components/ui/States";
+import { LoadingState, UpdateRequiredBanner } from "@/components/ui/States";
 import { listPlaces } from "@/contract/places";
 import { listPosts } from "@/contract/posts";
 import { useApiPages } from "@/hooks/api/useApiPages";
+import { useIsUpdateRequired } from "@/hooks/api/useAppUpdate";
 import { searchBundledContent } from "@/services/search/bundledSearch";
 
 import { BundledResultRow } from "./BundledResultRow";
@@ -26,10 +27,13 @@ const RemoteResults = memo(function RemoteResults({
 }: RemoteResultsProps): ReactNode {
   const places = useApiPages(listPlaces, { query: { q: query } }, { keepPrevious: true });
   const posts = useApiPages(listPosts, { query: { q: query } }, { keepPrevious: true });
+  const isUpdateRequired = useIsUpdateRequired();
   const lists = [places, posts];
   const hasError = lists.some(({ isError }) => isError);
   const hasResults = lists.some(({ data }) => data?.length);
 
+  if (isUpdateRequired)
+    return <UpdateRequiredBanner message="앱을 업데이트하면 장소와 글도 찾을 수 있어요" />;
   if (!hasResults && lists.some(({ isFetching }) => isFetching)) return <LoadingState />;
   if (!hasResults && !hasError) return !hasBundledResults && <NoResults />;
   return (

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import type { IconName } from "@/constants/icons";
 import { GAP } from "@/constants/spacing";
+import { useOpenStoreAction } from "@/hooks/api/useAppUpdate";
 import { usePalette } from "@/hooks/ui/usePalette";
 import { getFailureCode, getFailureMessage } from "@/services/api/failure";
 
@@ -42,6 +43,21 @@ export function LoadingState(): ReactNode {
   );
 }
 
+export function UpdateRequiredState(): ReactNode {
+  return (
+    <EmptyState
+      icon="update"
+      title="업데이트가 필요해요"
+      message={"스토어에서 새 버전을 받아 주세요.\n긴급 전화, 학습, 내 일정은 지금도 쓸 수 있어요."}
+      action={useOpenStoreAction()}
+    />
+  );
+}
+
+export function UpdateRequiredBanner({ message }: { message: string }): ReactNode {
+  return <Banner icon="update" message={message} action={useOpenStoreAction()} />;
+}
+
 interface FailureProps {
   error: unknown;
   onRetry(): unknown;
@@ -54,6 +70,7 @@ function retryAction(onRetry: FailureProps["onRetry"]): Action {
 export function FailureState({ error, onRetry }: FailureProps): ReactNode {
   const code = getFailureCode(error);
   const message = getFailureMessage(error);
+  if (code === "update_required") return <UpdateRequiredState />;
   if (code === "not_found")
     return <EmptyState icon="search" title="찾을 수 없어요" message={message} />;
   return (
@@ -68,7 +85,10 @@ export function FailureState({ error, onRetry }: FailureProps): ReactNode {
 
 /** For a failure beside content that is still worth showing. */
 export function FailureBanner({ error, onRetry }: FailureProps): ReactNode {
-  return <Banner tone="warning" message={getFailureMessage(error)} action={retryAction(onRetry)} />;
+  const message = getFailureMessage(error);
+  if (getFailureCode(error) === "update_required")
+    return <UpdateRequiredBanner message={message} />;
+  return <Banner tone="warning" message={message} action={retryAction(onRetry)} />;
 }
 
 interface PendingQuery {

@@ -1,6 +1,6 @@
 import { deletePost, getPost, type PostSummary } from "@/contract/posts";
 import { removeItem } from "@/services/api/cacheUpdates";
-import { POST_LIST_QUERIES } from "@/services/api/queryGroups";
+import { POST_LIST_QUERIES, POST_QUERIES } from "@/services/api/queryGroups";
 import { getCommentLabel } from "@/services/community/postFormat";
 import { confirm } from "@/stores/ui/dialogs";
 import { showToast } from "@/stores/ui/toast";
@@ -9,11 +9,14 @@ import { useApiMutation } from "@/hooks/api/useApiMutation";
 
 /** Returns a function that asks for confirmation and then deletes `post`. */
 export function useDeletePost(onDeleted?: () => void): (post: PostSummary) => Promise<void> {
-  const { mutate } = useApiMutation(deletePost, {
+  const onSuccess = (): void => showToast("글을 삭제했어요");
+  const removeMutation = useApiMutation(deletePost, {
     update: (_reply, { params }) => removeItem(POST_LIST_QUERIES, params.id),
     refreshes: [getPost],
-    onSuccess: () => showToast("글을 삭제했어요"),
+    onSuccess,
   });
+  // A post with comments stays on its board as a stub, which the server builds.
+  const stubMutation = useApiMutation(deletePost, { refreshes: POST_QUERIES, onSuccess });
   return async ({ id, board, comment_count }) => {
     const commentsNote = comment_count > 0 ? ` 이미 달린 ${getCommentLabel(board)}은 남아요.` : "";
     const isConfirmed = await confirm({
@@ -22,6 +25,7 @@ export function useDeletePost(onDeleted?: () => void): (post: PostSummary) => Pr
       label: "삭제",
       destructive: true,
     });
+    const { mutate } = comment_count > 0 ? stubMutation : removeMutation;
     if (isConfirmed) mutate({ params: { id } }, { onSuccess: onDeleted });
   };
 }

@@ -6,11 +6,15 @@ import { getPlace } from "@/contract/places";
 import { getPost } from "@/contract/posts";
 import type { PushPayload } from "@/contract/push";
 import { invalidateEndpoints } from "@/services/api/cache";
+import { INBOX_QUERIES } from "@/services/api/queryGroups";
 
 import { useAccount } from "@/hooks/account/useAccount";
 import { useMarkNoticesRead } from "./useMarkNoticesRead";
 
-/** Returns a function that opens the post or place in `payload` and marks its notices as read. */
+/**
+ * Returns a function that opens the post or place in `payload` and marks its notices as read. It
+ * opens the inbox when `payload` has neither.
+ */
 export function useOpenNotice(): (payload: PushPayload) => void {
   const router = useRouter();
   const queryClient = useQueryClient();
@@ -19,9 +23,15 @@ export function useOpenNotice(): (payload: PushPayload) => void {
 
   return (payload) => {
     invalidateEndpoints(queryClient, [getPost, listComments, getPlace]);
-    const isPost = "postId" in payload;
-    router.navigate(isPost ? `/post/${payload.postId}` : `/place/${payload.placeId}`);
-    const body = isPost ? { post_id: payload.postId } : { place_id: payload.placeId };
-    if (account) markReadMutation.mutate({ body });
+    if ("postId" in payload) {
+      router.navigate(`/post/${payload.postId}`);
+      if (account) markReadMutation.mutate({ body: { post_id: payload.postId } });
+    } else if ("placeId" in payload) {
+      router.navigate(`/place/${payload.placeId}`);
+      if (account) markReadMutation.mutate({ body: { place_id: payload.placeId } });
+    } else {
+      invalidateEndpoints(queryClient, INBOX_QUERIES);
+      router.navigate("/inbox");
+    }
   };
 }

@@ -1,11 +1,12 @@
 import type { ErrorCode } from "@/contract/errors";
 import { MAX_KEYWORDS } from "@/contract/keywords";
 
-export type FailureCode = ErrorCode | "offline" | "timeout";
+export type FailureCode = ErrorCode | "offline" | "timeout" | "update_required";
 
 const FAILURE_MESSAGES: Record<FailureCode, string> = {
   offline: "오프라인 상태예요. 다시 시도해 주세요",
   timeout: "응답이 늦어지고 있어요. 다시 시도해 주세요",
+  update_required: "앱을 업데이트하면 이용할 수 있어요",
   invalid_input: "입력한 내용을 확인해 주세요",
   wrong_code: "코드가 맞지 않아요. 메일을 다시 확인해 주세요",
   code_expired: "이제 쓸 수 없는 코드예요. 새 코드를 받아 주세요",

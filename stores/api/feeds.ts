@@ -3,6 +3,7 @@ import { z } from "zod";
 import { getConfig } from "@/contract/config";
 import { getRate } from "@/contract/rate";
 import { getWeather } from "@/contract/weather";
+import { isOlderVersion } from "@/services/api/appVersion";
 
 import { createPersistedStore } from "@/stores/storage/persisted";
 
@@ -12,7 +13,11 @@ const cacheEntry = { receivedAt: z.number() };
 export const feedCacheSchema = z.object({
   rate: getRate.reply.extend(cacheEntry).optional(),
   weather: getWeather.reply.extend(cacheEntry).optional(),
-  config: getConfig.reply.extend(cacheEntry).optional(),
+  // A response stored by 1.0.0 lacks these two fields.
+  config: getConfig.reply
+    .partial({ min_app_version: true, store_urls: true })
+    .extend(cacheEntry)
+    .optional(),
 });
 export type FeedCache = z.infer<typeof feedCacheSchema>;
 
@@ -24,3 +29,8 @@ export const useFeedStore = createPersistedStore({
   schema: feedCacheSchema,
   initial: {},
 });
+
+export function isAppOutdated({ config }: FeedCache, appVersion: string | undefined): boolean {
+  const minVersion = config?.min_app_version;
+  return !!appVersion && !!minVersion && isOlderVersion(appVersion, minVersion);
+}

@@ -1,4 +1,3 @@
-import Constants from "expo-constants";
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -16,6 +15,7 @@ import { CREDITS } from "@/content/credits";
 import { VOICE_NOTICE } from "@/content/learning/voice";
 import { copyText } from "@/hooks/ui/copyText";
 import { useFeed } from "@/hooks/api/useFeed";
+import { useDevice } from "@/providers/DeviceContext";
 import { useLegalLinks } from "@/hooks/account/useLegalLinks";
 import { openLink } from "@/hooks/navigation/openLink";
 import { joinDetails } from "@/services/ui/format";
@@ -35,6 +35,7 @@ function SupportRow({ email }: { email: string }): ReactNode {
 
 export default function AboutScreen(): ReactNode {
   const legalLinks = useLegalLinks();
+  const { appVersion } = useDevice();
   const supportEmail = useFeed("config").value?.support_email;
   return (
     <Screen title="앱 정보">
@@ -47,7 +48,7 @@ export default function AboutScreen(): ReactNode {
           />
           <AppText variant="title">마이도</AppText>
           <AppText variant="label" ink="muted">
-            버전 {Constants.expoConfig?.version}
+            버전 {appVersion}
           </AppText>
         </View>
         <RowGroup>

@@ -16,7 +16,7 @@ export function registerNoticeRoutes({ route, db, clock, jobs }: Context): void 
 
   route(countUnreadNotices, ({ member }) => inbox.countUnread(member.id));
 
-  route(markNoticesRead, async ({ member, body: { post_id, place_id } }) => {
+  route(markNoticesRead, async ({ member, body: { id, post_id, place_id } }) => {
     await db
       .update(notices)
       .set({ read_at: clock.now() })
@@ -24,6 +24,7 @@ export function registerNoticeRoutes({ route, db, clock, jobs }: Context): void 
         and(
           eq(notices.user_id, member.id),
           isNull(notices.read_at),
+          id ? eq(notices.id, id) : undefined,
           post_id ? eq(notices.post_id, post_id) : undefined,
           place_id ? eq(notices.place_id, place_id) : undefined,
         ),

@@ -1,0 +1,13 @@
+import type { ReactNode } from "react";
+
+import { Screen } from "@/components/ui/Screen";
+import { UpdateRequiredState } from "@/components/ui/States";
+
+/** Replaces a form that an outdated app could not submit. */
+export function UpdateRequiredScreen({ title }: { title: string }): ReactNode {
+  return (
+    <Screen title={title}>
+      <UpdateRequiredState />
+    </Screen>
+  );
+}
