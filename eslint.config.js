@@ -1,5 +1,6 @@
 const expo = require("eslint-config-expo/flat");
 const { defineConfig } = require("eslint/config");
+const { readdirSync } = require("node:fs");
 
 /** The app's folders, top first. Each imports only from those after it. */
 const LAYERS = [
@@ -13,6 +14,18 @@ const LAYERS = [
   "constants",
   "contract",
 ];
+/**
+ * The server's layers and their shared folders, top first. A folder imports only from the layers
+ * after its own, and from the folders listed after it. An unlisted folder counts as first in its
+ * layer, and no other folder of that layer may import it.
+ */
+const SERVER_LAYERS = {
+  features: ["deletion", "community", "places", "addresses", "accounts"],
+  services: ["notices", "push", "blocks"],
+  infrastructure: ["http", "identity", "database"],
+};
+const SERVER_CORE_TYPES = ["server/context", "server/contentKind", "server/dependencies"];
+const SERVER_HELPERS = ["clock", "digest", "exit"].map((name) => `server/infrastructure/${name}`);
 const TESTS = ["__tests__/**", "e2e/**", "test-utils/**"];
 const PHONE_CODE = ["index.tsx", "Root.tsx", ...[...LAYERS, "device"].map((name) => `${name}/**`)];
 
@@ -38,6 +51,40 @@ function layerRule(layer, index) {
   return isPlain
     ? mayImport([`${layer}/**`], below, noReact)
     : mayImport([`${layer}/**`], [...below, "assets"]);
+}
+
+function createServerFolderRule(layer, folder) {
+  const layers = Object.keys(SERVER_LAYERS);
+  const lowerLayers = layers.slice(layers.indexOf(layer) + 1).map((name) => `server/${name}`);
+  const sharedFolders = SERVER_LAYERS[layer];
+  const folders = [folder, ...sharedFolders.slice(sharedFolders.indexOf(folder) + 1)];
+  const allowedPaths = [
+    ...folders.map((name) => `server/${layer}/${name}`),
+    ...lowerLayers,
+    ...(layer === "infrastructure" ? SERVER_HELPERS : SERVER_CORE_TYPES),
+    "content",
+    "contract",
+  ];
+  return mayImport([`server/${layer}/${folder}/**`], allowedPaths, noReact);
+}
+
+function createServerLayerRules(layer) {
+  return readdirSync(`${__dirname}/server/${layer}`, { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map((entry) => createServerFolderRule(layer, entry.name));
+}
+
+/** Files at the top of a directory reach its folders through "./", which `mayImport` can't see. */
+function restrictFileImports(modulePaths, allowedPaths) {
+  const files = modulePaths.map((modulePath) => `${modulePath}.ts`);
+  const except = [...files, ...allowedPaths].map((allowedPath) =>
+    allowedPath.replace("server/", ""),
+  );
+  const zones = [{ target: "server", from: "server", except }];
+  return {
+    files,
+    rules: { "import/no-restricted-paths": ["error", { basePath: __dirname, zones }] },
+  };
 }
 
 const notInHermes = "Hermes, the phone's engine, lacks this.";
@@ -71,6 +118,9 @@ module.exports = defineConfig([
   mayImport(["index.tsx", "Root.tsx"], ["Root", "device", "providers", "services"]),
   mayImport(["device/**"], ["device", "assets", ...LAYERS.slice(1)]),
   mayImport(["server/**"], ["server", "content", "contract"], noReact),
+  ...Object.keys(SERVER_LAYERS).flatMap(createServerLayerRules),
+  restrictFileImports(SERVER_CORE_TYPES, ["server/infrastructure"]),
+  restrictFileImports(SERVER_HELPERS, []),
   {
     files: PHONE_CODE,
     rules: {

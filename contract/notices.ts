@@ -21,6 +21,10 @@ export type NoticeKind = (typeof NOTICE_KINDS)[number];
 /** Counting stops here, and the badge shows 99+. */
 export const MAX_UNREAD_COUNT = 100;
 
+/** What a tap on a notice opens. `noticeSchema` has each of these fields too. */
+export const noticeLink = z.object({ post_id: idField, place_id: idField }).partial();
+export type NoticeLink = z.infer<typeof noticeLink>;
+
 const noticeSchema = z.object({
   id: z.string(),
   kind: z.enum(NOTICE_KINDS),
@@ -56,9 +60,5 @@ export const markNoticesRead = endpoint({
   method: "POST",
   url: "/notices/read",
   summary: "Mark my notices as read: one by id, those about one post or place, or else all",
-  body: z.object({
-    id: idField.optional(),
-    post_id: idField.optional(),
-    place_id: idField.optional(),
-  }),
+  body: noticeLink.extend({ id: idField.optional() }),
 });

@@ -17,7 +17,7 @@ import { enforceResponseTimeout } from "./infrastructure/http/timeout";
 import { createMemberFinder } from "./infrastructure/identity/sessions";
 import { createJobRunner } from "./infrastructure/jobs/runner";
 import { createLimits } from "./infrastructure/limits/limits";
-import { FEATURES } from "./registry";
+import { CONTENT_KINDS, FEATURES } from "./registry";
 
 /** Assembles the server on a migrated database. The caller starts its jobs and makes it listen. */
 export async function buildServer(dependencies: ServerDependencies): Promise<Context> {
@@ -33,6 +33,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Con
     ...dependencies,
     app,
     db,
+    contentKinds: CONTENT_KINDS,
     route: createRouter(app),
     jobs: createJobRunner(dependencies.pool, app.log),
     limits: createLimits(dependencies.pool),

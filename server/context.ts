@@ -1,15 +1,14 @@
 import type { FastifyInstance } from "fastify";
 
+import type { ContentContext } from "./contentKind";
 import type { ServerDependencies } from "./dependencies";
-import type { Database } from "./infrastructure/database/connection";
 import type { Router } from "./infrastructure/http/router";
 import type { JobRunner } from "./infrastructure/jobs/runner";
 import type { Limits } from "./infrastructure/limits/limits";
 
 /** What a feature works with. */
-export interface Context extends ServerDependencies {
+export interface Context extends ServerDependencies, ContentContext {
   app: FastifyInstance;
-  db: Database;
   route: Router;
   jobs: JobRunner;
   limits: Limits;

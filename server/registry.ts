@@ -1,26 +1,40 @@
+import type { ContentKind } from "./contentKind";
 import type { Feature } from "./context";
 import { registerAccountRoutes } from "./features/accounts/routes";
 import { registerAddressRoutes } from "./features/addresses/routes";
+import { COMMENT_CONTENT } from "./features/community/commentContent";
 import { registerCommentRoutes } from "./features/community/commentRoutes";
+import { POST_CONTENT } from "./features/community/postContent";
 import { registerPostRoutes } from "./features/community/postRoutes";
 import { registerConfigRoutes } from "./features/config/routes";
 import { registerDeletionRoutes } from "./features/deletion/routes";
 import { registerFeedRoutes } from "./features/feeds/routes";
 import { registerHealthRoutes } from "./features/health/routes";
+import { KEYWORD_MATCH_CONTENT } from "./features/keywords/content";
 import { registerKeywordRoutes } from "./features/keywords/routes";
 import { registerModerationRoutes } from "./features/moderation/routes";
 import { registerPageRoutes } from "./features/pages/routes";
+import { PLACE_CONTENT } from "./features/places/content";
 import { registerPlaceRoutes } from "./features/places/routes";
 import { registerPlanRoutes } from "./features/plans/routes";
 import { registerPopularTermRoutes } from "./features/popularTerms/routes";
 import { registerStudyRoutes } from "./features/study/routes";
 import { registerTickRoutes } from "./features/ticks/routes";
 import { registerBlockRoutes } from "./services/blocks/routes";
+import { NOTICE_CONTENT } from "./services/notices/content";
 import { registerNoticeRoutes } from "./services/notices/routes";
 import { registerPhotoRoutes } from "./services/photos/routes";
 import { registerPushRoutes } from "./services/push/routes";
 import { registerReportRoutes } from "./services/reports/routes";
 import { scheduleReceiptCleanup } from "./services/sync/receipts";
+
+export const CONTENT_KINDS: ContentKind[] = [
+  COMMENT_CONTENT,
+  POST_CONTENT,
+  PLACE_CONTENT,
+  KEYWORD_MATCH_CONTENT,
+  NOTICE_CONTENT,
+];
 
 export const FEATURES: Feature[] = [
   registerHealthRoutes,

@@ -2,7 +2,7 @@ import appConfig from "@/app.config";
 import { createGorushSender } from "@/server/infrastructure/pushRelay/gorush";
 import { startMockGorush } from "@/test-utils/gorush";
 
-const CONTENT = { noticeId: "n1", title: "냉장고", message: "새 글", payload: { postId: "p1" } };
+const CONTENT = { collapseId: "n1", title: "냉장고", message: "새 글", payload: { postId: "p1" } };
 const IOS_PUSH = { ...CONTENT, id: 1, platform: "ios", token: "ab12cd34" };
 const ANDROID_PUSH = { ...CONTENT, id: 2, platform: "android", token: "xy:z9" };
 

@@ -15,6 +15,33 @@ import {
 } from "@/test-utils/upgradeFixture/files";
 import { readTables } from "@/test-utils/upgradeFixture/tables";
 
+/** For each table whose columns a migration has replaced, maps an older row to its current form. */
+const ROW_MIGRATIONS = {
+  photos: ({ post_id, place_id, ...row }) => ({
+    parent_type: (post_id && "post") ?? (place_id && "place"),
+    parent_id: post_id ?? place_id,
+    ...row,
+  }),
+  notices: ({ post_id, comment_id, place_id, keyword, ...row }) => ({
+    subject_id: place_id ?? comment_id ?? post_id,
+    link: place_id ? { place_id } : { post_id },
+    detail: keyword,
+    dedupe_key: DEDUPE_KEYS[row.kind] ?? null,
+    ...row,
+  }),
+  pending_pushes: ({ notice_id, ...row }) => ({
+    source_type: "notice",
+    source_id: notice_id,
+    ...row,
+  }),
+};
+const DEDUPE_KEYS = {
+  keyword: "keyword",
+  comment: "comment",
+  reply: "comment",
+  answer_selected: "answer_selected",
+};
+
 /** Returns the restored rows, by table name. */
 async function restoreDump(databaseUrl, dumpPath) {
   const client = new Client(databaseUrl);
@@ -55,7 +82,9 @@ describe.each(listFixtureVersions())("the database of version %s", (version) => 
   test("keeps every value through the migrations", async () => {
     const migratedTables = await readTables(server.pool);
     for (const [name, rows] of Object.entries(originalTables)) {
-      const expectedRows = rows.map((row) => expect.objectContaining(row));
+      const expectedRows = rows.map((row) =>
+        expect.objectContaining(ROW_MIGRATIONS[name]?.(row) ?? row),
+      );
       expect(migratedTables).toHaveProperty(name, expect.arrayContaining(expectedRows));
     }
   });

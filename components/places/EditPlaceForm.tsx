@@ -1,11 +1,12 @@
 import { useNavigation } from "expo-router";
 import type { ReactNode } from "react";
 
-import { getChangedFields, requiresReview } from "@/contract/placeEdits";
+import { getChangedFields } from "@/contract/changedFields";
+import { requiresReview } from "@/contract/placeEdits";
 import { type Place, updatePlace } from "@/contract/places";
-import { useForm } from "@/hooks/ui/useForm";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 import { useSavePlace } from "@/hooks/places/useSavePlace";
+import { useForm } from "@/hooks/ui/useForm";
 import { createPlaceDraft, placeDraftSchema } from "@/services/places/placeDraft";
 import { confirm } from "@/stores/ui/dialogs";
 import { showToast } from "@/stores/ui/toast";

@@ -62,7 +62,7 @@ test("code requests that failed during an SMTP outage do not count toward the li
 test("a notice created during a relay outage is pushed once after it", async () => {
   const subscriber = await createSubscriber(server, "냉장고");
   await submitSale(await server.newMember(), { title: "냉장고 팝니다" });
-  await waitUntil(() => release.readOutput().includes("Gorush responded with status 503"));
+  await waitUntil(() => release.readOutput().includes("status code 503"));
   expect(await listInbox(subscriber)).toHaveLength(1);
 
   relay.mode = "up";

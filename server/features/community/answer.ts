@@ -24,6 +24,6 @@ export async function setAnswer(tx: Database, selection: Selection, now: Date): 
   const answer = comment_id && (await findLiveComment(tx, post_id, comment_id, by));
   await tx.update(posts).set({ accepted_answer_id: comment_id }).where(eq(posts.id, post_id));
   if (!answer) return;
-  const about = { post_id, comment_id: answer.id, by };
-  await notify(tx, { kind: "answer_selected", to: answer.author_id, ...about }, now);
+  const subject = { subject_id: answer.id, link: { post_id }, dedupe_key: "answer_selected", by };
+  await notify(tx, { kind: "answer_selected", to: answer.author_id, ...subject }, now);
 }

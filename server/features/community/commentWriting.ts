@@ -58,7 +58,8 @@ export async function addComment(tx: Database, comment: NewComment, now: Date): 
     .set({ comment_count: post.comment_count + 1 })
     .where(eq(posts.id, post_id));
 
-  const subject = { post_id, comment_id: id, by: author_id };
+  // The shared `dedupe_key` gives a post's author who is also the addressee only the first notice.
+  const subject = { subject_id: id, link: { post_id }, dedupe_key: "comment", by: author_id };
   await notify(tx, { kind: "reply", to: replyFields.addressee_id ?? null, ...subject }, now);
   await notify(tx, { kind: "comment", to: post.author_id, ...subject }, now);
 }

@@ -1,4 +1,4 @@
-import { and, eq, inArray } from "drizzle-orm";
+import { and, eq, inArray, or, type SQL } from "drizzle-orm";
 
 import type { Database } from "@/server/infrastructure/database/connection";
 import { ApiError } from "@/server/infrastructure/http/apiError";
@@ -24,15 +24,30 @@ export async function lockOwnPost(tx: Database, id: string, memberId: string): P
   return post;
 }
 
-/** Takes the row lock of `lockPost` for the post of `commentId`, with no visibility check. */
+/** Takes the row lock of `lockPost` for the posts that match `condition`, with no visibility check. */
+export async function lockPosts(tx: Database, condition: SQL): Promise<void> {
+  await tx
+    .select({ id: posts.id })
+    .from(posts)
+    .where(condition)
+    .orderBy(posts.id)
+    .for("no key update");
+}
+
 export async function lockCommentPost(tx: Database, commentId: string): Promise<void> {
   const postId = tx
     .select({ id: comments.post_id })
     .from(comments)
     .where(eq(comments.id, commentId));
-  await tx
-    .select({ id: posts.id })
-    .from(posts)
-    .where(inArray(posts.id, postId))
-    .for("no key update");
+  await lockPosts(tx, inArray(posts.id, postId));
+}
+
+/** Locks each post in which a concurrent comment or report could read `userId` and reference it. */
+export async function lockMemberThreads(tx: Database, userId: string): Promise<void> {
+  const ownPostIds = tx.select({ id: posts.id }).from(posts).where(eq(posts.author_id, userId));
+  const commentedPostIds = tx
+    .select({ id: comments.post_id })
+    .from(comments)
+    .where(or(eq(comments.author_id, userId), eq(comments.addressee_id, userId)));
+  await lockPosts(tx, inArray(posts.id, ownPostIds.union(commentedPostIds)));
 }

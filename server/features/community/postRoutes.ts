@@ -1,3 +1,5 @@
+import { eq } from "drizzle-orm";
+
 import {
   createPost,
   deletePost,
@@ -13,7 +15,7 @@ import { createOnce } from "@/server/infrastructure/http/createOnce";
 import { setAnswer } from "./answer";
 import { lockOwnPost } from "./locks";
 import { createPostReader } from "./postReader";
-import { editPost, erasePost, publishPost } from "./postWriting";
+import { editPost, erasePosts, publishPost } from "./postWriting";
 import { posts } from "./tables";
 
 export function registerPostRoutes({ route, db, clock, limits }: Context): void {
@@ -47,7 +49,10 @@ export function registerPostRoutes({ route, db, clock, limits }: Context): void 
   });
 
   route(deletePost, ({ params: { id }, member }) =>
-    db.transaction(async (tx) => erasePost(tx, await lockOwnPost(tx, id, member.id))),
+    db.transaction(async (tx) => {
+      await lockOwnPost(tx, id, member.id);
+      await erasePosts(tx, eq(posts.id, id));
+    }),
   );
 
   route(selectAnswer, async ({ params: { id }, body, member }) => {

@@ -1,13 +1,13 @@
-import { eq } from "drizzle-orm";
-import { isDeepStrictEqual } from "node:util";
+import { eq, type SQL } from "drizzle-orm";
 import type { z } from "zod";
 
+import { getChangedFields } from "@/contract/changedFields";
 import { type Board, type createPost, PAST_MEETING, type updatePost } from "@/contract/posts";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { onlyRow } from "@/server/infrastructure/database/results";
 import { ApiError } from "@/server/infrastructure/http/apiError";
 import { enqueue } from "@/server/infrastructure/jobs/queue";
-import { setPhotos } from "@/server/services/photos/attachments";
+import { deleteParentPhotos, setPhotos } from "@/server/services/photos/attachments";
 
 import { matchKeywordsJob } from "./jobs";
 import { indexPost, postSearch } from "./postSearch";
@@ -37,17 +37,14 @@ export async function publishPost(tx: Database, content: NewPost, now: Date): Pr
     .values({ ...content, trade_status, created_at: now, updated_at: now })
     .returning()
     .then(onlyRow);
-  await setPhotos(tx, { post_id: post.id }, post.author_id, post.photo_urls);
+  await setPhotos(tx, { type: "post", id: post.id }, post.author_id, post.photo_urls);
   await indexPost(tx, post);
   await enqueue(tx, matchKeywordsJob, { postId: post.id });
 }
 
-/** The fields of `edit` that apply to `post.board` and differ from the stored values. */
-function getChangedFields(post: PostRow, edit: Edit): Edit {
-  const changed = [...COMMON_FIELDS, ...EXTRA_FIELDS[post.board]].filter(
-    (name) => edit[name] !== undefined && !isDeepStrictEqual(edit[name], post[name]),
-  );
-  return Object.fromEntries(changed.map((name) => [name, edit[name]]));
+function pickBoardFields(board: Board, edit: Edit): Edit {
+  const names = [...COMMON_FIELDS, ...EXTRA_FIELDS[board]];
+  return Object.fromEntries(names.map((name) => [name, edit[name]]));
 }
 
 /** A change of `trade_status` alone updates neither `revision` nor `updated_at`. */
@@ -58,7 +55,7 @@ export async function editPost(tx: Database, post: PostRow, edit: Edit, now: Dat
   if (trade_status && board !== "trade") throw new ApiError("wrong_state");
   if (trade_status) await tx.update(posts).set({ trade_status }).where(eq(posts.id, post.id));
 
-  const changes = getChangedFields(post, edit);
+  const changes = getChangedFields(post, pickBoardFields(board, edit));
   if (Object.keys(changes).length === 0) return;
   validateMeetingTime(changes.meet_at, now);
   const edited = await tx
@@ -67,11 +64,11 @@ export async function editPost(tx: Database, post: PostRow, edit: Edit, now: Dat
     .where(eq(posts.id, post.id))
     .returning()
     .then(onlyRow);
-  await setPhotos(tx, { post_id: post.id }, post.author_id, edited.photo_urls);
+  await setPhotos(tx, { type: "post", id: post.id }, post.author_id, edited.photo_urls);
   await indexPost(tx, edited);
 }
 
-export const ERASED_POST_FIELDS: Partial<PostRow> = {
+const ERASED_POST_FIELDS: Partial<PostRow> = {
   status: "deleted",
   title: "",
   body: "",
@@ -85,9 +82,15 @@ export const ERASED_POST_FIELDS: Partial<PostRow> = {
   hidden_reason: null,
 };
 
-/** Clears the content of `post`. The row is shown as a stub while `comment_count` is above 0. */
-export async function erasePost(tx: Database, post: PostRow): Promise<void> {
-  await tx.update(posts).set(ERASED_POST_FIELDS).where(eq(posts.id, post.id));
-  await setPhotos(tx, { post_id: post.id }, post.author_id, []);
-  await postSearch.deleteEntry(tx, post.seq);
+/** Clears the posts that match `condition`. Each stays as a stub while its `comment_count` is above 0. */
+export async function erasePosts(tx: Database, condition: SQL): Promise<void> {
+  const erasedPosts = await tx
+    .update(posts)
+    .set(ERASED_POST_FIELDS)
+    .where(condition)
+    .returning({ id: posts.id, seq: posts.seq });
+  const ids = erasedPosts.map(({ id }) => id);
+  const seqs = erasedPosts.map(({ seq }) => seq);
+  await deleteParentPhotos(tx, "post", ids);
+  await postSearch.deleteEntries(tx, seqs);
 }

@@ -17,7 +17,7 @@ function unlessBlocked(reader: MemberId, ...cases: SQL[]): SQL<boolean> {
   return sql`((${sql.join(cases, sql` or `)}) and not ${hasBlocked(reader, posts.author_id)})`;
 }
 
-/** A search may find the post, and a notice may quote it. */
+/** A search may find the post. */
 export function isPostLiveFor(reader: MemberId): SQL<boolean> {
   return unlessBlocked(reader, isPublished);
 }
@@ -30,6 +30,11 @@ export function isPostListedFor(reader: MemberId): SQL<boolean> {
 /** A link opens the post or its stub. A hidden post opens for its author alone. */
 export function mayOpenPost(reader: MemberId): SQL<boolean> {
   return unlessBlocked(reader, isPublished, isStub, isHiddenPostOf(reader));
+}
+
+/** The reader may see the post's text, which a stub lacks. */
+export function mayReadPost(reader: MemberId): SQL<boolean> {
+  return unlessBlocked(reader, isPublished, isHiddenPostOf(reader));
 }
 
 /** The comment is there for the reader, if only as "a secret comment". A hidden one is for its writer. */

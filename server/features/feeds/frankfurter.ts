@@ -2,13 +2,13 @@ import { z } from "zod";
 
 import { rateValue, type RateValue } from "@/contract/rate";
 import type { FeedClient } from "@/server/dependencies";
-import { fetchJson, type Upstream } from "@/server/infrastructure/http/client";
+import { requestJson, type Upstream } from "@/server/infrastructure/http/client";
 
 const rateResponse = rateValue.extend({ base: z.literal("JPY"), quote: z.literal("KRW") });
 
 export function createFrankfurterClient(upstream: Upstream): FeedClient<RateValue> {
   return async () => {
-    const { rate } = rateResponse.parse(await fetchJson(upstream, "/v2/rate/JPY/KRW"));
+    const { rate } = rateResponse.parse(await requestJson(upstream, { url: "/v2/rate/JPY/KRW" }));
     return { rate };
   };
 }

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import type { DayForecast, HourForecast, WeatherValue } from "@/contract/weather";
 import type { FeedClient } from "@/server/dependencies";
-import { fetchJson, type Upstream } from "@/server/infrastructure/http/client";
+import { requestJson, type Upstream } from "@/server/infrastructure/http/client";
 
 import { describeSky } from "./weatherCodes";
 
@@ -72,7 +72,7 @@ function convertDays(daily: ForecastResponse["daily"]): DayForecast[] {
 
 export function createOpenMeteoClient(upstream: Upstream): FeedClient<WeatherValue> {
   return async () => {
-    const response = await fetchJson(upstream, "/v1/forecast", FORECAST_PARAMS);
+    const response = await requestJson(upstream, { url: "/v1/forecast", params: FORECAST_PARAMS });
     const { current, hourly, daily } = forecastResponse.parse(response);
     return {
       ...describeSky(current.weather_code, current.is_day === 0),

@@ -2,11 +2,14 @@ import { and, eq, lt, sql } from "drizzle-orm";
 
 import { addDays, japanDate } from "@/contract/japanTime";
 import { MAX_DAILY_KEYWORD_PUSHES } from "@/contract/keywords";
+import type { NoticeLink } from "@/contract/notices";
+import type { PushRequest } from "@/server/contentKind";
 import type { Context } from "@/server/context";
 import { type PostRow, posts } from "@/server/features/community/tables";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { sessions } from "@/server/infrastructure/identity/tables";
 import { hasBlocked } from "@/server/services/blocks/visibility";
+import { NOTICE_CONTENT } from "@/server/services/notices/content";
 import { notices } from "@/server/services/notices/tables";
 import { queuePushes } from "@/server/services/push/queue";
 import { pushTokens } from "@/server/services/push/tables";
@@ -22,10 +25,12 @@ async function insertNotices(
   now: Date,
 ): Promise<string[]> {
   const { id, seq, user_id, keyword } = keywordAlerts;
+  const link: NoticeLink = { post_id: post.id };
   const { rows } = await tx.execute<{ id: string }>(sql`
-    insert into ${notices} (user_id, kind, post_id, keyword, created_at)
+    insert into ${notices} (user_id, kind, subject_id, link, detail, dedupe_key, created_at)
     select distinct on (${user_id})
-      ${user_id}, 'keyword', ${post.id}::uuid, ${keyword}, ${now}::timestamptz
+      ${user_id}, 'keyword', ${post.id}::uuid, ${JSON.stringify(link)}::jsonb,
+      ${keyword}, 'keyword', ${now}::timestamptz
     from ${keywordAlerts}
     where ${id} = any(${sql.param(alertIds)})
       and ${user_id} is distinct from ${post.author_id}
@@ -38,10 +43,14 @@ async function insertNotices(
 
 /**
  * Increments the daily counter of each recipient who has a push token and quota left, and returns
- * their subset of `noticeIds`. Counters are locked in `user_id` order to prevent deadlocks.
+ * the pushes of their notices. Counters are locked in `user_id` order to prevent deadlocks.
  */
-async function consumePushQuota(tx: Database, noticeIds: string[], now: Date): Promise<string[]> {
-  const { rows } = await tx.execute<{ id: string }>(sql`
+async function consumePushQuota(
+  tx: Database,
+  noticeIds: string[],
+  now: Date,
+): Promise<PushRequest[]> {
+  const { rows } = await tx.execute<PushRequest>(sql`
     with new_notices as (
       select id, user_id from ${notices} where id = any(${sql.param(noticeIds)})),
     incremented as (
@@ -54,8 +63,8 @@ async function consumePushQuota(tx: Database, noticeIds: string[], now: Date): P
       on conflict (user_id, japan_date) do update set pushes = counter.pushes + 1
         where counter.pushes < ${MAX_DAILY_KEYWORD_PUSHES}
       returning user_id)
-    select id from new_notices join incremented using (user_id)`);
-  return rows.map((row) => row.id);
+    select id as "sourceId", user_id as "userId" from new_notices join incremented using (user_id)`);
+  return rows;
 }
 
 /** Notifies the members whose keywords match the post `postId`. Idempotent. */
@@ -71,7 +80,7 @@ export async function notifyKeywordMatches({ db, clock }: Context, postId: strin
   const now = clock.now();
   await db.transaction(async (tx) => {
     const noticeIds = await insertNotices(tx, post, alertIds, now);
-    await queuePushes(tx, await consumePushQuota(tx, noticeIds, now), now);
+    await queuePushes(tx, NOTICE_CONTENT.type, await consumePushQuota(tx, noticeIds, now), now);
   });
 }
 

@@ -3,22 +3,20 @@ import { and, asc, desc, eq, gt, lt } from "drizzle-orm";
 import type { ReviewStatus } from "@/contract/moderation";
 import type { Page } from "@/contract/paging";
 import type { TargetType } from "@/contract/reports";
+import type { ContentContext, Target } from "@/server/contentKind";
 import { type PlaceRecord, places } from "@/server/features/places/tables";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { ROWS_TO_FETCH, toPage } from "@/server/infrastructure/http/paging";
-import type { Target } from "@/server/services/reports/targets";
+import { getReportRules } from "@/server/services/reports/targets";
 
 import { attachAuthors, type WithAuthor } from "./authors";
-import { selectTargets, TARGET_TABLES } from "./targetQueries";
 
 export async function loadHiddenPage(
-  db: Database,
+  { db, contentKinds }: ContentContext,
   targetType: TargetType,
   cursor = Number.MAX_SAFE_INTEGER,
 ): Promise<Page<WithAuthor<Target>>> {
-  const table = TARGET_TABLES[targetType];
-  const condition = and(eq(table.status, "hidden"), lt(table.seq, cursor));
-  const targets = await selectTargets(db, targetType, condition);
+  const targets = await getReportRules(contentKinds, targetType).listHiddenTargets(db, cursor);
   return toPage(await attachAuthors(db, targets));
 }
 

@@ -4,15 +4,15 @@ import type { z } from "zod";
 import { MAX_LISTED_REPORTS, type reportedTargetSchema } from "@/contract/moderation";
 import type { Page } from "@/contract/paging";
 import type { TargetRef } from "@/contract/reports";
+import type { ContentContext, Target } from "@/server/contentKind";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { ROWS_TO_FETCH, toPage } from "@/server/infrastructure/http/paging";
 import { IS_NOT_TOMBSTONE, users } from "@/server/infrastructure/identity/tables";
 import { IS_OPEN } from "@/server/services/reports/openReports";
 import { type ReportRow, reports } from "@/server/services/reports/tables";
-import { getTargetText, type Target } from "@/server/services/reports/targets";
+import { getReportRules, getTargetText } from "@/server/services/reports/targets";
 
 import { attachAuthors } from "./authors";
-import { selectTargets, TARGET_TABLES } from "./targetQueries";
 
 /** The open reports of one target. */
 interface ReportGroup extends TargetRef {
@@ -54,11 +54,14 @@ async function selectListedReports(db: Database, groups: ReportGroup[]): Promise
   return rows.map(({ report, nickname }) => ({ ...report, reporter_nickname: nickname }));
 }
 
-async function selectGroupTargets(db: Database, groups: ReportGroup[]): Promise<Target[]> {
+async function selectGroupTargets(
+  { db, contentKinds }: ContentContext,
+  groups: ReportGroup[],
+): Promise<Target[]> {
   const targetIds = groups.map((group) => group.target_id);
   const targetTypes = new Set(groups.map((group) => group.target_type));
   const queries = [...targetTypes].map((targetType) =>
-    selectTargets(db, targetType, inArray(TARGET_TABLES[targetType].id, targetIds)),
+    getReportRules(contentKinds, targetType).findTargets(db, targetIds),
   );
   return (await Promise.all(queries)).flat();
 }
@@ -80,13 +83,14 @@ function createDeletedTarget(group: ReportGroup, authorId: string | null): Targe
 }
 
 export async function loadReportPage(
-  db: Database,
+  context: ContentContext,
   cursor = 0,
 ): Promise<Page<z.output<typeof reportedTargetSchema>>> {
+  const { db } = context;
   const groups = await selectReportGroups(db, cursor);
   const [listedReports, targets] = await Promise.all([
     selectListedReports(db, groups),
-    selectGroupTargets(db, groups),
+    selectGroupTargets(context, groups),
   ]);
 
   const items = groups.map((group) => {

@@ -13,27 +13,31 @@ import {
 import type { Context } from "@/server/context";
 import { places } from "@/server/features/places/tables";
 import { ApiError } from "@/server/infrastructure/http/apiError";
+import { getReportRules } from "@/server/services/reports/targets";
 
 import { applyModerationAction } from "./actions";
 import { selectSuspendedMembers, setSuspension } from "./authors";
 import { loadHiddenPage, loadPlacePage } from "./lists";
 import { countReportedTargets, loadReportPage } from "./reportQueue";
 
-export function registerModerationRoutes({ route, db, clock }: Context): void {
+export function registerModerationRoutes(context: Context): void {
+  const { route, db, clock, contentKinds } = context;
+
   route(getQueueCounts, async () => ({
     reported_target_count: await countReportedTargets(db),
     pending_place_count: await db.$count(places, eq(places.status, "pending")),
   }));
 
-  route(listReportedTargets, ({ query }) => loadReportPage(db, query.cursor));
+  route(listReportedTargets, ({ query }) => loadReportPage(context, query.cursor));
 
-  route(listHiddenTargets, ({ query }) => loadHiddenPage(db, query.target_type, query.cursor));
+  route(listHiddenTargets, ({ query }) => loadHiddenPage(context, query.target_type, query.cursor));
 
   route(listPlacesByStatus, ({ query }) => loadPlacePage(db, query.status, query.cursor));
 
-  route(moderateTarget, ({ body }) =>
-    db.transaction((tx) => applyModerationAction(tx, body, clock.now())),
-  );
+  route(moderateTarget, ({ body }) => {
+    const rules = getReportRules(contentKinds, body.target_type);
+    return db.transaction((tx) => applyModerationAction(tx, rules, body, clock.now()));
+  });
 
   route(listSuspendedMembers, async () => ({
     items: await selectSuspendedMembers(db),

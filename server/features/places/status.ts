@@ -1,11 +1,11 @@
-import { eq } from "drizzle-orm";
+import { eq, type SQL } from "drizzle-orm";
 
 import type { PlaceStatus } from "@/contract/places";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { onlyRow } from "@/server/infrastructure/database/results";
 import { ApiError } from "@/server/infrastructure/http/apiError";
-import { notify } from "@/server/services/notices/notify";
 
+import { notifyOwner } from "./notices";
 import { type PlaceRecord, places } from "./tables";
 
 export const PENDING_STATE = { status: "pending", status_reason: null, verified_at: null } as const;
@@ -29,6 +29,11 @@ export async function lockPlace(tx: Database, id: string): Promise<PlaceRecord> 
   return place;
 }
 
+/** Takes the row lock of `lockPlace` for the places that match `condition`. */
+export async function lockPlaces(tx: Database, condition: SQL): Promise<void> {
+  await tx.select({ id: places.id }).from(places).where(condition).for("no key update");
+}
+
 /**
  * Sets the status of `place`, which `tx` must have locked, and notifies its owner. When `status` is
  * unchanged, only `reason` is updated and no notice is sent.
@@ -44,7 +49,7 @@ export async function changePlaceStatus(
   if (!isRepeat) {
     const isRestored = place.status === "hidden" && status === "verified";
     const kind = isRestored ? "place_restored" : NOTICE_KIND_BY_STATUS[status];
-    await notify(tx, { kind, to: place.owner_id, place_id: place.id }, now);
+    await notifyOwner(tx, place, kind, now);
   }
   const statusFields = {
     verified: { status_reason: null, verified_at: now },
@@ -67,6 +72,6 @@ export async function restorePlace(tx: Database, id: string, now: Date): Promise
     await changePlaceStatus(tx, place, { status: "verified" }, now);
   } else {
     await tx.update(places).set(PENDING_STATE).where(eq(places.id, id));
-    await notify(tx, { kind: "place_restored", to: place.owner_id, place_id: id }, now);
+    await notifyOwner(tx, place, "place_restored", now);
   }
 }

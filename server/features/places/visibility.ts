@@ -1,5 +1,6 @@
-import { sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 
+import type { Viewer } from "@/server/contentKind";
 import { isModerator } from "@/server/infrastructure/http/access";
 import type { Member } from "@/server/infrastructure/identity/sessions";
 
@@ -17,4 +18,9 @@ export function maySeePlace(
   place: Pick<PlaceRecord, "owner_id" | "status">,
 ): boolean {
   return place.status === "verified" || ownsPlace(member, place) || isModerator(member);
+}
+
+/** `maySeePlace` as an SQL condition. */
+export function isPlaceVisibleTo(viewer: Viewer): SQL {
+  return sql`${IS_LISTED} or ${places.owner_id} = ${viewer.id} or ${viewer.isModerator}`;
 }

@@ -1,13 +1,16 @@
-import { eq } from "drizzle-orm";
+import { eq, type SQL } from "drizzle-orm";
 
-import { getChangedFields, requiresReview } from "@/contract/placeEdits";
+import { getChangedFields } from "@/contract/changedFields";
+import { requiresReview } from "@/contract/placeEdits";
 import type { PlaceContent } from "@/contract/places";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { onlyRow } from "@/server/infrastructure/database/results";
 import { ApiError } from "@/server/infrastructure/http/apiError";
 import type { Member } from "@/server/infrastructure/identity/sessions";
-import { setPhotos } from "@/server/services/photos/attachments";
+import { deleteNotices } from "@/server/services/notices/notify";
+import { deleteParentPhotos, setPhotos } from "@/server/services/photos/attachments";
 
+import { PLACE_NOTICES } from "./notices";
 import { resolvePin } from "./pin";
 import { indexPlace } from "./search";
 import { lockPlace, PENDING_STATE } from "./status";
@@ -24,7 +27,7 @@ async function lockOwnedPlace(tx: Database, member: Member, id: string): Promise
 
 export async function insertPlace(tx: Database, values: typeof places.$inferInsert): Promise<void> {
   const place = await tx.insert(places).values(values).returning().then(onlyRow);
-  await setPhotos(tx, { place_id: place.id }, place.owner_id, place.photo_urls);
+  await setPhotos(tx, { type: "place", id: place.id }, place.owner_id, place.photo_urls);
   await indexPlace(tx, place);
 }
 
@@ -47,13 +50,20 @@ export async function updateOwnedPlace(
     .where(eq(places.id, id))
     .returning()
     .then(onlyRow);
-  if (changes.photo_urls) await setPhotos(tx, { place_id: id }, member.id, changes.photo_urls);
+  if (changes.photo_urls) await setPhotos(tx, { type: "place", id }, member.id, changes.photo_urls);
   await indexPlace(tx, place);
   return place;
 }
 
+/** Deletes the places that match `condition`, with their photos and notices. */
+export async function deletePlaces(tx: Database, condition: SQL): Promise<void> {
+  const deletedPlaces = await tx.delete(places).where(condition).returning({ id: places.id });
+  const ids = deletedPlaces.map(({ id }) => id);
+  await deleteParentPhotos(tx, "place", ids);
+  await deleteNotices(tx, PLACE_NOTICES.kinds, ids);
+}
+
 export async function deleteOwnedPlace(tx: Database, member: Member, id: string): Promise<void> {
   await lockOwnedPlace(tx, member, id);
-  await setPhotos(tx, { place_id: id }, member.id, []);
-  await tx.delete(places).where(eq(places.id, id));
+  await deletePlaces(tx, eq(places.id, id));
 }

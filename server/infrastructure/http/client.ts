@@ -1,4 +1,4 @@
-import axios from "axios";
+import axios, { type AxiosRequestConfig } from "axios";
 
 /** Half the app's request timeout, so that a cached value still reaches the app in time. */
 const DEFAULT_TIMEOUT_MS = 5000;
@@ -10,16 +10,19 @@ export interface Upstream {
   timeoutMs?: number;
 }
 
-export async function fetchJson(
+type JsonRequest = Pick<AxiosRequestConfig, "method" | "url" | "params" | "data" | "proxy">;
+
+/** Returns the response body. Rejects on a timeout, an oversized body or a status other than 2xx. */
+export async function requestJson(
   { baseUrl, timeoutMs = DEFAULT_TIMEOUT_MS }: Upstream,
-  path: string,
-  params?: Record<string, string | number>,
+  request: JsonRequest,
 ): Promise<unknown> {
   const signal = AbortSignal.timeout(timeoutMs);
   try {
-    const options = { baseURL: baseUrl, params, signal, maxContentLength: MAX_RESPONSE_BYTES };
-    return (await axios.get(path, options)).data;
+    const options = { ...request, baseURL: baseUrl, signal, maxContentLength: MAX_RESPONSE_BYTES };
+    return (await axios.request(options)).data;
   } catch (error) {
-    throw signal.aborted ? new Error(`GET ${path} timed out after ${timeoutMs} ms.`) : error;
+    const { method = "GET", url } = request;
+    throw signal.aborted ? new Error(`${method} ${url} timed out after ${timeoutMs} ms.`) : error;
   }
 }

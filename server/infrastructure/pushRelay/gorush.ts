@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { PUSH_CHANNEL } from "@/contract/push";
 import { describeCause } from "@/server/infrastructure/exit";
+import { requestJson } from "@/server/infrastructure/http/client";
 
 import type { Push, PushFailure, PushSender } from "./sender";
 
@@ -33,10 +34,10 @@ function buildNotification(push: Push): object {
     data: { body: push.payload },
   };
   if (push.platform === "ios") {
-    return { ...common, topic: IOS_BUNDLE_ID, sound: "default", collapse_id: push.noticeId };
+    return { ...common, topic: IOS_BUNDLE_ID, sound: "default", collapse_id: push.collapseId };
   }
   // No `topic` here: on Android it broadcasts to the FCM topic of that name.
-  const notification = { channel_id: PUSH_CHANNEL, tag: push.noticeId };
+  const notification = { channel_id: PUSH_CHANNEL, tag: push.collapseId };
   return { ...common, priority: "high", android: { notification } };
 }
 
@@ -47,15 +48,17 @@ function classifyError(error: string): PushFailure["kind"] {
 
 /** Client for the Gorush relay at `relayUrl`, which reports failures only with `core.sync` on. */
 export function createGorushSender(relayUrl: string, timeoutMs = DEFAULT_TIMEOUT_MS): PushSender {
+  const upstream = { baseUrl: relayUrl, timeoutMs };
+
   async function postNotifications(pushes: Push[]): Promise<PushFailure[]> {
-    const response = await fetch(`${relayUrl.replace(/\/$/, "")}/api/push`, {
+    const response = await requestJson(upstream, {
       method: "POST",
-      headers: { "content-type": "application/json" },
-      body: JSON.stringify({ notifications: pushes.map(buildNotification) }),
-      signal: AbortSignal.timeout(timeoutMs),
+      url: "/api/push",
+      data: { notifications: pushes.map(buildNotification) },
+      // The relay is on the private network, so `HTTP_PROXY` must not apply.
+      proxy: false,
     });
-    if (!response.ok) throw new Error(`Gorush responded with status ${response.status}.`);
-    const { logs } = responseSchema.parse(await response.json());
+    const { logs } = responseSchema.parse(response);
     // Gorush masks the token in `logs`, so entries are matched by `notif_id`.
     return logs.flatMap(({ notif_id, type, error }) => {
       const push = pushes.find(({ id }) => String(id) === notif_id);

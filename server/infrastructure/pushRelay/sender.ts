@@ -3,11 +3,11 @@ import type { PushAddress, PushPayload } from "@/contract/push";
 /** Gorush's default limit on notifications per request. */
 export const PUSH_BATCH_SIZE = 100;
 
-/** One notice, addressed to one device. */
+/** One message, addressed to one device. */
 export interface Push extends PushAddress {
   /** The id of its `pending_pushes` row. */
   id: number;
-  noticeId: string;
+  collapseId: string;
   title: string;
   message: string;
   payload: PushPayload;

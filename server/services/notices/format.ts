@@ -1,48 +1,20 @@
 import { collectGraphemes } from "unicode-segmenter/grapheme";
 
-import type { Notice, NoticeKind } from "@/contract/notices";
-import type { Board } from "@/contract/posts";
+import { type Notice, type NoticeLink, noticeLink } from "@/contract/notices";
+import type { NoticeRules } from "@/server/contentKind";
+
+import type { notices } from "./tables";
 
 const MAX_QUOTE_LENGTH = 100;
 
-/** A notice joined with the current state of its post, comment or place. */
-export interface NoticeSource {
-  kind: NoticeKind;
-  keyword: string | null;
-  board: Board | null;
-  /** Empty for a deleted post. */
-  title: string;
-  commenterNickname: string | null;
-  isSecret: boolean | null;
-  commentBody: string | null;
-}
+/** A reply has every link field, with null for those that the notice does not use. */
+const EMPTY_LINK = Object.fromEntries(
+  Object.keys(noticeLink.shape).map((name) => [name, null]),
+) as Record<keyof NoticeLink, null>;
 
-export type NoticeText = Pick<Notice, "headline" | "subject" | "quote">;
-
-function getCommentNoun({ board }: NoticeSource): string {
-  return board === "qa" ? "답변" : "댓글";
-}
-
-function formatCommentHeadline(
-  { commenterNickname, isSecret }: NoticeSource,
-  noun: string,
-): string {
-  const commenter = commenterNickname ? `${commenterNickname}님` : "탈퇴한 회원";
-  return `${commenter}이 ${isSecret ? "비밀 " : ""}${noun}을 남겼어요`;
-}
-
-const HEADLINES: Record<NoticeKind, (source: NoticeSource) => string> = {
-  keyword: ({ keyword }) => `‘${keyword}’ 새 글이 올라왔어요`,
-  comment: (source) => formatCommentHeadline(source, getCommentNoun(source)),
-  reply: (source) => formatCommentHeadline(source, "답글"),
-  answer_selected: () => "내 답변이 채택됐어요",
-  post_hidden: () => "운영진이 내 글을 숨겼어요",
-  comment_hidden: (source) => `운영진이 내 ${getCommentNoun(source)}을 숨겼어요`,
-  place_verified: () => "등록한 장소가 인증됐어요",
-  place_rejected: () => "등록한 장소가 반려됐어요",
-  place_hidden: () => "등록한 장소가 숨겨졌어요",
-  place_restored: () => "숨겨졌던 장소가 복구됐어요",
-};
+type NoticeRow = typeof notices.$inferSelect & { fields: object };
+export type FormattedNotice = Omit<Notice, "created_at"> &
+  Pick<NoticeRow, "seq" | "user_id" | "created_at">;
 
 function truncateQuote(text: string): string {
   const graphemes = collectGraphemes(text.replace(/\s+/g, " "));
@@ -50,11 +22,23 @@ function truncateQuote(text: string): string {
   return graphemes.slice(0, MAX_QUOTE_LENGTH).join("") + ellipsis;
 }
 
-/** Builds the Korean text used by both the inbox and pushes. */
-export function formatNotice(source: NoticeSource): NoticeText {
+/** Builds the text and link used by both the inbox and pushes. */
+export function formatNoticeRow(allRules: NoticeRules[], row: NoticeRow): FormattedNotice {
+  const { id, seq, user_id, kind, link, read_at, created_at } = row;
+  const rules = allRules.find(({ kinds }) => kinds.includes(kind));
+  if (!rules) throw new Error(`No content kind declares the notice kind "${kind}".`);
+  const { headline, subject, quote } = rules.formatNotice(row, row.fields);
   return {
-    headline: HEADLINES[source.kind](source),
-    subject: source.title || "삭제된 글",
-    quote: source.commentBody && truncateQuote(source.commentBody),
+    id,
+    seq,
+    user_id,
+    kind,
+    headline,
+    subject,
+    quote: quote && truncateQuote(quote),
+    read: read_at !== null,
+    created_at,
+    ...EMPTY_LINK,
+    ...link,
   };
 }

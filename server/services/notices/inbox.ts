@@ -11,81 +11,65 @@ import {
   sql,
 } from "drizzle-orm";
 
-import { MAX_UNREAD_COUNT, type Notice } from "@/contract/notices";
+import { MAX_UNREAD_COUNT } from "@/contract/notices";
 import type { Page } from "@/contract/paging";
-import { comments, posts } from "@/server/features/community/tables";
-import { mayOpenPost, mayReadComment } from "@/server/features/community/visibility";
-import { places } from "@/server/features/places/tables";
+import type { ContentContext, ContentKind, NoticeRules } from "@/server/contentKind";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { createLiteralLimit } from "@/server/infrastructure/database/preparedStatements";
 import { onlyRow } from "@/server/infrastructure/database/results";
 import { PAGE_LIMIT, toPage } from "@/server/infrastructure/http/paging";
-import { users } from "@/server/infrastructure/identity/tables";
 
-import { formatNotice, type NoticeSource, type NoticeText } from "./format";
+import { formatNoticeRow, type FormattedNotice } from "./format";
 import { notices } from "./tables";
-
-type FormattedNotice = Omit<Notice, "created_at"> & { created_at: Date };
 
 interface InboxReader {
   listNotices(userId: string, cursor?: number): Promise<Page<FormattedNotice>>;
   countUnread(userId: string): Promise<{ count: number }>;
 }
 
-/** A notice is visible only while its recipient may read its post, comment or place. */
-const IS_VISIBLE = sql`case
-  when ${notices.place_id} is not null then ${places.owner_id} = ${notices.user_id}
-  when ${notices.comment_id} is not null then ${mayReadComment(notices.user_id)}
-  else ${posts.status} <> 'deleted' and ${mayOpenPost(notices.user_id)} end`;
-
-/** Null for a secret or hidden comment, whoever the recipient is: pushes appear on lock screens. */
-const PUBLIC_COMMENT_BODY = sql<string | null>`case
-  when ${comments.status} = 'visible' and not ${comments.secret} then ${comments.body} end`;
-
-// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
-function selectVisibleNotices(db: Database, ...conditions: SQL[]) {
-  return db
-    .select({
-      ...getTableColumns(notices),
-      read: sql<boolean>`${notices.read_at} is not null`,
-      board: posts.board,
-      title: sql<string>`coalesce(${posts.title}, ${places.name})`,
-      commenterNickname: users.nickname,
-      isSecret: comments.secret,
-      commentBody: PUBLIC_COMMENT_BODY,
-    })
-    .from(notices)
-    .leftJoin(posts, eq(posts.id, notices.post_id))
-    .leftJoin(places, eq(places.id, notices.place_id))
-    .leftJoin(comments, eq(comments.id, notices.comment_id))
-    .leftJoin(users, eq(users.id, comments.author_id))
-    .where(and(...conditions, IS_VISIBLE))
-    .orderBy(desc(notices.seq));
+function listNoticeRules(contentKinds: ContentKind[]): NoticeRules[] {
+  return contentKinds.flatMap((kind) => kind.notices ?? []);
 }
 
-function addNoticeText<Row extends NoticeSource>(row: Row): Row & NoticeText {
-  return { ...row, ...formatNotice(row) };
+/** Yields one row if the notice is one of `kinds` and its recipient may see its subject. */
+function buildSubjectQuery({ kinds, idColumn, joins, fields, isVisibleTo }: NoticeRules): SQL {
+  const jsonArguments = Object.entries(fields).map(([name, value]) => sql`${name}::text, ${value}`);
+  return sql`
+    select json_build_object(${sql.join(jsonArguments, sql`, `)}) as fields
+    from ${idColumn.table} ${joins}
+    where ${inArray(notices.kind, kinds)} and ${idColumn} = ${notices.subject_id}
+      and (${isVisibleTo(notices.user_id)})`;
+}
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
+function selectVisibleNotices(db: Database, allRules: NoticeRules[], ...conditions: SQL[]) {
+  const subjectQuery = sql.join(allRules.map(buildSubjectQuery), sql` union all `);
+  return db
+    .select({ ...getTableColumns(notices), fields: sql<object>`subject.fields`.as("fields") })
+    .from(notices)
+    .crossJoin(sql`lateral (${subjectQuery}) as subject`)
+    .where(and(...conditions))
+    .orderBy(desc(notices.seq));
 }
 
 /** Loads the subset of `noticeIds` that is still visible to its recipients. */
 export async function findVisibleNotices(
-  db: Database,
+  { db, contentKinds }: ContentContext,
   noticeIds: string[],
 ): Promise<FormattedNotice[]> {
-  const rows = await selectVisibleNotices(db, inArray(notices.id, noticeIds));
-  return rows.map(addNoticeText);
+  const allRules = listNoticeRules(contentKinds);
+  const rows = await selectVisibleNotices(db, allRules, inArray(notices.id, noticeIds));
+  return rows.map((row) => formatNoticeRow(allRules, row));
 }
 
-export function createInboxReader(db: Database): InboxReader {
+export function createInboxReader({ db, contentKinds }: ContentContext): InboxReader {
+  const allRules = listNoticeRules(contentKinds);
   const isRecipient = eq(notices.user_id, sql.placeholder("userId"));
-  const pageQuery = selectVisibleNotices(
-    db,
-    isRecipient,
-    lt(notices.seq, sql.placeholder("cursor")),
-  )
+  const isOlder = lt(notices.seq, sql.placeholder("cursor"));
+  const pageQuery = selectVisibleNotices(db, allRules, isRecipient, isOlder)
     .limit(PAGE_LIMIT)
     .prepare("inbox_page");
-  const unreadNotices = selectVisibleNotices(db, isRecipient, isNull(notices.read_at))
+  const unreadNotices = selectVisibleNotices(db, allRules, isRecipient, isNull(notices.read_at))
     .limit(createLiteralLimit(MAX_UNREAD_COUNT))
     .as("unread");
   const unreadCountQuery = db
@@ -96,7 +80,7 @@ export function createInboxReader(db: Database): InboxReader {
   return {
     async listNotices(userId, cursor = Number.MAX_SAFE_INTEGER) {
       const rows = await pageQuery.execute({ userId, cursor });
-      return toPage(rows.map(addNoticeText));
+      return toPage(rows.map((row) => formatNoticeRow(allRules, row)));
     },
     countUnread: (userId) => unreadCountQuery.execute({ userId }).then(onlyRow),
   };

@@ -1,4 +1,4 @@
-import { and, eq, isNull, lt } from "drizzle-orm";
+import { and, eq, isNull, lt, sql } from "drizzle-orm";
 
 import { DAY_MS } from "@/contract/japanTime";
 import { countUnreadNotices, listNotices, markNoticesRead } from "@/contract/notices";
@@ -9,14 +9,15 @@ import { notices } from "./tables";
 
 const RETENTION_MS = 90 * DAY_MS;
 
-export function registerNoticeRoutes({ route, db, clock, jobs }: Context): void {
-  const inbox = createInboxReader(db);
+export function registerNoticeRoutes(context: Context): void {
+  const { route, db, clock, jobs } = context;
+  const inbox = createInboxReader(context);
 
   route(listNotices, ({ member, query }) => inbox.listNotices(member.id, query.cursor));
 
   route(countUnreadNotices, ({ member }) => inbox.countUnread(member.id));
 
-  route(markNoticesRead, async ({ member, body: { id, post_id, place_id } }) => {
+  route(markNoticesRead, async ({ member, body: { id, ...link } }) => {
     await db
       .update(notices)
       .set({ read_at: clock.now() })
@@ -25,8 +26,7 @@ export function registerNoticeRoutes({ route, db, clock, jobs }: Context): void 
           eq(notices.user_id, member.id),
           isNull(notices.read_at),
           id ? eq(notices.id, id) : undefined,
-          post_id ? eq(notices.post_id, post_id) : undefined,
-          place_id ? eq(notices.place_id, place_id) : undefined,
+          sql`${notices.link} @> ${JSON.stringify(link)}`,
         ),
       );
   });

@@ -32,8 +32,8 @@ function throwReadError(error: NodeJS.ErrnoException): never {
 }
 
 export async function registerPhotoRoutes(context: Context): Promise<void> {
-  const { app, db, jobs, limits, photoDirectory } = context;
-  const canViewPhoto = createPhotoVisibilityCheck(db);
+  const { app, jobs, limits, photoDirectory } = context;
+  const canViewPhoto = createPhotoVisibilityCheck(context);
   await mkdir(photoDirectory, { recursive: true });
 
   // An encapsulated scope keeps the multipart parser and its hooks off every other route.

@@ -1,10 +1,6 @@
-import { eq, sql } from "drizzle-orm";
+import { and, eq, isNotNull, or, type SQL, sql } from "drizzle-orm";
 
-import { posts } from "@/server/features/community/tables";
-import { mayOpenPost } from "@/server/features/community/visibility";
-import { places } from "@/server/features/places/tables";
-import { maySeePlace } from "@/server/features/places/visibility";
-import type { Database } from "@/server/infrastructure/database/connection";
+import type { ContentContext, PhotoRules } from "@/server/contentKind";
 import { createMemberPlaceholder } from "@/server/infrastructure/database/preparedStatements";
 import { isModerator } from "@/server/infrastructure/http/access";
 import type { Member } from "@/server/infrastructure/identity/sessions";
@@ -13,26 +9,35 @@ import { photos } from "./tables";
 
 type VisibilityCheck = (viewer: Member | null, photoId: string) => Promise<boolean>;
 
-/** A photo is visible to those who can view its post or place; a draft, to its uploader only. */
-export function createPhotoVisibilityCheck(db: Database): VisibilityCheck {
-  const photoById = db
-    .select({
-      photo: photos,
-      canOpenPost: mayOpenPost(createMemberPlaceholder("viewerId")),
-      place: { status: places.status, owner_id: places.owner_id },
-    })
+const VIEWER = {
+  id: createMemberPlaceholder("viewerId"),
+  // The subquery hides the value from the planner, as in `createMemberPlaceholder`.
+  isModerator: sql`(select ${sql.placeholder("isModerator")}::boolean)`,
+};
+const IS_OWN_DRAFT = and(isNotNull(photos.draft_expires_at), eq(photos.uploader_id, VIEWER.id));
+
+function hasVisibleParent(type: string, { idColumn, isVisibleTo }: PhotoRules): SQL {
+  return sql`(${photos.parent_type} = ${type} and (
+    select ${isVisibleTo(VIEWER)} from ${idColumn.table} where ${idColumn} = ${photos.parent_id}))`;
+}
+
+/** An attached photo follows the rules of its parent. A draft is visible to its uploader only. */
+export function createPhotoVisibilityCheck({ db, contentKinds }: ContentContext): VisibilityCheck {
+  const parentConditions = contentKinds.map(
+    (kind) => kind.photos && hasVisibleParent(kind.type, kind.photos),
+  );
+  const visiblePhotoQuery = db
+    .select({ id: photos.id })
     .from(photos)
-    .leftJoin(posts, eq(posts.id, photos.post_id))
-    .leftJoin(places, eq(places.id, photos.place_id))
-    .where(eq(photos.id, sql.placeholder("photoId")))
-    .prepare("photo_by_id");
+    .where(and(eq(photos.id, sql.placeholder("photoId")), or(IS_OWN_DRAFT, ...parentConditions)))
+    .prepare("visible_photo");
 
   return async (viewer, photoId) => {
-    const [row] = await photoById.execute({ photoId, viewerId: viewer?.id ?? null });
-    if (!row) return false;
-    const { photo, canOpenPost, place } = row;
-    if (place) return maySeePlace(viewer, place);
-    if (photo.post_id) return canOpenPost || isModerator(viewer);
-    return photo.draft_expires_at !== null && photo.uploader_id === viewer?.id;
+    const rows = await visiblePhotoQuery.execute({
+      photoId,
+      viewerId: viewer?.id ?? null,
+      isModerator: isModerator(viewer),
+    });
+    return rows.length > 0;
   };
 }

@@ -1,23 +1,15 @@
 import { inArray, lte, sql } from "drizzle-orm";
 
-import { HOUR_MS, MINUTE_MS } from "@/contract/japanTime";
-import { getPushPayload } from "@/contract/push";
+import { MINUTE_MS } from "@/contract/japanTime";
 import type { Context } from "@/server/context";
-import {
-  type Push,
-  PUSH_BATCH_SIZE,
-  type PushFailure,
-} from "@/server/infrastructure/pushRelay/sender";
-import { findVisibleNotices } from "@/server/services/notices/inbox";
+import { PUSH_BATCH_SIZE, type PushFailure } from "@/server/infrastructure/pushRelay/sender";
 
-import { pendingPushes, pushTokens } from "./tables";
+import { buildPushes } from "./build";
+import { type PendingPush, pendingPushes, pushTokens } from "./tables";
 
 /** Exceeds the relay timeout, so a lease expires only if its process has crashed. */
 const LEASE_MS = MINUTE_MS;
-const PUSH_TTL_MS = 3 * HOUR_MS;
 const MAX_BACKOFF_SECONDS = 300;
-
-type PendingPush = typeof pendingPushes.$inferSelect;
 
 /** Leases rows due by `dueBy` by moving their `due_at` forward, so no other worker sends them. */
 function leaseBatch({ db, clock }: Context, dueBy: Date): Promise<PendingPush[]> {
@@ -34,33 +26,6 @@ function leaseBatch({ db, clock }: Context, dueBy: Date): Promise<PendingPush[]>
     .set({ tries: sql`${pendingPushes.tries} + 1`, due_at: leaseEnd })
     .where(sql`${pendingPushes.id} = any(array${dueIds})`)
     .returning();
-}
-
-/** Skips rows of `batch` whose token is gone, or whose notice is invisible, read or expired. */
-async function buildPushes({ db, clock }: Context, batch: PendingPush[]): Promise<Push[]> {
-  const noticeIds = batch.map((row) => row.notice_id);
-  const sessionIds = batch.map((row) => row.session_id);
-  const notices = await findVisibleNotices(db, noticeIds);
-  const devices = await db
-    .select()
-    .from(pushTokens)
-    .where(inArray(pushTokens.session_id, sessionIds));
-  const expiryCutoff = new Date(clock.now().getTime() - PUSH_TTL_MS);
-
-  return batch.flatMap((row) => {
-    const notice = notices.find(({ id }) => id === row.notice_id);
-    const device = devices.find(({ session_id }) => session_id === row.session_id);
-    if (!device || !notice || notice.read || notice.created_at < expiryCutoff) return [];
-    return {
-      id: row.id,
-      token: device.token,
-      platform: device.platform,
-      noticeId: notice.id,
-      title: notice.headline,
-      message: notice.quote ?? notice.subject,
-      payload: getPushPayload(notice),
-    };
-  });
 }
 
 function filterFailures(failures: PushFailure[], kind: PushFailure["kind"]): PushFailure[] {

@@ -1,23 +1,32 @@
 import { sql } from "drizzle-orm";
 import { z } from "zod";
 
+import type { PushRequest } from "@/server/contentKind";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { sessions } from "@/server/infrastructure/identity/tables";
 import { enqueue, type Job } from "@/server/infrastructure/jobs/queue";
-import { notices } from "@/server/services/notices/tables";
 
 import { pendingPushes, pushTokens } from "./tables";
 
 export const sendPushesJob: Job<unknown> = { name: "send_pushes", payload: z.unknown() };
 
-/** Queues a push of each notice to every signed-in device of its member. */
-export async function queuePushes(tx: Database, noticeIds: string[], now: Date): Promise<void> {
+/**
+ * Queues each of `requests` for every signed-in device of its member. `sourceType` is the `type` of
+ * a `ContentKind` that has `loadPushes`.
+ */
+export async function queuePushes(
+  tx: Database,
+  sourceType: string,
+  requests: PushRequest[],
+  now: Date,
+): Promise<void> {
+  const sourceIds = sql.param(requests.map(({ sourceId }) => sourceId));
+  const userIds = sql.param(requests.map(({ userId }) => userId));
   const { rowCount } = await tx.execute(sql`
-    insert into ${pendingPushes} (notice_id, session_id, due_at)
-    select ${notices.id}, ${sessions.id}, ${now}
-    from ${notices}
-    join ${sessions} on ${sessions.user_id} = ${notices.user_id}
-    join ${pushTokens} on ${pushTokens.session_id} = ${sessions.id}
-    where ${notices.id} = any(${sql.param(noticeIds)})`);
+    insert into ${pendingPushes} (source_type, source_id, session_id, due_at)
+    select ${sourceType}, request.source_id, ${sessions.id}, ${now}
+    from unnest(${sourceIds}::uuid[], ${userIds}::uuid[]) as request (source_id, user_id)
+    join ${sessions} on ${sessions.user_id} = request.user_id
+    join ${pushTokens} on ${pushTokens.session_id} = ${sessions.id}`);
   if (rowCount) await enqueue(tx, sendPushesJob, {});
 }

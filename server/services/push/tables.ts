@@ -3,7 +3,6 @@ import { index, pgTable, smallint, text, uuid } from "drizzle-orm/pg-core";
 import { PUSH_PLATFORMS } from "@/contract/push";
 import { instant, sequence } from "@/server/infrastructure/database/columns";
 import { sessions } from "@/server/infrastructure/identity/tables";
-import { notices } from "@/server/services/notices/tables";
 
 export const pushTokens = pgTable("push_tokens", {
   session_id: uuid()
@@ -13,18 +12,19 @@ export const pushTokens = pgTable("push_tokens", {
   platform: text({ enum: PUSH_PLATFORMS }).notNull(),
 });
 
-/** The outbox: a row for each notice and device, until its push is delivered or given up. */
+/** The outbox: a row for each push and device, until its push is delivered or given up. */
 export const pendingPushes = pgTable(
   "pending_pushes",
   {
     id: sequence().primaryKey(),
-    notice_id: uuid()
-      .notNull()
-      .references(() => notices.id, { onDelete: "cascade" }),
+    /** The `type` of the `ContentKind` whose `loadPushes` builds the push from `source_id`. */
+    source_type: text().notNull(),
+    source_id: uuid().notNull(),
     /** No foreign key, so that a sign-out can't fail the write that is notifying its member. */
     session_id: uuid().notNull(),
     tries: smallint().notNull().default(0),
     due_at: instant().notNull(),
   },
-  (push) => [index().on(push.notice_id), index().on(push.due_at)],
+  (push) => [index().on(push.due_at)],
 );
+export type PendingPush = typeof pendingPushes.$inferSelect;

@@ -2,19 +2,18 @@ import { and, eq } from "drizzle-orm";
 
 import { createReport } from "@/contract/reports";
 import type { Context } from "@/server/context";
-import { hidePlaceAtThreshold } from "@/server/features/places/autoHide";
 import { onlyRow } from "@/server/infrastructure/database/results";
 
-import { lockReportableTarget } from "./lock";
 import { hasTarget } from "./openReports";
 import { reports } from "./tables";
-import { getTargetText } from "./targets";
+import { getReportRules, getTargetText } from "./targets";
 
-export function registerReportRoutes({ route, db, clock, limits }: Context): void {
+export function registerReportRoutes({ route, db, clock, limits, contentKinds }: Context): void {
   route(createReport, async ({ body, member }) => {
     await limits.consumeQuota("reports", member.id);
+    const rules = getReportRules(contentKinds, body.target_type);
     return db.transaction(async (tx) => {
-      const target = await lockReportableTarget(tx, body, member);
+      const target = await rules.lockForReport(tx, body.target_id, member);
       const isDuplicate = and(
         hasTarget(body),
         eq(reports.reporter_id, member.id),
@@ -35,7 +34,7 @@ export function registerReportRoutes({ route, db, clock, limits }: Context): voi
         })
         .returning()
         .then(onlyRow);
-      if (target.target_type === "place") await hidePlaceAtThreshold(tx, target.id, clock.now());
+      await rules.handleReport?.(tx, target.id, clock.now());
       return report;
     });
   });

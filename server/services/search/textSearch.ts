@@ -1,7 +1,8 @@
-import { and, eq, type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { and, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import type { AnyPgColumn } from "drizzle-orm/pg-core";
 
 import { foldText } from "@/contract/matching";
+import { isAnyOf } from "@/server/infrastructure/database/conditions";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { ROWS_TO_FETCH } from "@/server/infrastructure/http/paging";
 
@@ -43,7 +44,7 @@ export interface TextSearch<Partition> {
   buildEntry(seq: number, partition: Partition, fields: string[]): SearchEntry;
   /** Call it in the transaction that writes the row that `entry` was built from. */
   upsertEntry(db: Database, entry: SearchEntry): Promise<void>;
-  deleteEntry(db: Database, seq: number): Promise<void>;
+  deleteEntries(db: Database, seqs: number[]): Promise<void>;
   parseSearch(request: SearchRequest<Partition>): Search;
 }
 
@@ -119,8 +120,8 @@ export function createTextSearch<Partition extends string>(
         });
     },
 
-    async deleteEntry(db, rowSeq) {
-      await db.delete(entries).where(eq(entries.seq, rowSeq));
+    async deleteEntries(db, seqs) {
+      await db.delete(entries).where(isAnyOf(entries.seq, seqs));
     },
 
     parseSearch({ q, partition, cursor = Number.MAX_SAFE_INTEGER }) {

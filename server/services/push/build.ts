@@ -1,0 +1,60 @@
+import { eq, inArray } from "drizzle-orm";
+
+import { HOUR_MS } from "@/contract/japanTime";
+import type { PushAddress } from "@/contract/push";
+import type { ContentKind, PushRequest } from "@/server/contentKind";
+import type { Context } from "@/server/context";
+import type { Database } from "@/server/infrastructure/database/connection";
+import { sessions } from "@/server/infrastructure/identity/tables";
+import type { Push } from "@/server/infrastructure/pushRelay/sender";
+
+import { type PendingPush, pushTokens } from "./tables";
+
+const PUSH_TTL_MS = 3 * HOUR_MS;
+
+type AddressedRequest = PushRequest & PushAddress & { id: number; sourceType: string };
+
+async function addressRequests(db: Database, batch: PendingPush[]): Promise<AddressedRequest[]> {
+  const sessionIds = batch.map((row) => row.session_id);
+  const devices = await db
+    .select({
+      sessionId: sessions.id,
+      userId: sessions.user_id,
+      token: pushTokens.token,
+      platform: pushTokens.platform,
+    })
+    .from(pushTokens)
+    .innerJoin(sessions, eq(sessions.id, pushTokens.session_id))
+    .where(inArray(pushTokens.session_id, sessionIds));
+  return batch.flatMap(({ id, source_type, source_id, session_id }) => {
+    const device = devices.find(({ sessionId }) => sessionId === session_id);
+    return device ? { ...device, id, sourceType: source_type, sourceId: source_id } : [];
+  });
+}
+
+async function buildPushesOfKind(
+  context: Context,
+  kind: ContentKind,
+  requests: AddressedRequest[],
+): Promise<Push[]> {
+  if (!kind.loadPushes || requests.length === 0) return [];
+  const contents = await kind.loadPushes(context, requests);
+  const expiryCutoff = new Date(context.clock.now().getTime() - PUSH_TTL_MS);
+  return requests.flatMap(({ id, token, platform, sourceId, userId }) => {
+    const content = contents.find((item) => item.sourceId === sourceId && item.userId === userId);
+    if (!content || content.createdAt < expiryCutoff) return [];
+    const { collapseId, title, message, payload } = content;
+    return { id, token, platform, collapseId, title, message, payload };
+  });
+}
+
+/** Skips rows of `batch` whose token is gone, that have expired, or that their kind leaves out. */
+export async function buildPushes(context: Context, batch: PendingPush[]): Promise<Push[]> {
+  const requests = await addressRequests(context.db, batch);
+  const pushes: Push[] = [];
+  for (const kind of context.contentKinds) {
+    const requestsOfKind = requests.filter(({ sourceType }) => sourceType === kind.type);
+    pushes.push(...(await buildPushesOfKind(context, kind, requestsOfKind)));
+  }
+  return pushes;
+}
