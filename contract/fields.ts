@@ -71,9 +71,3 @@ export const instantField = z.codec(
   z.date(),
   { decode: (text) => new Date(text), encode: (date) => date.toISOString() },
 );
-
-/** The first message for each field that a schema refused, by the field's dotted path. */
-export function messagesByField(error: z.ZodError): Record<string, string> {
-  const entries = error.issues.map((issue) => [issue.path.join("."), issue.message] as const);
-  return Object.fromEntries(entries.reverse());
-}

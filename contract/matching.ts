@@ -49,9 +49,3 @@ export function keyPattern(key: string): string {
   const literals = [...key].map((character) => character.replace(/[\\^$.*+?()[\]{}|]/, "\\$&"));
   return `${literals.join("")}|(?:^|${WORD_BREAK})${literals.join(" ?")}`;
 }
-
-/** A test of folded text for all of the given match keys. */
-export function keyMatcher(...keys: string[]): (folded: string) => boolean {
-  const patterns = keys.map((key) => new RegExp(keyPattern(key), "u"));
-  return (folded) => patterns.every((pattern) => pattern.test(folded));
-}

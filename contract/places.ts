@@ -36,9 +36,6 @@ export type PlaceStatus = (typeof PLACE_STATUSES)[number];
 
 export const PLACE_LIMITS = { name: 60, hours_text: 200, description: 2000, reason: 500 } as const;
 
-/** Nearby and the map read whole boxes, so a page of a box is long. */
-export const BOX_PAGE_SIZE = 2000;
-
 const placeBaseSchema = z.object({
   id: z.string(),
   name: z.string(),

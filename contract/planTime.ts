@@ -1,5 +1,4 @@
 import { typedField } from "./fields";
-import { toPlainAscii } from "./text";
 
 const INVALID_TIME_MESSAGE = "14:30, 오후 2시 반처럼 입력해 주세요";
 
@@ -32,11 +31,3 @@ export const timeField = typedField(INVALID_TIME_MESSAGE)
   .overwrite(parseTime)
   .regex(/^(([01]\d|2[0-3]):[0-5]\d)?$/, INVALID_TIME_MESSAGE)
   .transform((time) => time || null);
-
-/** Returns true when `input` is at or after the midnight that ends its date: "24:00", "자정", "밤 1시". */
-export function isNextDayTime(input: string): boolean {
-  const time = timeField.safeParse(input).data;
-  if (!time) return false;
-  const text = toPlainAscii(input);
-  return text.startsWith("24") ? time < "01:00" : /^(자정|밤)/.test(text) && time < "06:00";
-}

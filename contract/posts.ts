@@ -13,7 +13,6 @@ export const TRADE_STATUSES = ["open", "sold"] as const;
 
 export const TITLE_LIMIT = 80;
 export const BODY_LIMIT = 5000;
-export const PAST_MEETING = "앞으로 다가올 날짜와 시간을 골라 주세요";
 const PRICE_LIMIT = 10_000_000;
 const BAD_PRICE = "0엔부터 10,000,000엔까지 숫자로 입력해 주세요";
 

@@ -9,8 +9,6 @@ export type QuizMode = (typeof QUIZ_MODES)[number];
 
 export const MAX_WORD_ID = 200;
 export const MAX_SUMMARY_DAYS = 1000;
-export const MAX_RANKED_ATTEMPTS_PER_DAY = 2000;
-export const RANKING_SIZE = 50;
 
 export const attemptSchema = z.object({
   id: idField,

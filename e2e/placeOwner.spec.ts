@@ -1,6 +1,6 @@
-import { NAMBA_STATION } from "@/contract/geography";
 import { listMyPlaces } from "@/contract/places";
 import { importAddressRecords } from "@/server/features/addresses/importer";
+import { NAMBA_STATION } from "@/services/map/geometry";
 import { createVerifiedPlace, submitPendingPlace, submitPlaceStatus } from "@/test-utils/places";
 
 import { expect, test } from "./support/fixtures";

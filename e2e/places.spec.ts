@@ -1,5 +1,5 @@
-import { NAMBA_STATION } from "@/contract/geography";
 import { rankTerms } from "@/server/features/popularTerms/ranking";
+import { NAMBA_STATION } from "@/services/map/geometry";
 import { createVerifiedPlace, offsetNorth, UMEDA_STATION } from "@/test-utils/places";
 
 import { mockDirectionsPage } from "./support/directions";

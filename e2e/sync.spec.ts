@@ -1,6 +1,6 @@
-import { NAMBA_STATION } from "@/contract/geography";
 import { createPlace } from "@/contract/places";
 import { listPlans } from "@/contract/plans";
+import { NAMBA_STATION } from "@/services/map/geometry";
 
 import { expect, test } from "./support/fixtures";
 import { addStop, createPlan } from "./support/planner";

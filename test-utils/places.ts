@@ -1,6 +1,7 @@
-import { NAMBA_STATION, type Point } from "@/contract/geography";
+import type { Point } from "@/contract/geography";
 import { createPlace, listPlaces, setPlaceStatus } from "@/contract/places";
 import type { Caller } from "@/dev/server/callers";
+import { NAMBA_STATION } from "@/services/map/geometry";
 
 import type { TestServer } from "./server";
 

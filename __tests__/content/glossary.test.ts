@@ -2,7 +2,8 @@ import { equivalentsOf } from "@/content/glossary/equivalents";
 import { NEIGHBOURHOODS, THINGS, TRADES_AND_ERRANDS } from "@/content/glossary/terms";
 import { WORDS } from "@/content/learning/words";
 import { plainNames, WASTE_ITEMS } from "@/content/waste/items";
-import { foldText, keyMatcher, matchKey } from "@/contract/matching";
+import { foldText, matchKey } from "@/contract/matching";
+import { keyMatcher } from "@/services/search/keyMatcher";
 
 const listed = [...THINGS, ...TRADES_AND_ERRANDS, ...NEIGHBOURHOODS].flatMap((entry) =>
   entry.split("="),

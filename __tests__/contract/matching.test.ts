@@ -1,4 +1,5 @@
-import { foldText, keyMatcher, matchKey, searchKeys } from "@/contract/matching";
+import { foldText, matchKey, searchKeys } from "@/contract/matching";
+import { keyMatcher } from "@/services/search/keyMatcher";
 
 const finds = (query, ...fields) => keyMatcher(...searchKeys(query))(foldText(...fields));
 

@@ -1,7 +1,8 @@
 import { array, assert, asyncProperty, constantFrom, option, record, sample } from "fast-check";
 
-import { foldText, keyMatcher, searchKeys } from "@/contract/matching";
+import { foldText, searchKeys } from "@/contract/matching";
 import { BUCKET_SIZE } from "@/server/services/search/textSearch";
+import { keyMatcher } from "@/services/search/keyMatcher";
 import { fetchPostIds, submitPost } from "@/test-utils/community";
 import { setUpTestServer } from "@/test-utils/server";
 

@@ -1,7 +1,8 @@
 import { assert, constantFrom, property, string } from "fast-check";
 
-import { foldText, keyMatcher } from "@/contract/matching";
+import { foldText } from "@/contract/matching";
 import { getKeyGrams, getTextGrams } from "@/server/services/search/grams";
+import { keyMatcher } from "@/services/search/keyMatcher";
 
 function isCandidate(folded, key) {
   const textGrams = getTextGrams(folded);

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 
-import { foldText, keyMatcher, searchKeys } from "@/contract/matching";
+import { foldText, searchKeys } from "@/contract/matching";
+import { keyMatcher } from "@/services/search/keyMatcher";
 import { createSearch } from "@/services/search/localSearch";
 
 const among = (...names) => createSearch(names, (name) => ({ names: [name] }));

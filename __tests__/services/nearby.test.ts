@@ -1,9 +1,9 @@
 import fc from "fast-check";
 
-import { boxAround, NAMBA_STATION } from "@/contract/geography";
-import { BOX_PAGE_SIZE } from "@/contract/places";
+import { BOX_PAGE_SIZE } from "@/server/features/places/lists";
 import { places } from "@/server/features/places/tables";
 import { createApi } from "@/services/api/client";
+import { boxAround, NAMBA_STATION } from "@/services/map/geometry";
 import { findNearbyPlaces } from "@/services/places/nearby";
 import { formatCoarseBbox } from "@/services/places/placesInBox";
 import { createVerifiedPlace, offsetNorth, UMEDA_STATION } from "@/test-utils/places";

@@ -1,9 +1,9 @@
-import { messagesByField } from "@/contract/fields";
 import {
   createDraftFromPost,
   createEmptyDraft,
   postDraftSchema,
 } from "@/services/community/postDraft";
+import { messagesByField } from "@/services/ui/fieldErrors";
 
 function parseDraft(board, fields) {
   const draft = { ...createEmptyDraft(board), title: "제목", body: "본문", meet_place: "난바" };

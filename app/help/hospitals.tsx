@@ -7,10 +7,11 @@ import { GroupedList } from "@/components/ui/GroupedList";
 import { Screen } from "@/components/ui/Screen";
 import { EmptyState, PendingState } from "@/components/ui/States";
 import { SHORTCUTS } from "@/constants/shortcuts";
-import { NAMBA_STATION, OSAKA_PREFECTURE } from "@/contract/geography";
+import { OSAKA_PREFECTURE } from "@/contract/geography";
 import type { PlaceFilters } from "@/contract/places";
 import { useLocationFix } from "@/hooks/map/useLocationFix";
 import { usePlacesInViewport } from "@/hooks/places/usePlacesInViewport";
+import { NAMBA_STATION } from "@/services/map/geometry";
 import { getPosition, isFixFailure } from "@/services/map/location";
 import { sortByDistance } from "@/services/places/nearby";
 

@@ -8,9 +8,9 @@ import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Surface } from "@/components/ui/Surface";
 import { GAP, RADIUS } from "@/constants/spacing";
-import { boxAround } from "@/contract/geography";
 import type { PlaceReview } from "@/contract/moderation";
 import { CATEGORY_NAMES } from "@/contract/places";
+import { boxAround } from "@/services/map/geometry";
 import { formatAgo, joinDetails } from "@/services/ui/format";
 
 import { AuthorLine } from "./AuthorLine";

@@ -8,14 +8,15 @@ import { Button } from "@/components/ui/Button";
 import { Inline } from "@/components/ui/Inline";
 import { FailureBanner } from "@/components/ui/States";
 import { GAP, RADIUS, TOUCH_TARGET } from "@/constants/spacing";
-import { type Box, boxAround, isInBox, OSAKA_PREFECTURE, type Point } from "@/contract/geography";
+import { type Box, isInBox, OSAKA_PREFECTURE, type Point } from "@/contract/geography";
 import type { PlaceFilters, PlaceSummary } from "@/contract/places";
 import { useMapFocus } from "@/hooks/map/useMapFocus";
-import { usePalette } from "@/hooks/ui/usePalette";
 import { usePlacesInViewport } from "@/hooks/places/usePlacesInViewport";
-import { formatNumber } from "@/services/ui/format";
+import { usePalette } from "@/hooks/ui/usePalette";
+import { boxAround } from "@/services/map/geometry";
 import { NEARBY_RADIUS_METRES } from "@/services/places/nearby";
 import { CENTRAL_OSAKA, createPlacePin } from "@/services/places/placePins";
+import { formatNumber } from "@/services/ui/format";
 
 import { LocateButton } from "./LocateButton";
 import { PlaceSheet } from "./PlaceSheet";

@@ -1,8 +1,8 @@
 import { type ReactNode, useMemo } from "react";
 
 import { MapCard } from "@/components/map/MapCard";
-import { boxHolding } from "@/contract/geography";
 import type { Stop } from "@/contract/plans";
+import { boxHolding } from "@/services/map/geometry";
 import type { MapPin } from "@/services/map/map";
 import { getStopPoint } from "@/services/planner/plans";
 

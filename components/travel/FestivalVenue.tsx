@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { MapCard } from "@/components/map/MapCard";
 import { Button } from "@/components/ui/Button";
 import type { Festival } from "@/content/festivals";
-import { boxAround } from "@/contract/geography";
 import { openDirections } from "@/hooks/map/openDirections";
+import { boxAround } from "@/services/map/geometry";
 
 const MAP_HEIGHT = 180;
 const MAP_RADIUS_METRES = 500;

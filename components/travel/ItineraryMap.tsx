@@ -5,7 +5,7 @@ import { MapCard } from "@/components/map/MapCard";
 import { Chip } from "@/components/ui/Chip";
 import { GAP } from "@/constants/spacing";
 import type { ItineraryStop } from "@/content/itineraries";
-import { boxAround, boxHolding } from "@/contract/geography";
+import { boxAround, boxHolding } from "@/services/map/geometry";
 import type { MapPin } from "@/services/map/map";
 
 const WINDOW_HEIGHT_RATIO = 0.32;

@@ -4,8 +4,9 @@ import ClusteredMapView from "react-native-map-clustering";
 import type MapView from "react-native-maps";
 import { Polyline } from "react-native-maps";
 
-import { type Box, boxHolding } from "@/contract/geography";
+import type { Box } from "@/contract/geography";
 import { usePalette } from "@/hooks/ui/usePalette";
+import { boxHolding } from "@/services/map/geometry";
 import type { MapProps } from "@/services/map/map";
 import {
   CLUSTER_RADIUS,
@@ -14,7 +15,7 @@ import {
   LAST_CLUSTER_ZOOM,
 } from "@/services/map/mapLayout";
 
-import { boxOf, type CoordinateEvent, coordinateOf, pointOf, getPaddedRegion } from "./coordinates";
+import { boxOf, type CoordinateEvent, coordinateOf, getPaddedRegion, pointOf } from "./coordinates";
 import { type Cluster, ClusterMarker, PinMarker } from "./markers";
 
 /** Apple's map on iOS and Google's on Android. */

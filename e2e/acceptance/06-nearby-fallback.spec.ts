@@ -1,7 +1,7 @@
-import { NAMBA_STATION } from "@/contract/geography";
-import { createVerifiedPlace, offsetNorth } from "@/test-utils/places";
-
 import { expect, test } from "../support/fixtures";
+
+import { NAMBA_STATION } from "@/services/map/geometry";
+import { createVerifiedPlace, offsetNorth } from "@/test-utils/places";
 
 test("6. with location denied, Nearby shows the central fallback and a link to turn it on", async ({
   openApp,

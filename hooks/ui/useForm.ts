@@ -2,15 +2,15 @@ import { type FormikContextType, type FormikErrors, useFormik } from "formik";
 import { useEffect, useRef, useState } from "react";
 import type { z } from "zod";
 
-import { messagesByField } from "@/contract/fields";
 import {
   ApiFailure,
-  getFailureCode,
   type FailureCode,
+  getFailureCode,
   getFailureMessage,
 } from "@/services/api/failure";
+import { messagesByField } from "@/services/ui/fieldErrors";
 import { subscribeToDataErasure } from "@/stores/account/account";
-import { saveDraft, readDraft } from "@/stores/ui/drafts";
+import { readDraft, saveDraft } from "@/stores/ui/drafts";
 
 /** Formik's state. `status` holds the message of a failure that belongs to no field. */
 export type Form<Values> = FormikContextType<Values>;

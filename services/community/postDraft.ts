@@ -1,9 +1,11 @@
 import { z } from "zod";
 
-import { messagesByField } from "@/contract/fields";
 import { addDays, inJapan, japanDate } from "@/contract/japanTime";
-import { isNextDayTime, timeField } from "@/contract/planTime";
+import { timeField } from "@/contract/planTime";
 import { type Board, type Post, postContent } from "@/contract/posts";
+import { messagesByField } from "@/services/ui/fieldErrors";
+
+import { isNextDayTime } from "./nextDayTime";
 
 const EMPTY_TEXT_FIELDS = {
   title: "",

@@ -1,5 +1,6 @@
-import { type Box, boxAround, boxHolding, isInBox, type Point } from "@/contract/geography";
+import { type Box, isInBox, type Point } from "@/contract/geography";
 
+import { boxAround, boxHolding } from "./geometry";
 import type { MapPin } from "./map";
 
 /** Pins nearer than this on the screen, in points, are gathered. */

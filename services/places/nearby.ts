@@ -1,8 +1,9 @@
-import { boxAround, metresBetween, NAMBA_STATION, type Point } from "@/contract/geography";
+import type { Point } from "@/contract/geography";
 import type { PlaceFilters, PlaceSummary } from "@/contract/places";
-
 import type { Api } from "@/services/api/client";
+import { boxAround, metresBetween, NAMBA_STATION } from "@/services/map/geometry";
 import { type Fix, type FixFailure, isFixFailure } from "@/services/map/location";
+
 import { formatCoarseBbox, loadPlacesInBox } from "./placesInBox";
 
 export const NEARBY_RADIUS_METRES = 1500;

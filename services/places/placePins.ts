@@ -1,7 +1,7 @@
 import { CATEGORY_TILES } from "@/constants/places";
-import { type Box, boxAround, type Point } from "@/contract/geography";
+import type { Box, Point } from "@/contract/geography";
 import type { PlaceBase } from "@/contract/places";
-
+import { boxAround } from "@/services/map/geometry";
 import type { MapPin } from "@/services/map/map";
 
 /** From Tennoji north to Umeda, and east to Tsuruhashi. */

@@ -1,6 +1,7 @@
-import { foldText, keyMatcher, matchKey, searchKeys } from "@/contract/matching";
+import { foldText, matchKey, searchKeys } from "@/contract/matching";
 
 import { findCompletions } from "./hangulCompletion";
+import { keyMatcher } from "./keyMatcher";
 import { AS_WRITTEN, INITIAL_CONSONANTS, ROMAJI, type Spelling } from "./spellings";
 
 export type SearchFields = {

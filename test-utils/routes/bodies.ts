@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { NAMBA_STATION } from "@/contract/geography";
+import { NAMBA_STATION } from "@/services/map/geometry";
 
 export function createPlanChanges() {
   const stop = {

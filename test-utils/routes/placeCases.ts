@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
-import { NAMBA_STATION } from "@/contract/geography";
 import { addressPoints } from "@/server/features/addresses/tables";
+import { NAMBA_STATION } from "@/services/map/geometry";
 import { createTarget } from "@/test-utils/moderation";
 import { submitPendingPlace } from "@/test-utils/places";
 

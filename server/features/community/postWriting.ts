@@ -2,7 +2,7 @@ import { eq, type SQL } from "drizzle-orm";
 import type { z } from "zod";
 
 import { getChangedFields } from "@/contract/changedFields";
-import { type Board, type createPost, PAST_MEETING, type updatePost } from "@/contract/posts";
+import type { Board, createPost, updatePost } from "@/contract/posts";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { onlyRow } from "@/server/infrastructure/database/results";
 import { ApiError } from "@/server/infrastructure/http/apiError";
@@ -12,6 +12,8 @@ import { deleteParentPhotos, setPhotos } from "@/server/services/photos/attachme
 import { matchKeywordsJob } from "./jobs";
 import { indexPost, postSearch } from "./postSearch";
 import { type PostRow, posts } from "./tables";
+
+const PAST_MEETING = "앞으로 다가올 날짜와 시간을 골라 주세요";
 
 type NewPost = z.output<typeof createPost.body> & { id: string; author_id: string };
 type Edit = z.output<typeof updatePost.body>;

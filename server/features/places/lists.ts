@@ -2,7 +2,7 @@ import { and, between, desc, eq, lt, type SQL, sql } from "drizzle-orm";
 import type { z } from "zod";
 
 import { type Page, PAGE_SIZE } from "@/contract/paging";
-import { BOX_PAGE_SIZE, type listPlaces, type PlaceSummary } from "@/contract/places";
+import type { listPlaces, PlaceSummary } from "@/contract/places";
 import type { Database } from "@/server/infrastructure/database/connection";
 import {
   createLiteralLimit,
@@ -13,6 +13,9 @@ import { ROWS_TO_FETCH, toPage } from "@/server/infrastructure/http/paging";
 import { placeSearch } from "./search";
 import { type PlaceRecord, places } from "./tables";
 import { IS_LISTED } from "./visibility";
+
+/** Nearby and the map read whole boxes, so a page of a box is long. */
+export const BOX_PAGE_SIZE = 2000;
 
 type ListQuery = z.output<typeof listPlaces.query>;
 type SummaryRow = PlaceSummary & { seq: number };

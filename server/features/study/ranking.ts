@@ -2,12 +2,14 @@ import { and, count, desc, eq, gt, sql, sum } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 
 import type { JapanDate } from "@/contract/japanTime";
-import { type Ranking, RANKING_SIZE } from "@/contract/study";
+import type { Ranking } from "@/contract/study";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { createLiteralLimit } from "@/server/infrastructure/database/preparedStatements";
 import { type User, users } from "@/server/infrastructure/identity/tables";
 
 import { scoreHistogram, weeklyScores } from "./tables";
+
+const RANKING_SIZE = 50;
 
 type RankingReader = (weekStart: JapanDate, viewer: User | null) => Promise<Ranking>;
 

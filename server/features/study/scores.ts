@@ -2,11 +2,13 @@ import { sql } from "drizzle-orm";
 import type { z } from "zod";
 
 import { type JapanDate, japanDate, mondayOf } from "@/contract/japanTime";
-import { type attemptSchema, MAX_RANKED_ATTEMPTS_PER_DAY } from "@/contract/study";
+import type { attemptSchema } from "@/contract/study";
 import type { Progress } from "@/contract/studyProgress";
 import type { Database } from "@/server/infrastructure/database/connection";
 
 import { weeklyScores } from "./tables";
+
+const MAX_RANKED_ATTEMPTS_PER_DAY = 2000;
 
 /** Correct answer counts, keyed by the week's Monday. */
 type CountsByWeek = Map<JapanDate, number>;
