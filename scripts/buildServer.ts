@@ -24,7 +24,7 @@ function bundleEntryPoints(): void {
     platform: "node",
     target: "node20",
     // sharp has a native binary. graphile-worker loads typescript only for a .ts configuration file.
-    external: ["sharp", "typescript"],
+    external: ["sharp", "typescript", ...Object.keys(imports)],
     logLevel: "info",
   });
 }

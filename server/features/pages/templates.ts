@@ -1,10 +1,13 @@
 import type { FastifyReply } from "fastify";
 import Mustache from "mustache";
 import { readFileSync } from "node:fs";
+import path from "node:path";
 
 /** `imports` in package.json maps `#pages/`, both in the checkout and in the compiled server. */
+const PAGES_DIRECTORY = path.dirname(require.resolve("#pages/layout.html"));
+
 function readPageFile(fileName: string): string {
-  return readFileSync(require.resolve(`#pages/${fileName}`), "utf8");
+  return readFileSync(path.join(PAGES_DIRECTORY, fileName), "utf8");
 }
 
 export const STYLESHEET = readPageFile("pages.css");
