@@ -38,7 +38,7 @@ export interface PhotoRules {
   isVisibleTo(viewer: Viewer): SQL;
 }
 
-export type NoticeText = Pick<Notice, "headline" | "subject" | "quote">;
+type NoticeText = Pick<Notice, "headline" | "subject" | "quote">;
 
 /** A notice's text is built on each read, from the current `Fields` of the row that it is about. */
 export interface NoticeRules<Kind extends NoticeKind = NoticeKind, Fields = object> {
@@ -58,7 +58,7 @@ export interface NoticeRules<Kind extends NoticeKind = NoticeKind, Fields = obje
 /** A push about the row `sourceId`, for the member `userId`. */
 export type PushRequest = Record<"sourceId" | "userId", string>;
 
-export interface PushContent extends PushRequest {
+interface PushContent extends PushRequest {
   /** A device replaces an earlier push that has the same `collapseId`. */
   collapseId: string;
   title: string;
