@@ -10,10 +10,27 @@ async function fillDraft(phone) {
   await phone.field("내용").fill(BODY);
 }
 
-/** The server saves the post, but its response is withheld past the client's 10 s timeout. */
+function recordPostRequest() {
+  const { open } = XMLHttpRequest.prototype;
+  XMLHttpRequest.prototype.open = function (method, url, ...options) {
+    if (url.endsWith("/api/posts")) window.postRequest = this;
+    open.call(this, method, url, ...options);
+  };
+}
+
+/** The server saves the post, but its response is withheld and the request's timeout expires. */
 async function submitWithTimeout(phone) {
-  await phone.page.route("**/api/posts", (route) => route.fetch(), { times: 1 });
+  const { page } = phone;
+  await page.evaluate(recordPostRequest);
+  const withheldResponse = new Promise((resolve) =>
+    page.route("**/api/posts", (route) => resolve(route.fetch()), { times: 1 }),
+  );
   await phone.tap("등록");
+  await withheldResponse;
+
+  // `page.clock` does not control the timeout of an XMLHttpRequest.
+  expect(await page.evaluate(() => window.postRequest.timeout)).toBe(10_000);
+  await page.evaluate(() => (window.postRequest.timeout = 1));
   await expect(phone.text(/응답이 늦어지고 있어요/)).toBeVisible();
 }
 

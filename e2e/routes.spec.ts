@@ -1,11 +1,8 @@
-import axe from "axe-core";
-
 import { buildScreenUrl, FAILURE_TEXT, SCREEN_ROUTES, TAB_ROUTES } from "@/test-utils/screenRoutes";
 
 import { expect, test } from "./support/fixtures";
 import { seedLongContent } from "./support/longContent";
-
-test.describe.configure({ timeout: SCREEN_ROUTES.length * 15_000 });
+import { startPreview } from "./support/preview";
 
 /** Returns the text that extends past the window's edges outside a horizontal scroller or a map. */
 function findOverflowingText(page) {
@@ -26,7 +23,6 @@ function findOverflowingText(page) {
 }
 
 async function findSeriousAxeViolations(page) {
-  await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() =>
     window.axe.run({
       resultTypes: ["violations"],
@@ -39,43 +35,48 @@ async function findSeriousAxeViolations(page) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
 }
 
-async function checkRoutes(phone, routes, params) {
-  const { page } = phone;
+/** Defines a test for each of `routes`. They share a page, which keeps the compiled bundle. */
+function testRoutes(routes, getPhoneOptions) {
   const consoleErrors = [];
-  page.on("console", (message) => {
-    if (message.type() === "error") consoleErrors.push(`${page.url()}: ${message.text()}`);
+  let preview;
+  let phone;
+  let content;
+
+  test.beforeAll(async ({ browser }) => {
+    preview = await startPreview(browser);
+    content = await seedLongContent(preview.server);
+    phone = await preview.openApp("/", getPhoneOptions(content));
+    await phone.page.addInitScript({ path: require.resolve("axe-core/axe.min.js") });
+    phone.page.on("console", (message) => {
+      if (message.type() === "error") consoleErrors.push(`${phone.page.url()}: ${message.text()}`);
+    });
   });
+  test.afterAll(() => preview.close());
 
   for (const route of routes) {
-    await page.goto(buildScreenUrl(route, params), { waitUntil: "networkidle" });
-    const exit = TAB_ROUTES.includes(route)
-      ? phone.role("tab", "홈")
-      : phone.button(/^(뒤로|닫기)$/);
-    await expect(exit, route).toBeVisible();
-    await expect(phone.role("progressbar", "불러오는 중"), route).toHaveCount(0);
-    expect.soft(await phone.text(FAILURE_TEXT).allTextContents(), route).toEqual([]);
-    expect.soft(await findOverflowingText(page), route).toEqual([]);
-    expect.soft(await findSeriousAxeViolations(page), route).toEqual([]);
+    test(`${route} renders cleanly`, async () => {
+      const { page } = phone;
+      await page.goto(buildScreenUrl(route, content.params), { waitUntil: "networkidle" });
+      const exit = TAB_ROUTES.includes(route)
+        ? phone.role("tab", "홈")
+        : phone.button(/^(뒤로|닫기)$/);
+      await expect(exit).toBeVisible();
+      await expect(phone.role("progressbar", "불러오는 중")).toHaveCount(0);
+      expect.soft(await phone.text(FAILURE_TEXT).allTextContents()).toEqual([]);
+      expect.soft(await findOverflowingText(page)).toEqual([]);
+      expect.soft(await findSeriousAxeViolations(page)).toEqual([]);
+      expect(consoleErrors).toEqual([]);
+    });
   }
-  expect(consoleErrors).toEqual([]);
 }
 
-test("every route renders cleanly for a member, in dark mode at 320 wide", async ({
-  openApp,
-  server,
-}) => {
-  const { member, params } = await seedLongContent(server);
+test.describe("for a member, in dark mode at 320 wide", () => {
   const viewport = { width: 320, height: 568 };
-  const phone = await openApp("/", { as: member, colorScheme: "dark", viewport });
-  await checkRoutes(phone, SCREEN_ROUTES, params);
+  testRoutes(SCREEN_ROUTES, ({ member }) => ({ as: member, colorScheme: "dark", viewport }));
 });
 
-test("every route renders cleanly for a guest, in light mode at 390 wide", async ({
-  openApp,
-  server,
-}) => {
-  const { params } = await seedLongContent(server);
+test.describe("for a guest, in light mode at 390 wide", () => {
   // The plan belongs to the member.
   const routes = SCREEN_ROUTES.filter((route) => route !== "/plan/[id]");
-  await checkRoutes(await openApp(), routes, params);
+  testRoutes(routes, () => ({ colorScheme: "light" }));
 });
