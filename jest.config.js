@@ -5,14 +5,22 @@ const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
 /** Packages that ship only ES modules, which Jest has to compile. */
 const ESM_FOR_PHONE = ["@shopify/flash-list", "supercluster", "kdbush"];
 
-function phoneProject(platform) {
+/** The key of the Babel transform in jest-expo's presets. */
+const SOURCE_PATTERN = "\\.[jt]sx?$";
+
+function phoneProject(platform, filePattern) {
   const [ignoredPackages, ...ignoredFiles] = expoPreset.transformIgnorePatterns;
+  const [, babelOptions] = require(`jest-expo/${platform}/jest-preset`).transform[SOURCE_PATTERN];
   return {
+    // Names the cache directory. The default depends on the checkout's path.
+    id: `maido-${platform}`,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ["<rootDir>/__tests__/**/*.test.tsx"],
+    testMatch: [`<rootDir>/__tests__/**/${filePattern}`],
     setupFiles: ["<rootDir>/test-utils/nativeMocks.ts"],
+    setupFilesAfterEnv: ["<rootDir>/test-utils/stackTraceLimit.ts"],
     moduleNameMapper,
+    transform: { [SOURCE_PATTERN]: ["<rootDir>/test-utils/phoneTransformer.js", babelOptions] },
     transformIgnorePatterns: [
       ignoredPackages.replace("(?!(", `(?!(${ESM_FOR_PHONE.join("|")}|`),
       ...ignoredFiles,
@@ -20,7 +28,7 @@ function phoneProject(platform) {
   };
 }
 
-// A .test.ts file runs in plain Node; a .test.tsx file runs under both phone presets.
+// A .test.ts file runs in Node, a .test.tsx file as iOS, and a .platforms.test.tsx also as Android.
 module.exports = {
   // The first render of the routes compiles React Native.
   testTimeout: 240_000,
@@ -48,7 +56,7 @@ module.exports = {
         ],
       },
     },
-    phoneProject("ios"),
-    phoneProject("android"),
+    phoneProject("ios", "*.test.tsx"),
+    phoneProject("android", "*.platforms.test.tsx"),
   ],
 };

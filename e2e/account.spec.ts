@@ -83,12 +83,6 @@ test("an offline sign-out reaches the server once it can", async ({ openApp, ser
   await expect.poll(() => getResultCode(member.call(getAccount))).toBe("sign_in_required");
 });
 
-test("an unknown link leads Home", async ({ openApp }) => {
-  const phone = await openApp("/no/such/screen");
-  await phone.tap("홈으로 가기");
-  await expect(phone.role("tab", "홈")).toHaveAttribute("aria-selected", "true");
-});
-
 test("a suspended member with a generated nickname skips the nickname step", async ({
   openApp,
   server,

@@ -45,10 +45,3 @@ for (const { label, text } of READING_AIDS) {
     await expect(phone.text(text)).toHaveCount(0);
   });
 }
-
-for (const path of ["/learn/conversation/space", "/quiz?mode=writing", "/show/word_999"]) {
-  test(`${path} shows the not-found screen`, async ({ openApp }) => {
-    const phone = await openApp(path);
-    await expect(phone.text("없는 화면이에요")).toBeVisible();
-  });
-}

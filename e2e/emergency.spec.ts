@@ -38,27 +38,6 @@ test("a configured number replaces the bundled one, also after an offline restar
   await expect(getDialerLink(phone)).toHaveAttribute("href", "tel:0600000000");
 });
 
-test("an offline guest shows a large Japanese card in three taps from Home", async ({
-  openApp,
-}) => {
-  const phone = await openApp("/", { offline: true });
-  await phone.tap("긴급 전화");
-  await phone.tap(/^보여 주는 카드/);
-  await phone.tap("구급차를 불러 주세요.");
-  await expect(phone.role("heading", "보여 주기")).toBeVisible();
-  await expect(phone.text("救急車")).toBeVisible();
-});
-
-test("an offline guest reads the 119 script in Hangul, with the data-only SIM notice", async ({
-  openApp,
-}) => {
-  const phone = await openApp("/", { offline: true });
-  await phone.tap("긴급 전화");
-  await phone.tap(/^119에 할 말/);
-  await expect(phone.text(/^카지데스/)).toBeVisible();
-  await expect(phone.text(/^데이터 전용 유심.*통신사에 미리 확인/)).toBeVisible();
-});
-
 test("an offline guest's address appears in the 119 script after a restart", async ({
   openApp,
 }) => {
@@ -70,14 +49,6 @@ test("an offline guest's address appears in the 119 script after a restart", asy
   await phone.restart();
   await expect(phone.text(ADDRESS)).toBeVisible();
   await expect(phone.text(PRONUNCIATION)).toBeVisible();
-});
-
-test("deleting the address leaves an empty form", async ({ openApp }) => {
-  const phone = await openApp("/help/address", { offline: true });
-  await saveAddress(phone);
-  await phone.tap("주소 삭제");
-  await phone.confirm("삭제");
-  await expect(phone.field("일본어 주소")).toHaveValue("");
 });
 
 test("signing out erases the address", async ({ openApp, server }) => {

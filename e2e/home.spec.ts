@@ -17,14 +17,6 @@ async function openHomeWithFeeds(openApp, server) {
   return phone;
 }
 
-test("with no network and no cache, the cards say that their values are unavailable", async ({
-  openApp,
-}) => {
-  const phone = await openApp("/", { offline: true });
-  await expect(phone.text("환율 정보 없음")).toBeVisible();
-  await expect(phone.text("날씨 정보 없음")).toBeVisible();
-});
-
 test("the rate card loads when the network returns", async ({ openApp }) => {
   const phone = await openApp("/", { offline: true });
   await phone.text("환율 정보 없음").waitFor();

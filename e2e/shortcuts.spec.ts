@@ -3,17 +3,6 @@ import { createVerifiedPlace, offsetNorth, UMEDA_STATION } from "@/test-utils/pl
 import { expect, test } from "./support/fixtures";
 import { grantLocation } from "./support/location";
 
-for (const [source, path] of [
-  ["the fridge in the waste dictionary", "/waste/1028"],
-  ["the leaving checklist's appliance step", "/step/leaving-appliances"],
-]) {
-  test(`${source} opens the form for a trade post`, async ({ openApp }) => {
-    const phone = await openApp(path);
-    await phone.tap(/^중고로 팔거나 나누기/);
-    await expect(phone.field("가격 (엔)")).toBeVisible();
-  });
-}
-
 test("Back from a shortcut that the search found returns to the search", async ({ openApp }) => {
   const phone = await openApp("/search", { offline: true });
   await phone.field("무엇이든 찾아보세요").fill("응급");

@@ -4,12 +4,6 @@ import { expect, test } from "./support/fixtures";
 /** Still June 30 in the browser's time zone. */
 const OFFLINE_ON_JULY_1 = { offline: true, time: "2027-07-01T08:00:00+09:00" };
 
-test("the size chart converts shoe sizes offline", async ({ openApp }) => {
-  const phone = await openApp("/sizes", { offline: true });
-  await phone.openTab("신발");
-  await expect(phone.role("group", "한국 (mm) 245, 일본 (cm) 24.5")).toBeVisible();
-});
-
 test("an itinerary's pins are numbered in stop order", async ({ openApp }) => {
   const phone = await openApp("/itineraries/bay", { offline: true });
   await expect(phone.button("3. 가이유칸")).toHaveText("3");
@@ -51,10 +45,3 @@ test("a festival is added to a new plan on its start date", async ({ openApp }) 
   await expect(phone.button(/^1 덴진 마쓰리/)).toBeVisible();
   await expect(phone.text(/7월 24일 \(토\)/)).toBeVisible();
 });
-
-for (const path of ["/itineraries/unknown", "/festivals/unknown", "/festivals?month=13"]) {
-  test(`${path} shows the not-found screen`, async ({ openApp }) => {
-    const phone = await openApp(path);
-    await expect(phone.text("없는 화면이에요")).toBeVisible();
-  });
-}

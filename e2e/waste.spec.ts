@@ -8,21 +8,6 @@ function readReminders(phone) {
   return phone.page.evaluate(() => JSON.parse(localStorage.getItem("reminders")));
 }
 
-test("a search for non-burnable waste says that the city has no such collection", async ({
-  openApp,
-}) => {
-  const phone = await openApp("/waste", OFFLINE_GUEST);
-  await phone.field(/버릴 물건/).fill("안 타는 쓰레기");
-  await expect(phone.text(/수거가 따로 없어요/)).toBeVisible();
-});
-
-test("the bulky stream leads to the booking steps", async ({ openApp }) => {
-  const phone = await openApp("/waste", OFFLINE_GUEST);
-  await phone.role("checkbox", "대형 쓰레기").click();
-  await phone.tap("예약하는 방법");
-  await expect(phone.text("06-6530-1530")).toBeVisible();
-});
-
 test("collection days set once show on Home and on each item after a restart", async ({
   openApp,
 }) => {

@@ -2,6 +2,7 @@ import { init } from "@sentry/react-native";
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { startSentry } from "@/device/sentry";
+import { pressButton } from "@/test-utils/interactions";
 import { renderApp } from "@/test-utils/renderApp";
 
 test("the native tabs lead a guest from My to sign-in", async () => {
@@ -35,4 +36,23 @@ test("a crash report carries no token, address or member's text", () => {
   expect(event).toEqual({
     exception: { values: [{ type: "Error", value: "Failed for … with … at … …" }] },
   });
+});
+
+test("an unknown link leads Home", async () => {
+  renderApp("/no/such/screen");
+  await pressButton("홈으로 가기");
+  expect(screen).toHavePathname("/");
+});
+
+test.each([
+  "/festivals/unknown",
+  "/festivals?month=13",
+  "/itineraries/unknown",
+  "/learn/conversation/space",
+  "/quiz?mode=writing",
+  "/show/word_999",
+  "/step/constructor",
+])("%s shows the not-found screen", async (url) => {
+  renderApp(url);
+  expect(await screen.findByText("없는 화면이에요")).toBeVisible();
 });

@@ -1,0 +1,95 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { screen } from "expo-router/testing-library";
+
+import { loadStores } from "@/stores/registry";
+import { fillField, pressButton, pressByRole } from "@/test-utils/interactions";
+import { renderApp } from "@/test-utils/renderApp";
+
+jest.mock("expo-crypto", () => jest.requireActual("@/test-utils/nodeCrypto"));
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  await loadStores(jest.fn());
+});
+
+test("with no cache, Home's cards say that their values are unavailable", async () => {
+  renderApp("/");
+  expect(await screen.findByText("환율 정보 없음")).toBeVisible();
+  expect(await screen.findByText("날씨 정보 없음")).toBeVisible();
+});
+
+test("the size chart converts shoe sizes", async () => {
+  renderApp("/sizes");
+  await pressByRole("tab", "신발");
+  expect(screen.getByLabelText("한국 (mm) 245, 일본 (cm) 24.5")).toBeVisible();
+});
+
+test.each([
+  ["the fridge in the waste dictionary", "/waste/1028"],
+  ["the leaving checklist's appliance step", "/step/leaving-appliances"],
+])("%s opens the form for a trade post", async (_source, url) => {
+  renderApp(url);
+  await pressButton(/^중고로 팔거나 나누기/);
+  expect(await screen.findByLabelText("가격 (엔)")).toBeVisible();
+});
+
+describe("checklists", () => {
+  test("a step shared by two checklists has one tick", async () => {
+    renderApp("/checklists");
+    await pressByRole("checkbox", "전입신고");
+    await pressByRole("tab", "주재원");
+    expect(screen.getByRole("checkbox", { name: "전입신고" })).toBeChecked();
+  });
+
+  test.each([
+    ["정착 준비", "전입신고부터 은행 계좌까지"],
+    ["귀국 준비", "떠나기 전에 정리할 일"],
+  ])("My describes %s while it has no ticks", async (title, description) => {
+    renderApp("/my");
+    const row = await screen.findByRole("button", { name: description });
+    expect(row).toHaveTextContent(title, { exact: false });
+  });
+});
+
+describe("waste", () => {
+  test("a search for non-burnable waste says that the city has no such collection", async () => {
+    renderApp("/waste");
+    await fillField(/버릴 물건/, "안 타는 쓰레기");
+    expect(await screen.findByText(/수거가 따로 없어요/)).toBeVisible();
+  });
+
+  test("the bulky stream leads to the booking steps", async () => {
+    renderApp("/waste");
+    await pressByRole("checkbox", "대형 쓰레기");
+    await pressButton("예약하는 방법");
+    expect(await screen.findByText("06-6530-1530")).toBeVisible();
+  });
+});
+
+describe("emergency", () => {
+  test("a large Japanese card is three taps from Home", async () => {
+    renderApp("/");
+    await pressButton("긴급 전화");
+    await pressButton(/^보여 주는 카드/);
+    await pressButton("구급차를 불러 주세요.");
+    expect(screen.UNSAFE_getAllByProps({ title: "보여 주기" })).not.toHaveLength(0);
+    expect(screen.getByText("救急車")).toBeVisible();
+  });
+
+  test("the 119 script is in Hangul, with the data-only SIM notice", async () => {
+    renderApp("/");
+    await pressButton("긴급 전화");
+    await pressButton(/^119에 할 말/);
+    expect(screen.getByText(/^카지데스/)).toBeVisible();
+    expect(screen.getByText(/^데이터 전용 유심.*통신사에 미리 확인/)).toBeVisible();
+  });
+
+  test("deleting the address leaves an empty form", async () => {
+    renderApp("/help/address");
+    await fillField("일본어 주소", "大阪市浪速区日本橋3-1-1 201号室");
+    await pressButton("저장");
+    await pressButton("주소 삭제");
+    await pressButton("삭제");
+    expect(await screen.findByLabelText("일본어 주소")).toHaveDisplayValue("");
+  });
+});
