@@ -3,12 +3,12 @@ import { Platform } from "react-native";
 import MapView, { Polyline } from "react-native-maps";
 
 import { MapCard } from "@/components/map/MapCard";
-import { isInBox } from "@/contract/geography";
+import { isInBox, metresBetween } from "@/contract/geography";
 import { pointOf } from "@/device/map/coordinates";
 import { createPhone } from "@/device/phone";
 import { AppearanceProvider } from "@/providers/AppearanceProvider";
 import { DeviceContext } from "@/providers/DeviceContext";
-import { boxAround, metresBetween, NAMBA_STATION } from "@/services/map/geometry";
+import { boxAround, NAMBA_STATION } from "@/services/map/geometry";
 
 const CASTLE = { lat: 34.6873, lng: 135.5259 };
 const CITY = boxAround(NAMBA_STATION, 4000);

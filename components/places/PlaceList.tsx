@@ -4,10 +4,9 @@ import type { ReactNode } from "react";
 import { PagedList } from "@/components/ui/PagedList";
 import { Section } from "@/components/ui/Section";
 import { EmptyState } from "@/components/ui/States";
-import type { Point } from "@/contract/geography";
+import { metresBetween, type Point } from "@/contract/geography";
 import { listPlaces, type PlaceFilters } from "@/contract/places";
 import { useApiPages } from "@/hooks/api/useApiPages";
-import { metresBetween } from "@/services/map/geometry";
 
 import { NearbySection } from "./NearbySection";
 import { PendingPlaceBanner } from "./PendingPlaceBanner";

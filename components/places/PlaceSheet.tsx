@@ -9,10 +9,9 @@ import { Inline } from "@/components/ui/Inline";
 import { Sheet } from "@/components/ui/Sheet";
 import { Surface } from "@/components/ui/Surface";
 import { GAP } from "@/constants/spacing";
-import type { Point } from "@/contract/geography";
+import { metresBetween, type Point } from "@/contract/geography";
 import type { PlaceSummary } from "@/contract/places";
 import { openDirections } from "@/hooks/map/openDirections";
-import { metresBetween } from "@/services/map/geometry";
 import { formatDistance } from "@/services/places/placeFormat";
 
 import { PlaceImage } from "./PlaceImage";

@@ -1,12 +1,11 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { geocodeAddress } from "@/contract/geocoding";
-import type { Point } from "@/contract/geography";
+import { metresBetween, type Point } from "@/contract/geography";
 import { useConnection } from "@/providers/ConnectionProvider";
 import { getQueryKey } from "@/services/api/cache";
 import type { Api } from "@/services/api/client";
 import { getFailureCode } from "@/services/api/failure";
-import { metresBetween } from "@/services/map/geometry";
 import type { ConfirmedPin } from "@/services/places/placeDraft";
 
 async function findPosition(api: Api, address: string): Promise<Point | null> {

@@ -1,17 +1,11 @@
-import type { Box, Point } from "@/contract/geography";
+import {
+  type Box,
+  EARTH_RADIUS_METRES,
+  type Point,
+  RADIANS_PER_DEGREE,
+} from "@/contract/geography";
 
 export const NAMBA_STATION: Point = { lat: 34.6668, lng: 135.5003 };
-
-const EARTH_RADIUS_METRES = 6_371_000;
-const RADIANS_PER_DEGREE = Math.PI / 180;
-
-/** The distance along the earth's surface, by the haversine formula. */
-export function metresBetween(from: Point, to: Point): number {
-  const haversine = (degrees: number): number => Math.sin((degrees * RADIANS_PER_DEGREE) / 2) ** 2;
-  const narrowing = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
-  const sum = haversine(to.lat - from.lat) + narrowing * haversine(to.lng - from.lng);
-  return 2 * EARTH_RADIUS_METRES * Math.asin(Math.min(1, Math.sqrt(sum)));
-}
 
 /** The smallest box that holds every point within `metres` of the centre. */
 export function boxAround({ lat, lng }: Point, metres: number): Box {

@@ -1,7 +1,7 @@
-import type { Point } from "@/contract/geography";
+import { metresBetween, type Point } from "@/contract/geography";
 import type { PlaceFilters, PlaceSummary } from "@/contract/places";
 import type { Api } from "@/services/api/client";
-import { boxAround, metresBetween, NAMBA_STATION } from "@/services/map/geometry";
+import { boxAround, NAMBA_STATION } from "@/services/map/geometry";
 import { type Fix, type FixFailure, isFixFailure } from "@/services/map/location";
 
 import { formatCoarseBbox, loadPlacesInBox } from "./placesInBox";
