@@ -63,9 +63,8 @@ export const IMMIGRATION_BUREAU: Office = {
   name_ko: "오사카 출입국재류관리국",
   name_ja: "大阪出入国在留管理局",
   address: "大阪市住之江区南港北1-29-53",
-  lat: 34.64289,
-  lng: 135.41247,
-  note: "길찾기는 가까운 코스모스퀘어역까지 안내해요. 역에서부터는 주소를 보고 찾아가 주세요.",
+  lat: 34.64133,
+  lng: 135.41181,
 };
 
 export const WARD_SOURCE: Source = {
