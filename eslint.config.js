@@ -21,7 +21,7 @@ const LAYERS = [
  */
 const SERVER_LAYERS = {
   features: ["deletion", "community", "places", "addresses", "accounts"],
-  services: ["notices", "push", "blocks"],
+  services: ["notices", "push", "reports", "blocks"],
   infrastructure: ["http", "identity", "database"],
 };
 const SERVER_CORE_TYPES = ["server/context", "server/contentKind", "server/dependencies"];

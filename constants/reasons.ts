@@ -4,6 +4,7 @@ export const TARGET_LABELS: Record<TargetType, string> = {
   post: "글",
   comment: "댓글",
   place: "장소",
+  member: "회원",
 };
 
 const TEXT_REASONS = [
@@ -18,6 +19,7 @@ const TEXT_REASONS = [
 export const REPORT_REASONS: Record<TargetType, readonly string[]> = {
   post: TEXT_REASONS,
   comment: TEXT_REASONS,
+  member: ["닉네임이 부적절해요", "다른 사람이나 운영진을 사칭해요", "스팸이나 광고예요"],
   place: [
     "폐업했거나 없는 곳이에요",
     "주소나 전화번호가 달라요",

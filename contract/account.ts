@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { endpoint } from "./endpoint";
 import { emailField, idField, instantField, textField, typedField } from "./fields";
-import { matchKey } from "./matching";
+import { isReservedNickname } from "./reservedNicknames";
 
 export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 10;
@@ -11,7 +11,6 @@ export const ROLES = ["member", "moderator"] as const;
 export const PROFILE_TYPES = ["student", "working_holiday", "expat", "traveler"] as const;
 export type ProfileType = (typeof PROFILE_TYPES)[number];
 
-const RESERVED_NAMES = ["운영자", "관리자", "마이도"];
 /** Reverses the text after it, so that 자영운 is drawn as 운영자 but has another match key. */
 const RIGHT_TO_LEFT_OVERRIDE = "\u202e";
 const BAD_CODE = `숫자 ${CODE_DIGITS}자리를 입력해 주세요`;
@@ -23,8 +22,8 @@ export const codeField = typedField(BAD_CODE)
 export const nicknameField = textField({ min: 2, max: NICKNAME_LIMIT })
   .refine((nickname) => !nickname.includes(RIGHT_TO_LEFT_OVERRIDE), "쓸 수 없는 문자가 있어요")
   .refine(
-    (nickname) => !RESERVED_NAMES.some((name) => matchKey(nickname).includes(name)),
-    `${RESERVED_NAMES.join(", ")}는 닉네임에 쓸 수 없어요`,
+    (nickname) => !isReservedNickname(nickname),
+    "운영진이나 시스템으로 보이는 이름은 닉네임에 쓸 수 없어요",
   );
 
 /** A member's own account. No other reply carries an e-mail address. */

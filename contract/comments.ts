@@ -7,6 +7,9 @@ import { authorFields } from "./posts";
 
 export const COMMENT_LIMIT = 2000;
 
+export const NO_READER_ERROR =
+  "이 비밀 댓글은 읽을 사람이 없어요. 받을 사람의 댓글에서 답글을 눌러 주세요";
+
 export const commentText = z.object({
   body: textField({ min: 1, max: COMMENT_LIMIT, multiline: true }),
 });
@@ -20,6 +23,8 @@ const commentSchema = z.object({
   /** Null when it is deleted, or a secret that is not for this reader. */
   body: z.string().nullable(),
   secret: z.boolean(),
+  /** The member whom a secret reply answers. Null when `body` is null or public. */
+  addressee_nickname: z.string().nullable(),
   /** It is gone for this reader, and is listed only to hold its replies. */
   deleted: z.boolean(),
   /** A moderator hid it. Only its writer is told so. */

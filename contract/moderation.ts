@@ -3,9 +3,9 @@ import { z } from "zod";
 import { endpoint } from "./endpoint";
 import { idParams, instantField } from "./fields";
 import { pageOf, pageQuery } from "./paging";
-import { PLACE_STATUSES, placeSchema } from "./places";
+import { expectedStateSchema, PLACE_STATUSES, placeSchema } from "./places";
 import { CONTENT_STATUSES } from "./posts";
-import { reasonField, TARGET_TYPES, targetSchema } from "./reports";
+import { reasonField, RESTORABLE_TYPES, TARGET_TYPES, targetSchema } from "./reports";
 
 /** Null for a deleted account. */
 const authorSchema = z
@@ -13,14 +13,14 @@ const authorSchema = z
   .nullable();
 export type Author = NonNullable<z.input<typeof authorSchema>>;
 
-/** The current state of a post, comment or place, in one shape for all three. */
+/** The current state of a target, in one shape for all types. */
 export const targetDetailSchema = z.object({
   id: z.string(),
   target_type: z.enum(TARGET_TYPES),
   status: z.enum([...CONTENT_STATUSES, ...PLACE_STATUSES]),
   revision: z.number(),
   author: authorSchema,
-  /** A post's title or a place's name. Empty for a comment. */
+  /** A post's title, a place's name or a member's nickname. Empty for a comment. */
   title: z.string(),
   /** All other text fields, one per line. */
   body: z.string(),
@@ -44,17 +44,22 @@ const openReportSchema = z.object({
   reporter_nickname: z.string().nullable(),
   /** The text at the time of the report. Null when it equals the current text. */
   reported_text: z.string().nullable(),
+  /** The photos at the time of the report that the target no longer has. */
+  removed_photo_urls: z.array(z.string()),
   created_at: instantField,
 });
 export type OpenReport = z.input<typeof openReportSchema>;
 
 export const MAX_LISTED_REPORTS = 10;
 
-export const reportedTargetSchema = targetDetailSchema.extend({
+export const openReportsSchema = z.object({
+  latest_report_id: z.string().nullable(),
   report_count: z.number(),
   /** The oldest `MAX_LISTED_REPORTS` open reports. */
   reports: z.array(openReportSchema),
 });
+
+export const reportedTargetSchema = targetDetailSchema.extend(openReportsSchema.shape);
 export type ReportedTarget = z.input<typeof reportedTargetSchema>;
 
 export const getQueueCounts = endpoint({
@@ -79,14 +84,28 @@ export const listHiddenTargets = endpoint({
   url: "/moderation/hidden",
   summary: "List the hidden posts, comments or places, newest first",
   access: "moderator",
-  query: pageQuery.extend({ target_type: z.enum(TARGET_TYPES) }),
-  reply: pageOf(targetDetailSchema),
+  query: pageQuery.extend({ target_type: z.enum(RESTORABLE_TYPES) }),
+  reply: pageOf(reportedTargetSchema),
 });
 
 const reviewStatusField = z.enum(PLACE_STATUSES).exclude(["hidden"]);
 export type ReviewStatus = z.infer<typeof reviewStatusField>;
 
-const placeReviewSchema = placeSchema.extend({ author: authorSchema });
+export const placeVersionSchema = placeSchema.omit({
+  id: true,
+  owner_id: true,
+  revision: true,
+  verified_at: true,
+  created_at: true,
+});
+export type PlaceVersion = z.infer<typeof placeVersionSchema>;
+
+export const placeReviewSchema = placeSchema.extend({
+  ...openReportsSchema.shape,
+  author: authorSchema,
+  /** The place before the edits that made it pending again. Null in any other case. */
+  previous_version: placeVersionSchema.nullable(),
+});
 export type PlaceReview = z.input<typeof placeReviewSchema>;
 
 export const listPlacesByStatus = endpoint({
@@ -98,18 +117,19 @@ export const listPlacesByStatus = endpoint({
   reply: pageOf(placeReviewSchema),
 });
 
+const actionSchema = targetSchema.extend(expectedStateSchema.shape);
+
 export const moderateTarget = endpoint({
   method: "POST",
   url: "/moderation/actions",
   summary: "Hide or restore a target, or dismiss its reports. Each resolves its open reports",
   access: "moderator",
   body: z.discriminatedUnion("action", [
-    targetSchema.extend({ action: z.literal("hide"), reason: reasonField }),
-    targetSchema.extend({
-      action: z.enum(["restore", "dismiss"]),
-      /** The revision that the moderator read. A later edit causes `wrong_state`. */
-      revision: z.int32().optional(),
-    }),
+    // `revision` is omitted, so that an author cannot evade hiding by editing.
+    actionSchema
+      .omit({ revision: true })
+      .extend({ action: z.literal("hide"), reason: reasonField }),
+    actionSchema.extend({ action: z.enum(["restore", "dismiss"]) }),
   ]),
 });
 

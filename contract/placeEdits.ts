@@ -5,8 +5,9 @@ const UNREVIEWED_FIELDS: string[] = [
   "korean_spoken",
 ] satisfies (keyof PlaceContent)[];
 
-/** Whether `changes` reset `status` to "pending". No edit changes "hidden". */
+/** Whether `changes` reset `status` to "pending". Any correction of a rejected or hidden place does. */
 export function requiresReview(status: PlaceStatus, changes: Partial<PlaceContent>): boolean {
-  const isReviewed = status === "verified" || status === "rejected";
-  return isReviewed && Object.keys(changes).some((field) => !UNREVIEWED_FIELDS.includes(field));
+  const fields = Object.keys(changes);
+  if (status === "verified") return fields.some((field) => !UNREVIEWED_FIELDS.includes(field));
+  return status !== "pending" && fields.length > 0;
 }

@@ -1,6 +1,8 @@
 import { z } from "zod";
 
+import { addressField } from "./geocoding";
 import { type Box, OSAKA_PREFECTURE, type Point } from "./geography";
+import { isAddressOutsideOsaka, isPointOutsideOsaka } from "./prefecture";
 import { toPlainAscii } from "./text";
 
 const MISSING_PIN_ERROR = "위치를 정해 주세요";
@@ -19,6 +21,16 @@ export const longitudeField = z
 export const hasBothCoordinatesOrNeither = z.refine<Partial<Point>>(
   ({ lat, lng }) => (lat === undefined) === (lng === undefined),
   { error: MISSING_PIN_ERROR, path: ["lat"] },
+);
+
+export const hasPinInPrefecture = z.refine<Partial<Point>>(
+  ({ lat, lng }) => lat === undefined || lng === undefined || !isPointOutsideOsaka({ lat, lng }),
+  { error: OUTSIDE_PREFECTURE_ERROR, path: ["lat"] },
+);
+
+export const placeAddressField = addressField.refine(
+  (address) => !isAddressOutsideOsaka(address),
+  OUTSIDE_PREFECTURE_ERROR,
 );
 
 const INVALID_PHONE_ERROR = "전화번호를 확인해 주세요 (예: 06-1234-5678)";

@@ -2,16 +2,18 @@ import { z } from "zod";
 
 import { endpoint } from "./endpoint";
 import { idField, idParams, instantField, searchField, textField } from "./fields";
-import { addressField } from "./geocoding";
 import { pageOf, pageQuery } from "./paging";
 import { photoUrlsField } from "./photos";
 import {
   boxField,
   hasBothCoordinatesOrNeither,
+  hasPinInPrefecture,
   latitudeField,
   longitudeField,
   phoneField,
+  placeAddressField,
 } from "./placeFields";
+import { CONTENT_STATUSES } from "./posts";
 
 export const PLACE_CATEGORIES = [
   "restaurant",
@@ -76,7 +78,7 @@ export type Place = z.input<typeof placeSchema>;
 export const placeContent = z.object({
   name: textField({ min: 1, max: PLACE_LIMITS.name }),
   category: z.enum(PLACE_CATEGORIES, "분류를 골라 주세요"),
-  address: addressField,
+  address: placeAddressField,
   lat: latitudeField,
   lng: longitudeField,
   phone: phoneField,
@@ -128,7 +130,7 @@ export const createPlace = endpoint({
     .partial()
     .extend(placeContent.pick({ name: true, category: true, address: true }).shape)
     .extend({ id: idField.optional() })
-    .check(hasBothCoordinatesOrNeither),
+    .check(hasBothCoordinatesOrNeither, hasPinInPrefecture),
   reply: placeSchema,
   creates: true,
 });
@@ -139,7 +141,7 @@ export const updatePlace = endpoint({
   summary: "Edit my place. A new address without lat and lng is geocoded",
   access: "publisher",
   params: idParams,
-  body: placeContent.partial().check(hasBothCoordinatesOrNeither),
+  body: placeContent.partial().check(hasBothCoordinatesOrNeither, hasPinInPrefecture),
   reply: placeSchema,
 });
 
@@ -150,6 +152,17 @@ export const deletePlace = endpoint({
   params: idParams,
 });
 
+/** What the moderator's card showed. A value that has changed since causes `wrong_state`. */
+export const expectedStateSchema = z
+  .object({
+    revision: z.int32(),
+    expected_status: z.enum([...CONTENT_STATUSES, ...PLACE_STATUSES]),
+    /** The newest open report, or null if there was none. */
+    latest_report_id: idField.nullable(),
+  })
+  .partial();
+export type ExpectedState = z.infer<typeof expectedStateSchema>;
+
 export const setPlaceStatus = endpoint({
   method: "PUT",
   url: "/places/:id/status",
@@ -159,8 +172,7 @@ export const setPlaceStatus = endpoint({
   body: z.object({
     status: z.enum(PLACE_STATUSES).exclude(["pending"]),
     reason: textField({ max: PLACE_LIMITS.reason, multiline: true }).optional(),
-    /** The revision that the moderator read. A place edited since is refused with `wrong_state`. */
-    revision: z.int32().optional(),
+    ...expectedStateSchema.shape,
   }),
   reply: placeSchema,
 });

@@ -96,11 +96,13 @@ const rankingEntrySchema = z.object({
 });
 export type RankingEntry = z.infer<typeof rankingEntrySchema>;
 
+const rankedMemberSchema = rankingEntrySchema.extend({ user_id: z.string() });
+
 export const getRanking = endpoint({
   method: "GET",
   url: "/ranking",
   summary: "Read this week's top 50 and my own rank",
   access: "anyone",
-  reply: z.object({ items: z.array(rankingEntrySchema), me: rankingEntrySchema.nullable() }),
+  reply: z.object({ items: z.array(rankedMemberSchema), me: rankingEntrySchema.nullable() }),
 });
 export type Ranking = z.infer<typeof getRanking.reply>;

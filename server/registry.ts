@@ -2,7 +2,7 @@ import type { ContentKind } from "./contentKind";
 import type { Feature } from "./context";
 import { registerAccountRoutes } from "./features/accounts/routes";
 import { registerAddressRoutes } from "./features/addresses/routes";
-import { COMMENT_CONTENT } from "./features/community/commentContent";
+import { COMMENT_CONTENT, SELECTED_ANSWER_CONTENT } from "./features/community/commentContent";
 import { registerCommentRoutes } from "./features/community/commentRoutes";
 import { POST_CONTENT } from "./features/community/postContent";
 import { registerPostRoutes } from "./features/community/postRoutes";
@@ -12,6 +12,7 @@ import { registerFeedRoutes } from "./features/feeds/routes";
 import { registerHealthRoutes } from "./features/health/routes";
 import { KEYWORD_MATCH_CONTENT } from "./features/keywords/content";
 import { registerKeywordRoutes } from "./features/keywords/routes";
+import { MEMBER_CONTENT } from "./features/moderation/memberContent";
 import { registerModerationRoutes } from "./features/moderation/routes";
 import { registerPageRoutes } from "./features/pages/routes";
 import { PLACE_CONTENT } from "./features/places/content";
@@ -30,8 +31,10 @@ import { scheduleReceiptCleanup } from "./services/sync/receipts";
 
 export const CONTENT_KINDS: ContentKind[] = [
   COMMENT_CONTENT,
+  SELECTED_ANSWER_CONTENT,
   POST_CONTENT,
   PLACE_CONTENT,
+  MEMBER_CONTENT,
   KEYWORD_MATCH_CONTENT,
   NOTICE_CONTENT,
 ];

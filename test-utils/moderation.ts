@@ -1,6 +1,6 @@
 import { listReportedTargets, moderateTarget } from "@/contract/moderation";
 import { setPlaceStatus } from "@/contract/places";
-import { createReport, type TargetRef, type TargetType } from "@/contract/reports";
+import { createReport, type RestorableType, type TargetRef } from "@/contract/reports";
 import type { Caller } from "@/dev/server/callers";
 
 import { submitComment, submitPost } from "./community";
@@ -9,7 +9,7 @@ import { submitPendingPlace } from "./places";
 
 /** Creates a publicly visible post, comment or place of `author`. */
 export async function createTarget(
-  targetType: TargetType,
+  targetType: RestorableType,
   author: Caller,
   moderator: Caller,
 ): Promise<TargetRef> {

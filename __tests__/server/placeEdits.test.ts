@@ -1,3 +1,4 @@
+import { listPlacesByStatus } from "@/contract/moderation";
 import {
   deletePlace,
   getPlace,
@@ -59,9 +60,30 @@ describe("editing", () => {
     });
   });
 
-  test("a hidden place stays hidden", async () => {
-    await setStatus("hidden");
-    expect(await editPlace({ name: "새 이름" })).toMatchObject({ status: "hidden" });
+  test.each(["rejected", "hidden"])("new hours make a %s place pending", async (status) => {
+    await setStatus(status);
+    expect(await editPlace({ hours_text: "9시" })).toMatchObject({ status: "pending" });
+  });
+
+  test("the review queue has the version before all edits since the decision", async () => {
+    await setStatus("hidden", { reason: "위치가 달라요" });
+    await editPlace(UMEDA_STATION);
+    await editPlace({ category: "other" });
+    const moderator = await server.newMember({ moderator: true });
+    const { items } = await moderator.call(listPlacesByStatus);
+    expect(items.find(({ id }) => id === place.id).previous_version).toMatchObject({
+      status: "hidden",
+      status_reason: "위치가 달라요",
+      category: place.category,
+      lat: place.lat,
+    });
+  });
+
+  test.each([
+    { address: "神戸市中央区三宮町1-1", ...UMEDA_STATION },
+    { lat: 34.6946, lng: 135.1955 },
+  ])("%j is refused as outside the prefecture", async (edit) => {
+    expect(await getResultCode(editPlace(edit))).toBe("invalid_input");
   });
 
   test("search uses the edited text and category", async () => {

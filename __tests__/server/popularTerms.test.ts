@@ -14,12 +14,14 @@ const DISHES = "국밥 냉면 족발 보쌈 김밥 순대 잡채 갈비 곱창 �
 
 beforeAll(async () => {
   await createVerifiedPlace(server, { name: "BBQ 한국마트", description: DISHES.join(", ") });
+  await createVerifiedPlace(server, { category: "restaurant", description: "鶴橋" });
   await submitPendingPlace(await server.newMember(), { name: "미확인 가게" });
 });
 beforeEach(() => server.db.delete(searchLogs));
 
+/** Submits each of `terms` as a different member. */
 async function submitSearches(...terms) {
-  for (const term of terms) await server.guest.call(submitSearch, { body: { term } });
+  for (const term of terms) await (await server.newMember()).call(submitSearch, { body: { term } });
 }
 
 async function fetchRanking() {
@@ -34,6 +36,21 @@ async function rankAndFetch() {
 
 test("terms are ranked by search count", async () => {
   await submitSearches("국밥", "국밥", "냉면");
+  expect(await rankAndFetch()).toEqual(["국밥", "냉면"]);
+});
+
+test.each(["난바 맛집", "츠루하시", "주오구"])("%s finds a place and is ranked", async (term) => {
+  await submitSearches(term);
+  expect(await rankAndFetch()).toEqual([term]);
+});
+
+test.each([
+  ["member", () => server.newMember()],
+  ["guest", () => server.guest],
+])("one %s's five searches rank below those of three members", async (_, getSearcher) => {
+  await submitSearches("국밥", "국밥", "국밥");
+  const searcher = await getSearcher();
+  for (const term of Array(5).fill("냉면")) await searcher.call(submitSearch, { body: { term } });
   expect(await rankAndFetch()).toEqual(["국밥", "냉면"]);
 });
 
@@ -61,7 +78,7 @@ test.each([
   ["has one character", "국"],
   ["is in no place", "카톡 abc123"],
   ["is only in a pending place", "미확인"],
-  ["matches only word by word", "만두 국밥"],
+  ["has a word that is in no place", "국밥 abc123"],
 ])("a term that %s is not logged", async (_, term) => {
   await submitSearches(term);
   expect(await server.db.select().from(searchLogs)).toEqual([]);

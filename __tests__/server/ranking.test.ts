@@ -1,3 +1,5 @@
+import { blockMember } from "@/contract/blocks";
+import { suspendMember } from "@/contract/moderation";
 import { getRanking, submitAttempts } from "@/contract/study";
 import { setUpTestServer } from "@/test-utils/server";
 import { createAttempt, submitCorrectAttempts } from "@/test-utils/study";
@@ -40,8 +42,8 @@ test("a guest gets ranks, nicknames and counts, highest first", async () => {
   const first = await createRankedMember(5);
   expect(await server.guest.call(getRanking)).toEqual({
     items: [
-      { rank: 1, nickname: first.nickname, correct_count: 5 },
-      { rank: 2, nickname: second.nickname, correct_count: 2 },
+      { rank: 1, user_id: first.id, nickname: first.nickname, correct_count: 5 },
+      { rank: 2, user_id: second.id, nickname: second.nickname, correct_count: 2 },
     ],
     me: null,
   });
@@ -89,4 +91,29 @@ test("own rank is exact among 50,000 ranked members", async () => {
   await insertScores(50_000, 500);
   const member = await createRankedMember(2);
   expect((await member.call(getRanking)).me.rank).toBe(49_901);
+});
+
+describe("a suspended member", () => {
+  beforeEach(async () => {
+    const { id } = await createRankedMember(9);
+    const moderator = await server.newMember({ moderator: true });
+    await moderator.call(suspendMember, { params: { id } });
+  });
+
+  test("is not listed", async () => {
+    expect(await listNicknames()).toEqual([]);
+  });
+
+  test("does not count toward a rank below the top 50", async () => {
+    await insertScores(60, 5);
+    const member = await createRankedMember(1);
+    expect((await member.call(getRanking)).me.rank).toBe(61);
+  });
+});
+
+test("a blocked member is omitted for the blocker, whose rank stays", async () => {
+  const blocked = await createRankedMember(5);
+  const blocker = await createRankedMember(2);
+  await blocker.call(blockMember, { params: { id: blocked.id } });
+  expect((await blocker.call(getRanking)).items).toMatchObject([{ user_id: blocker.id, rank: 2 }]);
 });

@@ -4,24 +4,32 @@ import { ChipSelect } from "@/components/ui/ChipSelect";
 import { EmptyState } from "@/components/ui/States";
 import { TARGET_LABELS } from "@/constants/reasons";
 import { listHiddenTargets } from "@/contract/moderation";
-import type { TargetType } from "@/contract/reports";
+import type { RestorableType } from "@/contract/reports";
 import { useApiPages } from "@/hooks/api/useApiPages";
 
 import { TargetList } from "./TargetList";
 
-const EMPTY_TITLES: Record<TargetType, string> = {
+const { member, ...RESTORABLE_LABELS } = TARGET_LABELS;
+
+const EMPTY_TITLES: Record<RestorableType, string> = {
   post: "숨긴 글이 없어요",
   comment: "숨긴 댓글이 없어요",
   place: "숨긴 장소가 없어요",
 };
 
 export function HiddenTargets(): ReactNode {
-  const [targetType, setTargetType] = useState<TargetType>("post");
+  const [targetType, setTargetType] = useState<RestorableType>("post");
   const pages = useApiPages(listHiddenTargets, { query: { target_type: targetType } });
   return (
     <TargetList
       pages={pages}
-      header={<ChipSelect labels={TARGET_LABELS} value={targetType} onChange={setTargetType} />}
+      header={
+        <ChipSelect<RestorableType>
+          labels={RESTORABLE_LABELS}
+          value={targetType}
+          onChange={setTargetType}
+        />
+      }
       empty={
         <EmptyState
           icon="hidden"

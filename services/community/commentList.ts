@@ -8,6 +8,7 @@ const DELETED_FIELDS = {
   body: null,
   author_id: null,
   author_nickname: null,
+  addressee_nickname: null,
 };
 
 /** Inserts `comment` where the server lists it, unless that is on a page that is not loaded. */

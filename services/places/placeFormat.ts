@@ -1,6 +1,7 @@
 import { WARDS } from "@/content/wards";
 import { CATEGORY_NAMES, type Place, type PlaceBase } from "@/contract/places";
 
+import { isAddressOutsideOsaka } from "@/contract/prefecture";
 import { formatNumber, joinDetails } from "@/services/ui/format";
 
 /** Sakai, the prefecture's other city with wards, also has a 北区 and a 西区. */
@@ -12,7 +13,7 @@ const WARDS_BY_NAME_LENGTH = [...WARDS].sort(
 
 /** Returns the Korean name of the Osaka City ward that `address` names, if it names one. */
 function findWardName(address: string): string | undefined {
-  if (SAKAI_CITY.test(address)) return undefined;
+  if (SAKAI_CITY.test(address) || isAddressOutsideOsaka(address)) return undefined;
   return WARDS_BY_NAME_LENGTH.find(
     (ward) => address.includes(ward.name_ja) || address.includes(ward.name_ko),
   )?.name_ko;

@@ -61,8 +61,10 @@ test("by default, posts and comments remain without an author", async () => {
 
 test("a secret comment without an author stays secret from guests", async () => {
   const post = await submitSale(member);
-  await submitComment(member, post, { body: "비밀 연락처", secret: true });
+  const buyer = await server.newMember();
+  await submitComment(buyer, post, { body: "비밀 연락처", secret: true });
   await submitDeletion(member);
+  await submitDeletion(buyer);
   const comments = await fetchComments(server.guest, post);
   expect(comments).toMatchObject([{ secret: true, body: null }]);
   expect(JSON.stringify(comments)).not.toContain("비밀 연락처");

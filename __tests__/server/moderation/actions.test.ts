@@ -2,7 +2,7 @@ import { listHiddenTargets, listPlacesByStatus } from "@/contract/moderation";
 import { PAGE_SIZE } from "@/contract/paging";
 import { getPlace, updatePlace } from "@/contract/places";
 import { deletePost, selectAnswer } from "@/contract/posts";
-import { TARGET_TYPES } from "@/contract/reports";
+import { RESTORABLE_TYPES } from "@/contract/reports";
 import {
   fetchComments,
   fetchPost,
@@ -29,7 +29,7 @@ async function fetchHiddenItem({ target_type, target_id }) {
   return items.find((item) => item.id === target_id);
 }
 
-describe.each(TARGET_TYPES)("a reported %s", (targetType) => {
+describe.each(RESTORABLE_TYPES)("a reported %s", (targetType) => {
   let target;
 
   beforeEach(async () => {

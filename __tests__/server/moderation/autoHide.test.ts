@@ -117,6 +117,17 @@ describe.each([
     expect(await fetchStatus()).toBe("verified");
   });
 
+  test("a repeated report is queued", async () => {
+    await submitReport(reporters[0], target);
+    expect(await fetchQueueItem(moderator, target)).toMatchObject({ report_count: 1 });
+  });
+
+  test("the same three members hide it again after an edit", async () => {
+    await owner.call(updatePlace, { params, body: { hours_text: "9시" } });
+    await submitReports(reporters);
+    expect(await fetchStatus()).toBe("hidden");
+  });
+
   test.each([
     [2, "verified"],
     [3, "hidden"],

@@ -4,7 +4,7 @@ import { deletePlace, setPlaceStatus } from "@/contract/places";
 import { deletePost, updatePost } from "@/contract/posts";
 import { photoCleanupJob } from "@/server/services/photos/cleanup";
 import { submitPost } from "@/test-utils/community";
-import { submitAction } from "@/test-utils/moderation";
+import { fetchQueueItem, submitAction, submitReport } from "@/test-utils/moderation";
 import { listPhotoFiles, uploadTestPhoto } from "@/test-utils/photos";
 import { submitPendingPlace } from "@/test-utils/places";
 import { getResultCode, setUpTestServer } from "@/test-utils/server";
@@ -142,5 +142,35 @@ describe("cleanup", () => {
     server.clock.advance(8 * DAY_MS);
     await server.runScheduled(photoCleanupJob.name);
     expect(await listViewers(url)).toEqual(EVERYONE);
+  });
+});
+
+describe.each([
+  ["edits", (params) => uploader.call(updatePost, { params, body: { photo_urls: [] } })],
+  ["deletes", (params) => uploader.call(deletePost, { params })],
+])("a reported photo whose author %s the post", (_description, removePhoto) => {
+  let target;
+
+  beforeEach(async () => {
+    const { id } = await submitPost(uploader, { photo_urls: [url] });
+    target = { target_type: "post", target_id: id };
+    await submitReport(otherMember, target);
+    await removePhoto({ id });
+    await server.jobs.runDue();
+  });
+
+  test("is served to moderators only", async () => {
+    expect(await listViewers(url)).toEqual(["moderator"]);
+  });
+
+  test("is listed with its report", async () => {
+    const { reports } = await fetchQueueItem(moderator, target);
+    expect(reports).toMatchObject([{ removed_photo_urls: [url] }]);
+  });
+
+  test("is deleted after the report is resolved", async () => {
+    await submitAction(moderator, "dismiss", target);
+    await server.runScheduled(photoCleanupJob.name);
+    expect(await listPhotoFiles(server.photoDirectory, url)).toEqual([]);
   });
 });

@@ -12,6 +12,10 @@ function hasEmail(email: string): SQL | undefined {
   return and(eq(users.email, email), IS_NOT_TOMBSTONE);
 }
 
+export function generateNickname(): string {
+  return `${NICKNAME_STEMS[randomInt(NICKNAME_STEMS.length)]}${randomInt(1e5, 1e6)}`;
+}
+
 export function nicknameColumns(nickname: string): Pick<User, "nickname" | "nickname_key"> {
   return { nickname, nickname_key: matchKey(nickname) };
 }
@@ -28,7 +32,7 @@ export async function findOrCreateUser(db: Database, email: string, now: Date): 
   const isOnHold = and(eq(users.email, email), isNotNull(users.suspended_at));
   if (await db.$count(users, isOnHold)) throw new ApiError("email_on_hold");
 
-  const nickname = `${NICKNAME_STEMS[randomInt(NICKNAME_STEMS.length)]}${randomInt(1e5, 1e6)}`;
+  const nickname = generateNickname();
   const [created] = await db
     .insert(users)
     .values({ email, ...nicknameColumns(nickname), created_at: now })

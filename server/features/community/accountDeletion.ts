@@ -1,4 +1,4 @@
-import { eq, inArray, type SQL, sql } from "drizzle-orm";
+import { and, eq, inArray, type SQL, sql } from "drizzle-orm";
 
 import type { ContentStatus } from "@/contract/posts";
 import type { AccountDeletion } from "@/server/contentKind";
@@ -25,4 +25,6 @@ export async function eraseMemberPostsAndComments(
   await lockMemberThreads(tx, deletion.userId);
   await updateCommentStatuses(tx, isErasedBy(deletion, comments), "deleted");
   await erasePosts(tx, isErasedBy(deletion, posts));
+  const isOpenSale = and(eq(posts.author_id, deletion.userId), eq(posts.trade_status, "open"));
+  await tx.update(posts).set({ trade_status: "sold" }).where(isOpenSale);
 }

@@ -8,8 +8,8 @@ import { COMMENT_REPORTS } from "./commentReports";
 import { comments, posts } from "./tables";
 import { mayReadComment } from "./visibility";
 
-const COMMENT_NOTICE_KINDS = ["comment", "reply", "answer_selected", "comment_hidden"] as const;
-type CommentNoticeKind = (typeof COMMENT_NOTICE_KINDS)[number];
+const COMMENT_NOTICE_KINDS = ["comment", "reply", "comment_hidden", "comment_restored"] as const;
+type CommentNoticeKind = (typeof COMMENT_NOTICE_KINDS)[number] | "answer_selected";
 
 interface NoticeFields {
   board: Board;
@@ -40,6 +40,8 @@ function formatHeadline(
       return "내 답변이 채택됐어요";
     case "comment_hidden":
       return `운영진이 내 ${noun}을 숨겼어요`;
+    case "comment_restored":
+      return `숨겨졌던 내 ${noun}이 복구됐어요`;
   }
 }
 
@@ -67,4 +69,15 @@ export const COMMENT_CONTENT: ContentKind = {
   type: "comment",
   notices: COMMENT_NOTICES,
   reports: COMMENT_REPORTS,
+};
+
+/** Its notice is withdrawn while the answer is not the selected one. */
+export const SELECTED_ANSWER_CONTENT: ContentKind = {
+  type: "selected_answer",
+  notices: {
+    ...COMMENT_NOTICES,
+    kinds: ["answer_selected"],
+    isVisibleTo: (recipientId) =>
+      sql`${mayReadComment(recipientId)} and ${posts.accepted_answer_id} = ${comments.id}`,
+  },
 };

@@ -35,6 +35,8 @@ const VIEW_COLUMNS = {
   author_nickname: users.nickname,
   body: sql<string | null>`case when ${isReadable} then ${comments.body} end`,
   secret: comments.secret,
+  addressee_nickname: sql<string | null>`case when ${comments.secret} and ${isReadable} then (
+    select addressee.nickname from ${users} addressee where addressee.id = ${comments.addressee_id}) end`,
   deleted: not(isPresent).mapWith(Boolean),
   hidden: sql<boolean>`${comments.status} = 'hidden' and ${isPresent}`,
   hidden_reason: sql<string | null>`

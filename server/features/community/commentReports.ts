@@ -68,5 +68,10 @@ export const COMMENT_REPORTS: ReportRules = {
     const link = { post_id };
     await notify(tx, { kind: "comment_hidden", to: author_id, subject_id: id, link }, now);
   },
-  restoreTarget: (tx, id) => setCommentStatus(tx, id, "visible"),
+  async restoreTarget(tx, id, now) {
+    const { post_id, author_id } = await getComment(tx, id);
+    await setCommentStatus(tx, id, "visible");
+    const link = { post_id };
+    await notify(tx, { kind: "comment_restored", to: author_id, subject_id: id, link }, now);
+  },
 };

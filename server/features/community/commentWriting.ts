@@ -1,7 +1,7 @@
 import { eq } from "drizzle-orm";
 import type { z } from "zod";
 
-import type { createComment } from "@/contract/comments";
+import { type createComment, NO_READER_ERROR } from "@/contract/comments";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { ApiError } from "@/server/infrastructure/http/apiError";
 import { blocks } from "@/server/services/blocks/tables";
@@ -37,6 +37,12 @@ function getReplyFields(target: CommentRow, writerId: string): Partial<CommentRo
   };
 }
 
+/** Refuses a secret comment if `readerIds` names no member but its writer. */
+function assertHasReader(readerIds: (string | null | undefined)[], writerId: string): void {
+  if (readerIds.some((id) => id && id !== writerId)) return;
+  throw new ApiError("invalid_input", { fields: { secret: NO_READER_ERROR } });
+}
+
 export async function addComment(tx: Database, comment: NewComment, now: Date): Promise<void> {
   const { id, post_id, author_id, parent_id, secret } = comment;
   const post = await lockPost(tx, post_id, author_id);
@@ -49,6 +55,9 @@ export async function addComment(tx: Database, comment: NewComment, now: Date): 
   const replyFields = parent_id
     ? getReplyFields(await findLiveComment(tx, post_id, parent_id, author_id), author_id)
     : {};
+  if (secret || replyFields.secret) {
+    assertHasReader([post.author_id, replyFields.addressee_id], author_id);
+  }
 
   await tx
     .insert(comments)

@@ -7,13 +7,18 @@ import { POST_REPORTS } from "./postReports";
 import { posts } from "./tables";
 import { mayOpenPost, mayReadPost } from "./visibility";
 
-const POST_NOTICES: NoticeRules<"post_hidden", { title: string }> = {
-  kinds: ["post_hidden"],
+const HEADLINES = {
+  post_hidden: "운영진이 내 글을 숨겼어요",
+  post_restored: "숨겨졌던 내 글이 복구됐어요",
+};
+
+const POST_NOTICES: NoticeRules<keyof typeof HEADLINES, { title: string }> = {
+  kinds: ["post_hidden", "post_restored"],
   idColumn: posts.id,
   fields: { title: posts.title },
   isVisibleTo: mayReadPost,
-  formatNotice: (_notice, { title }) => ({
-    headline: "운영진이 내 글을 숨겼어요",
+  formatNotice: ({ kind }, { title }) => ({
+    headline: HEADLINES[kind],
     subject: title,
     quote: null,
   }),

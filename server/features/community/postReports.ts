@@ -2,6 +2,7 @@ import { and, desc, eq, inArray, lt, type SQL } from "drizzle-orm";
 
 import type { ReportRules, Target } from "@/server/contentKind";
 import type { Database } from "@/server/infrastructure/database/connection";
+import { onlyRow } from "@/server/infrastructure/database/results";
 import { ApiError } from "@/server/infrastructure/http/apiError";
 import { ROWS_TO_FETCH } from "@/server/infrastructure/http/paging";
 import { notify } from "@/server/services/notices/notify";
@@ -43,7 +44,10 @@ export const POST_REPORTS: ReportRules = {
     const link = { post_id: id };
     await notify(tx, { kind: "post_hidden", to: author_id, subject_id: id, link }, now);
   },
-  async restoreTarget(tx, id) {
+  async restoreTarget(tx, id, now) {
+    const { author_id } = await selectTargets(tx, eq(posts.id, id)).then(onlyRow);
     await setPostStatus(tx, id, "visible");
+    const link = { post_id: id };
+    await notify(tx, { kind: "post_restored", to: author_id, subject_id: id, link }, now);
   },
 };

@@ -1,39 +1,34 @@
-import { and, count, eq, gt, inArray, min, sql } from "drizzle-orm";
+import { gt, min, sql } from "drizzle-orm";
 import type { z } from "zod";
 
-import { MAX_LISTED_REPORTS, type reportedTargetSchema } from "@/contract/moderation";
+import type { reportedTargetSchema } from "@/contract/moderation";
 import type { Page } from "@/contract/paging";
 import type { TargetRef } from "@/contract/reports";
 import type { ContentContext, Target } from "@/server/contentKind";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { ROWS_TO_FETCH, toPage } from "@/server/infrastructure/http/paging";
-import { IS_NOT_TOMBSTONE, users } from "@/server/infrastructure/identity/tables";
 import { IS_OPEN } from "@/server/services/reports/openReports";
-import { type ReportRow, reports } from "@/server/services/reports/tables";
-import { getReportRules, getTargetText } from "@/server/services/reports/targets";
+import { reports } from "@/server/services/reports/tables";
+import { getReportRules } from "@/server/services/reports/targets";
 
 import { attachAuthors } from "./authors";
+import { attachOpenReports } from "./openReports";
 
 /** The open reports of one target. */
 interface ReportGroup extends TargetRef {
   /** The `seq` of the oldest report, which orders the queue. */
   seq: number;
-  reportCount: number;
-  listedReportIds: string[];
+  authorId: string | null;
 }
-
-type ListedReport = ReportRow & { reporter_nickname: string | null };
 
 function selectReportGroups(db: Database, cursor: number): Promise<ReportGroup[]> {
   const oldestSeq = min(reports.seq).mapWith(Number);
-  const reportIds = sql`array_agg(${reports.id} order by ${reports.seq})`;
   return db
     .select({
       target_type: reports.target_type,
       target_id: reports.target_id,
       seq: oldestSeq,
-      reportCount: count(),
-      listedReportIds: sql<string[]>`(${reportIds})[1:${MAX_LISTED_REPORTS}]`,
+      authorId: sql<string | null>`(array_agg(${reports.author_id}))[1]`,
     })
     .from(reports)
     .where(IS_OPEN)
@@ -41,17 +36,6 @@ function selectReportGroups(db: Database, cursor: number): Promise<ReportGroup[]
     .having(gt(oldestSeq, cursor))
     .orderBy(oldestSeq)
     .limit(ROWS_TO_FETCH);
-}
-
-async function selectListedReports(db: Database, groups: ReportGroup[]): Promise<ListedReport[]> {
-  const reportIds = groups.flatMap((group) => group.listedReportIds);
-  const rows = await db
-    .select({ report: reports, nickname: users.nickname })
-    .from(reports)
-    .leftJoin(users, and(eq(users.id, reports.reporter_id), IS_NOT_TOMBSTONE))
-    .where(inArray(reports.id, reportIds))
-    .orderBy(reports.seq);
-  return rows.map(({ report, nickname }) => ({ ...report, reporter_nickname: nickname }));
 }
 
 async function selectGroupTargets(
@@ -67,12 +51,12 @@ async function selectGroupTargets(
 }
 
 /** Represents a target whose row no longer exists. */
-function createDeletedTarget(group: ReportGroup, authorId: string | null): Target {
+function createDeletedTarget(group: ReportGroup): Target {
   return {
     id: group.target_id,
     target_type: group.target_type,
     seq: group.seq,
-    author_id: authorId,
+    author_id: group.authorId,
     status: "deleted",
     revision: 0,
     title: "",
@@ -88,29 +72,14 @@ export async function loadReportPage(
 ): Promise<Page<z.output<typeof reportedTargetSchema>>> {
   const { db } = context;
   const groups = await selectReportGroups(db, cursor);
-  const [listedReports, targets] = await Promise.all([
-    selectListedReports(db, groups),
-    selectGroupTargets(context, groups),
-  ]);
-
-  const items = groups.map((group) => {
-    const groupReports = listedReports.filter(({ id }) => group.listedReportIds.includes(id));
-    const target =
-      targets.find(
+  const existingTargets = await selectGroupTargets(context, groups);
+  const targets = groups.map(
+    (group) =>
+      existingTargets.find(
         ({ id, target_type }) => id === group.target_id && target_type === group.target_type,
-      ) ?? createDeletedTarget(group, groupReports[0]?.author_id ?? null);
-    const currentText = getTargetText(target);
-    return {
-      ...target,
-      seq: group.seq,
-      report_count: group.reportCount,
-      reports: groupReports.map((report) => ({
-        ...report,
-        reported_text: report.reported_text === currentText ? null : report.reported_text,
-      })),
-    };
-  });
-  return toPage(await attachAuthors(db, items));
+      ) ?? createDeletedTarget(group),
+  );
+  return toPage(await attachAuthors(db, await attachOpenReports(db, targets)));
 }
 
 export function countReportedTargets(db: Database): Promise<number> {

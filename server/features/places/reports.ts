@@ -11,7 +11,7 @@ import { changePlaceStatus, lockPlace, lockPlaces, restorePlace } from "./status
 import { type PlaceRecord, places } from "./tables";
 import { maySeePlace } from "./visibility";
 
-function toTarget(place: PlaceRecord): Target {
+export function toPlaceTarget(place: PlaceRecord): Target {
   return {
     ...place,
     target_type: "place",
@@ -29,14 +29,14 @@ async function selectTargets(db: Database, ...conditions: SQL[]): Promise<Target
     .where(and(...conditions))
     .orderBy(desc(places.seq))
     .limit(ROWS_TO_FETCH);
-  return rows.map(toTarget);
+  return rows.map(toPlaceTarget);
 }
 
 export const PLACE_REPORTS: ReportRules = {
   async lockForReport(tx, id, reporter) {
     const place = await lockPlace(tx, id);
     if (!maySeePlace(reporter, place)) throw new ApiError("not_found");
-    return toTarget(place);
+    return toPlaceTarget(place);
   },
   handleReport: hidePlaceAtThreshold,
   lockForModeration: (tx, id) => lockPlaces(tx, eq(places.id, id)),

@@ -13,7 +13,7 @@ import type { Context } from "@/server/context";
 import { ApiError } from "@/server/infrastructure/http/apiError";
 import { createOnce } from "@/server/infrastructure/http/createOnce";
 import type { Member } from "@/server/infrastructure/identity/sessions";
-import { resolveReports } from "@/server/services/reports/openReports";
+import { assertExpectedState, resolveReports } from "@/server/services/reports/openReports";
 
 import { createPlaceLister, listOwnedPlaces } from "./lists";
 import { resolvePin } from "./pin";
@@ -65,15 +65,15 @@ export function registerPlaceRoutes({ route, db, clock, limits }: Context): void
     db.transaction((tx) => deleteOwnedPlace(tx, member, params.id)),
   );
 
-  route(setPlaceStatus, ({ params, body: { revision, ...decision } }) =>
+  route(setPlaceStatus, ({ params, body: { status, reason, ...expected } }) =>
     db.transaction(async (tx) => {
       const place = await lockPlace(tx, params.id);
-      if (revision !== undefined && revision !== place.revision) throw new ApiError("wrong_state");
-      const hidesOrRestores = place.status === "hidden" || decision.status === "hidden";
-      if (hidesOrRestores) {
-        await resolveReports(tx, { target_type: "place", target_id: place.id }, clock.now());
-      }
-      return changePlaceStatus(tx, place, decision, clock.now());
+      const target = { target_type: "place", target_id: place.id } as const;
+      await assertExpectedState(tx, { ...place, ...target }, expected);
+      const hidesOrRestores = place.status === "hidden" || status === "hidden";
+      const hasReadReports = !!expected.latest_report_id;
+      if (hidesOrRestores || hasReadReports) await resolveReports(tx, target, clock.now());
+      return changePlaceStatus(tx, place, { status, reason }, clock.now());
     }),
   );
 }

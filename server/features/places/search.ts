@@ -1,9 +1,5 @@
-import { and, arrayContains, eq, sql } from "drizzle-orm";
-
-import { keyPattern } from "@/contract/matching";
 import { CATEGORY_NAMES, PLACE_CATEGORIES } from "@/contract/places";
 import type { Database } from "@/server/infrastructure/database/connection";
-import { getKeyGrams } from "@/server/services/search/grams";
 import { createTextSearch, type SearchEntry } from "@/server/services/search/textSearch";
 
 import { type PlaceRecord, places, placeSearchEntries as entries } from "./tables";
@@ -22,14 +18,14 @@ export function indexPlace(tx: Database, place: PlaceRecord): Promise<void> {
   return placeSearch.upsertEntry(tx, buildPlaceSearchEntry(place));
 }
 
-/** Whether one field of a verified place contains the match key `key`. Equivalents do not count. */
-export async function isTermInListedPlace(db: Database, key: string): Promise<boolean> {
-  const containsKey = sql`${entries.folded} ~ ${keyPattern(key)}`;
-  const found = await db
-    .select({ seq: entries.seq })
-    .from(entries)
-    .innerJoin(places, eq(places.seq, entries.seq))
-    .where(and(arrayContains(entries.grams, getKeyGrams(key)), containsKey, IS_LISTED))
-    .limit(1);
-  return found.length > 0;
+/** Whether a search for `q` finds a verified place. */
+export async function hasListedMatch(db: Database, q: string): Promise<boolean> {
+  const search = placeSearch.parseSearch({ q });
+  const matches = await db
+    .select({ seq: places.seq })
+    .from(places)
+    .where(search.buildCondition(IS_LISTED, 1))
+    .prepare(`place_match_${search.variant}`)
+    .execute(search.values);
+  return matches.length > 0;
 }

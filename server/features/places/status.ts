@@ -59,7 +59,7 @@ export async function changePlaceStatus(
   }[status];
   return tx
     .update(places)
-    .set({ status, ...statusFields })
+    .set({ status, ...statusFields, previous_version: null })
     .where(eq(places.id, place.id))
     .returning()
     .then(onlyRow);

@@ -1,6 +1,16 @@
 import { sql } from "drizzle-orm";
-import { boolean, doublePrecision, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 
+import type { PlaceVersion } from "@/contract/moderation";
 import { PLACE_CATEGORIES, PLACE_STATUSES } from "@/contract/places";
 import { instant, sequence } from "@/server/infrastructure/database/columns";
 import { users } from "@/server/infrastructure/identity/tables";
@@ -25,6 +35,8 @@ export const places = pgTable(
     status: text({ enum: PLACE_STATUSES }).notNull().default("pending"),
     status_reason: text(),
     verified_at: instant(),
+    /** Set by the edit that makes the place pending again, and cleared by the next decision. */
+    previous_version: jsonb().$type<PlaceVersion>(),
     revision: integer().notNull().default(1),
     created_at: instant().notNull(),
   },

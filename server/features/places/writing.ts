@@ -1,6 +1,7 @@
 import { eq, type SQL } from "drizzle-orm";
 
 import { getChangedFields } from "@/contract/changedFields";
+import { placeVersionSchema } from "@/contract/moderation";
 import { requiresReview } from "@/contract/placeEdits";
 import type { PlaceContent } from "@/contract/places";
 import type { Database } from "@/server/infrastructure/database/connection";
@@ -43,7 +44,9 @@ export async function updateOwnedPlace(
   const changes = getChangedFields(previous, { ...edit, ...pin });
   if (Object.keys(changes).length === 0) return previous;
 
-  const statusFields = requiresReview(previous.status, changes) ? PENDING_STATE : {};
+  const statusFields = requiresReview(previous.status, changes)
+    ? { ...PENDING_STATE, previous_version: placeVersionSchema.parse(previous) }
+    : {};
   const place = await tx
     .update(places)
     .set({ ...changes, ...statusFields, revision: previous.revision + 1 })

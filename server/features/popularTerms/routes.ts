@@ -2,7 +2,8 @@ import { matchKey } from "@/contract/matching";
 import { listPopularTerms, RANKING_INTERVAL_MINUTES, submitSearch } from "@/contract/popularTerms";
 import { countCharacters, dropInvisible } from "@/contract/text";
 import type { Context } from "@/server/context";
-import { isTermInListedPlace } from "@/server/features/places/search";
+import { hasListedMatch } from "@/server/features/places/search";
+import { digest } from "@/server/infrastructure/digest";
 import { getClientNetwork } from "@/server/infrastructure/limits/network";
 
 import { rankTerms } from "./ranking";
@@ -20,12 +21,18 @@ export function registerPopularTermRoutes({ route, db, clock, jobs, limits }: Co
   });
 
   route(submitSearch, async ({ body, request }) => {
-    await limits.consumeQuota("searchesFromNetwork", getClientNetwork(request.ip));
+    const network = getClientNetwork(request.ip);
+    await limits.consumeQuota("searchesFromNetwork", network);
     const key = matchKey(body.term);
-    // Logging only text that is already public keeps private text and adverts out of the ranking.
-    if (countCharacters(key) < MIN_TERM_LENGTH || !(await isTermInListedPlace(db, key))) return;
+    // Logging only words that are already public keeps private text and adverts out of the ranking.
+    if (countCharacters(key) < MIN_TERM_LENGTH || !(await hasListedMatch(db, body.term))) return;
     const term = dropInvisible(body.term).replace(/\s+/g, " ").trim().toLowerCase();
-    await db.insert(searchLogs).values({ term, term_key: key, created_at: clock.now() });
+    // Unlike a member's id, the session token is not stored, so its digest cannot be traced back.
+    const searcher = request.headers.authorization ?? network;
+    await db
+      .insert(searchLogs)
+      .values({ term, term_key: key, dedupe_key: digest(searcher, key), created_at: clock.now() })
+      .onConflictDoNothing();
   });
 
   jobs.schedule("rank_terms", `*/${RANKING_INTERVAL_MINUTES} * * * *`, () =>

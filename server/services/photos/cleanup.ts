@@ -1,9 +1,10 @@
-import { and, eq, isNull, lte, or } from "drizzle-orm";
+import { and, eq, isNull, lte, not, or } from "drizzle-orm";
 import { rm } from "node:fs/promises";
 import { z } from "zod";
 
 import type { Context } from "@/server/context";
 import type { Job } from "@/server/infrastructure/jobs/queue";
+import { isPhotoInOpenReport } from "@/server/services/reports/openReports";
 
 import { getPhotoPaths } from "./paths";
 import { IS_UNATTACHED, photos } from "./tables";
@@ -19,7 +20,7 @@ export async function deletePhoto({ db, photoDirectory }: Context, photoId: stri
   await db.delete(photos).where(eq(photos.id, photoId));
 }
 
-/** Deletes detached photos, expired drafts and the drafts of deleted uploaders. */
+/** Deletes detached photos, expired drafts and the drafts of deleted uploaders, unless reported. */
 export async function deleteUnusedPhotos(context: Context): Promise<void> {
   const { db, clock } = context;
   // Clearing the expiry first stops a concurrent request from attaching the draft.
@@ -29,6 +30,8 @@ export async function deleteUnusedPhotos(context: Context): Promise<void> {
   const unusedPhotos = await db
     .select({ id: photos.id })
     .from(photos)
-    .where(and(IS_UNATTACHED, isNull(photos.draft_expires_at)));
+    .where(
+      and(IS_UNATTACHED, isNull(photos.draft_expires_at), not(isPhotoInOpenReport(photos.id))),
+    );
   for (const photo of unusedPhotos) await deletePhoto(context, photo.id);
 }

@@ -4,6 +4,7 @@ import type { ContentContext, PhotoRules } from "@/server/contentKind";
 import { createMemberPlaceholder } from "@/server/infrastructure/database/preparedStatements";
 import { isModerator } from "@/server/infrastructure/http/access";
 import type { Member } from "@/server/infrastructure/identity/sessions";
+import { isPhotoInOpenReport } from "@/server/services/reports/openReports";
 
 import { photos } from "./tables";
 
@@ -15,6 +16,7 @@ const VIEWER = {
   isModerator: sql`(select ${sql.placeholder("isModerator")}::boolean)`,
 };
 const IS_OWN_DRAFT = and(isNotNull(photos.draft_expires_at), eq(photos.uploader_id, VIEWER.id));
+const IS_EVIDENCE_FOR_VIEWER = and(VIEWER.isModerator, isPhotoInOpenReport(photos.id));
 
 function hasVisibleParent(type: string, { idColumn, isVisibleTo }: PhotoRules): SQL {
   return sql`(${photos.parent_type} = ${type} and (
@@ -29,7 +31,12 @@ export function createPhotoVisibilityCheck({ db, contentKinds }: ContentContext)
   const visiblePhotoQuery = db
     .select({ id: photos.id })
     .from(photos)
-    .where(and(eq(photos.id, sql.placeholder("photoId")), or(IS_OWN_DRAFT, ...parentConditions)))
+    .where(
+      and(
+        eq(photos.id, sql.placeholder("photoId")),
+        or(IS_OWN_DRAFT, IS_EVIDENCE_FOR_VIEWER, ...parentConditions),
+      ),
+    )
     .prepare("visible_photo");
 
   return async (viewer, photoId) => {

@@ -1,10 +1,11 @@
 import { and, eq } from "drizzle-orm";
+import path from "node:path";
 
 import { createReport } from "@/contract/reports";
 import type { Context } from "@/server/context";
 import { onlyRow } from "@/server/infrastructure/database/results";
 
-import { hasTarget } from "./openReports";
+import { hasTarget, IS_OPEN } from "./openReports";
 import { reports } from "./tables";
 import { getReportRules, getTargetText } from "./targets";
 
@@ -16,6 +17,7 @@ export function registerReportRoutes({ route, db, clock, limits, contentKinds }:
       const target = await rules.lockForReport(tx, body.target_id, member);
       const isDuplicate = and(
         hasTarget(body),
+        IS_OPEN,
         eq(reports.reporter_id, member.id),
         eq(reports.target_revision, target.revision),
       );
@@ -28,6 +30,7 @@ export function registerReportRoutes({ route, db, clock, limits, contentKinds }:
           ...body,
           target_revision: target.revision,
           reported_text: getTargetText(target),
+          reported_photo_ids: target.photo_urls.map((url) => path.posix.basename(url)),
           author_id: target.author_id,
           reporter_id: member.id,
           created_at: clock.now(),

@@ -16,6 +16,8 @@ export const reports = pgTable(
     target_revision: integer().notNull(),
     /** A copy of the target's text at `target_revision`. Cleared when the report is resolved. */
     reported_text: text().notNull(),
+    /** The photos at `target_revision`, which are kept for moderators. Cleared with the text. */
+    reported_photo_ids: uuid().array().notNull().default([]),
     author_id: uuid().references(() => users.id, { onDelete: "cascade" }),
     reporter_id: createUserIdColumn(),
     reason: text().notNull(),
@@ -24,12 +26,10 @@ export const reports = pgTable(
     resolved_at: instant(),
   },
   (report) => [
-    uniqueIndex("reports_target_reporter_revision_unique").on(
-      report.target_id,
-      report.target_type,
-      report.reporter_id,
-      report.target_revision,
-    ),
+    uniqueIndex("reports_target_reporter_revision_unique")
+      .on(report.target_id, report.target_type, report.reporter_id, report.target_revision)
+      .where(isNull(report.resolved_at)),
+    index().on(report.target_id),
     index("reports_open_index").on(report.seq).where(isNull(report.resolved_at)),
     index().on(report.author_id),
     index().on(report.reporter_id),
