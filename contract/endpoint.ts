@@ -19,6 +19,8 @@ export interface Endpoint {
   reply?: z.ZodType;
   /** The route makes something new, and answers 201. */
   creates?: true;
+  /** The body is a batch of synced data, so its bytes cost less of the default write quota. */
+  batch?: true;
 }
 
 export const MAX_JSON_BODY_BYTES = 256 * 1024;

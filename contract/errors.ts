@@ -27,10 +27,12 @@ export const API_ERRORS = {
 
 export type ErrorCode = keyof typeof API_ERRORS;
 
+export const MAX_ERROR_FIELDS = 20;
+
 export const errorReply = z.object({
   code: z.enum(Object.keys(API_ERRORS) as ErrorCode[]),
   message: z.string(),
-  /** For `invalid_input`: what is wrong with each field, in Korean. */
+  /** For `invalid_input`: what is wrong with the first `MAX_ERROR_FIELDS` fields, in Korean. */
   fields: z.record(z.string(), z.string()).optional(),
 });
 export type ErrorReply = z.infer<typeof errorReply>;

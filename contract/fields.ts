@@ -1,9 +1,20 @@
 import { z } from "zod";
 
-import { cleanText, countCharacters, dropInvisible, replaceBlanks, toPlainAscii } from "./text";
+import {
+  cleanText,
+  countCharacters,
+  countCodePoints,
+  dropInvisible,
+  replaceBlanks,
+  toPlainAscii,
+} from "./text";
 
 /** The longest real character, an emoji sequence, takes 15 UTF-16 units. */
 const MAX_UNITS_PER_CHARACTER = 16;
+/** The average over a text. A flag or an emoji with a skin tone takes 2. */
+const MAX_CODE_POINTS_PER_CHARACTER = 2;
+/** Lets a short text consist of longer emoji sequences. */
+const EXTRA_CODE_POINTS = 200;
 /** No language stacks this many marks, and normalizing a longer pile takes quadratic time. */
 const PILE_OF_MARKS = /[\p{M}\uff9e\uff9f]{10}/u;
 const MAX_TYPED_LENGTH = 320;
@@ -14,6 +25,12 @@ interface TextRule {
   min?: number;
   max: number;
   multiline?: boolean;
+}
+
+/** Also measures the NFKC form, which is searched, and in which one code point can become 18. */
+function fitsCodePointLimit(text: string, maxCharacters: number): boolean {
+  const limit = maxCharacters * MAX_CODE_POINTS_PER_CHARACTER + EXTRA_CODE_POINTS;
+  return countCodePoints(text) <= limit && countCodePoints(text.normalize("NFKC")) <= limit;
 }
 
 /** Free text, cleaned for storing and measured in the characters that a person sees. */
@@ -34,7 +51,25 @@ export function textField({ min = 0, max, multiline }: TextRule): z.ZodType<stri
     .overwrite((text) => (countCharacters(text) === 0 ? "" : text))
     .refine((text) => countCharacters(replaceBlanks(text)) >= min, tooShort)
     .refine((text) => countCharacters(text) <= max, tooLong)
+    .refine((text) => fitsCodePointLimit(text, max), "이모지나 특수 문자를 조금 줄여 주세요")
     .describe(`${min} to ${max} characters`);
+}
+
+/**
+ * A record in a request. Like `z.array().max()`, it checks `maxEntries` before it parses an entry.
+ */
+export function recordField<Value extends z.ZodType>(
+  valueSchema: Value,
+  maxEntries: number,
+): z.ZodType<Record<string, z.output<Value>>, Record<string, z.input<Value>>> {
+  return z.preprocess(
+    (input: Record<string, z.input<Value>>, context) => {
+      if (typeof input === "object" && Object.keys(input ?? {}).length > maxEntries)
+        context.addIssue({ code: "too_big", origin: "record", maximum: maxEntries });
+      return input;
+    },
+    z.record(z.string(), valueSchema).meta({ maxProperties: maxEntries }),
+  );
 }
 
 /** A code, number or address, read alike in full-width forms and with stray spaces. */

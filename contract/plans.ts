@@ -96,6 +96,7 @@ export const changePlans = endpoint({
   method: "POST",
   url: "/plans/changes",
   summary: "Save or delete plans; each change gets its own result, by plan id",
+  batch: true,
   body: z.object({ changes: z.array(planChangeSchema).max(PLAN_CHANGES_PER_REQUEST) }),
   reply: z.object({ results: z.record(z.string(), planResultSchema) }),
 });

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { endpoint } from "./endpoint";
-import { dateField, idField, instantField } from "./fields";
+import { dateField, idField, instantField, recordField } from "./fields";
 import { progressSchema } from "./studyProgress";
 
 export const QUIZ_MODES = ["reading", "listening"] as const;
@@ -9,6 +9,9 @@ export type QuizMode = (typeof QUIZ_MODES)[number];
 
 export const MAX_WORD_ID = 200;
 export const MAX_SUMMARY_DAYS = 1000;
+const MAX_SUMMARY_WORDS = 2000;
+/** More valid attempts than this do not fit in a request body. */
+const MAX_ATTEMPTS_PER_REQUEST = 2100;
 
 export const attemptSchema = z.object({
   id: idField,
@@ -30,11 +33,11 @@ const wordIdKey = z
 function createLenientRecord<Value>(
   keySchema: z.ZodType<string, string>,
   valueSchema: z.ZodType<Value>,
+  maxEntries: number,
 ): z.ZodType<Record<string, Value>, Record<string, unknown>> {
   const isValidEntry = ([key, value]: [string, unknown]): boolean =>
     keySchema.safeParse(key).success && valueSchema.safeParse(value).success;
-  return z
-    .record(z.string(), z.unknown())
+  return recordField(z.unknown(), maxEntries)
     .transform((record) => Object.fromEntries(Object.entries(record).filter(isValidEntry)))
     .pipe(z.record(keySchema, valueSchema));
 }
@@ -49,15 +52,15 @@ const summarySchema = z.object({
       correct_run: countField,
       last_missed_at: instantField.in.nullable(),
     }),
+    MAX_SUMMARY_WORDS,
   ).describe("{miss_count, correct_run, last_missed_at} by word id"),
   days: createLenientRecord(
     dateField,
     z
       .object({ questions: countField.min(1), correct: countField })
       .refine((day) => day.correct <= day.questions),
-  )
-    .refine((days) => Object.keys(days).length <= MAX_SUMMARY_DAYS)
-    .describe("{questions, correct} by date"),
+    MAX_SUMMARY_DAYS,
+  ).describe("{questions, correct} by date"),
 });
 export type Summary = z.output<typeof summarySchema>;
 
@@ -69,12 +72,14 @@ export const submitAttempts = endpoint({
   method: "POST",
   url: "/attempts",
   summary: "Add quiz attempts, idempotent by attempt id; invalid ones are skipped",
+  batch: true,
   body: z.object({
     /** Applied before `attempts`. */
     summary: summarySchema.optional(),
     // The app resends a batch until it is accepted, so an invalid attempt must not fail the request.
     attempts: z
       .array(z.union([attemptSchema, z.unknown().transform(() => null)]))
+      .max(MAX_ATTEMPTS_PER_REQUEST)
       .transform((attempts) => attempts.filter((attempt) => attempt !== null)),
     since: z.int().min(0).default(0),
   }),

@@ -1,4 +1,4 @@
-import { countGraphemes } from "unicode-segmenter/grapheme";
+import { countGraphemes, splitGraphemes } from "unicode-segmenter/grapheme";
 
 /** Zero-width marks, Hangul fillers and the blank braille cell: none of them draws anything. */
 const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\u2800]/gu;
@@ -23,6 +23,18 @@ export function dropInvisible(text: string): string {
 export function countCharacters(text: string): number {
   if (dropInvisible(text).trim() === "") return 0;
   return countGraphemes(text.replace(ZERO_WIDTH, "").trim());
+}
+
+export function countCodePoints(text: string): number {
+  return [...text].length;
+}
+
+/** Cuts `text` between two characters, to at most `maxCodePoints` including the added ellipsis. */
+export function truncateText(text: string, maxCodePoints: number): string {
+  if (countCodePoints(text) <= maxCodePoints) return text;
+  const prefix = [...text].slice(0, maxCodePoints).join("");
+  // The last character of `prefix` may be incomplete.
+  return `${[...splitGraphemes(prefix)].slice(0, -1).join("")}…`;
 }
 
 /** Replaces the blank-looking characters of `text` with spaces. */

@@ -20,6 +20,7 @@ export const changeTicks = endpoint({
   method: "POST",
   url: "/ticks/changes",
   summary: "Tick or untick checklist steps; an unknown item_id is rejected individually",
+  batch: true,
   body: z.object({ changes: z.array(tickSchema.extend({ edit: editSchema })).max(MAX_CHANGES) }),
   reply: z.object({ refused_item_ids: z.array(z.string()) }),
 });

@@ -1,6 +1,6 @@
 import { codeField, nicknameField } from "@/contract/account";
 import { emailField, readAmount, textField } from "@/contract/fields";
-import { countCharacters } from "@/contract/text";
+import { countCharacters, truncateText } from "@/contract/text";
 
 const title = textField({ min: 2, max: 80 });
 const getErrorMessage = (schema, value) => schema.safeParse(value).error?.issues[0].message;
@@ -38,6 +38,30 @@ test("text with nothing visible is empty", () => {
 
 test("a pile of combining marks is refused", () => {
   expect(getErrorMessage(title, `가나${"\u0301".repeat(50)}`)).toBe("쓸 수 없는 문자가 있어요");
+});
+
+test.each([
+  ["conjoining jamo", `${"\u1100".repeat(14)}가`.repeat(80)],
+  ["invisible characters", `가${"\u200b".repeat(14)}`.repeat(80)],
+  ["ligatures that NFKC expands", "ﷺ".repeat(80)],
+])("80 characters of %s exceed the limit on code points", (_, text) => {
+  expect(getErrorMessage(title, text)).toBe("이모지나 특수 문자를 조금 줄여 주세요");
+});
+
+test.each([
+  ["decomposed Hangul", "닭".repeat(80).normalize("NFD")],
+  ["flags", "🇯🇵".repeat(80)],
+  ["Hangul with family emoji", "가나다👨‍👩‍👧‍👦".repeat(20)],
+])("80 characters of %s fit the limit on code points", (_, text) => {
+  expect(getErrorMessage(title, text)).toBeUndefined();
+});
+
+test.each([
+  ["가나다라", "가나다라"],
+  ["가나다라마", "가나다…"],
+  ["가👨‍👩‍👧‍👦", "가…"],
+])("%s truncated to 4 code points is %s", (text, expected) => {
+  expect(truncateText(text, 4)).toBe(expected);
 });
 
 test.each([

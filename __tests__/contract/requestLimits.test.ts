@@ -1,0 +1,57 @@
+import { readdirSync } from "node:fs";
+import path from "node:path";
+import { z } from "zod";
+
+import { recordField } from "@/contract/fields";
+
+const CONTRACT_DIRECTORY = path.join(__dirname, "../../contract");
+
+const endpoints = readdirSync(CONTRACT_DIRECTORY, { recursive: true })
+  .filter((fileName) => fileName.endsWith(".ts"))
+  .flatMap((fileName) => Object.values(jest.requireActual(path.join(CONTRACT_DIRECTORY, fileName))))
+  .filter((value) => value?.method && value.url);
+
+/** Returns the schemas that `schema` passes its input to. */
+function listChildSchemas({ def }) {
+  // The output side of a pipe gets bounded data, unless the pipe is a `z.preprocess`.
+  if (def.type === "pipe") return [def.in.type === "transform" ? def.out : def.in];
+  const values = [...Object.values(def), ...Object.values(def.shape ?? {})].flat();
+  return values.filter((value) => value instanceof z.ZodType);
+}
+
+function listNestedSchemas(schema) {
+  return [schema, ...listChildSchemas(schema).flatMap(listNestedSchemas)];
+}
+
+function listRequestSchemas(type) {
+  return endpoints.flatMap(({ method, url, params, query, body }) =>
+    [params, query, body]
+      .filter(Boolean)
+      .flatMap(listNestedSchemas)
+      .filter((schema) => schema.type === type)
+      .map((schema) => ({ route: `${method} ${url}`, schema })),
+  );
+}
+
+test.each(listRequestSchemas("array"))(
+  "an array of $route checks a `max` before its items",
+  ({ schema }) => {
+    const { maxItems } = z.toJSONSchema(schema, { io: "input" });
+    expect(maxItems).toBeDefined();
+    const { error } = schema.safeParse(Array(maxItems + 1).fill(Symbol("invalid")));
+    expect(error.issues.map(({ code }) => code)).toEqual(["too_big"]);
+  },
+);
+
+test.each(listRequestSchemas("record"))("a record of $route is a `recordField`", ({ schema }) => {
+  expect(schema.meta()?.maxProperties).toBeDefined();
+});
+
+test("`recordField` accepts `maxEntries` entries", () => {
+  expect(recordField(z.number(), 2).parse({ a: 1, b: 2 })).toEqual({ a: 1, b: 2 });
+});
+
+test("`recordField` checks `maxEntries` before its entries", () => {
+  const { error } = recordField(z.number(), 2).safeParse({ a: "", b: "", c: "" });
+  expect(error.issues.map(({ code }) => code)).toEqual(["too_big"]);
+});
