@@ -14,9 +14,13 @@ import { createRouter } from "./infrastructure/http/router";
 import { addSecurityHeaders } from "./infrastructure/http/securityHeaders";
 import { compileSerializer } from "./infrastructure/http/serializer";
 import { enforceResponseTimeout } from "./infrastructure/http/timeout";
+import { markWebSocketRoutes } from "./infrastructure/http/webSocketRoutes";
 import { createMemberFinder } from "./infrastructure/identity/sessions";
 import { createJobRunner } from "./infrastructure/jobs/runner";
+import { queueRequestsByCaller } from "./infrastructure/limits/callerQueues";
 import { createLimits } from "./infrastructure/limits/limits";
+import { shedExcessLoad } from "./infrastructure/limits/loadShedding";
+import { enforceWriteQuota } from "./infrastructure/limits/writeQuota";
 import { CONTENT_KINDS, FEATURES } from "./registry";
 
 /** Assembles the server on a migrated database. The caller starts its jobs and makes it listen. */
@@ -42,9 +46,13 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Con
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(compileSerializer);
   answerErrors(app);
+  markWebSocketRoutes(app);
   enforceResponseTimeout(app);
   addSecurityHeaders(app);
   enforceAccess(app, createMemberFinder(db, dependencies.clock));
+  enforceWriteQuota(app);
+  queueRequestsByCaller(app);
+  await shedExcessLoad(app);
   await serveOpenApi(app);
   for (const addFeature of FEATURES) await addFeature(context);
   app.addHook("onClose", () => context.jobs.stop());

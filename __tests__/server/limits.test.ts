@@ -39,6 +39,7 @@ test.each([
   const response = await server.guest.inject({
     method: "POST",
     url: "/auth/code",
+    remoteAddress: "198.51.100.200",
     headers: { "content-type": "application/json" },
     body: JSON.stringify({ email: createEmail() }).padEnd(byteCount),
   });

@@ -8,7 +8,7 @@ import type { Context } from "@/server/context";
 import { mailCode, redeemCode } from "@/server/features/accounts/codes";
 import { findUserByEmail } from "@/server/features/accounts/users";
 import { deleteUser } from "@/server/features/deletion/deleteUser";
-import { reportError } from "@/server/infrastructure/http/errorHandler";
+import { prepareErrorReply } from "@/server/infrastructure/http/errorHandler";
 import { NON_API_ROUTE_OPTIONS } from "@/server/infrastructure/http/openApi";
 import { getClientNetwork } from "@/server/infrastructure/limits/network";
 
@@ -42,11 +42,11 @@ export async function registerDeletionForms(context: Context, sendPage: PageSend
       ...NON_API_ROUTE_OPTIONS,
       schema: { hide: true, body },
       errorHandler(cause, request, reply) {
-        const { status, code, fields } = reportError(cause, request);
+        const { code, fields } = prepareErrorReply(cause, reply);
         const error =
           fields?.email ?? fields?.code ?? ERROR_MESSAGES[code] ?? DEFAULT_ERROR_MESSAGE;
         const page = code === "code_expired" ? "deletionEmail" : formPage;
-        sendPage(reply.status(status), page, { ...retainedValues.parse(request.body), error });
+        sendPage(reply, page, { ...retainedValues.parse(request.body), error });
       },
     };
   }

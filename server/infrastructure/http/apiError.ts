@@ -1,16 +1,24 @@
 import { API_ERRORS, type ErrorCode, type ErrorReply } from "@/contract/errors";
 
+interface ApiErrorDetails extends ErrorOptions {
+  fields?: ErrorReply["fields"];
+  /** Sent as the Retry-After header. */
+  retryAfterSeconds?: number;
+}
+
 /** Thrown anywhere in a request to answer with one of the API's error codes. */
 export class ApiError extends Error {
   readonly code: ErrorCode;
   readonly status: number;
   readonly fields: ErrorReply["fields"];
+  readonly retryAfterSeconds: number | undefined;
 
-  constructor(code: ErrorCode, details: ErrorOptions & Pick<ErrorReply, "fields"> = {}) {
+  constructor(code: ErrorCode, details: ApiErrorDetails = {}) {
     const [status, message] = API_ERRORS[code];
     super(message, details);
     this.code = code;
     this.status = status;
     this.fields = details.fields;
+    this.retryAfterSeconds = details.retryAfterSeconds;
   }
 }

@@ -1,5 +1,6 @@
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 
+import { MAX_ERROR_FIELDS } from "@/contract/errors";
 import { hasSqlState, isDatabaseUnavailable } from "@/server/infrastructure/database/errors";
 
 import { ApiError } from "./apiError";
@@ -9,10 +10,12 @@ function toApiError(error: FastifyError | ApiError): ApiError {
   // A path with an ill-formed id names nothing.
   if (error.validationContext === "params") return new ApiError("not_found");
   if (error.validation) {
-    const entries = error.validation.map(({ instancePath, message = "" }) => [
-      instancePath.slice(1).replaceAll("/", "."),
-      message,
-    ]);
+    const entries = error.validation
+      .slice(0, MAX_ERROR_FIELDS)
+      .map(({ instancePath, message = "" }) => [
+        instancePath.slice(1).replaceAll("/", "."),
+        message,
+      ]);
     return new ApiError("invalid_input", { fields: Object.fromEntries(entries.reverse()) });
   }
   // A concurrent request deleted the referenced row, such as the account or the session.
@@ -22,20 +25,25 @@ function toApiError(error: FastifyError | ApiError): ApiError {
   return new ApiError(isDatabaseUnavailable(error) ? "unavailable" : "internal");
 }
 
-/** Converts `error` to the refusal to respond with, and logs it if its status is 5xx. */
-export function reportError(error: FastifyError | ApiError, request: FastifyRequest): ApiError {
+/**
+ * Converts `error` to a refusal and sets the status and headers of `reply`. It logs a 5xx unless
+ * that has a Retry-After, which marks a deliberate refusal.
+ */
+export function prepareErrorReply(error: FastifyError | ApiError, reply: FastifyReply): ApiError {
   const refusal = toApiError(error);
-  if (refusal.status >= 500) request.log.error({ err: error }, "request failed");
+  reply.status(refusal.status);
+  if (refusal.retryAfterSeconds) reply.header("retry-after", refusal.retryAfterSeconds);
+  else if (refusal.status >= 500) reply.log.error({ err: error }, "request failed");
   return refusal;
 }
 
 export function sendError(
   error: FastifyError | ApiError,
-  request: FastifyRequest,
+  _request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { status, code, message, fields } = reportError(error, request);
-  reply.status(status).send({ code, message, fields });
+  const { code, message, fields } = prepareErrorReply(error, reply);
+  reply.send({ code, message, fields });
 }
 
 /** Makes every failure, Fastify's own included, answer as `{code, message}`. */

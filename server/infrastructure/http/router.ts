@@ -25,7 +25,7 @@ export function createRouter(app: FastifyInstance): Router {
     app.route({
       method,
       url,
-      config: { access },
+      config: { access, batch: endpoint.batch },
       schema: {
         summary,
         security: access === "anyone" ? [] : [{ session: [] }],

@@ -17,7 +17,8 @@ const DEFAULT_TIMEOUT_MS = 9000;
  */
 export function enforceResponseTimeout(app: FastifyInstance): void {
   app.addHook("onRequest", (request, reply, done) => {
-    const { timeoutMs = DEFAULT_TIMEOUT_MS } = request.routeOptions.config;
+    const { timeoutMs = DEFAULT_TIMEOUT_MS, isWebSocket } = request.routeOptions.config;
+    if (isWebSocket) return done();
     const timer = setTimeout(() => {
       const cause = new Error(`No response after ${timeoutMs} ms.`);
       if (!reply.raw.headersSent) reply.send(new ApiError("unavailable", { cause }));

@@ -1,10 +1,10 @@
 import { getTableName } from "drizzle-orm";
 import type { Pool } from "pg";
-import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
+import { RateLimiterPostgres } from "rate-limiter-flexible";
 
 import { digest } from "@/server/infrastructure/digest";
-import { ApiError } from "@/server/infrastructure/http/apiError";
 
+import { toQuotaError } from "./refusals";
 import { rateLimits } from "./tables";
 
 const HOUR_SECONDS = 3600;
@@ -52,7 +52,7 @@ export function createLimits(pool: Pool): Limits {
       await getLimiter(name)
         .consume(digest(...keyParts))
         .catch((error: unknown) => {
-          throw error instanceof RateLimiterRes ? new ApiError("rate_limited") : error;
+          throw toQuotaError(error);
         });
     },
     async refundQuota(name, ...keyParts) {

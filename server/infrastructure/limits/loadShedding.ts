@@ -1,0 +1,43 @@
+import underPressure from "@fastify/under-pressure";
+import type { FastifyInstance, FastifyRequest } from "fastify";
+
+import { getHealth } from "@/contract/health";
+
+import { createOverloadError } from "./refusals";
+
+/** This many of the slowest reads still finish within the response timeout. */
+const MAX_ACTIVE_REQUESTS = 256;
+/** Not zero: with few requests, the delay has another cause, which refusing them would not remove. */
+const MAX_ACTIVE_REQUESTS_UNDER_PRESSURE = 64;
+const MAX_EVENT_LOOP_DELAY_MS = 100;
+
+/** A socket or a route with a timeout of its own, such as an upload, mostly waits for its client. */
+function isExempt({ routeOptions: { url, config } }: FastifyRequest): boolean {
+  return url === getHealth.url || !!config.isWebSocket || config.timeoutMs !== undefined;
+}
+
+/** Responds with `unavailable` at once while the server has more requests than it can finish. */
+export async function shedExcessLoad(app: FastifyInstance): Promise<void> {
+  const activeRequests = new Set<FastifyRequest>();
+  // Without thresholds the plugin only measures.
+  await app.register(underPressure);
+
+  function getCapacity(): number {
+    const isUnderPressure = app.memoryUsage().eventLoopDelay > MAX_EVENT_LOOP_DELAY_MS;
+    return isUnderPressure ? MAX_ACTIVE_REQUESTS_UNDER_PRESSURE : MAX_ACTIVE_REQUESTS;
+  }
+
+  app.addHook("preHandler", (request, reply, done) => {
+    if (isExempt(request)) return done();
+    if (activeRequests.size >= getCapacity()) return done(createOverloadError());
+    activeRequests.add(request);
+    reply.raw.once("close", () => activeRequests.delete(request));
+    done();
+  });
+
+  // A client that reads its response slowly uses no capacity.
+  app.addHook("onSend", (request, _reply, _payload, done) => {
+    activeRequests.delete(request);
+    done();
+  });
+}
