@@ -24,7 +24,7 @@ function toPhonetic(kana) {
 
 test.each([
   ["words", 200, WORDS],
-  ["sentences", 124, SENTENCES],
+  ["sentences", 161, SENTENCES],
   ["phrases", 120, PHRASES],
   ["help cards", 35, HELP_CARDS],
 ])("the %s have the ids 1 to %i", (_, count, entries) => {
