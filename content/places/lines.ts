@@ -31,6 +31,7 @@ export const LINES = {
   nankai: { name_ko: "난카이 본선", name_ja: "南海本線", color: "#0065AF" },
   nankai_airport: { name_ko: "난카이 공항선", name_ja: "南海空港線", color: "#594BAC" },
   nankai_koya: { name_ko: "난카이 고야선", name_ja: "南海高野線", color: "#009A41" },
+  nankai_shiomibashi: { name_ko: "난카이 시오미바시선", name_ja: "南海汐見橋線", color: "#009A41" },
   hankyu_kobe: { name_ko: "한큐 고베선", name_ja: "阪急神戸線", color: "#0000FF" },
   hankyu_takarazuka: { name_ko: "한큐 다카라즈카선", name_ja: "阪急宝塚線", color: "#FFA500" },
   hankyu_kyoto: { name_ko: "한큐 교토선", name_ja: "阪急京都線", color: "#32CD32" },

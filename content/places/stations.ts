@@ -18,6 +18,8 @@ export interface Station extends Point {
 
 /** The list is partial, so beyond this distance an unlisted station is probably nearer. */
 const MAX_STATION_DISTANCE_METRES = 1500;
+/** Rounded down, so that a difference in latitude gives a lower bound of the distance. */
+const METRES_PER_LATITUDE_DEGREE = 111_000;
 
 const LINE_IDS = Object.keys(LINES) as LineId[];
 
@@ -52,6 +54,7 @@ export function findNearestStation(
   let nearest: Station | null = null;
   let distanceMetres = MAX_STATION_DISTANCE_METRES;
   for (const station of STATIONS) {
+    if (Math.abs(station.lat - point.lat) * METRES_PER_LATITUDE_DEGREE > distanceMetres) continue;
     const candidateMetres = metresBetween(point, station);
     if (candidateMetres <= distanceMetres) {
       nearest = station;
