@@ -91,7 +91,7 @@ export const COMMUNITY_CASES: RouteCase[] = [
       const parent = await submitComment(owner, params);
       return {
         params,
-        body: { id: randomUUID(), body: "답글", secret: true, parent_id: parent.id },
+        body: { id: randomUUID(), body: "답글", secret: false, parent_id: parent.id },
       };
     },
   ],

@@ -73,12 +73,12 @@ export async function loadReportPage(
   const { db } = context;
   const groups = await selectReportGroups(db, cursor);
   const existingTargets = await selectGroupTargets(context, groups);
-  const targets = groups.map(
-    (group) =>
-      existingTargets.find(
-        ({ id, target_type }) => id === group.target_id && target_type === group.target_type,
-      ) ?? createDeletedTarget(group),
-  );
+  const targets = groups.map((group) => {
+    const target = existingTargets.find(
+      ({ id, target_type }) => id === group.target_id && target_type === group.target_type,
+    );
+    return target ? { ...target, seq: group.seq } : createDeletedTarget(group);
+  });
   return toPage(await attachAuthors(db, await attachOpenReports(db, targets)));
 }
 
