@@ -5,6 +5,8 @@ import { emailField, idField, instantField, textField, typedField } from "./fiel
 import { isReservedNickname } from "./reservedNicknames";
 
 export const CODE_DIGITS = 6;
+/** Too many to guess, so such a code needs no limit on tries that a stranger could use up. */
+export const LONG_CODE_DIGITS = 16;
 export const CODE_MINUTES = 10;
 export const NICKNAME_LIMIT = 16;
 export const ROLES = ["member", "moderator"] as const;
@@ -13,11 +15,11 @@ export type ProfileType = (typeof PROFILE_TYPES)[number];
 
 /** Reverses the text after it, so that 자영운 is drawn as 운영자 but has another match key. */
 const RIGHT_TO_LEFT_OVERRIDE = "\u202e";
-const BAD_CODE = `숫자 ${CODE_DIGITS}자리를 입력해 주세요`;
+const BAD_CODE = "메일에 적힌 숫자를 그대로 입력해 주세요";
 
 export const codeField = typedField(BAD_CODE)
   .overwrite((code) => code.replace(/-/g, ""))
-  .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), BAD_CODE);
+  .regex(new RegExp(`^(\\d{${CODE_DIGITS}}|\\d{${LONG_CODE_DIGITS}})$`), BAD_CODE);
 
 export const nicknameField = textField({ min: 2, max: NICKNAME_LIMIT })
   .refine((nickname) => !nickname.includes(RIGHT_TO_LEFT_OVERRIDE), "쓸 수 없는 문자가 있어요")
@@ -46,7 +48,7 @@ export const requestCode = endpoint({
   summary: "Mail a sign-in code",
   access: "anyone",
   body: z.object({ email: emailField }),
-  reply: z.object({ request_id: z.string() }),
+  reply: z.object({ request_id: z.string(), code_digits: z.number() }),
 });
 
 export const startSession = endpoint({

@@ -80,7 +80,7 @@ test("the web page deletes an account after a mistyped code, keeping the choice"
   await page.getByRole("checkbox").check();
 
   await submitCode("12345");
-  await expect(page.getByRole("alert")).toHaveText("숫자 6자리를 입력해 주세요");
+  await expect(page.getByRole("alert")).toHaveText("메일에 적힌 숫자를 그대로 입력해 주세요");
   await expect(page.getByRole("checkbox")).toBeChecked();
 
   await submitCode(server.mailbox.codeFor(member.email));

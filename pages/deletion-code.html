@@ -1,6 +1,7 @@
-<p class="note"><strong>{{email}}</strong> 주소로 인증 코드를 보냈어요.</p>
+<p class="note"><strong>{{email}}</strong> 주소로 {{code_digits}}자리 인증 코드를 보냈어요.</p>
 <form method="post" action="confirm-deletion">
   <input type="hidden" name="request_id" value="{{request_id}}" />
+  <input type="hidden" name="code_digits" value="{{code_digits}}" />
   <input type="hidden" name="email" value="{{email}}" />
   <label for="code">인증 코드</label>
   <input

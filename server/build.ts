@@ -20,6 +20,7 @@ import { createJobRunner } from "./infrastructure/jobs/runner";
 import { queueRequestsByCaller } from "./infrastructure/limits/callerQueues";
 import { createLimits } from "./infrastructure/limits/limits";
 import { shedExcessLoad } from "./infrastructure/limits/loadShedding";
+import { DEFAULT_TRUSTED_PROXIES, removeForwardedPorts } from "./infrastructure/limits/network";
 import { enforceWriteQuota } from "./infrastructure/limits/writeQuota";
 import { CONTENT_KINDS, FEATURES } from "./registry";
 
@@ -27,7 +28,7 @@ import { CONTENT_KINDS, FEATURES } from "./registry";
 export async function buildServer(dependencies: ServerDependencies): Promise<Context> {
   const app = fastify({
     bodyLimit: MAX_JSON_BODY_BYTES,
-    trustProxy: dependencies.trustProxy,
+    trustProxy: dependencies.trustProxy ?? DEFAULT_TRUSTED_PROXIES,
     logger: { level: dependencies.logLevel, serializers: LOG_SERIALIZERS },
     logController: new SingleLineLogController(),
     frameworkErrors: sendError,
@@ -49,6 +50,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Con
   markWebSocketRoutes(app);
   enforceResponseTimeout(app);
   addSecurityHeaders(app);
+  removeForwardedPorts(app);
   enforceAccess(app, createMemberFinder(db, dependencies.clock));
   enforceWriteQuota(app);
   queueRequestsByCaller(app);

@@ -28,6 +28,6 @@ export interface ServerDependencies {
   minAppVersion?: string;
   storeUrls?: { ios?: string; android?: string };
   logLevel: "info" | "warn" | "error" | "silent";
-  /** The addresses or ranges of proxies whose forwarded-for headers count, separated by commas. */
+  /** Comma-separated addresses or ranges that replace `DEFAULT_TRUSTED_PROXIES`. */
   trustProxy?: string;
 }

@@ -30,7 +30,7 @@ interface CodeStepProps {
 }
 
 export function CodeStep({
-  request: { email, request_id },
+  request: { email, request_id, code_digits },
   onRequested,
   onChangeEmail,
   onSignedIn,
@@ -50,7 +50,12 @@ export function CodeStep({
     onSuccess(reply) {
       onRequested({ email, ...reply });
       form.resetForm();
-      showToast("새 코드를 보냈어요");
+      // A long code is not mailed again while a recent one is valid.
+      showToast(
+        reply.code_digits === CODE_DIGITS
+          ? "새 코드를 보냈어요"
+          : `가장 최근에 받은 ${reply.code_digits}자리 코드를 입력해 주세요`,
+      );
     },
   });
 
@@ -58,7 +63,7 @@ export function CodeStep({
     <>
       <StepHeading
         title="메일함을 확인해 주세요"
-        message={`${email} 주소로 ${CODE_DIGITS}자리 코드를 보냈어요.`}
+        message={`${email} 주소로 ${code_digits}자리 코드를 보냈어요.`}
       />
       <FormField
         form={form}

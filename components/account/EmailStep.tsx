@@ -17,6 +17,7 @@ import { StepHeading } from "./StepHeading";
 export interface CodeRequest {
   email: string;
   request_id: string;
+  code_digits: number;
 }
 
 interface EmailStepProps {

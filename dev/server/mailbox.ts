@@ -8,7 +8,7 @@ export interface Mailbox extends Mailer {
 }
 
 export function codeIn(text: string): string | undefined {
-  return /\d{6}/.exec(text)?.[0];
+  return /\d{6}|\d{4}( \d{4}){3}/.exec(text)?.[0];
 }
 
 /** Stands in for the mail server by keeping what is sent. */

@@ -1,60 +1,86 @@
 import { and, eq, gt, lt, lte, sql } from "drizzle-orm";
-import { randomInt, randomUUID } from "node:crypto";
+import { hash, randomInt } from "node:crypto";
 
-import { CODE_DIGITS, CODE_MINUTES } from "@/contract/account";
+import { CODE_DIGITS, CODE_MINUTES, LONG_CODE_DIGITS } from "@/contract/account";
 import { MINUTE_MS } from "@/contract/japanTime";
 import type { Context } from "@/server/context";
 import { digest } from "@/server/infrastructure/digest";
 import { ApiError } from "@/server/infrastructure/http/apiError";
+import { LONG_CODE_INTERVAL_MINUTES } from "@/server/infrastructure/limits/limits";
 
 import { signInCodes } from "./tables";
 
 const MAX_ATTEMPTS = 5;
-const MAIL_SUBJECTS = { signIn: "마이도 인증 코드", deletion: "마이도 계정 삭제 인증 코드" };
+/** The last request that relies on a long code still has `CODE_MINUTES` to enter it. */
+const LONG_CODE_MINUTES = LONG_CODE_INTERVAL_MINUTES + CODE_MINUTES;
 
 /** A code is valid only for the purpose that its mail names. */
-type CodePurpose = keyof typeof MAIL_SUBJECTS;
+export type CodePurpose = "signIn" | "deletion";
+
+function generateDigits(digitCount: number): string {
+  return Array.from({ length: digitCount }, () => randomInt(10)).join("");
+}
 
 /**
- * Mails a code to `email` and returns the request id. The id salts the code's hash and is itself
- * stored only as a hash, so a copy of the database is not enough to brute-force the code.
+ * Stores and returns a code for `requestId` alone. The id salts the code's hash and is itself stored
+ * only as a hash, so a copy of the database is not enough to brute-force the code.
  */
-export async function mailCode(
-  { db, clock, mailer, limits }: Context,
+export async function createShortCode(
+  { db, clock }: Context,
   purpose: CodePurpose,
   email: string,
-  network: string,
+  requestId: string,
 ): Promise<string> {
-  await limits.consumeQuota("codesFromNetwork", network);
-  await limits.consumeQuota("codesForEmailFromNetwork", email, network);
-  await limits.consumeQuota("codesForEmail", email);
-
-  const requestId = randomUUID();
-  const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, "0");
+  const code = generateDigits(CODE_DIGITS);
   await db.insert(signInCodes).values({
     request_hash: digest(purpose, requestId),
     code_hash: digest(requestId, code),
     email,
     expires_at: new Date(clock.now().getTime() + CODE_MINUTES * MINUTE_MS),
   });
-
-  const subject = MAIL_SUBJECTS[purpose];
-  const text = [
-    `${subject}: ${code}`,
-    `${CODE_MINUTES}분 안에 입력해 주세요. 이 코드는 누구에게도 알려 주지 마세요.`,
-    "요청한 적이 없다면 이 메일은 무시해도 괜찮아요.",
-  ].join("\n\n");
-  await mailer.send({ to: email, subject, text }).catch(async (cause: unknown) => {
-    // Retries during an SMTP outage must not lock `email` out after it.
-    await limits.refundQuota("codesForEmailFromNetwork", email, network);
-    await limits.refundQuota("codesForEmail", email);
-    throw new ApiError("mail_unavailable", { cause });
-  });
-  return requestId;
+  return code;
 }
 
-/** Consumes `code` and returns its e-mail address. Throws wrong_code or code_expired. */
-export async function redeemCode(
+/** A version 8 UUID derived from `email`, so that a long code works whoever requested it. */
+export function getLongCodeRequestId(email: string): string {
+  return hash("sha256", email).replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, "$1-$2-8$3-8$4-$5");
+}
+
+/** Stores and returns a code for every request of `email`. Its row is keyed by the code itself. */
+export async function createLongCode(
+  { db, clock }: Context,
+  purpose: CodePurpose,
+  email: string,
+): Promise<string> {
+  const code = generateDigits(LONG_CODE_DIGITS);
+  const codeHash = digest(purpose, getLongCodeRequestId(email), code);
+  await db.insert(signInCodes).values({
+    request_hash: codeHash,
+    code_hash: codeHash,
+    email,
+    expires_at: new Date(clock.now().getTime() + LONG_CODE_MINUTES * MINUTE_MS),
+  });
+  return code;
+}
+
+async function redeemLongCode(
+  { db, clock, limits }: Context,
+  purpose: CodePurpose,
+  requestId: string,
+  code: string,
+): Promise<string> {
+  const [used] = await db
+    .delete(signInCodes)
+    .where(eq(signInCodes.request_hash, digest(purpose, requestId, code)))
+    .returning();
+  if (!used) throw new ApiError("wrong_code");
+  if (used.expires_at <= clock.now()) throw new ApiError("code_expired");
+  // The next request must mail a new code instead of relying on this one.
+  await limits.resetQuota("longCodesForEmail", purpose, used.email);
+  return used.email;
+}
+
+async function redeemShortCode(
   { db, clock }: Context,
   purpose: CodePurpose,
   requestId: string,
@@ -75,6 +101,17 @@ export async function redeemCode(
   const [used] = await db.delete(signInCodes).where(isRequest).returning();
   if (!used) throw new ApiError("code_expired");
   return used.email;
+}
+
+/** Consumes `code` and returns its e-mail address. Throws wrong_code or code_expired. */
+export function redeemCode(
+  context: Context,
+  purpose: CodePurpose,
+  requestId: string,
+  code: string,
+): Promise<string> {
+  const redeem = code.length === LONG_CODE_DIGITS ? redeemLongCode : redeemShortCode;
+  return redeem(context, purpose, requestId, code);
 }
 
 export async function deleteExpiredCodes({ db, clock }: Context): Promise<void> {

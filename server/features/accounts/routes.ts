@@ -14,15 +14,16 @@ import { deleteIdleSessions, openSession } from "@/server/infrastructure/identit
 import { sessions, UNIQUE_NICKNAME, users } from "@/server/infrastructure/identity/tables";
 import { getClientNetwork } from "@/server/infrastructure/limits/network";
 
-import { deleteExpiredCodes, mailCode, redeemCode } from "./codes";
+import { mailCode } from "./codeMail";
+import { deleteExpiredCodes, redeemCode } from "./codes";
 import { findOrCreateUser, nicknameColumns } from "./users";
 
 export function registerAccountRoutes(context: Context): void {
   const { route, db, clock, jobs } = context;
 
-  route(requestCode, async ({ body, request }) => ({
-    request_id: await mailCode(context, "signIn", body.email, getClientNetwork(request.ip)),
-  }));
+  route(requestCode, ({ body, request }) =>
+    mailCode(context, "signIn", body.email, getClientNetwork(request.ip)),
+  );
 
   route(startSession, async ({ body }) => {
     const email = await redeemCode(context, "signIn", body.request_id, body.code);

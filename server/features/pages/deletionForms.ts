@@ -5,7 +5,8 @@ import { z } from "zod";
 import { deleteAccount, requestCode, startSession } from "@/contract/account";
 import type { ErrorCode } from "@/contract/errors";
 import type { Context } from "@/server/context";
-import { mailCode, redeemCode } from "@/server/features/accounts/codes";
+import { mailCode } from "@/server/features/accounts/codeMail";
+import { redeemCode } from "@/server/features/accounts/codes";
 import { findUserByEmail } from "@/server/features/accounts/users";
 import { deleteUser } from "@/server/features/deletion/deleteUser";
 import { prepareErrorReply } from "@/server/infrastructure/http/errorHandler";
@@ -15,11 +16,20 @@ import { getClientNetwork } from "@/server/infrastructure/limits/network";
 import type { PageName, PageSender } from "./templates";
 
 const emailForm = requestCode.body;
-const codeForm = startSession.body.extend(deleteAccount.query.shape);
+const codeForm = startSession.body.extend({
+  ...deleteAccount.query.shape,
+  /** Only displayed again after an error. */
+  code_digits: z.coerce.number().optional(),
+});
 
 /** The submitted values that a form displays again after an error. */
 const retainedValues = z
-  .object({ email: z.string(), request_id: z.string(), delete_content: z.stringbool() })
+  .object({
+    email: z.string(),
+    request_id: z.string(),
+    code_digits: z.coerce.number(),
+    delete_content: z.stringbool(),
+  })
   .partial()
   .catch({});
 
@@ -55,8 +65,8 @@ export async function registerDeletionForms(context: Context, sendPage: PageSend
     "/delete-account",
     createFormOptions("deletionEmail", emailForm),
     async ({ body: { email }, ip }, reply) => {
-      const request_id = await mailCode(context, "deletion", email, getClientNetwork(ip));
-      return sendPage(reply, "deletionCode", { email, request_id });
+      const codeRequest = await mailCode(context, "deletion", email, getClientNetwork(ip));
+      return sendPage(reply, "deletionCode", { email, ...codeRequest });
     },
   );
 

@@ -1,18 +1,24 @@
 import { getTableName } from "drizzle-orm";
 import type { Pool } from "pg";
-import { RateLimiterPostgres } from "rate-limiter-flexible";
+import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
 
 import { digest } from "@/server/infrastructure/digest";
 
 import { toQuotaError } from "./refusals";
 import { rateLimits } from "./tables";
 
-const HOUR_SECONDS = 3600;
+const MINUTE_SECONDS = 60;
+const HOUR_SECONDS = 60 * MINUTE_SECONDS;
+const DAY_SECONDS = 24 * HOUR_SECONDS;
+
+export const LONG_CODE_INTERVAL_MINUTES = 5;
 
 const QUOTAS = {
   codesForEmailFromNetwork: { points: 5, duration: HOUR_SECONDS },
-  codesForEmail: { points: 30, duration: 24 * HOUR_SECONDS },
-  codesFromNetwork: { points: 300, duration: HOUR_SECONDS },
+  codesForEmail: { points: 25, duration: DAY_SECONDS },
+  longCodesForEmail: { points: 1, duration: LONG_CODE_INTERVAL_MINUTES * MINUTE_SECONDS },
+  // The window is short because strangers share a network, and any of them can use this up.
+  codesFromNetwork: { points: 50, duration: 5 * MINUTE_SECONDS },
   searchesFromNetwork: { points: 120, duration: HOUR_SECONDS },
   posts: { points: 30, duration: HOUR_SECONDS },
   comments: { points: 120, duration: HOUR_SECONDS },
@@ -20,7 +26,7 @@ const QUOTAS = {
   places: { points: 10, duration: HOUR_SECONDS },
   photos: { points: 150, duration: HOUR_SECONDS },
 };
-type QuotaName = keyof typeof QUOTAS;
+export type QuotaName = keyof typeof QUOTAS;
 
 export interface Limits {
   /**
@@ -30,6 +36,7 @@ export interface Limits {
   consumeQuota(name: QuotaName, ...keyParts: string[]): Promise<void>;
   /** Reverts one `consumeQuota` with the same arguments. */
   refundQuota(name: QuotaName, ...keyParts: string[]): Promise<void>;
+  resetQuota(name: QuotaName, ...keyParts: string[]): Promise<void>;
 }
 
 /** The counters are in PostgreSQL, so all servers share them. Their keys are stored hashed. */
@@ -47,16 +54,29 @@ export function createLimits(pool: Pool): Limits {
     }));
   }
 
+  async function consumePoints(
+    name: QuotaName,
+    points: number,
+    ...keyParts: string[]
+  ): Promise<void> {
+    const limiter = getLimiter(name);
+    const key = digest(...keyParts);
+    try {
+      await limiter.consume(key, points);
+    } catch (error) {
+      // The limiter also counts the points that it refuses.
+      if (error instanceof RateLimiterRes) await limiter.reward(key, points);
+      throw toQuotaError(error);
+    }
+  }
+
   return {
-    async consumeQuota(name, ...keyParts) {
-      await getLimiter(name)
-        .consume(digest(...keyParts))
-        .catch((error: unknown) => {
-          throw toQuotaError(error);
-        });
-    },
+    consumeQuota: (name, ...keyParts) => consumePoints(name, 1, ...keyParts),
     async refundQuota(name, ...keyParts) {
       await getLimiter(name).reward(digest(...keyParts));
+    },
+    async resetQuota(name, ...keyParts) {
+      await getLimiter(name).delete(digest(...keyParts));
     },
   };
 }

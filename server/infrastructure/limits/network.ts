@@ -1,4 +1,26 @@
+import type { FastifyInstance } from "fastify";
 import ipaddr from "ipaddr.js";
+
+/** The required reverse proxy is normally on this host or its private network. */
+export const DEFAULT_TRUSTED_PROXIES = "loopback,linklocal,uniquelocal";
+
+/** Returns the address in "192.0.2.1:443" or "[2001:db8::1]:443", and any other `entry` trimmed. */
+function removePort(entry: string): string {
+  return entry
+    .trim()
+    .replace(/^([\d.]+):\d+$/, "$1")
+    .replace(/^\[(.+)\](:\d+)?$/, "$1");
+}
+
+/** Some proxies append a port to each address, which Fastify cannot parse. */
+export function removeForwardedPorts(app: FastifyInstance): void {
+  app.addHook("onRequest", ({ raw: { headers } }, _reply, done) => {
+    const entries = headers["x-forwarded-for"];
+    if (typeof entries === "string")
+      headers["x-forwarded-for"] = entries.split(",").map(removePort).join(",");
+    done();
+  });
+}
 
 /**
  * Returns the rate-limit key of `clientAddress`: an IPv4 address, or the /64 prefix of an IPv6
