@@ -37,6 +37,13 @@ test("a push queued during a relay outage is sent once after it", async () => {
   expect(listRelayedTokens()).toEqual([recipient.id]);
 });
 
+test("a push that quotes 100 characters of 15 code points each is under 4 KB", async () => {
+  const body = `${"\u1100".repeat(14)}가`.repeat(100);
+  await submitComment(await server.newMember(), await submitSale(recipient), { body });
+  await runDelivery();
+  expect(Buffer.byteLength(JSON.stringify(relay.notifications[0]))).toBeLessThan(4096);
+});
+
 test("only the failed push of a batch is retried", async () => {
   await queuePush();
   await queuePush(await createSubscriber(server));

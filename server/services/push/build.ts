@@ -2,6 +2,7 @@ import { eq, inArray } from "drizzle-orm";
 
 import { HOUR_MS } from "@/contract/japanTime";
 import type { PushAddress } from "@/contract/push";
+import { truncateText } from "@/contract/text";
 import type { ContentKind, PushRequest } from "@/server/contentKind";
 import type { Context } from "@/server/context";
 import type { Database } from "@/server/infrastructure/database/connection";
@@ -11,6 +12,9 @@ import type { Push } from "@/server/infrastructure/pushRelay/sender";
 import { type PendingPush, pushTokens } from "./tables";
 
 const PUSH_TTL_MS = 3 * HOUR_MS;
+
+/** APNs and FCM refuse a push over 4 KB, and a code point takes up to 6 bytes of escaped JSON. */
+const MAX_CODE_POINTS = { title: 100, message: 200 };
 
 type AddressedRequest = PushRequest & PushAddress & { id: number; sourceType: string };
 
@@ -43,7 +47,9 @@ async function buildPushesOfKind(
   return requests.flatMap(({ id, token, platform, sourceId, userId }) => {
     const content = contents.find((item) => item.sourceId === sourceId && item.userId === userId);
     if (!content || content.createdAt < expiryCutoff) return [];
-    const { collapseId, title, message, payload } = content;
+    const { collapseId, payload } = content;
+    const title = truncateText(content.title, MAX_CODE_POINTS.title);
+    const message = truncateText(content.message, MAX_CODE_POINTS.message);
     return { id, token, platform, collapseId, title, message, payload };
   });
 }
