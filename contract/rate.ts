@@ -2,7 +2,10 @@ import { z } from "zod";
 
 import { endpoint } from "./endpoint";
 
-export const rateValue = z.object({ rate: z.number().positive().describe("Won per 1 yen") });
+export const rateValue = z.object({
+  rate: z.number().positive().describe("Won per 1 yen"),
+  date: z.iso.date().optional().describe("The day of publication. A rate stored by 1.0.0 has none"),
+});
 export type RateValue = z.infer<typeof rateValue>;
 
 export const getRate = endpoint({

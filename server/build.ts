@@ -8,6 +8,7 @@ import type { ServerDependencies } from "./dependencies";
 import { createDatabase } from "./infrastructure/database/connection";
 import { enforceAccess } from "./infrastructure/http/access";
 import { answerErrors, sendError } from "./infrastructure/http/errorHandler";
+import { optimizeLargeResponses } from "./infrastructure/http/largeResponses";
 import { LOG_SERIALIZERS, SingleLineLogController } from "./infrastructure/http/logging";
 import { serveOpenApi } from "./infrastructure/http/openApi";
 import { createRouter } from "./infrastructure/http/router";
@@ -55,6 +56,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Con
   enforceWriteQuota(app);
   queueRequestsByCaller(app);
   await shedExcessLoad(app);
+  await optimizeLargeResponses(app);
   await serveOpenApi(app);
   for (const addFeature of FEATURES) await addFeature(context);
   app.addHook("onClose", () => context.jobs.stop());

@@ -5,6 +5,7 @@ import type { RateValue } from "@/contract/rate";
 import type { WeatherValue } from "@/contract/weather";
 
 import type { Clock } from "./infrastructure/clock";
+import type { FileStore } from "./infrastructure/fileStore/store";
 import type { Mailer } from "./infrastructure/mail/mailer";
 import type { PushSender } from "./infrastructure/pushRelay/sender";
 
@@ -18,8 +19,7 @@ export interface ServerDependencies {
   /** If undefined, notices are delivered to the inbox only. */
   pushSender?: PushSender;
   clock: Clock;
-  /** Stores the photo files. Created at startup if it does not exist. */
-  photoDirectory: string;
+  photoStore: FileStore;
   fetchRate?: FeedClient<RateValue>;
   fetchWeather?: FeedClient<WeatherValue>;
   contactOverrides?: ContactOverride[];

@@ -7,6 +7,8 @@ export const databaseSettings = z.object({
     .regex(/^postgres(ql)?:\/\//, "It must start with postgres://."),
 });
 
+const port = z.coerce.number().int().min(0).max(65_535);
+
 const upstreamUrl = z.url({
   protocol: /^https?$/,
   error: "Expected an http:// or https:// base URL.",
@@ -51,8 +53,10 @@ export const serverSettings = databaseSettings.extend({
     .string("Set it to the sender of sign-in mail.")
     .includes("@", "It must hold an e-mail address."),
   HOST: z.string().default("127.0.0.1"),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  PHOTO_DIR: photoDirectory,
+  PORT: port.default(3000),
+  METRICS_HOST: z.string().default("127.0.0.1"),
+  METRICS_PORT: port.optional(),
+  S3_BUCKET_URL: upstreamUrl.optional(),
   TRUST_PROXY: proxyList.optional(),
   SUPPORT_EMAIL: z.email("It must be an e-mail address.").optional(),
   MIN_APP_VERSION: z
@@ -65,6 +69,16 @@ export const serverSettings = databaseSettings.extend({
   RATE_URL: upstreamUrl.optional(),
   WEATHER_URL: upstreamUrl.optional(),
   PUSH_RELAY_URL: upstreamUrl.optional(),
+});
+
+/** Read when `S3_BUCKET_URL` is unset. */
+export const directorySettings = z.object({ PHOTO_DIR: photoDirectory });
+
+/** Read when `S3_BUCKET_URL` is set. */
+export const s3Settings = z.object({
+  S3_REGION: z.string().default("us-east-1"),
+  S3_ACCESS_KEY_ID: z.string("Required when S3_BUCKET_URL is set."),
+  S3_SECRET_ACCESS_KEY: z.string("Required when S3_BUCKET_URL is set."),
 });
 
 /** Reads settings from the environment, or ends the process naming each one that is wrong. */

@@ -8,6 +8,8 @@ export async function startMockGorush() {
   const relay = {
     url: "",
     mode: "up" as "up" | "down" | "unresponsive",
+    /** Gorush's numbers of the platforms that it skips without an error. */
+    disabledPlatforms: [] as number[],
     /** The APNs or FCM error to report for a token. */
     errorsByToken: new Map<string, string>(),
     /** Every accepted notification, including the failed ones. */
@@ -21,8 +23,11 @@ export async function startMockGorush() {
     if (notifications.length === 0 || notifications.length > MAX_NOTIFICATIONS) {
       return reply.status(400).send({ code: 400, message: "Invalid number of notifications" });
     }
-    relay.notifications.push(...notifications);
-    const logs = notifications
+    const accepted = notifications.filter(
+      ({ platform }) => !relay.disabledPlatforms.includes(platform),
+    );
+    relay.notifications.push(...accepted);
+    const logs = accepted
       .filter(({ tokens }) => relay.errorsByToken.has(tokens[0]))
       .map(({ notif_id, platform, tokens, message }) => ({
         notif_id,
@@ -32,7 +37,7 @@ export async function startMockGorush() {
         message,
         error: relay.errorsByToken.get(tokens[0]),
       }));
-    return reply.send({ success: "ok", counts: notifications.length, logs });
+    return reply.send({ success: "ok", counts: accepted.length, logs });
   });
 
   relay.url = await app.listen({ host: "127.0.0.1", port: 0 });

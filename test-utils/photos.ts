@@ -3,7 +3,7 @@ import path from "node:path";
 import sharp from "sharp";
 
 import type { Caller } from "@/dev/server/callers";
-import { injectPhoto } from "@/dev/server/photoUpload";
+import { createPhotoForm, injectPhoto } from "@/dev/server/photoUpload";
 
 export function createImage(width = 40, height = 30, background = "red") {
   return sharp({ create: { width, height, channels: 4, background } });
@@ -13,6 +13,16 @@ export function createImage(width = 40, height = 30, background = "red") {
 export async function uploadTestPhoto(uploader: Caller): Promise<string> {
   const response = await injectPhoto(uploader, await createImage().jpeg().toBuffer());
   return response.json().url;
+}
+
+/** Uploads a small JPEG over HTTP to the server at `baseUrl`. */
+export async function sendTestPhoto(baseUrl: string, token: string) {
+  const body = createPhotoForm(await createImage().jpeg().toBuffer());
+  return fetch(`${baseUrl}/photos`, {
+    method: "POST",
+    headers: { authorization: `Bearer ${token}` },
+    body,
+  });
 }
 
 export async function listPhotoFiles(photoDirectory: string, url: string) {

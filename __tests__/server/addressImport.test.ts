@@ -178,3 +178,9 @@ describe("the addresses command", () => {
     expect(command.output).toContain("no such file");
   });
 });
+
+test("a block whose 更新後履歴フラグ is 3 is not imported", async () => {
+  await importCsv(`${BLOCK_CSV}大阪府,大阪市中央区,西心斎橋二丁目,,9,6,0,0,34.669,135.5,1,1,0,3\n`);
+  const blocks = (await selectRows()).map(({ block }) => block);
+  expect(blocks.filter(Boolean)).toEqual(["3", "4"]);
+});

@@ -71,6 +71,7 @@ describe("the release server", () => {
   test("serves /rate from RATE_URL", async () => {
     expect(await getJson("/rate?base=JPY&quote=KRW")).toEqual({
       rate: 9.29,
+      date: "2026-04-10",
       fetched_at: expect.any(String),
     });
   });

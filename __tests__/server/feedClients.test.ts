@@ -21,8 +21,8 @@ describe("Frankfurter client", () => {
     return createFrankfurterClient({ baseUrl })();
   }
 
-  test("returns the rate in won per 1 yen", async () => {
-    expect(await fetchRate()).toEqual({ rate: 9.29 });
+  test("returns the rate in won per 1 yen, with its date", async () => {
+    expect(await fetchRate()).toEqual({ rate: 9.29, date: "2026-04-10" });
   });
 
   test("appends the v2 path to a base URL with a prefix and a trailing slash", async () => {
@@ -30,7 +30,12 @@ describe("Frankfurter client", () => {
     expect(upstream.requestUrls[0].href).toBe(`${upstream.baseUrl}/fx/v2/rate/JPY/KRW`);
   });
 
-  test.each([{ rate: null }, { rate: 0 }, { rate: "9.29" }, { base: "EUR" }])(
+  test("keeps the query of the base URL", async () => {
+    await fetchRate({}, `${upstream.baseUrl}?apikey=k1`);
+    expect(upstream.requestUrls[0].href).toBe(`${upstream.baseUrl}/v2/rate/JPY/KRW?apikey=k1`);
+  });
+
+  test.each([{ date: undefined }, { rate: null }, { rate: 0 }, { rate: "9.29" }, { base: "EUR" }])(
     "rejects a response with %j",
     async (overrides) => {
       await expect(fetchRate(overrides)).rejects.toBeInstanceOf(ZodError);
@@ -39,6 +44,12 @@ describe("Frankfurter client", () => {
 });
 
 describe("Open-Meteo client", () => {
+  test("adds its parameters to the query of the base URL", async () => {
+    upstream.setResponse(OPEN_METEO_RESPONSE);
+    await createOpenMeteoClient({ baseUrl: `${upstream.baseUrl}/?apikey=k1` })();
+    expect(upstream.requestUrls[0].href).toContain("/v1/forecast?apikey=k1&latitude=");
+  });
+
   function fetchWeather({ current = {}, hourly = {}, daily = {} } = {}) {
     upstream.setResponse({
       ...OPEN_METEO_RESPONSE,

@@ -2,7 +2,13 @@ import appConfig from "@/app.config";
 import { createGorushSender } from "@/server/infrastructure/pushRelay/gorush";
 import { startMockGorush } from "@/test-utils/gorush";
 
-const CONTENT = { collapseId: "n1", title: "냉장고", message: "새 글", payload: { postId: "p1" } };
+const CONTENT = {
+  collapseId: "n1",
+  title: "냉장고",
+  message: "새 글",
+  payload: { postId: "p1" },
+  ttlSeconds: 600,
+};
 const IOS_PUSH = { ...CONTENT, id: 1, platform: "ios", token: "ab12cd34" };
 const ANDROID_PUSH = { ...CONTENT, id: 2, platform: "android", token: "xy:z9" };
 
@@ -14,10 +20,12 @@ beforeEach(async () => {
 });
 afterEach(() => relay.close());
 
+const listNotifications = () => relay.notifications.toSorted((a, b) => a.platform - b.platform);
+
 test("the payload is nested under `data.body` on both platforms", async () => {
   await sender.sendPushes([IOS_PUSH, ANDROID_PUSH]);
   const expected = { title: "냉장고", message: "새 글", data: { body: { postId: "p1" } } };
-  expect(relay.notifications).toMatchObject([
+  expect(listNotifications()).toMatchObject([
     { ...expected, platform: 1, tokens: ["ab12cd34"] },
     { ...expected, platform: 2, tokens: ["xy:z9"] },
   ]);
@@ -25,7 +33,7 @@ test("the payload is nested under `data.body` on both platforms", async () => {
 
 test("`topic` is the bundle id on iOS and absent on Android", async () => {
   await sender.sendPushes([IOS_PUSH, ANDROID_PUSH]);
-  const topics = relay.notifications.map(({ topic }) => topic);
+  const topics = listNotifications().map(({ topic }) => topic);
   expect(topics).toEqual([appConfig.ios.bundleIdentifier, undefined]);
 });
 
@@ -54,4 +62,25 @@ test("a timeout is a transient failure", async () => {
   relay.mode = "unresponsive";
   const failures = await createGorushSender(relay.url, 50).sendPushes([IOS_PUSH]);
   expect(failures).toMatchObject([{ kind: "transient" }]);
+});
+
+test("a push that the relay skips because its platform is disabled is a failure", async () => {
+  relay.disabledPlatforms = [1];
+  expect(await sender.sendPushes([IOS_PUSH, ANDROID_PUSH])).toEqual([
+    { push: IOS_PUSH, kind: "transient", reason: expect.stringContaining("ios.enabled") },
+  ]);
+});
+
+test("the expiry is a Unix time on iOS and a duration on Android", async () => {
+  await sender.sendPushes([IOS_PUSH, ANDROID_PUSH]);
+  const [ios, android] = listNotifications();
+  expect(ios.expiration).toBeCloseTo(Date.now() / 1000 + 600, -2);
+  expect(android.android.ttl).toBe("600s");
+});
+
+test("an Android push has its tag in `data` and its priority in `android`", async () => {
+  await sender.sendPushes([ANDROID_PUSH]);
+  expect(relay.notifications).toMatchObject([
+    { data: { tag: "n1" }, android: { priority: "high" } },
+  ]);
 });

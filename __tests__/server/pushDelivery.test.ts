@@ -22,7 +22,8 @@ async function queuePush(member = recipient) {
   await submitComment(await server.newMember(), post, { body: "살게요" });
 }
 
-const runDelivery = () => deliverPushes({ ...server, pushSender: createGorushSender(relay.url) });
+const runDelivery = (lane = "direct") =>
+  deliverPushes({ ...server, pushSender: createGorushSender(relay.url) }, lane);
 const listRelayedTokens = () => relay.notifications.flatMap(({ tokens }) => tokens);
 
 test("a push queued during a relay outage is sent once after it", async () => {
@@ -77,7 +78,7 @@ test.each([
 test("a push leased by a crashed worker is sent after the lease expires", async () => {
   await queuePush();
   const pushSender = { sendPushes: () => Promise.reject(new Error("crash")) };
-  await expect(deliverPushes({ ...server, pushSender })).rejects.toThrow("crash");
+  await expect(deliverPushes({ ...server, pushSender }, "direct")).rejects.toThrow("crash");
   await runDelivery();
   expect(relay.notifications).toEqual([]);
   server.clock.advance(MINUTE_MS);
@@ -91,13 +92,21 @@ test("concurrent workers send each of 105 pushes once, within the relay's reques
     expectedTokens.push((await createSubscriber(server, "침대")).id);
   const post = await submitSale(recipient, { title: "침대 나눔" });
   await notifyKeywordMatches(server, post.id);
-  await Promise.all([runDelivery(), runDelivery(), runDelivery()]);
+  await Promise.all([runDelivery("bulk"), runDelivery("bulk"), runDelivery("bulk")]);
   expect(listRelayedTokens().sort()).toEqual(expectedTokens.sort());
 });
 
 test("without a relay, the push is discarded and the notice stays in the inbox", async () => {
   await queuePush();
-  await deliverPushes({ ...server, pushSender: undefined });
+  await deliverPushes({ ...server, pushSender: undefined }, "direct");
   expect(await server.db.$count(pendingPushes)).toBe(0);
   expect(await listInbox(recipient)).toHaveLength(1);
+});
+
+test("a delayed push is sent with the rest of its three hours", async () => {
+  await queuePush();
+  server.clock.advance(2 * HOUR_MS);
+  await deliverPushes(server, "direct");
+  const [push] = server.pushSender.listPushes(recipient.id);
+  expect(push.ttlSeconds).toBeCloseTo(3600, -2);
 });

@@ -1,6 +1,5 @@
 import { createMovableClock, type MovableClock } from "@/dev/server/clock";
-import { buildDevServer, type DevServer } from "@/dev/server/devServer";
-import type { ServerDependencies } from "@/server/dependencies";
+import { buildDevServer, type DevServer, type DevServerOptions } from "@/dev/server/devServer";
 import { users } from "@/server/infrastructure/identity/tables";
 
 import { loadSampleAddresses } from "./addresses";
@@ -31,7 +30,7 @@ const LOADERS: ((context: SampleContext) => Promise<void>)[] = [
 /** Fills a database that has no members yet, through the server's own routes. */
 export async function loadSampleData(
   databaseUrl: string,
-  parts: Partial<ServerDependencies> = {},
+  parts: DevServerOptions = {},
 ): Promise<void> {
   const clock = createMovableClock();
   const server = await buildDevServer(databaseUrl, { ...parts, clock });

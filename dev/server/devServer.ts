@@ -8,6 +8,7 @@ import type { ServerDependencies } from "@/server/dependencies";
 import { systemClock } from "@/server/infrastructure/clock";
 import { openPool } from "@/server/infrastructure/database/connection";
 import { migrateDatabase } from "@/server/infrastructure/database/migrate";
+import { openDirectoryStore } from "@/server/infrastructure/fileStore/directory";
 import { NON_API_ROUTE_OPTIONS } from "@/server/infrastructure/http/openApi";
 
 import { createFixedFeeds } from "./feeds";
@@ -17,7 +18,13 @@ import { addResponseCheck } from "./responseCheck";
 
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
+export interface DevServerOptions extends Partial<ServerDependencies> {
+  /** The directory of the default `photoStore`. */
+  photoDirectory?: string;
+}
+
 export interface DevServer extends Context {
+  photoDirectory: string;
   mailbox: Mailbox;
   pushSender: MemoryPushSender;
   close(): Promise<void>;
@@ -26,12 +33,12 @@ export interface DevServer extends Context {
 /** The real server on a real database, with stand-ins for all that lies beyond it. */
 export async function buildDevServer(
   databaseUrl: string,
-  dependencies: Partial<ServerDependencies> = {},
+  options: DevServerOptions = {},
 ): Promise<DevServer> {
   const pool = openPool(databaseUrl);
   try {
     await migrateDatabase(pool);
-    return await buildServerWithStandIns(pool, dependencies);
+    return await buildServerWithStandIns(pool, options);
   } catch (error) {
     await pool.end();
     throw error;
@@ -40,7 +47,7 @@ export async function buildDevServer(
 
 async function buildServerWithStandIns(
   pool: Pool,
-  dependencies: Partial<ServerDependencies>,
+  { photoDirectory = path.join(__dirname, "../photos"), ...dependencies }: DevServerOptions,
 ): Promise<DevServer> {
   const mailbox = createMailbox();
   const pushSender = createMemoryPushSender();
@@ -49,7 +56,7 @@ async function buildServerWithStandIns(
     mailer: mailbox,
     pushSender,
     clock: systemClock,
-    photoDirectory: path.join(__dirname, "../photos"),
+    photoStore: await openDirectoryStore(photoDirectory),
     logLevel: "error",
     supportEmail: "support@example.com",
     ...createFixedFeeds(dependencies.clock ?? systemClock),
@@ -77,6 +84,7 @@ async function buildServerWithStandIns(
 
   return {
     ...context,
+    photoDirectory,
     mailbox,
     pushSender,
     async close() {

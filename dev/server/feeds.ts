@@ -10,7 +10,7 @@ export function createFixedFeeds(
   clock: Clock,
 ): Pick<ServerDependencies, "fetchRate" | "fetchWeather"> {
   return {
-    fetchRate: async () => ({ rate: fixture.rate }),
+    fetchRate: async () => ({ rate: fixture.rate, date: japanDate(clock.now()) }),
     async fetchWeather() {
       const now = clock.now();
       return weatherValue.parse({

@@ -5,6 +5,7 @@ import { tmpdir } from "node:os";
 import { buildServer } from "@/server/build";
 import { systemClock } from "@/server/infrastructure/clock";
 import { openPool } from "@/server/infrastructure/database/connection";
+import { openDirectoryStore } from "@/server/infrastructure/fileStore/directory";
 
 import { createMailbox } from "./mailbox";
 
@@ -26,7 +27,7 @@ export async function listRegisteredRoutes(databaseUrl: string): Promise<string[
     pool,
     mailer: createMailbox(),
     clock: systemClock,
-    photoDirectory: tmpdir(),
+    photoStore: await openDirectoryStore(tmpdir()),
     logLevel: "silent",
   });
   unsubscribe(INITIALIZATION_CHANNEL, addRouteHook);

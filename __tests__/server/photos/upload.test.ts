@@ -141,3 +141,15 @@ test("the 151st upload in an hour is rate limited", async () => {
   for (let index = 0; index < 150; index++) expect(await uploadTestPhoto(member)).toBeDefined();
   expect(await getUploadErrorCode(await createImage().jpeg().toBuffer())).toBe("rate_limited");
 });
+
+test.each([
+  ["its uploader", () => member, 304],
+  ["a guest", () => server.guest, 404],
+])(
+  "revalidating a draft as %s follows its visibility",
+  async (_viewer, getCaller, expectedStatus) => {
+    const url = await uploadTestPhoto(member);
+    const headers = { "if-none-match": (await member.inject({ url })).headers.etag };
+    expect((await getCaller().inject({ url, headers })).statusCode).toBe(expectedStatus);
+  },
+);

@@ -12,6 +12,8 @@ const PREFECTURE = "大阪府";
 const PREFECTURE_NAME = /^\p{sc=Han}{2,3}[都道府県]$/u;
 const MAX_HEADER_LINE = 100;
 const DECIMAL_DEGREES = /^\d{2,3}\.\d+$/;
+/** The value of 更新後履歴フラグ for a block that no longer exists. */
+const DELETED_FLAG = "3";
 
 /** Column names of the town-level and block-level formats, without punctuation. */
 const COLUMN_NAMES = {
@@ -23,6 +25,7 @@ const COLUMN_NAMES = {
   subdivision: /^小字通称名$/,
   block: /^街区符号地番$/,
   representative: /^代表フラグ$/,
+  history: /^更新後履歴フラグ$/,
 };
 type Column = keyof typeof COLUMN_NAMES;
 const REQUIRED_COLUMNS: Column[] = ["prefecture", "city", "town", "lat", "lng"];
@@ -83,7 +86,7 @@ function hasCoordinate(cells: string[]): boolean {
   return cells.some((cell) => DECIMAL_DEGREES.test(normalizeCell(cell)));
 }
 
-/** Returns undefined for a note, another prefecture or an unnamed area. Throws for an invalid row. */
+/** Returns undefined for a note, another prefecture, a deleted row or an unnamed area. Throws if invalid. */
 function parseRecord({ record: cells, info }: CsvRow, header: Header): AddressRecord | undefined {
   const getCell = (column: Column): string => normalizeCell(cells[header.indexes[column]]);
   const prefecture = getCell("prefecture");
@@ -103,6 +106,7 @@ function parseRecord({ record: cells, info }: CsvRow, header: Header): AddressRe
         "A value may contain an unquoted comma, semicolon, tab or |.",
     );
   }
+  if (getCell("history") === DELETED_FLAG) return undefined;
   if (!getCell("city")) throw new Error(`Line ${info.lines}: 市区町村名 is empty.`);
 
   const point = { lat: Number(getCell("lat")), lng: Number(getCell("lng")) };

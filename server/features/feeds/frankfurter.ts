@@ -4,11 +4,15 @@ import { rateValue, type RateValue } from "@/contract/rate";
 import type { FeedClient } from "@/server/dependencies";
 import { requestJson, type Upstream } from "@/server/infrastructure/http/client";
 
-const rateResponse = rateValue.extend({ base: z.literal("JPY"), quote: z.literal("KRW") });
+const rateResponse = rateValue
+  .required()
+  .extend({ base: z.literal("JPY"), quote: z.literal("KRW") });
 
 export function createFrankfurterClient(upstream: Upstream): FeedClient<RateValue> {
   return async () => {
-    const { rate } = rateResponse.parse(await requestJson(upstream, { url: "/v2/rate/JPY/KRW" }));
-    return { rate };
+    const { rate, date } = rateResponse.parse(
+      await requestJson(upstream, { url: "/v2/rate/JPY/KRW" }),
+    );
+    return { rate, date };
   };
 }

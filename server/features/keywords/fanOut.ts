@@ -80,7 +80,8 @@ export async function notifyKeywordMatches({ db, clock }: Context, postId: strin
   const now = clock.now();
   await db.transaction(async (tx) => {
     const noticeIds = await insertNotices(tx, post, alertIds, now);
-    await queuePushes(tx, NOTICE_CONTENT.type, await consumePushQuota(tx, noticeIds, now), now);
+    const pushRequests = await consumePushQuota(tx, noticeIds, now);
+    await queuePushes(tx, NOTICE_CONTENT.type, pushRequests, now, "bulk");
   });
 }
 

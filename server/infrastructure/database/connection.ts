@@ -2,10 +2,19 @@ import { drizzle, type NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
 import type { PgDatabase } from "drizzle-orm/pg-core";
 import { type ClientBase, Pool } from "pg";
 
-import { isDatabaseUnavailable } from "./errors";
+import { hasSqlState, isDatabaseUnavailable } from "./errors";
 
 /** The database, or a transaction on it. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
+
+interface QueryTimeouts {
+  /** PostgreSQL cancels a statement that has waited this long for one lock. */
+  lockMs: number;
+  /** PostgreSQL cancels a statement that has run this long. */
+  statementMs: number;
+  /** The pool drops a connection that stopped responding, as after a failover. This cancels nothing. */
+  responseMs: number;
+}
 
 const CONNECT_TIMEOUT_MS = 5000;
 /** Makes PostgreSQL release the locks of a server that became unreachable in a transaction. */
@@ -14,21 +23,25 @@ const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 /** A lost connection fails its query and is replaced. An unhandled `error` event would be fatal. */
 function ignoreConnectionError(): void {}
 
-async function configureClient(client: ClientBase): Promise<void> {
+/** Sets parameters with SET, because PgBouncer refuses them as startup parameters. */
+async function configureClient(client: ClientBase, timeouts?: QueryTimeouts): Promise<void> {
   // The pool emits `connect`, which adds the same listener, only after this function resolves.
   client.on("error", ignoreConnectionError);
   // The planner overestimates the cost of a search, and JIT-compiling one takes about 30 ms.
-  await client.query("set jit = off");
+  await client.query(`
+    set jit = off;
+    set idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS};
+    set lock_timeout = ${timeouts?.lockMs ?? 0};
+    set statement_timeout = ${timeouts?.statementMs ?? 0}`);
 }
 
-/** Without `queryTimeoutMs`, a query may take any time, as migrations and imports require. */
-export function openPool(connectionString: string, queryTimeoutMs?: number): Pool {
+/** Without `timeouts`, a query may take any time, as migrations and imports require. */
+export function openPool(connectionString: string, timeouts?: QueryTimeouts): Pool {
   const pool = new Pool({
     connectionString,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
-    query_timeout: queryTimeoutMs,
-    onConnect: configureClient,
+    query_timeout: timeouts?.responseMs,
+    onConnect: (client) => configureClient(client, timeouts),
   });
   pool.on("error", ignoreConnectionError);
   // graphile-worker warns about a pool that has no `connect` listener.
@@ -49,7 +62,7 @@ export function createDatabase(pool: Pool): Database {
     try {
       return await connection.transaction(callback, config);
     } catch (error) {
-      shouldDestroyClient = isDatabaseUnavailable(error);
+      shouldDestroyClient = isDatabaseUnavailable(error) && !hasSqlState(error, "lockNotAvailable");
       throw error;
     } finally {
       client.release(shouldDestroyClient);

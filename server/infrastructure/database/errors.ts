@@ -5,8 +5,11 @@ const SQL_STATES = {
   deadlockDetected: "40P01",
   lockNotAvailable: "55P03",
 };
-/** Connection exception, insufficient resources, operator intervention, read-only standby. */
-const UNAVAILABLE_SQLSTATE = /^(080|53|57|25006)/;
+/**
+ * Connection exception, insufficient resources, operator intervention (which includes a statement
+ * timeout), read-only standby, lock timeout.
+ */
+const UNAVAILABLE_SQLSTATE = /^(080|53|57|25006|55P03)/;
 
 const SOCKET_SYSCALLS = ["connect", "getaddrinfo"];
 const SOCKET_ERROR_CODES = ["ECONNREFUSED", "ECONNRESET", "EHOSTUNREACH", "EPIPE", "ETIMEDOUT"];

@@ -22,3 +22,8 @@ export class ApiError extends Error {
     this.retryAfterSeconds = details.retryAfterSeconds;
   }
 }
+
+/** Reports the failure of a dependency, such as the photo store, as a 503. */
+export function throwUnavailable(cause: unknown): never {
+  throw new ApiError("unavailable", { cause });
+}

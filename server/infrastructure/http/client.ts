@@ -10,7 +10,16 @@ export interface Upstream {
   timeoutMs?: number;
 }
 
-type JsonRequest = Pick<AxiosRequestConfig, "method" | "url" | "params" | "data" | "proxy">;
+interface JsonRequest extends Pick<AxiosRequestConfig, "method" | "params" | "data" | "proxy"> {
+  url: `/${string}`;
+}
+
+/** Keeps the query of `baseUrl`, which can hold an API key. */
+function appendPath(baseUrl: string, path: string): string {
+  const url = new URL(baseUrl);
+  url.pathname = url.pathname.replace(/\/+$/, "") + path;
+  return url.href;
+}
 
 /** Returns the response body. Rejects on a timeout, an oversized body or a status other than 2xx. */
 export async function requestJson(
@@ -19,7 +28,8 @@ export async function requestJson(
 ): Promise<unknown> {
   const signal = AbortSignal.timeout(timeoutMs);
   try {
-    const options = { ...request, baseURL: baseUrl, signal, maxContentLength: MAX_RESPONSE_BYTES };
+    const url = appendPath(baseUrl, request.url);
+    const options = { ...request, url, signal, maxContentLength: MAX_RESPONSE_BYTES };
     return (await axios.request(options)).data;
   } catch (error) {
     const { method = "GET", url } = request;

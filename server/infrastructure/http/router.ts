@@ -28,7 +28,6 @@ export function createRouter(app: FastifyInstance): Router {
       config: { access, batch: endpoint.batch },
       schema: {
         summary,
-        security: access === "anyone" ? [] : [{ session: [] }],
         ...(params && { params }),
         ...(query && { querystring: query }),
         ...(body && { body }),

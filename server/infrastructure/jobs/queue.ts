@@ -9,6 +9,8 @@ export interface Job<Payload> {
   payload: z.ZodType<Payload>;
   /** Tries are spaced exponentially. The default of 25 spans about three days. */
   maxAttempts?: number;
+  /** Among the due jobs, the lowest value starts first. The default is 0. */
+  priority?: number;
 }
 
 /** Queued through a transaction, the job exists exactly when that transaction commits. */
@@ -18,5 +20,6 @@ export async function enqueue<Payload>(
   payload: Payload,
 ): Promise<void> {
   await db.execute(sql`select 1 from graphile_worker.add_job(
-    ${job.name}, ${JSON.stringify(payload)}::json, max_attempts => ${job.maxAttempts ?? null})`);
+    ${job.name}, ${JSON.stringify(payload)}::json,
+    max_attempts => ${job.maxAttempts ?? null}, priority => ${job.priority ?? null})`);
 }

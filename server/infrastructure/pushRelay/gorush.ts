@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { PUSH_CHANNEL } from "@/contract/push";
+import { PUSH_CHANNEL, PUSH_PLATFORMS } from "@/contract/push";
 import { describeCause } from "@/server/infrastructure/exit";
 import { requestJson } from "@/server/infrastructure/http/client";
 
@@ -17,6 +17,7 @@ const UNREGISTERED_ERROR =
 const PERMANENT_ERROR = /BadDeviceToken|DeviceTokenNotForTopic|not a valid FCM registration token/;
 
 const responseSchema = z.object({
+  counts: z.number(),
   logs: z.array(
     z.object({ notif_id: z.string().optional(), type: z.string(), error: z.string().default("") }),
   ),
@@ -34,11 +35,24 @@ function buildNotification(push: Push): object {
     data: { body: push.payload },
   };
   if (push.platform === "ios") {
-    return { ...common, topic: IOS_BUNDLE_ID, sound: "default", collapse_id: push.collapseId };
+    const expiration = Math.floor(Date.now() / 1000) + push.ttlSeconds;
+    return {
+      ...common,
+      topic: IOS_BUNDLE_ID,
+      sound: "default",
+      collapse_id: push.collapseId,
+      expiration,
+    };
   }
   // No `topic` here: on Android it broadcasts to the FCM topic of that name.
   const notification = { channel_id: PUSH_CHANNEL, tag: push.collapseId };
-  return { ...common, priority: "high", android: { notification } };
+  return {
+    ...common,
+    // In the foreground, expo-notifications takes the tag from `data`.
+    data: { ...common.data, tag: push.collapseId },
+    // Gorush before 1.21.3 does not forward a top-level `priority` to FCM.
+    android: { notification, priority: "high", ttl: `${push.ttlSeconds}s` },
+  };
 }
 
 function classifyError(error: string): PushFailure["kind"] {
@@ -50,7 +64,10 @@ function classifyError(error: string): PushFailure["kind"] {
 export function createGorushSender(relayUrl: string, timeoutMs = DEFAULT_TIMEOUT_MS): PushSender {
   const upstream = { baseUrl: relayUrl, timeoutMs };
 
-  async function postNotifications(pushes: Push[]): Promise<PushFailure[]> {
+  async function postNotifications(
+    platform: Push["platform"],
+    pushes: Push[],
+  ): Promise<PushFailure[]> {
     const response = await requestJson(upstream, {
       method: "POST",
       url: "/api/push",
@@ -58,7 +75,12 @@ export function createGorushSender(relayUrl: string, timeoutMs = DEFAULT_TIMEOUT
       // The relay is on the private network, so `HTTP_PROXY` must not apply.
       proxy: false,
     });
-    const { logs } = responseSchema.parse(response);
+    const { counts, logs } = responseSchema.parse(response);
+    if (counts === 0) {
+      throw new Error(
+        `The relay dropped every ${platform} push. Set ${platform}.enabled in Gorush.`,
+      );
+    }
     // Gorush masks the token in `logs`, so entries are matched by `notif_id`.
     return logs.flatMap(({ notif_id, type, error }) => {
       const push = pushes.find(({ id }) => String(id) === notif_id);
@@ -67,10 +89,19 @@ export function createGorushSender(relayUrl: string, timeoutMs = DEFAULT_TIMEOUT
     });
   }
 
+  async function sendToPlatform(platform: Push["platform"], batch: Push[]): Promise<PushFailure[]> {
+    const pushes = batch.filter((push) => push.platform === platform);
+    if (pushes.length === 0) return [];
+    return postNotifications(platform, pushes).catch((error: unknown) =>
+      pushes.map((push) => ({ push, kind: "transient", reason: describeCause(error) })),
+    );
+  }
+
   return {
-    sendPushes: (pushes) =>
-      postNotifications(pushes).catch((error: unknown) =>
-        pushes.map((push) => ({ push, kind: "transient", reason: describeCause(error) })),
-      ),
+    // One request for each platform: only `counts` shows that Gorush skipped a disabled one.
+    async sendPushes(batch) {
+      const requests = PUSH_PLATFORMS.map((platform) => sendToPlatform(platform, batch));
+      return (await Promise.all(requests)).flat();
+    },
   };
 }

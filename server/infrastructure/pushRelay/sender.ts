@@ -11,6 +11,8 @@ export interface Push extends PushAddress {
   title: string;
   message: string;
   payload: PushPayload;
+  /** How long APNs or FCM may keep it for a device that is offline. */
+  ttlSeconds: number;
 }
 
 export interface PushFailure {

@@ -1,21 +1,20 @@
 import { and, eq, isNull, lte, not, or } from "drizzle-orm";
-import { rm } from "node:fs/promises";
 import { z } from "zod";
 
 import type { Context } from "@/server/context";
 import type { Job } from "@/server/infrastructure/jobs/queue";
 import { isPhotoInOpenReport } from "@/server/services/reports/openReports";
 
-import { getPhotoPaths } from "./paths";
+import { getPhotoFileNames } from "./fileNames";
 import { IS_UNATTACHED, photos } from "./tables";
 
 /** Runs hourly, and after each transaction that detaches a photo. */
 export const photoCleanupJob: Job<object> = { name: "delete_unused_photos", payload: z.object({}) };
 
 /** Deletes the files before the row, so that the next cleanup finds what a crash leaves. */
-export async function deletePhoto({ db, photoDirectory }: Context, photoId: string): Promise<void> {
-  for (const filePath of Object.values(getPhotoPaths(photoDirectory, photoId))) {
-    await rm(filePath, { force: true });
+async function deletePhoto({ db, photoStore }: Context, photoId: string): Promise<void> {
+  for (const fileName of Object.values(getPhotoFileNames(photoId))) {
+    await photoStore.deleteFile(fileName);
   }
   await db.delete(photos).where(eq(photos.id, photoId));
 }

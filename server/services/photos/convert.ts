@@ -1,5 +1,3 @@
-import { createReadStream } from "node:fs";
-import { buffer } from "node:stream/consumers";
 import sharp from "sharp";
 
 import { PHOTO_EDGE } from "@/contract/photos";
@@ -15,7 +13,7 @@ const FILE_SIGNATURE_BYTES = 12;
 sharp.cache(false);
 sharp.concurrency(1);
 
-interface ConvertedPhoto {
+export interface ConvertedPhoto {
   full: Buffer;
   thumbnail: Buffer;
 }
@@ -24,12 +22,13 @@ function throwUnreadablePhoto(cause?: unknown): never {
   throw new ApiError("unreadable_photo", { cause });
 }
 
-async function encodeJpegs(filePath: string): Promise<ConvertedPhoto> {
-  const header = await buffer(createReadStream(filePath, { end: FILE_SIGNATURE_BYTES - 1 }));
+/** Converts the image in `bytes` to upright JPEGs without metadata. */
+export async function convertPhoto(bytes: Buffer): Promise<ConvertedPhoto> {
+  const header = bytes.subarray(0, FILE_SIGNATURE_BYTES);
   if (!FILE_SIGNATURE.test(header.toString("latin1"))) throwUnreadablePhoto();
 
   // Some phones write JPEGs that decode completely but with a warning, hence `failOn`.
-  const image = sharp(filePath, { autoOrient: true, failOn: "error", limitInputPixels: false });
+  const image = sharp(bytes, { autoOrient: true, failOn: "error", limitInputPixels: false });
   const { width, height } = await image.metadata().catch(throwUnreadablePhoto);
   if (width * height > MAX_PIXELS) throw new ApiError("photo_too_large");
 
@@ -41,16 +40,4 @@ async function encodeJpegs(filePath: string): Promise<ConvertedPhoto> {
     .catch(throwUnreadablePhoto);
   const thumbnail = await sharp(full).resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE).toBuffer();
   return { full, thumbnail };
-}
-
-let queueTail: Promise<unknown> = Promise.resolve();
-
-/**
- * Converts the image at `filePath` to upright JPEGs without metadata. Conversions run serially, so
- * that at most one decoded image is in memory.
- */
-export function convertPhoto(filePath: string): Promise<ConvertedPhoto> {
-  const conversion = queueTail.then(() => encodeJpegs(filePath));
-  queueTail = conversion.catch(() => undefined);
-  return conversion;
 }

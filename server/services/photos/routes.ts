@@ -1,47 +1,40 @@
-import multipart from "@fastify/multipart";
-import { mkdir, readFile } from "node:fs/promises";
-
 import { buildPath } from "@/contract/endpoint";
-import { getPhoto, getThumbnail, uploadPhoto } from "@/contract/photos";
+import { errorReply } from "@/contract/errors";
+import { getPhoto, getThumbnail, PHOTO_FIELD, uploadPhoto } from "@/contract/photos";
 import type { Context } from "@/server/context";
-import { ApiError } from "@/server/infrastructure/http/apiError";
+import { ApiError, throwUnavailable } from "@/server/infrastructure/http/apiError";
+import { hasEntityTag } from "@/server/infrastructure/http/largeResponses";
 import { createRouter } from "@/server/infrastructure/http/router";
+import { acceptUploads } from "@/server/infrastructure/http/uploads";
 
 import { deleteUnusedPhotos, photoCleanupJob } from "./cleanup";
-import { getPhotoPaths } from "./paths";
+import { getPhotoFileNames } from "./fileNames";
 import { storePhoto } from "./upload";
 import { createPhotoVisibilityCheck } from "./visibility";
-
-/** Includes the transfer of the file, which the app allows 90 seconds. */
-const UPLOAD_TIMEOUT_MS = 120_000;
 
 const DOWNLOAD_ROUTES = [
   [getPhoto, "full"],
   [getThumbnail, "thumbnail"],
 ] as const;
 
-const PHOTO_HEADERS = {
-  "content-type": "image/jpeg",
-  // A shared cache would keep serving a photo after it is hidden.
-  "cache-control": "private, max-age=3600",
+/** A shared cache would keep serving a photo after it is hidden. */
+const CACHE_CONTROL = "private, max-age=3600";
+
+const DOWNLOAD_RESPONSES = {
+  200: {
+    description: "The photo",
+    content: { "image/jpeg": { schema: { type: "string", format: "binary" } } },
+  },
+  304: { type: "null", description: "Not modified" },
 };
 
-/** The cleanup job can delete a file between the visibility check and the read. */
-function throwReadError(error: NodeJS.ErrnoException): never {
-  throw error.code === "ENOENT" ? new ApiError("not_found") : error;
-}
-
 export async function registerPhotoRoutes(context: Context): Promise<void> {
-  const { app, jobs, limits, photoDirectory } = context;
+  const { app, jobs, limits, photoStore } = context;
   const canViewPhoto = createPhotoVisibilityCheck(context);
-  await mkdir(photoDirectory, { recursive: true });
 
   // An encapsulated scope keeps the multipart parser and its hooks off every other route.
   await app.register(async (scope) => {
-    await scope.register(multipart);
-    scope.addHook("onRoute", (options) => {
-      options.config = { ...options.config, timeoutMs: UPLOAD_TIMEOUT_MS };
-    });
+    await acceptUploads(scope, PHOTO_FIELD);
     const route = createRouter(scope);
     route(uploadPhoto, async ({ member, request }) => {
       await limits.consumeQuota("photos", member.id);
@@ -51,11 +44,22 @@ export async function registerPhotoRoutes(context: Context): Promise<void> {
   });
 
   for (const [{ url, access, summary, params }, size] of DOWNLOAD_ROUTES) {
-    const options = { config: { access }, schema: { summary, params } };
-    app.get<{ Params: { id: string } }>(url, options, async ({ member, params: { id } }, reply) => {
-      if (!(await canViewPhoto(member, id))) throw new ApiError("not_found");
-      const jpeg = await readFile(getPhotoPaths(photoDirectory, id)[size]).catch(throwReadError);
-      return reply.sent ? reply : reply.headers(PHOTO_HEADERS).send(jpeg);
+    const options = {
+      config: { access, openApi: { response: DOWNLOAD_RESPONSES } },
+      schema: { summary, params, response: { default: errorReply } },
+    };
+    app.get<{ Params: { id: string } }>(url, options, async (request, reply) => {
+      const { id } = request.params;
+      if (!(await canViewPhoto(request.member, id))) throw new ApiError("not_found");
+      // A photo's files never change, so revalidation needs no read from the store.
+      const headers = { "cache-control": CACHE_CONTROL, etag: `"${id}"` };
+      if (hasEntityTag(request, headers.etag)) {
+        return reply.sent ? reply : reply.status(304).headers(headers).send();
+      }
+      const jpeg = await photoStore.readFile(getPhotoFileNames(id)[size]).catch(throwUnavailable);
+      // The cleanup job can delete a file between the visibility check and the read.
+      if (!jpeg) throw new ApiError("not_found");
+      return reply.sent ? reply : reply.type("image/jpeg").headers(headers).send(jpeg);
     });
   }
 

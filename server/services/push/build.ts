@@ -43,14 +43,16 @@ async function buildPushesOfKind(
 ): Promise<Push[]> {
   if (!kind.loadPushes || requests.length === 0) return [];
   const contents = await kind.loadPushes(context, requests);
-  const expiryCutoff = new Date(context.clock.now().getTime() - PUSH_TTL_MS);
+  const now = context.clock.now().getTime();
   return requests.flatMap(({ id, token, platform, sourceId, userId }) => {
     const content = contents.find((item) => item.sourceId === sourceId && item.userId === userId);
-    if (!content || content.createdAt < expiryCutoff) return [];
+    if (!content) return [];
+    const ttlSeconds = Math.ceil((content.createdAt.getTime() + PUSH_TTL_MS - now) / 1000);
+    if (ttlSeconds <= 0) return [];
     const { collapseId, payload } = content;
     const title = truncateText(content.title, MAX_CODE_POINTS.title);
     const message = truncateText(content.message, MAX_CODE_POINTS.message);
-    return { id, token, platform, collapseId, title, message, payload };
+    return { id, token, platform, collapseId, title, message, payload, ttlSeconds };
   });
 }
 

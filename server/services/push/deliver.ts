@@ -1,23 +1,23 @@
-import { inArray, lte, sql } from "drizzle-orm";
+import { and, eq, inArray, lte, sql } from "drizzle-orm";
 
 import { MINUTE_MS } from "@/contract/japanTime";
 import type { Context } from "@/server/context";
 import { PUSH_BATCH_SIZE, type PushFailure } from "@/server/infrastructure/pushRelay/sender";
 
 import { buildPushes } from "./build";
-import { type PendingPush, pendingPushes, pushTokens } from "./tables";
+import { type PendingPush, pendingPushes, type PushLane, pushTokens } from "./tables";
 
 /** Exceeds the relay timeout, so a lease expires only if its process has crashed. */
 const LEASE_MS = MINUTE_MS;
 const MAX_BACKOFF_SECONDS = 300;
 
 /** Leases rows due by `dueBy` by moving their `due_at` forward, so no other worker sends them. */
-function leaseBatch({ db, clock }: Context, dueBy: Date): Promise<PendingPush[]> {
+function leaseBatch({ db, clock }: Context, lane: PushLane, dueBy: Date): Promise<PendingPush[]> {
   const leaseEnd = new Date(clock.now().getTime() + LEASE_MS);
   const dueIds = db
     .select({ id: pendingPushes.id })
     .from(pendingPushes)
-    .where(lte(pendingPushes.due_at, dueBy))
+    .where(and(eq(pendingPushes.lane, lane), lte(pendingPushes.due_at, dueBy)))
     .orderBy(pendingPushes.due_at)
     .limit(PUSH_BATCH_SIZE)
     .for("update", { skipLocked: true });
@@ -51,14 +51,14 @@ async function recordResults(
     .where(inArray(pendingPushes.id, retryIds));
 }
 
-/** Sends every due push. Throws after a transient failure, so that the job queue retries. */
-export async function deliverPushes(context: Context): Promise<void> {
+/** Sends every due push of `lane`. Throws after a transient failure, so that the job queue retries. */
+export async function deliverPushes(context: Context, lane: PushLane): Promise<void> {
   const { app, clock, pushSender } = context;
   const startedAt = clock.now();
   let transientFailure: PushFailure | undefined;
 
   while (true) {
-    const batch = await leaseBatch(context, startedAt);
+    const batch = await leaseBatch(context, lane, startedAt);
     if (batch.length === 0) break;
     const pushes = await buildPushes(context, batch);
     const failures = pushSender && pushes.length > 0 ? await pushSender.sendPushes(pushes) : [];
@@ -66,7 +66,10 @@ export async function deliverPushes(context: Context): Promise<void> {
     for (const { reason } of filterFailures(failures, "permanent")) {
       app.log.warn({ reason }, "push rejected");
     }
-    transientFailure ??= filterFailures(failures, "transient")[0];
+    const [failure] = filterFailures(failures, "transient");
+    // Logged for each batch, because a busy lane's job may not end during an outage.
+    if (failure) app.log.warn({ reason: failure.reason }, "push failed");
+    transientFailure ??= failure;
   }
 
   if (transientFailure) {

@@ -6,9 +6,12 @@ import type { Database } from "@/server/infrastructure/database/connection";
 import { sessions } from "@/server/infrastructure/identity/tables";
 import { enqueue, type Job } from "@/server/infrastructure/jobs/queue";
 
-import { pendingPushes, pushTokens } from "./tables";
+import { pendingPushes, type PushLane, pushTokens } from "./tables";
 
-export const sendPushesJob: Job<unknown> = { name: "send_pushes", payload: z.unknown() };
+export const DELIVERY_JOBS: Record<PushLane, Job<unknown>> = {
+  direct: { name: "send_pushes", payload: z.unknown(), priority: -1 },
+  bulk: { name: "send_bulk_pushes", payload: z.unknown() },
+};
 
 /**
  * Queues each of `requests` for every signed-in device of its member. `sourceType` is the `type` of
@@ -19,14 +22,15 @@ export async function queuePushes(
   sourceType: string,
   requests: PushRequest[],
   now: Date,
+  lane: PushLane = "direct",
 ): Promise<void> {
   const sourceIds = sql.param(requests.map(({ sourceId }) => sourceId));
   const userIds = sql.param(requests.map(({ userId }) => userId));
   const { rowCount } = await tx.execute(sql`
-    insert into ${pendingPushes} (source_type, source_id, session_id, due_at)
-    select ${sourceType}, request.source_id, ${sessions.id}, ${now}
+    insert into ${pendingPushes} (source_type, source_id, session_id, lane, due_at)
+    select ${sourceType}, request.source_id, ${sessions.id}, ${lane}, ${now}
     from unnest(${sourceIds}::uuid[], ${userIds}::uuid[]) as request (source_id, user_id)
     join ${sessions} on ${sessions.user_id} = request.user_id
     join ${pushTokens} on ${pushTokens.session_id} = ${sessions.id}`);
-  if (rowCount) await enqueue(tx, sendPushesJob, {});
+  if (rowCount) await enqueue(tx, DELIVERY_JOBS[lane], {});
 }

@@ -4,8 +4,8 @@ import { setPushToken } from "@/contract/push";
 import type { Context } from "@/server/context";
 
 import { deliverPushes } from "./deliver";
-import { sendPushesJob } from "./queue";
-import { pushTokens } from "./tables";
+import { DELIVERY_JOBS } from "./queue";
+import { PUSH_LANES, pushTokens } from "./tables";
 
 export function registerPushRoutes(context: Context): void {
   const { route, db, jobs } = context;
@@ -24,7 +24,8 @@ export function registerPushRoutes(context: Context): void {
     });
   });
 
-  jobs.handle(sendPushesJob, () => deliverPushes(context));
-  // Recovers rows whose lease expired because the process sending them crashed.
-  jobs.schedule("resume_pushes", "* * * * *", () => deliverPushes(context));
+  // `queuePushes` starts these jobs. The schedule recovers rows whose lease expired in a crash.
+  for (const lane of PUSH_LANES) {
+    jobs.schedule(DELIVERY_JOBS[lane].name, "* * * * *", () => deliverPushes(context, lane));
+  }
 }

@@ -12,6 +12,10 @@ export const pushTokens = pgTable("push_tokens", {
   platform: text({ enum: PUSH_PLATFORMS }).notNull(),
 });
 
+/** A "bulk" push is one of many with the same cause. Each lane is delivered independently. */
+export const PUSH_LANES = ["direct", "bulk"] as const;
+export type PushLane = (typeof PUSH_LANES)[number];
+
 /** The outbox: a row for each push and device, until its push is delivered or given up. */
 export const pendingPushes = pgTable(
   "pending_pushes",
@@ -22,9 +26,10 @@ export const pendingPushes = pgTable(
     source_id: uuid().notNull(),
     /** No foreign key, so that a sign-out can't fail the write that is notifying its member. */
     session_id: uuid().notNull(),
+    lane: text({ enum: PUSH_LANES }).notNull().default("direct"),
     tries: smallint().notNull().default(0),
     due_at: instant().notNull(),
   },
-  (push) => [index().on(push.due_at)],
+  (push) => [index().on(push.lane, push.due_at)],
 );
 export type PendingPush = typeof pendingPushes.$inferSelect;
