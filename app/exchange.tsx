@@ -8,8 +8,8 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { PendingState } from "@/components/ui/States";
 import { useFeed } from "@/hooks/api/useFeed";
-import { formatWonPer100Yen } from "@/services/exchange/exchange";
-import { formatTime } from "@/services/ui/format";
+import { formatRateDate, formatWonPer100Yen } from "@/services/exchange/exchange";
+import { formatTime, joinDetails } from "@/services/ui/format";
 
 export default function ExchangeScreen(): ReactNode {
   const { value, query } = useFeed("rate");
@@ -21,7 +21,7 @@ export default function ExchangeScreen(): ReactNode {
           <RowGroup>
             <Row
               title={`100엔 = ${formatWonPer100Yen(value.rate)}원`}
-              detail={`${formatTime(value.fetched_at)} 기준`}
+              detail={joinDetails(formatRateDate(value), `${formatTime(value.fetched_at)} 확인`)}
             />
           </RowGroup>
           <Footnote>

@@ -1,19 +1,26 @@
 import { phraseOfDay } from "@/content/learning/phrases";
-import { MINUTE_MS } from "@/contract/japanTime";
+import { HOUR_MS, MINUTE_MS } from "@/contract/japanTime";
 
 import { expect, test } from "./support/fixtures";
 
 const START_TIME = "2027-01-07T14:00:00+09:00";
 
+async function expectWeatherTime(phone, time) {
+  await expect(phone.button(/^오사카 날씨/)).toContainText(`${time} 기준`);
+}
+
 async function expectFeedTimes(phone, { weather, rate }) {
-  await expect(phone.button(/^오사카 날씨/)).toContainText(`${weather} 기준`);
-  await expect(phone.button(/^100엔/)).toContainText(`${rate} 기준`);
+  await expectWeatherTime(phone, weather);
+  await phone.tap(/^100엔/);
+  await expect(phone.text(`1월 7일 기준 · ${rate} 확인`)).toBeVisible();
+  await phone.page.goBack();
 }
 
 async function openHomeWithFeeds(openApp, server) {
   server.clock.set(START_TIME);
   const phone = await openApp("/", { time: START_TIME });
-  await expectFeedTimes(phone, { weather: "14:00", rate: "14:00" });
+  await expectWeatherTime(phone, "14:00");
+  await expect(phone.button(/^100엔/)).toContainText("1월 7일 기준");
   return phone;
 }
 
@@ -55,7 +62,24 @@ test("an open Home refreshes the weather when its cache expires", async ({ openA
   const phone = await openHomeWithFeeds(openApp, server);
   server.clock.set("2027-01-07T14:31:00+09:00");
   await phone.page.clock.fastForward(31 * MINUTE_MS);
-  await expectFeedTimes(phone, { weather: "14:31", rate: "14:00" });
+  await expectWeatherTime(phone, "14:31");
+});
+
+test("weather that the server has not refreshed for hours is marked as stale", async ({
+  openApp,
+  server,
+}) => {
+  const phone = await openHomeWithFeeds(openApp, server);
+  await phone.page.clock.fastForward(4 * HOUR_MS);
+  await phone.tap(/지난 날씨 · 14:00 기준/);
+  await expect(phone.text("지난 날씨라 지금과 다를 수 있어요")).toBeVisible();
+});
+
+test("a swap carries the result into the amount field", async ({ openApp }) => {
+  const phone = await openApp("/exchange");
+  await phone.tap("10,000엔");
+  await phone.tap("엔과 원 바꾸기");
+  await expect(phone.field("한국 원")).toHaveValue("92,417");
 });
 
 test("the weather card opens the hourly and daily forecast with its credit", async ({

@@ -2,6 +2,7 @@ import fc from "fast-check";
 
 import {
   convertAmount,
+  formatRateDate,
   formatWonPer100Yen,
   groupDigits,
   parseAmount,
@@ -66,4 +67,9 @@ test.each([
   [10.5, "1,050.00"],
 ])("rate %d is shown as %s won per 100 yen", (rate, expected) => {
   expect(formatWonPer100Yen(rate)).toBe(expected);
+});
+
+test("a rate is dated by its publication, not by its request", () => {
+  const rate = { rate: 9.29, date: "2026-12-30", fetched_at: "2027-01-09T13:08:00+09:00" };
+  expect(formatRateDate(rate, Date.parse(rate.fetched_at))).toBe("2026년 12월 30일 기준");
 });

@@ -19,10 +19,13 @@ export function Calculator({ wonPerYen }: { wonPerYen: number }): ReactNode {
   const [text, setText] = useState("");
   const target = source === "JPY" ? "KRW" : "JPY";
   const { amount, error } = parseAmount(text, source);
-  const result =
-    amount === null
-      ? "–"
-      : formatNumber(convertAmount(amount, source, wonPerYen)) + CURRENCIES[target].unit;
+  const resultText =
+    amount === null ? null : formatNumber(convertAmount(amount, source, wonPerYen));
+
+  function swapCurrencies(): void {
+    setSource(target);
+    if (amount && resultText) setText(resultText);
+  }
 
   return (
     <>
@@ -36,7 +39,7 @@ export function Calculator({ wonPerYen }: { wonPerYen: number }): ReactNode {
             icon="swap"
             label="엔과 원 바꾸기"
             ground="tintSoft"
-            onPress={() => setSource(target)}
+            onPress={swapCurrencies}
           />
         </Inline>
         <AppText variant="caption" ink="muted">
@@ -44,7 +47,7 @@ export function Calculator({ wonPerYen }: { wonPerYen: number }): ReactNode {
         </AppText>
         <View aria-live="polite">
           <AppText variant="figure" ink="tint" maxFontSizeMultiplier={1.3} style={styles.result}>
-            {result}
+            {resultText === null ? "–" : resultText + CURRENCIES[target].unit}
           </AppText>
         </View>
       </Surface>

@@ -11,27 +11,24 @@ import { TYPE_SCALE } from "@/constants/typeScale";
 import type { Rate } from "@/contract/rate";
 import type { Weather } from "@/contract/weather";
 import type { Feed } from "@/hooks/api/useFeed";
-import { formatWonPer100Yen } from "@/services/exchange/exchange";
+import { useIsWeatherStale } from "@/hooks/weather/useIsWeatherStale";
+import { formatRateDate, formatWonPer100Yen } from "@/services/exchange/exchange";
 import { formatTemperature } from "@/services/weather/forecast";
 import { formatTime, joinDetails } from "@/services/ui/format";
 
 interface FeedCardProps extends PropsWithChildren {
   title: string;
   href: Href;
-  feed: Feed<{ fetched_at: string } | undefined>;
+  isError: boolean;
+  /** Undefined until the feed has a value. */
   detail?: string;
   unavailableMessage: string;
-}
-
-function formatStatus({ value, query }: FeedCardProps["feed"]): string {
-  if (value) return `${formatTime(value.fetched_at)} 기준`;
-  return query.isError ? "눌러서 다시 시도" : "불러오는 중";
 }
 
 function FeedCard({
   title,
   href,
-  feed,
+  isError,
   detail,
   unavailableMessage,
   children,
@@ -43,13 +40,17 @@ function FeedCard({
         {title}
       </AppText>
       <Inline spread style={styles.value}>
-        {children ?? <AppText bold>{feed.query.isError ? unavailableMessage : "–"}</AppText>}
+        {children ?? <AppText bold>{isError ? unavailableMessage : "–"}</AppText>}
       </Inline>
       <AppText variant="caption" ink="muted">
-        {joinDetails(detail, formatStatus(feed))}
+        {detail ?? (isError ? "눌러서 다시 시도" : "불러오는 중")}
       </AppText>
     </Surface>
   );
+}
+
+function formatWeatherDetail({ condition, fetched_at }: Weather, isStale: boolean): string {
+  return joinDetails(isStale ? "지난 날씨" : condition, `${formatTime(fetched_at)} 기준`);
 }
 
 interface FeedCardsProps {
@@ -58,25 +59,36 @@ interface FeedCardsProps {
 }
 
 export function FeedCards({ weather, rate }: FeedCardsProps): ReactNode {
+  const isStale = useIsWeatherStale(weather.value);
   return (
     <Inline gap={GAP.md} style={styles.cards}>
       <FeedCard
         title="오사카 날씨"
         href="/weather"
-        feed={weather}
-        detail={weather.value?.condition}
+        isError={weather.query.isError}
+        detail={weather.value && formatWeatherDetail(weather.value, isStale)}
         unavailableMessage="날씨 정보 없음"
       >
         {weather.value && (
           <>
-            <AppText variant="figure" maxFontSizeMultiplier={1.4}>
+            <AppText variant="figure" ink={isStale ? "muted" : "text"} maxFontSizeMultiplier={1.4}>
               {formatTemperature(weather.value.temp_c)}
             </AppText>
-            <WeatherIcon sky={weather.value} size={TYPE_SCALE.figure.lineHeight} />
+            <WeatherIcon
+              sky={weather.value}
+              size={TYPE_SCALE.figure.lineHeight}
+              isStale={isStale}
+            />
           </>
         )}
       </FeedCard>
-      <FeedCard title="100엔" href="/exchange" feed={rate} unavailableMessage="환율 정보 없음">
+      <FeedCard
+        title="100엔"
+        href="/exchange"
+        isError={rate.query.isError}
+        detail={rate.value && formatRateDate(rate.value)}
+        unavailableMessage="환율 정보 없음"
+      >
         {rate.value && (
           <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
             {formatWonPer100Yen(rate.value.rate)}

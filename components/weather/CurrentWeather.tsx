@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Surface } from "@/components/ui/Surface";
 import type { Weather } from "@/contract/weather";
+import { useIsWeatherStale } from "@/hooks/weather/useIsWeatherStale";
 import { formatTemperature } from "@/services/weather/forecast";
 import { formatTime, joinDetails } from "@/services/ui/format";
 
@@ -11,13 +12,24 @@ import { WeatherIcon } from "./WeatherIcon";
 
 export function CurrentWeather({ weather }: { weather: Weather }): ReactNode {
   const { temp_c, condition, feels_like_c, humidity_percent, fetched_at } = weather;
+  const isStale = useIsWeatherStale(weather);
   return (
     <Surface style={styles.card}>
       <View style={styles.texts}>
         <AppText variant="caption" ink="muted">
           {formatTime(fetched_at)} 기준
         </AppText>
-        <AppText bold maxFontSizeMultiplier={1.3} style={styles.temperature}>
+        {isStale && (
+          <AppText variant="label" ink="warning" bold>
+            지난 날씨라 지금과 다를 수 있어요
+          </AppText>
+        )}
+        <AppText
+          bold
+          ink={isStale ? "muted" : "text"}
+          maxFontSizeMultiplier={1.3}
+          style={styles.temperature}
+        >
           {formatTemperature(temp_c)}
         </AppText>
         <AppText variant="heading">{condition}</AppText>
@@ -28,7 +40,7 @@ export function CurrentWeather({ weather }: { weather: Weather }): ReactNode {
           )}
         </AppText>
       </View>
-      <WeatherIcon sky={weather} size={88} />
+      <WeatherIcon sky={weather} size={88} isStale={isStale} />
     </Surface>
   );
 }

@@ -17,7 +17,13 @@ const SYMBOLS: Record<Sky["icon"], Tile> = {
   unknown: { icon: "thermometer", hue: "gray" },
 };
 
-export function WeatherIcon({ sky, size }: { sky: Sky; size: number }): ReactNode {
+interface WeatherIconProps {
+  sky: Sky;
+  size: number;
+  isStale?: boolean;
+}
+
+export function WeatherIcon({ sky, size, isStale }: WeatherIconProps): ReactNode {
   const { icon, hue } = SYMBOLS[sky.icon];
-  return <Icon name={icon} hue={hue} size={size} />;
+  return <Icon name={icon} hue={isStale ? "gray" : hue} size={size} />;
 }

@@ -16,5 +16,5 @@ test("7. offline, 10,000 yen converts at the cached rate and shows its timestamp
   await phone.field("일본 엔").fill("10000");
 
   await expect(phone.text("92,417원")).toBeVisible();
-  await expect(phone.text("1월 7일 14:05 기준")).toBeVisible();
+  await expect(phone.text("1월 7일 기준 · 1월 7일 14:05 확인")).toBeVisible();
 });

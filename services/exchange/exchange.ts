@@ -1,5 +1,7 @@
 import { type Currency, readAmount } from "@/contract/fields";
+import type { Rate } from "@/contract/rate";
 import { toPlainAscii } from "@/contract/text";
+import { formatDate } from "@/services/ui/format";
 
 export const CURRENCIES = {
   JPY: { name: "일본 엔", unit: "엔", quickAmounts: [500, 1000, 5000, 10_000, 50_000, 100_000] },
@@ -35,6 +37,11 @@ export function convertAmount(amount: number, source: Currency, wonPerYen: numbe
 export function formatWonPer100Yen(wonPerYen: number): string {
   const hundredthsOfWon = convertAmount(100 * 100, "JPY", wonPerYen);
   return rateFormat.format(hundredthsOfWon / 100);
+}
+
+/** The day of publication, which after holidays is well before `fetched_at`. */
+export function formatRateDate({ date }: Rate, now = Date.now()): string {
+  return date ? `${formatDate(date, now)} 기준` : "기준일 정보 없음";
 }
 
 /** Parses the amount field. Empty `text` is 0; invalid `text` gives an error for the user. */

@@ -1,9 +1,19 @@
 import { HOUR_MS, japanDate } from "@/contract/japanTime";
-import type { DayForecast, HourForecast, WeatherValue } from "@/contract/weather";
+import type { DayForecast, HourForecast, Weather, WeatherValue } from "@/contract/weather";
 
 import { joinDetails } from "@/services/ui/format";
 
 type Forecast = Pick<WeatherValue, "hours" | "days">;
+
+const MAX_WEATHER_AGE_MS = 3 * HOUR_MS;
+
+/** A successful request can return stale weather: the server keeps its last value in an outage. */
+export function isWeatherStale(
+  { fetched_at }: Pick<Weather, "fetched_at">,
+  now = Date.now(),
+): boolean {
+  return now - Date.parse(fetched_at) > MAX_WEATHER_AGE_MS;
+}
 
 export function formatTemperature(celsius: number): string {
   return `${Math.round(celsius)}°`;
