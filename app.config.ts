@@ -6,6 +6,8 @@ import { version } from "./package.json";
 const APP_ID = "app.maido.osaka";
 const BRAND_BLUE = "#0066DD";
 const JAPANESE_FONT = "./node_modules/@expo-google-fonts/m-plus-1p";
+const ICON_FONT =
+  "./node_modules/@expo-google-fonts/material-icons/400Regular/MaterialIcons_400Regular.ttf";
 const androidGoogleMapsApiKey = process.env.ANDROID_MAPS_KEY?.trim();
 
 const config: ExpoConfig = {
@@ -21,17 +23,22 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleDevelopmentRegion: "ko", LSApplicationQueriesSchemes: ["tel"] },
+    infoPlist: {
+      CFBundleDevelopmentRegion: "ko",
+      LSApplicationQueriesSchemes: ["tel"],
+      // A guest's plans and study records exist only in AsyncStorage.
+      RCTAsyncStorageExcludeFromBackup: false,
+    },
   },
   android: {
     package: APP_ID,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // Expo's template and modules declare these, and the app calls nothing that needs them.
+    // WRITE_EXTERNAL_STORAGE stays: the camera requires it on Android 9 and earlier.
     blockedPermissions: [
       "android.permission.ACCESS_WIFI_STATE",
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.SYSTEM_ALERT_WINDOW",
-      "android.permission.WRITE_EXTERNAL_STORAGE",
     ],
     adaptiveIcon: {
       foregroundImage: "./assets/images/adaptive-icon.png",
@@ -41,11 +48,13 @@ const config: ExpoConfig = {
   },
   plugins: [
     ["expo-router", { sitemap: false }],
+    // An Xcode 27 build without a scene manifest terminates at launch on iOS 27.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     [
       "expo-image-picker",
       {
         photosPermission: "글이나 장소에 올릴 사진을 고를 때 사용해요.",
-        cameraPermission: false,
+        cameraPermission: "글이나 장소에 올릴 사진을 찍을 때 사용해요.",
         microphonePermission: false,
       },
     ],
@@ -55,7 +64,9 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: "내 주변 장소를 찾고 거리를 재는 데 위치를 사용해요.",
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never shown. The module links Core Motion, so App Store Connect requires it (ITMS-90683).
+        motionUsagePermission:
+          "현재 위치를 찾는 기능에 포함된 권한이며 동작 정보는 수집하지 않아요.",
       },
     ],
     [
@@ -64,7 +75,8 @@ const config: ExpoConfig = {
     ],
     ["expo-notifications", { icon: "./assets/images/notification-icon.png", color: BRAND_BLUE }],
     ["react-native-maps", { androidGoogleMapsApiKey }],
-    ["expo-secure-store", { faceIDPermission: false }],
+    ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
+    "./plugins/withAndroidBackup",
     [
       "expo-splash-screen",
       { image: "./assets/images/adaptive-icon.png", imageWidth: 240, backgroundColor: BRAND_BLUE },
@@ -72,9 +84,10 @@ const config: ExpoConfig = {
     [
       "expo-font",
       {
-        // Android has no Japanese font that can be asked for by name.
         android: {
           fonts: [
+            { fontFamily: "Material Icons", fontDefinitions: [{ path: ICON_FONT, weight: 400 }] },
+            // Android has no Japanese font that can be asked for by name.
             {
               fontFamily: "M PLUS 1p",
               fontDefinitions: [

@@ -3,6 +3,12 @@ import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from "expo-aud
 import { CLIPS } from "@/assets/audio/clips";
 import type { ClipPlayer } from "@/services/learn/clipPlayer";
 
+/**
+ * iOS deactivates the audio session 100 ms after a pause, which silences a clip that is still
+ * loading. A clip that starts within this delay cancels the pause.
+ */
+const PAUSE_DELAY_MS = 50;
+
 interface Playback {
   audioFile: string;
   rate: number;
@@ -12,12 +18,13 @@ interface Playback {
 export function createClipPlayer(): ClipPlayer {
   let player: AudioPlayer | undefined;
   let activePlayback: Playback | undefined;
+  let pauseTimer: ReturnType<typeof setTimeout> | undefined;
 
   /** Does nothing unless `playback` is the active one, so `onEnd` is called at most once. */
   function endPlayback(playback: Playback | undefined, hasFailed: boolean): void {
     if (!playback || playback !== activePlayback) return;
     activePlayback = undefined;
-    player?.pause();
+    pauseTimer = setTimeout(() => player?.pause(), PAUSE_DELAY_MS);
     playback.onEnd(hasFailed);
   }
 
@@ -46,7 +53,7 @@ export function createClipPlayer(): ClipPlayer {
 
   return {
     play(audioFile, rate, onEnd) {
-      // Not paused first: iOS would deactivate the audio session 100 ms later, mid-load.
+      clearTimeout(pauseTimer);
       activePlayback?.onEnd(false);
       const playback = { audioFile, rate, onEnd };
       activePlayback = playback;

@@ -1,6 +1,8 @@
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 
+import { CLIPS } from "@/assets/audio/clips";
+import { createClipPlayer } from "@/device/clipPlayer";
 import { renderApp } from "@/test-utils/renderApp";
 
 beforeEach(() => jest.clearAllMocks());
@@ -32,4 +34,21 @@ test("interrupting a clip does not call `pause`, which deactivates the iOS audio
   const player = await startListeningQuiz();
   fireEvent.press(screen.getByRole("button", { name: "천천히 듣기" }));
   expect(player.pause).not.toHaveBeenCalled();
+});
+
+test.each([
+  { startsNextClip: false, pauseCount: 1 },
+  { startsNextClip: true, pauseCount: 0 },
+])("a stop with startsNextClip $startsNextClip pauses $pauseCount times", async (scenario) => {
+  jest.useFakeTimers();
+  const [audioFile] = Object.keys(CLIPS);
+  const clipPlayer = createClipPlayer();
+  const stopClip = clipPlayer.play(audioFile, 1, jest.fn());
+  await jest.advanceTimersByTimeAsync(100);
+
+  stopClip();
+  if (scenario.startsNextClip) clipPlayer.play(audioFile, 1, jest.fn());
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(createAudioPlayer.mock.results[0].value.pause).toHaveBeenCalledTimes(scenario.pauseCount);
 });

@@ -1,6 +1,13 @@
-import { act, fireEvent, fireEventAsync, renderAsync, screen } from "@testing-library/react-native";
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  renderAsync,
+  screen,
+  within,
+} from "@testing-library/react-native";
 import { Platform } from "react-native";
-import MapView, { Polyline } from "react-native-maps";
+import MapView, { Marker, Polyline } from "react-native-maps";
 
 import { MapCard } from "@/components/map/MapCard";
 import { isInBox, metresBetween } from "@/contract/geography";
@@ -20,7 +27,9 @@ const PINS = [
 ];
 
 const nativeMap = () => screen.UNSAFE_getByType(MapView);
-const drawnAt = (label) => pointOf(screen.getByLabelText(label).props.coordinate);
+const getMarker = (label) =>
+  screen.UNSAFE_getAllByType(Marker).find((marker) => within(marker).queryByLabelText(label));
+const drawnAt = (label) => pointOf(getMarker(label).props.coordinate);
 
 async function renderMap(props, hasAndroidMapsKey = true) {
   const buildSettings = jest.requireMock("@/device/buildSettings");
@@ -80,6 +89,12 @@ test("a picker gives the point that is tapped or dragged to", async () => {
   fireEvent.press(nativeMap(), at(CASTLE));
   fireEvent(screen.getByLabelText("성 앞 식당"), "dragEnd", at(NAMBA_STATION));
   expect(onPick.mock.calls).toEqual([[CASTLE], [NAMBA_STATION]]);
+});
+
+test("a pin has a `title` for TalkBack on Android only", async () => {
+  await openMap({});
+  const expectedTitle = Platform.OS === "android" ? "성 앞 식당" : undefined;
+  expect(getMarker("성 앞 식당").props.title).toBe(expectedTitle);
 });
 
 test("stops are numbered and joined in their order", async () => {

@@ -3,6 +3,8 @@ import { existsSync, readFileSync } from "node:fs";
 import path from "node:path";
 import sharp from "sharp";
 
+import { ICONS } from "@/constants/icons";
+
 const BUILD_SETTINGS = {
   API_URL: "https://api.example.com",
   SENTRY_DSN: "https://key@sentry.example.com/1",
@@ -48,15 +50,48 @@ describe("with every build setting", () => {
     ({ config, ios, android, manifest } = introspectConfig(BUILD_SETTINGS));
   });
 
-  test("iOS declares only location and photo usage, each in Korean", () => {
+  test("iOS declares only camera, location, motion and photo usage, each in Korean", () => {
     const entries = Object.entries(ios.infoPlist).filter(([key]) =>
       key.endsWith("UsageDescription"),
     );
     const koreanSentence = expect.stringMatching(/^[가-힣 ]+요\.$/);
     expect(Object.fromEntries(entries)).toEqual({
+      NSCameraUsageDescription: koreanSentence,
       NSLocationWhenInUseUsageDescription: koreanSentence,
+      NSMotionUsageDescription: koreanSentence,
       NSPhotoLibraryUsageDescription: koreanSentence,
     });
+  });
+
+  test("iOS has a scene manifest, which iOS 27 requires at launch", () => {
+    const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toHaveLength(1);
+  });
+
+  test("iOS includes AsyncStorage in backups", () => {
+    expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
+  });
+
+  test("Android uses the app's backup rules, not those of expo-secure-store", () => {
+    expect(manifest.application[0].$).toMatchObject({
+      "android:allowBackup": "true",
+      "android:fullBackupContent": "@xml/backup_rules",
+      "android:dataExtractionRules": "@xml/data_extraction_rules",
+    });
+  });
+
+  test("the font embedded on Android has a ligature for every icon", async () => {
+    const [, fontOptions] = config.plugins.find(([name]) => name === "expo-font");
+    const iconFont = fontOptions.android.fonts.find((font) => font.fontFamily === "Material Icons");
+    const font = { font: "Material Icons 24", fontfile: iconFont.fontDefinitions[0].path };
+    // The image is cropped to its ink, so `ligature` is measured between two fixed glyphs.
+    async function measureWidth(ligature) {
+      const image = sharp({ text: { ...font, text: `home ${ligature} home` } });
+      return (await image.metadata()).width;
+    }
+    const expectedWidth = await measureWidth("\ue88a");
+    for (const [, ligature] of Object.values(ICONS))
+      expect([ligature, await measureWidth(ligature)]).toEqual([ligature, expectedWidth]);
   });
 
   test("iOS has no background mode", () => {
@@ -82,11 +117,13 @@ describe("with every build setting", () => {
       "android.permission.ACCESS_COARSE_LOCATION",
       "android.permission.ACCESS_FINE_LOCATION",
       "android.permission.ACCESS_NETWORK_STATE",
+      "android.permission.CAMERA",
       "android.permission.INTERNET",
       "android.permission.MODIFY_AUDIO_SETTINGS",
       "android.permission.POST_NOTIFICATIONS",
       "android.permission.RECEIVE_BOOT_COMPLETED",
       "android.permission.VIBRATE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
     ]);
   });
 

@@ -53,7 +53,7 @@ export function AddressForm({ onSaved }: { onSaved(): void }): ReactNode {
         <Banner
           tone="muted"
           icon="lock"
-          message="주소는 이 휴대폰에만 저장돼요. 로그아웃하면 함께 지워져요."
+          message="주소는 이 휴대폰과 휴대폰 백업에만 저장돼요. 로그아웃하면 이 휴대폰에서 지워져요."
         />
       </ScrollBody>
     </Screen>

@@ -24,8 +24,7 @@ export function PinFace({ pin, selected }: { pin: MapPin; selected: boolean }): 
   // The system colours are too pale to carry a number.
   const backgroundColor = typeof mark === "number" ? solid : HUES[hue];
   return (
-    // Android sizes the marker by this view, so it must not be flattened away.
-    <View collapsable={false} style={[styles.pin, { width: size, height: size }]}>
+    <View style={[styles.pin, { width: size, height: size }]}>
       <View style={[styles.tip, { backgroundColor, borderColor: onSolid }]} />
       <View style={[styles.head, { width: head, backgroundColor, borderColor: onSolid }]}>
         {typeof mark === "number" ? (

@@ -1,11 +1,23 @@
-import type { ReactNode } from "react";
+import { Children, createContext, type ReactNode, use } from "react";
 import { Platform, StyleSheet, Text, type TextProps } from "react-native";
 
 import type { Ink } from "@/constants/palette";
 import { MAX_FONT_SCALE, TYPE_SCALE, type TypeStyle } from "@/constants/typeScale";
 import { usePalette } from "@/hooks/ui/usePalette";
+import { insertWordJoiners } from "@/services/ui/wordJoiners";
 
 const JAPANESE_FONT_FAMILY = Platform.OS === "android" ? "M PLUS 1p" : "Hiragino Sans";
+
+/** True inside selectable text, where word joiners would be copied with the selection. */
+const SelectableContext = createContext(false);
+
+/** Android has no equivalent of `lineBreakStrategyIOS`, and breaks lines between any syllables. */
+function keepWordsWhole(children: ReactNode): ReactNode {
+  if (Platform.OS !== "android") return children;
+  return Children.map(children, (child) =>
+    typeof child === "string" ? insertWordJoiners(child) : child,
+  );
+}
 
 export interface AppTextProps extends TextProps {
   variant?: TypeStyle;
@@ -23,9 +35,11 @@ export function AppText({
   centered,
   japanese,
   style,
+  children,
   ...props
 }: AppTextProps): ReactNode {
   const palette = usePalette();
+  const isSelectable = use(SelectableContext) || props.selectable;
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
@@ -40,7 +54,13 @@ export function AppText({
         japanese && { fontFamily: JAPANESE_FONT_FAMILY },
         style,
       ]}
-    />
+    >
+      {isSelectable ? (
+        <SelectableContext value>{children}</SelectableContext>
+      ) : (
+        keepWordsWhole(children)
+      )}
+    </Text>
   );
 }
 

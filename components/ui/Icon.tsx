@@ -1,7 +1,7 @@
 import { MaterialIcons_400Regular } from "@expo-google-fonts/material-icons/400Regular";
 import { SymbolView } from "expo-symbols";
 import { memo, type ReactNode } from "react";
-import { PixelRatio, Platform, View } from "react-native";
+import { Platform, StyleSheet, Text, View } from "react-native";
 
 import { type IconName, ICONS } from "@/constants/icons";
 import { type Hue, HUES, type Ink } from "@/constants/palette";
@@ -33,22 +33,31 @@ export const Icon = memo(function Icon({
 }: IconProps): ReactNode {
   const palette = usePalette();
   const [ios, material] = ICONS[name];
-  // Android draws the symbol as text, which a large system font would grow past its box.
-  const scale = Platform.select({
-    ios: SF_SYMBOL_SCALE,
-    android: 1 / PixelRatio.getFontScale(),
-    default: 1,
-  });
-  const box = { width: size, height: size };
+  const color = hue ? HUES[hue] : palette[ink];
   return (
-    <View aria-hidden style={[box, { alignItems: "center", justifyContent: "center" }]}>
-      <SymbolView
-        name={{ ios, android: material, web: material }}
-        size={size * scale}
-        weight={WEIGHT}
-        tintColor={hue ? HUES[hue] : palette[ink]}
-        style={Platform.OS === "android" && box}
-      />
+    <View aria-hidden style={[styles.box, { width: size, height: size }]}>
+      {Platform.OS === "android" ? (
+        // `SymbolView` is blank at each mount until it has loaded its font. The embedded font draws
+        // `material` as a ligature, and the extra width keeps that from wrapping into letters.
+        <Text
+          allowFontScaling={false}
+          style={[styles.glyph, { color, fontSize: size, lineHeight: size, width: size * 2 }]}
+        >
+          {material}
+        </Text>
+      ) : (
+        <SymbolView
+          name={{ ios, web: material }}
+          size={Platform.OS === "ios" ? size * SF_SYMBOL_SCALE : size}
+          weight={WEIGHT}
+          tintColor={color}
+        />
+      )}
     </View>
   );
+});
+
+const styles = StyleSheet.create({
+  box: { alignItems: "center", justifyContent: "center", pointerEvents: "none" },
+  glyph: { fontFamily: "Material Icons", includeFontPadding: false, textAlign: "center" },
 });

@@ -1,6 +1,6 @@
-import { type ReactNode, useEffect, useRef } from "react";
-import { Platform } from "react-native";
-import { type LatLng, type MapMarker, Marker } from "react-native-maps";
+import type { ReactNode } from "react";
+import { Platform, View } from "react-native";
+import { type LatLng, type MapMarkerProps, Marker } from "react-native-maps";
 
 import { ClusterFace, clusterLabel } from "@/components/map/ClusterFace";
 import { PinFace, pinSize } from "@/components/map/PinFace";
@@ -9,7 +9,26 @@ import { type ClusterLeaf, pointOfLeaf } from "@/services/map/mapLayout";
 
 import { type CoordinateEvent, coordinateOf } from "./coordinates";
 
-const ICON_DRAWN_MS = 400;
+/** A native marker ignores accessibility props: TalkBack reads `title`, VoiceOver the inner view. */
+function LabelledMarker({
+  label,
+  children,
+  ...props
+}: MapMarkerProps & { label: string }): ReactNode {
+  return (
+    <Marker {...props} title={Platform.OS === "android" ? label : undefined} stopPropagation>
+      {/* Android sizes the marker by this view, so it must not be flattened away. */}
+      <View
+        collapsable={false}
+        accessible
+        role={props.onPress ? "button" : "img"}
+        aria-label={label}
+      >
+        {children}
+      </View>
+    </Marker>
+  );
+}
 
 interface PinMarkerProps {
   /** The clustering finds its markers by this prop. */
@@ -21,29 +40,16 @@ interface PinMarkerProps {
 }
 
 export function PinMarker({ pin, selected, ...props }: PinMarkerProps): ReactNode {
-  const marker = useRef<MapMarker>(null);
-
-  // Android shows a picture of the pin, and may take it before the icon's glyph has appeared.
-  useEffect(() => {
-    if (Platform.OS !== "android") return;
-    const timer = setTimeout(() => marker.current?.redraw(), ICON_DRAWN_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   return (
-    <Marker
+    <LabelledMarker
       {...props}
-      ref={marker}
-      accessible
-      accessibilityRole={props.onPress ? "button" : "image"}
-      accessibilityLabel={pin.label}
+      label={pin.label}
       centerOffset={{ x: 0, y: -pinSize(selected) / 2 }}
       zIndex={selected ? 1 : 0}
       draggable={Boolean(props.onDragEnd)}
-      stopPropagation
     >
       <PinFace pin={pin} selected={selected} />
-    </Marker>
+    </LabelledMarker>
   );
 }
 
@@ -56,17 +62,14 @@ export interface Cluster extends ClusterLeaf {
 export function ClusterMarker(cluster: Cluster): ReactNode {
   const count = cluster.properties.point_count;
   return (
-    <Marker
+    <LabelledMarker
       key={count}
-      accessible
-      accessibilityRole="button"
-      accessibilityLabel={clusterLabel(count)}
+      label={clusterLabel(count)}
       coordinate={coordinateOf(pointOfLeaf(cluster))}
       anchor={{ x: 0.5, y: 0.5 }}
       onPress={cluster.onPress}
-      stopPropagation
     >
       <ClusterFace count={count} />
-    </Marker>
+    </LabelledMarker>
   );
 }
