@@ -5,9 +5,32 @@ import { idParams } from "./fields";
 
 export const PHOTO_LIMIT = 5;
 export const TOO_MANY_PHOTOS = `사진은 ${PHOTO_LIMIT}장까지 올릴 수 있어요`;
-/** The longer side of a stored photo, in pixels. */
-export const PHOTO_EDGE = 1600;
 export const PHOTO_FIELD = "photo";
+
+/** The limits of a stored photo, in pixels. */
+const MAX_PIXEL_COUNT = 4_000_000;
+const MAX_SHORT_SIDE = 1200;
+/** The largest texture that older phones can draw. */
+const MAX_LONG_SIDE = 8192;
+
+interface PhotoSize {
+  width: number;
+  height: number;
+}
+
+/** Returns the size to which the phone and the server scale a photo. It is never enlarged. */
+export function getStoredSize({ width, height }: PhotoSize): PhotoSize {
+  const scale = Math.min(
+    1,
+    Math.sqrt(MAX_PIXEL_COUNT / (width * height)),
+    MAX_SHORT_SIDE / Math.min(width, height),
+    MAX_LONG_SIDE / Math.max(width, height),
+  );
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+}
 
 const PHOTO_URL = /^\/photos\/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 

@@ -10,13 +10,13 @@ test.beforeEach(async ({ server }) => {
   member = await server.newMember();
 });
 
-test("a failed upload can be retried and published", async ({ openApp }) => {
+test("a failed upload resumes when the network returns", async ({ openApp }) => {
   const phone = await openApp("/compose", { as: member, offline: true });
   await phone.field("제목").fill("이 서류가 뭔가요");
   await phone.field("내용").fill("우편함에 있었어요");
   await addPhotos(phone, 1);
   await phone.goOnline();
-  await phone.tap("다시 올리기");
+  await expect(phone.button("다시 올리기")).toBeHidden();
   await expect(phone.role("progressbar", /올리는 중/)).toHaveCount(0);
   await phone.tap("등록");
   await expect.poll(() => fetchPosts(member)).toMatchObject([{ photo_urls: [expect.any(String)] }]);

@@ -1,21 +1,18 @@
 import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
 import { Banner } from "@/components/ui/Banner";
 import { Labelled } from "@/components/ui/Field";
-import { Icon } from "@/components/ui/Icon";
-import { Touchable } from "@/components/ui/Touchable";
-import { GAP, RADIUS } from "@/constants/spacing";
-import { isPhotoUrl, PHOTO_LIMIT, TOO_MANY_PHOTOS } from "@/contract/photos";
+import { GAP } from "@/constants/spacing";
+import { isPhotoUrl, PHOTO_LIMIT } from "@/contract/photos";
 import { useAccount } from "@/hooks/account/useAccount";
 import type { Form } from "@/hooks/ui/useForm";
-import { usePalette } from "@/hooks/ui/usePalette";
+import { usePhotoSources } from "@/hooks/photos/usePhotoSources";
 import { usePhotoUploads } from "@/hooks/photos/usePhotoUploads";
-import { useDevice } from "@/providers/DeviceContext";
 import { showToast } from "@/stores/ui/toast";
 
-import { PickedPhoto, TILE_SIZE } from "./PickedPhoto";
+import { AddPhotoTile } from "./AddPhotoTile";
+import { PickedPhoto } from "./PickedPhoto";
 
 interface PhotoFieldProps<Values> {
   form: Form<Values>;
@@ -24,8 +21,6 @@ interface PhotoFieldProps<Values> {
 }
 
 export function PhotoField<Values>({ form, name }: PhotoFieldProps<Values>): ReactNode {
-  const { photoPicker } = useDevice();
-  const backgroundColor = usePalette().card;
   const { value: photos, error } = form.getFieldMeta<string[]>(name);
   const needsSignIn = !useAccount() && !photos.every(isPhotoUrl);
 
@@ -39,16 +34,9 @@ export function PhotoField<Values>({ form, name }: PhotoFieldProps<Values>): Rea
   );
   const failure = photos.map((photo) => uploads.failures[photo]).find(Boolean);
 
-  async function pickPhotos(): Promise<void> {
-    const remainingCount = PHOTO_LIMIT - photos.length;
-    const picked = await photoPicker.pick(remainingCount).catch(() => {
-      showToast("사진을 가져오지 못했어요. 다른 사진을 골라 주세요");
-      return [];
-    });
-    // Some system pickers ignore the selection limit.
-    if (picked.length > remainingCount) showToast(TOO_MANY_PHOTOS);
-    updatePhotos((all) => [...new Set([...all, ...picked])].slice(0, PHOTO_LIMIT));
-  }
+  const { pickPhotos, takePhoto } = usePhotoSources((addresses) =>
+    updatePhotos((all) => [...all, ...addresses].slice(0, PHOTO_LIMIT)),
+  );
 
   // The field may be scrolled out of view when its `error` blocks the submit.
   const showValidationError = useEffectEvent(() => error && showToast(error));
@@ -74,16 +62,15 @@ export function PhotoField<Values>({ form, name }: PhotoFieldProps<Values>): Rea
           />
         ))}
         {photos.length < PHOTO_LIMIT && (
-          <Touchable
-            aria-label={`사진 추가 ${photos.length}/${PHOTO_LIMIT}`}
-            onPress={pickPhotos}
-            style={[styles.add, { backgroundColor }]}
-          >
-            <Icon name="camera" size={26} />
-            <AppText variant="caption" ink="muted" maxFontSizeMultiplier={2}>
-              {photos.length}/{PHOTO_LIMIT}
-            </AppText>
-          </Touchable>
+          <>
+            <AddPhotoTile
+              icon="photo"
+              caption={`${photos.length}/${PHOTO_LIMIT}`}
+              label={`사진 추가 ${photos.length}/${PHOTO_LIMIT}`}
+              onPress={() => pickPhotos(PHOTO_LIMIT - photos.length)}
+            />
+            <AddPhotoTile icon="camera" caption="촬영" label="사진 촬영" onPress={takePhoto} />
+          </>
         )}
       </View>
       <Banner
@@ -97,12 +84,4 @@ export function PhotoField<Values>({ form, name }: PhotoFieldProps<Values>): Rea
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: GAP.sm },
-  add: {
-    alignItems: "center",
-    justifyContent: "center",
-    gap: 2,
-    width: TILE_SIZE,
-    height: TILE_SIZE,
-    borderRadius: RADIUS.control,
-  },
 });

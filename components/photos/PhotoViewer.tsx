@@ -1,7 +1,7 @@
 import { Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { type ReactElement, type ReactNode, useRef, useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { type ReactNode, useCallback, useRef, useState } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { fitContainer, Gallery, type GalleryRefType } from "react-native-zoom-toolkit";
 
@@ -9,25 +9,52 @@ import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
 import { Inline } from "@/components/ui/Inline";
 import { PALETTES } from "@/constants/palette";
-import { GAP, RADIUS } from "@/constants/spacing";
+import { GAP, RADIUS, TOUCH_TARGET } from "@/constants/spacing";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 
 import { Photo } from "./Photo";
 
+/** A photo with a lower width-to-height ratio would be unreadable if fitted to the screen. */
+const MIN_FITTED_ASPECT_RATIO = 0.4;
+
+interface FittedPhotoProps {
+  url: string;
+  onMeasure(url: string, aspectRatio: number): void;
+}
+
 /** The frame takes the photo's own shape, since a zoomed photo pans as far as its frame reaches. */
-function FittedPhoto({ url }: { url: string }): ReactNode {
+function FittedPhoto({ url, onMeasure }: FittedPhotoProps): ReactNode {
   const [aspectRatio, setAspectRatio] = useState(1);
   return (
     <Photo
       address={url}
-      onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+      onLoad={({ source: { width, height } }) => {
+        setAspectRatio(width / height);
+        onMeasure(url, width / height);
+      }}
       style={fitContainer(aspectRatio, useWindowDimensions())}
     />
   );
 }
 
-function renderPhoto(url: string): ReactElement {
-  return <FittedPhoto url={url} />;
+/** Scrolls a tall photo at full width. It covers the gallery, which takes its items' touches. */
+function TallPhoto({ url, aspectRatio }: { url: string; aspectRatio: number }): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
+  const controlHeight = TOUCH_TARGET + GAP.xl;
+  return (
+    <ScrollView
+      aria-label="긴 사진"
+      indicatorStyle="white"
+      maximumZoomScale={3}
+      style={[StyleSheet.absoluteFill, styles.viewer]}
+      contentContainerStyle={{
+        paddingTop: top + controlHeight,
+        paddingBottom: bottom + controlHeight,
+      }}
+    >
+      <Photo address={url} style={{ width: "100%", aspectRatio }} />
+    </ScrollView>
+  );
 }
 
 /** Photos on the whole screen: swipe to page, pinch or tap twice to zoom, swipe down to leave. */
@@ -42,6 +69,17 @@ export function PhotoViewer({
   const { top, bottom } = useSafeAreaInsets();
   const gallery = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(initialIndex);
+  const [aspectRatios, setAspectRatios] = useState<Record<string, number>>({});
+  const currentUrl = urls[index] ?? "";
+  const currentAspectRatio = aspectRatios[currentUrl] ?? 1;
+
+  const recordAspectRatio = useCallback((url: string, aspectRatio: number) => {
+    setAspectRatios((previous) => ({ ...previous, [url]: aspectRatio }));
+  }, []);
+  const renderPhoto = useCallback(
+    (url: string) => <FittedPhoto url={url} onMeasure={recordAspectRatio} />,
+    [recordAspectRatio],
+  );
 
   return (
     <View style={styles.viewer}>
@@ -57,6 +95,9 @@ export function PhotoViewer({
         onIndexChange={setIndex}
         onSwipe={(direction) => direction === "down" && goBack()}
       />
+      {currentAspectRatio < MIN_FITTED_ASPECT_RATIO && (
+        <TallPhoto key={currentUrl} url={currentUrl} aspectRatio={currentAspectRatio} />
+      )}
       <View style={[styles.close, { top: top + GAP.sm }]}>
         <IconButton icon="close" label="닫기" ink="onSolid" ground="toast" onPress={goBack} />
       </View>

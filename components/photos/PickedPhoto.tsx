@@ -7,6 +7,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { GAP, RADIUS, TOUCH_TARGET } from "@/constants/spacing";
 import { isPhotoUrl } from "@/contract/photos";
 import { usePalette } from "@/hooks/ui/usePalette";
+import { useDevice } from "@/providers/DeviceContext";
 
 import { Thumbnail } from "./Thumbnail";
 
@@ -29,9 +30,10 @@ export function PickedPhoto({
   onRemove,
 }: PickedPhotoProps): ReactNode {
   const palette = usePalette();
+  const { photoPicker } = useDevice();
   return (
     <View>
-      <Thumbnail url={photo} size={TILE_SIZE} />
+      <Thumbnail url={photoPicker.resolveUri(photo)} size={TILE_SIZE} />
       {!isPhotoUrl(photo) && (
         <View style={[StyleSheet.absoluteFill, styles.overlay, { backgroundColor: palette.scrim }]}>
           {hasFailed ? (

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useCallback, useEffect, useEffectEvent, useState } from "react";
 
 import { isPhotoUrl, PHOTO_FIELD, uploadPhoto } from "@/contract/photos";
 import { useConnection } from "@/providers/ConnectionProvider";
@@ -6,6 +6,7 @@ import { useDevice } from "@/providers/DeviceContext";
 import { ApiFailure, getFailureMessage } from "@/services/api/failure";
 
 import { useAccount } from "@/hooks/account/useAccount";
+import { useWhenReachable } from "@/hooks/api/useWhenReachable";
 
 const UPLOAD_TIMEOUT_MS = 90_000;
 
@@ -19,7 +20,8 @@ interface PhotoUploads {
 
 /**
  * Uploads those of `photos` that are still on the phone, once someone is signed in. They go one at
- * a time, so that only one is ever decoded in memory.
+ * a time, so that only one is ever decoded in memory. Failed uploads are retried when the network
+ * returns and when the app enters the foreground.
  */
 export function usePhotoUploads(
   photos: string[],
@@ -32,6 +34,8 @@ export function usePhotoUploads(
   const [progress, setProgress] = useState<Partial<Record<string, number>>>({});
   const next = isSignedIn && photos.find((photo) => !isPhotoUrl(photo) && !failures[photo]);
   const finish = useEffectEvent(onUploaded);
+  const retry = useCallback(() => setFailures({}), []);
+  useWhenReachable(retry);
 
   useEffect(() => {
     if (!next) return;
@@ -66,6 +70,6 @@ export function usePhotoUploads(
   return {
     progressOf: (photo) => (photo === next && progress[photo]) || 0,
     failures,
-    retry: () => setFailures({}),
+    retry,
   };
 }

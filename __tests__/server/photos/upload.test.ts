@@ -46,9 +46,13 @@ test.each(["jpeg", "png", "webp"])(
   },
 );
 
-test("the longer edge is reduced to 1,600 px", async () => {
-  const url = await uploadImage(createImage(1000, 3200).jpeg());
-  expect(await fetchMetadata(url)).toMatchObject({ width: 500, height: 1600 });
+test.each([
+  { kind: "camera photo", size: [4032, 3024], expected: { width: 1600, height: 1200 } },
+  { kind: "long screenshot", size: [1080, 15000], expected: { width: 537, height: 7454 } },
+  { kind: "one-pixel column", size: [1, 70000], expected: { width: 1, height: 8192 } },
+])("a $kind is stored at $expected", async ({ size, expected }) => {
+  const url = await uploadImage(createImage(...size).png());
+  expect(await fetchMetadata(url)).toMatchObject(expected);
 });
 
 test("the thumbnail is a 256 px square", async () => {

@@ -1,6 +1,6 @@
 import sharp from "sharp";
 
-import { PHOTO_EDGE } from "@/contract/photos";
+import { getStoredSize } from "@/contract/photos";
 import { ApiError } from "@/server/infrastructure/http/apiError";
 
 const MAX_PIXELS = 50_000_000;
@@ -29,11 +29,11 @@ export async function convertPhoto(bytes: Buffer): Promise<ConvertedPhoto> {
 
   // Some phones write JPEGs that decode completely but with a warning, hence `failOn`.
   const image = sharp(bytes, { autoOrient: true, failOn: "error", limitInputPixels: false });
-  const { width, height } = await image.metadata().catch(throwUnreadablePhoto);
+  const { width, height } = (await image.metadata().catch(throwUnreadablePhoto)).autoOrient;
   if (width * height > MAX_PIXELS) throw new ApiError("photo_too_large");
 
   const full = await image
-    .resize(PHOTO_EDGE, PHOTO_EDGE, { fit: "inside", withoutEnlargement: true })
+    .resize({ ...getStoredSize({ width, height }), fit: "fill" })
     .flatten({ background: "white" })
     .jpeg()
     .toBuffer()
