@@ -4,7 +4,8 @@ import { Platform } from "react-native";
 
 import { PUSH_CHANNEL, pushAddress, type PushPayload, pushPayload } from "@/contract/push";
 import type { PushGateway, PushPermission } from "@/services/notices/pushGateway";
-import { recordOpenedPush } from "@/stores/notices/openedPushes";
+
+import { subscribeToTaps } from "./notificationTaps";
 
 /** Ignores `status`, which Android 13 reports as "denied" before the first prompt. */
 function parsePermission(response: Notifications.NotificationPermissionsStatus): PushPermission {
@@ -68,19 +69,6 @@ export function createNativePush(): PushGateway {
       return () => subscription.remove();
     },
 
-    onOpen(handler) {
-      function handleResponse({
-        notification: { request },
-      }: Notifications.NotificationResponse): void {
-        const payload = parsePayload(request);
-        if (!payload) return;
-        Notifications.clearLastNotificationResponse();
-        if (recordOpenedPush(request.identifier)) handler(payload);
-      }
-      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-      const launchResponse = Notifications.getLastNotificationResponse();
-      if (launchResponse) handleResponse(launchResponse);
-      return () => subscription.remove();
-    },
+    onOpen: (handler) => subscribeToTaps(parsePayload, handler),
   };
 }

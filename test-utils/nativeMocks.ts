@@ -28,9 +28,10 @@ jest.mock("expo-audio", () => ({
 jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { DEFAULT: 5, HIGH: 6 },
-  SchedulableTriggerInputTypes: { WEEKLY: "weekly" },
+  SchedulableTriggerInputTypes: { DATE: "date" },
   scheduleNotificationAsync: jest.fn(),
-  cancelAllScheduledNotificationsAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(async () => []),
+  cancelScheduledNotificationAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(async () => null),
   getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
@@ -41,6 +42,8 @@ jest.mock("expo-notifications", () => ({
   addNotificationReceivedListener: jest.fn(() => ({ remove() {} })),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
 }));
+// Text queries would not match Korean that holds Android's invisible word joiners.
+jest.mock("@/services/ui/wordJoiners", () => ({ insertWordJoiners: (text: string) => text }));
 jest.mock("@/device/buildSettings", () => ({
   readBuildSettings: () => ({ apiUrl: "http://127.0.0.1:0" }),
 }));

@@ -1,14 +1,14 @@
 import {
   buildCollectionReminders,
   formatCollectionDate,
-  getUpcomingCollections,
+  listCollections,
 } from "@/services/waste/collectionDays";
 
 const [SUNDAY, TUESDAY, FRIDAY] = [0, 2, 5];
 const FRIDAY_DATE = "2027-01-08";
 
-function getUpcomingDates(weekdaysByStream, today) {
-  return getUpcomingCollections(weekdaysByStream, today).map(({ date }) => date);
+function getUpcomingDates(weekdaysByStream, startDate, count = 1) {
+  return listCollections(weekdaysByStream, startDate, count).map(({ date }) => date);
 }
 
 test("there is no collection until a weekday is set", () => {
@@ -19,8 +19,11 @@ test("the next collection can be in the following week", () => {
   expect(getUpcomingDates({ regular: [TUESDAY] }, FRIDAY_DATE)).toEqual(["2027-01-12"]);
 });
 
-test("a collection today is listed together with the next one", () => {
-  expect(getUpcomingDates({ plastic: [FRIDAY] }, FRIDAY_DATE)).toEqual([FRIDAY_DATE, "2027-01-15"]);
+test("a collection on `startDate` is included", () => {
+  expect(getUpcomingDates({ plastic: [FRIDAY] }, FRIDAY_DATE, 2)).toEqual([
+    FRIDAY_DATE,
+    "2027-01-15",
+  ]);
 });
 
 test.each([
@@ -39,5 +42,23 @@ test("a reminder occurs at 20:00 Japan time on the day before", () => {
 test("streams on the same weekday share one reminder", () => {
   const weekdaysByStream = { regular: [TUESDAY, FRIDAY], plastic: [TUESDAY] };
   const reminders = buildCollectionReminders(weekdaysByStream, FRIDAY_DATE);
-  expect(reminders.map(({ body }) => body)).toEqual(["일반 쓰레기, 플라스틱", "일반 쓰레기"]);
+  expect(reminders.slice(0, 2).map(({ body }) => body)).toEqual([
+    "일반 쓰레기, 플라스틱",
+    "일반 쓰레기",
+  ]);
+});
+
+test("there is no collection on 1 to 3 January", () => {
+  const everyDay = { regular: [0, 1, 2, 3, 4, 5, 6] };
+  expect(getUpcomingDates(everyDay, "2026-12-31", 2)).toEqual(["2026-12-31", "2027-01-04"]);
+});
+
+test("no reminder announces a collection on 1 January", () => {
+  const [reminder] = buildCollectionReminders({ regular: [FRIDAY] }, "2026-12-28");
+  expect(reminder.occursAt).toEqual(new Date("2027-01-07T20:00:00+09:00"));
+});
+
+test("only the last reminder asks the user to open the app", () => {
+  const reminders = buildCollectionReminders({ regular: [TUESDAY, FRIDAY] }, FRIDAY_DATE);
+  expect(reminders.filter(({ body }) => body.includes("앱을 열면"))).toEqual([reminders.at(-1)]);
 });

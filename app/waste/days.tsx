@@ -18,7 +18,10 @@ export default function CollectionDaysScreen(): ReactNode {
           <WeekdayPicker key={stream.id} stream={stream} />
         ))}
         <ReminderSwitch />
-        <Footnote>연말연시의 수거일은 오사카시나 관리 회사의 안내를 확인해 주세요.</Footnote>
+        <Footnote>
+          1월 1일부터 3일까지는 수거일과 알림에서 빠져요. 연말연시의 수거일은 오사카시나 관리 회사의
+          안내를 확인해 주세요.
+        </Footnote>
       </ScrollBody>
     </Screen>
   );

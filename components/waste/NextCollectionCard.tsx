@@ -4,10 +4,11 @@ import { LinkRow } from "@/components/navigation/LinkRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SHORTCUTS } from "@/constants/shortcuts";
 import { useToday } from "@/hooks/ui/useToday";
+import { usePutOutDate } from "@/hooks/waste/usePutOutDate";
 import {
   formatCollectionDate,
   formatStreamNames,
-  getUpcomingCollections,
+  listCollections,
 } from "@/services/waste/collectionDays";
 import { useCollectionDayStore } from "@/stores/waste/collectionDays";
 
@@ -15,7 +16,9 @@ import { useCollectionDayStore } from "@/stores/waste/collectionDays";
 export function NextCollectionCard({ hideUnset }: { hideUnset?: boolean }): ReactNode {
   const weekdaysByStream = useCollectionDayStore((state) => state.weekdaysByStream);
   const today = useToday();
-  const collections = getUpcomingCollections(weekdaysByStream, today);
+  const upcoming = listCollections(weekdaysByStream, usePutOutDate(), 2);
+  // Today's waste may be out already, so the collection after it is shown too.
+  const collections = upcoming[0]?.date === today ? upcoming : upcoming.slice(0, 1);
   const isUnset = collections.length === 0;
   if (isUnset && hideUnset) return null;
 

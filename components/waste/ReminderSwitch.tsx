@@ -4,16 +4,22 @@ import { Banner } from "@/components/ui/Banner";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { usePushPermission } from "@/hooks/notices/usePushPermission";
-import { REMINDER_HOUR } from "@/services/waste/collectionDays";
+import { hasCollectionWeekday, REMINDER_HOUR } from "@/services/waste/collectionDays";
+import { showToast } from "@/stores/ui/toast";
 import { useCollectionDayStore } from "@/stores/waste/collectionDays";
 
 export function ReminderSwitch(): ReactNode {
-  const isReminderOn = useCollectionDayStore((state) => state.isReminderOn);
+  const hasWeekday = useCollectionDayStore((state) => hasCollectionWeekday(state.weekdaysByStream));
+  const isReminderOn = useCollectionDayStore((state) => state.isReminderOn) && hasWeekday;
   // The system has one permission for push and local notifications.
   const { permission, requestPermission, openSettings } = usePushPermission();
   const lacksPermission = permission !== undefined && permission !== "granted";
 
   function setReminder(isOn: boolean): void {
+    if (!hasWeekday) {
+      showToast("수거 요일을 먼저 골라 주세요");
+      return;
+    }
     useCollectionDayStore.setState({ isReminderOn: isOn });
     if (isOn) requestPermission();
   }

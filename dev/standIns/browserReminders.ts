@@ -1,8 +1,9 @@
-import type { ReminderScheduler } from "@/services/notices/reminders";
+import { type ReminderScheduler, selectSchedulable } from "@/services/notices/reminders";
 
-/** A browser cannot notify while closed, so the schedule is only recorded in localStorage. */
+/** A browser cannot notify while closed, so each group is only recorded in localStorage. */
 export const browserReminders: ReminderScheduler = {
-  async replaceReminders(reminders) {
-    localStorage.setItem("reminders", JSON.stringify(reminders));
+  async replaceGroup(group, reminders) {
+    localStorage.setItem(`reminders.${group}`, JSON.stringify(selectSchedulable(group, reminders)));
   },
+  onOpen: () => () => undefined,
 };

@@ -3,36 +3,41 @@ import { useSyncExternalStore } from "react";
 
 import { DAY_MS, japanDate, type JapanDate, startOfDate } from "@/contract/japanTime";
 
-/** Cached, because every row of a list may read the date on each render. */
-let cachedDay = { date: "", startMs: 0, endMs: 0 };
+/** Returns a hook for the date in Japan `offsetMs` from now. */
+export function createDateHook(offsetMs: number): () => JapanDate {
+  /** Cached, because every row of a list may read the date on each render. */
+  let cachedDay = { date: "", startMs: 0, endMs: 0 };
 
-function getCurrentDay(): typeof cachedDay {
-  const nowMs = Date.now();
-  if (nowMs < cachedDay.startMs || nowMs >= cachedDay.endMs) {
-    const date = japanDate(nowMs);
-    const startMs = startOfDate(date).valueOf();
-    cachedDay = { date, startMs, endMs: startMs + DAY_MS };
+  function getCurrentDay(): typeof cachedDay {
+    const nowMs = Date.now();
+    if (nowMs < cachedDay.startMs || nowMs >= cachedDay.endMs) {
+      const date = japanDate(nowMs + offsetMs);
+      const startMs = startOfDate(date).valueOf() - offsetMs;
+      cachedDay = { date, startMs, endMs: startMs + DAY_MS };
+    }
+    return cachedDay;
   }
-  return cachedDay;
-}
 
-function watchDate(onChange: () => void): () => void {
-  let timer: ReturnType<typeof setTimeout>;
-  function notifyAndReschedule(): void {
-    onChange();
-    clearTimeout(timer);
-    timer = setTimeout(notifyAndReschedule, getCurrentDay().endMs - Date.now());
+  function watchDate(onChange: () => void): () => void {
+    let timer: ReturnType<typeof setTimeout>;
+    function notifyAndReschedule(): void {
+      onChange();
+      clearTimeout(timer);
+      timer = setTimeout(notifyAndReschedule, getCurrentDay().endMs - Date.now());
+    }
+    notifyAndReschedule();
+    // Timers are suspended while the app is in the background.
+    const stopWatchingFocus = focusManager.subscribe(notifyAndReschedule);
+    return () => {
+      clearTimeout(timer);
+      stopWatchingFocus();
+    };
   }
-  notifyAndReschedule();
-  // Timers are suspended while the app is in the background.
-  const stopWatchingFocus = focusManager.subscribe(notifyAndReschedule);
-  return () => {
-    clearTimeout(timer);
-    stopWatchingFocus();
+
+  return function useDate(): JapanDate {
+    return useSyncExternalStore(watchDate, () => getCurrentDay().date);
   };
 }
 
 /** The current date in Japan. The caller re-renders when it changes. */
-export function useToday(): JapanDate {
-  return useSyncExternalStore(watchDate, () => getCurrentDay().date);
-}
+export const useToday = createDateHook(0);

@@ -2,7 +2,7 @@ import { WASTE_STREAMS, type WasteStream } from "@/content/waste/streams";
 import { addDays, daysBetween, type JapanDate, startOfDate } from "@/contract/japanTime";
 
 import { formatDay } from "@/services/ui/format";
-import type { WeeklyReminder } from "@/services/notices/reminders";
+import { type Reminder, REMINDER_GROUPS } from "@/services/notices/reminders";
 
 /** The collection weekdays of each stream id. Sunday is 0. */
 export type WeekdaysByStream = Record<string, number[]>;
@@ -14,33 +14,35 @@ export interface Collection {
 
 /** The hour, in Japan time, of the reminder on the day before a collection. */
 export const REMINDER_HOUR = 20;
-const DAYS_PER_WEEK = 7;
+/** The month and day of the city's New Year closure. */
+const CLOSURE_DAYS = ["01-01", "01-02", "01-03"];
+const LAST_REMINDER_NOTE = "예약된 마지막 알림이에요. 눌러서 앱을 열면 계속 알려 드려요.";
 
 export const WEEKLY_STREAMS = WASTE_STREAMS.filter(({ daysAWeek }) => daysAWeek > 0);
 
-function listCollections(
-  weekdaysByStream: WeekdaysByStream,
-  startDate: JapanDate,
-  dayCount: number,
-): Collection[] {
-  const dates = Array.from({ length: dayCount }, (_, offset) => addDays(startDate, offset));
-  return dates.flatMap((date) => {
-    const weekday = startOfDate(date).day();
-    const streams = WEEKLY_STREAMS.filter(({ id }) => weekdaysByStream[id]?.includes(weekday));
-    return streams.length > 0 ? [{ date, streams }] : [];
-  });
+export function hasCollectionWeekday(weekdaysByStream: WeekdaysByStream): boolean {
+  return WEEKLY_STREAMS.some(({ id }) => weekdaysByStream[id]?.length);
 }
 
-/**
- * Returns the first collection after `today`, preceded by the one on `today` if it exists. Pickup
- * times vary by building, so the app cannot tell whether today's collection is over.
- */
-export function getUpcomingCollections(
+function getStreamsOn(weekdaysByStream: WeekdaysByStream, date: JapanDate): WasteStream[] {
+  if (CLOSURE_DAYS.some((monthAndDay) => date.endsWith(monthAndDay))) return [];
+  const weekday = startOfDate(date).day();
+  return WEEKLY_STREAMS.filter(({ id }) => weekdaysByStream[id]?.includes(weekday));
+}
+
+/** Returns the first `count` collections on or after `startDate`, or none if no weekday is set. */
+export function listCollections(
   weekdaysByStream: WeekdaysByStream,
-  today: JapanDate,
+  startDate: JapanDate,
+  count: number,
 ): Collection[] {
-  const nextWeek = listCollections(weekdaysByStream, addDays(today, 1), DAYS_PER_WEEK);
-  return [...listCollections(weekdaysByStream, today, 1), ...nextWeek.slice(0, 1)];
+  if (!hasCollectionWeekday(weekdaysByStream)) return [];
+  const collections: Collection[] = [];
+  for (let date = startDate; collections.length < count; date = addDays(date, 1)) {
+    const streams = getStreamsOn(weekdaysByStream, date);
+    if (streams.length > 0) collections.push({ date, streams });
+  }
+  return collections;
 }
 
 /** Returns "오늘", "내일" or "1월 12일 (화)". */
@@ -53,15 +55,23 @@ export function formatStreamNames(streams: WasteStream[]): string {
   return streams.map(({ name_ko }) => name_ko).join(", ");
 }
 
-/** Returns one reminder per collection weekday. */
+/**
+ * Returns a reminder for each collection after `today`, up to the group's limit. Only a running app
+ * can schedule more, so the last one asks the user to open it.
+ */
 export function buildCollectionReminders(
   weekdaysByStream: WeekdaysByStream,
   today: JapanDate,
-): WeeklyReminder[] {
-  const collections = listCollections(weekdaysByStream, addDays(today, 1), DAYS_PER_WEEK);
-  return collections.map(({ date, streams }) => ({
-    occursAt: startOfDate(addDays(date, -1)).hour(REMINDER_HOUR).toDate(),
-    title: "내일은 쓰레기 내는 날이에요",
-    body: formatStreamNames(streams),
-  }));
+): Reminder[] {
+  const { limit } = REMINDER_GROUPS.waste;
+  const collections = listCollections(weekdaysByStream, addDays(today, 1), limit);
+  return collections.map(({ date, streams }, index) => {
+    const streamNames = formatStreamNames(streams);
+    return {
+      occursAt: startOfDate(addDays(date, -1)).hour(REMINDER_HOUR).toDate(),
+      title: "내일은 쓰레기 내는 날이에요",
+      body: index === limit - 1 ? `${streamNames}\n${LAST_REMINDER_NOTE}` : streamNames,
+      path: "/waste",
+    };
+  });
 }
