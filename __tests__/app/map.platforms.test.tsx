@@ -1,13 +1,6 @@
-import {
-  act,
-  fireEvent,
-  fireEventAsync,
-  renderAsync,
-  screen,
-  within,
-} from "@testing-library/react-native";
+import { act, fireEvent, fireEventAsync, renderAsync, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import MapView, { Marker, Polyline } from "react-native-maps";
+import MapView, { Polyline } from "react-native-maps";
 
 import { MapCard } from "@/components/map/MapCard";
 import { isInBox, metresBetween } from "@/contract/geography";
@@ -16,6 +9,7 @@ import { createPhone } from "@/device/phone";
 import { AppearanceProvider } from "@/providers/AppearanceProvider";
 import { DeviceContext } from "@/providers/DeviceContext";
 import { boxAround, NAMBA_STATION } from "@/services/map/geometry";
+import { getMarker } from "@/test-utils/mapMarkers";
 
 const CASTLE = { lat: 34.6873, lng: 135.5259 };
 const CITY = boxAround(NAMBA_STATION, 4000);
@@ -27,8 +21,6 @@ const PINS = [
 ];
 
 const nativeMap = () => screen.UNSAFE_getByType(MapView);
-const getMarker = (label) =>
-  screen.UNSAFE_getAllByType(Marker).find((marker) => within(marker).queryByLabelText(label));
 const drawnAt = (label) => pointOf(getMarker(label).props.coordinate);
 
 async function renderMap(props, hasAndroidMapsKey = true) {

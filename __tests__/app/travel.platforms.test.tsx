@@ -2,6 +2,7 @@ import { act, screen } from "expo-router/testing-library";
 import MapView from "react-native-maps";
 
 import { NativeMap } from "@/device/map/NativeMap";
+import { getMarker } from "@/test-utils/mapMarkers";
 import { renderApp } from "@/test-utils/renderApp";
 
 test("the itinerary list renders six cards", async () => {
@@ -17,6 +18,6 @@ test("an itinerary's stop is a native marker at its coordinates", async () => {
   const nativeView = screen.UNSAFE_getByType(MapView).find((node) => typeof node.type === "string");
   await act(async () => nativeView.props.onMapReady());
 
-  const marker = screen.getByLabelText("3. 가이유칸");
+  const marker = getMarker("3. 가이유칸");
   expect(marker.props.coordinate).toEqual({ latitude: 34.65447, longitude: 135.42889 });
 });

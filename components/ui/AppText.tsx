@@ -14,6 +14,7 @@ const SelectableContext = createContext(false);
 /** Android has no equivalent of `lineBreakStrategyIOS`, and breaks lines between any syllables. */
 function keepWordsWhole(children: ReactNode): ReactNode {
   if (Platform.OS !== "android") return children;
+  if (typeof children === "string") return insertWordJoiners(children);
   return Children.map(children, (child) =>
     typeof child === "string" ? insertWordJoiners(child) : child,
   );
