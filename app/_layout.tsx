@@ -1,10 +1,9 @@
-import { Stack } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
 import { type ReactNode, useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
-import { getStackOptions } from "@/components/navigation/getStackOptions";
+import { AppStack } from "@/components/navigation/AppStack";
 import { DialogHost } from "@/components/ui/DialogHost";
 import { RootToastHost } from "@/components/ui/ToastHost";
 import { useFeed } from "@/hooks/api/useFeed";
@@ -37,7 +36,7 @@ function RootStack(): ReactNode {
   useSync();
   useCollectionReminders();
   useEffect(() => SplashScreen.hide(), []);
-  return <Stack screenOptions={getStackOptions} />;
+  return <AppStack />;
 }
 
 function StartUpGate(): ReactNode {

@@ -47,6 +47,9 @@ const dark: Palette = {
 
 export const PALETTES = { light, dark };
 
+/** Android's touch feedback, visible in both palettes. */
+export const RIPPLE_COLOR = "rgba(118, 118, 128, 0.3)";
+
 /** The colours that have a soft ground, for badges and banners. */
 export type Tone = "tint" | "danger" | "success" | "warning" | "muted";
 

@@ -16,6 +16,7 @@ import { createBrowserPush } from "./standIns/browserPush";
 import { browserReminders } from "./standIns/browserReminders";
 import { BrowserTabBar } from "./standIns/BrowserTabBar";
 import { browserTokenStore } from "./standIns/browserTokenStore";
+import { browserControls } from "./standIns/controls/browserControls";
 import { BrowserMap } from "./standIns/map/BrowserMap";
 
 // `npm run dev` names its API. An exported preview is served beside one, under /api.
@@ -26,6 +27,7 @@ const browser: Device = {
   appVersion: packageJson.version,
   crashReporter: { report: console.error },
   TabBar: BrowserTabBar,
+  controls: browserControls,
   Map: BrowserMap,
   tokenStore: browserTokenStore,
   network: networkMonitor,

@@ -5,6 +5,7 @@ import type { Device } from "@/services/device";
 
 import { readBuildSettings } from "./buildSettings";
 import { createClipPlayer } from "./clipPlayer";
+import { nativeControls } from "./controls/nativeControls";
 import { dialer } from "./dialer";
 import { locator } from "./locator";
 import { NativeMap } from "./map/NativeMap";
@@ -24,6 +25,7 @@ export function createPhone(): Device {
     appVersion: Constants.expoConfig?.version,
     crashReporter: startSentry(sentryDsn),
     TabBar: NativeTabBar,
+    controls: nativeControls,
     // Google's map ends the app when it is mounted without a key.
     Map: Platform.OS === "android" && !hasAndroidMapsKey ? null : NativeMap,
     tokenStore: secureTokenStore,

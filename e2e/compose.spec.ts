@@ -1,3 +1,4 @@
+import { inJapan } from "@/contract/japanTime";
 import { fetchPosts } from "@/test-utils/community";
 
 import { expect, test } from "./support/fixtures";
@@ -109,13 +110,11 @@ test("a meetup's time is saved as Japan time on a phone in another zone", async 
 }) => {
   const phone = await openApp("/compose?board=meetup", { as: await server.newMember() });
   await fillDraft(phone);
-  await phone.tap("날짜 고르기");
-  await phone.tap("다음 달");
-  await phone.role("radio", /월 15일/).click();
-  await phone.field("시간").fill("19:30");
+  await phone.pickDate("날짜", inJapan(Date.now()).add(1, "month").format("YYYY-MM-15"));
+  await phone.pickTime("시간", "19:30");
   await phone.field("장소").fill("난바역 14번 출구");
   await phone.tap("등록");
-  await expect(phone.text(/15일 \(.\) 19:30/)).toBeVisible();
+  await expect(phone.text(/15일 \(.\) 19:30 \(일본 시간\)/)).toBeVisible();
   const [meetup] = await fetchPosts(server.guest);
   expect(meetup.meet_at).toMatch(/-15T10:30:00/);
 });

@@ -26,7 +26,7 @@ test("a stop is reordered from its menu without dragging", async () => {
 test("a stop's time and memo are edited", async () => {
   await phone.tap(/우메다/);
   await phone.tap("수정");
-  await phone.field("시간 (선택)").fill("오후 2시 반");
+  await phone.pickTime("시간 (선택)", "14:30");
   await phone.field("메모 (선택)").fill("전망대 예약");
   await phone.tap("저장");
   await expect(phone.button("2 우메다 14:30 전망대 예약")).toBeVisible();
@@ -50,8 +50,7 @@ test("deleting a stop renumbers the others", async () => {
 test("the list shows a plan's new title and date", async () => {
   await phone.tap("이름과 날짜 바꾸기");
   await phone.field("일정 이름").fill("부모님과 하루");
-  await phone.tap(/^날짜, /);
-  await phone.role("radio", "1월 16일 (토)").click();
+  await phone.pickDate("날짜", "2027-01-16");
   await phone.tap("저장");
   await phone.tap("뒤로");
   await expect(phone.button("부모님과 하루 1월 16일 (토) · 3곳")).toBeVisible();

@@ -7,6 +7,7 @@ import type { Locator } from "./map/location";
 import type { PhotoPicker } from "./photos/photoPicker";
 import type { PushGateway } from "./notices/pushGateway";
 import type { ReminderScheduler } from "./notices/reminders";
+import type { Controls } from "./ui/controls";
 
 /** "active" holds the session's token; "ended" those that the server has yet to hear the end of. */
 export type TokenSlot = "active" | "ended";
@@ -30,6 +31,7 @@ export interface Device {
   apiUrl: string;
   appVersion: string | undefined;
   TabBar: ComponentType;
+  controls: Controls;
   /** Null in a build that has no map. */
   Map: ComponentType<MapProps> | null;
   tokenStore: TokenStore;

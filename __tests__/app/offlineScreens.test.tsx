@@ -3,6 +3,7 @@ import { screen } from "expo-router/testing-library";
 
 import { loadStores } from "@/stores/registry";
 import { fillField, pressButton, pressByRole } from "@/test-utils/interactions";
+import { selectSegment } from "@/test-utils/nativeControls";
 import { renderApp } from "@/test-utils/renderApp";
 
 jest.mock("expo-crypto", () => jest.requireActual("@/test-utils/nodeCrypto"));
@@ -20,7 +21,7 @@ test("with no cache, Home's cards say that their values are unavailable", async 
 
 test("the size chart converts shoe sizes", async () => {
   renderApp("/sizes");
-  await pressByRole("tab", "신발");
+  await selectSegment("신발");
   expect(screen.getByLabelText("한국 (mm) 245, 일본 (cm) 24.5")).toBeVisible();
 });
 
@@ -37,7 +38,7 @@ describe("checklists", () => {
   test("a step shared by two checklists has one tick", async () => {
     renderApp("/checklists");
     await pressByRole("checkbox", "전입신고");
-    await pressByRole("tab", "주재원");
+    await selectSegment("주재원");
     expect(screen.getByRole("checkbox", { name: "전입신고" })).toBeChecked();
   });
 

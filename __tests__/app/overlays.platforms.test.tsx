@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { act, fireEventAsync, screen, within } from "expo-router/testing-library";
+import { Platform } from "react-native";
 import { ScreenStackItem } from "react-native-screens";
 
 import { Overlay } from "@/components/ui/Overlay";
@@ -38,4 +39,18 @@ test("a screen opened over a modal is presented as a modal, not pushed behind it
   await screen.findByLabelText("이메일");
   await act(async () => router.navigate("/sizes"));
   expect(screen.UNSAFE_getAllByType(ScreenStackItem).at(-1).props.stackPresentation).toBe("modal");
+});
+
+test("a screen that a link opens has the tabs behind it for the native back button", async () => {
+  renderApp("/phrases");
+  await screen.findByRole("button", { name: "읽기 도움" });
+  expect(router.canGoBack()).toBe(true);
+});
+
+test("a screen opened over a modal has a close button on iOS only", async () => {
+  renderApp("/sign-in");
+  await screen.findByLabelText("이메일");
+  await act(async () => router.navigate("/sizes"));
+  const topScreen = within(screen.UNSAFE_getAllByType(ScreenStackItem).at(-1));
+  expect(topScreen.queryAllByLabelText("닫기").length).toBe(Platform.OS === "ios" ? 1 : 0);
 });

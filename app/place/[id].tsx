@@ -6,7 +6,7 @@ import { PlaceDetail } from "@/components/places/PlaceDetail";
 import { PlaceHeader } from "@/components/places/PlaceHeader";
 import { AddToPlannerButton } from "@/components/planner/AddToPlannerButton";
 import { ReportSheet } from "@/components/reports/ReportSheet";
-import { IconButton } from "@/components/ui/IconButton";
+import { MenuButton } from "@/components/ui/MenuButton";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { FailureBanner, FailureState, PendingState } from "@/components/ui/States";
@@ -26,7 +26,7 @@ export default function PlaceScreen(): ReactNode {
   const queryClient = useQueryClient();
   const account = useAccount();
   const runAsMember = useMemberGate();
-  const openMenu = usePlaceMenu(useGoBack());
+  const getMenuChoices = usePlaceMenu(useGoBack());
   // Held here because signing in clears the cache, which unmounts PlaceDetail.
   const [isReporting, setIsReporting] = useState(false);
   const query = useApiQuery(getPlace, { params: { id } }, { staleTime: 0 });
@@ -59,9 +59,7 @@ export default function PlaceScreen(): ReactNode {
   return (
     <Screen
       title="장소"
-      actions={
-        isOwner && <IconButton icon="more" label="장소 관리" onPress={() => openMenu(place)} />
-      }
+      actions={isOwner && <MenuButton label="장소 관리" choices={getMenuChoices(place)} />}
       footer={<AddToPlannerButton kind="soft" stop={createPlaceStop(place)} />}
     >
       <ScrollBody>

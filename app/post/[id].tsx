@@ -6,7 +6,7 @@ import { CommentEditSheet } from "@/components/community/CommentEditSheet";
 import { PostThread } from "@/components/community/PostThread";
 import { ReportSheet } from "@/components/reports/ReportSheet";
 import { Button } from "@/components/ui/Button";
-import { IconButton } from "@/components/ui/IconButton";
+import { MenuButton } from "@/components/ui/MenuButton";
 import { Screen } from "@/components/ui/Screen";
 import { PendingState } from "@/components/ui/States";
 import { BOARD_LABELS } from "@/constants/boards";
@@ -56,7 +56,7 @@ export default function PostScreen(): ReactNode {
       actions={
         post &&
         post.status !== "deleted" && (
-          <IconButton icon="more" label="글 메뉴" onPress={() => menus.openPostMenu(post)} />
+          <MenuButton label="글 메뉴" choices={menus.getPostChoices(post)} />
         )
       }
       footer={footer}
@@ -68,7 +68,7 @@ export default function PostScreen(): ReactNode {
           scrollToCommentId={newCommentId}
           refetchPost={query.refetch}
           onReply={(comment) => runAsMember(() => commentBox.current?.startReply(comment))}
-          onMenu={(comment) => menus.openCommentMenu(post, comment)}
+          getMenuChoices={(comment) => menus.getCommentChoices(post, comment)}
         />
       ) : (
         <PendingState query={query} />

@@ -16,7 +16,7 @@ import { useToday } from "@/hooks/ui/useToday";
 import { countDoneSteps } from "@/services/checklists/checklists";
 import { useChecklistSettingsStore, useTickStore } from "@/stores/checklists/checklists";
 
-import { BaseDateButton } from "./BaseDateButton";
+import { BaseDateButton, BaseDateHint } from "./BaseDateButton";
 import { StepRow } from "./StepRow";
 
 /** The progress card and the steps of `checklist`, grouped by stage. Render it in a ScrollBody. */
@@ -41,6 +41,7 @@ export function ChecklistBody({ checklist }: { checklist: Checklist }): ReactNod
         </Inline>
         <ProgressBar label={`${title} 진행률`} done={doneCount} total={steps.length} />
       </Surface>
+      <BaseDateHint kind={countsFrom} />
       {stages.map((stage) => (
         <Section key={stage} title={stage}>
           <RowGroup>

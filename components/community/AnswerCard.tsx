@@ -13,6 +13,7 @@ import { usePalette } from "@/hooks/ui/usePalette";
 import { usePostMutation } from "@/hooks/community/usePostMutation";
 import { patchItem } from "@/services/api/cacheUpdates";
 import { POST_QUERIES } from "@/services/api/queryGroups";
+import type { MenuChoices } from "@/stores/ui/dialogs";
 
 import { CommentBody } from "./CommentBody";
 
@@ -21,10 +22,10 @@ const OUTLINE = { borderWidth: 2, padding: GAP.lg - 2 };
 interface AnswerCardProps {
   question: Post;
   answer: Comment;
-  onMenu(): void;
+  menuChoices: MenuChoices;
 }
 
-export function AnswerCard({ question, answer, onMenu }: AnswerCardProps): ReactNode {
+export function AnswerCard({ question, answer, menuChoices }: AnswerCardProps): ReactNode {
   const borderColor = usePalette().success;
   const selectMutation = usePostMutation(selectAnswer, {
     optimisticUpdate: ({ params, body }) =>
@@ -54,7 +55,7 @@ export function AnswerCard({ question, answer, onMenu }: AnswerCardProps): React
           </AppText>
         </Inline>
       )}
-      <CommentBody post={question} comment={answer} action={action} onMenu={onMenu} />
+      <CommentBody post={question} comment={answer} action={action} menuChoices={menuChoices} />
     </Surface>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { DateField } from "@/components/ui/DateField";
 import { FormField } from "@/components/ui/FormField";
+import { TimeField } from "@/components/ui/TimeField";
 import type { Form } from "@/hooks/ui/useForm";
 import { useToday } from "@/hooks/ui/useToday";
 import type { PostDraft } from "@/services/community/postDraft";
@@ -41,12 +42,17 @@ export function BoardExtras({ form }: { form: Form<PostDraft> }): ReactNode {
         <>
           <DateField
             label="날짜"
-            value={form.values.meet_date || null}
+            value={form.values.meet_date}
             earliest={today}
             error={form.touched.meet_date ? form.errors.meet_date : undefined}
             onChange={(date) => void form.setFieldValue("meet_date", date)}
           />
-          <FormField form={form} name="meet_at" label="시간" placeholder="예: 19:00, 오후 7시 반" />
+          <TimeField
+            label="시간"
+            value={form.values.meet_at}
+            error={form.touched.meet_at ? form.errors.meet_at : undefined}
+            onChange={(time) => void form.setFieldValue("meet_at", time)}
+          />
           <FormField
             form={form}
             name="meet_place"

@@ -11,7 +11,13 @@ import { useKeywordAction } from "@/hooks/notices/useKeywordAction";
 import { PostRow } from "./PostRow";
 import { WorkNotice } from "./WorkNotice";
 
-export function BoardList({ board, q }: { board: Board; q?: string }): ReactNode {
+interface BoardListProps {
+  board: Board;
+  q?: string;
+  header: ReactNode;
+}
+
+export function BoardList({ board, q, header }: BoardListProps): ReactNode {
   const pages = useApiPages(listPosts, { query: { board, q } }, { keepPrevious: true });
   const keywordAction = useKeywordAction(q);
   const empty = q ? (
@@ -32,7 +38,12 @@ export function BoardList({ board, q }: { board: Board; q?: string }): ReactNode
     <PagedList
       scrollResetKey={q}
       pages={pages}
-      header={board === "job" && !q && <WorkNotice />}
+      header={
+        <>
+          {header}
+          {board === "job" && !q && <WorkNotice />}
+        </>
+      }
       empty={pages.isPlaceholderData ? <LoadingState /> : empty}
       extraBottom={FLOATING_BUTTON_ROOM}
       renderRow={(post) => <PostRow post={post} />}

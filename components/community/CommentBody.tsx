@@ -3,12 +3,13 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
-import { IconButton } from "@/components/ui/IconButton";
 import { Inline } from "@/components/ui/Inline";
+import { MenuButton } from "@/components/ui/MenuButton";
 import { GAP } from "@/constants/spacing";
 import type { Comment } from "@/contract/comments";
 import type { Post } from "@/contract/posts";
 import { formatByline, getAuthorName, getCommentLabel } from "@/services/community/postFormat";
+import type { MenuChoices } from "@/stores/ui/dialogs";
 
 import { HiddenBanner } from "./HiddenBanner";
 
@@ -17,11 +18,11 @@ interface CommentBodyProps {
   comment: Comment;
   /** Rendered next to the menu button. */
   action: ReactNode;
-  onMenu(): void;
+  menuChoices: MenuChoices;
 }
 
 /** The text of a comment or answer, followed by its byline and buttons. */
-export function CommentBody({ post, comment, action, onMenu }: CommentBodyProps): ReactNode {
+export function CommentBody({ post, comment, action, menuChoices }: CommentBodyProps): ReactNode {
   const isByPostAuthor = comment.author_id !== null && comment.author_id === post.author_id;
   return (
     <>
@@ -35,12 +36,10 @@ export function CommentBody({ post, comment, action, onMenu }: CommentBodyProps)
           {formatByline(comment)}
         </AppText>
         {!comment.hidden && action}
-        <IconButton
-          icon="more"
+        <MenuButton
+          small
           label={`${getAuthorName(comment)}님의 ${getCommentLabel(post.board)} 메뉴`}
-          ink="muted"
-          size={20}
-          onPress={onMenu}
+          choices={menuChoices}
         />
       </Inline>
     </>

@@ -1,11 +1,12 @@
 import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
-import { AccessibilityInfo, StyleSheet, TextInput } from "react-native";
+import { AccessibilityInfo, StyleSheet, type TextInput } from "react-native";
 
+import { AppTextInput } from "@/components/ui/AppTextInput";
 import { FieldError, Footnote } from "@/components/ui/Footnote";
 import { IconButton } from "@/components/ui/IconButton";
 import { Inline } from "@/components/ui/Inline";
 import { GAP, TOUCH_TARGET } from "@/constants/spacing";
-import { MAX_FONT_SCALE, TYPE_SCALE } from "@/constants/typeScale";
+import { TYPE_SCALE } from "@/constants/typeScale";
 import type { Comment } from "@/contract/comments";
 import type { Post } from "@/contract/posts";
 import { useCommentForm } from "@/hooks/community/useCommentForm";
@@ -89,13 +90,11 @@ export function CommentBox({ post, ref, onSubmitted }: CommentBoxProps): ReactNo
             onPress={toggleSecret}
           />
         )}
-        <TextInput
+        <AppTextInput
           key={submitCount}
           ref={input}
           aria-label={`${commentLabel} 쓰기`}
           placeholder={`${secret ? "비밀 " : ""}${commentLabel} 쓰기`}
-          placeholderTextColor={palette.muted}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
           multiline
           readOnly={form.isSubmitting}
           value={body}
@@ -121,7 +120,7 @@ export function CommentBox({ post, ref, onSubmitted }: CommentBoxProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1, minWidth: 0 },
+  fill: { flex: 1 },
   replyingTo: { marginVertical: -GAP.md },
   inputRow: { alignItems: "flex-end" },
   input: {

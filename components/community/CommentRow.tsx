@@ -8,6 +8,7 @@ import { Inline } from "@/components/ui/Inline";
 import { GAP } from "@/constants/spacing";
 import type { Comment } from "@/contract/comments";
 import type { Post } from "@/contract/posts";
+import type { MenuChoices } from "@/stores/ui/dialogs";
 
 import { CommentBody } from "./CommentBody";
 
@@ -16,10 +17,10 @@ interface CommentRowProps {
   comment: Comment;
   /** Undefined when the post accepts no comments. */
   onReply?(): void;
-  onMenu(): void;
+  menuChoices: MenuChoices;
 }
 
-export function CommentRow({ post, comment, onReply, onMenu }: CommentRowProps): ReactNode {
+export function CommentRow({ post, comment, onReply, menuChoices }: CommentRowProps): ReactNode {
   const { body, deleted, secret, parent_id } = comment;
   const action = onReply && <Button kind="plain" small label="답글" onPress={onReply} />;
   return (
@@ -39,7 +40,9 @@ export function CommentRow({ post, comment, onReply, onMenu }: CommentRowProps):
             </AppText>
           </Inline>
         )}
-        {!!body && <CommentBody post={post} comment={comment} action={action} onMenu={onMenu} />}
+        {!!body && (
+          <CommentBody post={post} comment={comment} action={action} menuChoices={menuChoices} />
+        )}
       </View>
     </View>
   );

@@ -11,6 +11,7 @@ import { useAccount } from "@/hooks/account/useAccount";
 import { useApiPages } from "@/hooks/api/useApiPages";
 import { useKeyboardHeight } from "@/hooks/ui/useKeyboardHeight";
 import { getCommentLabel } from "@/services/community/postFormat";
+import type { MenuChoices } from "@/stores/ui/dialogs";
 
 import { AnswerCard } from "./AnswerCard";
 import { CommentRow } from "./CommentRow";
@@ -22,7 +23,7 @@ interface PostThreadProps {
   scrollToCommentId?: string;
   refetchPost(): Promise<unknown>;
   onReply(comment: Comment): void;
-  onMenu(comment: Comment): void;
+  getMenuChoices(comment: Comment): MenuChoices;
 }
 
 function formatEmptyMessage({ board, trade_status }: Post, isAuthor: boolean): string {
@@ -39,7 +40,7 @@ export function PostThread({
   scrollToCommentId,
   refetchPost,
   onReply,
-  onMenu,
+  getMenuChoices,
 }: PostThreadProps): ReactNode {
   const pages = useApiPages(listComments, { params: { id: post.id }, query: {} }, { staleTime: 0 });
   const keyboardHeight = useKeyboardHeight();
@@ -67,13 +68,13 @@ export function PostThread({
       empty={canComment && <Footnote>{formatEmptyMessage(post, isAuthor)}</Footnote>}
       renderRow={(comment) =>
         isQuestion ? (
-          <AnswerCard question={post} answer={comment} onMenu={() => onMenu(comment)} />
+          <AnswerCard question={post} answer={comment} menuChoices={getMenuChoices(comment)} />
         ) : (
           <CommentRow
             post={post}
             comment={comment}
             onReply={canComment ? () => onReply(comment) : undefined}
-            onMenu={() => onMenu(comment)}
+            menuChoices={getMenuChoices(comment)}
           />
         )
       }

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
+import { AppTextInput } from "@/components/ui/AppTextInput";
 import { FieldError } from "@/components/ui/Footnote";
 import { IconButton } from "@/components/ui/IconButton";
 import { Inline } from "@/components/ui/Inline";
@@ -24,11 +25,10 @@ export function AmountInput({ label, text, error, onChange }: AmountInputProps):
         {label}
       </AppText>
       <Inline gap={0}>
-        <TextInput
+        <AppTextInput
           aria-label={label}
           inputMode="numeric"
           placeholder="금액 입력"
-          placeholderTextColor={palette.muted}
           value={text}
           onChangeText={(editedText) => onChange(groupDigits(editedText))}
           maxFontSizeMultiplier={1.3}
@@ -52,7 +52,6 @@ export function AmountInput({ label, text, error, onChange }: AmountInputProps):
 const styles = StyleSheet.create({
   input: {
     flex: 1,
-    minWidth: 0,
     minHeight: 52,
     padding: 0,
     fontSize: TYPE_SCALE.figure.fontSize,

@@ -1,4 +1,5 @@
-import { type ReactNode, useDeferredValue, useState } from "react";
+import { type ReactNode, useDeferredValue, useRef, useState } from "react";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 
 import { Button } from "@/components/ui/Button";
@@ -21,6 +22,7 @@ export function QuizRound({ mode, isRetry, onRestart }: QuizRoundProps): ReactNo
   const [quizStore] = useState(() => createQuizStore({ mode, isRetry }));
   const { questions, questionIndex, selections, selectOption, advanceQuestion } =
     useStore(quizStore);
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   const question = questions[questionIndex];
   const selection = selections[questionIndex];
   // The options show their marks first; the reading and the footer mount after that paint.
@@ -42,6 +44,11 @@ export function QuizRound({ mode, isRetry, onRestart }: QuizRoundProps): ReactNo
     return <QuizSummary results={results} onRestart={onRestart} />;
   }
 
+  // On a short screen, the footer takes the space of the last option.
+  function scrollToOptions(): void {
+    if (isRevealed) scrollView.current?.scrollToEnd();
+  }
+
   const { word } = question;
   const isLastQuestion = questionIndex === questions.length - 1;
   return (
@@ -56,7 +63,7 @@ export function QuizRound({ mode, isRetry, onRestart }: QuizRoundProps): ReactNo
         )
       }
     >
-      <ScrollBody key={word.id}>
+      <ScrollBody key={word.id} ref={scrollView} onLayout={scrollToOptions}>
         <ProgressBar label="퀴즈 진행" done={questionIndex + 1} total={questions.length} />
         <QuizPrompt word={word} mode={mode} isAnswered={isRevealed} />
         <QuizOptions question={question} selection={selection} onSelect={selectOption} />

@@ -1,8 +1,7 @@
-import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
-import { getStackOptions } from "./getStackOptions";
+import { AppStack } from "./AppStack";
 
 /** Puts the tab's first screen behind one that a link opens. */
 export const TAB_STACK_SETTINGS = { anchor: "index" };
@@ -11,7 +10,7 @@ export const TAB_STACK_SETTINGS = { anchor: "index" };
 export function TabStack(): ReactNode {
   return (
     <SafeAreaProvider>
-      <Stack screenOptions={getStackOptions} />
+      <AppStack />
     </SafeAreaProvider>
   );
 }

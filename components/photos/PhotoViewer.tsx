@@ -104,6 +104,7 @@ export function PhotoViewer({
       {urls.length > 1 && (
         <Inline aria-live="polite" style={[styles.pager, { bottom: bottom + GAP.lg }]}>
           <IconButton
+            repeatable
             icon="left"
             label="이전 사진"
             ink="onSolid"
@@ -114,6 +115,7 @@ export function PhotoViewer({
             {index + 1} / {urls.length}
           </AppText>
           <IconButton
+            repeatable
             icon="forward"
             label="다음 사진"
             ink="onSolid"

@@ -14,6 +14,7 @@ import { PlaceRow } from "./PlaceRow";
 import { PopularTerms } from "./PopularTerms";
 
 interface PlaceListProps {
+  header: ReactNode;
   filters: PlaceFilters;
   /** The user's position, from which each row's distance is measured. */
   position?: Point;
@@ -23,6 +24,7 @@ interface PlaceListProps {
 
 /** Search results or, without `filters.q`, the popular terms and Nearby above the newest places. */
 export function PlaceList({
+  header,
   filters,
   position,
   onSelectTerm,
@@ -39,13 +41,16 @@ export function PlaceList({
       pages={pages}
       refresh={() => queryClient.refetchQueries({ type: "active" })}
       header={
-        hasSections && (
-          <>
-            {!isFiltered && <PopularTerms onSelect={onSelectTerm} />}
-            <NearbySection filters={filters} />
-            <Section title="새로 올라온 곳" />
-          </>
-        )
+        <>
+          {header}
+          {hasSections && (
+            <>
+              {!isFiltered && <PopularTerms onSelect={onSelectTerm} />}
+              <NearbySection filters={filters} />
+              <Section title="새로 올라온 곳" />
+            </>
+          )}
+        </>
       }
       renderRow={(place) => (
         <PlaceRow place={place} distanceMetres={position && metresBetween(position, place)} />

@@ -2,10 +2,9 @@ import type { ReactNode } from "react";
 
 import { DateField } from "@/components/ui/DateField";
 import { FormField } from "@/components/ui/FormField";
+import { FormSheet } from "@/components/ui/FormSheet";
 import { PLAN_LIMITS, type PlanHeader, planHeaderSchema } from "@/contract/plans";
 import { useForm } from "@/hooks/ui/useForm";
-
-import { FormSheet } from "./FormSheet";
 
 interface PlanSheetProps {
   title: string;

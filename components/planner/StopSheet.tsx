@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 
 import { FormField } from "@/components/ui/FormField";
+import { FormSheet } from "@/components/ui/FormSheet";
+import { TimeField } from "@/components/ui/TimeField";
 import { PLAN_LIMITS, type Stop, stopTextSchema } from "@/contract/plans";
 import { useForm } from "@/hooks/ui/useForm";
 import { addStop, editStop } from "@/stores/planner/planner";
-
-import { FormSheet } from "./FormSheet";
 
 interface StopSheetProps {
   planId: string;
@@ -34,12 +34,11 @@ export function StopSheet({ planId, stop, onClose }: StopSheetProps): ReactNode 
         placeholder="예: 구로몬 시장에서 점심"
         limit={PLAN_LIMITS.stopName}
       />
-      <FormField
-        form={form}
-        name="time"
+      <TimeField
         label="시간 (선택)"
-        placeholder="예: 14:30, 오후 2시 반"
-        autoCorrect={false}
+        value={form.values.time}
+        onChange={(time) => void form.setFieldValue("time", time)}
+        onClear={() => void form.setFieldValue("time", "")}
       />
       <FormField form={form} name="memo" label="메모 (선택)" limit={PLAN_LIMITS.memo} multiline />
     </FormSheet>

@@ -1,4 +1,3 @@
-import { useNavigation } from "expo-router";
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/Button";
@@ -9,13 +8,10 @@ import { createItineraryStops } from "@/services/planner/stopDrafts";
 
 /** Copies `itinerary` into a new plan dated today, and opens that plan. */
 export function AddItineraryButton({ itinerary }: { itinerary: Itinerary }): ReactNode {
-  const navigation = useNavigation();
   const today = useToday();
   const { createAndOpenPlan } = usePlanActions();
 
   function addItinerary(): void {
-    // The second tap of a double tap arrives after the new plan's screen has taken the focus.
-    if (!navigation.isFocused()) return;
     createAndOpenPlan({ title: itinerary.title, date: today }, createItineraryStops(itinerary));
   }
 

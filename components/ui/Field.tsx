@@ -1,10 +1,11 @@
 import { type ReactNode, type Ref, useState } from "react";
-import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
+import { StyleSheet, type TextInput, type TextInputProps, View } from "react-native";
 
 import { GAP, RADIUS } from "@/constants/spacing";
-import { MAX_FONT_SCALE, TYPE_SCALE } from "@/constants/typeScale";
+import { TYPE_SCALE } from "@/constants/typeScale";
 import { usePalette } from "@/hooks/ui/usePalette";
 
+import { AppTextInput } from "./AppTextInput";
 import { FieldError, Footnote } from "./Footnote";
 import { Inline } from "./Inline";
 
@@ -44,10 +45,8 @@ export function Field({ label, hint, error, trailing, style, ...props }: FieldPr
   return (
     <Labelled label={label} hint={hint} error={error}>
       <Inline gap={GAP.sm}>
-        <TextInput
+        <AppTextInput
           aria-label={label}
-          placeholderTextColor={palette.muted}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...props}
           onFocus={() => setHasFocus(true)}
           onBlur={(event) => {
@@ -71,7 +70,6 @@ const styles = StyleSheet.create({
   labelled: { gap: 6 },
   input: {
     flex: 1,
-    minWidth: 0,
     minHeight: 52,
     paddingHorizontal: GAP.lg,
     paddingVertical: GAP.md,

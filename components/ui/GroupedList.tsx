@@ -1,10 +1,12 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { type ReactNode, useEffect, useRef } from "react";
+import { type ReactNode, use, useEffect, useRef } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { GAP, RADIUS } from "@/constants/spacing";
 import { usePagePadding } from "@/hooks/ui/usePagePadding";
+import { usePageScrollProps } from "@/hooks/ui/usePageScrollProps";
 import { usePalette } from "@/hooks/ui/usePalette";
+import { HeaderInsetContext } from "@/providers/HeaderInsetContext";
 
 import { Hairline } from "./Hairline";
 
@@ -45,9 +47,13 @@ export function GroupedList<Item extends { id: string | number }>({
 }: GroupedListProps<Item>): ReactNode {
   const backgroundColor = usePalette().card;
   const listRef = useRef<FlashListRef<Item>>(null);
+  const headerInset = use(HeaderInsetContext);
+  const lastResetKey = useRef(scrollResetKey);
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [scrollResetKey]);
+    if (scrollResetKey === lastResetKey.current) return;
+    lastResetKey.current = scrollResetKey;
+    listRef.current?.scrollToOffset({ offset: -headerInset, animated: false });
+  }, [scrollResetKey, headerInset]);
 
   const scrolledToId = useRef<string>(undefined);
   useEffect(() => {
@@ -88,6 +94,7 @@ export function GroupedList<Item extends { id: string | number }>({
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       onEndReachedThreshold={1}
+      {...usePageScrollProps()}
       {...props}
     />
   );

@@ -18,6 +18,8 @@ interface IconButtonProps extends Action {
   size?: number;
   busy?: boolean;
   disabled?: boolean;
+  /** Accepts every tap of a quick series, as a stepper must. */
+  repeatable?: boolean;
 }
 
 /** `label` is what a screen reader says. */
@@ -30,12 +32,14 @@ export function IconButton({
   size = ground ? 22 : 26,
   busy,
   disabled,
+  repeatable,
 }: IconButtonProps): ReactNode {
   const palette = usePalette();
   return (
     <Touchable
       aria-label={label}
       disabled={disabled || busy}
+      repeatable={repeatable}
       onPress={onPress}
       style={[
         styles.button,

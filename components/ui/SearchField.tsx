@@ -1,20 +1,23 @@
 import type { ReactNode } from "react";
-import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { GAP, RADIUS, TOUCH_TARGET } from "@/constants/spacing";
-import { MAX_FONT_SCALE, TYPE_SCALE } from "@/constants/typeScale";
+import { TYPE_SCALE } from "@/constants/typeScale";
 import { usePalette } from "@/hooks/ui/usePalette";
 
+import { AppTextInput } from "./AppTextInput";
 import { FieldError } from "./Footnote";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Inline } from "./Inline";
 
-interface SearchFieldProps extends Pick<TextInputProps, "autoFocus" | "onSubmitEditing"> {
+export interface SearchFieldProps {
   placeholder: string;
   value: string;
   error?: string;
+  autoFocus?: boolean;
   onChangeText(text: string): void;
+  onSubmitEditing?(): void;
 }
 
 export function SearchField({ error, ...props }: SearchFieldProps): ReactNode {
@@ -23,14 +26,12 @@ export function SearchField({ error, ...props }: SearchFieldProps): ReactNode {
     <View style={styles.field}>
       <Inline style={[styles.capsule, { backgroundColor: palette.fill }]}>
         <Icon name="search" size={22} ink="muted" />
-        <TextInput
+        <AppTextInput
           role="searchbox"
           aria-label={props.placeholder}
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"
-          placeholderTextColor={palette.muted}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...props}
           style={[styles.input, { color: palette.text }]}
         />
@@ -52,5 +53,5 @@ export function SearchField({ error, ...props }: SearchFieldProps): ReactNode {
 const styles = StyleSheet.create({
   field: { gap: GAP.xs },
   capsule: { paddingLeft: GAP.md, borderRadius: RADIUS.capsule },
-  input: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET, fontSize: TYPE_SCALE.body.fontSize },
+  input: { flex: 1, minHeight: TOUCH_TARGET, fontSize: TYPE_SCALE.body.fontSize },
 });

@@ -1,25 +1,25 @@
-import type { ComponentProps, PropsWithChildren, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import type { PropsWithChildren, ReactNode } from "react";
 
-import { GAP } from "@/constants/spacing";
-
+import { ListScreenBody } from "./ListScreenBody";
 import { Screen } from "./Screen";
-import { SearchField } from "./SearchField";
+import type { SearchFieldProps } from "./SearchField";
 
-type SearchScreenProps = PropsWithChildren<{ title: string }> & ComponentProps<typeof SearchField>;
+interface SearchScreenProps extends PropsWithChildren, SearchFieldProps {
+  title: string;
+  /** Icon buttons for the header. */
+  actions?: ReactNode;
+}
 
-/** A stack screen with a search field pinned above `children`. */
-export function SearchScreen({ title, children, ...field }: SearchScreenProps): ReactNode {
+/** A stack screen with a search bar. Its first child must be a list or a `ScrollBody`. */
+export function SearchScreen({
+  title,
+  actions,
+  children,
+  ...search
+}: SearchScreenProps): ReactNode {
   return (
-    <Screen title={title}>
-      <View style={styles.field}>
-        <SearchField {...field} />
-      </View>
-      {children}
+    <Screen title={title} actions={actions}>
+      <ListScreenBody search={search}>{children}</ListScreenBody>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { paddingHorizontal: GAP.lg, paddingBottom: GAP.sm },
-});

@@ -1,54 +1,79 @@
 import { useIsFocused } from "expo-router";
 import type { PropsWithChildren, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { initialWindowMetrics } from "react-native-safe-area-context";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { scheduleOnRN } from "react-native-worklets";
 
 import { GAP, RADIUS } from "@/constants/spacing";
 import { usePalette } from "@/hooks/ui/usePalette";
 
-import { AppText } from "./AppText";
-import { IconButton } from "./IconButton";
-import { Inline } from "./Inline";
 import { Overlay } from "./Overlay";
+import { SheetHeader } from "./SheetHeader";
 
-/** The window's own inset: a sheet covers the tab bar, which a screen's insets allow for. */
-const BOTTOM_INSET = initialWindowMetrics?.insets.bottom ?? 0;
+/** A downward drag closes the sheet past this distance in points, or this velocity in points/s. */
+const CLOSE_DISTANCE = 80;
+const CLOSE_VELOCITY = 800;
 
-interface SheetProps extends PropsWithChildren {
+export interface SheetProps extends PropsWithChildren {
   title: string;
   onClose(): void;
 }
 
-/** A panel at the bottom of the window. It is open while it is rendered on the focused screen. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+function SheetPanel({ title, onClose, children }: SheetProps): ReactNode {
   const { page, separator } = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  const offsetY = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
+  const dragGesture = Gesture.Pan()
+    .activeOffsetY(GAP.sm)
+    .onUpdate(({ translationY }) => offsetY.set(Math.max(0, translationY)))
+    .onEnd(({ translationY, velocityY }) => {
+      if (translationY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY) scheduleOnRN(onClose);
+      // `onClose` can keep the sheet open, to ask about unsaved input.
+      offsetY.set(withTiming(0));
+    });
+
+  return (
+    <Animated.View
+      style={[styles.panel, { backgroundColor: page, borderColor: separator }, dragStyle]}
+    >
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false}>
+          <View style={[styles.grabber, { backgroundColor: separator }]} />
+          <SheetHeader title={title} onClose={onClose} />
+        </View>
+      </GestureDetector>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: bottom + GAP.lg }]}
+      >
+        {children}
+      </ScrollView>
+    </Animated.View>
+  );
+}
+
+/**
+ * A draggable bottom panel for choosing or reading, open while it is rendered on the focused screen.
+ * On iOS it can't hold `DateField`, `TimeField`, `Segments` or `MenuButton`: use `FormSheet`.
+ */
+export function Sheet(props: SheetProps): ReactNode {
   const isFocused = useIsFocused();
   // An overlay is drawn above every screen, including one that a push or an expired session opens.
   if (!isFocused) return null;
   return (
-    <Overlay style={styles.window} onClose={onClose}>
-      <View style={[styles.sheet, { backgroundColor: page, borderColor: separator }]}>
-        <Inline style={styles.head}>
-          <AppText variant="heading" role="heading" numberOfLines={2} style={styles.title}>
-            {title}
-          </AppText>
-          <IconButton icon="close" label="닫기" ink="muted" size={24} onPress={onClose} />
-        </Inline>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
-      </View>
+    <Overlay style={styles.window} onClose={props.onClose}>
+      <SheetPanel {...props} />
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   window: { alignItems: "center", justifyContent: "flex-end", paddingTop: 72 },
-  sheet: {
+  panel: {
     flexShrink: 1,
     width: "100%",
     maxWidth: 480,
@@ -57,7 +82,12 @@ const styles = StyleSheet.create({
     borderWidth: StyleSheet.hairlineWidth,
     borderBottomWidth: 0,
   },
-  head: { padding: GAP.sm, paddingLeft: 20 },
-  title: { flex: 1 },
-  content: { gap: GAP.md, paddingHorizontal: GAP.lg, paddingBottom: BOTTOM_INSET + GAP.lg },
+  grabber: {
+    alignSelf: "center",
+    width: 36,
+    height: 5,
+    marginTop: 6,
+    borderRadius: RADIUS.capsule,
+  },
+  content: { gap: GAP.md, paddingHorizontal: GAP.lg },
 });

@@ -22,7 +22,7 @@ export function SwipeToDelete({
         <View aria-hidden>
           <Touchable
             testID="swipe-delete"
-            tabIndex={-1}
+            focusable={false}
             style={styles.action}
             onPress={() => {
               row.close();

@@ -1,39 +1,21 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { GAP } from "@/constants/spacing";
-
-import { AppText } from "./AppText";
-import { Inline } from "./Inline";
+import { ListScreenBody } from "./ListScreenBody";
+import { Screen } from "./Screen";
+import type { SearchFieldProps } from "./SearchField";
 
 interface TabScreenProps extends PropsWithChildren {
   title: string;
+  /** Icon buttons for the header. */
   actions?: ReactNode;
+  search?: SearchFieldProps;
 }
 
-/** The first screen of a tab. It draws its own large title, which only iOS has natively. */
-export function TabScreen({ title, actions, children }: TabScreenProps): ReactNode {
-  const { top } = useSafeAreaInsets();
+/** A tab's first screen, under a large title. Its first child must be a list or a `ScrollBody`. */
+export function TabScreen({ title, actions, search, children }: TabScreenProps): ReactNode {
   return (
-    <View style={[styles.screen, { paddingTop: top + GAP.sm }]}>
-      <Inline gap={0} style={styles.head}>
-        <AppText
-          variant="largeTitle"
-          role="heading"
-          maxFontSizeMultiplier={1.3}
-          style={styles.screen}
-        >
-          {title}
-        </AppText>
-        {actions}
-      </Inline>
-      {children}
-    </View>
+    <Screen title={title} actions={actions}>
+      <ListScreenBody search={search}>{children}</ListScreenBody>
+    </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  head: { minHeight: 56, paddingLeft: GAP.lg, paddingRight: GAP.sm },
-});

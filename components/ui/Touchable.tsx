@@ -1,6 +1,7 @@
 import { selectionAsync } from "expo-haptics";
 import type { ReactNode } from "react";
 import {
+  type GestureResponderEvent,
   Platform,
   Pressable,
   type PressableProps,
@@ -9,26 +10,43 @@ import {
   type ViewStyle,
 } from "react-native";
 
+import { RIPPLE_COLOR } from "@/constants/palette";
+import { acceptTap } from "@/services/ui/doubleTap";
+
+const RIPPLE = { color: RIPPLE_COLOR, foreground: true };
+
 interface TouchableProps extends Omit<PressableProps, "style" | "onPress"> {
   style?: StyleProp<ViewStyle>;
+  /** Accepts every tap of a quick series, as a stepper must. */
+  repeatable?: boolean;
   onPress?(): void;
 }
 
-/** The base of all that can be tapped: it dims while pressed and, on iOS, ticks. */
-export function Touchable({ style, onPress, ...props }: TouchableProps): ReactNode {
+/**
+ * The base of all that can be tapped. It ripples on Android, dims with haptic feedback on iOS, and
+ * ignores the second tap of a double tap.
+ */
+export function Touchable({ style, repeatable, onPress, ...props }: TouchableProps): ReactNode {
+  function handlePress(event: GestureResponderEvent): void {
+    if (!acceptTap(event) && !repeatable) return;
+    if (Platform.OS === "ios") void selectionAsync();
+    onPress?.();
+  }
+
   return (
     <Pressable
       role="button"
+      android_ripple={RIPPLE}
       {...props}
-      onPress={() => {
-        if (Platform.OS === "ios") void selectionAsync();
-        onPress?.();
-      }}
-      style={({ pressed }) => [style, pressed && styles.pressed]}
+      onPress={handlePress}
+      style={({ pressed }) =>
+        Platform.OS === "android" ? [styles.rippleClip, style] : [style, pressed && styles.pressed]
+      }
     />
   );
 }
 
 const styles = StyleSheet.create({
+  rippleClip: { overflow: "hidden" },
   pressed: { opacity: 0.55 },
 });

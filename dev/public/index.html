@@ -46,6 +46,8 @@
       input,
       textarea {
         outline: none;
+        /* A field shrinks to fit its row, as on the phone. */
+        min-width: 0;
       }
       /* A field of several lines grows with its text, as on the phone. */
       textarea {

@@ -17,6 +17,7 @@ export function signedInStorage(origin: string, { token, call, inject, ...accoun
 /** Returns locators and actions for `page`. A string must match a whole name; a pattern, part of one. */
 export function createPhoneDriver(page: Page, server: TestServer) {
   const role = (kind, name: string | RegExp) => page.getByRole(kind, { name, exact: true });
+  const openPicker = (label: string) => page.locator(`[aria-label^="${label}, "]:visible`).click();
   const phone = {
     page,
     role,
@@ -29,6 +30,28 @@ export function createPhoneDriver(page: Page, server: TestServer) {
     openTab: (name: string) => role("tab", name).click(),
     confirm: (name: string) =>
       page.getByRole("alertdialog").getByRole("button", { name, exact: true }).click(),
+    /** Sets the `DateField` with this label to `date`, given as YYYY-MM-DD. */
+    async pickDate(label: string, date: string) {
+      await openPicker(label);
+      const [year, month, day] = date.split("-").map(Number);
+      const monthTitle = await page
+        .getByRole("dialog")
+        .getByText(/^\d{4}년 \d+월$/)
+        .textContent();
+      const [shownYear, shownMonth] = monthTitle.match(/\d+/g).map(Number);
+      const monthOffset = (year - shownYear) * 12 + month - shownMonth;
+      for (let step = 0; step < Math.abs(monthOffset); step++)
+        await phone.button(monthOffset > 0 ? "다음 달" : "이전 달").press("Enter");
+      await role("radio", new RegExp(`${month}월 ${day}일`)).click();
+    },
+    /** Sets the `TimeField` with this label to `time`, given as HH:mm in steps of five minutes. */
+    async pickTime(label: string, time: string) {
+      await openPicker(label);
+      const [hour, minute] = time.split(":");
+      await role("radio", `${hour}시`).click();
+      await role("radio", `${minute}분`).click();
+      await phone.tap("확인");
+    },
     restart: () => page.reload(),
     goOffline: () => page.route(API, (route) => route.abort()),
     async goOnline() {

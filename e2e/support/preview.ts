@@ -4,6 +4,7 @@ import type { MemberCaller } from "@/dev/server/callers";
 import { hostPreview } from "@/dev/server/previewHost";
 import { startTestServer } from "@/test-utils/server";
 
+import { preventDoubleTaps } from "./clickSpacing";
 import { createPhoneDriver, signedInStorage } from "./phone";
 
 interface PhoneOptions extends BrowserContextOptions {
@@ -12,6 +13,8 @@ interface PhoneOptions extends BrowserContextOptions {
   /** Sets the phone's clock, which `phone.page.clock` then controls. */
   time?: string;
   offline?: boolean;
+  /** Lets a click follow another at the same point without waiting. */
+  allowDoubleTaps?: boolean;
 }
 
 /** Serves the exported preview beside a test server. `close` fails if a page threw an error. */
@@ -24,7 +27,10 @@ export async function startPreview(browser: Browser) {
 
   return {
     server: { ...server, url: host.url },
-    async openApp(path = "/", { as, time, offline, ...options }: PhoneOptions = {}) {
+    async openApp(
+      path = "/",
+      { as, time, offline, allowDoubleTaps, ...options }: PhoneOptions = {},
+    ) {
       const storageState = as && signedInStorage(host.url, as);
       const context = await browser.newContext({ baseURL: host.url, storageState, ...options });
       contexts.push(context);
@@ -32,6 +38,7 @@ export async function startPreview(browser: Browser) {
       page.on("pageerror", (error) => pageErrors.push(error));
       const phone = createPhoneDriver(page, server);
       if (time) await page.clock.install({ time });
+      if (!allowDoubleTaps) await preventDoubleTaps(page);
       if (offline) await phone.goOffline();
       await page.goto(path);
       return phone;

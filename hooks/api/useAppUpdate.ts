@@ -3,7 +3,7 @@ import { Platform } from "react-native";
 import { openLink } from "@/hooks/navigation/openLink";
 import { useDevice } from "@/providers/DeviceContext";
 import { isAppOutdated, useFeedStore } from "@/stores/api/feeds";
-import type { Choice } from "@/stores/ui/dialogs";
+import type { Choice } from "@/services/ui/controls";
 
 /** Whether this app is older than the `min_app_version` last received from the server. */
 export function useIsUpdateRequired(): boolean {

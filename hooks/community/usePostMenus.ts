@@ -2,8 +2,8 @@ import { useRouter } from "expo-router";
 
 import type { Comment } from "@/contract/comments";
 import type { Post } from "@/contract/posts";
-import { getAuthorName, getCommentLabel } from "@/services/community/postFormat";
-import { confirm, createOwnerChoices, showMenu } from "@/stores/ui/dialogs";
+import { getCommentLabel } from "@/services/community/postFormat";
+import { confirm, createOwnerChoices, type MenuChoices } from "@/stores/ui/dialogs";
 
 import { useAccount } from "@/hooks/account/useAccount";
 import { useDeleteComment } from "./useCommentMutations";
@@ -12,8 +12,8 @@ import { useGoBack } from "@/hooks/navigation/useGoBack";
 import type { ReportAndBlock } from "@/hooks/reports/useReportAndBlock";
 
 interface PostMenus {
-  openPostMenu(post: Post): void;
-  openCommentMenu(post: Post, comment: Comment): void;
+  getPostChoices(post: Post): MenuChoices;
+  getCommentChoices(post: Post, comment: Comment): MenuChoices;
 }
 
 /** The post screen's menus: edit and delete for the author, report and block for other viewers. */
@@ -38,21 +38,20 @@ export function usePostMenus(
   }
 
   return {
-    openPostMenu(post) {
+    getPostChoices(post) {
       const authorChoices = createOwnerChoices(
         () => router.navigate({ pathname: "/compose", params: { id: post.id } }),
         () => confirmDeletePost(post),
       );
-      showMenu(post.title, post.author_id === memberId ? authorChoices : getMenuChoices(post));
+      return post.author_id === memberId ? authorChoices : getMenuChoices(post);
     },
-    openCommentMenu({ board }, comment) {
+    getCommentChoices({ board }, comment) {
       const commentLabel = getCommentLabel(board);
       const authorChoices = createOwnerChoices(
         () => onEditComment(comment),
         () => confirmDeleteComment(comment.id, commentLabel),
       );
-      if (comment.author_id === memberId) showMenu(`내 ${commentLabel}`, authorChoices);
-      else showMenu(`${getAuthorName(comment)}님의 ${commentLabel}`, getMenuChoices(comment));
+      return comment.author_id === memberId ? authorChoices : getMenuChoices(comment);
     },
   };
 }

@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 
 import { addKeyword, listKeywords } from "@/contract/keywords";
-import type { Choice } from "@/stores/ui/dialogs";
+import type { Choice } from "@/services/ui/controls";
 import { showToast } from "@/stores/ui/toast";
 
 import { useApiMutation } from "@/hooks/api/useApiMutation";

@@ -3,13 +3,13 @@ import { useRouter } from "expo-router";
 import { deletePlace, type PlaceBase } from "@/contract/places";
 import { removeItem } from "@/services/api/cacheUpdates";
 import { PLACE_LIST_QUERIES } from "@/services/api/queryGroups";
-import { confirm, createOwnerChoices, showMenu } from "@/stores/ui/dialogs";
+import { confirm, createOwnerChoices, type MenuChoices } from "@/stores/ui/dialogs";
 import { showToast } from "@/stores/ui/toast";
 
 import { useApiMutation } from "@/hooks/api/useApiMutation";
 
-/** Returns a function that opens the owner's menu, with edit and delete, for `place`. */
-export function usePlaceMenu(onDeleted?: () => void): (place: PlaceBase) => void {
+/** Returns a function that builds the owner's menu choices, edit and delete, for `place`. */
+export function usePlaceMenu(onDeleted?: () => void): (place: PlaceBase) => MenuChoices {
   const router = useRouter();
   const deleteMutation = useApiMutation(deletePlace, {
     update: (_reply, { params }) => removeItem(PLACE_LIST_QUERIES, params.id),
@@ -26,11 +26,9 @@ export function usePlaceMenu(onDeleted?: () => void): (place: PlaceBase) => void
     if (isConfirmed) deleteMutation.mutate({ params: { id } }, { onSuccess: onDeleted });
   }
 
-  return ({ id, name }) => {
-    const choices = createOwnerChoices(
+  return ({ id }) =>
+    createOwnerChoices(
       () => router.navigate({ pathname: "/register-place", params: { id } }),
       () => confirmDeletion(id),
     );
-    showMenu(name, choices);
-  };
 }

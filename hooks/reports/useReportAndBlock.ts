@@ -5,7 +5,7 @@ import type { Comment } from "@/contract/comments";
 import type { Post } from "@/contract/posts";
 import { COMMUNITY_QUERIES } from "@/services/api/queryGroups";
 import { getAuthorName } from "@/services/community/postFormat";
-import { ask, type MenuChoice } from "@/stores/ui/dialogs";
+import { ask, type MenuChoices } from "@/stores/ui/dialogs";
 import { showToast } from "@/stores/ui/toast";
 
 import { useApiMutation } from "@/hooks/api/useApiMutation";
@@ -19,7 +19,7 @@ interface ReportTarget {
 
 export interface ReportAndBlock {
   /** The menu for another member's `content`. */
-  getMenuChoices(content: Post | Comment): (MenuChoice | false)[];
+  getMenuChoices(content: Post | Comment): MenuChoices;
   /** Null while the report sheet is closed. */
   reportSheetProps: (ReportTarget & { onClose(): void }) | null;
 }

@@ -1,11 +1,9 @@
 import { z } from "zod";
 
-import { addDays, inJapan, japanDate } from "@/contract/japanTime";
+import { inJapan, japanDate } from "@/contract/japanTime";
 import { timeField } from "@/contract/planTime";
 import { type Board, type Post, postContent } from "@/contract/posts";
 import { messagesByField } from "@/services/ui/fieldErrors";
-
-import { isNextDayTime } from "./nextDayTime";
 
 const EMPTY_TEXT_FIELDS = {
   title: "",
@@ -13,7 +11,7 @@ const EMPTY_TEXT_FIELDS = {
   price_yen: "",
   wage_text: "",
   meet_date: "",
-  /** The time of day as typed. It shares the API field's name to receive that field's error. */
+  /** HH:mm. It shares the API field's name to receive that field's error. */
   meet_at: "",
   meet_place: "",
 };
@@ -50,7 +48,7 @@ function getMeetingErrors({ meet_date, meet_at }: PostDraft): Record<string, str
   const time = timeField.safeParse(meet_at);
   const errors: Record<string, string> = {};
   if (!meet_date || time.data) errors.meet_date = "날짜를 골라 주세요";
-  if (!time.data) errors.meet_at = time.error?.issues[0]?.message ?? "시간을 입력해 주세요";
+  if (!time.data) errors.meet_at = "시간을 골라 주세요";
   return errors;
 }
 
@@ -58,8 +56,7 @@ function getMeetingErrors({ meet_date, meet_at }: PostDraft): Record<string, str
 function buildMeetingTimestamp({ meet_date, meet_at }: PostDraft): string {
   const time = timeField.safeParse(meet_at).data;
   if (!meet_date || !time) return "";
-  const date = isNextDayTime(meet_at) ? addDays(meet_date, 1) : meet_date;
-  return `${date}T${time}:00+09:00`;
+  return `${meet_date}T${time}:00+09:00`;
 }
 
 /** Converts a draft to a request body, validated by the same schema as on the server. */

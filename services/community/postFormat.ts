@@ -2,7 +2,13 @@ import type { Comment } from "@/contract/comments";
 import { inJapan, japanDate } from "@/contract/japanTime";
 import type { Board, PostSummary } from "@/contract/posts";
 
-import { formatAgo, formatDay, formatNumber, joinDetails } from "@/services/ui/format";
+import {
+  formatAgo,
+  formatDay,
+  formatNumber,
+  isPhoneOnJapanTime,
+  joinDetails,
+} from "@/services/ui/format";
 
 /** `nickname` is null for a member who deleted their account. */
 export function formatNickname(nickname: string | null): string {
@@ -27,7 +33,8 @@ export function formatPrice(priceYen: number): string {
   return priceYen === 0 ? "나눔" : `${formatNumber(priceYen)}엔`;
 }
 
-/** "1월 9일 (토) 19:00", in Japan time. */
+/** "1월 9일 (토) 19:00", in Japan time. The zone is named on a phone in another one. */
 export function formatMeetingTime(instant: string): string {
-  return `${formatDay(japanDate(instant))} ${inJapan(instant).format("HH:mm")}`;
+  const text = `${formatDay(japanDate(instant))} ${inJapan(instant).format("HH:mm")}`;
+  return isPhoneOnJapanTime() ? text : `${text} (일본 시간)`;
 }

@@ -36,6 +36,12 @@ export function formatTime(instant: Instant, now: Instant = Date.now()): string 
   return date === japanDate(now) ? time : `${formatDate(date, now)} ${time}`;
 }
 
+/** Whether the phone's UTC offset equals Japan's, as it also does in Korea. */
+export function isPhoneOnJapanTime(): boolean {
+  const now = new Date();
+  return -now.getTimezoneOffset() === inJapan(now).utcOffset();
+}
+
 export function formatAgo(instant: Instant, now: Instant = Date.now()): string {
   const elapsed = inJapan(now).diff(inJapan(instant));
   if (elapsed < MINUTE_MS) return "방금 전";

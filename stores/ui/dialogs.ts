@@ -1,22 +1,15 @@
 import { create } from "zustand";
 
-import type { IconName } from "@/constants/icons";
+import type { Choice, MenuChoice } from "@/services/ui/controls";
 
-export interface Choice {
-  label: string;
-  destructive?: boolean;
-  onPress(): void;
-}
-
-export interface MenuChoice extends Choice {
-  icon: IconName;
-}
+/** Entries that are `false` are left out of the menu. */
+export type MenuChoices = (MenuChoice | false)[];
 
 export interface Question {
   title: string;
   message?: string;
-  /** Cancel is added to these. */
-  choices: Choice[];
+  /** Cancel is added to these, and an Android alert holds three buttons. */
+  choices: [Choice] | [Choice, Choice];
   onCancel?(): void;
 }
 
@@ -25,8 +18,16 @@ export interface Menu {
   choices: MenuChoice[];
 }
 
-export const useDialogStore = create<{ question: Question | null; menu: Menu | null }>(() => ({
+interface DialogState {
+  question: Question | null;
+  /** The alert's key, so that each `ask` call shows a new alert. */
+  questionCount: number;
+  menu: Menu | null;
+}
+
+export const useDialogStore = create<DialogState>(() => ({
   question: null,
+  questionCount: 0,
   menu: null,
 }));
 
@@ -34,23 +35,25 @@ export function closeDialogs(): void {
   useDialogStore.setState({ question: null, menu: null });
 }
 
+/** Shows the system alert. */
 export function ask(question: Question): void {
-  useDialogStore.setState({ question });
+  useDialogStore.setState(({ questionCount }) => ({ question, questionCount: questionCount + 1 }));
 }
 
+/** Shows the system alert with one action, and resolves to whether the user chose it. */
 export function confirm({
   title,
   message,
   ...choice
 }: Pick<Question, "title" | "message"> & Omit<Choice, "onPress">): Promise<boolean> {
   return new Promise((resolve) => {
-    const choices = [{ ...choice, onPress: () => resolve(true) }];
+    const choices: [Choice] = [{ ...choice, onPress: () => resolve(true) }];
     ask({ title, message, choices, onCancel: () => resolve(false) });
   });
 }
 
-/** Opens a sheet of actions. Choices that are `false` are left out. */
-export function showMenu(title: string, choices: (MenuChoice | false)[]): void {
+/** Opens a sheet of actions, for a row tap or a long press. A "…" button is a `MenuButton`. */
+export function showMenu(title: string, choices: MenuChoices): void {
   useDialogStore.setState({ menu: { title, choices: choices.filter((choice) => !!choice) } });
 }
 

@@ -4,8 +4,6 @@ import type { ReactNode } from "react";
 import { BoardList } from "@/components/community/BoardList";
 import { FloatingButton } from "@/components/ui/FloatingButton";
 import { IconButton } from "@/components/ui/IconButton";
-import { ListControls } from "@/components/ui/ListControls";
-import { SearchField } from "@/components/ui/SearchField";
 import { Segments } from "@/components/ui/Segments";
 import { TabScreen } from "@/components/ui/TabScreen";
 import { BOARD_LABELS } from "@/constants/boards";
@@ -30,12 +28,20 @@ export default function CommunityTab(): ReactNode {
           onPress={() => router.navigate("/keywords")}
         />
       }
+      search={{ ...field, placeholder: `${BOARD_LABELS[board]} 글 검색` }}
     >
-      <ListControls>
-        <Segments labels={BOARD_LABELS} value={board} onChange={(board) => setParams({ board })} />
-        <SearchField placeholder={`${BOARD_LABELS[board]} 글 검색`} {...field} />
-      </ListControls>
-      <BoardList key={board} board={board} q={query} />
+      <BoardList
+        key={board}
+        board={board}
+        q={query}
+        header={
+          <Segments
+            labels={BOARD_LABELS}
+            value={board}
+            onChange={(board) => setParams({ board })}
+          />
+        }
+      />
       <FloatingButton
         icon="edit"
         label="글쓰기"

@@ -16,7 +16,7 @@ export default function MyPlacesScreen(): ReactNode {
   const router = useRouter();
   const isSignedIn = useAccount() !== null;
   const pages = useApiPages(listMyPlaces, { query: {} }, { enabled: isSignedIn, staleTime: 0 });
-  const openMenu = usePlaceMenu();
+  const getMenuChoices = usePlaceMenu();
   const openRegistration = (): void => router.navigate("/register-place");
 
   return (
@@ -27,7 +27,7 @@ export default function MyPlacesScreen(): ReactNode {
       <MembersOnly reason="로그인하면 내가 등록한 장소를 볼 수 있어요">
         <PagedList
           pages={pages}
-          renderRow={(place) => <MyPlaceRow place={place} onOpenMenu={() => openMenu(place)} />}
+          renderRow={(place) => <MyPlaceRow place={place} menuChoices={getMenuChoices(place)} />}
           empty={
             <EmptyState
               icon="shop"

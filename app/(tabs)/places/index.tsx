@@ -7,7 +7,6 @@ import { PlaceList } from "@/components/places/PlaceList";
 import { PlaceMap } from "@/components/places/PlaceMap";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListControls } from "@/components/ui/ListControls";
-import { SearchField } from "@/components/ui/SearchField";
 import { TabScreen } from "@/components/ui/TabScreen";
 import type { PlaceFilters } from "@/contract/places";
 import { submitSearch } from "@/contract/popularTerms";
@@ -47,6 +46,7 @@ export default function PlacesTab(): ReactNode {
     runAsMember(() => router.navigate("/register-place"));
   }
 
+  const filterChips = <FilterChips filters={chipFilters} onChange={setChipFilters} />;
   return (
     <TabScreen
       title="장소"
@@ -60,15 +60,16 @@ export default function PlacesTab(): ReactNode {
           <IconButton icon="add" label="장소 등록" onPress={openRegistration} />
         </>
       }
+      search={{ ...field, placeholder: "가게 이름, 동네, 진료과", onSubmitEditing: logSearch }}
     >
-      <ListControls>
-        <SearchField placeholder="가게 이름, 동네, 진료과" {...field} onSubmitEditing={logSearch} />
-        <FilterChips filters={chipFilters} onChange={setChipFilters} />
-      </ListControls>
       {isMapShown ? (
-        <PlaceMap filters={filters} position={position} />
+        <>
+          <ListControls>{filterChips}</ListControls>
+          <PlaceMap filters={filters} position={position} />
+        </>
       ) : (
         <PlaceList
+          header={filterChips}
           filters={filters}
           position={position}
           onSelectTerm={field.onChangeText}

@@ -1,39 +1,38 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AppText } from "@/components/ui/AppText";
+import { IconButton } from "@/components/ui/IconButton";
+import { Inline } from "@/components/ui/Inline";
+import { Surface } from "@/components/ui/Surface";
+import { Touchable } from "@/components/ui/Touchable";
 import { GAP, RADIUS, TOUCH_TARGET } from "@/constants/spacing";
 import { addDays, japanDate, type JapanDate, startOfDate } from "@/contract/japanTime";
 import { usePalette } from "@/hooks/ui/usePalette";
 import { useToday } from "@/hooks/ui/useToday";
 import { formatDay, WEEKDAY_NAMES } from "@/services/ui/format";
 
-import { AppText } from "./AppText";
-import { IconButton } from "./IconButton";
-import { Inline } from "./Inline";
-import { Surface } from "./Surface";
-import { Touchable } from "./Touchable";
-
 /** Every month gets six, so that the arrows stay under the thumb. */
 const WEEKS = [0, 1, 2, 3, 4, 5];
 
 interface CalendarProps {
-  value: JapanDate | null;
+  value: JapanDate;
   earliest?: JapanDate;
+  latest?: JapanDate;
   onChange(date: JapanDate): void;
 }
 
-/** Picks a date in Japan. The system pickers work in the phone's zone and language. */
-export function Calendar({ value, earliest = "", onChange }: CalendarProps): ReactNode {
+export function Calendar({ value, earliest = "", latest, onChange }: CalendarProps): ReactNode {
   const palette = usePalette();
   const today = useToday();
-  const [month, setMonth] = useState(() => startOfDate(value ?? today).startOf("month"));
+  const [month, setMonth] = useState(() => startOfDate(value).startOf("month"));
   const firstSunday = addDays(japanDate(month.valueOf()), -month.day());
   const turn = (months: number): void => setMonth(month.clone().add(months, "months"));
 
   function renderDay(date: JapanDate): ReactNode {
     if (!date.startsWith(month.format("YYYY-MM"))) return <View key={date} style={styles.cell} />;
     const selected = date === value;
-    const disabled = date < earliest;
+    const disabled = date < earliest || (!!latest && date > latest);
     return (
       <Touchable
         key={date}
@@ -62,9 +61,9 @@ export function Calendar({ value, earliest = "", onChange }: CalendarProps): Rea
   return (
     <Surface style={styles.calendar}>
       <Inline spread>
-        <IconButton icon="left" label="이전 달" onPress={() => turn(-1)} />
+        <IconButton repeatable icon="left" label="이전 달" onPress={() => turn(-1)} />
         <AppText bold>{month.format("YYYY년 M월")}</AppText>
-        <IconButton icon="forward" label="다음 달" onPress={() => turn(1)} />
+        <IconButton repeatable icon="forward" label="다음 달" onPress={() => turn(1)} />
       </Inline>
       <Inline gap={0} aria-hidden style={styles.weekdays}>
         {WEEKDAY_NAMES.map((name) => (

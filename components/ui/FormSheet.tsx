@@ -1,20 +1,25 @@
 import type { PropsWithChildren, ReactNode } from "react";
+import { Platform } from "react-native";
 
-import { Sheet } from "@/components/ui/Sheet";
-import { SubmitButton } from "@/components/ui/SubmitButton";
 import type { Form } from "@/hooks/ui/useForm";
 import { confirm } from "@/stores/ui/dialogs";
+
+import { PageSheet } from "./PageSheet";
+import { Sheet } from "./Sheet";
+import { SubmitButton } from "./SubmitButton";
 
 interface FormSheetProps<Values> extends PropsWithChildren {
   title: string;
   form: Form<Values>;
+  submitLabel?: string;
   onClose(): void;
 }
 
-/** A sheet with a save button. It asks before closing when `form` has unsaved changes. */
+/** A sheet of fields and a submit button. It asks before closing when `form` has unsaved changes. */
 export function FormSheet<Values>({
   title,
   form,
+  submitLabel = "저장",
   onClose,
   children,
 }: FormSheetProps<Values>): ReactNode {
@@ -29,10 +34,19 @@ export function FormSheet<Values>({
     if (isConfirmed) onClose();
   }
 
-  return (
-    <Sheet title={title} onClose={requestClose}>
+  const content = (
+    <>
       {children}
-      <SubmitButton form={form} label="저장" />
+      <SubmitButton form={form} label={submitLabel} />
+    </>
+  );
+  return Platform.OS === "ios" ? (
+    <PageSheet title={title} allowSwipeDismissal={!form.dirty} onClose={requestClose}>
+      {content}
+    </PageSheet>
+  ) : (
+    <Sheet title={title} onClose={requestClose}>
+      {content}
     </Sheet>
   );
 }
