@@ -34,5 +34,7 @@ export const errorReply = z.object({
   message: z.string(),
   /** For `invalid_input`: what is wrong with the first `MAX_ERROR_FIELDS` fields, in Korean. */
   fields: z.record(z.string(), z.string()).optional(),
+  /** For `sign_in_required`: why the session ended, if the app must do more than sign in again. */
+  reason: z.enum(["account_deleted"]).optional(),
 });
 export type ErrorReply = z.infer<typeof errorReply>;

@@ -4,7 +4,7 @@ import { endpoint } from "./endpoint";
 import { dateField, idField, textField } from "./fields";
 import { pageOf, pageQuery } from "./paging";
 import { timeField } from "./planTime";
-import { editSchema } from "./sync";
+import { editSchema, refusalSchema, revisionField } from "./sync";
 
 export const PLAN_LIMITS = { plans: 1000, stops: 50, title: 80, stopName: 80, memo: 500 };
 export const PLAN_CHANGES_PER_REQUEST = 50;
@@ -65,22 +65,21 @@ export type PlanVersion = z.infer<typeof planVersionSchema>;
 const planChangeSchema = z.object({
   id: idField,
   /** The revision that the change is based on. */
-  revision: z.int().nonnegative(),
+  revision: revisionField,
   edit: editSchema,
+  /** `plan` is the unedited content of `revision`, which a restore has lost. */
+  is_resend: z.boolean().optional(),
   // An invalid plan is rejected individually, so that the rest of the batch is applied.
   plan: z.union([planInputSchema, z.null(), z.unknown().transform(() => "invalid" as const)]),
 });
 export type PlanChange = z.output<typeof planChangeSchema>;
-
-export const planRefusalSchema = z.enum(["too_many", "too_large", "invalid"]);
-export type PlanRefusal = z.infer<typeof planRefusalSchema>;
 
 const planResultSchema = z.discriminatedUnion("outcome", [
   z.object({ outcome: z.literal("saved"), revision: z.number() }),
   /** An earlier request saved it, and another phone has changed it since. */
   z.object({ outcome: z.literal("superseded"), latest: planVersionSchema }),
   z.object({ outcome: z.literal("conflict"), latest: planVersionSchema }),
-  z.object({ outcome: z.literal("refused"), reason: planRefusalSchema }),
+  z.object({ outcome: z.literal("refused"), reason: refusalSchema }),
 ]);
 export type PlanResult = z.infer<typeof planResultSchema>;
 

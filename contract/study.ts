@@ -3,6 +3,8 @@ import { z } from "zod";
 import { endpoint } from "./endpoint";
 import { dateField, idField, instantField, recordField } from "./fields";
 import { progressSchema } from "./studyProgress";
+import { revisionField } from "./sync";
+import { MAX_ANSWER_HISTORY } from "./wordStats";
 
 export const QUIZ_MODES = ["reading", "listening"] as const;
 export type QuizMode = (typeof QUIZ_MODES)[number];
@@ -24,6 +26,7 @@ export const attemptSchema = z.object({
 export type Attempt = z.input<typeof attemptSchema>;
 
 const countField = z.int().min(0).max(1_000_000);
+const answerTimesField = z.array(z.int().nonnegative()).max(MAX_ANSWER_HISTORY).default([]);
 const wordIdKey = z
   .string()
   .regex(/^[1-9]\d*$/)
@@ -51,9 +54,11 @@ const summarySchema = z.object({
       miss_count: countField,
       correct_run: countField,
       last_missed_at: instantField.in.nullable(),
+      correct_times: answerTimesField,
+      miss_times: answerTimesField,
     }),
     MAX_SUMMARY_WORDS,
-  ).describe("{miss_count, correct_run, last_missed_at} by word id"),
+  ).describe("{miss_count, correct_run, last_missed_at, correct_times, miss_times} by word id"),
   days: createLenientRecord(
     dateField,
     z
@@ -74,7 +79,6 @@ export const submitAttempts = endpoint({
   summary: "Add quiz attempts, idempotent by attempt id; invalid ones are skipped",
   batch: true,
   body: z.object({
-    /** Applied before `attempts`. */
     summary: summarySchema.optional(),
     // The app resends a batch until it is accepted, so an invalid attempt must not fail the request.
     attempts: z
@@ -92,6 +96,14 @@ export const getStudyChanges = endpoint({
   summary: "Read my error note and study days",
   query: z.object({ since: z.coerce.number<number>().int().min(0).default(0) }),
   reply: changesSchema,
+});
+
+export const recoverStudy = endpoint({
+  method: "POST",
+  url: "/study/recovery",
+  summary: "Merge words and days of a `revision` that a restore has lost; idempotent",
+  batch: true,
+  body: summarySchema.omit({ id: true }).extend({ revision: revisionField }),
 });
 
 const rankingEntrySchema = z.object({

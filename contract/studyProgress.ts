@@ -1,14 +1,7 @@
 import { z } from "zod";
 
 import { type Instant, japanDate } from "./japanTime";
-
-const wordStatsSchema = z.object({
-  miss_count: z.number(),
-  /** Consecutive correct answers since the last miss. */
-  correct_run: z.number(),
-  last_missed_at: z.string().nullable(),
-});
-export type WordStats = z.infer<typeof wordStatsSchema>;
+import { addWordStats, unionWordStats, type WordStats, wordStatsSchema } from "./wordStats";
 
 const dayStatsSchema = z.object({ questions: z.number(), correct: z.number() });
 type DayStats = z.infer<typeof dayStatsSchema>;
@@ -28,47 +21,82 @@ interface AttemptResult {
   answered_at: Instant;
 }
 
-function convertAttempt({ word_id, correct, answered_at }: AttemptResult): Progress {
-  const word = correct
-    ? { miss_count: 0, correct_run: 1, last_missed_at: null }
-    : { miss_count: 1, correct_run: 0, last_missed_at: new Date(answered_at).toISOString() };
+function getAnswerTime({ answered_at }: AttemptResult): number {
+  return new Date(answered_at).getTime();
+}
+
+/** Oldest first. Attempts with equal times keep their order. */
+export function sortAttempts<Item extends AttemptResult>(attempts: Item[]): Item[] {
+  return [...attempts].sort((first, second) => getAnswerTime(first) - getAnswerTime(second));
+}
+
+function convertAttempt(attempt: AttemptResult): Progress {
+  const { word_id, correct, answered_at } = attempt;
+  const time = getAnswerTime(attempt);
+  const word: WordStats = {
+    miss_count: correct ? 0 : 1,
+    correct_run: correct ? 1 : 0,
+    last_missed_at: correct ? null : new Date(time).toISOString(),
+    correct_times: correct ? [time] : [],
+    miss_times: correct ? [] : [time],
+  };
   return {
     words: { [word_id]: word },
     days: { [japanDate(answered_at)]: { questions: 1, correct: correct ? 1 : 0 } },
   };
 }
 
-function mergeWordStats(earlier: WordStats | undefined, later: WordStats): WordStats {
-  if (!earlier) return later;
-  return later.miss_count > 0
-    ? { ...later, miss_count: earlier.miss_count + later.miss_count }
-    : { ...earlier, correct_run: earlier.correct_run + later.correct_run };
+function addDayStats(first: DayStats, second: DayStats): DayStats {
+  return { questions: first.questions + second.questions, correct: first.correct + second.correct };
 }
 
-function mergeDayStats(earlier: DayStats | undefined, later: DayStats): DayStats {
-  if (!earlier) return later;
-  return {
-    questions: earlier.questions + later.questions,
-    correct: earlier.correct + later.correct,
-  };
+function unionDayStats(first: DayStats, second: DayStats): DayStats {
+  return second.questions > first.questions ? second : first;
+}
+
+function mergeByKey<Stats>(
+  parts: Record<string, Stats>[],
+  mergeStats: (first: Stats, second: Stats) => Stats,
+): Record<string, Stats> {
+  const merged: Record<string, Stats> = {};
+  for (const [key, stats] of parts.flatMap((part) => Object.entries(part))) {
+    const previous = merged[key];
+    merged[key] = previous ? mergeStats(previous, stats) : stats;
+  }
+  return merged;
 }
 
 /**
- * Merges `parts`, ordered oldest first. The merge is associative, so attempts that the app
- * aggregated give the same result on the server as attempts submitted one by one.
+ * Sums `parts`, which share no attempt. Answers count in `answered_at` order, so the result does
+ * not depend on how they were grouped, and the order of `parts` only breaks ties.
  */
 export function mergeProgress(parts: Progress[]): Progress {
-  const { words, days }: Progress = { words: {}, days: {} };
-  for (const part of parts) {
-    for (const [id, word] of Object.entries(part.words))
-      words[id] = mergeWordStats(words[id], word);
-    for (const [date, day] of Object.entries(part.days))
-      days[date] = mergeDayStats(days[date], day);
-  }
-  return { words, days };
+  return {
+    words: mergeByKey(
+      parts.map(({ words }) => words),
+      addWordStats,
+    ),
+    days: mergeByKey(
+      parts.map(({ days }) => days),
+      addDayStats,
+    ),
+  };
 }
 
-/** `attempts` must be ordered oldest first. */
+/** Merges `parts` that may share attempts. Repeating a part changes nothing. */
+export function unionProgress(parts: Progress[]): Progress {
+  return {
+    words: mergeByKey(
+      parts.map(({ words }) => words),
+      unionWordStats,
+    ),
+    days: mergeByKey(
+      parts.map(({ days }) => days),
+      unionDayStats,
+    ),
+  };
+}
+
 export function aggregateAttempts(attempts: AttemptResult[]): Progress {
-  return mergeProgress(attempts.map(convertAttempt));
+  return mergeProgress(sortAttempts(attempts).map(convertAttempt));
 }

@@ -16,6 +16,7 @@ import { addSecurityHeaders } from "./infrastructure/http/securityHeaders";
 import { compileSerializer } from "./infrastructure/http/serializer";
 import { enforceResponseTimeout } from "./infrastructure/http/timeout";
 import { markWebSocketRoutes } from "./infrastructure/http/webSocketRoutes";
+import { endRestoredSessions } from "./infrastructure/identity/restore";
 import { createMemberFinder } from "./infrastructure/identity/sessions";
 import { createJobRunner } from "./infrastructure/jobs/runner";
 import { queueRequestsByCaller } from "./infrastructure/limits/callerQueues";
@@ -35,6 +36,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Con
     frameworkErrors: sendError,
   });
   const db = createDatabase(dependencies.pool);
+  await endRestoredSessions(db);
   const context: Context = {
     ...dependencies,
     app,
@@ -52,7 +54,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Con
   enforceResponseTimeout(app);
   addSecurityHeaders(app);
   removeForwardedPorts(app);
-  enforceAccess(app, createMemberFinder(db, dependencies.clock));
+  enforceAccess(app, db, createMemberFinder(db, dependencies.clock));
   enforceWriteQuota(app);
   queueRequestsByCaller(app);
   await shedExcessLoad(app);

@@ -19,6 +19,7 @@ import { PLACE_CONTENT } from "./features/places/content";
 import { registerPlaceRoutes } from "./features/places/routes";
 import { registerPlanRoutes } from "./features/plans/routes";
 import { registerPopularTermRoutes } from "./features/popularTerms/routes";
+import { registerRecordRoutes } from "./features/records/routes";
 import { registerStudyRoutes } from "./features/study/routes";
 import { registerTickRoutes } from "./features/ticks/routes";
 import { registerBlockRoutes } from "./services/blocks/routes";
@@ -27,7 +28,7 @@ import { registerNoticeRoutes } from "./services/notices/routes";
 import { registerPhotoRoutes } from "./services/photos/routes";
 import { registerPushRoutes } from "./services/push/routes";
 import { registerReportRoutes } from "./services/reports/routes";
-import { scheduleReceiptCleanup } from "./services/sync/receipts";
+import { registerSyncRoutes } from "./services/sync/routes";
 
 export const CONTENT_KINDS: ContentKind[] = [
   COMMENT_CONTENT,
@@ -59,7 +60,8 @@ export const FEATURES: Feature[] = [
   registerConfigRoutes,
   registerPlanRoutes,
   registerTickRoutes,
-  scheduleReceiptCleanup,
+  registerRecordRoutes,
+  registerSyncRoutes,
   registerDeletionRoutes,
   registerPageRoutes,
 ];

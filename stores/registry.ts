@@ -1,5 +1,7 @@
 import { useAccountStore, useOwnerBackupStore } from "./account/account";
-import { useChecklistSettingsStore, useTickStore } from "./checklists/checklists";
+import { useTickStore } from "./checklists/checklists";
+import { useLegacyChecklistSettingsStore } from "./checklists/settings";
+import { useRecordStore } from "./sync/recordStore";
 import { useCollectionDayStore } from "./waste/collectionDays";
 import { useDraftStore } from "./ui/drafts";
 import { useFeedStore } from "./api/feeds";
@@ -24,7 +26,8 @@ export const PERSISTED_STORES: Persistence[] = [
   useHomeAddressStore,
   usePlannerStore,
   useTickStore,
-  useChecklistSettingsStore,
+  useLegacyChecklistSettingsStore,
+  useRecordStore,
 ];
 
 export async function loadStores(onError: StoreErrorListener): Promise<void> {

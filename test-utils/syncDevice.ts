@@ -1,16 +1,25 @@
+import { randomUUID } from "node:crypto";
+
+import type { Endpoint } from "@/contract/endpoint";
 import type { MemberCaller } from "@/dev/server/callers";
 
 import { setUpTestServer } from "./server";
 
 type Send = () => Promise<unknown>;
 /** Decides what happens to one request. `send` delivers it to the server. */
-type Network = (send: Send) => Promise<unknown>;
+type Network = (send: Send, endpoint: Endpoint) => Promise<unknown>;
 
 class ConnectionLostError extends Error {}
 
 export const deliverRequest: Network = (send) => send();
 export const dropRequest: Network = () => Promise.reject(new ConnectionLostError());
-export const dropResponse: Network = (send) => send().then(() => dropRequest(send));
+/** Loses the response to each write. */
+export const dropResponse: Network = (send, endpoint) =>
+  endpoint.method === "GET" ? send() : send().then(() => dropRequest(send, endpoint));
+
+export async function syncInOrder(...devices) {
+  for (const device of devices) await device.sync();
+}
 
 /** Loads a private copy of the app's stores, with its own AsyncStorage mock. */
 function loadAppModules() {
@@ -25,9 +34,12 @@ function loadAppModules() {
       ...jest.requireActual("@/stores/planner/planner"),
       ...jest.requireActual("@/stores/registry"),
       ...jest.requireActual("@/stores/account/session"),
-      ...jest.requireActual("@/stores/planner/planChannel"),
+      ...jest.requireActual("@/stores/checklists/settings"),
+      ...jest.requireActual("@/stores/learn/study"),
+      ...jest.requireActual("@/stores/sync/channels"),
+      ...jest.requireActual("@/stores/sync/records"),
       ...jest.requireActual("@/stores/sync/runner"),
-      ...jest.requireActual("@/stores/checklists/tickChannel"),
+      ...jest.requireActual("@/contract/collections"),
     };
   });
   return modules;
@@ -47,8 +59,10 @@ async function startDevice(baseUrl: string, keychain: Record<string, string | nu
   const session = app.createSession(tokenStore, async () => true);
   const { getToken } = session;
   const api = app.createApi({ baseUrl, getToken, onUnauthorized: session.expire });
-  const runner = app.createSyncRunner([app.planChannel, app.tickChannel], {
-    api: { call: (endpoint, request) => device.network(() => api.call(endpoint, request)) },
+  const runner = app.createSyncRunner(app.SYNC_CHANNELS, {
+    api: {
+      call: (endpoint, request) => device.network(() => api.call(endpoint, request), endpoint),
+    },
     getToken,
     showMessage: (message) => device.messages.push(message),
     reportError(error) {
@@ -84,6 +98,10 @@ async function startDevice(baseUrl: string, keychain: Record<string, string | nu
         .getPlans()
         .map(({ title }) => title)
         .sort(),
+    getSettings: () => app.getRecords("checklist_settings").get(app.CHECKLIST_SETTINGS_KEY),
+    answerWord: (word_id: number, correct: boolean) =>
+      app.recordAttempt({ id: randomUUID(), mode: "reading", word_id, correct }),
+    getProgress: () => app.useStudyStore.getState().progress,
     getDoneStepIds: () =>
       app.useTickStore
         .getState()

@@ -63,15 +63,20 @@ test.each([
   expect([dates[0], dates.at(-1)]).toEqual([monday, sunday]);
 });
 
-test("aggregating attempts in two parts equals aggregating them at once", () => {
+test("progress does not depend on the grouping or arrival order of attempts", () => {
   const attempt = fc.record({
     word_id: fc.integer({ min: 1, max: 3 }),
     correct: fc.boolean(),
-    answered_at: fc.constantFrom("2027-01-05T14:59:00Z", "2027-01-05T15:01:00Z"),
+    answered_at: fc.integer({ min: Date.parse("2027-01-04"), max: Date.parse("2027-01-07") }),
   });
-  const property = fc.property(fc.array(attempt), fc.array(attempt), (earlier, later) => {
-    const actual = mergeProgress([aggregateAttempts(earlier), aggregateAttempts(later)]);
-    expect(actual).toEqual(aggregateAttempts([...earlier, ...later]));
+  const attemptList = fc.uniqueArray(attempt, {
+    selector: ({ answered_at }) => answered_at,
+    maxLength: 200,
+    size: "max",
   });
-  fc.assert(property, { seed: 1 });
+  const property = fc.property(attemptList, fc.nat(200), (attempts, splitIndex) => {
+    const parts = [attempts.slice(splitIndex), attempts.slice(0, splitIndex)];
+    expect(mergeProgress(parts.map(aggregateAttempts))).toEqual(aggregateAttempts(attempts));
+  });
+  fc.assert(property, { seed: 1, numRuns: 20 });
 });

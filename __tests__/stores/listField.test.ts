@@ -69,8 +69,9 @@ test("a save that fails between the item and the root leaves the previous list",
   const store = await loadStore();
   AsyncStorage.setItem
     .mockImplementationOnce((key, value) => AsyncStorage.multiSet([[key, value]]))
+    .mockRejectedValueOnce(new Error("disk is full"))
     .mockRejectedValueOnce(new Error("disk is full"));
-  await replaceSecondNote(store);
+  await expect(replaceSecondNote(store)).rejects.toThrow("disk is full");
   expect(await loadNotes()).toEqual([FIRST, SECOND]);
 });
 
@@ -100,6 +101,22 @@ test("a missing item is reported as damage, and the backup has the other items",
   await loadStore();
   expect(onError).toHaveBeenCalledWith("notes", "damaged");
   expect(await AsyncStorage.getItem(`${KEY}.damaged`)).toContain(JSON.stringify(SECOND));
+});
+
+test.each([
+  ["missing", (key) => AsyncStorage.removeItem(key)],
+  ["truncated", (key) => AsyncStorage.setItem(key, '{"te')],
+  ["invalid", (key) => AsyncStorage.setItem(key, '{"text":1}')],
+])("only the %s item is lost", async (_description, damageItem) => {
+  await damageItem((await getItemKeys())[0]);
+  expect(await loadNotes()).toEqual([SECOND]);
+});
+
+test("a lost item is reported at one start only", async () => {
+  await AsyncStorage.removeItem((await getItemKeys())[0]);
+  await loadStore();
+  expect(await loadNotes()).toEqual([SECOND]);
+  expect(onError).toHaveBeenCalledTimes(1);
 });
 
 test("erase removes every item", async () => {

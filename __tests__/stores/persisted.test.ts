@@ -70,3 +70,12 @@ test("a failed write is reported, and the next one saves everything", async () =
   await tally.saved();
   expect(await AsyncStorage.getItem(KEY)).toBe(stored(2, { count: 2 }));
 });
+
+test("saved() rejects while the state cannot be written", async () => {
+  const tally = createTally();
+  await tally.load(onFault);
+  const error = new Error("database or disk is full");
+  AsyncStorage.setItem.mockRejectedValueOnce(error).mockRejectedValueOnce(error);
+  tally.setState({ count: 1 });
+  await expect(tally.saved()).rejects.toBe(error);
+});

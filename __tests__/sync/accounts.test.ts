@@ -50,12 +50,12 @@ test("a reinstall with a surviving token is a guest until sign-in restores the p
 });
 
 test("sign-out erases the device's plans, ticks and checklist settings", async () => {
-  memberDevice.useChecklistSettingsStore.setState({ wardId: "naniwa" });
+  memberDevice.saveChecklistSettings({ ward_id: "naniwa" });
   await memberDevice.session.signOut();
   await memberDevice.restart();
   expect(memberDevice.getTitles()).toEqual([]);
   expect(memberDevice.getDoneStepIds()).toEqual([]);
-  expect(memberDevice.useChecklistSettingsStore.getState().wardId).toBeNull();
+  expect(memberDevice.getSettings()).toBeUndefined();
 });
 
 test("the empty stores left by sign-out do not overwrite the account", async () => {

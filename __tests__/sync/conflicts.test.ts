@@ -1,12 +1,8 @@
 import { PLAN_LIMITS } from "@/contract/plans";
-import { dropResponse, setUpSyncTests } from "@/test-utils/syncDevice";
+import { dropRequest, dropResponse, setUpSyncTests, syncInOrder } from "@/test-utils/syncDevice";
 
 const { server, startMemberDevice } = setUpSyncTests();
 let first, second, planId;
-
-async function syncInOrder(...devices) {
-  for (const device of devices) await device.sync();
-}
 
 beforeEach(async () => {
   const member = await server.newMember();
@@ -86,7 +82,26 @@ test("a retried tick does not overwrite a later untick from the other device", a
 
 test("an untick made while the tick's request is in flight is kept", async () => {
   first.setTick("phone", true);
-  await first.sync((send) => send().finally(() => first.setTick("phone", false)));
+  await first.sync((send, { method }) =>
+    send().finally(() => method === "POST" && first.setTick("phone", false)),
+  );
+  await syncInOrder(first, second);
+  expect(second.getDoneStepIds()).toEqual([]);
+});
+
+test("an offline tick and untick do not erase the other device's tick", async () => {
+  first.setTick("phone", true);
+  await first.sync(dropRequest);
+  first.setTick("phone", false);
+  second.setTick("phone", true);
+  await syncInOrder(second, first);
+  expect(first.getDoneStepIds()).toEqual(["phone"]);
+});
+
+test("an untick after the tick's response was lost reaches the other device", async () => {
+  first.setTick("phone", true);
+  await first.sync(dropResponse);
+  first.setTick("phone", false);
   await syncInOrder(first, second);
   expect(second.getDoneStepIds()).toEqual([]);
 });

@@ -4,11 +4,20 @@ import { deliverRequest, dropRequest, dropResponse, setUpSyncTests } from "@/tes
 
 const { server, startGuestDevice } = setUpSyncTests();
 const STEP_IDS = ["moving-in", "phone"];
+const WARD_IDS = ["kita", "naniwa"];
 
 const operationArbitrary = fc.record({
   deviceIndex: fc.nat(1),
   itemIndex: fc.nat(1),
-  edit: fc.constantFrom("createPlan", "addStop", "addStop", "deletePlan", "toggleTick", "none"),
+  edit: fc.constantFrom(
+    "createPlan",
+    "addStop",
+    "addStop",
+    "deletePlan",
+    "toggleTick",
+    "setWard",
+    "none",
+  ),
   network: fc.constantFrom("offline", "online", "lostResponse", "repeated", "late", "editInFlight"),
   restart: fc.boolean(),
 });
@@ -39,6 +48,7 @@ async function runOperations(devices, operations) {
     if (edit === "createPlan") device.addPlan("plan", [createStop()]);
     if (edit === "addStop" && plan) device.addStop(plan.id, createStop());
     if (edit === "toggleTick") device.setTick(stepId, !device.getDoneStepIds().includes(stepId));
+    if (edit === "setWard") device.saveChecklistSettings({ ward_id: WARD_IDS[itemIndex] });
     if (edit === "deletePlan" && plan) {
       for (const name of getStopNames([plan])) expectedStopNames.delete(name);
       device.deletePlan(plan.id);
@@ -64,7 +74,11 @@ async function runOperations(devices, operations) {
       },
     };
     applyEdit(device, edit, itemIndex);
-    await device.sync(networks[network]);
+    await device.sync((send, endpoint) =>
+      endpoint.method === "GET" && network !== "offline"
+        ? send()
+        : networks[network](send, endpoint),
+    );
     if (network === "online") for (const send of lateRequests) await send();
     if (restart) await device.restart();
   }
@@ -88,6 +102,7 @@ test("two devices converge and lose no plan despite lost, late and repeated requ
         expect(devices.map((device) => device.hasUnsyncedChanges())).toEqual([false, false]);
         expect(getSortedPlans(first)).toEqual(getSortedPlans(second));
         expect(first.getDoneStepIds()).toEqual(second.getDoneStepIds());
+        expect(first.getSettings()).toEqual(second.getSettings());
         expect(getStopNames(first.getPlans())).toEqual(expect.arrayContaining(expectedStopNames));
       },
     ),

@@ -7,6 +7,7 @@ function createMockChannel() {
   const mockChannel = {
     sync: jest.fn(async () => undefined),
     hasUnsyncedChanges: () => true,
+    getLatestRevision: () => 0,
     subscribe(listener) {
       mockChannel.emitChange = listener;
       return jest.fn();
@@ -21,7 +22,8 @@ beforeEach(() => {
   channel = createMockChannel();
   otherChannel = createMockChannel();
   reportError = jest.fn();
-  runner = createSyncRunner([channel, otherChannel], { getToken: () => token, reportError });
+  const api = { call: async () => ({ retained_revision: 0 }) };
+  runner = createSyncRunner([channel, otherChannel], { api, getToken: () => token, reportError });
   stopWatching = runner.watchChanges();
 });
 afterEach(() => stopWatching());

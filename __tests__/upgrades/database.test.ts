@@ -48,7 +48,10 @@ async function restoreDump(databaseUrl, dumpPath) {
   await client.connect();
   try {
     await client.query(await readFile(dumpPath, "utf8"));
-    return await readTables(client);
+    const { restore_marker, ...rowsByTable } = await readTables(client);
+    // The fixture stands for an upgrade in place, whereas a detected restore would end its sessions.
+    if (restore_marker) await client.query("delete from public.restore_marker");
+    return rowsByTable;
   } finally {
     await client.end();
   }

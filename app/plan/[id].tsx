@@ -14,7 +14,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { EmptyState } from "@/components/ui/States";
 import { GAP } from "@/constants/spacing";
-import type { PlanRefusal } from "@/contract/plans";
+import type { Refusal } from "@/contract/sync";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 import { usePagePadding } from "@/hooks/ui/usePagePadding";
 import { usePlanActions } from "@/hooks/planner/usePlanActions";
@@ -22,7 +22,7 @@ import { type SavedPlan, usePlans } from "@/hooks/planner/usePlans";
 import { canAddStop, STOP_LIMIT_MESSAGE } from "@/services/planner/plans";
 import { showToast } from "@/stores/ui/toast";
 
-const REFUSAL_MESSAGES: Record<PlanRefusal, string> = {
+const REFUSAL_MESSAGES: Record<Refusal, string> = {
   too_many: "계정에 일정이 가득 차서 이 휴대폰에만 있어요. 지난 일정을 지우면 저장돼요.",
   too_large: "내용이 너무 커서 이 휴대폰에만 있어요. 메모를 줄이면 계정에 저장돼요.",
   invalid: "계정에 저장할 수 없는 내용이 있어요. 이름과 메모를 확인해 주세요.",

@@ -25,14 +25,15 @@ import { SHORTCUTS } from "@/constants/shortcuts";
 import { GAP } from "@/constants/spacing";
 import { CHECKLIST_NOTE, CHECKLIST_SOURCE, CHECKLIST_STEPS } from "@/content/checklists/lists";
 import type { ChecklistStep } from "@/content/checklists/step";
+import { useChecklistSettings } from "@/hooks/checklists/useChecklistSettings";
 import { useDoneStepIds } from "@/hooks/checklists/useDoneStepIds";
 import { useToday } from "@/hooks/ui/useToday";
 import { getDueDate, getStepSentences } from "@/services/checklists/checklists";
 import { createChecklistStop } from "@/services/planner/stopDrafts";
-import { setTick, useChecklistSettingsStore } from "@/stores/checklists/checklists";
+import { setTick } from "@/stores/checklists/checklists";
 
 function StepDetail({ step }: { step: ChecklistStep }): ReactNode {
-  const settings = useChecklistSettingsStore();
+  const settings = useChecklistSettings();
   const isDone = useDoneStepIds().has(step.id);
   const dueDate = getDueDate(step, settings, useToday());
   const sentences = getStepSentences(step);
@@ -44,7 +45,7 @@ function StepDetail({ step }: { step: ChecklistStep }): ReactNode {
         <Inline gap={GAP.sm}>
           <AddToPlannerButton
             kind="soft"
-            stop={createChecklistStop(step, settings.wardId)}
+            stop={createChecklistStop(step, settings.ward_id)}
             style={styles.action}
           />
           <Button

@@ -3,11 +3,12 @@ import { type ReactNode, useState } from "react";
 import { Button } from "@/components/ui/Button";
 import { Footnote } from "@/components/ui/Footnote";
 import type { JapanDate } from "@/contract/japanTime";
+import { useChecklistSettings } from "@/hooks/checklists/useChecklistSettings";
 import { useToday } from "@/hooks/ui/useToday";
 import { useDevice } from "@/providers/DeviceContext";
 import { BASE_DATE_LABELS, type BaseDateKind } from "@/services/checklists/checklists";
 import { formatDate } from "@/services/ui/format";
-import { useChecklistSettingsStore } from "@/stores/checklists/checklists";
+import { saveChecklistSettings } from "@/stores/checklists/settings";
 import { showMenu } from "@/stores/ui/dialogs";
 
 const HINTS: Record<BaseDateKind, string> = {
@@ -17,13 +18,13 @@ const HINTS: Record<BaseDateKind, string> = {
 
 /** Explains the move-in or departure date until it is set. */
 export function BaseDateHint({ kind }: { kind: BaseDateKind }): ReactNode {
-  const date = useChecklistSettingsStore((state) => state[kind]);
+  const date = useChecklistSettings()[kind];
   return !date && <Footnote>{HINTS[kind]}</Footnote>;
 }
 
 /** Shows the move-in or departure date, and opens a calendar to set or clear it. */
 export function BaseDateButton({ kind }: { kind: BaseDateKind }): ReactNode {
-  const date = useChecklistSettingsStore((state) => state[kind]);
+  const date = useChecklistSettings()[kind];
   const { DatePicker } = useDevice().controls;
   const today = useToday();
   const [isPicking, setIsPicking] = useState(false);
@@ -31,7 +32,7 @@ export function BaseDateButton({ kind }: { kind: BaseDateKind }): ReactNode {
   const prompt = `${label} 정하기`;
 
   function saveDate(nextDate: JapanDate | null): void {
-    useChecklistSettingsStore.setState({ [kind]: nextDate });
+    saveChecklistSettings({ [kind]: nextDate });
     setIsPicking(false);
   }
 

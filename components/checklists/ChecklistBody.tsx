@@ -11,10 +11,11 @@ import { Section } from "@/components/ui/Section";
 import { SourceNote } from "@/components/ui/SourceNote";
 import { Surface } from "@/components/ui/Surface";
 import { type Checklist, CHECKLIST_NOTE, CHECKLIST_SOURCE } from "@/content/checklists/lists";
+import { useChecklistSettings } from "@/hooks/checklists/useChecklistSettings";
 import { useDoneStepIds } from "@/hooks/checklists/useDoneStepIds";
 import { useToday } from "@/hooks/ui/useToday";
 import { countDoneSteps } from "@/services/checklists/checklists";
-import { useChecklistSettingsStore, useTickStore } from "@/stores/checklists/checklists";
+import { useTickStore } from "@/stores/checklists/checklists";
 
 import { BaseDateButton, BaseDateHint } from "./BaseDateButton";
 import { StepRow } from "./StepRow";
@@ -23,7 +24,7 @@ import { StepRow } from "./StepRow";
 export function ChecklistBody({ checklist }: { checklist: Checklist }): ReactNode {
   const { title, steps, countsFrom } = checklist;
   const today = useToday();
-  const settings = useChecklistSettingsStore();
+  const settings = useChecklistSettings();
   const doneStepIds = useDoneStepIds();
   const isSynced = useTickStore(({ ticks }) => ticks.every(({ edit }) => !edit));
   const doneCount = countDoneSteps(checklist, doneStepIds);

@@ -11,9 +11,10 @@ import { SourceNote } from "@/components/ui/SourceNote";
 import { Surface } from "@/components/ui/Surface";
 import type { ChecklistStep } from "@/content/checklists/step";
 import { WARD_SOURCE, WARDS } from "@/content/wards";
+import { useChecklistSettings } from "@/hooks/checklists/useChecklistSettings";
 import { openDirections } from "@/hooks/map/openDirections";
 import { formatStepLocation, getStepOffice } from "@/services/checklists/checklists";
-import { useChecklistSettingsStore } from "@/stores/checklists/checklists";
+import { saveChecklistSettings } from "@/stores/checklists/settings";
 
 const WARD_LABELS: Record<string, string> = Object.fromEntries(
   WARDS.map(({ id, name_ko }) => [id, name_ko]),
@@ -21,14 +22,14 @@ const WARD_LABELS: Record<string, string> = Object.fromEntries(
 
 /** Where `step` is done. For a ward office, the user selects their ward once. */
 export function LocationSection({ step }: { step: ChecklistStep }): ReactNode {
-  const wardId = useChecklistSettingsStore((state) => state.wardId);
+  const wardId = useChecklistSettings().ward_id;
   const [isPickingWard, setIsPickingWard] = useState(false);
   const office = getStepOffice(step, wardId);
   const isWardOffice = step.where === "ward_office";
   const openWardPicker = (): void => setIsPickingWard(true);
 
   function selectWard(selectedWardId: string): void {
-    useChecklistSettingsStore.setState({ wardId: selectedWardId });
+    saveChecklistSettings({ ward_id: selectedWardId });
     setIsPickingWard(false);
   }
 

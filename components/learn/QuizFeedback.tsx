@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { AppText } from "@/components/ui/AppText";
-import type { WordStats } from "@/contract/studyProgress";
+import type { WordStats } from "@/contract/wordStats";
 import { isInErrorNote, isJustCleared } from "@/services/learn/errorNote";
 import { useStudyStore } from "@/stores/learn/study";
 

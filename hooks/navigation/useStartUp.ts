@@ -2,6 +2,7 @@ import { useEffect, useState } from "react";
 
 import { useConnection } from "@/providers/ConnectionProvider";
 import { useDevice } from "@/providers/DeviceContext";
+import { migrateChecklistSettings } from "@/stores/checklists/settings";
 import type { StoreErrorCode } from "@/stores/storage/persisted";
 import { loadStores } from "@/stores/registry";
 import { showToast } from "@/stores/ui/toast";
@@ -23,6 +24,7 @@ export function useStartUp(): boolean {
       crashReporter.report(new Error(`Store "${storeName}" is ${errorCode}.`));
       showToast(ERROR_MESSAGES[errorCode]);
     })
+      .then(migrateChecklistSettings)
       .then(session.restore)
       .catch(crashReporter.report)
       .finally(() => setIsReady(true));

@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 
-import type { Plan, PlanRefusal } from "@/contract/plans";
+import type { Plan } from "@/contract/plans";
+import type { Refusal } from "@/contract/sync";
 import { sortPlans } from "@/services/planner/plans";
 import { usePlannerStore } from "@/stores/planner/planner";
 
@@ -9,7 +10,7 @@ import { useToday } from "@/hooks/ui/useToday";
 export interface SavedPlan extends Plan {
   id: string;
   isSynced: boolean;
-  refusal?: PlanRefusal;
+  refusal?: Refusal;
 }
 
 /** The plans on this device, upcoming ones first. */

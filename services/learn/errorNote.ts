@@ -1,6 +1,7 @@
 import type { Word } from "@/content/learning/types";
 import { WORDS } from "@/content/learning/words";
-import type { Progress, WordStats } from "@/contract/studyProgress";
+import type { Progress } from "@/contract/studyProgress";
+import type { WordStats } from "@/contract/wordStats";
 
 const CORRECT_RUN_TO_CLEAR = 2;
 

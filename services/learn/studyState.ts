@@ -13,32 +13,47 @@ import {
   mergeProgress,
   progressSchema,
 } from "@/contract/studyProgress";
+import { wordStatsSchema } from "@/contract/wordStats";
 
 const BATCH_SIZE = 500;
 /** Summarized attempts are not ranked, so a member's queue is longer than a guest's. */
 const MAX_QUEUE_LENGTH = { guest: 100, member: 2000 };
 
+/** With `MAX_SUMMARY_DAYS`, this keeps a recovery request under the body limit. */
+const WORDS_PER_RECOVERY_BATCH = 200;
+
+/** Version 1.0.0 stored no answer times. */
+const answerTimesSchema = z.array(z.number()).default([]);
+const storedProgressSchema = progressSchema.extend({
+  words: z.record(
+    z.string(),
+    wordStatsSchema.extend({ correct_times: answerTimesSchema, miss_times: answerTimesSchema }),
+  ),
+});
 const attemptsSchema = z.array(attemptSchema.extend({ answered_at: z.string() }));
-const summarySchema = progressSchema.extend({ id: z.string() });
+const summarySchema = storedProgressSchema.extend({ id: z.string() });
 
 /** Local study data. From oldest to newest: `confirmed`, `inFlight`, `summaries`, `queue`. */
 export const studyStateSchema = z.object({
   /** The server's progress at `revision`. */
-  confirmed: progressSchema,
+  confirmed: storedProgressSchema,
   revision: z.number(),
+  /** False until a full pull has replaced the `confirmed` of version 1.0.0. */
+  hasAnswerTimes: z.boolean().default(false),
   /** Immutable until acknowledged, because the server may already have applied it. */
   inFlight: z.object({ summary: summarySchema.optional(), attempts: attemptsSchema }).nullable(),
   /** Aggregates of the attempts that overflowed `queue`. */
   summaries: z.array(summarySchema),
   queue: attemptsSchema,
   /** The cached merge of all the above, which screens read. */
-  progress: progressSchema,
+  progress: storedProgressSchema,
 });
 export type StudyState = z.infer<typeof studyStateSchema>;
 
 export const INITIAL_STUDY_STATE: StudyState = {
   confirmed: EMPTY_PROGRESS,
   revision: 0,
+  hasAnswerTimes: true,
   inFlight: null,
   summaries: [],
   queue: [],
@@ -90,11 +105,30 @@ export function applyServerChanges(
   state: StudyState,
   { revision, words, days }: StudyChanges,
 ): StudyState {
-  if (!state.inFlight && revision === state.revision) return state;
+  if (!state.inFlight && revision === state.revision && state.hasAnswerTimes) return state;
   const confirmed = {
     words: { ...state.confirmed.words, ...words },
     days: { ...state.confirmed.days, ...days },
   };
   const progress = mergeProgress([confirmed, ...state.summaries, aggregateAttempts(state.queue)]);
-  return { ...state, confirmed, revision, inFlight: null, progress };
+  return { ...state, confirmed, revision, hasAnswerTimes: true, inFlight: null, progress };
+}
+
+function splitRecord<Value>(record: Record<string, Value>, size: number): Record<string, Value>[] {
+  const entries = Object.entries(record);
+  return Array.from({ length: Math.ceil(entries.length / size) }, (_, index) =>
+    Object.fromEntries(entries.slice(index * size, (index + 1) * size)),
+  );
+}
+
+/** Splits the confirmed progress into the requests that bring it back after a restore. */
+export function listRecoveryBatches({ confirmed, revision }: StudyState): StudyChanges[] {
+  return [
+    ...splitRecord(confirmed.words, WORDS_PER_RECOVERY_BATCH).map((words) => ({
+      revision,
+      words,
+      days: {},
+    })),
+    ...splitRecord(confirmed.days, MAX_SUMMARY_DAYS).map((days) => ({ revision, words: {}, days })),
+  ];
 }

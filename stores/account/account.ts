@@ -23,20 +23,34 @@ export const useOwnerBackupStore = createPersistedStore({
   name: "ownerBackup",
   scope: "device",
   version: 1,
-  schema: z.object({ dataOwnerId: z.string().nullable() }),
-  initial: { dataOwnerId: null },
+  schema: z.object({
+    dataOwnerId: z.string().nullable(),
+    email: z.string().nullable().default(null),
+  }),
+  initial: { dataOwnerId: null, email: null },
 });
 
+/** Fills in what the account store or its backup lacks from the other. */
 export function restoreDataOwner(): void {
-  const { dataOwnerId } = useOwnerBackupStore.getState();
-  if (dataOwnerId && !useAccountStore.getState().dataOwnerId)
-    useAccountStore.setState({ dataOwnerId });
+  const { account, dataOwnerId } = useAccountStore.getState();
+  const backup = useOwnerBackupStore.getState();
+  if (account && !backup.email) setDataOwner(account);
+  if (backup.dataOwnerId && !dataOwnerId)
+    useAccountStore.setState({ dataOwnerId: backup.dataOwnerId });
+}
+
+/** Also compares the e-mail address, since an account that a restore has lost gets a new id. */
+export function hasDataOfOtherMember(account: Account): boolean {
+  const { dataOwnerId } = useAccountStore.getState();
+  const isOwner =
+    account.id === dataOwnerId || account.email === useOwnerBackupStore.getState().email;
+  return dataOwnerId !== null && !isOwner;
 }
 
 /** Signs `account` in or, with null, out, and makes it the owner of the account stores. */
 export function setDataOwner(account: Account | null): void {
   const dataOwnerId = account?.id ?? null;
-  useOwnerBackupStore.setState({ dataOwnerId });
+  useOwnerBackupStore.setState({ dataOwnerId, email: account?.email ?? null });
   useAccountStore.setState({ account, dataOwnerId });
 }
 

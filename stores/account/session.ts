@@ -3,7 +3,7 @@ import { create } from "zustand";
 import type { Account } from "@/contract/account";
 import type { TokenStore } from "@/services/device";
 
-import { restoreDataOwner, setDataOwner, useAccountStore } from "./account";
+import { hasDataOfOtherMember, restoreDataOwner, setDataOwner, useAccountStore } from "./account";
 import { eraseAccountStores } from "@/stores/registry";
 
 export interface Session {
@@ -58,8 +58,7 @@ export function createSession(
     async begin(newToken, account) {
       // A link can open sign-in during a session, whose sync must stop before the stores are erased.
       if (token) await discardToken();
-      const { dataOwnerId } = useAccountStore.getState();
-      if (dataOwnerId && dataOwnerId !== account.id) await eraseAccountStores();
+      if (hasDataOfOtherMember(account)) await eraseAccountStores();
       await tokenStore.write("active", newToken);
       token = newToken;
       setDataOwner(account);

@@ -1,17 +1,24 @@
-import { changeTicks, listTicks } from "@/contract/ticks";
+import { changeTicks, listTicks, type TickChange } from "@/contract/ticks";
 import { useTickStore } from "./checklists";
 
 import type { ShowMessage, SendRequest, SyncChannel } from "@/stores/sync/channel";
-import { isSameEdit } from "@/stores/sync/edits";
+import { createEdit, isSameEdit } from "@/stores/sync/edits";
 
 const REFUSAL_MESSAGE = "체크한 항목 일부를 계정에 저장하지 못했어요. 이 휴대폰에는 남아 있어요";
 
-async function pushTicks(sendRequest: SendRequest, showMessage: ShowMessage): Promise<void> {
-  const changes = useTickStore
+function listPendingChanges(): TickChange[] {
+  return useTickStore
     .getState()
-    .ticks.flatMap(({ item_id, done, edit }) => (edit ? { item_id, done, edit } : []));
+    .ticks.flatMap(({ item_id, done, edit, revision, isResend }) =>
+      edit ? { item_id, done, edit, lost_revision: isResend ? revision : undefined } : [],
+    );
+}
+
+async function pushTicks(sendRequest: SendRequest, showMessage: ShowMessage): Promise<void> {
+  const changes = listPendingChanges();
   if (changes.length === 0) return;
-  const { refused_item_ids } = await sendRequest(changeTicks, { body: { changes } });
+  useTickStore.setState(({ ticks }) => ({ ticks: ticks.map(({ isUnsent, ...tick }) => tick) }));
+  const { refused_item_ids, revision } = await sendRequest(changeTicks, { body: { changes } });
 
   const refusedIds = new Set(refused_item_ids);
   const sentEdits = new Map(changes.map(({ item_id, edit }) => [item_id, edit]));
@@ -22,7 +29,7 @@ async function pushTicks(sendRequest: SendRequest, showMessage: ShowMessage): Pr
     ticks: ticks.map((tick) => {
       const { item_id, done, edit } = tick;
       if (refusedIds.has(item_id)) return { ...tick, isRefused: true };
-      return isSameEdit(edit, sentEdits.get(item_id)) ? { item_id, done } : tick;
+      return isSameEdit(edit, sentEdits.get(item_id)) ? { item_id, done, revision } : tick;
     }),
   });
 }
@@ -41,6 +48,16 @@ export const tickChannel: SyncChannel = {
       if (ticks.some(({ edit, isRefused }) => edit && !isRefused)) listener();
     }),
   hasUnsyncedChanges: () => useTickStore.getState().ticks.some(({ edit }) => edit),
+  getLatestRevision: () =>
+    Math.max(0, ...useTickStore.getState().ticks.map(({ revision = 0 }) => revision)),
+  recoverLostData(retainedRevision) {
+    useTickStore.setState(({ ticks }) => ({
+      ticks: ticks.map((tick) => {
+        const isLost = (tick.revision ?? 0) > retainedRevision;
+        return isLost && !tick.edit ? { ...tick, edit: createEdit(), isResend: true } : tick;
+      }),
+    }));
+  },
   async sync(sendRequest, showMessage) {
     await pushTicks(sendRequest, showMessage);
     await pullTicks(sendRequest);

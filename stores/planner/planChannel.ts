@@ -1,12 +1,19 @@
-import { changePlans, listPlans, type PlanResult, type PlanVersion } from "@/contract/plans";
+import {
+  changePlans,
+  listPlans,
+  PLAN_CHANGES_PER_REQUEST,
+  type PlanResult,
+  type PlanVersion,
+} from "@/contract/plans";
 import type { Edit } from "@/contract/sync";
+import { getFirstBatch } from "@/stores/sync/batches";
+import type { ShowMessage, SendRequest, SyncChannel } from "@/stores/sync/channel";
+import { createEdit } from "@/stores/sync/edits";
+
+import { applyResult, mergeVersions } from "./planMerge";
 import { usePlannerStore } from "./planner";
 
-import type { ShowMessage, SendRequest, SyncChannel } from "@/stores/sync/channel";
-import { getFirstBatch } from "./planBatches";
-import { applyResult, mergeVersions } from "./planMerge";
-
-type Change = PlanVersion & { edit: Edit };
+type Change = PlanVersion & { edit: Edit; is_resend?: boolean };
 
 const CONFLICT_MESSAGE = "다른 기기에서도 고친 일정이 있어서 둘 다 남겼어요";
 const REFUSAL_MESSAGE = "계정에 저장하지 못한 일정이 있어요. 내 일정에서 확인해 주세요";
@@ -16,7 +23,9 @@ const TOO_LARGE: PlanResult = { outcome: "refused", reason: "too_large" };
 function listPendingChanges(): Change[] {
   const changes = usePlannerStore
     .getState()
-    .entries.flatMap(({ id, revision, plan, edit }) => (edit ? { id, revision, plan, edit } : []));
+    .entries.flatMap(({ id, revision, plan, edit, isResend }) =>
+      edit ? { id, revision, plan, edit, is_resend: isResend } : [],
+    );
   return [...changes.filter(({ plan }) => !plan), ...changes.filter(({ plan }) => plan)];
 }
 
@@ -46,7 +55,7 @@ async function pushChanges(sendRequest: SendRequest, showMessage: ShowMessage): 
     const changes = listPendingChanges().filter(({ edit }) => !attemptedEditIds.has(edit.id));
     const [firstChange] = changes;
     if (!firstChange) return;
-    const batch = getFirstBatch(changes);
+    const batch = getFirstBatch(changes, PLAN_CHANGES_PER_REQUEST);
     if (batch.length === 0) {
       attemptedEditIds.add(firstChange.edit.id);
       storeResults([firstChange], { [firstChange.id]: TOO_LARGE }, showMessage);
@@ -74,6 +83,20 @@ export const planChannel: SyncChannel = {
       if (entries.some(({ edit, refusal }) => edit && !refusal)) listener();
     }),
   hasUnsyncedChanges: () => usePlannerStore.getState().entries.some(({ edit }) => edit),
+  getLatestRevision() {
+    const { entries, cursor } = usePlannerStore.getState();
+    return Math.max(cursor, ...entries.map(({ revision }) => revision));
+  },
+  recoverLostData(retainedRevision) {
+    usePlannerStore.setState(({ entries, cursor }) => ({
+      entries: entries.map((entry) =>
+        entry.revision > retainedRevision && !entry.edit
+          ? { ...entry, edit: createEdit(), isResend: true }
+          : entry,
+      ),
+      cursor: Math.min(cursor, retainedRevision),
+    }));
+  },
   async sync(sendRequest, showMessage) {
     await pushChanges(sendRequest, showMessage);
     await pullChanges(sendRequest);

@@ -2,9 +2,10 @@ import { splitGraphemes } from "unicode-segmenter/grapheme";
 
 import { type Plan, PLAN_LIMITS, type PlanResult, type PlanVersion } from "@/contract/plans";
 import type { Edit } from "@/contract/sync";
-import { createPlanEntry, type PlanEntry } from "./planner";
-
 import { createEdit, isSameEdit } from "@/stores/sync/edits";
+import { pruneTombstones } from "@/stores/sync/tombstones";
+
+import { createPlanEntry, type PlanEntry } from "./planner";
 
 const COPY_SUFFIX = " (사본)";
 
@@ -14,13 +15,9 @@ function createCopy(plan: Plan): PlanEntry {
   return createPlanEntry({ ...plan, title: title + COPY_SUFFIX });
 }
 
-function dropTombstone(version: PlanVersion): PlanEntry[] {
-  return version.plan ? [version] : [];
-}
-
 /** An edit wins over a concurrent deletion, and two concurrent edits become two plans. */
 function resolveConflict(localPlan: Plan | null, latest: PlanVersion): PlanEntry[] {
-  if (!localPlan) return dropTombstone(latest);
+  if (!localPlan) return [latest];
   if (!latest.plan) return [{ ...latest, plan: localPlan, edit: createEdit() }];
   return [latest, createCopy(localPlan)];
 }
@@ -32,10 +29,10 @@ export function applyResult(entry: PlanEntry, sentEdit: Edit, result: PlanResult
   switch (result.outcome) {
     case "saved": {
       const saved = { id, plan, revision: result.revision };
-      return hasNewerEdit ? [{ ...saved, edit }] : dropTombstone(saved);
+      return [hasNewerEdit ? { ...saved, edit } : saved];
     }
     case "superseded":
-      return hasNewerEdit ? [entry] : dropTombstone(result.latest);
+      return [hasNewerEdit ? entry : result.latest];
     case "conflict":
       return resolveConflict(plan, result.latest);
     case "refused":
@@ -47,9 +44,7 @@ export function applyResult(entry: PlanEntry, sentEdit: Edit, result: PlanResult
 export function mergeVersions(entries: PlanEntry[], versions: PlanVersion[]): PlanEntry[] {
   const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
   for (const version of versions) {
-    if (entriesById.get(version.id)?.edit) continue;
-    if (version.plan) entriesById.set(version.id, version);
-    else entriesById.delete(version.id);
+    if (!entriesById.get(version.id)?.edit) entriesById.set(version.id, version);
   }
-  return [...entriesById.values()];
+  return pruneTombstones([...entriesById.values()], ({ plan, edit }) => !plan && !edit);
 }

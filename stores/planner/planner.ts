@@ -5,11 +5,10 @@ import {
   type Plan,
   PLAN_LIMITS,
   type PlanHeader,
-  planRefusalSchema,
   planVersionSchema,
   type Stop,
 } from "@/contract/plans";
-import { editSchema } from "@/contract/sync";
+import { editSchema, refusalSchema } from "@/contract/sync";
 import type { StopDraft } from "@/services/planner/stopDrafts";
 
 import { createPersistedStore } from "@/stores/storage/persisted";
@@ -19,7 +18,9 @@ const entrySchema = planVersionSchema.extend({
   /** Present until the server has confirmed this device's changes. */
   edit: editSchema.optional(),
   /** Why the server rejected `edit`. */
-  refusal: planRefusalSchema.optional(),
+  refusal: refusalSchema.optional(),
+  /** `edit` only resends `revision`, which a restore has lost. */
+  isResend: z.boolean().optional(),
 });
 export type PlanEntry = z.infer<typeof entrySchema>;
 
@@ -34,6 +35,7 @@ export const usePlannerStore = createPersistedStore({
   }),
   initial: { entries: [], cursor: 0 },
   listField: "entries",
+  resetOnItemLoss: { cursor: 0 },
 });
 
 function createStop({ name, lat = null, lng = null, time = null, memo = "" }: StopDraft): Stop {

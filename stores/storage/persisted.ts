@@ -18,6 +18,8 @@ interface StoreDefinition<State> {
   migrate?: (stored: unknown, fromVersion: number) => unknown;
   /** A long array of objects. Each is stored under its own key, so a save writes only changed ones. */
   listField?: keyof NoInfer<State>;
+  /** Applied when a damaged item of `listField` is dropped, for example to pull it again. */
+  resetOnItemLoss?: Partial<NoInfer<State>>;
 }
 
 export interface Persistence {
@@ -25,12 +27,17 @@ export interface Persistence {
   scope: "account" | "device";
   /** Reads the stored state. Nothing is written before this has succeeded. */
   load(onError: StoreErrorListener): Promise<void>;
-  /** Resolves once every change so far has been written. */
+  /** Resolves once every change so far has been written. Rejects if the write fails. */
   saved(): Promise<void>;
   erase(): Promise<void>;
 }
 
 export type PersistedStore<State> = UseBoundStore<StoreApi<State>> & Persistence;
+
+interface DecodedState<State> {
+  state: State;
+  isDamaged: boolean;
+}
 
 const envelopeSchema = z.object({ version: z.number(), state: z.looseObject({}) });
 
@@ -38,13 +45,14 @@ const envelopeSchema = z.object({ version: z.number(), state: z.looseObject({}) 
 export function createPersistedStore<State extends object>(
   definition: StoreDefinition<State>,
 ): PersistedStore<State> {
-  const { name, scope, version, schema, initial, migrate, listField } = definition;
+  const { name, scope, version, schema, initial, migrate, listField, resetOnItemLoss } = definition;
   const storageKey = `maido.${name}`;
   const storage = createDocumentStorage(storageKey);
   const damagedBackup = createChunkedStorage(`${storageKey}.damaged`);
   const store = create<State>(() => initial);
   let unsubscribe: (() => void) | undefined;
   let writeQueue = Promise.resolve();
+  let isDirty = false;
 
   function getItems(state: State): object[] {
     return listField ? (state[listField] as object[]) : [];
@@ -54,43 +62,68 @@ export function createPersistedStore<State extends object>(
     return listField ? { ...state, [listField]: items } : state;
   }
 
-  function decodeState({ rootText, itemTexts }: StoredDocument): State | null {
+  function parseDocument({
+    rootText,
+    itemTexts,
+  }: StoredDocument): { state: State; isMigrated: boolean } | null {
     try {
       const root = envelopeSchema.parse(JSON.parse(rootText));
       const items = itemTexts.map((itemText) => JSON.parse(itemText));
       const storedState = items.length > 0 ? replaceItems(root.state, items) : root.state;
-      if (root.version !== version) return schema.parse(migrate?.(storedState, root.version));
-      const state = schema.parse(storedState);
-      storage.markItemsStored(getItems(state));
-      return state;
+      const isMigrated = root.version !== version;
+      const state = schema.parse(isMigrated ? migrate?.(storedState, root.version) : storedState);
+      return { state, isMigrated };
     } catch {
       return null;
     }
   }
 
-  function saveState(state: State, onError: StoreErrorListener): void {
-    writeQueue = writeQueue
-      .then(async () => {
-        // Skips a `state` that a later change has superseded.
-        if (state !== store.getState()) return;
-        await storage.writeDocument({ version, state: replaceItems(state, []) }, getItems(state));
-      })
-      .catch(() => onError(name, "unwritable"));
+  /** Drops the items that are missing or invalid, and resets the state only if its root is. */
+  function decodeState({ rootText, itemTexts }: StoredDocument): DecodedState<State> {
+    const whole = parseDocument({ rootText, itemTexts });
+    if (whole) {
+      if (!whole.isMigrated) storage.markItemsStored(getItems(whole.state));
+      return { state: whole.state, isDamaged: false };
+    }
+    const validTexts = itemTexts.filter((text) => parseDocument({ rootText, itemTexts: [text] }));
+    const partial = parseDocument({ rootText, itemTexts: validTexts });
+    return { state: partial ? { ...partial.state, ...resetOnItemLoss } : initial, isDamaged: true };
+  }
+
+  function writeState(state: State): Promise<void> {
+    return storage.writeDocument({ version, state: replaceItems(state, []) }, getItems(state));
+  }
+
+  async function writeIfDirty(): Promise<void> {
+    if (!isDirty) return;
+    const state = store.getState();
+    await writeState(state);
+    isDirty = state !== store.getState();
+  }
+
+  function enqueueWrite(): Promise<void> {
+    const write = writeQueue.then(writeIfDirty);
+    writeQueue = write.catch(() => undefined);
+    return write;
   }
 
   async function load(onError: StoreErrorListener): Promise<void> {
     unsubscribe?.();
     await writeQueue;
+    isDirty = false;
     try {
       const stored = await storage.readDocument();
-      const state = stored ? decodeState(stored) : initial;
-      store.setState(state ?? initial, true);
-      if (!state && stored) {
+      const decoded = stored && decodeState(stored);
+      store.setState(decoded?.state ?? initial, true);
+      if (stored && decoded?.isDamaged) {
         await damagedBackup.writeText([stored.rootText, ...stored.itemTexts].join("\n"));
-        await storage.removeDocument();
+        await writeState(decoded.state);
         onError(name, "damaged");
       }
-      unsubscribe = store.subscribe((changed) => saveState(changed, onError));
+      unsubscribe = store.subscribe(() => {
+        isDirty = true;
+        enqueueWrite().catch(() => onError(name, "unwritable"));
+      });
     } catch {
       // The read may succeed at the next start, so nothing is written until then.
       onError(name, "unreadable");
@@ -103,5 +136,5 @@ export function createPersistedStore<State extends object>(
     await Promise.all([storage.removeDocument(), damagedBackup.removeText()]);
   }
 
-  return Object.assign(store, { storageKey, scope, load, erase, saved: () => writeQueue });
+  return Object.assign(store, { storageKey, scope, load, erase, saved: enqueueWrite });
 }

@@ -15,6 +15,13 @@ export interface SyncChannel {
   subscribe(listener: () => void): () => void;
   /** Whether the phone holds changes that the server has not confirmed. It must be cheap. */
   hasUnsyncedChanges(): boolean;
-  /** Pushes those changes and pulls the server's. It is retried with backoff when it throws. */
+  /** The highest server revision of the data on the phone. */
+  getLatestRevision(): number;
+  /**
+   * Invoked before `sync` when a restore has lost the revisions above `retainedRevision`. Sends
+   * their data, or queues it for `sync`. It must be idempotent.
+   */
+  recoverLostData(retainedRevision: number, sendRequest: SendRequest): void | Promise<void>;
+  /** Pushes local changes and pulls the server's. It is retried with backoff when it throws. */
   sync(sendRequest: SendRequest, showMessage: ShowMessage): Promise<void>;
 }

@@ -1,3 +1,4 @@
+import { checkRevision } from "@/contract/sync";
 import type { Api } from "@/services/api/client";
 import { ApiFailure } from "@/services/api/failure";
 
@@ -36,6 +37,19 @@ function bindToSession(token: string, { api, getToken }: RunnerOptions): SendReq
   };
 }
 
+/** The revision check fails first when offline, so a channel marks no change as sent in vain. */
+async function syncChannel(
+  channel: SyncChannel,
+  token: string,
+  options: RunnerOptions,
+): Promise<void> {
+  const sendRequest = bindToSession(token, options);
+  const revision = channel.getLatestRevision();
+  const { retained_revision } = await sendRequest(checkRevision, { query: { revision } });
+  if (retained_revision < revision) await channel.recoverLostData(retained_revision, sendRequest);
+  await channel.sync(sendRequest, options.showMessage);
+}
+
 function createChannelRunner(channel: SyncChannel, options: RunnerOptions): SyncRunner {
   let lastRun = Promise.resolve();
   let isQueued = false;
@@ -57,7 +71,7 @@ function createChannelRunner(channel: SyncChannel, options: RunnerOptions): Sync
     cancelScheduledRun();
     const token = options.getToken();
     try {
-      if (token) await channel.sync(bindToSession(token, options), options.showMessage);
+      if (token) await syncChannel(channel, token, options);
       failureCount = 0;
     } catch (error) {
       if (!(error instanceof ApiFailure)) options.reportError(error);

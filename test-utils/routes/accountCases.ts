@@ -3,7 +3,13 @@ import { randomUUID } from "node:crypto";
 import { addKeyword } from "@/contract/keywords";
 import { mailCode } from "@/server/features/accounts/codes";
 
-import { createAttemptBatch, createPlanChanges, createTickChanges } from "./bodies";
+import {
+  createAttemptBatch,
+  createPlanChanges,
+  createRecordChanges,
+  createStudyRecovery,
+  createTickChanges,
+} from "./bodies";
 import {
   type Actors,
   getIdParams,
@@ -77,6 +83,14 @@ export const ACCOUNT_CASES: RouteCase[] = [
   ["POST /plans/changes", MEMBERS, () => ({ body: createPlanChanges() })],
   ["GET /ticks", MEMBERS],
   ["POST /ticks/changes", MEMBERS, () => ({ body: createTickChanges() })],
+  ["GET /records", MEMBERS, () => ({ query: { cursor: "0" } })],
+  ["POST /records/changes", MEMBERS, () => ({ body: createRecordChanges() })],
+  ["GET /sync/revision", MEMBERS, () => ({ query: { revision: "1" } })],
+  [
+    "POST /study/recovery",
+    MEMBERS,
+    ({ server }) => ({ body: createStudyRecovery(server.clock.now()) }),
+  ],
   ["GET /study", MEMBERS, () => ({ query: { since: "0" } })],
   ["POST /attempts", MEMBERS, ({ server }) => ({ body: createAttemptBatch(server.clock.now()) })],
 ];

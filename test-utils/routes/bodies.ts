@@ -22,6 +22,23 @@ export function createTickChanges() {
   };
 }
 
+export function createRecordChanges() {
+  const change = {
+    collection: "checklist_settings",
+    key: "default",
+    revision: 0,
+    edit: { id: randomUUID(), count: 1 },
+    value: { ward_id: "naniwa" },
+    changed_fields: ["ward_id"],
+  };
+  return { changes: [change] };
+}
+
+export function createStudyRecovery(answeredAt: Date) {
+  const { words, days } = createAttemptBatch(answeredAt).summary;
+  return { revision: 1, words, days };
+}
+
 export function createAttemptBatch(answeredAt: Date) {
   const answered_at = answeredAt.toISOString();
   return {

@@ -7,7 +7,11 @@ import { getWeather } from "@/contract/weather";
 import type { MemberCaller } from "@/dev/server/callers";
 import { createEmptyDraft } from "@/services/community/postDraft";
 import { setDataOwner } from "@/stores/account/account";
-import { setTick, useChecklistSettingsStore } from "@/stores/checklists/checklists";
+import { setTick } from "@/stores/checklists/checklists";
+import {
+  saveChecklistSettings,
+  useLegacyChecklistSettingsStore,
+} from "@/stores/checklists/settings";
 import { toggleCollectionWeekday } from "@/stores/waste/collectionDays";
 import { saveDraft } from "@/stores/ui/drafts";
 import { useFeedStore } from "@/stores/api/feeds";
@@ -31,6 +35,7 @@ async function fillSyncedStores(member: MemberCaller) {
   // More than a guest's queue holds, so that a summary is synced too.
   recordAttempts(105);
   setTick("residence-card", true);
+  saveChecklistSettings({ ward_id: "naniwa" });
   createPlan({ title: "부모님과 오사카성", date: "2025-04-19" }, [
     { name: "大阪城", lat: 34.687, lng: 135.526, time: "10:00", memo: "표는 미리 사기 🎫" },
     { name: "쓰루하시에서 점심" },
@@ -43,6 +48,7 @@ async function fillSyncedStores(member: MemberCaller) {
 
   recordAttempts(3);
   setTick("moving-in", true);
+  saveChecklistSettings({ move_in: "2025-04-01" });
   createPlan({ title: "교토 당일치기", date: "2025-05-03" }, [{ name: "후시미 이나리" }]);
 }
 
@@ -68,7 +74,7 @@ export async function createPhoneData(member: MemberCaller) {
     address: "大阪市中央区難波3-1",
     pronunciation: "오사카시 주오쿠 난바 산노 이치",
   });
-  useChecklistSettingsStore.setState({
+  useLegacyChecklistSettingsStore.setState({
     selection: { listId: "working_holiday", profileType: null },
     wardId: "naniwa",
     move_in: "2025-04-01",

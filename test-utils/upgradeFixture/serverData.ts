@@ -24,6 +24,7 @@ const MEMBER_PATHS = [
   "/blocks",
   "/plans",
   "/ticks",
+  "/records",
   "/study",
   "/ranking",
   "/rate",

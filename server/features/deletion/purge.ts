@@ -3,6 +3,7 @@ import { eq, lte } from "drizzle-orm";
 import { DAY_MS } from "@/contract/japanTime";
 import type { Context } from "@/server/context";
 import { runWithLockRetry } from "@/server/infrastructure/database/retry";
+import { purgeDeletedTokens } from "@/server/infrastructure/identity/deletedTokens";
 import { users } from "@/server/infrastructure/identity/tables";
 import { deleteUploaderPhotos } from "@/server/services/photos/attachments";
 
@@ -22,4 +23,5 @@ export async function purgeDeletedAccounts({ db, clock, contentKinds }: Context)
       await tx.delete(users).where(eq(users.id, id));
     });
   }
+  await purgeDeletedTokens(db, clock.now());
 }

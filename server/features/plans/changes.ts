@@ -1,22 +1,23 @@
-import { and, count, eq, inArray, max, sql } from "drizzle-orm";
+import { and, count, eq, inArray, sql } from "drizzle-orm";
 import { isDeepStrictEqual } from "node:util";
 
-import { PLAN_LIMITS, type PlanChange, type PlanResult, type PlanVersion } from "@/contract/plans";
+import { PLAN_LIMITS, type PlanChange, type PlanResult } from "@/contract/plans";
 import type { Context } from "@/server/context";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { onlyRow } from "@/server/infrastructure/database/results";
 import { digest } from "@/server/infrastructure/digest";
-import { type Receipts, runSyncTransaction } from "@/server/services/sync/receipts";
+import { runSyncTransaction, type SyncState } from "@/server/services/sync/receipts";
 
-import { dayPlans } from "./tables";
+import { dayPlans, type PlanRow } from "./tables";
+
+const EMPTY_ROW = { revision: 0, plan: null, recovered_revision: 0, is_resent: false };
 
 /** What one batch reads and updates in memory before a single write. */
 interface BatchState {
   /** The latest version of each plan that the batch names. */
-  versions: Map<string, PlanVersion>;
+  versions: Map<string, PlanRow>;
   changedIds: Set<string>;
   planCount: number;
-  lastRevision: number;
 }
 
 async function loadBatchState(db: Database, userId: string, ids: string[]): Promise<BatchState> {
@@ -25,13 +26,13 @@ async function loadBatchState(db: Database, userId: string, ids: string[]): Prom
     .select()
     .from(dayPlans)
     .where(and(isOwned, inArray(dayPlans.id, ids)));
-  const { planCount, lastRevision } = await db
-    .select({ planCount: count(dayPlans.plan), lastRevision: max(dayPlans.revision) })
+  const { planCount } = await db
+    .select({ planCount: count(dayPlans.plan) })
     .from(dayPlans)
     .where(isOwned)
     .then(onlyRow);
   const versions = new Map(rows.map((row) => [row.id, row]));
-  return { versions, changedIds: new Set(), planCount, lastRevision: lastRevision ?? 0 };
+  return { versions, changedIds: new Set(), planCount };
 }
 
 async function saveBatchState(db: Database, userId: string, state: BatchState): Promise<void> {
@@ -42,14 +43,28 @@ async function saveBatchState(db: Database, userId: string, state: BatchState): 
     .values(changed.map((version) => ({ ...version, user_id: userId })))
     .onConflictDoUpdate({
       target: [dayPlans.user_id, dayPlans.id],
-      set: { revision: sql`excluded.revision`, plan: sql`excluded.plan` },
+      set: {
+        revision: sql`excluded.revision`,
+        plan: sql`excluded.plan`,
+        recovered_revision: sql`excluded.recovered_revision`,
+        is_resent: sql`excluded.is_resent`,
+      },
     });
 }
 
-function applyChange(state: BatchState, receipts: Receipts, change: PlanChange): PlanResult {
-  const { id, plan, edit } = change;
+/** Whether the version at `lostRevision` was derived from `row`, and so can replace it. */
+function isAncestorOf(row: PlanRow, lostRevision: number): boolean {
+  return (row.is_resent ? row.recovered_revision : row.revision) <= lostRevision;
+}
+
+function applyChange(
+  state: BatchState,
+  { receipts, revisions }: SyncState,
+  change: PlanChange,
+): PlanResult {
+  const { id, plan, edit, is_resend = false } = change;
   if (plan === "invalid") return { outcome: "refused", reason: "invalid" };
-  let latest = state.versions.get(id) ?? { id, revision: 0, plan: null };
+  let latest = state.versions.get(id) ?? { ...EMPTY_ROW, id };
   const receipt = receipts.getReceipt(edit);
   const planDigest = digest(JSON.stringify(plan));
   const isUnchanged = isDeepStrictEqual(plan, latest.plan);
@@ -59,16 +74,28 @@ function applyChange(state: BatchState, receipts: Receipts, change: PlanChange):
     // The digest differs when the app was killed before storing a sent edit, and reused its count.
     return { outcome: planDigest === receipt?.digest ? "superseded" : "conflict", latest };
   }
-  if (!isUnchanged) {
-    // After a lost response, the device doesn't know the revision that its own change produced.
-    const baseRevision = Math.max(change.revision, receipt?.revision ?? 0);
-    if (baseRevision !== latest.revision) return { outcome: "conflict", latest };
-    if (!latest.plan && state.planCount >= PLAN_LIMITS.plans)
+  if (is_resend && change.revision <= latest.recovered_revision)
+    return { outcome: "superseded", latest };
+
+  // After a lost response, the device doesn't know the revision that its own change produced.
+  const baseRevision = Math.max(change.revision, receipt?.revision ?? 0);
+  const isBaseLost = revisions.isLost(baseRevision);
+  const isFastForward = isBaseLost
+    ? isAncestorOf(latest, baseRevision)
+    : baseRevision === latest.revision;
+  if (!isUnchanged && !isFastForward) return { outcome: "conflict", latest };
+  if (!isUnchanged || isBaseLost) {
+    if (plan && !latest.plan && state.planCount >= PLAN_LIMITS.plans)
       return { outcome: "refused", reason: "too_many" };
     if (!latest.plan) state.planCount += 1;
     if (!plan) state.planCount -= 1;
-    state.lastRevision += 1;
-    latest = { id, revision: state.lastRevision, plan };
+    latest = {
+      id,
+      plan,
+      revision: revisions.allocateRevision(),
+      recovered_revision: Math.max(latest.recovered_revision, isBaseLost ? baseRevision : 0),
+      is_resent: is_resend && isFastForward,
+    };
     state.versions.set(id, latest);
     state.changedIds.add(id);
   }
@@ -82,13 +109,11 @@ export function applyPlanChanges(
   userId: string,
   changes: PlanChange[],
 ): Promise<Record<string, PlanResult>> {
-  return runSyncTransaction(context, userId, changes, async (tx, receipts) => {
+  return runSyncTransaction(context, userId, changes, async (tx, syncState) => {
     const planIds = changes.map(({ id }) => id);
     const state = await loadBatchState(tx, userId, planIds);
-    // With the clock as a lower bound, a database restored from a backup reuses no revision.
-    state.lastRevision = Math.max(state.lastRevision, context.clock.now().getTime());
     const results: Record<string, PlanResult> = {};
-    for (const change of changes) results[change.id] = applyChange(state, receipts, change);
+    for (const change of changes) results[change.id] = applyChange(state, syncState, change);
     await saveBatchState(tx, userId, state);
     return results;
   });

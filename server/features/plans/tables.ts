@@ -1,7 +1,16 @@
-import { bigint, jsonb, pgTable, primaryKey, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import {
+  bigint,
+  boolean,
+  jsonb,
+  pgTable,
+  primaryKey,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
 
 import type { Plan } from "@/contract/plans";
 import { createUserIdColumn } from "@/server/infrastructure/identity/tables";
+import { createRevisionColumn } from "@/server/services/sync/tables";
 
 export const dayPlans = pgTable(
   "day_plans",
@@ -11,9 +20,14 @@ export const dayPlans = pgTable(
     revision: bigint({ mode: "number" }).notNull(),
     /** Null once deleted. The row remains as a tombstone for the member's other devices. */
     plan: jsonb().$type<Plan>(),
+    /** The highest lost revision that a phone has brought back after a restore. */
+    recovered_revision: createRevisionColumn(),
+    /** Whether `plan` is still the unedited content of `recovered_revision`. */
+    is_resent: boolean().notNull().default(false),
   },
   (row) => [
     primaryKey({ columns: [row.user_id, row.id] }),
     uniqueIndex().on(row.user_id, row.revision),
   ],
 );
+export type PlanRow = Omit<typeof dayPlans.$inferSelect, "user_id">;

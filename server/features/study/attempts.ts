@@ -6,12 +6,16 @@ import {
   EMPTY_PROGRESS,
   mergeProgress,
   type Progress,
+  sortAttempts,
 } from "@/contract/studyProgress";
 import type { Context } from "@/server/context";
 import type { Database } from "@/server/infrastructure/database/connection";
+import { runRevisionTransaction } from "@/server/services/sync/revisions";
 
+import { clampProgress } from "./clamp";
 import { readAffectedProgress } from "./progressReader";
-import { incrementRevision, writeProgress } from "./progressWriter";
+import { writeProgress } from "./progressWriter";
+import { includesAttempt, includesSummary, readRecoveredTimes } from "./recovery";
 import { addWeeklyScores, countRankedAttempts } from "./scores";
 import { quizAttempts, studySummaries } from "./tables";
 
@@ -19,11 +23,16 @@ type Batch = z.output<typeof submitAttempts.body>;
 type Attempts = Batch["attempts"];
 
 /** Returns the attempts whose ids were new, deduplicated and in request order. */
-async function insertAttempts(tx: Database, userId: string, attempts: Attempts): Promise<Attempts> {
+async function insertAttempts(
+  tx: Database,
+  userId: string,
+  revision: number,
+  attempts: Attempts,
+): Promise<Attempts> {
   if (attempts.length === 0) return [];
   const inserted = await tx
     .insert(quizAttempts)
-    .values(attempts.map((attempt) => ({ ...attempt, user_id: userId })))
+    .values(attempts.map((attempt) => ({ ...attempt, user_id: userId, revision })))
     .onConflictDoNothing()
     .returning({ id: quizAttempts.id });
   const insertedIds = new Set(inserted.map(({ id }) => id));
@@ -43,19 +52,20 @@ async function insertSummary(tx: Database, userId: string, summary?: Summary): P
 }
 
 /** Applies `batch` to the word stats, study days and weekly scores in one transaction. */
-export async function applyBatch(
-  { db, clock }: Context,
-  userId: string,
-  batch: Batch,
-): Promise<void> {
-  await db.transaction(async (tx) => {
-    const revision = await incrementRevision(tx, userId);
-    const now = clock.now();
-    const clampedAttempts = batch.attempts.map((attempt) =>
+export function applyBatch(context: Context, userId: string, batch: Batch): Promise<void> {
+  return runRevisionTransaction(context, userId, async (tx, revisions) => {
+    const revision = revisions.allocateRevision();
+    const now = context.clock.now();
+    const clampedAttempts = sortAttempts(batch.attempts).map((attempt) =>
       attempt.answered_at > now ? { ...attempt, answered_at: now } : attempt,
     );
-    const summary = await insertSummary(tx, userId, batch.summary);
-    const attempts = await insertAttempts(tx, userId, clampedAttempts);
+    const newSummary = clampProgress(await insertSummary(tx, userId, batch.summary), now);
+    const newAttempts = await insertAttempts(tx, userId, revision, clampedAttempts);
+
+    const recoveredTimes = await readRecoveredTimes(tx, userId);
+    const summary = includesSummary(recoveredTimes, newSummary) ? EMPTY_PROGRESS : newSummary;
+    const attempts = newAttempts.filter((attempt) => !includesAttempt(recoveredTimes, attempt));
+
     const delta = mergeProgress([summary, aggregateAttempts(attempts)]);
     const stored = await readAffectedProgress(tx, userId, delta);
     await writeProgress(tx, userId, { ...mergeProgress([stored, delta]), revision });

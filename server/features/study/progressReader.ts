@@ -21,10 +21,18 @@ async function readProgress(
     .where(and(eq(studyDays.user_id, userId), filters.days));
   return {
     words: Object.fromEntries(
-      words.map(({ word_id, miss_count, correct_run, last_missed_at }) => [
-        word_id,
-        { miss_count, correct_run, last_missed_at: last_missed_at?.toISOString() ?? null },
-      ]),
+      words.map(
+        ({ word_id, miss_count, correct_run, last_missed_at, correct_times, miss_times }) => [
+          word_id,
+          {
+            miss_count,
+            correct_run,
+            last_missed_at: last_missed_at?.toISOString() ?? null,
+            correct_times,
+            miss_times,
+          },
+        ],
+      ),
     ),
     days: Object.fromEntries(
       days.map(({ date, questions, correct }) => [date, { questions, correct }]),

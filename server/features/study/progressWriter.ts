@@ -2,22 +2,8 @@ import { sql } from "drizzle-orm";
 
 import type { StudyChanges } from "@/contract/study";
 import type { Database } from "@/server/infrastructure/database/connection";
-import { onlyRow } from "@/server/infrastructure/database/results";
 
 import { studyDays, studyRevisions, studyWords } from "./tables";
-
-/** Returns the new revision. Its row lock serializes the batches of `userId` until `tx` ends. */
-export async function incrementRevision(tx: Database, userId: string): Promise<number> {
-  const rows = await tx
-    .insert(studyRevisions)
-    .values({ user_id: userId, revision: 1 })
-    .onConflictDoUpdate({
-      target: studyRevisions.user_id,
-      set: { revision: sql`${studyRevisions.revision} + 1` },
-    })
-    .returning();
-  return onlyRow(rows).revision;
-}
 
 async function upsertWords(
   tx: Database,
@@ -42,6 +28,8 @@ async function upsertWords(
         miss_count: sql`excluded.miss_count`,
         correct_run: sql`excluded.correct_run`,
         last_missed_at: sql`excluded.last_missed_at`,
+        correct_times: sql`excluded.correct_times`,
+        miss_times: sql`excluded.miss_times`,
       },
     });
 }
@@ -72,6 +60,11 @@ export async function writeProgress(
   userId: string,
   changes: StudyChanges,
 ): Promise<void> {
+  const { revision } = changes;
+  await tx
+    .insert(studyRevisions)
+    .values({ user_id: userId, revision })
+    .onConflictDoUpdate({ target: studyRevisions.user_id, set: { revision } });
   await upsertWords(tx, userId, changes);
   await upsertDays(tx, userId, changes);
 }

@@ -15,8 +15,10 @@ import {
 import { QUIZ_MODES } from "@/contract/study";
 import { instant } from "@/server/infrastructure/database/columns";
 import { createUserIdColumn } from "@/server/infrastructure/identity/tables";
+import { createRevisionColumn } from "@/server/services/sync/tables";
 
 const createCounterColumn = () => bigint({ mode: "number" }).notNull();
+const createTimesColumn = () => bigint({ mode: "number" }).array().notNull().default([]);
 
 export const quizAttempts = pgTable(
   "quiz_attempts",
@@ -27,6 +29,7 @@ export const quizAttempts = pgTable(
     word_id: smallint().notNull(),
     correct: boolean().notNull(),
     answered_at: instant().notNull(),
+    revision: createRevisionColumn(),
   },
   (attempt) => [primaryKey({ columns: [attempt.user_id, attempt.id] })],
 );
@@ -38,7 +41,7 @@ export const studySummaries = pgTable(
   (summary) => [primaryKey({ columns: [summary.user_id, summary.id] })],
 );
 
-/** A per-member batch counter. Each word and day row stores the revision that last changed it. */
+/** A member's latest study revision. Each word and day row stores the one that last changed it. */
 export const studyRevisions = pgTable("study_revisions", {
   user_id: createUserIdColumn().primaryKey(),
   revision: createCounterColumn(),
@@ -52,6 +55,10 @@ export const studyWords = pgTable(
     miss_count: createCounterColumn(),
     correct_run: createCounterColumn(),
     last_missed_at: instant(),
+    correct_times: createTimesColumn(),
+    miss_times: createTimesColumn(),
+    /** The answers among those that a phone brought back after a restore. */
+    recovered_times: createTimesColumn(),
     revision: createCounterColumn(),
   },
   (word) => [primaryKey({ columns: [word.user_id, word.word_id] })],

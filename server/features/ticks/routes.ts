@@ -3,8 +3,8 @@ import { eq, sql } from "drizzle-orm";
 import { CHECKLIST_STEPS } from "@/content/checklists/lists";
 import { changeTicks, listTicks } from "@/contract/ticks";
 import type { Context } from "@/server/context";
-import { runSyncTransaction } from "@/server/services/sync/receipts";
 
+import { applyTickChanges } from "./changes";
 import { checklistTicks } from "./tables";
 
 const STEP_IDS = new Set(CHECKLIST_STEPS.map(({ id }) => id));
@@ -13,7 +13,7 @@ export function registerTickRoutes(context: Context): void {
   const { route, db } = context;
 
   const memberTicksQuery = db
-    .select({ item_id: checklistTicks.item_id, done: checklistTicks.done })
+    .select()
     .from(checklistTicks)
     .where(eq(checklistTicks.user_id, sql.placeholder("userId")))
     .prepare("ticks_of_member");
@@ -24,23 +24,9 @@ export function registerTickRoutes(context: Context): void {
   }));
 
   route(changeTicks, async ({ member, body: { changes } }) => {
-    await runSyncTransaction(context, member.id, changes, async (tx, receipts) => {
-      const doneByItemId = new Map<string, boolean>();
-      for (const { item_id, done, edit } of changes) {
-        if (!STEP_IDS.has(item_id) || receipts.isApplied(edit)) continue;
-        doneByItemId.set(item_id, done);
-        receipts.addReceipt(edit);
-      }
-      if (doneByItemId.size === 0) return;
-      await tx
-        .insert(checklistTicks)
-        .values([...doneByItemId].map(([item_id, done]) => ({ user_id: member.id, item_id, done })))
-        .onConflictDoUpdate({
-          target: [checklistTicks.user_id, checklistTicks.item_id],
-          set: { done: sql`excluded.done` },
-        });
-    });
+    const knownChanges = changes.filter(({ item_id }) => STEP_IDS.has(item_id));
+    const revision = await applyTickChanges(context, member.id, knownChanges);
     const itemIds = changes.map(({ item_id }) => item_id);
-    return { refused_item_ids: itemIds.filter((id) => !STEP_IDS.has(id)) };
+    return { revision, refused_item_ids: itemIds.filter((id) => !STEP_IDS.has(id)) };
   });
 }

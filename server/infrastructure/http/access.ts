@@ -1,6 +1,8 @@
 import type { FastifyInstance } from "fastify";
 
 import type { Access } from "@/contract/endpoint";
+import type { Database } from "@/server/infrastructure/database/connection";
+import { isDeletedToken } from "@/server/infrastructure/identity/deletedTokens";
 import type { Member, MemberFinder } from "@/server/infrastructure/identity/sessions";
 
 import { ApiError } from "./apiError";
@@ -26,15 +28,19 @@ function checkAccess(access: Access, member: Member | null): void {
 }
 
 /** Requires sign-in on every route that doesn't say otherwise, before its body is read. */
-export function enforceAccess(app: FastifyInstance, findMember: MemberFinder): void {
+export function enforceAccess(app: FastifyInstance, db: Database, findMember: MemberFinder): void {
   app.decorateRequest("member", null);
   app.addHook("preParsing", async (request) => {
     if (request.is404) return;
     const { authorization } = request.headers;
     if (authorization) {
-      request.member = await findMember(authorization.replace(/^Bearer /i, ""));
+      const token = authorization.replace(/^Bearer /i, "");
+      request.member = await findMember(token);
       // Also on public routes, so that the app learns at once that its session has ended.
-      if (!request.member) throw new ApiError("sign_in_required");
+      if (!request.member) {
+        const reason = (await isDeletedToken(db, token)) ? "account_deleted" : undefined;
+        throw new ApiError("sign_in_required", { reason });
+      }
     }
     checkAccess(request.routeOptions.config.access ?? "member", request.member);
   });

@@ -2,6 +2,7 @@ import { API_ERRORS, type ErrorCode, type ErrorReply } from "@/contract/errors";
 
 interface ApiErrorDetails extends ErrorOptions {
   fields?: ErrorReply["fields"];
+  reason?: ErrorReply["reason"];
   /** Sent as the Retry-After header. */
   retryAfterSeconds?: number;
 }
@@ -11,6 +12,7 @@ export class ApiError extends Error {
   readonly code: ErrorCode;
   readonly status: number;
   readonly fields: ErrorReply["fields"];
+  readonly reason: ErrorReply["reason"];
   readonly retryAfterSeconds: number | undefined;
 
   constructor(code: ErrorCode, details: ApiErrorDetails = {}) {
@@ -19,6 +21,7 @@ export class ApiError extends Error {
     this.code = code;
     this.status = status;
     this.fields = details.fields;
+    this.reason = details.reason;
     this.retryAfterSeconds = details.retryAfterSeconds;
   }
 }

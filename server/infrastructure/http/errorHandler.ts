@@ -42,8 +42,8 @@ export function sendError(
   _request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { code, message, fields } = prepareErrorReply(error, reply);
-  reply.send({ code, message, fields });
+  const { code, message, fields, reason } = prepareErrorReply(error, reply);
+  reply.send({ code, message, fields, reason });
 }
 
 /** Makes every failure, Fastify's own included, answer as `{code, message}`. */

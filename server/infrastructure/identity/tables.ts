@@ -1,5 +1,5 @@
 import { isNotNull, isNull } from "drizzle-orm";
-import { boolean, index, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { boolean, index, pgTable, smallint, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 
 import { PROFILE_TYPES, ROLES } from "@/contract/account";
 import { instant } from "@/server/infrastructure/database/columns";
@@ -48,3 +48,16 @@ export const sessions = pgTable(
   },
   (session) => [index().on(session.user_id)],
 );
+
+/** The tokens of deleted accounts, so that their phones learn of the deletion. They name no one. */
+export const deletedAccountTokens = pgTable("deleted_account_tokens", {
+  token_hash: text().primaryKey(),
+  deleted_at: instant().notNull(),
+});
+
+/** One row, with which `endRestoredSessions` detects a restore. */
+export const restoreMarker = pgTable("restore_marker", {
+  id: smallint().primaryKey(),
+  /** The table's OID and the id of the transaction that inserted the row. */
+  fingerprint: text().notNull(),
+});

@@ -4,8 +4,8 @@ import { DAY_MS } from "@/contract/japanTime";
 import type { Edit } from "@/contract/sync";
 import type { Context } from "@/server/context";
 import type { Database } from "@/server/infrastructure/database/connection";
-import { lockUser } from "@/server/infrastructure/identity/lock";
 
+import { type Revisions, runRevisionTransaction } from "./revisions";
 import { editReceipts } from "./tables";
 
 /** A plan change that is repeated after this period at worst creates a copy. */
@@ -13,25 +13,29 @@ const RETENTION_MS = 365 * DAY_MS;
 
 type Receipt = Omit<typeof editReceipts.$inferInsert, "user_id" | "applied_at">;
 
-export interface Receipts {
+interface Receipts {
   getReceipt(edit: Edit): Receipt | undefined;
   /** Whether `edit`, or a later change of its sequence, has been applied. */
   isApplied(edit: Edit): boolean;
   addReceipt(receipt: Receipt): void;
 }
 
+export interface SyncState {
+  receipts: Receipts;
+  revisions: Revisions;
+}
+
 /**
- * Runs `applyChanges` in a transaction that locks the member's row, which serializes their devices.
- * The receipts of `changes` are loaded before it, and the receipts that it adds are saved after it.
+ * Runs `applyChanges` in a revision transaction. The receipts of `changes` are loaded before it,
+ * and the receipts that it adds are saved after it.
  */
 export function runSyncTransaction<Result>(
-  { db, clock }: Context,
+  context: Context,
   userId: string,
   changes: { edit: Edit }[],
-  applyChanges: (transaction: Database, receipts: Receipts) => Promise<Result>,
+  applyChanges: (transaction: Database, state: SyncState) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction(async (tx) => {
-    await lockUser(tx, userId);
+  return runRevisionTransaction(context, userId, async (tx, revisions) => {
     const editIds = changes.map(({ edit }) => edit.id);
     const rows = await tx
       .select()
@@ -41,14 +45,15 @@ export function runSyncTransaction<Result>(
     const added = new Map<string, Receipt>();
     const getReceipt: Receipts["getReceipt"] = ({ id }) => added.get(id) ?? stored.get(id);
 
-    const result = await applyChanges(tx, {
+    const receipts: Receipts = {
       getReceipt,
       isApplied: (edit) => edit.count <= (getReceipt(edit)?.count ?? 0),
       addReceipt: (receipt) => added.set(receipt.id, receipt),
-    });
+    };
+    const result = await applyChanges(tx, { receipts, revisions });
 
     if (added.size === 0) return result;
-    const applied_at = clock.now();
+    const applied_at = context.clock.now();
     await tx
       .insert(editReceipts)
       .values([...added.values()].map((receipt) => ({ ...receipt, user_id: userId, applied_at })))

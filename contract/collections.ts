@@ -1,0 +1,37 @@
+import { z } from "zod";
+
+import { dateField } from "./fields";
+
+interface Collection {
+  /** A released field is never removed, and a new one is optional, so stored records stay valid. */
+  schema: z.ZodObject;
+  /** For each member. Tombstones are not counted. */
+  maxRecords: number;
+}
+
+const contentIdField = z.string().regex(/^[\w-]{1,40}$/);
+
+/** The collections of records that are saved on the phone and synced with the account. */
+export const COLLECTIONS = {
+  checklist_settings: {
+    schema: z.object({
+      /** Valid until the account's profile type differs from `profile_type`. */
+      selection: z
+        .object({ list_id: contentIdField, profile_type: contentIdField.nullable() })
+        .nullish(),
+      ward_id: contentIdField.nullish(),
+      move_in: dateField.nullish(),
+      departure: dateField.nullish(),
+    }),
+    maxRecords: 1,
+  },
+} satisfies Record<string, Collection>;
+
+export type CollectionName = keyof typeof COLLECTIONS;
+export type RecordValue<Name extends CollectionName> = z.output<
+  (typeof COLLECTIONS)[Name]["schema"]
+>;
+
+export function findCollection(name: string): Collection | undefined {
+  return Object.hasOwn(COLLECTIONS, name) ? COLLECTIONS[name as CollectionName] : undefined;
+}

@@ -1,0 +1,8 @@
+import { useRecords } from "@/hooks/sync/useRecords";
+import { CHECKLIST_SETTINGS_KEY, type ChecklistSettings } from "@/stores/checklists/settings";
+
+const DEFAULT_SETTINGS = { selection: null, ward_id: null, move_in: null, departure: null };
+
+export function useChecklistSettings(): Required<ChecklistSettings> {
+  return { ...DEFAULT_SETTINGS, ...useRecords("checklist_settings").get(CHECKLIST_SETTINGS_KEY) };
+}

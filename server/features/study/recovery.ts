@@ -1,0 +1,100 @@
+import { and, eq, gt, inArray, ne, sql } from "drizzle-orm";
+
+import type { StudyChanges } from "@/contract/study";
+import {
+  aggregateAttempts,
+  mergeProgress,
+  type Progress,
+  unionProgress,
+} from "@/contract/studyProgress";
+import { listAnswers } from "@/contract/wordStats";
+import type { Context } from "@/server/context";
+import type { Database } from "@/server/infrastructure/database/connection";
+import { runRevisionTransaction } from "@/server/services/sync/revisions";
+
+import { clampProgress } from "./clamp";
+import { readAffectedProgress } from "./progressReader";
+import { writeProgress } from "./progressWriter";
+import { quizAttempts, studyWords } from "./tables";
+
+/** Bounds the work of one request. Past it, a word or day keeps the higher of its two counts. */
+const MAX_REPLAYED_ATTEMPTS = 5000;
+
+/** Answer times in epoch milliseconds, keyed by word id. */
+type AnswerTimes = Record<string, number[]>;
+
+function getAnswerTimes({ words }: Progress): AnswerTimes {
+  return Object.fromEntries(
+    Object.entries(words).map(([id, stats]) => [id, listAnswers(stats).map(({ time }) => time)]),
+  );
+}
+
+export function includesAttempt(
+  times: AnswerTimes,
+  { word_id, answered_at }: { word_id: number; answered_at: Date },
+): boolean {
+  return times[word_id]?.includes(answered_at.getTime()) ?? false;
+}
+
+/** A summary is applied atomically, so one of its answers in `times` implies all of them. */
+export function includesSummary(times: AnswerTimes, summary: Progress): boolean {
+  return Object.entries(getAnswerTimes(summary)).some(([id, summaryTimes]) =>
+    summaryTimes.some((time) => times[id]?.includes(time)),
+  );
+}
+
+/** Reads the answers that a recovery has counted. Their ids were lost, so times identify them. */
+export async function readRecoveredTimes(tx: Database, userId: string): Promise<AnswerTimes> {
+  const rows = await tx
+    .select({ wordId: studyWords.word_id, times: studyWords.recovered_times })
+    .from(studyWords)
+    .where(and(eq(studyWords.user_id, userId), ne(studyWords.recovered_times, [])));
+  return Object.fromEntries(rows.map(({ wordId, times }) => [wordId, times]));
+}
+
+/** Keeps only the times that are still in each word's history, which bounds the column. */
+async function addRecoveredTimes(tx: Database, userId: string, times: AnswerTimes): Promise<void> {
+  const { user_id, word_id, correct_times, miss_times, recovered_times } = studyWords;
+  const addedTimes = sql`(${JSON.stringify(times)}::jsonb -> ${word_id}::text)`;
+  await tx
+    .update(studyWords)
+    .set({
+      recovered_times: sql`array(
+        select answer_time from unnest(${correct_times} || ${miss_times}) as answer_time
+        where answer_time = any(${recovered_times}) or ${addedTimes} @> to_jsonb(answer_time))`,
+    })
+    .where(and(eq(user_id, userId), inArray(word_id, Object.keys(times).map(Number))));
+}
+
+/**
+ * Merges `snapshot`, part of a phone's progress at a lost revision, into the stored progress.
+ * Both include the backup's answers, so the result is the union of the stored progress with
+ * the sum of `snapshot` and the attempts that arrived after the restore.
+ */
+export function recoverProgress(
+  context: Context,
+  userId: string,
+  snapshot: StudyChanges,
+): Promise<void> {
+  return runRevisionTransaction(context, userId, async (tx, revisions) => {
+    if (!revisions.isLost(snapshot.revision)) return;
+    const recovered = clampProgress(snapshot, context.clock.now());
+    const recoveredTimes = getAnswerTimes(recovered);
+    const laterAttempts = await tx
+      .select()
+      .from(quizAttempts)
+      .where(and(eq(quizAttempts.user_id, userId), gt(quizAttempts.revision, snapshot.revision)))
+      .limit(MAX_REPLAYED_ATTEMPTS);
+    // Earlier requests brought the other words of the same snapshot.
+    const earlierTimes = await readRecoveredTimes(tx, userId);
+    const newAttempts = laterAttempts.filter(
+      (attempt) =>
+        !includesAttempt(recoveredTimes, attempt) && !includesAttempt(earlierTimes, attempt),
+    );
+    const replayed = mergeProgress([recovered, aggregateAttempts(newAttempts)]);
+    const stored = await readAffectedProgress(tx, userId, replayed);
+    const revision = revisions.allocateRevision();
+    await writeProgress(tx, userId, { ...unionProgress([stored, replayed]), revision });
+    await addRecoveredTimes(tx, userId, recoveredTimes);
+  });
+}
