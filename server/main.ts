@@ -17,13 +17,13 @@ import { createS3Store } from "./infrastructure/fileStore/s3";
 import type { FileStore } from "./infrastructure/fileStore/store";
 import { createSmtpMailer } from "./infrastructure/mail/mailer";
 import { createGorushSender } from "./infrastructure/pushRelay/gorush";
-import { directorySettings, readSettings, s3Settings, serverSettings } from "./settings";
+import { readSettings, s3Settings, serverSettings } from "./settings";
 
 /** A lock wait ends before the 9-second response timeout. Jobs need the longer statement timeout. */
 const QUERY_TIMEOUTS = { lockMs: 8000, statementMs: 25_000, responseMs: 30_000 };
 
-async function openPhotoStore(bucketUrl: string | undefined): Promise<FileStore> {
-  if (!bucketUrl) return openDirectoryStore(readSettings(directorySettings).PHOTO_DIR);
+async function openPhotoStore(directory: string, bucketUrl?: string): Promise<FileStore> {
+  if (!bucketUrl) return openDirectoryStore(directory);
   const settings = readSettings(s3Settings);
   return createS3Store({
     endpoint: bucketUrl,
@@ -37,7 +37,7 @@ async function startServer(): Promise<void> {
   const settings = readSettings(serverSettings);
   const { EMERGENCY_CONTACTS_FILE: contactsPath, RATE_URL, WEATHER_URL } = settings;
   const contactOverrides = contactsPath ? await readContactsFile(contactsPath) : [];
-  const photoStore = await openPhotoStore(settings.S3_BUCKET_URL);
+  const photoStore = await openPhotoStore(settings.PHOTO_DIR, settings.S3_BUCKET_URL);
   const migrationPool = openPool(settings.DATABASE_URL);
   await migrateDatabase(migrationPool);
   await migrationPool.end();

@@ -35,16 +35,12 @@ const proxyList = z
     "Expected the proxies' addresses or CIDR ranges, such as 127.0.0.1,10.0.0.0/8.",
   );
 
-/** The default is relative, so it would otherwise store photos inside the compiled server. */
-const photoDirectory = z
-  .string()
-  .refine(
-    (directory) => !resolve(directory).startsWith(__dirname + sep),
-    `Expected a directory outside ${__dirname}, which a build or an upgrade replaces.`,
-  )
-  .prefault("photos");
+/** The default `PHOTO_DIR` is relative, so it would otherwise store photos inside the compiled server. */
+function hasDurablePhotoStore(settings: { PHOTO_DIR: string; S3_BUCKET_URL?: string }): boolean {
+  return !!settings.S3_BUCKET_URL || !resolve(settings.PHOTO_DIR).startsWith(__dirname + sep);
+}
 
-export const serverSettings = databaseSettings.extend({
+const serverVariables = databaseSettings.extend({
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
     error: "Set it to an address such as smtps://user:password@host.",
@@ -56,6 +52,7 @@ export const serverSettings = databaseSettings.extend({
   PORT: port.default(3000),
   METRICS_HOST: z.string().default("127.0.0.1"),
   METRICS_PORT: port.optional(),
+  PHOTO_DIR: z.string().default("photos"),
   S3_BUCKET_URL: upstreamUrl.optional(),
   TRUST_PROXY: proxyList.optional(),
   SUPPORT_EMAIL: z.email("It must be an e-mail address.").optional(),
@@ -71,8 +68,12 @@ export const serverSettings = databaseSettings.extend({
   PUSH_RELAY_URL: upstreamUrl.optional(),
 });
 
-/** Read when `S3_BUCKET_URL` is unset. */
-export const directorySettings = z.object({ PHOTO_DIR: photoDirectory });
+export const serverSettings = serverVariables.refine(hasDurablePhotoStore, {
+  path: ["PHOTO_DIR"],
+  error: `Expected a directory outside ${__dirname}, which a build or an upgrade replaces.`,
+  // Also runs when another setting is invalid, so that one start reports both.
+  when: () => true,
+});
 
 /** Read when `S3_BUCKET_URL` is set. */
 export const s3Settings = z.object({

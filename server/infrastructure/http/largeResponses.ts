@@ -4,8 +4,6 @@ import { hash } from "node:crypto";
 
 /** Above a typical page of a list, so that the frequent reads are neither hashed nor compressed. */
 const LARGE_RESPONSE_BYTES = 32 * 1024;
-/** zlib's default of 6 takes much more CPU time for slightly smaller JSON. */
-const GZIP_LEVEL = 3;
 
 /** Whether `If-None-Match` lists the quoted `entityTag`, as a weak or a strong tag. */
 export function hasEntityTag(request: FastifyRequest, entityTag: string): boolean {
@@ -35,7 +33,6 @@ export async function optimizeLargeResponses(app: FastifyInstance): Promise<void
     threshold: LARGE_RESPONSE_BYTES,
     // A Brotli stream takes several megabytes of memory for each response in progress.
     encodings: ["gzip"],
-    zlibOptions: { level: GZIP_LEVEL },
     globalDecompression: false,
   });
 }
