@@ -44,6 +44,12 @@ test.each([
   ["박스", "paper_clothes"],
   ["布団", "bulky"],
   ["노트북", "computers"],
+  ["치킨뼈", "regular"],
+  ["햇반", "plastic"],
+  ["빨래건조대", "bulky"],
+  ["마스크", "regular"],
+  ["프린터", "courier"],
+  ["소주병", "cans_bottles"],
 ])("%s goes to %s", (query, stream) => {
   expect(best(query).stream.id).toBe(stream);
 });
@@ -92,8 +98,7 @@ test("AA finds batteries alone", () => {
 
 test("no keystroke of any item's Korean name returns an empty result", () => {
   const names = WASTE_ITEMS.flatMap(({ name_ko }) => plainNames(name_ko));
-  const emptyQueries = names
-    .flatMap(listKeystrokes)
-    .filter((query) => searchWaste(query).items.length === 0);
+  const queries = new Set(names.flatMap(listKeystrokes));
+  const emptyQueries = [...queries].filter((query) => searchWaste(query).items.length === 0);
   expect(emptyQueries).toEqual([]);
 });

@@ -11,6 +11,7 @@ import { WASTE_CATEGORY_LABELS } from "@/content/waste/streams";
 import { useNextCollectionText } from "@/hooks/waste/useNextCollectionText";
 import { joinDetails } from "@/services/ui/format";
 
+import { BulkyFeeText } from "./BulkyFeeText";
 import { CategoryBadge } from "./CategoryBadge";
 
 export const WasteItemRow = memo(function WasteItemRow({ item }: { item: WasteItem }): ReactNode {
@@ -36,6 +37,12 @@ export const WasteItemRow = memo(function WasteItemRow({ item }: { item: WasteIt
       <AppText variant="label" ink="muted">
         {item.note}
       </AppText>
+      {item.listedAs && (
+        <AppText variant="caption" ink="muted">
+          가까운 품목 ‘{item.listedAs.name_ko}’ 기준
+        </AppText>
+      )}
+      <BulkyFeeText item={item} variant="caption" />
       {streamDetails !== "" && (
         <AppText variant="caption" ink="tint" bold>
           {streamDetails}

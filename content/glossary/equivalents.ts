@@ -1,6 +1,6 @@
 import { WORDS } from "@/content/learning/words";
 import { WARDS } from "@/content/wards";
-import { plainNames, WASTE_ITEMS, type WasteItem } from "@/content/waste/items";
+import { LISTED_WASTE_ITEMS, plainNames, type WasteItem } from "@/content/waste/items";
 import { matchKey } from "@/contract/matching";
 
 import { isSafeTerm } from "./leftOut";
@@ -27,7 +27,7 @@ function buildGroups(): Map<string, Group> {
   const groups = new Map<string, Group>();
   const entries = [
     ...WORDS.map(({ ko, ja }) => [ko, ja]),
-    ...WASTE_ITEMS.flatMap(wastePairs),
+    ...LISTED_WASTE_ITEMS.flatMap(wastePairs),
     ...WARDS.map(({ name_ko, name_ja }) => [name_ko, name_ja]),
     ...[...THINGS, ...TRADES_AND_ERRANDS, ...NEIGHBOURHOODS].map((entry) => entry.split("=")),
   ];

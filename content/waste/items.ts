@@ -1,11 +1,14 @@
-import { APPLIANCE_ACT, WASTE_ROWS } from "./rows";
+import { APPLIANCE_ACT, BULKY_ROUTE } from "./notes";
+import { ROWS_BY_STREAM } from "./rows/byStream";
+import type { BulkyFee, UnlistedWasteRow, WasteRow } from "./rows/types";
+import { UNLISTED_ROWS } from "./rows/unlisted";
 import { WASTE_STREAMS, type WasteCategory, type WasteStream } from "./streams";
 
 export type WasteItem = {
   id: number;
   name_ko: string;
   name_ja: string;
-  /** Of the Japanese name without its brackets. */
+  /** The Japanese name in kana, without its brackets. Katakana stays katakana. */
   reading: string;
   /** Other words that people search for it by. They need not mean exactly the same. */
   synonyms: readonly string[];
@@ -13,23 +16,50 @@ export type WasteItem = {
   stream: WasteStream;
   note: string;
   /** The bulky-waste fee. Null is unknown, not free. */
-  fee_yen: number | null;
+  fee: BulkyFee | null;
+  /** The item of the city's list whose rule applies. Null when the list names this item itself. */
+  listedAs: WasteItem | null;
 };
 
-/** In Korean alphabetical order. */
-export const WASTE_ITEMS: readonly WasteItem[] = WASTE_STREAMS.flatMap((stream) =>
-  WASTE_ROWS[stream.id].map(([id, name_ko, name_ja, reading, synonyms, note, fee]) => ({
+function createItem(row: WasteRow, stream: WasteStream): WasteItem {
+  const [id, name_ko, name_ja, reading, synonyms, note, fee] = row;
+  return {
     id,
     name_ko,
     name_ja,
-    reading,
+    reading: reading || plainNames(name_ja).join("・"),
     synonyms: synonyms.split(",").filter(Boolean),
     category: stream.category,
     stream,
     note,
-    fee_yen: fee ?? null,
-  })),
-).sort((a, b) => (a.name_ko < b.name_ko ? -1 : 1));
+    fee: fee ?? null,
+    listedAs: null,
+  };
+}
+
+/** The items that the city's list names. */
+export const LISTED_WASTE_ITEMS: readonly WasteItem[] = WASTE_STREAMS.flatMap((stream) =>
+  ROWS_BY_STREAM[stream.id].map((row) => createItem(row, stream)),
+);
+
+function createUnlistedItem(row: UnlistedWasteRow): WasteItem {
+  const [id, name_ko, name_ja, reading, synonyms, listedItemId, note] = row;
+  const listedAs = LISTED_WASTE_ITEMS.find((item) => item.id === listedItemId);
+  if (!listedAs) throw new Error(`Waste item ${id} has unknown listedItemId ${listedItemId}`);
+  const ownRow: WasteRow = [id, name_ko, name_ja, reading, synonyms, note ?? listedAs.note];
+  return { ...createItem(ownRow, listedAs.stream), fee: listedAs.fee, listedAs };
+}
+
+/** In Korean alphabetical order. */
+export const WASTE_ITEMS: readonly WasteItem[] = [
+  ...LISTED_WASTE_ITEMS,
+  ...UNLISTED_ROWS.map(createUnlistedItem),
+].sort((a, b) => (a.name_ko < b.name_ko ? -1 : 1));
+
+/** True when an item of another stream is bulky waste under a condition that its note states. */
+export function hasBulkyAlternative({ stream, note }: WasteItem): boolean {
+  return stream.id !== "bulky" && note.includes(BULKY_ROUTE);
+}
 
 /** True for furniture and appliances, which are cheaper to sell or give away than to dispose of. */
 export function isWorthSelling({ stream, note }: WasteItem): boolean {

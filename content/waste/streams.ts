@@ -43,7 +43,7 @@ export const WASTE_STREAMS: readonly WasteStream[] = [
   { id: "plastic", name_ko: "플라스틱", name_ja: "プラスチック資源", category: "recyclable", daysAWeek: 1,
     howTo: "プラ 표시가 있는 포장재와, 전부 플라스틱으로 된 30cm 이하의 제품을 한 봉투에 담아요. 페트병은 넣지 않아요." },
   { id: "paper_clothes", name_ko: "종이·의류", name_ja: "古紙・衣類", category: "recyclable", daysAWeek: 1,
-    howTo: "신문, 골판지, 종이 팩, 잡지, 그 밖의 종이, 옷의 여섯 가지로 나눠서 내요." },
+    howTo: "신문, 골판지, 종이 팩, 잡지, 그 밖의 종이, 옷의 여섯 가지로 나눠서 내요. 동네의 집단 회수(資源集団回収)에서 받는 품목은 거기에 내요." },
   { id: "bulky", name_ko: "대형 쓰레기", name_ja: "粗大ごみ", category: "bulky", daysAWeek: 0,
     howTo: "30cm가 넘는 물건, 1m가 넘는 막대, 이사처럼 한꺼번에 많이 나온 쓰레기는 예약하고 수수료를 내요." },
   { id: "small_electronics", name_ko: "소형 가전 회수함", name_ja: "小型家電リサイクル回収", category: "other", daysAWeek: 0,
@@ -78,7 +78,7 @@ export const BULKY_BOOKING = {
   phoneHours: "월–토 09:00–17:00 (12월 29일–1월 3일 제외)",
   steps: [
     "인터넷(24시간)이나 전화로 예약해요. 수거는 빨라도 3–4일 뒤예요.",
-    "수수료는 한 점에 200엔, 400엔, 700엔, 1,000엔 중 하나예요. 인터넷 예약은 카드나 QR 결제도 돼요.",
+    "수수료는 품목에 따라 200엔, 400엔, 700엔, 1,000엔 중 하나예요. 인터넷 예약은 카드나 QR 결제도 돼요.",
     "미리 결제하지 않았다면 취급하는 편의점, 슈퍼, 우체국에서 수수료권(粗大ごみ処理手数料券)을 사서, 접수 번호나 이름을 적어 붙여요.",
     "수거일 아침 8시 30분까지 내놓아요.",
   ],
