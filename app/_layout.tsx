@@ -12,6 +12,7 @@ import { usePhotoCacheCleanup } from "@/hooks/photos/usePhotoCacheCleanup";
 import { usePickedPhotoCleanup } from "@/hooks/photos/usePickedPhotoCleanup";
 import { usePushes } from "@/hooks/notices/usePushes";
 import { useReminderTaps } from "@/hooks/notices/useReminderTaps";
+import { useResumeSignIn } from "@/hooks/account/useResumeSignIn";
 import { useSessionUpkeep } from "@/hooks/account/useSessionUpkeep";
 import { useStartUp } from "@/hooks/navigation/useStartUp";
 import { useSync } from "@/hooks/sync/useSync";
@@ -29,6 +30,7 @@ function RootStack(): ReactNode {
   // Keeps `min_app_version` current on every screen.
   useFeed("config");
   useSessionUpkeep();
+  useResumeSignIn();
   usePhotoCacheCleanup();
   usePickedPhotoCleanup();
   usePushes();

@@ -95,3 +95,32 @@ test("a suspended member with a generated nickname skips the nickname step", asy
   await phone.signIn(member.email);
   await expect(phone.text(member.nickname)).toBeVisible();
 });
+
+test("a restart returns to the code step", async ({ openApp, server }) => {
+  const member = await server.newMember({ nickname: "난바주민" });
+  const phone = await openApp("/sign-in");
+  await phone.field("이메일").fill(member.email);
+  await phone.tap("코드 받기");
+  await phone.field("인증 코드").waitFor();
+
+  await phone.page.goto("/my");
+  await phone.field("인증 코드").fill(server.mailbox.codeFor(member.email));
+  await phone.tap("확인");
+  await expect(phone.text("난바주민")).toBeVisible();
+});
+
+test("no screen state remains after a sign-out", async ({ openApp, server }) => {
+  const phone = await openApp("/community", { as: await server.newMember() });
+  await phone.field(/글 검색/).fill("이혼 상담");
+  await phone.openTab("학습");
+  await phone.tap(/랭킹/);
+  await phone.openTab("마이");
+  await phone.tap("로그아웃");
+  await phone.confirm("로그아웃");
+  await phone.button("로그인").waitFor();
+
+  await phone.openTab("커뮤니티");
+  await expect(phone.field(/글 검색/)).toHaveValue("");
+  await phone.openTab("학습");
+  await expect(phone.page).toHaveURL(/\/learn$/);
+});

@@ -1,4 +1,4 @@
-import { getAccount } from "@/contract/account";
+import { deleteAccount, getAccount } from "@/contract/account";
 import { changePlans } from "@/contract/plans";
 import { fetchPost, submitPost } from "@/test-utils/community";
 import { createPlanChanges } from "@/test-utils/routes/bodies";
@@ -29,6 +29,29 @@ test("deleting the account from My signs out and erases its data from the phone"
   expect(await readStorage()).not.toMatch(
     new RegExp(`난바 산책|난바주민|${member.id}|${member.email}`),
   );
+});
+
+test("an account deleted elsewhere is erased from the phone", async ({ openApp, server }) => {
+  const member = await server.newMember();
+  await member.call(changePlans, { body: createPlanChanges() });
+  const phone = await openApp("/my", { as: member });
+  const readStorage = () => phone.page.evaluate(() => JSON.stringify(localStorage));
+  await expect.poll(readStorage).toContain("난바 산책");
+
+  await member.call(deleteAccount);
+  await phone.restart();
+
+  await expect(phone.text(/^계정이 삭제됐어요/)).toBeVisible();
+  expect(await readStorage()).not.toMatch(new RegExp(`난바 산책|${member.id}|${member.email}`));
+});
+
+test("a deletion whose response is lost is reported as done", async ({ openApp, server }) => {
+  const phone = await openApp("/my", { as: await server.newMember() });
+  await phone.tap("계정 삭제");
+  await phone.dropNextResponse("**/api/me?delete_content=false");
+  await confirmDeletion(phone);
+  await expect(phone.text(/^계정이 삭제됐어요/)).toBeVisible();
+  await expect(phone.page).toHaveURL(/\/my$/);
 });
 
 test("a post that is kept shows a deleted author", async ({ openApp, server }) => {

@@ -1,3 +1,4 @@
+import { DAY_MS } from "@/contract/japanTime";
 import { submitCorrectAttempts } from "@/test-utils/study";
 
 import { expect, test } from "./support/fixtures";
@@ -25,4 +26,20 @@ test("a guest sees the ranking and an invitation to sign in", async ({ openApp, 
   await expect(phone.role("group", "1위, 난바주민, 5개 정답")).toBeVisible();
   await phone.tap("로그인하고 참여하기");
   await expect(phone.field("이메일")).toBeVisible();
+});
+
+test("last week's rank is not shown offline in a new week", async ({ openApp, server }) => {
+  const member = await server.newMember();
+  await submitCorrectAttempts(member, 5);
+  const phone = await openApp("/learn/ranking", { as: member });
+  await phone.text("내 순위 1위").waitFor();
+
+  await phone.goOffline();
+  await phone.page.clock.setFixedTime(Date.now() + 7 * DAY_MS);
+  await phone.page.evaluate(() =>
+    document.dispatchEvent(new Event("visibilitychange", { bubbles: true })),
+  );
+
+  await expect(phone.text(/오프라인/).first()).toBeVisible();
+  await expect(phone.text("내 순위 1위")).toBeHidden();
 });

@@ -22,6 +22,12 @@ test("the same member's sign-in keeps the draft", async () => {
   await expect(phone.field("제목")).toHaveValue(TITLE);
 });
 
+test("a sign-in clears the form's request to sign in", async () => {
+  await phone.signIn(member.email);
+  await phone.field("제목").waitFor();
+  await expect(phone.text("로그인이 필요해요")).toBeHidden();
+});
+
 test("another member's sign-in erases the draft instead of publishing it", async ({ server }) => {
   const otherMember = await server.newMember({ nickname: "워홀새내기" });
   await phone.page.goto("/compose");

@@ -19,6 +19,8 @@ import { showToast } from "@/stores/ui/toast";
 import { useDevice } from "./DeviceContext";
 import { createRequiredContext } from "./requiredContext";
 
+const DELETED_MESSAGE = "계정이 삭제됐어요. 이 휴대폰에 있던 기록도 지웠어요";
+
 interface Connection {
   api: Api;
   session: Session;
@@ -45,7 +47,11 @@ function createConnection({
   const uncheckedApi = createApi({
     baseUrl,
     getToken: session.getToken,
-    onUnauthorized() {
+    onUnauthorized(reason) {
+      if (reason === "account_deleted") {
+        session.eraseDeletedAccount().then(() => showToast(DELETED_MESSAGE), crashReporter.report);
+        return;
+      }
       session.expire().catch(crashReporter.report);
       router.navigate("/sign-in");
     },

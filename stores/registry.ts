@@ -1,4 +1,5 @@
 import { useAccountStore, useOwnerBackupStore } from "./account/account";
+import { useCodeRequestStore } from "./account/codeRequest";
 import { useTickStore } from "./checklists/checklists";
 import { useLegacyChecklistSettingsStore } from "./checklists/settings";
 import { useRecordStore } from "./sync/recordStore";
@@ -16,6 +17,7 @@ import { useStudyStore } from "./learn/study";
 export const PERSISTED_STORES: Persistence[] = [
   useAccountStore,
   useOwnerBackupStore,
+  useCodeRequestStore,
   useDraftStore,
   useCollectionDayStore,
   useOpenedPushStore,

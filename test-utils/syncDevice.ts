@@ -29,6 +29,7 @@ function loadAppModules() {
   let modules;
   jest.isolateModules(() => {
     modules = {
+      storage: jest.requireActual("@react-native-async-storage/async-storage"),
       ...jest.requireActual("@/services/api/client"),
       ...jest.requireActual("@/stores/checklists/checklists"),
       ...jest.requireActual("@/stores/planner/planner"),

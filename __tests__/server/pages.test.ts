@@ -21,7 +21,7 @@ async function requestDeletionCode(email: string) {
   return { request_id, code: server.mailbox.codeFor(email) };
 }
 
-test.each(["/terms", "/privacy", "/delete-account"])(
+test.each(["/terms", "/privacy", "/delete-account", "/confirm-deletion"])(
   "%s is HTML with the support address",
   async (url) => {
     const response = await server.guest.inject({ url });
@@ -47,6 +47,55 @@ test.each([
     ...fields,
   });
   expect(await getResultCode(fetchPost(server.guest, post))).toBe(expected);
+});
+
+describe("a deletion", () => {
+  let member, credentials, wrongCode;
+
+  beforeEach(async () => {
+    member = await server.newMember();
+    credentials = await requestDeletionCode(member.email);
+    wrongCode = credentials.code === "000000" ? "000001" : "000000";
+  });
+
+  test("with a wrong code keeps the request and the checkbox", async () => {
+    const fields = { ...credentials, code: wrongCode, delete_content: "on" };
+    const { body } = await submitForm("/confirm-deletion", { ...fields, email: member.email });
+    expect(body).toContain(`name="request_id" value="${credentials.request_id}"`);
+    expect(body).toContain(`name="email" value="${member.email}"`);
+    expect(body).toContain('name="delete_content" checked');
+  });
+
+  test.each([
+    [1, "sign_in_required"],
+    [5, "ok"],
+  ])("after %i wrong codes leaves the session with %s", async (wrongCount, expected) => {
+    for (let index = 0; index < wrongCount; index++)
+      await submitForm("/confirm-deletion", { ...credentials, code: wrongCode });
+    await submitForm("/confirm-deletion", credentials);
+    expect(await getResultCode(member.call(getAccount))).toBe(expected);
+  });
+
+  test("that is submitted twice at once reports success to both", async () => {
+    const responses = await Promise.all(
+      [1, 2].map(() => submitForm("/confirm-deletion", credentials)),
+    );
+    for (const { body } of responses) expect(body).toContain("계정을 삭제했어요");
+  });
+
+  test("that is reloaded reports success", async () => {
+    await submitForm("/confirm-deletion", credentials);
+    expect((await submitForm("/confirm-deletion", credentials)).body).toContain(
+      "계정을 삭제했어요",
+    );
+  });
+
+  test("that is reloaded keeps a new account with the same address", async () => {
+    await submitForm("/confirm-deletion", credentials);
+    const newAccount = await server.newMember({ email: member.email });
+    await submitForm("/confirm-deletion", credentials);
+    expect(await getResultCode(newAccount.call(getAccount))).toBe("ok");
+  });
 });
 
 test("the `email` field cannot redirect a deletion to another account", async () => {

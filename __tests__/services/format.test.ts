@@ -1,4 +1,4 @@
-import { formatAgo, formatTime } from "@/services/ui/format";
+import { formatAgo, formatTime, formatPercent } from "@/services/ui/format";
 
 const NOW = "2027-01-07T14:30:00+09:00";
 
@@ -16,4 +16,14 @@ test.each([
 test("a time names its date unless it is today in Japan", () => {
   expect(formatTime("2027-01-06T15:05:00Z", NOW)).toBe("00:05");
   expect(formatTime("2027-01-06T14:05:00Z", NOW)).toBe("1월 6일 23:05");
+});
+
+test.each([
+  [0, 200, "0%"],
+  [1, 300, "1%"],
+  [2, 3, "67%"],
+  [199, 200, "99%"],
+  [200, 200, "100%"],
+])("%i of %i is %s", (count, total, expected) => {
+  expect(formatPercent(count, total)).toBe(expected);
 });

@@ -75,3 +75,11 @@ test.each([
 
   expect(readDraft("post")).toEqual(expected);
 });
+
+test("work done after the account's deletion passes to the next account", async () => {
+  await session.begin("token", { id: "mina" });
+  await session.eraseDeletedAccount();
+  saveDraft("post", DRAFT);
+  await session.begin("next token", { id: "junho" });
+  expect(readDraft("post")).toEqual(DRAFT);
+});

@@ -49,6 +49,18 @@ test("a reinstall with a surviving token is a guest until sign-in restores the p
   expect(device.getTitles()).toEqual(["P"]);
 });
 
+test("a plan that is corrupt on the phone is pulled again", async () => {
+  const { storage, usePlannerStore } = memberDevice;
+  await usePlannerStore.saved();
+  const planKey = (await storage.getAllKeys()).find((key) => key.startsWith("maido.planner/"));
+  await storage.setItem(planKey, "{");
+  await usePlannerStore.load(jest.fn());
+  expect(memberDevice.getTitles()).toEqual([]);
+
+  await memberDevice.sync();
+  expect(memberDevice.getTitles()).toEqual(["P"]);
+});
+
 test("sign-out erases the device's plans, ticks and checklist settings", async () => {
   memberDevice.saveChecklistSettings({ ward_id: "naniwa" });
   await memberDevice.session.signOut();

@@ -8,6 +8,9 @@ import { createMovableClock } from "@/dev/server/clock";
 import { createThrowawayDatabase } from "@/dev/server/database";
 import { buildDevServer } from "@/dev/server/devServer";
 import { MINUTE_MS } from "@/contract/japanTime";
+import { getStudyChanges } from "@/contract/study";
+import { checkRevision } from "@/contract/sync";
+import { listAnswers } from "@/contract/wordStats";
 import {
   FIXTURE_TIME,
   getFixturePaths,
@@ -98,6 +101,29 @@ describe.each(listFixtureVersions())("the database of version %s", (version) => 
       const response = await createCaller(server, token).inject({ url: path });
       expect({ path, body: response.json() }).toMatchObject({ path, body });
     }
+  });
+
+  describe("the study data", () => {
+    let member, changes;
+
+    beforeAll(async () => {
+      const [{ token }] = JSON.parse(await readFile(paths.responses, "utf8"));
+      member = createCaller(server, token);
+      changes = await member.call(getStudyChanges);
+    });
+
+    test("has the time of each stored attempt", () => {
+      const answers = Object.values(changes.words).flatMap(listAnswers);
+      const expectedTimes = originalTables.quiz_attempts.map((row) => row.answered_at.getTime());
+      expect(answers.map(({ time }) => time)).toEqual(expect.arrayContaining(expectedTimes));
+    });
+
+    test("has a revision that does not count as lost", async () => {
+      const { revision } = changes;
+      expect(await member.call(checkRevision, { query: { revision } })).toEqual({
+        retained_revision: revision,
+      });
+    });
   });
 
   test("serves its photo and thumbnail", async () => {

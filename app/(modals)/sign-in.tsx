@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from "react";
 
 import { CodeStep } from "@/components/account/CodeStep";
-import { type CodeRequest, EmailStep } from "@/components/account/EmailStep";
+import { EmailStep } from "@/components/account/EmailStep";
 import { NicknameForm } from "@/components/account/NicknameForm";
 import { StepHeading } from "@/components/account/StepHeading";
 import { UpdateRequiredScreen } from "@/components/navigation/UpdateRequiredScreen";
@@ -12,6 +12,12 @@ import { useAccount } from "@/hooks/account/useAccount";
 import { useIsUpdateRequired } from "@/hooks/api/useAppUpdate";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 import { takeDeferredAction } from "@/stores/account/afterSignIn";
+import {
+  clearCodeRequest,
+  type CodeRequest,
+  getOpenCodeRequest,
+  saveCodeRequest,
+} from "@/stores/account/codeRequest";
 
 /** A suspended member skips the step, because the server would refuse the change. */
 function needsNickname(account: Account): boolean {
@@ -22,11 +28,12 @@ export default function SignInScreen(): ReactNode {
   const account = useAccount();
   const goBack = useGoBack();
   const isUpdateRequired = useIsUpdateRequired();
-  const [request, setRequest] = useState<CodeRequest>();
-  const [step, setStep] = useState<"email" | "code">("email");
+  const [request, setRequest] = useState(getOpenCodeRequest);
+  const [step, setStep] = useState<"email" | "code">(request ? "code" : "email");
 
-  // Closing the screen discards the deferred action.
+  // Closing the screen discards the deferred action and the code step.
   useEffect(() => () => void takeDeferredAction(), []);
+  useEffect(() => clearCodeRequest, []);
 
   function completeSignIn(): void {
     const action = takeDeferredAction();
@@ -35,6 +42,7 @@ export default function SignInScreen(): ReactNode {
   }
 
   function showCodeStep(requested: CodeRequest): void {
+    saveCodeRequest(requested);
     setRequest(requested);
     setStep("code");
   }

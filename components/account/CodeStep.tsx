@@ -15,9 +15,9 @@ import {
 import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useForm } from "@/hooks/ui/useForm";
 import { useConnection } from "@/providers/ConnectionProvider";
+import { clearCodeRequest, type CodeRequest } from "@/stores/account/codeRequest";
 import { showToast } from "@/stores/ui/toast";
 
-import type { CodeRequest } from "./EmailStep";
 import { StepHeading } from "./StepHeading";
 
 const codeSchema = startSession.body.pick({ code: true });
@@ -42,6 +42,7 @@ export function CodeStep({
     errorFields: { wrong_code: "code", code_expired: "code" },
     async onSubmit({ code }) {
       const { token, user } = await api.call(startSession, { body: { request_id, code } });
+      clearCodeRequest();
       await session.begin(token, user);
       onSignedIn(user);
     },

@@ -10,15 +10,10 @@ import { requestCode } from "@/contract/account";
 import { useForm } from "@/hooks/ui/useForm";
 import { useLegalLinks } from "@/hooks/account/useLegalLinks";
 import { useConnection } from "@/providers/ConnectionProvider";
+import type { CodeRequest } from "@/stores/account/codeRequest";
 
 import { ExpiredSessionBanner } from "./ExpiredSessionBanner";
 import { StepHeading } from "./StepHeading";
-
-export interface CodeRequest {
-  email: string;
-  request_id: string;
-  code_digits: number;
-}
 
 interface EmailStepProps {
   email?: string;

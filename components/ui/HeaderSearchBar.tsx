@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useRef, useState } from "react";
 import type { SearchBarCommands } from "react-native-screens";
 
 import { usePalette } from "@/hooks/ui/usePalette";
+import { subscribeToDataErasure } from "@/stores/account/account";
 import { showToast } from "@/stores/ui/toast";
 
 import type { SearchFieldProps } from "./SearchField";
@@ -32,6 +33,9 @@ export function HeaderSearchBar({
     showsTypedText.current = false;
     searchBar.current?.setText(value);
   }, [value, typedText]);
+
+  // The native bar belongs to the header, so it outlives a remount of the screen.
+  useEffect(() => subscribeToDataErasure(() => searchBar.current?.clearText()), []);
 
   // The native `autoFocus` prop is implemented on Android only.
   useEffect(() => {

@@ -1,6 +1,6 @@
 import { useRouter } from "expo-router";
 
-import { deleteAccount } from "@/contract/account";
+import { deleteAccount, getAccount } from "@/contract/account";
 import { useConnection } from "@/providers/ConnectionProvider";
 import { useDevice } from "@/providers/DeviceContext";
 import { getFailureMessage } from "@/services/api/failure";
@@ -18,16 +18,21 @@ interface AccountDeletion {
 
 export function useDeleteAccount(): AccountDeletion {
   const router = useRouter();
-  const { session } = useConnection();
+  const { api, session } = useConnection();
   const { crashReporter } = useDevice();
   const { mutate, isPending, error } = useApiMutation(deleteAccount, {
     quiet: true,
     async onSuccess() {
       router.dismissTo("/my");
-      await session.signOut().catch(crashReporter.report);
+      await session.eraseDeletedAccount().catch(crashReporter.report);
       showToast("계정을 삭제했어요");
     },
   });
+
+  /** The response may have been lost. If the account is gone, the API client reports that. */
+  function checkAccount(): void {
+    void Promise.allSettled([api.call(getAccount, {})]);
+  }
 
   async function requestDeletion(deleteContent: boolean): Promise<void> {
     const contentNote = deleteContent
@@ -39,7 +44,8 @@ export function useDeleteAccount(): AccountDeletion {
       label: "영구 삭제",
       destructive: true,
     });
-    if (isConfirmed) mutate({ query: { delete_content: String(deleteContent) } });
+    if (isConfirmed)
+      mutate({ query: { delete_content: String(deleteContent) } }, { onError: checkAccount });
   }
 
   return { requestDeletion, isPending, errorMessage: error ? getFailureMessage(error) : undefined };

@@ -16,6 +16,7 @@ export function useRanking(): UseQueryResult<Ranking> {
   const weekStart = mondayOf(useToday());
   useEffect(() => {
     void queryClient.invalidateQueries({ queryKey: getQueryKey(getRanking) });
-  }, [queryClient, revision, weekStart]);
-  return useApiQuery(getRanking, {});
+  }, [queryClient, revision]);
+  // `weekStart` is not sent. It keys the cache, so that an earlier week's ranking is never shown.
+  return useApiQuery(getRanking, { weekStart });
 }

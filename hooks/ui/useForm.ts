@@ -9,7 +9,7 @@ import {
   getFailureMessage,
 } from "@/services/api/failure";
 import { messagesByField } from "@/services/ui/fieldErrors";
-import { subscribeToDataErasure } from "@/stores/account/account";
+import { subscribeToDataErasure, useAccountStore } from "@/stores/account/account";
 import { readDraft, saveDraft } from "@/stores/ui/drafts";
 
 /** Formik's state. `status` holds the message of a failure that belongs to no field. */
@@ -76,6 +76,13 @@ export function useForm<Values extends object, Parsed>({
     if (!draftKey) return;
     return subscribeToDataErasure(() => resetForm({ values: JSON.parse(initialJson) }));
   }, [draftKey, initialJson, resetForm]);
+
+  // A sign-in outdates the failure that asked for it.
+  const { setStatus } = form;
+  const memberId = useAccountStore(({ account }) => account?.id);
+  useEffect(() => {
+    if (memberId) setStatus(undefined);
+  }, [memberId, setStatus]);
 
   return form;
 }

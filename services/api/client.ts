@@ -7,9 +7,9 @@ import {
   type EndpointReply,
   type EndpointInput,
 } from "@/contract/endpoint";
-import { errorReply } from "@/contract/errors";
+import { type ErrorReply, errorReply } from "@/contract/errors";
 
-import { ApiFailure, getFailureCode } from "./failure";
+import { ApiFailure } from "./failure";
 
 const TIMEOUT_MS = 10_000;
 
@@ -27,7 +27,7 @@ export interface Api {
 interface ApiDependencies {
   baseUrl: string;
   getToken(): string | null;
-  onUnauthorized(): void;
+  onUnauthorized(reason: ErrorReply["reason"]): void;
 }
 
 function bearer(token: string | null): Record<string, string> | undefined {
@@ -41,7 +41,7 @@ function toFailure(error: unknown): unknown {
   // No answer, or a page from a proxy or a Wi-Fi login, means that our server was not reached.
   if (typeof body !== "object" || body === null) return new ApiFailure("offline");
   const refusal = errorReply.safeParse(body).data;
-  return new ApiFailure(refusal?.code ?? "internal", refusal?.fields);
+  return new ApiFailure(refusal?.code ?? "internal", refusal?.fields, refusal?.reason);
 }
 
 export function createApi({ baseUrl, getToken, onUnauthorized }: ApiDependencies): Api {
@@ -69,9 +69,9 @@ export function createApi({ baseUrl, getToken, onUnauthorized }: ApiDependencies
         return endpoint.reply && response.data;
       } catch (error) {
         const failure = toFailure(error);
+        const isUnauthorized = failure instanceof ApiFailure && failure.code === "sign_in_required";
         // A late 401 for an earlier session must not end the present one.
-        if (getFailureCode(failure) === "sign_in_required" && token === getToken())
-          onUnauthorized();
+        if (isUnauthorized && token === getToken()) onUnauthorized(failure.reason);
         throw failure;
       }
     },

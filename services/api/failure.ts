@@ -1,4 +1,4 @@
-import type { ErrorCode } from "@/contract/errors";
+import type { ErrorCode, ErrorReply } from "@/contract/errors";
 import { MAX_KEYWORDS } from "@/contract/keywords";
 
 export type FailureCode = ErrorCode | "offline" | "timeout" | "update_required";
@@ -35,11 +35,17 @@ export class ApiFailure extends Error {
   readonly code: FailureCode;
   /** What is wrong with each field, in Korean. */
   readonly fields: Record<string, string>;
+  readonly reason: ErrorReply["reason"];
 
-  constructor(code: FailureCode, fields: Record<string, string> = {}) {
+  constructor(
+    code: FailureCode,
+    fields: Record<string, string> = {},
+    reason?: ErrorReply["reason"],
+  ) {
     super(code);
     this.code = code;
     this.fields = fields;
+    this.reason = reason;
   }
 }
 

@@ -18,6 +18,12 @@ export function formatNumber(value: number): string {
   return numberFormat.format(value);
 }
 
+/** Rounds to a whole percentage, but to 0% only for none of `total` and to 100% only for all. */
+export function formatPercent(count: number, total: number): string {
+  const percent = Math.round((100 * count) / total);
+  return `${count > 0 && count < total ? Math.min(Math.max(percent, 1), 99) : percent}%`;
+}
+
 /** "1월 7일", with the year when it is not this one. */
 export function formatDate(date: JapanDate, now: Instant = Date.now()): string {
   const isThisYear = date.startsWith(String(inJapan(now).year()));

@@ -39,17 +39,20 @@ export function restoreDataOwner(): void {
     useAccountStore.setState({ dataOwnerId: backup.dataOwnerId });
 }
 
-/** Also compares the e-mail address, since an account that a restore has lost gets a new id. */
+/** An account that a restore has lost gets a new id, so its e-mail address identifies the owner. */
+function getOwnerId(account: Account): string {
+  const { dataOwnerId, email } = useOwnerBackupStore.getState();
+  return dataOwnerId && email === account.email ? dataOwnerId : account.id;
+}
+
 export function hasDataOfOtherMember(account: Account): boolean {
   const { dataOwnerId } = useAccountStore.getState();
-  const isOwner =
-    account.id === dataOwnerId || account.email === useOwnerBackupStore.getState().email;
-  return dataOwnerId !== null && !isOwner;
+  return dataOwnerId !== null && dataOwnerId !== getOwnerId(account);
 }
 
 /** Signs `account` in or, with null, out, and makes it the owner of the account stores. */
 export function setDataOwner(account: Account | null): void {
-  const dataOwnerId = account?.id ?? null;
+  const dataOwnerId = account && getOwnerId(account);
   useOwnerBackupStore.setState({ dataOwnerId, email: account?.email ?? null });
   useAccountStore.setState({ account, dataOwnerId });
 }

@@ -4,6 +4,7 @@ import type { Account } from "@/contract/account";
 import type { TokenStore } from "@/services/device";
 
 import { hasDataOfOtherMember, restoreDataOwner, setDataOwner, useAccountStore } from "./account";
+import { takeDeferredAction } from "./afterSignIn";
 import { eraseAccountStores } from "@/stores/registry";
 
 export interface Session {
@@ -14,6 +15,8 @@ export interface Session {
   /** The server no longer knows the token. The member's data stays, for their next sign-in. */
   expire(): Promise<void>;
   signOut(): Promise<void>;
+  /** The server has deleted the account. Its data is erased, and later work is a guest's. */
+  eraseDeletedAccount(): Promise<void>;
   /** Tells the server of sign-outs that it has not heard of. */
   settleSignOuts(): Promise<void>;
 }
@@ -44,6 +47,17 @@ export function createSession(
     await expire();
   }
 
+  async function signOut(): Promise<void> {
+    useSignOutStore.setState({ isSigningOut: true });
+    try {
+      await discardToken();
+      await eraseAccountStores();
+      setDataOwner(null);
+    } finally {
+      useSignOutStore.setState({ isSigningOut: false });
+    }
+  }
+
   return {
     getToken: () => token,
     expire,
@@ -58,21 +72,22 @@ export function createSession(
     async begin(newToken, account) {
       // A link can open sign-in during a session, whose sync must stop before the stores are erased.
       if (token) await discardToken();
-      if (hasDataOfOtherMember(account)) await eraseAccountStores();
+      if (hasDataOfOtherMember(account)) {
+        // The deferred action belongs to a screen of the previous member.
+        takeDeferredAction();
+        await eraseAccountStores();
+      }
       await tokenStore.write("active", newToken);
       token = newToken;
       setDataOwner(account);
     },
 
-    async signOut() {
-      useSignOutStore.setState({ isSigningOut: true });
-      try {
-        await discardToken();
-        await eraseAccountStores();
-        setDataOwner(null);
-      } finally {
-        useSignOutStore.setState({ isSigningOut: false });
-      }
+    signOut,
+
+    eraseDeletedAccount() {
+      // The token needs no revocation, and the other requests in flight must not report it again.
+      token = null;
+      return signOut();
     },
 
     async settleSignOuts() {

@@ -46,6 +46,7 @@ export const ACCOUNT_CASES: RouteCase[] = [
   ],
   ["DELETE /me", MEMBERS, () => ({ query: { delete_content: "true" } })],
   ["GET /delete-account", PUBLIC],
+  ["GET /confirm-deletion", PUBLIC],
   ["POST /delete-account", PUBLIC, ({ owner }) => ({ body: { email: owner.email } })],
   [
     "POST /confirm-deletion",

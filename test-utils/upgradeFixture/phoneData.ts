@@ -7,6 +7,7 @@ import { getWeather } from "@/contract/weather";
 import type { MemberCaller } from "@/dev/server/callers";
 import { createEmptyDraft } from "@/services/community/postDraft";
 import { setDataOwner } from "@/stores/account/account";
+import { saveCodeRequest } from "@/stores/account/codeRequest";
 import { setTick } from "@/stores/checklists/checklists";
 import {
   saveChecklistSettings,
@@ -66,6 +67,7 @@ export async function createPhoneData(member: MemberCaller) {
   saveDraft("post.new", { ...createEmptyDraft("trade"), title: "전자레인지", price_yen: "3,000" });
   toggleCollectionWeekday("regular", 1);
   toggleCollectionWeekday("regular", 4);
+  saveCodeRequest({ email: member.email, request_id: randomUUID(), code_digits: 6 });
   recordOpenedPush(randomUUID());
   addRecentSearch("재류카드");
   addRecentSearch("ゴミ");

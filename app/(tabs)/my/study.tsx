@@ -10,7 +10,7 @@ import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { WORDS } from "@/content/learning/words";
 import { useAccount } from "@/hooks/account/useAccount";
-import { formatNumber } from "@/services/ui/format";
+import { formatNumber, formatPercent } from "@/services/ui/format";
 import { listMissedWords } from "@/services/learn/errorNote";
 import { getLongestStreak, sumAnswers } from "@/services/learn/stats";
 import { useStudyStore } from "@/stores/learn/study";
@@ -27,7 +27,7 @@ export default function StudyStatsScreen(): ReactNode {
         <RowGroup>
           <Row title="푼 문제" value={`${formatNumber(questionCount)}문제`} />
           {questionCount > 0 && (
-            <Row title="정답률" value={`${Math.round((100 * correctCount) / questionCount)}%`} />
+            <Row title="정답률" value={formatPercent(correctCount, questionCount)} />
           )}
           <Row title="공부한 날" value={`${formatNumber(Object.keys(days).length)}일`} />
           <Row title="최장 연속 기록" value={`${formatNumber(getLongestStreak(days))}일`} />

@@ -6,7 +6,7 @@ import { signInCodes } from "@/server/features/accounts/tables";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { onlyRow } from "@/server/infrastructure/database/results";
 import { runWithLockRetry } from "@/server/infrastructure/database/retry";
-import { recordDeletedTokens } from "@/server/infrastructure/identity/deletedTokens";
+import { recordDeletedSessions } from "@/server/infrastructure/identity/deletedTokens";
 import { type User, users } from "@/server/infrastructure/identity/tables";
 import { photos } from "@/server/services/photos/tables";
 import { reports } from "@/server/services/reports/tables";
@@ -48,7 +48,7 @@ export function deleteUser(
     for (const kind of contentKinds) await kind.eraseMemberContent?.(tx, deletion);
     await tx.delete(signInCodes).where(eq(signInCodes.email, user.email));
     await moveToTombstone(tx, user, clock.now());
-    await recordDeletedTokens(tx, userId, clock.now());
+    await recordDeletedSessions(tx, userId, clock.now());
     await tx.delete(users).where(eq(users.id, userId));
   });
 }

@@ -6,9 +6,7 @@ import { deleteAccount, requestCode, startSession } from "@/contract/account";
 import type { ErrorCode } from "@/contract/errors";
 import type { Context } from "@/server/context";
 import { mailCode } from "@/server/features/accounts/codeMail";
-import { redeemCode } from "@/server/features/accounts/codes";
-import { findUserByEmail } from "@/server/features/accounts/users";
-import { deleteUser } from "@/server/features/deletion/deleteUser";
+import { deleteUserByCode } from "@/server/features/deletion/deleteByCode";
 import { prepareErrorReply } from "@/server/infrastructure/http/errorHandler";
 import { NON_API_ROUTE_OPTIONS } from "@/server/infrastructure/http/openApi";
 import { getClientNetwork } from "@/server/infrastructure/limits/network";
@@ -18,7 +16,8 @@ import type { PageName, PageSender } from "./templates";
 const emailForm = requestCode.body;
 const codeForm = startSession.body.extend({
   ...deleteAccount.query.shape,
-  /** Only displayed again after an error. */
+  // These two are only displayed again after an error.
+  email: z.string().max(254).optional(),
   code_digits: z.coerce.number().optional(),
 });
 
@@ -28,7 +27,8 @@ const retainedValues = z
     email: z.string(),
     request_id: z.string(),
     code_digits: z.coerce.number(),
-    delete_content: z.stringbool(),
+    // A boolean if the error was thrown after validation.
+    delete_content: z.union([z.stringbool(), z.boolean()]),
   })
   .partial()
   .catch({});
@@ -43,7 +43,7 @@ const ERROR_MESSAGES: Partial<Record<ErrorCode, string>> = {
 
 /** Account deletion without the app: plain HTML forms, authenticated by an e-mail code. */
 export async function registerDeletionForms(context: Context, sendPage: PageSender): Promise<void> {
-  const { app, db } = context;
+  const { app } = context;
   await app.register(formbody);
 
   /** Validates the request with `body`, and responds to an error with `formPage` and a message. */
@@ -74,10 +74,8 @@ export async function registerDeletionForms(context: Context, sendPage: PageSend
     "/confirm-deletion",
     createFormOptions("deletionCode", codeForm),
     async ({ body }, reply) => {
-      const email = await redeemCode(context, "deletion", body.request_id, body.code);
-      const user = await findUserByEmail(db, email);
-      if (user) await deleteUser(context, { userId: user.id, deleteContent: body.delete_content });
-      return sendPage(reply, "deletionResult", { wasDeleted: !!user });
+      const wasDeleted = await deleteUserByCode(context, body);
+      return sendPage(reply, "deletionResult", { wasDeleted });
     },
   );
 }

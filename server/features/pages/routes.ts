@@ -14,9 +14,9 @@ export async function registerPageRoutes(context: Context): Promise<void> {
   );
   app.get("/terms", NON_API_ROUTE_OPTIONS, (_request, reply) => sendPage(reply, "terms"));
   app.get("/privacy", NON_API_ROUTE_OPTIONS, (_request, reply) => sendPage(reply, "privacy"));
-  app.get("/delete-account", NON_API_ROUTE_OPTIONS, (_request, reply) =>
-    sendPage(reply, "deletionEmail"),
-  );
+  // A browser that restores a tab requests the form's target with GET.
+  for (const url of ["/delete-account", "/confirm-deletion"])
+    app.get(url, NON_API_ROUTE_OPTIONS, (_request, reply) => sendPage(reply, "deletionEmail"));
 
   // An encapsulated scope keeps the form parser off the JSON routes.
   await app.register((scope) => registerDeletionForms({ ...context, app: scope }, sendPage));

@@ -10,7 +10,11 @@ import { deletedAccountTokens, sessions } from "./tables";
 const RETENTION_MS = 365 * DAY_MS;
 
 /** Must run before the deletion of `userId` removes their sessions. */
-export async function recordDeletedTokens(tx: Database, userId: string, now: Date): Promise<void> {
+export async function recordDeletedSessions(
+  tx: Database,
+  userId: string,
+  now: Date,
+): Promise<void> {
   const deleted_at = sql<Date>`${now}::timestamptz`.as("deleted_at");
   await tx
     .insert(deletedAccountTokens)
@@ -20,6 +24,10 @@ export async function recordDeletedTokens(tx: Database, userId: string, now: Dat
         .from(sessions)
         .where(eq(sessions.user_id, userId)),
     );
+}
+
+export async function recordDeletedToken(tx: Database, token: string, now: Date): Promise<void> {
+  await tx.insert(deletedAccountTokens).values({ token_hash: digest(token), deleted_at: now });
 }
 
 export async function isDeletedToken(db: Database, token: string): Promise<boolean> {

@@ -49,7 +49,7 @@ export const sessions = pgTable(
   (session) => [index().on(session.user_id)],
 );
 
-/** The tokens of deleted accounts, so that their phones learn of the deletion. They name no one. */
+/** The sessions and deletion codes of deleted accounts, whose holders are told of the deletion. */
 export const deletedAccountTokens = pgTable("deleted_account_tokens", {
   token_hash: text().primaryKey(),
   deleted_at: instant().notNull(),
