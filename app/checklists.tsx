@@ -9,14 +9,17 @@ import { useSettlementList } from "@/hooks/checklists/useSettlementList";
 
 const LIST_LABELS = {
   student: CHECKLISTS.student.title,
-  working_holiday: CHECKLISTS.working_holiday.title,
+  // Abbreviated, so that five segments fit on a narrow phone.
+  working_holiday: "워홀",
   expat: CHECKLISTS.expat.title,
+  resident: CHECKLISTS.resident.title,
+  traveler: CHECKLISTS.traveler.title,
 };
 
 export default function SettlementChecklistScreen(): ReactNode {
   const { listId, selectList } = useSettlementList();
   return (
-    <Screen title="정착 준비">
+    <Screen title={listId === "traveler" ? "여행 준비" : "정착 준비"}>
       <ScrollBody>
         <Segments labels={LIST_LABELS} value={listId} onChange={selectList} />
         <ChecklistBody checklist={CHECKLISTS[listId]} />

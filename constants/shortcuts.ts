@@ -118,7 +118,7 @@ export const SHORTCUTS = {
     icon: "checklist",
     hue: "indigo",
     href: "/checklists",
-    aliases: ["체크리스트", "워홀", "워킹홀리데이", "유학생", "주재원"],
+    aliases: ["체크리스트", "워홀", "워킹홀리데이", "유학생", "주재원", "장기 거주", "여행 준비"],
   },
   leaving: {
     title: "귀국 준비",

@@ -6,8 +6,6 @@ export type Office = {
   address: string;
   lat: number;
   lng: number;
-  /** A doubt about the address or pin, to show wherever they are. */
-  note?: string;
 };
 
 const WARD_ROWS = [
@@ -28,7 +26,7 @@ const WARD_ROWS = [
   ["asahi", "아사히구", "旭区", "大宮1-1-17", 34.72124, 135.54433],
   ["yodogawa", "요도가와구", "淀川区", "十三東2-3-3", 34.72113, 135.48686],
   ["ikuno", "이쿠노구", "生野区", "勝山南3-1-19", 34.65372, 135.53436],
-  ["joto", "조토구", "城東区", "中央3-4-29", 34.70202, 135.54597],
+  ["joto", "조토구", "城東区", "中央3-5-45", 34.70317, 135.54464],
   ["chuo", "주오구", "中央区", "久太郎町1-2-27", 34.68132, 135.50996],
   ["fukushima", "후쿠시마구", "福島区", "大開1-8-1", 34.6923, 135.47223],
   ["higashinari", "히가시나리구", "東成区", "大今里西2-8-4", 34.66982, 135.54136],
@@ -39,10 +37,6 @@ const WARD_ROWS = [
 
 type WardId = (typeof WARD_ROWS)[number][0];
 export type Ward = { id: WardId; name_ko: string; name_ja: string; office: Office };
-
-const OFFICE_NOTES: Partial<Record<WardId, string>> = {
-  joto: "청사가 근처(中央3-5-45)로 옮겼을 수 있어요. 가기 전에 조토구청에 확인해 주세요.",
-};
 
 /** Osaka City's 24 wards, in Korean alphabetical order. */
 export const WARDS: readonly Ward[] = WARD_ROWS.map(([id, name_ko, name_ja, street, lat, lng]) => ({
@@ -55,7 +49,6 @@ export const WARDS: readonly Ward[] = WARD_ROWS.map(([id, name_ko, name_ja, stre
     address: `大阪市${name_ja}${street}`,
     lat,
     lng,
-    note: OFFICE_NOTES[id],
   },
 }));
 

@@ -10,7 +10,13 @@ export const LONG_CODE_DIGITS = 16;
 export const CODE_MINUTES = 10;
 export const NICKNAME_LIMIT = 16;
 export const ROLES = ["member", "moderator"] as const;
-export const PROFILE_TYPES = ["student", "working_holiday", "expat", "traveler"] as const;
+export const PROFILE_TYPES = [
+  "student",
+  "working_holiday",
+  "expat",
+  "resident",
+  "traveler",
+] as const;
 export type ProfileType = (typeof PROFILE_TYPES)[number];
 
 /** Reverses the text after it, so that 자영운 is drawn as 운영자 but has another match key. */

@@ -45,3 +45,17 @@ test("a festival is added to a new plan on its start date", async ({ openApp }) 
   await expect(phone.button(/^1 덴진 마쓰리/)).toBeVisible();
   await expect(phone.text(/7월 24일 \(토\)/)).toBeVisible();
 });
+
+test("a festival asks before it joins a plan on another date", async ({ openApp }) => {
+  const phone = await openApp("/festivals/tenjin", OFFLINE_ON_JULY_1);
+  await phone.tap("내 일정에 담기");
+  await phone.tap("저장");
+  await phone.button(/^1 덴진 마쓰리/).waitFor();
+
+  await phone.page.goto("/festivals/ikutama");
+  await phone.tap("내 일정에 담기");
+  await phone.tap(/^덴진 마쓰리/);
+  await expect(phone.text(/축제 기간: 7월 11일–12일/)).toBeVisible();
+  await phone.tap("담기");
+  await expect(phone.text(/에 담았어요/)).toBeVisible();
+});

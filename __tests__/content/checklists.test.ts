@@ -1,5 +1,6 @@
 import { CHECKLIST_STEPS, CHECKLISTS } from "@/content/checklists/lists";
 import { STAGE } from "@/content/checklists/step";
+import { GUIDES } from "@/content/guides/guides";
 import { SENTENCES } from "@/content/learning/sentences";
 
 const dueDays = (steps, legal) =>
@@ -18,19 +19,21 @@ test.each(Object.keys(CHECKLISTS))("%s has each step once, in the order of the s
   expect(new Set(steps).size).toBe(steps.length);
 });
 
-test.each(["student", "working_holiday", "expat"])(
-  "%s has 15 steps or more, and only legal deadlines",
-  (id) => {
-    const { steps } = CHECKLISTS[id];
-    expect(steps.length).toBeGreaterThanOrEqual(15);
-    expect(dueDays(steps, true)).toEqual({
-      "moving-in": 14,
-      "health-insurance": 14,
-      "overseas-registration": 90,
-    });
-    expect(dueDays(steps, false)).toEqual({});
-  },
-);
+test.each([
+  ["student", { "national-pension": 14 }],
+  ["working_holiday", { "national-pension": 14 }],
+  ["expat", {}],
+])("%s has 15 steps or more, and only legal deadlines", (id, pensionDeadline) => {
+  const { steps } = CHECKLISTS[id];
+  expect(steps.length).toBeGreaterThanOrEqual(15);
+  expect(dueDays(steps, true)).toEqual({
+    "moving-in": 14,
+    "health-insurance": 14,
+    "overseas-registration": 90,
+    ...pensionDeadline,
+  });
+  expect(dueDays(steps, false)).toEqual({});
+});
 
 test("leaving tells legal deadlines from advice, which all falls before departure", () => {
   const { steps } = CHECKLISTS.leaving;
@@ -60,4 +63,20 @@ test.each([
   ["leaving-moving-out", "転出"],
 ])("the first sentence of %s asks for %s", (id, subject) => {
   expect(sentencesOf(CHECKLIST_STEPS.find((step) => step.id === id))[0].ja).toContain(subject);
+});
+
+test.each(["resident", "traveler"])("%s has no base date, and no step that needs one", (id) => {
+  expect(CHECKLISTS[id].countsFrom).toBeUndefined();
+  expect(CHECKLISTS[id].steps.filter(({ due }) => due)).toEqual([]);
+});
+
+test.each([
+  ["moving-in", "moving-in"],
+  ["national-pension", "pension"],
+  ["expat-driving-licence", "driving-licence"],
+  ["leaving-pension-refund", "pension-refund"],
+  ["travel-tax-refund", "tax-free"],
+])("the step %s has the text of the guide %s", (stepId, guideId) => {
+  const { answer, bring } = GUIDES.find(({ id }) => id === guideId);
+  expect(CHECKLIST_STEPS.find(({ id }) => id === stepId)).toMatchObject({ detail: answer, bring });
 });

@@ -25,7 +25,10 @@ test("the minimum wage goes with its date", () => {
 
 test.each([
   ["clothing_men", "100", "L"],
-  ["clothing_women", "55 (90)", "M"],
+  ["clothing_women", "55 (90)", "M · 9号"],
+  ["clothing_men", "110", "3L"],
+  ["clothing_children", "105–115cm\n(5–6세)", "110"],
+  ["trousers", "32", "81"],
   ["shoes", "235", "23.5"],
   ["shoes", "300", "30.0"],
 ])("in %s, Korea's %s is Japan's %s", (kind, kr, jp) => {
@@ -69,4 +72,8 @@ test("each of the six itineraries goes from stop to stop in walks of about a kil
     expect(stops.length).toBeGreaterThanOrEqual(5);
     expect(Math.max(...degrees)).toBeLessThan(0.01);
   }
+});
+
+test("Joto's office is at its current address", () => {
+  expect(WARDS.find(({ id }) => id === "joto").office.address).toBe("大阪市城東区中央3-5-45");
 });

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { FESTIVALS } from "@/content/festivals";
+import { FESTIVALS, MID_AUTUMN_DATES } from "@/content/festivals";
 import { festivalsOfMonth, upcomingFestival } from "@/services/travel/festivals";
 
 const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
@@ -81,4 +81,24 @@ test.each([
 test("an upcoming festival without a rule gets no date, and an unknown one is not found", () => {
   expect(upcomingFestival("mint-cherry", "2027-08-01").dates).toBeNull();
   expect(upcomingFestival("nothing", "2027-08-01")).toBeUndefined();
+});
+
+test.each([
+  ["kangetsu", 2027, [9]],
+  ["mozu-tsukimi", 2027, [9]],
+  ["kangetsu", 2028, [10]],
+])("%s in %i is listed in the months %j", (id, year, expected) => {
+  expect(MONTHS.filter((month) => find(id, year, month))).toEqual(expected);
+});
+
+test("every mid-autumn date is 8/15 in ICU's Korean lunar calendar", () => {
+  const formatter = new Intl.DateTimeFormat("en-u-ca-dangi", {
+    month: "numeric",
+    day: "numeric",
+    timeZone: "Asia/Tokyo",
+  });
+  const lunarDates = Object.entries(MID_AUTUMN_DATES).map(([year, date]) =>
+    formatter.format(new Date(`${year}-${date}T12:00+09:00`)),
+  );
+  expect(new Set(lunarDates)).toEqual(new Set(["8/15"]));
 });

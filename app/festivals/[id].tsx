@@ -21,7 +21,7 @@ import { GAP } from "@/constants/spacing";
 import { FESTIVAL_NOTE, FESTIVAL_SOURCE } from "@/content/festivals";
 import { startOfDate } from "@/contract/japanTime";
 import { useToday } from "@/hooks/ui/useToday";
-import { parseMonthParam, suggestVisitDate } from "@/services/travel/festivalCalendar";
+import { getFestivalDateWindow, parseMonthParam } from "@/services/travel/festivalCalendar";
 import { upcomingFestival } from "@/services/travel/festivals";
 import { createFestivalStop } from "@/services/planner/stopDrafts";
 
@@ -34,9 +34,9 @@ export default function FestivalDetailScreen(): ReactNode {
 
   const { name, name_ja, description, dates, dateLabel, location } = festival;
   const stop = createFestivalStop(festival);
-  const visitDate = suggestVisitDate(festival, calendarMonth.earliestDate);
+  const dateWindow = getFestivalDateWindow(festival);
   return (
-    <Screen title="축제" footer={<AddToPlannerButton stop={stop} date={visitDate} />}>
+    <Screen title="축제" footer={<AddToPlannerButton stop={stop} dateWindow={dateWindow} />}>
       <ScrollBody>
         <Surface style={styles.header}>
           <Inline gap={GAP.md}>

@@ -29,6 +29,7 @@ import { useChecklistSettings } from "@/hooks/checklists/useChecklistSettings";
 import { useDoneStepIds } from "@/hooks/checklists/useDoneStepIds";
 import { useToday } from "@/hooks/ui/useToday";
 import { getDueDate, getStepSentences } from "@/services/checklists/checklists";
+import { getStepDateWindow } from "@/services/checklists/stepDateWindow";
 import { createChecklistStop } from "@/services/planner/stopDrafts";
 import { setTick } from "@/stores/checklists/checklists";
 
@@ -46,6 +47,7 @@ function StepDetail({ step }: { step: ChecklistStep }): ReactNode {
           <AddToPlannerButton
             kind="soft"
             stop={createChecklistStop(step, settings.ward_id)}
+            dateWindow={getStepDateWindow(step, settings)}
             style={styles.action}
           />
           <Button
@@ -104,7 +106,9 @@ function StepDetail({ step }: { step: ChecklistStep }): ReactNode {
         <RowGroup>
           <LinkRow {...SHORTCUTS.ask} />
         </RowGroup>
-        <SourceNote source={CHECKLIST_SOURCE} />
+        {(step.guide?.sources ?? [CHECKLIST_SOURCE]).map((source) => (
+          <SourceNote key={source.name} source={source} />
+        ))}
       </ScrollBody>
     </Screen>
   );

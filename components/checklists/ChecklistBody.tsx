@@ -38,11 +38,11 @@ export function ChecklistBody({ checklist }: { checklist: Checklist }): ReactNod
             {doneCount}
             <AppText variant="label" ink="muted">{` / ${steps.length}`}</AppText>
           </AppText>
-          <BaseDateButton kind={countsFrom} />
+          {countsFrom && <BaseDateButton kind={countsFrom} />}
         </Inline>
         <ProgressBar label={`${title} 진행률`} done={doneCount} total={steps.length} />
       </Surface>
-      <BaseDateHint kind={countsFrom} />
+      {countsFrom && <BaseDateHint kind={countsFrom} />}
       {stages.map((stage) => (
         <Section key={stage} title={stage}>
           <RowGroup>

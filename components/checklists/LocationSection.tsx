@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from "react";
 
 import { AppText } from "@/components/ui/AppText";
-import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { ChoiceRows } from "@/components/ui/ChoiceRows";
 import { Footnote } from "@/components/ui/Footnote";
@@ -45,7 +44,6 @@ export function LocationSection({ step }: { step: ChecklistStep }): ReactNode {
             <AppText variant="label" ink="muted" japanese selectable>
               {`${office.name_ja}\n${office.address}`}
             </AppText>
-            <Banner tone="warning" message={office.note} />
             <Button
               kind="soft"
               small

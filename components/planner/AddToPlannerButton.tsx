@@ -1,7 +1,7 @@
 import { type ComponentProps, type ReactNode, useState } from "react";
 
 import { Button } from "@/components/ui/Button";
-import type { JapanDate } from "@/contract/japanTime";
+import type { DateWindow } from "@/services/planner/dateWindow";
 import type { StopDraft } from "@/services/planner/stopDrafts";
 
 import { PlanPicker } from "./PlanPicker";
@@ -10,14 +10,14 @@ type ButtonAppearance = Pick<ComponentProps<typeof Button>, "kind" | "style">;
 
 interface AddToPlannerButtonProps extends ButtonAppearance {
   stop: StopDraft;
-  /** The date suggested for a new plan. Defaults to today, as does a past date. */
-  date?: JapanDate;
+  /** Sets the date suggested for a new plan, and warns of a plan outside it. */
+  dateWindow?: DateWindow;
 }
 
 /** Adds `stop` (a place, festival or checklist step) to a chosen plan or to a new one. */
 export function AddToPlannerButton({
   stop,
-  date,
+  dateWindow,
   ...appearance
 }: AddToPlannerButtonProps): ReactNode {
   const [isPicking, setIsPicking] = useState(false);
@@ -29,7 +29,9 @@ export function AddToPlannerButton({
         label="내 일정에 담기"
         onPress={() => setIsPicking(true)}
       />
-      {isPicking && <PlanPicker stop={stop} date={date} onClose={() => setIsPicking(false)} />}
+      {isPicking && (
+        <PlanPicker stop={stop} dateWindow={dateWindow} onClose={() => setIsPicking(false)} />
+      )}
     </>
   );
 }

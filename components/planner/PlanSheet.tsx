@@ -1,20 +1,30 @@
 import type { ReactNode } from "react";
 
+import { Banner } from "@/components/ui/Banner";
 import { DateField } from "@/components/ui/DateField";
 import { FormField } from "@/components/ui/FormField";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { PLAN_LIMITS, type PlanHeader, planHeaderSchema } from "@/contract/plans";
 import { useForm } from "@/hooks/ui/useForm";
+import { type DateWindow, getDateWarning } from "@/services/planner/dateWindow";
 
 interface PlanSheetProps {
   title: string;
   initialValues: PlanHeader;
+  /** A date outside it shows a warning, and can still be saved. */
+  dateWindow?: DateWindow;
   onSave(header: PlanHeader): void;
   onClose(): void;
 }
 
 /** The form for a plan's title and date. */
-export function PlanSheet({ title, initialValues, onSave, onClose }: PlanSheetProps): ReactNode {
+export function PlanSheet({
+  title,
+  initialValues,
+  dateWindow,
+  onSave,
+  onClose,
+}: PlanSheetProps): ReactNode {
   const form = useForm({
     initialValues,
     schema: planHeaderSchema,
@@ -40,6 +50,7 @@ export function PlanSheet({ title, initialValues, onSave, onClose }: PlanSheetPr
         error={form.errors.date}
         onChange={(date) => void form.setFieldValue("date", date)}
       />
+      <Banner tone="warning" message={getDateWarning(dateWindow, form.values.date)} />
     </FormSheet>
   );
 }

@@ -1,4 +1,7 @@
-import { type ChecklistStep, STAGE } from "./step";
+import { DAILY_LIFE } from "@/content/guides/dailyLife";
+import { WORK } from "@/content/guides/work";
+
+import { type ChecklistStep, getGuideFields, STAGE } from "./step";
 
 export const STUDENT = {
   workPermit: {
@@ -27,11 +30,8 @@ export const STUDENT = {
     stage: STAGE.beforeWork,
     title: "아르바이트 규칙 알아 두기",
     summary: "모든 일을 합쳐 주 28시간까지",
-    detail:
-      "여러 곳에서 일하면 시간을 모두 더해요. 학교가 정한 방학에는 하루 8시간, 주 40시간까지예요. 스낵바, 파친코, 마작장, 게임 센터 같은 풍속영업소에서는 청소나 설거지도 할 수 없어요.",
-    bring: ["자격외활동 허가가 찍힌 재류카드"],
+    ...getGuideFields(WORK.partTime),
     where: { text: "일할 곳" },
-    sentenceIds: [119, 120],
   },
 } satisfies Record<string, ChecklistStep>;
 
@@ -97,7 +97,7 @@ export const EXPAT = {
     title: "함께 온 가족 등록",
     summary: "가족 관계 서류에 번역문을 붙여요",
     detail:
-      "가족을 같은 세대로 올리려면 관계를 증명하는 서류의 원본과 일본어 번역문이 필요해요. 가족체재 비자로 일할 수 있는 조건은 출입국재류관리국에, 아이의 학교와 수당은 구청에 확인해 주세요.",
+      "가족을 같은 세대로 올리려면 관계를 증명하는 서류의 원본과 일본어 번역문이 필요해요. 아이가 있다면 15일 안에 아동수당을 신청하고, 학교 편입도 이때 이야기해요.",
     bring: ["가족 모두의 재류카드와 여권", "가족관계증명서 원본", "일본어 번역문"],
     where: "ward_office",
     sentenceIds: [34, 45, 51],
@@ -117,17 +117,7 @@ export const EXPAT = {
     stage: STAGE.later,
     title: "운전면허 바꾸기",
     summary: "한국 면허를 일본 면허로 바꿔요",
-    detail:
-      "면허 전환(外免切替)을 하려면 면허를 딴 뒤 한국에 3개월 이상 머문 기록과 일본 주민표가 있어야 해요. 예약 방법, 서류, 시험 면제와 국제운전면허증을 쓸 수 있는 기간은 운전면허시험장에 확인해 주세요.",
-    bring: [
-      "한국 면허증과 일본어 번역문",
-      "국적이 나온 주민표",
-      "재류카드",
-      "여권이나 출입국 기록",
-      "영문 운전경력증명서",
-      "증명사진",
-    ],
+    ...getGuideFields(DAILY_LIFE.drivingLicence),
     where: { text: "오사카부 운전면허시험장" },
-    sentenceIds: [45, 47],
   },
 } satisfies Record<string, ChecklistStep>;

@@ -1,4 +1,11 @@
-import { type ChecklistStep, STAGE } from "./step";
+import { DAILY_LIFE } from "@/content/guides/dailyLife";
+import { HEALTH } from "@/content/guides/health";
+import { HOUSING } from "@/content/guides/housing";
+import { MONEY } from "@/content/guides/money";
+import { RESIDENCE } from "@/content/guides/residence";
+import { TRAVEL } from "@/content/guides/travel";
+
+import { type ChecklistStep, getGuideFields, STAGE } from "./step";
 
 export const EVERYONE = {
   residenceCard: {
@@ -16,48 +23,35 @@ export const EVERYONE = {
     stage: STAGE.arrival,
     title: "교통카드 만들기",
     summary: "역 발매기에서 이코카를 사요",
-    detail:
-      "이코카(ICOCA) 한 장으로 전철과 버스를 타고 편의점에서도 결제해요. 매일 같은 구간을 다닌다면 정기권 요금을 역 창구에 확인해 주세요.",
-    bring: ["현금"],
+    ...getGuideFields(TRAVEL.icCard),
     where: { text: "역 발매기" },
-    sentenceIds: [100, 101],
   },
   movingIn: {
     id: "moving-in",
     stage: STAGE.twoWeeks,
     title: "전입신고",
     summary: "재류카드와 여권을 챙겨 가요",
-    detail:
-      "살 곳을 정한 날부터 14일 안에 전입신고(転入届)를 해요. 늦으면 20만 엔 이하의 벌금을 낼 수 있고, 입국하고 90일이 지나도록 주소를 신고하지 않으면 재류 자격이 취소될 수 있어요.",
-    bring: ["재류카드", "여권", "일본어로 적은 집 주소"],
+    ...getGuideFields(HOUSING.movingIn),
     where: "ward_office",
     due: { days: 14, legal: true },
-    sentenceIds: [34, 35, 46, 47],
-    shortcutIds: ["homeAddress"],
   },
   healthInsurance: {
     id: "health-insurance",
     stage: STAGE.twoWeeks,
     title: "국민건강보험 가입",
     summary: "회사 보험이 없다면 전입신고와 같은 날",
-    detail:
-      "직장의 건강보험에 들지 않았다면 14일 안에 국민건강보험(国民健康保険)에 가입해요. 늦게 가입해도 보험료는 최대 2년 전 것까지 청구돼요. 보험료와 병원에서 내는 비율은 구청에 확인해 주세요.",
-    bring: ["재류카드", "여권"],
+    ...getGuideFields(HEALTH.insurance),
     where: "ward_office",
     due: { days: 14, legal: true },
-    sentenceIds: [37, 38, 39],
-    shortcutIds: ["hospitals"],
   },
   pension: {
     id: "national-pension",
     stage: STAGE.twoWeeks,
     title: "국민연금 가입",
     summary: "면제 신청도 물어보세요",
-    detail:
-      "후생연금에 들지 않은 20–59세는 외국인도 국민연금(国民年金)에 가입해요. 소득이 적으면 면제(免除)나 학생 납부 특례(学生納付特例)를 신청할 수 있어요. 대상이 되는지와 신고 기한은 구청에 확인해 주세요.",
-    bring: ["재류카드", "여권", "학생이면 학생증"],
+    ...getGuideFields(MONEY.pension),
     where: "ward_office",
-    sentenceIds: [40, 41, 42, 39],
+    due: { days: 14, legal: true },
   },
   residentRecord: {
     id: "resident-record",
@@ -75,44 +69,32 @@ export const EVERYONE = {
     stage: STAGE.twoWeeks,
     title: "전기·가스·수도 열기",
     summary: "입주일에 맞춰 미리 신청해요",
-    detail:
-      "월세에 들어 있지 않다면 회사마다 사용 신청을 해요. 어느 회사인지는 관리 회사에, 가스를 열 때 집에 있어야 하는지는 가스 회사에 확인해 주세요.",
-    bring: ["임대 계약서", "일본어로 적은 집 주소"],
+    ...getGuideFields(HOUSING.utilities),
     where: { text: "각 회사 홈페이지나 전화" },
-    sentenceIds: [79, 78],
   },
   phone: {
     id: "phone",
     stage: STAGE.firstMonth,
     title: "휴대폰 개통",
     summary: "통화가 되는 일본 번호를 만들어요",
-    detail:
-      "계좌를 만들거나 일을 구할 때 일본 전화번호를 자주 물어요. 119와 110에 걸 수 있도록 음성 통화가 되는 요금제를 고르세요. 필요한 서류와 결제 수단은 통신사에 확인해 주세요.",
-    bring: ["주소가 적힌 재류카드", "여권", "결제할 카드"],
+    ...getGuideFields(DAILY_LIFE.phone),
     where: { text: "통신사 매장이나 홈페이지" },
-    sentenceIds: [114, 115],
   },
   bank: {
     id: "bank-account",
     stage: STAGE.firstMonth,
     title: "은행 계좌 만들기",
     summary: "월급과 월세에 쓸 통장이에요",
-    detail:
-      "입국한 지 얼마 안 된 사람에게 내주는 계좌는 은행마다 달라요. 체류 기간 조건과 도장이 필요한지는 가기 전에 은행에 확인해 주세요.",
-    bring: ["주소가 적힌 재류카드", "여권", "일본 전화번호", "학생증이나 사원증(있다면)"],
+    ...getGuideFields(MONEY.bank),
     where: { text: "은행이나 우체국(유초은행)" },
-    sentenceIds: [109, 110, 111],
   },
   myNumber: {
     id: "my-number",
     stage: STAGE.firstMonth,
     title: "마이넘버 통지서 받기",
     summary: "전입신고 뒤에 등기로 와요",
-    detail:
-      "마이넘버(マイナンバー) 통지서와 카드 신청서가 등기 우편으로 와요. 카드를 만들었다면 비자를 갱신할 때 카드의 유효 기간도 따로 늘려야 해요. 언제까지 해야 하는지는 구청에 확인해 주세요.",
-    bring: ["재류카드", "카드를 신청한다면 통지서와 증명사진"],
+    ...getGuideFields(RESIDENCE.myNumber),
     where: "ward_office",
-    sentenceIds: [43, 45],
   },
   wasteDays: {
     id: "waste-days",
@@ -142,20 +124,15 @@ export const EVERYONE = {
     stage: STAGE.later,
     title: "자전거 보험 들기",
     summary: "오사카부에서 자전거를 타면 의무예요",
-    detail:
-      "오사카부에서 자전거를 타려면 배상 책임 보험에 들어야 해요. 방범 등록(防犯登録)과 중고 자전거에 필요한 양도 증명서는 자전거 가게에 확인해 주세요.",
-    bring: ["재류카드"],
+    ...getGuideFields(DAILY_LIFE.bicycle),
     where: { text: "자전거 가게나 보험사" },
-    sentenceIds: [108],
   },
   reentry: {
     id: "re-entry",
     stage: STAGE.later,
     title: "한국에 다녀오는 법 알아 두기",
-    summary: "출국 심사에서 다시 온다고 밝혀요",
-    detail:
-      "잠깐 다녀올 때는 출국 심사에서 재류카드를 보여 주고 간주 재입국 허가(みなし再入国許可)로 나가요. 언제까지 돌아와야 하는지는 떠나기 전에 출입국재류관리국에 확인해 주세요.",
-    bring: ["여권", "재류카드"],
+    summary: "출국 카드의 ‘일시적인 출국’에 표시해요",
+    ...getGuideFields(RESIDENCE.reentry),
     where: { text: "공항 출국 심사대" },
   },
   affiliationChange: {
@@ -174,10 +151,7 @@ export const EVERYONE = {
     stage: STAGE.later,
     title: "비자 갱신 준비",
     summary: "만료 약 3개월 전부터 신청해요",
-    detail:
-      "재류카드에 적힌 만료일을 달력에 적어 두세요. 재류 기간 갱신(在留期間更新)은 만료 약 3개월 전부터 받아요. 서류와 수수료는 출입국재류관리국에 확인해 주세요.",
-    bring: ["여권", "재류카드", "증명사진", "학교나 회사가 주는 서류"],
+    ...getGuideFields(RESIDENCE.visaRenewal),
     where: "immigration",
-    sentenceIds: [49, 45, 50],
   },
 } satisfies Record<string, ChecklistStep>;

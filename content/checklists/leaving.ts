@@ -1,4 +1,7 @@
-import { type ChecklistStep, STAGE } from "./step";
+import { HOUSING } from "@/content/guides/housing";
+import { MONEY } from "@/content/guides/money";
+
+import { type ChecklistStep, getGuideFields, STAGE } from "./step";
 
 function advisedBefore(days: number): ChecklistStep["due"] {
   return { days: -days, legal: false };
@@ -10,12 +13,9 @@ export const LEAVING_STEPS: readonly ChecklistStep[] = [
     stage: STAGE.monthBefore,
     title: "집 해약 알리기",
     summary: "계약서의 통보 기한부터 봐요",
-    detail:
-      "늦게 알리면 떠난 뒤의 월세까지 낼 수 있어요. 언제까지 알려야 하는지, 위약금이 있는지, 보증금을 어떻게 돌려받는지 관리 회사에 확인해 주세요.",
-    bring: ["임대 계약서"],
+    ...getGuideFields(HOUSING.deposit),
     where: { text: "관리 회사나 집주인" },
     due: advisedBefore(60),
-    sentenceIds: [30, 27, 31, 33],
   },
   {
     id: "leaving-appliances",
@@ -47,12 +47,9 @@ export const LEAVING_STEPS: readonly ChecklistStep[] = [
     stage: STAGE.monthBefore,
     title: "주민세 정리",
     summary: "다 내거나 납세 관리인을 정해요",
-    detail:
-      "주민세는 1월 1일에 살던 곳에서 매기고, 도중에 출국해도 그해 몫을 내야 해요. 떠난 뒤에 낼 세금이 있다면 대신 내 줄 납세 관리인(納税管理人)을 신고해요. 남은 금액은 시세 사무소에 확인해 주세요.",
-    bring: ["재류카드", "납세 통지서"],
+    ...getGuideFields(MONEY.residentTax),
     where: { text: "오사카시 시세 사무소(市税事務所)" },
     due: advisedBefore(30),
-    sentenceIds: [55],
   },
   {
     id: "leaving-moving-out",
@@ -63,7 +60,7 @@ export const LEAVING_STEPS: readonly ChecklistStep[] = [
       "출국하기 전에 구청이 여는 날을 골라 전출신고(転出届)를 해요. 하지 않으면 떠난 뒤에도 건강보험료가 계속 청구될 수 있어요.",
     bring: ["재류카드", "여권", "마이넘버 카드(있다면)"],
     where: "ward_office",
-    due: { days: 0, legal: true },
+    due: { earliestDays: -14, days: 0, legal: true },
     sentenceIds: [52],
   },
   {
@@ -72,10 +69,10 @@ export const LEAVING_STEPS: readonly ChecklistStep[] = [
     title: "건강보험·연금 정리",
     summary: "전출신고와 같은 날 해요",
     detail:
-      "국민건강보험과 국민연금의 탈퇴 절차, 더 내거나 돌려받을 보험료는 구청에 확인해 주세요. 회사 보험이라면 회사에 물어보세요. 연금 번호가 적힌 서류는 버리지 말고 가져가세요.",
+      "국민건강보험과 국민연금의 탈퇴 절차, 더 내거나 돌려받을 보험료는 구청에 확인해 주세요. 회사 보험이라면 회사에 물어보세요. 연금 번호가 적힌 서류는 버리지 말고 가져가세요. 후생연금의 탈퇴 일시금을 받을 거라면 떠나기 전에 세무서에 납세 관리인을 신고해 두세요.",
     bring: ["재류카드", "건강보험 자격을 보여 주는 카드나 서류", "연금 번호가 적힌 서류"],
     where: "ward_office",
-    due: advisedBefore(7),
+    due: { earliestDays: -14, days: -7, legal: false },
     sentenceIds: [53, 54],
   },
   {
@@ -152,11 +149,8 @@ export const LEAVING_STEPS: readonly ChecklistStep[] = [
     stage: STAGE.afterReturn,
     title: "연금 탈퇴 일시금 청구",
     summary: "6개월 이상 냈다면 2년 안에",
-    detail:
-      "일본 연금을 6개월 이상 냈고 가입 기간이 10년 미만이면, 일본 주소가 없어진 날부터 2년 안에 탈퇴 일시금(脱退一時金)을 청구할 수 있어요. 받으면 그동안의 가입 기간은 모두 사라져요. 제도가 바뀌는 중이니 상한과 재입국 허가에 따른 조건은 일본연금기구에 확인해 주세요.",
-    bring: ["청구서", "여권 사본", "연금 번호가 적힌 서류", "받을 계좌의 증명"],
+    ...getGuideFields(MONEY.pensionRefund),
     where: { text: "일본연금기구(日本年金機構)" },
     due: { days: 730, legal: true },
-    sentenceIds: [54],
   },
 ];

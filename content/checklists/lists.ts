@@ -4,13 +4,15 @@ import type { ProfileType } from "@/contract/account";
 import { EXPAT, STUDENT, WORKING_HOLIDAY } from "./byVisa";
 import { EVERYONE } from "./everyone";
 import { LEAVING_STEPS } from "./leaving";
+import { RESIDENT_STEPS } from "./resident";
 import type { ChecklistStep } from "./step";
+import { TRAVELER_STEPS } from "./traveler";
 
-export type ChecklistId = Exclude<ProfileType, "traveler"> | "leaving";
+export type ChecklistId = ProfileType | "leaving";
 export type Checklist = {
   title: string;
-  /** The date from which its steps' `due` days count. */
-  countsFrom: "move_in" | "departure";
+  /** The date from which its steps' `due` days count. Absent when no step has one. */
+  countsFrom?: "move_in" | "departure";
   /** In order, with the steps of a stage together. */
   steps: readonly ChecklistStep[];
 };
@@ -81,6 +83,8 @@ export const CHECKLISTS: Record<ChecklistId, Checklist> = {
       EVERYONE.visaRenewal,
     ],
   },
+  resident: { title: "장기 거주", steps: RESIDENT_STEPS },
+  traveler: { title: "여행", steps: TRAVELER_STEPS },
   leaving: { title: "귀국 준비", countsFrom: "departure", steps: LEAVING_STEPS },
 };
 

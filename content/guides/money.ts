@@ -206,7 +206,6 @@ export const MONEY = {
     costs: [{ label: "후생연금 일시금에서 떼는 세금", amount: "20.42%(환급 가능)" }],
     sentenceIds: [54, 52],
     places: [{ kind: "ward_office" }],
-    shortcutIds: ["leaving"],
     aliases: ["탈퇴 일시금", "연금 환급", "연금 반환", "후생연금", "脱退一時金"],
     sources: [
       SOURCES.pensionRefund,

@@ -1,25 +1,22 @@
+import { PROFILE_TYPES, type ProfileType } from "@/contract/account";
 import { useAccount } from "@/hooks/account/useAccount";
 import { saveChecklistSettings } from "@/stores/checklists/settings";
 
 import { useChecklistSettings } from "./useChecklistSettings";
 
-const SETTLEMENT_LIST_IDS = ["student", "working_holiday", "expat"] as const;
-type SettlementListId = (typeof SETTLEMENT_LIST_IDS)[number];
-
 interface SettlementList {
-  listId: SettlementListId;
-  selectList(listId: SettlementListId): void;
+  listId: ProfileType;
+  selectList(listId: ProfileType): void;
 }
 
 /** The settlement checklist to show: the last one selected, else the one for the profile type. */
 export function useSettlementList(): SettlementList {
   const profileType = useAccount()?.profile_type ?? null;
   const { selection } = useChecklistSettings();
-  const selectedListId = SETTLEMENT_LIST_IDS.find(
+  const selectedListId = PROFILE_TYPES.find(
     (id) => id === selection?.list_id && selection.profile_type === profileType,
   );
-  const defaultListId =
-    profileType === null || profileType === "traveler" ? "student" : profileType;
+  const defaultListId = profileType ?? "student";
   return {
     listId: selectedListId ?? defaultListId,
     selectList: (listId) =>

@@ -6,7 +6,7 @@ import { IMMIGRATION_BUREAU, type Office, WARDS } from "@/content/wards";
 import { addDays, daysBetween, type JapanDate } from "@/contract/japanTime";
 
 /** Which date a checklist's due dates are relative to. */
-export type BaseDateKind = Checklist["countsFrom"];
+export type BaseDateKind = NonNullable<Checklist["countsFrom"]>;
 export type BaseDates = Record<BaseDateKind, JapanDate | null>;
 
 export const BASE_DATE_LABELS: Record<BaseDateKind, string> = {

@@ -1,5 +1,7 @@
 import { daysBetween, japanDate, type JapanDate, startOfDate } from "@/contract/japanTime";
 
+import type { DateWindow } from "@/services/planner/dateWindow";
+
 import { type DatedFestival, festivalsOfMonth } from "./festivals";
 
 export const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
@@ -19,10 +21,10 @@ export function getMonth(date: JapanDate): number {
   return startOfDate(date).month() + 1;
 }
 
-/** Returns the festivals in the month of `today` that have not ended, including undated ones. */
+/** Returns the festivals in the month of `today` whose dates or usual period have not ended. */
 export function listRemainingFestivals(today: JapanDate): DatedFestival[] {
   const festivals = festivalsOfMonth(startOfDate(today).year(), getMonth(today));
-  return festivals.filter(({ dates }) => !dates || dates.end >= today);
+  return festivals.filter(({ period }) => period.end >= today);
 }
 
 /** Defaults to the month of `today`. Returns undefined unless `monthParam` is absent or 1 to 12. */
@@ -58,7 +60,9 @@ export function getFestivalStatus(
   return dayCount <= MAX_COUNTDOWN_DAYS ? { phase: "upcoming", label: `D-${dayCount}` } : undefined;
 }
 
-/** Returns the festival's start date if it is known and later than `earliestDate`, else `earliestDate`. */
-export function suggestVisitDate({ dates }: DatedFestival, earliestDate: JapanDate): JapanDate {
-  return dates && dates.start > earliestDate ? dates.start : earliestDate;
+export function getFestivalDateWindow({ period, dateLabel }: DatedFestival): DateWindow {
+  return {
+    ...period,
+    description: `${startOfDate(period.start).year()}년 축제 기간: ${dateLabel}`,
+  };
 }

@@ -1,10 +1,16 @@
-import { type DateRule, type Festival, FESTIVALS } from "@/content/festivals";
+import { type DateRule, type Festival, FESTIVALS, MID_AUTUMN_DATES } from "@/content/festivals";
 import { addDays, type JapanDate, startOfDate } from "@/contract/japanTime";
 
 type DateSpan = { start: JapanDate; end: JapanDate };
 
-/** One holding of a festival. Its dates are null when no rule gives them. */
-export type DatedFestival = Festival & { dates: DateSpan | null; dateLabel: string };
+/** One occurrence of a festival. */
+export type DatedFestival = Festival & {
+  /** Null when the organiser or the weather sets them. */
+  dates: DateSpan | null;
+  /** Equals `dates` if they are known, else the span in which they usually fall. */
+  period: DateSpan;
+  dateLabel: string;
+};
 
 function yearMonth(year: number, month: number): string {
   return `${year}-${String(month).padStart(2, "0")}`;
@@ -14,12 +20,18 @@ function spanAfter(date: JapanDate, offset: number, days: number): DateSpan {
   return { start: addDays(date, offset), end: addDays(date, offset + days - 1) };
 }
 
-/** The holding that starts in the year, or for a monthly rule in the month. */
-function spanOf(rule: Exclude<DateRule, { kind: "usual" }>, year: number, month: number): DateSpan {
+/** Returns the period that starts in the year, or for a monthly rule in the month. */
+function getPeriod(rule: DateRule, year: number, month: number): DateSpan | undefined {
   switch (rule.kind) {
-    case "fixed": {
+    case "fixed":
+    case "usual": {
       const endYear = rule.to < rule.from ? year + 1 : year;
       return { start: `${year}-${rule.from}`, end: `${endYear}-${rule.to}` };
+    }
+    case "moon": {
+      const moonDate = MID_AUTUMN_DATES[year];
+      if (!moonDate) return undefined;
+      return spanAfter(`${year}-${moonDate}`, -rule.marginDays, 2 * rule.marginDays + 1);
     }
     case "monthly":
       return spanAfter(`${yearMonth(year, month)}-01`, rule.day - 1, rule.days);
@@ -40,16 +52,18 @@ function spanLabel({ start, end }: DateSpan): string {
 
 function holdingIn(festival: Festival, year: number, month: number): DatedFestival | undefined {
   const { rule } = festival;
-  if (rule.kind === "usual") {
-    if (!rule.months.includes(month)) return undefined;
-    return { ...festival, dates: null, dateLabel: `보통 ${rule.period}` };
-  }
-  const wanted = yearMonth(year, month);
+  const targetMonth = yearMonth(year, month);
   // Last year's holding may run on past New Year.
-  const dates = [year, year - 1]
-    .map((startYear) => spanOf(rule, startYear, month))
-    .find(({ start, end }) => start <= `${wanted}-31` && `${wanted}-01` <= end);
-  return dates && { ...festival, dates, dateLabel: spanLabel(dates) };
+  const period = [year, year - 1]
+    .flatMap((startYear) => getPeriod(rule, startYear, month) ?? [])
+    .find(({ start, end }) => start <= `${targetMonth}-31` && `${targetMonth}-01` <= end);
+  if (!period) return undefined;
+  if (rule.kind === "usual")
+    return { ...festival, period, dates: null, dateLabel: `보통 ${rule.period}` };
+  if (rule.kind === "moon" && rule.marginDays > 0) {
+    return { ...festival, period, dates: null, dateLabel: `보통 ${spanLabel(period)} 사이` };
+  }
+  return { ...festival, period, dates: period, dateLabel: spanLabel(period) };
 }
 
 function startTime({ dates }: DatedFestival): number {
@@ -73,7 +87,7 @@ export function upcomingFestival(id: string, today: JapanDate): DatedFestival | 
   for (let ahead = 0; festival && ahead <= 12; ahead += 1) {
     const month = startOfDate(today).add(ahead, "months");
     const holding = holdingIn(festival, month.year(), month.month() + 1);
-    if (holding && (holding.dates?.end ?? today) >= today) return holding;
+    if (holding && holding.period.end >= today) return holding;
   }
   return undefined;
 }
