@@ -3,7 +3,7 @@ import { screen } from "expo-router/testing-library";
 
 import { loadStores } from "@/stores/registry";
 import { fillField, pressButton, pressByRole } from "@/test-utils/interactions";
-import { selectSegment } from "@/test-utils/nativeControls";
+import { fillSearchBar, selectSegment } from "@/test-utils/nativeControls";
 import { renderApp } from "@/test-utils/renderApp";
 
 jest.mock("expo-crypto", () => jest.requireActual("@/test-utils/nodeCrypto"));
@@ -55,7 +55,7 @@ describe("checklists", () => {
 describe("waste", () => {
   test("a search for non-burnable waste says that the city has no such collection", async () => {
     renderApp("/waste");
-    await fillField(/버릴 물건/, "안 타는 쓰레기");
+    await fillSearchBar("버릴 물건 (한국어, 일본어)", "안 타는 쓰레기");
     expect(await screen.findByText(/수거가 따로 없어요/)).toBeVisible();
   });
 

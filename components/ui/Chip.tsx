@@ -53,7 +53,12 @@ export function ChipBar({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: "center", minHeight: TOUCH_TARGET, maxWidth: "100%" },
+  target: {
+    justifyContent: "center",
+    minHeight: TOUCH_TARGET,
+    maxWidth: "100%",
+    borderRadius: RADIUS.capsule,
+  },
   capsule: { paddingHorizontal: 14, paddingVertical: GAP.sm, borderRadius: RADIUS.capsule },
   label: { flexShrink: 1 },
   bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GAP.lg, marginVertical: -GAP.xs },

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from "react";
+import { type PropsWithChildren, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
@@ -14,15 +14,18 @@ export function SwipeToDelete({
   children,
 }: PropsWithChildren<{ onDelete(): void }>): ReactNode {
   const backgroundColor = usePalette().card;
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <Swipeable
       overshootRight={false}
+      onSwipeableWillOpen={() => setIsOpen(true)}
+      onSwipeableWillClose={() => setIsOpen(false)}
       childrenContainerStyle={{ backgroundColor }}
       renderRightActions={(_progress, _offset, row) => (
         <View aria-hidden>
           <Touchable
             testID="swipe-delete"
-            focusable={false}
+            disabled={!isOpen}
             style={styles.action}
             onPress={() => {
               row.close();
