@@ -3,7 +3,7 @@ import { screen } from "expo-router/testing-library";
 
 import { loadStores } from "@/stores/registry";
 import { fillField, pressButton, pressByRole } from "@/test-utils/interactions";
-import { fillSearchBar, selectSegment } from "@/test-utils/nativeControls";
+import { fillSearchBar, pressAlertButton, selectSegment } from "@/test-utils/nativeControls";
 import { renderApp } from "@/test-utils/renderApp";
 
 jest.mock("expo-crypto", () => jest.requireActual("@/test-utils/nodeCrypto"));
@@ -90,7 +90,7 @@ describe("emergency", () => {
     await fillField("일본어 주소", "大阪市浪速区日本橋3-1-1 201号室");
     await pressButton("저장");
     await pressButton("주소 삭제");
-    await pressButton("삭제");
+    await pressAlertButton("삭제");
     expect(await screen.findByLabelText("일본어 주소")).toHaveDisplayValue("");
   });
 });
