@@ -49,7 +49,7 @@ export default function PlannerScreen(): ReactNode {
         <PlanSheet
           title="새 일정"
           initialValues={{ title: "", date: today }}
-          onSave={createAndOpenPlan}
+          onSave={(header) => createAndOpenPlan(header)}
           onClose={() => setIsCreating(false)}
         />
       )}

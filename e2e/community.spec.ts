@@ -1,6 +1,9 @@
+import { blockMember } from "@/contract/blocks";
 import { PAGE_SIZE } from "@/contract/paging";
-import { submitComment, submitPost, submitSale } from "@/test-utils/community";
+import { selectAnswer } from "@/contract/posts";
+import { fetchPost, submitComment, submitPost, submitSale } from "@/test-utils/community";
 import { fetchQueue } from "@/test-utils/moderation";
+import { listInbox } from "@/test-utils/notices";
 
 import { expect, test } from "./support/fixtures";
 
@@ -155,4 +158,50 @@ test("a board lists the post of a guest who signed in to submit it", async ({
   await phone.role("heading", "계좌 질문").waitFor();
   await phone.tap("뒤로");
   await expect(phone.button(/계좌 질문/)).toBeInViewport();
+});
+
+test("a slow search shows a spinner over the previous results", async ({ openApp, server }) => {
+  await submitSale(await server.newMember(), { title: "자전거 팝니다" });
+  const phone = await openApp("/community?board=trade");
+  await phone.text("자전거 팝니다").waitFor();
+  await phone.page.route("**/api/posts?*", () => undefined);
+  await phone.field("중고 글 검색").fill("냉장고");
+  await expect(phone.role("progressbar", "불러오는 중")).toBeVisible();
+});
+
+test("opening a post marks its notices as read", async ({ openApp, server }) => {
+  const author = await server.newMember();
+  const post = await submitPost(author);
+  await submitComment(await server.newMember(), post);
+  await openApp(`/post/${post.id}`, { as: author });
+  await expect.poll(() => listInbox(author)).toMatchObject([{ read: true }]);
+});
+
+test("selecting a late answer scrolls to its new position", async ({ openApp, server }) => {
+  const asker = await server.newMember();
+  const answerer = await server.newMember();
+  const post = await submitPost(asker);
+  for (let number = 1; number <= 45; number++)
+    await submitComment(answerer, post, { body: `${number}번 답변` });
+  const phone = await openApp(`/post/${post.id}`, { as: asker });
+  const answer = phone.page.getByRole("article").filter({ hasText: "44번 답변" });
+  await phone.text("1번 답변").hover();
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 3000);
+    await expect(answer).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await answer.getByRole("button", { name: "답변으로 채택" }).click();
+  await expect(phone.text("1번 답변")).toBeInViewport();
+  await expect(phone.text("채택된 답변")).toBeInViewport();
+});
+
+test("the asker clears a blocked member's selected answer", async ({ openApp, server }) => {
+  const asker = await server.newMember();
+  const post = await submitPost(asker);
+  const answer = await submitComment(await server.newMember(), post);
+  await asker.call(selectAnswer, { params: { id: post.id }, body: { comment_id: answer.id } });
+  await asker.call(blockMember, { params: { id: answer.author_id } });
+  const phone = await openApp(`/post/${post.id}`, { as: asker });
+  await phone.tap("채택 취소");
+  await expect.poll(() => fetchPost(asker, post)).toMatchObject({ accepted_answer_id: null });
 });

@@ -61,3 +61,14 @@ test("signing out erases the address", async ({ openApp, server }) => {
   await phone.page.goto("/help/address");
   await expect(phone.field("일본어 주소")).toHaveValue("");
 });
+
+test("changing only the address offers to clear its pronunciation", async ({ openApp }) => {
+  const phone = await openApp("/help/address");
+  await saveAddress(phone);
+  await phone.tap("주소 수정");
+  await phone.field("일본어 주소").fill("大阪市北区梅田1-1");
+  await phone.tap("저장");
+  await phone.confirm("지우고 저장");
+  await phone.button("주소 복사").waitFor();
+  await expect(phone.text(PRONUNCIATION)).toBeHidden();
+});

@@ -1,7 +1,8 @@
+import { suspendMember } from "@/contract/moderation";
 import { listMyPlaces } from "@/contract/places";
 import { submitComment, submitPost } from "@/test-utils/community";
 import { createTarget, submitAction, submitReport } from "@/test-utils/moderation";
-import { submitPendingPlace } from "@/test-utils/places";
+import { submitPendingPlace, submitPlaceStatus } from "@/test-utils/places";
 import { getResultCode } from "@/test-utils/server";
 
 import { expect, test } from "./support/fixtures";
@@ -96,4 +97,25 @@ test("a reported comment on a hidden post has no link to that post", async ({
   const phone = await openApp("/my/moderation", { as: moderator });
   await expect(phone.text("원문 숨겨짐")).toBeVisible();
   await expect(phone.button("원문 보기")).toBeHidden();
+});
+
+test("a rejection from a stale card is refused, and the queue reloads", async ({
+  openApp,
+  server,
+}) => {
+  const place = await submitPendingPlace(author);
+  const queue = await openApp("/my/moderation", { as: moderator });
+  await queue.openTab("장소 1");
+  await queue.tap("반려");
+  await submitPlaceStatus(server, place.id, { status: "verified" });
+  await queue.role("radio", "이미 등록된 곳이에요").click();
+  await queue.tap("반려하고 알리기");
+  await expect(queue.text(/그사이 상태가 바뀌었어요/)).toBeVisible();
+  await expect(queue.text("검토할 장소가 없어요")).toBeVisible();
+});
+
+test("a suspended member is told instead of getting the post form", async ({ openApp }) => {
+  await moderator.call(suspendMember, { params: { id: author.id } });
+  const phone = await openApp("/compose", { as: author });
+  await expect(phone.text("이용이 정지됐어요")).toBeVisible();
 });

@@ -66,6 +66,7 @@ test("an eleventh keyword stays in the field until another is deleted", async ({
   await expect(phone.text(/키워드는 10개까지예요/)).toBeVisible();
   await phone.tap("물건9 삭제");
   await expect(phone.text("9/10")).toBeVisible();
+  await expect(phone.text(/키워드는 10개까지예요/)).toBeHidden();
   await phone.tap("추가");
   await expect(phone.button("세탁기 삭제")).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { listMyPlaces } from "@/contract/places";
+import { listMyPlaces, updatePlace } from "@/contract/places";
 import { importAddressRecords } from "@/server/features/addresses/importer";
 import { NAMBA_STATION } from "@/services/map/geometry";
 import { createVerifiedPlace, submitPendingPlace, submitPlaceStatus } from "@/test-utils/places";
@@ -161,4 +161,24 @@ test("the push about a verification updates the owner's open screen", async ({
   const [place] = await fetchOwnedPlaces();
   await submitPlaceStatus(server, place.id, { status: "verified" });
   await expect(phone.text(/^인증됨/)).toBeVisible();
+});
+
+test("the member can place the pin after the geocoding request fails", async ({ openApp }) => {
+  const phone = await openApp("/register-place", { as: owner, offline: true });
+  await fillRequiredFields(phone, KNOWN_ADDRESS);
+  await phone.tap("지도에서 위치 확인");
+  await phone.role("group", "지도").click();
+  await phone.tap("이 위치로 정하기");
+  await expect(phone.text("위치를 정했어요")).toBeVisible();
+});
+
+test("saving keeps another device's change to a different field", async ({ openApp }) => {
+  const { id } = await submitPendingPlace(owner);
+  const phone = await openApp(`/register-place?id=${id}`, { as: owner });
+  await phone.field(/영업시간/).fill("10:00–20:00");
+  await owner.call(updatePlace, { params: { id }, body: { name: "부산치과" } });
+  await phone.tap("저장");
+  await expect
+    .poll(fetchOwnedPlaces)
+    .toMatchObject([{ name: "부산치과", hours_text: "10:00–20:00" }]);
 });

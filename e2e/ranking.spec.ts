@@ -1,4 +1,5 @@
 import { DAY_MS } from "@/contract/japanTime";
+import { fetchQueue } from "@/test-utils/moderation";
 import { submitCorrectAttempts } from "@/test-utils/study";
 
 import { expect, test } from "./support/fixtures";
@@ -42,4 +43,17 @@ test("last week's rank is not shown offline in a new week", async ({ openApp, se
 
   await expect(phone.text(/오프라인/).first()).toBeVisible();
   await expect(phone.text("내 순위 1위")).toBeHidden();
+});
+
+test("a ranked member is reported and blocked from their row", async ({ openApp, server }) => {
+  await submitCorrectAttempts(await server.newMember({ nickname: "광고문의" }), 5);
+  const phone = await openApp("/learn/ranking", { as: await server.newMember() });
+  await phone.tap("광고문의님 메뉴");
+  await phone.tap("회원 차단");
+  await phone.confirm("신고하고 차단");
+  await phone.role("radio", "닉네임이 부적절해요").click();
+  await phone.tap("신고하기");
+  await expect(phone.text("아직 아무도 없어요")).toBeVisible();
+  const moderator = await server.newMember({ moderator: true });
+  expect(await fetchQueue(moderator)).toMatchObject([{ target_type: "member", title: "광고문의" }]);
 });

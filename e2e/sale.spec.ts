@@ -115,3 +115,20 @@ test("a sale without comments tells its seller that a notice will follow", async
   const phone = await openApp(`/post/${post.id}`, { as: seller });
   await expect(phone.text("댓글이 달리면 알려 드릴게요.")).toBeVisible();
 });
+
+test("a second line in a secret thread has the same readers", async ({ openApp, server }) => {
+  const seller = await server.newMember();
+  const buyer = await server.newMember({ nickname: "구매자" });
+  const post = await submitSale(seller);
+  await submitComment(buyer, post, { secret: true });
+  const phone = await openApp(`/post/${post.id}`, { as: seller });
+  await phone.tap("답글");
+  for (const line of ["연락처 드릴게요", "080-0000-0000"]) {
+    await expect(phone.text("나와 구매자님만 볼 수 있어요")).toBeVisible();
+    await phone.field("댓글 쓰기").fill(line);
+    await phone.tap("보내기");
+    await expect(phone.field("댓글 쓰기")).toHaveValue("");
+  }
+  expect((await fetchComments(server.guest, post))[2].body).toBeNull();
+  expect((await fetchComments(buyer, post))[2].body).toBe("080-0000-0000");
+});

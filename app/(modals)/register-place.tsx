@@ -2,6 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { MembersOnly } from "@/components/account/MembersOnly";
+import { SuspendedScreen } from "@/components/moderation/SuspendedScreen";
 import { UpdateRequiredScreen } from "@/components/navigation/UpdateRequiredScreen";
 import { NewPlaceForm } from "@/components/places/NewPlaceForm";
 import { PlaceEditor } from "@/components/places/PlaceEditor";
@@ -23,5 +24,6 @@ export default function RegisterPlaceScreen(): ReactNode {
       </Screen>
     );
   }
+  if (account.suspended_at) return <SuspendedScreen title={title} />;
   return id ? <PlaceEditor key={id} id={id} memberId={account.id} /> : <NewPlaceForm />;
 }

@@ -13,8 +13,9 @@ import { FailureBanner, FailureState, PendingState } from "@/components/ui/State
 import { getPlace, type PlaceBase } from "@/contract/places";
 import { useAccount } from "@/hooks/account/useAccount";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
+import { usePublisherGate } from "@/hooks/moderation/usePublisherGate";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
-import { useMemberGate } from "@/hooks/account/useMemberGate";
+import { useMarkViewedNoticesRead } from "@/hooks/notices/useMarkViewedNoticesRead";
 import { usePlaceMenu } from "@/hooks/places/usePlaceMenu";
 import { findCachedItem } from "@/services/api/cachedItems";
 import { getFailureCode } from "@/services/api/failure";
@@ -25,12 +26,13 @@ export default function PlaceScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const queryClient = useQueryClient();
   const account = useAccount();
-  const runAsMember = useMemberGate();
+  const runAsPublisher = usePublisherGate();
   const getMenuChoices = usePlaceMenu(useGoBack());
   // Held here because signing in clears the cache, which unmounts PlaceDetail.
   const [isReporting, setIsReporting] = useState(false);
   const query = useApiQuery(getPlace, { params: { id } }, { staleTime: 0 });
   const { data: place, error, refetch } = query;
+  useMarkViewedNoticesRead({ place_id: id }, query);
 
   // Checked before `place`, which may be a cached copy from before it was hidden or deleted.
   if (getFailureCode(error) === "not_found") {
@@ -55,7 +57,7 @@ export default function PlaceScreen(): ReactNode {
 
   const isOwner = place.owner_id === account?.id;
   const canReport = place.status === "verified" && !isOwner;
-  const openReport = (): void => runAsMember(() => setIsReporting(true));
+  const openReport = (): void => runAsPublisher(() => setIsReporting(true));
   return (
     <Screen
       title="장소"

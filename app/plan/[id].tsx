@@ -14,6 +14,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { EmptyState } from "@/components/ui/States";
 import { GAP } from "@/constants/spacing";
+import type { Stop } from "@/contract/plans";
 import type { Refusal } from "@/contract/sync";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 import { usePagePadding } from "@/hooks/ui/usePagePadding";
@@ -33,6 +34,8 @@ function PlanEditor({ plan, onDeleted }: { plan: SavedPlan; onDeleted(): void })
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const pagePadding = usePagePadding();
   const [isAddingStop, setIsAddingStop] = useState(false);
+  // Held here because a sync that deletes the last stop unmounts StopList.
+  const [editedStop, setEditedStop] = useState<Stop | null>(null);
 
   function openStopSheet(): void {
     if (canAddStop(plan)) setIsAddingStop(true);
@@ -69,12 +72,15 @@ function PlanEditor({ plan, onDeleted }: { plan: SavedPlan; onDeleted(): void })
             message="아래 버튼으로 직접 적거나, 장소와 축제 화면에서 담아 보세요"
           />
         ) : (
-          <StopList plan={plan} scrollViewRef={scrollViewRef} />
+          <StopList plan={plan} scrollViewRef={scrollViewRef} onEdit={setEditedStop} />
         )}
         {plan.stops.length > 1 && (
           <Footnote>오른쪽 손잡이를 끌거나 장소를 눌러 순서를 바꿀 수 있어요.</Footnote>
         )}
       </Animated.ScrollView>
+      {editedStop && (
+        <StopSheet planId={plan.id} stop={editedStop} onClose={() => setEditedStop(null)} />
+      )}
       {isAddingStop && <StopSheet planId={plan.id} onClose={() => setIsAddingStop(false)} />}
     </Screen>
   );

@@ -5,6 +5,7 @@ import { CommentBox, type CommentBoxHandle } from "@/components/community/Commen
 import { CommentEditSheet } from "@/components/community/CommentEditSheet";
 import { PostThread } from "@/components/community/PostThread";
 import { ReportSheet } from "@/components/reports/ReportSheet";
+import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { MenuButton } from "@/components/ui/MenuButton";
 import { Screen } from "@/components/ui/Screen";
@@ -12,43 +13,54 @@ import { PendingState } from "@/components/ui/States";
 import { BOARD_LABELS } from "@/constants/boards";
 import type { Comment } from "@/contract/comments";
 import { useAccount } from "@/hooks/account/useAccount";
+import { useSelectAnswer } from "@/hooks/community/useSelectAnswer";
+import { usePublisherGate } from "@/hooks/moderation/usePublisherGate";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
-import { useMemberGate } from "@/hooks/account/useMemberGate";
 import { usePost } from "@/hooks/community/usePost";
 import { usePostMenus } from "@/hooks/community/usePostMenus";
+import { useMarkViewedNoticesRead } from "@/hooks/notices/useMarkViewedNoticesRead";
 import { useReportAndBlock } from "@/hooks/reports/useReportAndBlock";
-import { getFailureCode } from "@/services/api/failure";
+import { getFailureCode, SUSPENDED_MESSAGE } from "@/services/api/failure";
 import { getCommentLabel } from "@/services/community/postFormat";
 
 export default function PostScreen(): ReactNode {
   const router = useRouter();
   const goBack = useGoBack();
   const account = useAccount();
-  const runAsMember = useMemberGate();
+  const runAsPublisher = usePublisherGate();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = usePost(id);
   const post = getFailureCode(query.error) === "not_found" ? undefined : query.data;
+  useMarkViewedNoticesRead({ post_id: id }, query);
   const commentBox = useRef<CommentBoxHandle>(null);
   const [editedComment, setEditedComment] = useState<Comment>();
-  const [newCommentId, setNewCommentId] = useState<string>();
+  const [scrollTargetId, setScrollTargetId] = useState<string>();
+  const selectAnswer = useSelectAnswer(id, setScrollTargetId);
   const reportAndBlock = useReportAndBlock((blockedId) => {
     if (blockedId === post?.author_id) goBack();
   });
-  const menus = usePostMenus(id, reportAndBlock, setEditedComment);
+  const menus = usePostMenus(id, reportAndBlock, (comment) =>
+    runAsPublisher(() => setEditedComment(comment)),
+  );
   const commentLabel = post && getCommentLabel(post.board);
 
-  const footer =
-    post?.status === "visible" &&
-    (account ? (
-      <CommentBox key={post.id} ref={commentBox} post={post} onSubmitted={setNewCommentId} />
-    ) : (
-      <Button
-        kind="soft"
-        small
-        label={`로그인하고 ${commentLabel} 쓰기`}
-        onPress={() => router.navigate("/sign-in")}
+  function renderFooter(): ReactNode {
+    if (post?.status !== "visible") return null;
+    if (!account) {
+      const label = `로그인하고 ${commentLabel} 쓰기`;
+      return <Button kind="soft" small label={label} onPress={() => router.navigate("/sign-in")} />;
+    }
+    if (account.suspended_at) return <Banner tone="warning" message={SUSPENDED_MESSAGE} />;
+    return (
+      <CommentBox
+        key={post.id}
+        ref={commentBox}
+        post={post}
+        writerNickname={account.nickname}
+        onSubmitted={setScrollTargetId}
       />
-    ));
+    );
+  }
 
   return (
     <Screen
@@ -59,15 +71,16 @@ export default function PostScreen(): ReactNode {
           <MenuButton label="글 메뉴" choices={menus.getPostChoices(post)} />
         )
       }
-      footer={footer}
+      footer={renderFooter()}
       footerGround="card"
     >
       {post ? (
         <PostThread
           post={post}
-          scrollToCommentId={newCommentId}
+          scrollToCommentId={scrollTargetId}
           refetchPost={query.refetch}
-          onReply={(comment) => runAsMember(() => commentBox.current?.startReply(comment))}
+          onSelectAnswer={selectAnswer}
+          onReply={(comment) => runAsPublisher(() => commentBox.current?.startReply(comment))}
           getMenuChoices={(comment) => menus.getCommentChoices(post, comment)}
         />
       ) : (

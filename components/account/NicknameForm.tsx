@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { FormField } from "@/components/ui/FormField";
 import { SubmitButton } from "@/components/ui/SubmitButton";
 import { NICKNAME_LIMIT, updateAccount } from "@/contract/account";
-import { getRanking } from "@/contract/study";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useForm } from "@/hooks/ui/useForm";
 import { COMMUNITY_QUERIES } from "@/services/api/queryGroups";
@@ -18,7 +17,7 @@ interface NicknameFormProps {
 export function NicknameForm({ nickname, submitLabel, onSaved }: NicknameFormProps): ReactNode {
   const updateMutation = useApiMutation(updateAccount, {
     quiet: true,
-    refreshes: [...COMMUNITY_QUERIES, getRanking],
+    refreshes: COMMUNITY_QUERIES,
   });
   const form = useForm({
     initialValues: { nickname },

@@ -6,13 +6,10 @@ import { Icon } from "@/components/ui/Icon";
 import { Inline } from "@/components/ui/Inline";
 import { Surface } from "@/components/ui/Surface";
 import { GAP } from "@/constants/spacing";
-import { type Comment, listComments } from "@/contract/comments";
-import { type Post, selectAnswer } from "@/contract/posts";
+import type { Comment } from "@/contract/comments";
+import type { Post } from "@/contract/posts";
 import { useAccount } from "@/hooks/account/useAccount";
 import { usePalette } from "@/hooks/ui/usePalette";
-import { usePostMutation } from "@/hooks/community/usePostMutation";
-import { patchItem } from "@/services/api/cacheUpdates";
-import { POST_QUERIES } from "@/services/api/queryGroups";
 import type { MenuChoices } from "@/stores/ui/dialogs";
 
 import { CommentBody } from "./CommentBody";
@@ -23,25 +20,25 @@ interface AnswerCardProps {
   question: Post;
   answer: Comment;
   menuChoices: MenuChoices;
+  /** Receives null to clear the selection. */
+  onSelect(answerId: string | null): void;
 }
 
-export function AnswerCard({ question, answer, menuChoices }: AnswerCardProps): ReactNode {
+export function AnswerCard({
+  question,
+  answer,
+  menuChoices,
+  onSelect,
+}: AnswerCardProps): ReactNode {
   const borderColor = usePalette().success;
-  const selectMutation = usePostMutation(selectAnswer, {
-    optimisticUpdate: ({ params, body }) =>
-      patchItem(POST_QUERIES, params.id, { accepted_answer_id: body.comment_id }),
-    // The server lists the selected answer first.
-    refreshes: [listComments],
-  });
   const canSelect = useAccount()?.id === question.author_id && question.status === "visible";
   const isSelected = question.accepted_answer_id === answer.id;
-  const body = { comment_id: isSelected ? null : answer.id };
   const action = canSelect && (
     <Button
       kind="plain"
       small
       label={isSelected ? "채택 취소" : "답변으로 채택"}
-      onPress={() => selectMutation.mutate({ params: { id: question.id }, body })}
+      onPress={() => onSelect(isSelected ? null : answer.id)}
     />
   );
 

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { FLOATING_BUTTON_ROOM } from "@/components/ui/FloatingButton";
 import { PagedList } from "@/components/ui/PagedList";
-import { EmptyState, LoadingState } from "@/components/ui/States";
+import { EmptyState } from "@/components/ui/States";
 import { BOARD_ICONS, BOARD_PROMPTS } from "@/constants/boards";
 import { type Board, listPosts } from "@/contract/posts";
 import { useApiPages } from "@/hooks/api/useApiPages";
@@ -44,7 +44,7 @@ export function BoardList({ board, q, header }: BoardListProps): ReactNode {
           {board === "job" && !q && <WorkNotice />}
         </>
       }
-      empty={pages.isPlaceholderData ? <LoadingState /> : empty}
+      empty={empty}
       extraBottom={FLOATING_BUTTON_ROOM}
       renderRow={(post) => <PostRow post={post} />}
     />

@@ -7,11 +7,12 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Inline } from "@/components/ui/Inline";
 import { GAP, TOUCH_TARGET } from "@/constants/spacing";
 import { TYPE_SCALE } from "@/constants/typeScale";
-import type { Comment } from "@/contract/comments";
+import { type Comment, NO_READER_ERROR } from "@/contract/comments";
 import type { Post } from "@/contract/posts";
 import { useCommentForm } from "@/hooks/community/useCommentForm";
 import { usePalette } from "@/hooks/ui/usePalette";
 import { getAuthorName, getCommentLabel } from "@/services/community/postFormat";
+import { listSecretReaders } from "@/services/community/secretReaders";
 import { showToast } from "@/stores/ui/toast";
 
 export interface CommentBoxHandle {
@@ -20,11 +21,17 @@ export interface CommentBoxHandle {
 
 interface CommentBoxProps {
   post: Post;
+  writerNickname: string;
   ref: Ref<CommentBoxHandle>;
   onSubmitted(commentId: string): void;
 }
 
-export function CommentBox({ post, ref, onSubmitted }: CommentBoxProps): ReactNode {
+function formatReaders(nicknames: string[]): string {
+  if (nicknames.length === 0) return NO_READER_ERROR;
+  return `나와 ${nicknames.map((nickname) => `${nickname}님`).join(", ")}만 볼 수 있어요`;
+}
+
+export function CommentBox({ post, writerNickname, ref, onSubmitted }: CommentBoxProps): ReactNode {
   const palette = usePalette();
   const input = useRef<TextInput>(null);
   const commentLabel = getCommentLabel(post.board);
@@ -38,10 +45,11 @@ export function CommentBox({ post, ref, onSubmitted }: CommentBoxProps): ReactNo
   });
   const { body, secret, replyTo } = form.values;
   const isEmpty = body.trim() === "";
+  const readers = listSecretReaders(writerNickname, post.author_nickname, replyTo);
 
   useImperativeHandle(ref, () => ({
-    startReply({ id, parent_id, author_nickname, secret: isSecretThread }) {
-      const target = { id, parent_id, author_nickname, secret: isSecretThread };
+    startReply({ id, author_nickname, addressee_nickname, secret: isSecretThread }) {
+      const target = { id, author_nickname, addressee_nickname, secret: isSecretThread };
       void form.setValues({ body, secret: secret || isSecretThread, replyTo: target });
       input.current?.focus();
     },
@@ -73,11 +81,7 @@ export function CommentBox({ post, ref, onSubmitted }: CommentBoxProps): ReactNo
           />
         </Inline>
       )}
-      {secret && (
-        <Footnote>
-          {replyTo ? "답글을 받는 사람과 글쓴이만" : "나와 글쓴이만"} 볼 수 있어요
-        </Footnote>
-      )}
+      {secret && <Footnote>{formatReaders(readers)}</Footnote>}
       <FieldError message={isEmpty ? undefined : (form.errors.body ?? form.status)} />
       <Inline gap={GAP.sm} style={styles.inputRow}>
         {post.board !== "qa" && (
@@ -111,7 +115,7 @@ export function CommentBox({ post, ref, onSubmitted }: CommentBoxProps): ReactNo
           ink="onSolid"
           ground="solid"
           busy={form.isSubmitting}
-          disabled={isEmpty}
+          disabled={isEmpty || (secret && readers.length === 0)}
           onPress={submitComment}
         />
       </Inline>

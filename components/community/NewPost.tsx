@@ -6,7 +6,7 @@ import type { Board } from "@/contract/posts";
 import { useNewPostForm } from "@/hooks/community/useNewPostForm";
 import { createEmptyDraft, isDraftEmpty } from "@/services/community/postDraft";
 
-import { DraftBanner } from "./DraftBanner";
+import { DraftBanner } from "@/components/ui/DraftBanner";
 import { PostForm } from "./PostForm";
 
 export function NewPost({ board }: { board: Board }): ReactNode {

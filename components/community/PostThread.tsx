@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { Banner } from "@/components/ui/Banner";
 import { Footnote } from "@/components/ui/Footnote";
 import { PagedList } from "@/components/ui/PagedList";
 import { Section } from "@/components/ui/Section";
@@ -22,6 +23,7 @@ interface PostThreadProps {
   post: Post;
   scrollToCommentId?: string;
   refetchPost(): Promise<unknown>;
+  onSelectAnswer(answerId: string | null): void;
   onReply(comment: Comment): void;
   getMenuChoices(comment: Comment): MenuChoices;
 }
@@ -39,6 +41,7 @@ export function PostThread({
   post,
   scrollToCommentId,
   refetchPost,
+  onSelectAnswer,
   onReply,
   getMenuChoices,
 }: PostThreadProps): ReactNode {
@@ -48,6 +51,12 @@ export function PostThread({
   const isQuestion = post.board === "qa";
   const canComment = post.status === "visible";
   const isAuthor = useAccount()?.id === post.author_id;
+  // The list omits the selected answer if the viewer has blocked its author.
+  const isSelectedAnswerOmitted =
+    !!post.accepted_answer_id &&
+    pages.isSuccess &&
+    !pages.isRefetching &&
+    !pages.data.some(({ id }) => id === post.accepted_answer_id);
 
   return (
     <PagedList
@@ -60,6 +69,13 @@ export function PostThread({
         <>
           <PostCard post={post} />
           {post.board === "job" && canComment && <WorkNotice />}
+          {isAuthor && canComment && isSelectedAnswerOmitted && (
+            <Banner
+              tone="muted"
+              message="채택한 답변을 볼 수 없어요"
+              action={{ label: "채택 취소", onPress: () => onSelectAnswer(null) }}
+            />
+          )}
           <View style={styles.heading}>
             <Section title={`${commentLabel} ${post.comment_count}`} />
           </View>
@@ -68,7 +84,12 @@ export function PostThread({
       empty={canComment && <Footnote>{formatEmptyMessage(post, isAuthor)}</Footnote>}
       renderRow={(comment) =>
         isQuestion ? (
-          <AnswerCard question={post} answer={comment} menuChoices={getMenuChoices(comment)} />
+          <AnswerCard
+            question={post}
+            answer={comment}
+            menuChoices={getMenuChoices(comment)}
+            onSelect={onSelectAnswer}
+          />
         ) : (
           <CommentRow
             post={post}

@@ -3,13 +3,15 @@ import { StyleSheet } from "react-native";
 import { z } from "zod";
 
 import { Banner } from "@/components/ui/Banner";
+import { RestoredEditBanner } from "@/components/ui/DraftBanner";
 import { FormField } from "@/components/ui/FormField";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SubmitButton } from "@/components/ui/SubmitButton";
 import { textField } from "@/contract/fields";
-import { useForm } from "@/hooks/ui/useForm";
+import { useEditForm } from "@/hooks/ui/useEditForm";
 import { ADDRESS_DRAFT_KEY, useHomeAddressStore } from "@/stores/emergency/homeAddress";
+import { ask } from "@/stores/ui/dialogs";
 
 const MAX_LENGTH = 200;
 
@@ -18,16 +20,42 @@ const addressSchema = z.object({
   pronunciation: textField({ max: MAX_LENGTH, multiline: true }),
 });
 
+const PRONUNCIATION_CONFIRMATION = {
+  title: "읽는 법은 그대로 둘까요?",
+  message:
+    "주소만 바뀌었어요. 119에 전화할 때 이 읽는 법을 보여 드리니 새 주소와 맞는지 확인해 주세요.",
+};
+
 export function AddressForm({ onSaved }: { onSaved(): void }): ReactNode {
-  const form = useForm({
+  const { form, getChanges, discardDraft } = useEditForm({
     initialValues: useHomeAddressStore(),
     schema: addressSchema,
     draftKey: ADDRESS_DRAFT_KEY,
-    onSubmit(homeAddress) {
-      useHomeAddressStore.setState(homeAddress);
+    onSubmit(changes) {
+      useHomeAddressStore.setState(changes);
       onSaved();
     },
   });
+
+  async function clearPronunciationAndSubmit(): Promise<void> {
+    await form.setFieldValue("pronunciation", "");
+    await form.submitForm();
+  }
+
+  function confirmAndSubmit(): void {
+    const { address, pronunciation } = getChanges();
+    const isPronunciationStale =
+      address && pronunciation === undefined && form.values.pronunciation.trim();
+    if (!isPronunciationStale) return void form.submitForm();
+    ask({
+      ...PRONUNCIATION_CONFIRMATION,
+      choices: [
+        { label: "지우고 저장", onPress: clearPronunciationAndSubmit },
+        { label: "그대로 저장", onPress: form.submitForm },
+      ],
+    });
+  }
+
   const fieldProps = {
     form,
     limit: MAX_LENGTH,
@@ -36,8 +64,12 @@ export function AddressForm({ onSaved }: { onSaved(): void }): ReactNode {
     style: styles.field,
   };
   return (
-    <Screen title="내 주소" footer={<SubmitButton form={form} label="저장" />}>
+    <Screen
+      title="내 주소"
+      footer={<SubmitButton form={form} label="저장" onPress={confirmAndSubmit} />}
+    >
       <ScrollBody>
+        <RestoredEditBanner onDiscard={discardDraft} />
         <FormField
           {...fieldProps}
           name="address"

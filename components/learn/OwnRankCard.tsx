@@ -48,6 +48,9 @@ export function OwnRankCard({ entry }: { entry: RankingEntry | null }): ReactNod
       />
     );
   }
+  if (account.suspended_at) {
+    return <RankCard title="지금은 순위가 없어요" detail="이용 정지가 풀리면 다시 랭킹에 올라요" />;
+  }
   if (!entry) {
     return (
       <RankCard

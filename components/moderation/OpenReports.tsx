@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { PhotoStrip } from "@/components/photos/PhotoStrip";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { GAP, RADIUS } from "@/constants/spacing";
@@ -18,6 +19,7 @@ interface OpenReportsProps {
 export function OpenReports({ reports, totalCount }: OpenReportsProps): ReactNode {
   const { fill, separator } = usePalette();
   const earlierTexts = new Set(reports.flatMap((report) => report.reported_text ?? []));
+  const removedPhotoUrls = new Set(reports.flatMap((report) => report.removed_photo_urls));
   return (
     <View style={[styles.panel, { backgroundColor: fill }]}>
       {reports.map(({ id, reason, reporter_nickname, created_at }) => (
@@ -37,13 +39,21 @@ export function OpenReports({ reports, totalCount }: OpenReportsProps): ReactNod
         </AppText>
       )}
       {[...earlierTexts].map((text) => (
-        <View key={text} style={[styles.earlierText, { borderColor: separator }]}>
+        <View key={text} style={[styles.evidence, { borderColor: separator }]}>
           <AppText variant="caption" ink="muted" bold>
             신고 당시 내용
           </AppText>
           <AppText variant="label">{text}</AppText>
         </View>
       ))}
+      {removedPhotoUrls.size > 0 && (
+        <View style={[styles.evidence, { borderColor: separator }]}>
+          <AppText variant="caption" ink="muted" bold>
+            신고 뒤에 지운 사진
+          </AppText>
+          <PhotoStrip small urls={[...removedPhotoUrls]} />
+        </View>
+      )}
     </View>
   );
 }
@@ -52,5 +62,5 @@ const styles = StyleSheet.create({
   panel: { gap: GAP.sm, padding: GAP.md, borderRadius: RADIUS.control },
   report: { flexDirection: "row", gap: GAP.sm },
   texts: { flex: 1 },
-  earlierText: { gap: 2, paddingTop: GAP.sm, borderTopWidth: StyleSheet.hairlineWidth },
+  evidence: { gap: 2, paddingTop: GAP.sm, borderTopWidth: StyleSheet.hairlineWidth },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { MapCard } from "@/components/map/MapCard";
 import { PhotoStrip } from "@/components/photos/PhotoStrip";
+import { PlaceChanges } from "@/components/places/PlaceChanges";
 import { AppText } from "@/components/ui/AppText";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
@@ -9,14 +10,22 @@ import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Surface } from "@/components/ui/Surface";
 import { GAP, RADIUS } from "@/constants/spacing";
 import type { PlaceReview } from "@/contract/moderation";
-import { CATEGORY_NAMES } from "@/contract/places";
+import { CATEGORY_NAMES, type PlaceStatus } from "@/contract/places";
 import { boxAround } from "@/services/map/geometry";
 import { formatAgo, joinDetails } from "@/services/ui/format";
 
 import { AuthorLine } from "./AuthorLine";
+import { OpenReports } from "./OpenReports";
 
 const MAP_HEIGHT = 150;
 const MAP_RADIUS_METRES = 250;
+
+const CHANGE_TITLES: Record<PlaceStatus, string> = {
+  pending: "바뀐 내용",
+  verified: "인증한 뒤 바뀐 내용",
+  rejected: "반려한 뒤 바뀐 내용",
+  hidden: "숨긴 뒤 바뀐 내용",
+};
 
 interface PlaceReviewCardProps {
   place: PlaceReview;
@@ -33,7 +42,7 @@ export function PlaceReviewCard({
   onReject,
   onHide,
 }: PlaceReviewCardProps): ReactNode {
-  const { id, name, lat, lng, status } = place;
+  const { id, name, lat, lng, status, previous_version: previous } = place;
   const details = [place.phone, place.hours_text, place.description].filter(Boolean).join("\n");
   return (
     <Surface>
@@ -62,7 +71,18 @@ export function PlaceReviewCard({
       />
       <PhotoStrip small urls={place.photo_urls} />
       <Banner tone="warning" message={place.status_reason ?? undefined} />
+      {previous && (
+        <PlaceChanges
+          title={CHANGE_TITLES[previous.status]}
+          note={previous.status_reason ? `당시 사유: ${previous.status_reason}` : undefined}
+          before={previous}
+          after={place}
+        />
+      )}
       <AuthorLine author={place.author} />
+      {place.report_count > 0 && (
+        <OpenReports reports={place.reports} totalCount={place.report_count} />
+      )}
       <ButtonRow style={{ marginTop: GAP.xs }}>
         <Button small kind="danger" label="숨기기" onPress={onHide} />
         {status === "pending" && <Button small kind="neutral" label="반려" onPress={onReject} />}

@@ -5,11 +5,13 @@ import { ChipSelect } from "@/components/ui/ChipSelect";
 import { PagedList } from "@/components/ui/PagedList";
 import { EmptyState } from "@/components/ui/States";
 import { REPORT_REASONS } from "@/constants/reasons";
-import { listPlacesByStatus, type ReviewStatus } from "@/contract/moderation";
+import { listPlacesByStatus, type PlaceReview, type ReviewStatus } from "@/contract/moderation";
 import { setPlaceStatus } from "@/contract/places";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useApiPages } from "@/hooks/api/useApiPages";
+import { useQueueRefresh } from "@/hooks/moderation/useQueueRefresh";
 import { MODERATION_QUERIES } from "@/services/api/queryGroups";
+import { getExpectedState } from "@/services/moderation/expectedState";
 import { showToast } from "@/stores/ui/toast";
 
 import { HideSheet } from "./HideSheet";
@@ -29,9 +31,10 @@ const EMPTY_TITLES: Record<ReviewStatus, string> = {
 
 export function PlaceReviews(): ReactNode {
   const [status, setStatus] = useState<ReviewStatus>("pending");
-  const [sheet, setSheet] = useState<{ action: "reject" | "hide"; placeId: string }>();
+  const [sheet, setSheet] = useState<{ action: "reject" | "hide"; place: PlaceReview }>();
   const closeSheet = (): void => setSheet(undefined);
   const pages = useApiPages(listPlacesByStatus, { query: { status } });
+  useQueueRefresh(pages);
   const verifyMutation = useApiMutation(setPlaceStatus, {
     refreshes: MODERATION_QUERIES,
     onSuccess: () => showToast("인증했어요. 이제 모두에게 보여요"),
@@ -64,16 +67,16 @@ export function PlaceReviews(): ReactNode {
             onVerify={() =>
               verifyMutation.mutate({
                 params: { id: place.id },
-                body: { status: "verified", revision: place.revision },
+                body: { status: "verified", ...getExpectedState(place) },
               })
             }
-            onReject={() => setSheet({ action: "reject", placeId: place.id })}
-            onHide={() => setSheet({ action: "hide", placeId: place.id })}
+            onReject={() => setSheet({ action: "reject", place })}
+            onHide={() => setSheet({ action: "hide", place })}
           />
         )}
       />
       {sheet?.action === "hide" && (
-        <HideSheet targetType="place" targetId={sheet.placeId} onClose={closeSheet} />
+        <HideSheet targetType="place" item={sheet.place} onClose={closeSheet} />
       )}
       {sheet?.action === "reject" && (
         <ReasonSheet
@@ -81,11 +84,11 @@ export function PlaceReviews(): ReactNode {
           note="등록한 회원이 이 사유를 보고 고쳐서 다시 낼 수 있어요."
           reasons={REPORT_REASONS.place}
           submitLabel="반려하고 알리기"
-          draftKey={`reject.${sheet.placeId}`}
+          draftKey={`reject.${sheet.place.id}`}
           onSubmit={(reason) =>
             rejectMutation.mutateAsync({
-              params: { id: sheet.placeId },
-              body: { status: "rejected", reason },
+              params: { id: sheet.place.id },
+              body: { status: "rejected", reason, ...getExpectedState(sheet.place) },
             })
           }
           onClose={closeSheet}

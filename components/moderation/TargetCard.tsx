@@ -4,19 +4,24 @@ import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Surface } from "@/components/ui/Surface";
 import { GAP } from "@/constants/spacing";
-import type { ReportedTarget, TargetDetail } from "@/contract/moderation";
+import type { ReportedTarget } from "@/contract/moderation";
 
 import { AuthorLine } from "./AuthorLine";
 import { OpenReports } from "./OpenReports";
 import { TargetContent } from "./TargetContent";
 
 interface TargetCardProps {
-  target: TargetDetail | ReportedTarget;
+  target: ReportedTarget;
   /** A restore or dismiss request is in progress. */
   isBusy: boolean;
   onHide(): void;
   onRestore(): void;
   onDismiss(): void;
+}
+
+function getHideLabel({ target_type, status }: ReportedTarget): string {
+  if (target_type === "member") return "닉네임 초기화";
+  return status === "hidden" ? "숨김 유지" : "숨기기";
 }
 
 export function TargetCard({
@@ -26,7 +31,7 @@ export function TargetCard({
   onRestore,
   onDismiss,
 }: TargetCardProps): ReactNode {
-  const isReported = "reports" in target;
+  const isReported = target.report_count > 0;
   const isHidden = target.status === "hidden";
   return (
     <Surface>
@@ -40,7 +45,7 @@ export function TargetCard({
           <Button small kind="neutral" label="신고 닫기" busy={isBusy} onPress={onDismiss} />
         )}
         {isReported && target.status !== "deleted" && (
-          <Button small kind="danger" label={isHidden ? "숨김 유지" : "숨기기"} onPress={onHide} />
+          <Button small kind="danger" label={getHideLabel(target)} onPress={onHide} />
         )}
       </ButtonRow>
     </Surface>

@@ -14,7 +14,7 @@ import type { TargetDetail } from "@/contract/moderation";
 
 /** Returns undefined when a moderator cannot open the screen of `target`. */
 function getTargetHref({ id, target_type, status, comment }: TargetDetail): Href | undefined {
-  if (status === "deleted") return undefined;
+  if (status === "deleted" || target_type === "member") return undefined;
   if (target_type === "place") return `/place/${id}`;
   if (comment) return comment.post_hidden ? undefined : `/post/${comment.post_id}`;
   return status === "visible" ? `/post/${id}` : undefined;
@@ -50,7 +50,11 @@ export function TargetContent({ target }: { target: TargetDetail }): ReactNode {
       )}
       {!!title && <AppText bold>{title}</AppText>}
       {!!body && <AppText variant={title ? "label" : "body"}>{body}</AppText>}
-      {status === "deleted" && <AppText ink="muted">올린 회원이 삭제했어요</AppText>}
+      {status === "deleted" && (
+        <AppText ink="muted">
+          {target_type === "member" ? "탈퇴했어요" : "올린 회원이 삭제했어요"}
+        </AppText>
+      )}
       <PhotoStrip small urls={target.photo_urls} />
       <Banner tone="warning" icon="hidden" message={target.hidden_reason ?? undefined} />
     </>

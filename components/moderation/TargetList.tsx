@@ -1,10 +1,12 @@
 import { type ReactNode, useState } from "react";
 
 import { PagedList } from "@/components/ui/PagedList";
-import { moderateTarget, type ReportedTarget, type TargetDetail } from "@/contract/moderation";
+import { moderateTarget, type ReportedTarget } from "@/contract/moderation";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
 import type { Pages } from "@/hooks/api/useApiPages";
+import { useQueueRefresh } from "@/hooks/moderation/useQueueRefresh";
 import { MODERATION_QUERIES } from "@/services/api/queryGroups";
+import { getExpectedState } from "@/services/moderation/expectedState";
 import { confirm } from "@/stores/ui/dialogs";
 import { showToast } from "@/stores/ui/toast";
 
@@ -14,25 +16,26 @@ import { TargetCard } from "./TargetCard";
 const SUCCESS_MESSAGES = { restore: "복구했어요", dismiss: "신고를 닫았어요" };
 
 interface TargetListProps {
-  pages: Pages<TargetDetail | ReportedTarget>;
+  pages: Pages<ReportedTarget>;
   header?: ReactNode;
   empty: ReactNode;
 }
 
 /** Holds the state of all actions, because FlashList recycles the cards. */
 export function TargetList(listProps: TargetListProps): ReactNode {
-  const [targetToHide, setTargetToHide] = useState<TargetDetail>();
+  useQueueRefresh(listProps.pages);
+  const [targetToHide, setTargetToHide] = useState<ReportedTarget>();
   const resolveMutation = useApiMutation(moderateTarget, { refreshes: MODERATION_QUERIES });
 
-  function resolveTarget(target: TargetDetail, action: "restore" | "dismiss"): void {
-    const { id, target_type, revision } = target;
+  function resolveTarget(target: ReportedTarget, action: "restore" | "dismiss"): void {
+    const { id, target_type } = target;
     resolveMutation.mutate(
-      { body: { action, target_type, target_id: id, revision } },
+      { body: { action, target_type, target_id: id, ...getExpectedState(target) } },
       { onSuccess: () => showToast(SUCCESS_MESSAGES[action]) },
     );
   }
 
-  async function confirmDismissal(target: TargetDetail): Promise<void> {
+  async function confirmDismissal(target: ReportedTarget): Promise<void> {
     const isConfirmed = await confirm({
       title: "신고를 닫을까요?",
       message: "내용은 그대로 두고 신고만 목록에서 없애요. 되돌릴 수 없어요.",
@@ -61,7 +64,7 @@ export function TargetList(listProps: TargetListProps): ReactNode {
       {targetToHide && (
         <HideSheet
           targetType={targetToHide.target_type}
-          targetId={targetToHide.id}
+          item={targetToHide}
           onClose={() => setTargetToHide(undefined)}
         />
       )}

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { Keyboard } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
@@ -44,6 +44,12 @@ export function KeywordForm({ alerts, onAdded }: KeywordFormProps): ReactNode {
       form.resetForm();
     },
   });
+
+  // Deleting a keyword outdates the errors about the limit and about a duplicate.
+  const { validateForm } = form;
+  useEffect(() => {
+    void validateForm();
+  }, [alerts.length, validateForm]);
 
   const suggestions = alerts.length < MAX_KEYWORDS ? SUGGESTIONS.filter(isNew) : [];
   return (

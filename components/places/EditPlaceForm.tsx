@@ -1,17 +1,20 @@
 import { useNavigation } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
-import { getChangedFields } from "@/contract/changedFields";
+import { RestoredEditBanner } from "@/components/ui/DraftBanner";
 import { requiresReview } from "@/contract/placeEdits";
 import { type Place, updatePlace } from "@/contract/places";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 import { useSavePlace } from "@/hooks/places/useSavePlace";
-import { useForm } from "@/hooks/ui/useForm";
+import { useEditForm } from "@/hooks/ui/useEditForm";
 import { createPlaceDraft, placeDraftSchema } from "@/services/places/placeDraft";
 import { confirm } from "@/stores/ui/dialogs";
 import { showToast } from "@/stores/ui/toast";
 
 import { PlaceFormScreen } from "./PlaceFormScreen";
+
+const VERIFIED_NOTE = "영업시간과 한국어 응대는 바로 바뀌어요. 다른 내용은 운영진이 다시 확인해요.";
+const UNLISTED_NOTE = "고친 내용은 운영진이 확인한 뒤에 공개돼요.";
 
 const REVIEW_CONFIRMATION = {
   title: "다시 확인을 받을까요?",
@@ -23,31 +26,32 @@ export function EditPlaceForm({ place }: { place: Place }): ReactNode {
   const navigation = useNavigation();
   const goBack = useGoBack();
   const sendUpdate = useSavePlace(updatePlace);
-  const initialValues = createPlaceDraft(place);
+  const [initialValues] = useState(() => createPlaceDraft(place));
 
-  const form = useForm({
+  const { form, getChanges, discardDraft } = useEditForm({
     initialValues,
     schema: placeDraftSchema,
     draftKey: `place.${place.id}`,
-    async onSubmit(body) {
+    async onSubmit(changes, { lat, lng }) {
+      // The server takes both coordinates or neither, and geocodes a new address that has none.
+      const hasMoved = "address" in changes || "lat" in changes || "lng" in changes;
+      const body = hasMoved ? { ...changes, lat, lng } : changes;
       await sendUpdate({ params: { id: place.id }, body });
-      showToast("저장했어요");
+      showToast(Object.keys(changes).length > 0 ? "저장했어요" : "바뀐 내용이 없어요");
       if (navigation.isFocused()) goBack();
     },
   });
 
   async function confirmAndSubmit(): Promise<void> {
-    const content = placeDraftSchema.safeParse(form.values).data;
-    const isReviewRequired =
-      content && requiresReview(place.status, getChangedFields(place, content));
-    if (isReviewRequired && !(await confirm(REVIEW_CONFIRMATION))) return;
+    if (requiresReview(place.status, getChanges()) && !(await confirm(REVIEW_CONFIRMATION))) return;
     await form.submitForm();
   }
 
   return (
     <PlaceFormScreen
       title="장소 수정"
-      note="영업시간과 한국어 응대는 바로 바뀌어요. 다른 내용은 운영진이 다시 확인해요."
+      note={place.status === "verified" ? VERIFIED_NOTE : UNLISTED_NOTE}
+      banner={<RestoredEditBanner onDiscard={discardDraft} />}
       submitLabel="저장"
       form={form}
       initialValues={initialValues}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { Banner } from "@/components/ui/Banner";
 import { useNewPlaceForm } from "@/hooks/places/useNewPlaceForm";
 import { EMPTY_PLACE_DRAFT } from "@/services/places/placeDraft";
 
@@ -15,7 +16,7 @@ export function NewPlaceForm(): ReactNode {
     <PlaceFormScreen
       title="장소 등록"
       note="운영진이 확인한 뒤에 공개돼요. 결과는 알림으로 알려 드려요."
-      warning={isAlreadyRegistered ? ALREADY_REGISTERED_WARNING : undefined}
+      banner={isAlreadyRegistered && <Banner tone="warning" message={ALREADY_REGISTERED_WARNING} />}
       submitLabel="등록하기"
       form={form}
       initialValues={EMPTY_PLACE_DRAFT}

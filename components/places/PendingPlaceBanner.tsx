@@ -2,16 +2,19 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/Banner";
-import { listMyPlaces } from "@/contract/places";
+import { listMyPlaces, type PlaceFilters } from "@/contract/places";
 import { useAccount } from "@/hooks/account/useAccount";
 import { useApiPages } from "@/hooks/api/useApiPages";
+import { matchesPlaceFilters } from "@/services/places/placeFilters";
 
-/** Links to the member's newest pending place, which search omits, so that it isn't registered twice. */
-export function PendingPlaceBanner(): ReactNode {
+/** Links to the member's pending place that matches `filters`, so that it isn't registered twice. */
+export function PendingPlaceBanner({ filters }: { filters: PlaceFilters }): ReactNode {
   const router = useRouter();
   const isSignedIn = useAccount() !== null;
   const ownPlaces = useApiPages(listMyPlaces, { query: {} }, { enabled: isSignedIn });
-  const place = ownPlaces.data?.find(({ status }) => status === "pending");
+  const place = ownPlaces.data?.find(
+    (ownPlace) => ownPlace.status === "pending" && matchesPlaceFilters(ownPlace, filters),
+  );
   if (!place) return null;
 
   return (

@@ -5,7 +5,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Sheet } from "@/components/ui/Sheet";
-import { PendingState } from "@/components/ui/States";
+import { LoadingState } from "@/components/ui/States";
 import { addressField } from "@/contract/geocoding";
 import type { Form } from "@/hooks/ui/useForm";
 import { usePinSuggestion } from "@/hooks/places/usePinSuggestion";
@@ -24,11 +24,11 @@ function PinSheet({ address, pin, onConfirm, onClose }: PinSheetProps): ReactNod
   const suggestion = usePinSuggestion(address, pin);
   return (
     <Sheet title="위치 확인" onClose={onClose}>
-      {suggestion.data === undefined ? (
-        <PendingState query={suggestion} />
+      {suggestion.isPending ? (
+        <LoadingState />
       ) : (
         <PinPicker
-          initialPoint={suggestion.data}
+          initialPoint={suggestion.data ?? null}
           onConfirm={({ lat, lng }) => onConfirm({ lat, lng, address })}
         />
       )}

@@ -5,8 +5,9 @@ import { MapCard } from "@/components/map/MapCard";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { FieldError } from "@/components/ui/Footnote";
-import { isInBox, OSAKA_PREFECTURE, type Point } from "@/contract/geography";
+import type { Point } from "@/contract/geography";
 import { OUTSIDE_PREFECTURE_ERROR } from "@/contract/placeFields";
+import { isPointOutsideOsaka } from "@/contract/prefecture";
 import { useMapFocus } from "@/hooks/map/useMapFocus";
 import { CENTRAL_OSAKA, getStreetLevelBox } from "@/services/places/placePins";
 
@@ -28,7 +29,7 @@ export function PinPicker({ initialPoint, onConfirm }: PinPickerProps): ReactNod
   const [mapFocus, moveMap] = useMapFocus(
     initialPoint ? getStreetLevelBox(initialPoint) : CENTRAL_OSAKA,
   );
-  const isOutside = point !== null && !isInBox(point, OSAKA_PREFECTURE);
+  const isOutside = point !== null && isPointOutsideOsaka(point);
 
   function movePinToUser(position: Point): void {
     setPoint(position);

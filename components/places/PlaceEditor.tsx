@@ -10,7 +10,7 @@ import { EditPlaceForm } from "./EditPlaceForm";
 /** Loads the place `id`, and renders its form if `memberId` owns it. */
 export function PlaceEditor({ id, memberId }: { id: string; memberId: string }): ReactNode {
   const query = useApiQuery(getPlace, { params: { id } }, { staleTime: 0 });
-  // The form copies its values once, so a stale cached copy would overwrite newer edits.
+  // The form copies its values once, so a stale cached copy would hide newer edits.
   const place = query.isFetchedAfterMount ? query.data : undefined;
   if (place?.owner_id === memberId) return <EditPlaceForm place={place} />;
   return (

@@ -16,7 +16,7 @@ interface PlaceFormScreenProps {
   title: string;
   note: string;
   /** Shown above the fields. */
-  warning?: string;
+  banner: ReactNode;
   submitLabel: string;
   form: Form<PlaceDraft>;
   /** The values that discarding the draft restores. */
@@ -29,7 +29,7 @@ interface PlaceFormScreenProps {
 export function PlaceFormScreen({
   title,
   note,
-  warning,
+  banner,
   submitLabel,
   form,
   initialValues,
@@ -66,7 +66,7 @@ export function PlaceFormScreen({
       }
     >
       <ScrollBody>
-        <Banner tone="warning" message={warning} />
+        {banner}
         <PlaceFields form={form} />
         <Footnote>{note}</Footnote>
       </ScrollBody>

@@ -57,7 +57,7 @@ export function PlaceList({
       )}
       empty={
         <>
-          <PendingPlaceBanner />
+          <PendingPlaceBanner filters={filters} />
           <EmptyState
             icon={isFiltered ? "search" : "pin"}
             title={isFiltered ? "찾는 장소가 없어요" : "아직 등록된 장소가 없어요"}

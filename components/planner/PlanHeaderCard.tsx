@@ -35,7 +35,7 @@ export function PlanHeaderCard({ plan }: { plan: SavedPlan }): ReactNode {
         <PlanSheet
           title={EDIT_LABEL}
           initialValues={{ title: plan.title, date: plan.date }}
-          onSave={(header) => editPlan(plan.id, header)}
+          onSave={(_header, changes) => editPlan(plan.id, changes)}
           onClose={() => setIsEditing(false)}
         />
       )}

@@ -5,7 +5,7 @@ import { DateField } from "@/components/ui/DateField";
 import { FormField } from "@/components/ui/FormField";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { PLAN_LIMITS, type PlanHeader, planHeaderSchema } from "@/contract/plans";
-import { useForm } from "@/hooks/ui/useForm";
+import { useEditForm } from "@/hooks/ui/useEditForm";
 import { type DateWindow, getDateWarning } from "@/services/planner/dateWindow";
 
 interface PlanSheetProps {
@@ -13,7 +13,7 @@ interface PlanSheetProps {
   initialValues: PlanHeader;
   /** A date outside it shows a warning, and can still be saved. */
   dateWindow?: DateWindow;
-  onSave(header: PlanHeader): void;
+  onSave(header: PlanHeader, changes: Partial<PlanHeader>): void;
   onClose(): void;
 }
 
@@ -25,12 +25,12 @@ export function PlanSheet({
   onSave,
   onClose,
 }: PlanSheetProps): ReactNode {
-  const form = useForm({
+  const { form } = useEditForm({
     initialValues,
     schema: planHeaderSchema,
-    onSubmit(header) {
+    onSubmit(changes, header) {
       onClose();
-      onSave(header);
+      onSave(header, changes);
     },
   });
 

@@ -4,8 +4,10 @@ import { FormField } from "@/components/ui/FormField";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { TimeField } from "@/components/ui/TimeField";
 import { PLAN_LIMITS, type Stop, stopTextSchema } from "@/contract/plans";
-import { useForm } from "@/hooks/ui/useForm";
-import { addStop, editStop } from "@/stores/planner/planner";
+import { useEditForm } from "@/hooks/ui/useEditForm";
+import { STOP_LIMIT_MESSAGE } from "@/services/planner/plans";
+import { addStop, saveStop } from "@/stores/planner/planner";
+import { showToast } from "@/stores/ui/toast";
 
 interface StopSheetProps {
   planId: string;
@@ -15,12 +17,12 @@ interface StopSheetProps {
 }
 
 export function StopSheet({ planId, stop, onClose }: StopSheetProps): ReactNode {
-  const form = useForm({
+  const { form } = useEditForm({
     initialValues: { name: stop?.name ?? "", time: stop?.time ?? "", memo: stop?.memo ?? "" },
     schema: stopTextSchema,
-    onSubmit(values) {
-      if (stop) editStop(planId, stop.id, values);
-      else addStop(planId, values);
+    onSubmit(changes, values) {
+      if (!stop) addStop(planId, values);
+      else if (!saveStop(planId, stop, changes)) return showToast(STOP_LIMIT_MESSAGE);
       onClose();
     },
   });

@@ -9,7 +9,9 @@ import { Sheet } from "@/components/ui/Sheet";
 import { SubmitButton } from "@/components/ui/SubmitButton";
 import { REASON_LIMIT, reasonField } from "@/contract/reports";
 import { useForm } from "@/hooks/ui/useForm";
+import { getFailureCode, getFailureMessage } from "@/services/api/failure";
 import { readDraft } from "@/stores/ui/drafts";
+import { showToast } from "@/stores/ui/toast";
 
 const CUSTOM_OPTION = "직접 입력";
 const customReasonSchema = z.object({ reason: reasonField });
@@ -22,7 +24,7 @@ interface ReasonSheetProps {
   submitLabel: string;
   /** Persists a custom reason when the sheet closes before submission. */
   draftKey: string;
-  /** The sheet closes when this succeeds. */
+  /** The sheet closes when this succeeds, or fails with `wrong_state`. */
   onSubmit(reason: string): Promise<unknown>;
   onClose(): void;
 }
@@ -45,7 +47,16 @@ export function ReasonSheet({
     schema: presetReason ? z.transform(() => ({ reason: presetReason })) : customReasonSchema,
     draftKey,
     async onSubmit({ reason }) {
-      await onSubmit(reason);
+      try {
+        await onSubmit(reason);
+      } catch (error) {
+        // A retry would send the same stale state. The rethrow keeps the draft of the reason.
+        if (getFailureCode(error) === "wrong_state") {
+          showToast(getFailureMessage(error));
+          onClose();
+        }
+        throw error;
+      }
       onClose();
     },
   });

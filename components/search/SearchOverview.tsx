@@ -38,6 +38,7 @@ const RemoteResults = memo(function RemoteResults({
   if (!hasResults && !hasError) return !hasBundledResults && <NoResults />;
   return (
     <>
+      {lists.some(({ isPlaceholderData }) => isPlaceholderData) && <LoadingState />}
       <ResultSection
         kind="place"
         query={query}

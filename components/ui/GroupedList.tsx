@@ -57,6 +57,7 @@ export function GroupedList<Item extends { id: string | number }>({
 
   const scrolledToId = useRef<string>(undefined);
   useEffect(() => {
+    if (!scrollToId) scrolledToId.current = undefined;
     if (scrollToId === scrolledToId.current) return;
     const index = items.findIndex(({ id }) => id === scrollToId);
     if (index < 0) return;

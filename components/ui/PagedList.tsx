@@ -4,6 +4,7 @@ import type { Pages } from "@/hooks/api/useApiPages";
 import { usePullToRefresh } from "@/hooks/ui/usePullToRefresh";
 
 import { GroupedList, type GroupedListProps } from "./GroupedList";
+import { LoadingOverlay } from "./LoadingOverlay";
 import { FailureBanner, LoadingState, PendingState } from "./States";
 
 interface PagedListProps<Item> extends Pick<
@@ -47,21 +48,24 @@ export function PagedList<Item extends { id: string }>({
   }
 
   return (
-    <GroupedList
-      {...props}
-      {...usePullToRefresh(refresh ?? refetch)}
-      items={data ?? []}
-      header={
-        (header || refetchErrorBanner) && (
-          <>
-            {header}
-            {refetchErrorBanner}
-          </>
-        )
-      }
-      empty={data ? empty : <PendingState query={pages} />}
-      footer={hasNextPage && nextPageStatus}
-      onEndReached={hasNextPage && !isFetchNextPageError ? loadNextPage : undefined}
-    />
+    <>
+      <GroupedList
+        {...props}
+        {...usePullToRefresh(refresh ?? refetch)}
+        items={data ?? []}
+        header={
+          (header || refetchErrorBanner) && (
+            <>
+              {header}
+              {refetchErrorBanner}
+            </>
+          )
+        }
+        empty={data ? !pages.isPlaceholderData && empty : <PendingState query={pages} />}
+        footer={hasNextPage && nextPageStatus}
+        onEndReached={hasNextPage && !isFetchNextPageError ? loadNextPage : undefined}
+      />
+      {pages.isPlaceholderData && <LoadingOverlay />}
+    </>
   );
 }

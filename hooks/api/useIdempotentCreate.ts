@@ -6,14 +6,14 @@ import { getFailureCode } from "@/services/api/failure";
 import { saveDraft, readDraft } from "@/stores/ui/drafts";
 
 interface Creation<Item> {
-  /** An immutable input that the response omits. `updateItem` receives the first attempt's value. */
-  replyToId?: string;
+  /** A submit with another `fingerprint` than the last attempt is a new item, not a retry. */
+  fingerprint?: string;
   createItem(id: string): Promise<Item>;
   /**
    * Runs after a retry, to overwrite `savedItem` with the form's current values. Resolves to null
    * if an immutable field differs, in which case a new item is created.
    */
-  updateItem(savedItem: Item, firstReplyToId: string | undefined): Promise<Item | null>;
+  updateItem(savedItem: Item): Promise<Item | null>;
 }
 
 interface IdempotentCreate {
@@ -24,7 +24,7 @@ interface IdempotentCreate {
   clearRetryId(): void;
 }
 
-const attemptSchema = z.object({ id: z.string(), replyToId: z.string().optional() });
+const attemptSchema = z.object({ id: z.string(), fingerprint: z.string().optional() });
 type Attempt = z.infer<typeof attemptSchema>;
 
 /** Submits the draft `draftKey` under one id until it succeeds. The id survives a restart. */
@@ -41,18 +41,18 @@ export function useIdempotentCreate(draftKey: string): IdempotentCreate {
     setRestoredAttempt(undefined);
   }
 
-  function startAttempt<Item>({ createItem, replyToId }: Creation<Item>): Promise<Item> {
+  function startAttempt<Item>({ createItem, fingerprint }: Creation<Item>): Promise<Item> {
     const id = randomUUID();
-    saveDraft(attemptKey, { id, replyToId });
+    saveDraft(attemptKey, { id, fingerprint });
     return createItem(id);
   }
 
   async function retryAttempt<Item>(
-    { id, replyToId }: Attempt,
+    { id }: Attempt,
     { createItem, updateItem }: Creation<Item>,
   ): Promise<Item | null> {
     try {
-      return await updateItem(await createItem(id), replyToId);
+      return await updateItem(await createItem(id));
     } catch (error) {
       // The item with `id` was created and has been deleted since.
       if (getFailureCode(error) === "not_found" || getFailureCode(error) === "id_taken")
@@ -63,7 +63,8 @@ export function useIdempotentCreate(draftKey: string): IdempotentCreate {
 
   async function submitDraft<Item>(creation: Creation<Item>): Promise<Item> {
     const lastAttempt = getLastAttempt();
-    const retriedItem = lastAttempt ? await retryAttempt(lastAttempt, creation) : null;
+    const isRetry = lastAttempt && lastAttempt.fingerprint === creation.fingerprint;
+    const retriedItem = isRetry ? await retryAttempt(lastAttempt, creation) : null;
     const item = retriedItem ?? (await startAttempt(creation));
     clearRetryId();
     return item;

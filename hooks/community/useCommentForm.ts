@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import { commentText } from "@/contract/comments";
 
-import { useCreateComment, useDeleteComment, useUpdateComment } from "./useCommentMutations";
+import { useCreateComment, useDeleteComment } from "./useCommentMutations";
 import { useIdempotentCreate } from "@/hooks/api/useIdempotentCreate";
 import { type Form, useForm } from "@/hooks/ui/useForm";
 import { usePushPermission } from "@/hooks/notices/usePushPermission";
@@ -14,8 +14,8 @@ const commentDraftSchema = commentText.extend({
   replyTo: z
     .object({
       id: z.string(),
-      parent_id: z.string().nullable(),
       author_nickname: z.string().nullable(),
+      addressee_nickname: z.string().nullish(),
       secret: z.boolean(),
     })
     .nullable(),
@@ -32,7 +32,6 @@ export function useCommentForm(
   const { requestPermission } = usePushPermission();
   const { submitDraft, clearRetryId } = useIdempotentCreate(draftKey);
   const createMutation = useCreateComment(postId);
-  const updateMutation = useUpdateComment();
   const deleteMutation = useDeleteComment(postId, { quiet: true });
 
   const form: Form<CommentDraft> = useForm({
@@ -40,25 +39,22 @@ export function useCommentForm(
     schema: commentDraftSchema,
     draftKey,
     async onSubmit({ body, secret, replyTo }) {
-      const threadId = replyTo && (replyTo.parent_id ?? replyTo.id);
       const comment = await submitDraft({
-        replyToId: replyTo?.id,
+        fingerprint: JSON.stringify([body, replyTo?.id]),
         createItem: (id) =>
           createMutation.mutateAsync({
             params: { id: postId },
             body: { id, body, secret, parent_id: replyTo?.id },
           }),
-        async updateItem(saved, firstReplyToId) {
-          const params = { id: saved.id };
-          const hasSameTarget = saved.parent_id === threadId && firstReplyToId === replyTo?.id;
-          if (saved.secret === secret && hasSameTarget)
-            return updateMutation.mutateAsync({ params, body: { body } });
-          // `secret` and `replyTo` fix who can read the comment, so changing either replaces it.
-          await deleteMutation.mutateAsync({ params });
+        async updateItem(saved) {
+          if (saved.secret === secret) return saved;
+          // `secret` is immutable, and text that is now secret must not stay public.
+          await deleteMutation.mutateAsync({ params: { id: saved.id } });
           return null;
         },
       });
-      form.resetForm({ values: EMPTY_DRAFT });
+      // The next line of a secret conversation goes to the same readers.
+      form.resetForm({ values: secret ? { body: "", secret, replyTo } : EMPTY_DRAFT });
       onSubmitted(comment.id);
       requestPermission();
     },

@@ -39,5 +39,8 @@ export function usePinSuggestion(
   return useQuery({
     queryKey: [...getQueryKey(geocodeAddress), "suggestion", address, pin],
     queryFn: () => suggestPin(api, address, pin),
+    // A retry after a failure would replace the map while the member sets the pin.
+    refetchOnReconnect: false,
+    refetchOnWindowFocus: false,
   });
 }

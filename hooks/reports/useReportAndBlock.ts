@@ -3,16 +3,19 @@ import { useState } from "react";
 import { blockMember, listBlocks } from "@/contract/blocks";
 import type { Comment } from "@/contract/comments";
 import type { Post } from "@/contract/posts";
+import type { TargetType } from "@/contract/reports";
 import { COMMUNITY_QUERIES } from "@/services/api/queryGroups";
 import { getAuthorName } from "@/services/community/postFormat";
+import type { MenuChoice } from "@/services/ui/controls";
 import { ask, type MenuChoices } from "@/stores/ui/dialogs";
 import { showToast } from "@/stores/ui/toast";
 
 import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { usePublisherGate } from "@/hooks/moderation/usePublisherGate";
 import { useMemberGate } from "@/hooks/account/useMemberGate";
 
 interface ReportTarget {
-  targetType: "post" | "comment";
+  targetType: TargetType;
   targetId: string;
   onReported?(): void;
 }
@@ -20,12 +23,15 @@ interface ReportTarget {
 export interface ReportAndBlock {
   /** The menu for another member's `content`. */
   getMenuChoices(content: Post | Comment): MenuChoices;
+  /** The menu for another member, as opposed to their content. */
+  getMemberChoices(memberId: string, nickname: string): MenuChoices;
   /** Null while the report sheet is closed. */
   reportSheetProps: (ReportTarget & { onClose(): void }) | null;
 }
 
-export function useReportAndBlock(onBlocked: (memberId: string) => void): ReportAndBlock {
+export function useReportAndBlock(onBlocked?: (memberId: string) => void): ReportAndBlock {
   const runAsMember = useMemberGate();
+  const runAsPublisher = usePublisherGate();
   const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
   const blockMutation = useApiMutation(blockMember, {
     refreshes: [...COMMUNITY_QUERIES, listBlocks],
@@ -34,11 +40,14 @@ export function useReportAndBlock(onBlocked: (memberId: string) => void): Report
 
   function confirmBlock(memberId: string, nickname: string, target: ReportTarget): void {
     const blockAuthor = (): void =>
-      blockMutation.mutate({ params: { id: memberId } }, { onSuccess: () => onBlocked(memberId) });
+      blockMutation.mutate(
+        { params: { id: memberId } },
+        { onSuccess: () => onBlocked?.(memberId) },
+      );
     ask({
       title: `${nickname}님을 차단할까요?`,
       message:
-        "이 회원의 글, 댓글, 알림이 보이지 않고, 이 회원은 내 글에 댓글을 달 수 없어요. 규칙을 어긴 내용이라면 먼저 신고해 주세요.",
+        "이 회원의 글, 댓글, 알림, 랭킹이 보이지 않고, 이 회원은 내 글에 댓글을 달 수 없어요. 규칙을 어긴 내용이라면 먼저 신고해 주세요.",
       choices: [
         {
           label: "신고하고 차단",
@@ -49,6 +58,23 @@ export function useReportAndBlock(onBlocked: (memberId: string) => void): Report
     });
   }
 
+  function createReportChoice(target: ReportTarget): MenuChoice {
+    return {
+      label: "신고",
+      icon: "flag",
+      onPress: () => runAsPublisher(() => setReportTarget(target)),
+    };
+  }
+
+  function createBlockChoice(memberId: string, nickname: string, target: ReportTarget): MenuChoice {
+    return {
+      label: target.targetType === "member" ? "회원 차단" : "작성자 차단",
+      icon: "block",
+      destructive: true,
+      onPress: () => runAsMember(() => confirmBlock(memberId, nickname, target)),
+    };
+  }
+
   return {
     reportSheetProps: reportTarget && { ...reportTarget, onClose: () => setReportTarget(null) },
     getMenuChoices(content) {
@@ -56,14 +82,13 @@ export function useReportAndBlock(onBlocked: (memberId: string) => void): Report
       const targetType = "board" in content ? "post" : "comment";
       const target: ReportTarget = { targetType, targetId };
       return [
-        { label: "신고", icon: "flag", onPress: () => runAsMember(() => setReportTarget(target)) },
-        author_id !== null && {
-          label: "작성자 차단",
-          icon: "block",
-          destructive: true,
-          onPress: () => runAsMember(() => confirmBlock(author_id, getAuthorName(content), target)),
-        },
+        createReportChoice(target),
+        author_id !== null && createBlockChoice(author_id, getAuthorName(content), target),
       ];
+    },
+    getMemberChoices(memberId, nickname) {
+      const target: ReportTarget = { targetType: "member", targetId: memberId };
+      return [createReportChoice(target), createBlockChoice(memberId, nickname, target)];
     },
   };
 }

@@ -1,5 +1,5 @@
 import { type FormikContextType, type FormikErrors, useFormik } from "formik";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import type { z } from "zod";
 
 import {
@@ -15,11 +15,13 @@ import { readDraft, saveDraft } from "@/stores/ui/drafts";
 /** Formik's state. `status` holds the message of a failure that belongs to no field. */
 export type Form<Values> = FormikContextType<Values>;
 
-interface FormDefinition<Values, Parsed> {
+export interface FormDefinition<Values, Parsed> {
   initialValues: Values;
   schema: z.ZodType<Parsed>;
   /** Keeps what is typed, through restarts, until it is sent or reset to `initialValues`. */
   draftKey?: string;
+  /** Selects the values that the draft stores. The default is all of them. */
+  selectDraftValues?(values: Values): Partial<Values>;
   /** The field at which a refusal is shown. */
   errorFields?: Partial<Record<FailureCode, keyof NoInfer<Values>>>;
   /** A failure that it throws is shown in the form, and what was typed stays. */
@@ -30,6 +32,7 @@ export function useForm<Values extends object, Parsed>({
   initialValues,
   schema,
   draftKey,
+  selectDraftValues,
   errorFields,
   onSubmit,
 }: FormDefinition<Values, Parsed>): Form<Values> {
@@ -65,10 +68,11 @@ export function useForm<Values extends object, Parsed>({
     },
   });
 
-  const { values, resetForm } = form;
+  const { values, resetForm, setStatus } = form;
   const isUntouched = JSON.stringify(values) === initialJson;
+  const getDraftValues = useEffectEvent(() => selectDraftValues?.(values) ?? values);
   useEffect(() => {
-    if (draftKey) saveDraft(draftKey, isUntouched ? null : values);
+    if (draftKey) saveDraft(draftKey, isUntouched ? null : getDraftValues());
   }, [draftKey, values, isUntouched]);
 
   // A form that stays open through a sign-in keeps a guest's draft, but never another member's.
@@ -78,7 +82,6 @@ export function useForm<Values extends object, Parsed>({
   }, [draftKey, initialJson, resetForm]);
 
   // A sign-in outdates the failure that asked for it.
-  const { setStatus } = form;
   const memberId = useAccountStore(({ account }) => account?.id);
   useEffect(() => {
     if (memberId) setStatus(undefined);

@@ -3,6 +3,8 @@ import { MAX_KEYWORDS } from "@/contract/keywords";
 
 export type FailureCode = ErrorCode | "offline" | "timeout" | "update_required";
 
+export const SUSPENDED_MESSAGE = "이용이 정지된 동안에는 글쓰기, 신고, 닉네임 변경을 할 수 없어요";
+
 const FAILURE_MESSAGES: Record<FailureCode, string> = {
   offline: "오프라인 상태예요. 다시 시도해 주세요",
   timeout: "응답이 늦어지고 있어요. 다시 시도해 주세요",
@@ -14,7 +16,7 @@ const FAILURE_MESSAGES: Record<FailureCode, string> = {
   pin_required: "주소로 위치를 찾지 못했어요. 위치를 직접 정해 주세요",
   sign_in_required: "로그인이 필요해요",
   forbidden: "권한이 없어요",
-  suspended: "이용이 정지된 동안에는 글쓰기, 신고, 닉네임 변경을 할 수 없어요",
+  suspended: SUSPENDED_MESSAGE,
   email_on_hold: "이용 정지 중에 탈퇴한 이메일이에요. 탈퇴하고 30일 뒤에 다시 가입할 수 있어요",
   blocked: "이 글에는 댓글을 달 수 없어요",
   not_found: "삭제됐거나 볼 수 없는 내용이에요",

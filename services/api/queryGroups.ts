@@ -10,6 +10,7 @@ import {
 import { countUnreadNotices, listNotices } from "@/contract/notices";
 import { getPlace, listMyPlaces, listPlaces } from "@/contract/places";
 import { getPost, listMyPosts, listPosts } from "@/contract/posts";
+import { getRanking } from "@/contract/study";
 
 export const PLACE_LIST_QUERIES = [listPlaces, listMyPlaces];
 
@@ -18,8 +19,8 @@ export const POST_LIST_QUERIES = [listPosts, listMyPosts];
 /** The queries that hold a copy of a post. */
 export const POST_QUERIES = [...POST_LIST_QUERIES, getPost];
 
-/** The queries to invalidate when the viewer may see other posts or comments, as after a block. */
-export const COMMUNITY_QUERIES: Endpoint[] = [...POST_QUERIES, listComments];
+/** The queries to invalidate when the viewer may see other members or content, as after a block. */
+export const COMMUNITY_QUERIES: Endpoint[] = [...POST_QUERIES, listComments, getRanking];
 
 /** The queries to invalidate when a notice is created. */
 export const INBOX_QUERIES: Endpoint[] = [listNotices, countUnreadNotices];

@@ -85,10 +85,19 @@ export function addStop(planId: string, draft: StopDraft): void {
   updateStops(planId, (stops) => [...stops, createStop(draft)]);
 }
 
-export function editStop(planId: string, stopId: string, draft: Partial<StopDraft>): void {
-  updateStops(planId, (stops) =>
-    stops.map((stop) => (stop.id === stopId ? { ...stop, ...draft } : stop)),
+/**
+ * Applies `changes` to the stored `stop`. If another device has deleted it, it is appended again.
+ * Returns false, and saves nothing, if that would exceed the stop limit.
+ */
+export function saveStop(planId: string, stop: Stop, changes: Partial<StopDraft>): boolean {
+  const entry = usePlannerStore.getState().entries.find(({ id }) => id === planId);
+  const storedStops = entry?.plan?.stops ?? [];
+  const stops = storedStops.some(({ id }) => id === stop.id) ? storedStops : [...storedStops, stop];
+  if (stops.length > PLAN_LIMITS.stops) return false;
+  updateStops(planId, () =>
+    stops.map((stored) => (stored.id === stop.id ? { ...stored, ...changes } : stored)),
   );
+  return true;
 }
 
 export function deleteStop(planId: string, stopId: string): void {

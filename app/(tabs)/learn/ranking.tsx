@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { OwnRankCard } from "@/components/learn/OwnRankCard";
 import { RankingRow } from "@/components/learn/RankingRow";
+import { ReportSheet } from "@/components/reports/ReportSheet";
 import { Banner } from "@/components/ui/Banner";
 import { Footnote } from "@/components/ui/Footnote";
 import { GroupedList } from "@/components/ui/GroupedList";
@@ -10,6 +11,7 @@ import { Section } from "@/components/ui/Section";
 import { EmptyState, FailureBanner, PendingState } from "@/components/ui/States";
 import { addDays, mondayOf } from "@/contract/japanTime";
 import { useAccount } from "@/hooks/account/useAccount";
+import { useReportAndBlock } from "@/hooks/reports/useReportAndBlock";
 import { usePullToRefresh } from "@/hooks/ui/usePullToRefresh";
 import { useRanking } from "@/hooks/learn/useRanking";
 import { useToday } from "@/hooks/ui/useToday";
@@ -26,6 +28,7 @@ export default function RankingScreen(): ReactNode {
   const hasUnsyncedChanges = useStudyStore(hasUnsyncedAttempts);
   const query = useRanking();
   const { data: ranking, error, refetch } = query;
+  const { getMemberChoices, reportSheetProps } = useReportAndBlock();
   const refreshProps = usePullToRefresh(refetch);
 
   const header = (
@@ -60,11 +63,18 @@ export default function RankingScreen(): ReactNode {
       <GroupedList
         {...refreshProps}
         items={ranking?.items.map((entry) => ({ ...entry, id: entry.rank })) ?? []}
-        renderRow={(entry) => <RankingRow entry={entry} isOwn={entry.rank === ranking?.me?.rank} />}
+        renderRow={(entry) => (
+          <RankingRow
+            entry={entry}
+            isOwn={entry.user_id === account?.id}
+            menuChoices={getMemberChoices(entry.user_id, entry.nickname)}
+          />
+        )}
         header={header}
         empty={empty}
         footer={ranking && <Footnote>{RULES_NOTE}</Footnote>}
       />
+      {account && reportSheetProps && <ReportSheet {...reportSheetProps} />}
     </Screen>
   );
 }

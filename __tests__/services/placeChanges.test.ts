@@ -1,0 +1,21 @@
+import { listPlaceChanges } from "@/services/places/placeChanges";
+
+const PLACE = {
+  name: "서울치과",
+  category: "hospital",
+  phone: null,
+  lat: 34.66,
+  lng: 135.5,
+  photo_urls: ["a", "b"],
+};
+
+test.each([
+  [{}, []],
+  [{ category: "salon" }, [{ label: "분류", before: "병원", after: "미용실" }]],
+  [{ phone: "06-1234-5678" }, [{ label: "전화번호", before: "없음", after: "06-1234-5678" }]],
+  [{ lat: 34.67 }, [{ label: "위치", after: "약 1.1km 이동" }]],
+  [{ photo_urls: ["a", "c"] }, [{ label: "사진", after: "1장 추가 · 1장 삭제" }]],
+  [{ photo_urls: ["b", "a"] }, [{ label: "사진", after: "순서 바뀜" }]],
+])("the edit %j is listed as %j", (edit, expected) => {
+  expect(listPlaceChanges(PLACE, { ...PLACE, ...edit })).toEqual(expected);
+});
