@@ -64,6 +64,18 @@ test("87,000 empty attempts get a 400 that names only the array", async () => {
   expect([response.statusCode, Object.keys(response.json().fields)]).toEqual([400, ["attempts"]]);
 });
 
+test("of 20 concurrent bodies of 250 KB, those that cannot be read in time get 429", async () => {
+  const member = await server.newMember();
+  const request = {
+    method: "POST",
+    url: "/attempts",
+    headers: { "content-type": "application/json" },
+    body: JSON.stringify({ attempts: [] }).padEnd(250_000),
+  };
+  const responses = await Promise.all(Array.from({ length: 20 }, () => member.inject(request)));
+  expect(new Set(responses.map(({ statusCode }) => statusCode))).toEqual(new Set([200, 429]));
+});
+
 test("an error names at most `MAX_ERROR_FIELDS` fields", async () => {
   const member = await server.newMember();
   const body = { changes: Array(50).fill({}) };

@@ -32,7 +32,7 @@ export function queueRequestsByCaller(app: FastifyInstance): void {
 
     if (queue.waiters.length + queue.refusedCount >= MAX_WAITING_REQUESTS) {
       queue.refusedCount += 1;
-      return refuseFlood(createOverloadError()).finally(() => {
+      return refuseFlood(createOverloadError(), queue.refusedCount).finally(() => {
         queue.refusedCount -= 1;
         deleteIfIdle(key, queue);
       });

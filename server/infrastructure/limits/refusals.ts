@@ -3,7 +3,10 @@ import { RateLimiterRes } from "rate-limiter-flexible";
 
 import { ApiError } from "@/server/infrastructure/http/apiError";
 
-const FLOOD_REFUSAL_DELAY_MS = 1000;
+const MIN_REFUSAL_DELAY_MS = 1000;
+const MAX_REFUSAL_DELAY_MS = 5000;
+/** Holds a flood to about 330 refusals a second, up to 1,600 connections. */
+const DELAY_PER_PENDING_REFUSAL_MS = 3;
 const OVERLOAD_RETRY_AFTER_SECONDS = 5;
 
 /** Converts a limiter's rejection to rate_limited. Any other `error` is returned unchanged. */
@@ -18,7 +21,11 @@ export function createOverloadError(): ApiError {
 }
 
 /** Throws `error` after a delay, or a caller that retries in a loop would saturate the server. */
-export async function refuseFlood(error: unknown): Promise<never> {
-  await sleep(FLOOD_REFUSAL_DELAY_MS);
+export async function refuseFlood(error: unknown, pendingRefusalCount = 0): Promise<never> {
+  const delayMs = Math.max(
+    pendingRefusalCount * DELAY_PER_PENDING_REFUSAL_MS,
+    MIN_REFUSAL_DELAY_MS,
+  );
+  await sleep(Math.min(delayMs, MAX_REFUSAL_DELAY_MS));
   throw error;
 }
