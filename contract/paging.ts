@@ -1,6 +1,8 @@
 import { z } from "zod";
 
 export const PAGE_SIZE = 20;
+/** A page of synced items ends early to stay within this, but has at least one item. */
+export const MAX_PAGE_BYTES = 256 * 1024;
 
 export interface Page<Item> {
   items: Item[];

@@ -94,7 +94,7 @@ export const listPlans = endpoint({
 export const changePlans = endpoint({
   method: "POST",
   url: "/plans/changes",
-  summary: "Save or delete plans; each change gets its own result, by plan id",
+  summary: "Save or delete plans; results are by plan id, and a change without one must be resent",
   batch: true,
   body: z.object({ changes: z.array(planChangeSchema).max(PLAN_CHANGES_PER_REQUEST) }),
   reply: z.object({ results: z.record(z.string(), planResultSchema) }),

@@ -3,7 +3,7 @@ import { createServer } from "node:http";
 
 import { getAccount } from "@/contract/account";
 import { createApi } from "@/services/api/client";
-import { getFailureCode } from "@/services/api/failure";
+import { getFailureCode, getFailureMessage } from "@/services/api/failure";
 
 const onUnauthorized = jest.fn();
 let api, answer, token;
@@ -41,6 +41,15 @@ test.each([200, 502])(
     expect(await failureOfCall()).toBe("offline");
   },
 );
+
+test.each([
+  [61, "2분 뒤에"],
+  [7200, "2시간 뒤에"],
+])("a 429 with a Retry-After of %i tells the user to retry %s", async (seconds, expected) => {
+  answer = (response) =>
+    response.writeHead(429, { "retry-after": seconds }).end('{"code":"rate_limited","message":""}');
+  expect(await api.call(getAccount, {}).catch(getFailureMessage)).toContain(expected);
+});
 
 test("a 401 ends the session that made the call, and no later one", async () => {
   answer = (response) => {

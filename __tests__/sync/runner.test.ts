@@ -1,3 +1,4 @@
+import { HOUR_MS } from "@/contract/japanTime";
 import { ApiFailure } from "@/services/api/failure";
 import { createSyncRunner } from "@/stores/sync/runner";
 
@@ -52,6 +53,32 @@ test("a failing run is retried after 2, 4 and 8 seconds", async () => {
   await runner.syncNow();
   await jest.advanceTimersByTimeAsync(15_000);
   expect(runTimes).toEqual([0, 2000, 6000, 14_000]);
+});
+
+describe("after a Retry-After of one hour", () => {
+  beforeEach(async () => {
+    channel.sync.mockRejectedValueOnce(new ApiFailure("rate_limited", {}, undefined, HOUR_MS));
+    await runner.syncNow();
+    channel.sync.mockClear();
+  });
+
+  test("neither a change nor `syncNow` starts a run within the hour", async () => {
+    channel.emitChange();
+    await runner.syncNow();
+    await jest.advanceTimersByTimeAsync(HOUR_MS - 1);
+    expect(channel.sync).not.toHaveBeenCalled();
+  });
+
+  test("the channel runs again when the hour ends", async () => {
+    await jest.advanceTimersByTimeAsync(HOUR_MS);
+    expect(channel.sync).toHaveBeenCalledTimes(1);
+  });
+
+  test("another session runs at once", async () => {
+    token = "another token";
+    await runner.syncNow();
+    expect(channel.sync).toHaveBeenCalledTimes(1);
+  });
 });
 
 test("a stalled channel does not block another", async () => {

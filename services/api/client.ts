@@ -41,7 +41,13 @@ function toFailure(error: unknown): unknown {
   // No answer, or a page from a proxy or a Wi-Fi login, means that our server was not reached.
   if (typeof body !== "object" || body === null) return new ApiFailure("offline");
   const refusal = errorReply.safeParse(body).data;
-  return new ApiFailure(refusal?.code ?? "internal", refusal?.fields, refusal?.reason);
+  const retryAfterMs = (Number(error.response?.headers["retry-after"]) || 0) * 1000;
+  return new ApiFailure(
+    refusal?.code ?? "internal",
+    refusal?.fields,
+    refusal?.reason,
+    retryAfterMs,
+  );
 }
 
 export function createApi({ baseUrl, getToken, onUnauthorized }: ApiDependencies): Api {

@@ -1,4 +1,5 @@
 import type { ErrorCode, ErrorReply } from "@/contract/errors";
+import { HOUR_MS, MINUTE_MS } from "@/contract/japanTime";
 import { MAX_KEYWORDS } from "@/contract/keywords";
 
 export type FailureCode = ErrorCode | "offline" | "timeout" | "update_required";
@@ -38,16 +39,20 @@ export class ApiFailure extends Error {
   /** What is wrong with each field, in Korean. */
   readonly fields: Record<string, string>;
   readonly reason: ErrorReply["reason"];
+  /** How long the server asked the app to wait, or 0. */
+  readonly retryAfterMs: number;
 
   constructor(
     code: FailureCode,
     fields: Record<string, string> = {},
     reason?: ErrorReply["reason"],
+    retryAfterMs = 0,
   ) {
     super(code);
     this.code = code;
     this.fields = fields;
     this.reason = reason;
+    this.retryAfterMs = retryAfterMs;
   }
 }
 
@@ -55,8 +60,21 @@ export function getFailureCode(error: unknown): FailureCode {
   return error instanceof ApiFailure ? error.code : "internal";
 }
 
+export function getRetryAfterMs(error: unknown): number {
+  return error instanceof ApiFailure ? error.retryAfterMs : 0;
+}
+
+function formatDelay(delayMs: number): string {
+  return delayMs > HOUR_MS
+    ? `${Math.ceil(delayMs / HOUR_MS)}시간`
+    : `${Math.ceil(delayMs / MINUTE_MS)}분`;
+}
+
 /** What to tell the user. */
 export function getFailureMessage(error: unknown): string {
+  const retryAfterMs = getRetryAfterMs(error);
+  if (getFailureCode(error) === "rate_limited" && retryAfterMs > 0)
+    return `짧은 시간에 너무 많이 요청했어요. ${formatDelay(retryAfterMs)} 뒤에 다시 시도해 주세요`;
   const [fieldMessage] = error instanceof ApiFailure ? Object.values(error.fields) : [];
   return fieldMessage ?? FAILURE_MESSAGES[getFailureCode(error)];
 }

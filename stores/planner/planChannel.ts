@@ -61,8 +61,11 @@ async function pushChanges(sendRequest: SendRequest, showMessage: ShowMessage): 
       storeResults([firstChange], { [firstChange.id]: TOO_LARGE }, showMessage);
       continue;
     }
-    for (const { edit } of batch) attemptedEditIds.add(edit.id);
     const { results } = await sendRequest(changePlans, { body: { changes: batch } });
+    // A full response leaves the last changes without a result, but never the first.
+    for (const { id, edit } of batch) {
+      if (results[id] || id === firstChange.id) attemptedEditIds.add(edit.id);
+    }
     storeResults(batch, results, showMessage);
   }
 }

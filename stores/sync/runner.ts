@@ -1,6 +1,6 @@
 import { checkRevision } from "@/contract/sync";
 import type { Api } from "@/services/api/client";
-import { ApiFailure } from "@/services/api/failure";
+import { ApiFailure, getRetryAfterMs } from "@/services/api/failure";
 
 import type { ShowMessage, SendRequest, SyncChannel } from "./channel";
 
@@ -55,6 +55,8 @@ function createChannelRunner(channel: SyncChannel, options: RunnerOptions): Sync
   let isQueued = false;
   let isWatching = false;
   let failureCount = 0;
+  /** Set by a Retry-After. It applies only to the session that received it. */
+  let pause: { token: string | null; endsAt: number } | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function scheduleRun(delayMs: number): void {
@@ -70,11 +72,15 @@ function createChannelRunner(channel: SyncChannel, options: RunnerOptions): Sync
     isQueued = false;
     cancelScheduledRun();
     const token = options.getToken();
+    if (pause?.token === token && Date.now() < pause.endsAt)
+      return scheduleRun(pause.endsAt - Date.now());
     try {
       if (token) await syncChannel(channel, token, options);
       failureCount = 0;
     } catch (error) {
       if (!(error instanceof ApiFailure)) options.reportError(error);
+      const retryAfterMs = getRetryAfterMs(error);
+      if (retryAfterMs > 0) pause = { token, endsAt: Date.now() + retryAfterMs };
       cancelScheduledRun();
       scheduleRun(Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS));
       failureCount += 1;

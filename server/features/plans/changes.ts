@@ -1,7 +1,9 @@
 import { and, count, eq, inArray, sql } from "drizzle-orm";
 import { isDeepStrictEqual } from "node:util";
 
+import { MAX_PAGE_BYTES } from "@/contract/paging";
 import { PLAN_LIMITS, type PlanChange, type PlanResult } from "@/contract/plans";
+import { countJsonBytes } from "@/contract/sync";
 import type { Context } from "@/server/context";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { onlyRow } from "@/server/infrastructure/database/results";
@@ -113,7 +115,13 @@ export function applyPlanChanges(
     const planIds = changes.map(({ id }) => id);
     const state = await loadBatchState(tx, userId, planIds);
     const results: Record<string, PlanResult> = {};
-    for (const change of changes) results[change.id] = applyChange(state, syncState, change);
+    let byteCount = 0;
+    for (const change of changes) {
+      // Each conflict returns a whole plan. The app sends the remaining changes again.
+      if (byteCount > MAX_PAGE_BYTES) break;
+      results[change.id] = applyChange(state, syncState, change);
+      byteCount += countJsonBytes(results[change.id]);
+    }
     await saveBatchState(tx, userId, state);
     return results;
   });

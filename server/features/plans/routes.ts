@@ -2,7 +2,7 @@ import { and, eq, getTableColumns, gt, sql } from "drizzle-orm";
 
 import { changePlans, listPlans } from "@/contract/plans";
 import type { Context } from "@/server/context";
-import { PAGE_LIMIT, toPage } from "@/server/infrastructure/http/paging";
+import { PAGE_LIMIT, toByteLimitedPage } from "@/server/infrastructure/http/paging";
 
 import { applyPlanChanges } from "./changes";
 import { dayPlans } from "./tables";
@@ -24,7 +24,7 @@ export function registerPlanRoutes(context: Context): void {
     .prepare("plans_changed_since");
 
   route(listPlans, async ({ member, query: { cursor = 0 } }) =>
-    toPage(await changedPlansQuery.execute({ userId: member.id, cursor })),
+    toByteLimitedPage(await changedPlansQuery.execute({ userId: member.id, cursor })),
   );
 
   route(changePlans, async ({ member, body }) => ({

@@ -3,7 +3,7 @@ import { and, eq, gt, sql } from "drizzle-orm";
 import { changeRecords, listRecords, RECORDS_PER_REQUEST } from "@/contract/records";
 import type { Context } from "@/server/context";
 import { createLiteralLimit } from "@/server/infrastructure/database/preparedStatements";
-import { toPage } from "@/server/infrastructure/http/paging";
+import { toByteLimitedPage } from "@/server/infrastructure/http/paging";
 
 import { applyRecordChanges } from "./changes";
 import { syncedRecords } from "./tables";
@@ -21,7 +21,10 @@ export function registerRecordRoutes(context: Context): void {
     .prepare("records_changed_since");
 
   route(listRecords, async ({ member, query: { cursor = 0 } }) =>
-    toPage(await changedRecordsQuery.execute({ userId: member.id, cursor }), RECORDS_PER_REQUEST),
+    toByteLimitedPage(
+      await changedRecordsQuery.execute({ userId: member.id, cursor }),
+      RECORDS_PER_REQUEST,
+    ),
   );
 
   route(changeRecords, async ({ member, body }) => ({

@@ -1,10 +1,13 @@
-import { and, eq, gt, inArray, type SQL } from "drizzle-orm";
+import { and, desc, eq, gt, inArray, type SQL } from "drizzle-orm";
 
 import type { StudyChanges } from "@/contract/study";
 import { EMPTY_PROGRESS, type Progress } from "@/contract/studyProgress";
 import type { Database } from "@/server/infrastructure/database/connection";
 
 import { studyDays, studyRevisions, studyWords } from "./tables";
+
+/** Over 13 years of daily study. It bounds the response of a member who has invented more dates. */
+const MAX_RETURNED_DAYS = 5000;
 
 async function readProgress(
   db: Database,
@@ -63,9 +66,15 @@ export async function readChanges(
   if (since === revision) return { ...EMPTY_PROGRESS, revision };
   // `since` exceeds `revision` after the database is restored from a backup.
   const baseRevision = since > revision ? 0 : since;
+  const changedDates = db
+    .select({ date: studyDays.date })
+    .from(studyDays)
+    .where(and(eq(studyDays.user_id, userId), gt(studyDays.revision, baseRevision)))
+    .orderBy(desc(studyDays.date))
+    .limit(MAX_RETURNED_DAYS);
   const changed = await readProgress(db, userId, {
     words: gt(studyWords.revision, baseRevision),
-    days: gt(studyDays.revision, baseRevision),
+    days: inArray(studyDays.date, changedDates),
   });
   return { ...changed, revision };
 }

@@ -1,5 +1,6 @@
 import { japanDate, mondayOf } from "@/contract/japanTime";
 import { getRanking, getStudyChanges, recoverStudy, submitAttempts } from "@/contract/study";
+import { EMPTY_PROGRESS, type Progress } from "@/contract/studyProgress";
 import type { Context } from "@/server/context";
 
 import { applyBatch } from "./attempts";
@@ -7,16 +8,25 @@ import { readChanges } from "./progressReader";
 import { createRankingReader } from "./ranking";
 import { recoverProgress } from "./recovery";
 
+function countEntries({ words, days }: Progress = EMPTY_PROGRESS): number {
+  return Object.keys(words).length + Object.keys(days).length;
+}
+
 export function registerStudyRoutes(context: Context): void {
-  const { route, db, clock } = context;
+  const { route, db, clock, limits } = context;
   const readRanking = createRankingReader(db);
 
   route(submitAttempts, async ({ member, body }) => {
+    const itemCount = body.attempts.length + countEntries(body.summary);
+    await limits.consumePoints("studyItems", itemCount, member.id);
     await applyBatch(context, member.id, body);
     return readChanges(db, member.id, body.since);
   });
 
-  route(recoverStudy, ({ member, body }) => recoverProgress(context, member.id, body));
+  route(recoverStudy, async ({ member, body }) => {
+    await limits.consumePoints("studyItems", countEntries(body), member.id);
+    await recoverProgress(context, member.id, body);
+  });
 
   route(getStudyChanges, ({ member, query }) => readChanges(db, member.id, query.since));
 

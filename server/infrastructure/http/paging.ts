@@ -1,4 +1,5 @@
-import { type Page, PAGE_SIZE } from "@/contract/paging";
+import { MAX_PAGE_BYTES, type Page, PAGE_SIZE } from "@/contract/paging";
+import { countJsonBytes } from "@/contract/sync";
 import { createLiteralLimit } from "@/server/infrastructure/database/preparedStatements";
 
 /** One row more than a page holds tells whether another page follows. */
@@ -8,4 +9,17 @@ export const PAGE_LIMIT = createLiteralLimit(ROWS_TO_FETCH);
 export function toPage<Row extends { seq: number }>(rows: Row[], pageSize = PAGE_SIZE): Page<Row> {
   const items = rows.slice(0, pageSize);
   return { items, next_cursor: rows.length > pageSize ? String(items.at(-1)?.seq) : null };
+}
+
+/** Like `toPage`, but ends the page before the row that would exceed `MAX_PAGE_BYTES`. */
+export function toByteLimitedPage<Row extends { seq: number }>(
+  rows: Row[],
+  pageSize = PAGE_SIZE,
+): Page<Row> {
+  let byteCount = 0;
+  for (const [index, row] of rows.slice(0, pageSize).entries()) {
+    byteCount += countJsonBytes(row);
+    if (index > 0 && byteCount > MAX_PAGE_BYTES) return toPage(rows, index);
+  }
+  return toPage(rows, pageSize);
 }

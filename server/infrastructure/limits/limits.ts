@@ -25,6 +25,9 @@ const QUOTAS = {
   reports: { points: 30, duration: HOUR_SECONDS },
   places: { points: 10, duration: HOUR_SECONDS },
   photos: { points: 150, duration: HOUR_SECONDS },
+  // Both exceed the largest request, so a phone with a longer backlog sends it over several days.
+  syncChanges: { points: 5000, duration: DAY_SECONDS },
+  studyItems: { points: 10_000, duration: DAY_SECONDS },
 };
 export type QuotaName = keyof typeof QUOTAS;
 
@@ -36,6 +39,9 @@ export interface Limits {
   consumeQuota(name: QuotaName, ...keyParts: string[]): Promise<void>;
   /** Reverts one `consumeQuota` with the same arguments. */
   refundQuota(name: QuotaName, ...keyParts: string[]): Promise<void>;
+  /** Like `consumeQuota`, for a request that counts as `points` items. It takes all or none. */
+  consumePoints(name: QuotaName, points: number, ...keyParts: string[]): Promise<void>;
+  refundPoints(name: QuotaName, points: number, ...keyParts: string[]): Promise<void>;
   resetQuota(name: QuotaName, ...keyParts: string[]): Promise<void>;
 }
 
@@ -70,11 +76,19 @@ export function createLimits(pool: Pool): Limits {
     }
   }
 
+  async function refundPoints(
+    name: QuotaName,
+    points: number,
+    ...keyParts: string[]
+  ): Promise<void> {
+    if (points > 0) await getLimiter(name).reward(digest(...keyParts), points);
+  }
+
   return {
     consumeQuota: (name, ...keyParts) => consumePoints(name, 1, ...keyParts),
-    async refundQuota(name, ...keyParts) {
-      await getLimiter(name).reward(digest(...keyParts));
-    },
+    refundQuota: (name, ...keyParts) => refundPoints(name, 1, ...keyParts),
+    consumePoints,
+    refundPoints,
     async resetQuota(name, ...keyParts) {
       await getLimiter(name).delete(digest(...keyParts));
     },

@@ -27,15 +27,17 @@ export interface SyncState {
 
 /**
  * Runs `applyChanges` in a revision transaction. The receipts of `changes` are loaded before it,
- * and the receipts that it adds are saved after it.
+ * and the receipts that it adds are saved after it. Each counts toward the member's daily quota.
  */
-export function runSyncTransaction<Result>(
+export async function runSyncTransaction<Result>(
   context: Context,
   userId: string,
   changes: { edit: Edit }[],
   applyChanges: (transaction: Database, state: SyncState) => Promise<Result>,
 ): Promise<Result> {
-  return runRevisionTransaction(context, userId, async (tx, revisions) => {
+  await context.limits.consumePoints("syncChanges", changes.length, userId);
+  let unappliedCount = changes.length;
+  const transaction = runRevisionTransaction(context, userId, async (tx, revisions) => {
     const editIds = changes.map(({ edit }) => edit.id);
     const rows = await tx
       .select()
@@ -48,7 +50,10 @@ export function runSyncTransaction<Result>(
     const receipts: Receipts = {
       getReceipt,
       isApplied: (edit) => edit.count <= (getReceipt(edit)?.count ?? 0),
-      addReceipt: (receipt) => added.set(receipt.id, receipt),
+      addReceipt(receipt) {
+        added.set(receipt.id, receipt);
+        unappliedCount -= 1;
+      },
     };
     const result = await applyChanges(tx, { receipts, revisions });
 
@@ -68,6 +73,10 @@ export function runSyncTransaction<Result>(
       });
     return result;
   });
+  // A phone resends its refused changes at every run, which must not use up the quota.
+  return transaction.finally(() =>
+    context.limits.refundPoints("syncChanges", unappliedCount, userId),
+  );
 }
 
 export function scheduleReceiptCleanup({ db, clock, jobs }: Context): void {
