@@ -13,7 +13,7 @@ export const MAX_WORD_ID = 200;
 export const MAX_SUMMARY_DAYS = 1000;
 const MAX_SUMMARY_WORDS = 2000;
 /** More valid attempts than this do not fit in a request body. */
-const MAX_ATTEMPTS_PER_REQUEST = 2100;
+export const MAX_ATTEMPTS_PER_REQUEST = 2100;
 
 export const attemptSchema = z.object({
   id: idField,
