@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { addKeyword } from "@/contract/keywords";
-import { mailCode } from "@/server/features/accounts/codes";
+import { mailCode } from "@/server/features/accounts/codeMail";
 
 import {
   createAttemptBatch,
@@ -21,7 +21,7 @@ import {
 } from "./routeCase";
 
 async function createCodeBody({ server, owner: { email } }: Actors, purpose) {
-  const request_id = await mailCode(server, purpose, email, "127.0.0.1");
+  const { request_id } = await mailCode(server, purpose, email, "127.0.0.1");
   return { request_id, code: server.mailbox.codeFor(email) };
 }
 
