@@ -94,6 +94,8 @@ export const emailField = typedField(BAD_EMAIL)
 export const idField = z.uuid().toLowerCase();
 export const idParams = z.object({ id: idField });
 export const searchField = textField({ max: SEARCH_TEXT_LIMIT });
+/** The word of the search text that a partial match lacks. Absent from every other row. */
+export const missingWordField = z.string().optional();
 
 const BAD_DATE = "날짜를 확인해 주세요";
 const isThisEra = (text: string): boolean => text >= "1970" && text < "2200";

@@ -1,7 +1,14 @@
 import { z } from "zod";
 
 import { endpoint } from "./endpoint";
-import { idField, idParams, instantField, searchField, textField } from "./fields";
+import {
+  idField,
+  idParams,
+  instantField,
+  missingWordField,
+  searchField,
+  textField,
+} from "./fields";
 import { pageOf, pageQuery } from "./paging";
 import { photoUrlsField } from "./photos";
 import {
@@ -54,6 +61,7 @@ export type PlaceBase = z.input<typeof placeBaseSchema>;
 const placeSummarySchema = placeBaseSchema.extend({
   /** The first of `photo_urls`, for the list's thumbnail. */
   photo_url: z.string().nullable(),
+  missing_word: missingWordField,
 });
 export type PlaceSummary = z.input<typeof placeSummarySchema>;
 

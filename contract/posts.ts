@@ -1,7 +1,15 @@
 import { z } from "zod";
 
 import { endpoint } from "./endpoint";
-import { idField, idParams, instantField, readAmount, searchField, textField } from "./fields";
+import {
+  idField,
+  idParams,
+  instantField,
+  missingWordField,
+  readAmount,
+  searchField,
+  textField,
+} from "./fields";
 import { pageOf, pageQuery } from "./paging";
 import { photoUrlsField } from "./photos";
 
@@ -65,6 +73,7 @@ const postSummary = z.object({
   created_at: instantField,
   /** When the content last changed. */
   updated_at: instantField,
+  missing_word: missingWordField,
 });
 export type PostSummary = z.input<typeof postSummary>;
 

@@ -6,17 +6,20 @@ import { COMMENT_CONTENT, SELECTED_ANSWER_CONTENT } from "./features/community/c
 import { registerCommentRoutes } from "./features/community/commentRoutes";
 import { POST_CONTENT } from "./features/community/postContent";
 import { registerPostRoutes } from "./features/community/postRoutes";
+import { schedulePostReindexing } from "./features/community/postSearch";
 import { registerConfigRoutes } from "./features/config/routes";
 import { registerDeletionRoutes } from "./features/deletion/routes";
 import { registerFeedRoutes } from "./features/feeds/routes";
 import { registerHealthRoutes } from "./features/health/routes";
 import { KEYWORD_MATCH_CONTENT } from "./features/keywords/content";
+import { scheduleKeywordReindexing } from "./features/keywords/lookupKeys";
 import { registerKeywordRoutes } from "./features/keywords/routes";
 import { MEMBER_CONTENT } from "./features/moderation/memberContent";
 import { registerModerationRoutes } from "./features/moderation/routes";
 import { registerPageRoutes } from "./features/pages/routes";
 import { PLACE_CONTENT } from "./features/places/content";
 import { registerPlaceRoutes } from "./features/places/routes";
+import { schedulePlaceReindexing } from "./features/places/search";
 import { registerPlanRoutes } from "./features/plans/routes";
 import { registerPopularTermRoutes } from "./features/popularTerms/routes";
 import { registerRecordRoutes } from "./features/records/routes";
@@ -44,14 +47,17 @@ export const FEATURES: Feature[] = [
   registerHealthRoutes,
   registerAccountRoutes,
   registerPostRoutes,
+  schedulePostReindexing,
   registerCommentRoutes,
   registerBlockRoutes,
   registerPlaceRoutes,
+  schedulePlaceReindexing,
   registerPopularTermRoutes,
   registerPhotoRoutes,
   registerAddressRoutes,
   registerStudyRoutes,
   registerKeywordRoutes,
+  scheduleKeywordReindexing,
   registerNoticeRoutes,
   registerPushRoutes,
   registerReportRoutes,

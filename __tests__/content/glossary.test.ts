@@ -3,7 +3,7 @@ import { NEIGHBOURHOODS, THINGS, TRADES_AND_ERRANDS } from "@/content/glossary/t
 import { WORDS } from "@/content/learning/words";
 import { plainNames, WASTE_ITEMS } from "@/content/waste/items";
 import { foldText, matchKey } from "@/contract/matching";
-import { keyMatcher } from "@/services/search/keyMatcher";
+import { keyMatcher } from "@/test-utils/keyMatcher";
 
 const listed = [...THINGS, ...TRADES_AND_ERRANDS, ...NEIGHBOURHOODS].flatMap((entry) =>
   entry.split("="),

@@ -3,7 +3,7 @@ import { SOURCES } from "@/content/guides/sources";
 import { HELP_CARDS } from "@/content/learning/helpCards";
 import { SENTENCES } from "@/content/learning/sentences";
 import { findSight } from "@/content/sights/sights";
-import { createSearch } from "@/services/search/localSearch";
+import { createSearchIndex } from "@/services/search/localSearch";
 
 const getUtterances = ({ helpCardIds = [], sentenceIds }) => [
   ...helpCardIds.map((id) => HELP_CARDS.find((card) => card.id === id)),
@@ -55,7 +55,7 @@ test.each([
 });
 
 describe("searching titles and aliases", () => {
-  const searchGuides = createSearch(GUIDES, ({ title, aliases }) => ({ names: [title], aliases }));
+  const index = createSearchIndex(GUIDES, ({ title, aliases }) => ({ names: [title], aliases }));
 
   test.each([
     ["여권분실", "lost-passport"],
@@ -69,6 +69,6 @@ describe("searching titles and aliases", () => {
     ["주유패스", "passes"],
     ["텍스프리", "tax-free"],
   ])("%s ranks %s first", (query, expected) => {
-    expect(searchGuides(query)[0].id).toBe(expected);
+    expect(index.search(query)[0].item.id).toBe(expected);
   });
 });

@@ -1,7 +1,7 @@
 import { findNearestStation, STATIONS_BY_ID } from "@/content/places/stations";
 import { SIGHTS } from "@/content/sights/sights";
 import { metresBetween } from "@/contract/geography";
-import { createSearch } from "@/services/search/localSearch";
+import { createSearchIndex } from "@/services/search/localSearch";
 
 const listIds = (predicate) => SIGHTS.filter(predicate).map(({ id }) => id);
 const getStationDistance = (sight) => metresBetween(sight, STATIONS_BY_ID[sight.stationId]);
@@ -63,9 +63,9 @@ test.each([
   ["간사이공항", "kansai-airport"],
   ["사슴공원", "nara-park"],
 ])("the query %s finds %s first", (query, expectedId) => {
-  const searchSights = createSearch(SIGHTS, ({ name_ko, name_ja, aliases }) => ({
+  const index = createSearchIndex(SIGHTS, ({ name_ko, name_ja, aliases }) => ({
     names: [name_ko, name_ja],
     aliases,
   }));
-  expect(searchSights(query)[0].id).toBe(expectedId);
+  expect(index.search(query)[0].item.id).toBe(expectedId);
 });

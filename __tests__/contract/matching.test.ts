@@ -1,7 +1,7 @@
-import { foldText, matchKey, searchKeys } from "@/contract/matching";
-import { keyMatcher } from "@/services/search/keyMatcher";
+import { foldText, matchKey } from "@/contract/matching";
+import { keyMatcher, listSearchKeys } from "@/test-utils/keyMatcher";
 
-const finds = (query, ...fields) => keyMatcher(...searchKeys(query))(foldText(...fields));
+const finds = (query, ...fields) => keyMatcher(...listSearchKeys(query))(foldText(...fields));
 
 test.each([
   ["치과", "난바에서 치과를 찾아요"],

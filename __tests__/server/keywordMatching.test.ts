@@ -2,10 +2,12 @@ import fc from "fast-check";
 
 import { addKeyword, updateKeyword } from "@/contract/keywords";
 import { foldText, matchKey } from "@/contract/matching";
+import { getLookupColumns } from "@/server/features/keywords/lookupKeys";
 import { findMatchingAlertIds, isAlertMatch } from "@/server/features/keywords/matching";
 import { keywordAlerts } from "@/server/features/keywords/tables";
-import { submitSale } from "@/test-utils/community";
+import { submitPost, submitSale } from "@/test-utils/community";
 import { collectPushes, createSubscriber } from "@/test-utils/notices";
+import { EXACT_MATCHES, LOOSE_MATCHES, NON_MATCHES } from "@/test-utils/searchCases";
 import { setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();
@@ -28,6 +30,38 @@ test.each([
 ])("keyword %j and title %j produce %i push(es)", async (keyword, title, expectedCount) => {
   const subscriber = await createSubscriber(server, keyword);
   await submitSale(await server.newMember(), { title });
+  expect(await collectPushes(server, subscriber.id)).toHaveLength(expectedCount);
+});
+
+async function isAlertTriggered(keyword, title) {
+  const subscriber = await server.newMember();
+  const { id } = await subscriber.call(addKeyword, { body: { keyword } });
+  return (await findMatchingAlertIds(server.db, { board: "qa", title, body: "본문" })).includes(id);
+}
+
+test.each(EXACT_MATCHES)("keyword %s matches %s", async (keyword, title) => {
+  expect(await isAlertTriggered(keyword, title)).toBe(true);
+});
+
+test.each([
+  ...LOOSE_MATCHES,
+  ...NON_MATCHES,
+  ["세탁기 우메다", "세탁기 팝니다"],
+  ["요도가와구", "히가시요도가와구"],
+  ["알바", "알바니아 여행"],
+])("keyword %s does not match %s", async (keyword, title) => {
+  expect(await isAlertTriggered(keyword, title)).toBe(false);
+});
+
+test.each([
+  ["1300", { board: "job", wage_text: "시급 1,300엔" }, 1],
+  ["덴노지", { board: "meetup", meet_place: "天王寺公園", meet_at: "2100-01-01T00:00:00Z" }, 1],
+  ["나눔", { board: "trade", price_yen: 0 }, 1],
+  ["나눔", { board: "trade", price_yen: 100 }, 0],
+  ["중고 책", { board: "trade", price_yen: 100, title: "책 팝니다" }, 1],
+])("keyword %s and post %j produce %i push(es)", async (keyword, fields, expectedCount) => {
+  const subscriber = await createSubscriber(server, keyword);
+  await submitPost(await server.newMember(), fields);
   expect(await collectPushes(server, subscriber.id)).toHaveLength(expectedCount);
 });
 
@@ -73,6 +107,7 @@ test("the index lookup returns the same alerts as a full scan", async () => {
     user_id: owner.id,
     keyword,
     match_key: matchKey(keyword),
+    ...getLookupColumns(keyword),
     with_equivalents: index % 2 === 0,
     created_at: server.clock.now(),
   }));

@@ -32,6 +32,12 @@ test.each([
   ["a pattern character literally", "%", ["ＨＡＩＲ 모퉁이"]],
   ["the Japanese equivalent of a Korean term", "치과", ["さくら歯科", "솔잎 치과"]],
   ["the Korean equivalent of a Japanese term", "歯医者", ["さくら歯科", "솔잎 치과"]],
+  ["the nearest station", "우메다역", ["さくら歯科"]],
+  ["the Korean-spoken flag", "한국어 병원", ["솔잎 치과"]],
+  ["another name of that flag", "한인 미용실", ["ＨＡＩＲ 모퉁이"]],
+  ["a question", "한국말 되는 병원 어디예요?", ["솔잎 치과"]],
+  ["a word with a particle", "난바에서 치과", ["솔잎 치과"]],
+  ["a compound", "난바치과", ["솔잎 치과"]],
   ["all of several words", "치과 우메다", ["さくら歯科"]],
 ])("search matches %s", async (_, q, expected) => {
   expect(await fetchPlaceNames(server.guest, { q })).toEqual(expected);
@@ -44,6 +50,8 @@ test.each([
   [{ bbox: "135.49,34.70,135.50,34.71" }, ["さくら歯科"]],
   [{ q: "치과", korean_spoken: "true" }, ["솔잎 치과"]],
   [{ q: "치과", category: "salon" }, []],
+  [{ q: "clrhk", korean_spoken: "true" }, ["솔잎 치과"]],
+  [{ q: "야간 치과", bbox: "135.49,34.70,135.50,34.71" }, []],
   [{ q: "치과", bbox: "135.49,34.70,135.50,34.71" }, ["さくら歯科"]],
 ])("filters %j select %j", async (query, expected) => {
   expect(await fetchPlaceNames(server.guest, query)).toEqual(expected);
@@ -64,4 +72,12 @@ test.each([{ category: "other" }, { q: "잡화점" }])(
 
 test.each(["135,34,136", "136,34,135,35", "a,b,c,d"])("bbox %s is rejected", async (bbox) => {
   expect(await getResultCode(fetchPlaceNames(server.guest, { bbox }))).toBe("invalid_input");
+});
+
+test("a partial match names its missing word", async () => {
+  const { items } = await server.guest.call(listPlaces, { query: { q: "우메다 미용실" } });
+  expect(items).toMatchObject([
+    { name: "ＨＡＩＲ 모퉁이", missing_word: "우메다" },
+    { name: "さくら歯科", missing_word: "미용실" },
+  ]);
 });

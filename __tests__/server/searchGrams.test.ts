@@ -2,7 +2,7 @@ import { assert, constantFrom, property, string } from "fast-check";
 
 import { foldText } from "@/contract/matching";
 import { getKeyGrams, getTextGrams } from "@/server/services/search/grams";
-import { keyMatcher } from "@/services/search/keyMatcher";
+import { keyMatcher } from "@/test-utils/keyMatcher";
 
 function isCandidate(folded, key) {
   const textGrams = getTextGrams(folded);

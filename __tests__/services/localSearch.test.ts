@@ -1,9 +1,16 @@
 import fc from "fast-check";
 
-import { foldText, searchKeys } from "@/contract/matching";
-import { keyMatcher } from "@/services/search/keyMatcher";
-import { createSearch } from "@/services/search/localSearch";
+import { foldText } from "@/contract/matching";
+import { keyMatcher, listSearchKeys } from "@/test-utils/keyMatcher";
+import { createSearchIndex } from "@/services/search/localSearch";
+import { EXACT_MATCHES, LOOSE_MATCHES, NON_MATCHES } from "@/test-utils/searchCases";
 
+function createSearch(items, getFields) {
+  const index = createSearchIndex(items, getFields);
+  return (query) => index.search(query).map(({ item }) => item);
+}
+
+const indexNames = (...names) => createSearchIndex(names, (name) => ({ names: [name] }));
 const among = (...names) => createSearch(names, (name) => ({ names: [name] }));
 
 test("a whole name ranks before a word, the start of a word and the middle of one", () => {
@@ -94,16 +101,19 @@ test.each(["", " \u200b", ".*", "(", "\\", "-"])("%j finds nothing", (query) => 
   expect(among("우산", "かさ")(query)).toEqual([]);
 });
 
-test("text is found exactly when the match key finds it", () => {
+test("text is an exact match only when it has the search key", () => {
   const text = fc.string({
     unit: fc.constantFrom("가", "나", "カ", "か", "冷", "(", " "),
     maxLength: 6,
   });
   fc.assert(
     fc.property(fc.array(text), text, (texts, query) => {
-      fc.pre(searchKeys(query).length === 1);
-      const matches = keyMatcher(...searchKeys(query));
-      const found = createSearch(texts, (each) => ({ names: [], text: [each] }))(query);
+      fc.pre(listSearchKeys(query).length === 1);
+      const matches = keyMatcher(...listSearchKeys(query));
+      const found = createSearchIndex(texts, (each) => ({ names: [], text: [each] }))
+        .search(query)
+        .filter(({ type }) => type === "exact")
+        .map(({ item }) => item);
       expect(found.sort()).toEqual(texts.filter((each) => matches(foldText(each))).sort());
     }),
     { seed: 1, numRuns: 300 },
@@ -117,4 +127,71 @@ test("items are read at the first search, and not again", () => {
   search("우");
   search("우산");
   expect(fieldsOf).toHaveBeenCalledTimes(1);
+});
+
+test.each(EXACT_MATCHES)("%s is an exact match of %s", (query, name) => {
+  expect(indexNames(name).search(query)).toMatchObject([{ type: "exact" }]);
+});
+
+test.each(LOOSE_MATCHES)("%s is a loose match of %s", (query, name) => {
+  expect(indexNames(name).search(query)).toMatchObject([{ type: "loose" }]);
+});
+
+test.each(NON_MATCHES)("%s does not find %s", (query, name) => {
+  expect(indexNames(name).search(query)).toEqual([]);
+});
+
+test("an exact match in long text ranks before a loose match of a whole name", () => {
+  const items = [{ names: ["까페"] }, { names: ["산책"], text: ["강가의 북카페에 들러요"] }];
+  expect(createSearch(items, (item) => item)("카페")).toEqual([items[1], items[0]]);
+});
+
+test("three exact matches leave out the loose ones", () => {
+  expect(among("까페", "카페 1", "카페 2", "카페 3")("카페")).toEqual([
+    "카페 1",
+    "카페 2",
+    "카페 3",
+  ]);
+});
+
+test("a partial match names its missing word", () => {
+  expect(indexNames("치과").search("난바에서 치과")).toMatchObject([
+    { type: "partial", missingWord: "난바" },
+  ]);
+});
+
+test("a match of every word leaves out the partial ones", () => {
+  expect(among("치과", "난바 치과")("난바에서 치과")).toEqual(["난바 치과"]);
+});
+
+test("a score does not depend on the other items of the index", () => {
+  const [alone] = indexNames("난바 치과").search("치과");
+  expect(indexNames("치과", "난바 치과", "치과 예약").search("치과")).toContainEqual(alone);
+});
+
+test("weights override the default order of fields", () => {
+  const items = [{ names: ["우산"] }, { names: ["傘"], aliases: ["우산"] }];
+  const [best] = createSearchIndex(items, (item) => item, { names: 0.5 }).search("우산");
+  expect(best.item).toBe(items[1]);
+});
+
+test.each([
+  ["우산 버리기", ["우산"]],
+  ["버리기", []],
+])("a context word counts only beside a name: %s", (query, expected) => {
+  const search = createSearch(["우산"], (name) => ({ names: [name], context: ["버리기"] }));
+  expect(search(query)).toEqual(expected);
+});
+
+test("the warm-up steps read every item", () => {
+  const getFields = jest.fn((name) => ({ names: [name] }));
+  for (const runStep of createSearchIndex(Array(60).fill("우산"), getFields).warmUpSteps) runStep();
+  expect(getFields).toHaveBeenCalledTimes(60);
+});
+
+test("no query throws", () => {
+  const index = indexNames("우산", "かさ", "T셔츠");
+  const unit = fc.constantFrom(..."rkTmhlOP힣값왜요는ㄳㅘㅏㄸーッ😀\\[-.? 1");
+  const property = fc.property(fc.string({ unit }), (query) => Array.isArray(index.search(query)));
+  fc.assert(property, { seed: 1, numRuns: 1000 });
 });

@@ -102,3 +102,12 @@ test("no keystroke of any item's Korean name returns an empty result", () => {
   const emptyQueries = [...queries].filter((query) => searchWaste(query).items.length === 0);
   expect(emptyQueries).toEqual([]);
 });
+
+test.each(["우산 버리는 법", "우산은 어떻게 버려요?", "우산버리기", "우산 분리수거"])(
+  "%s finds the item with no missing word",
+  (query) => expect(best(query)).toBe(best("우산")),
+);
+
+test("an item that lacks a word of the query names that word", () => {
+  expect(best("분홍색 우산")).toEqual({ ...best("우산"), missingWord: "분홍색" });
+});

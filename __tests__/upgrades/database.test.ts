@@ -11,6 +11,8 @@ import { MINUTE_MS } from "@/contract/japanTime";
 import { getStudyChanges } from "@/contract/study";
 import { checkRevision } from "@/contract/sync";
 import { listAnswers } from "@/contract/wordStats";
+import { matchKey } from "@/contract/matching";
+import { runReindexing } from "@/test-utils/reindexing";
 import {
   FIXTURE_TIME,
   getFixturePaths,
@@ -20,6 +22,7 @@ import { readTables } from "@/test-utils/upgradeFixture/tables";
 
 /** For each table whose columns a migration has replaced, maps an older row to its current form. */
 const ROW_MIGRATIONS = {
+  keyword_alerts: (row) => ({ ...row, stem: row.lookup_key ? row.stem : "" }),
   photos: ({ post_id, place_id, ...row }) => ({
     parent_type: (post_id && "post") ?? (place_id && "place"),
     parent_id: post_id ?? place_id,
@@ -144,5 +147,29 @@ describe.each(listFixtureVersions())("the database of version %s", (version) => 
     }
     await server.jobs.runDue();
     expect(server.pushSender.listPushes(token)).toHaveLength(2);
+  });
+
+  test("has the nickname keys that the current code computes", async () => {
+    const { rows } = await server.pool.query("select nickname, nickname_key from users");
+    expect(rows.map((row) => row.nickname_key)).toEqual(rows.map((row) => matchKey(row.nickname)));
+  });
+
+  describe("after reindexing", () => {
+    beforeAll(() => runReindexing(server));
+
+    test.each([
+      ["/posts", "1200", { wage_text: "시급 1,200엔" }],
+      ["/posts", "중고", { title: "냉장고 팝니다" }],
+      ["/places", "なんば駅", { name: "서울치과" }],
+    ])("finds a row of %s for %s", async (url, q, expected) => {
+      const { items } = (await server.app.inject({ url, query: { q } })).json();
+      const fullMatches = items.filter((item) => !item.missing_word);
+      expect(fullMatches).toContainEqual(expect.objectContaining(expected));
+    });
+
+    test("has a lookup key for each keyword", async () => {
+      const { rows } = await server.pool.query("select keyword, lookup_key from keyword_alerts");
+      expect(rows.map((row) => row.lookup_key)).toEqual(rows.map((row) => row.keyword));
+    });
   });
 });

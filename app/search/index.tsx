@@ -6,13 +6,13 @@ import { SearchSuggestions } from "@/components/search/SearchSuggestions";
 import { SearchScreen } from "@/components/ui/SearchScreen";
 import { useSearchText } from "@/hooks/search/useSearchText";
 import { useSearchWarmUp } from "@/hooks/search/useSearchWarmUp";
-import { searchBundledContent } from "@/services/search/bundledSearch";
+import { BUNDLED_WARM_UP_STEPS } from "@/services/search/bundledSearch";
 import { addRecentSearch } from "@/stores/search/recentSearches";
 
 export default function UnifiedSearchScreen(): ReactNode {
   const { field, query, deferredQuery } = useSearchText();
   const isFocused = useIsFocused();
-  useSearchWarmUp(searchBundledContent);
+  useSearchWarmUp(BUNDLED_WARM_UP_STEPS);
 
   // The screen loses focus when a result is opened, which counts as submitting the search.
   useEffect(() => {

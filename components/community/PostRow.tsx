@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Thumbnail } from "@/components/photos/Thumbnail";
+import { MissingWordNote } from "@/components/search/MissingWordNote";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Inline } from "@/components/ui/Inline";
@@ -90,6 +91,7 @@ export function PostRow({ post, showsBoard }: PostRowProps): ReactNode {
           )}
           <CommentCount post={post} />
         </Inline>
+        <MissingWordNote word={post.missing_word} />
       </View>
       {board !== "trade" && photo_urls.length > 0 && thumbnail}
     </Touchable>

@@ -13,6 +13,7 @@ import { GAP } from "@/constants/spacing";
 import { ADDRESS_LIMIT } from "@/contract/geocoding";
 import { CATEGORY_NAMES, PLACE_CATEGORIES, PLACE_LIMITS } from "@/contract/places";
 import type { Form } from "@/hooks/ui/useForm";
+import { getAddressHint } from "@/services/places/addressHint";
 import type { PlaceDraft } from "@/services/places/placeDraft";
 
 import { PinField } from "./PinField";
@@ -46,7 +47,7 @@ export function PlaceFields({ form }: { form: Form<PlaceDraft> }): ReactNode {
         name="address"
         label="주소"
         placeholder="예: 中央区西心斎橋2-3-4"
-        hint="일본어 주소를 붙여 넣으면 위치를 찾아 드려요"
+        hint={getAddressHint(form.values.address)}
         limit={ADDRESS_LIMIT}
         autoCorrect={false}
       />

@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { MissingWordNote } from "@/components/search/MissingWordNote";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Inline } from "@/components/ui/Inline";
@@ -40,6 +41,7 @@ export const PlaceRow = memo(function PlaceRow({
           </View>
         </Inline>
         <PlaceMeta place={place} />
+        <MissingWordNote word={place.missing_word} />
       </View>
       {distanceMetres !== undefined && (
         <AppText variant="caption" ink="muted">

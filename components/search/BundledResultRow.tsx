@@ -9,12 +9,9 @@ import { WasteItemRow } from "@/components/waste/WasteItemRow";
 import type { BundledResult } from "@/services/search/bundledSearch";
 import { joinDetails } from "@/services/ui/format";
 
-export const BundledResultRow = memo(function BundledResultRow({
-  result,
-}: {
-  result: BundledResult;
-}): ReactNode {
-  const { kind, item } = result;
+import { MissingWordNote } from "./MissingWordNote";
+
+function renderItem({ kind, item }: BundledResult): ReactNode {
   switch (kind) {
     case "shortcut":
       return <LinkRow {...item} />;
@@ -49,4 +46,17 @@ export const BundledResultRow = memo(function BundledResultRow({
         />
       );
   }
+}
+
+export const BundledResultRow = memo(function BundledResultRow({
+  result,
+}: {
+  result: BundledResult;
+}): ReactNode {
+  return (
+    <>
+      {renderItem(result)}
+      <MissingWordNote word={result.missingWord} isBelowRow />
+    </>
+  );
 });

@@ -1,21 +1,27 @@
 import { memo, type ReactNode, useState } from "react";
 
+import { MissingWordNote } from "@/components/search/MissingWordNote";
 import { Banner } from "@/components/ui/Banner";
 import { Chip, ChipBar } from "@/components/ui/Chip";
 import { GroupedList } from "@/components/ui/GroupedList";
 import { EmptyState } from "@/components/ui/States";
-import { WASTE_ITEMS, type WasteItem } from "@/content/waste/items";
+import { WASTE_ITEMS } from "@/content/waste/items";
 import { WASTE_SOURCE, WASTE_STREAMS, type WasteStream } from "@/content/waste/streams";
 import { openLink } from "@/hooks/navigation/openLink";
-import { searchWaste } from "@/services/waste/wasteSearch";
+import { searchWaste, type WasteResult } from "@/services/waste/wasteSearch";
 
 import { NextCollectionCard } from "./NextCollectionCard";
 import { StreamCard } from "./StreamCard";
 import { WasteItemRow } from "./WasteItemRow";
 import { WasteSource } from "./WasteSource";
 
-function renderRow(item: WasteItem): ReactNode {
-  return <WasteItemRow item={item} />;
+function renderRow(item: WasteResult): ReactNode {
+  return (
+    <>
+      <WasteItemRow item={item} />
+      <MissingWordNote word={item.missingWord} isBelowRow />
+    </>
+  );
 }
 
 interface StreamFilterProps {

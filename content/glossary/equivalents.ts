@@ -1,12 +1,12 @@
 import { WORDS } from "@/content/learning/words";
 import { WARDS } from "@/content/wards";
 import { LISTED_WASTE_ITEMS, plainNames, type WasteItem } from "@/content/waste/items";
-import { matchKey } from "@/contract/matching";
+import { getSearchKey } from "@/contract/matching";
 
-import { isSafeTerm } from "./leftOut";
+import { isSafeKey } from "./leftOut";
 import { NEIGHBOURHOODS, THINGS, TRADES_AND_ERRANDS } from "./terms";
 
-/** Equal terms as they are shown, by match key. */
+/** Equal terms as they are shown, by search key. */
 type Group = ReadonlyMap<string, string>;
 
 let groupByKey: Map<string, Group> | undefined;
@@ -23,35 +23,47 @@ function wastePairs({ name_ko, name_ja }: WasteItem): string[][] {
   return korean.map((name, at) => [name, ...japanese.slice(at, at + 1)]);
 }
 
-function buildGroups(): Map<string, Group> {
-  const groups = new Map<string, Group>();
-  const entries = [
+/** Returns every group of equal terms, including the terms that are unsafe as equivalents. */
+export function listGlossaryEntries(): string[][] {
+  return [
     ...WORDS.map(({ ko, ja }) => [ko, ja]),
     ...LISTED_WASTE_ITEMS.flatMap(wastePairs),
     ...WARDS.map(({ name_ko, name_ja }) => [name_ko, name_ja]),
     ...[...THINGS, ...TRADES_AND_ERRANDS, ...NEIGHBOURHOODS].map((entry) => entry.split("=")),
   ];
-  for (const entry of entries) {
-    const terms = entry.filter(isSafeTerm).map((term) => [matchKey(term), term] as const);
+}
+
+function buildGroups(): Map<string, Group> {
+  const groups = new Map<string, Group>();
+  for (const entry of listGlossaryEntries()) {
+    const terms = entry
+      .map((term) => [getSearchKey(term), term] as const)
+      .filter(([key]) => isSafeKey(key));
     const joined = new Map([...terms.flatMap(([key]) => [...(groups.get(key) ?? [])]), ...terms]);
     for (const key of joined.keys()) groups.set(key, joined);
   }
   return groups;
 }
 
-/** The other spellings of a whole term, in Korean and Japanese: 치과 gives 歯医者 and 歯科. */
-export function equivalentsOf(term: string): string[] {
+function listOtherTerms(key: string): [key: string, shown: string][] {
   groupByKey ??= buildGroups();
-  const key = matchKey(term);
-  return [...(groupByKey.get(key) ?? [])]
-    .filter(([other]) => other !== key)
-    .map(([, shown]) => shown);
+  return [...(groupByKey.get(key) ?? [])].filter(([otherKey]) => otherKey !== key);
 }
 
-/** Returns the match keys of every group that has a term in `text` (folded, without spaces). */
-export function findEquivalentKeys(text: string): string[] {
+/** The other spellings of a whole term, in Korean and Japanese: 치과 gives 歯医者 and 歯科. */
+export function equivalentsOf(term: string): string[] {
+  return listOtherTerms(getSearchKey(term)).map(([, shown]) => shown);
+}
+
+/** Like `equivalentsOf`, from a search key to search keys. */
+export function listEquivalentKeys(key: string): string[] {
+  return listOtherTerms(key).map(([otherKey]) => otherKey);
+}
+
+/** Returns the search keys of every group that has a term in `keyText`, which has no spaces. */
+export function findEquivalentKeys(keyText: string): string[] {
   groupByKey ??= buildGroups();
   return [...groupByKey]
-    .filter(([key]) => text.includes(key))
+    .filter(([key]) => keyText.includes(key))
     .flatMap(([, group]) => [...group.keys()]);
 }

@@ -1,4 +1,5 @@
-import { matchKey } from "@/contract/matching";
+import { WARDS } from "@/content/wards";
+import { buildLiteralPattern, getSearchKey } from "@/contract/matching";
 
 /** One character, or two kana: 방 is in 방법, and イス in アイス. */
 const TOO_SHORT = /^(.|[ぁ-ゖー]{2})$/u;
@@ -19,10 +20,40 @@ const NOT_EQUAL = `
   작은수납장 일회용숟가락 어깨안마기 복사전표 믹싱볼 빨래걸이 쿠키틀
   紙パック 電池 せともの`;
 
-const LEFT_OUT = new Set(`${INSIDE_OTHER_WORDS} ${NOT_EQUAL}`.trim().split(/\s+/).map(matchKey));
+/** Each entry is a term, then the words that begin or end with it but are not a kind of it. */
+// prettier-ignore
+const UNRELATED_COMPOUNDS = [
+  "시급 시급히 시급하 시급한 시급해 시급합", "알바 알바니아", "의자 피의자 용의자", "椅子 車椅子",
+  "바이크 로드바이크 크로스바이크", "バイク ロードバイク クロスバイク マウンテンバイク エアロバイク",
+  "ベッド ベッドタウン", "キンパ キンパツ",
+];
+
+function listKeys(terms: string): string[] {
+  return terms.trim().split(/\s+/).map(getSearchKey);
+}
+
+const LEFT_OUT = new Set(listKeys(`${INSIDE_OTHER_WORDS} ${NOT_EQUAL}`));
+const WARD_NAMES = WARDS.flatMap(({ name_ko, name_ja }) => [name_ko, name_ja]);
+const COMPOUNDS_BY_KEY = new Map([
+  ...UNRELATED_COMPOUNDS.map(listKeys).map(([key, ...compounds]) => [key, compounds] as const),
+  // One ward's name may end with another's: 東淀川区 and 淀川区.
+  ...WARD_NAMES.map(
+    (name) => [name, WARD_NAMES.filter((other) => other !== name && other.endsWith(name))] as const,
+  ),
+]);
 
 /** Equivalents become substring searches and alert keywords, so a loose one sends wrong pushes. */
-export function isSafeTerm(term: string): boolean {
-  const key = matchKey(term);
+export function isSafeKey(key: string): boolean {
   return !TOO_SHORT.test(key) && !LEFT_OUT.has(key);
+}
+
+/** Returns a regular expression assertion that fails where `key` ends in an unrelated compound. */
+export function buildCompoundGuard(key: string): string {
+  return (COMPOUNDS_BY_KEY.get(key) ?? [])
+    .map((compound) =>
+      compound.endsWith(key)
+        ? `(?<!${buildLiteralPattern(compound, " ?")})`
+        : `(?!${buildLiteralPattern(compound.slice(key.length))})`,
+    )
+    .join("");
 }

@@ -1,21 +1,55 @@
-import { keyPattern, matchKey } from "@/contract/matching";
+import { buildKeyPattern, toKeyText } from "@/contract/matching";
+import { buildPrefixPattern, buildWordPattern } from "@/contract/wordPattern";
 
-import { equivalentsOf } from "./equivalents";
+import { listEquivalentKeys } from "./equivalents";
+import { buildCompoundGuard } from "./leftOut";
 
-/** A match key, and the regular expression that finds it in folded text. */
+/** One way to write a word of a query. */
 export interface Spelling {
+  /** The search key, which every matching text contains. Indexes look it up. */
   key: string;
+  /** The regular expression that finds it in folded text. */
   pattern: string;
+  /** 1 for the word as typed, and less the further it is from that. */
+  similarity: number;
 }
 
-/** No word or particle begins with these, so before one, なんば is only part of マイナンバー. */
-const NOT_MID_WORD = "(?![ーんゃゅょぁぃぅぇぉ])";
+/**
+ * The search keys that name each attribute of a row, such as its board. A tag is upper-case and
+ * folded text is not, so only these whole words match it.
+ */
+export type SearchTags = Record<`TAG${Uppercase<string>}`, readonly string[]>;
 
-/** What a search or an alert for the term looks for: the term itself first, then its equivalents. */
-export function spellingsOf(term: string): Spelling[] {
-  const own = matchKey(term);
-  const equivalents = equivalentsOf(term)
-    .map(matchKey)
-    .map((key) => ({ key, pattern: `(?:${keyPattern(key)})${NOT_MID_WORD}` }));
-  return [{ key: own, pattern: keyPattern(own) }, ...equivalents];
+const EQUIVALENT_SIMILARITY = 0.85;
+
+/** Returns the spelling that finds the folded `word` as a substring, where `guard` holds at its end. */
+export function createTypedSpelling(word: string, guard = ""): Spelling {
+  const key = toKeyText(word);
+  // なんば is a complete word, while ナンバ may be the beginning of ナンバー.
+  const isHiraganaTerm = /^[ぁ-ゖ]+$/.test(word) && listEquivalentKeys(key).length > 0;
+  const wordEnd = isHiraganaTerm ? "(?!ー)" : "";
+  return { key, pattern: `(?:${buildKeyPattern(key)})${wordEnd}${guard}`, similarity: 1 };
+}
+
+/** Returns the spelling that finds `key`, except inside another word. */
+export function createWordSpelling(key: string, similarity: number): Spelling {
+  return { key, pattern: buildWordPattern(key, buildCompoundGuard(key)), similarity };
+}
+
+/** Returns the spelling that finds `key` at the start of a Korean word. */
+export function createPrefixSpelling(key: string, similarity: number): Spelling {
+  return { key, pattern: buildPrefixPattern(key) + buildCompoundGuard(key), similarity };
+}
+
+/** `similarity` is that of `key` itself. */
+export function listEquivalentSpellings(key: string, similarity = 1): Spelling[] {
+  return listEquivalentKeys(key).map((equivalentKey) =>
+    createWordSpelling(equivalentKey, similarity * EQUIVALENT_SIMILARITY),
+  );
+}
+
+export function listTagSpellings(key: string, tags: SearchTags): Spelling[] {
+  return Object.entries(tags)
+    .filter(([, keys]) => keys.includes(key))
+    .map(([tag]) => ({ key: tag, pattern: tag, similarity: 1 }));
 }

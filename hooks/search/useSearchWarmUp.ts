@@ -1,12 +1,20 @@
 import { useEffect } from "react";
 
-/** One query for each lazily built index: as written, initial consonants and romaji. */
-const WARM_UP_QUERIES = ["우산", "ㅇㅅ", "kasa"];
+/** Half a frame, so that typing and animations are not held up. */
+const TASK_BUDGET_MS = 8;
 
-/** Builds the indexes of `search`, one per task, while the screen and the keyboard open. */
-export function useSearchWarmUp(search: (query: string) => unknown): void {
+/** Runs the `warmUpSteps` of a search index in short tasks, while the screen and the keyboard open. */
+export function useSearchWarmUp(warmUpSteps: readonly (() => void)[]): void {
   useEffect(() => {
-    const timers = WARM_UP_QUERIES.map((query) => setTimeout(() => search(query)));
-    return () => timers.forEach((timer) => clearTimeout(timer));
-  }, [search]);
+    const pendingSteps = [...warmUpSteps];
+    let timer = setTimeout(runSteps);
+
+    function runSteps(): void {
+      const deadline = performance.now() + TASK_BUDGET_MS;
+      while (pendingSteps.length > 0 && performance.now() < deadline) pendingSteps.shift()?.();
+      if (pendingSteps.length > 0) timer = setTimeout(runSteps);
+    }
+
+    return () => clearTimeout(timer);
+  }, [warmUpSteps]);
 }

@@ -2,7 +2,6 @@ import { type Shortcut, SHORTCUTS } from "@/constants/shortcuts";
 import { CHECKLIST_STEPS } from "@/content/checklists/lists";
 import type { ChecklistStep } from "@/content/checklists/step";
 import { type Festival, FESTIVALS } from "@/content/festivals";
-import { equivalentsOf } from "@/content/glossary/equivalents";
 import { ITINERARIES, type Itinerary } from "@/content/itineraries";
 import { HELP_CARDS } from "@/content/learning/helpCards";
 import { SENTENCES } from "@/content/learning/sentences";
@@ -10,7 +9,7 @@ import type { Utterance, Word } from "@/content/learning/types";
 import { WORDS } from "@/content/learning/words";
 import { WASTE_ITEMS, type WasteItem } from "@/content/waste/items";
 
-import { createSearch, type SearchFields } from "./localSearch";
+import { createSearchIndex, type SearchFields } from "./localSearch";
 import { getWasteSearchFields } from "@/services/waste/wasteSearch";
 
 type BundledItem =
@@ -22,7 +21,7 @@ type BundledItem =
   | { kind: "festival"; item: Festival }
   | { kind: "itinerary"; item: Itinerary };
 
-export type BundledResult = BundledItem & { id: number };
+export type BundledResult = BundledItem & { id: number; missingWord?: string };
 type BundledKind = BundledItem["kind"];
 
 export interface ResultGroup {
@@ -62,18 +61,17 @@ function getSearchFields({ kind, item }: BundledItem): SearchFields {
   }
 }
 
-const searchItems = createSearch<BundledResult>(
+const bundledIndex = createSearchIndex<BundledResult>(
   BUNDLED_ITEMS.map((item, id) => ({ ...item, id })),
   getSearchFields,
 );
+export const BUNDLED_WARM_UP_STEPS = bundledIndex.warmUpSteps;
 
-/**
- * Searches all bundled content for `query` and its glossary equivalents. Groups are ordered by their
- * best match.
- */
+/** Searches all bundled content for `query`. Groups are ordered by their best match. */
 export function searchBundledContent(query: string): ResultGroup[] {
-  const terms = [query, ...equivalentsOf(query)];
-  const results = [...new Set(terms.flatMap(searchItems))];
+  const results = bundledIndex
+    .search(query)
+    .map(({ item, missingWord }) => (missingWord ? { ...item, missingWord } : item));
   const kinds = [...new Set(results.map(({ kind }) => kind))];
   return kinds.map((kind) => ({ kind, results: results.filter((result) => result.kind === kind) }));
 }

@@ -1,27 +1,38 @@
-import { disassemble, removeLastCharacter } from "es-hangul";
+import { canBeChoseong, combineCharacter, disassemble, removeLastCharacter } from "es-hangul";
 
-const HANGUL_ENDING = /[가-힣ㄱ-ㅎ]$/;
+import type { Spelling } from "@/content/glossary/spellings";
 
-/** Returns the distinct substrings of `text` that consist of `prefix` and the next character. */
-function findExtensions(prefix: string, text: string): string[] {
-  const extensions = new Set<string>();
-  let index = text.indexOf(prefix);
-  while (index !== -1 && index < text.length) {
-    extensions.add(text.slice(index, index + prefix.length + 1));
-    index = text.indexOf(prefix, index + 1);
-  }
-  return [...extensions];
+import { buildWordStartPattern } from "./notations";
+
+/** The syllables that one can grow into follow it in Unicode: 4 vowels (호 to 회) with 28 finals. */
+const MAX_EXTENSION_COUNT = 4 * 28;
+
+/** A completion counts only at the start of a word, so 비자 doesn't return 티비장. */
+function createCompletion(prefix: string, nextCharacters: string): Spelling {
+  const pattern = `${buildWordStartPattern(prefix)} ?[${nextCharacters}]`;
+  return { key: prefix, pattern, similarity: 1 };
+}
+
+function listExtensions(syllable: string): string[] {
+  const typedJamo = disassemble(syllable);
+  return Array.from({ length: MAX_EXTENSION_COUNT }, (_, offset) =>
+    String.fromCharCode(syllable.charCodeAt(0) + offset),
+  ).filter((candidate) => disassemble(candidate).startsWith(typedJamo));
 }
 
 /**
- * Returns the substrings of `text` that `key` can become as a Korean keyboard finishes composing
- * it: the last syllable may grow (냉자 to 냉장) or pass its last consonant to the next (펱 to 페트).
+ * Returns the spellings that `key` can become as a Korean keyboard finishes composing it: the last
+ * syllable may grow (냉자 to 냉장) or pass its last consonant to the next (펱 to 페트).
  */
-export function findCompletions(key: string, text: string): string[] {
-  if (!HANGUL_ENDING.test(key)) return [];
-  const typedJamo = disassemble(key);
-  const prefixes = new Set([key.slice(0, -1), removeLastCharacter(key)]);
-  return [...prefixes]
-    .flatMap((prefix) => findExtensions(prefix, text))
-    .filter((candidate) => disassemble(candidate).startsWith(typedJamo));
+export function listCompletions(key: string): Spelling[] {
+  const [prefix, lastCharacter] = [key.slice(0, -1), key.slice(-1)];
+  const lastJamo = disassemble(lastCharacter).slice(-1);
+  const completions = [];
+  if (/[가-힣]/.test(lastCharacter))
+    completions.push(createCompletion(prefix, listExtensions(lastCharacter).join("")));
+  if (canBeChoseong(lastJamo)) {
+    const syllables = `${combineCharacter(lastJamo, "ㅏ")}-${combineCharacter(lastJamo, "ㅣ", "ㅎ")}`;
+    completions.push(createCompletion(prefix + removeLastCharacter(lastCharacter), syllables));
+  }
+  return completions;
 }

@@ -2,9 +2,13 @@ import { plainNames, WASTE_ITEMS, type WasteItem } from "@/content/waste/items";
 import { NON_BURNABLE_NOTICE, WASTE_STREAMS, type WasteStreamId } from "@/content/waste/streams";
 import { matchKey } from "@/contract/matching";
 
-import { createSearch, type SearchFields } from "@/services/search/localSearch";
+import { createSearchIndex, type SearchFields } from "@/services/search/localSearch";
 
-type WasteResults = { items: WasteItem[]; notice: string | null };
+export type WasteResult = WasteItem & { missingWord?: string };
+type WasteResults = { items: WasteResult[]; notice: string | null };
+
+/** Words that ask how to dispose of any item: 냉장고 버리는 법. */
+const DISPOSAL_WORDS = ["버리기 버리는 처리 분리배출 수거 쓰레기 捨て方"];
 
 // Both are tested against a match key, which has no spaces or katakana.
 const NON_BURNABLE =
@@ -26,18 +30,23 @@ export function getWasteSearchFields({
   return {
     names: [name_ko, name_ja, ...plainNames(reading)],
     aliases: [...plainNames(name_ko), ...plainNames(name_ja), ...synonyms],
+    context: DISPOSAL_WORDS,
   };
 }
 
-const searchItems = createSearch(WASTE_ITEMS, getWasteSearchFields);
+const wasteIndex = createSearchIndex(WASTE_ITEMS, getWasteSearchFields);
+export const WASTE_WARM_UP_STEPS = wasteIndex.warmUpSteps;
 
 /** The items that a query names, best first, and after them those of a stream that it names. */
 export function searchWaste(query: string): WasteResults {
   const key = matchKey(query);
   const streamId = BURNABLE.test(key) ? "regular" : STREAM_BY_NAME.get(key);
+  const notice = NON_BURNABLE.test(key) ? NON_BURNABLE_NOTICE : null;
+  const isAboutStream = streamId !== undefined || notice !== null;
+  const namedItems = wasteIndex
+    .search(query)
+    .filter(({ type }) => type === "exact" || !isAboutStream)
+    .map(({ item, missingWord }) => (missingWord ? { ...item, missingWord } : item));
   const ofStream = WASTE_ITEMS.filter(({ stream }) => stream.id === streamId);
-  return {
-    items: [...new Set([...searchItems(query), ...ofStream])],
-    notice: NON_BURNABLE.test(key) ? NON_BURNABLE_NOTICE : null,
-  };
+  return { items: [...new Set([...namedItems, ...ofStream])], notice };
 }

@@ -3,7 +3,7 @@ import { and, desc, sql } from "drizzle-orm";
 import type { Point } from "@/contract/geography";
 import type { Database } from "@/server/infrastructure/database/connection";
 
-import { parseAddress } from "./parser";
+import { parseAddress, type ParsedAddress } from "./parser";
 import { addressPoints } from "./tables";
 
 const DEFAULT_CITY = "大阪市";
@@ -32,6 +32,15 @@ function selectUnambiguousPoint(matches: AddressRow[]): Point | null {
   return { lat: first.lat, lng: first.lng };
 }
 
+function findMatches(candidates: AddressRow[], { name, numberings }: ParsedAddress): AddressRow[] {
+  const nameMatches = candidates.filter(({ city, town }) =>
+    listCitySpellings(city).some((spelling) => spelling + town === name),
+  );
+  return numberings.flatMap(({ chome, block }) =>
+    nameMatches.filter((row) => row.chome === chome && [block, ""].includes(row.block)),
+  );
+}
+
 export function createGeocoder(db: Database): Geocoder {
   const candidateQuery = db
     .select()
@@ -48,19 +57,18 @@ export function createGeocoder(db: Database): Geocoder {
     .prepare("address_candidates");
 
   return async (address) => {
-    const { name, numberings } = parseAddress(address);
+    const interpretations = parseAddress(address);
+    const numberings = interpretations.flatMap((parsed) => parsed.numberings);
+    // The boundary between city and town in a name is unknown, so every suffix is a candidate.
+    const towns = interpretations.flatMap(({ name }) =>
+      listSuffixes(name.slice(-MAX_TOWN_NAME_LENGTH)),
+    );
     const candidates = await candidateQuery.execute({
-      // The boundary between city and town in `name` is unknown, so every suffix is a candidate.
-      towns: listSuffixes(name.slice(-MAX_TOWN_NAME_LENGTH)),
+      towns: [...new Set(towns)],
       chomes: numberings.map(({ chome }) => chome),
       blocks: ["", ...numberings.map(({ block }) => block)],
     });
-    const nameMatches = candidates.filter(({ city, town }) =>
-      listCitySpellings(city).some((spelling) => spelling + town === name),
-    );
-    const matches = numberings.flatMap(({ chome, block }) =>
-      nameMatches.filter((row) => row.chome === chome && [block, ""].includes(row.block)),
-    );
-    return selectUnambiguousPoint(matches);
+    const matchLists = interpretations.map((parsed) => findMatches(candidates, parsed));
+    return selectUnambiguousPoint(matchLists.find(({ length }) => length > 0) ?? []);
   };
 }

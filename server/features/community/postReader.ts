@@ -72,16 +72,19 @@ export function createPostReader(db: Database): PostReader {
   const getSearchStatement = createStatementCache<Summary>();
 
   return {
-    async listPosts({ board, q, cursor = Number.MAX_SAFE_INTEGER }, reader) {
+    async listPosts({ board, q, cursor }, reader) {
       if (!q) {
         const query = board ? boardQuery : allBoardsQuery;
-        return toPage(await query.execute({ board, cursor, reader }));
+        const values = { board, reader, cursor: cursor ?? Number.MAX_SAFE_INTEGER };
+        return toPage(await query.execute(values));
       }
-      const search = postSearch.parseSearch({ q, partition: board, cursor });
-      const statement = getSearchStatement(`search_posts_${search.variant}`, () =>
-        selectNewest(search.buildCondition(isPostLiveFor(READER_PARAM))),
-      );
-      return toPage(await statement.execute({ ...search.values, reader }));
+      const matches = await postSearch.findMatches({ q, partition: board, cursor }, (search) => {
+        const statement = getSearchStatement(`search_posts_${search.variant}`, () =>
+          selectNewest(search.buildCondition(isPostLiveFor(READER_PARAM))),
+        );
+        return statement.execute({ ...search.values, reader });
+      });
+      return toPage(matches);
     },
 
     async listOwnPosts(reader, cursor = Number.MAX_SAFE_INTEGER) {

@@ -1,22 +1,65 @@
-import { BOARDS } from "@/contract/posts";
+import type { SearchDocument } from "@/content/glossary/searchDocument";
+import type { SearchTags } from "@/content/glossary/spellings";
+import { type Board, BOARDS } from "@/contract/posts";
+import type { Context } from "@/server/context";
+import { isAnyOf } from "@/server/infrastructure/database/conditions";
 import type { Database } from "@/server/infrastructure/database/connection";
-import { createTextSearch, type SearchEntry } from "@/server/services/search/textSearch";
+import { scheduleReindexing } from "@/server/services/search/reindexing";
+import type { SearchEntry } from "@/server/services/search/searchEntries";
+import { createTextSearch } from "@/server/services/search/textSearch";
 
 import { type PostRow, posts, postSearchEntries } from "./tables";
 
-export const postSearch = createTextSearch(postSearchEntries, posts.seq, BOARDS);
+/** Raise it when `getPostDocument` changes. The server then reindexes every post. */
+const POST_DOCUMENT_VERSION = 1;
 
-type IndexedFields = Pick<PostRow, "seq" | "board" | "title" | "body" | "wage_text" | "meet_place">;
+export const POST_TAGS = {
+  TAGQUESTION: ["질문"],
+  TAGTRADE: ["중고", "중고거래", "中古"],
+  TAGJOB: ["구인", "채용", "일자리", "求人"],
+  TAGMEETUP: ["모임"],
+  TAGFREE: ["나눔", "무료나눔", "무료", "공짜", "無料"],
+} satisfies SearchTags;
 
-export function buildPostSearchEntry(post: IndexedFields): SearchEntry {
-  const fields = [post.title, post.body, post.wage_text, post.meet_place];
-  return postSearch.buildEntry(
-    post.seq,
-    post.board,
-    fields.filter((field) => field !== null),
-  );
+const BOARD_TAGS: Record<Board, keyof typeof POST_TAGS> = {
+  qa: "TAGQUESTION",
+  trade: "TAGTRADE",
+  job: "TAGJOB",
+  meetup: "TAGMEETUP",
+};
+
+export type SearchablePost = Pick<PostRow, "board" | "title" | "body"> &
+  Partial<Pick<PostRow, "price_yen" | "wage_text" | "meet_place">>;
+
+/** Returns what search and keyword alerts read of `post`. */
+export function getPostDocument(post: SearchablePost): SearchDocument {
+  return {
+    fields: [post.title, post.body, post.wage_text, post.meet_place],
+    tags: [BOARD_TAGS[post.board], post.price_yen === 0 && "TAGFREE"],
+  };
+}
+
+export const postSearch = createTextSearch({
+  entries: postSearchEntries,
+  seq: posts.seq,
+  partitions: BOARDS,
+  tags: POST_TAGS,
+  documentVersion: POST_DOCUMENT_VERSION,
+});
+
+export function buildPostSearchEntry(post: SearchablePost & { seq: number }): SearchEntry {
+  return postSearch.buildEntry(post.seq, post.board, getPostDocument(post));
 }
 
 export function indexPost(tx: Database, post: PostRow): Promise<void> {
   return postSearch.upsertEntry(tx, buildPostSearchEntry(post));
+}
+
+export function schedulePostReindexing(context: Context): void {
+  scheduleReindexing(context, "reindex_posts", async (tx) => {
+    const seqs = await postSearch.lockOutdatedEntries(tx);
+    const rows = await tx.select().from(posts).where(isAnyOf(posts.seq, seqs));
+    for (const post of rows) await indexPost(tx, post);
+    return rows.length;
+  });
 }

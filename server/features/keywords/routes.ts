@@ -18,6 +18,7 @@ import { lockUser } from "@/server/infrastructure/identity/lock";
 import type { Member } from "@/server/infrastructure/identity/sessions";
 
 import { deleteOldPushCounts, notifyKeywordMatches } from "./fanOut";
+import { getLookupColumns } from "./lookupKeys";
 import { keywordAlerts } from "./tables";
 
 type Alert = typeof keywordAlerts.$inferSelect;
@@ -55,7 +56,13 @@ export function registerKeywordRoutes(context: Context): void {
       const duplicate = alerts.find((alert) => alert.match_key === match_key);
       if (duplicate) return addEquivalents(duplicate);
       if (alerts.length >= MAX_KEYWORDS) throw new ApiError("too_many_keywords");
-      const alert = { user_id: member.id, keyword, match_key, created_at: clock.now() };
+      const alert = {
+        user_id: member.id,
+        keyword,
+        match_key,
+        ...getLookupColumns(keyword),
+        created_at: clock.now(),
+      };
       return addEquivalents(onlyRow(await tx.insert(keywordAlerts).values(alert).returning()));
     }),
   );

@@ -24,10 +24,13 @@ export const keywordAlerts = pgTable(
     user_id: createUserIdColumn(),
     keyword: text().notNull(),
     match_key: text().notNull(),
-    /** The key's first code points, by which a post's substrings find it. */
+    /** See `lookupKeys.ts`. While it is empty, the alert is checked against every post. */
+    lookup_key: text().notNull().default(""),
+    lookup_version: smallint().notNull().default(0),
+    /** The first code points of `lookup_key`, by which a post's substrings find it. */
     stem: text()
       .notNull()
-      .generatedAlwaysAs(sql.raw(`left(match_key, ${STEM_LENGTH})`)),
+      .generatedAlwaysAs(sql.raw(`left(lookup_key, ${STEM_LENGTH})`)),
     with_equivalents: boolean().notNull().default(true),
     created_at: instant().notNull(),
   },
@@ -35,6 +38,7 @@ export const keywordAlerts = pgTable(
     uniqueIndex().on(alert.user_id, alert.match_key),
     // Compares bytes, which is much faster than the database's collation.
     index().on(alert.stem.op("text_pattern_ops")),
+    index().on(alert.lookup_version),
   ],
 );
 

@@ -9,6 +9,7 @@ import {
   createStatementCache,
 } from "@/server/infrastructure/database/preparedStatements";
 import { ROWS_TO_FETCH, toPage } from "@/server/infrastructure/http/paging";
+import type { Search } from "@/server/services/search/searchCondition";
 
 import { placeSearch } from "./search";
 import { type PlaceRecord, places } from "./tables";
@@ -52,7 +53,7 @@ function getPageSize(query: ListQuery): number {
 }
 
 /** Each combination of filters has its own statement, so that each is planned on its own index. */
-function getStatementName(query: ListQuery, searchVariant?: number): string {
+function getStatementName(query: ListQuery, searchVariant?: string): string {
   const flags = [query.category, query.korean_spoken, query.bbox].map((value) => (value ? 1 : 0));
   return `places_${flags.join("")}_${searchVariant ?? "list"}`;
 }
@@ -60,12 +61,10 @@ function getStatementName(query: ListQuery, searchVariant?: number): string {
 export function createPlaceLister(db: Database): (query: ListQuery) => Promise<Page<SummaryRow>> {
   const getStatement = createStatementCache<SummaryRow>();
 
-  return async (query) => {
-    const { q, category, bbox, cursor = Number.MAX_SAFE_INTEGER } = query;
+  function selectPlaces(query: ListQuery, search?: Search): Promise<SummaryRow[]> {
+    const { category, bbox, cursor = Number.MAX_SAFE_INTEGER } = query;
     const pageSize = getPageSize(query);
-    const search = q ? placeSearch.parseSearch({ q, partition: category, cursor }) : undefined;
-    const name = getStatementName(query, search?.variant);
-    const statement = getStatement(name, () => {
+    const statement = getStatement(getStatementName(query, search?.variant), () => {
       const condition = search
         ? search.buildCondition(buildFilter(query), pageSize + 1)
         : and(buildFilter(query), lt(places.seq, sql.placeholder("cursor")));
@@ -76,8 +75,17 @@ export function createPlaceLister(db: Database): (query: ListQuery) => Promise<P
         .orderBy(desc(places.seq))
         .limit(createLiteralLimit(pageSize + 1));
     });
-    const rows = await statement.execute({ ...bbox, category, cursor, ...search?.values });
-    return toPage(rows, pageSize);
+    return statement.execute({ ...bbox, category, cursor, ...search?.values });
+  }
+
+  return async (query) => {
+    const { q, category, bbox, cursor } = query;
+    // A map pin cannot say which word it lacks.
+    const scope = { partition: category, cursor, allowsPartial: !bbox };
+    const rows = q
+      ? await placeSearch.findMatches({ q, ...scope }, (search) => selectPlaces(query, search))
+      : await selectPlaces(query);
+    return toPage(rows, getPageSize(query));
   };
 }
 

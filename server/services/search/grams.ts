@@ -1,19 +1,29 @@
-import { WORD_BREAK } from "@/contract/matching";
+import { toKeyText, WORD_BREAK } from "@/contract/matching";
 
 const FNV_OFFSET = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
 const SPACE_AFTER_WORD_START = new RegExp(`(?<=(?:^|${WORD_BREAK}).) `, "gu");
 
-/** Hashes each `size`-gram of `text` to a positive int4. A collision only costs a recheck. */
+/** Returns a positive int4. */
+function hashCharacters(characters: Iterable<string>): number {
+  let hash = FNV_OFFSET;
+  for (const character of characters) {
+    hash = Math.imul(hash ^ (character.codePointAt(0) ?? 0), FNV_PRIME);
+  }
+  return hash >>> 1;
+}
+
+/** Hashes each `size`-gram of `text`. A collision only costs a recheck. */
 function hashGrams(text: string, size: number): number[] {
   const characters = [...text];
-  return characters.slice(size - 1).map((_, start) => {
-    let hash = FNV_OFFSET;
-    for (const character of characters.slice(start, start + size)) {
-      hash = Math.imul(hash ^ (character.codePointAt(0) ?? 0), FNV_PRIME);
-    }
-    return hash >>> 1;
-  });
+  return characters
+    .slice(size - 1)
+    .map((_, start) => hashCharacters(characters.slice(start, start + size)));
+}
+
+/** The prefix keeps a short `soundKey` apart from the n-grams of text. */
+export function getSoundGram(soundKey: string): number {
+  return hashCharacters(`sound:${soundKey}`);
 }
 
 /**
@@ -21,8 +31,8 @@ function hashGrams(text: string, size: number): number[] {
  * a match can begin: 준비 자료 has no bigram 비자, so it is not a candidate for that key.
  */
 export function getTextGrams(folded: string): number[] {
-  const fields = folded.replaceAll(" ", "").split("\n");
-  const bigramSpans = folded.replace(SPACE_AFTER_WORD_START, "").split(/[ \n]/);
+  const fields = toKeyText(folded).replaceAll(" ", "").split("\n");
+  const bigramSpans = toKeyText(folded.replace(SPACE_AFTER_WORD_START, "")).split(/[ \n]/);
   const grams = [
     ...fields.flatMap((field) => hashGrams(field, 1)),
     ...bigramSpans.flatMap((span) => hashGrams(span, 2)),
@@ -31,7 +41,7 @@ export function getTextGrams(folded: string): number[] {
   return [...new Set(grams)];
 }
 
-/** Grams that `getTextGrams` returns for every text that matches the match key `key`. */
+/** Grams that `getTextGrams` returns for every text that matches the search key `key`. */
 export function getKeyGrams(key: string): number[] {
   const [firstBigram] = hashGrams(key, 2);
   if (firstBigram === undefined) return hashGrams(key, 1);

@@ -1,5 +1,13 @@
 /* eslint-disable @typescript-eslint/explicit-function-return-type -- Drizzle infers table types. */
-import { type AnyPgColumn, bigint, index, integer, pgTable, text } from "drizzle-orm/pg-core";
+import {
+  type AnyPgColumn,
+  bigint,
+  index,
+  integer,
+  pgTable,
+  smallint,
+  text,
+} from "drizzle-orm/pg-core";
 
 /**
  * The search index of another table, by that table's unique `seq`. It stands apart so that a change
@@ -14,9 +22,14 @@ export const searchTable = (name: string, seq: AnyPgColumn) =>
         .references(() => seq, { onDelete: "cascade" }),
       folded: text().notNull(),
       grams: integer().array().notNull(),
+      /** Of the code that wrote the entry. See `reindexing.ts`. */
+      version: smallint().notNull().default(0),
     },
-    // Every search would have to read through the pending list that fastupdate keeps.
-    (entry) => [index().using("gin", entry.grams).with({ fastupdate: "off" })],
+    (entry) => [
+      // Every search would have to read through the pending list that fastupdate keeps.
+      index().using("gin", entry.grams).with({ fastupdate: "off" }),
+      index().on(entry.version),
+    ],
   );
 
 export type SearchTable = ReturnType<typeof searchTable>;

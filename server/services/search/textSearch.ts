@@ -1,141 +1,99 @@
-import { and, type SQL, sql, type SQLWrapper } from "drizzle-orm";
-import type { AnyPgColumn } from "drizzle-orm/pg-core";
+import { getExactTerms, MIN_EXACT_MATCH_COUNT } from "@/content/glossary/exactTerms";
+import { getLooseTerms, type LooseTerm } from "@/content/glossary/looseTerms";
+import type { SearchTags } from "@/content/glossary/spellings";
+import { PAGE_SIZE } from "@/contract/paging";
 
-import { foldText } from "@/contract/matching";
-import { isAnyOf } from "@/server/infrastructure/database/conditions";
-import type { Database } from "@/server/infrastructure/database/connection";
-import { ROWS_TO_FETCH } from "@/server/infrastructure/http/paging";
+import { buildSearch, type Search, type SearchSource } from "./searchCondition";
+import { createEntryWriter, type EntryWriter } from "./searchEntries";
 
-import { getTextGrams } from "./grams";
-import type { SearchTable } from "./searchTable";
-import { parseSearchText } from "./searchText";
+/** A partial search runs one query for each term. */
+const MAX_PARTIAL_TERM_COUNT = 4;
 
-/** A search sorts no more candidates than this at a time, however common its words. */
-export const BUCKET_SIZE = 4096;
-/** Partitions are numbered from 1, and 0 stands for all of them. */
-const PARTITION_NUMBER_COUNT = 16;
+interface SearchDefinition<Partition> extends SearchSource {
+  /** Each row belongs to one, such as a board. Their order is stored, so add new ones at the end. */
+  partitions: readonly Partition[];
+  tags: SearchTags;
+  /** Entries that were written with a lower value are reindexed. */
+  documentVersion: number;
+}
 
 interface SearchRequest<Partition> {
   /** Has at least one visible character. */
   q: string;
   partition?: Partition;
-  /** Finds only rows older than this `seq`. */
+  /** The `seq` of the previous page's last row. Undefined for the first page. */
   cursor?: number;
+  /** False for a caller that cannot show `missing_word`. */
+  allowsPartial?: boolean;
 }
 
-interface Search {
-  /** Searches of the same variant have the same SQL, so they can share a prepared statement. */
-  variant: number;
-  values: Record<string, unknown>;
-  /**
-   * Selects the newest `limit` matching rows that meet `filter`, which may name no other joined
-   * table. The caller orders them, and executes the query with `values`.
-   */
-  buildCondition(filter: SQL | undefined, limit?: number): SQL;
-}
+type Match<Row> = Row & { missing_word?: string };
 
-export interface SearchEntry {
-  seq: number;
-  folded: string;
-  grams: SQL;
-}
-
-export interface TextSearch<Partition> {
-  buildEntry(seq: number, partition: Partition, fields: string[]): SearchEntry;
-  /** Call it in the transaction that writes the row that `entry` was built from. */
-  upsertEntry(db: Database, entry: SearchEntry): Promise<void>;
-  deleteEntries(db: Database, seqs: number[]): Promise<void>;
+interface TextSearch<Partition> extends EntryWriter<Partition> {
+  /** Returns the search for the exact matches of `request`. */
   parseSearch(request: SearchRequest<Partition>): Search;
+  /**
+   * Returns a page of exact matches. If they are few, loose matches follow, and if there are none of
+   * either, partial matches. `execute` runs a search and returns its rows, newest first.
+   */
+  findMatches<Row extends { seq: number }>(
+    request: SearchRequest<Partition>,
+    execute: (search: Search) => Promise<Row[]>,
+  ): Promise<Match<Row>[]>;
 }
 
-function inlineNumber(value: number): SQL {
-  return sql.raw(String(value));
+/** Returns one page of the rows that lack one of `terms`, those of the most selective search first. */
+async function findPartialMatches<Row>(
+  terms: LooseTerm[],
+  findRows: (terms: LooseTerm[]) => Promise<Row[]>,
+): Promise<Match<Row>[]> {
+  if (terms.length > MAX_PARTIAL_TERM_COUNT) return [];
+  const groups = [];
+  for (const missingTerm of terms.filter(({ isOptional }) => isOptional)) {
+    const rows = await findRows(terms.filter((term) => term !== missingTerm));
+    groups.push(rows.map((row) => ({ ...row, missing_word: missingTerm.word })));
+  }
+  groups.sort((a, b) => a.length - b.length);
+  return groups.flat().slice(0, PAGE_SIZE);
 }
 
-/** The gram that marks a partition's rows in a bucket. It is negative, unlike those of text. */
-function buildBucketGram(bucket: SQL, partitionNumber: SQLWrapper): SQL {
-  return sql`(-1 - ${bucket} * ${inlineNumber(PARTITION_NUMBER_COUNT)} - ${partitionNumber})::int`;
-}
-
-/**
- * Substring search over the table that owns `seq`, whose rows each belong to one of `partitions`,
- * such as a board. Their order is stored in the index, so add new ones at the end.
- */
+/** Creates the search over the table that owns `definition.seq`. See docs/search.md. */
 export function createTextSearch<Partition extends string>(
-  entries: SearchTable,
-  seq: AnyPgColumn,
-  partitions: readonly Partition[],
+  definition: SearchDefinition<Partition>,
 ): TextSearch<Partition> {
+  const { entries, partitions, tags, documentVersion } = definition;
+
   function getPartitionNumber(partition?: Partition): number {
     return partition ? partitions.indexOf(partition) + 1 : 0;
   }
 
-  function buildCondition(gramSetNames: string[], filter = sql`true`, limit = ROWS_TO_FETCH): SQL {
-    const cursor = sql.placeholder("cursor");
-    const bucketGram = buildBucketGram(sql`buckets.bucket`, sql.placeholder("partitionNumber"));
-    const hasGrams = and(
-      sql`grams @> array[${bucketGram}]`,
-      sql`grams @> ${sql.placeholder("requiredGrams")}::int[]`,
-      ...gramSetNames.map((name) => sql`grams && ${sql.placeholder(name)}::int[]`),
-    );
-    // Ordering by `seq + 0` keeps the planner on the gram index and off the primary key.
-    // `offset 0` keeps the recheck outside the sort, so that it stops at a full page.
-    return sql`${seq} = any(array(
-      select found.seq
-      from generate_series(
-        (select max(seq) from ${entries} where seq < ${cursor}) / ${inlineNumber(BUCKET_SIZE)}, 0, -1
-      ) with ordinality as buckets(bucket, step)
-      cross join lateral (
-        select candidate.seq
-        from (
-          select seq + 0 as seq, folded from ${entries}
-          where ${hasGrams} and seq + 0 < ${cursor}
-          order by 1 desc offset 0
-        ) candidate
-        where candidate.folded ~ all(${sql.placeholder("patterns")}::text[])
-          and (select ${filter} from ${seq.table} where ${seq} = candidate.seq)
-        order by candidate.seq desc limit ${inlineNumber(limit)}
-      ) found
-      order by buckets.step limit ${inlineNumber(limit)}))`;
+  function parseSearch({ q, partition, cursor }: SearchRequest<Partition>): Search {
+    const scope = { partitionNumber: getPartitionNumber(partition), cursor };
+    return buildSearch(definition, getExactTerms(q, tags), scope);
   }
 
   return {
-    buildEntry(rowSeq, partition, fields) {
-      const folded = foldText(...fields);
-      const bucket = inlineNumber(Math.floor(rowSeq / BUCKET_SIZE));
-      const bucketGrams = [getPartitionNumber(), getPartitionNumber(partition)].map((number) =>
-        buildBucketGram(bucket, inlineNumber(number)),
-      );
-      const grams = sql`${sql.param(getTextGrams(folded))}::int[] || array[${sql.join(bucketGrams, sql`, `)}]`;
-      return { seq: rowSeq, folded, grams };
-    },
+    ...createEntryWriter(entries, documentVersion, getPartitionNumber),
+    parseSearch,
 
-    async upsertEntry(db, entry) {
-      await db
-        .insert(entries)
-        .values(entry)
-        .onConflictDoUpdate({
-          target: entries.seq,
-          set: { folded: sql`excluded.folded`, grams: sql`excluded.grams` },
-        });
-    },
+    async findMatches({ q, partition, cursor, allowsPartial = true }, execute) {
+      const exactRows = await execute(parseSearch({ q, partition, cursor }));
+      if (exactRows.length >= MIN_EXACT_MATCH_COUNT) return exactRows;
 
-    async deleteEntries(db, seqs) {
-      await db.delete(entries).where(isAnyOf(entries.seq, seqs));
-    },
+      // A cursor continues the loose matches if the first page had few exact ones.
+      const isFirstPage = cursor === undefined;
+      const firstExactRows = isFirstPage ? exactRows : await execute(parseSearch({ q, partition }));
+      const terms = firstExactRows.length < MIN_EXACT_MATCH_COUNT ? getLooseTerms(q, tags) : [];
+      if (terms.length === 0) return exactRows;
 
-    parseSearch({ q, partition, cursor = Number.MAX_SAFE_INTEGER }) {
-      const { requiredGrams, alternativeGramSets, patterns } = parseSearchText(q);
-      const gramSetsByName = Object.fromEntries(
-        alternativeGramSets.map((grams, index) => [`gramSet${index}`, grams]),
-      );
-      const partitionNumber = getPartitionNumber(partition);
-      return {
-        variant: alternativeGramSets.length,
-        values: { ...gramSetsByName, requiredGrams, patterns, partitionNumber, cursor },
-        buildCondition: (filter, limit) =>
-          buildCondition(Object.keys(gramSetsByName), filter, limit),
-      };
+      const exactSeqs = firstExactRows.map(({ seq }) => seq);
+      const scope = { partitionNumber: getPartitionNumber(partition), cursor, exactSeqs };
+      const looseRows = await execute(buildSearch(definition, terms, scope));
+      if (!isFirstPage) return looseRows;
+
+      const rows = [...exactRows, ...looseRows];
+      if (rows.length > 0 || !allowsPartial) return rows;
+      return findPartialMatches(terms, (subset) => execute(buildSearch(definition, subset, scope)));
     },
   };
 }

@@ -1,0 +1,97 @@
+import type { Spelling } from "@/content/glossary/spellings";
+import { toKeyText, WORD_BREAK } from "@/contract/matching";
+
+const POSITION_SCORES = { whole: 1, word: 0.8, wordStart: 0.64, midWord: 0.5 };
+/** The share of a score that depends on how much of the field the match covers. */
+const COVERAGE_SHARE = 0.05;
+const WORD_BREAKS = new RegExp(WORD_BREAK, "gu");
+
+export interface WeightedText {
+  /** Folded. */
+  text: string;
+  weight: number;
+}
+
+interface Field extends WeightedText {
+  itemIndex: number;
+  /** The search key of `text`. */
+  key: string;
+  /** The words of `text`, each between spaces. Computed on first use. */
+  words?: string;
+}
+
+/** Scores from 0 to 1, by item index. An item without a match has no entry. */
+export type Scores = Map<number, number>;
+
+export interface FieldIndex {
+  /** Indexes the first `itemCount` items, if they are not indexed yet. */
+  build(itemCount: number): void;
+  /** Raises the entry in `scores` of each item to its best match of `spellings`. */
+  addScores(scores: Scores, spellings: Spelling[]): void;
+}
+
+function getPositionScore(field: Field, key: string): number {
+  if (field.key === key) return POSITION_SCORES.whole;
+  field.words ??= ` ${toKeyText(field.text.replace(WORD_BREAKS, " "))} `;
+  if (field.words.includes(` ${key} `)) return POSITION_SCORES.word;
+  // A match that crosses a space is not in `words`, and always starts a word.
+  const isMidWord = field.words.includes(key) && !field.words.includes(` ${key}`);
+  return isMidWord ? POSITION_SCORES.midWord : POSITION_SCORES.wordStart;
+}
+
+function getFieldScore(field: Field, { key, similarity }: Spelling): number {
+  const coverage = Math.max(key.length, 1) / field.key.length;
+  const coverageScore = 1 - COVERAGE_SHARE * (1 - coverage);
+  return field.weight * similarity * getPositionScore(field, key) * coverageScore;
+}
+
+/** An index of the texts of `totalCount` items by character, built on first use or in steps. */
+export function createFieldIndex(
+  totalCount: number,
+  getTexts: (itemIndex: number) => WeightedText[],
+): FieldIndex {
+  const allFields: Field[] = [];
+  const fieldsByCharCode = new Map<number, Field[]>();
+  let indexedCount = 0;
+
+  function addField(field: Field): void {
+    allFields.push(field);
+    for (let index = 0; index < field.key.length; index++) {
+      const charCode = field.key.charCodeAt(index);
+      const fields = fieldsByCharCode.get(charCode);
+      if (!fields) fieldsByCharCode.set(charCode, [field]);
+      else if (fields[fields.length - 1] !== field) fields.push(field);
+    }
+  }
+
+  function build(itemCount: number): void {
+    for (; indexedCount < Math.min(itemCount, totalCount); indexedCount++) {
+      for (const { text, weight } of getTexts(indexedCount))
+        addField({ text, weight, itemIndex: indexedCount, key: toKeyText(text).replace(/ /g, "") });
+    }
+  }
+
+  /** Returns the fields that have the rarest character of `key`. */
+  function findCandidates(key: string): Field[] {
+    build(totalCount);
+    return key
+      .split("")
+      .map((character) => fieldsByCharCode.get(character.charCodeAt(0)) ?? [])
+      .reduce((fewest, fields) => (fields.length < fewest.length ? fields : fewest), allFields);
+  }
+
+  function addScores(scores: Scores, spellings: Spelling[]): void {
+    for (const spelling of spellings) {
+      let pattern: RegExp | undefined;
+      for (const field of findCandidates(spelling.key)) {
+        if (!field.key.includes(spelling.key)) continue;
+        pattern ??= new RegExp(spelling.pattern, "u");
+        if (!pattern.test(field.text)) continue;
+        const bestScore = scores.get(field.itemIndex) ?? 0;
+        scores.set(field.itemIndex, Math.max(bestScore, getFieldScore(field, spelling)));
+      }
+    }
+  }
+
+  return { build, addScores };
+}

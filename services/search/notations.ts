@@ -1,0 +1,64 @@
+import { disassemble, getChoseong } from "es-hangul";
+
+import type { Spelling } from "@/content/glossary/spellings";
+import { buildKeyPattern, buildLiteralPattern, toKeyText, WORD_BREAK } from "@/contract/matching";
+import { romanizeKana } from "@/contract/soundKey";
+
+/** A shorter key must start a word, or it would be found all over. */
+const MIN_MID_WORD_LENGTH = { romaji: 4, initials: 3, sound: 8 };
+/** A shorter sound key must be a whole word. */
+const MIN_SOUND_PREFIX_LENGTH = 7;
+const SOUND_SIMILARITY = 0.8;
+// prettier-ignore
+const TO_HEPBURN: Record<string, string> = {
+  si: "shi", ti: "chi", tu: "tsu", hu: "fu", zi: "ji", sy: "sh", ty: "ch", zy: "j", jy: "j",
+};
+
+/** One form for the ways people romanize: reizouko, reizōko and reizoko; namba and nanba. */
+export function toLooseRomaji(folded: string): string {
+  return romanizeKana(toKeyText(folded))
+    .replace(/[sc]hu|[stz]i|[th]u|[stzj]y/g, (sound) => TO_HEPBURN[sound] ?? sound)
+    .replace(/m(?=[bp])/g, "n")
+    .replace(/tch/g, "ch")
+    .replace(/ou/g, "o")
+    .replace(/([a-z])\1+/g, "$1");
+}
+
+const initialBySyllable: Record<string, string> = {};
+
+export function toInitials(folded: string): string {
+  return folded.replace(
+    /[가-힣]/g,
+    (syllable) => (initialBySyllable[syllable] ??= getChoseong(syllable)),
+  );
+}
+
+export function buildWordStartPattern(key: string): string {
+  return `(?:^|${WORD_BREAK})${buildLiteralPattern(key, " ?")}`;
+}
+
+function createSpelling(key: string, minMidWordLength: number): Spelling {
+  const pattern = key.length < minMidWordLength ? buildWordStartPattern(key) : buildKeyPattern(key);
+  return { key, pattern, similarity: 1 };
+}
+
+/** Returns the spelling of `word` in text converted by `toLooseRomaji`, if `word` may be romaji. */
+export function listRomajiSpellings(word: string): Spelling[] {
+  // A repeated letter is not a long sound: AA and AAA are batteries.
+  if (!/^[a-z]+$/.test(word) || /^(.)\1+$/.test(word)) return [];
+  return [createSpelling(toLooseRomaji(word), MIN_MID_WORD_LENGTH.romaji)];
+}
+
+/** Returns the spelling of `word` in text converted by `toInitials`, if `word` has only consonants. */
+export function listInitialsSpellings(word: string): Spelling[] {
+  if (!/^[ㄱ-ㅎ]+$/.test(word)) return [];
+  // A keyboard fuses ㅂ and ㅅ typed in a row into ㅄ.
+  return [createSpelling(disassemble(word), MIN_MID_WORD_LENGTH.initials)];
+}
+
+/** Returns the spelling of `soundKey` in a space-separated list of sound keys. */
+export function createSoundSpelling(soundKey: string): Spelling {
+  const { pattern } = createSpelling(soundKey, MIN_MID_WORD_LENGTH.sound);
+  const wordEnd = soundKey.length < MIN_SOUND_PREFIX_LENGTH ? "(?: |$)" : "";
+  return { key: soundKey, pattern: pattern + wordEnd, similarity: SOUND_SIMILARITY };
+}
