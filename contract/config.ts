@@ -19,6 +19,8 @@ export const getConfig = endpoint({
   access: "anyone",
   reply: z.object({
     emergency_contacts: z.array(contactOverride),
+    /** The base of share links, without a trailing slash. Null when the server shares nothing. */
+    public_url: z.string().nullable(),
     support_email: z.email().nullable(),
     /** `major.minor.patch`. An older app asks for an update. Null when every version is supported. */
     min_app_version: z.string().nullable(),

@@ -21,7 +21,7 @@ async function start(): Promise<void> {
   await createDatabaseIfMissing(databaseUrl);
   await loadSampleData(databaseUrl);
 
-  const server = await buildDevServer(databaseUrl);
+  const server = await buildDevServer(databaseUrl, { publicUrl: `http://127.0.0.1:${PORT}` });
   const apiUrl = await server.app.listen({ host: "127.0.0.1", port: PORT });
   await server.jobs.start();
 

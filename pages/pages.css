@@ -109,6 +109,7 @@ footer {
 }
 
 .field,
+.button,
 button {
   width: 100%;
   min-height: 50px;
@@ -123,6 +124,7 @@ button {
   color: inherit;
 }
 
+.button,
 button {
   border-radius: 25px;
   background: var(--solid);
@@ -131,6 +133,13 @@ button {
   cursor: pointer;
 }
 
+.button {
+  display: grid;
+  place-items: center;
+  text-decoration: none;
+}
+
+.button:active,
 button:active {
   opacity: 0.6;
 }

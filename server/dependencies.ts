@@ -23,6 +23,8 @@ export interface ServerDependencies {
   fetchRate?: FeedClient<RateValue>;
   fetchWeather?: FeedClient<WeatherValue>;
   contactOverrides?: ContactOverride[];
+  /** The base of share links, without a trailing slash. If undefined, nothing is shared by link. */
+  publicUrl?: string;
   supportEmail?: string;
   /** An older app asks for an update. If undefined, every version is supported. */
   minAppVersion?: string;

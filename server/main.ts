@@ -55,6 +55,7 @@ async function startServer(): Promise<void> {
     fetchRate: RATE_URL ? createFrankfurterClient({ baseUrl: RATE_URL }) : undefined,
     fetchWeather: WEATHER_URL ? createOpenMeteoClient({ baseUrl: WEATHER_URL }) : undefined,
     contactOverrides,
+    publicUrl: settings.PUBLIC_URL,
     supportEmail: settings.SUPPORT_EMAIL,
     minAppVersion: settings.MIN_APP_VERSION,
     storeUrls: { ios: settings.IOS_STORE_URL, android: settings.ANDROID_STORE_URL },

@@ -14,6 +14,10 @@ const upstreamUrl = z.url({
   error: "Expected an http:// or https:// base URL.",
 });
 
+const publicUrl = upstreamUrl
+  .regex(/^[^?#]+$/, "Expected a base URL without a query or fragment.")
+  .transform((url) => url.replace(/\/+$/, ""));
+
 const storeUrl = z.url({
   protocol: /^https$/,
   error: "Expected the https:// URL of a store page.",
@@ -50,6 +54,7 @@ const serverVariables = databaseSettings.extend({
     .includes("@", "It must hold an e-mail address."),
   HOST: z.string().default("127.0.0.1"),
   PORT: port.default(3000),
+  PUBLIC_URL: publicUrl.optional(),
   METRICS_HOST: z.string().default("127.0.0.1"),
   METRICS_PORT: port.optional(),
   PHOTO_DIR: z.string().default("photos"),

@@ -58,6 +58,7 @@ async function buildServerWithStandIns(
     clock: systemClock,
     photoStore: await openDirectoryStore(photoDirectory),
     logLevel: "error",
+    publicUrl: "https://maido.example.com",
     supportEmail: "support@example.com",
     ...createFixedFeeds(dependencies.clock ?? systemClock),
     ...dependencies,

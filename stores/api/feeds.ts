@@ -13,9 +13,9 @@ const cacheEntry = { receivedAt: z.number() };
 export const feedCacheSchema = z.object({
   rate: getRate.reply.extend(cacheEntry).optional(),
   weather: getWeather.reply.extend(cacheEntry).optional(),
-  // A response stored by 1.0.0 lacks these two fields.
+  // A response stored by 1.0.0 lacks these fields.
   config: getConfig.reply
-    .partial({ min_app_version: true, store_urls: true })
+    .partial({ min_app_version: true, store_urls: true, public_url: true })
     .extend(cacheEntry)
     .optional(),
 });

@@ -6,6 +6,7 @@ import type { Context } from "@/server/context";
 export function registerConfigRoutes({
   route,
   contactOverrides,
+  publicUrl,
   supportEmail,
   minAppVersion,
   storeUrls,
@@ -13,6 +14,7 @@ export function registerConfigRoutes({
   const contacts = applyContactOverrides([...MAIN_CONTACTS, ...SUPPORT_CONTACTS], contactOverrides);
   route(getConfig, () => ({
     emergency_contacts: contacts,
+    public_url: publicUrl ?? null,
     support_email: supportEmail ?? null,
     min_app_version: minAppVersion ?? null,
     store_urls: { ios: storeUrls?.ios ?? null, android: storeUrls?.android ?? null },

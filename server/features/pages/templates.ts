@@ -1,14 +1,7 @@
 import type { FastifyReply } from "fastify";
 import Mustache from "mustache";
-import { readFileSync } from "node:fs";
-import path from "node:path";
 
-/** `imports` in package.json maps `#pages/`, both in the checkout and in the compiled server. */
-const PAGES_DIRECTORY = path.dirname(require.resolve("#pages/layout.html"));
-
-function readPageFile(fileName: string): string {
-  return readFileSync(path.join(PAGES_DIRECTORY, fileName), "utf8");
-}
+import { readPageFile } from "@/server/services/pages/files";
 
 export const STYLESHEET = readPageFile("pages.css");
 const LAYOUT = readPageFile("layout.html");
