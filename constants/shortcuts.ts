@@ -64,6 +64,14 @@ export const SHORTCUTS = {
     href: "/exchange",
     aliases: ["환전", "엔화", "계산기"],
   },
+  sights: {
+    title: "명소",
+    detail: "오사카, 교토, 나라, 고베의 가 볼 곳",
+    icon: "camera",
+    hue: "orange",
+    href: "/sights",
+    aliases: ["관광지", "가볼 만한 곳", "여행지"],
+  },
   sizes: {
     title: "사이즈",
     detail: "한국과 일본의 옷, 신발 치수",

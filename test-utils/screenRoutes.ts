@@ -30,6 +30,7 @@ export function buildScreenUrl(route: string, params: RouteParams): string {
     "/post/[id]": `/post/${params.postId}`,
     "/search/[kind]": "/search/post?q=냉장고",
     "/show/[clip]": "/show/sentence_012",
+    "/sights/[id]": "/sights/usj",
     "/step/[id]": "/step/moving-in",
     "/waste/[id]": "/waste/876",
   };

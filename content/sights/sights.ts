@@ -1,4 +1,5 @@
 import type { StationId } from "@/content/places/stations";
+import type { Source } from "@/content/source";
 import type { Point } from "@/contract/geography";
 
 import { SIGHT_AREAS, type SightAreaId } from "./areas";
@@ -41,3 +42,8 @@ export const SIGHTS: readonly Sight[] = SIGHT_AREAS.flatMap(({ id: areaId }) =>
 export function findSight(id: string): Sight | undefined {
   return SIGHTS.find((sight) => sight.id === id);
 }
+
+export const SIGHT_SOURCE: Source = {
+  name: "위키데이터, © OpenStreetMap 기여자 등 공개 좌표",
+  asOf: "2027-01-07",
+};

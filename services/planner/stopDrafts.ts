@@ -1,5 +1,6 @@
 import type { ChecklistStep } from "@/content/checklists/step";
 import type { Itinerary } from "@/content/itineraries";
+import type { Sight } from "@/content/sights/sights";
 import type { Place } from "@/contract/places";
 import type { Stop } from "@/contract/plans";
 
@@ -13,6 +14,10 @@ export type StopDraft = Pick<Stop, "name"> & Partial<Omit<Stop, "id">>;
 
 export function createPlaceStop({ name, address, lat, lng }: Place): StopDraft {
   return { name, lat, lng, memo: address };
+}
+
+export function createSightStop({ name_ko, lat, lng }: Sight): StopDraft {
+  return { name: name_ko, lat, lng };
 }
 
 export function createFestivalStop(festival: DatedFestival): StopDraft {
