@@ -8,10 +8,14 @@ import { dropResponse, setUpSyncTests, syncInOrder } from "@/test-utils/syncDevi
 const { server, startMemberDevice } = setUpSyncTests();
 let member, first, second, planId, dump;
 
-/** Restores `dump`, and does what a starting server does. */
-async function restoreDatabase() {
+function restoreDump() {
   const options = ["--clean", "--no-owner", "--single-transaction", "--dbname", server.databaseUrl];
   execFileSync("pg_restore", options, { input: dump });
+}
+
+/** Restores `dump`, and does what a starting server does. */
+async function restoreDatabase() {
+  restoreDump();
   await endRestoredSessions(server.db);
 }
 
@@ -74,6 +78,14 @@ test("changes made after the backup reach the other device once", async () => {
   expect(second.getDoneStepIds()).toEqual(["moving-in"]);
   expect(second.getSettings()).toEqual({ ward_id: "naniwa" });
   expect(countAnswers(second)).toEqual({ questionCount: 2, missCount: 2 });
+});
+
+test("a device detects a restore that keeps its session", async () => {
+  first.addPlan("added");
+  await first.sync();
+  restoreDump();
+  await syncInOrder(first, second);
+  expect(second.getTitles()).toEqual(["added", "backed up"]);
 });
 
 test("deletions made after the backup are repeated", async () => {

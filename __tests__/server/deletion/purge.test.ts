@@ -8,6 +8,7 @@ import { suspendMember } from "@/contract/moderation";
 import { setPlaceStatus } from "@/contract/places";
 import { changePlans } from "@/contract/plans";
 import { submitAttempts } from "@/contract/study";
+import { changeRecords } from "@/contract/records";
 import { changeTicks } from "@/contract/ticks";
 import { users } from "@/server/infrastructure/identity/tables";
 import { fetchPost, submitComment, submitSale } from "@/test-utils/community";
@@ -19,6 +20,7 @@ import { submitPendingPlace } from "@/test-utils/places";
 import {
   createAttemptBatch,
   createPlanChanges,
+  createRecordChanges,
   createTickChanges,
 } from "@/test-utils/routes/bodies";
 import { setUpTestServer } from "@/test-utils/server";
@@ -46,6 +48,7 @@ async function createFixture(server) {
   await submitReport(moderator, { target_type: "post", target_id: ownPost.id });
   await member.call(changePlans, { body: createPlanChanges() });
   await member.call(changeTicks, { body: createTickChanges() });
+  await member.call(changeRecords, { body: createRecordChanges() });
   await member.call(submitAttempts, { body: createAttemptBatch(server.clock.now()) });
   await member.call(requestCode, { body: { email: member.email } });
   await server.jobs.runDue();
