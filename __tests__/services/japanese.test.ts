@@ -42,6 +42,10 @@ describe("hangulOf", () => {
     ["ナ'ンバ", "남바"],
     ["センタ'_クキ", "센타쿠키"],
     ["ジカンオ", "지캉오"],
+    ["ジューミンヒョー", "쥬-밍효-"],
+    ["サンフジンカ", "상후징카"],
+    ["カンリ'ヒ", "칸·리히"],
+    ["シンリョー", "신·료-"],
     ["ヤッキョク", "약쿄쿠"],
     ["_キップ", "킵푸"],
     ["チョ'ット", "춋토"],
@@ -53,7 +57,7 @@ describe("hangulOf", () => {
 
   test("spells all the content in whole syllables", () => {
     const lines = UTTERANCES.map(({ spoken }) => hangulOf(spoken));
-    expect(lines.filter((line) => !/^[가-힣][가-힣,? -]*$/.test(line))).toEqual([]);
+    expect(lines.filter((line) => !/^[가-힣][가-힣,?· -]*$/.test(line))).toEqual([]);
   });
 });
 

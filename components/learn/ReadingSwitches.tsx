@@ -16,7 +16,7 @@ export function ReadingSwitches(): ReactNode {
       />
       <SwitchRow
         title="한글 발음"
-        detail="소리 나는 대로 한글로 적어요"
+        detail="‘-’는 길게, ‘·’은 끊어서 읽어요"
         isOn={hangul}
         onChange={(isOn) => useReadingStore.setState({ hangul: isOn })}
       />

@@ -19,6 +19,7 @@ const SYLLABLES = new Map(
 
 // Conjoining jamo, which NFC folds into the open syllable before them.
 const FINAL = { k: "\u11A8", n: "\u11AB", m: "\u11B7", p: "\u11B8", s: "\u11BA", ng: "\u11BC" };
+const SYLLABLE_BREAK = "·";
 const FINAL_AFTER_LONG_VOWEL = /-([\u11A8-\u11C2])/g;
 
 /** Returns the final jamo for `kana`, which takes the place of articulation of the `next` kana. */
@@ -26,8 +27,10 @@ function getFinalConsonant(kana: "ン" | "ッ", next: string): string {
   const isNasal = kana === "ン";
   if (/^[カ-ゴ]/.test(next)) return isNasal ? FINAL.ng : FINAL.k;
   if (/^[バビブベボパピプペポマ-モ]/.test(next)) return isNasal ? FINAL.m : FINAL.p;
-  // A Korean reader would carry ㄴ over to a following vowel, turning ジカンオ into 지카노.
-  if (isNasal && /^[アイウエオヤユヨワ]/.test(next)) return FINAL.ng;
+  // A Korean reader would carry ㄴ over to a following vowel or ㅎ: 지칸오 as 지카노, 민효 as 미뇨.
+  if (isNasal && /^[アイウエオヤユヨワハヒフヘホ]/.test(next)) return FINAL.ng;
+  // Every nasal assimilates with an adjacent ㄹ: 칸리 is read 칼리, and 캉리 is read 캉니.
+  if (isNasal && /^[ラ-ロ]/.test(next)) return FINAL.n + SYLLABLE_BREAK;
   return isNasal ? FINAL.n : FINAL.s;
 }
 
