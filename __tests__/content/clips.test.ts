@@ -1,9 +1,10 @@
 import { readdirSync, readFileSync, statSync } from "node:fs";
 
+import { KANA_CLIPS } from "@/content/learning/kana";
 import { UTTERANCES } from "@/content/learning/utterances";
 
 const CLIP_DIRECTORY = "assets/audio";
-const files = UTTERANCES.map(({ audio_file }) => audio_file).sort();
+const files = [...UTTERANCES, ...KANA_CLIPS].map(({ audio_file }) => audio_file).sort();
 
 test("the MP3 files equal the `audio_file` values of the entries", () => {
   const actualFiles = readdirSync(CLIP_DIRECTORY).filter((name) => name.endsWith(".mp3"));

@@ -10,9 +10,13 @@ export type Row<More extends unknown[] = []> = [
   ...more: More,
 ];
 
+export function getAudioFile(kind: string, id: number): string {
+  return `${kind}_${String(id).padStart(3, "0")}.mp3`;
+}
+
 export function utteranceOf(
   kind: "word" | "sentence" | "phrase" | "help",
   [id, ja, reading, spoken, ko]: Row<unknown[]>,
 ): Utterance & { id: number } {
-  return { id, ja, reading, spoken, ko, audio_file: `${kind}_${String(id).padStart(3, "0")}.mp3` };
+  return { id, ja, reading, spoken, ko, audio_file: getAudioFile(kind, id) };
 }

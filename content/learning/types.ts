@@ -1,13 +1,16 @@
-/** A piece of Japanese that the app can show, gloss and play. */
-export interface Utterance {
-  ja: string;
-  /** `ja` with its kanji spelled in hiragana; katakana and punctuation stay as they are. */
-  reading: string;
-  ko: string;
+export interface Clip {
   /** Katakana as pronounced, with accents, devoicing and breaks: see docs/learning-content.md. */
   spoken: string;
   /** The clip's file name in assets/audio, and its key in `CLIPS`. */
   audio_file: string;
+}
+
+/** A piece of Japanese that the app can show, gloss and play. */
+export interface Utterance extends Clip {
+  ja: string;
+  /** `ja` with its kanji spelled in hiragana; katakana and punctuation stay as they are. */
+  reading: string;
+  ko: string;
 }
 
 export interface Labelled<Id extends string> {

@@ -4,5 +4,5 @@ import { SENTENCES } from "./sentences";
 import type { Utterance } from "./types";
 import { WORDS } from "./words";
 
-/** Everything that has a clip. */
+/** Every text that has a meaning and a clip. */
 export const UTTERANCES: readonly Utterance[] = [...WORDS, ...SENTENCES, ...PHRASES, ...HELP_CARDS];
