@@ -33,6 +33,7 @@ export function buildScreenUrl(route: string, params: RouteParams): string {
     "/sights/[id]": "/sights/usj",
     "/step/[id]": "/step/moving-in",
     "/waste/[id]": "/waste/876",
+    "/word/[id]": "/word/139",
   };
   return urls[route] ?? route;
 }

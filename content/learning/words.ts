@@ -233,3 +233,8 @@ const ROWS: Record<WordTopic, Row[]> = {
 export const WORDS: readonly Word[] = WORD_TOPICS.flatMap(({ id: topic }) =>
   ROWS[topic].map((row) => ({ ...utteranceOf("word", row), topic })),
 );
+
+/** Returns the words in the order of `ids`, skipping an unknown id. */
+export function getWords(ids: readonly number[]): Word[] {
+  return ids.flatMap((id) => WORDS.find((word) => word.id === id) ?? []);
+}

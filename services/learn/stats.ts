@@ -1,12 +1,9 @@
-import { addDays, DAY_MS, type JapanDate, mondayOf } from "@/contract/japanTime";
+import { addDays, type JapanDate, mondayOf } from "@/contract/japanTime";
 import type { Progress } from "@/contract/studyProgress";
 
-type StudyDays = Progress["days"];
+import { getEpochDay } from "./epochDay";
 
-/** Days since the Unix epoch. Streaks span years, and this is far cheaper than `addDays`. */
-function getEpochDay(date: JapanDate): number {
-  return Date.parse(date) / DAY_MS;
-}
+type StudyDays = Progress["days"];
 
 /** Counts consecutive study days ending `today`, or yesterday while `today` has no answer. */
 export function getCurrentStreak(days: StudyDays, today: JapanDate): number {

@@ -1,0 +1,25 @@
+import type { Word } from "@/content/learning/types";
+
+import { parseSpoken } from "./spoken";
+
+const WRITTEN_MORA = /.[ゃゅょァィゥェォャュョ]?/g;
+
+export interface PitchAccent {
+  /** The morae as `reading` spells them. */
+  morae: { kana: string; isHigh: boolean }[];
+  /** The mora, counted from 1, after which the pitch falls; 0 when it never does. */
+  nucleus: number;
+}
+
+export function getPitchAccent({ reading, spoken }: Word): PitchAccent {
+  const phrase = parseSpoken(spoken)[0]?.phrases[0];
+  if (!phrase) throw new Error(`spoken "${spoken}" has no accent phrase.`);
+  const writtenMorae = reading.match(WRITTEN_MORA) ?? [];
+  return {
+    morae: phrase.morae.map(({ kana, high }, index) => ({
+      kana: writtenMorae[index] ?? kana,
+      isHigh: high,
+    })),
+    nucleus: phrase.nucleus,
+  };
+}
