@@ -11,6 +11,8 @@ export const ICONS = {
   bellOff: ["bell.slash.fill", "notifications_off"],
   block: ["hand.raised.fill", "block"],
   book: ["book.fill", "menu_book"],
+  bookmark: ["bookmark.fill", "bookmark"],
+  bookmarkOutline: ["bookmark", "bookmark_border"],
   building: ["building.2.fill", "apartment"],
   calendar: ["calendar", "calendar_month"],
   camera: ["camera.fill", "photo_camera"],

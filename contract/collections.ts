@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { dateField } from "./fields";
+import { savedPlaceSchema } from "./savedPlaces";
 
 interface Collection {
   /** A released field is never removed, and a new one is optional, so stored records stay valid. */
@@ -25,6 +26,7 @@ export const COLLECTIONS = {
     }),
     maxRecords: 1,
   },
+  saved_places: { schema: savedPlaceSchema, maxRecords: 300 },
 } satisfies Record<string, Collection>;
 
 export type CollectionName = keyof typeof COLLECTIONS;

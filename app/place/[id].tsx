@@ -20,6 +20,7 @@ import { usePlaceMenu } from "@/hooks/places/usePlaceMenu";
 import { findCachedItem } from "@/services/api/cachedItems";
 import { getFailureCode } from "@/services/api/failure";
 import { PLACE_LIST_QUERIES } from "@/services/api/queryGroups";
+import { createListingEntry } from "@/services/places/placeEntry";
 import { createPlaceStop } from "@/services/planner/stopDrafts";
 
 export default function PlaceScreen(): ReactNode {
@@ -48,7 +49,7 @@ export default function PlaceScreen(): ReactNode {
     return (
       <Screen title="장소">
         <ScrollBody>
-          {listItem && <PlaceHeader place={listItem} />}
+          {listItem && <PlaceHeader entry={createListingEntry(listItem)} />}
           <PendingState query={query} />
         </ScrollBody>
       </Screen>

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { Badge } from "@/components/ui/Badge";
 import { MenuButton } from "@/components/ui/MenuButton";
 import { Row } from "@/components/ui/Row";
-import { PLACE_STATUS_BADGES } from "@/constants/places";
+import { CATEGORY_TILES, PLACE_STATUS_BADGES } from "@/constants/places";
 import type { Place } from "@/contract/places";
 import { formatPlaceMeta, formatStatusMessage } from "@/services/places/placeFormat";
 import type { MenuChoices } from "@/stores/ui/dialogs";
@@ -23,7 +23,7 @@ export function MyPlaceRow({
     <Row
       title={place.name}
       detail={formatStatusMessage(place) ?? formatPlaceMeta(place)}
-      leading={<PlaceImage category={place.category} photoUrl={place.photo_urls[0]} />}
+      leading={<PlaceImage tile={CATEGORY_TILES[place.category]} photoUrl={place.photo_urls[0]} />}
       badge={<Badge {...PLACE_STATUS_BADGES[place.status]} />}
       trailing={<MenuButton label={`${place.name} 관리`} choices={menuChoices} />}
       onPress={() => router.navigate({ pathname: "/place/[id]", params: { id: place.id } })}

@@ -1,13 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { MapCard } from "@/components/map/MapCard";
 import { LinkRow } from "@/components/navigation/LinkRow";
 import { PhotoStrip } from "@/components/photos/PhotoStrip";
 import { AppText } from "@/components/ui/AppText";
 import { Banner } from "@/components/ui/Banner";
-import { Button } from "@/components/ui/Button";
-import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Icon } from "@/components/ui/Icon";
 import { Inline } from "@/components/ui/Inline";
 import { Row } from "@/components/ui/Row";
@@ -18,16 +15,14 @@ import { PLACE_STATUS_BADGES } from "@/constants/places";
 import { SHORTCUTS } from "@/constants/shortcuts";
 import { japanDate } from "@/contract/japanTime";
 import type { Place } from "@/contract/places";
-import { useDial } from "@/hooks/emergency/useDial";
-import { openDirections } from "@/hooks/map/openDirections";
 import { formatDate } from "@/services/ui/format";
 import { formatStatusMessage } from "@/services/places/placeFormat";
-import { createPlacePin, getStreetLevelBox } from "@/services/places/placePins";
+import { createListingEntry } from "@/services/places/placeEntry";
 
+import { ContactButtons } from "./ContactButtons";
+import { LocationCard } from "./LocationCard";
 import { PlaceHeader } from "./PlaceHeader";
 import { PlaceInfo } from "./PlaceInfo";
-
-const MAP_HEIGHT = 180;
 
 interface PlaceDetailProps {
   place: Place;
@@ -36,12 +31,12 @@ interface PlaceDetailProps {
 }
 
 export function PlaceDetail({ place, onReport }: PlaceDetailProps): ReactNode {
-  const dialNumber = useDial();
+  const entry = createListingEntry(place);
   const { phone, verified_at } = place;
 
   return (
     <>
-      <PlaceHeader place={place}>
+      <PlaceHeader entry={entry}>
         {place.status === "verified" && verified_at && (
           <Inline>
             <Icon name="verified" size={18} />
@@ -54,12 +49,7 @@ export function PlaceDetail({ place, onReport }: PlaceDetailProps): ReactNode {
           tone={PLACE_STATUS_BADGES[place.status].tone}
           message={formatStatusMessage(place)}
         />
-        <ButtonRow>
-          <Button icon="directions" label="길찾기" onPress={() => openDirections(place)} />
-          {!!phone && (
-            <Button kind="soft" icon="phone" label="전화" onPress={() => dialNumber(phone)} />
-          )}
-        </ButtonRow>
+        <ContactButtons entry={entry} phone={phone} />
         <PhotoStrip urls={place.photo_urls} />
       </PlaceHeader>
       <PlaceInfo place={place} />
@@ -77,12 +67,7 @@ export function PlaceDetail({ place, onReport }: PlaceDetailProps): ReactNode {
           </Surface>
         </Section>
       )}
-      <MapCard
-        still
-        height={MAP_HEIGHT}
-        focus={getStreetLevelBox(place)}
-        pins={[createPlacePin(place)]}
-      />
+      <LocationCard entry={entry} />
       {onReport && (
         <RowGroup>
           <Row

@@ -5,26 +5,25 @@ import { AppText } from "@/components/ui/AppText";
 import { IconTile } from "@/components/ui/IconTile";
 import { Inline } from "@/components/ui/Inline";
 import { Surface } from "@/components/ui/Surface";
-import { CATEGORY_TILES } from "@/constants/places";
 import { GAP } from "@/constants/spacing";
-import type { PlaceBase } from "@/contract/places";
+import type { PlaceEntry } from "@/services/places/placeEntry";
 
 import { PlaceMeta } from "./PlaceMeta";
 
 /** The detail screen's first card. It needs only the fields of a list item. */
 export function PlaceHeader({
-  place,
+  entry,
   children,
-}: PropsWithChildren<{ place: PlaceBase }>): ReactNode {
+}: PropsWithChildren<{ entry: PlaceEntry }>): ReactNode {
   return (
     <Surface style={styles.card}>
       <Inline gap={GAP.md}>
-        <IconTile {...CATEGORY_TILES[place.category]} size={56} />
+        <IconTile {...entry.tile} size={56} />
         <View style={styles.texts}>
           <AppText variant="title" role="heading" selectable>
-            {place.name}
+            {entry.name}
           </AppText>
-          <PlaceMeta place={place} />
+          <PlaceMeta entry={entry} />
         </View>
       </Inline>
       {children}

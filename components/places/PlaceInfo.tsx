@@ -1,52 +1,13 @@
-import type { PropsWithChildren, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import type { ReactNode } from "react";
 
-import { AppText } from "@/components/ui/AppText";
-import { Icon } from "@/components/ui/Icon";
-import { IconButton } from "@/components/ui/IconButton";
-import { Inline } from "@/components/ui/Inline";
 import { RowGroup } from "@/components/ui/RowGroup";
-import type { IconName } from "@/constants/icons";
-import { GAP } from "@/constants/spacing";
 import type { Place } from "@/contract/places";
-import { copyText } from "@/hooks/ui/copyText";
 
-interface InfoRowProps extends PropsWithChildren {
-  icon: IconName;
-  label: string;
-  value: string;
-  japanese?: boolean;
-}
-
-function InfoRow({ icon, label, value, japanese, children }: InfoRowProps): ReactNode {
-  return (
-    <Inline gap={GAP.md} style={styles.row}>
-      <Icon name={icon} size={22} ink="muted" />
-      <View style={styles.texts}>
-        <AppText variant="caption" ink="muted">
-          {label}
-        </AppText>
-        <AppText selectable japanese={japanese}>
-          {value}
-        </AppText>
-      </View>
-      {children}
-    </Inline>
-  );
-}
+import { InfoRow } from "./InfoRow";
 
 export function PlaceInfo({ place }: { place: Place }): ReactNode {
   return (
     <RowGroup>
-      <InfoRow icon="pin" label="주소" value={place.address} japanese>
-        <IconButton
-          icon="copy"
-          label="주소 복사"
-          ground="tintSoft"
-          size={20}
-          onPress={() => copyText(place.address, "주소를 복사했어요")}
-        />
-      </InfoRow>
       {!!place.hours_text && <InfoRow icon="clock" label="영업시간" value={place.hours_text} />}
       {!!place.phone && <InfoRow icon="phone" label="전화번호" value={place.phone} />}
       <InfoRow
@@ -57,8 +18,3 @@ export function PlaceInfo({ place }: { place: Place }): ReactNode {
     </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingHorizontal: GAP.lg, paddingVertical: GAP.md },
-  texts: { flex: 1, gap: 2 },
-});

@@ -9,13 +9,14 @@ import { Inline } from "@/components/ui/Inline";
 import { FailureBanner } from "@/components/ui/States";
 import { GAP, RADIUS, TOUCH_TARGET } from "@/constants/spacing";
 import { type Box, isInBox, OSAKA_PREFECTURE, type Point } from "@/contract/geography";
-import type { PlaceFilters, PlaceSummary } from "@/contract/places";
+import type { PlaceFilters } from "@/contract/places";
 import { useMapFocus } from "@/hooks/map/useMapFocus";
 import { usePlacesInViewport } from "@/hooks/places/usePlacesInViewport";
 import { usePalette } from "@/hooks/ui/usePalette";
 import { boxAround } from "@/services/map/geometry";
 import { NEARBY_RADIUS_METRES } from "@/services/places/nearby";
-import { CENTRAL_OSAKA, createPlacePin } from "@/services/places/placePins";
+import { createListingEntry, type PlaceEntry } from "@/services/places/placeEntry";
+import { CENTRAL_OSAKA, createEntryPins } from "@/services/places/placePins";
 import { formatNumber } from "@/services/ui/format";
 
 import { LocateButton } from "./LocateButton";
@@ -37,9 +38,10 @@ export function PlaceMap({ filters, position }: PlaceMapProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const [mapFocus, moveMap] = useMapFocus(getFocus(position));
   const [viewport, setViewport] = useState(mapFocus.focus);
-  const [selectedPlace, setSelectedPlace] = useState<PlaceSummary>();
+  const [selectedPlace, setSelectedPlace] = useState<PlaceEntry>();
   const { data, error, isFetching, refetch } = usePlacesInViewport(viewport, filters);
-  const pins = useMemo(() => data?.items.map(createPlacePin) ?? [], [data]);
+  const entries = useMemo(() => data?.items.map(createListingEntry) ?? [], [data]);
+  const pins = useMemo(() => createEntryPins(entries), [entries]);
   const visibleCount = pins.filter((pin) => isInBox(pin, viewport)).length;
 
   return (
@@ -52,7 +54,7 @@ export function PlaceMap({ filters, position }: PlaceMapProps): ReactNode {
         selectedId={selectedPlace?.id}
         userPosition={position}
         onViewChange={setViewport}
-        onPressPin={(id) => setSelectedPlace(data?.items.find((place) => place.id === id))}
+        onPressPin={(id) => setSelectedPlace(entries.find((entry) => entry.id === id))}
       >
         {!error && (
           <Inline
@@ -78,7 +80,7 @@ export function PlaceMap({ filters, position }: PlaceMapProps): ReactNode {
       </MapCard>
       {selectedPlace && (
         <PlaceSheet
-          place={selectedPlace}
+          entry={selectedPlace}
           position={position}
           onClose={() => setSelectedPlace(undefined)}
         />

@@ -3,17 +3,19 @@ import type { ReactNode } from "react";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
 import { Inline } from "@/components/ui/Inline";
-import type { PlaceBase } from "@/contract/places";
-import { formatPlaceMeta } from "@/services/places/placeFormat";
+import type { PlaceEntry } from "@/services/places/placeEntry";
+import { findWardName } from "@/services/places/placeFormat";
+import { joinDetails } from "@/services/ui/format";
 
-/** The category, the ward and the Korean-spoken badge. */
-export function PlaceMeta({ place }: { place: PlaceBase }): ReactNode {
+/** The kind of place, its ward, and badges for public information and for Korean. */
+export function PlaceMeta({ entry }: { entry: PlaceEntry }): ReactNode {
   return (
     <Inline wrap>
       <AppText variant="caption" ink="muted">
-        {formatPlaceMeta(place)}
+        {joinDetails(entry.kindLabel, findWardName(entry.address))}
       </AppText>
-      {place.korean_spoken && <Badge label="한국어" />}
+      {entry.isPublic && <Badge tone="muted" label="공공 정보" />}
+      {!!entry.koreanLabel && <Badge label={entry.koreanLabel} />}
     </Inline>
   );
 }

@@ -9,44 +9,47 @@ import { Inline } from "@/components/ui/Inline";
 import { Sheet } from "@/components/ui/Sheet";
 import { Surface } from "@/components/ui/Surface";
 import { GAP } from "@/constants/spacing";
-import { metresBetween, type Point } from "@/contract/geography";
-import type { PlaceSummary } from "@/contract/places";
+import type { Point } from "@/contract/geography";
 import { openDirections } from "@/hooks/map/openDirections";
+import { getEntryDistance, getEntryHref, type PlaceEntry } from "@/services/places/placeEntry";
 import { formatDistance } from "@/services/places/placeFormat";
 
+import { OpeningLine } from "./OpeningLine";
 import { PlaceImage } from "./PlaceImage";
 import { PlaceMeta } from "./PlaceMeta";
 
 interface PlaceSheetProps {
-  place: PlaceSummary;
+  entry: PlaceEntry;
   /** The user's position. */
   position?: Point;
   onClose(): void;
 }
 
 /** The summary that a map pin opens. */
-export function PlaceSheet({ place, position, onClose }: PlaceSheetProps): ReactNode {
+export function PlaceSheet({ entry, position, onClose }: PlaceSheetProps): ReactNode {
   const router = useRouter();
+  const distanceMetres = getEntryDistance(entry, position);
 
   function openDetail(): void {
     onClose();
-    router.navigate({ pathname: "/place/[id]", params: { id: place.id } });
+    router.navigate(getEntryHref(entry));
   }
 
   return (
-    <Sheet title={place.name} onClose={onClose}>
+    <Sheet title={entry.name} onClose={onClose}>
       <Surface>
         <Inline gap={GAP.md}>
-          <PlaceImage category={place.category} photoUrl={place.photo_url} />
+          <PlaceImage tile={entry.tile} photoUrl={entry.photoUrl} />
           <View style={styles.texts}>
-            <PlaceMeta place={place} />
+            {entry.hours && <OpeningLine hours={entry.hours} />}
+            <PlaceMeta entry={entry} />
             <AppText variant="label" japanese>
-              {place.address}
+              {entry.address}
             </AppText>
           </View>
-          {position && (
+          {distanceMetres !== undefined && (
             <AppText variant="caption" ink="muted">
-              {formatDistance(metresBetween(position, place))}
+              {formatDistance(distanceMetres)}
             </AppText>
           )}
         </Inline>
@@ -56,7 +59,7 @@ export function PlaceSheet({ place, position, onClose }: PlaceSheetProps): React
           kind="soft"
           icon="directions"
           label="길찾기"
-          onPress={() => openDirections(place)}
+          onPress={() => openDirections(entry.position ?? entry.address)}
         />
         <Button label="자세히 보기" onPress={openDetail} />
       </ButtonRow>

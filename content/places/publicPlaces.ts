@@ -31,6 +31,14 @@ export const KOREAN_SUPPORT_LABELS: Record<KoreanSupport, string> = {
   unspecified: "한국어 지원(방법은 문의)",
 };
 
+export function findPublicPlace(id: string): PublicPlace | undefined {
+  return PUBLIC_PLACES.find((place) => place.id === id);
+}
+
+export function isMedicalPlace({ kind }: PublicPlace): boolean {
+  return kind === "hospital" || kind === "after_hours_clinic";
+}
+
 /** Returns the hours of `department`, or of the place without one. Null if unknown or not offered. */
 export function getPublicPlaceHours(
   place: PublicPlace,

@@ -5,9 +5,13 @@ import type { Point } from "@/contract/geography";
 import { showToast } from "@/stores/ui/toast";
 
 /** In order of preference. The last opens Google Maps where it is installed, else the browser. */
-function directionLinks({ lat, lng }: Point): string[] {
-  const iosApps = [`comgooglemaps://?daddr=${lat},${lng}`, `maps://?daddr=${lat},${lng}`];
-  const universal = `https://www.google.com/maps/dir/?api=1&destination=${lat}%2C${lng}`;
+function buildDirectionLinks(destination: Point | string): string[] {
+  const parts =
+    typeof destination === "string"
+      ? [encodeURIComponent(destination)]
+      : [destination.lat, destination.lng];
+  const iosApps = [`comgooglemaps://?daddr=${parts.join()}`, `maps://?daddr=${parts.join()}`];
+  const universal = `https://www.google.com/maps/dir/?api=1&destination=${parts.join("%2C")}`;
   return Platform.OS === "ios" ? [...iosApps, universal] : [universal];
 }
 
@@ -17,7 +21,7 @@ function openFirst([link, ...others]: string[]): void {
   else showToast("길찾기를 열 수 있는 앱이 없어요");
 }
 
-/** Opens directions to `destination` in a map app or, if none is installed, in the browser. */
-export function openDirections(destination: Point): void {
-  openFirst(directionLinks(destination));
+/** Opens directions to a point or an address in a map app or, if none is installed, in the browser. */
+export function openDirections(destination: Point | string): void {
+  openFirst(buildDirectionLinks(destination));
 }

@@ -1,4 +1,5 @@
 import { WARDS } from "@/content/wards";
+import { type Department, DEPARTMENT_NAMES } from "@/contract/departments";
 import { CATEGORY_NAMES, type Place, type PlaceBase } from "@/contract/places";
 
 import { isAddressOutsideOsaka } from "@/contract/prefecture";
@@ -12,7 +13,7 @@ const WARDS_BY_NAME_LENGTH = [...WARDS].sort(
 );
 
 /** Returns the Korean name of the Osaka City ward that `address` names, if it names one. */
-function findWardName(address: string): string | undefined {
+export function findWardName(address: string): string | undefined {
   if (SAKAI_CITY.test(address) || isAddressOutsideOsaka(address)) return undefined;
   return WARDS_BY_NAME_LENGTH.find(
     (ward) => address.includes(ward.name_ja) || address.includes(ward.name_ko),
@@ -25,6 +26,10 @@ export function formatPlaceMeta({
   address,
 }: Pick<PlaceBase, "category" | "address">): string {
   return joinDetails(CATEGORY_NAMES[category], findWardName(address));
+}
+
+export function formatDepartments(departments: readonly Department[]): string {
+  return departments.map((department) => DEPARTMENT_NAMES[department].ko).join(", ");
 }
 
 /** "180m" to the nearest 10 m, or "1.2km" from 1,000 m. */

@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { Share } from "react-native";
+
+import { IconButton } from "@/components/ui/IconButton";
+import { useRecords } from "@/hooks/sync/useRecords";
+import { type PlaceCopy, savePlace, unsavePlace } from "@/stores/places/savedPlaces";
+import { showToast } from "@/stores/ui/toast";
+
+/** The header buttons that save and share the place `id`. */
+export function PlaceActions({ id, copy }: { id: string; copy: PlaceCopy }): ReactNode {
+  const isSaved = useRecords("saved_places").has(id);
+
+  function sharePlace(): void {
+    const lines = [copy.name, copy.name_ja, copy.address, copy.phone];
+    const message = lines.filter(Boolean).join("\n");
+    Share.share({ message }).catch(() => showToast("공유 창을 열지 못했어요"));
+  }
+
+  return (
+    <>
+      <IconButton
+        icon={isSaved ? "bookmark" : "bookmarkOutline"}
+        label={isSaved ? "저장 취소" : "장소 저장"}
+        onPress={() => (isSaved ? unsavePlace(id) : savePlace(id, copy))}
+      />
+      <IconButton icon="share" label="장소 공유" onPress={sharePlace} />
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { MissingWordNote } from "@/components/search/MissingWordNote";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { Inline } from "@/components/ui/Inline";
+import { Touchable } from "@/components/ui/Touchable";
+import { GAP } from "@/constants/spacing";
+import type { JapanDate } from "@/contract/japanTime";
+import { getPeriodsOnDate } from "@/contract/openingHours";
+import { formatPeriods } from "@/services/places/hoursFormat";
+import { getEntryHref, type PlaceEntry } from "@/services/places/placeEntry";
+import { formatDistance } from "@/services/places/placeFormat";
+import { formatDay } from "@/services/ui/format";
+
+import { OpeningLine } from "./OpeningLine";
+import { PlaceImage } from "./PlaceImage";
+import { PlaceMeta } from "./PlaceMeta";
+
+interface PlaceEntryRowProps {
+  entry: PlaceEntry;
+  distanceMetres?: number;
+  /** Shows this date's hours instead of the current state. */
+  date?: JapanDate;
+}
+
+/** A verified listing or a public place in a list. A tap opens its detail screen. */
+export function PlaceEntryRow({ entry, distanceMetres, date }: PlaceEntryRowProps): ReactNode {
+  const router = useRouter();
+  const { hours, isPublic } = entry;
+  return (
+    <Touchable style={styles.row} onPress={() => router.navigate(getEntryHref(entry))}>
+      <PlaceImage tile={entry.tile} photoUrl={entry.photoUrl} />
+      <View style={styles.texts}>
+        <Inline gap={GAP.xs}>
+          <AppText bold numberOfLines={2} style={styles.name}>
+            {entry.name}
+          </AppText>
+          {!isPublic && (
+            <View role="img" aria-label="인증됨">
+              <Icon name="verified" size={17} />
+            </View>
+          )}
+        </Inline>
+        {!!date && (
+          <AppText variant="caption">
+            {`${formatDay(date)} ${formatPeriods(getPeriodsOnDate(hours, date))}`}
+          </AppText>
+        )}
+        {!date && (hours || isPublic) && <OpeningLine hours={hours} />}
+        <PlaceMeta entry={entry} />
+        <MissingWordNote word={entry.missingWord} />
+      </View>
+      {distanceMetres !== undefined && (
+        <AppText variant="caption" ink="muted">
+          {formatDistance(distanceMetres)}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: GAP.md,
+    paddingHorizontal: GAP.lg,
+    paddingVertical: GAP.md,
+  },
+  texts: { flex: 1, gap: 2 },
+  name: { flexShrink: 1 },
+});
