@@ -5,6 +5,7 @@ export const TARGET_LABELS: Record<TargetType, string> = {
   comment: "댓글",
   place: "장소",
   member: "회원",
+  message: "채팅",
 };
 
 const TEXT_REASONS = [
@@ -19,6 +20,7 @@ const TEXT_REASONS = [
 export const REPORT_REASONS: Record<TargetType, readonly string[]> = {
   post: TEXT_REASONS,
   comment: TEXT_REASONS,
+  message: TEXT_REASONS,
   member: ["닉네임이 부적절해요", "다른 사람이나 운영진을 사칭해요", "스팸이나 광고예요"],
   place: [
     "폐업했거나 없는 곳이에요",

@@ -12,6 +12,7 @@ export const API_ERRORS = {
   suspended: [403, "A suspended member cannot publish or report."],
   email_on_hold: [403, "The address belongs to a suspended account that is not yet purged."],
   blocked: [403, "The author takes no comments from you."],
+  chat_closed: [403, "A block, a suspension or an account deletion prevents this chat."],
   not_found: [404, "Not found."],
   id_taken: [409, "Something else has this id."],
   wrong_state: [409, "This cannot be done in its present state."],

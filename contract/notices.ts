@@ -13,6 +13,7 @@ export const NOTICE_KINDS = [
   "post_restored",
   "comment_hidden",
   "comment_restored",
+  "message_removed",
   "nickname_reset",
   "place_verified",
   "place_rejected",

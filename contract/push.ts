@@ -16,6 +16,7 @@ export const PUSH_CHANNEL = "notices";
 export const pushPayload = z.union([
   z.object({ postId: idField }),
   z.object({ placeId: idField }),
+  z.object({ chatId: idField }),
   z.object({}),
 ]);
 export type PushPayload = z.infer<typeof pushPayload>;

@@ -7,7 +7,7 @@ import { idField, instantField, textField } from "./fields";
 export const RESTORABLE_TYPES = ["post", "comment", "place"] as const;
 export type RestorableType = (typeof RESTORABLE_TYPES)[number];
 
-export const TARGET_TYPES = [...RESTORABLE_TYPES, "member"] as const;
+export const TARGET_TYPES = [...RESTORABLE_TYPES, "member", "message"] as const;
 export type TargetType = (typeof TARGET_TYPES)[number];
 
 export const REASON_LIMIT = 200;
@@ -20,7 +20,7 @@ export type TargetRef = z.infer<typeof targetSchema>;
 export const createReport = endpoint({
   method: "POST",
   url: "/reports",
-  summary: "Report a post, comment, place or member",
+  summary: "Report a post, comment, place, member or chat message",
   access: "publisher",
   body: targetSchema.extend({ reason: reasonField }),
   reply: targetSchema.extend({ id: z.string(), reason: z.string(), created_at: instantField }),

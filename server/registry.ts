@@ -2,6 +2,10 @@ import type { ContentKind } from "./contentKind";
 import type { Feature } from "./context";
 import { registerAccountRoutes } from "./features/accounts/routes";
 import { registerAddressRoutes } from "./features/addresses/routes";
+import { MESSAGE_CONTENT } from "./features/chat/content";
+import { CHAT_CONTENT } from "./features/chat/pushes";
+import { registerChatRoutes } from "./features/chat/routes";
+import { registerChatSocket } from "./features/chat/socket";
 import { COMMENT_CONTENT, SELECTED_ANSWER_CONTENT } from "./features/community/commentContent";
 import { registerCommentRoutes } from "./features/community/commentRoutes";
 import { POST_CONTENT } from "./features/community/postContent";
@@ -38,6 +42,8 @@ export const CONTENT_KINDS: ContentKind[] = [
   SELECTED_ANSWER_CONTENT,
   POST_CONTENT,
   PLACE_CONTENT,
+  CHAT_CONTENT,
+  MESSAGE_CONTENT,
   MEMBER_CONTENT,
   KEYWORD_MATCH_CONTENT,
   NOTICE_CONTENT,
@@ -68,6 +74,8 @@ export const FEATURES: Feature[] = [
   registerTickRoutes,
   registerRecordRoutes,
   registerSyncRoutes,
+  registerChatRoutes,
+  registerChatSocket,
   registerDeletionRoutes,
   registerPageRoutes,
 ];

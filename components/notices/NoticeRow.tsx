@@ -18,6 +18,7 @@ const TILES: Record<NoticeKind, Tile> = {
   comment_hidden: { icon: "hidden", hue: "gray" },
   post_restored: { icon: "checkCircle", hue: "green" },
   comment_restored: { icon: "checkCircle", hue: "green" },
+  message_removed: { icon: "hidden", hue: "gray" },
   nickname_reset: { icon: "person", hue: "gray" },
   place_verified: { icon: "verified", hue: "green" },
   place_rejected: { icon: "pin", hue: "red" },

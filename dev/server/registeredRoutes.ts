@@ -11,13 +11,13 @@ import { createMailbox } from "./mailbox";
 
 const INITIALIZATION_CHANNEL = "fastify.initialization";
 
-/** Returns "METHOD /pattern" for each route of the release server, except the implicit HEAD routes. */
+/** Returns "METHOD /pattern" for each route of the release server, except HEAD and WebSocket routes. */
 export async function listRegisteredRoutes(databaseUrl: string): Promise<string[]> {
   const routes: string[] = [];
   function addRouteHook(message: unknown): void {
     const { fastify } = message as { fastify: FastifyInstance };
-    fastify.addHook("onRoute", ({ method, url }) => {
-      if (method !== "HEAD") routes.push(`${method} ${url}`);
+    fastify.addHook("onRoute", ({ method, url, websocket }) => {
+      if (method !== "HEAD" && !websocket) routes.push(`${method} ${url}`);
     });
   }
 

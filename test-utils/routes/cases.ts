@@ -1,4 +1,5 @@
 import { ACCOUNT_CASES } from "./accountCases";
+import { CHAT_CASES } from "./chatCases";
 import { COMMUNITY_CASES } from "./communityCases";
 import { MODERATION_CASES } from "./moderationCases";
 import { PLACE_CASES } from "./placeCases";
@@ -21,6 +22,7 @@ export const ROUTE_CASES = [
   ...GENERAL_CASES,
   ...ACCOUNT_CASES,
   ...COMMUNITY_CASES,
+  ...CHAT_CASES,
   ...PLACE_CASES,
   ...MODERATION_CASES,
 ].map(([route, permissions, createRequest = () => ({})]) => ({

@@ -3,6 +3,7 @@ import { blockMember } from "@/contract/blocks";
 import { submitSearch } from "@/contract/popularTerms";
 import { selectAnswer } from "@/contract/posts";
 import { importAddressRecords } from "@/server/features/addresses/importer";
+import { openChat, submitMessage } from "@/test-utils/chat";
 import { submitComment, submitPost, submitSale } from "@/test-utils/community";
 import { createTarget, submitReport } from "@/test-utils/moderation";
 import { createSubscriber } from "@/test-utils/notices";
@@ -22,6 +23,7 @@ const MEMBER_PATHS = [
   "/keywords",
   "/notices",
   "/blocks",
+  "/chats",
   "/plans",
   "/ticks",
   "/records",
@@ -45,6 +47,7 @@ async function createPosts(member, neighbor): Promise<string[]> {
   });
   const offer = await submitComment(member, sale, { body: "토요일에 갈게요.", secret: true });
   await submitComment(neighbor, sale, { body: "좋아요!", parent_id: offer.id });
+  await submitMessage(member, await openChat(member, sale), { body: "아직 있나요?" });
   const job = await submitPost(neighbor, {
     board: "job",
     title: "주말 홀 직원 구해요",

@@ -11,6 +11,7 @@ import { submitAttempts } from "@/contract/study";
 import { changeRecords } from "@/contract/records";
 import { changeTicks } from "@/contract/ticks";
 import { users } from "@/server/infrastructure/identity/tables";
+import { openChat, submitMessage } from "@/test-utils/chat";
 import { fetchPost, submitComment, submitSale } from "@/test-utils/community";
 import { findTablesContaining, submitDeletion } from "@/test-utils/deletion";
 import { submitReport } from "@/test-utils/moderation";
@@ -31,8 +32,8 @@ const REPORT_REASON = "탈퇴할 회원의 신고";
 async function createFixture(server) {
   const member = await createSubscriber(server, "냉장고");
   const moderator = await server.newMember({ moderator: true });
-  // The fourth photo remains a draft.
-  const photoUrls = await Promise.all(Array.from({ length: 4 }, () => uploadTestPhoto(member)));
+  // The fifth photo remains a draft.
+  const photoUrls = await Promise.all(Array.from({ length: 5 }, () => uploadTestPhoto(member)));
 
   const ownPost = await submitSale(member, { photo_urls: [photoUrls[0]] });
   const otherPost = await submitSale(moderator, {
@@ -41,6 +42,7 @@ async function createFixture(server) {
   });
   const comment = await submitComment(member, otherPost, { secret: true });
   await submitComment(moderator, otherPost, { parent_id: comment.id });
+  await submitMessage(member, await openChat(member, otherPost), { photo_urls: [photoUrls[3]] });
   await submitPendingPlace(member, { photo_urls: [photoUrls[1]] });
   const { id } = await submitPendingPlace(member, { photo_urls: [photoUrls[2]] });
   await moderator.call(setPlaceStatus, { params: { id }, body: { status: "verified" } });

@@ -9,9 +9,11 @@ import {
 } from "@/contract/account";
 import type { Context } from "@/server/context";
 import { isConstraintViolation } from "@/server/infrastructure/database/errors";
+import { publishEvent } from "@/server/infrastructure/database/topics";
 import { ApiError } from "@/server/infrastructure/http/apiError";
 import { deleteIdleSessions, openSession } from "@/server/infrastructure/identity/sessions";
 import { sessions, UNIQUE_NICKNAME, users } from "@/server/infrastructure/identity/tables";
+import { SESSION_ENDED } from "@/server/infrastructure/identity/topics";
 import { getClientNetwork } from "@/server/infrastructure/limits/network";
 
 import { mailCode } from "./codeMail";
@@ -33,6 +35,7 @@ export function registerAccountRoutes(context: Context): void {
 
   route(endSession, async ({ member }) => {
     await db.delete(sessions).where(eq(sessions.id, member.session_id));
+    await publishEvent(db, SESSION_ENDED, { userId: member.id, sessionId: member.session_id });
   });
 
   route(getAccount, ({ member }) => member);

@@ -10,6 +10,7 @@ import {
   updatePost,
 } from "@/contract/posts";
 import type { Context } from "@/server/context";
+import { publishEvent } from "@/server/infrastructure/database/topics";
 import { createOnce } from "@/server/infrastructure/http/createOnce";
 
 import { setAnswer } from "./answer";
@@ -17,6 +18,7 @@ import { lockOwnPost } from "./locks";
 import { createPostReader } from "./postReader";
 import { editPost, erasePosts, publishPost } from "./postWriting";
 import { posts } from "./tables";
+import { POST_CHANGED } from "./topics";
 
 export function registerPostRoutes({ route, db, clock, limits }: Context): void {
   const reader = createPostReader(db);
@@ -45,6 +47,7 @@ export function registerPostRoutes({ route, db, clock, limits }: Context): void 
     await db.transaction(async (tx) =>
       editPost(tx, await lockOwnPost(tx, id, member.id), body, clock.now()),
     );
+    await publishEvent(db, POST_CHANGED, { postId: id });
     return reader.getPost(id, member.id);
   });
 
@@ -52,6 +55,7 @@ export function registerPostRoutes({ route, db, clock, limits }: Context): void 
     db.transaction(async (tx) => {
       await lockOwnPost(tx, id, member.id);
       await erasePosts(tx, eq(posts.id, id));
+      await publishEvent(tx, POST_CHANGED, { postId: id });
     }),
   );
 

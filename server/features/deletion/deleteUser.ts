@@ -6,8 +6,10 @@ import { signInCodes } from "@/server/features/accounts/tables";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { onlyRow } from "@/server/infrastructure/database/results";
 import { runWithLockRetry } from "@/server/infrastructure/database/retry";
+import { publishEvent } from "@/server/infrastructure/database/topics";
 import { recordDeletedSessions } from "@/server/infrastructure/identity/deletedTokens";
 import { type User, users } from "@/server/infrastructure/identity/tables";
+import { SESSION_ENDED } from "@/server/infrastructure/identity/topics";
 import { photos } from "@/server/services/photos/tables";
 import { reports } from "@/server/services/reports/tables";
 
@@ -50,5 +52,6 @@ export function deleteUser(
     await moveToTombstone(tx, user, clock.now());
     await recordDeletedSessions(tx, userId, clock.now());
     await tx.delete(users).where(eq(users.id, userId));
+    await publishEvent(tx, SESSION_ENDED, { userId });
   });
 }

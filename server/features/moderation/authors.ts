@@ -1,8 +1,10 @@
 import { and, desc, eq, inArray, isNotNull, sql } from "drizzle-orm";
 
 import type { Database } from "@/server/infrastructure/database/connection";
+import { publishEvent } from "@/server/infrastructure/database/topics";
 import { ApiError } from "@/server/infrastructure/http/apiError";
 import { IS_NOT_TOMBSTONE, type User, users } from "@/server/infrastructure/identity/tables";
+import { SUSPENSION_CHANGED } from "@/server/infrastructure/identity/topics";
 
 type Author = Pick<User, "id" | "nickname" | "suspended_at">;
 export type WithAuthor<Item> = Item & { author: Author | null };
@@ -44,4 +46,5 @@ export async function setSuspension(
     .set({ suspended_at: suspendedAt && sql`coalesce(${users.suspended_at}, ${suspendedAt})` })
     .where(and(eq(users.id, memberId), IS_NOT_TOMBSTONE));
   if (!rowCount) throw new ApiError("not_found");
+  await publishEvent(db, SUSPENSION_CHANGED, { userId: memberId });
 }

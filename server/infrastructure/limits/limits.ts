@@ -22,6 +22,7 @@ const QUOTAS = {
   searchesFromNetwork: { points: 120, duration: HOUR_SECONDS },
   posts: { points: 30, duration: HOUR_SECONDS },
   comments: { points: 120, duration: HOUR_SECONDS },
+  chats: { points: 20, duration: HOUR_SECONDS },
   reports: { points: 30, duration: HOUR_SECONDS },
   places: { points: 10, duration: HOUR_SECONDS },
   photos: { points: 150, duration: HOUR_SECONDS },

@@ -2,11 +2,13 @@ import { and, desc, eq, lt } from "drizzle-orm";
 
 import { blockMember, listBlocks, unblockMember } from "@/contract/blocks";
 import type { Context } from "@/server/context";
+import { publishEvent } from "@/server/infrastructure/database/topics";
 import { ApiError } from "@/server/infrastructure/http/apiError";
 import { ROWS_TO_FETCH, toPage } from "@/server/infrastructure/http/paging";
 import { IS_NOT_TOMBSTONE, users } from "@/server/infrastructure/identity/tables";
 
 import { blocks } from "./tables";
+import { BLOCK_CHANGED } from "./topics";
 import { isBlockBy } from "./visibility";
 
 export function registerBlockRoutes({ route, db, clock }: Context): void {
@@ -34,9 +36,11 @@ export function registerBlockRoutes({ route, db, clock }: Context): void {
       .insert(blocks)
       .values({ blocker_id: member.id, blocked_id: id, created_at: clock.now() })
       .onConflictDoNothing();
+    await publishEvent(db, BLOCK_CHANGED, { blockerId: member.id, blockedId: id });
   });
 
   route(unblockMember, async ({ params: { id }, member }) => {
     await db.delete(blocks).where(isBlockBy(member.id, id));
+    await publishEvent(db, BLOCK_CHANGED, { blockerId: member.id, blockedId: id });
   });
 }

@@ -1,0 +1,63 @@
+import { blockMember } from "@/contract/blocks";
+import { markChatRead, updateChat } from "@/contract/chats";
+import { PUSH_DELAY_MS, PUSH_INTERVAL_MS } from "@/server/features/chat/pushes";
+import { createSaleChat, submitMessage } from "@/test-utils/chat";
+import { collectPushes } from "@/test-utils/notices";
+import { setUpTestServer } from "@/test-utils/server";
+import { waitUntil } from "@/test-utils/waitUntil";
+
+const server = setUpTestServer();
+let seller, buyer, chat, params;
+beforeEach(async () => {
+  ({ seller, buyer, chat, params } = await createSaleChat(server));
+  await submitMessage(buyer, chat, { body: "비밀 주소" });
+});
+
+async function collectDuePushes() {
+  server.clock.advance(PUSH_DELAY_MS);
+  await server.runScheduled("queue_chat_pushes");
+  return collectPushes(server, seller.id);
+}
+
+test("a push names the sender and omits the text", async () => {
+  const pushes = await collectDuePushes();
+  expect(pushes).toMatchObject([
+    { message: `${buyer.nickname}님이 메시지를 보냈어요`, payload: { chatId: chat.id } },
+  ]);
+  expect(JSON.stringify(pushes)).not.toContain("비밀");
+});
+
+test("a push goes out without the scheduled job", async () => {
+  await waitUntil(async () => (await server.pool.query("select from pending_pushes")).rowCount);
+  expect(await collectPushes(server, seller.id)).toHaveLength(1);
+});
+
+test("a burst causes one push", async () => {
+  await submitMessage(buyer, chat);
+  await collectDuePushes();
+  await submitMessage(buyer, chat);
+  expect(await collectDuePushes()).toHaveLength(1);
+});
+
+test("a message after the push interval causes another push", async () => {
+  await collectDuePushes();
+  server.clock.advance(PUSH_INTERVAL_MS);
+  await submitMessage(buyer, chat);
+  expect(await collectDuePushes()).toHaveLength(2);
+});
+
+test("a message after a read mark causes another push", async () => {
+  await collectDuePushes();
+  await seller.call(markChatRead, { params, body: { number: 1 } });
+  await submitMessage(buyer, chat);
+  expect(await collectDuePushes()).toHaveLength(2);
+});
+
+test.each([
+  ["reading the message", () => seller.call(markChatRead, { params, body: { number: 1 } })],
+  ["muting the chat", () => seller.call(updateChat, { params, body: { muted: true } })],
+  ["blocking the sender", () => seller.call(blockMember, { params: { id: buyer.id } })],
+])("%s prevents the push", async (_name, runAction) => {
+  await runAction();
+  expect(await collectDuePushes()).toEqual([]);
+});

@@ -1,0 +1,60 @@
+import { and, eq, lt, notExists, type SQL } from "drizzle-orm";
+
+import type { AccountDeletion } from "@/server/contentKind";
+import { isAnyOf } from "@/server/infrastructure/database/conditions";
+import type { Database } from "@/server/infrastructure/database/connection";
+import { publishEvent } from "@/server/infrastructure/database/topics";
+import { deleteParentPhotos } from "@/server/services/photos/attachments";
+
+import { chatMembers, chatMessages, chats } from "./tables";
+import { CHAT_EVENT } from "./topics";
+
+function deleteMessagePhotos(tx: Database, messages: { id: string }[]): Promise<void> {
+  const messageIds = messages.map(({ id }) => id);
+  return deleteParentPhotos(tx, "message", messageIds);
+}
+
+/** Empties the messages that match `condition`. Their rows stay, so that numbers have no gaps. */
+export async function eraseMessages(tx: Database, condition: SQL): Promise<void> {
+  const messages = await tx
+    .update(chatMessages)
+    .set({ body: "", photo_urls: [] })
+    .where(condition)
+    .returning({ id: chatMessages.id });
+  await deleteMessagePhotos(tx, messages);
+}
+
+/** Deletes the messages of `chatIds` that no member can read any more. */
+export async function deleteUnreadableMessages(tx: Database, chatIds: string[]): Promise<void> {
+  const isReader = and(
+    eq(chatMembers.chat_id, chatMessages.chat_id),
+    lt(chatMembers.left_number, chatMessages.number),
+  );
+  const hasNoReader = notExists(tx.select().from(chatMembers).where(isReader));
+  const messages = await tx
+    .delete(chatMessages)
+    .where(and(isAnyOf(chatMessages.chat_id, chatIds), hasNoReader))
+    .returning({ id: chatMessages.id });
+  await deleteMessagePhotos(tx, messages);
+}
+
+/** The peer keeps the chat, and the member's messages in it unless `deleteContent` is set. */
+export async function eraseMemberChats(
+  tx: Database,
+  { userId, deleteContent }: AccountDeletion,
+): Promise<void> {
+  const memberships = await tx
+    .delete(chatMembers)
+    .where(eq(chatMembers.user_id, userId))
+    .returning();
+  if (memberships.length === 0) return;
+
+  const chatIds = memberships.map(({ chat_id }) => chat_id);
+  await deleteUnreadableMessages(tx, chatIds);
+  if (deleteContent) await eraseMessages(tx, eq(chatMessages.sender_id, userId));
+  for (const { chat_id, peer_id } of memberships) {
+    const event = { type: "messages_erased", chat_id } as const;
+    if (peer_id) await publishEvent(tx, CHAT_EVENT, { userIds: [peer_id], event });
+    else await tx.delete(chats).where(eq(chats.id, chat_id));
+  }
+}
