@@ -19,6 +19,10 @@ function buildEndBoundary(characters: string): string {
   return `(?:$|[^${characters}])`;
 }
 
+export function isSingleSyllable(word: string): boolean {
+  return /^[가-힣]$/.test(word);
+}
+
 /** Returns a regular expression that finds `key` at the start of a Korean word. */
 export function buildPrefixPattern(key: string): string {
   return buildStartBoundary(HANGUL) + buildLiteralPattern(key, key.length > 2 ? " ?" : "");
@@ -31,7 +35,7 @@ export function buildPrefixPattern(key: string): string {
 export function buildWordPattern(key: string, guard = ""): string {
   const literal = buildLiteralPattern(key) + guard;
   // One syllable is a whole word: 열이, but not 열쇠.
-  if (/^[가-힣]$/.test(key))
+  if (isSingleSyllable(key))
     return `${buildStartBoundary(HANGUL)}${literal}(?:${PARTICLE})?${buildEndBoundary(HANGUL)}`;
   // Two syllables start or end a noun: 가죽소파, but not 채소파티 or the adverb 시급히.
   if (/^[가-힣]{2}$/.test(key)) {

@@ -3,6 +3,7 @@ import { toHiragana } from "wanakana";
 import { isStopWord, listConjugations, listNounStems } from "@/contract/koreanGrammar";
 import { splitQuery, toKeyText } from "@/contract/matching";
 import { getSoundKey } from "@/contract/soundKey";
+import { isSingleSyllable } from "@/contract/wordPattern";
 
 import { listPhraseKeys, type QueryTerm } from "./exactTerms";
 import {
@@ -71,7 +72,7 @@ function getVariants(word: string, tags: SearchTags): Variants {
   const sameSoundKeys = isKnownForm(word) ? [] : soundKeys.flatMap(findKeysBySound);
   const relatedKeys = new Set([key, ...baseKeys, ...sameSoundKeys].flatMap(listRelatedKeys));
   const spellings = [
-    /^[가-힣]$/.test(word) ? createWordSpelling(key, 1) : createTypedSpelling(word),
+    isSingleSyllable(word) ? createWordSpelling(key, 1) : createTypedSpelling(word),
     ...listEquivalentSpellings(key),
     ...listTagSpellings(key, tags),
     ...baseKeys.flatMap((baseKey) => listSpellings(baseKey, SIMILARITY.baseForm, tags)),
@@ -105,6 +106,11 @@ function listWords(query: string): { typed: string; intended: string }[] {
   );
 }
 
+/** Whether the words joined in `key` are one known word, however it is spelled: 덴시 렌지. */
+function isKnownPhrase(key: string): boolean {
+  return isKnownForm(key) || listWordSoundKeys(key).flatMap(findKeysBySound).length > 0;
+}
+
 /** Removes the particle of a known noun, for display. */
 function getDisplayWord(word: string): string {
   return [word, ...listNounStems(word)].find(isKnownWord) ?? word;
@@ -120,7 +126,7 @@ export function getLooseTerms(query: string, tags: SearchTags = {}): LooseTerm[]
   const allParts = words.flatMap(({ typed, intended }, index) => {
     const [, ...phraseKeys] = listPhraseKeys(intendedWords, index);
     // A text that has the whole compound or phrase matches each of its parts.
-    const wholes = [typed, intended, ...phraseKeys.filter(isKnownForm)];
+    const wholes = [typed, intended, ...phraseKeys.filter(isKnownPhrase)];
     return splitCompound(intended).map((part, _, parts) => {
       // Without its other parts, only a known word is worth searching for.
       const isOptional = parts.every((other) => other === part || isKnownForm(other));

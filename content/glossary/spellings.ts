@@ -1,5 +1,5 @@
 import { buildKeyPattern, toKeyText } from "@/contract/matching";
-import { buildPrefixPattern, buildWordPattern } from "@/contract/wordPattern";
+import { buildPrefixPattern, buildWordPattern, isSingleSyllable } from "@/contract/wordPattern";
 
 import { listEquivalentKeys } from "./equivalents";
 import { buildCompoundGuard } from "./leftOut";
@@ -12,6 +12,8 @@ export interface Spelling {
   pattern: string;
   /** 1 for the word as typed, and less the further it is from that. */
   similarity: number;
+  /** Whether `pattern` finds only a whole word, with or without a particle. */
+  isWholeWord?: boolean;
 }
 
 /**
@@ -33,7 +35,8 @@ export function createTypedSpelling(word: string, guard = ""): Spelling {
 
 /** Returns the spelling that finds `key`, except inside another word. */
 export function createWordSpelling(key: string, similarity: number): Spelling {
-  return { key, pattern: buildWordPattern(key, buildCompoundGuard(key)), similarity };
+  const pattern = buildWordPattern(key, buildCompoundGuard(key));
+  return { key, pattern, similarity, isWholeWord: isSingleSyllable(key) };
 }
 
 /** Returns the spelling that finds `key` at the start of a Korean word. */

@@ -6,7 +6,7 @@ const POSITION_SCORES = { whole: 1, word: 0.8, wordStart: 0.64, midWord: 0.5 };
 const COVERAGE_SHARE = 0.05;
 const WORD_BREAKS = new RegExp(WORD_BREAK, "gu");
 
-export interface WeightedText {
+interface WeightedText {
   /** Folded. */
   text: string;
   weight: number;
@@ -23,11 +23,13 @@ interface Field extends WeightedText {
 /** Scores from 0 to 1, by item index. An item without a match has no entry. */
 export type Scores = Map<number, number>;
 
+export type ItemFilter = (itemIndex: number) => boolean;
+
 export interface FieldIndex {
   /** Indexes the first `itemCount` items, if they are not indexed yet. */
   build(itemCount: number): void;
-  /** Raises the entry in `scores` of each item to its best match of `spellings`. */
-  addScores(scores: Scores, spellings: Spelling[]): void;
+  /** Raises the entry in `scores` of each candidate item to its best match of `spellings`. */
+  addScores(scores: Scores, spellings: Spelling[], isCandidate: ItemFilter): void;
 }
 
 function getPositionScore(field: Field, key: string): number {
@@ -40,6 +42,7 @@ function getPositionScore(field: Field, key: string): number {
 }
 
 function getFieldScore(field: Field, { key, similarity }: Spelling): number {
+  if (field.weight === 0) return 0;
   const coverage = Math.max(key.length, 1) / field.key.length;
   const coverageScore = 1 - COVERAGE_SHARE * (1 - coverage);
   return field.weight * similarity * getPositionScore(field, key) * coverageScore;
@@ -80,11 +83,11 @@ export function createFieldIndex(
       .reduce((fewest, fields) => (fields.length < fewest.length ? fields : fewest), allFields);
   }
 
-  function addScores(scores: Scores, spellings: Spelling[]): void {
+  function addScores(scores: Scores, spellings: Spelling[], isCandidate: ItemFilter): void {
     for (const spelling of spellings) {
       let pattern: RegExp | undefined;
       for (const field of findCandidates(spelling.key)) {
-        if (!field.key.includes(spelling.key)) continue;
+        if (!isCandidate(field.itemIndex) || !field.key.includes(spelling.key)) continue;
         pattern ??= new RegExp(spelling.pattern, "u");
         if (!pattern.test(field.text)) continue;
         const bestScore = scores.get(field.itemIndex) ?? 0;

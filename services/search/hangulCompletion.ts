@@ -16,7 +16,7 @@ function createCompletion(prefix: string, nextCharacters: string): Spelling {
 function listExtensions(syllable: string): string[] {
   const typedJamo = disassemble(syllable);
   return Array.from({ length: MAX_EXTENSION_COUNT }, (_, offset) =>
-    String.fromCharCode(syllable.charCodeAt(0) + offset),
+    String.fromCharCode(syllable.charCodeAt(0) + 1 + offset),
   ).filter((candidate) => disassemble(candidate).startsWith(typedJamo));
 }
 
@@ -28,8 +28,8 @@ export function listCompletions(key: string): Spelling[] {
   const [prefix, lastCharacter] = [key.slice(0, -1), key.slice(-1)];
   const lastJamo = disassemble(lastCharacter).slice(-1);
   const completions = [];
-  if (/[가-힣]/.test(lastCharacter))
-    completions.push(createCompletion(prefix, listExtensions(lastCharacter).join("")));
+  const extensions = /[가-힣]/.test(lastCharacter) ? listExtensions(lastCharacter) : [];
+  if (extensions.length > 0) completions.push(createCompletion(prefix, extensions.join("")));
   if (canBeChoseong(lastJamo)) {
     const syllables = `${combineCharacter(lastJamo, "ㅏ")}-${combineCharacter(lastJamo, "ㅣ", "ㅎ")}`;
     completions.push(createCompletion(prefix + removeLastCharacter(lastCharacter), syllables));

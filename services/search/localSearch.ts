@@ -24,7 +24,7 @@ const GLOSSARY_WARM_UP_STEPS = [listEquivalentKeys, isKnownWord, findKeysBySound
 
 type MatchType = keyof typeof BASE_SCORES;
 
-export interface SearchMatch<Item> {
+interface SearchMatch<Item> {
   item: Item;
   type: MatchType;
   /** Up to 3 if exact, 2 if loose and 1 if partial. It depends on no other item or index. */
@@ -46,6 +46,12 @@ function listExactTermLists(query: string): QueryTerm[][] {
   if (terms.length < 2) return [terms];
   const phrase = foldText(query).replace(/ /g, "");
   return [[{ word: phrase, spellings: [createTypedSpelling(phrase)] }], terms];
+}
+
+function completeLastTerm(terms: QueryTerm[]): QueryTerm[] {
+  return terms.map((term, index) =>
+    index < terms.length - 1 ? term : { ...term, spellings: listCompletions(toKeyText(term.word)) },
+  );
 }
 
 /** Returns the mean score of each item that has an entry in all of `scoresByTerm`. */
@@ -70,6 +76,17 @@ export function createSearchIndex<Item>(
     ...weights,
   });
 
+  /** Scores each term, but only for the items that lack at most `maxMissingCount` earlier terms. */
+  function scoreTerms(terms: QueryTerm[], maxMissingCount = 0): Scores[] {
+    const matchCounts = new Uint8Array(items.length);
+    return terms.map((term, termIndex) => {
+      const minMatchCount = termIndex - maxMissingCount;
+      const scores = scoreTerm(term, (index) => (matchCounts[index] ?? 0) >= minMatchCount);
+      scores.forEach((_, index) => (matchCounts[index] = (matchCounts[index] ?? 0) + 1));
+      return scores;
+    });
+  }
+
   function search(query: string): SearchMatch<Item>[] {
     const matches = new Map<number, SearchMatch<Item>>();
 
@@ -81,22 +98,16 @@ export function createSearchIndex<Item>(
       });
     }
 
-    const exactSearches = listExactTermLists(query).map((terms) => ({
-      lastKey: toKeyText(terms[terms.length - 1]?.word ?? ""),
-      scoresByTerm: terms.map(scoreTerm),
-    }));
-    for (const { scoresByTerm } of exactSearches) addMatches("exact", scoresByTerm);
+    const exactTermLists = listExactTermLists(query);
+    for (const terms of exactTermLists) addMatches("exact", scoreTerms(terms));
 
     // The last syllable counts as incomplete only without a match, so 가스 doesn't return 가습기.
     if (matches.size === 0) {
-      for (const { lastKey, scoresByTerm } of exactSearches) {
-        const lastScores = scoreTerm({ word: lastKey, spellings: listCompletions(lastKey) });
-        addMatches("loose", [...scoresByTerm.slice(0, -1), lastScores]);
-      }
+      for (const terms of exactTermLists) addMatches("loose", scoreTerms(completeLastTerm(terms)));
     }
 
     const looseTerms = matches.size < MIN_EXACT_MATCH_COUNT ? getLooseTerms(query) : [];
-    const looseScores = looseTerms.map(scoreTerm);
+    const looseScores = scoreTerms(looseTerms, 1);
     addMatches("loose", looseScores);
 
     if (matches.size === 0) {

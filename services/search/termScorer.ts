@@ -2,7 +2,7 @@ import type { QueryTerm } from "@/content/glossary/exactTerms";
 import { foldText } from "@/contract/matching";
 import { listSoundKeys } from "@/contract/soundKey";
 
-import { createFieldIndex, type FieldIndex, type Scores } from "./fieldIndex";
+import { createFieldIndex, type FieldIndex, type ItemFilter, type Scores } from "./fieldIndex";
 import {
   createSoundSpelling,
   listInitialsSpellings,
@@ -12,6 +12,8 @@ import {
 } from "./notations";
 
 const ITEMS_PER_WARM_UP_STEP = 25;
+/** Paragraphs are not indexed by sound, which would double the time to build the index. */
+const MAX_SOUND_TEXT_LENGTH = 40;
 
 export interface SearchFields {
   /** Titles and kana readings. These and `aliases` are also found by romaji and initial consonants. */
@@ -28,7 +30,7 @@ type FieldKind = keyof SearchFields;
 export type FieldWeights = Record<FieldKind, number>;
 
 interface TermScorer {
-  scoreTerm(term: QueryTerm): Scores;
+  scoreTerm(term: QueryTerm, isCandidate: ItemFilter): Scores;
   warmUpSteps: (() => void)[];
 }
 
@@ -58,17 +60,19 @@ export function createTermScorer<Item>(
 
   const written = createIndex(allKinds, (folded) => folded);
   const initials = createIndex(["names", "aliases"], toInitials);
-  const sounds = createIndex(["names", "aliases", "text"], (text) => listSoundKeys(text).join(" "));
+  const sounds = createIndex(["names", "aliases", "text"], (folded) =>
+    folded.length > MAX_SOUND_TEXT_LENGTH ? "" : listSoundKeys(folded).join(" "),
+  );
   const romaji = createIndex(["names", "aliases"], toLooseRomaji);
   const stepCount = Math.ceil(items.length / ITEMS_PER_WARM_UP_STEP);
 
   return {
-    scoreTerm({ word, spellings, soundKeys = [] }) {
+    scoreTerm({ word, spellings, soundKeys = [] }, isCandidate) {
       const scores: Scores = new Map();
-      written.addScores(scores, spellings);
-      initials.addScores(scores, listInitialsSpellings(word));
-      sounds.addScores(scores, soundKeys.map(createSoundSpelling));
-      romaji.addScores(scores, listRomajiSpellings(word));
+      written.addScores(scores, spellings, isCandidate);
+      initials.addScores(scores, listInitialsSpellings(word), isCandidate);
+      sounds.addScores(scores, soundKeys.map(createSoundSpelling), isCandidate);
+      romaji.addScores(scores, listRomajiSpellings(word), isCandidate);
       return scores;
     },
     warmUpSteps: [written, initials, sounds, romaji].flatMap((index) =>

@@ -1,4 +1,6 @@
 import type { QueryTerm } from "@/content/glossary/exactTerms";
+import type { Spelling } from "@/content/glossary/spellings";
+import { getSoundKey } from "@/contract/soundKey";
 
 import { getKeyGrams, getSoundGram } from "./grams";
 
@@ -17,13 +19,18 @@ export function getSoundGrams({ soundKeys = [] }: QueryTerm): number[] {
   return soundKeys.map(getSoundGram);
 }
 
+/** Nearly every row has the syllable 이, but few have it as a word. */
+function getSpellingGrams({ key, isWholeWord }: Spelling): number[] {
+  return isWholeWord ? [getSoundGram(getSoundKey(key))] : getKeyGrams(key);
+}
+
 function hasAlternatives({ spellings, soundKeys = [] }: QueryTerm): boolean {
-  return spellings.length + soundKeys.length > 1;
+  return spellings.length > 1 || soundKeys.length > 0;
 }
 
 /** Returns the set of the first grams of the spellings of `term`, and the set of their last grams. */
 function getAlternativeGramSets(term: QueryTerm): number[][] {
-  const gramLists = term.spellings.map(({ key }) => getKeyGrams(key));
+  const gramLists = term.spellings.map(getSpellingGrams);
   return [
     [...gramLists.flatMap((grams) => grams.slice(0, 1)), ...getSoundGrams(term)],
     [...gramLists.flatMap((grams) => grams.slice(-1)), ...getSoundGrams(term)],
@@ -34,7 +41,7 @@ export function buildGramQuery(terms: QueryTerm[]): GramQuery {
   return {
     requiredGrams: terms
       .filter((term) => !hasAlternatives(term))
-      .flatMap(({ spellings }) => spellings.flatMap(({ key }) => getKeyGrams(key))),
+      .flatMap(({ spellings }) => spellings.flatMap(getSpellingGrams)),
     alternativeGramSets: terms.filter(hasAlternatives).flatMap(getAlternativeGramSets),
   };
 }

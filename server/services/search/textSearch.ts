@@ -42,6 +42,19 @@ interface TextSearch<Partition> extends EntryWriter<Partition> {
   ): Promise<Match<Row>[]>;
 }
 
+/** Returns the loose terms of `q`. A single term omits the spellings that the exact search covered. */
+function getRemainingTerms(q: string, tags: SearchTags): LooseTerm[] {
+  const [looseTerms, exactTerms] = [getLooseTerms(q, tags), getExactTerms(q, tags)];
+  if (looseTerms.length > 1 || exactTerms.length > 1) return looseTerms;
+  const exactKeys = exactTerms.flatMap(({ spellings }) => spellings.map(({ key }) => key));
+  return looseTerms
+    .map((term) => ({
+      ...term,
+      spellings: term.spellings.filter(({ key }) => !exactKeys.includes(key)),
+    }))
+    .filter(({ spellings, soundKeys }) => spellings.length + soundKeys.length > 0);
+}
+
 /** Returns one page of the rows that lack one of `terms`, those of the most selective search first. */
 async function findPartialMatches<Row>(
   terms: LooseTerm[],
@@ -83,7 +96,7 @@ export function createTextSearch<Partition extends string>(
       // A cursor continues the loose matches if the first page had few exact ones.
       const isFirstPage = cursor === undefined;
       const firstExactRows = isFirstPage ? exactRows : await execute(parseSearch({ q, partition }));
-      const terms = firstExactRows.length < MIN_EXACT_MATCH_COUNT ? getLooseTerms(q, tags) : [];
+      const terms = firstExactRows.length < MIN_EXACT_MATCH_COUNT ? getRemainingTerms(q, tags) : [];
       if (terms.length === 0) return exactRows;
 
       const exactSeqs = firstExactRows.map(({ seq }) => seq);
