@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { parseNumeral } from "./numerals";
 import {
   cleanText,
   countCharacters,
@@ -80,10 +81,18 @@ export function typedField(error: string): z.ZodString {
 const CURRENCY_MARKS = { JPY: /^¥|[엔円]$/g, KRW: /^₩|원$/g };
 export type Currency = keyof typeof CURRENCY_MARKS;
 
-/** Parses "１０，０００", "¥5,000" or "3000엔". Returns null unless `typed` is a whole amount of `currency`. */
+/** Parses "１０，０００", "¥5,000", "5천엔" or "1.5万". Returns null unless `typed` is a whole amount of `currency`. */
 export function readAmount(typed: string, currency: Currency): number | null {
-  const digits = toPlainAscii(typed).replace(CURRENCY_MARKS[currency], "");
-  return /^(\d+|\d{1,3}(,\d{3})+)$/.test(digits) ? Number(digits.replace(/,/g, "")) : null;
+  const numeral = toPlainAscii(typed).replace(CURRENCY_MARKS[currency], "");
+  // A fraction needs a unit after it, since "1.000" could mean one or a thousand.
+  const amount = /\.\d+$/.test(numeral) ? NaN : parseNumeral(numeral);
+  return Math.trunc(amount) === amount ? amount : null;
+}
+
+/** Returns the currency whose sign or unit `typed` has, as in "5천엔" or "₩5,000". */
+export function readCurrency(typed: string): Currency | undefined {
+  const text = toPlainAscii(typed);
+  return (["JPY", "KRW"] as const).find((currency) => text.search(CURRENCY_MARKS[currency]) >= 0);
 }
 
 const BAD_EMAIL = "이메일 주소를 확인해 주세요";

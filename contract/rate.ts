@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { endpoint } from "./endpoint";
+import type { Currency } from "./fields";
 
 export const rateValue = z.object({
   rate: z.number().positive().describe("Won per 1 yen"),
@@ -17,3 +18,19 @@ export const getRate = endpoint({
   reply: rateValue.extend({ fetched_at: z.iso.datetime({ offset: true }) }),
 });
 export type Rate = z.infer<typeof getRate.reply>;
+
+/** A rate with up to 8 decimals becomes an integer when multiplied by this. */
+const RATE_SCALE = 1e8;
+
+function divideHalfUp(dividend: bigint, divisor: bigint): number {
+  return Number((2n * dividend + divisor) / (2n * divisor));
+}
+
+/** Converts a whole `amount` of `source` in integer arithmetic: in floats, 50 × 9.29 is 464.49…. */
+export function convertAmount(amount: number, source: Currency, wonPerYen: number): number {
+  const scale = BigInt(RATE_SCALE);
+  const scaledRate = BigInt(Math.round(wonPerYen * RATE_SCALE));
+  return source === "JPY"
+    ? divideHalfUp(BigInt(amount) * scaledRate, scale)
+    : divideHalfUp(BigInt(amount) * scale, scaledRate);
+}

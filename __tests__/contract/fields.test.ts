@@ -93,3 +93,24 @@ test("a nickname cannot pose as staff, however it is spaced", () => {
 test("a nickname with a right-to-left override is rejected", () => {
   expect(getErrorMessage(nicknameField, "\u202e자영운")).toBe("쓸 수 없는 문자가 있어요");
 });
+
+test.each([
+  ["1만", 10_000],
+  ["5천엔", 5000],
+  ["1.5万", 15_000],
+  ["１．１만 円", 11_000],
+  ["1만 2천 500", 12_500],
+  ["1만2,500엔", 12_500],
+  ["만오천엔", 15_000],
+  ["三千円", 3000],
+  ["2천만", 20_000_000],
+  ["1.1백", 110],
+  ["1.000", null],
+  ["1.23456만", null],
+  ["1만만", null],
+  ["1천 5000", null],
+  ["1만원", null],
+  ["엔", null],
+])("the amount %s with units reads as %s yen", (typed, amount) => {
+  expect(readAmount(typed, "JPY")).toBe(amount);
+});

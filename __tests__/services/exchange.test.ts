@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
+import { convertAmount } from "@/contract/rate";
 import {
-  convertAmount,
   formatRateDate,
   formatWonPer100Yen,
   groupDigits,
@@ -39,10 +39,10 @@ test.each(["1000000001", "9".repeat(30)])("%s is over the cap", (text) => {
   expect(parseAmount(text, "JPY")).toEqual({ amount: null, error: "10억까지 계산할 수 있어요" });
 });
 
-test.each(["1.5", "-100", "1e3", "만"])("%s is not an amount", (text) => {
+test.each(["1.5", "-100", "1e3", "만만"])("%s is not an amount", (text) => {
   expect(parseAmount(text, "JPY")).toEqual({
     amount: null,
-    error: "소수점 없이 숫자만 입력해 주세요",
+    error: "15000, 1만 5천처럼 입력해 주세요",
   });
 });
 

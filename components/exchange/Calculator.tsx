@@ -9,7 +9,8 @@ import { Inline } from "@/components/ui/Inline";
 import { Surface } from "@/components/ui/Surface";
 import { GAP } from "@/constants/spacing";
 import type { Currency } from "@/contract/fields";
-import { convertAmount, CURRENCIES, parseAmount } from "@/services/exchange/exchange";
+import { convertAmount } from "@/contract/rate";
+import { CURRENCIES, parseAmount } from "@/services/exchange/exchange";
 import { formatNumber } from "@/services/ui/format";
 
 import { AmountInput } from "./AmountInput";

@@ -1,5 +1,5 @@
 import { type Currency, readAmount } from "@/contract/fields";
-import type { Rate } from "@/contract/rate";
+import { convertAmount, type Rate } from "@/contract/rate";
 import { toPlainAscii } from "@/contract/text";
 import { formatDate } from "@/services/ui/format";
 
@@ -13,26 +13,11 @@ export const CURRENCIES = {
 } as const;
 
 const MAX_AMOUNT = 1_000_000_000;
-/** A rate with up to 8 decimals becomes an integer when multiplied by this. */
-const RATE_SCALE = 1e8;
 
 const rateFormat = new Intl.NumberFormat("ko-KR", {
   minimumFractionDigits: 2,
   maximumFractionDigits: 2,
 });
-
-function divideHalfUp(dividend: bigint, divisor: bigint): number {
-  return Number((2n * dividend + divisor) / (2n * divisor));
-}
-
-/** Converts a whole `amount` of `source` in integer arithmetic: in floats, 50 × 9.29 is 464.49…. */
-export function convertAmount(amount: number, source: Currency, wonPerYen: number): number {
-  const scale = BigInt(RATE_SCALE);
-  const scaledRate = BigInt(Math.round(wonPerYen * RATE_SCALE));
-  return source === "JPY"
-    ? divideHalfUp(BigInt(amount) * scaledRate, scale)
-    : divideHalfUp(BigInt(amount) * scale, scaledRate);
-}
 
 export function formatWonPer100Yen(wonPerYen: number): string {
   const hundredthsOfWon = convertAmount(100 * 100, "JPY", wonPerYen);
@@ -50,7 +35,7 @@ export function parseAmount(
   currency: Currency,
 ): { amount: number | null; error?: string } {
   const amount = text.trim() === "" ? 0 : readAmount(text, currency);
-  if (amount === null) return { amount, error: "소수점 없이 숫자만 입력해 주세요" };
+  if (amount === null) return { amount, error: "15000, 1만 5천처럼 입력해 주세요" };
   if (amount > MAX_AMOUNT) return { amount: null, error: "10억까지 계산할 수 있어요" };
   return { amount };
 }
