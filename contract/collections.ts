@@ -1,7 +1,9 @@
 import { z } from "zod";
 
+import { EXPENSE_LIMITS, expenseSchema, travelerSchema } from "./expenses";
 import { dateField } from "./fields";
 import { savedPlaceSchema } from "./savedPlaces";
+import { TRIP_LIMITS, tripSchema } from "./trips";
 
 interface Collection {
   /** A released field is never removed, and a new one is optional, so stored records stay valid. */
@@ -27,6 +29,9 @@ export const COLLECTIONS = {
     maxRecords: 1,
   },
   saved_places: { schema: savedPlaceSchema, maxRecords: 300 },
+  trips: { schema: tripSchema, maxRecords: TRIP_LIMITS.trips },
+  expenses: { schema: expenseSchema, maxRecords: EXPENSE_LIMITS.expenses },
+  travelers: { schema: travelerSchema, maxRecords: EXPENSE_LIMITS.travelers },
 } satisfies Record<string, Collection>;
 
 export type CollectionName = keyof typeof COLLECTIONS;

@@ -1,7 +1,9 @@
 import { z } from "zod";
 
+import type { Waypoint } from "./directions";
 import { endpoint } from "./endpoint";
 import { dateField, idField, textField } from "./fields";
+import type { Point } from "./geography";
 import { pageOf, pageQuery } from "./paging";
 import { timeField } from "./planTime";
 import { editSchema, refusalSchema, revisionField } from "./sync";
@@ -15,16 +17,25 @@ export const planHeaderSchema = z.object({
 });
 export type PlanHeader = z.infer<typeof planHeaderSchema>;
 
-export const stopTextSchema = z.object({
+export const locationInputSchema = z.object({
   name: textField({ min: 1, max: PLAN_LIMITS.stopName }),
-  time: timeField.nullable(),
-  memo: textField({ max: PLAN_LIMITS.memo, multiline: true }),
-});
-
-const stopInputSchema = stopTextSchema.extend({
-  id: idField,
   lat: z.number().min(-90).max(90).nullable(),
   lng: z.number().min(-180).max(180).nullable(),
+});
+
+/** A save that omits an optional field keeps its stored value. Null clears it. */
+export const stopFieldsSchema = locationInputSchema.extend({
+  time: timeField.nullable(),
+  memo: textField({ max: PLAN_LIMITS.memo, multiline: true }),
+  sight_id: z
+    .string()
+    .regex(/^[\w-]{1,40}$/)
+    .nullish(),
+});
+
+const stopInputSchema = stopFieldsSchema.extend({
+  id: idField,
+  move_count: z.int32().nonnegative().optional(),
 });
 
 const planInputSchema = planHeaderSchema.extend({
@@ -34,19 +45,38 @@ const planInputSchema = planHeaderSchema.extend({
     .refine((stops) => new Set(stops.map(({ id }) => id)).size === stops.length),
 });
 
-const stopSchema = z.object({
-  id: z.string(),
+export const locationSchema = z.object({
   name: z.string(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
+});
+/** A stop or a hotel. */
+export type NamedLocation = z.infer<typeof locationSchema>;
+
+export function getLocationPoint({ lat, lng }: NamedLocation): Point | null {
+  return lat === null || lng === null ? null : { lat, lng };
+}
+
+/** Directions to a location without a pin go by its name. */
+export function getWaypoint(location: NamedLocation): Waypoint {
+  return getLocationPoint(location) ?? location.name;
+}
+
+export const stopSchema = z.object({
+  id: z.string(),
+  ...locationSchema.shape,
   /** HH:mm */
   time: z.string().nullable(),
   memo: z.string(),
+  /** The bundled sight that the stop was made from. */
+  sight_id: z.string().nullish(),
+  /** How often the stop has moved between the days of its trip. */
+  move_count: z.number().optional(),
 });
 export type Stop = z.infer<typeof stopSchema>;
 
 /** A plan's shape without its limits, for data that was validated when it was written. */
-const planSchema = z.object({
+export const planSchema = z.object({
   title: z.string(),
   date: z.string(),
   stops: z.array(stopSchema),
@@ -78,7 +108,12 @@ const planResultSchema = z.discriminatedUnion("outcome", [
   z.object({ outcome: z.literal("saved"), revision: z.number() }),
   /** An earlier request saved it, and another phone has changed it since. */
   z.object({ outcome: z.literal("superseded"), latest: planVersionSchema }),
-  z.object({ outcome: z.literal("conflict"), latest: planVersionSchema }),
+  z.object({
+    outcome: z.literal("conflict"),
+    latest: planVersionSchema,
+    /** The last `count` of this edit that `latest` derives from, if an earlier request saved one. */
+    applied_count: z.number().optional(),
+  }),
   z.object({ outcome: z.literal("refused"), reason: refusalSchema }),
 ]);
 export type PlanResult = z.infer<typeof planResultSchema>;

@@ -98,10 +98,10 @@ test("changes made after a timeout and a restart edit the saved post", async ({
 test("an invalid price shows its error and keeps the input", async ({ openApp, server }) => {
   const phone = await openApp("/compose?board=trade", { as: await server.newMember() });
   await fillDraft(phone);
-  await phone.field("가격 (엔)").fill("오천");
+  await phone.field("가격 (엔)").fill("적당히");
   await phone.tap("등록");
   await expect(phone.text(/숫자로 입력해 주세요/)).toBeVisible();
-  await expect(phone.field("가격 (엔)")).toHaveValue("오천");
+  await expect(phone.field("가격 (엔)")).toHaveValue("적당히");
 });
 
 test("a meetup's time is saved as Japan time on a phone in another zone", async ({

@@ -33,6 +33,8 @@ function loadAppModules() {
       ...jest.requireActual("@/services/api/client"),
       ...jest.requireActual("@/stores/checklists/checklists"),
       ...jest.requireActual("@/stores/planner/planner"),
+      ...jest.requireActual("@/stores/trips/trips"),
+      ...jest.requireActual("@/stores/expenses/expenses"),
       ...jest.requireActual("@/stores/registry"),
       ...jest.requireActual("@/stores/account/session"),
       ...jest.requireActual("@/stores/checklists/settings"),

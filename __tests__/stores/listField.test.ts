@@ -56,8 +56,8 @@ test("an edited list reloads in order", async () => {
 
 test("a save after a restart writes only the changed item", async () => {
   await replaceSecondNote(await loadStore());
-  const itemWrites = AsyncStorage.setItem.mock.calls.filter(([key]) => key !== KEY);
-  expect(itemWrites.map(([, value]) => JSON.parse(value))).toEqual([EDITED]);
+  const writes = AsyncStorage.setItem.mock.calls;
+  expect(writes.map(([, value]) => JSON.parse(value))).toEqual([EDITED]);
 });
 
 test("a save removes the replaced item", async () => {
@@ -71,7 +71,8 @@ test("a save that fails between the item and the root leaves the previous list",
     .mockImplementationOnce((key, value) => AsyncStorage.multiSet([[key, value]]))
     .mockRejectedValueOnce(new Error("disk is full"))
     .mockRejectedValueOnce(new Error("disk is full"));
-  await expect(replaceSecondNote(store)).rejects.toThrow("disk is full");
+  store.setState(({ notes }) => ({ notes: [...notes, EDITED] }));
+  await expect(store.saved()).rejects.toThrow("disk is full");
   expect(await loadNotes()).toEqual([FIRST, SECOND]);
 });
 

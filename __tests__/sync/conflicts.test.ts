@@ -41,9 +41,9 @@ test("two conflicting edits become two plans", async () => {
 
 test("the conflict copy of a plan with a maximum-length title syncs", async () => {
   first.editPlan(planId, { title: "A" });
-  second.editPlan(planId, { title: "👨‍👩‍👧".repeat(PLAN_LIMITS.title) });
+  second.editPlan(planId, { title: "🇯🇵".repeat(PLAN_LIMITS.title) });
   await syncInOrder(first, second, first);
-  const truncatedTitle = "👨‍👩‍👧".repeat(PLAN_LIMITS.title - " (사본)".length);
+  const truncatedTitle = "🇯🇵".repeat(PLAN_LIMITS.title - " (사본)".length);
   expect(first.getTitles()).toEqual(["A", `${truncatedTitle} (사본)`]);
 });
 

@@ -20,7 +20,7 @@ import { useGoBack } from "@/hooks/navigation/useGoBack";
 import { usePagePadding } from "@/hooks/ui/usePagePadding";
 import { usePlanActions } from "@/hooks/planner/usePlanActions";
 import { type SavedPlan, usePlans } from "@/hooks/planner/usePlans";
-import { canAddStop, STOP_LIMIT_MESSAGE } from "@/services/planner/plans";
+import { canAddStops, STOP_LIMIT_MESSAGE } from "@/services/planner/plans";
 import { showToast } from "@/stores/ui/toast";
 
 const REFUSAL_MESSAGES: Record<Refusal, string> = {
@@ -38,7 +38,7 @@ function PlanEditor({ plan, onDeleted }: { plan: SavedPlan; onDeleted(): void })
   const [editedStop, setEditedStop] = useState<Stop | null>(null);
 
   function openStopSheet(): void {
-    if (canAddStop(plan)) setIsAddingStop(true);
+    if (canAddStops(plan, 1)) setIsAddingStop(true);
     else showToast(STOP_LIMIT_MESSAGE);
   }
 

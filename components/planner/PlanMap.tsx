@@ -1,16 +1,15 @@
 import { type ReactNode, useMemo } from "react";
 
 import { MapCard } from "@/components/map/MapCard";
-import type { Stop } from "@/contract/plans";
+import { getLocationPoint, type Stop } from "@/contract/plans";
 import { boxHolding } from "@/services/map/geometry";
 import type { MapPin } from "@/services/map/map";
-import { getStopPoint } from "@/services/planner/plans";
 
 const MARGIN_METRES = 200;
 
 function createPins(stops: Stop[]): MapPin[] {
   return stops.flatMap((stop, index): MapPin[] => {
-    const point = getStopPoint(stop);
+    const point = getLocationPoint(stop);
     return point ? [{ ...point, id: stop.id, label: stop.name, mark: index + 1, hue: "blue" }] : [];
   });
 }

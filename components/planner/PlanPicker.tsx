@@ -8,7 +8,7 @@ import { usePlanActions } from "@/hooks/planner/usePlanActions";
 import { type SavedPlan, usePlans } from "@/hooks/planner/usePlans";
 import { useToday } from "@/hooks/ui/useToday";
 import { type DateWindow, getDateWarning, suggestPlanDate } from "@/services/planner/dateWindow";
-import { canAddStop, STOP_LIMIT_MESSAGE } from "@/services/planner/plans";
+import { canAddStops, STOP_LIMIT_MESSAGE } from "@/services/planner/plans";
 import type { StopDraft } from "@/services/planner/stopDrafts";
 import { addStop } from "@/stores/planner/planner";
 import { confirm } from "@/stores/ui/dialogs";
@@ -35,7 +35,7 @@ export function PlanPicker({ stop, dateWindow, onClose }: PlanPickerProps): Reac
     const message = getDateWarning(dateWindow, plan.date);
     if (message && !(await confirm({ title: "그래도 담을까요?", message, label: "담기" }))) return;
     onClose();
-    if (!canAddStop(plan)) return showToast(STOP_LIMIT_MESSAGE);
+    if (!canAddStops(plan, 1)) return showToast(STOP_LIMIT_MESSAGE);
     addStop(plan.id, stop);
     showToast(`‘${plan.title}’에 담았어요`);
   }

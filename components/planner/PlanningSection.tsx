@@ -6,16 +6,14 @@ import { Section } from "@/components/ui/Section";
 import { SHORTCUTS } from "@/constants/shortcuts";
 import { type Checklist, CHECKLISTS } from "@/content/checklists/lists";
 import { useDoneStepIds } from "@/hooks/checklists/useDoneStepIds";
-import { usePlans } from "@/hooks/planner/usePlans";
+import { useNextPlan } from "@/hooks/planner/usePlans";
 import { useSettlementList } from "@/hooks/checklists/useSettlementList";
-import { useToday } from "@/hooks/ui/useToday";
 import { countDoneSteps } from "@/services/checklists/checklists";
 import { formatDate, joinDetails } from "@/services/ui/format";
 
 /** The My tab's links to the planner and the checklists. */
 export function PlanningSection(): ReactNode {
-  const today = useToday();
-  const nextPlan = usePlans().find(({ date }) => date >= today);
+  const nextPlan = useNextPlan();
   const doneStepIds = useDoneStepIds();
   const { listId } = useSettlementList();
 
@@ -32,7 +30,7 @@ export function PlanningSection(): ReactNode {
           detail={
             nextPlan
               ? joinDetails(formatDate(nextPlan.date), nextPlan.title)
-              : "하루 일정을 짜 보세요"
+              : "여행이나 하루 일정을 짜 보세요"
           }
           icon="calendar"
           hue="orange"

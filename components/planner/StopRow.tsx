@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { AccessibilityInfo } from "react-native";
 
-import type { Stop } from "@/contract/plans";
+import { getLocationPoint, type Stop } from "@/contract/plans";
 import { openDirections } from "@/hooks/map/openDirections";
-import { getStopPoint } from "@/services/planner/plans";
+
 import { confirm, showMenu } from "@/stores/ui/dialogs";
 import { deleteStop, moveStop } from "@/stores/planner/planner";
 
@@ -35,7 +35,7 @@ export function StopRow({ planId, stop, index, isLast, onEdit }: StopRowProps): 
   }
 
   function showStopMenu(): void {
-    const point = getStopPoint(stop);
+    const point = getLocationPoint(stop);
     showMenu(stop.name, [
       { label: "수정", icon: "edit", onPress: () => onEdit(stop) },
       point !== null && {

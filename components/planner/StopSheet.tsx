@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { FormField } from "@/components/ui/FormField";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { TimeField } from "@/components/ui/TimeField";
-import { PLAN_LIMITS, type Stop, stopTextSchema } from "@/contract/plans";
+import { PLAN_LIMITS, type Stop, stopFieldsSchema } from "@/contract/plans";
 import { useEditForm } from "@/hooks/ui/useEditForm";
 import { STOP_LIMIT_MESSAGE } from "@/services/planner/plans";
 import { addStop, saveStop } from "@/stores/planner/planner";
@@ -19,7 +19,7 @@ interface StopSheetProps {
 export function StopSheet({ planId, stop, onClose }: StopSheetProps): ReactNode {
   const { form } = useEditForm({
     initialValues: { name: stop?.name ?? "", time: stop?.time ?? "", memo: stop?.memo ?? "" },
-    schema: stopTextSchema,
+    schema: stopFieldsSchema.omit({ lat: true, lng: true }),
     onSubmit(changes, values) {
       if (!stop) addStop(planId, values);
       else if (!saveStop(planId, stop, changes)) return showToast(STOP_LIMIT_MESSAGE);

@@ -6,7 +6,7 @@ import { formatNumber } from "@/services/ui/format";
 import { formatPlanText } from "@/services/planner/plans";
 import type { StopDraft } from "@/services/planner/stopDrafts";
 import { confirm } from "@/stores/ui/dialogs";
-import { canCreatePlan, createPlan, deletePlan } from "@/stores/planner/planner";
+import { canCreatePlans, createPlan, deletePlan } from "@/stores/planner/planner";
 import { showToast } from "@/stores/ui/toast";
 
 import type { SavedPlan } from "./usePlans";
@@ -45,7 +45,7 @@ export function usePlanActions(): PlanActions {
   }
 
   function createAndOpenPlan(header: PlanHeader, stops?: readonly StopDraft[]): void {
-    if (canCreatePlan()) openPlan(createPlan(header, stops));
+    if (canCreatePlans(1)) openPlan(createPlan(header, stops));
     else showToast(PLAN_LIMIT_MESSAGE);
   }
 

@@ -1,17 +1,29 @@
-import type { Point } from "@/contract/geography";
+import { splitGraphemes } from "unicode-segmenter/grapheme";
+
 import type { JapanDate } from "@/contract/japanTime";
-import { type Plan, PLAN_LIMITS, type Stop } from "@/contract/plans";
+import { type Plan, PLAN_LIMITS, planHeaderSchema, type Stop } from "@/contract/plans";
 
 import { formatDay, joinDetails } from "@/services/ui/format";
 
 export const STOP_LIMIT_MESSAGE = `한 일정에는 ${PLAN_LIMITS.stops}곳까지 담을 수 있어요`;
 
-export function canAddStop(plan: Plan): boolean {
-  return plan.stops.length < PLAN_LIMITS.stops;
+const COPY_SUFFIX = " (사본)";
+
+export function canAddStops(plan: Plan | undefined, stopCount: number): boolean {
+  return (plan?.stops.length ?? 0) + stopCount <= PLAN_LIMITS.stops;
 }
 
-export function getStopPoint({ lat, lng }: Stop): Point | null {
-  return lat === null || lng === null ? null : { lat, lng };
+/** Marks a title or stop name as a conflict copy, within the length limit that they share. */
+export function addCopySuffix(text: string): string {
+  const graphemes = [...splitGraphemes(text)];
+  while (!planHeaderSchema.shape.title.safeParse(graphemes.join("") + COPY_SUFFIX).success)
+    graphemes.pop();
+  return graphemes.join("") + COPY_SUFFIX;
+}
+
+/** The stop after the last one whose time is before `currentTime` (HH:mm). */
+export function findNextStop({ stops }: Plan, currentTime: string): Stop | undefined {
+  return stops[stops.findLastIndex(({ time }) => time !== null && time < currentTime) + 1];
 }
 
 /** Plans from `today` on, soonest first, followed by past plans, most recent first. */

@@ -16,8 +16,8 @@ export function createPlaceStop({ name, address, lat, lng }: Place): StopDraft {
   return { name, lat, lng, memo: address };
 }
 
-export function createSightStop({ name_ko, lat, lng }: Sight): StopDraft {
-  return { name: name_ko, lat, lng };
+export function createSightStop({ id, name_ko, lat, lng }: Sight): StopDraft {
+  return { name: name_ko, lat, lng, sight_id: id };
 }
 
 export function createFestivalStop(festival: DatedFestival): StopDraft {
@@ -33,7 +33,8 @@ export function createChecklistStop(step: ChecklistStep, wardId: string | null):
 }
 
 export function createItineraryStops({ stops }: Itinerary): StopDraft[] {
-  return stops.map(({ name, lat, lng, minutes, tip }) => ({
+  return stops.map(({ sightId, name, lat, lng, minutes, tip }) => ({
+    sight_id: sightId,
     name,
     lat,
     lng,

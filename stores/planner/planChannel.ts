@@ -3,24 +3,27 @@ import {
   listPlans,
   PLAN_CHANGES_PER_REQUEST,
   type PlanResult,
-  type PlanVersion,
 } from "@/contract/plans";
-import type { Edit } from "@/contract/sync";
 import { getFirstBatch } from "@/stores/sync/batches";
 import type { ShowMessage, SendRequest, SyncChannel } from "@/stores/sync/channel";
-import { createEdit } from "@/stores/sync/edits";
 
-import { applyResult, mergeVersions } from "./planMerge";
+import { findChangedStops, type LocalEdit, mergeMovedStops } from "./movedStops";
+import {
+  applyResult,
+  getMergeBase,
+  markAsLost,
+  markAsSent,
+  mergeVersions,
+  type SentChange,
+} from "./planMerge";
 import { usePlannerStore } from "./planner";
-
-type Change = PlanVersion & { edit: Edit; is_resend?: boolean };
 
 const CONFLICT_MESSAGE = "다른 기기에서도 고친 일정이 있어서 둘 다 남겼어요";
 const REFUSAL_MESSAGE = "계정에 저장하지 못한 일정이 있어요. 내 일정에서 확인해 주세요";
 const TOO_LARGE: PlanResult = { outcome: "refused", reason: "too_large" };
 
 /** Deletions come first, since they free quota for new plans. */
-function listPendingChanges(): Change[] {
+function listPendingChanges(): SentChange[] {
   const changes = usePlannerStore
     .getState()
     .entries.flatMap(({ id, revision, plan, edit, isResend }) =>
@@ -29,23 +32,33 @@ function listPendingChanges(): Change[] {
   return [...changes.filter(({ plan }) => !plan), ...changes.filter(({ plan }) => plan)];
 }
 
+function markBatchAsSent(batch: SentChange[]): void {
+  const sentIds = new Set(batch.map(({ id }) => id));
+  usePlannerStore.setState(({ entries }) => ({
+    entries: entries.map((entry) => (sentIds.has(entry.id) ? markAsSent(entry) : entry)),
+  }));
+}
+
 function storeResults(
-  batch: Change[],
+  batch: SentChange[],
   results: Record<string, PlanResult>,
   showMessage: ShowMessage,
 ): void {
-  const sentEdits = new Map(batch.map(({ id, edit }) => [id, edit]));
+  const sentChanges = new Map(batch.map((change) => [change.id, change]));
   const messages = new Set<string>();
+  const localEdits: LocalEdit[] = [];
   const entries = usePlannerStore.getState().entries.flatMap((entry) => {
-    const sentEdit = sentEdits.get(entry.id);
+    const sent = sentChanges.get(entry.id);
     const result = results[entry.id];
-    if (!sentEdit || !result) return [entry];
-    const replacements = applyResult(entry, sentEdit, result);
+    if (!sent || !result) return [entry];
+    localEdits.push({ base: getMergeBase(entry, result), plan: entry.plan });
+    const replacements = applyResult(entry, sent, result);
     if (replacements.length > 1) messages.add(CONFLICT_MESSAGE);
     if (result.outcome === "refused" && !entry.refusal) messages.add(REFUSAL_MESSAGE);
     return replacements;
   });
   usePlannerStore.setState({ entries });
+  mergeMovedStops([...sentChanges.keys()], findChangedStops(localEdits));
   for (const message of messages) showMessage(message);
 }
 
@@ -61,6 +74,7 @@ async function pushChanges(sendRequest: SendRequest, showMessage: ShowMessage): 
       storeResults([firstChange], { [firstChange.id]: TOO_LARGE }, showMessage);
       continue;
     }
+    markBatchAsSent(batch);
     const { results } = await sendRequest(changePlans, { body: { changes: batch } });
     // A full response leaves the last changes without a result, but never the first.
     for (const { id, edit } of batch) {
@@ -76,6 +90,7 @@ async function pullChanges(sendRequest: SendRequest): Promise<void> {
   const cursor = items.at(-1)?.revision;
   if (!cursor) return;
   usePlannerStore.setState(({ entries }) => ({ entries: mergeVersions(entries, items), cursor }));
+  mergeMovedStops(items.map(({ id }) => id));
   if (next_cursor) await pullChanges(sendRequest);
 }
 
@@ -93,15 +108,14 @@ export const planChannel: SyncChannel = {
   recoverLostData(retainedRevision) {
     usePlannerStore.setState(({ entries, cursor }) => ({
       entries: entries.map((entry) =>
-        entry.revision > retainedRevision && !entry.edit
-          ? { ...entry, edit: createEdit(), isResend: true }
-          : entry,
+        entry.revision > retainedRevision ? markAsLost(entry) : entry,
       ),
       cursor: Math.min(cursor, retainedRevision),
     }));
   },
   async sync(sendRequest, showMessage) {
-    await pushChanges(sendRequest, showMessage);
+    // Pulling first brings in the day that a stop has moved to, before an edit of it is merged.
     await pullChanges(sendRequest);
+    await pushChanges(sendRequest, showMessage);
   },
 };

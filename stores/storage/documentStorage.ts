@@ -21,11 +21,13 @@ interface DocumentStorage {
 /**
  * Stores a root object and a list of immutable items. `key` holds the root's JSON followed by one
  * line for the key of each item. A write stores only the new items, under new keys and before the
- * root lists them, so an interrupted write leaves the previous document intact.
+ * root lists them, so an interrupted write leaves the previous document intact. When one item is
+ * the only change, it is overwritten instead, which is also atomic and independent of the item count.
  */
 export function createDocumentStorage(key: string): DocumentStorage {
   const rootStorage = createChunkedStorage(key);
   const itemKeyPrefix = `${key}/`;
+  let storedRootText: string | undefined;
   let itemKeys: string[] = [];
   let keysByItem = new Map<object, string | undefined>();
 
@@ -37,6 +39,21 @@ export function createDocumentStorage(key: string): DocumentStorage {
     const itemKey = itemKeyPrefix + randomUUID();
     await createChunkedStorage(itemKey).writeText(JSON.stringify(item));
     return itemKey;
+  }
+
+  /** Returns false, and writes nothing, unless `items` differ from the stored ones at exactly one index. */
+  async function overwriteSingleItem(items: readonly object[]): Promise<boolean> {
+    const [item, ...otherItems] = items.filter(
+      (candidate, index) => keysByItem.get(candidate) !== itemKeys[index],
+    );
+    const itemKey = item && itemKeys[items.indexOf(item)];
+    if (!itemKey || otherItems.length > 0 || items.length !== itemKeys.length) return false;
+    const itemStorage = createChunkedStorage(itemKey);
+    // The read finds the stored generation of chunks, which the write must not reuse.
+    await itemStorage.readText();
+    await itemStorage.writeText(JSON.stringify(item));
+    markItemsStored(items);
+    return true;
   }
 
   function markItemsStored(items: readonly object[]): void {
@@ -57,6 +74,7 @@ export function createDocumentStorage(key: string): DocumentStorage {
     async readDocument() {
       const text = await rootStorage.readText();
       const [rootText, ...storedKeys] = text?.split("\n") ?? [];
+      storedRootText = rootText;
       itemKeys = storedKeys;
       keysByItem.clear();
       if (rootText === undefined) return null;
@@ -64,10 +82,13 @@ export function createDocumentStorage(key: string): DocumentStorage {
     },
 
     async writeDocument(root, items) {
+      const rootText = JSON.stringify(root);
+      if (rootText === storedRootText && (await overwriteSingleItem(items))) return;
       const nextKeys: string[] = [];
       for (const item of items) nextKeys.push(keysByItem.get(item) ?? (await writeItem(item)));
-      await rootStorage.writeText([JSON.stringify(root), ...nextKeys].join("\n"));
+      await rootStorage.writeText([rootText, ...nextKeys].join("\n"));
       const hadItems = itemKeys.length > 0;
+      storedRootText = rootText;
       itemKeys = nextKeys;
       markItemsStored(items);
       if (hadItems) await removeStaleItems();

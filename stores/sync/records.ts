@@ -58,6 +58,8 @@ export function saveRecord<Name extends CollectionName>(
   return undefined;
 }
 
-export function deleteRecord(collection: CollectionName, key: string): void {
-  updateEntries([{ collection, key, getNextEntry: (entry) => editEntry(entry, null) }]);
+export function deleteRecord(collection: CollectionName, ...keys: string[]): void {
+  updateEntries(
+    keys.map((key) => ({ collection, key, getNextEntry: (entry) => editEntry(entry, null) })),
+  );
 }

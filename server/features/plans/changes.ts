@@ -2,7 +2,7 @@ import { and, count, eq, inArray, sql } from "drizzle-orm";
 import { isDeepStrictEqual } from "node:util";
 
 import { MAX_PAGE_BYTES } from "@/contract/paging";
-import { PLAN_LIMITS, type PlanChange, type PlanResult } from "@/contract/plans";
+import { type Plan, PLAN_LIMITS, type PlanChange, type PlanResult } from "@/contract/plans";
 import { countJsonBytes } from "@/contract/sync";
 import type { Context } from "@/server/context";
 import type { Database } from "@/server/infrastructure/database/connection";
@@ -19,21 +19,32 @@ interface BatchState {
   /** The latest version of each plan that the batch names. */
   versions: Map<string, PlanRow>;
   changedIds: Set<string>;
+  /** Counted only for a batch that creates a plan. */
   planCount: number;
 }
 
-async function loadBatchState(db: Database, userId: string, ids: string[]): Promise<BatchState> {
-  const isOwned = eq(dayPlans.user_id, userId);
-  const rows = await db
-    .select()
-    .from(dayPlans)
-    .where(and(isOwned, inArray(dayPlans.id, ids)));
+async function countPlans(db: Database, userId: string): Promise<number> {
   const { planCount } = await db
     .select({ planCount: count(dayPlans.plan) })
     .from(dayPlans)
-    .where(isOwned)
+    .where(eq(dayPlans.user_id, userId))
     .then(onlyRow);
+  return planCount;
+}
+
+async function loadBatchState(
+  db: Database,
+  userId: string,
+  changes: PlanChange[],
+): Promise<BatchState> {
+  const ids = changes.map(({ id }) => id);
+  const rows = await db
+    .select()
+    .from(dayPlans)
+    .where(and(eq(dayPlans.user_id, userId), inArray(dayPlans.id, ids)));
   const versions = new Map(rows.map((row) => [row.id, row]));
+  const createsPlan = changes.some(({ id, plan }) => plan && !versions.get(id)?.plan);
+  const planCount = createsPlan ? await countPlans(db, userId) : 0;
   return { versions, changedIds: new Set(), planCount };
 }
 
@@ -59,16 +70,25 @@ function isAncestorOf(row: PlanRow, lostRevision: number): boolean {
   return (row.is_resent ? row.recovered_revision : row.revision) <= lostRevision;
 }
 
+/** An app omits the fields that it doesn't know, which must not erase them. */
+function keepOmittedFields(plan: Plan | null, stored: Plan | null): Plan | null {
+  if (!plan || !stored) return plan;
+  const storedStops = new Map(stored.stops.map((stop) => [stop.id, stop]));
+  const stops = plan.stops.map((stop) => ({ ...storedStops.get(stop.id), ...stop }));
+  return { ...stored, ...plan, stops };
+}
+
 function applyChange(
   state: BatchState,
   { receipts, revisions }: SyncState,
   change: PlanChange,
 ): PlanResult {
-  const { id, plan, edit, is_resend = false } = change;
-  if (plan === "invalid") return { outcome: "refused", reason: "invalid" };
+  const { id, edit, is_resend = false } = change;
+  if (change.plan === "invalid") return { outcome: "refused", reason: "invalid" };
   let latest = state.versions.get(id) ?? { ...EMPTY_ROW, id };
   const receipt = receipts.getReceipt(edit);
-  const planDigest = digest(JSON.stringify(plan));
+  const planDigest = digest(JSON.stringify(change.plan));
+  const plan = keepOmittedFields(change.plan, latest.plan);
   const isUnchanged = isDeepStrictEqual(plan, latest.plan);
 
   if (receipts.isApplied(edit)) {
@@ -85,7 +105,8 @@ function applyChange(
   const isFastForward = isBaseLost
     ? isAncestorOf(latest, baseRevision)
     : baseRevision === latest.revision;
-  if (!isUnchanged && !isFastForward) return { outcome: "conflict", latest };
+  if (!isUnchanged && !isFastForward)
+    return { outcome: "conflict", latest, applied_count: receipt?.count };
   if (!isUnchanged || isBaseLost) {
     if (plan && !latest.plan && state.planCount >= PLAN_LIMITS.plans)
       return { outcome: "refused", reason: "too_many" };
@@ -112,8 +133,7 @@ export function applyPlanChanges(
   changes: PlanChange[],
 ): Promise<Record<string, PlanResult>> {
   return runSyncTransaction(context, userId, changes, async (tx, syncState) => {
-    const planIds = changes.map(({ id }) => id);
-    const state = await loadBatchState(tx, userId, planIds);
+    const state = await loadBatchState(tx, userId, changes);
     const results: Record<string, PlanResult> = {};
     let byteCount = 0;
     for (const change of changes) {

@@ -1,0 +1,48 @@
+import { z } from "zod";
+
+import { idField, textField } from "./fields";
+
+export const EXPENSE_LIMITS = {
+  expenses: 2000,
+  travelers: 1000,
+  travelersPerParent: 10,
+  amount: 100_000_000,
+  title: 40,
+  travelerName: 12,
+};
+
+export const currencyField = z.enum(["JPY", "KRW"]);
+
+const childSchema = z.object({
+  /** The id of a trip, or of a plan outside any trip. */
+  parent_id: idField,
+  /** Epoch milliseconds on the phone that created it. Used only for ordering. */
+  created_at: z.int().nonnegative(),
+});
+
+/** The member is the traveler whose key equals `parent_id`, and has a record only once renamed. */
+export const travelerSchema = childSchema.extend({
+  name: textField({ min: 1, max: EXPENSE_LIMITS.travelerName }),
+});
+
+export const expenseSchema = childSchema.extend({
+  title: textField({ min: 1, max: EXPENSE_LIMITS.title }),
+  amount: z.int().min(1).max(EXPENSE_LIMITS.amount),
+  currency: currencyField,
+  /** The rate when the expense was entered. Null until the phone has received its first rate. */
+  won_per_yen: z.number().min(0.01).max(1000).nullable(),
+  /** Null for a cost before the trip, such as a flight. */
+  day_index: z.int().min(0).max(255).nullable(),
+  payer_id: idField,
+  participant_ids: z
+    .array(idField)
+    .min(1, "한 명 이상 골라 주세요")
+    .max(
+      EXPENSE_LIMITS.travelersPerParent,
+      `${EXPENSE_LIMITS.travelersPerParent}명까지 고를 수 있어요`,
+    ),
+});
+export type Expense = z.infer<typeof expenseSchema>;
+
+/** One phone can remove a traveler while another adds an expense for them. */
+export const REMOVED_TRAVELER_NAME = "빠진 일행";

@@ -1,0 +1,28 @@
+import { z } from "zod";
+
+import { dateField, textField } from "./fields";
+import { locationInputSchema } from "./plans";
+
+/** `title` leaves room for a day plan's suffix, such as " 30일차", within a plan's title. */
+export const TRIP_LIMITS = { trips: 100, days: 30, title: 60 };
+
+export const tripSchema = z.object({
+  title: textField({ min: 1, max: TRIP_LIMITS.title }),
+  start_date: dateField,
+  day_count: z.int().min(1).max(TRIP_LIMITS.days),
+  hotel: locationInputSchema.nullish(),
+});
+export type Trip = z.infer<typeof tripSchema>;
+
+/**
+ * The id of the plan that holds a trip's day: `tripId` with its last byte advanced by `dayIndex + 1`.
+ * It is derived, so two phones that fill the same day offline edit one plan.
+ */
+export function getDayPlanId(tripId: string, dayIndex: number): string {
+  const lastByte = (parseInt(tripId.slice(-2), 16) + dayIndex + 1) % 256;
+  return tripId.slice(0, -2) + lastByte.toString(16).padStart(2, "0");
+}
+
+export function formatDayNumber(dayIndex: number): string {
+  return `${dayIndex + 1}일차`;
+}

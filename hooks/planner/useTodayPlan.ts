@@ -1,0 +1,24 @@
+import { useSyncExternalStore } from "react";
+
+import { inJapan, MINUTE_MS } from "@/contract/japanTime";
+import type { Stop } from "@/contract/plans";
+import { useToday } from "@/hooks/ui/useToday";
+import { findNextStop } from "@/services/planner/plans";
+
+import { type SavedPlan, useNextPlan } from "./usePlans";
+
+function subscribeToMinutes(onChange: () => void): () => void {
+  const timer = setInterval(onChange, MINUTE_MS);
+  return () => clearInterval(timer);
+}
+
+/** Today's plan or trip day. `nextStop` is undefined once the last stop's time has passed. */
+export function useTodayPlan(): { plan: SavedPlan; nextStop?: Stop } | undefined {
+  const nextPlan = useNextPlan();
+  const plan = nextPlan?.date === useToday() ? nextPlan : undefined;
+  const nextStop = useSyncExternalStore(
+    subscribeToMinutes,
+    () => plan && findNextStop(plan, inJapan(Date.now()).format("HH:mm")),
+  );
+  return plan && { plan, nextStop };
+}

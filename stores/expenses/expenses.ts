@@ -1,0 +1,36 @@
+import { randomUUID } from "expo-crypto";
+
+import type { Expense } from "@/contract/expenses";
+import type { Refusal } from "@/contract/sync";
+import { deleteRecord, getRecords, saveRecord } from "@/stores/sync/records";
+
+export function addExpense(expense: Omit<Expense, "created_at">): Refusal | undefined {
+  return saveRecord("expenses", randomUUID(), { ...expense, created_at: Date.now() });
+}
+
+/** Renames the traveler `id`, or adds a traveler without one. */
+export function saveTraveler(
+  parentId: string,
+  name: string,
+  id: string = randomUUID(),
+): Refusal | undefined {
+  const created_at = getRecords("travelers").get(id)?.created_at ?? Date.now();
+  return saveRecord("travelers", id, { parent_id: parentId, name, created_at });
+}
+
+/** Gives `wonPerYen` to the expenses that were entered before the phone had any rate. */
+export function fillMissingRates(wonPerYen: number): void {
+  for (const [id, { won_per_yen }] of getRecords("expenses")) {
+    if (won_per_yen === null) saveRecord("expenses", id, { won_per_yen: wonPerYen });
+  }
+}
+
+/** Deletes the expenses and travelers of the trip or plan `parentId`. */
+export function deleteLedger(parentId: string): void {
+  for (const collection of ["expenses", "travelers"] as const) {
+    const records = [...getRecords(collection)].filter(
+      ([, { parent_id }]) => parent_id === parentId,
+    );
+    deleteRecord(collection, ...records.map(([key]) => key));
+  }
+}
