@@ -17,7 +17,8 @@ export const BOARDS = ["qa", "trade", "job", "meetup"] as const;
 export type Board = (typeof BOARDS)[number];
 export const CONTENT_STATUSES = ["visible", "hidden", "deleted"] as const;
 export type ContentStatus = (typeof CONTENT_STATUSES)[number];
-export const TRADE_STATUSES = ["open", "sold"] as const;
+export const TRADE_STATUSES = ["open", "reserved", "sold"] as const;
+export type TradeStatus = (typeof TRADE_STATUSES)[number];
 
 export const TITLE_LIMIT = 80;
 export const BODY_LIMIT = 5000;
@@ -55,7 +56,7 @@ export const authorFields = {
 };
 
 /** A post as lists show it. A deleted one is a stub with no text, photos or author. */
-const postSummary = z.object({
+export const postSummary = z.object({
   id: z.string(),
   board: boardField,
   status: z.enum(CONTENT_STATUSES),
@@ -119,7 +120,7 @@ export const createPost = endpoint({
 export const updatePost = endpoint({
   method: "PATCH",
   url: "/posts/:id",
-  summary: "Edit my post, or mark it open or sold",
+  summary: "Edit my post, or mark it open, reserved or sold",
   access: "publisher",
   params: idParams,
   body: z

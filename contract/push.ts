@@ -38,3 +38,24 @@ export const setPushToken = endpoint({
   summary: "Send my pushes to this device while this session lasts",
   body: pushAddress,
 });
+
+/** The kinds of push that a member can turn off. */
+export const PUSH_CATEGORIES = ["chat", "comments", "meetups", "price_drops", "keywords"] as const;
+export type PushCategory = (typeof PUSH_CATEGORIES)[number];
+
+const pushPreference = z.object({ id: z.enum(PUSH_CATEGORIES), enabled: z.boolean() });
+
+export const listPushPreferences = endpoint({
+  method: "GET",
+  url: "/me/push-preferences",
+  summary: "List the categories of push, and whether I get each",
+  reply: z.object({ items: z.array(pushPreference) }),
+});
+
+export const setPushPreference = endpoint({
+  method: "PUT",
+  url: "/me/push-preferences/:id",
+  summary: "Turn one category of push on or off, on all my devices",
+  params: pushPreference.pick({ id: true }),
+  body: pushPreference.pick({ enabled: true }),
+});

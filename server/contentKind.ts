@@ -4,7 +4,7 @@ import type { z } from "zod";
 
 import type { targetDetailSchema } from "@/contract/moderation";
 import type { Notice, NoticeKind } from "@/contract/notices";
-import type { PushPayload } from "@/contract/push";
+import type { PushCategory, PushPayload } from "@/contract/push";
 
 import type { Database } from "./infrastructure/database/connection";
 import type { Member } from "./infrastructure/identity/sessions";
@@ -59,6 +59,8 @@ export interface NoticeRules<Kind extends NoticeKind = NoticeKind, Fields = obje
 export type PushRequest = Record<"sourceId" | "userId", string>;
 
 interface PushContent extends PushRequest {
+  /** The member's preference that applies. Null for a push that cannot be turned off. */
+  category: PushCategory | null;
   /** A device replaces an earlier push that has the same `collapseId`. */
   collapseId: string;
   title: string;

@@ -18,6 +18,7 @@ import { registerHealthRoutes } from "./features/health/routes";
 import { KEYWORD_MATCH_CONTENT } from "./features/keywords/content";
 import { scheduleKeywordReindexing } from "./features/keywords/lookupKeys";
 import { registerKeywordRoutes } from "./features/keywords/routes";
+import { registerMemberRoutes } from "./features/members/routes";
 import { MEMBER_CONTENT } from "./features/moderation/memberContent";
 import { registerModerationRoutes } from "./features/moderation/routes";
 import { registerPageRoutes } from "./features/pages/routes";
@@ -55,6 +56,7 @@ export const FEATURES: Feature[] = [
   registerPostRoutes,
   schedulePostReindexing,
   registerCommentRoutes,
+  registerMemberRoutes,
   registerBlockRoutes,
   registerPlaceRoutes,
   schedulePlaceReindexing,

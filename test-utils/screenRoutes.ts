@@ -12,6 +12,7 @@ export const TAB_ROUTES = ["/", "/places", "/community", "/learn", "/my"];
 export const FAILURE_TEXT = /없는 화면이에요|찾을 수 없어요|불러오지 못했어요|다시 시도/;
 
 interface RouteParams {
+  memberId: string;
   postId: string;
   placeId: string;
   planId: string;
@@ -24,6 +25,7 @@ export function buildScreenUrl(route: string, params: RouteParams): string {
     "/festivals/[id]": "/festivals/toka-ebisu",
     "/itineraries/[id]": "/itineraries/dotonbori",
     "/learn/conversation/[situation]": "/learn/conversation/hospital",
+    "/member/[id]": `/member/${params.memberId}`,
     "/photos": `/photos?urls=${params.photoUrls.join()}`,
     "/place/[id]": `/place/${params.placeId}`,
     "/plan/[id]": `/plan/${params.planId}`,

@@ -3,22 +3,18 @@ import { StyleSheet, View } from "react-native";
 
 import { PhotoStrip } from "@/components/photos/PhotoStrip";
 import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
 import { Inline } from "@/components/ui/Inline";
 import { Surface } from "@/components/ui/Surface";
 import type { IconName } from "@/constants/icons";
 import { GAP } from "@/constants/spacing";
-import { type Post, updatePost } from "@/contract/posts";
+import type { Post } from "@/contract/posts";
 import { useAccount } from "@/hooks/account/useAccount";
-import { usePostMutation } from "@/hooks/community/usePostMutation";
-import { patchItem } from "@/services/api/cacheUpdates";
-import { POST_QUERIES } from "@/services/api/queryGroups";
 import { formatByline, formatMeetingTime, formatPrice } from "@/services/community/postFormat";
-import { showToast } from "@/stores/ui/toast";
 
 import { HiddenBanner } from "./HiddenBanner";
 import { PostBadge } from "./PostBadge";
+import { SaleActions } from "./SaleActions";
 
 function DetailLine({ icon, text }: { icon: IconName; text: string | null }): ReactNode {
   if (!text) return null;
@@ -29,29 +25,6 @@ function DetailLine({ icon, text }: { icon: IconName; text: string | null }): Re
         {text}
       </AppText>
     </Inline>
-  );
-}
-
-function SaleToggle({ post: { id, trade_status, price_yen } }: { post: Post }): ReactNode {
-  const updateMutation = usePostMutation(updatePost, {
-    optimisticUpdate: ({ body }) =>
-      patchItem(POST_QUERIES, id, { trade_status: body.trade_status }),
-  });
-  const isSold = trade_status === "sold";
-  const tradeLabel = price_yen === 0 ? "나눔" : "판매";
-  const nextStatusLabel = isSold ? `${tradeLabel} 중으로` : `${tradeLabel} 완료로`;
-  return (
-    <Button
-      kind={isSold ? "neutral" : "soft"}
-      small
-      label={`${nextStatusLabel} 바꾸기`}
-      onPress={() =>
-        updateMutation.mutate(
-          { params: { id }, body: { trade_status: isSold ? "open" : "sold" } },
-          { onSuccess: () => showToast(`${nextStatusLabel} 바꿨어요`) },
-        )
-      }
-    />
   );
 }
 
@@ -91,7 +64,7 @@ export function PostCard({ post }: { post: Post }): ReactNode {
             {post.body}
           </AppText>
         )}
-        {isAuthor && post.board === "trade" && <SaleToggle post={post} />}
+        {isAuthor && <SaleActions sale={post} />}
       </Surface>
     </>
   );

@@ -41,5 +41,8 @@ export async function seedLongContent(server: TestServer) {
   const change = { id: planId, revision: 0, edit: { id: randomUUID(), count: 1 }, plan };
   await member.call(changePlans, { body: { changes: [change] } });
 
-  return { member, params: { postId: sale.id, placeId: place.id, planId, photoUrls } };
+  return {
+    member,
+    params: { memberId: sale.author_id, postId: sale.id, placeId: place.id, planId, photoUrls },
+  };
 }

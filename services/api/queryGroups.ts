@@ -1,5 +1,6 @@
 import { listComments } from "@/contract/comments";
 import type { Endpoint } from "@/contract/endpoint";
+import { getMember, listMemberPosts } from "@/contract/members";
 import {
   getQueueCounts,
   listHiddenTargets,
@@ -14,13 +15,13 @@ import { getRanking } from "@/contract/study";
 
 export const PLACE_LIST_QUERIES = [listPlaces, listMyPlaces];
 
-export const POST_LIST_QUERIES = [listPosts, listMyPosts];
+export const POST_LIST_QUERIES = [listPosts, listMyPosts, listMemberPosts];
 
 /** The queries that hold a copy of a post. */
 export const POST_QUERIES = [...POST_LIST_QUERIES, getPost];
 
 /** The queries to invalidate when the viewer may see other members or content, as after a block. */
-export const COMMUNITY_QUERIES: Endpoint[] = [...POST_QUERIES, listComments, getRanking];
+export const COMMUNITY_QUERIES: Endpoint[] = [...POST_QUERIES, listComments, getMember, getRanking];
 
 /** The queries to invalidate when a notice is created. */
 export const INBOX_QUERIES: Endpoint[] = [listNotices, countUnreadNotices];

@@ -1,6 +1,6 @@
 import type { Comment } from "@/contract/comments";
 import { inJapan, japanDate } from "@/contract/japanTime";
-import type { Board, PostSummary } from "@/contract/posts";
+import type { Board, PostSummary, TradeStatus } from "@/contract/posts";
 
 import {
   formatAgo,
@@ -31,6 +31,17 @@ export function getCommentLabel(board: Board): string {
 
 export function formatPrice(priceYen: number): string {
   return priceYen === 0 ? "나눔" : `${formatNumber(priceYen)}엔`;
+}
+
+/** "판매 완료로", to be followed by a form of 바꾸다. */
+export function formatTradeStatusChange(status: TradeStatus, priceYen: number | null): string {
+  const tradeLabel = priceYen === 0 ? "나눔" : "판매";
+  const labels = {
+    open: `${tradeLabel} 중으로`,
+    reserved: "예약중으로",
+    sold: `${tradeLabel} 완료로`,
+  };
+  return labels[status];
 }
 
 /** "1월 9일 (토) 19:00", in Japan time. The zone is named on a phone in another one. */

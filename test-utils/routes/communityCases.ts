@@ -114,6 +114,22 @@ export const COMMUNITY_CASES: RouteCase[] = [
   ["GET /photos/:id", DRAFT_UPLOADER, createDraftPhotoRequest],
   ["GET /photos/:id/thumbnail", DRAFT_UPLOADER, createDraftPhotoRequest],
 
+  ["GET /members/:id", PUBLIC, ({ owner }) => ({ params: { id: owner.id } })],
+  [
+    "GET /members/:id/posts",
+    PUBLIC,
+    ({ owner }) => ({
+      params: { id: owner.id },
+      query: { list: "selected_answers", cursor: "99" },
+    }),
+  ],
+  ["GET /me/push-preferences", MEMBERS],
+  [
+    "PUT /me/push-preferences/:id",
+    MEMBERS,
+    () => ({ params: { id: "chat" }, body: { enabled: false } }),
+  ],
+
   ["GET /blocks", MEMBERS, () => ({ query: { cursor: "99" } })],
   ["PUT /blocks/:id", MEMBERS, createBlockRequest],
   ["DELETE /blocks/:id", MEMBERS, createBlockRequest],

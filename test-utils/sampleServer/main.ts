@@ -22,7 +22,12 @@ async function serveSampleData() {
     url: await server.app.listen({ host: "127.0.0.1", port: 0 }),
     token,
     account,
-    routeParams: { postId: post.id, placeId: place.id, photoUrls: post.photo_urls },
+    routeParams: {
+      memberId: post.author_id,
+      postId: post.id,
+      placeId: place.id,
+      photoUrls: post.photo_urls,
+    },
   });
 }
 

@@ -2,6 +2,7 @@ import { deleteAccount, requestCode } from "@/contract/account";
 import { blockMember } from "@/contract/blocks";
 import { submitSearch } from "@/contract/popularTerms";
 import { selectAnswer } from "@/contract/posts";
+import { setPushPreference } from "@/contract/push";
 import { importAddressRecords } from "@/server/features/addresses/importer";
 import { openChat, submitMessage } from "@/test-utils/chat";
 import { submitComment, submitPost, submitSale } from "@/test-utils/community";
@@ -15,6 +16,7 @@ const MEMBER_PATHS = [
   "/me",
   "/me/posts",
   "/me/places",
+  "/me/push-preferences",
   "/posts",
   "/posts?q=냉장고",
   "/places?q=치과",
@@ -77,6 +79,7 @@ export async function createServerData(server: TestServer) {
   await submitPost(deletedMember, { title: "귀국 전에 연금은 어떻게 하나요?" });
   await deletedMember.call(deleteAccount);
   await member.call(blockMember, { params: { id: (await server.newMember()).id } });
+  await member.call(setPushPreference, { params: { id: "price_drops" }, body: { enabled: false } });
   await server.guest.call(requestCode, { body: { email: "mina@example.com" } });
 
   const town = { city: "大阪市中央区", town: "難波三丁目", lat: 34.666, lng: 135.501 };

@@ -39,6 +39,7 @@ export default function MyTab(): ReactNode {
         <Section title="설정">
           <RowGroup>
             <LinkRow title="읽기 도움" icon="translate" hue="indigo" href="/my/reading" small />
+            {account && <LinkRow title="푸시 설정" icon="bell" hue="red" href="/my/pushes" small />}
             <LinkRow title="키워드 알림" icon="bellAdd" hue="orange" href="/keywords" small />
             {account && (
               <LinkRow title="차단한 회원" icon="block" hue="gray" href="/my/blocks" small />

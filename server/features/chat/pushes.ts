@@ -51,6 +51,7 @@ export const CHAT_CONTENT: ContentKind = {
       .where(and(isAnyOf(chat_id, chatIds), shouldPush));
     return rows.map(({ nickname, ...row }) => ({
       ...row,
+      category: "chat",
       collapseId: row.sourceId,
       title: "새 채팅",
       message: `${nickname}님이 메시지를 보냈어요`,

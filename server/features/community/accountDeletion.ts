@@ -8,6 +8,7 @@ import { updateCommentStatuses } from "./commentStatus";
 import { lockMemberThreads } from "./locks";
 import { erasePosts } from "./postWriting";
 import { comments, posts } from "./tables";
+import { IS_UNSOLD } from "./visibility";
 
 /** Hidden content is always erased, because only its author could read it. */
 function isErasedBy(
@@ -25,6 +26,6 @@ export async function eraseMemberPostsAndComments(
   await lockMemberThreads(tx, deletion.userId);
   await updateCommentStatuses(tx, isErasedBy(deletion, comments), "deleted");
   await erasePosts(tx, isErasedBy(deletion, posts));
-  const isOpenSale = and(eq(posts.author_id, deletion.userId), eq(posts.trade_status, "open"));
+  const isOpenSale = and(eq(posts.author_id, deletion.userId), IS_UNSOLD);
   await tx.update(posts).set({ trade_status: "sold" }).where(isOpenSale);
 }

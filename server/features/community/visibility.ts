@@ -5,6 +5,8 @@ import { hasBlocked, isBlockBy, type MemberId } from "@/server/services/blocks/v
 
 import { comments, posts } from "./tables";
 
+export const IS_UNSOLD = sql`${posts.trade_status} in ('open', 'reserved')`;
+
 const isPublished = sql`${posts.status} = 'visible'`;
 /** A deleted post stands for as long as it has a live comment. */
 const isStub = sql`(${posts.status} = 'deleted' and ${posts.comment_count} > 0)`;

@@ -1,7 +1,16 @@
-import { getPushPayload } from "@/contract/push";
+import type { NoticeKind } from "@/contract/notices";
+import { getPushPayload, type PushCategory } from "@/contract/push";
 import type { ContentKind } from "@/server/contentKind";
 
 import { findVisibleNotices } from "./inbox";
+
+/** The other kinds report a moderator's decision, and are always pushed. */
+const PUSH_CATEGORY_BY_KIND: Partial<Record<NoticeKind, PushCategory>> = {
+  keyword: "keywords",
+  comment: "comments",
+  reply: "comments",
+  answer_selected: "comments",
+};
 
 export const NOTICE_CONTENT: ContentKind = {
   type: "notice",
@@ -13,6 +22,7 @@ export const NOTICE_CONTENT: ContentKind = {
       .map((notice) => ({
         sourceId: notice.id,
         userId: notice.user_id,
+        category: PUSH_CATEGORY_BY_KIND[notice.kind] ?? null,
         collapseId: notice.id,
         title: notice.headline,
         message: notice.quote ?? notice.subject,

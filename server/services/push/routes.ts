@@ -1,11 +1,16 @@
 import { and, eq, ne, sql } from "drizzle-orm";
 
-import { setPushToken } from "@/contract/push";
+import {
+  listPushPreferences,
+  PUSH_CATEGORIES,
+  setPushPreference,
+  setPushToken,
+} from "@/contract/push";
 import type { Context } from "@/server/context";
 
 import { deliverPushes } from "./deliver";
 import { DELIVERY_JOBS } from "./queue";
-import { PUSH_LANES, pushTokens } from "./tables";
+import { PUSH_LANES, pushOptOuts, pushTokens } from "./tables";
 
 export function registerPushRoutes(context: Context): void {
   const { route, db, jobs } = context;
@@ -22,6 +27,25 @@ export function registerPushRoutes(context: Context): void {
         .values({ session_id, ...body })
         .onConflictDoUpdate({ target: pushTokens.session_id, set: body });
     });
+  });
+
+  route(listPushPreferences, async ({ member }) => {
+    const optOuts = await db.select().from(pushOptOuts).where(eq(pushOptOuts.user_id, member.id));
+    const items = PUSH_CATEGORIES.map((id) => ({
+      id,
+      enabled: !optOuts.some(({ category }) => category === id),
+    }));
+    return { items };
+  });
+
+  route(setPushPreference, async ({ member, params: { id: category }, body }) => {
+    if (body.enabled) {
+      await db
+        .delete(pushOptOuts)
+        .where(and(eq(pushOptOuts.user_id, member.id), eq(pushOptOuts.category, category)));
+    } else {
+      await db.insert(pushOptOuts).values({ user_id: member.id, category }).onConflictDoNothing();
+    }
   });
 
   // `queuePushes` starts these jobs. The schedule recovers rows whose lease expired in a crash.

@@ -1,8 +1,8 @@
-import { index, pgTable, smallint, text, uuid } from "drizzle-orm/pg-core";
+import { index, pgTable, primaryKey, smallint, text, uuid } from "drizzle-orm/pg-core";
 
-import { PUSH_PLATFORMS } from "@/contract/push";
+import { PUSH_CATEGORIES, PUSH_PLATFORMS } from "@/contract/push";
 import { instant, sequence } from "@/server/infrastructure/database/columns";
-import { sessions } from "@/server/infrastructure/identity/tables";
+import { createUserIdColumn, sessions } from "@/server/infrastructure/identity/tables";
 
 export const pushTokens = pgTable("push_tokens", {
   session_id: uuid()
@@ -11,6 +11,12 @@ export const pushTokens = pgTable("push_tokens", {
   token: text().notNull().unique(),
   platform: text({ enum: PUSH_PLATFORMS }).notNull(),
 });
+
+export const pushOptOuts = pgTable(
+  "push_opt_outs",
+  { user_id: createUserIdColumn(), category: text({ enum: PUSH_CATEGORIES }).notNull() },
+  (optOut) => [primaryKey({ columns: [optOut.user_id, optOut.category] })],
+);
 
 /** A "bulk" push is one of many with the same cause. Each lane is delivered independently. */
 export const PUSH_LANES = ["direct", "bulk"] as const;

@@ -1,0 +1,71 @@
+import { and, desc, eq, lt, ne, type SQL, sql } from "drizzle-orm";
+import type { z } from "zod";
+
+import type { Page } from "@/contract/paging";
+import type { postSummary } from "@/contract/posts";
+import type { Database } from "@/server/infrastructure/database/connection";
+import { createMemberPlaceholder } from "@/server/infrastructure/database/preparedStatements";
+import { PAGE_LIMIT, toPage } from "@/server/infrastructure/http/paging";
+import { users } from "@/server/infrastructure/identity/tables";
+
+import { posts } from "./tables";
+import { countUnblockedComments } from "./visibility";
+
+export type SummaryRow = z.output<typeof postSummary> & { seq: number };
+
+/** `values` fills `READER_PARAM` and the placeholders of the list's condition. */
+type PostList = (
+  values: { reader: string | null; [name: string]: unknown },
+  cursor?: number,
+) => Promise<Page<SummaryRow>>;
+
+export const READER_PARAM = createMemberPlaceholder("reader");
+
+export const SUMMARY_COLUMNS = {
+  id: posts.id,
+  seq: posts.seq,
+  board: posts.board,
+  status: posts.status,
+  author_id: users.id,
+  author_nickname: users.nickname,
+  title: posts.title,
+  photo_urls: posts.photo_urls,
+  price_yen: posts.price_yen,
+  trade_status: posts.trade_status,
+  wage_text: posts.wage_text,
+  meet_at: posts.meet_at,
+  meet_place: posts.meet_place,
+  accepted_answer_id: posts.accepted_answer_id,
+  comment_count: countUnblockedComments(READER_PARAM),
+  created_at: posts.created_at,
+  updated_at: posts.updated_at,
+};
+
+/** Joins `users`. The stub of a deleted post has no author. */
+export const IS_SHOWN_AUTHOR = and(eq(users.id, posts.author_id), ne(posts.status, "deleted"));
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
+export function selectNewestPosts(db: Database, where: SQL | undefined, ...leadingOrder: SQL[]) {
+  return db
+    .select(SUMMARY_COLUMNS)
+    .from(posts)
+    .leftJoin(users, IS_SHOWN_AUTHOR)
+    .where(where)
+    .orderBy(...leadingOrder, desc(posts.seq))
+    .limit(PAGE_LIMIT);
+}
+
+export const IS_BEFORE_CURSOR = lt(posts.seq, sql.placeholder("cursor"));
+
+/** Prepares a paged list of the posts that match `condition`, which must include their visibility. */
+export function preparePostList(
+  db: Database,
+  name: string,
+  condition: SQL | undefined,
+  ...leadingOrder: SQL[]
+): PostList {
+  const where = and(condition, IS_BEFORE_CURSOR);
+  const statement = selectNewestPosts(db, where, ...leadingOrder).prepare(name);
+  return async (values, cursor = Number.MAX_SAFE_INTEGER) =>
+    toPage(await statement.execute({ ...values, cursor }));
+}
