@@ -20,7 +20,7 @@ const LAYERS = [
  * layer, and no other folder of that layer may import it.
  */
 const SERVER_LAYERS = {
-  features: ["deletion", "community", "places", "addresses", "accounts"],
+  features: ["deletion", "community", "places", "addresses", "accounts", "plans", "records"],
   services: ["notices", "push", "reports", "blocks"],
   infrastructure: ["http", "identity", "database"],
 };

@@ -171,3 +171,53 @@ nav {
   column-gap: 16px;
   margin-top: 16px;
 }
+
+.button.secondary {
+  background: var(--card);
+  color: var(--tint);
+}
+
+.plan-stops {
+  padding: 0;
+  list-style: none;
+}
+
+.plan-row {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+}
+
+.plan-row > div {
+  flex: 1;
+}
+
+.plan-row > a,
+.plan-leg {
+  font-size: 0.9375rem;
+  line-height: 44px;
+  text-decoration: none;
+}
+
+.plan-stops .plan-row::before {
+  content: counter(list-item);
+  width: 30px;
+  border-radius: 50%;
+  background: var(--solid);
+  color: var(--on-solid);
+  font-size: 0.9375rem;
+  font-weight: 700;
+  line-height: 30px;
+  text-align: center;
+}
+
+.plan-leg {
+  display: block;
+  margin-left: 14px;
+  padding-left: 26px;
+  border-left: 2px solid var(--fill);
+}
+
+.plan-memo {
+  white-space: pre-line;
+}

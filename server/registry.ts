@@ -26,6 +26,7 @@ import { PLACE_CONTENT } from "./features/places/content";
 import { registerPlaceRoutes } from "./features/places/routes";
 import { schedulePlaceReindexing } from "./features/places/search";
 import { registerPlanRoutes } from "./features/plans/routes";
+import { registerPlanShareRoutes } from "./features/planShares/routes";
 import { registerPopularTermRoutes } from "./features/popularTerms/routes";
 import { registerRecordRoutes } from "./features/records/routes";
 import { registerStudyRoutes } from "./features/study/routes";
@@ -73,6 +74,7 @@ export const FEATURES: Feature[] = [
   registerFeedRoutes,
   registerConfigRoutes,
   registerPlanRoutes,
+  registerPlanShareRoutes,
   registerTickRoutes,
   registerRecordRoutes,
   registerSyncRoutes,

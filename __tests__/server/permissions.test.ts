@@ -17,6 +17,8 @@ async function getOutcome(role, { route, createRequest }) {
   const callers = { guest: server.guest, owner, suspended: owner, moderator };
   const caller = role === "other" ? await server.newMember() : callers[role];
   const response = await sendRequest(caller, route, request);
+  // A share page's 404 is HTML.
+  if (response.statusCode === 404) return "not_found";
   return response.statusCode < 300 ? "ok" : response.json().code;
 }
 

@@ -9,6 +9,7 @@ import { loadSamplePlaces, loadSamplePopularTerms } from "./places/load";
 import { loadSamplePosts } from "./posts/load";
 import { loadSampleReports } from "./reports";
 import { loadSampleStudy } from "./study";
+import { loadSampleTrip } from "./trips";
 
 /** Passed to each loader. Setting `clock` backdates the rows that the loader creates. */
 export interface SampleContext {
@@ -25,6 +26,7 @@ const LOADERS: ((context: SampleContext) => Promise<void>)[] = [
   loadSamplePosts,
   loadSampleReports,
   loadSampleStudy,
+  loadSampleTrip,
 ];
 
 /** Fills a database that has no members yet, through the server's own routes. */

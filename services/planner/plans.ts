@@ -2,7 +2,7 @@ import { splitGraphemes } from "unicode-segmenter/grapheme";
 
 import type { JapanDate } from "@/contract/japanTime";
 import { type Plan, PLAN_LIMITS, planHeaderSchema, type Stop } from "@/contract/plans";
-
+import { formatStopLines } from "@/contract/planText";
 import { formatDay, joinDetails } from "@/services/ui/format";
 
 export const STOP_LIMIT_MESSAGE = `한 일정에는 ${PLAN_LIMITS.stops}곳까지 담을 수 있어요`;
@@ -43,10 +43,5 @@ export function formatPlanSummary({ date, stops }: Plan): string {
 
 /** The plan as plain text for the share sheet. */
 export function formatPlanText({ title, date, stops }: Plan): string {
-  const stopLines = stops.flatMap(({ name, time, memo }, index) => {
-    const heading = time ? `${index + 1}. ${time} ${name}` : `${index + 1}. ${name}`;
-    const memoLines = memo ? memo.split("\n").map((line) => `   ${line}`) : [];
-    return [heading, ...memoLines];
-  });
-  return [title, formatDay(date), "", ...stopLines].join("\n").trim();
+  return [title, formatDay(date), "", ...formatStopLines(stops)].join("\n").trim();
 }

@@ -8,6 +8,8 @@ export function createPlanChanges() {
     name: "도톤보리",
     time: "10:00",
     memo: "메모",
+    sight_id: "dotonbori",
+    move_count: 1,
     ...NAMBA_STATION,
   };
   const plan = { title: "난바 산책", date: "2030-04-01", stops: [stop] };

@@ -3,6 +3,7 @@ import { CHAT_CASES } from "./chatCases";
 import { COMMUNITY_CASES } from "./communityCases";
 import { MODERATION_CASES } from "./moderationCases";
 import { PLACE_CASES } from "./placeCases";
+import { PLAN_SHARE_CASES } from "./planShareCases";
 import { PUBLIC, type RouteCase } from "./routeCase";
 
 const GENERAL_CASES: RouteCase[] = [
@@ -24,6 +25,7 @@ export const ROUTE_CASES = [
   ...COMMUNITY_CASES,
   ...CHAT_CASES,
   ...PLACE_CASES,
+  ...PLAN_SHARE_CASES,
   ...MODERATION_CASES,
 ].map(([route, permissions, createRequest = () => ({})]) => ({
   route,

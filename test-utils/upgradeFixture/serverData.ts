@@ -3,6 +3,7 @@ import { blockMember } from "@/contract/blocks";
 import { submitSearch } from "@/contract/popularTerms";
 import { selectAnswer } from "@/contract/posts";
 import { setPushPreference } from "@/contract/push";
+import { shareSampleTrip } from "@/dev/sample/trips";
 import { importAddressRecords } from "@/server/features/addresses/importer";
 import { openChat, submitMessage } from "@/test-utils/chat";
 import { submitComment, submitPost, submitSale } from "@/test-utils/community";
@@ -81,6 +82,8 @@ export async function createServerData(server: TestServer) {
   await member.call(blockMember, { params: { id: (await server.newMember()).id } });
   await member.call(setPushPreference, { params: { id: "price_drops" }, body: { enabled: false } });
   await server.guest.call(requestCode, { body: { email: "mina@example.com" } });
+
+  await shareSampleTrip(neighbor, "2025-05-03");
 
   const town = { city: "大阪市中央区", town: "難波三丁目", lat: 34.666, lng: 135.501 };
   await importAddressRecords(server.db, [town]);

@@ -10,6 +10,7 @@ import { changePlans } from "@/contract/plans";
 import { submitAttempts } from "@/contract/study";
 import { changeRecords } from "@/contract/records";
 import { changeTicks } from "@/contract/ticks";
+import { shareSampleTrip } from "@/dev/sample/trips";
 import { users } from "@/server/infrastructure/identity/tables";
 import { openChat, submitMessage } from "@/test-utils/chat";
 import { fetchPost, submitComment, submitSale } from "@/test-utils/community";
@@ -49,6 +50,7 @@ async function createFixture(server) {
   await submitReport(member, { target_type: "post", target_id: otherPost.id }, REPORT_REASON);
   await submitReport(moderator, { target_type: "post", target_id: ownPost.id });
   await member.call(changePlans, { body: createPlanChanges() });
+  await shareSampleTrip(member, "2030-04-01");
   await member.call(changeTicks, { body: createTickChanges() });
   await member.call(changeRecords, { body: createRecordChanges() });
   await member.call(submitAttempts, { body: createAttemptBatch(server.clock.now()) });

@@ -1,0 +1,125 @@
+import { deleteAccount } from "@/contract/account";
+import { changePlans } from "@/contract/plans";
+import { getSharedPlan, SHARE_ENDPOINTS } from "@/contract/planShares";
+import { shareSampleTrip } from "@/dev/sample/trips";
+import { endRestoredSessions } from "@/server/infrastructure/identity/restore";
+import { createPlanChanges } from "@/test-utils/routes/bodies";
+import { getResultCode, setUpTestServer } from "@/test-utils/server";
+
+const server = setUpTestServer();
+let owner, trip, params;
+
+const fetchUrl = (url) => server.guest.inject({ url: new URL(url).pathname });
+const fetchSharedTrip = () =>
+  server.guest.call(getSharedPlan, { params: { token: trip.shareToken } });
+
+async function fetchAllFormats() {
+  const pages = await Promise.all([trip.url, `${trip.url}/calendar.ics`].map(fetchUrl));
+  return [
+    ...pages.map(({ body }) => body.replaceAll("\r\n\t", "")),
+    JSON.stringify(await fetchSharedTrip()),
+  ];
+}
+
+async function sharePlan(stopFields = {}) {
+  const [change] = createPlanChanges().changes;
+  Object.assign(change.plan.stops[0], stopFields);
+  await owner.call(changePlans, { body: { changes: [change] } });
+  const response = await owner.inject({ method: "PUT", url: `/plans/${change.id}/share` });
+  const savePlan = (plan) =>
+    owner.call(changePlans, {
+      body: { changes: [{ ...change, plan, edit: { ...change.edit, count: 2 } }] },
+    });
+  return { url: response.json().url, plan: change.plan, savePlan };
+}
+
+beforeEach(async () => {
+  owner = await server.newMember();
+  trip = await shareSampleTrip(owner, "2027-03-05");
+  params = { id: trip.tripId };
+});
+
+test("a request without a body gives a random link under the public URL", async () => {
+  expect((await sharePlan()).url).toMatch(
+    /^https:\/\/maido\.example\.com\/share\/plans\/[\w-]{22}$/,
+  );
+});
+
+test("a guest's page lists each day of the trip", async () => {
+  const { body } = await fetchUrl(trip.url);
+  expect(body).toMatch(/2일차 · 3월 6일 \(토\).*유니버설 스튜디오 재팬.*3일차/s);
+});
+
+test("the page has a link preview and is not indexed", async () => {
+  const { body, headers } = await fetchUrl(trip.url);
+  expect(body).toContain('<meta property="og:title" content="둘이서 오사카" />');
+  expect(headers["x-robots-tag"]).toBe("noindex");
+});
+
+test("memos and costs are left out of every format by default", async () => {
+  for (const text of await fetchAllFormats()) expect(text).not.toMatch(/예약 번호|항공권|준호/);
+});
+
+test("including memos keeps the link and shows them in every format", async () => {
+  await owner.call(SHARE_ENDPOINTS.trip.putShare, { params, body: { include_memos: true } });
+  for (const text of await fetchAllFormats()) expect(text).toContain("입장권 예약 번호 1234");
+});
+
+test("included costs have their totals and transfers", async () => {
+  await owner.call(SHARE_ENDPOINTS.trip.putShare, { params, body: { include_costs: true } });
+  expect((await fetchSharedTrip()).costs).toMatchObject({
+    totals: { JPY: 87_345, KRW: 812_309 },
+    transfers: [{ from_name: "준호", to_name: "작성자", amount: 181_560, currency: "KRW" }],
+  });
+});
+
+test("the page shows an edit made after sharing", async () => {
+  const { url, plan, savePlan } = await sharePlan();
+  await savePlan({ ...plan, title: "바뀐 이름" });
+  expect((await fetchUrl(url)).body).toContain("바뀐 이름");
+});
+
+test("a stop's name stays text in the page and its directions link", async () => {
+  const { url } = await sharePlan({ name: '"><script>&origin=x', lat: null, lng: null });
+  expect((await fetchUrl(url)).body).not.toMatch(/<script>|href="[^"]*&amp;origin/);
+});
+
+test("the calendar has a stop's time in Japan as UTC", async () => {
+  const { body } = await fetchUrl(`${trip.url}/calendar.ics`);
+  expect(body).toMatch(/SUMMARY:유니버설 스튜디오 재팬\r\nDTSTAMP:\w+\r\nDTSTART:20270305T230000Z/);
+});
+
+test("the calendar has an all-day event for each day", async () => {
+  const { body } = await fetchUrl(`${trip.url}/calendar.ics`);
+  expect(body.match(/(?<=DTSTART;VALUE=DATE:)\d+/g)).toEqual([
+    "20270305",
+    "20270306",
+    "20270307",
+    "20270308",
+  ]);
+});
+
+test("a withdrawn link stays closed when the trip is shared again", async () => {
+  await owner.call(SHARE_ENDPOINTS.trip.deleteShare, { params });
+  await owner.call(SHARE_ENDPOINTS.trip.putShare, { params, body: {} });
+  expect((await fetchUrl(trip.url)).statusCode).toBe(404);
+  expect((await fetchUrl(`${trip.url}/calendar.ics`)).statusCode).toBe(404);
+  expect(await getResultCode(fetchSharedTrip())).toBe("not_found");
+});
+
+test("deleting the plan closes its link", async () => {
+  const { url, savePlan } = await sharePlan();
+  await savePlan(null);
+  expect((await fetchUrl(url)).statusCode).toBe(404);
+});
+
+test("deleting the account closes its links", async () => {
+  await owner.call(deleteAccount);
+  expect((await fetchUrl(trip.url)).statusCode).toBe(404);
+});
+
+test("a restore from a dump closes every link", async () => {
+  await server.pool.query("update restore_marker set fingerprint = 'restored'");
+  await endRestoredSessions(server.db);
+  expect((await fetchUrl(trip.url)).statusCode).toBe(404);
+});

@@ -1,0 +1,96 @@
+import { and, eq, type SQL } from "drizzle-orm";
+import { randomBytes } from "node:crypto";
+
+import {
+  DEFAULT_SHARE_OPTIONS,
+  getCalendarUrl,
+  getSharedPlan,
+  SHARE_ENDPOINTS,
+  type SharedPlan,
+  type ShareKind,
+  shareTokenParams,
+} from "@/contract/planShares";
+import type { Context } from "@/server/context";
+import { onlyRow } from "@/server/infrastructure/database/results";
+import { ApiError } from "@/server/infrastructure/http/apiError";
+import { NON_API_ROUTE_OPTIONS } from "@/server/infrastructure/http/openApi";
+
+import { createCalendar } from "./calendar";
+import { registerPlanSharePage } from "./page";
+import { loadSharedPlan, loadShareSource } from "./sharedPlan";
+import { planShares, type ShareKey } from "./tables";
+
+const TOKEN_BYTES = 16;
+
+function hasKey({ user_id, kind, source_id }: ShareKey): SQL | undefined {
+  return and(
+    eq(planShares.user_id, user_id),
+    eq(planShares.kind, kind),
+    eq(planShares.source_id, source_id),
+  );
+}
+
+function registerOwnerRoutes({ route, db, publicUrl }: Context, kind: ShareKind): void {
+  const { getShare, putShare, deleteShare } = SHARE_ENDPOINTS[kind];
+  const buildUrl = (token: string): string => `${publicUrl}/share/plans/${token}`;
+
+  async function assertSourceExists(key: ShareKey): Promise<void> {
+    if (!(await loadShareSource(db, key))) throw new ApiError("not_found");
+  }
+
+  route(getShare, async ({ member, params }) => {
+    const key = { user_id: member.id, kind, source_id: params.id };
+    const [share] = await db.select().from(planShares).where(hasKey(key));
+    if (!share || !publicUrl) return { ...DEFAULT_SHARE_OPTIONS, url: null };
+    return { ...share, url: buildUrl(share.token) };
+  });
+
+  route(putShare, async ({ member, params, body }) => {
+    if (!publicUrl)
+      throw new ApiError("unavailable", { cause: new Error("PUBLIC_URL is not set") });
+    const key = { user_id: member.id, kind, source_id: params.id };
+    await assertSourceExists(key);
+    const options = { ...DEFAULT_SHARE_OPTIONS, ...body };
+    const share = await db
+      .insert(planShares)
+      .values({ ...key, ...options, token: randomBytes(TOKEN_BYTES).toString("base64url") })
+      .onConflictDoUpdate({
+        target: [planShares.user_id, planShares.kind, planShares.source_id],
+        set: options,
+      })
+      .returning()
+      .then(onlyRow);
+    return { ...share, url: buildUrl(share.token) };
+  });
+
+  route(deleteShare, async ({ member, params }) => {
+    const key = { user_id: member.id, kind, source_id: params.id };
+    const deletedShares = await db.delete(planShares).where(hasKey(key)).returning();
+    if (deletedShares.length === 0) await assertSourceExists(key);
+  });
+}
+
+export function registerPlanShareRoutes(context: Context): void {
+  const { app, route, db, publicUrl } = context;
+
+  async function requireSharedPlan(token: string): Promise<SharedPlan> {
+    const plan = publicUrl && (await loadSharedPlan(db, token));
+    if (!plan) throw new ApiError("not_found");
+    return plan;
+  }
+
+  registerOwnerRoutes(context, "plan");
+  registerOwnerRoutes(context, "trip");
+  registerPlanSharePage(context);
+  route(getSharedPlan, ({ params }) => requireSharedPlan(params.token));
+
+  app.get(getCalendarUrl("/share/plans/:token"), NON_API_ROUTE_OPTIONS, async (request, reply) => {
+    const token = shareTokenParams.safeParse(request.params).data?.token;
+    if (!token) throw new ApiError("not_found");
+    const calendar = createCalendar(await requireSharedPlan(token), token);
+    return reply
+      .header("x-robots-tag", "noindex")
+      .type("text/calendar; charset=utf-8")
+      .send(calendar);
+  });
+}

@@ -1,0 +1,86 @@
+import { and, eq, getTableColumns, inArray, isNull } from "drizzle-orm";
+
+import { addDays } from "@/contract/japanTime";
+import type { Plan } from "@/contract/plans";
+import type { SharedPlan } from "@/contract/planShares";
+import { getDayPlanId, type Trip } from "@/contract/trips";
+import { dayPlans } from "@/server/features/plans/tables";
+import { syncedRecords } from "@/server/features/records/tables";
+import type { Database } from "@/server/infrastructure/database/connection";
+import { users } from "@/server/infrastructure/identity/tables";
+
+import { loadSharedCosts } from "./sharedCosts";
+import { planShares, type ShareKey } from "./tables";
+
+type ShareSource = Omit<SharedPlan, "kind" | "costs">;
+
+async function loadPlans(
+  db: Database,
+  userId: string,
+  ids: string[],
+): Promise<Map<string, Plan | null>> {
+  const rows = await db
+    .select({ id: dayPlans.id, plan: dayPlans.plan })
+    .from(dayPlans)
+    .where(and(eq(dayPlans.user_id, userId), inArray(dayPlans.id, ids)));
+  return new Map(rows.map(({ id, plan }) => [id, plan]));
+}
+
+async function loadPlan(
+  db: Database,
+  { user_id, source_id }: ShareKey,
+): Promise<ShareSource | undefined> {
+  const plan = (await loadPlans(db, user_id, [source_id])).get(source_id);
+  if (!plan) return undefined;
+  const { title, date, stops } = plan;
+  return { title, start_date: date, hotel: null, days: [{ date, stops }] };
+}
+
+async function loadTrip(
+  db: Database,
+  { user_id, source_id }: ShareKey,
+): Promise<ShareSource | undefined> {
+  const [row] = await db
+    .select({ value: syncedRecords.value })
+    .from(syncedRecords)
+    .where(
+      and(
+        eq(syncedRecords.user_id, user_id),
+        eq(syncedRecords.collection, "trips"),
+        eq(syncedRecords.key, source_id),
+      ),
+    );
+  if (!row?.value) return undefined;
+  const { title, start_date, day_count, hotel = null } = row.value as Trip;
+  const planIds = Array.from({ length: day_count }, (_, dayIndex) =>
+    getDayPlanId(source_id, dayIndex),
+  );
+  const plans = await loadPlans(db, user_id, planIds);
+  const days = planIds.map((id, dayIndex) => ({
+    date: addDays(start_date, dayIndex),
+    stops: plans.get(id)?.stops ?? [],
+  }));
+  return { title, start_date, hotel, days };
+}
+
+/** Resolves to undefined if the member has no such plan or trip. It includes the memos. */
+export function loadShareSource(db: Database, key: ShareKey): Promise<ShareSource | undefined> {
+  return key.kind === "plan" ? loadPlan(db, key) : loadTrip(db, key);
+}
+
+/** What a holder of `token` may read. A suspended member's links are paused. */
+export async function loadSharedPlan(db: Database, token: string): Promise<SharedPlan | undefined> {
+  const [share] = await db
+    .select(getTableColumns(planShares))
+    .from(planShares)
+    .innerJoin(users, eq(users.id, planShares.user_id))
+    .where(and(eq(planShares.token, token), isNull(users.suspended_at)));
+  const source = share && (await loadShareSource(db, share));
+  if (!share || !source) return undefined;
+  const days = source.days.map(({ date, stops }) => ({
+    date,
+    stops: share.include_memos ? stops : stops.map((stop) => ({ ...stop, memo: "" })),
+  }));
+  const costs = share.include_costs ? await loadSharedCosts(db, share) : null;
+  return { ...source, kind: share.kind, days, costs };
+}
