@@ -65,7 +65,7 @@ export const TABLE = "상판의 가장 긴 쪽 길이에 따라 수수료가 다
 export const KEROSENE = "등유를 비우고 건전지를 빼요. 남은 등유는 판매점이나 주유소에 문의해요.";
 
 // Appliances and batteries
-const PAID_COURIER = "유료 택배 회수로 재활용할 수 있어요.";
+export const PAID_COURIER = "유료 택배 회수로 재활용할 수 있어요.";
 export const COURIER = `${PAID_COURIER} 택배로 보내지 못할 때는 30cm 이하면 일반 쓰레기예요. 넘으면 ${BULKY_ROUTE}`;
 export const COURIER_OR_REGULAR = `${PAID_COURIER} 택배로 보내지 못하면 일반 쓰레기로 내요.`;
 export const COURIER_OR_BULKY = `${PAID_COURIER} 택배로 보내지 못하면 대형 쓰레기로 예약해요.`;
@@ -87,10 +87,12 @@ export const DROP_OFF = "구청 등 수거 거점의 회수함에 넣어요. 가
 export const MERCURY = "쓰레기봉투에 넣지 말고, 사는 구를 맡은 환경사업센터에 가져가요.";
 export const COMPUTER =
   "대형 쓰레기가 아니라 컴퓨터 재활용 회수로 내요. 신청 방법은 제조사나 오사카시에 확인해 주세요.";
+export const WITH_PERIPHERALS = "딸린 키보드, 마우스, 케이블, 스피커도 함께 내요.";
 
 // Not collected
 export const APPLIANCE_ACT =
   "가전 리사이클법 대상이라 대형 쓰레기로 낼 수 없어요. 산 가게나 새로 사는 가게에 맡기거나, 우체국에서 리사이클 요금을 내고 지정 인수 장소에 가져가요. 요금은 가게에 확인해 주세요.";
 export const NOT_COLLECTED = "시에서 가져가지 않아요.";
 export const SELLER = `${NOT_COLLECTED} 판매점이나 제조사에 문의해 주세요.`;
+export const CHEMICAL_SELLER = `${NOT_COLLECTED} 판매점, 제조사나 주유소에 문의해 주세요.`;
 export const FUEL_SELLER = `${NOT_COLLECTED} 판매점이나 주유소에 문의해 주세요.`;

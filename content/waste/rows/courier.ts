@@ -2,8 +2,10 @@ import {
   BUILT_IN,
   COURIER,
   COURIER_OR_REGULAR,
+  PAID_COURIER,
   REMOVE_BATTERY,
   REMOVE_RECHARGEABLE,
+  SMALL,
 } from "@/content/waste/notes";
 
 import type { WasteRow } from "./types";
@@ -11,7 +13,7 @@ import type { WasteRow } from "./types";
 // prettier-ignore
 export const COURIER_ROWS: readonly WasteRow[] = [
   [122, "연필깎이", "鉛筆削り", "えんぴつけずり", "", `전동식은 ${COURIER_OR_REGULAR} 수동식은 일반 쓰레기예요.`],
-  [158, "빙수기", "かき氷機", "かきごおりき", "빙수 기계", `전동식만 ${COURIER}`],
+  [158, "빙수기", "かき氷機", "かきごおりき", "빙수 기계", `전동식은 ${PAID_COURIER} 수동식이거나 택배로 보내지 못할 때는 ${SMALL}`],
   [164, "가습기", "加湿器", "かしつき", "", COURIER],
   [173, "목·어깨 안마기", "肩・首マッサージ器", "かた・くびマッサージき", "마사지기,목 마사지기", `${COURIER} ${REMOVE_BATTERY} ${BUILT_IN}`],
   [204, "노래방 마이크", "カラオケ（マイク式）", "", "블루투스 마이크", `${COURIER} ${REMOVE_BATTERY} ${BUILT_IN}`],
@@ -22,8 +24,8 @@ export const COURIER_ROWS: readonly WasteRow[] = [
   [384, "CD 플레이어", "CDプレイヤー", "シーディープレイヤー", "시디 플레이어", `${COURIER} ${REMOVE_RECHARGEABLE}`],
   [461, "스캐너", "スキャナー", "", "", COURIER],
   [489, "스피커", "スピーカー", "", "사운드 바,블루투스 스피커", `${COURIER} ${BUILT_IN}`],
-  [545, "체중계", "体重計", "たいじゅうけい", "몸무게 저울,체지방계", `전자식만 ${COURIER} ${REMOVE_BATTERY}`],
-  [555, "다코야키 기계", "たこ焼き機", "たこやきき", "타코야키 기계,타코야끼 팬", `전기식만 ${COURIER} 30cm 이하의 철판은 캔, 병과 함께 내요.`],
+  [545, "체중계", "体重計", "たいじゅうけい", "몸무게 저울,체지방계", `전자식은 ${PAID_COURIER} 전자식이 아니거나 택배로 보내지 못할 때는 ${SMALL} ${REMOVE_BATTERY}`],
+  [555, "다코야키 기계", "たこ焼き機", "たこやきき", "타코야키 기계,타코야끼 팬", `전기식은 ${PAID_COURIER} 전기식이 아니거나 택배로 보내지 못할 때는 ${SMALL} 30cm 이하의 철판은 캔, 병과 함께 내요.`],
   [607, "저주파 치료기", "低周波治療器", "ていしゅうはちりょうき", "저주파 마사지기", `${COURIER_OR_REGULAR} ${REMOVE_BATTERY}`],
   [615, "DVD 플레이어", "DVDプレーヤー", "ディーブイディープレーヤー", "블루레이 플레이어", `${COURIER} ${REMOVE_RECHARGEABLE}`],
   [629, "가정용 게임기", "テレビゲーム機", "テレビゲームき", "플레이스테이션,플스,엑스박스", `${COURIER} ${REMOVE_RECHARGEABLE}`],
@@ -32,7 +34,7 @@ export const COURIER_ROWS: readonly WasteRow[] = [
   [648, "인덕션", "電磁調理器（IH調理器）", "でんじちょうりき", "IHコンロ", COURIER],
   [654, "전동 공구", "電動工具", "でんどうこうぐ", "전동 드릴,전동 드라이버", `${COURIER} ${REMOVE_RECHARGEABLE}`],
   [674, "토스터", "トースター", "", "토스트기,토스터기", COURIER],
-  [783, "핸디 청소기", "ハンディークリーナー", "", "소형 청소기,차량용 청소기", `${COURIER} ${REMOVE_RECHARGEABLE}`],
+  [783, "핸디 청소기", "ハンディークリーナー", "", "소형 청소기,차량용 청소기", `${COURIER} ${REMOVE_RECHARGEABLE} ${BUILT_IN}`],
   [820, "푸드 프로세서", "フードプロセッサー", "", "전동 다지기", COURIER],
   [853, "프린터", "プリンター", "", "프린트기,복합기", `${COURIER} 잉크 카트리지는 수거 거점에 가져가고, 어려우면 일반 쓰레기로 내요.`],
   [855, "프로젝터", "プロジェクター", "", "빔 프로젝터", COURIER],

@@ -6,6 +6,7 @@ import {
   OVERSIZE,
   PET_WASTE,
   PLASTIC,
+  REMOVE_BATTERY,
 } from "@/content/waste/notes";
 
 import type { WasteRow } from "./types";
@@ -31,7 +32,7 @@ export const PLASTIC_GOODS_ROWS: readonly WasteRow[] = [
   [561, "밀폐 용기(플라스틱)", "タッパー（プラスチック製）", "", "반찬 통,락앤락,타파웨어", ALL_PLASTIC],
   [595, "쓰레받기(플라스틱)", "ちりとり（プラスチック製）", "", "", `${ALL_PLASTIC} 금속이면 캔, 병과 함께 내요. ${OVERSIZE}`],
   [598, "절임 통(플라스틱)", "漬物樽（プラスチック製）", "つけものだる", "장아찌 통", `${ALL_PLASTIC} ${OVERSIZE}`],
-  [673, "등유 펌프", "灯油ポンプ", "とうゆポンプ", "자바라,석유 펌프", ALL_PLASTIC],
+  [673, "등유 펌프", "灯油ポンプ", "とうゆポンプ", "자바라,석유 펌프", `${ALL_PLASTIC} ${REMOVE_BATTERY}`],
   [693, "모종 포트", "苗木用のポッド（プラスチック製）", "なえぎようのポッド", "비닐 화분", `흙을 털어 내고 ${PLASTIC}`],
   [714, "고양이 화장실(플라스틱)", "猫のトイレ（プラスチック製）", "ねこのトイレ", "모래 통", `${PET_WASTE} ${ALL_PLASTIC} ${OVERSIZE}`],
   [748, "양동이(플라스틱)", "バケツ（プラスチック製）", "", "버킷,바케쓰", `${ALL_PLASTIC} 금속이면 캔, 병과 함께 내요. ${OVERSIZE}`],

@@ -17,7 +17,7 @@ import type { WasteRow } from "./types";
 
 // prettier-ignore
 export const REGULAR_GARDEN_ROWS: readonly WasteRow[] = [
-  [62, "나무판자", "板切れ", "いたきれ", "합판,목재,나뭇조각", `${SMALL} ${BATCHES}`],
+  [62, "나무판자", "板切れ", "いたきれ", "합판,목재,나뭇조각", `${SMALL} 막대 모양은 1m까지 일반 쓰레기예요. ${BATCHES}`],
   [71, "배변 패드", "犬のトイレシート", "いぬのトイレシート", "강아지 패드,ペットシーツ", `${PET_WASTE} ${REGULAR}`],
   [89, "화분(도자기·나무)", "植木鉢（陶器・木製）", "うえきばち", "", `${SMALL} 플라스틱 화분은 플라스틱으로, 금속 화분은 캔, 병과 함께 내요.`],
   [183, "망치", "かなづち", "", "해머,장도리", EVEN_METAL],
