@@ -36,6 +36,12 @@ test("every source is cited by a guide", () => {
   expect(Object.values(SOURCES).filter((source) => !citedSources.has(source))).toEqual([]);
 });
 
+test("a source dated by the day it was read says that its own date is unknown", () => {
+  const undatedSources = Object.values(SOURCES).filter(({ asOf }) => asOf === "2027-01-09");
+  expect(undatedSources).not.toEqual([]);
+  expect(undatedSources.filter(({ name }) => !name.includes("작성일 미확인"))).toEqual([]);
+});
+
 test("no guide defers its answer with 확인해 주세요", () => {
   expect(
     listIds(GUIDES.filter((guide) => JSON.stringify(guide).includes("확인해 주세요"))),

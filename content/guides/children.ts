@@ -7,7 +7,7 @@ export const CHILDREN = {
     title: "임신과 출산",
     summary: "출생신고는 14일, 재류 자격은 30일 안에",
     answer:
-      "임신하면 구의 보건복지센터에서 모자건강수첩을 받아요. 아이가 태어나면 14일 안에 구청에 출생신고를 하고 한국에도 따로 신고해요. 부모가 모두 외국인이면 30일 안에 아이의 재류 자격을 신청해요.",
+      "임신하면 구의 보건복지센터에서 모자건강수첩을 받아요. 아이가 태어나면 그날을 첫날로 세어 14일 안에 구청에 출생신고를 하고 한국에도 따로 신고해요. 부모가 모두 외국인이고 아이가 60일 넘게 일본에 머문다면 30일 안에 아이의 재류 자격을 신청해요.",
     steps: [
       {
         title: "임신 신고를 해요",
@@ -33,7 +33,7 @@ export const CHILDREN = {
     sentenceIds: [139, 140, 51],
     places: [{ kind: "ward_office" }, { kind: "immigration" }, { kind: "consulate" }],
     aliases: ["임신", "출산", "출생신고", "모자수첩", "아기", "신생아 비자", "母子手帳", "出生届"],
-    sources: [SOURCES.cityChildbirth, SOURCES.childSupport],
+    sources: [SOURCES.cityChildbirth, SOURCES.birthDeadlines, SOURCES.childSupport],
   },
   childcare: {
     id: "childcare",
@@ -49,7 +49,7 @@ export const CHILDREN = {
       {
         title: "어린이집(保育所)을 신청해요",
         detail:
-          "4월 입소는 전해 10월 무렵에, 그 밖에는 들어가려는 달의 전달 5일까지 신청해요. 유치원은 그 유치원에 직접 신청해요.",
+          "4월 입소는 전해 10월 무렵에 신청하고, 놓쳤다면 1–2월의 2차 접수를 알아봐요. 그 밖에는 들어가려는 달의 전달 5일까지 신청해요. 유치원은 그 유치원에 직접 신청해요.",
       },
       {
         title: "학교에 편입해요",
@@ -69,6 +69,8 @@ export const CHILDREN = {
     costs: [
       { label: "3–5세 어린이집 이용료", amount: "무료(급식비, 행사비 별도)" },
       { label: "3세 미만 첫째·둘째가 받는 아동수당", amount: "월 15,000엔" },
+      { label: "3세부터 첫째·둘째가 받는 아동수당", amount: "월 10,000엔" },
+      { label: "셋째부터 받는 아동수당", amount: "월 30,000엔" },
     ],
     sentenceIds: [51, 142, 141, 47],
     places: [{ kind: "ward_office" }],
@@ -89,6 +91,7 @@ export const CHILDREN = {
       SOURCES.childAllowance,
       SOURCES.childSupport,
       SOURCES.nursery,
+      SOURCES.nurserySecondRound,
       SOURCES.freePreschool,
       SOURCES.school,
     ],

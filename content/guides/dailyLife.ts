@@ -40,7 +40,7 @@ export const DAILY_LIFE = {
       "일본 번호",
       "格安SIM",
     ],
-    sources: [SOURCES.phoneContract, SOURCES.phoneConditions],
+    sources: [SOURCES.phoneContract, SOURCES.phoneConditions, SOURCES.dataOnlySim],
   },
   redelivery: {
     id: "redelivery",

@@ -7,7 +7,7 @@ export const DAY_TRIPS = {
     title: "유니버설 스튜디오 재팬 가기",
     summary: "입장권은 미리 인터넷으로 사요",
     answer:
-      "입구의 매표소가 없어져서 입장권(스튜디오 패스)은 미리 인터넷으로 사요. 값은 날짜마다 달라요. 줄을 줄여 주는 익스프레스 패스는 입장권과 따로 사는 표예요.",
+      "입구의 매표소를 없앤다고 2025년에 발표했으니 입장권(스튜디오 패스)은 미리 인터넷으로 사요. 값은 날짜마다 달라요. 줄을 줄여 주는 익스프레스 패스는 입장권과 따로 사는 표예요.",
     steps: [
       { title: "날짜를 정해 표를 사요", detail: "받은 QR 코드를 입구에 대고 들어가요." },
       { title: "공식 앱에 표를 등록해요", detail: "일행의 표도 전날 함께 등록해 두세요." },
@@ -162,6 +162,6 @@ export const DAY_TRIPS = {
       { sightId: "meriken-park" },
     ],
     aliases: ["고베 가는 법", "고베 당일치기", "코베", "산노미야", "한신", "神戸"],
-    sources: [SOURCES.kobeAccess, SOURCES.kobeFares],
+    sources: [SOURCES.kobeAccess, SOURCES.kobeFares, SOURCES.kobeThroughTrains],
   },
 } satisfies Record<string, Guide>;

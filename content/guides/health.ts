@@ -7,7 +7,7 @@ export const HEALTH = {
     title: "국민건강보험",
     summary: "가입하면 병원비의 30%만 내요",
     answer:
-      "직장의 건강보험에 들지 않았다면 14일 안에 국민건강보험(国民健康保険)에 가입해요. 병원에서는 보통 진료비의 30%만 내요. 보험료는 작년 소득으로 정하고, 늦게 가입해도 최대 2년 전 것까지 청구돼요.",
+      "재류 기간이 3개월을 넘고 직장의 건강보험에 들지 않았다면 14일 안에 국민건강보험(国民健康保険)에 가입해요. 병원에서는 보통 진료비의 30%만 내요. 보험료는 작년 소득으로 정하고, 늦게 가입해도 최대 2년 전 것까지 청구돼요.",
     steps: [
       { title: "구청에서 가입해요", detail: "전입신고를 하는 날 함께 해요." },
       {
@@ -40,14 +40,19 @@ export const HEALTH = {
       "国民健康保険",
       "保険証",
     ],
-    sources: [SOURCES.cityInsurance, SOURCES.insuranceForStudents, SOURCES.insuranceCards],
+    sources: [
+      SOURCES.cityInsurance,
+      SOURCES.insuranceEligibility,
+      SOURCES.insuranceForStudents,
+      SOURCES.insuranceCards,
+    ],
   },
   doctor: {
     id: "seeing-a-doctor",
     title: "병원 가는 법",
     summary: "동네 의원부터, 처방전은 4일 안에",
     answer:
-      "가벼운 증상이면 동네 의원(クリニック)부터 가요. 소개장 없이 큰 병원에 가면 진료비와 별도로 7,000엔 넘게 더 낼 수 있어요. 숨쉬기 힘들거나 의식이 흐리면 바로 119에 전화하세요.",
+      "가벼운 증상이면 동네 의원(クリニック)부터 가요. 소개장 없이 큰 병원에 가면 진료비와 별도로 7,000엔 이상을 더 낼 수 있어요. 숨쉬기 힘들거나 의식이 흐리면 바로 119에 전화하세요.",
     steps: [
       {
         title: "진료과를 골라요",
@@ -108,11 +113,12 @@ export const HEALTH = {
     title: "드러그스토어에서 약 사기",
     summary: "한국에 못 가져가는 약도 있어요",
     answer:
-      "감기약, 진통제, 위장약은 대부분 처방전 없이 살 수 있어요. 상자에 第1類나 要指導라고 적힌 약은 약사가 있을 때만 팔아요. 이브(EVE) 진통제처럼 한국에서 마약류로 정한 성분이 든 약은 한국에 가져갈 수 없어요.",
+      "감기약, 진통제, 위장약은 대부분 처방전 없이 살 수 있어요. 상자에 第1類나 要指導라고 적힌 약은 약사가 있을 때만 팔아요. 대부분의 이브(EVE) 진통제처럼 한국에서 마약류로 정한 성분이 든 약은 한국에 가져갈 수 없어요.",
     steps: [
       {
         title: "진열대의 이름을 찾아요",
-        detail: "감기약은 かぜ薬, 해열 진통제는 解熱鎮痛薬, 위장약은 胃腸薬, 정장제는 整腸薬이에요.",
+        detail:
+          "감기약은 かぜ薬, 해열 진통제는 解熱鎮痛薬, 위장약은 胃腸薬, 정장제는 整腸薬이에요.",
       },
       {
         title: "약사나 등록 판매자에게 물어요",
@@ -140,6 +146,11 @@ export const HEALTH = {
       "이브",
       "약 반입",
     ],
-    sources: [SOURCES.medicineClasses, SOURCES.bannedPainkiller, SOURCES.medicineImport],
+    sources: [
+      SOURCES.medicineClasses,
+      SOURCES.bannedPainkiller,
+      SOURCES.bannedPainkillerProducts,
+      SOURCES.medicineImport,
+    ],
   },
 } satisfies Record<string, Guide>;

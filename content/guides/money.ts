@@ -28,7 +28,7 @@ export const MONEY = {
       "주소가 적힌 재류카드",
       "여권",
       "일본 전화번호",
-      "학생증이나 사원증(있다면)",
+      "학생증(유학생은 꼭)이나 사원증",
       "도장(있다면)",
     ],
     costs: [],
@@ -93,7 +93,8 @@ export const MONEY = {
       },
       {
         title: "워킹홀리데이는 달라요",
-        detail: "급여에서 비거주자 세율인 20.42%를 떼고, 위의 규칙은 적용되지 않아요.",
+        detail:
+          "보통 비거주자로 보아 급여에서 20.42%를 떼는 것으로 끝나고, 확정신고로 돌려받지 못해요. 1년 넘게 머물게 되면 거주자로 과세해요.",
       },
     ],
     bring: ["원천징수표", "마이넘버 카드나 번호가 나온 주민표", "환급받을 계좌"],
@@ -110,14 +111,14 @@ export const MONEY = {
       "確定申告",
       "年末調整",
     ],
-    sources: [SOURCES.taxFiling, SOURCES.taxFilers, SOURCES.taxRefund, SOURCES.holidayTax],
+    sources: [SOURCES.taxFiling, SOURCES.taxFilers, SOURCES.taxRefund, SOURCES.nonResidentTax],
   },
   residentTax: {
     id: "resident-tax",
     title: "주민세",
     summary: "작년 소득에 매겨 6월에 고지서가 와요",
     answer:
-      "주민세는 1월 1일에 살던 곳에서 작년 소득에 매기고, 도중에 출국해도 그해 몫을 다 내야 해요. 떠난 뒤에 낼 세금이 있다면 대신 내 줄 납세 관리인(納税管理人)을 시세 사무소에 신고해요.",
+      "주민세는 1월 1일에 살던 곳에서 작년 소득에 매기고, 도중에 출국해도 그해 몫을 다 내야 해요. 떠난 뒤에 낼 세금이 있다면 대신 내 줄 납세 관리인(納税管理人)을 그 시에 신고해요.",
     steps: [
       {
         title: "6월에 고지서를 받아요",
@@ -131,7 +132,7 @@ export const MONEY = {
       {
         title: "귀국 전에 정리해요",
         detail:
-          "고지서를 받은 뒤라면 다 내고 떠나면 돼요. 1월부터 고지서가 오기 전 사이에 떠난다면 납세 관리인이 필요해요.",
+          "고지서를 받은 뒤라면 다 내고 떠나면 돼요. 1월 2일부터 고지서가 오기 전 사이에 떠난다면 6월에 나올 세금도 내야 해서 납세 관리인이 필요해요.",
       },
     ],
     bring: ["재류카드", "납세 통지서"],
@@ -139,7 +140,7 @@ export const MONEY = {
     sentenceIds: [55],
     places: [],
     aliases: ["세금", "시민세", "세금 고지서", "납세 관리인", "귀국 세금", "住民税"],
-    sources: [SOURCES.residentTax],
+    sources: [SOURCES.residentTax, SOURCES.residentTaxDeparture],
   },
   pension: {
     id: "pension",
@@ -155,7 +156,7 @@ export const MONEY = {
       {
         title: "면제나 학생 특례를 함께 신청해요",
         detail:
-          "작년 소득으로 심사해요. 학생 특례는 대상 학교에 다니고 본인 소득이 128만 엔 이하일 때 받아요.",
+          "작년 소득으로 심사하고, 연초에 신청하면 재작년 소득을 봐요. 학생 특례는 대상 학교에 다니고 본인 소득이 128만 엔 이하일 때 받아요.",
       },
       {
         title: "해마다 다시 신청해요",
@@ -173,6 +174,7 @@ export const MONEY = {
       SOURCES.pensionEnrolment,
       SOURCES.pensionExemption,
       SOURCES.pensionStudents,
+      SOURCES.pensionIncomeYear,
       SOURCES.pensionPremium,
     ],
   },
@@ -191,11 +193,11 @@ export const MONEY = {
       {
         title: "전출신고를 하고 출국해요",
         detail:
-          "재입국 허가가 살아 있는 동안에는 청구할 수 없게 하는 법이 2025년에 만들어졌어요. 아주 귀국한다면 재입국 허가 없이 나가세요.",
+          "재입국 허가가 살아 있는 동안에는 청구할 수 없게 하는 법이 2025년에 만들어졌고, 시행일은 따로 정해요. 완전히 귀국한다면 재입국 허가 없이 나가세요.",
       },
       {
         title: "일본연금기구에 청구서를 보내요",
-        detail: "2026년 1월 기준으로 최대 60개월분까지 계산해 줘요.",
+        detail: "청구서는 한국어판이 있어요. 2026년 1월 기준으로 최대 60개월분까지 계산해 줘요.",
       },
       {
         title: "뗀 세금을 돌려받아요",
@@ -208,6 +210,7 @@ export const MONEY = {
     places: [{ kind: "ward_office" }],
     aliases: ["탈퇴 일시금", "연금 환급", "연금 반환", "후생연금", "脱退一時金"],
     sources: [
+      SOURCES.pensionRefundClaim,
       SOURCES.pensionRefund,
       SOURCES.pensionRefundCap,
       SOURCES.pensionRefundAmendment,

@@ -38,7 +38,12 @@ export const TRAVEL = {
       "반입 금지",
       "여행 준비물",
     ],
-    sources: [SOURCES.visaFree, SOURCES.visitJapanWeb, SOURCES.quarantine],
+    sources: [
+      SOURCES.visaFree,
+      SOURCES.visitJapanWeb,
+      SOURCES.quarantine,
+      SOURCES.quarantinePenalty,
+    ],
   },
   airport: {
     id: "airport-to-city",
@@ -185,7 +190,7 @@ export const TRAVEL = {
       "스루패스",
       "周遊パス",
     ],
-    sources: [SOURCES.passPrices],
+    sources: [SOURCES.passPrices, SOURCES.ecoCard],
   },
   luggage: {
     id: "luggage",
@@ -230,7 +235,7 @@ export const TRAVEL = {
     title: "면세 쇼핑과 환급",
     summary: "세금을 먼저 내고 출국할 때 돌려받아요",
     answer:
-      "2026년 11월부터는 가게에서 세금을 포함한 값을 내고, 출국할 때 세관의 확인을 받은 뒤 소비세를 돌려받아요. 공항에서 짐을 부치기 전에 면세 단말기에 여권을 대야 해요. 산 날부터 90일 안에 출국하는 여행자가 대상이에요.",
+      "2026년 11월부터는 가게에서 세금을 포함한 값을 내고, 출국할 때 세관의 확인을 받은 뒤 소비세를 돌려받아요. 공항에서 짐을 부치기 전에 면세 단말기에 여권을 대야 해요. 산 날부터 90일 안에 출국하는 여행자가 대상이고, 유학이나 취업 비자로는 받을 수 없어요.",
     steps: [
       {
         title: "가게에서 여권을 보여 줘요",
@@ -273,6 +278,8 @@ export const TRAVEL = {
     sources: [
       SOURCES.taxFree,
       SOURCES.taxFreeFaq,
+      SOURCES.taxFreeShops,
+      SOURCES.taxFreeEligibility,
       SOURCES.taxFreeLeaflet,
       SOURCES.koreanAllowance,
       SOURCES.koreanAlcoholAllowance,

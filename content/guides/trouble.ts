@@ -23,11 +23,11 @@ export const TROUBLE = {
       {
         title: "총영사관에서 긴급여권을 신청해요",
         detail:
-          "업무일로 1–2일 걸릴 수 있으니 가기 전에 전화로 비행기 시간을 알리세요. 밤과 휴일에는 긴급 전화로 걸어요.",
+          "도쿄의 대사관은 업무일로 1–2일이 걸리고, 휴일에는 가족의 사망 같은 인도적 사유만 접수해요. 오사카는 다를 수 있으니 가기 전에 전화로 비행기 시간을 알리고 준비물과 수수료를 물어보세요. 밤과 휴일에는 긴급 전화로 걸어요.",
       },
       {
         title: "일본에 산다면 일반 여권을 받아요",
-        detail: "재류카드를 가져가서 재발급을 신청해요. 1–2주 넘게 걸려요.",
+        detail: "재류카드를 가져가서 재발급을 신청해요. 1–2주쯤 걸리고 더 늦어지기도 해요.",
       },
     ],
     bring: [
@@ -37,7 +37,7 @@ export const TROUBLE = {
       "귀국 항공권",
       "수수료(엔화 현금)",
     ],
-    costs: [{ label: "긴급여권(2024년 주일 대사관 기준)", amount: "6,360엔" }],
+    costs: [],
     helpCardIds: [34, 35],
     sentenceIds: [2, 123],
     places: [{ kind: "police" }, { kind: "consulate" }],
@@ -81,7 +81,7 @@ export const TROUBLE = {
       {
         title: "연락이 오면 찾으러 가요",
         detail:
-          "평일 낮에 보관 중인 경찰서로 가요. 귀국한 뒤라면 위임장을 써서 다른 사람에게 부탁할 수 있어요.",
+          "경찰은 물건을 보통 3개월 동안 보관해요. 평일 낮에 그 경찰서로 가요. 귀국한 뒤라면 위임장을 써서 다른 사람에게 부탁할 수 있어요.",
       },
     ],
     bring: ["남아 있는 신분증", "연락받을 전화번호"],
@@ -104,7 +104,12 @@ export const TROUBLE = {
       "코반",
       "落とし物",
     ],
-    sources: [SOURCES.lostProperty, SOURCES.lostPropertyPickup, SOURCES.consularInterpreting],
+    sources: [
+      SOURCES.lostPropertyAgency,
+      SOURCES.lostProperty,
+      SOURCES.lostPropertyPickup,
+      SOURCES.consularInterpreting,
+    ],
   },
   lostResidenceCard: {
     id: "lost-residence-card",
@@ -130,14 +135,19 @@ export const TROUBLE = {
     places: [{ kind: "police" }, { kind: "immigration" }],
     helplines: [HELPLINES.immigration],
     aliases: ["재류카드 분실", "재류카드 재발급", "자이류카드", "외국인등록증 분실", "在留カード"],
-    sources: [SOURCES.residenceCardDeadline, SOURCES.residenceCardPapers, SOURCES.residentAdvice],
+    sources: [
+      SOURCES.residenceCardDeadline,
+      SOURCES.residenceCardPapers,
+      SOURCES.residenceCardPhoto,
+      SOURCES.residentAdvice,
+    ],
   },
   scams: {
     id: "scams",
     title: "사기 전화와 방문 판매",
     summary: "영사관은 전화로 돈이나 개인 정보를 묻지 않아요",
     answer:
-      "총영사관이나 검찰이라며 범죄에 연루됐다고 하는 전화는 사기예요. 화면에 진짜 기관의 번호가 떠도 믿지 말고 끊으세요. 방문 판매나 전화 권유로 한 계약은 계약서를 받은 날부터 8일 안에 취소할 수 있어요.",
+      "총영사관이나 검찰이라며 범죄에 연루됐다고 하는 전화는 사기예요. 화면에 진짜 기관의 번호가 떠도 믿지 말고 끊으세요. 방문 판매나 전화 권유로 한 계약은 계약서를 받은 날을 첫날로 세어 8일 안에 취소할 수 있어요.",
     steps: [
       {
         title: "끊고 내가 다시 걸어요",
@@ -175,6 +185,11 @@ export const TROUBLE = {
       "계약 취소",
       "詐欺",
     ],
-    sources: [SOURCES.consulateScamNotice, SOURCES.spoofedNumbers, SOURCES.coolingOff],
+    sources: [
+      SOURCES.consulateScamNotice,
+      SOURCES.spoofedNumbers,
+      SOURCES.coolingOff,
+      SOURCES.coolingOffPeriod,
+    ],
   },
 } satisfies Record<string, Guide>;
