@@ -120,6 +120,14 @@ export const SHORTCUTS = {
     href: "/compose?board=qa",
     aliases: [],
   },
+  guides: {
+    title: "생활·여행 가이드",
+    detail: "방 구하기, 병원, 공항 교통, 여권 분실",
+    icon: "book",
+    hue: "brown",
+    href: "/guides",
+    aliases: ["생활 정보", "여행 정보"],
+  },
   settlement: {
     title: "정착 준비",
     detail: "전입신고부터 은행 계좌까지",

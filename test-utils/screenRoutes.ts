@@ -23,6 +23,8 @@ interface RouteParams {
 export function buildScreenUrl(route: string, params: RouteParams): string {
   const urls = {
     "/festivals/[id]": "/festivals/toka-ebisu",
+    "/guides/[id]": "/guides/lost-passport",
+    "/guides/places/[kind]": "/guides/places/police",
     "/itineraries/[id]": "/itineraries/dotonbori",
     "/learn/conversation/[situation]": "/learn/conversation/hospital",
     "/member/[id]": `/member/${params.memberId}`,

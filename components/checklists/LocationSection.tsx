@@ -2,22 +2,16 @@ import { type ReactNode, useState } from "react";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { ChoiceRows } from "@/components/ui/ChoiceRows";
-import { Footnote } from "@/components/ui/Footnote";
 import { Section } from "@/components/ui/Section";
-import { Sheet } from "@/components/ui/Sheet";
 import { SourceNote } from "@/components/ui/SourceNote";
 import { Surface } from "@/components/ui/Surface";
 import type { ChecklistStep } from "@/content/checklists/step";
-import { WARD_SOURCE, WARDS } from "@/content/wards";
+import { WARD_SOURCE } from "@/content/wards";
 import { useChecklistSettings } from "@/hooks/checklists/useChecklistSettings";
 import { openDirections } from "@/hooks/map/openDirections";
 import { formatStepLocation, getStepOffice } from "@/services/checklists/checklists";
-import { saveChecklistSettings } from "@/stores/checklists/settings";
 
-const WARD_LABELS: Record<string, string> = Object.fromEntries(
-  WARDS.map(({ id, name_ko }) => [id, name_ko]),
-);
+import { WardSheet } from "./WardSheet";
 
 /** Where `step` is done. For a ward office, the user selects their ward once. */
 export function LocationSection({ step }: { step: ChecklistStep }): ReactNode {
@@ -26,11 +20,6 @@ export function LocationSection({ step }: { step: ChecklistStep }): ReactNode {
   const office = getStepOffice(step, wardId);
   const isWardOffice = step.where === "ward_office";
   const openWardPicker = (): void => setIsPickingWard(true);
-
-  function selectWard(selectedWardId: string): void {
-    saveChecklistSettings({ ward_id: selectedWardId });
-    setIsPickingWard(false);
-  }
 
   return (
     <Section
@@ -58,12 +47,7 @@ export function LocationSection({ step }: { step: ChecklistStep }): ReactNode {
         )}
       </Surface>
       {isWardOffice && office && <SourceNote source={WARD_SOURCE} />}
-      {isPickingWard && (
-        <Sheet title="어느 구에 살고 있나요?" onClose={() => setIsPickingWard(false)}>
-          <Footnote>오사카시 밖에 산다면 그 지역의 시청으로 가세요.</Footnote>
-          <ChoiceRows labels={WARD_LABELS} value={wardId} onChange={selectWard} />
-        </Sheet>
-      )}
+      {isPickingWard && <WardSheet onClose={() => setIsPickingWard(false)} />}
     </Section>
   );
 }

@@ -7,7 +7,9 @@ import type { EmergencyContact } from "@/content/emergency";
 import { useDial } from "@/hooks/emergency/useDial";
 import { joinDetails } from "@/services/ui/format";
 
-export function ContactRow({ contact }: { contact: EmergencyContact }): ReactNode {
+type Contact = Pick<EmergencyContact, "label" | "number" | "note"> & Partial<EmergencyContact>;
+
+export function ContactRow({ contact }: { contact: Contact }): ReactNode {
   const dialNumber = useDial();
   const { label, number, hours, note, korean_spoken } = contact;
   return (

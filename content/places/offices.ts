@@ -59,3 +59,12 @@ export const OFFICES: readonly PublicPlace[] = [
     source: WARD_SOURCE,
   })),
 ];
+
+/** Returns undefined for a `kind` that is no office, and for a ward office without `wardId`. */
+export function findOffice(
+  kind: PublicPlace["kind"],
+  wardId: string | null,
+): PublicPlace | undefined {
+  if (kind === "ward_office") return OFFICES.find(({ id }) => id === `ward-office-${wardId}`);
+  return OFFICES.find((office) => office.kind === kind);
+}

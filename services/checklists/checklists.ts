@@ -1,7 +1,5 @@
 import { type Checklist, CHECKLISTS } from "@/content/checklists/lists";
 import type { ChecklistStep } from "@/content/checklists/step";
-import { SENTENCES } from "@/content/learning/sentences";
-import type { Sentence } from "@/content/learning/types";
 import { IMMIGRATION_BUREAU, type Office, WARDS } from "@/content/wards";
 import { addDays, daysBetween, type JapanDate } from "@/contract/japanTime";
 
@@ -53,11 +51,6 @@ export function getStepOffice({ where }: ChecklistStep, wardId: string | null): 
 export function formatStepLocation(step: ChecklistStep, wardId: string | null): string {
   if (typeof step.where === "object") return step.where.text;
   return getStepOffice(step, wardId)?.name_ko ?? "사는 곳의 구청";
-}
-
-/** Returns the sentences of `sentenceIds`, in that order. */
-export function getStepSentences({ sentenceIds = [] }: ChecklistStep): Sentence[] {
-  return sentenceIds.flatMap((sentenceId) => SENTENCES.filter(({ id }) => id === sentenceId));
 }
 
 export function countDoneSteps({ steps }: Checklist, doneStepIds: ReadonlySet<string>): number {

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { RefreshControl } from "react-native";
 
+import { ShortcutGroup } from "@/components/guides/ShortcutGroup";
 import { FeedCards } from "@/components/home/FeedCards";
 import { HelperGrid } from "@/components/home/HelperGrid";
 import { MonthFestivals } from "@/components/home/MonthFestivals";
@@ -38,6 +39,7 @@ export default function HomeTab(): ReactNode {
         <FeedCards weather={weather} rate={rate} />
         <NextCollectionCard hideUnset />
         <HelperGrid />
+        <ShortcutGroup ids={["guides"]} />
         <MonthFestivals />
         {weather.value && <WeatherCredit />}
       </ScrollBody>

@@ -1,0 +1,16 @@
+import type { ReactNode } from "react";
+
+import { LinkRow } from "@/components/navigation/LinkRow";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { type ShortcutId, SHORTCUTS } from "@/constants/shortcuts";
+
+export function ShortcutGroup({ ids }: { ids?: readonly ShortcutId[] }): ReactNode {
+  if (!ids) return null;
+  return (
+    <RowGroup>
+      {ids.map((id) => (
+        <LinkRow key={id} {...SHORTCUTS[id]} />
+      ))}
+    </RowGroup>
+  );
+}
