@@ -7,6 +7,8 @@ import { AppStack } from "@/components/navigation/AppStack";
 import { DialogHost } from "@/components/ui/DialogHost";
 import { RootToastHost } from "@/components/ui/ToastHost";
 import { useFeed } from "@/hooks/api/useFeed";
+import { useChatSocket } from "@/hooks/chat/useChatSocket";
+import { useOutboxSender } from "@/hooks/chat/useOutboxSender";
 import { useCollectionReminders } from "@/hooks/waste/useCollectionReminders";
 import { usePhotoCacheCleanup } from "@/hooks/photos/usePhotoCacheCleanup";
 import { usePickedPhotoCleanup } from "@/hooks/photos/usePickedPhotoCleanup";
@@ -34,6 +36,8 @@ function RootStack(): ReactNode {
   usePhotoCacheCleanup();
   usePickedPhotoCleanup();
   usePushes();
+  useChatSocket();
+  useOutboxSender();
   useReminderTaps();
   useSync();
   useCollectionReminders();

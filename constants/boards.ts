@@ -26,7 +26,7 @@ export const BOARD_PROMPTS: Record<Board, { emptyMessage: string; title: string;
   trade: {
     emptyMessage: "안 쓰는 물건을 이웃에게 팔거나 나눠 보세요",
     title: "어떤 물건인가요?",
-    body: "상태와 거래할 곳을 적어 주세요. 연락처는 비밀 댓글로 주고받을 수 있어요",
+    body: "상태와 거래할 곳을 적어 주세요. 약속은 채팅으로 잡을 수 있어요",
   },
   job: {
     emptyMessage: "함께 일할 사람을 찾아보세요",

@@ -55,6 +55,7 @@ export const ICONS = {
   lockOpen: ["lock.open.fill", "lock_open"],
   mail: ["envelope.fill", "mail"],
   map: ["map.fill", "map"],
+  message: ["ellipsis.bubble.fill", "sms"],
   moon: ["moon.fill", "bedtime"],
   more: ["ellipsis", "more_horiz"],
   note: ["square.and.pencil", "edit_note"],

@@ -35,6 +35,7 @@ export const chatSchema = z.object({
   id: z.string(),
   post_id: z.string(),
   post_board: boardField,
+  is_post_author: z.boolean(),
   /** Null, like the photo, for a post that is deleted or hidden. */
   post_title: z.string().nullable(),
   post_photo_url: z.string().nullable(),

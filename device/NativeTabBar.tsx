@@ -4,10 +4,12 @@ import { Platform } from "react-native";
 
 import { ICONS } from "@/constants/icons";
 import { TABS } from "@/constants/tabs";
+import { useUnreadChatBadge } from "@/hooks/chat/useUnreadChatBadge";
 import { usePalette } from "@/hooks/ui/usePalette";
 
 export function NativeTabBar(): ReactNode {
   const palette = usePalette();
+  const chatBadge = useUnreadChatBadge();
   return (
     <NativeTabs
       tintColor={palette.tint}
@@ -25,6 +27,9 @@ export function NativeTabBar(): ReactNode {
         >
           <NativeTabs.Trigger.Icon sf={ICONS[icon][0]} md={ICONS[icon][1]} />
           <NativeTabs.Trigger.Label>{label}</NativeTabs.Trigger.Label>
+          {folder === "community" && (
+            <NativeTabs.Trigger.Badge hidden={!chatBadge}>{chatBadge}</NativeTabs.Trigger.Badge>
+          )}
         </NativeTabs.Trigger>
       ))}
     </NativeTabs>

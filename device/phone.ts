@@ -9,6 +9,7 @@ import { nativeControls } from "./controls/nativeControls";
 import { dialer } from "./dialer";
 import { locator } from "./locator";
 import { NativeMap } from "./map/NativeMap";
+import { installMessageEvent } from "./messageEvent";
 import { createNativePush } from "./nativePush";
 import { NativeTabBar } from "./NativeTabBar";
 import { networkMonitor } from "./networkMonitor";
@@ -20,6 +21,7 @@ import { startSentry } from "./sentry";
 /** The real device, for the release entry. */
 export function createPhone(): Device {
   const { apiUrl, sentryDsn, hasAndroidMapsKey } = readBuildSettings();
+  installMessageEvent();
   return {
     apiUrl,
     appVersion: Constants.expoConfig?.version,

@@ -1,5 +1,6 @@
 import { useAccountStore, useOwnerBackupStore } from "./account/account";
 import { useCodeRequestStore } from "./account/codeRequest";
+import { useOutboxStore } from "./chat/outbox";
 import { useTickStore } from "./checklists/checklists";
 import { useLegacyChecklistSettingsStore } from "./checklists/settings";
 import { useRecordStore } from "./sync/recordStore";
@@ -19,6 +20,7 @@ export const PERSISTED_STORES: Persistence[] = [
   useOwnerBackupStore,
   useCodeRequestStore,
   useDraftStore,
+  useOutboxStore,
   useCollectionDayStore,
   useOpenedPushStore,
   useReadingStore,

@@ -53,3 +53,6 @@ jest.mock("@/device/buildSettings", () => ({
 
 // No request leaves these tests: each fails as it does with no network.
 axios.defaults.adapter = () => Promise.reject(new AxiosError("offline", AxiosError.ERR_NETWORK));
+jest.mock("@/services/chat/chatSocket", () => ({
+  createChatSocket: jest.fn(() => ({ connect() {}, disconnect() {} })),
+}));

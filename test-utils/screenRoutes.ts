@@ -13,6 +13,7 @@ export const FAILURE_TEXT = /없는 화면이에요|찾을 수 없어요|불러�
 
 interface RouteParams {
   memberId: string;
+  chatId: string;
   postId: string;
   placeId: string;
   planId: string;
@@ -22,6 +23,7 @@ interface RouteParams {
 /** Fills in the parameters of `route`. A dynamic route without an entry fails the route tests. */
 export function buildScreenUrl(route: string, params: RouteParams): string {
   const urls = {
+    "/chat/[id]": `/chat/${params.chatId}`,
     "/festivals/[id]": "/festivals/toka-ebisu",
     "/guides/[id]": "/guides/lost-passport",
     "/guides/places/[kind]": "/guides/places/police",

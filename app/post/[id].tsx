@@ -1,6 +1,7 @@
 import { useLocalSearchParams, useRouter } from "expo-router";
 import { type ReactNode, useRef, useState } from "react";
 
+import { PostChatButton } from "@/components/chat/PostChatButton";
 import { CommentBox, type CommentBoxHandle } from "@/components/community/CommentBox";
 import { CommentEditSheet } from "@/components/community/CommentEditSheet";
 import { PostThread } from "@/components/community/PostThread";
@@ -71,7 +72,14 @@ export default function PostScreen(): ReactNode {
           <MenuButton label="글 메뉴" choices={menus.getPostChoices(post)} />
         )
       }
-      footer={renderFooter()}
+      footer={
+        post?.status === "visible" && (
+          <>
+            <PostChatButton post={post} />
+            {renderFooter()}
+          </>
+        )
+      }
       footerGround="card"
     >
       {post ? (

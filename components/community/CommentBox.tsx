@@ -1,16 +1,14 @@
 import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
 import { AccessibilityInfo, StyleSheet, type TextInput } from "react-native";
 
-import { AppTextInput } from "@/components/ui/AppTextInput";
+import { ComposerInput } from "@/components/ui/ComposerInput";
 import { FieldError, Footnote } from "@/components/ui/Footnote";
 import { IconButton } from "@/components/ui/IconButton";
 import { Inline } from "@/components/ui/Inline";
-import { GAP, TOUCH_TARGET } from "@/constants/spacing";
-import { TYPE_SCALE } from "@/constants/typeScale";
+import { GAP } from "@/constants/spacing";
 import { type Comment, NO_READER_ERROR } from "@/contract/comments";
 import type { Post } from "@/contract/posts";
 import { useCommentForm } from "@/hooks/community/useCommentForm";
-import { usePalette } from "@/hooks/ui/usePalette";
 import { getAuthorName, getCommentLabel } from "@/services/community/postFormat";
 import { listSecretReaders } from "@/services/community/secretReaders";
 import { showToast } from "@/stores/ui/toast";
@@ -32,7 +30,6 @@ function formatReaders(nicknames: string[]): string {
 }
 
 export function CommentBox({ post, writerNickname, ref, onSubmitted }: CommentBoxProps): ReactNode {
-  const palette = usePalette();
   const input = useRef<TextInput>(null);
   const commentLabel = getCommentLabel(post.board);
   // Remounts the input after each submit: an IME re-inserts its composing syllable into a cleared one.
@@ -94,20 +91,14 @@ export function CommentBox({ post, writerNickname, ref, onSubmitted }: CommentBo
             onPress={toggleSecret}
           />
         )}
-        <AppTextInput
+        <ComposerInput
           key={submitCount}
           ref={input}
           aria-label={`${commentLabel} 쓰기`}
           placeholder={`${secret ? "비밀 " : ""}${commentLabel} 쓰기`}
-          multiline
           readOnly={form.isSubmitting}
           value={body}
           onChangeText={(text) => void form.setFieldValue("body", text)}
-          style={[
-            styles.fill,
-            styles.input,
-            { backgroundColor: palette.fill, color: palette.text },
-          ]}
         />
         <IconButton
           icon="send"
@@ -127,13 +118,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   replyingTo: { marginVertical: -GAP.md },
   inputRow: { alignItems: "flex-end" },
-  input: {
-    minHeight: TOUCH_TARGET,
-    maxHeight: 3 * TOUCH_TARGET,
-    paddingHorizontal: GAP.lg,
-    paddingTop: 11,
-    paddingBottom: 11,
-    borderRadius: TOUCH_TARGET / 2,
-    fontSize: TYPE_SCALE.body.fontSize,
-  },
 });

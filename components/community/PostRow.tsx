@@ -12,12 +12,7 @@ import { BOARD_ICONS, BOARD_LABELS } from "@/constants/boards";
 import { GAP } from "@/constants/spacing";
 import type { PostSummary } from "@/contract/posts";
 import { formatAgo, joinDetails } from "@/services/ui/format";
-import {
-  getAuthorName,
-  getCommentLabel,
-  formatMeetingTime,
-  formatPrice,
-} from "@/services/community/postFormat";
+import { getAuthorName, getCommentLabel, formatKeyDetail } from "@/services/community/postFormat";
 
 import { PostBadge } from "./PostBadge";
 
@@ -25,12 +20,6 @@ interface PostRowProps {
   post: PostSummary;
   /** For a list that mixes boards. */
   showsBoard?: boolean;
-}
-
-/** The price, meeting time or wage. Null for a question. */
-function formatKeyDetail({ price_yen, wage_text, meet_at }: PostSummary): string | null {
-  if (price_yen !== null) return formatPrice(price_yen);
-  return meet_at ? formatMeetingTime(meet_at) : wage_text;
 }
 
 function CommentCount({ post: { board, comment_count } }: PostRowProps): ReactNode {

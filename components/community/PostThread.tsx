@@ -31,8 +31,7 @@ interface PostThreadProps {
 function formatEmptyMessage({ board, trade_status }: Post, isAuthor: boolean): string {
   const label = getCommentLabel(board);
   if (isAuthor) return `${label}이 달리면 알려 드릴게요.`;
-  if (trade_status === "open")
-    return "거래하고 싶다면 댓글을 남겨 보세요. 연락처는 자물쇠를 눌러 비밀 댓글로 보내요.";
+  if (trade_status === "open") return "거래 약속은 채팅으로, 모두가 볼 질문은 댓글로 남겨 보세요.";
   return `아직 ${label}이 없어요. 첫 ${label}을 남겨 보세요.`;
 }
 

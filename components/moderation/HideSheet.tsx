@@ -26,6 +26,14 @@ function getLabels(
       successMessage: "닉네임을 초기화했어요",
     };
   }
+  if (targetType === "message") {
+    return {
+      title: "메시지 삭제",
+      note: "신고된 마지막 메시지를 채팅에서 지우고, 보낸 회원에게 이 사유를 알려요. 되돌릴 수 없어요.",
+      submitLabel: "삭제하고 알리기",
+      successMessage: "메시지를 삭제했어요",
+    };
+  }
   return {
     title: `${TARGET_LABELS[targetType]} 숨기기`,
     note: "올린 회원에게 이 사유를 알려요.",

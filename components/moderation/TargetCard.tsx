@@ -21,6 +21,7 @@ interface TargetCardProps {
 
 function getHideLabel({ target_type, status }: ReportedTarget): string {
   if (target_type === "member") return "닉네임 초기화";
+  if (target_type === "message") return "메시지 삭제";
   return status === "hidden" ? "숨김 유지" : "숨기기";
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { REPORT_REASONS, TARGET_LABELS } from "@/constants/reasons";
+import { REPORTED_MESSAGE_COUNT } from "@/contract/chats";
 import { createReport, type TargetType } from "@/contract/reports";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { showToast } from "@/stores/ui/toast";
@@ -32,7 +33,11 @@ export function ReportSheet({
   return (
     <ReasonSheet
       title={`${TARGET_LABELS[targetType]} 신고`}
-      note="누가 신고했는지는 상대에게 알리지 않아요."
+      note={
+        targetType === "message"
+          ? `신고하는 메시지까지 최근 대화 ${REPORTED_MESSAGE_COUNT}개가 운영진에게 전달돼요.`
+          : "누가 신고했는지는 상대에게 알리지 않아요."
+      }
       reasons={REPORT_REASONS[targetType]}
       submitLabel="신고하기"
       draftKey={`report.${targetId}`}

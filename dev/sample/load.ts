@@ -3,6 +3,7 @@ import { buildDevServer, type DevServer, type DevServerOptions } from "@/dev/ser
 import { users } from "@/server/infrastructure/identity/tables";
 
 import { loadSampleAddresses } from "./addresses";
+import { loadSampleChats } from "./chats";
 import { loadSampleKeywords } from "./keywords";
 import { type SampleMembers, signInSampleMembers } from "./members";
 import { loadSamplePlaces, loadSamplePopularTerms } from "./places/load";
@@ -24,6 +25,7 @@ const LOADERS: ((context: SampleContext) => Promise<void>)[] = [
   loadSamplePopularTerms,
   loadSampleKeywords,
   loadSamplePosts,
+  loadSampleChats,
   loadSampleReports,
   loadSampleStudy,
   loadSampleTrip,

@@ -4,6 +4,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 
 import { Icon } from "@/components/ui/Icon";
 import { TABS } from "@/constants/tabs";
+import { useUnreadChatBadge } from "@/hooks/chat/useUnreadChatBadge";
 import { usePalette } from "@/hooks/ui/usePalette";
 
 /** Keeps a tab that is not shown laid out but out of reach, as native tabs do. */
@@ -15,12 +16,14 @@ function TabPage({ children }: PropsWithChildren): ReactNode {
 /** Stands in for the native tabs, and like them mounts all five screens at start. */
 export function BrowserTabBar(): ReactNode {
   const palette = usePalette();
+  const chatBadge = useUnreadChatBadge();
   return (
     <Tabs
       screenLayout={({ children }) => <TabPage>{children}</TabPage>}
       screenOptions={{
         lazy: false,
         headerShown: false,
+        tabBarBadgeStyle: { color: palette.card, backgroundColor: palette.danger },
         tabBarInactiveTintColor: palette.muted,
         tabBarLabelPosition: "below-icon",
         tabBarLabelStyle: { fontSize: 11, lineHeight: 16 },
@@ -33,6 +36,8 @@ export function BrowserTabBar(): ReactNode {
           name={folder}
           options={{
             title: label,
+            tabBarAccessibilityLabel: label,
+            tabBarBadge: folder === "community" ? chatBadge : undefined,
             tabBarIcon: ({ focused }) => <Icon name={icon} ink={focused ? "tint" : "muted"} />,
           }}
         />

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { addKeyword } from "@/contract/keywords";
 import { changePlans } from "@/contract/plans";
+import { openChat, submitMessage } from "@/test-utils/chat";
 import { submitComment, submitPost, submitSale } from "@/test-utils/community";
 import { submitReport } from "@/test-utils/moderation";
 import { uploadTestPhoto } from "@/test-utils/photos";
@@ -30,6 +31,8 @@ export async function seedLongContent(server: TestServer) {
     photo_urls: photoUrls,
   });
   await submitComment(otherMember, sale, { body: createText(2000), secret: true });
+  const chat = await openChat(otherMember, sale);
+  await submitMessage(otherMember, chat, { body: createText(1000) });
 
   const placeText = { name: createText(60), address: createText(200), hours_text: createText(200) };
   const place = await createVerifiedPlace(server, { ...placeText, korean_spoken: true }, member);
@@ -43,6 +46,13 @@ export async function seedLongContent(server: TestServer) {
 
   return {
     member,
-    params: { memberId: sale.author_id, postId: sale.id, placeId: place.id, planId, photoUrls },
+    params: {
+      chatId: chat.id,
+      memberId: sale.author_id,
+      postId: sale.id,
+      placeId: place.id,
+      planId,
+      photoUrls,
+    },
   };
 }

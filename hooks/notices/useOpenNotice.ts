@@ -12,8 +12,8 @@ import { useAccount } from "@/hooks/account/useAccount";
 import { useMarkNoticesRead } from "./useMarkNoticesRead";
 
 /**
- * Returns a function that opens the post or place in `payload` and marks its notices as read. It
- * opens the inbox when `payload` has neither.
+ * Returns a function that opens the post, place or chat in `payload` and marks its notices as read.
+ * It opens the inbox when `payload` has none of them.
  */
 export function useOpenNotice(): (payload: PushPayload) => void {
   const router = useRouter();
@@ -29,6 +29,8 @@ export function useOpenNotice(): (payload: PushPayload) => void {
     } else if ("placeId" in payload) {
       router.navigate(`/place/${payload.placeId}`);
       if (account) markReadMutation.mutate({ body: { place_id: payload.placeId } });
+    } else if ("chatId" in payload) {
+      router.navigate(`/chat/${payload.chatId}`);
     } else {
       invalidateEndpoints(queryClient, INBOX_QUERIES);
       router.navigate("/inbox");

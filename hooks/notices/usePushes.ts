@@ -9,7 +9,7 @@ import { useConnection } from "@/providers/ConnectionProvider";
 import { useDevice } from "@/providers/DeviceContext";
 import { invalidateEndpoints } from "@/services/api/cache";
 import { ApiFailure } from "@/services/api/failure";
-import { INBOX_QUERIES, PLACE_LIST_QUERIES } from "@/services/api/queryGroups";
+import { CHAT_QUERIES, INBOX_QUERIES, PLACE_LIST_QUERIES } from "@/services/api/queryGroups";
 import { closeDialogs } from "@/stores/ui/dialogs";
 
 import { useAccount } from "@/hooks/account/useAccount";
@@ -53,6 +53,7 @@ export function usePushes(): void {
   useEffect(() => {
     const staleEndpoints = [
       ...INBOX_QUERIES,
+      ...CHAT_QUERIES,
       getPost,
       listComments,
       getPlace,

@@ -1,4 +1,5 @@
-import { countUnreadNotices, MAX_UNREAD_COUNT } from "@/contract/notices";
+import { countUnreadNotices } from "@/contract/notices";
+import { formatBadgeCount } from "@/services/ui/format";
 
 import { useAccount } from "@/hooks/account/useAccount";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
@@ -8,6 +9,5 @@ export function useUnreadBadge(): string | undefined {
   const enabled = Boolean(useAccount());
   // Refetched on every focus: without push permission, nothing else invalidates the count.
   const count = useApiQuery(countUnreadNotices, {}, { enabled, staleTime: 0 }).data?.count;
-  if (!count) return undefined;
-  return count < MAX_UNREAD_COUNT ? String(count) : `${MAX_UNREAD_COUNT - 1}+`;
+  return formatBadgeCount(count);
 }

@@ -1,14 +1,13 @@
 import { useCallback, useEffect, useEffectEvent, useState } from "react";
 
-import { isPhotoUrl, PHOTO_FIELD, uploadPhoto } from "@/contract/photos";
+import { isPhotoUrl } from "@/contract/photos";
 import { useConnection } from "@/providers/ConnectionProvider";
 import { useDevice } from "@/providers/DeviceContext";
-import { ApiFailure, getFailureMessage } from "@/services/api/failure";
+import { getFailureMessage } from "@/services/api/failure";
+import { uploadPickedPhoto } from "@/services/photos/photoUpload";
 
 import { useAccount } from "@/hooks/account/useAccount";
 import { useWhenReachable } from "@/hooks/api/useWhenReachable";
-
-const UPLOAD_TIMEOUT_MS = 90_000;
 
 interface PhotoUploads {
   /** How much of a photo has been sent, from 0 to 1. */
@@ -42,21 +41,10 @@ export function usePhotoUploads(
     const sending = new AbortController();
 
     async function upload(photo: string): Promise<void> {
-      const file = await photoPicker.shrink(photo).catch(() => {
-        throw new ApiFailure("unreadable_photo");
+      const url = await uploadPickedPhoto(api, photoPicker, photo, {
+        signal: sending.signal,
+        onUploadProgress: (sent) => setProgress({ [photo]: sent.progress }),
       });
-      const data = new FormData();
-      data.append(PHOTO_FIELD, file as Blob);
-      const { url } = await api.call(
-        uploadPhoto,
-        {},
-        {
-          data,
-          signal: sending.signal,
-          timeout: UPLOAD_TIMEOUT_MS,
-          onUploadProgress: (sent) => setProgress({ [photo]: sent.progress }),
-        },
-      );
       finish(photo, url);
     }
 

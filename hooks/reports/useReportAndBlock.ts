@@ -25,6 +25,9 @@ export interface ReportAndBlock {
   getMenuChoices(content: Post | Comment): MenuChoices;
   /** The menu for another member, as opposed to their content. */
   getMemberChoices(memberId: string, nickname: string): MenuChoices;
+  createReportChoice(target: ReportTarget): MenuChoice;
+  /** `target` is what "report and block" reports. */
+  createBlockChoice(memberId: string, nickname: string, target: ReportTarget): MenuChoice;
   /** Null while the report sheet is closed. */
   reportSheetProps: (ReportTarget & { onClose(): void }) | null;
 }
@@ -47,7 +50,7 @@ export function useReportAndBlock(onBlocked?: (memberId: string) => void): Repor
     ask({
       title: `${nickname}님을 차단할까요?`,
       message:
-        "이 회원의 글, 댓글, 알림, 랭킹이 보이지 않고, 이 회원은 내 글에 댓글을 달 수 없어요. 규칙을 어긴 내용이라면 먼저 신고해 주세요.",
+        "이 회원의 글, 댓글, 채팅, 알림, 랭킹이 보이지 않고, 이 회원은 내게 댓글이나 채팅을 보낼 수 없어요. 규칙을 어긴 내용이라면 먼저 신고해 주세요.",
       choices: [
         {
           label: "신고하고 차단",
@@ -68,7 +71,7 @@ export function useReportAndBlock(onBlocked?: (memberId: string) => void): Repor
 
   function createBlockChoice(memberId: string, nickname: string, target: ReportTarget): MenuChoice {
     return {
-      label: target.targetType === "member" ? "회원 차단" : "작성자 차단",
+      label: ["member", "message"].includes(target.targetType) ? "회원 차단" : "작성자 차단",
       icon: "block",
       destructive: true,
       onPress: () => runAsMember(() => confirmBlock(memberId, nickname, target)),
@@ -76,6 +79,8 @@ export function useReportAndBlock(onBlocked?: (memberId: string) => void): Repor
   }
 
   return {
+    createReportChoice,
+    createBlockChoice,
     reportSheetProps: reportTarget && { ...reportTarget, onClose: () => setReportTarget(null) },
     getMenuChoices(content) {
       const { id: targetId, author_id } = content;

@@ -4,7 +4,9 @@ import { MAX_KEYWORDS } from "@/contract/keywords";
 
 export type FailureCode = ErrorCode | "offline" | "timeout" | "update_required";
 
-export const SUSPENDED_MESSAGE = "이용이 정지된 동안에는 글쓰기, 신고, 닉네임 변경을 할 수 없어요";
+export const SUSPENDED_MESSAGE =
+  "이용이 정지된 동안에는 글쓰기, 채팅, 신고, 닉네임 변경을 할 수 없어요";
+export const CHAT_CLOSED_MESSAGE = "이 회원과는 채팅할 수 없어요";
 
 const FAILURE_MESSAGES: Record<FailureCode, string> = {
   offline: "오프라인 상태예요. 다시 시도해 주세요",
@@ -20,7 +22,7 @@ const FAILURE_MESSAGES: Record<FailureCode, string> = {
   suspended: SUSPENDED_MESSAGE,
   email_on_hold: "이용 정지 중에 탈퇴한 이메일이에요. 탈퇴하고 30일 뒤에 다시 가입할 수 있어요",
   blocked: "이 글에는 댓글을 달 수 없어요",
-  chat_closed: "이 회원과는 채팅할 수 없어요",
+  chat_closed: CHAT_CLOSED_MESSAGE,
   not_found: "삭제됐거나 볼 수 없는 내용이에요",
   id_taken: "저장하지 못했어요. 새로 작성해 주세요",
   wrong_state: "그사이 상태가 바뀌었어요. 새로 고친 뒤 확인해 주세요",

@@ -1,3 +1,4 @@
+import { countUnreadMessages, getChat, listChats, listMessages } from "@/contract/chats";
 import { listComments } from "@/contract/comments";
 import type { Endpoint } from "@/contract/endpoint";
 import { getMember, listMemberPosts } from "@/contract/members";
@@ -20,8 +21,16 @@ export const POST_LIST_QUERIES = [listPosts, listMyPosts, listMemberPosts];
 /** The queries that hold a copy of a post. */
 export const POST_QUERIES = [...POST_LIST_QUERIES, getPost];
 
+export const CHAT_QUERIES: Endpoint[] = [listChats, countUnreadMessages, getChat, listMessages];
+
 /** The queries to invalidate when the viewer may see other members or content, as after a block. */
-export const COMMUNITY_QUERIES: Endpoint[] = [...POST_QUERIES, listComments, getMember, getRanking];
+export const COMMUNITY_QUERIES: Endpoint[] = [
+  ...POST_QUERIES,
+  ...CHAT_QUERIES,
+  listComments,
+  getMember,
+  getRanking,
+];
 
 /** The queries to invalidate when a notice is created. */
 export const INBOX_QUERIES: Endpoint[] = [listNotices, countUnreadNotices];

@@ -49,3 +49,9 @@ export function formatMeetingTime(instant: string): string {
   const text = `${formatDay(japanDate(instant))} ${inJapan(instant).format("HH:mm")}`;
   return isPhoneOnJapanTime() ? text : `${text} (일본 시간)`;
 }
+
+/** The price, meeting time or wage. Null for a question. */
+export function formatKeyDetail({ price_yen, wage_text, meet_at }: PostSummary): string | null {
+  if (price_yen !== null) return formatPrice(price_yen);
+  return meet_at ? formatMeetingTime(meet_at) : wage_text;
+}

@@ -8,6 +8,7 @@ import {
   MINUTE_MS,
   startOfDate,
 } from "@/contract/japanTime";
+import { MAX_UNREAD_COUNT } from "@/contract/notices";
 
 /** By moment's `day()`, in which Sunday is 0. */
 export const WEEKDAY_NAMES = ["일", "월", "화", "수", "목", "금", "토"] as const;
@@ -22,6 +23,12 @@ export function formatNumber(value: number): string {
 export function formatPercent(count: number, total: number): string {
   const percent = Math.round((100 * count) / total);
   return `${count > 0 && count < total ? Math.min(Math.max(percent, 1), 99) : percent}%`;
+}
+
+/** "3" or "99+". Returns undefined when there is nothing to count. */
+export function formatBadgeCount(count: number | undefined): string | undefined {
+  if (!count) return undefined;
+  return count < MAX_UNREAD_COUNT ? String(count) : `${MAX_UNREAD_COUNT - 1}+`;
 }
 
 /** "1월 7일", with the year when it is not this one. */

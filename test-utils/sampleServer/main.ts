@@ -1,3 +1,4 @@
+import { listChats } from "@/contract/chats";
 import { listPlaces } from "@/contract/places";
 import { listPosts } from "@/contract/posts";
 import { loadSampleData } from "@/dev/sample/load";
@@ -18,12 +19,14 @@ async function serveSampleData() {
   const places = await server.guest.call(listPlaces, { query: {} });
   const post = posts.items.find((item) => item.photo_urls.length > 0 && item.comment_count > 0);
   const place = places.items.find((item) => item.photo_url);
+  const [chat] = (await account.call(listChats, { query: {} })).items;
   process.send({
     url: await server.app.listen({ host: "127.0.0.1", port: 0 }),
     token,
     account,
     routeParams: {
       memberId: post.author_id,
+      chatId: chat.id,
       postId: post.id,
       placeId: place.id,
       photoUrls: post.photo_urls,

@@ -8,6 +8,7 @@ import type { MemberCaller } from "@/dev/server/callers";
 import { createEmptyDraft } from "@/services/community/postDraft";
 import { setDataOwner } from "@/stores/account/account";
 import { saveCodeRequest } from "@/stores/account/codeRequest";
+import { enqueueMessage } from "@/stores/chat/outbox";
 import { setTick } from "@/stores/checklists/checklists";
 import {
   saveChecklistSettings,
@@ -68,6 +69,12 @@ export async function createPhoneData(member: MemberCaller) {
   toggleCollectionWeekday("regular", 1);
   toggleCollectionWeekday("regular", 4);
   saveCodeRequest({ email: member.email, request_id: randomUUID(), code_digits: 6 });
+  enqueueMessage({
+    chat_id: randomUUID(),
+    sender_id: member.id,
+    body: "곧 도착해요",
+    photo_urls: [],
+  });
   recordOpenedPush(randomUUID());
   addRecentSearch("재류카드");
   addRecentSearch("ゴミ");

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { RefreshControl } from "react-native";
 
 import { ShortcutGroup } from "@/components/guides/ShortcutGroup";
+import { ChatListButton } from "@/components/chat/ChatListButton";
 import { FeedCards } from "@/components/home/FeedCards";
 import { HelperGrid } from "@/components/home/HelperGrid";
 import { MonthFestivals } from "@/components/home/MonthFestivals";
@@ -30,6 +31,7 @@ export default function HomeTab(): ReactNode {
       actions={
         <>
           <IconButton icon="search" label="검색" onPress={() => router.navigate("/search")} />
+          <ChatListButton />
           <InboxButton />
         </>
       }

@@ -1,6 +1,7 @@
 import { useLocalSearchParams, useNavigation, useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
+import { ChatListButton } from "@/components/chat/ChatListButton";
 import { BoardList } from "@/components/community/BoardList";
 import { FloatingButton } from "@/components/ui/FloatingButton";
 import { IconButton } from "@/components/ui/IconButton";
@@ -22,11 +23,14 @@ export default function CommunityTab(): ReactNode {
     <TabScreen
       title="커뮤니티"
       actions={
-        <IconButton
-          icon="bellAdd"
-          label="키워드 알림"
-          onPress={() => router.navigate("/keywords")}
-        />
+        <>
+          <IconButton
+            icon="bellAdd"
+            label="키워드 알림"
+            onPress={() => router.navigate("/keywords")}
+          />
+          <ChatListButton />
+        </>
       }
       search={{ ...field, placeholder: `${BOARD_LABELS[board]} 글 검색` }}
     >

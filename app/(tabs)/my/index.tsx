@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
 import { ProfileSummary } from "@/components/account/ProfileSummary";
+import { ChatListLink } from "@/components/chat/ChatListLink";
 import { LinkRow } from "@/components/navigation/LinkRow";
 import { InboxRow } from "@/components/notices/InboxRow";
 import { PlanningSection } from "@/components/planner/PlanningSection";
@@ -27,6 +28,7 @@ export default function MyTab(): ReactNode {
         <Section title="내 활동">
           <RowGroup>
             <LinkRow title="학습 기록" icon="stats" hue="green" href="/my/study" small />
+            {account && <ChatListLink />}
             {account && <InboxRow />}
             {account && (
               <LinkRow title="내가 쓴 글" icon="document" hue="blue" href="/my/posts" small />

@@ -46,6 +46,7 @@ const CHAT_FIELDS = {
   seq: chats.seq,
   post_id: chats.post_id,
   post_board: posts.board,
+  is_post_author: sql<boolean>`${chatMembers.user_id} is distinct from ${chats.creator_id}`,
   post_title: sql<string | null>`case when ${IS_POST_READABLE} then ${posts.title} end`,
   post_photo_url: sql<string | null>`case when ${IS_POST_READABLE} then ${posts.photo_urls}[1] end`,
   peer_id: chatMembers.peer_id,

@@ -1,0 +1,90 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Thumbnail } from "@/components/photos/Thumbnail";
+import { AppText } from "@/components/ui/AppText";
+import { CountBadge } from "@/components/ui/CountBadge";
+import { Icon } from "@/components/ui/Icon";
+import { Inline } from "@/components/ui/Inline";
+import { Touchable } from "@/components/ui/Touchable";
+import { BOARD_ICONS } from "@/constants/boards";
+import { GAP } from "@/constants/spacing";
+import type { Chat } from "@/contract/chats";
+import { formatMessagePreview, MISSING_POST_TEXT } from "@/services/chat/chatFormat";
+import { formatNickname } from "@/services/community/postFormat";
+import { formatAgo, formatBadgeCount, joinDetails } from "@/services/ui/format";
+import { useOutboxStore } from "@/stores/chat/outbox";
+
+export function ChatRow({ chat, onLongPress }: { chat: Chat; onLongPress(): void }): ReactNode {
+  const router = useRouter();
+  const hasUnsent = useOutboxStore(({ messages }) =>
+    messages.some(({ chat_id }) => chat_id === chat.id),
+  );
+  const nickname = formatNickname(chat.peer_nickname);
+  const postTitle = chat.post_title ?? MISSING_POST_TEXT;
+  const preview = hasUnsent
+    ? "보내지 못한 메시지가 있어요"
+    : formatMessagePreview(chat.last_message);
+  const relativeTime = formatAgo((chat.last_message ?? chat).created_at);
+  const unreadBadge = formatBadgeCount(chat.unread_count);
+  const unreadLabel = unreadBadge && `읽지 않은 메시지 ${unreadBadge}개`;
+  const previewInk = unreadBadge ? "text" : "muted";
+
+  return (
+    <Touchable
+      aria-label={joinDetails(
+        nickname,
+        unreadLabel,
+        preview,
+        relativeTime,
+        postTitle,
+        chat.muted && "알림 꺼짐",
+      )}
+      onPress={() => router.navigate(`/chat/${chat.id}`)}
+      onLongPress={onLongPress}
+      style={styles.row}
+    >
+      <Thumbnail url={chat.post_photo_url} icon={BOARD_ICONS[chat.post_board]} size={56} />
+      <View style={[styles.fill, styles.texts]}>
+        <Inline>
+          <AppText bold numberOfLines={1} style={styles.nickname}>
+            {nickname}
+          </AppText>
+          {chat.muted && <Icon name="bellOff" size={14} ink="muted" />}
+          <AppText variant="caption" ink="muted" style={styles.time}>
+            {relativeTime}
+          </AppText>
+        </Inline>
+        <Inline>
+          <AppText
+            variant="label"
+            ink={hasUnsent ? "warning" : previewInk}
+            numberOfLines={1}
+            style={styles.fill}
+          >
+            {preview}
+          </AppText>
+          <CountBadge text={unreadBadge} />
+        </Inline>
+        <AppText variant="caption" ink="muted" numberOfLines={1}>
+          {postTitle}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: GAP.md,
+    paddingHorizontal: GAP.lg,
+    paddingVertical: GAP.md,
+  },
+  fill: { flex: 1 },
+  texts: { gap: 2 },
+  nickname: { flexShrink: 1 },
+  time: { flexShrink: 0, marginLeft: "auto" },
+});

@@ -1,0 +1,109 @@
+import { type ReactNode, useRef, useState } from "react";
+import { Platform, StyleSheet, type TextInput } from "react-native";
+import { z } from "zod";
+
+import { Chip, ChipBar } from "@/components/ui/Chip";
+import { ComposerInput } from "@/components/ui/ComposerInput";
+import { FieldError } from "@/components/ui/Footnote";
+import { IconButton } from "@/components/ui/IconButton";
+import { Inline } from "@/components/ui/Inline";
+import { GAP } from "@/constants/spacing";
+import { messageBodyField } from "@/contract/chats";
+import { PHOTO_LIMIT } from "@/contract/photos";
+import { usePushPermission } from "@/hooks/notices/usePushPermission";
+import { usePhotoSources } from "@/hooks/photos/usePhotoSources";
+import { type Form, useForm } from "@/hooks/ui/useForm";
+import { enqueueMessage } from "@/stores/chat/outbox";
+import { showMenu } from "@/stores/ui/dialogs";
+
+const EMPTY_DRAFT = { body: "" };
+const draftSchema = z.object({ body: messageBodyField });
+
+interface MessageComposerProps {
+  chatId: string;
+  memberId: string;
+  quickReplies: string[];
+}
+
+export function MessageComposer({
+  chatId,
+  memberId,
+  quickReplies,
+}: MessageComposerProps): ReactNode {
+  const { requestPermission } = usePushPermission();
+  const input = useRef<TextInput>(null);
+  const [remountCount, setRemountCount] = useState(0);
+
+  function sendMessage(body: string, photo_urls: string[] = []): void {
+    enqueueMessage({ chat_id: chatId, sender_id: memberId, body, photo_urls });
+    requestPermission();
+  }
+
+  const { pickPhotos, takePhoto } = usePhotoSources((addresses) => {
+    for (const address of addresses.slice(0, PHOTO_LIMIT)) sendMessage("", [address]);
+  });
+
+  const form: Form<typeof EMPTY_DRAFT> = useForm({
+    initialValues: EMPTY_DRAFT,
+    schema: draftSchema,
+    draftKey: `chat.${chatId}`,
+    onSubmit({ body }) {
+      if (body) sendMessage(body);
+      form.resetForm({ values: EMPTY_DRAFT });
+      // The iOS Korean keyboard re-inserts its composing syllable into an input that is only cleared.
+      if (Platform.OS === "ios" && input.current?.isFocused())
+        setRemountCount((count) => count + 1);
+    },
+  });
+
+  function showPhotoMenu(): void {
+    showMenu("사진 보내기", [
+      { label: "앨범에서 고르기", icon: "photo", onPress: () => pickPhotos(PHOTO_LIMIT) },
+      { label: "사진 찍기", icon: "camera", onPress: takePhoto },
+    ]);
+  }
+
+  return (
+    <>
+      {quickReplies.length > 0 && (
+        <ChipBar>
+          {quickReplies.map((text) => (
+            <Chip key={text} label={text} onPress={() => sendMessage(text)} />
+          ))}
+        </ChipBar>
+      )}
+      <FieldError message={form.errors.body} />
+      <Inline gap={GAP.sm} style={styles.inputRow}>
+        <IconButton
+          icon="photo"
+          label="사진 보내기"
+          ink="muted"
+          ground="fill"
+          onPress={showPhotoMenu}
+        />
+        <ComposerInput
+          key={remountCount}
+          ref={input}
+          autoFocus={remountCount > 0}
+          aria-label="메시지"
+          placeholder="메시지 보내기"
+          value={form.values.body}
+          onChangeText={(text) => void form.setFieldValue("body", text)}
+        />
+        <IconButton
+          icon="send"
+          label="보내기"
+          ink="onSolid"
+          ground="solid"
+          repeatable
+          disabled={form.values.body.trim() === ""}
+          onPress={form.submitForm}
+        />
+      </Inline>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  inputRow: { alignItems: "flex-end" },
+});

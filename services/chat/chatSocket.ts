@@ -1,0 +1,52 @@
+import ReconnectingWebSocket from "partysocket/ws";
+
+import {
+  CHAT_SOCKET_URL,
+  type ChatEvent,
+  CLOSE_CODES,
+  HEARTBEAT_INTERVAL_MS,
+} from "@/contract/chatSocket";
+
+const SILENCE_TIMEOUT_MS = HEARTBEAT_INTERVAL_MS + 10_000;
+const CONNECT_TIMEOUT_MS = 10_000;
+const MIN_RECONNECT_DELAY_MS = 1000;
+
+export interface ChatSocket {
+  /** Opens a new connection, and keeps reconnecting until `disconnect` is called. */
+  connect(): void;
+  disconnect(): void;
+}
+
+export function createChatSocket(
+  apiUrl: string,
+  token: string,
+  onEvent: (event: ChatEvent) => void,
+): ChatSocket {
+  const url = apiUrl.replace(/^http/, "ws").replace(/\/$/, "") + CHAT_SOCKET_URL;
+  const socket = new ReconnectingWebSocket(url, undefined, {
+    startClosed: true,
+    connectionTimeout: CONNECT_TIMEOUT_MS,
+    // The jitter spreads the phones' retries after a server restart.
+    minReconnectionDelay: MIN_RECONNECT_DELAY_MS * (1 + Math.random()),
+    shouldReconnectOnClose: ({ code }) => !Object.values(CLOSE_CODES).includes(code),
+  });
+  let silenceTimer: ReturnType<typeof setTimeout> | undefined;
+
+  /** A connection that lost its network emits no `close` event. */
+  function restartSilenceTimer(): void {
+    clearTimeout(silenceTimer);
+    silenceTimer = setTimeout(() => socket.reconnect(), SILENCE_TIMEOUT_MS);
+  }
+
+  socket.addEventListener("open", () => {
+    restartSilenceTimer();
+    socket.send(JSON.stringify({ token }));
+  });
+  socket.addEventListener("message", ({ data }) => {
+    restartSilenceTimer();
+    onEvent(JSON.parse(data));
+  });
+  socket.addEventListener("close", () => clearTimeout(silenceTimer));
+
+  return { connect: () => socket.reconnect(), disconnect: () => socket.close() };
+}
