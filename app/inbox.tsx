@@ -17,6 +17,7 @@ import { useOpenNotice } from "@/hooks/notices/useOpenNotice";
 import { useUnreadBadge } from "@/hooks/notices/useUnreadBadge";
 
 function Inbox({ onAddKeyword }: { onAddKeyword(): void }): ReactNode {
+  const router = useRouter();
   const notices = useApiPages(listNotices, { query: {} }, { staleTime: 0 });
   const unreadBadge = useUnreadBadge();
   const markReadMutation = useMarkNoticesRead();
@@ -25,6 +26,8 @@ function Inbox({ onAddKeyword }: { onAddKeyword(): void }): ReactNode {
   function handleNoticePress(notice: Notice): void {
     if (notice.post_id || notice.place_id) openNotice(getPushPayload(notice));
     else markReadMutation.mutate({ body: { id: notice.id } });
+    if (notice.kind === "moderation_queue")
+      router.dismissTo("/my/moderation", { withAnchor: true });
   }
 
   return (

@@ -90,6 +90,7 @@ export const ICONS = {
   swap: ["arrow.up.arrow.down", "swap_vert"],
   tag: ["tag.fill", "sell"],
   thermometer: ["thermometer.medium", "thermostat"],
+  thumbsUp: ["hand.thumbsup.fill", "thumb_up"],
   thunderstorm: ["cloud.bolt.rain.fill", "thunderstorm"],
   train: ["tram.fill", "train"],
   translate: ["character.bubble.fill", "translate"],

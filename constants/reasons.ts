@@ -4,6 +4,8 @@ export const TARGET_LABELS: Record<TargetType, string> = {
   post: "글",
   comment: "댓글",
   place: "장소",
+  tip: "팁",
+  place_correction: "정보 수정 제안",
   member: "회원",
   message: "채팅",
 };
@@ -22,6 +24,14 @@ export const REPORT_REASONS: Record<TargetType, readonly string[]> = {
   comment: TEXT_REASONS,
   message: TEXT_REASONS,
   member: ["닉네임이 부적절해요", "다른 사람이나 운영진을 사칭해요", "스팸이나 광고예요"],
+  tip: TEXT_REASONS,
+  place_correction: [
+    "폐업했어요",
+    "다른 곳으로 옮겼어요",
+    "영업시간이 달라요",
+    "전화번호가 달라요",
+    "가격이 달라요",
+  ],
   place: [
     "폐업했거나 없는 곳이에요",
     "주소나 전화번호가 달라요",

@@ -42,7 +42,7 @@ export const SHORTCUTS = {
   },
   hospitals: {
     title: "한국어가 통하는 병원",
-    detail: "가까운 곳부터 보여 드려요",
+    detail: "지금 여는 곳부터 보여 드려요",
     icon: "hospital",
     hue: "green",
     href: "/help/hospitals",

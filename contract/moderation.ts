@@ -65,7 +65,7 @@ export type ReportedTarget = z.input<typeof reportedTargetSchema>;
 export const getQueueCounts = endpoint({
   method: "GET",
   url: "/moderation/counts",
-  summary: "Count the reported targets and the pending places",
+  summary: "Count the reported targets and the pending places and edits",
   access: "moderator",
   reply: z.object({ reported_target_count: z.number(), pending_place_count: z.number() }),
 });
@@ -82,7 +82,7 @@ export const listReportedTargets = endpoint({
 export const listHiddenTargets = endpoint({
   method: "GET",
   url: "/moderation/hidden",
-  summary: "List the hidden posts, comments or places, newest first",
+  summary: "List the hidden targets of one type, newest first",
   access: "moderator",
   query: pageQuery.extend({ target_type: z.enum(RESTORABLE_TYPES) }),
   reply: pageOf(reportedTargetSchema),
@@ -94,6 +94,7 @@ export type ReviewStatus = z.infer<typeof reviewStatusField>;
 export const placeVersionSchema = placeSchema.omit({
   id: true,
   owner_id: true,
+  edit: true,
   revision: true,
   verified_at: true,
   created_at: true,
@@ -111,7 +112,8 @@ export type PlaceReview = z.input<typeof placeReviewSchema>;
 export const listPlacesByStatus = endpoint({
   method: "GET",
   url: "/moderation/places",
-  summary: "List pending places, oldest first, or verified or rejected places, newest first",
+  summary:
+    "List pending places and edits, oldest first, or verified or rejected places, newest first",
   access: "moderator",
   query: pageQuery.extend({ status: reviewStatusField.default("pending") }),
   reply: pageOf(placeReviewSchema),

@@ -19,6 +19,11 @@ export const NOTICE_KINDS = [
   "place_rejected",
   "place_hidden",
   "place_restored",
+  "place_edit_approved",
+  "place_edit_rejected",
+  "tip_hidden",
+  "tip_restored",
+  "moderation_queue",
 ] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
 

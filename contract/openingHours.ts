@@ -55,6 +55,14 @@ export type OpeningHours = z.infer<typeof openingHoursField> & {
   year_end_dates?: typeof DEFAULT_YEAR_END_DATES;
 };
 
+/** The hours in a reply. It declares no shape, since the serializer would validate each union. */
+export const storedHoursField = z
+  .unknown()
+  .describe("The opening_hours of POST /places, or null when unknown") as z.ZodType<
+  OpeningHours | null,
+  OpeningHours | null
+>;
+
 export const DAY_KINDS = ["regular", "holiday", "year_end"] as const;
 export type DayType = { kind: (typeof DAY_KINDS)[number]; weekday: (typeof WEEKDAYS)[number] };
 

@@ -1,7 +1,9 @@
 import { z } from "zod";
 
+import { DEPARTMENTS, departmentsField } from "./departments";
 import { endpoint } from "./endpoint";
 import {
+  dateField,
   idField,
   idParams,
   instantField,
@@ -9,16 +11,21 @@ import {
   searchField,
   textField,
 } from "./fields";
+import { openingHoursField, storedHoursField } from "./openingHours";
 import { pageOf, pageQuery } from "./paging";
 import { photoUrlsField } from "./photos";
 import {
   boxField,
   hasBothCoordinatesOrNeither,
   hasPinInPrefecture,
+  instagramField,
   latitudeField,
+  linkField,
   longitudeField,
   phoneField,
   placeAddressField,
+  PRICE_LIMITS,
+  priceItemField,
 } from "./placeFields";
 import { CONTENT_STATUSES } from "./posts";
 
@@ -53,6 +60,7 @@ const placeBaseSchema = z.object({
   lat: z.number(),
   lng: z.number(),
   korean_spoken: z.boolean(),
+  opening_hours: storedHoursField,
   status: z.enum(PLACE_STATUSES),
 });
 /** The fields that a list item and a full place share. */
@@ -65,18 +73,38 @@ const placeSummarySchema = placeBaseSchema.extend({
 });
 export type PlaceSummary = z.input<typeof placeSummarySchema>;
 
-export const placeSchema = placeBaseSchema.extend({
-  /** Null once the member who registered it has left. */
-  owner_id: z.string().nullable(),
+const storedContentSchema = placeBaseSchema.omit({ id: true, status: true }).extend({
+  name_ja: z.string(),
   phone: z.string().nullable(),
   hours_text: z.string(),
   description: z.string(),
   photo_urls: z.array(z.string()),
+  departments: z.array(z.enum(DEPARTMENTS)),
+  prices: z.array(z.object({ name: z.string(), yen: z.number() })),
+  website_url: z.string(),
+  booking_url: z.string(),
+  instagram: z.string(),
+});
+
+const placeEditSchema = z.object({
+  status: z.enum(["pending", "rejected"]),
+  changes: storedContentSchema.partial(),
+  /** Why it was rejected. */
+  reason: z.string().nullable(),
+});
+export type PlaceEdit = z.infer<typeof placeEditSchema>;
+
+export const placeSchema = placeBaseSchema.extend({
+  ...storedContentSchema.shape,
+  /** Null for an imported place, and once the member who registered it has left. */
+  owner_id: z.string().nullable(),
+  /** The owner's unapproved changes. Null for everyone but the owner and moderators. */
+  edit: placeEditSchema.nullable(),
   /** Why it was rejected or hidden. */
   status_reason: z.string().nullable(),
   /** Set for a verified place, and for a hidden one that was verified until then. */
   verified_at: instantField.nullable(),
-  /** Rises with each edit that changes something. */
+  /** Rises with each edit that changes something, and with each decision on an edit. */
   revision: z.number(),
   created_at: instantField,
 });
@@ -94,6 +122,13 @@ export const placeContent = z.object({
   korean_spoken: z.boolean(),
   description: textField({ max: PLACE_LIMITS.description, multiline: true }),
   photo_urls: photoUrlsField,
+  name_ja: textField({ max: PLACE_LIMITS.name }),
+  opening_hours: openingHoursField.nullable(),
+  departments: departmentsField,
+  prices: z.array(priceItemField).max(PRICE_LIMITS.itemCount),
+  website_url: linkField,
+  booking_url: linkField,
+  instagram: instagramField,
 });
 export type PlaceContent = z.output<typeof placeContent>;
 
@@ -106,6 +141,9 @@ export const listPlaces = endpoint({
     q: searchField.optional(),
     category: z.enum(PLACE_CATEGORIES).optional(),
     korean_spoken: z.literal("true").optional(),
+    department: z.enum(DEPARTMENTS).optional(),
+    open_now: z.literal("true").optional(),
+    open_on: dateField.optional(),
     bbox: boxField.optional(),
   }),
   reply: pageOf(placeSummarySchema),
@@ -132,7 +170,8 @@ export const getPlace = endpoint({
 export const createPlace = endpoint({
   method: "POST",
   url: "/places",
-  summary: "Register a place, as pending. Without lat and lng, its address is geocoded",
+  summary:
+    "Register a place, as pending unless a moderator does. Without lat and lng, its address is geocoded",
   access: "publisher",
   body: placeContent
     .partial()
@@ -146,7 +185,7 @@ export const createPlace = endpoint({
 export const updatePlace = endpoint({
   method: "PATCH",
   url: "/places/:id",
-  summary: "Edit my place. A new address without lat and lng is geocoded",
+  summary: "Edit my place or, as a moderator, any. A new address without lat and lng is geocoded",
   access: "publisher",
   params: idParams,
   body: placeContent.partial().check(hasBothCoordinatesOrNeither, hasPinInPrefecture),
@@ -174,7 +213,8 @@ export type ExpectedState = z.infer<typeof expectedStateSchema>;
 export const setPlaceStatus = endpoint({
   method: "PUT",
   url: "/places/:id/status",
-  summary: "Verify, reject or hide a place. Verifying a hidden place restores it",
+  summary:
+    "Verify, reject or hide a place. Verifying a hidden place restores it. With a pending edit, verifying or rejecting decides that edit",
   access: "moderator",
   params: idParams,
   body: z.object({

@@ -4,10 +4,11 @@ import { endpoint } from "./endpoint";
 import { idField, instantField, textField } from "./fields";
 
 /** The targets that stay hidden until a moderator restores them. */
-export const RESTORABLE_TYPES = ["post", "comment", "place"] as const;
+export const RESTORABLE_TYPES = ["post", "comment", "place", "tip"] as const;
 export type RestorableType = (typeof RESTORABLE_TYPES)[number];
 
-export const TARGET_TYPES = [...RESTORABLE_TYPES, "member", "message"] as const;
+/** A "place_correction" suggests a change to the place `target_id`, and never counts toward hiding it. */
+export const TARGET_TYPES = [...RESTORABLE_TYPES, "member", "place_correction", "message"] as const;
 export type TargetType = (typeof TARGET_TYPES)[number];
 
 export const REASON_LIMIT = 200;

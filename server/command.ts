@@ -1,3 +1,5 @@
+import path from "node:path";
+
 import {
   createDatabase,
   type Database,
@@ -18,4 +20,9 @@ export function runCommand(
   migrateDatabase(pool)
     .then(() => work(createDatabase(pool), argument))
     .then(() => pool.end(), exitWithCause);
+}
+
+/** npm runs scripts in the project root and stores the caller's working directory in INIT_CWD. */
+export function resolveFileArgument(file: string): string {
+  return path.resolve(process.env.INIT_CWD ?? "", file);
 }

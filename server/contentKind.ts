@@ -79,6 +79,8 @@ export interface Target extends Omit<z.output<typeof targetDetailSchema>, "autho
 export interface ReportRules {
   /** Locks the target and returns what the report copies. Throws not_found if it is invisible. */
   lockForReport(tx: Database, id: string, reporter: Member): Promise<Target>;
+  /** Whether a repeat of an open report adds its reason to that report, instead of being ignored. */
+  appendsRepeats?: boolean;
   /** Runs in the transaction of a new report. */
   handleReport?(tx: Database, id: string, now: Date): Promise<void>;
   /** Takes the same lock as `lockForReport`, with no visibility check. */

@@ -20,11 +20,19 @@ import { scheduleKeywordReindexing } from "./features/keywords/lookupKeys";
 import { registerKeywordRoutes } from "./features/keywords/routes";
 import { registerMemberRoutes } from "./features/members/routes";
 import { MEMBER_CONTENT } from "./features/moderation/memberContent";
+import { QUEUE_CONTENT } from "./features/moderation/queueNotices";
 import { registerModerationRoutes } from "./features/moderation/routes";
 import { registerPageRoutes } from "./features/pages/routes";
-import { PLACE_CONTENT } from "./features/places/content";
+import {
+  PLACE_CONTENT,
+  PLACE_CORRECTION_CONTENT,
+  PLACE_EDIT_CONTENT,
+} from "./features/places/content";
+import { registerRecommendationRoutes } from "./features/places/recommendationRoutes";
 import { registerPlaceRoutes } from "./features/places/routes";
 import { schedulePlaceReindexing } from "./features/places/search";
+import { registerPlaceSharePage } from "./features/places/sharePage";
+import { TIP_CONTENT } from "./features/places/tipContent";
 import { registerPlanRoutes } from "./features/plans/routes";
 import { registerPlanShareRoutes } from "./features/planShares/routes";
 import { registerPopularTermRoutes } from "./features/popularTerms/routes";
@@ -44,6 +52,10 @@ export const CONTENT_KINDS: ContentKind[] = [
   SELECTED_ANSWER_CONTENT,
   POST_CONTENT,
   PLACE_CONTENT,
+  PLACE_EDIT_CONTENT,
+  PLACE_CORRECTION_CONTENT,
+  TIP_CONTENT,
+  QUEUE_CONTENT,
   CHAT_CONTENT,
   MESSAGE_CONTENT,
   MEMBER_CONTENT,
@@ -61,6 +73,8 @@ export const FEATURES: Feature[] = [
   registerBlockRoutes,
   registerPlaceRoutes,
   schedulePlaceReindexing,
+  registerRecommendationRoutes,
+  registerPlaceSharePage,
   registerPopularTermRoutes,
   registerPhotoRoutes,
   registerAddressRoutes,

@@ -1,5 +1,6 @@
 import { listReportedTargets, moderateTarget } from "@/contract/moderation";
 import { setPlaceStatus } from "@/contract/places";
+import { listTips, recommendPlace } from "@/contract/recommendations";
 import { createReport, type RestorableType, type TargetRef } from "@/contract/reports";
 import type { Caller } from "@/dev/server/callers";
 
@@ -7,7 +8,7 @@ import { submitComment, submitPost } from "./community";
 import { fetchAllPages } from "./paging";
 import { submitPendingPlace } from "./places";
 
-/** Creates a publicly visible post, comment or place of `author`. */
+/** Creates a publicly visible target of `author`. */
 export async function createTarget(
   targetType: RestorableType,
   author: Caller,
@@ -19,6 +20,11 @@ export async function createTarget(
     async place() {
       const { id } = await submitPendingPlace(author);
       return moderator.call(setPlaceStatus, { params: { id }, body: { status: "verified" } });
+    },
+    async tip() {
+      const params = { id: (await submitPendingPlace(moderator)).id };
+      await author.call(recommendPlace, { params, body: { tip: "예약하고 가세요" } });
+      return (await author.call(listTips, { params })).items[0];
     },
   };
   const { id } = await factories[targetType]();

@@ -1,3 +1,4 @@
+import { createHours } from "@/content/places/hours";
 import { listPlacesByStatus } from "@/contract/moderation";
 import {
   deletePlace,
@@ -31,22 +32,12 @@ const setStatus = (status, fields = {}) =>
   submitPlaceStatus(server, place.id, { status, ...fields });
 
 describe("editing", () => {
-  test.each([{ hours_text: "10:00–19:00" }, { korean_spoken: true }])(
+  test.each([{ opening_hours: createHours([["sat"], "10:00-19:00"]) }, { korean_spoken: true }])(
     "%j applies at once and changes no other field",
     async (edit) => {
       expect(await editPlace(edit)).toEqual({ ...place, ...edit, revision: 2 });
     },
   );
-
-  test.each([
-    { name: "새 이름" },
-    { category: "other" },
-    { phone: null },
-    { description: "새 소개" },
-    UMEDA_STATION,
-  ])("%j makes a verified place pending", async (edit) => {
-    expect(await editPlace(edit)).toMatchObject({ ...edit, status: "pending", verified_at: null });
-  });
 
   test("resending the current values changes nothing", async () => {
     expect(await editPlace(place)).toEqual(place);
@@ -94,9 +85,21 @@ describe("editing", () => {
     ]);
   });
 
-  test("only the owner may edit", async () => {
+  test("a moderator's edit applies at once", async () => {
     const moderator = await server.newMember({ moderator: true });
-    const request = moderator.call(updatePlace, { params, body: { name: "새 이름" } });
+    await moderator.call(updatePlace, { params, body: { name: "새 이름" } });
+    expect(await server.guest.call(getPlace, { params })).toMatchObject({ name: "새 이름" });
+  });
+
+  test("only a hospital keeps departments", async () => {
+    await setStatus("rejected");
+    await editPlace({ departments: ["dentistry"] });
+    expect(await editPlace({ category: "salon" })).toMatchObject({ departments: [] });
+  });
+
+  test("another member may not edit", async () => {
+    const otherMember = await server.newMember();
+    const request = otherMember.call(updatePlace, { params, body: { name: "새 이름" } });
     expect(await getResultCode(request)).toBe("forbidden");
   });
 });

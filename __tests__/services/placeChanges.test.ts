@@ -6,6 +6,8 @@ const PLACE = {
   phone: null,
   lat: 34.66,
   lng: 135.5,
+  departments: [],
+  prices: [],
   photo_urls: ["a", "b"],
 };
 

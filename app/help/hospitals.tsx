@@ -1,54 +1,109 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 
+import { ContactRow } from "@/components/emergency/ContactRow";
 import { NearbyFallbackBanner } from "@/components/places/NearbyFallbackBanner";
-import { PlaceRow } from "@/components/places/PlaceRow";
+import { OpeningChips, type OpeningFilter } from "@/components/places/OpeningChips";
+import { PlaceEntryRow } from "@/components/places/PlaceEntryRow";
 import { Banner } from "@/components/ui/Banner";
+import { ChipBar } from "@/components/ui/Chip";
+import { ChipSelect } from "@/components/ui/ChipSelect";
+import { Footnote } from "@/components/ui/Footnote";
 import { GroupedList } from "@/components/ui/GroupedList";
+import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
-import { EmptyState, PendingState } from "@/components/ui/States";
+import { Section } from "@/components/ui/Section";
+import { EmptyState } from "@/components/ui/States";
 import { SHORTCUTS } from "@/constants/shortcuts";
-import { OSAKA_PREFECTURE } from "@/contract/geography";
-import type { PlaceFilters } from "@/contract/places";
+import { GAP } from "@/constants/spacing";
+import { SUPPORT_CONTACTS, SUPPORT_TOPIC_LABELS } from "@/content/emergency";
+import { type Department, DEPARTMENT_NAMES, DEPARTMENTS } from "@/contract/departments";
+import { useFeed } from "@/hooks/api/useFeed";
+import { useDial } from "@/hooks/emergency/useDial";
 import { useLocationFix } from "@/hooks/map/useLocationFix";
-import { usePlacesInViewport } from "@/hooks/places/usePlacesInViewport";
+import { useHospitals } from "@/hooks/places/useHospitals";
+import { applyContactOverrides } from "@/content/contactOverrides";
 import { NAMBA_STATION } from "@/services/map/geometry";
 import { getPosition, isFixFailure } from "@/services/map/location";
-import { sortByDistance } from "@/services/places/nearby";
+import { getEntryDistance } from "@/services/places/placeEntry";
 
-const FILTERS: PlaceFilters = { category: "hospital", korean_spoken: "true" };
+const DEPARTMENT_LABELS = Object.fromEntries([
+  ["all", "전체"],
+  ...DEPARTMENTS.map((department) => [department, DEPARTMENT_NAMES[department].ko]),
+]) as Record<Department | "all", string>;
 
-/** Unlike Nearby it has no radius, and lists the places without waiting for a location fix. */
+/** Unlike Nearby it has no radius, and waits for neither the network nor a location fix. */
 export default function HospitalsScreen(): ReactNode {
+  const dialNumber = useDial();
+  const [department, setDepartment] = useState<Department | "all">("all");
+  const [opening, setOpening] = useState<OpeningFilter>({});
   const fix = useLocationFix().data;
-  const query = usePlacesInViewport(OSAKA_PREFECTURE, FILTERS);
-  const hospitals = sortByDistance(query.data?.items ?? [], getPosition(fix) ?? NAMBA_STATION);
+  const origin = getPosition(fix) ?? NAMBA_STATION;
+  const filters = { ...opening, department: department === "all" ? undefined : department };
+  const { entries, hasListingsFailed } = useHospitals(filters, origin);
+  const overrides = useFeed("config").value?.emergency_contacts;
+  const contacts = applyContactOverrides(SUPPORT_CONTACTS, overrides).filter(
+    ({ topic }) => topic === "medical",
+  );
+  const hotline = contacts.find(({ id }) => id === "visitor_hotline");
 
   return (
     <Screen title={SHORTCUTS.hospitals.title}>
       <GroupedList
-        items={hospitals}
+        items={entries}
         header={
           <>
             <Banner
               tone="warning"
-              message="밤이나 휴일에는 진료하는지 먼저 전화해 보세요. 위급하면 바로 119에 걸어 주세요."
+              message="가기 전에 진료하는지, 한국어가 되는지 먼저 전화해 보세요. 위급하면 바로 119에 걸어 주세요."
             />
-            {isFixFailure(fix) && hospitals.length > 0 && <NearbyFallbackBanner reason={fix} />}
+            {hotline && (
+              <Banner
+                icon="phone"
+                message={`한국어로 묻기: ${hotline.label}`}
+                action={{ label: "전화 걸기", onPress: () => dialNumber(hotline.number) }}
+              />
+            )}
+            <View>
+              <ChipSelect labels={DEPARTMENT_LABELS} value={department} onChange={setDepartment} />
+              <ChipBar>
+                <OpeningChips value={opening} onChange={setOpening} />
+              </ChipBar>
+            </View>
+            {isFixFailure(fix) && entries.length > 0 && <NearbyFallbackBanner reason={fix} />}
+            {hasListingsFailed && (
+              <Footnote>연결되지 않아 앱에 담긴 공공 정보만 보여 드려요.</Footnote>
+            )}
           </>
         }
-        renderRow={(place) => (
-          <PlaceRow place={place} distanceMetres={fix && place.distanceMetres} />
+        renderRow={(entry) => (
+          <PlaceEntryRow
+            entry={entry}
+            date={opening.open_on}
+            distanceMetres={fix && getEntryDistance(entry, origin)}
+          />
         )}
         empty={
-          query.data ? (
-            <EmptyState
-              icon="hospital"
-              title="아직 등록된 병원이 없어요"
-              message="긴급 전화의 JNTO 여행자 핫라인에 한국어로 물어보세요"
-            />
-          ) : (
-            <PendingState query={query} />
-          )
+          <EmptyState
+            icon="hospital"
+            title="조건에 맞는 병원을 찾지 못했어요"
+            message="필터를 바꾸거나 아래 전화로 물어보세요"
+          />
+        }
+        footer={
+          <View style={{ gap: GAP.sm }}>
+            <Footnote>
+              진료과나 시간을 밝히지 않은 병원은 필터를 켜면 빠져요. 종합병원은 여기에 없는 과도
+              진료할 수 있어요.
+            </Footnote>
+            <Section title={SUPPORT_TOPIC_LABELS.medical}>
+              <RowGroup>
+                {contacts.map((contact) => (
+                  <ContactRow key={contact.id} contact={contact} />
+                ))}
+              </RowGroup>
+            </Section>
+          </View>
         }
       />
     </Screen>

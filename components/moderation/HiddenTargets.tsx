@@ -9,12 +9,13 @@ import { useApiPages } from "@/hooks/api/useApiPages";
 
 import { TargetList } from "./TargetList";
 
-const { member, ...RESTORABLE_LABELS } = TARGET_LABELS;
+const { member, place_correction, ...RESTORABLE_LABELS } = TARGET_LABELS;
 
 const EMPTY_TITLES: Record<RestorableType, string> = {
   post: "숨긴 글이 없어요",
   comment: "숨긴 댓글이 없어요",
   place: "숨긴 장소가 없어요",
+  tip: "숨긴 팁이 없어요",
 };
 
 export function HiddenTargets(): ReactNode {

@@ -35,7 +35,7 @@ function getLabels(
     };
   }
   return {
-    title: `${TARGET_LABELS[targetType]} 숨기기`,
+    title: `${TARGET_LABELS[targetType === "place_correction" ? "place" : targetType]} 숨기기`,
     note: "올린 회원에게 이 사유를 알려요.",
     submitLabel: "숨기고 알리기",
     successMessage: "숨겼어요",

@@ -10,8 +10,10 @@ import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Surface } from "@/components/ui/Surface";
 import { GAP, RADIUS } from "@/constants/spacing";
 import type { PlaceReview } from "@/contract/moderation";
+import { hasPendingEdit } from "@/contract/placeEdits";
 import { CATEGORY_NAMES, type PlaceStatus } from "@/contract/places";
 import { boxAround } from "@/services/map/geometry";
+import { formatReviewDetails } from "@/services/places/placeChanges";
 import { formatAgo, joinDetails } from "@/services/ui/format";
 
 import { AuthorLine } from "./AuthorLine";
@@ -36,14 +38,16 @@ interface PlaceReviewCardProps {
 }
 
 export function PlaceReviewCard({
-  place,
+  place: listing,
   isVerifying,
   onVerify,
   onReject,
   onHide,
 }: PlaceReviewCardProps): ReactNode {
+  const hasEdit = hasPendingEdit(listing);
+  const place = hasEdit ? { ...listing, ...listing.edit?.changes } : listing;
   const { id, name, lat, lng, status, previous_version: previous } = place;
-  const details = [place.phone, place.hours_text, place.description].filter(Boolean).join("\n");
+  const details = formatReviewDetails(place);
   return (
     <Surface>
       <AppText variant="caption" ink="muted">
@@ -71,6 +75,14 @@ export function PlaceReviewCard({
       />
       <PhotoStrip small urls={place.photo_urls} />
       <Banner tone="warning" message={place.status_reason ?? undefined} />
+      {hasEdit && (
+        <PlaceChanges
+          title="수정 요청"
+          note="반려해도 지금 공개된 내용은 그대로예요"
+          before={listing}
+          after={place}
+        />
+      )}
       {previous && (
         <PlaceChanges
           title={CHANGE_TITLES[previous.status]}
@@ -85,9 +97,16 @@ export function PlaceReviewCard({
       )}
       <ButtonRow style={{ marginTop: GAP.xs }}>
         <Button small kind="danger" label="숨기기" onPress={onHide} />
-        {status === "pending" && <Button small kind="neutral" label="반려" onPress={onReject} />}
-        {status !== "verified" && (
-          <Button small label="인증" busy={isVerifying} onPress={onVerify} />
+        {(status === "pending" || hasEdit) && (
+          <Button small kind="neutral" label="반려" onPress={onReject} />
+        )}
+        {(status !== "verified" || hasEdit) && (
+          <Button
+            small
+            label={hasEdit ? "수정 승인" : "인증"}
+            busy={isVerifying}
+            onPress={onVerify}
+          />
         )}
       </ButtonRow>
     </Surface>

@@ -14,9 +14,8 @@ import type { TargetDetail } from "@/contract/moderation";
 
 /** Returns undefined when a moderator cannot open the screen of `target`. */
 function getTargetHref({ id, target_type, status, comment }: TargetDetail): Href | undefined {
-  if (status === "deleted" || target_type === "member" || target_type === "message")
-    return undefined;
-  if (target_type === "place") return `/place/${id}`;
+  if (status === "deleted" || ["member", "message", "tip"].includes(target_type)) return undefined;
+  if (target_type === "place" || target_type === "place_correction") return `/place/${id}`;
   if (comment) return comment.post_hidden ? undefined : `/post/${comment.post_id}`;
   return status === "visible" ? `/post/${id}` : undefined;
 }

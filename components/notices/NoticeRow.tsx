@@ -23,6 +23,11 @@ const TILES: Record<NoticeKind, Tile> = {
   place_verified: { icon: "verified", hue: "green" },
   place_rejected: { icon: "pin", hue: "red" },
   place_hidden: { icon: "hidden", hue: "gray" },
+  place_edit_approved: { icon: "verified", hue: "green" },
+  place_edit_rejected: { icon: "edit", hue: "red" },
+  tip_hidden: { icon: "hidden", hue: "gray" },
+  tip_restored: { icon: "checkCircle", hue: "green" },
+  moderation_queue: { icon: "shield", hue: "indigo" },
   place_restored: { icon: "pin", hue: "green" },
 };
 

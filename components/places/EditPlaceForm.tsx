@@ -4,6 +4,7 @@ import { type ReactNode, useState } from "react";
 import { RestoredEditBanner } from "@/components/ui/DraftBanner";
 import { requiresReview } from "@/contract/placeEdits";
 import { type Place, updatePlace } from "@/contract/places";
+import { useIsModerator } from "@/hooks/moderation/useIsModerator";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 import { useSavePlace } from "@/hooks/places/useSavePlace";
 import { useEditForm } from "@/hooks/ui/useEditForm";
@@ -13,7 +14,9 @@ import { showToast } from "@/stores/ui/toast";
 
 import { PlaceFormScreen } from "./PlaceFormScreen";
 
-const VERIFIED_NOTE = "영업시간과 한국어 응대는 바로 바뀌어요. 다른 내용은 운영진이 다시 확인해요.";
+const VERIFIED_NOTE =
+  "요일별 영업시간과 한국어 응대는 바로 바뀌어요. 다른 내용은 운영진이 확인한 뒤에 바뀌고, 그동안 지금 내용이 공개돼요.";
+const MODERATOR_NOTE = "운영진이 고친 내용은 바로 반영돼요.";
 const UNLISTED_NOTE = "고친 내용은 운영진이 확인한 뒤에 공개돼요.";
 
 const REVIEW_CONFIRMATION = {
@@ -25,6 +28,8 @@ const REVIEW_CONFIRMATION = {
 export function EditPlaceForm({ place }: { place: Place }): ReactNode {
   const navigation = useNavigation();
   const goBack = useGoBack();
+  const isModerator = useIsModerator();
+  const ownerNote = place.status === "verified" ? VERIFIED_NOTE : UNLISTED_NOTE;
   const sendUpdate = useSavePlace(updatePlace);
   const [initialValues] = useState(() => createPlaceDraft(place));
 
@@ -43,14 +48,16 @@ export function EditPlaceForm({ place }: { place: Place }): ReactNode {
   });
 
   async function confirmAndSubmit(): Promise<void> {
-    if (requiresReview(place.status, getChanges()) && !(await confirm(REVIEW_CONFIRMATION))) return;
+    const becomesPending =
+      !isModerator && place.status !== "verified" && requiresReview(place.status, getChanges());
+    if (becomesPending && !(await confirm(REVIEW_CONFIRMATION))) return;
     await form.submitForm();
   }
 
   return (
     <PlaceFormScreen
       title="장소 수정"
-      note={place.status === "verified" ? VERIFIED_NOTE : UNLISTED_NOTE}
+      note={isModerator ? MODERATOR_NOTE : ownerNote}
       banner={<RestoredEditBanner onDiscard={discardDraft} />}
       submitLabel="저장"
       form={form}

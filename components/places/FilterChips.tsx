@@ -1,44 +1,47 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { Chip, ChipBar } from "@/components/ui/Chip";
-import { CATEGORY_NAMES, PLACE_CATEGORIES, type PlaceFilters } from "@/contract/places";
-import { usePalette } from "@/hooks/ui/usePalette";
+import { ChipSelect } from "@/components/ui/ChipSelect";
+import { CATEGORY_NAMES, type PlaceCategory, type PlaceFilters } from "@/contract/places";
+
+import { OpeningChips } from "./OpeningChips";
+
+export type PlaceGroup = "all" | "public" | PlaceCategory;
+
+const GROUP_LABELS: Record<PlaceGroup, string> = { all: "전체", public: "공공", ...CATEGORY_NAMES };
 
 interface FilterChipsProps {
+  group: PlaceGroup;
   filters: PlaceFilters;
-  onChange(filters: PlaceFilters): void;
+  onChangeGroup(group: PlaceGroup): void;
+  onChangeFilters(filters: PlaceFilters): void;
 }
 
-export function FilterChips({ filters, onChange }: FilterChipsProps): ReactNode {
-  const backgroundColor = usePalette().separator;
+export function FilterChips({
+  group,
+  filters,
+  onChangeGroup,
+  onChangeFilters,
+}: FilterChipsProps): ReactNode {
   const isKoreanOnly = !!filters.korean_spoken;
   return (
-    <ChipBar>
-      <Chip
-        label="한국어"
-        icon={isKoreanOnly ? "check" : undefined}
-        selected={isKoreanOnly}
-        onPress={() => onChange({ ...filters, korean_spoken: isKoreanOnly ? undefined : "true" })}
-      />
-      <View style={[styles.divider, { backgroundColor }]} />
-      <Chip
-        label="전체"
-        selected={!filters.category}
-        onPress={() => onChange({ ...filters, category: undefined })}
-      />
-      {PLACE_CATEGORIES.map((category) => (
+    <View>
+      <ChipSelect labels={GROUP_LABELS} value={group} onChange={onChangeGroup} />
+      <ChipBar>
         <Chip
-          key={category}
-          label={CATEGORY_NAMES[category]}
-          selected={category === filters.category}
-          onPress={() => onChange({ ...filters, category })}
+          label="한국어"
+          icon={isKoreanOnly ? "check" : undefined}
+          selected={isKoreanOnly}
+          onPress={() =>
+            onChangeFilters({ ...filters, korean_spoken: isKoreanOnly ? undefined : "true" })
+          }
         />
-      ))}
-    </ChipBar>
+        <OpeningChips
+          value={filters}
+          onChange={(opening) => onChangeFilters({ ...filters, ...opening })}
+        />
+      </ChipBar>
+    </View>
   );
 }
-
-const styles = StyleSheet.create({
-  divider: { alignSelf: "center", width: 1, height: 20 },
-});

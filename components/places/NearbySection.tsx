@@ -37,7 +37,12 @@ export function NearbySection({ filters }: { filters: PlaceFilters }): ReactNode
       {fallbackReason && <NearbyFallbackBanner reason={fallbackReason} />}
       <RowGroup>
         {items.slice(0, PREVIEW_ROW_COUNT).map((place) => (
-          <PlaceRow key={place.id} place={place} distanceMetres={place.distanceMetres} />
+          <PlaceRow
+            key={place.id}
+            place={place}
+            date={filters.open_on}
+            distanceMetres={place.distanceMetres}
+          />
         ))}
         {items.length > PREVIEW_ROW_COUNT && (
           <Button

@@ -2,16 +2,20 @@ import type { ReactNode } from "react";
 import { Share } from "react-native";
 
 import { IconButton } from "@/components/ui/IconButton";
+import { useFeed } from "@/hooks/api/useFeed";
 import { useRecords } from "@/hooks/sync/useRecords";
-import { type PlaceCopy, savePlace, unsavePlace } from "@/stores/places/savedPlaces";
+import type { PlaceCopy } from "@/services/places/savedPlaces";
+import { savePlace, unsavePlace } from "@/stores/places/savedPlaces";
 import { showToast } from "@/stores/ui/toast";
 
 /** The header buttons that save and share the place `id`. */
 export function PlaceActions({ id, copy }: { id: string; copy: PlaceCopy }): ReactNode {
   const isSaved = useRecords("saved_places").has(id);
+  const publicUrl = useFeed("config").value?.public_url;
 
   function sharePlace(): void {
-    const lines = [copy.name, copy.name_ja, copy.address, copy.phone];
+    const link = publicUrl && `${publicUrl}/share/places/${id}`;
+    const lines = [copy.name, copy.name_ja, copy.address, copy.phone, link];
     const message = lines.filter(Boolean).join("\n");
     Share.share({ message }).catch(() => showToast("공유 창을 열지 못했어요"));
   }

@@ -7,7 +7,6 @@ import { AppText } from "@/components/ui/AppText";
 import { Banner } from "@/components/ui/Banner";
 import { Icon } from "@/components/ui/Icon";
 import { Inline } from "@/components/ui/Inline";
-import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
 import { Surface } from "@/components/ui/Surface";
@@ -21,16 +20,12 @@ import { createListingEntry } from "@/services/places/placeEntry";
 
 import { ContactButtons } from "./ContactButtons";
 import { LocationCard } from "./LocationCard";
+import { PlaceEditCard } from "./PlaceEditCard";
 import { PlaceHeader } from "./PlaceHeader";
 import { PlaceInfo } from "./PlaceInfo";
+import { PlaceOffers } from "./PlaceOffers";
 
-interface PlaceDetailProps {
-  place: Place;
-  /** Omitted when the viewer may not report `place`. */
-  onReport?(): void;
-}
-
-export function PlaceDetail({ place, onReport }: PlaceDetailProps): ReactNode {
+export function PlaceDetail({ place }: { place: Place }): ReactNode {
   const entry = createListingEntry(place);
   const { phone, verified_at } = place;
 
@@ -52,6 +47,9 @@ export function PlaceDetail({ place, onReport }: PlaceDetailProps): ReactNode {
         <ContactButtons entry={entry} phone={phone} />
         <PhotoStrip urls={place.photo_urls} />
       </PlaceHeader>
+      {place.status === "verified" && place.edit && (
+        <PlaceEditCard place={place} edit={place.edit} />
+      )}
       <PlaceInfo place={place} />
       {place.category === "hospital" && (
         <RowGroup>
@@ -67,17 +65,8 @@ export function PlaceDetail({ place, onReport }: PlaceDetailProps): ReactNode {
           </Surface>
         </Section>
       )}
+      <PlaceOffers place={place} />
       <LocationCard entry={entry} />
-      {onReport && (
-        <RowGroup>
-          <Row
-            title="신고"
-            detail="문을 닫았거나 정보가 틀렸다면 알려 주세요"
-            leading={<Icon name="flag" size={22} ink="muted" />}
-            onPress={onReport}
-          />
-        </RowGroup>
-      )}
     </>
   );
 }

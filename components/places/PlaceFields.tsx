@@ -16,7 +16,16 @@ import type { Form } from "@/hooks/ui/useForm";
 import { getAddressHint } from "@/services/places/addressHint";
 import type { PlaceDraft } from "@/services/places/placeDraft";
 
+import { DepartmentsField } from "./DepartmentsField";
+import { HoursField } from "./HoursField";
 import { PinField } from "./PinField";
+import { PricesField } from "./PricesField";
+
+const LINK_FIELDS = [
+  { name: "website_url", label: "홈페이지 (선택)", placeholder: "예: example.jp" },
+  { name: "booking_url", label: "예약 링크 (선택)", placeholder: "예: example.jp/reserve" },
+  { name: "instagram", label: "인스타그램 (선택)", placeholder: "@아이디" },
+] as const;
 
 export function PlaceFields({ form }: { form: Form<PlaceDraft> }): ReactNode {
   const { values, touched, errors, setFieldValue } = form;
@@ -28,6 +37,14 @@ export function PlaceFields({ form }: { form: Form<PlaceDraft> }): ReactNode {
         label="이름"
         placeholder="가게나 병원 이름"
         limit={PLACE_LIMITS.name}
+      />
+      <FormField
+        form={form}
+        name="name_ja"
+        label="일본어 이름 (선택)"
+        placeholder="간판에 적힌 이름"
+        limit={PLACE_LIMITS.name}
+        autoCorrect={false}
       />
       <Labelled label="분류" error={touched.category ? errors.category : undefined}>
         <Inline wrap gap={GAP.sm}>
@@ -42,6 +59,12 @@ export function PlaceFields({ form }: { form: Form<PlaceDraft> }): ReactNode {
           ))}
         </Inline>
       </Labelled>
+      {values.category === "hospital" && (
+        <DepartmentsField
+          value={values.departments}
+          onChange={(departments) => setFieldValue("departments", departments)}
+        />
+      )}
       <FormField
         form={form}
         name="address"
@@ -59,11 +82,15 @@ export function PlaceFields({ form }: { form: Form<PlaceDraft> }): ReactNode {
         placeholder="예: 06-1234-5678"
         inputMode="tel"
       />
+      <HoursField
+        value={values.opening_hours}
+        onChange={(hours) => setFieldValue("opening_hours", hours)}
+      />
       <FormField
         form={form}
         name="hours_text"
-        label="영업시간 (선택)"
-        placeholder="예: 10:00–19:00, 월요일 휴무"
+        label="영업시간 메모 (선택)"
+        placeholder="예: 라스트 오더 21:30, 둘째 월요일 휴무"
         limit={PLACE_LIMITS.hours_text}
         multiline
         style={styles.hours}
@@ -79,10 +106,21 @@ export function PlaceFields({ form }: { form: Form<PlaceDraft> }): ReactNode {
         form={form}
         name="description"
         label="소개 (선택)"
-        placeholder="대표 메뉴, 진료과, 예약 방법처럼 가기 전에 알면 좋은 내용"
+        placeholder="대표 메뉴나 예약 방법처럼 가기 전에 알면 좋은 내용"
         limit={PLACE_LIMITS.description}
         multiline
       />
+      <PricesField value={values.prices} onChange={(prices) => setFieldValue("prices", prices)} />
+      {LINK_FIELDS.map((field) => (
+        <FormField
+          key={field.name}
+          form={form}
+          {...field}
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      ))}
       <PhotoField form={form} name="photo_urls" />
     </>
   );

@@ -8,6 +8,7 @@ import { metresBetween, type Point } from "@/contract/geography";
 import { listPlaces, type PlaceFilters } from "@/contract/places";
 import { useApiPages } from "@/hooks/api/useApiPages";
 
+import { BundledSections } from "./BundledSections";
 import { NearbySection } from "./NearbySection";
 import { PendingPlaceBanner } from "./PendingPlaceBanner";
 import { PlaceRow } from "./PlaceRow";
@@ -19,21 +20,26 @@ interface PlaceListProps {
   /** The user's position, from which each row's distance is measured. */
   position?: Point;
   onSelectTerm(term: string): void;
+  onShowPublicPlaces(): void;
   onRegister(): void;
 }
 
-/** Search results or, without `filters.q`, the popular terms and Nearby above the newest places. */
+/**
+ * The matching public places above the members' listings. Without `filters.q`, the popular terms
+ * and Nearby come first.
+ */
 export function PlaceList({
   header,
   filters,
   position,
   onSelectTerm,
+  onShowPublicPlaces,
   onRegister,
 }: PlaceListProps): ReactNode {
   const queryClient = useQueryClient();
   const pages = useApiPages(listPlaces, { query: filters }, { keepPrevious: true });
   const isFiltered = Object.values(filters).some(Boolean);
-  const hasSections = !filters.q && !pages.isLoadingError;
+  const hasNearby = !filters.q && !pages.isLoadingError && pages.data?.length !== 0;
 
   return (
     <PagedList
@@ -43,17 +49,18 @@ export function PlaceList({
       header={
         <>
           {header}
-          {hasSections && (
-            <>
-              {!isFiltered && <PopularTerms onSelect={onSelectTerm} />}
-              <NearbySection filters={filters} />
-              <Section title="새로 올라온 곳" />
-            </>
-          )}
+          {hasNearby && !isFiltered && <PopularTerms onSelect={onSelectTerm} />}
+          {hasNearby && <NearbySection filters={filters} />}
+          <BundledSections filters={filters} position={position} onShowAll={onShowPublicPlaces} />
+          <Section title={hasNearby ? "새로 올라온 곳" : "이웃이 올린 곳"} />
         </>
       }
       renderRow={(place) => (
-        <PlaceRow place={place} distanceMetres={position && metresBetween(position, place)} />
+        <PlaceRow
+          place={place}
+          date={filters.open_on}
+          distanceMetres={position && metresBetween(position, place)}
+        />
       )}
       empty={
         <>

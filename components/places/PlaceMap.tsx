@@ -12,6 +12,7 @@ import { type Box, isInBox, OSAKA_PREFECTURE, type Point } from "@/contract/geog
 import type { PlaceFilters } from "@/contract/places";
 import { useMapFocus } from "@/hooks/map/useMapFocus";
 import { usePlacesInViewport } from "@/hooks/places/usePlacesInViewport";
+import { usePublicEntries } from "@/hooks/places/usePublicEntries";
 import { usePalette } from "@/hooks/ui/usePalette";
 import { boxAround } from "@/services/map/geometry";
 import { NEARBY_RADIUS_METRES } from "@/services/places/nearby";
@@ -24,6 +25,7 @@ import { PlaceSheet } from "./PlaceSheet";
 
 interface PlaceMapProps {
   filters: PlaceFilters;
+  isPublicOnly: boolean;
   /** The user's position, on which the map opens if it is in the prefecture. */
   position?: Point;
 }
@@ -33,14 +35,21 @@ function getFocus(position?: Point): Box {
   return isInOsaka ? boxAround(position, NEARBY_RADIUS_METRES) : CENTRAL_OSAKA;
 }
 
-export function PlaceMap({ filters, position }: PlaceMapProps): ReactNode {
+export function PlaceMap({ filters, isPublicOnly, position }: PlaceMapProps): ReactNode {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   const [mapFocus, moveMap] = useMapFocus(getFocus(position));
   const [viewport, setViewport] = useState(mapFocus.focus);
   const [selectedPlace, setSelectedPlace] = useState<PlaceEntry>();
-  const { data, error, isFetching, refetch } = usePlacesInViewport(viewport, filters);
-  const entries = useMemo(() => data?.items.map(createListingEntry) ?? [], [data]);
+  const { data, error, isFetching, refetch } = usePlacesInViewport(
+    isPublicOnly ? null : viewport,
+    filters,
+  );
+  const publicEntries = usePublicEntries(filters);
+  const entries = useMemo(
+    () => [...(data?.items.map(createListingEntry) ?? []), ...publicEntries],
+    [data, publicEntries],
+  );
   const pins = useMemo(() => createEntryPins(entries), [entries]);
   const visibleCount = pins.filter((pin) => isInBox(pin, viewport)).length;
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { HideSheet } from "@/components/moderation/HideSheet";
 import { REPORT_REASONS, TARGET_LABELS } from "@/constants/reasons";
 import { REPORTED_MESSAGE_COUNT } from "@/contract/chats";
 import { createReport, type TargetType } from "@/contract/reports";
@@ -8,9 +9,17 @@ import { showToast } from "@/stores/ui/toast";
 
 import { ReasonSheet } from "./ReasonSheet";
 
+const CORRECTION_LABELS = {
+  title: TARGET_LABELS.place_correction,
+  note: "운영진만 읽어요. 맞는 정보를 안다면 직접 입력해 주세요.",
+  submitLabel: "보내기",
+};
+
 interface ReportSheetProps {
   targetType: TargetType;
   targetId: string;
+  /** Lets a moderator hide the target instead of reporting it. */
+  isHiding?: boolean;
   /** Runs once the report is in, before `onClose`. */
   onReported?(): void;
   onClose(): void;
@@ -20,16 +29,20 @@ interface ReportSheetProps {
 export function ReportSheet({
   targetType,
   targetId,
+  isHiding,
   onReported,
   onClose,
 }: ReportSheetProps): ReactNode {
+  const isCorrection = targetType === "place_correction";
   const reportMutation = useApiMutation(createReport, {
     quiet: true,
     onSuccess() {
-      showToast("신고했어요. 운영진이 확인할게요");
+      showToast(`${isCorrection ? "보냈어요" : "신고했어요"}. 운영진이 확인할게요`);
       onReported?.();
     },
   });
+  if (isHiding)
+    return <HideSheet targetType={targetType} item={{ id: targetId }} onClose={onClose} />;
   return (
     <ReasonSheet
       title={`${TARGET_LABELS[targetType]} 신고`}
@@ -40,6 +53,7 @@ export function ReportSheet({
       }
       reasons={REPORT_REASONS[targetType]}
       submitLabel="신고하기"
+      {...(isCorrection && CORRECTION_LABELS)}
       draftKey={`report.${targetId}`}
       onSubmit={(reason) =>
         reportMutation.mutateAsync({

@@ -1,16 +1,20 @@
 import { useRouter } from "expo-router";
 
-import { deletePlace, type PlaceBase } from "@/contract/places";
+import { deletePlace, type Place } from "@/contract/places";
 import { removeItem } from "@/services/api/cacheUpdates";
 import { PLACE_LIST_QUERIES } from "@/services/api/queryGroups";
 import { confirm, createOwnerChoices, type MenuChoices } from "@/stores/ui/dialogs";
 import { showToast } from "@/stores/ui/toast";
 
+import { useAccount } from "@/hooks/account/useAccount";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useIsModerator } from "@/hooks/moderation/useIsModerator";
 
-/** Returns a function that builds the owner's menu choices, edit and delete, for `place`. */
-export function usePlaceMenu(onDeleted?: () => void): (place: PlaceBase) => MenuChoices {
+/** Returns a function that builds the menu of `place`: its owner edits and deletes, a moderator edits. */
+export function usePlaceMenu(onDeleted?: () => void): (place: Place) => MenuChoices {
   const router = useRouter();
+  const memberId = useAccount()?.id;
+  const isModerator = useIsModerator();
   const deleteMutation = useApiMutation(deletePlace, {
     update: (_reply, { params }) => removeItem(PLACE_LIST_QUERIES, params.id),
     onSuccess: () => showToast("장소를 삭제했어요"),
@@ -26,9 +30,9 @@ export function usePlaceMenu(onDeleted?: () => void): (place: PlaceBase) => Menu
     if (isConfirmed) deleteMutation.mutate({ params: { id } }, { onSuccess: onDeleted });
   }
 
-  return ({ id }) =>
-    createOwnerChoices(
-      () => router.navigate({ pathname: "/register-place", params: { id } }),
-      () => confirmDeletion(id),
-    );
+  return ({ id, owner_id }) => {
+    const openEditor = (): void => router.navigate({ pathname: "/register-place", params: { id } });
+    if (owner_id === memberId) return createOwnerChoices(openEditor, () => confirmDeletion(id));
+    return [isModerator && { label: "수정", icon: "edit", onPress: openEditor }];
+  };
 }

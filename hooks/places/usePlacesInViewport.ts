@@ -8,13 +8,16 @@ import { formatCoarseBbox, loadPlacesInBox } from "@/services/places/placesInBox
 
 import { useDeferredFocus } from "@/hooks/navigation/useDeferredFocus";
 
-/** Loads the places in and just around `viewport`. A pan within one grid cell hits the cache. */
+/**
+ * Loads the places in and just around `viewport`, or none when it is null. A pan within one grid
+ * cell hits the cache.
+ */
 export function usePlacesInViewport(
-  viewport: Box,
+  viewport: Box | null,
   filters: PlaceFilters,
 ): UseQueryResult<{ items: PlaceSummary[] }> {
   const { api } = useConnection();
-  const bbox = formatCoarseBbox(viewport);
+  const bbox = viewport && formatCoarseBbox(viewport);
   return useQuery({
     queryKey: [...getQueryKey(listPlaces), "viewport", bbox, filters],
     queryFn: async ({ signal }) => ({ items: await loadPlacesInBox(api, bbox, filters, signal) }),

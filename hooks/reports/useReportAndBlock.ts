@@ -3,6 +3,7 @@ import { useState } from "react";
 import { blockMember, listBlocks } from "@/contract/blocks";
 import type { Comment } from "@/contract/comments";
 import type { Post } from "@/contract/posts";
+import type { Tip } from "@/contract/recommendations";
 import type { TargetType } from "@/contract/reports";
 import { COMMUNITY_QUERIES } from "@/services/api/queryGroups";
 import { getAuthorName } from "@/services/community/postFormat";
@@ -11,12 +12,14 @@ import { ask, type MenuChoices } from "@/stores/ui/dialogs";
 import { showToast } from "@/stores/ui/toast";
 
 import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { useIsModerator } from "@/hooks/moderation/useIsModerator";
 import { usePublisherGate } from "@/hooks/moderation/usePublisherGate";
 import { useMemberGate } from "@/hooks/account/useMemberGate";
 
 interface ReportTarget {
   targetType: TargetType;
   targetId: string;
+  isHiding?: boolean;
   onReported?(): void;
 }
 
@@ -28,6 +31,10 @@ export interface ReportAndBlock {
   createReportChoice(target: ReportTarget): MenuChoice;
   /** `target` is what "report and block" reports. */
   createBlockChoice(memberId: string, nickname: string, target: ReportTarget): MenuChoice;
+  getTipChoices(tip: Tip): MenuChoices;
+  /** The choice that hides `target` without a report. False unless the member is a moderator. */
+  getHideChoice(target: ReportTarget): MenuChoice | false;
+  openReport(target: ReportTarget): void;
   /** Null while the report sheet is closed. */
   reportSheetProps: (ReportTarget & { onClose(): void }) | null;
 }
@@ -35,6 +42,7 @@ export interface ReportAndBlock {
 export function useReportAndBlock(onBlocked?: (memberId: string) => void): ReportAndBlock {
   const runAsMember = useMemberGate();
   const runAsPublisher = usePublisherGate();
+  const isModerator = useIsModerator();
   const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
   const blockMutation = useApiMutation(blockMember, {
     refreshes: [...COMMUNITY_QUERIES, listBlocks],
@@ -61,11 +69,20 @@ export function useReportAndBlock(onBlocked?: (memberId: string) => void): Repor
     });
   }
 
+  function openReport(target: ReportTarget): void {
+    runAsPublisher(() => setReportTarget(target));
+  }
+
+  function getHideChoice(target: ReportTarget): MenuChoice | false {
+    const onPress = (): void => setReportTarget({ ...target, isHiding: true });
+    return isModerator && { label: "숨기기", icon: "hidden", destructive: true, onPress };
+  }
+
   function createReportChoice(target: ReportTarget): MenuChoice {
     return {
       label: "신고",
       icon: "flag",
-      onPress: () => runAsPublisher(() => setReportTarget(target)),
+      onPress: () => openReport(target),
     };
   }
 
@@ -81,6 +98,8 @@ export function useReportAndBlock(onBlocked?: (memberId: string) => void): Repor
   return {
     createReportChoice,
     createBlockChoice,
+    openReport,
+    getHideChoice,
     reportSheetProps: reportTarget && { ...reportTarget, onClose: () => setReportTarget(null) },
     getMenuChoices(content) {
       const { id: targetId, author_id } = content;
@@ -89,6 +108,15 @@ export function useReportAndBlock(onBlocked?: (memberId: string) => void): Repor
       return [
         createReportChoice(target),
         author_id !== null && createBlockChoice(author_id, getAuthorName(content), target),
+        getHideChoice(target),
+      ];
+    },
+    getTipChoices({ id, author_id, author_nickname }) {
+      const target: ReportTarget = { targetType: "tip", targetId: id };
+      return [
+        createReportChoice(target),
+        createBlockChoice(author_id, author_nickname, target),
+        getHideChoice(target),
       ];
     },
     getMemberChoices(memberId, nickname) {

@@ -12,9 +12,12 @@ import {
 import { countUnreadNotices, listNotices } from "@/contract/notices";
 import { getPlace, listMyPlaces, listPlaces } from "@/contract/places";
 import { getPost, listMyPosts, listPosts } from "@/contract/posts";
+import { getRecommendations, listTips } from "@/contract/recommendations";
 import { getRanking } from "@/contract/study";
 
 export const PLACE_LIST_QUERIES = [listPlaces, listMyPlaces];
+
+export const RECOMMENDATION_QUERIES = [getRecommendations, listTips];
 
 export const POST_LIST_QUERIES = [listPosts, listMyPosts, listMemberPosts];
 
@@ -28,6 +31,7 @@ export const COMMUNITY_QUERIES: Endpoint[] = [
   ...POST_QUERIES,
   ...CHAT_QUERIES,
   listComments,
+  listTips,
   getMember,
   getRanking,
 ];

@@ -2,7 +2,8 @@ import { metresBetween } from "@/contract/geography";
 import { CATEGORY_NAMES, type PlaceContent } from "@/contract/places";
 import { joinDetails } from "@/services/ui/format";
 
-import { formatDistance } from "./placeFormat";
+import { formatHours } from "./hoursFormat";
+import { formatDepartments, formatDistance, formatPrice } from "./placeFormat";
 
 interface PlaceChange {
   label: string;
@@ -13,13 +14,31 @@ interface PlaceChange {
 
 const TEXT_FIELDS: Record<string, (place: PlaceContent) => string | null> = {
   이름: (place) => place.name,
+  "일본어 이름": (place) => place.name_ja,
   분류: (place) => CATEGORY_NAMES[place.category],
+  진료과: (place) => formatDepartments(place.departments),
   주소: (place) => place.address,
   전화번호: (place) => place.phone,
-  영업시간: (place) => place.hours_text,
+  영업시간: (place) => place.opening_hours && formatHours(place.opening_hours),
+  "영업시간 메모": (place) => place.hours_text,
   한국어: (place) => (place.korean_spoken ? "통해요" : "안 통해요"),
   소개: (place) => place.description,
+  가격: (place) => place.prices.map(({ name, yen }) => `${name} ${formatPrice(yen)}`).join("\n"),
+  홈페이지: (place) => place.website_url,
+  예약: (place) => place.booking_url,
+  인스타그램: (place) => place.instagram,
 };
+
+/** The moderator's card shows these above the details. */
+const HEADING_LABELS = ["이름", "분류", "주소", "한국어"];
+
+/** All other text that verifying `place` would publish, one labelled field per line. */
+export function formatReviewDetails(place: PlaceContent): string {
+  return Object.entries(TEXT_FIELDS)
+    .filter(([label, getText]) => !HEADING_LABELS.includes(label) && getText(place))
+    .map(([label, getText]) => `${label}: ${getText(place)}`)
+    .join("\n");
+}
 
 function formatPhotoChange(before: string[], after: string[]): string {
   const addedCount = after.filter((url) => !before.includes(url)).length;

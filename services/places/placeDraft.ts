@@ -24,6 +24,13 @@ export const EMPTY_PLACE_DRAFT: PlaceDraft = {
   korean_spoken: false,
   description: "",
   photo_urls: [],
+  name_ja: "",
+  opening_hours: null,
+  departments: [],
+  prices: [],
+  website_url: "",
+  booking_url: "",
+  instagram: "",
 };
 
 export function createPlaceDraft(place: Place): PlaceDraft {
@@ -37,6 +44,13 @@ export function createPlaceDraft(place: Place): PlaceDraft {
     korean_spoken: place.korean_spoken,
     description: place.description,
     photo_urls: place.photo_urls,
+    name_ja: place.name_ja,
+    opening_hours: place.opening_hours,
+    departments: place.departments,
+    prices: place.prices,
+    website_url: place.website_url,
+    booking_url: place.booking_url,
+    instagram: place.instagram,
   };
 }
 

@@ -40,7 +40,7 @@ export function createListingEntry(
     kindLabel: CATEGORY_NAMES[place.category],
     address: place.address,
     position: { lat: place.lat, lng: place.lng },
-    hours: null,
+    hours: place.opening_hours,
     tile: CATEGORY_TILES[place.category],
     koreanLabel: place.korean_spoken ? "한국어" : undefined,
     photoUrl: place.photo_url,

@@ -1,6 +1,6 @@
 import { WARDS } from "@/content/wards";
 import { type Department, DEPARTMENT_NAMES } from "@/contract/departments";
-import { CATEGORY_NAMES, type Place, type PlaceBase } from "@/contract/places";
+import { CATEGORY_NAMES, type Place, type PlaceBase, type PlaceEdit } from "@/contract/places";
 
 import { isAddressOutsideOsaka } from "@/contract/prefecture";
 import { formatNumber, joinDetails } from "@/services/ui/format";
@@ -32,6 +32,10 @@ export function formatDepartments(departments: readonly Department[]): string {
   return departments.map((department) => DEPARTMENT_NAMES[department].ko).join(", ");
 }
 
+export function formatPrice(yen: number): string {
+  return yen === 0 ? "무료" : `${formatNumber(yen)}엔`;
+}
+
 /** "180m" to the nearest 10 m, or "1.2km" from 1,000 m. */
 export function formatDistance(metres: number): string {
   const roundedMetres = Math.max(10, Math.round(metres / 10) * 10);
@@ -50,4 +54,13 @@ export function formatStatusMessage({ status, status_reason }: Place): string | 
   if (status === "verified") return undefined;
   const message = STATUS_MESSAGES[status];
   return status_reason ? `${message}\n사유: ${status_reason}` : message;
+}
+
+const EDIT_MESSAGES = {
+  pending: "고친 내용을 운영진이 확인하고 있어요. 그동안 이전 내용이 공개돼요",
+  rejected: "고친 내용이 반려됐어요. 이전 내용은 그대로 공개돼요",
+};
+
+export function formatEditMessage({ status, reason }: PlaceEdit): string {
+  return reason ? `${EDIT_MESSAGES[status]}\n사유: ${reason}` : EDIT_MESSAGES[status];
 }

@@ -12,7 +12,12 @@ import { formatDuration } from "@/services/travel/itineraries";
 /** A stop that is not in a plan yet. */
 export type StopDraft = Pick<Stop, "name"> & Partial<Omit<Stop, "id">>;
 
-export function createPlaceStop({ name, address, lat, lng }: Place): StopDraft {
+export function createPlaceStop({
+  name,
+  address,
+  lat,
+  lng,
+}: Pick<Place, "name" | "address" | "lat" | "lng">): StopDraft {
   return { name, lat, lng, memo: address };
 }
 

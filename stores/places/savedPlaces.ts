@@ -1,10 +1,8 @@
 import { getChangedFields } from "@/contract/changedFields";
 import { COLLECTIONS } from "@/contract/collections";
-import type { SavedPlace } from "@/contract/savedPlaces";
+import type { PlaceCopy } from "@/services/places/savedPlaces";
 import { deleteRecord, getRecords, saveRecord } from "@/stores/sync/records";
 import { showToast } from "@/stores/ui/toast";
-
-export type PlaceCopy = Omit<SavedPlace, "saved_at">;
 
 export function savePlace(id: string, copy: PlaceCopy): void {
   const refusal = saveRecord("saved_places", id, { ...copy, saved_at: Date.now() });

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { createHours, MON_TO_FRI } from "@/content/places/hours";
 import { addressPoints } from "@/server/features/addresses/tables";
 import { NAMBA_STATION } from "@/services/map/geometry";
 import { createTarget } from "@/test-utils/moderation";
@@ -26,6 +27,13 @@ const PLACE_FIELDS = {
   hours_text: "11:00~21:00",
   korean_spoken: true,
   photo_urls: [],
+  name_ja: "難波食堂",
+  opening_hours: createHours([MON_TO_FRI.slice(0, 1), "11:00-21:00"]),
+  departments: [],
+  prices: [{ name: "김치찌개", yen: 980 }],
+  website_url: "https://example.jp",
+  booking_url: "https://example.jp/reserve",
+  instagram: "namba",
   ...NAMBA_STATION,
 };
 
@@ -48,6 +56,9 @@ export const PLACE_CASES: RouteCase[] = [
         q: "치과",
         category: "hospital",
         korean_spoken: "true",
+        department: "dentistry",
+        open_now: "true",
+        open_on: "2027-01-10",
         bbox: "135,34,136,35",
         cursor: "99",
       },
@@ -62,7 +73,7 @@ export const PLACE_CASES: RouteCase[] = [
   ["POST /places", PUBLISHERS, () => ({ body: { ...PLACE_FIELDS, id: randomUUID() } })],
   [
     "PATCH /places/:id",
-    PUBLISHING_OWNER,
+    { ...PUBLISHING_OWNER, moderator: "ok" },
     async (actors) => ({ params: await createVerifiedPlaceParams(actors), body: PLACE_FIELDS }),
   ],
   [
@@ -77,6 +88,32 @@ export const PLACE_CASES: RouteCase[] = [
       params: await getIdParams(submitPendingPlace(owner)),
       body: { status: "rejected", reason: "주소가 달라요", revision: 1 },
     }),
+  ],
+  [
+    "GET /places/:id/recommendations",
+    PUBLIC,
+    async (actors) => ({ params: await createVerifiedPlaceParams(actors) }),
+  ],
+  [
+    "GET /places/:id/tips",
+    PUBLIC,
+    async (actors) => ({
+      params: await createVerifiedPlaceParams(actors),
+      query: { cursor: "99" },
+    }),
+  ],
+  [
+    "PUT /places/:id/recommendation",
+    { ...PUBLISHERS, owner: "forbidden" },
+    async (actors) => ({
+      params: await createVerifiedPlaceParams(actors),
+      body: { tip: "친절해요" },
+    }),
+  ],
+  [
+    "DELETE /places/:id/recommendation",
+    MEMBERS,
+    async (actors) => ({ params: await createVerifiedPlaceParams(actors) }),
   ],
   ["GET /geocode", PUBLIC, createGeocodeRequest],
   ["GET /popular-terms", PUBLIC],

@@ -1,5 +1,7 @@
 import { deleteAccount, requestCode } from "@/contract/account";
 import { blockMember } from "@/contract/blocks";
+import { updatePlace } from "@/contract/places";
+import { createHours, MON_TO_FRI } from "@/content/places/hours";
 import { submitSearch } from "@/contract/popularTerms";
 import { selectAnswer } from "@/contract/posts";
 import { setPushPreference } from "@/contract/push";
@@ -89,6 +91,14 @@ export async function createServerData(server: TestServer) {
   await importAddressRecords(server.db, [town]);
   const place = await createTarget("place", neighbor, moderator);
   await submitReport(member, place, "문을 닫았어요");
+  await createTarget("tip", member, moderator);
+  await neighbor.call(updatePlace, {
+    params: { id: place.target_id },
+    body: {
+      opening_hours: createHours([MON_TO_FRI, "09:00-18:00"]),
+      prices: [{ name: "스케일링", yen: 3300 }],
+    },
+  });
   await submitPendingPlace(member, { name: "난바 한의원" });
   await server.guest.call(submitSearch, { body: { term: "치과" } });
 

@@ -9,6 +9,7 @@ import { setPlaceStatus } from "@/contract/places";
 import { changePlans } from "@/contract/plans";
 import { submitAttempts } from "@/contract/study";
 import { changeRecords } from "@/contract/records";
+import { recommendPlace } from "@/contract/recommendations";
 import { changeTicks } from "@/contract/ticks";
 import { shareSampleTrip } from "@/dev/sample/trips";
 import { users } from "@/server/infrastructure/identity/tables";
@@ -47,6 +48,11 @@ async function createFixture(server) {
   await submitPendingPlace(member, { photo_urls: [photoUrls[1]] });
   const { id } = await submitPendingPlace(member, { photo_urls: [photoUrls[2]] });
   await moderator.call(setPlaceStatus, { params: { id }, body: { status: "verified" } });
+  const recommendedPlace = await submitPendingPlace(moderator);
+  await member.call(recommendPlace, {
+    params: { id: recommendedPlace.id },
+    body: { tip: "친절해요" },
+  });
   await submitReport(member, { target_type: "post", target_id: otherPost.id }, REPORT_REASON);
   await submitReport(moderator, { target_type: "post", target_id: ownPost.id });
   await member.call(changePlans, { body: createPlanChanges() });

@@ -2,9 +2,10 @@ import { useRouter } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { Keyboard } from "react-native";
 
-import { FilterChips } from "@/components/places/FilterChips";
+import { FilterChips, type PlaceGroup } from "@/components/places/FilterChips";
 import { PlaceList } from "@/components/places/PlaceList";
 import { PlaceMap } from "@/components/places/PlaceMap";
+import { PublicPlaceList } from "@/components/places/PublicPlaceList";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListControls } from "@/components/ui/ListControls";
 import { TabScreen } from "@/components/ui/TabScreen";
@@ -25,11 +26,15 @@ export default function PlacesTab(): ReactNode {
   const { field, query } = useSearchText();
   const [chipFilters, setChipFilters] = useState<PlaceFilters>({});
   const [isMapShown, setIsMapShown] = useState(false);
-  const filters = { ...chipFilters, q: query };
+  const [group, setGroup] = useState<PlaceGroup>("all");
+  const isPublicOnly = group === "public";
+  const category = group === "all" || isPublicOnly ? undefined : group;
+  const filters = { ...chipFilters, category, q: query };
 
   useSearchLink((searchText) => {
     field.onChangeText(searchText);
     setChipFilters({});
+    setGroup("all");
     setIsMapShown(false);
   });
 
@@ -46,12 +51,24 @@ export default function PlacesTab(): ReactNode {
     runAsMember(() => router.navigate("/register-place"));
   }
 
-  const filterChips = <FilterChips filters={chipFilters} onChange={setChipFilters} />;
+  const filterChips = (
+    <FilterChips
+      group={group}
+      filters={chipFilters}
+      onChangeGroup={setGroup}
+      onChangeFilters={setChipFilters}
+    />
+  );
   return (
     <TabScreen
       title="장소"
       actions={
         <>
+          <IconButton
+            icon="bookmarkOutline"
+            label="저장한 장소"
+            onPress={() => router.navigate("/saved-places")}
+          />
           <IconButton
             icon={isMapShown ? "list" : "map"}
             label={isMapShown ? "목록으로 보기" : "지도로 보기"}
@@ -62,17 +79,22 @@ export default function PlacesTab(): ReactNode {
       }
       search={{ ...field, placeholder: "가게 이름, 동네, 진료과", onSubmitEditing: logSearch }}
     >
-      {isMapShown ? (
+      {isMapShown && (
         <>
           <ListControls>{filterChips}</ListControls>
-          <PlaceMap filters={filters} position={position} />
+          <PlaceMap isPublicOnly={isPublicOnly} filters={filters} position={position} />
         </>
-      ) : (
+      )}
+      {!isMapShown && isPublicOnly && (
+        <PublicPlaceList header={filterChips} filters={filters} position={position} />
+      )}
+      {!isMapShown && !isPublicOnly && (
         <PlaceList
           header={filterChips}
           filters={filters}
           position={position}
           onSelectTerm={field.onChangeText}
+          onShowPublicPlaces={() => setGroup("public")}
           onRegister={openRegistration}
         />
       )}

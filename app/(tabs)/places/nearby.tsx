@@ -10,7 +10,9 @@ import { CATEGORY_NAMES, listPlaces } from "@/contract/places";
 import { useNearby } from "@/hooks/places/useNearby";
 import { joinDetails } from "@/services/ui/format";
 
-const filtersSchema = listPlaces.query.pick({ category: true, korean_spoken: true }).catch({});
+const filtersSchema = listPlaces.query
+  .pick({ category: true, korean_spoken: true, open_now: true, open_on: true })
+  .catch({});
 
 export default function NearbyScreen(): ReactNode {
   const filters = filtersSchema.parse(useLocalSearchParams());
@@ -20,13 +22,16 @@ export default function NearbyScreen(): ReactNode {
     "내 주변",
     filters.category && CATEGORY_NAMES[filters.category],
     filters.korean_spoken && "한국어",
+    filters.open_now && "영업 중",
   );
   return (
     <Screen title={title}>
       <GroupedList
         items={nearby.data?.items ?? []}
         header={fallbackReason && <NearbyFallbackBanner reason={fallbackReason} />}
-        renderRow={(place) => <PlaceRow place={place} distanceMetres={place.distanceMetres} />}
+        renderRow={(place) => (
+          <PlaceRow place={place} date={filters.open_on} distanceMetres={place.distanceMetres} />
+        )}
         empty={
           nearby.data ? (
             <EmptyState icon="pin" title="주변에 장소가 없어요" message="다른 분류로 찾아보세요" />

@@ -1,10 +1,12 @@
 import { DAY_MS } from "@/contract/japanTime";
 import { createPlace, PLACE_CATEGORIES, setPlaceStatus } from "@/contract/places";
 import { submitSearch } from "@/contract/popularTerms";
+import { recommendPlace } from "@/contract/recommendations";
 import type { SampleContext } from "@/dev/sample/load";
 import { uploadIllustration } from "@/dev/sample/photos";
 import { rankTerms } from "@/server/features/popularTerms/ranking";
 
+import { SAMPLE_DETAILS, SAMPLE_TIPS } from "./details";
 import { drawPlaceIllustrations } from "./illustrations";
 import { SAMPLE_LISTINGS } from "./listings";
 
@@ -37,6 +39,7 @@ export async function loadSamplePlaces({ clock, members }: SampleContext): Promi
       body: {
         korean_spoken: true,
         ...listing,
+        ...SAMPLE_DETAILS[listing.name],
         // No Japanese exchange code starts with 0, so this number reaches nobody.
         phone: `06-0000-${1000 + index}`,
         photo_urls: await Promise.all(illustrations.map((svg) => uploadIllustration(owner, svg))),
@@ -47,6 +50,9 @@ export async function loadSamplePlaces({ clock, members }: SampleContext): Promi
       params: { id },
       body: status === "rejected" ? { status, reason: REJECTION_REASON } : { status: "verified" },
     });
+    const neighbors = owners.filter((member) => member !== owner);
+    for (const [tipIndex, tip] of (SAMPLE_TIPS[listing.name] ?? []).entries())
+      await neighbors[tipIndex]?.call(recommendPlace, { params: { id }, body: { tip } });
   }
   clock.set(Date.now());
 }

@@ -1,16 +1,11 @@
-import { CsvError, type Info, parse } from "csv-parse";
-import { createReadStream } from "node:fs";
-import { Duplex, pipeline } from "node:stream";
-import { TextDecoderStream } from "node:stream/web";
-
 import { isInBox, OSAKA_PREFECTURE } from "@/contract/geography";
 import { toPlainAscii } from "@/contract/text";
+import { CSV_DELIMITERS, type CsvRow, readCsvFile } from "@/server/infrastructure/csv/csvFile";
 
 import type { AddressRecord } from "./importer";
 
 const PREFECTURE = "大阪府";
 const PREFECTURE_NAME = /^\p{sc=Han}{2,3}[都道府県]$/u;
-const MAX_HEADER_LINE = 100;
 const DECIMAL_DEGREES = /^\d{2,3}\.\d+$/;
 /** The value of 更新後履歴フラグ for a block that no longer exists. */
 const DELETED_FLAG = "3";
@@ -42,28 +37,6 @@ interface Header {
   columnCount: number;
 }
 
-interface CsvRow {
-  record: string[];
-  info: Info;
-}
-
-function readCsvRows(path: string): AsyncIterable<CsvRow> {
-  const parser = parse({
-    // No value in either format contains one of these characters.
-    delimiter: [",", ";", "\t", "|"],
-    record_delimiter: ["\r\n", "\n", "\r"],
-    info: true,
-    trim: true,
-    relax_quotes: true,
-    relax_column_count: true,
-    skip_records_with_empty_values: true,
-    max_record_size: 10_000,
-  });
-  const decoder = Duplex.fromWeb(new TextDecoderStream("shift_jis"));
-  // The callback is empty because `pipeline` also rejects the parser's iterator with any error.
-  return pipeline(createReadStream(path), decoder, parser, () => undefined);
-}
-
 /** Spreadsheets and data frames may save the integer 3 as 3.0. */
 function normalizeCell(cell = ""): string {
   return toPlainAscii(cell).replace(/^(\d+)\.0+$/, "$1");
@@ -87,32 +60,32 @@ function hasCoordinate(cells: string[]): boolean {
 }
 
 /** Returns undefined for a note, another prefecture, a deleted row or an unnamed area. Throws if invalid. */
-function parseRecord({ record: cells, info }: CsvRow, header: Header): AddressRecord | undefined {
+function parseRecord({ cells, lineNumber, header }: CsvRow<Header>): AddressRecord | undefined {
   const getCell = (column: Column): string => normalizeCell(cells[header.indexes[column]]);
   const prefecture = getCell("prefecture");
   if (!PREFECTURE_NAME.test(prefecture) && hasCoordinate(cells)) {
-    throw new Error(`Line ${info.lines}: 都道府県名 "${prefecture}" is not a prefecture name.`);
+    throw new Error(`Line ${lineNumber}: 都道府県名 "${prefecture}" is not a prefecture name.`);
   }
   if (prefecture !== PREFECTURE) return undefined;
   if (cells.length < header.namedColumnCount) {
     throw new Error(
-      `Line ${info.lines}: expected ${header.namedColumnCount} cells but found ${cells.length}. ` +
+      `Line ${lineNumber}: expected ${header.namedColumnCount} cells but found ${cells.length}. ` +
         "The file may be truncated.",
     );
   }
   if (cells.slice(header.columnCount).some(Boolean)) {
     throw new Error(
-      `Line ${info.lines}: expected ${header.columnCount} cells but found ${cells.length}. ` +
+      `Line ${lineNumber}: expected ${header.columnCount} cells but found ${cells.length}. ` +
         "A value may contain an unquoted comma, semicolon, tab or |.",
     );
   }
   if (getCell("history") === DELETED_FLAG) return undefined;
-  if (!getCell("city")) throw new Error(`Line ${info.lines}: 市区町村名 is empty.`);
+  if (!getCell("city")) throw new Error(`Line ${lineNumber}: 市区町村名 is empty.`);
 
   const point = { lat: Number(getCell("lat")), lng: Number(getCell("lng")) };
   if (!isInBox(point, OSAKA_PREFECTURE)) {
     throw new Error(
-      `Line ${info.lines}: 緯度 "${getCell("lat")}" and 経度 "${getCell("lng")}" are not a position ` +
+      `Line ${lineNumber}: 緯度 "${getCell("lat")}" and 経度 "${getCell("lng")}" are not a position ` +
         "in Osaka Prefecture. Expected decimal degrees, such as 34.6668 and 135.5003.",
     );
   }
@@ -129,25 +102,19 @@ function parseRecord({ record: cells, info }: CsvRow, header: Header): AddressRe
 
 /** Streams Osaka Prefecture's records from the MLIT town-level or block-level CSV at `path`. */
 export async function* readMlitFile(path: string): AsyncGenerator<AddressRecord> {
-  let header: Header | undefined;
+  const rows = readCsvFile(path, {
+    encoding: "shift_jis",
+    delimiters: CSV_DELIMITERS,
+    parseHeader,
+    missingHeaderMessage: MISSING_HEADER_MESSAGE,
+  });
   let recordCount = 0;
-  try {
-    for await (const row of readCsvRows(path)) {
-      if (!header && row.info.lines > MAX_HEADER_LINE) break;
-      const record = header && parseRecord(row, header);
-      if (record) {
-        recordCount += 1;
-        yield record;
-      } else {
-        // Concatenated files repeat the header.
-        header = parseHeader(row.record) ?? header;
-      }
-    }
-  } catch (error) {
-    // A syntax error before the header means another file type, which the next check reports.
-    if (header || !(error instanceof CsvError)) throw error;
+  for await (const row of rows) {
+    const record = parseRecord(row);
+    if (!record) continue;
+    recordCount += 1;
+    yield record;
   }
-  if (!header) throw new Error(MISSING_HEADER_MESSAGE);
   if (recordCount === 0)
     throw new Error(`The file has no row with a town name whose 都道府県名 is ${PREFECTURE}.`);
 }

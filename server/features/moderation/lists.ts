@@ -7,6 +7,7 @@ import type { TargetType } from "@/contract/reports";
 import type { ContentContext } from "@/server/contentKind";
 import { toPlaceTarget } from "@/server/features/places/reports";
 import { places } from "@/server/features/places/tables";
+import { AWAITS_REVIEW } from "@/server/features/places/visibility";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { ROWS_TO_FETCH, toPage } from "@/server/infrastructure/http/paging";
 import { getReportRules } from "@/server/services/reports/targets";
@@ -35,7 +36,7 @@ export async function loadPlacePage(
   const rows = await db
     .select()
     .from(places)
-    .where(and(eq(places.status, status), isAfterCursor))
+    .where(and(status === "pending" ? AWAITS_REVIEW : eq(places.status, status), isAfterCursor))
     .orderBy(isOldestFirst ? asc(places.seq) : desc(places.seq))
     .limit(ROWS_TO_FETCH);
   const items = rows.map((place) => ({ ...toPlaceTarget(place), ...place }));

@@ -1,5 +1,3 @@
-import { eq } from "drizzle-orm";
-
 import {
   getQueueCounts,
   liftSuspension,
@@ -12,20 +10,27 @@ import {
 } from "@/contract/moderation";
 import type { Context } from "@/server/context";
 import { places } from "@/server/features/places/tables";
+import { AWAITS_REVIEW } from "@/server/features/places/visibility";
 import { ApiError } from "@/server/infrastructure/http/apiError";
+import { notifyModeratorsJob } from "@/server/services/reports/queueJob";
 import { getReportRules } from "@/server/services/reports/targets";
 
 import { applyModerationAction } from "./actions";
 import { selectSuspendedMembers, setSuspension } from "./authors";
 import { loadHiddenPage, loadPlacePage } from "./lists";
+import { notifyModerators } from "./queueNotices";
 import { countReportedTargets, loadReportPage } from "./reportQueue";
 
 export function registerModerationRoutes(context: Context): void {
-  const { route, db, clock, contentKinds } = context;
+  const { route, db, clock, contentKinds, jobs } = context;
+
+  jobs.handle(notifyModeratorsJob, ({ actorId }) =>
+    db.transaction((tx) => notifyModerators(tx, actorId, clock.now())),
+  );
 
   route(getQueueCounts, async () => ({
     reported_target_count: await countReportedTargets(db),
-    pending_place_count: await db.$count(places, eq(places.status, "pending")),
+    pending_place_count: await db.$count(places, AWAITS_REVIEW),
   }));
 
   route(listReportedTargets, ({ query }) => loadReportPage(context, query.cursor));

@@ -1,6 +1,7 @@
 import { and, between, desc, eq, lt, type SQL, sql } from "drizzle-orm";
 import type { z } from "zod";
 
+import { encodeDateRanges, encodeInstantRanges } from "@/contract/openingRanges";
 import { type Page, PAGE_SIZE } from "@/contract/paging";
 import type { listPlaces, PlaceSummary } from "@/contract/places";
 import type { Database } from "@/server/infrastructure/database/connection";
@@ -30,6 +31,7 @@ const SUMMARY_COLUMNS = {
   lat: places.lat,
   lng: places.lng,
   korean_spoken: places.korean_spoken,
+  opening_hours: places.opening_hours,
   status: places.status,
   photo_url: sql<string | null>`${places.photo_urls}[1]`,
 };
@@ -44,6 +46,11 @@ function buildFilter(query: ListQuery): SQL | undefined {
     IS_LISTED,
     query.category && eq(places.category, sql.placeholder("category")),
     query.korean_spoken && sql`${places.korean_spoken}`,
+    query.department && sql`${sql.placeholder("department")} = any(${places.departments})`,
+    query.open_now && sql`${places.open_ranges} && ${sql.placeholder("nowRanges")}::int4multirange`,
+    query.open_on
+      ? sql`${places.open_ranges} && ${sql.placeholder("dateRanges")}::int4multirange`
+      : undefined,
     query.bbox && IS_IN_BOX,
   );
 }
@@ -54,14 +61,18 @@ function getPageSize(query: ListQuery): number {
 
 /** Each combination of filters has its own statement, so that each is planned on its own index. */
 function getStatementName(query: ListQuery, searchVariant?: string): string {
-  const flags = [query.category, query.korean_spoken, query.bbox].map((value) => (value ? 1 : 0));
+  const { category, korean_spoken, department, open_now, open_on, bbox } = query;
+  const filters = [category, korean_spoken, department, open_now, open_on, bbox];
+  const flags = filters.map((value) => (value ? 1 : 0));
   return `places_${flags.join("")}_${searchVariant ?? "list"}`;
 }
 
-export function createPlaceLister(db: Database): (query: ListQuery) => Promise<Page<SummaryRow>> {
+export function createPlaceLister(
+  db: Database,
+): (query: ListQuery, now: Date) => Promise<Page<SummaryRow>> {
   const getStatement = createStatementCache<SummaryRow>();
 
-  function selectPlaces(query: ListQuery, search?: Search): Promise<SummaryRow[]> {
+  function selectPlaces(query: ListQuery, now: Date, search?: Search): Promise<SummaryRow[]> {
     const { category, bbox, cursor = Number.MAX_SAFE_INTEGER } = query;
     const pageSize = getPageSize(query);
     const statement = getStatement(getStatementName(query, search?.variant), () => {
@@ -75,16 +86,24 @@ export function createPlaceLister(db: Database): (query: ListQuery) => Promise<P
         .orderBy(desc(places.seq))
         .limit(createLiteralLimit(pageSize + 1));
     });
-    return statement.execute({ ...bbox, category, cursor, ...search?.values });
+    return statement.execute({
+      ...bbox,
+      category,
+      cursor,
+      department: query.department,
+      nowRanges: query.open_now && encodeInstantRanges(now),
+      dateRanges: query.open_on && encodeDateRanges(query.open_on),
+      ...search?.values,
+    });
   }
 
-  return async (query) => {
+  return async (query, now) => {
     const { q, category, bbox, cursor } = query;
     // A map pin cannot say which word it lacks.
     const scope = { partition: category, cursor, allowsPartial: !bbox };
     const rows = q
-      ? await placeSearch.findMatches({ q, ...scope }, (search) => selectPlaces(query, search))
-      : await selectPlaces(query);
+      ? await placeSearch.findMatches({ q, ...scope }, (search) => selectPlaces(query, now, search))
+      : await selectPlaces(query, now);
     return toPage(rows, getPageSize(query));
   };
 }

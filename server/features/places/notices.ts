@@ -11,6 +11,8 @@ const HEADLINES = {
   place_rejected: "등록한 장소가 반려됐어요",
   place_hidden: "등록한 장소가 숨겨졌어요",
   place_restored: "숨겨졌던 장소가 복구됐어요",
+  place_edit_approved: "수정한 내용이 공개됐어요",
+  place_edit_rejected: "수정한 내용이 반려됐어요",
 };
 type PlaceNoticeKind = keyof typeof HEADLINES;
 

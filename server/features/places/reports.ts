@@ -17,7 +17,17 @@ export function toPlaceTarget(place: PlaceRecord): Target {
     target_type: "place",
     author_id: place.owner_id,
     title: place.name,
-    body: joinLines(place.address, place.phone, place.hours_text, place.description),
+    body: joinLines(
+      place.name_ja,
+      place.address,
+      place.phone,
+      place.hours_text,
+      place.description,
+      ...place.prices.map(({ name, yen }) => `${name} ${yen}엔`),
+      place.website_url,
+      place.booking_url,
+      place.instagram && `@${place.instagram}`,
+    ),
     hidden_reason: place.status === "hidden" ? place.status_reason : null,
   };
 }
@@ -48,4 +58,15 @@ export const PLACE_REPORTS: ReportRules = {
     await changePlaceStatus(tx, await lockPlace(tx, id), { status: "hidden", reason }, now);
   },
   restoreTarget: restorePlace,
+};
+
+/** A separate target type, so that corrections have their own card and `hidePlaceAtThreshold` ignores them. */
+export const CORRECTION_REPORTS: ReportRules = {
+  ...PLACE_REPORTS,
+  appendsRepeats: true,
+  handleReport: undefined,
+  async findTargets(db, ids) {
+    const targets = await PLACE_REPORTS.findTargets(db, ids);
+    return targets.map((target) => ({ ...target, target_type: "place_correction" }));
+  },
 };

@@ -1,5 +1,4 @@
-import { eq, sql } from "drizzle-orm";
-
+import { hasPendingEdit } from "@/contract/placeEdits";
 import {
   createPlace,
   deletePlace,
@@ -10,33 +9,24 @@ import {
   updatePlace,
 } from "@/contract/places";
 import type { Context } from "@/server/context";
-import { ApiError } from "@/server/infrastructure/http/apiError";
+import { isModerator } from "@/server/infrastructure/http/access";
 import { createOnce } from "@/server/infrastructure/http/createOnce";
-import type { Member } from "@/server/infrastructure/identity/sessions";
 import { assertExpectedState, resolveReports } from "@/server/services/reports/openReports";
+import { announceQueueItem } from "@/server/services/reports/queueJob";
 
+import { decideEdit, editPlace } from "./editing";
 import { createPlaceLister, listOwnedPlaces } from "./lists";
 import { resolvePin } from "./pin";
+import { createPlaceReader } from "./reading";
 import { changePlaceStatus, lockPlace } from "./status";
-import { type PlaceRecord, places } from "./tables";
-import { maySeePlace } from "./visibility";
-import { deleteOwnedPlace, insertPlace, updateOwnedPlace } from "./writing";
+import { places } from "./tables";
+import { deleteOwnedPlace, insertPlace } from "./writing";
 
 export function registerPlaceRoutes({ route, db, clock, limits }: Context): void {
   const listVerifiedPlaces = createPlaceLister(db);
-  const selectById = db
-    .select()
-    .from(places)
-    .where(eq(places.id, sql.placeholder("id")))
-    .prepare("place_by_id");
+  const readPlace = createPlaceReader(db);
 
-  async function readPlace(member: Member | null, id: string): Promise<PlaceRecord> {
-    const [place] = await selectById.execute({ id });
-    if (!place || !maySeePlace(member, place)) throw new ApiError("not_found");
-    return place;
-  }
-
-  route(listPlaces, ({ query }) => listVerifiedPlaces(query));
+  route(listPlaces, ({ query }) => listVerifiedPlaces(query, clock.now()));
 
   route(listMyPlaces, ({ member, query }) => listOwnedPlaces(db, member.id, query.cursor));
 
@@ -49,16 +39,23 @@ export function registerPlaceRoutes({ route, db, clock, limits }: Context): void
       creatorId: member.id,
       async create(id) {
         const pin = await resolvePin(db, body);
-        await limits.consumeQuota("places", member.id);
         const values = { ...body, ...pin, id, owner_id: member.id, created_at: clock.now() };
-        await db.transaction((tx) => insertPlace(tx, values));
+        if (isModerator(member)) {
+          const verification = { status: "verified", verified_at: values.created_at } as const;
+          return db.transaction((tx) => insertPlace(tx, { ...values, ...verification }));
+        }
+        await limits.consumeQuota("places", member.id);
+        await db.transaction(async (tx) => {
+          await insertPlace(tx, values);
+          await announceQueueItem(tx, member.id);
+        });
       },
     });
     return readPlace(member, createdId);
   });
 
   route(updatePlace, ({ member, params, body }) =>
-    db.transaction((tx) => updateOwnedPlace(tx, member, params.id, body)),
+    db.transaction((tx) => editPlace(tx, member, params.id, body)),
   );
 
   route(deletePlace, ({ member, params }) =>
@@ -73,6 +70,8 @@ export function registerPlaceRoutes({ route, db, clock, limits }: Context): void
       const hidesOrRestores = place.status === "hidden" || status === "hidden";
       const hasReadReports = !!expected.latest_report_id;
       if (hidesOrRestores || hasReadReports) await resolveReports(tx, target, clock.now());
+      if (hasPendingEdit(place) && status !== "hidden")
+        return decideEdit(tx, place, { isApproved: status === "verified", reason }, clock.now());
       return changePlaceStatus(tx, place, { status, reason }, clock.now());
     }),
   );

@@ -1,20 +1,28 @@
 import { sql } from "drizzle-orm";
 import {
   boolean,
+  customType,
   doublePrecision,
   index,
   integer,
   jsonb,
   pgTable,
   text,
+  uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
 
+import { DEPARTMENTS } from "@/contract/departments";
 import type { PlaceVersion } from "@/contract/moderation";
-import { PLACE_CATEGORIES, PLACE_STATUSES } from "@/contract/places";
+import type { OpeningHours } from "@/contract/openingHours";
+import type { PriceItem } from "@/contract/placeFields";
+import { PLACE_CATEGORIES, PLACE_STATUSES, type PlaceEdit } from "@/contract/places";
+import { TIP_STATUSES } from "@/contract/recommendations";
 import { instant, sequence } from "@/server/infrastructure/database/columns";
-import { users } from "@/server/infrastructure/identity/tables";
+import { createUserIdColumn, users } from "@/server/infrastructure/identity/tables";
 import { searchTable } from "@/server/services/search/searchTable";
+
+const int4multirange = customType<{ data: string }>({ dataType: () => "int4multirange" });
 
 export const places = pgTable(
   "places",
@@ -32,6 +40,21 @@ export const places = pgTable(
     korean_spoken: boolean().notNull().default(false),
     description: text().notNull().default(""),
     photo_urls: text().array().notNull().default([]),
+    name_ja: text().notNull().default(""),
+    opening_hours: jsonb().$type<OpeningHours>(),
+    /** `opening_hours` as encoded by `encodeOpenRanges`. */
+    open_ranges: int4multirange(),
+    departments: text({ enum: DEPARTMENTS }).array().notNull().default([]),
+    prices: jsonb().$type<PriceItem[]>().notNull().default([]),
+    website_url: text().notNull().default(""),
+    booking_url: text().notNull().default(""),
+    instagram: text().notNull().default(""),
+    /** The owner's unapproved changes to a place that was verified when they made them. */
+    edit: jsonb().$type<PlaceEdit>(),
+    /** The photos of `edit` that are not in `photo_urls`. */
+    edit_photo_urls: text().array().notNull().default([]),
+    /** Identifies an imported place in a repeated import, also after an edit. */
+    import_key: text(),
     status: text({ enum: PLACE_STATUSES }).notNull().default("pending"),
     status_reason: text(),
     verified_at: instant(),
@@ -43,6 +66,12 @@ export const places = pgTable(
   (place) => [
     index().on(place.status, place.seq),
     index().on(place.owner_id, place.seq),
+    index("places_review_queue_index")
+      .on(place.seq)
+      .where(sql`status = 'pending' or (status = 'verified' and edit ->> 'status' = 'pending')`),
+    uniqueIndex("places_import_key_unique")
+      .on(sql`md5(import_key)`)
+      .where(sql`import_key is not null`),
     index()
       .on(place.category, place.seq)
       .where(sql`status = 'verified'`),
@@ -52,5 +81,29 @@ export const places = pgTable(
   ],
 );
 export type PlaceRecord = typeof places.$inferSelect;
+
+export const recommendations = pgTable(
+  "place_recommendations",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    seq: sequence(),
+    place_id: uuid()
+      .notNull()
+      .references(() => places.id, { onDelete: "cascade" }),
+    author_id: createUserIdColumn(),
+    tip: text().notNull().default(""),
+    status: text({ enum: TIP_STATUSES }).notNull().default("visible"),
+    hidden_reason: text(),
+    revision: integer().notNull().default(1),
+    created_at: instant().notNull(),
+  },
+  (recommendation) => [
+    uniqueIndex().on(recommendation.author_id, recommendation.place_id),
+    index().on(recommendation.place_id, recommendation.seq),
+    index("place_recommendations_hidden_index")
+      .on(recommendation.seq)
+      .where(sql`status = 'hidden'`),
+  ],
+);
 
 export const placeSearchEntries = searchTable("place_search", places.seq);

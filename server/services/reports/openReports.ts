@@ -7,7 +7,9 @@ import type { Target } from "@/server/contentKind";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { ApiError } from "@/server/infrastructure/http/apiError";
 
-import { reports } from "./tables";
+import { type ReportRow, reports } from "./tables";
+
+const MAX_REASON_COUNT = 10;
 
 export const IS_OPEN = isNull(reports.resolved_at);
 
@@ -36,6 +38,19 @@ export async function assertExpectedState(
   const current = { ...target, latest_report_id: latestReport?.id ?? null };
   const staleFields = getChangedFields(current, { revision, status, latest_report_id });
   if (Object.keys(staleFields).length > 0) throw new ApiError("wrong_state");
+}
+
+/** Adds `reason` to `report` as a new line. Throws wrong_state if it has `MAX_REASON_COUNT` lines. */
+export async function appendReason(
+  tx: Database,
+  report: ReportRow,
+  reason: string,
+): Promise<ReportRow> {
+  const reasons = [...new Set([...report.reason.split("\n"), reason])];
+  if (reasons.length > MAX_REASON_COUNT) throw new ApiError("wrong_state");
+  const changes = { reason: reasons.join("\n") };
+  await tx.update(reports).set(changes).where(eq(reports.id, report.id));
+  return { ...report, ...changes };
 }
 
 /** Removes the open reports of `target` from the queue. */

@@ -5,7 +5,8 @@ import { createReport } from "@/contract/reports";
 import type { Context } from "@/server/context";
 import { onlyRow } from "@/server/infrastructure/database/results";
 
-import { hasTarget, IS_OPEN } from "./openReports";
+import { appendReason, hasTarget, IS_OPEN } from "./openReports";
+import { announceQueueItem } from "./queueJob";
 import { reports } from "./tables";
 import { getReportRules, getTargetText } from "./targets";
 
@@ -22,7 +23,10 @@ export function registerReportRoutes({ route, db, clock, limits, contentKinds }:
         eq(reports.target_revision, target.revision),
       );
       const [existingReport] = await tx.select().from(reports).where(isDuplicate);
-      if (existingReport) return existingReport;
+      if (existingReport)
+        return rules.appendsRepeats
+          ? appendReason(tx, existingReport, body.reason)
+          : existingReport;
 
       const report = await tx
         .insert(reports)
@@ -38,6 +42,7 @@ export function registerReportRoutes({ route, db, clock, limits, contentKinds }:
         .returning()
         .then(onlyRow);
       await rules.handleReport?.(tx, target.id, clock.now());
+      await announceQueueItem(tx, member.id);
       return report;
     });
   });

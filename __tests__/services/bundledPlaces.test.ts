@@ -1,0 +1,39 @@
+import { PUBLIC_PLACES } from "@/content/places/publicPlaces";
+import { savedPlaceSchema } from "@/contract/savedPlaces";
+import { findPublicEntries, findStationByName } from "@/services/places/bundledPlaces";
+
+const findIds = (filters, time = "2027-01-20T02:00") =>
+  findPublicEntries(filters, `${time}+09:00`).map(({ id }) => id);
+
+test("at 02:00 on a weekday, only the central clinic sees children", () => {
+  expect(findIds({ department: "pediatrics", open_now: "true" })).toEqual(["after-hours-chuo"]);
+});
+
+test("a department's own hours decide whether it is open", () => {
+  expect(findIds({ department: "ophthalmology", open_now: "true" })).toEqual([]);
+});
+
+test.each([
+  ["영사관", "consulate"],
+  ["이쿠노 구청", "ward-office-ikuno"],
+  ["小児科", "after-hours-chuo"],
+])("a search for %s finds %s", (q, expectedId) => {
+  expect(findIds({ q })).toContain(expectedId);
+});
+
+test("no public place is a restaurant", () => {
+  expect(findIds({ category: "restaurant" })).toEqual([]);
+});
+
+test.each(["난바", "난바 역", "難波駅", "ナンバ"])("%s names Namba Station", (query) => {
+  expect(findStationByName(query).id).toBe("namba");
+});
+
+test("every public place can be saved", () => {
+  const refusedPlaces = PUBLIC_PLACES.filter(
+    (place) =>
+      !savedPlaceSchema.safeParse({ ...place, ...place.position, name: place.name_ko, saved_at: 0 })
+        .success,
+  );
+  expect(refusedPlaces).toEqual([]);
+});
