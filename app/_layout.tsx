@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
+import { StudyReminders } from "@/components/learn/StudyReminders";
 import { AppStack } from "@/components/navigation/AppStack";
 import { DialogHost } from "@/components/ui/DialogHost";
 import { RootToastHost } from "@/components/ui/ToastHost";
@@ -42,7 +43,12 @@ function RootStack(): ReactNode {
   useSync();
   useCollectionReminders();
   useEffect(() => SplashScreen.hide(), []);
-  return <AppStack />;
+  return (
+    <>
+      <AppStack />
+      <StudyReminders />
+    </>
+  );
 }
 
 function StartUpGate(): ReactNode {

@@ -32,6 +32,14 @@ export const SHORTCUTS = {
     href: "/help/119",
     aliases: ["구급차"],
   },
+  starredSentences: {
+    title: "별표 문장",
+    detail: "창구에서 바로 꺼내 쓸 문장",
+    icon: "star",
+    hue: "orange",
+    href: "/starred-sentences",
+    aliases: ["즐겨찾는 문장", "저장한 문장"],
+  },
   helpCards: {
     title: "보여 주는 카드",
     detail: "증상과 내 주소를 일본어로 크게",

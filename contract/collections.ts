@@ -32,6 +32,13 @@ export const COLLECTIONS = {
   trips: { schema: tripSchema, maxRecords: TRIP_LIMITS.trips },
   expenses: { schema: expenseSchema, maxRecords: EXPENSE_LIMITS.expenses },
   travelers: { schema: travelerSchema, maxRecords: EXPENSE_LIMITS.travelers },
+  /** Keyed by sentence id. */
+  starred_sentences: { schema: z.object({ starred_at: z.iso.datetime() }), maxRecords: 1000 },
+  /** A sentence's or kana's latest result. The keys are in `services/learn/practice.ts`. */
+  practice_results: {
+    schema: z.object({ correct_run: z.int().min(0), answered_at: z.iso.datetime() }),
+    maxRecords: 1000,
+  },
 } satisfies Record<string, Collection>;
 
 export type CollectionName = keyof typeof COLLECTIONS;

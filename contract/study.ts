@@ -122,4 +122,11 @@ export const getRanking = endpoint({
   access: "anyone",
   reply: z.object({ items: z.array(rankedMemberSchema), me: rankingEntrySchema.nullable() }),
 });
+
+export const getPreviousRanking = endpoint({
+  ...getRanking,
+  url: "/ranking/previous",
+  summary: "Read last week's top 50 and my own rank",
+});
+
 export type Ranking = z.infer<typeof getRanking.reply>;

@@ -45,3 +45,24 @@ for (const { label, text } of READING_AIDS) {
     await expect(phone.text(text)).toHaveCount(0);
   });
 }
+
+test("an offline sentence answer counts for its situation and the streak", async ({ openApp }) => {
+  const phone = await openApp(SITUATION_PATH, { offline: true });
+  await phone.tap("문장 연습");
+  for (const piece of ["初めてですが", "診て", "いただけますか"]) await phone.tap(piece);
+  await phone.tap("확인");
+  await phone.tap("닫기");
+  await expect(phone.role("progressbar", "익힌 문장")).toHaveAttribute("aria-valuenow", "1");
+  await phone.page.goto("/learn");
+  await expect(phone.text("1일 연속")).toBeVisible();
+});
+
+test("starred sentences play one after another", async ({ openApp }) => {
+  const phone = await openApp(SITUATION_PATH);
+  for (const { ko } of [SENTENCES[2], SENTENCE]) await phone.tap(`별표 달기: ${ko}`);
+  await phone.page.goto("/starred-sentences");
+  const playedClips = await recordPlayedClips(phone);
+  await phone.tap("이어 듣기");
+  await phone.button("재생").waitFor();
+  expect(playedClips.map(({ name }) => name)).toEqual(["sentence_001", "sentence_003"]);
+});

@@ -13,6 +13,7 @@ import type { StoreErrorListener, Persistence } from "./storage/persisted";
 import { usePlannerStore } from "./planner/planner";
 import { useReadingStore } from "./learn/reading";
 import { useRecentSearchStore } from "./search/recentSearches";
+import { useStudyReminderStore } from "./learn/reminder";
 import { useStudyStore } from "./learn/study";
 
 export const PERSISTED_STORES: Persistence[] = [
@@ -26,6 +27,7 @@ export const PERSISTED_STORES: Persistence[] = [
   useReadingStore,
   useRecentSearchStore,
   useStudyStore,
+  useStudyReminderStore,
   useFeedStore,
   useHomeAddressStore,
   usePlannerStore,

@@ -38,6 +38,7 @@ function loadAppModules() {
       ...jest.requireActual("@/stores/registry"),
       ...jest.requireActual("@/stores/account/session"),
       ...jest.requireActual("@/stores/checklists/settings"),
+      ...jest.requireActual("@/stores/learn/practice"),
       ...jest.requireActual("@/stores/learn/study"),
       ...jest.requireActual("@/stores/sync/channels"),
       ...jest.requireActual("@/stores/sync/records"),

@@ -1,6 +1,6 @@
 import { blockMember } from "@/contract/blocks";
 import { suspendMember } from "@/contract/moderation";
-import { getRanking, submitAttempts } from "@/contract/study";
+import { getPreviousRanking, getRanking, submitAttempts } from "@/contract/study";
 import { setUpTestServer } from "@/test-utils/server";
 import { createAttempt, submitCorrectAttempts } from "@/test-utils/study";
 
@@ -116,4 +116,10 @@ test("a blocked member is omitted for the blocker, whose rank stays", async () =
   const blocker = await createRankedMember(2);
   await blocker.call(blockMember, { params: { id: blocked.id } });
   expect((await blocker.call(getRanking)).items).toMatchObject([{ user_id: blocker.id, rank: 2 }]);
+});
+
+test("last week's ranking ends at Sunday midnight in Japan", async () => {
+  const member = await createRankedMember(3, { answered_at: "2027-01-10T23:59:59+09:00" });
+  await submitCorrectAttempts(member, 5, { answered_at: "2027-01-11T00:00:00+09:00" });
+  expect((await member.call(getPreviousRanking)).me).toMatchObject({ rank: 1, correct_count: 3 });
 });

@@ -86,6 +86,29 @@ test.each([
 
 test("a retry round asks only the words in the error note", () => {
   const statsByWordId = { 1: MISSED, 2: CLEARED, 3: MISSED };
-  const round = sampleQuestions(1, { statsByWordId, isRetry: true });
+  const round = sampleQuestions(1, { statsByWordId, source: { kind: "errorNote" } });
   expect(round.map(({ word }) => word.id).sort()).toEqual([1, 3]);
+});
+
+test("a round of given words asks exactly those", () => {
+  const source = { kind: "words", wordIds: [7, 3] };
+  const round = sampleQuestions(1, { statsByWordId: { 1: MISSED }, source });
+  expect(round.map(({ word }) => word.id).sort()).toEqual([3, 7]);
+});
+
+test("a topic round asks ten words of that topic", () => {
+  const round = sampleQuestions(1, { source: { kind: "topic", topic: "food" } });
+  expect(round.map(({ word }) => word.topic)).toEqual(Array(10).fill("food"));
+});
+
+test("a review round asks the due words and the first five new words", () => {
+  const statsByWordId = {
+    1: { ...MISSED, correct_times: [], miss_times: [Date.parse(MISSED.last_missed_at)] },
+  };
+  const round = sampleQuestions(1, {
+    statsByWordId,
+    source: { kind: "review" },
+    today: "2027-01-06",
+  });
+  expect(round.map(({ word }) => word.id).sort()).toEqual([1, 119, 121, 122, 125, 127]);
 });

@@ -2,7 +2,7 @@ import fc from "fast-check";
 
 import { japanDate } from "@/contract/japanTime";
 import { aggregateAttempts, mergeProgress } from "@/contract/studyProgress";
-import { listMissedWords } from "@/services/learn/errorNote";
+import { listMissedWords } from "@/services/learn/missedWords";
 import { getCurrentStreak, getLongestStreak, listWeekDates } from "@/services/learn/stats";
 import { createAttempt } from "@/test-utils/study";
 

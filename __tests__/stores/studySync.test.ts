@@ -46,7 +46,7 @@ async function syncWithLostResponse() {
 }
 
 test("a round with 7 correct answers, each tapped 3 times and synced 3 times, scores 7", async () => {
-  const quiz = createQuizStore({ mode: "reading", isRetry: false }).getState();
+  const quiz = createQuizStore({ mode: "reading", source: { kind: "random" } }).getState();
   quiz.questions.forEach(({ word, options }, index) => {
     const option = index < 7 ? word : options.find(({ id }) => id !== word.id);
     for (let tap = 0; tap < 3; tap++) quiz.selectOption(option);

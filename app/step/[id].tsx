@@ -8,6 +8,7 @@ import { BringSection } from "@/components/guides/BringSection";
 import { ShortcutGroup } from "@/components/guides/ShortcutGroup";
 import { SummaryCard } from "@/components/guides/SummaryCard";
 import { UtteranceSection } from "@/components/guides/UtteranceSection";
+import { ErrandWords } from "@/components/learn/ErrandWords";
 import { NotFoundScreen } from "@/components/navigation/NotFoundScreen";
 import { LinkRow } from "@/components/navigation/LinkRow";
 import { AddToPlannerButton } from "@/components/planner/AddToPlannerButton";
@@ -80,6 +81,7 @@ function StepDetail({ step }: { step: ChecklistStep }): ReactNode {
         </BringSection>
         <LocationSection step={step} />
         <UtteranceSection title="창구에서 할 말" utterances={getUtterances(step)} />
+        <ErrandWords stepId={step.id} />
         <RowGroup>
           <LinkRow {...SHORTCUTS.ask} />
         </RowGroup>

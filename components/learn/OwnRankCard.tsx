@@ -68,6 +68,16 @@ export function OwnRankCard({ entry }: { entry: RankingEntry | null }): ReactNod
   );
 }
 
+export function PreviousRankCard({ entry }: { entry: RankingEntry | null }): ReactNode {
+  if (!entry) return null;
+  return (
+    <RankCard
+      title={`지난주 내 순위 ${formatNumber(entry.rank)}위`}
+      detail={`한 주 동안 ${formatNumber(entry.correct_count)}개 맞혔어요`}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   card: { gap: GAP.md },
   texts: { flex: 1, gap: 2 },

@@ -1,60 +1,62 @@
-import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import type { ReactNode } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { GAP, RADIUS } from "@/constants/spacing";
-import type { Word } from "@/content/learning/types";
 import { usePalette } from "@/hooks/ui/usePalette";
-import type { QuizQuestion } from "@/services/learn/round";
 
 const CORRECT_MARK = { ink: "success", icon: "checkCircle", label: "정답" } as const;
 const INCORRECT_MARK = { ink: "danger", icon: "closeCircle", label: "오답" } as const;
 
-interface QuizOptionsProps {
-  question: QuizQuestion;
-  selection: Word | undefined;
-  onSelect(option: Word): void;
+interface QuizOptionsProps<Option> {
+  options: Option[];
+  answer: Option;
+  selection: Option | undefined;
+  getLabel(option: Option): string;
+  /** Draws the labels as large Japanese glyphs. */
+  kana?: boolean;
+  onSelect(option: Option): void;
 }
 
-export function QuizOptions({ question, selection, onSelect }: QuizOptionsProps): ReactNode {
+export function QuizOptions<Option>({
+  options,
+  answer,
+  selection,
+  getLabel,
+  kana,
+  onSelect,
+}: QuizOptionsProps<Option>): ReactNode {
   const palette = usePalette();
-  const { word, options } = question;
 
-  function handleSelect(option: Word): void {
-    const isCorrect = option.id === word.id;
-    onSelect(option);
-    void notificationAsync(
-      isCorrect ? NotificationFeedbackType.Success : NotificationFeedbackType.Error,
-    );
-    AccessibilityInfo.announceForAccessibility(
-      isCorrect ? "정답이에요" : `틀렸어요. 정답: ${word.ko}`,
-    );
-  }
-
-  function getMark(option: Word): typeof CORRECT_MARK | typeof INCORRECT_MARK | undefined {
+  function getMark(option: Option): typeof CORRECT_MARK | typeof INCORRECT_MARK | undefined {
     if (!selection) return undefined;
-    if (option.id === word.id) return CORRECT_MARK;
-    return option.id === selection.id ? INCORRECT_MARK : undefined;
+    if (option === answer) return CORRECT_MARK;
+    return option === selection ? INCORRECT_MARK : undefined;
   }
 
   return (
     <View role="group" aria-label="보기" style={styles.options}>
       {options.map((option) => {
+        const label = getLabel(option);
         const mark = getMark(option);
         const colors = { backgroundColor: palette.card, borderColor: palette[mark?.ink ?? "card"] };
         return (
           <Touchable
-            key={option.id}
-            aria-label={mark ? `${option.ko}, ${mark.label}` : option.ko}
+            key={label}
+            aria-label={mark ? `${label}, ${mark.label}` : label}
             disabled={!!selection}
-            onPress={() => handleSelect(option)}
+            onPress={() => onSelect(option)}
             style={[styles.option, colors]}
           >
-            <AppText bold ink={mark?.ink} style={styles.meaning}>
-              {option.ko}
+            <AppText
+              bold={!kana}
+              japanese={kana}
+              ink={mark?.ink}
+              style={[styles.label, kana && styles.kana]}
+            >
+              {label}
             </AppText>
             {mark && <Icon name={mark.icon} ink={mark.ink} />}
           </Touchable>
@@ -75,5 +77,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADIUS.card,
   },
-  meaning: { flex: 1 },
+  label: { flex: 1 },
+  kana: { fontSize: 28, lineHeight: 34 },
 });

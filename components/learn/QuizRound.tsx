@@ -1,73 +1,96 @@
-import { type ReactNode, useDeferredValue, useRef, useState } from "react";
-import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { useStore } from "zustand";
 
-import { Button } from "@/components/ui/Button";
-import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Screen } from "@/components/ui/Screen";
-import { ScrollBody } from "@/components/ui/ScrollBody";
+import { EmptyState } from "@/components/ui/States";
 import { createQuizStore, type QuizConfig } from "@/stores/learn/quiz";
 
 import { EmptyErrorNote } from "./EmptyErrorNote";
+import { IntroScreen } from "./IntroScreen";
+import { QuestionScreen } from "./QuestionScreen";
 import { QuizFeedback } from "./QuizFeedback";
 import { QuizOptions } from "./QuizOptions";
 import { QuizPrompt } from "./QuizPrompt";
 import { QuizSummary } from "./QuizSummary";
+import { WordRows } from "./WordRow";
 
-interface QuizRoundProps extends QuizConfig {
-  onRestart(next: Pick<QuizConfig, "isRetry">): void;
+interface QuizRoundProps {
+  config: QuizConfig;
+  onStartRound(config: QuizConfig): void;
 }
 
-export function QuizRound({ mode, isRetry, onRestart }: QuizRoundProps): ReactNode {
-  const [quizStore] = useState(() => createQuizStore({ mode, isRetry }));
-  const { questions, questionIndex, selections, selectOption, advanceQuestion } =
-    useStore(quizStore);
-  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
+function EmptyRound({ config: { mode, source }, onStartRound }: QuizRoundProps): ReactNode {
+  const startRandomRound = (): void => onStartRound({ mode, source: { kind: "random" } });
+  if (source.kind === "errorNote") {
+    return (
+      <Screen title="오답 다시 풀기">
+        <EmptyErrorNote onStartQuiz={startRandomRound} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title="오늘의 복습">
+      <EmptyState
+        icon="checkCircle"
+        title="오늘의 복습을 마쳤어요"
+        message="더 풀고 싶다면 퀴즈로 이어 가세요"
+        action={{ label: "퀴즈 풀기", onPress: startRandomRound }}
+      />
+    </Screen>
+  );
+}
+
+export function QuizRound({ config, onStartRound }: QuizRoundProps): ReactNode {
+  const [quizStore] = useState(() => createQuizStore(config));
+  const {
+    introWords,
+    questions,
+    questionIndex,
+    selections,
+    closeIntro,
+    selectOption,
+    advanceQuestion,
+  } = useStore(quizStore);
   const question = questions[questionIndex];
   const selection = selections[questionIndex];
   // The options show their marks first; the reading and the footer mount after that paint.
   const deferredSelection = useDeferredValue(selection);
   const isRevealed = selection !== undefined && selection === deferredSelection;
 
-  if (questions.length === 0) {
+  if (questions.length === 0) return <EmptyRound config={config} onStartRound={onStartRound} />;
+  if (introWords.length > 0) {
     return (
-      <Screen title="오답 다시 풀기">
-        <EmptyErrorNote onStartQuiz={() => onRestart({ isRetry: false })} />
-      </Screen>
+      <IntroScreen title="새 단어" onStart={closeIntro}>
+        <WordRows words={introWords} />
+      </IntroScreen>
     );
   }
   if (!question) {
-    const results = questions.map(({ word }, index) => ({
-      word,
-      isCorrect: selections[index]?.id === word.id,
-    }));
-    return <QuizSummary results={results} onRestart={onRestart} />;
+    const words = questions.map(({ word }) => word);
+    return (
+      <QuizSummary
+        config={config}
+        correctWords={words.filter((word, index) => selections[index] === word)}
+        missedWords={words.filter((word, index) => selections[index] !== word)}
+        onStartRound={onStartRound}
+      />
+    );
   }
 
-  // On a short screen, the footer takes the space of the last option.
-  function scrollToOptions(): void {
-    if (isRevealed) scrollView.current?.scrollToEnd();
-  }
-
-  const { word } = question;
-  const isLastQuestion = questionIndex === questions.length - 1;
+  const { word, options } = question;
   return (
-    <Screen
-      title={`${questionIndex + 1} / ${questions.length}`}
-      footer={
-        isRevealed && (
-          <>
-            <QuizFeedback wordId={word.id} isCorrect={selection.id === word.id} />
-            <Button label={isLastQuestion ? "결과 보기" : "다음"} onPress={advanceQuestion} />
-          </>
-        )
-      }
+    <QuestionScreen
+      round={{ questionIndex, questionCount: questions.length, advanceQuestion }}
+      feedback={isRevealed && <QuizFeedback word={word} isCorrect={selection === word} />}
     >
-      <ScrollBody key={word.id} ref={scrollView} onLayout={scrollToOptions}>
-        <ProgressBar label="퀴즈 진행" done={questionIndex + 1} total={questions.length} />
-        <QuizPrompt word={word} mode={mode} isAnswered={isRevealed} />
-        <QuizOptions question={question} selection={selection} onSelect={selectOption} />
-      </ScrollBody>
-    </Screen>
+      <QuizPrompt word={word} mode={config.mode} isAnswered={isRevealed} />
+      <QuizOptions
+        options={options}
+        answer={word}
+        selection={selection}
+        getLabel={({ ko }) => ko}
+        onSelect={selectOption}
+      />
+    </QuestionScreen>
   );
 }

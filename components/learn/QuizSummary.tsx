@@ -1,84 +1,74 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
-import { ButtonRow } from "@/components/ui/ButtonRow";
-import { Icon } from "@/components/ui/Icon";
-import { RowGroup } from "@/components/ui/RowGroup";
-import { Screen } from "@/components/ui/Screen";
-import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Section } from "@/components/ui/Section";
-import { Surface } from "@/components/ui/Surface";
-import { GAP } from "@/constants/spacing";
 import type { Word } from "@/content/learning/types";
-import { useGoBack } from "@/hooks/navigation/useGoBack";
+import { useToday } from "@/hooks/ui/useToday";
+import { getDailyReview } from "@/services/learn/review";
+import type { RoundSource } from "@/services/learn/round";
+import type { QuizConfig } from "@/stores/learn/quiz";
+import { useStudyStore } from "@/stores/learn/study";
 
-import { WordRow } from "./WordRow";
+import { ResultScreen } from "./ResultScreen";
+import { WordRows } from "./WordRow";
 
-interface QuestionResult {
-  word: Word;
-  isCorrect: boolean;
-}
+const NEXT_ROUND_LABELS: Record<RoundSource["kind"], string> = {
+  random: "새 문제 풀기",
+  errorNote: "새 문제 풀기",
+  topic: "새 문제 풀기",
+  review: "이어서 복습",
+  words: "한 번 더",
+};
 
 interface QuizSummaryProps {
-  results: QuestionResult[];
-  onRestart(next: { isRetry: boolean }): void;
+  config: QuizConfig;
+  correctWords: Word[];
+  missedWords: Word[];
+  onStartRound(config: QuizConfig): void;
 }
 
-function ResultRows({ results }: { results: QuestionResult[] }): ReactNode {
-  return (
-    <RowGroup>
-      {results.map(({ word }) => (
-        <WordRow key={word.id} word={word} />
-      ))}
-    </RowGroup>
+function formatMessage(missedCount: number, remainingReviewCount: number | undefined): string {
+  if (remainingReviewCount === 0) return "오늘의 복습을 마쳤어요!";
+  if (remainingReviewCount) return `오늘 볼 단어가 ${remainingReviewCount}개 남았어요`;
+  return missedCount === 0 ? "전부 맞혔어요!" : "틀린 단어는 오답 노트에 담았어요";
+}
+
+export function QuizSummary({
+  config: { mode, source },
+  correctWords,
+  missedWords,
+  onStartRound,
+}: QuizSummaryProps): ReactNode {
+  const today = useToday();
+  const remainingReviewCount = useStudyStore(({ progress }) =>
+    source.kind === "review" ? getDailyReview(progress.words, today).remainingCount : undefined,
   );
-}
 
-export function QuizSummary({ results, onRestart }: QuizSummaryProps): ReactNode {
-  const goBack = useGoBack();
-  const correct = results.filter(({ isCorrect }) => isCorrect);
-  const missed = results.filter(({ isCorrect }) => !isCorrect);
-  const isPerfect = missed.length === 0;
+  function startNextRound(): void {
+    onStartRound({ mode, source: source.kind === "errorNote" ? { kind: "random" } : source });
+  }
+
+  function retryMissedWords(): void {
+    onStartRound({ mode, source, retryWordIds: missedWords.map(({ id }) => id) });
+  }
+
+  const nextAction = { label: NEXT_ROUND_LABELS[source.kind], onPress: startNextRound };
   return (
-    <Screen
-      title="퀴즈 결과"
-      footer={
-        <ButtonRow>
-          <Button kind="soft" label="끝내기" onPress={goBack} />
-          <Button label="새 문제 풀기" onPress={() => onRestart({ isRetry: false })} />
-        </ButtonRow>
-      }
+    <ResultScreen
+      questionCount={correctWords.length + missedWords.length}
+      correctCount={correctWords.length}
+      message={formatMessage(missedWords.length, remainingReviewCount)}
+      nextAction={remainingReviewCount === 0 ? undefined : nextAction}
     >
-      <ScrollBody>
-        <Surface style={styles.score}>
-          <Icon name={isPerfect ? "trophy" : "flame"} size={48} hue="orange" />
-          <AppText variant="figure" centered>
-            {results.length}문제 중 {correct.length}개 정답
-          </AppText>
-          <AppText variant="label" ink="muted" centered>
-            {isPerfect ? "전부 맞혔어요!" : "틀린 단어는 오답 노트에 담았어요"}
-          </AppText>
-        </Surface>
-        {!isPerfect && (
-          <Section
-            title="틀린 단어"
-            action={{ label: "오답 다시 풀기", onPress: () => onRestart({ isRetry: true }) }}
-          >
-            <ResultRows results={missed} />
-          </Section>
-        )}
-        {correct.length > 0 && (
-          <Section title="맞힌 단어">
-            <ResultRows results={correct} />
-          </Section>
-        )}
-      </ScrollBody>
-    </Screen>
+      {missedWords.length > 0 && (
+        <Section title="틀린 단어" action={{ label: "오답 다시 풀기", onPress: retryMissedWords }}>
+          <WordRows words={missedWords} />
+        </Section>
+      )}
+      {correctWords.length > 0 && (
+        <Section title="맞힌 단어">
+          <WordRows words={correctWords} />
+        </Section>
+      )}
+    </ResultScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  score: { alignItems: "center", paddingVertical: GAP.xl },
-});

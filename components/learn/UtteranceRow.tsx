@@ -7,10 +7,11 @@ import { Icon } from "@/components/ui/Icon";
 import { Inline } from "@/components/ui/Inline";
 import { Touchable } from "@/components/ui/Touchable";
 import { GAP, TOUCH_TARGET } from "@/constants/spacing";
-import type { Utterance } from "@/content/learning/types";
+import { isSentence, type Utterance } from "@/content/learning/types";
 import { clipNameOf } from "@/services/learn/clipName";
 
 import { PlayButton } from "./PlayButton";
+import { StarButton } from "./StarButton";
 import { UtteranceText } from "./UtteranceText";
 
 interface UtteranceRowProps {
@@ -36,6 +37,7 @@ export function UtteranceRow({ utterance, header, note }: UtteranceRowProps): Re
       <Inline gap={GAP.sm} wrap>
         <PlayButton utterance={utterance} />
         <PlayButton utterance={utterance} slow />
+        {isSentence(utterance) && <StarButton sentence={utterance} />}
         <Touchable
           aria-label={`크게 보여 주기: ${utterance.ko}`}
           onPress={() => router.navigate(`/show/${clipNameOf(utterance)}`)}

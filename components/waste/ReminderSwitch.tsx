@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { Banner } from "@/components/ui/Banner";
+import { ReminderPermissionBanner } from "@/components/notices/ReminderPermissionBanner";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { usePushPermission } from "@/hooks/notices/usePushPermission";
@@ -12,8 +12,7 @@ export function ReminderSwitch(): ReactNode {
   const hasWeekday = useCollectionDayStore((state) => hasCollectionWeekday(state.weekdaysByStream));
   const isReminderOn = useCollectionDayStore((state) => state.isReminderOn) && hasWeekday;
   // The system has one permission for push and local notifications.
-  const { permission, requestPermission, openSettings } = usePushPermission();
-  const lacksPermission = permission !== undefined && permission !== "granted";
+  const { requestPermission } = usePushPermission();
 
   function setReminder(isOn: boolean): void {
     if (!hasWeekday) {
@@ -34,17 +33,7 @@ export function ReminderSwitch(): ReactNode {
           onChange={setReminder}
         />
       </RowGroup>
-      {isReminderOn && lacksPermission && (
-        <Banner
-          tone="warning"
-          icon="bellOff"
-          message="휴대폰의 알림이 꺼져 있어서 알려 드릴 수 없어요"
-          action={{
-            label: "알림 켜기",
-            onPress: permission === "denied" ? openSettings : requestPermission,
-          }}
-        />
-      )}
+      {isReminderOn && <ReminderPermissionBanner />}
     </>
   );
 }

@@ -196,3 +196,7 @@ const ROWS: Record<Situation, Row[]> = {
 export const SENTENCES: readonly Sentence[] = SITUATIONS.flatMap(({ id: situation }) =>
   ROWS[situation].map((row) => ({ ...utteranceOf("sentence", row), situation })),
 );
+
+export function listSentences(situation: Situation): Sentence[] {
+  return SENTENCES.filter((sentence) => sentence.situation === situation);
+}

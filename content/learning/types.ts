@@ -41,6 +41,10 @@ export interface Sentence extends Utterance {
   situation: Situation;
 }
 
+export function isSentence(clip: Clip): clip is Sentence {
+  return "situation" in clip;
+}
+
 export interface Phrase extends Utterance {
   id: number;
   /** When and to whom to say it, in Korean. */

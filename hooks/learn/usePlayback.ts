@@ -5,6 +5,7 @@ import { useDevice } from "@/providers/DeviceContext";
 import { showToast } from "@/stores/ui/toast";
 
 const SLOW_RATE = 0.7;
+export const PLAYBACK_FAILURE_MESSAGE = "소리를 재생하지 못했어요";
 
 export interface PlaybackOptions {
   slow?: boolean;
@@ -27,7 +28,7 @@ export function usePlayback(
     stopClip.current = clipPlayer.play(audioFile, slow ? SLOW_RATE : 1, (hasFailed) => {
       setIsPlaying(false);
       if (!hasFailed) return;
-      showToast("소리를 재생하지 못했어요");
+      showToast(PLAYBACK_FAILURE_MESSAGE);
       onFailure?.();
     });
   }

@@ -2,21 +2,24 @@ import { useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import { mondayOf } from "@/contract/japanTime";
-import { getRanking, type Ranking } from "@/contract/study";
+import { getPreviousRanking, getRanking, type Ranking } from "@/contract/study";
 import { getQueryKey } from "@/services/api/cache";
 import { useStudyStore } from "@/stores/learn/study";
 
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useToday } from "@/hooks/ui/useToday";
 
-/** This week's ranking, refetched when attempts sync and when a new week starts. */
-export function useRanking(): UseQueryResult<Ranking> {
+export type RankingWeek = "current" | "previous";
+
+/** The ranking of `week`, refetched when attempts sync and when a new week starts. */
+export function useRanking(week: RankingWeek = "current"): UseQueryResult<Ranking> {
   const queryClient = useQueryClient();
   const revision = useStudyStore((state) => state.revision);
   const weekStart = mondayOf(useToday());
+  const endpoint = week === "current" ? getRanking : getPreviousRanking;
   useEffect(() => {
-    void queryClient.invalidateQueries({ queryKey: getQueryKey(getRanking) });
-  }, [queryClient, revision]);
+    void queryClient.invalidateQueries({ queryKey: getQueryKey(endpoint) });
+  }, [queryClient, endpoint, revision]);
   // `weekStart` is not sent. It keys the cache, so that an earlier week's ranking is never shown.
-  return useApiQuery(getRanking, { weekStart });
+  return useApiQuery(endpoint, { weekStart });
 }

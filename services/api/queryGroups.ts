@@ -13,7 +13,7 @@ import { countUnreadNotices, listNotices } from "@/contract/notices";
 import { getPlace, listMyPlaces, listPlaces } from "@/contract/places";
 import { getPost, listMyPosts, listPosts } from "@/contract/posts";
 import { getRecommendations, listTips } from "@/contract/recommendations";
-import { getRanking } from "@/contract/study";
+import { getPreviousRanking, getRanking } from "@/contract/study";
 
 export const PLACE_LIST_QUERIES = [listPlaces, listMyPlaces];
 
@@ -34,6 +34,7 @@ export const COMMUNITY_QUERIES: Endpoint[] = [
   listTips,
   getMember,
   getRanking,
+  getPreviousRanking,
 ];
 
 /** The queries to invalidate when a notice is created. */

@@ -1,4 +1,4 @@
-import type { RubyRun } from "./ruby";
+import { type RubyRun, splitIntoTokens } from "./ruby";
 
 /** An unbreakable unit: a kanji run or one other character. */
 export interface TextUnit extends RubyRun {
@@ -16,10 +16,7 @@ const AUXILIARY_START = /^(くださ|いただ|ありま|ござい|もらえ|い
 
 function splitUnits(runs: RubyRun[]): TextUnit[] {
   const units: TextUnit[] = [];
-  const tokens = runs.flatMap((run): RubyRun[] =>
-    run.ruby ? [run] : Array.from(run.text, (text) => ({ text })),
-  );
-  for (const token of tokens) {
+  for (const token of splitIntoTokens(runs)) {
     const previous = units.at(-1);
     if (previous && !token.ruby && NO_LINE_START.test(token.text)) previous.suffix += token.text;
     else units.push({ ...token, suffix: "" });

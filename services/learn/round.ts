@@ -1,16 +1,23 @@
 import { toHiragana } from "wanakana";
 
-import type { Word } from "@/content/learning/types";
+import { NEW_WORD_ORDER } from "@/content/learning/newWordOrder";
+import type { Word, WordTopic } from "@/content/learning/types";
+import { getWords } from "@/content/learning/words";
+import { type JapanDate, japanDate } from "@/contract/japanTime";
 import type { Progress } from "@/contract/studyProgress";
 
 import { isInErrorNote } from "./errorNote";
+import { getDailyReview } from "./review";
+import { pickOptions, type Random, shuffleItems } from "./shuffle";
 
 const ROUND_LENGTH = 10;
-const OPTION_COUNT = 4;
 const MISSED_WORD_WEIGHT = 2;
 
-/** Returns a number in [0, 1). */
-type Random = () => number;
+/** Which words a round asks. */
+export type RoundSource =
+  | { kind: "random" | "errorNote" | "review" }
+  | { kind: "topic"; topic: WordTopic }
+  | { kind: "words"; wordIds: readonly number[] };
 
 export interface QuizQuestion {
   word: Word;
@@ -20,21 +27,9 @@ export interface QuizQuestion {
 interface RoundOptions {
   words: readonly Word[];
   statsByWordId: Progress["words"];
-  /** Asks only error note words, so the round may be shorter than `ROUND_LENGTH`. */
-  isRetry?: boolean;
+  source?: RoundSource;
+  today?: JapanDate;
   random?: Random;
-}
-
-/** Efraimidis-Spirakis: any prefix of the result is a weighted sample without replacement. */
-function shuffleWords(
-  words: readonly Word[],
-  random: Random,
-  getWeight: (word: Word) => number = () => 1,
-): Word[] {
-  return words
-    .map((word) => ({ word, sortKey: random() ** (1 / getWeight(word)) }))
-    .sort((a, b) => b.sortKey - a.sortKey)
-    .map(({ word }) => word);
 }
 
 function isAmbiguousPair(a: Word, b: Word): boolean {
@@ -42,27 +37,48 @@ function isAmbiguousPair(a: Word, b: Word): boolean {
 }
 
 /** Prefers distractors from the topic of `word`, which makes them plausible. */
-function pickOptions(word: Word, words: readonly Word[], random: Random): Word[] {
-  const shuffled = shuffleWords(words, random);
+function createQuestion(word: Word, words: readonly Word[], random: Random): QuizQuestion {
+  const shuffled = shuffleItems(words, random);
   const sameTopic = shuffled.filter(({ topic }) => topic === word.topic);
   const otherTopics = shuffled.filter(({ topic }) => topic !== word.topic);
-  const options = [word];
-  for (const candidate of [...sameTopic, ...otherTopics]) {
-    if (options.length === OPTION_COUNT) break;
-    if (!options.some((option) => isAmbiguousPair(option, candidate))) options.push(candidate);
-  }
-  return shuffleWords(options, random);
+  return {
+    word,
+    options: pickOptions(word, [...sameTopic, ...otherTopics], isAmbiguousPair, random),
+  };
+}
+
+/** Returns one round of due words, filled up with new words. */
+function listReviewWords(statsByWordId: Progress["words"], today: JapanDate): Word[] {
+  const { dueWordIds, newWordCount } = getDailyReview(statsByWordId, today);
+  const newWords = NEW_WORD_ORDER.filter(({ id }) => !statsByWordId[id]).slice(0, newWordCount);
+  return [...getWords(dueWordIds), ...newWords].slice(0, ROUND_LENGTH);
 }
 
 export function createRound({
   words,
   statsByWordId,
-  isRetry,
+  source = { kind: "random" },
+  today = japanDate(Date.now()),
   random = Math.random,
 }: RoundOptions): QuizQuestion[] {
   const isMissed = (word: Word): boolean => isInErrorNote(statsByWordId[word.id]);
-  const pool = isRetry ? words.filter(isMissed) : words;
-  return shuffleWords(pool, random, (word) => (isMissed(word) ? MISSED_WORD_WEIGHT : 1))
+
+  function listCandidates(): readonly Word[] {
+    switch (source.kind) {
+      case "random":
+        return words;
+      case "errorNote":
+        return words.filter(isMissed);
+      case "review":
+        return listReviewWords(statsByWordId, today);
+      case "topic":
+        return words.filter(({ topic }) => topic === source.topic);
+      case "words":
+        return words.filter(({ id }) => source.wordIds.includes(id));
+    }
+  }
+
+  return shuffleItems(listCandidates(), random, (word) => (isMissed(word) ? MISSED_WORD_WEIGHT : 1))
     .slice(0, ROUND_LENGTH)
-    .map((word) => ({ word, options: pickOptions(word, words, random) }));
+    .map((word) => createQuestion(word, words, random));
 }

@@ -53,3 +53,8 @@ export function rubyOf(ja: string, reading: string): RubyRun[] {
   const [best] = alignments(runsOf(ja), reading).sort((a, b) => unevenness(a) - unevenness(b));
   return best ?? [{ text: ja, ruby: reading }];
 }
+
+/** Keeps each kanji run whole, and splits the other runs into characters. */
+export function splitIntoTokens(runs: RubyRun[]): RubyRun[] {
+  return runs.flatMap((run) => (run.ruby ? [run] : Array.from(run.text, (text) => ({ text }))));
+}

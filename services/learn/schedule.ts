@@ -81,3 +81,14 @@ export function getWordSchedule(stats: WordStats): WordSchedule {
   scheduleCache.set(stats, schedule);
   return schedule;
 }
+
+/** Fills the cache for about `timeoutMs`. Returns false if it stopped early. */
+export function precomputeSchedules(statsList: WordStats[], timeoutMs: number): boolean {
+  const deadline = performance.now() + timeoutMs;
+  for (const stats of statsList) {
+    if (scheduleCache.has(stats)) continue;
+    getWordSchedule(stats);
+    if (performance.now() > deadline) return false;
+  }
+  return true;
+}

@@ -1,4 +1,4 @@
-import { addDays, type JapanDate, mondayOf } from "@/contract/japanTime";
+import { addDays, type JapanDate, mondayOf, startOfDate } from "@/contract/japanTime";
 import type { Progress } from "@/contract/studyProgress";
 
 import { getEpochDay } from "./epochDay";
@@ -37,4 +37,15 @@ export function sumAnswers(days: StudyDays): { questionCount: number; correctCou
 export function listWeekDates(date: JapanDate): JapanDate[] {
   const monday = mondayOf(date);
   return Array.from({ length: 7 }, (_, offset) => addDays(monday, offset));
+}
+
+/** Returns the weeks of the month that starts on `monthStart`. A day of another month is null. */
+export function listMonthWeeks(monthStart: JapanDate): (JapanDate | null)[][] {
+  const monthEnd = addDays(monthStart, startOfDate(monthStart).daysInMonth() - 1);
+  const weeks = [];
+  for (let monday = mondayOf(monthStart); monday <= monthEnd; monday = addDays(monday, 7))
+    weeks.push(
+      listWeekDates(monday).map((date) => (date >= monthStart && date <= monthEnd ? date : null)),
+    );
+  return weeks;
 }

@@ -42,7 +42,7 @@ export const studyStateSchema = z.object({
   hasAnswerTimes: z.boolean().default(false),
   /** Immutable until acknowledged, because the server may already have applied it. */
   inFlight: z.object({ summary: summarySchema.optional(), attempts: attemptsSchema }).nullable(),
-  /** Aggregates of the attempts that overflowed `queue`. */
+  /** Aggregates of the attempts that overflowed `queue`, and of sentence and kana answers. */
   summaries: z.array(summarySchema),
   queue: attemptsSchema,
   /** The cached merge of all the above, which screens read. */
@@ -60,16 +60,27 @@ export const INITIAL_STUDY_STATE: StudyState = {
   progress: EMPTY_PROGRESS,
 };
 
-/** Merges `overflow` into the last summary, or appends one if that exceeds `MAX_SUMMARY_DAYS`. */
-function summarizeOverflow(summaries: Summary[], overflow: Attempt[]): Summary[] {
-  const [firstAttempt] = overflow;
-  if (!firstAttempt) return summaries;
-  const next = { id: firstAttempt.id, ...aggregateAttempts(overflow) };
+/** Merges `next` into the last summary, or appends it if that exceeds `MAX_SUMMARY_DAYS`. */
+function addSummary(summaries: Summary[], next: Summary): Summary[] {
   const last = summaries.at(-1);
   if (!last) return [next];
   const merged = { id: last.id, ...mergeProgress([last, next]) };
   if (Object.keys(merged.days).length > MAX_SUMMARY_DAYS) return [...summaries, next];
   return [...summaries.slice(0, -1), merged];
+}
+
+function summarizeOverflow(summaries: Summary[], overflow: Attempt[]): Summary[] {
+  const [firstAttempt] = overflow;
+  if (!firstAttempt) return summaries;
+  return addSummary(summaries, { id: firstAttempt.id, ...aggregateAttempts(overflow) });
+}
+
+export function enqueueSummary(state: StudyState, summary: Summary): StudyState {
+  return {
+    ...state,
+    summaries: addSummary(state.summaries, summary),
+    progress: mergeProgress([state.progress, summary]),
+  };
 }
 
 export function enqueueAttempts(state: StudyState, attempts: Attempt[]): StudyState {
@@ -86,6 +97,11 @@ export function enqueueAttempts(state: StudyState, attempts: Attempt[]): StudySt
 
 export function hasUnsyncedAttempts({ inFlight, summaries, queue }: StudyState): boolean {
   return inFlight !== null || summaries.length > 0 || queue.length > 0;
+}
+
+/** Whether an unsynced answer can still change the ranking. */
+export function hasUnsyncedWordAnswers({ inFlight, queue }: StudyState): boolean {
+  return queue.length > 0 || !!inFlight?.attempts.length;
 }
 
 /** Moves the oldest unsynced data to `inFlight`, unless a batch is already there. */

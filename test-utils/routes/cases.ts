@@ -13,6 +13,7 @@ const GENERAL_CASES: RouteCase[] = [
   ["GET /rate", PUBLIC, () => ({ query: { base: "JPY", quote: "KRW" } })],
   ["GET /weather", PUBLIC],
   ["GET /ranking", PUBLIC],
+  ["GET /ranking/previous", PUBLIC],
   ["GET /terms", PUBLIC],
   ["GET /privacy", PUBLIC],
   ["GET /pages.css", PUBLIC],

@@ -22,6 +22,9 @@ import { recordOpenedPush } from "@/stores/notices/openedPushes";
 import { createPlan } from "@/stores/planner/planner";
 import { useReadingStore } from "@/stores/learn/reading";
 import { addRecentSearch } from "@/stores/search/recentSearches";
+import { recordPracticeResult } from "@/stores/learn/practice";
+import { useStudyReminderStore } from "@/stores/learn/reminder";
+import { setSentenceStarred } from "@/stores/learn/starredSentences";
 import { recordAttempt } from "@/stores/learn/study";
 import { SYNC_CHANNELS } from "@/stores/sync/channels";
 
@@ -36,6 +39,8 @@ function recordAttempts(attemptCount: number) {
 async function fillSyncedStores(member: MemberCaller) {
   // More than a guest's queue holds, so that a summary is synced too.
   recordAttempts(105);
+  recordPracticeResult("sentence/12", true);
+  setSentenceStarred(12, true);
   setTick("residence-card", true);
   saveChecklistSettings({ ward_id: "naniwa" });
   createPlan({ title: "부모님과 오사카성", date: "2025-04-19" }, [
@@ -78,6 +83,7 @@ export async function createPhoneData(member: MemberCaller) {
   recordOpenedPush(randomUUID());
   addRecentSearch("재류카드");
   addRecentSearch("ゴミ");
+  useStudyReminderStore.setState({ isOn: true, time: "08:30" });
   useReadingStore.setState({ hangul: false });
   useHomeAddressStore.setState({
     address: "大阪市中央区難波3-1",

@@ -10,7 +10,7 @@ import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Footnote } from "@/components/ui/Footnote";
 import { GroupedList } from "@/components/ui/GroupedList";
 import type { QuizMode } from "@/contract/study";
-import { listMissedWords, type MissedWord } from "@/services/learn/errorNote";
+import { listMissedWords, type MissedWord } from "@/services/learn/missedWords";
 import { useStudyStore } from "@/stores/learn/study";
 
 function renderMissedWord(word: MissedWord): ReactNode {

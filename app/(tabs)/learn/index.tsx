@@ -1,56 +1,72 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { RefreshControl } from "react-native";
 
 import { QuizModeCard } from "@/components/learn/QuizModeCard";
+import { ReviewCard } from "@/components/learn/ReviewCard";
 import { StreakCard } from "@/components/learn/StreakCard";
 import { LinkRow } from "@/components/navigation/LinkRow";
+import { IconButton } from "@/components/ui/IconButton";
 import { Inline } from "@/components/ui/Inline";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { ScrollBody } from "@/components/ui/ScrollBody";
+import { Section } from "@/components/ui/Section";
 import { TabScreen } from "@/components/ui/TabScreen";
 import { GAP } from "@/constants/spacing";
-import { SENTENCES } from "@/content/learning/sentences";
-import type { RankingEntry } from "@/contract/study";
+import { MAX_WORD_ID, type RankingEntry } from "@/contract/study";
 import { useDeferredProgress } from "@/hooks/learn/useDeferredProgress";
 import { useRanking } from "@/hooks/learn/useRanking";
+import { usePullToRefresh } from "@/hooks/ui/usePullToRefresh";
+import { useConnection } from "@/providers/ConnectionProvider";
+import { isInErrorNote } from "@/services/learn/errorNote";
 import { formatNumber, joinDetails } from "@/services/ui/format";
-import { listMissedWords } from "@/services/learn/errorNote";
+
+const HEADER_ACTIONS = (
+  <>
+    <IconButton
+      icon="calendar"
+      label="학습 기록"
+      onPress={() => router.navigate("/learn/history")}
+    />
+    <IconButton icon="alarm" label="복습 알림" onPress={() => router.navigate("/learn/reminder")} />
+  </>
+);
 
 function formatOwnRank({ rank, correct_count }: RankingEntry): string {
   return joinDetails(`이번 주 ${formatNumber(rank)}위`, `${formatNumber(correct_count)}개 정답`);
 }
 
 export default function LearnTab(): ReactNode {
-  const ownRank = useRanking().data?.me;
-  const missedCount = listMissedWords(useDeferredProgress().words).length;
+  const { sync } = useConnection();
+  const { data: ranking, refetch } = useRanking();
+  const refreshProps = usePullToRefresh(() => Promise.all([sync.syncNow(), refetch()]));
+  const missedCount = Object.values(useDeferredProgress().words).filter(isInErrorNote).length;
   return (
-    <TabScreen title="학습">
-      <ScrollBody>
+    <TabScreen title="학습" actions={HEADER_ACTIONS}>
+      <ScrollBody refreshControl={<RefreshControl {...refreshProps} />}>
         <StreakCard />
-        <Inline gap={GAP.md}>
-          <QuizModeCard mode="reading" />
-          <QuizModeCard mode="listening" />
-        </Inline>
+        <ReviewCard />
         <RowGroup>
           <LinkRow
-            title="오답 노트"
-            detail={missedCount > 0 ? `다시 볼 단어 ${missedCount}개` : "틀린 단어가 여기에 모여요"}
-            icon="note"
-            hue="red"
-            href="/learn/error-note"
-          />
-          <LinkRow
-            title="주간 랭킹"
-            detail={ownRank ? formatOwnRank(ownRank) : "이번 주에 많이 맞힌 사람들"}
-            icon="trophy"
-            hue="orange"
-            href="/learn/ranking"
+            title="단어장"
+            detail={`주제별 생활 단어 ${MAX_WORD_ID}개`}
+            icon="book"
+            hue="teal"
+            href="/learn/words"
           />
           <LinkRow
             title="상황별 회화"
-            detail={`병원, 부동산, 관공서 등 ${SENTENCES.length}문장`}
+            detail="병원, 부동산, 관공서에서 쓸 문장 연습"
             icon="chat"
             hue="green"
             href="/learn/conversation"
+          />
+          <LinkRow
+            title="가나"
+            detail="히라가나와 가타카나부터 차근차근"
+            icon="translate"
+            hue="pink"
+            href="/learn/kana"
           />
           <LinkRow
             title="지난 한마디"
@@ -60,6 +76,30 @@ export default function LearnTab(): ReactNode {
             href="/phrases"
           />
         </RowGroup>
+        <Section title="퀴즈">
+          <Inline gap={GAP.md}>
+            <QuizModeCard mode="reading" />
+            <QuizModeCard mode="listening" />
+          </Inline>
+          <RowGroup>
+            <LinkRow
+              title="오답 노트"
+              detail={
+                missedCount > 0 ? `다시 볼 단어 ${missedCount}개` : "틀린 단어가 여기에 모여요"
+              }
+              icon="note"
+              hue="red"
+              href="/learn/error-note"
+            />
+            <LinkRow
+              title="주간 랭킹"
+              detail={ranking?.me ? formatOwnRank(ranking.me) : "이번 주에 많이 맞힌 사람들"}
+              icon="trophy"
+              hue="orange"
+              href="/learn/ranking"
+            />
+          </RowGroup>
+        </Section>
       </ScrollBody>
     </TabScreen>
   );

@@ -1,6 +1,6 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
-import { OwnRankCard } from "@/components/learn/OwnRankCard";
+import { OwnRankCard, PreviousRankCard } from "@/components/learn/OwnRankCard";
 import { RankingRow } from "@/components/learn/RankingRow";
 import { ReportSheet } from "@/components/reports/ReportSheet";
 import { Banner } from "@/components/ui/Banner";
@@ -8,40 +8,54 @@ import { Footnote } from "@/components/ui/Footnote";
 import { GroupedList } from "@/components/ui/GroupedList";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
+import { Segments } from "@/components/ui/Segments";
 import { EmptyState, FailureBanner, PendingState } from "@/components/ui/States";
 import { addDays, mondayOf } from "@/contract/japanTime";
 import { useAccount } from "@/hooks/account/useAccount";
 import { useReportAndBlock } from "@/hooks/reports/useReportAndBlock";
 import { usePullToRefresh } from "@/hooks/ui/usePullToRefresh";
-import { useRanking } from "@/hooks/learn/useRanking";
+import { type RankingWeek, useRanking } from "@/hooks/learn/useRanking";
 import { useToday } from "@/hooks/ui/useToday";
 import { formatDate } from "@/services/ui/format";
-import { hasUnsyncedAttempts } from "@/services/learn/studyState";
+import { hasUnsyncedWordAnswers } from "@/services/learn/studyState";
 import { useStudyStore } from "@/stores/learn/study";
 
 const RULES_NOTE =
   "50위까지 보여요. 정답 수가 같으면 먼저 도달한 사람이 앞서고, 일본 시간으로 월요일 0시에 새로 시작해요.";
 
+const WEEK_LABELS: Record<RankingWeek, string> = { current: "이번 주", previous: "지난주" };
+
+const WEEK_TEXTS = {
+  current: { heading: "현재 순위", emptyTitle: "아직 아무도 없어요" },
+  previous: { heading: "최종 순위", emptyTitle: "지난주 기록이 없어요" },
+};
+
 export default function RankingScreen(): ReactNode {
   const account = useAccount();
-  const weekStart = mondayOf(useToday());
-  const hasUnsyncedChanges = useStudyStore(hasUnsyncedAttempts);
-  const query = useRanking();
+  const [week, setWeek] = useState<RankingWeek>("current");
+  const weekStart = addDays(mondayOf(useToday()), week === "current" ? 0 : -7);
+  const hasUnsyncedChanges = useStudyStore(hasUnsyncedWordAnswers);
+  const query = useRanking(week);
   const { data: ranking, error, refetch } = query;
   const { getMemberChoices, reportSheetProps } = useReportAndBlock();
   const refreshProps = usePullToRefresh(refetch);
 
   const header = (
     <>
+      <Segments labels={WEEK_LABELS} value={week} onChange={setWeek} />
       {account && hasUnsyncedChanges && (
         <Banner message="푼 문제는 휴대폰에 저장했어요. 연결되면 랭킹에 반영돼요." />
       )}
       {ranking && (
         <>
           {error && <FailureBanner error={error} onRetry={refetch} />}
-          <OwnRankCard entry={ranking.me} />
+          {week === "current" ? (
+            <OwnRankCard entry={ranking.me} />
+          ) : (
+            <PreviousRankCard entry={ranking.me} />
+          )}
           <Section
-            title="이번 주"
+            title={WEEK_TEXTS[week].heading}
             note={`${formatDate(weekStart)} ~ ${formatDate(addDays(weekStart, 6))}`}
           />
         </>
@@ -51,8 +65,8 @@ export default function RankingScreen(): ReactNode {
   const empty = ranking ? (
     <EmptyState
       icon="trophy"
-      title="아직 아무도 없어요"
-      message="퀴즈를 풀고 이번 주 첫 1위가 되어 보세요"
+      title={WEEK_TEXTS[week].emptyTitle}
+      message="퀴즈를 풀고 이번 주 1위에 도전해 보세요"
     />
   ) : (
     <PendingState query={query} />

@@ -1,5 +1,11 @@
-import { japanDate, mondayOf } from "@/contract/japanTime";
-import { getRanking, getStudyChanges, recoverStudy, submitAttempts } from "@/contract/study";
+import { addDays, japanDate, mondayOf } from "@/contract/japanTime";
+import {
+  getPreviousRanking,
+  getRanking,
+  getStudyChanges,
+  recoverStudy,
+  submitAttempts,
+} from "@/contract/study";
 import { EMPTY_PROGRESS, type Progress } from "@/contract/studyProgress";
 import type { Context } from "@/server/context";
 
@@ -31,4 +37,8 @@ export function registerStudyRoutes(context: Context): void {
   route(getStudyChanges, ({ member, query }) => readChanges(db, member.id, query.since));
 
   route(getRanking, ({ member }) => readRanking(mondayOf(japanDate(clock.now())), member));
+
+  route(getPreviousRanking, ({ member }) =>
+    readRanking(addDays(mondayOf(japanDate(clock.now())), -7), member),
+  );
 }

@@ -1,21 +1,57 @@
-import { useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
+import { PlayAllButton } from "@/components/learn/PlayAllButton";
+import { ProgressCard } from "@/components/learn/ProgressCard";
 import { ReadingScreen } from "@/components/learn/ReadingScreen";
 import { UtteranceRow } from "@/components/learn/UtteranceRow";
 import { NotFoundScreen } from "@/components/navigation/NotFoundScreen";
+import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
 import { GroupedList } from "@/components/ui/GroupedList";
-import { SENTENCES, SITUATIONS } from "@/content/learning/sentences";
+import { listSentences, SITUATIONS } from "@/content/learning/sentences";
+import type { Sentence, Situation } from "@/content/learning/types";
+import type { QuizMode } from "@/contract/study";
+import { useRecords } from "@/hooks/sync/useRecords";
+import { countKnown } from "@/services/learn/practice";
+
+function startPractice(situation: Situation, mode: QuizMode): void {
+  router.navigate({ pathname: "/sentence-practice", params: { situation, mode } });
+}
+
+function SentenceProgress({ sentences }: { sentences: Sentence[] }): ReactNode {
+  const knownCount = countKnown(sentences, useRecords("practice_results"));
+  return <ProgressCard label="익힌 문장" knownCount={knownCount} totalCount={sentences.length} />;
+}
 
 export default function SituationScreen(): ReactNode {
   const params = useLocalSearchParams();
   const situation = SITUATIONS.find(({ id }) => id === params.situation);
   if (!situation) return <NotFoundScreen />;
+  const sentences = listSentences(situation.id);
   return (
-    <ReadingScreen title={situation.label}>
+    <ReadingScreen
+      title={situation.label}
+      footer={
+        <ButtonRow>
+          <Button
+            kind="soft"
+            label="듣고 풀기"
+            onPress={() => startPractice(situation.id, "listening")}
+          />
+          <Button label="문장 연습" onPress={() => startPractice(situation.id, "reading")} />
+        </ButtonRow>
+      }
+    >
       <GroupedList
-        items={SENTENCES.filter((sentence) => sentence.situation === situation.id)}
+        items={sentences}
         renderRow={(sentence) => <UtteranceRow utterance={sentence} />}
+        header={
+          <>
+            <SentenceProgress sentences={sentences} />
+            <PlayAllButton sentences={sentences} />
+          </>
+        }
       />
     </ReadingScreen>
   );

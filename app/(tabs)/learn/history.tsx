@@ -1,0 +1,1 @@
+export { StudyHistoryScreen as default } from "@/components/learn/StudyHistoryScreen";
