@@ -17,6 +17,7 @@ import { usePushes } from "@/hooks/notices/usePushes";
 import { useReminderTaps } from "@/hooks/notices/useReminderTaps";
 import { useResumeSignIn } from "@/hooks/account/useResumeSignIn";
 import { useSessionUpkeep } from "@/hooks/account/useSessionUpkeep";
+import { useShelterPrefetch } from "@/hooks/disaster/useShelterPrefetch";
 import { useStartUp } from "@/hooks/navigation/useStartUp";
 import { useSync } from "@/hooks/sync/useSync";
 import { AppearanceProvider } from "@/providers/AppearanceProvider";
@@ -41,6 +42,7 @@ function RootStack(): ReactNode {
   useOutboxSender();
   useReminderTaps();
   useSync();
+  useShelterPrefetch();
   useCollectionReminders();
   useEffect(() => SplashScreen.hide(), []);
   return (

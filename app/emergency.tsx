@@ -11,19 +11,14 @@ import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Section } from "@/components/ui/Section";
 import { SourceNote } from "@/components/ui/SourceNote";
 import { SHORTCUTS } from "@/constants/shortcuts";
-import { applyContactOverrides } from "@/content/contactOverrides";
-import {
-  EMERGENCY_SOURCE,
-  MAIN_CONTACTS,
-  SUPPORT_CONTACTS,
-  SUPPORT_TOPIC_LABELS,
-} from "@/content/emergency";
+import { EMERGENCY_SOURCE, SUPPORT_TOPIC_LABELS } from "@/content/emergency";
 import { useFeed } from "@/hooks/api/useFeed";
+import { useCurrentMinute } from "@/hooks/ui/useCurrentMinute";
+import { arrangeContacts } from "@/services/emergency/contacts";
 
 export default function EmergencyScreen(): ReactNode {
   const overrides = useFeed("config").value?.emergency_contacts;
-  const mainContacts = applyContactOverrides(MAIN_CONTACTS, overrides);
-  const supportContacts = applyContactOverrides(SUPPORT_CONTACTS, overrides);
+  const { mainContacts, supportContacts } = arrangeContacts(overrides, useCurrentMinute());
   return (
     <Screen title="긴급 전화">
       <ScrollBody>
@@ -32,6 +27,7 @@ export default function EmergencyScreen(): ReactNode {
         ))}
         <RowGroup>
           <LinkRow {...SHORTCUTS.callScript} />
+          <LinkRow {...SHORTCUTS.disaster} />
           <LinkRow {...SHORTCUTS.helpCards} />
           <LinkRow {...SHORTCUTS.hospitals} />
         </RowGroup>

@@ -1,4 +1,5 @@
 import { CHECKLIST_SOURCE } from "./checklists/lists";
+import { DISASTER_SOURCE, SHELTER_CREDIT } from "./disaster/sources";
 import { EMERGENCY_SOURCE } from "./emergency";
 import { FESTIVAL_SOURCE } from "./festivals";
 import { ITINERARY_SOURCE } from "./itineraries";
@@ -38,6 +39,8 @@ export const CREDITS: readonly Credit[] = [
     url: "https://nlftp.mlit.go.jp/isj/",
   },
   { topic: "긴급 전화", ...EMERGENCY_SOURCE },
+  { topic: "재난 용어와 행동 요령", ...DISASTER_SOURCE },
+  { topic: "대피 장소", ...SHELTER_CREDIT },
   { topic: "분리수거", name: WASTE_CREDIT, url: WASTE_SOURCE.url },
   { topic: "정착 준비", ...CHECKLIST_SOURCE },
   { topic: "최저임금과 비자", ...WORK_SOURCE },

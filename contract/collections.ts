@@ -39,6 +39,8 @@ export const COLLECTIONS = {
     schema: z.object({ correct_run: z.int().min(0), answered_at: z.iso.datetime() }),
     maxRecords: 1000,
   },
+  /** Keyed by the id of a kit item. */
+  disaster_kit: { schema: z.object({ packed: z.boolean() }), maxRecords: 100 },
 } satisfies Record<string, Collection>;
 
 export type CollectionName = keyof typeof COLLECTIONS;

@@ -1,3 +1,4 @@
+import { onlineManager } from "@tanstack/react-query";
 import { openSettings } from "expo-linking";
 import * as Location from "expo-location";
 import { Platform } from "react-native";
@@ -6,11 +7,15 @@ import { MINUTE_MS } from "@/contract/japanTime";
 import type { Locator } from "@/services/map/location";
 
 const CACHED_POSITION_OPTIONS = { maxAge: MINUTE_MS, requiredAccuracy: 100 };
-/** Android would otherwise raise a dialog of its own each time the tab opens. */
-const CURRENT_POSITION_OPTIONS = {
-  accuracy: Location.Accuracy.Balanced,
-  mayShowUserSettingsDialog: false,
-};
+
+function getCurrentPositionOptions(): Location.LocationOptions {
+  return {
+    // Android's balanced mode relies on the network instead of GPS.
+    accuracy: onlineManager.isOnline() ? Location.Accuracy.Balanced : Location.Accuracy.High,
+    // Android would otherwise raise a dialog of its own each time the tab opens.
+    mayShowUserSettingsDialog: false,
+  };
+}
 
 export const locator: Locator = {
   async isEnabled() {
@@ -34,7 +39,7 @@ export const locator: Locator = {
   async readPosition() {
     const { coords } =
       (await Location.getLastKnownPositionAsync(CACHED_POSITION_OPTIONS)) ??
-      (await Location.getCurrentPositionAsync(CURRENT_POSITION_OPTIONS));
+      (await Location.getCurrentPositionAsync(getCurrentPositionOptions()));
     return { lat: coords.latitude, lng: coords.longitude };
   },
 };

@@ -25,7 +25,7 @@ test("a configured number replaces the bundled one, also after an offline restar
 }) => {
   const phone = await openApp("/emergency", { offline: true });
   const json = {
-    emergency_contacts: [{ id: "consulate", number: "06-0000-0000" }],
+    emergency_contacts: [{ id: "consular_call_center", number: "06-0000-0000" }],
     support_email: null,
   };
   await phone.page.route("**/api/config", (route) => route.fulfill({ json }));
@@ -34,7 +34,7 @@ test("a configured number replaces the bundled one, also after an offline restar
 
   await phone.page.unroute("**/api/config");
   await phone.restart();
-  await phone.tap(/^주오사카 총영사관/);
+  await phone.tap(/^영사콜센터/);
   await expect(getDialerLink(phone)).toHaveAttribute("href", "tel:0600000000");
 });
 

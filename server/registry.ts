@@ -37,6 +37,7 @@ import { registerPlanRoutes } from "./features/plans/routes";
 import { registerPlanShareRoutes } from "./features/planShares/routes";
 import { registerPopularTermRoutes } from "./features/popularTerms/routes";
 import { registerRecordRoutes } from "./features/records/routes";
+import { registerShelterRoutes } from "./features/shelters/routes";
 import { registerStudyRoutes } from "./features/study/routes";
 import { registerTickRoutes } from "./features/ticks/routes";
 import { registerBlockRoutes } from "./services/blocks/routes";
@@ -78,6 +79,7 @@ export const FEATURES: Feature[] = [
   registerPopularTermRoutes,
   registerPhotoRoutes,
   registerAddressRoutes,
+  registerShelterRoutes,
   registerStudyRoutes,
   registerKeywordRoutes,
   scheduleKeywordReindexing,

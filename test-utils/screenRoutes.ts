@@ -24,6 +24,7 @@ interface RouteParams {
 export function buildScreenUrl(route: string, params: RouteParams): string {
   const urls = {
     "/chat/[id]": `/chat/${params.chatId}`,
+    "/disaster/guide/[id]": "/disaster/guide/earthquake",
     "/festivals/[id]": "/festivals/toka-ebisu",
     "/guides/[id]": "/guides/lost-passport",
     "/guides/places/[kind]": "/guides/places/police",

@@ -26,7 +26,7 @@ test.each([
   ["words", 200, WORDS],
   ["sentences", 161, SENTENCES],
   ["phrases", 120, PHRASES],
-  ["help cards", 35, HELP_CARDS],
+  ["help cards", 58, HELP_CARDS],
 ])("the %s have the ids 1 to %i", (_, count, entries) => {
   const ids = entries.map(({ id }) => id).sort((a, b) => a - b);
   expect(ids).toEqual(Array.from({ length: count }, (_, index) => index + 1));

@@ -1,18 +1,13 @@
-import { Fragment, type ReactNode } from "react";
+import type { ReactNode } from "react";
 
-import { AddressCard } from "@/components/emergency/AddressCard";
 import { CallStep } from "@/components/emergency/CallStep";
 import { DataSimNotice } from "@/components/emergency/DataSimNotice";
+import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { Footnote } from "@/components/ui/Footnote";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
-import { HELP_CARDS } from "@/content/learning/helpCards";
+import { CALL_SCRIPT } from "@/content/learning/callScript";
 import { useDial } from "@/hooks/emergency/useDial";
-
-const SCRIPT = HELP_CARDS.filter(({ group }) => group === "call_119");
-/** The caller reads the address after this card, 今から住所を言います。 */
-const ADDRESS_CARD_ID = 4;
 
 export default function CallScriptScreen(): ReactNode {
   const dialNumber = useDial();
@@ -29,12 +24,12 @@ export default function CallScriptScreen(): ReactNode {
       }
     >
       <ScrollBody>
-        <Footnote>스피커폰을 켜고 이 화면으로 돌아와, 굵은 글씨를 그대로 읽어 주세요.</Footnote>
-        {SCRIPT.map((card) => (
-          <Fragment key={card.id}>
-            <CallStep card={card} />
-            {card.id === ADDRESS_CARD_ID && <AddressCard />}
-          </Fragment>
+        <Banner
+          icon="phone"
+          message="스피커폰을 켜고 이 화면으로 돌아와, 맞는 답의 굵은 글씨를 읽어 주세요. 상대가 끊을 때까지 전화를 끊지 마세요."
+        />
+        {CALL_SCRIPT.map((step) => (
+          <CallStep key={step.cue} step={step} />
         ))}
         <DataSimNotice />
       </ScrollBody>

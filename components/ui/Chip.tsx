@@ -15,9 +15,10 @@ interface ChipProps extends Action {
   /** Left out, the chip is a plain button. */
   selected?: boolean;
   icon?: IconName;
+  japanese?: boolean;
 }
 
-export function Chip({ label, onPress, selected, icon }: ChipProps): ReactNode {
+export function Chip({ label, onPress, selected, icon, japanese }: ChipProps): ReactNode {
   const backgroundColor = usePalette()[selected ? "tintSoft" : "card"];
   const ink = selected ? "tint" : "text";
   return (
@@ -29,7 +30,7 @@ export function Chip({ label, onPress, selected, icon }: ChipProps): ReactNode {
     >
       <Inline gap={GAP.xs} style={[styles.capsule, { backgroundColor }]}>
         {icon && <Icon name={icon} size={16} ink={ink} />}
-        <AppText variant="label" ink={ink} bold={selected} style={styles.label}>
+        <AppText variant="label" ink={ink} bold={selected} japanese={japanese} style={styles.label}>
           {label}
         </AppText>
       </Inline>

@@ -11,7 +11,7 @@ interface CreditNoteProps {
   label: string;
   name: string;
   /** Follows `name` after a space. */
-  detail: string;
+  detail?: string;
   url?: string;
 }
 

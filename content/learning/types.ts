@@ -53,11 +53,17 @@ export interface Phrase extends Utterance {
   dialect: boolean;
 }
 
-export type HelpGroup = "call_119" | "ask_for_help" | "symptoms" | "child" | "allergies" | "police";
+export type HelpGroup =
+  | "call_119"
+  | "ask_for_help"
+  | "symptoms"
+  | "child"
+  | "allergies"
+  | "police"
+  | "evacuation"
+  | "shelter";
 
 export interface HelpCard extends Utterance {
   id: number;
   group: HelpGroup;
-  /** For a step of a call: what the other side asks at that point, in Korean. */
-  cue?: string;
 }

@@ -9,6 +9,7 @@ import { type SampleMembers, signInSampleMembers } from "./members";
 import { loadSamplePlaces, loadSamplePopularTerms } from "./places/load";
 import { loadSamplePosts } from "./posts/load";
 import { loadSampleReports } from "./reports";
+import { loadSampleShelters } from "./shelters";
 import { loadSampleStudy } from "./study";
 import { loadSampleTrip } from "./trips";
 
@@ -21,6 +22,7 @@ export interface SampleContext {
 
 const LOADERS: ((context: SampleContext) => Promise<void>)[] = [
   loadSampleAddresses,
+  loadSampleShelters,
   loadSamplePlaces,
   loadSamplePopularTerms,
   loadSampleKeywords,

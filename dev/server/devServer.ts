@@ -68,7 +68,11 @@ async function buildServerWithStandIns(
 
   // Only a browser needs this: the preview is served from another port.
   const methods = ["GET", "POST", "PUT", "PATCH", "DELETE"];
-  await app.register(cors, { origin: LOOPBACK_ORIGIN, methods, exposedHeaders: ["retry-after"] });
+  await app.register(cors, {
+    origin: LOOPBACK_ORIGIN,
+    methods,
+    exposedHeaders: ["retry-after", "etag"],
+  });
   app.addHook("onRequest", async (_request, reply) => {
     reply.header("cross-origin-resource-policy", "cross-origin");
   });

@@ -116,6 +116,7 @@ export const PLACE_CASES: RouteCase[] = [
     async (actors) => ({ params: await createVerifiedPlaceParams(actors) }),
   ],
   ["GET /geocode", PUBLIC, createGeocodeRequest],
+  ["GET /shelters", PUBLIC],
   ["GET /popular-terms", PUBLIC],
   ["POST /searches", PUBLIC, () => ({ body: { term: "치과" } })],
 ];

@@ -14,6 +14,7 @@ import { createSubscriber } from "@/test-utils/notices";
 import { uploadTestPhoto } from "@/test-utils/photos";
 import { submitPendingPlace } from "@/test-utils/places";
 import type { TestServer } from "@/test-utils/server";
+import { importGsiCsv, SITE_CSV } from "@/test-utils/shelters";
 
 const MEMBER_PATHS = [
   "/me",
@@ -24,6 +25,7 @@ const MEMBER_PATHS = [
   "/posts?q=냉장고",
   "/places?q=치과",
   "/popular-terms",
+  "/shelters",
   "/geocode?address=大阪市中央区難波3丁目",
   "/keywords",
   "/notices",
@@ -89,6 +91,7 @@ export async function createServerData(server: TestServer) {
 
   const town = { city: "大阪市中央区", town: "難波三丁目", lat: 34.666, lng: 135.501 };
   await importAddressRecords(server.db, [town]);
+  await importGsiCsv(server, SITE_CSV);
   const place = await createTarget("place", neighbor, moderator);
   await submitReport(member, place, "문을 닫았어요");
   await createTarget("tip", member, moderator);

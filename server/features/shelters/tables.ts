@@ -1,0 +1,14 @@
+import { doublePrecision, pgTable, text } from "drizzle-orm/pg-core";
+
+import { HAZARDS, SHELTER_KINDS } from "@/contract/shelters";
+
+export const shelters = pgTable("shelters", {
+  /** GSI's 共通ID: E, the municipality's five-digit code and eight more digits. */
+  id: text().primaryKey(),
+  kind: text({ enum: SHELTER_KINDS }).notNull(),
+  name: text().notNull(),
+  address: text().notNull(),
+  lat: doublePrecision().notNull(),
+  lng: doublePrecision().notNull(),
+  hazards: text({ enum: HAZARDS }).array().notNull(),
+});

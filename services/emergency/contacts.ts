@@ -1,0 +1,41 @@
+import { applyContactOverrides } from "@/content/contactOverrides";
+import { MAIN_CONTACTS, SUPPORT_CONTACTS } from "@/content/emergency";
+import { OFFICES } from "@/content/places/offices";
+import type { ContactOverride } from "@/contract/config";
+import { inJapan, type Instant } from "@/contract/japanTime";
+import { isOpenAt } from "@/contract/openingHours";
+
+/** MM-DD of Korea's national days, on which the consulate may be closed. */
+const KOREAN_NATIONAL_DAYS = ["03-01", "07-17", "08-15", "10-03", "10-09"];
+
+interface Contacts {
+  mainContacts: typeof MAIN_CONTACTS;
+  supportContacts: typeof SUPPORT_CONTACTS;
+}
+
+function isConsulateOpen(instant: Instant): boolean {
+  const hours = OFFICES.find(({ id }) => id === "consulate")?.hours ?? null;
+  return (
+    isOpenAt(hours, instant) && !KOREAN_NATIONAL_DAYS.includes(inJapan(instant).format("MM-DD"))
+  );
+}
+
+/** Swaps the consulate's office and night line unless the office is known to be open at `instant`. */
+export function arrangeContacts(
+  overrides: readonly ContactOverride[] | undefined,
+  instant: Instant,
+): Contacts {
+  const mainContacts = applyContactOverrides(MAIN_CONTACTS, overrides);
+  const supportContacts = applyContactOverrides(SUPPORT_CONTACTS, overrides);
+  const office = mainContacts.find(({ id }) => id === "consulate");
+  const nightLine = supportContacts.find(({ id }) => id === "consulate_night");
+  if (!office || !nightLine || isConsulateOpen(instant)) return { mainContacts, supportContacts };
+  return {
+    mainContacts: mainContacts.map((contact) =>
+      contact === office ? { ...nightLine, id: office.id } : contact,
+    ),
+    supportContacts: supportContacts.map((contact) =>
+      contact === nightLine ? { ...office, id: nightLine.id, topic: nightLine.topic } : contact,
+    ),
+  };
+}
