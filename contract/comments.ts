@@ -3,7 +3,7 @@ import { z } from "zod";
 import { endpoint } from "./endpoint";
 import { idField, idParams, instantField, textField } from "./fields";
 import { pageOf, pageQuery } from "./paging";
-import { authorFields } from "./posts";
+import { authorFields, authorRoleField } from "./posts";
 
 export const COMMENT_LIMIT = 2000;
 
@@ -20,6 +20,7 @@ const commentSchema = z.object({
   /** The comment that starts this reply's thread. */
   parent_id: z.string().nullable(),
   ...authorFields,
+  author_role: authorRoleField,
   /** Null when it is deleted, or a secret that is not for this reader. */
   body: z.string().nullable(),
   secret: z.boolean(),
@@ -30,6 +31,9 @@ const commentSchema = z.object({
   /** A moderator hid it. Only its writer is told so. */
   hidden: z.boolean(),
   hidden_reason: z.string().nullable(),
+  /** How many members found this answer helpful, and whether the viewer did. */
+  helpful_count: z.number(),
+  helpful: z.boolean(),
   created_at: instantField,
   updated_at: instantField,
 });
@@ -38,7 +42,8 @@ export type Comment = z.input<typeof commentSchema>;
 export const listComments = endpoint({
   method: "GET",
   url: "/posts/:id/comments",
-  summary: "List a post's comments: the selected answer, then each thread, oldest first",
+  summary:
+    "List a post's comments: the selected answer with its replies, then each thread, oldest first",
   access: "anyone",
   params: idParams,
   query: pageQuery,
@@ -75,5 +80,20 @@ export const deleteComment = endpoint({
   method: "DELETE",
   url: "/comments/:id",
   summary: "Delete my comment",
+  params: idParams,
+});
+
+export const markHelpful = endpoint({
+  method: "PUT",
+  url: "/comments/:id/helpful",
+  summary: "Mark another member's answer as helpful",
+  access: "publisher",
+  params: idParams,
+});
+
+export const unmarkHelpful = endpoint({
+  method: "DELETE",
+  url: "/comments/:id/helpful",
+  summary: "Withdraw my helpful mark",
   params: idParams,
 });

@@ -11,7 +11,7 @@ export const API_ERRORS = {
   forbidden: [403, "You may not do this."],
   suspended: [403, "A suspended member cannot publish or report."],
   email_on_hold: [403, "The address belongs to a suspended account that is not yet purged."],
-  blocked: [403, "The author takes no comments from you."],
+  blocked: [403, "The author takes no comments, attendance or votes from you."],
   chat_closed: [403, "A block, a suspension or an account deletion prevents this chat."],
   not_found: [404, "Not found."],
   id_taken: [409, "Something else has this id."],

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { ROLES } from "./account";
 import { endpoint } from "./endpoint";
 import {
   idField,
@@ -12,6 +13,7 @@ import {
 } from "./fields";
 import { pageOf, pageQuery } from "./paging";
 import { photoUrlsField } from "./photos";
+import { toPlainAscii } from "./text";
 
 export const BOARDS = ["qa", "trade", "job", "meetup"] as const;
 export type Board = (typeof BOARDS)[number];
@@ -19,11 +21,16 @@ export const CONTENT_STATUSES = ["visible", "hidden", "deleted"] as const;
 export type ContentStatus = (typeof CONTENT_STATUSES)[number];
 export const TRADE_STATUSES = ["open", "reserved", "sold"] as const;
 export type TradeStatus = (typeof TRADE_STATUSES)[number];
+export const ATTENDANCE_STATUSES = ["attending", "waiting"] as const;
+export type AttendanceStatus = (typeof ATTENDANCE_STATUSES)[number];
+export const ANNOUNCEMENT_STATUSES = ["pinned", "unpinned"] as const;
 
 export const TITLE_LIMIT = 80;
 export const BODY_LIMIT = 5000;
 const PRICE_LIMIT = 10_000_000;
 const BAD_PRICE = "0엔부터 10,000,000엔까지 숫자로 입력해 주세요";
+const CAPACITY_LIMIT = 1000;
+const BAD_CAPACITY = "1명부터 1,000명까지 숫자로 입력해 주세요";
 
 export const boardField = z.enum(BOARDS);
 
@@ -32,21 +39,57 @@ const priceField = z
   .transform((price) => (typeof price === "string" ? readAmount(price, "JPY") : price))
   .pipe(z.int(BAD_PRICE).min(0, BAD_PRICE).max(PRICE_LIMIT, BAD_PRICE));
 
-const common = {
+const capacityField = z
+  .union([z.number(), z.string().max(32, BAD_CAPACITY)], BAD_CAPACITY)
+  .transform((count) => toPlainAscii(String(count)).replace(/,(?=\d{3})|명$/g, ""))
+  .pipe(z.string().regex(/^\d+$/, BAD_CAPACITY).transform(Number))
+  .pipe(z.number().min(1, BAD_CAPACITY).max(CAPACITY_LIMIT, BAD_CAPACITY));
+
+const wardIdField = z.string().regex(/^[a-z]{1,20}$/);
+
+export const commonPostFields = {
   title: textField({ min: 2, max: TITLE_LIMIT }),
   body: textField({ min: 1, max: BODY_LIMIT, multiline: true }),
   photo_urls: photoUrlsField.optional(),
 };
-const trade = { price_yen: priceField };
-const job = { wage_text: textField({ min: 1, max: 60 }) };
-const meetup = { meet_at: instantField, meet_place: textField({ min: 1, max: 100 }) };
+
+/** With `wage_text`, the six things that a job advert must state (職業安定法 5条の4). */
+export const jobDisclosure = z.object({
+  job_duties: textField({ min: 1, max: 100 }),
+  workplace: textField({ min: 1, max: 100 }),
+  employer_name: textField({ min: 1, max: 80 }),
+  employer_address: textField({ min: 1, max: 200 }),
+  employer_contact: textField({ min: 1, max: 200 }),
+});
+export const JOB_FIELDS = jobDisclosure.keyof().options;
+export type JobField = (typeof JOB_FIELDS)[number];
+
+export const JOB_FIELD_LABELS: Record<JobField, string> = {
+  job_duties: "하는 일",
+  workplace: "근무지",
+  employer_name: "고용주 이름",
+  employer_address: "고용주 주소",
+  employer_contact: "연락처",
+};
+
+const trade = { price_yen: priceField, ward_id: wardIdField.nullish() };
+const job = {
+  wage_text: textField({ min: 1, max: 60 }),
+  ...jobDisclosure.partial().shape,
+  place_id: idField.nullish(),
+};
+const meetup = {
+  meet_at: instantField,
+  meet_place: textField({ min: 1, max: 100 }),
+  capacity: capacityField.nullish(),
+};
 
 /** What an author writes. The extras of other boards are dropped. */
 export const postContent = z.discriminatedUnion("board", [
-  z.object({ id: idField.optional(), board: z.literal("qa"), ...common }),
-  z.object({ id: idField.optional(), board: z.literal("trade"), ...common, ...trade }),
-  z.object({ id: idField.optional(), board: z.literal("job"), ...common, ...job }),
-  z.object({ id: idField.optional(), board: z.literal("meetup"), ...common, ...meetup }),
+  z.object({ id: idField.optional(), board: z.literal("qa"), ...commonPostFields }),
+  z.object({ id: idField.optional(), board: z.literal("trade"), ...commonPostFields, ...trade }),
+  z.object({ id: idField.optional(), board: z.literal("job"), ...commonPostFields, ...job }),
+  z.object({ id: idField.optional(), board: z.literal("meetup"), ...commonPostFields, ...meetup }),
 ]);
 
 /** Both are null for a member who has left, and where the writer is withheld. */
@@ -65,9 +108,18 @@ export const postSummary = z.object({
   photo_urls: z.array(z.string()),
   price_yen: z.number().nullable(),
   trade_status: z.enum(TRADE_STATUSES).nullable(),
+  ward_id: z.string().nullable(),
   wage_text: z.string().nullable(),
   meet_at: instantField.nullable(),
   meet_place: z.string().nullable(),
+  /** The most attendees that a meetup takes, besides its host. Null for no limit. */
+  capacity: z.number().nullable(),
+  attendee_count: z.number(),
+  /** A job takes no more applicants, or a meetup is cancelled. */
+  closed: z.boolean(),
+  /** Null unless the post is an announcement by staff. */
+  announcement: z.enum(ANNOUNCEMENT_STATUSES).nullable(),
+  save_count: z.number(),
   accepted_answer_id: z.string().nullable(),
   /** Excludes the comments of members whom the viewer has blocked. */
   comment_count: z.number(),
@@ -78,15 +130,48 @@ export const postSummary = z.object({
 });
 export type PostSummary = z.input<typeof postSummary>;
 
-const postDetail = postSummary.extend({ body: z.string(), hidden_reason: z.string().nullable() });
+export const authorRoleField = z.enum(ROLES).nullable();
+
+export const postDetail = postSummary.extend({
+  author_role: authorRoleField,
+  body: z.string(),
+  hidden_reason: z.string().nullable(),
+  job_duties: z.string().nullable(),
+  workplace: z.string().nullable(),
+  employer_name: z.string().nullable(),
+  employer_address: z.string().nullable(),
+  employer_contact: z.string().nullable(),
+  /** Both are null unless the job's linked place is verified now. */
+  place_id: z.string().nullable(),
+  place_name: z.string().nullable(),
+  waiting_count: z.number(),
+  /** The viewer's own. */
+  attendance: z.enum(ATTENDANCE_STATUSES).nullable(),
+  saved: z.boolean(),
+});
 export type Post = z.input<typeof postDetail>;
+
+export const postFilters = z
+  .object({
+    /** Unsolved questions, unsold items, jobs that take applicants and upcoming meetups. */
+    open: z.literal("true"),
+    ward_id: wardIdField,
+    min_price: priceField,
+    max_price: priceField,
+  })
+  .partial();
+export type PostFilters = z.output<typeof postFilters>;
 
 export const listPosts = endpoint({
   method: "GET",
   url: "/posts",
   summary: "List or search the posts of one board or all, newest first",
   access: "anyone",
-  query: pageQuery.extend({ board: boardField.optional(), q: searchField.optional() }),
+  query: pageQuery.extend({
+    board: boardField.optional(),
+    q: searchField.optional(),
+    ...postFilters.shape,
+  }),
   reply: pageOf(postSummary),
 });
 
@@ -94,6 +179,14 @@ export const listMyPosts = endpoint({
   method: "GET",
   url: "/me/posts",
   summary: "List my posts, hidden ones included",
+  query: pageQuery,
+  reply: pageOf(postSummary),
+});
+
+export const listCommentedPosts = endpoint({
+  method: "GET",
+  url: "/me/commented-posts",
+  summary: "List the posts that I commented on, newest first",
   query: pageQuery,
   reply: pageOf(postSummary),
 });
@@ -120,12 +213,12 @@ export const createPost = endpoint({
 export const updatePost = endpoint({
   method: "PATCH",
   url: "/posts/:id",
-  summary: "Edit my post, or mark it open, reserved or sold",
+  summary: "Edit my post, change the status of my sale, close my job or cancel my meetup",
   access: "publisher",
   params: idParams,
   body: z
-    .object({ ...common, ...trade, ...job, ...meetup })
-    .extend({ board: boardField, trade_status: z.enum(TRADE_STATUSES) })
+    .object({ ...commonPostFields, ...trade, ...job, ...meetup })
+    .extend({ board: boardField, trade_status: z.enum(TRADE_STATUSES), closed: z.boolean() })
     .partial(),
   reply: postDetail,
 });

@@ -103,6 +103,15 @@ footer {
   font-size: 0.9375rem;
 }
 
+.post-body {
+  white-space: pre-wrap;
+}
+
+.post-photo {
+  width: 100%;
+  border-radius: 24px;
+}
+
 .error {
   color: var(--danger);
   font-size: 0.9375rem;

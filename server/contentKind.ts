@@ -19,7 +19,9 @@ export interface ContentKind {
   /** Builds queued pushes when they are sent. A request that it leaves out is dropped. */
   loadPushes?(context: ContentContext, requests: PushRequest[]): Promise<PushContent[]>;
   /** Runs in the transaction that deletes the account, before its `users` row is deleted. */
-  eraseMemberContent?(tx: Database, deletion: AccountDeletion): Promise<void>;
+  eraseMemberContent?(tx: Database, deletion: AccountDeletion, now: Date): Promise<void>;
+  /** Runs in the transaction that stores a block. */
+  handleBlock?(tx: Database, block: Block, now: Date): Promise<void>;
 }
 
 export interface ContentContext {
@@ -93,6 +95,8 @@ export interface ReportRules {
   hideTarget(tx: Database, target: Target, reason: string, now: Date): Promise<void>;
   restoreTarget(tx: Database, id: string, now: Date): Promise<void>;
 }
+
+export type Block = Record<"blockerId" | "blockedId", string>;
 
 export interface AccountDeletion {
   userId: string;

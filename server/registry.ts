@@ -6,11 +6,17 @@ import { MESSAGE_CONTENT } from "./features/chat/content";
 import { CHAT_CONTENT } from "./features/chat/pushes";
 import { registerChatRoutes } from "./features/chat/routes";
 import { registerChatSocket } from "./features/chat/socket";
+import { registerAnnouncementRoutes } from "./features/community/announcementRoutes";
 import { COMMENT_CONTENT, SELECTED_ANSWER_CONTENT } from "./features/community/commentContent";
 import { registerCommentRoutes } from "./features/community/commentRoutes";
+import { MEETUP_CANCELLATION_CONTENT, MEETUP_CONTENT } from "./features/community/meetupContent";
+import { registerMeetupRoutes } from "./features/community/meetupRoutes";
 import { POST_CONTENT } from "./features/community/postContent";
 import { registerPostRoutes } from "./features/community/postRoutes";
 import { schedulePostReindexing } from "./features/community/postSearch";
+import { PRICE_DROP_CONTENT } from "./features/community/priceDrops";
+import { registerSavedPostRoutes } from "./features/community/savedPostRoutes";
+import { registerPostSharePage } from "./features/community/sharePage";
 import { registerConfigRoutes } from "./features/config/routes";
 import { registerDeletionRoutes } from "./features/deletion/routes";
 import { registerFeedRoutes } from "./features/feeds/routes";
@@ -52,6 +58,9 @@ export const CONTENT_KINDS: ContentKind[] = [
   COMMENT_CONTENT,
   SELECTED_ANSWER_CONTENT,
   POST_CONTENT,
+  PRICE_DROP_CONTENT,
+  MEETUP_CONTENT,
+  MEETUP_CANCELLATION_CONTENT,
   PLACE_CONTENT,
   PLACE_EDIT_CONTENT,
   PLACE_CORRECTION_CONTENT,
@@ -70,6 +79,10 @@ export const FEATURES: Feature[] = [
   registerPostRoutes,
   schedulePostReindexing,
   registerCommentRoutes,
+  registerMeetupRoutes,
+  registerSavedPostRoutes,
+  registerAnnouncementRoutes,
+  registerPostSharePage,
   registerMemberRoutes,
   registerBlockRoutes,
   registerPlaceRoutes,

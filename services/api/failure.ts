@@ -21,7 +21,7 @@ const FAILURE_MESSAGES: Record<FailureCode, string> = {
   forbidden: "권한이 없어요",
   suspended: SUSPENDED_MESSAGE,
   email_on_hold: "이용 정지 중에 탈퇴한 이메일이에요. 탈퇴하고 30일 뒤에 다시 가입할 수 있어요",
-  blocked: "이 글에는 댓글을 달 수 없어요",
+  blocked: "이 회원의 글에는 댓글, 채팅, 참여를 할 수 없어요",
   chat_closed: CHAT_CLOSED_MESSAGE,
   not_found: "삭제됐거나 볼 수 없는 내용이에요",
   id_taken: "저장하지 못했어요. 새로 작성해 주세요",

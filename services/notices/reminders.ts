@@ -21,7 +21,6 @@ export const REMINDER_GROUPS = {
   study: { limit: 7, channelId: "study", channelName: "학습 알림" },
   deadlines: { limit: 12, channelId: "deadlines", channelName: "신고 기한 알림" },
   residenceCard: { limit: 5, channelId: "residenceCard", channelName: "재류카드 알림" },
-  meetups: { limit: 8, channelId: "meetups", channelName: "모임 알림" },
 } as const;
 
 export type ReminderGroup = keyof typeof REMINDER_GROUPS;

@@ -2,13 +2,20 @@ import { randomUUID } from "node:crypto";
 import path from "node:path";
 
 import { createPhotoForm } from "@/dev/server/photoUpload";
-import { submitComment, submitPost, submitSale } from "@/test-utils/community";
+import {
+  submitAnnouncement,
+  submitComment,
+  submitMeetup,
+  submitPost,
+  submitSale,
+} from "@/test-utils/community";
 import { createImage, uploadTestPhoto } from "@/test-utils/photos";
 
 import {
   type Actors,
   getIdParams,
   MEMBERS,
+  MODERATORS,
   OWNER,
   PRIVATE,
   PUBLIC,
@@ -18,10 +25,20 @@ import {
 } from "./routeCase";
 
 const DRAFT_UPLOADER = { ...PRIVATE, guest: "not_found" } as const;
+const SALE_FILTERS = { open: "true", ward_id: "kita", min_price: "0", max_price: "5000" };
 const POST_TEXT = { title: "새 제목", body: "새 본문" };
 
 async function createPostRequest({ owner }: Actors) {
   return { params: await getIdParams(submitPost(owner)) };
+}
+
+async function createAttendanceRequest({ server }: Actors) {
+  return { params: await getIdParams(submitMeetup(await server.newMember())) };
+}
+
+async function createVoteRequest({ server, owner }: Actors) {
+  const answer = submitComment(await server.newMember(), await submitPost(owner));
+  return { params: await getIdParams(answer) };
 }
 
 async function createCommentParams({ owner, moderator }: Actors) {
@@ -37,7 +54,11 @@ async function createBlockRequest({ server }: Actors) {
 }
 
 export const COMMUNITY_CASES: RouteCase[] = [
-  ["GET /posts", PUBLIC, () => ({ query: { board: "qa", q: "제목", cursor: "99" } })],
+  [
+    "GET /posts",
+    PUBLIC,
+    () => ({ query: { board: "trade", q: "제목", cursor: "99", ...SALE_FILTERS } }),
+  ],
   ["GET /me/posts", MEMBERS, () => ({ query: { cursor: "99" } })],
   ["GET /posts/:id", PUBLIC, createPostRequest],
   [
@@ -50,6 +71,7 @@ export const COMMUNITY_CASES: RouteCase[] = [
         board: "meetup",
         meet_at: "2100-01-01T10:00:00Z",
         meet_place: "난바",
+        capacity: 6,
         photo_urls: [],
       },
     }),
@@ -64,6 +86,8 @@ export const COMMUNITY_CASES: RouteCase[] = [
         board: "trade",
         price_yen: 100,
         trade_status: "sold",
+        ward_id: "kita",
+        closed: false,
         photo_urls: [await uploadTestPhoto(owner)],
       },
     }),
@@ -113,6 +137,41 @@ export const COMMUNITY_CASES: RouteCase[] = [
   ],
   ["GET /photos/:id", DRAFT_UPLOADER, createDraftPhotoRequest],
   ["GET /photos/:id/thumbnail", DRAFT_UPLOADER, createDraftPhotoRequest],
+
+  ["GET /me/commented-posts", MEMBERS, () => ({ query: { cursor: "99" } })],
+  ["GET /me/saved-posts", MEMBERS, () => ({ query: { cursor: "99" } })],
+  ["PUT /me/saved-posts/:id", MEMBERS, createPostRequest],
+  ["DELETE /me/saved-posts/:id", MEMBERS, createPostRequest],
+  ["PUT /comments/:id/helpful", PUBLISHERS, createVoteRequest],
+  ["DELETE /comments/:id/helpful", MEMBERS, createVoteRequest],
+  ["GET /share/posts/:id", PUBLIC, createPostRequest],
+
+  ["GET /me/meetups", MEMBERS],
+  ["PUT /posts/:id/attendance", PUBLISHERS, createAttendanceRequest],
+  ["DELETE /posts/:id/attendance", MEMBERS, createAttendanceRequest],
+  [
+    "GET /posts/:id/attendees",
+    OWNER,
+    async ({ owner }) => ({
+      params: await getIdParams(submitMeetup(owner)),
+      query: { cursor: "0" },
+    }),
+  ],
+
+  ["GET /announcements", PUBLIC, () => ({ query: { board: "trade", cursor: "99" } })],
+  [
+    "POST /announcements",
+    MODERATORS,
+    () => ({ body: { ...POST_TEXT, id: randomUUID(), board: "trade", photo_urls: [] } }),
+  ],
+  [
+    "PATCH /announcements/:id",
+    MODERATORS,
+    async ({ moderator }) => ({
+      params: await getIdParams(submitAnnouncement(moderator)),
+      body: { announcement: "unpinned" },
+    }),
+  ],
 
   ["GET /members/:id", PUBLIC, ({ owner }) => ({ params: { id: owner.id } })],
   [

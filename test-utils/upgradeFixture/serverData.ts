@@ -2,10 +2,13 @@ import { deleteAccount, requestCode } from "@/contract/account";
 import { blockMember } from "@/contract/blocks";
 import { updatePlace } from "@/contract/places";
 import { createHours, MON_TO_FRI } from "@/content/places/hours";
+import { markHelpful } from "@/contract/comments";
+import { attendMeetup } from "@/contract/meetups";
 import { submitSearch } from "@/contract/popularTerms";
 import { selectAnswer } from "@/contract/posts";
 import { setPushPreference } from "@/contract/push";
 import { shareSampleTrip } from "@/dev/sample/trips";
+import { savePost } from "@/contract/savedPosts";
 import { importAddressRecords } from "@/server/features/addresses/importer";
 import { openChat, submitMessage } from "@/test-utils/chat";
 import { submitComment, submitPost, submitSale } from "@/test-utils/community";
@@ -50,6 +53,7 @@ async function createPosts(member, neighbor): Promise<string[]> {
   await member.call(selectAnswer, { params: { id: question.id }, body: { comment_id: answer.id } });
   const sale = await submitSale(neighbor, {
     title: "냉장고 팝니다",
+    ward_id: "naniwa",
     photo_urls: [await uploadTestPhoto(neighbor)],
   });
   const offer = await submitComment(member, sale, { body: "토요일에 갈게요.", secret: true });
@@ -59,13 +63,18 @@ async function createPosts(member, neighbor): Promise<string[]> {
     board: "job",
     title: "주말 홀 직원 구해요",
     wage_text: "시급 1,200엔",
+    employer_name: "난바식당",
   });
   const meetup = await submitPost(neighbor, {
     board: "meetup",
     title: "같이 꽃놀이 가요",
     meet_at: "2025-04-12T14:00:00+09:00",
     meet_place: "오사카성 공원",
+    capacity: 6,
   });
+  await member.call(markHelpful, { params: { id: answer.id } });
+  await member.call(savePost, { params: { id: sale.id } });
+  await member.call(attendMeetup, { params: { id: meetup.id } });
   return [question, sale, job, meetup].flatMap(({ id }) => [
     `/posts/${id}`,
     `/posts/${id}/comments`,

@@ -7,11 +7,14 @@ import { DAY_MS } from "@/contract/japanTime";
 import { suspendMember } from "@/contract/moderation";
 import { setPlaceStatus } from "@/contract/places";
 import { changePlans } from "@/contract/plans";
+import { setPushPreference } from "@/contract/push";
+import { savePost } from "@/contract/savedPosts";
 import { submitAttempts } from "@/contract/study";
 import { changeRecords } from "@/contract/records";
 import { recommendPlace } from "@/contract/recommendations";
 import { changeTicks } from "@/contract/ticks";
 import { shareSampleTrip } from "@/dev/sample/trips";
+import { attendances, helpfulVotes } from "@/server/features/community/tables";
 import { users } from "@/server/infrastructure/identity/tables";
 import { openChat, submitMessage } from "@/test-utils/chat";
 import { fetchPost, submitComment, submitSale } from "@/test-utils/community";
@@ -55,6 +58,13 @@ async function createFixture(server) {
   });
   await submitReport(member, { target_type: "post", target_id: otherPost.id }, REPORT_REASON);
   await submitReport(moderator, { target_type: "post", target_id: ownPost.id });
+  // Inserted directly, so that `otherPost` stays the moderator's only post.
+  await server.db
+    .insert(attendances)
+    .values({ post_id: otherPost.id, user_id: member.id, status: "attending" });
+  await server.db.insert(helpfulVotes).values({ comment_id: comment.id, user_id: member.id });
+  await member.call(savePost, { params: otherPost });
+  await member.call(setPushPreference, { params: { id: "chat" }, body: { enabled: false } });
   await member.call(changePlans, { body: createPlanChanges() });
   await shareSampleTrip(member, "2030-04-01");
   await member.call(changeTicks, { body: createTickChanges() });

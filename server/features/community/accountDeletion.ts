@@ -1,13 +1,15 @@
-import { and, eq, inArray, type SQL, sql } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, type SQL, sql } from "drizzle-orm";
 
 import type { ContentStatus } from "@/contract/posts";
 import type { AccountDeletion } from "@/server/contentKind";
 import type { Database } from "@/server/infrastructure/database/connection";
 
+import { isJoinedBy, removeAttendance } from "./attendance";
 import { updateCommentStatuses } from "./commentStatus";
-import { lockMemberThreads } from "./locks";
+import { lockMemberThreads, lockPostRows } from "./locks";
+import { cancelMeetups } from "./meetupNotices";
 import { erasePosts } from "./postWriting";
-import { comments, posts } from "./tables";
+import { comments, posts, savedPosts } from "./tables";
 import { IS_UNSOLD } from "./visibility";
 
 /** Hidden content is always erased, because only its author could read it. */
@@ -19,13 +21,37 @@ function isErasedBy(
   return sql`${eq(table.author_id, userId)} and ${inArray(table.status, statuses)}`;
 }
 
+/** Ends the sales, jobs and meetups of `userId`, for which no one could answer any more. */
+async function closeOffers(tx: Database, userId: string, now: Date): Promise<void> {
+  const isOwn = eq(posts.author_id, userId);
+  await tx.update(posts).set({ trade_status: "sold" }).where(and(isOwn, IS_UNSOLD));
+  await tx
+    .update(posts)
+    .set({ closed: true, employer_name: null, employer_address: null, employer_contact: null })
+    .where(and(isOwn, isNotNull(posts.wage_text)));
+  await cancelMeetups(tx, isOwn, now);
+}
+
+/** Takes `userId` out of the counts and waiting lists of other members' posts. */
+async function removeParticipation(tx: Database, userId: string, now: Date): Promise<void> {
+  for (const meetup of await lockPostRows(tx, isJoinedBy(userId))) {
+    await removeAttendance(tx, meetup, userId, now);
+  }
+  await tx
+    .update(posts)
+    .set({ save_count: sql`${posts.save_count} - 1` })
+    .from(savedPosts)
+    .where(and(eq(savedPosts.post_id, posts.id), eq(savedPosts.user_id, userId)));
+}
+
 export async function eraseMemberPostsAndComments(
   tx: Database,
   deletion: AccountDeletion,
+  now: Date,
 ): Promise<void> {
   await lockMemberThreads(tx, deletion.userId);
   await updateCommentStatuses(tx, isErasedBy(deletion, comments), "deleted");
-  await erasePosts(tx, isErasedBy(deletion, posts));
-  const isOpenSale = and(eq(posts.author_id, deletion.userId), IS_UNSOLD);
-  await tx.update(posts).set({ trade_status: "sold" }).where(isOpenSale);
+  await erasePosts(tx, isErasedBy(deletion, posts), now);
+  await closeOffers(tx, deletion.userId, now);
+  await removeParticipation(tx, deletion.userId, now);
 }

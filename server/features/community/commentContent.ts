@@ -1,18 +1,23 @@
 import { sql } from "drizzle-orm";
 
-import type { Board } from "@/contract/posts";
 import type { ContentKind, NoticeRules } from "@/server/contentKind";
 import { users } from "@/server/infrastructure/identity/tables";
 
 import { COMMENT_REPORTS } from "./commentReports";
 import { comments, posts } from "./tables";
-import { mayReadComment } from "./visibility";
+import { IS_ANSWER, mayReadComment } from "./visibility";
 
-const COMMENT_NOTICE_KINDS = ["comment", "reply", "comment_hidden", "comment_restored"] as const;
+const COMMENT_NOTICE_KINDS = [
+  "comment",
+  "reply",
+  "host_comment",
+  "comment_hidden",
+  "comment_restored",
+] as const;
 type CommentNoticeKind = (typeof COMMENT_NOTICE_KINDS)[number] | "answer_selected";
 
 interface NoticeFields {
-  board: Board;
+  isAnswer: boolean;
   /** Empty for a deleted post. */
   title: string;
   nickname: string | null;
@@ -26,9 +31,9 @@ const PUBLIC_BODY = sql`case
 
 function formatHeadline(
   kind: CommentNoticeKind,
-  { board, nickname, isSecret }: NoticeFields,
+  { isAnswer, nickname, isSecret }: NoticeFields,
 ): string {
-  const noun = board === "qa" ? "답변" : "댓글";
+  const noun = isAnswer ? "답변" : "댓글";
   const commenter = nickname ? `${nickname}님` : "탈퇴한 회원";
   const secretPrefix = isSecret ? "비밀 " : "";
   switch (kind) {
@@ -36,6 +41,8 @@ function formatHeadline(
       return `${commenter}이 ${secretPrefix}${noun}을 남겼어요`;
     case "reply":
       return `${commenter}이 ${secretPrefix}답글을 남겼어요`;
+    case "host_comment":
+      return `모임장 ${commenter}이 댓글을 남겼어요`;
     case "answer_selected":
       return "내 답변이 채택됐어요";
     case "comment_hidden":
@@ -50,7 +57,7 @@ const COMMENT_NOTICES: NoticeRules<CommentNoticeKind, NoticeFields> = {
   idColumn: comments.id,
   joins: sql`join ${posts} on ${posts.id} = ${comments.post_id}`,
   fields: {
-    board: posts.board,
+    isAnswer: IS_ANSWER,
     title: posts.title,
     nickname: sql`(select ${users.nickname} from ${users} where ${users.id} = ${comments.author_id})`,
     isSecret: comments.secret,

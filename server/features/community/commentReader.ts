@@ -10,8 +10,8 @@ import { ApiError } from "@/server/infrastructure/http/apiError";
 import { PAGE_LIMIT, toPage } from "@/server/infrastructure/http/paging";
 import { users } from "@/server/infrastructure/identity/tables";
 
-import { comments, posts } from "./tables";
-import { isCommentPresentFor, mayOpenPost, mayReadComment } from "./visibility";
+import { comments, helpfulVotes, posts } from "./tables";
+import { IS_ANSWER, isCommentPresentFor, mayOpenPost, mayReadComment } from "./visibility";
 
 type CommentView = z.output<typeof createComment.reply>;
 
@@ -24,6 +24,8 @@ const READER_PARAM = createMemberPlaceholder("reader");
 const ID_PARAM = sql.placeholder("id");
 const isPresent = isCommentPresentFor(READER_PARAM);
 const isReadable = mayReadComment(READER_PARAM);
+const isVotable = sql`${IS_ANSWER} and ${comments.status} = 'visible'`;
+const FROM_VOTES = sql`from ${helpfulVotes} where ${helpfulVotes.comment_id} = ${comments.id}`;
 
 /** What the reader may not see never leaves the database. */
 const VIEW_COLUMNS = {
@@ -33,6 +35,7 @@ const VIEW_COLUMNS = {
   parent_id: comments.parent_id,
   author_id: users.id,
   author_nickname: users.nickname,
+  author_role: users.role,
   body: sql<string | null>`case when ${isReadable} then ${comments.body} end`,
   secret: comments.secret,
   addressee_nickname: sql<string | null>`case when ${comments.secret} and ${isReadable} then (
@@ -41,11 +44,16 @@ const VIEW_COLUMNS = {
   hidden: sql<boolean>`${comments.status} = 'hidden' and ${isPresent}`,
   hidden_reason: sql<string | null>`
     case when ${comments.author_id} = ${READER_PARAM} then ${comments.hidden_reason} end`,
+  helpful_count: sql<number>`case when ${isVotable} then (select count(*)::int ${FROM_VOTES}) else 0 end`,
+  helpful: sql<boolean>`${isVotable} and exists (
+    select ${FROM_VOTES} and ${helpfulVotes.user_id} = ${READER_PARAM})`,
   created_at: comments.created_at,
   updated_at: comments.updated_at,
 };
 
-const THREAD_ORDER = sql`coalesce(${comments.parent_seq}, ${comments.seq}), ${comments.seq}`;
+const THREAD_ID = sql`coalesce(${comments.parent_id}, ${comments.id})`;
+const THREAD_SEQ = sql`coalesce(${comments.parent_seq}, ${comments.seq})`;
+const THREAD_ORDER = sql`${THREAD_SEQ}, ${comments.seq}`;
 const CURSOR_PARAM = sql`${sql.placeholder("cursor")}::bigint`;
 const isAfterCursor = sql`(${THREAD_ORDER}) > (
   coalesce((select parent_seq from ${comments} where seq = ${CURSOR_PARAM}), ${CURSOR_PARAM}), ${CURSOR_PARAM})`;
@@ -70,30 +78,45 @@ export function createCommentReader(db: Database): CommentReader {
   const pageQuery = selectComments(
     eq(comments.post_id, ID_PARAM),
     isAfterCursor,
-    sql`${comments.id} is distinct from ${posts.accepted_answer_id}`,
+    sql`${THREAD_ID} is distinct from ${posts.accepted_answer_id}`,
     or(isPresent, hasReplies),
   )
     .orderBy(THREAD_ORDER)
     .limit(PAGE_LIMIT)
     .prepare("comments_of_post");
+  const answerThreadQuery = selectComments(
+    eq(comments.post_id, ID_PARAM),
+    sql`${THREAD_SEQ} = (select seq from ${comments} where id = ${sql.placeholder("answerId")})`,
+    sql`${comments.seq} > ${CURSOR_PARAM}`,
+    or(isPresent, hasReplies),
+  )
+    .orderBy(THREAD_ORDER)
+    .limit(PAGE_LIMIT)
+    .prepare("comments_of_selected_answer");
   const commentQuery = selectComments(eq(comments.id, ID_PARAM), isReadable).prepare(
     "comment_by_id",
   );
   const postQuery = db
-    .select({ answerId: posts.accepted_answer_id })
+    .select({
+      answerId: posts.accepted_answer_id,
+      cursorThreadId: sql`(select coalesce(parent_id, id) from ${comments} where seq = ${CURSOR_PARAM})`,
+    })
     .from(posts)
     .where(and(eq(posts.id, ID_PARAM), mayOpenPost(READER_PARAM)))
     .prepare("post_of_comments");
 
   return {
     async listComments(id, reader, cursor = 0) {
-      const [post] = await postQuery.execute({ id, reader });
+      const [post] = await postQuery.execute({ id, reader, cursor });
       if (!post) throw new ApiError("not_found");
-      const [selected, others] = await Promise.all([
-        post.answerId && cursor === 0 ? commentQuery.execute({ id: post.answerId, reader }) : [],
-        pageQuery.execute({ id, reader, cursor }).then(toPage),
+      // The selected answer's thread precedes all others.
+      const { answerId, cursorThreadId } = post;
+      const startsAtAnswer = answerId !== null && (cursor === 0 || cursorThreadId === answerId);
+      const [answerThread, otherThreads] = await Promise.all([
+        startsAtAnswer ? answerThreadQuery.execute({ id, reader, cursor, answerId }) : [],
+        pageQuery.execute({ id, reader, cursor: startsAtAnswer ? 0 : cursor }),
       ]);
-      return { ...others, items: [...selected, ...others.items] };
+      return toPage([...answerThread, ...otherThreads]);
     },
 
     async getComment(id, reader) {

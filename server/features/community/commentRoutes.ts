@@ -1,10 +1,18 @@
-import { createComment, deleteComment, listComments, updateComment } from "@/contract/comments";
+import {
+  createComment,
+  deleteComment,
+  listComments,
+  markHelpful,
+  unmarkHelpful,
+  updateComment,
+} from "@/contract/comments";
 import type { Context } from "@/server/context";
 import { createOnce } from "@/server/infrastructure/http/createOnce";
 
 import { createCommentReader } from "./commentReader";
 import { setCommentStatus } from "./commentStatus";
 import { addComment, editComment, findOwnComment } from "./commentWriting";
+import { addHelpfulVote, removeHelpfulVote } from "./helpfulVotes";
 import { comments } from "./tables";
 
 export function registerCommentRoutes({ route, db, clock, limits }: Context): void {
@@ -38,4 +46,8 @@ export function registerCommentRoutes({ route, db, clock, limits }: Context): vo
     await findOwnComment(db, id, member.id);
     await db.transaction((tx) => setCommentStatus(tx, id, "deleted"));
   });
+
+  route(markHelpful, ({ params, member }) => addHelpfulVote(db, params.id, member.id));
+
+  route(unmarkHelpful, ({ params, member }) => removeHelpfulVote(db, params.id, member.id));
 }

@@ -4,22 +4,16 @@ import type { z } from "zod";
 import { type createComment, NO_READER_ERROR } from "@/contract/comments";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { ApiError } from "@/server/infrastructure/http/apiError";
-import { blocks } from "@/server/services/blocks/tables";
-import { isBlockBy } from "@/server/services/blocks/visibility";
 import { notify } from "@/server/services/notices/notify";
 
+import { assertNotBlocked } from "./authorBlock";
 import { findLiveComment } from "./liveComment";
 import { lockPost } from "./locks";
-import { type CommentRow, comments, type PostRow, posts } from "./tables";
+import { notifyParticipants } from "./meetupNotices";
+import { type CommentRow, comments, posts } from "./tables";
 
 type NewComment = z.output<typeof createComment.body> &
   Record<"id" | "post_id" | "author_id", string>;
-
-const QUESTION_COMMENT_ERROR = "질문에는 비밀 댓글이나 답글을 달 수 없어요";
-
-async function assertNotBlocked(db: Database, post: PostRow, writerId: string): Promise<void> {
-  if (await db.$count(blocks, isBlockBy(post.author_id, writerId))) throw new ApiError("blocked");
-}
 
 /** A reply to the writer's own secret reply continues that conversation, with the same readers. */
 function getAddresseeId(target: CommentRow, writerId: string): string | null {
@@ -47,10 +41,10 @@ export async function addComment(tx: Database, comment: NewComment, now: Date): 
   const { id, post_id, author_id, parent_id, secret } = comment;
   const post = await lockPost(tx, post_id, author_id);
   if (post.status !== "visible") throw new ApiError("wrong_state");
-  if (post.board === "qa" && (secret || parent_id)) {
-    const fields = { [secret ? "secret" : "parent_id"]: QUESTION_COMMENT_ERROR };
-    throw new ApiError("invalid_input", { fields });
-  }
+  if (post.board === "qa" && secret)
+    throw new ApiError("invalid_input", {
+      fields: { secret: "질문에는 비밀 댓글을 달 수 없어요" },
+    });
   await assertNotBlocked(tx, post, author_id);
   const replyFields = parent_id
     ? getReplyFields(await findLiveComment(tx, post_id, parent_id, author_id), author_id)
@@ -71,6 +65,9 @@ export async function addComment(tx: Database, comment: NewComment, now: Date): 
   const subject = { subject_id: id, link: { post_id }, dedupe_key: "comment", by: author_id };
   await notify(tx, { kind: "reply", to: replyFields.addressee_id ?? null, ...subject }, now);
   await notify(tx, { kind: "comment", to: post.author_id, ...subject }, now);
+  const isHostBroadcast = post.attendee_count > 0 && author_id === post.author_id && !parent_id;
+  if (isHostBroadcast)
+    await notifyParticipants(tx, post, { kind: "host_comment", ...subject }, now);
 }
 
 export async function findOwnComment(

@@ -9,12 +9,12 @@ import { notify } from "@/server/services/notices/notify";
 import { joinLines } from "@/server/services/reports/targets";
 
 import { lockPost, lockPosts } from "./locks";
+import { listPostExtras } from "./postFormat";
 import { setPostStatus } from "./postStatus";
 import { type PostRow, posts } from "./tables";
 
 function toTarget(post: PostRow): Target {
-  const price = post.price_yen === null ? null : `${post.price_yen.toLocaleString("ko-KR")}엔`;
-  const body = joinLines(price, post.wage_text, post.meet_place, post.body);
+  const body = joinLines(...listPostExtras(post).map(({ text }) => text), post.body);
   return { ...post, target_type: "post", body };
 }
 

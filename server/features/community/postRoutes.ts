@@ -4,6 +4,7 @@ import {
   createPost,
   deletePost,
   getPost,
+  listCommentedPosts,
   listMyPosts,
   listPosts,
   selectAnswer,
@@ -20,12 +21,17 @@ import { editPost, erasePosts, publishPost } from "./postWriting";
 import { posts } from "./tables";
 import { POST_CHANGED } from "./topics";
 
-export function registerPostRoutes({ route, db, clock, limits }: Context): void {
-  const reader = createPostReader(db);
+export function registerPostRoutes(context: Context): void {
+  const { route, db, clock, limits } = context;
+  const reader = createPostReader(context);
 
   route(listPosts, ({ query, member }) => reader.listPosts(query, member?.id ?? null));
 
   route(listMyPosts, ({ query, member }) => reader.listOwnPosts(member.id, query.cursor));
+
+  route(listCommentedPosts, ({ query, member }) =>
+    reader.listCommentedPosts(member.id, query.cursor),
+  );
 
   route(getPost, ({ params, member }) => reader.getPost(params.id, member?.id ?? null));
 
@@ -54,7 +60,7 @@ export function registerPostRoutes({ route, db, clock, limits }: Context): void 
   route(deletePost, ({ params: { id }, member }) =>
     db.transaction(async (tx) => {
       await lockOwnPost(tx, id, member.id);
-      await erasePosts(tx, eq(posts.id, id));
+      await erasePosts(tx, eq(posts.id, id), clock.now());
       await publishEvent(tx, POST_CHANGED, { postId: id });
     }),
   );

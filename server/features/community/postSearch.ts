@@ -1,5 +1,6 @@
 import type { SearchDocument } from "@/content/glossary/searchDocument";
 import type { SearchTags } from "@/content/glossary/spellings";
+import { WARDS } from "@/content/wards";
 import { type Board, BOARDS } from "@/contract/posts";
 import type { Context } from "@/server/context";
 import { isAnyOf } from "@/server/infrastructure/database/conditions";
@@ -11,7 +12,7 @@ import { createTextSearch } from "@/server/services/search/textSearch";
 import { type PostRow, posts, postSearchEntries } from "./tables";
 
 /** Raise it when `getPostDocument` changes. The server then reindexes every post. */
-const POST_DOCUMENT_VERSION = 1;
+const POST_DOCUMENT_VERSION = 2;
 
 export const POST_TAGS = {
   TAGQUESTION: ["질문"],
@@ -28,13 +29,24 @@ const BOARD_TAGS: Record<Board, keyof typeof POST_TAGS> = {
   meetup: "TAGMEETUP",
 };
 
+const OPTIONAL_TEXT_FIELDS = [
+  "wage_text",
+  "job_duties",
+  "workplace",
+  "employer_name",
+  "employer_address",
+  "meet_place",
+] as const;
+
 export type SearchablePost = Pick<PostRow, "board" | "title" | "body"> &
-  Partial<Pick<PostRow, "price_yen" | "wage_text" | "meet_place">>;
+  Partial<Pick<PostRow, "price_yen" | "ward_id" | (typeof OPTIONAL_TEXT_FIELDS)[number]>>;
 
 /** Returns what search and keyword alerts read of `post`. */
 export function getPostDocument(post: SearchablePost): SearchDocument {
+  const ward = WARDS.find(({ id }) => id === post.ward_id);
+  const optionalTexts = OPTIONAL_TEXT_FIELDS.map((name) => post[name]);
   return {
-    fields: [post.title, post.body, post.wage_text, post.meet_place],
+    fields: [post.title, post.body, ...optionalTexts, ward?.name_ko, ward?.name_ja],
     tags: [BOARD_TAGS[post.board], post.price_yen === 0 && "TAGFREE"],
   };
 }

@@ -6,13 +6,21 @@ import {
   index,
   integer,
   pgTable,
+  primaryKey,
   text,
   uuid,
 } from "drizzle-orm/pg-core";
 
-import { BOARDS, CONTENT_STATUSES, TRADE_STATUSES } from "@/contract/posts";
+import {
+  ANNOUNCEMENT_STATUSES,
+  ATTENDANCE_STATUSES,
+  BOARDS,
+  CONTENT_STATUSES,
+  TRADE_STATUSES,
+} from "@/contract/posts";
+import { places } from "@/server/features/places/tables";
 import { instant, sequence } from "@/server/infrastructure/database/columns";
-import { users } from "@/server/infrastructure/identity/tables";
+import { createUserIdColumn, users } from "@/server/infrastructure/identity/tables";
 import { searchTable } from "@/server/services/search/searchTable";
 
 /** A deleted post keeps its row, emptied, so that a late retry of its creation can't bring it back. */
@@ -28,9 +36,23 @@ export const posts = pgTable(
     photo_urls: text().array().notNull().default([]),
     price_yen: integer(),
     trade_status: text({ enum: TRADE_STATUSES }),
+    ward_id: text(),
     wage_text: text(),
+    job_duties: text(),
+    workplace: text(),
+    employer_name: text(),
+    employer_address: text(),
+    employer_contact: text(),
+    place_id: uuid().references(() => places.id, { onDelete: "set null" }),
     meet_at: instant(),
     meet_place: text(),
+    capacity: integer(),
+    attendee_count: integer().notNull().default(0),
+    waiting_count: integer().notNull().default(0),
+    /** A job takes no more applicants, or a meetup is cancelled. */
+    closed: boolean().notNull().default(false),
+    announcement: text({ enum: ANNOUNCEMENT_STATUSES }),
+    save_count: integer().notNull().default(0),
     accepted_answer_id: uuid(),
     /** Of the comments that are neither hidden nor deleted. */
     comment_count: integer().notNull().default(0),
@@ -44,6 +66,21 @@ export const posts = pgTable(
   (post) => [
     index().on(post.board, post.seq),
     index().on(post.author_id, post.seq),
+    index()
+      .on(post.ward_id, post.seq)
+      .where(sql`ward_id is not null`),
+    index()
+      .on(post.price_yen, post.seq)
+      .where(sql`price_yen is not null`),
+    index()
+      .on(post.meet_at)
+      .where(sql`meet_at is not null`),
+    index()
+      .on(post.place_id)
+      .where(sql`place_id is not null`),
+    index("posts_pinned_index")
+      .on(post.board, post.seq)
+      .where(sql`announcement = 'pinned'`),
     index("posts_hidden_index")
       .on(post.seq)
       .where(sql`status = 'hidden'`),
@@ -53,15 +90,43 @@ export type PostRow = typeof posts.$inferSelect;
 
 export const postSearchEntries = searchTable("post_search", posts.seq);
 
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
+const createPostIdColumn = () =>
+  uuid()
+    .notNull()
+    .references(() => posts.id, { onDelete: "cascade" });
+
+export const savedPosts = pgTable(
+  "saved_posts",
+  { post_id: createPostIdColumn(), user_id: createUserIdColumn(), seq: sequence() },
+  (saved) => [
+    primaryKey({ columns: [saved.post_id, saved.user_id] }),
+    index().on(saved.user_id, saved.seq),
+  ],
+);
+
+/** The host has no row. `seq` orders the waiting list. */
+export const attendances = pgTable(
+  "attendances",
+  {
+    post_id: createPostIdColumn(),
+    user_id: createUserIdColumn(),
+    seq: sequence(),
+    status: text({ enum: ATTENDANCE_STATUSES }).notNull(),
+  },
+  (attendance) => [
+    primaryKey({ columns: [attendance.user_id, attendance.post_id] }),
+    index().on(attendance.post_id, attendance.seq),
+  ],
+);
+
 /** A deleted comment keeps its row, emptied, since replies and cursors point at it. */
 export const comments = pgTable(
   "comments",
   {
     id: uuid().primaryKey().defaultRandom(),
     seq: sequence().unique(),
-    post_id: uuid()
-      .notNull()
-      .references(() => posts.id, { onDelete: "cascade" }),
+    post_id: createPostIdColumn(),
     author_id: uuid().references(() => users.id, { onDelete: "set null" }),
     /** For a reply: the comment that starts its thread, and that comment's `seq`. */
     parent_id: uuid().references((): AnyPgColumn => comments.id, { onDelete: "cascade" }),
@@ -92,3 +157,14 @@ export const comments = pgTable(
   ],
 );
 export type CommentRow = typeof comments.$inferSelect;
+
+export const helpfulVotes = pgTable(
+  "helpful_votes",
+  {
+    comment_id: uuid()
+      .notNull()
+      .references(() => comments.id, { onDelete: "cascade" }),
+    user_id: createUserIdColumn(),
+  },
+  (vote) => [primaryKey({ columns: [vote.comment_id, vote.user_id] }), index().on(vote.user_id)],
+);

@@ -1,4 +1,4 @@
-import { type Column, type SQL, sql } from "drizzle-orm";
+import { type Column, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 
 import { blocks } from "@/server/services/blocks/tables";
 import { hasBlocked, isBlockBy, type MemberId } from "@/server/services/blocks/visibility";
@@ -6,6 +6,15 @@ import { hasBlocked, isBlockBy, type MemberId } from "@/server/services/blocks/v
 import { comments, posts } from "./tables";
 
 export const IS_UNSOLD = sql`${posts.trade_status} in ('open', 'reserved')`;
+
+/** The comment answers a question. The query must join the comment's post. */
+export const IS_ANSWER = sql<boolean>`(${posts.board} = 'qa' and ${posts.announcement} is null
+  and ${comments.parent_id} is null)`;
+
+/** The post is a meetup that has neither started nor been cancelled. */
+export function isUpcomingMeetup(now: Date | SQLWrapper): SQL {
+  return sql`(${posts.meet_at} > ${now} and not ${posts.closed})`;
+}
 
 const isPublished = sql`${posts.status} = 'visible'`;
 /** A deleted post stands for as long as it has a live comment. */

@@ -47,7 +47,7 @@ export function deleteUser(
   return runWithLockRetry(db, async (tx) => {
     const [user] = await tx.select().from(users).where(eq(users.id, userId)).for("update");
     if (!user) return;
-    for (const kind of contentKinds) await kind.eraseMemberContent?.(tx, deletion);
+    for (const kind of contentKinds) await kind.eraseMemberContent?.(tx, deletion, clock.now());
     await tx.delete(signInCodes).where(eq(signInCodes.email, user.email));
     await moveToTombstone(tx, user, clock.now());
     await recordDeletedSessions(tx, userId, clock.now());

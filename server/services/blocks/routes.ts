@@ -11,7 +11,7 @@ import { blocks } from "./tables";
 import { BLOCK_CHANGED } from "./topics";
 import { isBlockBy } from "./visibility";
 
-export function registerBlockRoutes({ route, db, clock }: Context): void {
+export function registerBlockRoutes({ route, db, clock, contentKinds }: Context): void {
   route(listBlocks, ({ query: { cursor = Number.MAX_SAFE_INTEGER }, member }) =>
     db
       .select({
@@ -32,11 +32,15 @@ export function registerBlockRoutes({ route, db, clock }: Context): void {
     if (id === member.id) throw new ApiError("forbidden");
     if (!(await db.$count(users, and(eq(users.id, id), IS_NOT_TOMBSTONE))))
       throw new ApiError("not_found");
-    await db
-      .insert(blocks)
-      .values({ blocker_id: member.id, blocked_id: id, created_at: clock.now() })
-      .onConflictDoNothing();
-    await publishEvent(db, BLOCK_CHANGED, { blockerId: member.id, blockedId: id });
+    const block = { blockerId: member.id, blockedId: id };
+    await db.transaction(async (tx) => {
+      await tx
+        .insert(blocks)
+        .values({ blocker_id: member.id, blocked_id: id, created_at: clock.now() })
+        .onConflictDoNothing();
+      for (const kind of contentKinds) await kind.handleBlock?.(tx, block, clock.now());
+      await publishEvent(tx, BLOCK_CHANGED, block);
+    });
   });
 
   route(unblockMember, async ({ params: { id }, member }) => {

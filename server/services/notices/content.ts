@@ -10,6 +10,13 @@ const PUSH_CATEGORY_BY_KIND: Partial<Record<NoticeKind, PushCategory>> = {
   comment: "comments",
   reply: "comments",
   answer_selected: "comments",
+  price_dropped: "price_drops",
+  meetup_joined: "meetups",
+  meetup_promoted: "meetups",
+  meetup_changed: "meetups",
+  meetup_cancelled: "meetups",
+  meetup_reminder: "meetups",
+  host_comment: "meetups",
 };
 
 export const NOTICE_CONTENT: ContentKind = {

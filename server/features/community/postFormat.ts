@@ -1,0 +1,37 @@
+import { POST_WARD_NAMES } from "@/content/postWards";
+import { JOB_FIELD_LABELS, JOB_FIELDS } from "@/contract/posts";
+
+import type { PostRow } from "./tables";
+
+const MEETING_TIME_FORMAT = new Intl.DateTimeFormat("ko-KR", {
+  timeZone: "Asia/Tokyo",
+  month: "long",
+  day: "numeric",
+  weekday: "short",
+  hour: "2-digit",
+  minute: "2-digit",
+  hourCycle: "h23",
+});
+
+/** "1월 9일 (토) 19:00", in Japan time. */
+export function formatMeetingTime(meetAt: Date): string {
+  return MEETING_TIME_FORMAT.format(meetAt);
+}
+
+export function formatYen(amount: number): string {
+  return `${amount.toLocaleString("ko-KR")}엔`;
+}
+
+/** Returns the board-specific fields that `post` has, with their Korean labels. */
+export function listPostExtras(post: PostRow): { label: string; text: string }[] {
+  const { price_yen, ward_id, meet_at } = post;
+  const extras = [
+    { label: "가격", text: price_yen === 0 ? "나눔" : price_yen && formatYen(price_yen) },
+    { label: "거래 지역", text: ward_id && POST_WARD_NAMES.get(ward_id) },
+    { label: "급여", text: post.wage_text },
+    ...JOB_FIELDS.map((name) => ({ label: JOB_FIELD_LABELS[name], text: post[name] })),
+    { label: "일시", text: meet_at && formatMeetingTime(meet_at) },
+    { label: "장소", text: post.meet_place },
+  ];
+  return extras.flatMap(({ label, text }) => (text ? { label, text } : []));
+}
