@@ -106,7 +106,7 @@ export const instagramField = z
   .regex(/^(\w[\w.]{0,29})?$/, INVALID_INSTAGRAM_ERROR);
 
 export const PRICE_LIMITS = { name: 40, yen: 99_999_999, itemCount: 30 } as const;
-export const INVALID_PRICE_ERROR = "가격을 엔 단위 숫자로 입력해 주세요";
+const INVALID_PRICE_ERROR = "가격을 엔 단위 숫자로 입력해 주세요";
 
 export const priceItemField = z.object({
   name: textField({ min: 1, max: PRICE_LIMITS.name }),

@@ -42,7 +42,8 @@ test("the position is not read until the Places tab is opened", async ({ openApp
   await expect.poll(getRequestCount).toBe(1);
 });
 
-test("Nearby falls back when no fix arrives in 8 seconds", async ({ openApp }) => {
+test("Nearby falls back when no fix arrives in 8 seconds", async ({ openApp, server }) => {
+  await createVerifiedPlace(server);
   const phone = await openApp("/my", { ...AT_UMEDA, time: "2027-01-07T03:00:00Z" });
   const getRequestCount = await mockUnresponsiveGeolocation(phone.page);
   const fallback = phone.text("현재 위치를 찾지 못해서 난바역 주변을 보여 드려요");

@@ -67,6 +67,7 @@ test("map, pin, sheet and detail lead to directions to the place's coordinates",
 }) => {
   const phone = await openApp("/places");
   await mockDirectionsPage(phone);
+  await phone.field(SEARCH_LABEL).fill("솔잎");
   await phone.tap("지도로 보기");
   await phone.tap("솔잎 치과");
   await phone.tap("자세히 보기");
@@ -78,7 +79,7 @@ test("map, pin, sheet and detail lead to directions to the place's coordinates",
 });
 
 test("the map keeps the list's filters", async ({ openApp }) => {
-  const phone = await openApp("/places");
+  const phone = await openApp("/places?q=難波3-1");
   await phone.role("checkbox", "한국어").click();
   await phone.tap("지도로 보기");
   await expect(phone.button("솔잎 치과")).toBeVisible();
@@ -96,6 +97,7 @@ test("the map loads the pins of a new viewport", async ({ openApp }) => {
 test("the locate button returns a panned map to the user", async ({ openApp }) => {
   const phone = await openApp("/places", grantLocation(UMEDA_STATION));
   await expect(phone.text("1.5km 이내")).toBeVisible();
+  await phone.field(SEARCH_LABEL).fill("さくら歯科");
   await phone.tap("지도로 보기");
   await expect(phone.text("이 지역 1곳")).toBeVisible();
   const map = phone.role("group", "지도");

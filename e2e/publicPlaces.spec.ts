@@ -7,14 +7,30 @@ import { grantLocation } from "./support/location";
 const TSURUHASHI = { lat: 34.6654, lng: 135.5305 };
 
 const VISITS = [
-  { name: "on Sunday at 11:00", time: "2027-01-17T11:00", clinic: "이마자토 휴일 급병진료소", destination: "34.66762%2C135.54244" },
-  { name: "on a weekday at 02:00", time: "2027-01-20T02:00", clinic: "중앙 급병진료소", destination: "34.67634%2C135.48503" },
+  {
+    name: "on Sunday at 11:00",
+    time: "2027-01-17T11:00",
+    clinic: "이마자토 휴일 급병진료소",
+    destination: "34.66762%2C135.54244",
+  },
+  {
+    name: "on a weekday at 02:00",
+    time: "2027-01-20T02:00",
+    clinic: "중앙 급병진료소",
+    destination: "34.67634%2C135.48503",
+  },
 ];
 
 for (const { name, time, clinic, destination } of VISITS) {
   for (const offline of [false, true]) {
-    test(`${name}, ${offline ? "offline" : "on an empty database"}, a parent gets directions to an open paediatric clinic`, async ({ openApp }) => {
-      const phone = await openApp("/places", { ...grantLocation(TSURUHASHI), offline, time: new Date(`${time}+09:00`) });
+    test(`${name}, ${offline ? "offline" : "on an empty database"}, a parent gets directions to an open paediatric clinic`, async ({
+      openApp,
+    }) => {
+      const phone = await openApp("/places", {
+        ...grantLocation(TSURUHASHI),
+        offline,
+        time: new Date(`${time}+09:00`),
+      });
       await mockDirectionsPage(phone);
       await phone.tap(/^한국어가 통하는 병원/);
       await phone.role("checkbox", "소아과").click();

@@ -1,3 +1,4 @@
+import { createHours } from "@/content/places/hours";
 import { createVerifiedPlace, offsetNorth, UMEDA_STATION } from "@/test-utils/places";
 
 import { expect, test } from "./support/fixtures";
@@ -16,7 +17,13 @@ test("Emergency leads to the Korean-speaking hospitals at any distance, nearest 
   openApp,
   server,
 }) => {
-  const hospital = { category: "hospital", korean_spoken: true, ...UMEDA_STATION };
+  const hospital = {
+    category: "hospital",
+    korean_spoken: true,
+    departments: ["pediatrics"],
+    opening_hours: createHours([["wed"], "00:00-24:00"]),
+    ...UMEDA_STATION,
+  };
   for (const fields of [
     { name: "가까운 소아과", ...offsetNorth(UMEDA_STATION, 500) },
     { name: "먼 소아과", ...offsetNorth(UMEDA_STATION, -4000) },
@@ -25,9 +32,13 @@ test("Emergency leads to the Korean-speaking hospitals at any distance, nearest 
   ])
     await createVerifiedPlace(server, { ...hospital, ...fields });
 
-  const phone = await openApp("/emergency", grantLocation(UMEDA_STATION));
+  const phone = await openApp("/emergency", {
+    ...grantLocation(UMEDA_STATION),
+    time: "2027-01-20T02:00+09:00",
+  });
   await phone.tap(/^한국어가 통하는 병원/);
-  await expect(phone.button(/소아과/)).toHaveCount(2);
+  await phone.role("checkbox", "소아과").click();
+  await expect(phone.button(/인증됨/)).toHaveCount(2);
   // FlashList positions its rows absolutely, so DOM order is not the visible order.
   const nearRow = await phone.button(/^가까운 소아과 .* 500m$/).boundingBox();
   const farRow = await phone.button(/^먼 소아과 .* 4km$/).boundingBox();

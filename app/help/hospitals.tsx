@@ -64,7 +64,7 @@ export default function HospitalsScreen(): ReactNode {
                 action={{ label: "전화 걸기", onPress: () => dialNumber(hotline.number) }}
               />
             )}
-            <View>
+            <View style={{ gap: GAP.sm }}>
               <ChipSelect labels={DEPARTMENT_LABELS} value={department} onChange={setDepartment} />
               <ChipBar>
                 <OpeningChips value={opening} onChange={setOpening} />

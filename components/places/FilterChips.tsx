@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { Chip, ChipBar } from "@/components/ui/Chip";
 import { ChipSelect } from "@/components/ui/ChipSelect";
+import { GAP } from "@/constants/spacing";
 import { CATEGORY_NAMES, type PlaceCategory, type PlaceFilters } from "@/contract/places";
 
 import { OpeningChips } from "./OpeningChips";
@@ -26,7 +27,7 @@ export function FilterChips({
 }: FilterChipsProps): ReactNode {
   const isKoreanOnly = !!filters.korean_spoken;
   return (
-    <View>
+    <View style={{ gap: GAP.sm }}>
       <ChipSelect labels={GROUP_LABELS} value={group} onChange={onChangeGroup} />
       <ChipBar>
         <Chip

@@ -15,6 +15,7 @@ import { getEntryHref, type PlaceEntry } from "@/services/places/placeEntry";
 import { formatDistance } from "@/services/places/placeFormat";
 import { formatDay } from "@/services/ui/format";
 
+import { OpenDepartments } from "./OpenDepartments";
 import { OpeningLine } from "./OpeningLine";
 import { PlaceImage } from "./PlaceImage";
 import { PlaceMeta } from "./PlaceMeta";
@@ -50,6 +51,7 @@ export function PlaceEntryRow({ entry, distanceMetres, date }: PlaceEntryRowProp
           </AppText>
         )}
         {!date && (hours || isPublic) && <OpeningLine hours={hours} />}
+        {!date && entry.hoursByDepartment && <OpenDepartments entry={entry} />}
         <PlaceMeta entry={entry} />
         <MissingWordNote word={entry.missingWord} />
       </View>

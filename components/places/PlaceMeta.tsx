@@ -15,7 +15,7 @@ export function PlaceMeta({ entry }: { entry: PlaceEntry }): ReactNode {
         {joinDetails(entry.kindLabel, findWardName(entry.address))}
       </AppText>
       {entry.isPublic && <Badge tone="muted" label="공공 정보" />}
-      {!!entry.koreanLabel && <Badge label={entry.koreanLabel} />}
+      {entry.koreanBadge && <Badge {...entry.koreanBadge} />}
     </Inline>
   );
 }

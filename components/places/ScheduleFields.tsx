@@ -68,6 +68,7 @@ export function ScheduleFields({
           <View style={styles.time}>
             <TimeField
               label={index === 0 ? "여는 시간" : "다시 여는 시간"}
+              hint=""
               value={range.opens}
               onChange={(opens) => changeRange(index, { opens })}
             />
@@ -75,13 +76,14 @@ export function ScheduleFields({
           <View style={styles.time}>
             <TimeField
               label={index === ranges.length - 1 ? "닫는 시간" : "쉬는 시간 시작"}
+              hint=""
               value={range.closes}
               onChange={(closes) => changeRange(index, { closes })}
             />
           </View>
         </View>
       ))}
-      <Footnote>{formatPeriods(ranges.map(toPeriod))}</Footnote>
+      <Footnote>{`일본 시간 ${formatPeriods(ranges.map(toPeriod))}`}</Footnote>
       <Inline wrap>
         {ranges.length < MAX_PERIODS_PER_DAY && (
           <Button small kind="soft" label="쉬는 시간 넣기" onPress={addBreak} />

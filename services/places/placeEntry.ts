@@ -1,8 +1,9 @@
 import type { IconName } from "@/constants/icons";
-import type { Hue } from "@/constants/palette";
+import type { Hue, Tone } from "@/constants/palette";
 import { CATEGORY_TILES, PUBLIC_PLACE_TILES } from "@/constants/places";
 import {
   getPublicPlaceHours,
+  isMedicalPlace,
   KOREAN_SUPPORT_LABELS,
   PUBLIC_PLACE_KIND_LABELS,
 } from "@/content/places/publicPlaces";
@@ -22,8 +23,9 @@ export interface PlaceEntry {
   address: string;
   position: Point | null;
   hours: OpeningHours | null;
+  hoursByDepartment?: PublicPlace["hoursByDepartment"];
   tile: { icon: IconName; hue: Hue };
-  koreanLabel?: string;
+  koreanBadge?: { label: string; tone?: Tone };
   photoUrl?: string | null;
   missingWord?: string;
 }
@@ -42,15 +44,21 @@ export function createListingEntry(
     position: { lat: place.lat, lng: place.lng },
     hours: place.opening_hours,
     tile: CATEGORY_TILES[place.category],
-    koreanLabel: place.korean_spoken ? "한국어" : undefined,
+    koreanBadge: place.korean_spoken ? { label: "한국어" } : undefined,
     photoUrl: place.photo_url,
     missingWord: place.missing_word,
   };
 }
 
+/** A clinic without known Korean support says so, since it is listed among those that have it. */
+function getKoreanBadge(place: PublicPlace): PlaceEntry["koreanBadge"] {
+  const koreanSupport = place.koreanSupport?.[0];
+  if (koreanSupport) return { label: KOREAN_SUPPORT_LABELS[koreanSupport] };
+  return isMedicalPlace(place) ? { label: "한국어 미확인", tone: "muted" } : undefined;
+}
+
 /** With `department`, the entry has that department's hours. */
 export function createPublicEntry(place: PublicPlace, department?: Department): PlaceEntry {
-  const koreanSupport = place.koreanSupport?.[0];
   return {
     id: place.id,
     isPublic: true,
@@ -59,8 +67,9 @@ export function createPublicEntry(place: PublicPlace, department?: Department): 
     address: place.address,
     position: place.position,
     hours: getPublicPlaceHours(place, department),
+    hoursByDepartment: department ? undefined : place.hoursByDepartment,
     tile: PUBLIC_PLACE_TILES[place.kind],
-    koreanLabel: koreanSupport && KOREAN_SUPPORT_LABELS[koreanSupport],
+    koreanBadge: getKoreanBadge(place),
   };
 }
 

@@ -16,7 +16,7 @@ import { onlyRow } from "@/server/infrastructure/database/results";
 import { ApiError } from "@/server/infrastructure/http/apiError";
 import { ROWS_TO_FETCH, toPage } from "@/server/infrastructure/http/paging";
 import type { Member } from "@/server/infrastructure/identity/sessions";
-import { IS_NOT_TOMBSTONE, users } from "@/server/infrastructure/identity/tables";
+import { users } from "@/server/infrastructure/identity/tables";
 import { hasBlocked } from "@/server/services/blocks/visibility";
 
 import { createPlaceReader } from "./reading";
@@ -58,7 +58,6 @@ export function registerRecommendationRoutes({ route, db, clock }: Context): voi
   const readPlace = createPlaceReader(db);
   const viewerId = createMemberPlaceholder("viewerId");
   const isOfPlace = eq(place_id, sql.placeholder("placeId"));
-  const isActiveAuthor = and(eq(users.id, author_id), IS_NOT_TOMBSTONE);
 
   const summaryQuery = db
     .select({
@@ -68,14 +67,13 @@ export function registerRecommendationRoutes({ route, db, clock }: Context): voi
           filter (where ${author_id} = ${viewerId}) -> 0`,
     })
     .from(recommendations)
-    .innerJoin(users, isActiveAuthor)
     .where(isOfPlace)
     .prepare("recommendation_summary");
 
   const tipsQuery = db
     .select({ id, seq, author_id, author_nickname: users.nickname, tip, created_at })
     .from(recommendations)
-    .innerJoin(users, isActiveAuthor)
+    .innerJoin(users, eq(users.id, author_id))
     .where(
       and(
         isOfPlace,
