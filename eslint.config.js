@@ -90,6 +90,24 @@ function restrictFileImports(modulePaths, allowedPaths) {
 const notInHermes = "Hermes, the phone's engine, lacks this.";
 const ITERATOR_HELPER = "/^(map|filter|reduce|flatMap|forEach|some|every|find|take|drop|toArray)$/";
 
+const BROWSER_PROP = "/^(tabIndex|dataSet|className|hrefAttrs|onClick|onKeyDown|onMouse[A-Z].*)$/";
+const BROWSER_KEY = "/^(web|wordBreak|overflowWrap|whiteSpace|textOverflow|touchAction)$/";
+const BROWSER_ONLY_SYNTAX = [
+  `JSXAttribute[name.name=${BROWSER_PROP}]`,
+  `Property[key.name=${BROWSER_KEY}]`,
+  'Property[key.name="minWidth"][value.value=0]',
+  'BinaryExpression[left.property.name="OS"][right.value="web"]',
+].map((selector) => ({ selector, message: "Only a browser needs this. Put it in dev/." }));
+
+/** React Native's components, and the wrapper in components/ui/ that replaces them. */
+const WRAPPED_COMPONENTS = Object.entries({
+  TextInput: "AppTextInput",
+  "Pressable|Touchable[A-Z].*": "Touchable",
+}).map(([pattern, wrapper]) => ({
+  selector: `JSXOpeningElement[name.name=/^(${pattern})$/]`,
+  message: `Use ${wrapper} from components/ui/.`,
+}));
+
 module.exports = defineConfig([
   { ignores: ["**/dist", "**/.expo", "**/expo-env.d.ts", "test-results"] },
   expo,
@@ -140,6 +158,8 @@ module.exports = defineConfig([
           selector: `MemberExpression[property.name=${ITERATOR_HELPER}] > CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!="Object"]`,
           message: `Iterator helpers: ${notInHermes} Spread into an array first.`,
         },
+        ...BROWSER_ONLY_SYNTAX,
+        ...WRAPPED_COMPONENTS,
       ],
     },
   },

@@ -1,7 +1,10 @@
 import "@expo/metro-runtime";
 
+import { MaterialIcons_400Regular } from "@expo-google-fonts/material-icons/400Regular";
 import { registerRootComponent } from "expo";
+import { FontDisplay, loadAsync } from "expo-font";
 
+import { MATERIAL_FONT_FAMILY } from "@/components/ui/Icon";
 import { createClipPlayer } from "@/device/clipPlayer";
 import { locator } from "@/device/locator";
 import { networkMonitor } from "@/device/networkMonitor";
@@ -39,5 +42,9 @@ const browser: Device = {
   push: createBrowserPush(apiUrl),
 };
 
+// app.config.ts embeds this font in the Android app.
+loadAsync({
+  [MATERIAL_FONT_FAMILY]: { uri: MaterialIcons_400Regular, display: FontDisplay.BLOCK },
+}).catch(console.warn);
 ignoreMediaRejections();
 registerRootComponent(() => <Root device={browser} />);

@@ -24,6 +24,7 @@ export function AppTextInput({
   }, [isWindowShown]);
 
   return (
+    // eslint-disable-next-line no-restricted-syntax -- This is the wrapper.
     <TextInput
       ref={input}
       autoFocus={autoFocus && isWindowShown}

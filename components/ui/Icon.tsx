@@ -1,4 +1,3 @@
-import { MaterialIcons_400Regular } from "@expo-google-fonts/material-icons/400Regular";
 import { SymbolView } from "expo-symbols";
 import { memo, type ReactNode } from "react";
 import { Platform, StyleSheet, Text, View } from "react-native";
@@ -7,11 +6,8 @@ import { type IconName, ICONS } from "@/constants/icons";
 import { type Hue, HUES, type Ink } from "@/constants/palette";
 import { usePalette } from "@/hooks/ui/usePalette";
 
-/** Material's filled font, to match the filled SF Symbols. */
-const WEIGHT = {
-  ios: "medium",
-  android: { name: "MaterialIcons", font: MaterialIcons_400Regular },
-} as const;
+/** Material's filled font, to match the filled SF Symbols. app.config.ts embeds it. */
+export const MATERIAL_FONT_FAMILY = "Material Icons";
 
 /** SF Symbols fill their box, while Material icons leave a margin inside it. */
 const SF_SYMBOL_SCALE = 0.85;
@@ -32,26 +28,35 @@ export const Icon = memo(function Icon({
   hue,
 }: IconProps): ReactNode {
   const palette = usePalette();
-  const [ios, material] = ICONS[name];
+  const [sfSymbol, material] = ICONS[name];
   const color = hue ? HUES[hue] : palette[ink];
   return (
     <View aria-hidden style={[styles.box, { width: size, height: size }]}>
-      {Platform.OS === "android" ? (
+      {Platform.OS === "ios" ? (
+        <SymbolView
+          name={sfSymbol}
+          size={size * SF_SYMBOL_SCALE}
+          weight="medium"
+          tintColor={color}
+        />
+      ) : (
         // `SymbolView` is blank at each mount until it has loaded its font. The embedded font draws
         // `material` as a ligature, and the extra width keeps that from wrapping into letters.
         <Text
           allowFontScaling={false}
-          style={[styles.glyph, { color, fontSize: size, lineHeight: size, width: size * 2 }]}
+          style={[
+            styles.glyph,
+            {
+              color,
+              fontFamily: MATERIAL_FONT_FAMILY,
+              fontSize: size,
+              lineHeight: size,
+              width: size * 2,
+            },
+          ]}
         >
           {material}
         </Text>
-      ) : (
-        <SymbolView
-          name={{ ios, web: material }}
-          size={Platform.OS === "ios" ? size * SF_SYMBOL_SCALE : size}
-          weight={WEIGHT}
-          tintColor={color}
-        />
       )}
     </View>
   );
@@ -59,5 +64,5 @@ export const Icon = memo(function Icon({
 
 const styles = StyleSheet.create({
   box: { alignItems: "center", justifyContent: "center", pointerEvents: "none" },
-  glyph: { fontFamily: "Material Icons", includeFontPadding: false, textAlign: "center" },
+  glyph: { includeFontPadding: false, textAlign: "center" },
 });

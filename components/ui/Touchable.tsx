@@ -34,6 +34,7 @@ export function Touchable({ style, repeatable, onPress, ...props }: TouchablePro
   }
 
   return (
+    // eslint-disable-next-line no-restricted-syntax -- This is the wrapper.
     <Pressable
       role="button"
       android_ripple={RIPPLE}
