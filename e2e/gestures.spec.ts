@@ -1,13 +1,16 @@
 import { ITINERARIES } from "@/content/itineraries";
+import { listMyPlaces } from "@/contract/places";
+import { submitPendingPlace } from "@/test-utils/places";
 
 import { expect, test } from "./support/fixtures";
 import type { Phone } from "./support/phone";
+import { advanceQuiz } from "./support/quiz";
 
 const SMALL_PHONE = { viewport: { width: 360, height: 640 }, allowDoubleTaps: true };
 
-/** Clicks a button, waits for `nextLocator`, and clicks the same point with a timestamp 300 ms later. */
-async function doubleTap(phone: Phone, buttonName: string, nextLocator) {
-  const box = await phone.button(buttonName).boundingBox();
+/** Clicks a button, awaits `waitForChange`, and clicks the same point with a timestamp 300 ms later. */
+async function doubleTap(phone: Phone, buttonName: string, waitForChange: () => Promise<void>) {
+  const box = await phone.button(buttonName).first().boundingBox();
   const session = await phone.page.context().newCDPSession(phone.page);
   const point = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
   async function clickAt(timestamp: number) {
@@ -22,19 +25,57 @@ async function doubleTap(phone: Phone, buttonName: string, nextLocator) {
   }
   const startSeconds = Date.now() / 1000;
   await clickAt(startSeconds);
-  await nextLocator.waitFor();
+  await waitForChange();
   await clickAt(startSeconds + 0.3);
+}
+
+function getQuizOptions(phone: Phone) {
+  return phone.role("group", "보기").getByRole("button");
 }
 
 test("a double tap that opens a plan does not open its new-stop sheet", async ({ openApp }) => {
   const phone = await openApp(`/itineraries/${ITINERARIES[0].id}`, SMALL_PHONE);
-  await doubleTap(phone, "내 일정에 담기", phone.button("장소 추가"));
+  await doubleTap(phone, "내 일정에 담기", () => phone.button("장소 추가").waitFor());
   await expect(phone.field("장소나 할 일")).toHaveCount(0);
+});
+
+test("a double tap on 다음 does not answer the next question", async ({ openApp }) => {
+  // 640 less Android's system bars. At this height the last option appears where 다음 was.
+  const viewport = { width: 360, height: 568 };
+  const phone = await openApp("/quiz?mode=reading", { ...SMALL_PHONE, viewport });
+  await getQuizOptions(phone).first().click();
+  await doubleTap(phone, "다음", () => phone.text("2 / 10").waitFor());
+  await expect(getQuizOptions(phone).last()).toBeEnabled();
+});
+
+test("a double tap on 결과 보기 does not skip the result", async ({ openApp }) => {
+  const phone = await openApp("/quiz?mode=reading", SMALL_PHONE);
+  await getQuizOptions(phone).first().click();
+  for (let index = 1; index < 10; index++) {
+    await advanceQuiz(phone);
+    await getQuizOptions(phone).first().click();
+  }
+  const score = phone.text(/10문제 중 \d+개 정답/);
+  await doubleTap(phone, "결과 보기", () => score.waitFor());
+  await expect(score).toBeVisible();
+});
+
+test("a double tap on 인증 does not verify the next place", async ({ openApp, server }) => {
+  const owner = await server.newMember();
+  for (const name of ["소라헤어", "바다헤어"]) await submitPendingPlace(owner, { name });
+  const moderator = await server.newMember({ moderator: true });
+  const phone = await openApp("/my", { as: moderator, allowDoubleTaps: true });
+  await phone.tap(/신고와 장소 검토/);
+  await phone.openTab("장소 2");
+  await doubleTap(phone, "인증", () => expect(phone.text(/^(소라|바다)헤어$/)).toHaveCount(1));
+  await expect(phone.button("인증")).toBeEnabled();
+  const { items } = await owner.call(listMyPlaces);
+  expect(items.map(({ status }) => status).sort()).toEqual(["pending", "verified"]);
 });
 
 test("the quiz's footer leaves the last option visible on a small phone", async ({ openApp }) => {
   const phone = await openApp("/quiz?mode=reading", SMALL_PHONE);
-  const options = phone.role("group", "보기").getByRole("button");
+  const options = getQuizOptions(phone);
   await options.first().click();
   await phone.button("다음").waitFor();
   await expect(options.last()).toBeInViewport({ ratio: 1 });
