@@ -56,3 +56,5 @@ axios.defaults.adapter = () => Promise.reject(new AxiosError("offline", AxiosErr
 jest.mock("@/services/chat/chatSocket", () => ({
   createChatSocket: jest.fn(() => ({ connect() {}, disconnect() {} })),
 }));
+
+jest.mock("react-native/Libraries/Modal/Modal", () => jest.requireActual("./modalMock"));

@@ -1,4 +1,5 @@
 /** @jest-environment ./test-utils/losAngelesEnvironment.js */
+import { router, Stack } from "expo-router";
 import { act, fireEventAsync, renderRouter, screen } from "expo-router/testing-library";
 import { Modal, Platform, TextInput } from "react-native";
 import { z } from "zod";
@@ -30,6 +31,7 @@ import {
   selectMenuChoice,
   selectSegment,
 } from "@/test-utils/nativeControls";
+import { presentPageSheet } from "@/test-utils/modalMock";
 
 function renderControl(control) {
   const Route = () => (
@@ -38,7 +40,7 @@ function renderControl(control) {
       <DialogHost />
     </DeviceContext>
   );
-  renderRouter({ index: Route });
+  renderRouter({ _layout: () => <Stack />, index: Route, other: () => null });
 }
 
 const onChange = jest.fn();
@@ -166,7 +168,67 @@ describe("a form sheet's native close request", () => {
   });
 });
 
+test.each([
+  ["Segments", <Segments key="segments" labels={{ qa: "질문" }} value="qa" onChange={onChange} />],
+  ["MenuButton", <MenuButton key="menu" label="메뉴" choices={[]} />],
+  ["PickerField", <DateField key="date" label="날짜" value="" onChange={onChange} />],
+])("%s throws inside a sheet", (componentName, control) => {
+  const consoleError = jest.spyOn(console, "error").mockImplementation();
+  expect(() => renderControl(<Sheet title="선택">{control}</Sheet>)).toThrow(
+    `${componentName} does not work inside Sheet`,
+  );
+  consoleError.mockRestore();
+});
+
+describe("a form sheet with a date field", () => {
+  const getModals = () => screen.UNSAFE_queryAllByType(Modal);
+
+  function DateSheet() {
+    const form = useForm({ initialValues: {}, schema: z.any(), onSubmit: jest.fn() });
+    return (
+      <FormSheet title="새 일정" form={form} onClose={jest.fn()}>
+        <DateField label="날짜" value="" onChange={onChange} />
+      </FormSheet>
+    );
+  }
+
+  test("reports the picked date", async () => {
+    renderControl(<DateSheet />);
+    await pressButton(/^날짜, /);
+    await pickDate("2027-03-14");
+    expect(onChange).toHaveBeenCalledWith("2027-03-14");
+  });
+
+  if (Platform.OS !== "ios") return;
+
+  test("closes only after its picker when another screen opens", async () => {
+    renderControl(<DateSheet />);
+    await pressButton(/^날짜, /);
+    await act(async () => router.push("/other"));
+    const pickerSheet = await findNativeView((props) => "isPresented" in props);
+    expect(pickerSheet.props.isPresented).toBe(false);
+    expect(getModals().length).toBe(1);
+    await cancelPicker();
+    expect(getModals().length).toBe(0);
+  });
+
+  test("is presented again after a refused presentation, until it is shown", async () => {
+    presentPageSheet.mockImplementationOnce(() => undefined);
+    renderControl(<DateSheet />);
+    await act(() => jest.advanceTimersByTimeAsync(1500));
+    await act(() => jest.advanceTimersByTimeAsync(1500));
+    expect(presentPageSheet).toHaveBeenCalledTimes(2);
+  });
+});
+
 if (Platform.OS === "android") {
+  test("the accessibility action of a menu's trigger opens the menu", async () => {
+    renderControl(<MenuButton label="글 메뉴" choices={createOwnerChoices(onChange, onChange)} />);
+    await fireEventAsync(screen.getByLabelText("글 메뉴"), "accessibilityAction");
+    const menu = await findNativeView((props) => "expanded" in props);
+    expect(menu.props.expanded).toBe(true);
+  });
+
   test("`autoFocus` in a sheet waits until the modal is shown", async () => {
     renderControl(
       <Sheet title="사유" onClose={jest.fn()}>

@@ -1,7 +1,9 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { Platform } from "react-native";
 
+import { useAssertOutsideSheet } from "@/hooks/ui/useAssertOutsideSheet";
 import type { Form } from "@/hooks/ui/useForm";
+import { InsideSheetContext } from "@/providers/InsideSheetContext";
 import { confirm } from "@/stores/ui/dialogs";
 
 import { PageSheet } from "./PageSheet";
@@ -23,6 +25,8 @@ export function FormSheet<Values>({
   onClose,
   children,
 }: FormSheetProps<Values>): ReactNode {
+  useAssertOutsideSheet("FormSheet");
+
   async function requestClose(): Promise<void> {
     if (!form.dirty) return onClose();
     const isConfirmed = await confirm({
@@ -46,7 +50,7 @@ export function FormSheet<Values>({
     </PageSheet>
   ) : (
     <Sheet title={title} onClose={requestClose}>
-      {content}
+      <InsideSheetContext value={false}>{content}</InsideSheetContext>
     </Sheet>
   );
 }

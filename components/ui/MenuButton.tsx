@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { TOUCH_TARGET } from "@/constants/spacing";
+import { useAssertOutsideSheet } from "@/hooks/ui/useAssertOutsideSheet";
 import { useDevice } from "@/providers/DeviceContext";
 import type { MenuChoices } from "@/stores/ui/dialogs";
 
@@ -17,6 +18,7 @@ interface MenuButtonProps {
 
 /** A "…" button that opens the system's menu. */
 export function MenuButton({ label, choices, small }: MenuButtonProps): ReactNode {
+  useAssertOutsideSheet("MenuButton");
   const { Menu } = useDevice().controls;
   return (
     <Menu label={label} choices={choices.filter((choice) => !!choice)}>

@@ -1,16 +1,35 @@
 import { useIsFocused } from "expo-router";
-import type { ReactNode } from "react";
-import { Modal, ScrollView, StyleSheet } from "react-native";
+import { type ReactNode, useEffect, useState } from "react";
+import { Modal, type ModalProps, ScrollView, StyleSheet } from "react-native";
 
 import { GAP } from "@/constants/spacing";
 import { usePalette } from "@/hooks/ui/usePalette";
+import { ChildSheetContext } from "@/providers/ChildSheetContext";
 
 import type { SheetProps } from "./Sheet";
 import { SheetHeader } from "./SheetHeader";
 
+/** Twice the duration of the presentation, after which `onShow` is called. */
+const PRESENTATION_TIMEOUT_MS = 1000;
+
 interface PageSheetProps extends SheetProps {
   /** When false, a downward swipe calls `onClose` but leaves the sheet on screen. */
   allowSwipeDismissal: boolean;
+}
+
+/**
+ * UIKit refuses a presentation while another modal is closing, and `Modal` neither reports nor
+ * retries that. This remounts it until it is shown.
+ */
+function RetryingModal(props: Omit<ModalProps, "onShow">): ReactNode {
+  const [isShown, setIsShown] = useState(false);
+  const [retryCount, setRetryCount] = useState(0);
+  useEffect(() => {
+    if (isShown) return;
+    const timer = setTimeout(() => setRetryCount(retryCount + 1), PRESENTATION_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isShown, retryCount]);
+  return <Modal key={retryCount} {...props} onShow={() => setIsShown(true)} />;
 }
 
 /** The iOS system sheet behind `FormSheet`. */
@@ -22,9 +41,11 @@ export function PageSheet({
 }: PageSheetProps): ReactNode {
   const { page } = usePalette();
   const isFocused = useIsFocused();
-  if (!isFocused) return null;
+  const [hasChildSheet, setHasChildSheet] = useState(false);
+  // Unmounting under a child sheet dismisses only the child, and leaves this one frozen on screen.
+  if (!isFocused && !hasChildSheet) return null;
   return (
-    <Modal
+    <RetryingModal
       presentationStyle="pageSheet"
       animationType="slide"
       backdropColor={page}
@@ -38,9 +59,9 @@ export function PageSheet({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        {children}
+        <ChildSheetContext value={setHasChildSheet}>{children}</ChildSheetContext>
       </ScrollView>
-    </Modal>
+    </RetryingModal>
   );
 }
 

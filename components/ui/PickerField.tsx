@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 
 import type { IconName } from "@/constants/icons";
 import { GAP, RADIUS } from "@/constants/spacing";
+import { useAssertOutsideSheet } from "@/hooks/ui/useAssertOutsideSheet";
 import { usePalette } from "@/hooks/ui/usePalette";
 import type { PickerProps } from "@/services/ui/controls";
 
@@ -39,6 +40,7 @@ export function PickerField({
   onChange,
   onClear,
 }: PickerFieldProps): ReactNode {
+  useAssertOutsideSheet("PickerField");
   const { card, danger } = usePalette();
   const [isPicking, setIsPicking] = useState(false);
   const title = `${label.replace(" (선택)", "")} 고르기`;

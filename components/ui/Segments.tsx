@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { useAssertOutsideSheet } from "@/hooks/ui/useAssertOutsideSheet";
 import { useDevice } from "@/providers/DeviceContext";
 
 interface SegmentsProps<Value extends string> {
@@ -15,6 +16,7 @@ export function Segments<Value extends string>({
   value,
   onChange,
 }: SegmentsProps<Value>): ReactNode {
+  useAssertOutsideSheet("Segments");
   const { SegmentedControl } = useDevice().controls;
   const values = Object.keys(labels) as Value[];
   return (

@@ -8,6 +8,7 @@ import { scheduleOnRN } from "react-native-worklets";
 
 import { GAP, RADIUS } from "@/constants/spacing";
 import { usePalette } from "@/hooks/ui/usePalette";
+import { InsideSheetContext } from "@/providers/InsideSheetContext";
 
 import { Overlay } from "./Overlay";
 import { SheetHeader } from "./SheetHeader";
@@ -50,7 +51,7 @@ function SheetPanel({ title, onClose, children }: SheetProps): ReactNode {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: bottom + GAP.lg }]}
       >
-        {children}
+        <InsideSheetContext value>{children}</InsideSheetContext>
       </ScrollView>
     </Animated.View>
   );
@@ -58,7 +59,7 @@ function SheetPanel({ title, onClose, children }: SheetProps): ReactNode {
 
 /**
  * A draggable bottom panel for choosing or reading, open while it is rendered on the focused screen.
- * On iOS it can't hold `DateField`, `TimeField`, `Segments` or `MenuButton`: use `FormSheet`.
+ * `DateField`, `TimeField`, `Segments`, `MenuButton` and `PhotoField` throw inside it: use `FormSheet`.
  */
 export function Sheet(props: SheetProps): ReactNode {
   const isFocused = useIsFocused();

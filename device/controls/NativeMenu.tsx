@@ -1,9 +1,12 @@
-import { type MenuAction, MenuView } from "@expo/ui/community/menu";
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import { type MenuAction, type MenuComponentRef, MenuView } from "@expo/ui/community/menu";
+import { type ReactNode, useRef } from "react";
+import { Platform, View } from "react-native";
 
 import { ICONS } from "@/constants/icons";
 import type { MenuChoice, MenuProps } from "@/services/ui/controls";
+
+/** Android's trigger has no click action of its own, which Switch Access and Voice Access need. */
+const TRIGGER_ACTIONS = Platform.select({ android: [{ name: "activate" }] });
 
 function createMenuAction({ label, icon, destructive }: MenuChoice, index: number): MenuAction {
   const [sfSymbol] = ICONS[icon];
@@ -11,12 +14,20 @@ function createMenuAction({ label, icon, destructive }: MenuChoice, index: numbe
 }
 
 export function NativeMenu({ label, choices, children }: MenuProps): ReactNode {
+  const menu = useRef<MenuComponentRef>(null);
   return (
     <MenuView
+      ref={menu}
       actions={choices.map(createMenuAction)}
       onPressAction={({ nativeEvent }) => choices[Number(nativeEvent.event)]?.onPress()}
     >
-      <View accessible role="button" aria-label={label}>
+      <View
+        accessible
+        role="button"
+        aria-label={label}
+        accessibilityActions={TRIGGER_ACTIONS}
+        onAccessibilityAction={() => menu.current?.show()}
+      >
         {children}
       </View>
     </MenuView>

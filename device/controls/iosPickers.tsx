@@ -1,6 +1,7 @@
 import { BottomSheet } from "@expo/ui/community/bottom-sheet";
 import { DateTimePicker } from "@expo/ui/community/datetime-picker";
-import { type ComponentProps, type ReactNode, useState } from "react";
+import { useIsFocused } from "expo-router";
+import { type ComponentProps, type ReactNode, use, useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
@@ -9,6 +10,7 @@ import { GAP } from "@/constants/spacing";
 import { inJapan, japanDate, startOfDate } from "@/contract/japanTime";
 import { usePalette } from "@/hooks/ui/usePalette";
 import { useToday } from "@/hooks/ui/useToday";
+import { ChildSheetContext } from "@/providers/ChildSheetContext";
 import type { DatePickerProps, PickerProps } from "@/services/ui/controls";
 
 interface PickerSheetProps extends Pick<
@@ -32,9 +34,16 @@ function PickerSheet({
   const { tint } = usePalette();
   const [instant, setInstant] = useState(initialInstant);
   const [status, setStatus] = useState<"open" | "confirmed" | "cancelled">("open");
+  const isFocused = useIsFocused();
+  const setHasChildSheet = use(ChildSheetContext);
+  useEffect(() => {
+    setHasChildSheet?.(true);
+    return () => setHasChildSheet?.(false);
+  }, [setHasChildSheet]);
+
   return (
     <BottomSheet
-      index={status === "open" ? 0 : -1}
+      index={status === "open" && isFocused ? 0 : -1}
       enablePanDownToClose
       onClose={() => (status === "confirmed" ? onPick(instant) : onCancel())}
     >
