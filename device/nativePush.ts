@@ -17,7 +17,7 @@ function parsePermission(response: Notifications.NotificationPermissionsStatus):
 async function createChannel(): Promise<void> {
   if (Platform.OS !== "android") return;
   await Notifications.setNotificationChannelAsync(PUSH_CHANNEL, {
-    name: "키워드와 댓글 알림",
+    name: "채팅, 댓글과 키워드 알림",
     importance: Notifications.AndroidImportance.HIGH,
   });
 }
