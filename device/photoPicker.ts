@@ -44,6 +44,12 @@ export const photoPicker = {
     return Promise.all((assets ?? []).map(copyToDocuments));
   },
 
+  async recoverPhotos() {
+    const result = await ImagePicker.getPendingResultAsync();
+    const assets = result && "assets" in result ? result.assets : null;
+    return Promise.all((assets ?? []).map(copyToDocuments));
+  },
+
   async shrink(address) {
     const editor = ImageManipulator.manipulate(resolveUri(address));
     // Measured once decoded, since only then is it upright.

@@ -193,6 +193,25 @@ describe("photos", () => {
     await advanceTime(1000);
     expect(screen.queryAllByLabelText("사진 1 지우기").length).toBe(photoCount);
   });
+
+  test.each([
+    ["/compose", 1],
+    ["/compose?board=trade", 0],
+  ])(
+    "after /compose was destroyed under the camera, %s recovers %d photos",
+    async (url, photoCount) => {
+      ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+      ImagePicker.launchCameraAsync.mockReturnValue(new Promise(() => undefined));
+      await launchApp("/compose");
+      fireEvent.press(screen.getByLabelText("사진 촬영"));
+      await advanceTime(1000);
+      screen.unmount();
+
+      mockPickerResult(ImagePicker.getPendingResultAsync);
+      await launchApp(url);
+      expect(screen.queryAllByLabelText("사진 1 지우기").length).toBe(photoCount);
+    },
+  );
 });
 
 test("sharing a plan opens the share sheet with its stops", async () => {

@@ -13,6 +13,7 @@ export const browserPhotoPicker: PhotoPicker = {
   pick: chooseFiles,
   requestCameraPermission: async () => true,
   takePhoto: () => chooseFiles(1),
+  recoverPhotos: async () => [],
   resolveUri: (address) => address,
   deleteUnusedPhotos: async () => undefined,
   // A browser's FormData takes a file only as a Blob.

@@ -1,9 +1,12 @@
 import { openSettings } from "expo-linking";
 
 import { TOO_MANY_PHOTOS } from "@/contract/photos";
+import { useAssertOutsideSheet } from "@/hooks/ui/useAssertOutsideSheet";
 import { useDevice } from "@/providers/DeviceContext";
 import { confirm } from "@/stores/ui/dialogs";
 import { showToast } from "@/stores/ui/toast";
+
+import { usePhotoRecovery } from "./usePhotoRecovery";
 
 interface PhotoSources {
   pickPhotos(limit: number): Promise<void>;
@@ -21,11 +24,13 @@ async function offerCameraSettings(): Promise<void> {
 
 /** Opens the photo library or the camera, and passes the photos' local addresses to `onAdd`. */
 export function usePhotoSources(onAdd: (addresses: string[]) => void): PhotoSources {
+  useAssertOutsideSheet("usePhotoSources");
   const { photoPicker } = useDevice();
+  const launchWithRecovery = usePhotoRecovery(onAdd);
   return {
     async pickPhotos(limit) {
       try {
-        const addresses = await photoPicker.pick(limit);
+        const addresses = await launchWithRecovery(() => photoPicker.pick(limit));
         // Some system pickers ignore the selection limit.
         if (addresses.length > limit) showToast(TOO_MANY_PHOTOS);
         onAdd(addresses);
@@ -36,7 +41,8 @@ export function usePhotoSources(onAdd: (addresses: string[]) => void): PhotoSour
 
     async takePhoto() {
       try {
-        if (await photoPicker.requestCameraPermission()) onAdd(await photoPicker.takePhoto());
+        if (await photoPicker.requestCameraPermission())
+          onAdd(await launchWithRecovery(photoPicker.takePhoto));
         else await offerCameraSettings();
       } catch {
         showToast("사진을 찍지 못했어요. 앨범에서 골라 주세요");
