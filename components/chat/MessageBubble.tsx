@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Photo } from "@/components/photos/Photo";
 import { AppText } from "@/components/ui/AppText";
+import { LinkedText } from "@/components/ui/LinkedText";
 import { Touchable } from "@/components/ui/Touchable";
 import { GAP } from "@/constants/spacing";
 import { hasContent } from "@/contract/chats";
@@ -53,14 +54,15 @@ export function MessageBubble({ message, isOwn, onLongPress }: MessageBubbleProp
       ))}
       {!!message.body && (
         <View style={[styles.bubble, { backgroundColor: isOwn ? palette.solid : palette.card }]}>
-          <AppText
+          <LinkedText
             ink={isOwn ? "onSolid" : "text"}
+            linkInk={isOwn ? "onSolid" : "tint"}
             accessibilityHint={isOwn ? "보낸 메시지" : "받은 메시지"}
             suppressHighlighting
             onLongPress={onLongPress}
           >
             {message.body}
-          </AppText>
+          </LinkedText>
         </View>
       )}
     </View>

@@ -1,3 +1,5 @@
+import { useRouter } from "expo-router";
+
 import { type Chat, hasContent, type Message } from "@/contract/chats";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 import { type ReportAndBlock, useReportAndBlock } from "@/hooks/reports/useReportAndBlock";
@@ -16,6 +18,7 @@ interface ChatMenus extends Pick<ReportAndBlock, "reportSheetProps"> {
 
 /** `receivedMessages` are the peer's loaded messages, oldest first. */
 export function useChatMenus(receivedMessages: Message[]): ChatMenus {
+  const router = useRouter();
   const goBack = useGoBack();
   const { createMuteChoice, createLeaveChoice } = useChatActions(goBack);
   const { createReportChoice, createBlockChoice, getMemberChoices, reportSheetProps } =
@@ -33,6 +36,11 @@ export function useChatMenus(receivedMessages: Message[]): ChatMenus {
   return {
     reportSheetProps,
     getChatChoices: (chat) => [
+      !!chat.peer_id && {
+        label: "프로필 보기",
+        icon: "person",
+        onPress: () => router.navigate(`/member/${chat.peer_id}`),
+      },
       createMuteChoice(chat),
       ...getPeerChoices(chat),
       createLeaveChoice(chat),
