@@ -28,12 +28,17 @@ function readRowTexts(phone: Phone) {
     );
 }
 
-test("a sale goes from chat to sold on two servers, one of which is killed", async ({ server, openApp }) => {
+test("a sale goes from chat to sold on two servers, one of which is killed", async ({
+  server,
+  openApp,
+}) => {
   const seller = await server.newMember({ nickname: "난바주민" });
   const buyer = await server.newMember({ nickname: "워홀3개월" });
   const sale = await submitSale(seller, { title: "소형 냉장고" });
   const settings = { DATABASE_URL: server.databaseUrl, PHOTO_DIR: server.photoDirectory };
-  const [sellerServer, buyerServer] = await Promise.all([1, 2].map(() => launchReleaseServer(settings)));
+  const [sellerServer, buyerServer] = await Promise.all(
+    [1, 2].map(() => launchReleaseServer(settings)),
+  );
   cleanups.push(sellerServer.stop, buyerServer.stop);
   const upstreams = { [seller.id]: sellerServer.url, [buyer.id]: buyerServer.url };
 
@@ -44,7 +49,13 @@ test("a sale goes from chat to sold on two servers, one of which is killed", asy
   }
   const sellerPhone = await openPhone(seller, "/community");
   const buyerPhone = await openPhone(buyer, `/post/${sale.id}`);
-  const texts = ["안녕하세요, 아직 있나요?", "네, 있어요", "토요일 어떠세요?", "주말에 갈게요", "잘 쓸게요"];
+  const texts = [
+    "안녕하세요, 아직 있나요?",
+    "네, 있어요",
+    "토요일 어떠세요?",
+    "주말에 갈게요",
+    "잘 쓸게요",
+  ];
 
   await buyerPhone.tap("채팅하기");
   await buyerPhone.tap(texts[0]);
@@ -63,9 +74,11 @@ test("a sale goes from chat to sold on two servers, one of which is killed", asy
   await expect(sellerPhone.text(texts[3])).toBeVisible();
 
   await sendText(buyerPhone, texts[4]);
-  await sellerPhone.tap("상태 변경");
-  await sellerPhone.text("판매 완료").click();
-  await expect(buyerPhone.button(/소형 냉장고.*판매 완료/)).toBeVisible();
+  for (const status of ["예약중", "판매 완료"]) {
+    await sellerPhone.tap("상태 변경");
+    await sellerPhone.text(new RegExp(`^${status}.* 바꾸기`)).click();
+    await expect(buyerPhone.button(new RegExp(`소형 냉장고.*${status}`))).toBeVisible();
+  }
   const expectedRows = texts.map((text) => expect.stringContaining(text));
   for (const phone of [sellerPhone, buyerPhone])
     await expect.poll(() => readRowTexts(phone)).toEqual(expectedRows);

@@ -69,7 +69,7 @@ test("the switch also deletes the member's posts", async ({ openApp, server }) =
   const member = await server.newMember();
   const post = await submitPost(member);
   const phone = await openApp("/my/delete-account", { as: member });
-  await phone.role("switch", "내 글과 댓글도 함께 삭제").click();
+  await phone.role("switch", "내 글, 댓글, 채팅도 함께 삭제").click();
   await confirmDeletion(phone);
   await phone.text("계정을 삭제했어요").waitFor();
 

@@ -100,10 +100,10 @@ test("a seller with no keyword alert gets a push for the first comment", async (
   await expect(phone.role("complementary", "푸시 알림")).toBeVisible();
 });
 
-test("a sale without comments tells a buyer about secret comments", async ({ openApp, server }) => {
+test("a sale without comments tells a buyer about chat", async ({ openApp, server }) => {
   const post = await submitSale(await server.newMember());
   const phone = await openApp(`/post/${post.id}`);
-  await expect(phone.text(/연락처는 .* 비밀 댓글로/)).toBeVisible();
+  await expect(phone.text(/거래 약속은 채팅으로/)).toBeVisible();
 });
 
 test("a sale without comments tells its seller that a notice will follow", async ({

@@ -21,7 +21,7 @@
     <input type="checkbox" name="delete_content" checked />
     {{/delete_content}} {{^delete_content}}
     <input type="checkbox" name="delete_content" />
-    {{/delete_content}} 내 글과 댓글도 함께 삭제
+    {{/delete_content}} 내 글, 댓글, 채팅도 함께 삭제
   </label>
   <p class="note">삭제한 계정은 되돌릴 수 없어요.</p>
   <button class="danger">계정 영구 삭제</button>

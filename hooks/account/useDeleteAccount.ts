@@ -36,8 +36,8 @@ export function useDeleteAccount(): AccountDeletion {
 
   async function requestDeletion(deleteContent: boolean): Promise<void> {
     const contentNote = deleteContent
-      ? "내 글과 댓글도 모두 지워져요."
-      : "내 글과 댓글은 ‘탈퇴한 회원’이 쓴 것으로 남아요.";
+      ? "내 글, 댓글, 채팅도 모두 지워져요."
+      : "내 글, 댓글, 채팅은 ‘탈퇴한 회원’이 쓴 것으로 남아요.";
     const isConfirmed = await confirm({
       title: "계정을 삭제할까요?",
       message: `${contentNote} 삭제한 계정은 되돌릴 수 없어요.`,

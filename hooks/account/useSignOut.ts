@@ -1,6 +1,7 @@
 import { useRef } from "react";
 
 import { useConnection } from "@/providers/ConnectionProvider";
+import { useOutboxStore } from "@/stores/chat/outbox";
 import { confirm } from "@/stores/ui/dialogs";
 import { showToast } from "@/stores/ui/toast";
 
@@ -17,6 +18,16 @@ const UNSYNCED_PROMPT = {
     "지금 로그아웃하면 계정에 저장하지 못한 일정, 체크, 학습 기록이 사라져요. 인터넷 연결과 내 일정을 먼저 확인해 주세요.",
   label: "지우고 로그아웃",
 };
+const UNSENT_PROMPT = {
+  ...UNSYNCED_PROMPT,
+  title: "아직 보내지 못한 채팅이 있어요",
+  message: "지금 로그아웃하면 보내지 못한 메시지가 사라져요.",
+};
+
+function getPrompt(hasUnsyncedChanges: boolean): typeof SYNCED_PROMPT {
+  if (hasUnsyncedChanges) return UNSYNCED_PROMPT;
+  return useOutboxStore.getState().messages.length > 0 ? UNSENT_PROMPT : SYNCED_PROMPT;
+}
 
 /** Attempts a final sync, then asks for confirmation, with a warning if data is still unsynced. */
 export function useSignOut(): () => Promise<void> {
@@ -31,7 +42,7 @@ export function useSignOut(): () => Promise<void> {
       await Promise.race([sync.syncNow(), timeout]);
       isSyncing.current = false;
     }
-    const prompt = sync.hasUnsyncedChanges() ? UNSYNCED_PROMPT : SYNCED_PROMPT;
+    const prompt = getPrompt(sync.hasUnsyncedChanges());
     if (!(await confirm({ ...prompt, destructive: true }))) return;
     await session.signOut().catch(() => showToast("로그아웃하지 못했어요. 다시 시도해 주세요"));
   };

@@ -30,6 +30,8 @@ export function createChatSocket(
     minReconnectionDelay: MIN_RECONNECT_DELAY_MS * (1 + Math.random()),
     shouldReconnectOnClose: ({ code }) => !Object.values(CLOSE_CODES).includes(code),
   });
+  // The default, "blob", makes React Native register a native blob handler for each connection.
+  socket.binaryType = "arraybuffer";
   let silenceTimer: ReturnType<typeof setTimeout> | undefined;
 
   /** A connection that lost its network emits no `close` event. */

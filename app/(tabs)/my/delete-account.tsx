@@ -33,7 +33,7 @@ function DeletionForm({ account }: { account: Account }): ReactNode {
           />
           <Row
             title="사진은 30일 안에 지워져요"
-            detail="글과 장소에 올린 모든 사진"
+            detail="글, 채팅, 장소에 올린 모든 사진"
             leading={<IconTile icon="photo" hue="indigo" size={30} />}
           />
           <Row
@@ -44,7 +44,7 @@ function DeletionForm({ account }: { account: Account }): ReactNode {
         </RowGroup>
         <RowGroup>
           <SwitchRow
-            title="내 글과 댓글도 함께 삭제"
+            title="내 글, 댓글, 채팅도 함께 삭제"
             detail="끄면 ‘탈퇴한 회원’이 쓴 것으로 남고, 나중에는 지울 수 없어요"
             isOn={deleteContent}
             onChange={setDeleteContent}
