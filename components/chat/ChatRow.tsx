@@ -13,7 +13,7 @@ import { GAP } from "@/constants/spacing";
 import type { Chat } from "@/contract/chats";
 import { formatMessagePreview, MISSING_POST_TEXT } from "@/services/chat/chatFormat";
 import { formatNickname } from "@/services/community/postFormat";
-import { formatAgo, formatBadgeCount, joinDetails } from "@/services/ui/format";
+import { formatAgo, formatBadgeCount } from "@/services/ui/format";
 import { useOutboxStore } from "@/stores/chat/outbox";
 
 export function ChatRow({ chat, onLongPress }: { chat: Chat; onLongPress(): void }): ReactNode {
@@ -28,19 +28,10 @@ export function ChatRow({ chat, onLongPress }: { chat: Chat; onLongPress(): void
     : formatMessagePreview(chat.last_message);
   const relativeTime = formatAgo((chat.last_message ?? chat).created_at);
   const unreadBadge = formatBadgeCount(chat.unread_count);
-  const unreadLabel = unreadBadge && `읽지 않은 메시지 ${unreadBadge}개`;
   const previewInk = unreadBadge ? "text" : "muted";
 
   return (
     <Touchable
-      aria-label={joinDetails(
-        nickname,
-        unreadLabel,
-        preview,
-        relativeTime,
-        postTitle,
-        chat.muted && "알림 꺼짐",
-      )}
       onPress={() => router.navigate(`/chat/${chat.id}`)}
       onLongPress={onLongPress}
       style={styles.row}
@@ -51,7 +42,11 @@ export function ChatRow({ chat, onLongPress }: { chat: Chat; onLongPress(): void
           <AppText bold numberOfLines={1} style={styles.nickname}>
             {nickname}
           </AppText>
-          {chat.muted && <Icon name="bellOff" size={14} ink="muted" />}
+          {chat.muted && (
+            <View role="img" aria-label="알림 꺼짐">
+              <Icon name="bellOff" size={14} ink="muted" />
+            </View>
+          )}
           <AppText variant="caption" ink="muted" style={styles.time}>
             {relativeTime}
           </AppText>
@@ -65,7 +60,11 @@ export function ChatRow({ chat, onLongPress }: { chat: Chat; onLongPress(): void
           >
             {preview}
           </AppText>
-          <CountBadge text={unreadBadge} />
+          {!!unreadBadge && (
+            <View role="img" aria-label={`읽지 않은 메시지 ${unreadBadge}개`}>
+              <CountBadge text={unreadBadge} />
+            </View>
+          )}
         </Inline>
         <AppText variant="caption" ink="muted" numberOfLines={1}>
           {postTitle}
