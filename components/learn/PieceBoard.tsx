@@ -22,7 +22,6 @@ function PieceTile({ piece, ...props }: PieceTileProps): ReactNode {
   const { card, separator } = usePalette();
   return (
     <Touchable
-      aria-label={piece.ja}
       accessibilityLanguage="ja"
       style={[styles.tile, { backgroundColor: card, borderColor: separator }]}
       {...props}
