@@ -25,6 +25,9 @@ const TERM_PATTERN = new RegExp(
   "g",
 );
 
+/** In レベル3から4に引き上げ, the new level has no レベル of its own. */
+const ABBREVIATED_LEVEL = /(レベル[1-5](?:から|→))([1-5])(?![\d時日分月])/g;
+
 /**
  * Folds character widths and removes spaces. Text copied from a screenshot wraps inside sentences,
  * so a line that starts with hiragana is joined to the previous one: 解除⏎されるまで.
@@ -35,7 +38,8 @@ export function normalizeAlert(text: string): string {
     .map((line) => dropInvisible(line).normalize("NFKC").replace(/\s/g, ""))
     .filter(Boolean)
     .join("\n")
-    .replace(/\n(?=[ぁ-ん])/g, "");
+    .replace(/\n(?=[ぁ-ん])/g, "")
+    .replace(ABBREVIATED_LEVEL, "$1レベル$2");
 }
 
 export function tokenizeAlert(normalizedText: string): AlertToken[] {
