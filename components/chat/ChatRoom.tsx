@@ -28,7 +28,7 @@ export function ChatRoom({ chatId, account }: { chatId: string; account: Account
   const { items, historyQuery } = messages;
   const receivedMessages =
     historyQuery.data?.messages.filter(({ sender_id }) => sender_id !== account.id) ?? [];
-  const menus = useChatMenus(receivedMessages);
+  const menus = useChatMenus(chatId, receivedMessages);
   useReadMark(chat, account.id, receivedMessages.at(-1)?.number ?? 0);
 
   const combinedQuery = {

@@ -17,12 +17,15 @@ interface ChatMenus extends Pick<ReportAndBlock, "reportSheetProps"> {
 }
 
 /** `receivedMessages` are the peer's loaded messages, oldest first. */
-export function useChatMenus(receivedMessages: Message[]): ChatMenus {
+export function useChatMenus(chatId: string, receivedMessages: Message[]): ChatMenus {
   const router = useRouter();
   const goBack = useGoBack();
   const { createMuteChoice, createLeaveChoice } = useChatActions(goBack);
   const { createReportChoice, createBlockChoice, getMemberChoices, reportSheetProps } =
-    useReportAndBlock(goBack);
+    useReportAndBlock(() => {
+      removePendingMessages((message) => message.chat_id === chatId);
+      goBack();
+    });
 
   /** A report is about the peer's last message or, if there is none, about the peer. */
   function getPeerChoices({ peer_id, peer_nickname }: Chat): MenuChoices {
