@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { StudyReminders } from "@/components/learn/StudyReminders";
+import { DeadlineReminders } from "@/components/checklists/DeadlineReminders";
 import { AppStack } from "@/components/navigation/AppStack";
 import { DialogHost } from "@/components/ui/DialogHost";
 import { RootToastHost } from "@/components/ui/ToastHost";
@@ -49,6 +50,7 @@ function RootStack(): ReactNode {
     <>
       <AppStack />
       <StudyReminders />
+      <DeadlineReminders />
     </>
   );
 }

@@ -17,9 +17,9 @@ const LIST_LABELS = {
 };
 
 export default function SettlementChecklistScreen(): ReactNode {
-  const { listId, selectList } = useSettlementList();
+  const { listId, shortcut, selectList } = useSettlementList();
   return (
-    <Screen title={listId === "traveler" ? "여행 준비" : "정착 준비"}>
+    <Screen title={shortcut.title}>
       <ScrollBody>
         <Segments labels={LIST_LABELS} value={listId} onChange={selectList} />
         <ChecklistBody checklist={CHECKLISTS[listId]} />

@@ -176,6 +176,14 @@ export const SHORTCUTS = {
     href: "/checklists",
     aliases: ["체크리스트", "워홀", "워킹홀리데이", "유학생", "주재원", "장기 거주", "여행 준비"],
   },
+  deadlines: {
+    title: "기한과 알림",
+    detail: "신고 기한과 재류카드 만료일을 챙겨요",
+    icon: "clock",
+    hue: "indigo",
+    href: "/deadlines",
+    aliases: ["재류카드 만료", "비자 만료", "재류 기한", "신고 기한"],
+  },
   leaving: {
     title: "귀국 준비",
     detail: "떠나기 전에 정리할 일",

@@ -8,6 +8,7 @@ import { AFTER_HOURS_CLINIC_SOURCE, HOSPITAL_SOURCE, POLICE_SOURCE } from "./pla
 import { SIZE_SOURCE } from "./sizes";
 import { WARD_SOURCE } from "./wards";
 import { WASTE_CREDIT, WASTE_SOURCE } from "./waste/streams";
+import { WEATHER_CREDIT } from "./weatherCredit";
 import { WORK_SOURCE } from "./work";
 
 interface Credit {
@@ -16,14 +17,6 @@ interface Credit {
   license?: string;
   url?: string;
 }
-
-/** The license requires a link to `url` on every screen that shows the weather. */
-export const WEATHER_CREDIT = {
-  topic: "날씨",
-  name: "Open-Meteo.com",
-  license: "CC BY 4.0",
-  url: "https://open-meteo.com/",
-} satisfies Credit;
 
 export const CREDITS: readonly Credit[] = [
   { topic: "합성 음성", name: VOICE_CREDIT, url: "https://creativecommons.org/licenses/by/3.0/" },

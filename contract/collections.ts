@@ -25,6 +25,8 @@ export const COLLECTIONS = {
       ward_id: contentIdField.nullish(),
       move_in: dateField.nullish(),
       departure: dateField.nullish(),
+      /** The last valid date of the residence card. */
+      card_expiry: dateField.nullish(),
     }),
     maxRecords: 1,
   },

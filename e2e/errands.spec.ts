@@ -75,3 +75,50 @@ test("the leaving checklist counts back from the departure date", async ({ openA
   await expect(phone.role("checkbox", /^전출신고 D-23/)).toBeVisible();
   await expect(phone.role("checkbox", /^은행 계좌 정리 1월 27일까지 권장/)).toBeVisible();
 });
+
+function readReminders(phone, group) {
+  return phone.page.evaluate((key) => JSON.parse(localStorage.getItem(key)), `reminders.${group}`);
+}
+
+test("a deadline appears on Home, which leads to its reminders", async ({ openApp }) => {
+  const phone = await openApp("/checklists", OFFLINE_GUEST);
+  await phone.tap("입주일 정하기");
+  await phone.role("radio", "1월 3일 (일)").click();
+  await phone.tap("뒤로");
+  await phone.tap(/^전입신고 외 2건 D-10 .*1월 15일 \(금\)까지 다녀오세요/);
+  await phone.role("switch", "기한 알림 받기").click();
+  await expect
+    .poll(() => readReminders(phone, "deadlines"))
+    .toContainEqual(expect.objectContaining({ title: "전입신고 외 2건 · D-2" }));
+});
+
+test("clearing the residence card's expiry cancels its reminders", async ({ openApp }) => {
+  const phone = await openApp("/deadlines", OFFLINE_GUEST);
+  await phone.pickDate("만료일", "2027-04-30");
+  await phone.role("switch", "만료 알림 받기").click();
+  await expect.poll(() => readReminders(phone, "residenceCard")).toHaveLength(5);
+  await phone.tap("만료일 지우기");
+  await expect.poll(() => readReminders(phone, "residenceCard")).toEqual([]);
+});
+
+for (const [profileLabel, stepTitle] of [
+  ["장기 거주자", /^주민세 내기/],
+  ["여행자", /^여행자 보험 들기/],
+]) {
+  test(`the profile ${profileLabel} and its ticks reach a second phone`, async ({
+    openApp,
+    server,
+  }) => {
+    const member = await server.newMember();
+    const phone = await openApp("/my/profile", { as: member });
+    await phone.role("radio", profileLabel).click();
+    await phone.openTab("홈");
+    await phone.tap(/^(정착|여행) 준비$/);
+    const tickResponse = phone.page.waitForResponse(/ticks\/changes/);
+    await phone.role("checkbox", stepTitle).click();
+    await tickResponse;
+
+    const secondPhone = await openApp("/checklists", { as: member });
+    await expect(secondPhone.role("checkbox", stepTitle)).toBeChecked();
+  });
+}

@@ -2,6 +2,7 @@ import { useAccountStore, useOwnerBackupStore } from "./account/account";
 import { useCodeRequestStore } from "./account/codeRequest";
 import { useOutboxStore } from "./chat/outbox";
 import { useTickStore } from "./checklists/checklists";
+import { useDeadlineReminderStore } from "./checklists/reminders";
 import { useLegacyChecklistSettingsStore } from "./checklists/settings";
 import { useRecordStore } from "./sync/recordStore";
 import { useCollectionDayStore } from "./waste/collectionDays";
@@ -32,6 +33,7 @@ export const PERSISTED_STORES: Persistence[] = [
   useHomeAddressStore,
   usePlannerStore,
   useTickStore,
+  useDeadlineReminderStore,
   useLegacyChecklistSettingsStore,
   useRecordStore,
 ];

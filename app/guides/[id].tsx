@@ -7,7 +7,7 @@ import { CostSection } from "@/components/guides/CostSection";
 import { ErrandSection } from "@/components/guides/ErrandSection";
 import { PlaceSection } from "@/components/guides/PlaceSection";
 import { ProcedureSection } from "@/components/guides/ProcedureSection";
-import { ShortcutGroup } from "@/components/guides/ShortcutGroup";
+import { ShortcutGroup } from "@/components/navigation/ShortcutGroup";
 import { SummaryCard } from "@/components/guides/SummaryCard";
 import { UtteranceSection } from "@/components/guides/UtteranceSection";
 import { NotFoundScreen } from "@/components/navigation/NotFoundScreen";
@@ -30,7 +30,7 @@ export default function GuideScreen(): ReactNode {
         <BringSection items={guide.bring} />
         <CostSection costs={guide.costs} />
         <PlaceSection places={guide.places} />
-        <ContactSection guide={guide} />
+        <ContactSection contactIds={guide.contactIds} helplines={guide.helplines} />
         <UtteranceSection title="일본어로 말하기" utterances={getUtterances(guide)} />
         <ErrandSection guide={guide} />
         <ShortcutGroup ids={[...(guide.shortcutIds ?? []), "ask"]} />

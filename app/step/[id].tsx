@@ -5,7 +5,8 @@ import { StyleSheet } from "react-native";
 import { DueDateCard } from "@/components/checklists/DueDateCard";
 import { LocationSection } from "@/components/checklists/LocationSection";
 import { BringSection } from "@/components/guides/BringSection";
-import { ShortcutGroup } from "@/components/guides/ShortcutGroup";
+import { ContactSection } from "@/components/guides/ContactSection";
+import { ShortcutGroup } from "@/components/navigation/ShortcutGroup";
 import { SummaryCard } from "@/components/guides/SummaryCard";
 import { UtteranceSection } from "@/components/guides/UtteranceSection";
 import { ErrandWords } from "@/components/learn/ErrandWords";
@@ -13,6 +14,7 @@ import { NotFoundScreen } from "@/components/navigation/NotFoundScreen";
 import { LinkRow } from "@/components/navigation/LinkRow";
 import { AddToPlannerButton } from "@/components/planner/AddToPlannerButton";
 import { Badge } from "@/components/ui/Badge";
+import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Footnote } from "@/components/ui/Footnote";
 import { Inline } from "@/components/ui/Inline";
@@ -28,6 +30,7 @@ import { useChecklistSettings } from "@/hooks/checklists/useChecklistSettings";
 import { useDoneStepIds } from "@/hooks/checklists/useDoneStepIds";
 import { useToday } from "@/hooks/ui/useToday";
 import { getDueDate } from "@/services/checklists/checklists";
+import { formatClosureNotice } from "@/services/checklists/officeClosure";
 import { getStepDateWindow } from "@/services/checklists/stepDateWindow";
 import { getUtterances } from "@/services/guides/utterances";
 import { createChecklistStop } from "@/services/planner/stopDrafts";
@@ -36,7 +39,8 @@ import { setTick } from "@/stores/checklists/checklists";
 function StepDetail({ step }: { step: ChecklistStep }): ReactNode {
   const settings = useChecklistSettings();
   const isDone = useDoneStepIds().has(step.id);
-  const dueDate = getDueDate(step, settings, useToday());
+  const today = useToday();
+  const dueDate = getDueDate(step, settings, today);
 
   return (
     <Screen
@@ -65,6 +69,9 @@ function StepDetail({ step }: { step: ChecklistStep }): ReactNode {
           badge={isDone && <Badge tone="success" label="완료했어요" />}
         />
         <DueDateCard step={step} dueDate={dueDate} isDone={isDone} />
+        {dueDate && !isDone && (
+          <Banner tone="warning" message={formatClosureNotice(step.where, dueDate.date, today)} />
+        )}
         {step.guide && (
           <RowGroup>
             <LinkRow
@@ -80,14 +87,16 @@ function StepDetail({ step }: { step: ChecklistStep }): ReactNode {
           <Footnote>{CHECKLIST_NOTE}</Footnote>
         </BringSection>
         <LocationSection step={step} />
+        <ContactSection helplines={step.helplines} />
         <UtteranceSection title="창구에서 할 말" utterances={getUtterances(step)} />
         <ErrandWords stepId={step.id} />
         <RowGroup>
           <LinkRow {...SHORTCUTS.ask} />
         </RowGroup>
-        {(step.guide?.sources ?? [CHECKLIST_SOURCE]).map((source) => (
+        {step.sources?.map((source) => (
           <SourceNote key={source.name} source={source} />
         ))}
+        {!step.guide && <SourceNote source={CHECKLIST_SOURCE} />}
       </ScrollBody>
     </Screen>
   );

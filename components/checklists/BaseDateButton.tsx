@@ -2,11 +2,12 @@ import { type ReactNode, useState } from "react";
 
 import { Button } from "@/components/ui/Button";
 import { Footnote } from "@/components/ui/Footnote";
+import type { BaseDateKind } from "@/content/checklists/step";
 import type { JapanDate } from "@/contract/japanTime";
 import { useChecklistSettings } from "@/hooks/checklists/useChecklistSettings";
 import { useToday } from "@/hooks/ui/useToday";
 import { useDevice } from "@/providers/DeviceContext";
-import { BASE_DATE_LABELS, type BaseDateKind } from "@/services/checklists/checklists";
+import { BASE_DATE_LABELS } from "@/services/checklists/checklists";
 import { formatDate } from "@/services/ui/format";
 import { saveChecklistSettings } from "@/stores/checklists/settings";
 import { showMenu } from "@/stores/ui/dialogs";

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { ShortcutGroup } from "@/components/navigation/ShortcutGroup";
 import { SyncNote } from "@/components/planner/SyncNote";
 import { AppText } from "@/components/ui/AppText";
 import { Banner } from "@/components/ui/Banner";
@@ -10,7 +11,12 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
 import { SourceNote } from "@/components/ui/SourceNote";
 import { Surface } from "@/components/ui/Surface";
-import { type Checklist, CHECKLIST_NOTE, CHECKLIST_SOURCE } from "@/content/checklists/lists";
+import {
+  type Checklist,
+  CHECKLIST_NOTE,
+  CHECKLIST_SOURCE,
+  CHECKLISTS,
+} from "@/content/checklists/lists";
 import { useChecklistSettings } from "@/hooks/checklists/useChecklistSettings";
 import { useDoneStepIds } from "@/hooks/checklists/useDoneStepIds";
 import { useToday } from "@/hooks/ui/useToday";
@@ -43,6 +49,7 @@ export function ChecklistBody({ checklist }: { checklist: Checklist }): ReactNod
         <ProgressBar label={`${title} 진행률`} done={doneCount} total={steps.length} />
       </Surface>
       {countsFrom && <BaseDateHint kind={countsFrom} />}
+      {checklist !== CHECKLISTS.traveler && <ShortcutGroup ids={["deadlines"]} />}
       {stages.map((stage) => (
         <Section key={stage} title={stage}>
           <RowGroup>

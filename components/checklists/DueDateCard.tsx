@@ -6,7 +6,7 @@ import { Inline } from "@/components/ui/Inline";
 import { Surface } from "@/components/ui/Surface";
 import { GAP } from "@/constants/spacing";
 import type { ChecklistStep } from "@/content/checklists/step";
-import { BASE_DATE_LABELS, type DueDate, getBaseDateKind } from "@/services/checklists/checklists";
+import { BASE_DATE_LABELS, type DueDate } from "@/services/checklists/checklists";
 import { formatDay } from "@/services/ui/format";
 
 import { BaseDateButton } from "./BaseDateButton";
@@ -21,7 +21,7 @@ interface DueDateCardProps {
 
 export function DueDateCard({ step, dueDate, isDone }: DueDateCardProps): ReactNode {
   if (!step.due) return null;
-  const kind = getBaseDateKind(step);
+  const kind = step.due.from;
   return (
     <Surface style={styles.card}>
       <Inline spread wrap>

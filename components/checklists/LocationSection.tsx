@@ -1,12 +1,13 @@
+import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Section } from "@/components/ui/Section";
 import { SourceNote } from "@/components/ui/SourceNote";
 import { Surface } from "@/components/ui/Surface";
 import type { ChecklistStep } from "@/content/checklists/step";
-import { WARD_SOURCE } from "@/content/wards";
 import { useChecklistSettings } from "@/hooks/checklists/useChecklistSettings";
 import { openDirections } from "@/hooks/map/openDirections";
 import { formatStepLocation, getStepOffice } from "@/services/checklists/checklists";
@@ -33,20 +34,29 @@ export function LocationSection({ step }: { step: ChecklistStep }): ReactNode {
             <AppText variant="label" ink="muted" japanese selectable>
               {`${office.name_ja}\n${office.address}`}
             </AppText>
-            <Button
-              kind="soft"
-              small
-              icon="directions"
-              label="길찾기"
-              onPress={() => openDirections(office)}
-            />
+            <ButtonRow>
+              <Button
+                kind="soft"
+                small
+                icon="directions"
+                label="길찾기"
+                onPress={() => openDirections(office.position ?? office.address)}
+              />
+              <Button
+                kind="soft"
+                small
+                icon="clock"
+                label="시간·전화"
+                onPress={() => router.navigate(`/public-places/${office.id}`)}
+              />
+            </ButtonRow>
           </>
         )}
         {isWardOffice && !office && (
           <Button kind="soft" small icon="pin" label="사는 구 고르기" onPress={openWardPicker} />
         )}
       </Surface>
-      {isWardOffice && office && <SourceNote source={WARD_SOURCE} />}
+      {office && <SourceNote source={office.source} />}
       {isPickingWard && <WardSheet onClose={() => setIsPickingWard(false)} />}
     </Section>
   );

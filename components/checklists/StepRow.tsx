@@ -11,6 +11,7 @@ import { GAP } from "@/constants/spacing";
 import type { ChecklistStep } from "@/content/checklists/step";
 import type { JapanDate } from "@/contract/japanTime";
 import { type BaseDates, getDueDate } from "@/services/checklists/checklists";
+import { formatClosureNotice } from "@/services/checklists/officeClosure";
 import { setTick } from "@/stores/checklists/checklists";
 
 import { DueBadge } from "./DueBadge";
@@ -31,6 +32,7 @@ export const StepRow = memo(function StepRow({
 }: StepRowProps): ReactNode {
   const router = useRouter();
   const dueDate = getDueDate(step, baseDates, today);
+  const closureNotice = dueDate && !isDone && formatClosureNotice(step.where, dueDate.date, today);
   return (
     <Inline gap={0} style={styles.row}>
       <Touchable
@@ -41,7 +43,7 @@ export const StepRow = memo(function StepRow({
       >
         <Row
           title={step.title}
-          detail={step.summary}
+          detail={closureNotice ? `${step.summary}\n${closureNotice}` : step.summary}
           leading={<Tick isOn={isDone} />}
           badge={dueDate && !isDone && <DueBadge dueDate={dueDate} />}
         />

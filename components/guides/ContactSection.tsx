@@ -8,9 +8,11 @@ import { MAIN_CONTACTS, SUPPORT_CONTACTS } from "@/content/emergency";
 import type { Guide } from "@/content/guides/guide";
 import { useFeed } from "@/hooks/api/useFeed";
 
-/** The emergency contacts and then the helplines of `guide`, each with a call button. */
-export function ContactSection({ guide }: { guide: Guide }): ReactNode {
-  const { contactIds = [], helplines = [] } = guide;
+/** The emergency contacts and then the helplines, each with a call button. */
+export function ContactSection({
+  contactIds = [],
+  helplines = [],
+}: Pick<Guide, "contactIds" | "helplines">): ReactNode {
   const overrides = useFeed("config").value?.emergency_contacts;
   const allContacts = applyContactOverrides([...MAIN_CONTACTS, ...SUPPORT_CONTACTS], overrides);
   const contacts = [

@@ -8,28 +8,32 @@ import { Surface } from "@/components/ui/Surface";
 import { Touchable } from "@/components/ui/Touchable";
 import { SHORTCUTS } from "@/constants/shortcuts";
 import { GAP } from "@/constants/spacing";
+import { useSettlementList } from "@/hooks/checklists/useSettlementList";
 
 interface Helper extends Tile {
   title: string;
   href: Href;
 }
 
-const HELPERS: Helper[] = [
-  SHORTCUTS.emergency,
-  SHORTCUTS.exchange,
-  { ...SHORTCUTS.wasteDictionary, title: "분리수거" },
-  SHORTCUTS.sizes,
-  { title: "추천 코스", icon: "route", hue: "blue", href: "/itineraries" },
-  { title: "축제", icon: "festival", hue: "pink", href: "/festivals" },
-  SHORTCUTS.settlement,
-  { title: "내 일정", icon: "calendar", hue: "orange", href: "/planner" },
-];
+function listHelpers(checklistShortcut: Helper): Helper[] {
+  return [
+    SHORTCUTS.emergency,
+    SHORTCUTS.exchange,
+    { ...SHORTCUTS.wasteDictionary, title: "분리수거" },
+    SHORTCUTS.sizes,
+    { title: "추천 코스", icon: "route", hue: "blue", href: "/itineraries" },
+    { title: "축제", icon: "festival", hue: "pink", href: "/festivals" },
+    checklistShortcut,
+    { title: "내 일정", icon: "calendar", hue: "orange", href: "/planner" },
+  ];
+}
 
 export const HelperGrid = memo(function HelperGrid(): ReactNode {
   const router = useRouter();
+  const { shortcut } = useSettlementList();
   return (
     <Surface style={styles.grid}>
-      {HELPERS.map(({ title, icon, hue, href }) => (
+      {listHelpers(shortcut).map(({ title, icon, hue, href }) => (
         <Touchable key={title} onPress={() => router.navigate(href)} style={styles.cell}>
           <IconTile icon={icon} hue={hue} />
           <AppText variant="caption" centered>

@@ -1,6 +1,6 @@
 import { useNavigation } from "expo-router";
 import { StackActions, useRoute } from "expo-router/react-navigation";
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useDeferredValue, useEffect } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { subscribeToDataErasure } from "@/stores/account/account";
@@ -14,6 +14,7 @@ export const TAB_STACK_SETTINGS = { anchor: "index" };
 export function TabStack(): ReactNode {
   const navigation = useNavigation();
   const { key: tabKey } = useRoute();
+  const isFirstPaintDone = useDeferredValue(true, false);
 
   // The next user starts at the tab's first screen.
   useEffect(
@@ -25,6 +26,9 @@ export function TabStack(): ReactNode {
       }),
     [navigation, tabKey],
   );
+
+  // Native tabs all mount at start. A hidden one defers its screens, and so their imports.
+  if (!isFirstPaintDone && !navigation.isFocused()) return null;
 
   return (
     <SafeAreaProvider>

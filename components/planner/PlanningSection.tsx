@@ -15,7 +15,7 @@ import { formatDate, joinDetails } from "@/services/ui/format";
 export function PlanningSection(): ReactNode {
   const nextPlan = useNextPlan();
   const doneStepIds = useDoneStepIds();
-  const { listId } = useSettlementList();
+  const { listId, shortcut } = useSettlementList();
 
   function formatProgress(checklist: Checklist): string | undefined {
     const doneCount = countDoneSteps(checklist, doneStepIds);
@@ -38,8 +38,8 @@ export function PlanningSection(): ReactNode {
           small
         />
         <LinkRow
-          {...SHORTCUTS.settlement}
-          detail={formatProgress(CHECKLISTS[listId]) ?? SHORTCUTS.settlement.detail}
+          {...shortcut}
+          detail={formatProgress(CHECKLISTS[listId]) ?? shortcut.detail}
           small
         />
         <LinkRow

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { CreditNote } from "@/components/ui/CreditNote";
-import { WEATHER_CREDIT } from "@/content/credits";
+import { WEATHER_CREDIT } from "@/content/weatherCredit";
 
 export function WeatherCredit(): ReactNode {
   const { name, license, url } = WEATHER_CREDIT;

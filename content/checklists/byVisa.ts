@@ -1,6 +1,8 @@
 import { DAILY_LIFE } from "@/content/guides/dailyLife";
+import { HELPLINES } from "@/content/guides/helplines";
 import { WORK } from "@/content/guides/work";
 
+import { STEP_SOURCES } from "./sources";
 import { type ChecklistStep, getGuideFields, STAGE } from "./step";
 
 export const STUDENT = {
@@ -21,9 +23,10 @@ export const STUDENT = {
     title: "학교에 주소 알리기",
     summary: "학생증과 통학 정기권도 알아봐요",
     detail:
-      "새 주소와 전화번호를 학교에 알려요. 내야 할 서류와 통학 정기권을 살 수 있는 과정인지는 학교에 확인해 주세요.",
+      "새 주소와 전화번호, 통학 구간을 학교에 알려요. 통학 정기권(通学定期券)은 철도 회사가 지정한 학교의 학생만 살 수 있고, 연구생과 과목 이수생은 보통 대상이 아니에요. 유학생 창구에 내 과정이 대상인지, 역에 학생증만 보여 주면 되는지 통학 증명서도 필요한지 물어보세요.",
     bring: ["주소가 적힌 재류카드", "여권"],
     where: { text: "학교 유학생 담당 창구" },
+    sources: [STEP_SOURCES.commuterPass, STEP_SOURCES.commuterPassSchools],
   },
   workRules: {
     id: "student-work-rules",
@@ -52,9 +55,11 @@ export const WORKING_HOLIDAY = {
     title: "일할 수 없는 곳 알아 두기",
     summary: "풍속영업소에서는 일할 수 없어요",
     detail:
-      "바, 나이트클럽, 파친코 같은 풍속영업소에서 일하면 강제 퇴거될 수 있어요. 헷갈리는 가게라면 일을 시작하기 전에 출입국재류관리국에 확인해 주세요.",
+      "바, 나이트클럽, 파친코 같은 풍속영업소에서 일하면 강제 퇴거될 수 있어요. 풍속영업소는 허가증(風俗営業許可証)을 잘 보이는 곳에 걸어야 하니 면접 때 살펴보세요. 허가증이 안 보여도 헷갈린다면 일하기 전에 아래 인포메이션 센터에 업종과 맡을 일을 말하고, 워킹홀리데이로 해도 되는지 물어보세요.",
     bring: ["지정서가 붙은 여권", "재류카드"],
     where: { text: "일할 곳" },
+    helplines: [HELPLINES.immigration],
+    sources: [STEP_SOURCES.amusementPermit],
   },
   wageTax: {
     id: "holiday-wage-tax",
@@ -73,10 +78,12 @@ export const WORKING_HOLIDAY = {
     title: "1년 뒤 계획 세우기",
     summary: "일본 안에서는 연장할 수 없어요",
     detail:
-      "머물 수 있는 기간은 1년까지예요. 2025년 10월부터 두 번 참가할 수 있지만, 한국에 돌아가서 다시 신청해야 해요. 취업 비자로 바꾸는 신청은 일본에서도 할 수 있으니 조건을 출입국재류관리국에 확인해 주세요.",
+      "머물 수 있는 기간은 1년까지예요. 2025년 10월부터 두 번 참가할 수 있지만, 한국에 돌아가서 다시 신청해야 해요. 취업 비자로 바꾸는 신청은 일본에서도 할 수 있어요. 사무직과 기술직의 비자(技術・人文知識・国際業務)는 일과 관련된 전공으로 대학이나 일본의 전문학교를 나왔거나 경력이 10년(통번역, 해외 거래 등은 3년) 이상이어야 하고, 급여가 일본인과 같거나 많아야 해요.",
     bring: ["여권", "재류카드"],
     where: "immigration",
     sentenceIds: [45, 50],
+    helplines: [HELPLINES.immigration],
+    sources: [STEP_SOURCES.workVisa],
   },
 } satisfies Record<string, ChecklistStep>;
 
@@ -87,7 +94,7 @@ export const EXPAT = {
     title: "연금 이중 가입 피하기",
     summary: "5년 이하 파견은 한국 연금만 내요",
     detail:
-      "한일 사회보장협정에 따라 5년 이하로 파견된 사람은 한국 국민연금에만 가입해요. 건강보험에는 적용되지 않고, 두 나라의 가입 기간을 합쳐 주지도 않아요. 가입 증명서를 받는 방법은 국민연금공단에 확인해 주세요.",
+      "한일 사회보장협정에 따라 5년 이하로 파견된 사람은 한국 국민연금에만 가입해요. 건강보험에는 적용되지 않고, 두 나라의 가입 기간을 합쳐 주지도 않아요. 떠나기 전에 한국 회사의 인사 담당에게 국민연금공단의 ‘사회보장협정 가입증명서’를 받아 달라고 하고, 일본 근무처에 내세요.",
     bring: ["파견을 증명하는 회사 서류"],
     where: { text: "국민연금공단" },
   },
@@ -108,7 +115,7 @@ export const EXPAT = {
     title: "회사 사회보험 확인",
     summary: "건강보험과 후생연금에 드는지 물어요",
     detail:
-      "일본의 건강보험(健康保険)과 후생연금(厚生年金)에 가입되는지 회사에 확인해 주세요. 회사 건강보험에 든다면 국민건강보험에는 따로 가입하지 않아요.",
+      "구청에 가기 전에 일본 근무처의 인사 담당에게 건강보험(健康保険)과 후생연금(厚生年金)에 드는지, 가입일은 언제인지, 가족도 피부양자로 올려 주는지 물어보세요. 회사 건강보험에 든다면 국민건강보험에는 따로 가입하지 않아요.",
     bring: ["재류카드"],
     where: { text: "회사 인사 담당" },
   },

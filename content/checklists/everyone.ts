@@ -5,6 +5,8 @@ import { MONEY } from "@/content/guides/money";
 import { RESIDENCE } from "@/content/guides/residence";
 import { TRAVEL } from "@/content/guides/travel";
 
+import { DEADLINE_STEPS } from "./deadlines";
+import { STEP_SOURCES } from "./sources";
 import { type ChecklistStep, getGuideFields, STAGE } from "./step";
 
 export const EVERYONE = {
@@ -17,6 +19,7 @@ export const EVERYONE = {
       "재류카드(在留カード)를 받으면 이름과 재류 기간이 맞는지 살펴보세요. 공항에서 받지 못했다면 전입신고 2–3주 뒤에 우편으로 와요. 16세 이상은 늘 가지고 다녀야 하고, 잃어버리면 경찰에 신고한 뒤 14일 안에 재발급을 신청해요.",
     bring: ["여권", "비자"],
     where: { text: "공항 입국 심사대" },
+    shortcutIds: ["deadlines"],
   },
   transitCard: {
     id: "transit-card",
@@ -27,31 +30,22 @@ export const EVERYONE = {
     where: { text: "역 발매기" },
   },
   movingIn: {
-    id: "moving-in",
+    ...DEADLINE_STEPS.movingIn,
     stage: STAGE.twoWeeks,
-    title: "전입신고",
     summary: "재류카드와 여권을 챙겨 가요",
     ...getGuideFields(HOUSING.movingIn),
-    where: "ward_office",
-    due: { days: 14, legal: true },
   },
   healthInsurance: {
-    id: "health-insurance",
+    ...DEADLINE_STEPS.healthInsurance,
     stage: STAGE.twoWeeks,
-    title: "국민건강보험 가입",
     summary: "회사 보험이 없다면 전입신고와 같은 날",
     ...getGuideFields(HEALTH.insurance),
-    where: "ward_office",
-    due: { days: 14, legal: true },
   },
   pension: {
-    id: "national-pension",
+    ...DEADLINE_STEPS.pension,
     stage: STAGE.twoWeeks,
-    title: "국민연금 가입",
     summary: "면제 신청도 물어보세요",
     ...getGuideFields(MONEY.pension),
-    where: "ward_office",
-    due: { days: 14, legal: true },
   },
   residentRecord: {
     id: "resident-record",
@@ -59,10 +53,11 @@ export const EVERYONE = {
     title: "주민표 떼기",
     summary: "구청에 간 김에 받아 두면 편해요",
     detail:
-      "주민표(住民票)는 한국의 주민등록등본 같은 서류예요. 휴대폰이나 계좌를 만들 때 달라고 하는 곳이 있어요. 국적이나 마이넘버가 나와야 하는지는 낼 곳에 확인해 주세요.",
+      "주민표(住民票)는 한국의 주민등록등본 같은 서류예요. 휴대폰이나 계좌를 만들 때 달라고 하는 곳이 있어요. 국적, 재류 자격, 재류 기간은 신청해야 나오니 신청서에서 모두 표시하세요. 마이넘버는 낼 곳에서 넣어 오라고 할 때만 넣어요.",
     bring: ["재류카드", "수수료"],
     where: "ward_office",
     sentenceIds: [36],
+    sources: [STEP_SOURCES.residentRecord],
   },
   utilities: {
     id: "utilities",
@@ -102,22 +97,20 @@ export const EVERYONE = {
     title: "쓰레기 요일 알아 두기",
     summary: "동네마다 수거 요일이 달라요",
     detail:
-      "오사카시는 지정 봉투가 없어서 속이 보이는 봉투에 종류별로 담아 내요. 잘못 나눈 봉투는 가져가지 않아요. 건물이 따로 정한 요일이 있는지는 관리 회사에 확인해 주세요.",
+      "오사카시는 지정 봉투가 없어서 속이 보이는 봉투에 종류별로 담아 내요. 잘못 나눈 봉투는 가져가지 않아요. 요일은 건물 게시판이나 쓰레기 두는 곳에서 찾아요. 적혀 있지 않으면 계약서에 나온 관리 회사에 종류별 요일과 내놓는 시간, 장소를 물어보세요.",
     bring: [],
     where: { text: "건물 게시판이나 관리 회사" },
     sentenceIds: [28],
     shortcutIds: ["collectionDays", "wasteDictionary"],
   },
   overseasRegistration: {
-    id: "overseas-registration",
+    ...DEADLINE_STEPS.overseasRegistration,
     stage: STAGE.ninetyDays,
-    title: "재외국민등록",
     summary: "총영사관이나 온라인에서 해요",
     detail:
-      "외국에 90일 넘게 머무는 한국 국민의 의무예요. 주소를 정한 날부터 90일 안에 등록하고, 나중에 소급해서 등록할 수는 없어요. 등록한 내용이 바뀌면 30일 안에 신고해요. 필요한 서류는 총영사관에 확인해 주세요.",
+      "외국에 90일 넘게 머무는 한국 국민의 의무예요. 주소를 정한 날부터 90일 안에 등록하고, 나중에 소급해서 등록할 수는 없어요. 총영사관에 가거나 재외동포365 민원포털(g4k.go.kr)에서 신청해요. 신분증과 함께 비자나 입국 도장처럼 일본 체류를 보여 주는 서류를 내요. 등록한 내용이 바뀌면 30일 안에 신고해요.",
     bring: ["여권", "재류카드"],
-    where: { text: "주오사카 총영사관이나 g4k.go.kr" },
-    due: { days: 90, legal: true },
+    sources: [STEP_SOURCES.overseasRegistration],
   },
   bicycle: {
     id: "bicycle",
@@ -153,5 +146,6 @@ export const EVERYONE = {
     summary: "만료 약 3개월 전부터 신청해요",
     ...getGuideFields(RESIDENCE.visaRenewal),
     where: "immigration",
+    shortcutIds: ["deadlines"],
   },
 } satisfies Record<string, ChecklistStep>;

@@ -1,10 +1,13 @@
+import { HELPLINES } from "@/content/guides/helplines";
 import { HOUSING } from "@/content/guides/housing";
 import { MONEY } from "@/content/guides/money";
 
+import { DEADLINE_STEPS } from "./deadlines";
+import { STEP_SOURCES } from "./sources";
 import { type ChecklistStep, getGuideFields, STAGE } from "./step";
 
 function advisedBefore(days: number): ChecklistStep["due"] {
-  return { days: -days, legal: false };
+  return { from: "departure", days: -days, legal: false };
 }
 
 export const LEAVING_STEPS: readonly ChecklistStep[] = [
@@ -23,11 +26,12 @@ export const LEAVING_STEPS: readonly ChecklistStep[] = [
     title: "큰 가전 처분",
     summary: "냉장고, 세탁기, TV, 에어컨은 시에서 안 가져가요",
     detail:
-      "가전 리사이클법 대상이라 대형 쓰레기로 낼 수 없어요. 쓸 만하면 중고 게시판에 올리고, 버린다면 산 가게에 수거를 맡겨요. 요금과 날짜는 가게에 확인해 주세요.",
+      "가전 리사이클법 대상이라 대형 쓰레기로 낼 수 없어요. 쓸 만하면 중고 게시판에 올리세요. 버린다면 산 가게가 가져갈 의무가 있고, 리사이클 요금과 운반비를 내요. 가게에 제조사와 크기를 말하고 두 요금의 합계와 가장 빠른 수거일을 물어보세요. 산 곳을 모르면 우체국에서 리사이클 요금을 내고 지정 인수 장소에 직접 가져가요.",
     bring: ["제조사와 크기를 적은 메모"],
     where: { text: "중고 게시판이나 산 가게" },
     due: advisedBefore(30),
     shortcutIds: ["sell"],
+    sources: [STEP_SOURCES.applianceRecycling],
   },
   {
     id: "leaving-bulky-waste",
@@ -52,15 +56,12 @@ export const LEAVING_STEPS: readonly ChecklistStep[] = [
     due: advisedBefore(30),
   },
   {
-    id: "leaving-moving-out",
+    ...DEADLINE_STEPS.movingOut,
     stage: STAGE.twoWeeksBefore,
-    title: "전출신고",
     summary: "출국 14일 전부터, 떠나기 전에 꼭",
     detail:
       "출국하기 전에 구청이 여는 날을 골라 전출신고(転出届)를 해요. 하지 않으면 떠난 뒤에도 건강보험료가 계속 청구될 수 있어요.",
     bring: ["재류카드", "여권", "마이넘버 카드(있다면)"],
-    where: "ward_office",
-    due: { earliestDays: -14, days: 0, legal: true },
     sentenceIds: [52],
   },
   {
@@ -72,7 +73,7 @@ export const LEAVING_STEPS: readonly ChecklistStep[] = [
       "전출신고를 하는 날 보험·연금 창구에서 탈퇴하고 보험료를 정산해요. 더 낸 보험료는 돌려받고, 탈퇴하지 않으면 귀국한 뒤에도 청구돼요. 회사 보험은 회사가 처리해요. 연금 번호가 적힌 서류는 버리지 말고 가져가세요. 후생연금의 탈퇴 일시금을 받을 거라면 떠나기 전에 세무서에 납세 관리인을 신고해 두세요.",
     bring: ["재류카드", "건강보험 자격을 보여 주는 카드나 서류", "연금 번호가 적힌 서류"],
     where: "ward_office",
-    due: { earliestDays: -14, days: -7, legal: false },
+    due: { from: "departure", earliestDays: -14, days: -7, legal: false },
     sentenceIds: [53, 54],
   },
   {
@@ -81,10 +82,12 @@ export const LEAVING_STEPS: readonly ChecklistStep[] = [
     title: "졸업·퇴사 신고",
     summary: "유학·취업 비자는 그만둔 날부터 14일 안에",
     detail:
-      "학교나 회사를 떠난 날부터 14일 안에 소속 기관 신고(所属機関に関する届出)를 해요. 출국일이 아니라 그만둔 날부터 세고, 인터넷으로도 할 수 있어요. 곧바로 출국할 때도 필요한지는 출입국재류관리국에 확인해 주세요.",
+      "학교나 회사를 떠난 날부터 14일 안에 소속 기관 신고(所属機関に関する届出)를 해요. 출국일이 아니라 그만둔 날부터 세요. 곧바로 출국하면서 재류카드를 반납하면 안 해도 된다는 학교도 있지만 안내가 서로 달라요. 인터넷이나 우편으로도 되니 신고하고 떠나는 편이 안전해요.",
     bring: ["재류카드", "신고서"],
     where: "immigration",
     sentenceIds: [45],
+    helplines: [HELPLINES.immigration],
+    sources: [STEP_SOURCES.affiliationOnReturn, STEP_SOURCES.affiliationExemption],
   },
   {
     id: "leaving-utilities",
@@ -104,11 +107,12 @@ export const LEAVING_STEPS: readonly ChecklistStep[] = [
     title: "은행 계좌 정리",
     summary: "남은 급여와 자동 이체부터 살펴요",
     detail:
-      "들어올 돈과 빠져나갈 돈이 남았는지 먼저 살펴보세요. 해지와 송금 방법은 은행에 확인해 주세요. 통장과 카드는 절대 남에게 넘기지 마세요.",
+      "마지막 급여와 자동 이체가 끝나면 은행 창구에서 계좌를 해지해요. 그냥 두면 재류 기간이 끝난 뒤에 입출금이 막힐 수 있어요. 출국한 뒤에 받을 급여나 보증금은 한국 계좌로 보내 줄 수 있는지 회사와 관리 회사에 미리 물어보세요. 통장과 카드를 남에게 넘기거나 파는 것은 불법이에요.",
     bring: ["통장과 현금 카드", "재류카드", "등록한 도장"],
     where: { text: "거래 은행" },
     due: advisedBefore(3),
     sentenceIds: [113, 112],
+    sources: [STEP_SOURCES.accountClosure],
   },
   {
     id: "leaving-phone",
@@ -116,41 +120,40 @@ export const LEAVING_STEPS: readonly ChecklistStep[] = [
     title: "휴대폰 해지",
     summary: "다른 일을 끝낸 뒤 마지막에 해요",
     detail:
-      "일본 번호로 본인 인증을 하는 서비스부터 바꿔 두세요. 남은 기기 할부금과 출국한 뒤에도 해지할 수 있는지는 통신사에 확인해 주세요.",
+      "일본 번호로 본인 인증을 하는 서비스부터 바꿔 두세요. 은행 계좌를 닫기 전에 통신사 매장이나 채팅 상담에 기기 할부금이 얼마 남았는지, 마지막 요금은 언제 어떻게 내는지, 한국에서도 홈페이지로 해지할 수 있는지 물어보세요.",
     bring: ["휴대폰", "재류카드"],
     where: { text: "통신사 매장이나 홈페이지" },
     due: advisedBefore(1),
     sentenceIds: [116],
   },
   {
-    id: "leaving-residence-card",
+    ...DEADLINE_STEPS.cardReturn,
     stage: STAGE.departure,
-    title: "재류카드 반납",
     summary: "출국 심사대에서 돌려줘요",
     detail:
       "다시 돌아오지 않는 출국이라면 심사관에게 그렇게 말하고 재류카드를 반납해요. 지금의 재류 자격은 이때 끝나요.",
     bring: ["여권", "재류카드"],
-    where: { text: "공항 출국 심사대" },
-    due: { days: 0, legal: true },
   },
   {
-    id: "leaving-return-report",
+    ...DEADLINE_STEPS.returnReport,
     stage: STAGE.afterReturn,
-    title: "귀국신고",
     summary: "재외국민등록을 했다면 90일 안에",
     detail:
-      "재외국민등록을 한 사람이 90일 넘게 살려고 한국에 돌아왔다면 귀국한 날부터 90일 안에 신고해요. 신고 방법은 총영사관에 확인해 주세요.",
+      "재외국민등록을 한 사람이 90일 넘게 살려고 한국에 돌아왔다면 귀국한 날부터 90일 안에 신고해요. 아래 콜센터에 등록한 공관과 귀국한 날짜를 말하고, 귀국신고서를 어디에 어떻게 내는지 물어보세요.",
     bring: ["여권"],
-    where: { text: "주오사카 총영사관에 문의" },
-    due: { days: 90, legal: true },
+    helplines: [
+      {
+        label: "재외동포365 민원콜센터",
+        number: "+82-2-6747-0404",
+        note: "한국에서는 02-6747-0404예요",
+      },
+    ],
+    sources: [STEP_SOURCES.overseasCallCenter],
   },
   {
-    id: "leaving-pension-refund",
+    ...DEADLINE_STEPS.pensionRefund,
     stage: STAGE.afterReturn,
-    title: "연금 탈퇴 일시금 청구",
     summary: "6개월 이상 냈다면 2년 안에",
     ...getGuideFields(MONEY.pensionRefund),
-    where: { text: "일본연금기구(日本年金機構)" },
-    due: { days: 730, legal: true },
   },
 ];

@@ -5,14 +5,14 @@ import { EXPAT, STUDENT, WORKING_HOLIDAY } from "./byVisa";
 import { EVERYONE } from "./everyone";
 import { LEAVING_STEPS } from "./leaving";
 import { RESIDENT_STEPS } from "./resident";
-import type { ChecklistStep } from "./step";
+import type { BaseDateKind, ChecklistStep } from "./step";
 import { TRAVELER_STEPS } from "./traveler";
 
 export type ChecklistId = ProfileType | "leaving";
 export type Checklist = {
   title: string;
   /** The date from which its steps' `due` days count. Absent when no step has one. */
-  countsFrom?: "move_in" | "departure";
+  countsFrom?: BaseDateKind;
   /** In order, with the steps of a stage together. */
   steps: readonly ChecklistStep[];
 };
@@ -94,7 +94,7 @@ export const CHECKLIST_STEPS: readonly ChecklistStep[] = [
 ];
 
 export const CHECKLIST_NOTE =
-  "준비물은 사람마다 다를 수 있어요. 가기 전에 담당 창구에 확인해 주세요.";
+  "재류 자격이나 가족 상황에 따라 창구에서 서류를 더 달라고 할 수 있어요.";
 
 export const CHECKLIST_SOURCE: Source = {
   name: "오사카시, 외교부, 오사카대학 등의 생활 안내",

@@ -41,6 +41,7 @@ export const RESIDENT_STEPS: readonly ChecklistStep[] = [
     bring: ["여권", "재류카드", "증명사진"],
     where: "immigration",
     sentenceIds: [45],
+    shortcutIds: ["deadlines"],
   },
   EVERYONE.affiliationChange,
   {

@@ -1,8 +1,12 @@
 import type { ShortcutId } from "@/constants/shortcuts";
-import type { Guide } from "@/content/guides/guide";
+import type { Guide, Helpline } from "@/content/guides/guide";
+import type { Source } from "@/content/source";
 
-/** The user's own ward office, the immigration bureau, or a place that only words can give. */
-type StepPlace = "ward_office" | "immigration" | { text: string };
+/** "ward_office" is the user's own. */
+export type OfficeKind = "ward_office" | "immigration" | "consulate";
+export type StepPlace = OfficeKind | { text: string };
+/** The date, set by the user, that a due date is relative to. */
+export type BaseDateKind = "move_in" | "departure";
 
 export type ChecklistStep = {
   /** Ticks are stored under it, so it never changes. A step in several lists has one tick. */
@@ -14,25 +18,28 @@ export type ChecklistStep = {
   bring: readonly string[];
   where: StepPlace;
   /**
-   * Days after the list's date, negative before it. A `legal` date is set by law; any other is
+   * `days` after the date `from`, negative before it. A `legal` date is set by law; any other is
    * only advice and must not be shown as a deadline. `earliestDays` is the first day on which the
    * office accepts the step.
    */
-  due?: { earliestDays?: number; days: number; legal: boolean };
+  due?: { from: BaseDateKind; earliestDays?: number; days: number; legal: boolean };
   /** What to say at the counter. */
   sentenceIds?: readonly number[];
   /** The screens that help with the step. */
   shortcutIds?: readonly ShortcutId[];
-  /** The guide that the step takes its text from. It adds the procedure, costs and sources. */
+  helplines?: readonly Helpline[];
+  /** A step without a guide also cites `CHECKLIST_SOURCE`. */
+  sources?: readonly Source[];
+  /** The guide that the step takes its text from. It adds the procedure and costs. */
   guide?: Guide;
 };
 
 /** Returns the fields that a step shares with its guide. */
 export function getGuideFields(
   guide: Guide,
-): Pick<ChecklistStep, "guide" | "detail" | "bring" | "sentenceIds" | "shortcutIds"> {
-  const { answer, bring, sentenceIds, shortcutIds } = guide;
-  return { guide, detail: answer, bring, sentenceIds, shortcutIds };
+): Omit<ChecklistStep, "id" | "stage" | "title" | "summary" | "where" | "due"> {
+  const { answer, bring, sentenceIds, shortcutIds, helplines, sources } = guide;
+  return { guide, detail: answer, bring, sentenceIds, shortcutIds, helplines, sources };
 }
 
 export const STAGE = {

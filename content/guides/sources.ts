@@ -1,11 +1,4 @@
-import type { Source } from "@/content/source";
-
-const READ_DATE = "2027-01-09";
-
-/** For a page whose own date is unknown. Its name says that `asOf` is only the day it was read. */
-function createUndatedSource(name: string, url?: string): Source {
-  return { name: `${name} · 작성일 미확인, 읽은 날`, url, asOf: READ_DATE };
-}
+import { createUndatedSource, type Source } from "@/content/source";
 
 /** A source without `url` is a third party's copy of the named authority's figures. */
 // prettier-ignore

@@ -1,7 +1,13 @@
 import { useRecords } from "@/hooks/sync/useRecords";
 import { CHECKLIST_SETTINGS_KEY, type ChecklistSettings } from "@/stores/checklists/settings";
 
-const DEFAULT_SETTINGS = { selection: null, ward_id: null, move_in: null, departure: null };
+const DEFAULT_SETTINGS = {
+  selection: null,
+  ward_id: null,
+  move_in: null,
+  departure: null,
+  card_expiry: null,
+};
 
 export function useChecklistSettings(): Required<ChecklistSettings> {
   return { ...DEFAULT_SETTINGS, ...useRecords("checklist_settings").get(CHECKLIST_SETTINGS_KEY) };

@@ -1,10 +1,9 @@
-import { type Checklist, CHECKLISTS } from "@/content/checklists/lists";
-import type { ChecklistStep } from "@/content/checklists/step";
-import { IMMIGRATION_BUREAU, type Office, WARDS } from "@/content/wards";
+import type { Checklist } from "@/content/checklists/lists";
+import type { BaseDateKind, ChecklistStep } from "@/content/checklists/step";
+import { findOffice } from "@/content/places/offices";
+import type { PublicPlace } from "@/content/places/types";
 import { addDays, daysBetween, type JapanDate } from "@/contract/japanTime";
 
-/** Which date a checklist's due dates are relative to. */
-export type BaseDateKind = NonNullable<Checklist["countsFrom"]>;
 export type BaseDates = Record<BaseDateKind, JapanDate | null>;
 
 export const BASE_DATE_LABELS: Record<BaseDateKind, string> = {
@@ -20,20 +19,16 @@ export interface DueDate {
   isLegal: boolean;
 }
 
-export function getBaseDateKind(step: ChecklistStep): BaseDateKind {
-  return CHECKLISTS.leaving.steps.includes(step) ? "departure" : "move_in";
-}
-
-/** Returns null when `step` has no due date or its base date is not set. */
+/** Returns null when the step has no due date or its base date is not set. */
 export function getDueDate(
-  step: ChecklistStep,
+  { due }: Pick<ChecklistStep, "due">,
   baseDates: BaseDates,
   today: JapanDate,
 ): DueDate | null {
-  const baseDate = baseDates[getBaseDateKind(step)];
-  if (!step.due || !baseDate) return null;
-  const date = addDays(baseDate, step.due.days);
-  return { date, remainingDays: daysBetween(today, date), isLegal: step.due.legal };
+  const baseDate = due && baseDates[due.from];
+  if (!baseDate) return null;
+  const date = addDays(baseDate, due.days);
+  return { date, remainingDays: daysBetween(today, date), isLegal: due.legal };
 }
 
 export function formatCountdown(remainingDays: number): string {
@@ -42,10 +37,11 @@ export function formatCountdown(remainingDays: number): string {
 }
 
 /** Returns undefined when `step` has no office, or needs a ward office and `wardId` is null. */
-export function getStepOffice({ where }: ChecklistStep, wardId: string | null): Office | undefined {
-  if (where === "immigration") return IMMIGRATION_BUREAU;
-  if (where === "ward_office") return WARDS.find(({ id }) => id === wardId)?.office;
-  return undefined;
+export function getStepOffice(
+  { where }: ChecklistStep,
+  wardId: string | null,
+): PublicPlace | undefined {
+  return typeof where === "object" ? undefined : findOffice(where, wardId);
 }
 
 export function formatStepLocation(step: ChecklistStep, wardId: string | null): string {

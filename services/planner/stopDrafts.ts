@@ -34,7 +34,7 @@ export function createChecklistStop(step: ChecklistStep, wardId: string | null):
   const office = getStepOffice(step, wardId);
   const memoLines = [formatStepLocation(step, wardId)];
   if (step.bring.length > 0) memoLines.push(`준비물: ${step.bring.join(", ")}`);
-  return { name: step.title, lat: office?.lat, lng: office?.lng, memo: memoLines.join("\n") };
+  return { name: step.title, ...office?.position, memo: memoLines.join("\n") };
 }
 
 export function createItineraryStops({ stops }: Itinerary): StopDraft[] {

@@ -10,6 +10,7 @@ import { setDataOwner } from "@/stores/account/account";
 import { saveCodeRequest } from "@/stores/account/codeRequest";
 import { enqueueMessage } from "@/stores/chat/outbox";
 import { setTick } from "@/stores/checklists/checklists";
+import { useDeadlineReminderStore } from "@/stores/checklists/reminders";
 import {
   saveChecklistSettings,
   useLegacyChecklistSettingsStore,
@@ -55,7 +56,7 @@ async function fillSyncedStores(member: MemberCaller) {
 
   recordAttempts(3);
   setTick("moving-in", true);
-  saveChecklistSettings({ move_in: "2025-04-01" });
+  saveChecklistSettings({ move_in: "2025-04-01", card_expiry: "2027-03-28" });
   createPlan({ title: "교토 당일치기", date: "2025-05-03" }, [{ name: "후시미 이나리" }]);
 }
 
@@ -89,6 +90,7 @@ export async function createPhoneData(member: MemberCaller) {
     address: "大阪市中央区難波3-1",
     pronunciation: "오사카시 주오쿠 난바 산노 이치",
   });
+  useDeadlineReminderStore.setState({ isCardReminderOn: true });
   useLegacyChecklistSettingsStore.setState({
     selection: { listId: "working_holiday", profileType: null },
     wardId: "naniwa",

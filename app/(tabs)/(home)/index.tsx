@@ -1,18 +1,17 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { RefreshControl } from "react-native";
 
-import { ShortcutGroup } from "@/components/guides/ShortcutGroup";
 import { ChatListButton } from "@/components/chat/ChatListButton";
 import { FeedCards } from "@/components/home/FeedCards";
 import { HelperGrid } from "@/components/home/HelperGrid";
 import { MonthFestivals } from "@/components/home/MonthFestivals";
+import { SearchButton } from "@/components/home/SearchButton";
+import { TodayRows } from "@/components/home/TodayRows";
 import { PhraseOfDay } from "@/components/learn/PhraseOfDay";
+import { ShortcutGroup } from "@/components/navigation/ShortcutGroup";
 import { InboxButton } from "@/components/notices/InboxButton";
-import { IconButton } from "@/components/ui/IconButton";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { TabScreen } from "@/components/ui/TabScreen";
-import { NextCollectionCard } from "@/components/waste/NextCollectionCard";
 import { WeatherCredit } from "@/components/weather/WeatherCredit";
 import { useFeed } from "@/hooks/api/useFeed";
 import { usePullToRefresh } from "@/hooks/ui/usePullToRefresh";
@@ -30,16 +29,16 @@ export default function HomeTab(): ReactNode {
       title="마이도"
       actions={
         <>
-          <IconButton icon="search" label="검색" onPress={() => router.navigate("/search")} />
           <ChatListButton />
           <InboxButton />
         </>
       }
     >
       <ScrollBody refreshControl={<RefreshControl {...refresh} />}>
+        <SearchButton />
+        <TodayRows />
         <PhraseOfDay />
         <FeedCards weather={weather} rate={rate} />
-        <NextCollectionCard hideUnset />
         <HelperGrid />
         <ShortcutGroup ids={["guides"]} />
         <MonthFestivals />

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { LinkRow } from "@/components/navigation/LinkRow";
+import { LinkRow } from "./LinkRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { type ShortcutId, SHORTCUTS } from "@/constants/shortcuts";
 

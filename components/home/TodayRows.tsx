@@ -1,0 +1,55 @@
+import { memo, type ReactNode } from "react";
+
+import { DeadlineRow } from "@/components/checklists/DeadlineRow";
+import { LinkRow } from "@/components/navigation/LinkRow";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { CollectionRow } from "@/components/waste/CollectionRow";
+import { addDays } from "@/contract/japanTime";
+import { useDeadlines } from "@/hooks/checklists/useDeadlines";
+import { useTodayPlan } from "@/hooks/planner/useTodayPlan";
+import { useToday } from "@/hooks/ui/useToday";
+import { usePutOutDate } from "@/hooks/waste/usePutOutDate";
+import { selectHomeDeadlines } from "@/services/home/homeDeadlines";
+import { joinDetails } from "@/services/ui/format";
+import { listCollections } from "@/services/waste/collectionDays";
+import { useCollectionDayStore } from "@/stores/waste/collectionDays";
+
+const MAX_ROW_COUNT = 3;
+
+function usePlanRows(): ReactNode[] {
+  const todayPlan = useTodayPlan();
+  if (!todayPlan) return [];
+  const { plan, nextStop } = todayPlan;
+  return [
+    <LinkRow
+      key="plan"
+      small
+      icon="calendar"
+      hue="orange"
+      title={plan.title}
+      detail={nextStop ? joinDetails("다음 장소", nextStop.time, nextStop.name) : "오늘 일정"}
+      href={`/plan/${plan.id}`}
+    />,
+  ];
+}
+
+function useDeadlineRows(): ReactNode[] {
+  const { stepDeadlines, cardDeadline } = useDeadlines();
+  return selectHomeDeadlines(stepDeadlines, cardDeadline).map((deadline) => (
+    <DeadlineRow key={deadline.title} deadline={deadline} />
+  ));
+}
+
+function useWasteRows(): ReactNode[] {
+  const weekdaysByStream = useCollectionDayStore((state) => state.weekdaysByStream);
+  const tomorrow = addDays(useToday(), 1);
+  return listCollections(weekdaysByStream, usePutOutDate(), 2)
+    .filter(({ date }) => date <= tomorrow)
+    .map((collection) => <CollectionRow key={collection.date} small collection={collection} />);
+}
+
+/** What concerns the user today, most important first. Renders nothing when nothing does. */
+export const TodayRows = memo(function TodayRows(): ReactNode {
+  const rows = [...usePlanRows(), ...useDeadlineRows(), ...useWasteRows()];
+  return rows.length > 0 && <RowGroup>{rows.slice(0, MAX_ROW_COUNT)}</RowGroup>;
+});
