@@ -6,6 +6,7 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { CollectionRow } from "@/components/waste/CollectionRow";
 import { addDays } from "@/contract/japanTime";
 import { useDeadlines } from "@/hooks/checklists/useDeadlines";
+import { useDailyReview } from "@/hooks/learn/useDailyReview";
 import { useTodayPlan } from "@/hooks/planner/useTodayPlan";
 import { useToday } from "@/hooks/ui/useToday";
 import { usePutOutDate } from "@/hooks/waste/usePutOutDate";
@@ -48,8 +49,24 @@ function useWasteRows(): ReactNode[] {
     .map((collection) => <CollectionRow key={collection.date} small collection={collection} />);
 }
 
+function useReviewRows(): ReactNode[] {
+  const dueWordCount = useDailyReview()?.dueWordIds.length;
+  if (!dueWordCount) return [];
+  return [
+    <LinkRow
+      key="review"
+      small
+      icon="study"
+      hue="blue"
+      title="오늘의 복습"
+      detail={`복습할 단어 ${dueWordCount}개`}
+      href="/quiz?review=true"
+    />,
+  ];
+}
+
 /** What concerns the user today, most important first. Renders nothing when nothing does. */
 export const TodayRows = memo(function TodayRows(): ReactNode {
-  const rows = [...usePlanRows(), ...useDeadlineRows(), ...useWasteRows()];
+  const rows = [...usePlanRows(), ...useDeadlineRows(), ...useWasteRows(), ...useReviewRows()];
   return rows.length > 0 && <RowGroup>{rows.slice(0, MAX_ROW_COUNT)}</RowGroup>;
 });

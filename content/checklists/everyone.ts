@@ -146,6 +146,5 @@ export const EVERYONE = {
     summary: "만료 약 3개월 전부터 신청해요",
     ...getGuideFields(RESIDENCE.visaRenewal),
     where: "immigration",
-    shortcutIds: ["deadlines"],
   },
 } satisfies Record<string, ChecklistStep>;

@@ -39,6 +39,7 @@ export const RESIDENCE = {
     sentenceIds: [49, 45, 50],
     places: [{ kind: "immigration" }, { kind: "ward_office" }],
     helplines: [HELPLINES.immigration],
+    shortcutIds: ["deadlines"],
     aliases: [
       "비자 연장",
       "재류 기간 갱신",
