@@ -13,14 +13,11 @@ export function SearchButton(): ReactNode {
   const backgroundColor = usePalette().fill;
   return (
     <Touchable
-      aria-label="검색"
       onPress={() => router.navigate("/search")}
       style={[styles.capsule, { backgroundColor }]}
     >
       <Icon name="search" size={22} ink="muted" />
-      <AppText ink="muted" numberOfLines={1} style={styles.placeholder}>
-        무엇이든 찾아보세요
-      </AppText>
+      <AppText ink="muted">검색</AppText>
     </Touchable>
   );
 }
@@ -34,5 +31,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: GAP.md,
     borderRadius: RADIUS.capsule,
   },
-  placeholder: { flex: 1 },
 });
