@@ -43,3 +43,15 @@ export function encodeDateRanges(date: JapanDate): string {
   const start = getSegmentStart(getDayType(getEpochDay(date)));
   return `{[${start},${start + DAY_MINUTES})}`;
 }
+
+/**
+ * Returns the hours of the axis that `ranges`, an encoded literal, touches. An index on a multirange
+ * holds only its outer bounds, so these are indexed instead.
+ */
+export function listHourSlots(ranges: string): number[] {
+  return [...ranges.matchAll(/\[(\d+),(\d+)\)/g)].flatMap(([, start, end]) => {
+    const firstSlot = Math.floor(Number(start) / 60);
+    const slotCount = Math.ceil(Number(end) / 60) - firstSlot;
+    return Array.from({ length: slotCount }, (_, index) => firstSlot + index);
+  });
+}

@@ -1,7 +1,7 @@
 import { eq } from "drizzle-orm";
 
 import { getChangedFields } from "@/contract/changedFields";
-import { encodeOpenRanges } from "@/contract/openingRanges";
+import { encodeOpenRanges, listHourSlots } from "@/contract/openingRanges";
 import type { PlaceContent } from "@/contract/places";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { onlyRow } from "@/server/infrastructure/database/results";
@@ -16,8 +16,10 @@ export const EDIT_PHOTO_PARENT = "place_edit";
 /** Returns the columns that are computed from the fields in `content`. */
 export function getDerivedColumns({
   opening_hours,
-}: Partial<PlaceContent>): Partial<Pick<PlaceRecord, "open_ranges">> {
-  return { open_ranges: opening_hours && encodeOpenRanges(opening_hours) };
+}: Partial<PlaceContent>): Partial<Pick<PlaceRecord, "open_ranges" | "open_hour_slots">> {
+  if (!opening_hours) return { open_ranges: opening_hours, open_hour_slots: opening_hours };
+  const open_ranges = encodeOpenRanges(opening_hours);
+  return { open_ranges, open_hour_slots: listHourSlots(open_ranges) };
 }
 
 export function updatePlaceRow(

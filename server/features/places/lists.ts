@@ -1,7 +1,7 @@
 import { and, between, desc, eq, lt, type SQL, sql } from "drizzle-orm";
 import type { z } from "zod";
 
-import { encodeDateRanges, encodeInstantRanges } from "@/contract/openingRanges";
+import { encodeDateRanges, encodeInstantRanges, listHourSlots } from "@/contract/openingRanges";
 import { type Page, PAGE_SIZE } from "@/contract/paging";
 import type { listPlaces, PlaceSummary } from "@/contract/places";
 import type { Database } from "@/server/infrastructure/database/connection";
@@ -41,13 +41,16 @@ const IS_IN_BOX = and(
   between(places.lng, sql.placeholder("west"), sql.placeholder("east")),
 );
 
+const IS_OPEN_NOW = sql`${places.open_ranges} && ${sql.placeholder("nowRanges")}::int4multirange
+  and ${places.open_hour_slots} && ${sql.placeholder("nowSlots")}::smallint[]`;
+
 function buildFilter(query: ListQuery): SQL | undefined {
   return and(
     IS_LISTED,
     query.category && eq(places.category, sql.placeholder("category")),
     query.korean_spoken && sql`${places.korean_spoken}`,
     query.department && sql`${sql.placeholder("department")} = any(${places.departments})`,
-    query.open_now && sql`${places.open_ranges} && ${sql.placeholder("nowRanges")}::int4multirange`,
+    query.open_now && IS_OPEN_NOW,
     query.open_on
       ? sql`${places.open_ranges} && ${sql.placeholder("dateRanges")}::int4multirange`
       : undefined,
@@ -79,19 +82,23 @@ export function createPlaceLister(
       const condition = search
         ? search.buildCondition(buildFilter(query), pageSize + 1)
         : and(buildFilter(query), lt(places.seq, sql.placeholder("cursor")));
-      return db
+      const select = db
         .select(SUMMARY_COLUMNS)
         .from(places)
         .where(condition)
         .orderBy(desc(places.seq))
         .limit(createLiteralLimit(pageSize + 1));
+      // The best index depends on how many places are open, and only an unnamed statement is planned on every execution.
+      return query.open_now && !search ? { prepare: () => select.prepare("") } : select;
     });
+    const nowRanges = query.open_now && encodeInstantRanges(now);
     return statement.execute({
       ...bbox,
       category,
       cursor,
       department: query.department,
-      nowRanges: query.open_now && encodeInstantRanges(now),
+      nowRanges,
+      nowSlots: nowRanges && listHourSlots(nowRanges),
       dateRanges: query.open_on && encodeDateRanges(query.open_on),
       ...search?.values,
     });

@@ -7,6 +7,7 @@ import {
   integer,
   jsonb,
   pgTable,
+  smallint,
   text,
   uniqueIndex,
   uuid,
@@ -44,6 +45,8 @@ export const places = pgTable(
     opening_hours: jsonb().$type<OpeningHours>(),
     /** `opening_hours` as encoded by `encodeOpenRanges`. */
     open_ranges: int4multirange(),
+    /** `listHourSlots` of `open_ranges`. Its index finds the few places that are open at night. */
+    open_hour_slots: smallint().array(),
     departments: text({ enum: DEPARTMENTS }).array().notNull().default([]),
     prices: jsonb().$type<PriceItem[]>().notNull().default([]),
     website_url: text().notNull().default(""),
@@ -66,6 +69,7 @@ export const places = pgTable(
   (place) => [
     index().on(place.status, place.seq),
     index().on(place.owner_id, place.seq),
+    index().using("gin", place.open_hour_slots).with({ fastupdate: "off" }),
     index("places_review_queue_index")
       .on(place.seq)
       .where(sql`status = 'pending' or (status = 'verified' and edit ->> 'status' = 'pending')`),
