@@ -49,6 +49,7 @@ export const ICONS = {
   history: ["clock.arrow.circlepath", "history"],
   home: ["house.fill", "home"],
   hospital: ["cross.fill", "local_hospital"],
+  hotel: ["bed.double.fill", "hotel"],
   info: ["info.circle.fill", "info"],
   left: ["chevron.left", "chevron_left"],
   list: ["list.bullet", "format_list_bulleted"],

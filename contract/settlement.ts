@@ -5,21 +5,20 @@ import { convertAmount } from "./rate";
 /** A total is null when one of its expenses is in the other currency and has no rate. */
 export type Totals = Record<Currency, number | null>;
 
-export interface Transfer {
+type Cost = Pick<Expense, "amount" | "currency" | "won_per_yen">;
+
+interface Transfer {
   fromId: string;
   toId: string;
   amount: number;
 }
 
-function convertExpense(
-  { amount, currency, won_per_yen }: Expense,
-  target: Currency,
-): number | null {
+function convertExpense({ amount, currency, won_per_yen }: Cost, target: Currency): number | null {
   if (currency === target) return amount;
   return won_per_yen === null ? null : convertAmount(amount, currency, won_per_yen);
 }
 
-function sumExpenses(expenses: readonly Expense[], currency: Currency): number | null {
+function sumExpenses(expenses: readonly Cost[], currency: Currency): number | null {
   let total = 0;
   for (const expense of expenses) {
     const amount = convertExpense(expense, currency);
@@ -30,7 +29,7 @@ function sumExpenses(expenses: readonly Expense[], currency: Currency): number |
 }
 
 /** Each expense is rounded before it is added, so the totals of the days add up to the trip's. */
-export function getTotals(expenses: readonly Expense[]): Totals {
+export function getTotals(expenses: readonly Cost[]): Totals {
   return { JPY: sumExpenses(expenses, "JPY"), KRW: sumExpenses(expenses, "KRW") };
 }
 

@@ -61,6 +61,7 @@ test("a plan is shared as text", async () => {
     navigator.share = async ({ text }) => sessionStorage.setItem("sharedText", text);
   });
   await phone.tap("일정 공유");
+  await phone.tap(/^글로 보내기/);
   expect(await phone.page.evaluate(() => sessionStorage.getItem("sharedText"))).toBe(
     "주말 나들이\n1월 8일 (금)\n\n1. 오사카성\n2. 우메다\n3. 도톤보리",
   );

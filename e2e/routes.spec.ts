@@ -76,7 +76,7 @@ test.describe("for a member, in dark mode at 320 wide", () => {
 });
 
 test.describe("for a guest, in light mode at 390 wide", () => {
-  // The plan belongs to the member.
-  const routes = SCREEN_ROUTES.filter((route) => route !== "/plan/[id]");
+  // The plan and the trip belong to the member.
+  const routes = SCREEN_ROUTES.filter((route) => !/^\/(plan|trip|expenses)\//.test(route));
   testRoutes(routes, () => ({ colorScheme: "light" }));
 });

@@ -17,6 +17,8 @@ interface RouteParams {
   postId: string;
   placeId: string;
   planId: string;
+  tripId: string;
+  shareToken: string;
   photoUrls: string[];
 }
 
@@ -25,6 +27,7 @@ export function buildScreenUrl(route: string, params: RouteParams): string {
   const urls = {
     "/chat/[id]": `/chat/${params.chatId}`,
     "/disaster/guide/[id]": "/disaster/guide/earthquake",
+    "/expenses/[id]": `/expenses/${params.tripId}`,
     "/festivals/[id]": "/festivals/toka-ebisu",
     "/guides/[id]": "/guides/lost-passport",
     "/guides/places/[kind]": "/guides/places/police",
@@ -37,10 +40,12 @@ export function buildScreenUrl(route: string, params: RouteParams): string {
     "/post/[id]": `/post/${params.postId}`,
     "/public-places/[id]": "/public-places/after-hours-chuo",
     "/search/[kind]": "/search/post?q=냉장고",
+    "/share/plans/[token]": `/share/plans/${params.shareToken}`,
     "/show/[clip]": "/show/sentence_012",
     "/sights/[id]": "/sights/usj",
     "/stations/[id]": "/stations/namba",
     "/step/[id]": "/step/moving-in",
+    "/trip/[id]": `/trip/${params.tripId}`,
     "/waste/[id]": "/waste/876",
     "/word/[id]": "/word/139",
   };

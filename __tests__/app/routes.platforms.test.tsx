@@ -8,6 +8,7 @@ import { ScreenStackItem } from "react-native-screens";
 import { useAccountStore } from "@/stores/account/account";
 import { createPlan } from "@/stores/planner/planner";
 import { loadStores } from "@/stores/registry";
+import { createTrip } from "@/stores/trips/trips";
 import { renderApp } from "@/test-utils/renderApp";
 import { startSampleServer } from "@/test-utils/sampleServer/client";
 import { buildScreenUrl, FAILURE_TEXT, SCREEN_ROUTES, TAB_ROUTES } from "@/test-utils/screenRoutes";
@@ -55,9 +56,15 @@ function createSamplePlan() {
   return createPlan({ title: "나들이", date: "2027-01-09" }, stops);
 }
 
+function createSampleTrip() {
+  const trip = { title: "오사카 여행", start_date: "2027-01-09", day_count: 2 };
+  return createTrip(trip, [[{ name: "난바", lat: 34.6666, lng: 135.5003 }]]).id;
+}
+
 async function openRoute(route) {
   const planId = route === "/plan/[id]" ? createSamplePlan() : undefined;
-  const url = buildScreenUrl(route, { ...server.routeParams, planId });
+  const tripId = /^\/(trip|expenses)\//.test(route) ? createSampleTrip() : undefined;
+  const url = buildScreenUrl(route, { ...server.routeParams, tripId, planId });
   renderApp(url, { apiUrl: server.url, crashReporter: { report: console.error } });
   await server.waitForRequests();
 }

@@ -1,8 +1,8 @@
-import { formatPlanText, sortPlans } from "@/services/planner/plans";
+import { formatPlanText, sortByDate } from "@/services/planner/plans";
 
 test("upcoming plans sort soonest first, ahead of past plans", () => {
   const plans = ["2027-01-01", "2027-02-01", "2027-01-07", "2027-01-08"].map((date) => ({ date }));
-  const sortedDates = sortPlans(plans, "2027-01-08").map(({ date }) => date);
+  const sortedDates = sortByDate(plans, "2027-01-08").map(({ date }) => date);
   expect(sortedDates).toEqual(["2027-01-08", "2027-02-01", "2027-01-07", "2027-01-01"]);
 });
 

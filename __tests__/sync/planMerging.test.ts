@@ -125,7 +125,7 @@ test("shortening a trip keeps a removed day that has stops", () => {
 });
 
 test("deleting a trip deletes its days and travelers on the other phone", async () => {
-  first.saveTraveler(tripId, "준호");
+  first.saveTraveler(tripId, "준호", randomUUID());
   await syncInOrder(first, second);
   first.deleteTrip(tripId);
   await syncInOrder(first, second);

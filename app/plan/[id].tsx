@@ -3,10 +3,16 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 
+import { MissingPlanScreen } from "@/components/planner/MissingPlanScreen";
 import { PlanHeaderCard } from "@/components/planner/PlanHeaderCard";
 import { PlanMap } from "@/components/planner/PlanMap";
+import { PlanTools } from "@/components/planner/PlanTools";
+import { ShareSheet } from "@/components/planner/ShareSheet";
 import { StopList } from "@/components/planner/StopList";
 import { StopSheet } from "@/components/planner/StopSheet";
+import { DayTabs } from "@/components/trips/DayTabs";
+import { JoinTripBanner } from "@/components/trips/JoinTripBanner";
+import { MoveStopSheet } from "@/components/trips/MoveStopSheet";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Footnote } from "@/components/ui/Footnote";
@@ -19,8 +25,8 @@ import type { Refusal } from "@/contract/sync";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 import { usePagePadding } from "@/hooks/ui/usePagePadding";
 import { usePlanActions } from "@/hooks/planner/usePlanActions";
-import { type SavedPlan, usePlans } from "@/hooks/planner/usePlans";
-import { canAddStops, STOP_LIMIT_MESSAGE } from "@/services/planner/plans";
+import { type SavedPlan, usePlan } from "@/hooks/planner/usePlans";
+import { canAddStops, formatPlanText, STOP_LIMIT_MESSAGE } from "@/services/planner/plans";
 import { showToast } from "@/stores/ui/toast";
 
 const REFUSAL_MESSAGES: Record<Refusal, string> = {
@@ -30,12 +36,15 @@ const REFUSAL_MESSAGES: Record<Refusal, string> = {
 };
 
 function PlanEditor({ plan, onDeleted }: { plan: SavedPlan; onDeleted(): void }): ReactNode {
-  const { sharePlan, confirmAndDeletePlan } = usePlanActions();
+  const { confirmAndDeletePlan } = usePlanActions();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const pagePadding = usePagePadding();
   const [isAddingStop, setIsAddingStop] = useState(false);
+  const [isSharing, setIsSharing] = useState(false);
   // Held here because a sync that deletes the last stop unmounts StopList.
   const [editedStop, setEditedStop] = useState<Stop | null>(null);
+  const [movedStop, setMovedStop] = useState<Stop | null>(null);
+  const { tripDay } = plan;
 
   function openStopSheet(): void {
     if (canAddStops(plan, 1)) setIsAddingStop(true);
@@ -48,15 +57,18 @@ function PlanEditor({ plan, onDeleted }: { plan: SavedPlan; onDeleted(): void })
 
   return (
     <Screen
-      title="일정"
+      title={tripDay ? "여행" : "일정"}
       actions={
         <>
-          <IconButton icon="share" label="일정 공유" size={24} onPress={() => sharePlan(plan)} />
-          <IconButton icon="trash" label="일정 삭제" size={24} onPress={requestDeletion} />
+          <IconButton icon="share" label="일정 공유" size={24} onPress={() => setIsSharing(true)} />
+          {!tripDay && (
+            <IconButton icon="trash" label="일정 삭제" size={24} onPress={requestDeletion} />
+          )}
         </>
       }
       footer={<Button icon="add" label="장소 추가" onPress={openStopSheet} />}
     >
+      {tripDay && <DayTabs currentDay={tripDay} />}
       <Animated.ScrollView
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
@@ -64,52 +76,63 @@ function PlanEditor({ plan, onDeleted }: { plan: SavedPlan; onDeleted(): void })
       >
         <Banner tone="warning" message={plan.refusal && REFUSAL_MESSAGES[plan.refusal]} />
         <PlanHeaderCard plan={plan} />
+        {!tripDay && <JoinTripBanner plan={plan} />}
         <PlanMap stops={plan.stops} />
+        <PlanTools plan={plan} />
         {plan.stops.length === 0 ? (
           <EmptyState
             icon="pin"
             title="아직 담은 곳이 없어요"
-            message="아래 버튼으로 직접 적거나, 장소와 축제 화면에서 담아 보세요"
+            message="아래 버튼으로 명소나 역을 찾거나, 추천 코스를 담아 보세요"
           />
         ) : (
-          <StopList plan={plan} scrollViewRef={scrollViewRef} onEdit={setEditedStop} />
+          <StopList
+            key={plan.id}
+            plan={plan}
+            scrollViewRef={scrollViewRef}
+            onEdit={setEditedStop}
+            onMoveToDay={tripDay && tripDay.trip.day_count > 1 ? setMovedStop : undefined}
+          />
         )}
         {plan.stops.length > 1 && (
           <Footnote>오른쪽 손잡이를 끌거나 장소를 눌러 순서를 바꿀 수 있어요.</Footnote>
         )}
       </Animated.ScrollView>
       {editedStop && (
-        <StopSheet planId={plan.id} stop={editedStop} onClose={() => setEditedStop(null)} />
+        <StopSheet plan={plan} stop={editedStop} onClose={() => setEditedStop(null)} />
       )}
-      {isAddingStop && <StopSheet planId={plan.id} onClose={() => setIsAddingStop(false)} />}
+      {isAddingStop && <StopSheet plan={plan} onClose={() => setIsAddingStop(false)} />}
+      {movedStop && tripDay && (
+        <MoveStopSheet
+          currentDay={tripDay}
+          stopId={movedStop.id}
+          onClose={() => setMovedStop(null)}
+        />
+      )}
+      {isSharing && (
+        <ShareSheet
+          kind={tripDay ? "trip" : "plan"}
+          id={tripDay?.trip.id ?? plan.id}
+          text={formatPlanText(plan)}
+          onClose={() => setIsSharing(false)}
+        />
+      )}
     </Screen>
   );
 }
 
 export default function PlanScreen(): ReactNode {
-  const { id } = useLocalSearchParams();
+  const plan = usePlan(useLocalSearchParams<{ id: string }>().id);
   const goBack = useGoBack();
   const [isClosing, setIsClosing] = useState(false);
-  const plan = usePlans().find((candidate) => candidate.id === id);
 
   function closeScreen(): void {
     setIsClosing(true);
     goBack();
   }
 
-  if (plan) return <PlanEditor plan={plan} onDeleted={closeScreen} />;
-  return (
-    <Screen title="일정">
-      {!isClosing && (
-        <EmptyState
-          icon="calendar"
-          title="일정을 찾을 수 없어요"
-          message="삭제됐거나 이 휴대폰에 없는 일정이에요"
-          action={{ label: "돌아가기", onPress: goBack }}
-        />
-      )}
-    </Screen>
-  );
+  if (!plan) return <MissingPlanScreen isClosing={isClosing} />;
+  return <PlanEditor plan={plan} onDeleted={closeScreen} />;
 }
 
 const styles = StyleSheet.create({

@@ -3,12 +3,17 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { AppTextInput } from "@/components/ui/AppTextInput";
+import { Button } from "@/components/ui/Button";
 import { FieldError } from "@/components/ui/Footnote";
 import { IconButton } from "@/components/ui/IconButton";
 import { Inline } from "@/components/ui/Inline";
+import { GAP } from "@/constants/spacing";
 import { TYPE_SCALE } from "@/constants/typeScale";
 import { usePalette } from "@/hooks/ui/usePalette";
 import { groupDigits } from "@/services/exchange/exchange";
+
+/** The number pad has no keys for these. */
+const UNIT_KEYS = ["만", "천"];
 
 interface AmountInputProps {
   label: string;
@@ -27,7 +32,7 @@ export function AmountInput({ label, text, error, onChange }: AmountInputProps):
       <Inline gap={0}>
         <AppTextInput
           aria-label={label}
-          inputMode="numeric"
+          inputMode="decimal"
           placeholder="금액 입력"
           value={text}
           onChangeText={(editedText) => onChange(groupDigits(editedText))}
@@ -43,6 +48,17 @@ export function AmountInput({ label, text, error, onChange }: AmountInputProps):
             onPress={() => onChange("")}
           />
         )}
+      </Inline>
+      <Inline gap={GAP.sm}>
+        {UNIT_KEYS.map((unit) => (
+          <Button
+            key={unit}
+            kind="neutral"
+            small
+            label={unit}
+            onPress={() => onChange(text + unit)}
+          />
+        ))}
       </Inline>
       <FieldError message={error} />
     </View>

@@ -8,7 +8,8 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Inline } from "@/components/ui/Inline";
 import { Surface } from "@/components/ui/Surface";
 import { GAP } from "@/constants/spacing";
-import type { Currency } from "@/contract/fields";
+import { CURRENCY_UNITS } from "@/contract/costFormat";
+import { type Currency, readCurrency } from "@/contract/fields";
 import { convertAmount } from "@/contract/rate";
 import { CURRENCIES, parseAmount } from "@/services/exchange/exchange";
 import { formatNumber } from "@/services/ui/format";
@@ -23,6 +24,11 @@ export function Calculator({ wonPerYen }: { wonPerYen: number }): ReactNode {
   const resultText =
     amount === null ? null : formatNumber(convertAmount(amount, source, wonPerYen));
 
+  function changeText(nextText: string): void {
+    setText(nextText);
+    setSource(readCurrency(nextText) ?? source);
+  }
+
   function swapCurrencies(): void {
     setSource(target);
     if (amount && resultText) setText(resultText);
@@ -31,7 +37,12 @@ export function Calculator({ wonPerYen }: { wonPerYen: number }): ReactNode {
   return (
     <>
       <Surface style={styles.card}>
-        <AmountInput label={CURRENCIES[source].name} text={text} error={error} onChange={setText} />
+        <AmountInput
+          label={CURRENCIES[source].name}
+          text={text}
+          error={error}
+          onChange={changeText}
+        />
         <Inline gap={GAP.md}>
           <View style={styles.divider}>
             <Hairline />
@@ -48,7 +59,7 @@ export function Calculator({ wonPerYen }: { wonPerYen: number }): ReactNode {
         </AppText>
         <View aria-live="polite">
           <AppText variant="figure" ink="tint" maxFontSizeMultiplier={1.3} style={styles.result}>
-            {resultText === null ? "–" : resultText + CURRENCIES[target].unit}
+            {resultText === null ? "–" : resultText + CURRENCY_UNITS[target]}
           </AppText>
         </View>
       </Surface>
@@ -56,7 +67,7 @@ export function Calculator({ wonPerYen }: { wonPerYen: number }): ReactNode {
         {CURRENCIES[source].quickAmounts.map(formatNumber).map((quickAmount) => (
           <Chip
             key={quickAmount}
-            label={quickAmount + CURRENCIES[source].unit}
+            label={quickAmount + CURRENCY_UNITS[source]}
             onPress={() => setText(quickAmount)}
           />
         ))}

@@ -30,7 +30,12 @@ export function AddToPlannerButton({
         onPress={() => setIsPicking(true)}
       />
       {isPicking && (
-        <PlanPicker stop={stop} dateWindow={dateWindow} onClose={() => setIsPicking(false)} />
+        <PlanPicker
+          title={stop.name}
+          stops={[stop]}
+          dateWindow={dateWindow}
+          onClose={() => setIsPicking(false)}
+        />
       )}
     </>
   );

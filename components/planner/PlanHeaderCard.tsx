@@ -1,30 +1,24 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
-import { Surface } from "@/components/ui/Surface";
-import { GAP } from "@/constants/spacing";
+import { formatDayNumber } from "@/contract/trips";
 import type { SavedPlan } from "@/hooks/planner/usePlans";
 import { formatPlanSummary } from "@/services/planner/plans";
 import { editPlan } from "@/stores/planner/planner";
 
 import { PlanSheet } from "./PlanSheet";
+import { TitleCard } from "./TitleCard";
 
 const EDIT_LABEL = "이름과 날짜 바꾸기";
 
 export function PlanHeaderCard({ plan }: { plan: SavedPlan }): ReactNode {
   const [isEditing, setIsEditing] = useState(false);
+  if (plan.tripDay)
+    return (
+      <TitleCard title={formatDayNumber(plan.tripDay.dayIndex)} summary={formatPlanSummary(plan)} />
+    );
   return (
-    <Surface style={styles.card}>
-      <View style={styles.texts}>
-        <AppText variant="title" role="heading">
-          {plan.title}
-        </AppText>
-        <AppText variant="label" ink="muted">
-          {formatPlanSummary(plan)}
-        </AppText>
-      </View>
+    <TitleCard title={plan.title} summary={formatPlanSummary(plan)}>
       <IconButton
         icon="edit"
         ground="tintSoft"
@@ -39,11 +33,6 @@ export function PlanHeaderCard({ plan }: { plan: SavedPlan }): ReactNode {
           onClose={() => setIsEditing(false)}
         />
       )}
-    </Surface>
+    </TitleCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center" },
-  texts: { flex: 1, gap: GAP.xs },
-});

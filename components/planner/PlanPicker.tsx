@@ -1,52 +1,66 @@
 import { type ReactNode, useState } from "react";
 
+import { DayChoices } from "@/components/trips/DayChoices";
 import { Button } from "@/components/ui/Button";
+import { Labelled } from "@/components/ui/Field";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Sheet } from "@/components/ui/Sheet";
+import type { JapanDate } from "@/contract/japanTime";
 import { PAGE_SIZE } from "@/contract/paging";
+import { addStopsToPlan, prepareDay } from "@/hooks/planner/addStops";
 import { usePlanActions } from "@/hooks/planner/usePlanActions";
 import { type SavedPlan, usePlans } from "@/hooks/planner/usePlans";
+import { useTrips } from "@/hooks/trips/useTrips";
 import { useToday } from "@/hooks/ui/useToday";
 import { type DateWindow, getDateWarning, suggestPlanDate } from "@/services/planner/dateWindow";
-import { canAddStops, STOP_LIMIT_MESSAGE } from "@/services/planner/plans";
 import type { StopDraft } from "@/services/planner/stopDrafts";
-import { addStop } from "@/stores/planner/planner";
+import { getEndDate, listTripDays, type TripDay } from "@/services/trips/tripDays";
 import { confirm } from "@/stores/ui/dialogs";
-import { showToast } from "@/stores/ui/toast";
 
 import { PlanRow } from "./PlanRow";
 import { PlanSheet } from "./PlanSheet";
 
 interface PlanPickerProps {
-  stop: StopDraft;
+  /** The suggested title of a new plan. */
+  title: string;
+  stops: readonly StopDraft[];
   dateWindow?: DateWindow;
   onClose(): void;
 }
 
-/** Asks which plan receives `stop`. With no plans, it opens the new-plan form directly. */
-export function PlanPicker({ stop, dateWindow, onClose }: PlanPickerProps): ReactNode {
-  const plans = usePlans();
+/** Asks which plan or trip day receives `stops`. With none, it opens the new-plan form directly. */
+export function PlanPicker({ title, stops, dateWindow, onClose }: PlanPickerProps): ReactNode {
   const today = useToday();
+  const plans = usePlans().filter(({ tripDay }) => !tripDay);
+  const trips = useTrips().filter((trip) => getEndDate(trip) >= today);
   const { createAndOpenPlan } = usePlanActions();
-  const [isCreating, setIsCreating] = useState(plans.length === 0);
+  const [isCreating, setIsCreating] = useState(plans.length + trips.length === 0);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
 
-  async function addToPlan(plan: SavedPlan): Promise<void> {
-    const message = getDateWarning(dateWindow, plan.date);
-    if (message && !(await confirm({ title: "그래도 담을까요?", message, label: "담기" }))) return;
+  /** Closes the sheet and resolves to true, unless the user declines a date outside `dateWindow`. */
+  async function acceptDate(date: JapanDate): Promise<boolean> {
+    const message = getDateWarning(dateWindow, date);
+    if (message && !(await confirm({ title: "그래도 담을까요?", message, label: "담기" })))
+      return false;
     onClose();
-    if (!canAddStops(plan, 1)) return showToast(STOP_LIMIT_MESSAGE);
-    addStop(plan.id, stop);
-    showToast(`‘${plan.title}’에 담았어요`);
+    return true;
+  }
+
+  async function addToPlan(plan: SavedPlan): Promise<void> {
+    if (await acceptDate(plan.date)) addStopsToPlan(plan.id, stops);
+  }
+
+  async function addToDay(day: TripDay): Promise<void> {
+    if ((await acceptDate(day.header.date)) && prepareDay(day)) addStopsToPlan(day.planId, stops);
   }
 
   if (isCreating) {
     return (
       <PlanSheet
         title="새 일정에 담기"
-        initialValues={{ title: stop.name, date: suggestPlanDate(dateWindow, today) }}
+        initialValues={{ title, date: suggestPlanDate(dateWindow, today) }}
         dateWindow={dateWindow}
-        onSave={(header) => createAndOpenPlan(header, [stop])}
+        onSave={(header) => createAndOpenPlan(header, stops)}
         onClose={onClose}
       />
     );
@@ -54,11 +68,18 @@ export function PlanPicker({ stop, dateWindow, onClose }: PlanPickerProps): Reac
   return (
     <Sheet title="어느 일정에 담을까요?" onClose={onClose}>
       <Button kind="soft" icon="add" label="새 일정에 담기" onPress={() => setIsCreating(true)} />
-      <RowGroup>
-        {plans.slice(0, visibleCount).map((plan) => (
-          <PlanRow key={plan.id} plan={plan} today={today} onPress={() => void addToPlan(plan)} />
-        ))}
-      </RowGroup>
+      {trips.map((trip) => (
+        <Labelled key={trip.id} label={trip.title}>
+          <DayChoices days={listTripDays(trip)} onSelect={(day) => void addToDay(day)} />
+        </Labelled>
+      ))}
+      {plans.length > 0 && (
+        <RowGroup>
+          {plans.slice(0, visibleCount).map((plan) => (
+            <PlanRow key={plan.id} plan={plan} today={today} onPress={() => void addToPlan(plan)} />
+          ))}
+        </RowGroup>
+      )}
       {plans.length > visibleCount && (
         <Button
           kind="plain"

@@ -3,7 +3,7 @@ import type Animated from "react-native-reanimated";
 import type { AnimatedRef } from "react-native-reanimated";
 import Sortable, { type SortableGridRenderItem } from "react-native-sortables";
 
-import { GAP, TOUCH_TARGET } from "@/constants/spacing";
+import { TOUCH_TARGET } from "@/constants/spacing";
 import type { Stop } from "@/contract/plans";
 import type { SavedPlan } from "@/hooks/planner/usePlans";
 import { moveStop } from "@/stores/planner/planner";
@@ -15,24 +15,28 @@ interface StopListProps {
   /** Scrolls when a dragged stop nears its edge. */
   scrollViewRef: AnimatedRef<Animated.ScrollView>;
   onEdit(stop: Stop): void;
+  onMoveToDay?(stop: Stop): void;
 }
 
 /** A plan's stops, reordered by dragging a handle or, without gestures, from a stop's menu. */
-export function StopList({ plan, scrollViewRef, onEdit }: StopListProps): ReactNode {
-  const stopCount = plan.stops.length;
+export function StopList({ plan, scrollViewRef, onEdit, onMoveToDay }: StopListProps): ReactNode {
+  const { id, stops, tripDay } = plan;
+  // The first day starts at the airport or a station instead.
+  const hotel = tripDay && tripDay.dayIndex > 0 ? tripDay.trip.hotel : undefined;
 
-  // With a stable `renderItem`, the grid re-renders only the stops that changed or moved.
   const renderStop = useCallback<SortableGridRenderItem<Stop>>(
     ({ item, index }) => (
       <StopRow
-        planId={plan.id}
+        planId={id}
         stop={item}
+        origin={index === 0 ? hotel : stops[index - 1]}
         index={index}
-        isLast={index === stopCount - 1}
+        isLast={index === stops.length - 1}
         onEdit={onEdit}
+        onMoveToDay={onMoveToDay}
       />
     ),
-    [plan.id, stopCount, onEdit],
+    [id, stops, hotel, onEdit, onMoveToDay],
   );
 
   return (
@@ -48,7 +52,6 @@ export function StopList({ plan, scrollViewRef, onEdit }: StopListProps): ReactN
       dragActivationFailOffset={TOUCH_TARGET}
       activeItemScale={1.03}
       overDrag="vertical"
-      rowGap={GAP.sm}
       scrollableRef={scrollViewRef}
     />
   );

@@ -1,24 +1,37 @@
-import type { ReactNode } from "react";
-import { AccessibilityInfo } from "react-native";
+import { router } from "expo-router";
+import { memo, type ReactNode } from "react";
+import { AccessibilityInfo, View } from "react-native";
 
-import { getLocationPoint, type Stop } from "@/contract/plans";
+import { getWaypoint, type NamedLocation, type Stop } from "@/contract/plans";
 import { openDirections } from "@/hooks/map/openDirections";
 
 import { confirm, showMenu } from "@/stores/ui/dialogs";
 import { deleteStop, moveStop } from "@/stores/planner/planner";
 
 import { StopCard } from "./StopCard";
+import { StopLeg } from "./StopLeg";
 
 interface StopRowProps {
   planId: string;
   stop: Stop;
+  /** The previous stop, or the hotel for the first stop. */
+  origin?: NamedLocation | null;
   index: number;
   isLast: boolean;
   onEdit(stop: Stop): void;
+  onMoveToDay?(stop: Stop): void;
 }
 
-/** A stop's card with its menu. */
-export function StopRow({ planId, stop, index, isLast, onEdit }: StopRowProps): ReactNode {
+/** A stop's card with its menu, below the leg that leads to it. */
+export const StopRow = memo(function StopRow({
+  planId,
+  stop,
+  origin,
+  index,
+  isLast,
+  onEdit,
+  onMoveToDay,
+}: StopRowProps): ReactNode {
   function moveAndAnnounceStop(toIndex: number): void {
     moveStop(planId, stop.id, toIndex);
     AccessibilityInfo.announceForAccessibility(`${toIndex + 1}번째로 옮겼어요`);
@@ -35,13 +48,13 @@ export function StopRow({ planId, stop, index, isLast, onEdit }: StopRowProps): 
   }
 
   function showStopMenu(): void {
-    const point = getLocationPoint(stop);
     showMenu(stop.name, [
       { label: "수정", icon: "edit", onPress: () => onEdit(stop) },
-      point !== null && {
-        label: "길찾기",
-        icon: "directions",
-        onPress: () => openDirections(point),
+      { label: "길찾기", icon: "directions", onPress: () => openDirections(getWaypoint(stop)) },
+      !!stop.sight_id && {
+        label: "명소 정보와 일본어 이름",
+        icon: "info",
+        onPress: () => router.navigate(`/sights/${stop.sight_id}`),
       },
       index > 0 && {
         label: "위로 옮기기",
@@ -53,6 +66,11 @@ export function StopRow({ planId, stop, index, isLast, onEdit }: StopRowProps): 
         icon: "down",
         onPress: () => moveAndAnnounceStop(index + 1),
       },
+      !!onMoveToDay && {
+        label: "다른 날로 옮기기",
+        icon: "calendar",
+        onPress: () => onMoveToDay(stop),
+      },
       {
         label: "일정에서 빼기",
         icon: "trash",
@@ -62,5 +80,10 @@ export function StopRow({ planId, stop, index, isLast, onEdit }: StopRowProps): 
     ]);
   }
 
-  return <StopCard stop={stop} index={index} onPress={showStopMenu} />;
-}
+  return (
+    <View>
+      {origin && <StopLeg from={origin} to={stop} isFromHotel={index === 0} />}
+      <StopCard stop={stop} index={index} onPress={showStopMenu} />
+    </View>
+  );
+});

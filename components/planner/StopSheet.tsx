@@ -4,37 +4,57 @@ import { FormField } from "@/components/ui/FormField";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { TimeField } from "@/components/ui/TimeField";
 import { PLAN_LIMITS, type Stop, stopFieldsSchema } from "@/contract/plans";
+import type { SavedPlan } from "@/hooks/planner/usePlans";
 import { useEditForm } from "@/hooks/ui/useEditForm";
-import { STOP_LIMIT_MESSAGE } from "@/services/planner/plans";
+import { canAddStops, STOP_LIMIT_MESSAGE } from "@/services/planner/plans";
+import type { StopDraft } from "@/services/planner/stopDrafts";
+import { findLocationByName } from "@/services/planner/suggestions";
 import { addStop, saveStop } from "@/stores/planner/planner";
 import { showToast } from "@/stores/ui/toast";
 
+import { LocationFields } from "./LocationFields";
+
+const EMPTY_STOP: Omit<Stop, "id"> = {
+  name: "",
+  lat: null,
+  lng: null,
+  time: null,
+  memo: "",
+  sight_id: null,
+};
+
+function addPinByName(draft: StopDraft): StopDraft {
+  const location = draft.lat === null && findLocationByName(draft.name);
+  return location
+    ? { ...draft, lat: location.lat, lng: location.lng, sight_id: location.sight_id }
+    : draft;
+}
+
 interface StopSheetProps {
-  planId: string;
+  plan: SavedPlan;
   /** The stop to edit. Without it, the form adds a stop. */
   stop?: Stop;
   onClose(): void;
 }
 
-export function StopSheet({ planId, stop, onClose }: StopSheetProps): ReactNode {
+export function StopSheet({ plan, stop, onClose }: StopSheetProps): ReactNode {
   const { form } = useEditForm({
-    initialValues: { name: stop?.name ?? "", time: stop?.time ?? "", memo: stop?.memo ?? "" },
-    schema: stopFieldsSchema.omit({ lat: true, lng: true }),
+    initialValues: { ...EMPTY_STOP, ...stop, time: stop?.time ?? "" },
+    schema: stopFieldsSchema,
     onSubmit(changes, values) {
-      if (!stop) addStop(planId, values);
-      else if (!saveStop(planId, stop, changes)) return showToast(STOP_LIMIT_MESSAGE);
+      if (!stop && canAddStops(plan, 1)) addStop(plan.id, addPinByName(values));
+      else if (!stop || !saveStop(plan.id, stop, changes)) return showToast(STOP_LIMIT_MESSAGE);
       onClose();
     },
   });
 
   return (
     <FormSheet title={stop ? "장소 수정" : "새 장소"} form={form} onClose={onClose}>
-      <FormField
+      <LocationFields
         form={form}
-        name="name"
+        plan={plan}
         label="장소나 할 일"
-        placeholder="예: 구로몬 시장에서 점심"
-        limit={PLAN_LIMITS.stopName}
+        placeholder="예: USJ, 난바역, 점심"
       />
       <TimeField
         label="시간 (선택)"

@@ -90,7 +90,7 @@ export const SIGHT_ROWS: Record<SightAreaId, readonly SightRow[]> = {
       "고려청자와 조선백자 소장품으로 이름났어요."],
   ],
   "osaka-castle": [
-    ["osaka-castle", "오사카성 천수각", "大阪城天守閣", 34.68722, 135.52583, "osaka-business-park", 75, ["오사카죠", "오사카조", "오사카성 공원"],
+    ["osaka-castle", "오사카성 천수각", "大阪城天守閣", 34.68722, 135.52583, "osaka-business-park", 75, ["오사카성", "오사카죠", "오사카조", "오사카성 공원"],
       "해자와 큰 석벽에 둘러싸인 오사카의 상징이에요."],
     ["nishinomaru-garden", "니시노마루 정원", "大阪城西の丸庭園", 34.68778, 135.52326, "temmabashi", 40, [],
       "천수각을 배경으로 사진을 찍기 좋은 정원이에요."],

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { addKeyword } from "@/contract/keywords";
 import { changePlans } from "@/contract/plans";
 import { openChat, submitMessage } from "@/test-utils/chat";
+import { shareSampleTrip } from "@/dev/sample/trips";
 import { submitComment, submitPost, submitSale } from "@/test-utils/community";
 import { submitReport } from "@/test-utils/moderation";
 import { uploadTestPhoto } from "@/test-utils/photos";
@@ -43,6 +44,7 @@ export async function seedLongContent(server: TestServer) {
   const plan = { title: createText(80), date: "2027-12-25", stops };
   const change = { id: planId, revision: 0, edit: { id: randomUUID(), count: 1 }, plan };
   await member.call(changePlans, { body: { changes: [change] } });
+  const trip = await shareSampleTrip(member, "2027-12-24", { include_costs: true });
 
   return {
     member,
@@ -52,6 +54,7 @@ export async function seedLongContent(server: TestServer) {
       postId: sale.id,
       placeId: place.id,
       planId,
+      ...trip,
       photoUrls,
     },
   };

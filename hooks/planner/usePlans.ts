@@ -1,10 +1,11 @@
-import { useMemo } from "react";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useMemo, useState } from "react";
 
 import type { Plan } from "@/contract/plans";
 import type { Refusal } from "@/contract/sync";
 import { useRecords } from "@/hooks/sync/useRecords";
 import { useToday } from "@/hooks/ui/useToday";
-import { sortPlans } from "@/services/planner/plans";
+import { sortByDate } from "@/services/planner/plans";
 import type { TripDay } from "@/services/trips/tripDays";
 import { type PlanEntry, usePlannerStore } from "@/stores/planner/planner";
 import { getTripDaysByPlanId } from "@/stores/trips/tripDays";
@@ -59,14 +60,26 @@ export function useNextPlan(): SavedPlan | undefined {
   });
 }
 
-/** All plans on this device, upcoming ones first. It re-renders at every edit of any of them. */
+/** Follows the store only while the screen has focus, so a list under the plan screen costs an edit nothing. */
+function useEntriesWhileFocused(): PlanEntry[] {
+  const [state, setState] = useState(usePlannerStore.getState);
+  useFocusEffect(
+    useCallback(() => {
+      setState(usePlannerStore.getState());
+      return usePlannerStore.subscribe((nextState) => setState(nextState));
+    }, []),
+  );
+  return state.entries;
+}
+
+/** All plans on this device, upcoming ones first. */
 export function usePlans(): SavedPlan[] {
-  const entries = usePlannerStore((state) => state.entries);
+  const entries = useEntriesWhileFocused();
   const tripDays = useTripDays();
   const today = useToday();
   return useMemo(
     () =>
-      sortPlans(
+      sortByDate(
         entries.flatMap((entry) => toSavedPlan(entry, tripDays) ?? []),
         today,
       ),

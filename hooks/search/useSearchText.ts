@@ -3,7 +3,7 @@ import { useDebounce } from "use-debounce";
 
 import { searchField } from "@/contract/fields";
 
-const DEBOUNCE_MS = 150;
+export const SEARCH_DEBOUNCE_MS = 150;
 
 export interface SearchText {
   /** Spread into a SearchField. */
@@ -17,7 +17,7 @@ export interface SearchText {
 export function useSearchText(): SearchText {
   const [value, onChangeText] = useState("");
   const { data, error } = searchField.safeParse(value);
-  const [query] = useDebounce(data, DEBOUNCE_MS);
+  const [query] = useDebounce(data, SEARCH_DEBOUNCE_MS);
   const deferredQuery = useDeferredValue(data ?? "");
   return {
     deferredQuery,

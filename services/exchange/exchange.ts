@@ -4,13 +4,14 @@ import { toPlainAscii } from "@/contract/text";
 import { formatDate } from "@/services/ui/format";
 
 export const CURRENCIES = {
-  JPY: { name: "일본 엔", unit: "엔", quickAmounts: [500, 1000, 5000, 10_000, 50_000, 100_000] },
+  JPY: { name: "일본 엔", quickAmounts: [500, 1000, 5000, 10_000, 50_000, 100_000] },
   KRW: {
     name: "한국 원",
-    unit: "원",
     quickAmounts: [5000, 10_000, 50_000, 100_000, 500_000, 1_000_000],
   },
 } as const;
+
+export const INVALID_AMOUNT_MESSAGE = "15000, 1만 5천처럼 입력해 주세요";
 
 const MAX_AMOUNT = 1_000_000_000;
 
@@ -35,7 +36,7 @@ export function parseAmount(
   currency: Currency,
 ): { amount: number | null; error?: string } {
   const amount = text.trim() === "" ? 0 : readAmount(text, currency);
-  if (amount === null) return { amount, error: "15000, 1만 5천처럼 입력해 주세요" };
+  if (amount === null) return { amount, error: INVALID_AMOUNT_MESSAGE };
   if (amount > MAX_AMOUNT) return { amount: null, error: "10억까지 계산할 수 있어요" };
   return { amount };
 }

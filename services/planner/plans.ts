@@ -3,8 +3,9 @@ import { splitGraphemes } from "unicode-segmenter/grapheme";
 import type { JapanDate } from "@/contract/japanTime";
 import { type Plan, PLAN_LIMITS, planHeaderSchema, type Stop } from "@/contract/plans";
 import { formatStopLines } from "@/contract/planText";
-import { formatDay, joinDetails } from "@/services/ui/format";
+import { formatDay, formatNumber, joinDetails } from "@/services/ui/format";
 
+export const PLAN_LIMIT_MESSAGE = `일정은 ${formatNumber(PLAN_LIMITS.plans)}개까지 만들 수 있어요. 지난 일정을 지워 주세요`;
 export const STOP_LIMIT_MESSAGE = `한 일정에는 ${PLAN_LIMITS.stops}곳까지 담을 수 있어요`;
 
 const COPY_SUFFIX = " (사본)";
@@ -26,9 +27,12 @@ export function findNextStop({ stops }: Plan, currentTime: string): Stop | undef
   return stops[stops.findLastIndex(({ time }) => time !== null && time < currentTime) + 1];
 }
 
-/** Plans from `today` on, soonest first, followed by past plans, most recent first. */
-export function sortPlans<Item extends Plan>(plans: readonly Item[], today: JapanDate): Item[] {
-  const sorted = [...plans].sort(
+/** Items from `today` on, soonest first, followed by past items, most recent first. */
+export function sortByDate<Item extends { date: JapanDate }>(
+  items: readonly Item[],
+  today: JapanDate,
+): Item[] {
+  const sorted = [...items].sort(
     (first, second) => Date.parse(first.date) - Date.parse(second.date),
   );
   const upcoming = sorted.filter(({ date }) => date >= today);

@@ -66,3 +66,24 @@ export function getFestivalDateWindow({ period, dateLabel }: DatedFestival): Dat
     description: `${startOfDate(period.start).year()}년 축제 기간: ${dateLabel}`,
   };
 }
+
+/** The festivals that overlap `start` to `end`, each with the first of those months that lists it. */
+export function listFestivalsBetween(
+  start: JapanDate,
+  end: JapanDate,
+): { festival: DatedFestival; month: number }[] {
+  const occurrences = new Map<string, { festival: DatedFestival; month: number }>();
+  for (
+    let day = startOfDate(start);
+    day <= startOfDate(end);
+    day = day.add(1, "month").startOf("month")
+  ) {
+    const month = day.month() + 1;
+    for (const festival of festivalsOfMonth(day.year(), month)) {
+      const key = `${festival.id}/${festival.period.start}`;
+      const overlaps = festival.period.start <= end && start <= festival.period.end;
+      if (overlaps && !occurrences.has(key)) occurrences.set(key, { festival, month });
+    }
+  }
+  return [...occurrences.values()];
+}

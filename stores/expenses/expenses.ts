@@ -2,18 +2,27 @@ import { randomUUID } from "expo-crypto";
 
 import type { Expense } from "@/contract/expenses";
 import type { Refusal } from "@/contract/sync";
+import type { SavedExpense } from "@/services/expenses/ledger";
 import { deleteRecord, getRecords, saveRecord } from "@/stores/sync/records";
 
 export function addExpense(expense: Omit<Expense, "created_at">): Refusal | undefined {
   return saveRecord("expenses", randomUUID(), { ...expense, created_at: Date.now() });
 }
 
-/** Renames the traveler `id`, or adds a traveler without one. */
-export function saveTraveler(
-  parentId: string,
-  name: string,
-  id: string = randomUUID(),
+/** If another phone has deleted the expense, it is saved again. */
+export function editExpense(
+  { id, ...expense }: SavedExpense,
+  changes: Partial<Expense>,
 ): Refusal | undefined {
+  return saveRecord(
+    "expenses",
+    id,
+    getRecords("expenses").has(id) ? changes : { ...expense, ...changes },
+  );
+}
+
+/** Adds or renames the traveler `id`. */
+export function saveTraveler(parentId: string, name: string, id: string): Refusal | undefined {
   const created_at = getRecords("travelers").get(id)?.created_at ?? Date.now();
   return saveRecord("travelers", id, { parent_id: parentId, name, created_at });
 }

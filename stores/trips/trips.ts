@@ -19,13 +19,12 @@ function listStoredDays(id: string): TripDay[] {
   return trip ? listTripDays({ ...trip, id }) : [];
 }
 
-/** Returns undefined, and saves nothing, at the limit of trips or plans. */
+/** Returns undefined, and saves nothing, at the trip limit. */
 export function createTrip(
   trip: Trip,
   stopsByDay: readonly (readonly StopDraft[])[] = [],
 ): SavedTrip | undefined {
   const savedTrip = { ...trip, id: randomUUID() };
-  if (!canCreatePlans(stopsByDay.length)) return undefined;
   const refusal = saveRecord("trips", savedTrip.id, trip);
   if (refusal) return undefined;
   for (const { dayIndex, planId, header } of listTripDays(savedTrip)) {

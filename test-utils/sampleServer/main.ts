@@ -3,6 +3,7 @@ import { listPlaces } from "@/contract/places";
 import { listPosts } from "@/contract/posts";
 import { loadSampleData } from "@/dev/sample/load";
 import { SAMPLE_MEMBERS } from "@/dev/sample/members";
+import { shareSampleTrip } from "@/dev/sample/trips";
 import { startTestServer } from "@/test-utils/server";
 
 /** Serves the sample data until the parent process disconnects. */
@@ -20,6 +21,9 @@ async function serveSampleData() {
   const post = posts.items.find((item) => item.photo_urls.length > 0 && item.comment_count > 0);
   const place = places.items.find((item) => item.photo_url);
   const [chat] = (await account.call(listChats, { query: {} })).items;
+  const { shareToken } = await shareSampleTrip(await server.newMember(), "2027-03-05", {
+    include_costs: true,
+  });
   process.send({
     url: await server.app.listen({ host: "127.0.0.1", port: 0 }),
     token,
@@ -27,6 +31,7 @@ async function serveSampleData() {
     routeParams: {
       memberId: post.author_id,
       chatId: chat.id,
+      shareToken,
       postId: post.id,
       placeId: place.id,
       photoUrls: post.photo_urls,

@@ -1,0 +1,140 @@
+import { type ReactNode, useState } from "react";
+import { Keyboard } from "react-native";
+
+import { FormField } from "@/components/ui/FormField";
+import { Icon } from "@/components/ui/Icon";
+import { IconButton } from "@/components/ui/IconButton";
+import { IconTile } from "@/components/ui/IconTile";
+import { Row } from "@/components/ui/Row";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { findNearestStation } from "@/content/places/stations";
+import { getLocationPoint, type NamedLocation, PLAN_LIMITS, type Stop } from "@/contract/plans";
+import type { SavedPlan } from "@/hooks/planner/usePlans";
+import { useSuggestions } from "@/hooks/planner/useSuggestions";
+import type { Form } from "@/hooks/ui/useForm";
+import type { Suggestion } from "@/services/planner/suggestions";
+
+import { LocationPinSheet } from "./LocationPinSheet";
+
+type LocationValues = NamedLocation & Pick<Stop, "sight_id">;
+
+interface SuggestionRowsProps {
+  text: string;
+  plan?: SavedPlan;
+  onSelect(suggestion: Suggestion): void;
+}
+
+function SuggestionRows({ text, plan, onSelect }: SuggestionRowsProps): ReactNode {
+  const suggestions = useSuggestions(text, plan);
+  if (suggestions.length === 0) return null;
+  return (
+    <RowGroup>
+      {suggestions.map((suggestion) => (
+        <Row
+          key={suggestion.id}
+          title={suggestion.name}
+          detail={suggestion.detail}
+          leading={<IconTile icon={suggestion.icon} hue={suggestion.hue} size={30} />}
+          trailing={null}
+          onPress={() => onSelect(suggestion)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+interface LocationFieldsProps<Values> {
+  form: Form<Values>;
+  label: string;
+  placeholder: string;
+  /** The plan that the location is for. It guides the suggestions and the map. */
+  plan?: SavedPlan;
+}
+
+/** The name of a stop or hotel with suggestions, and its pin. */
+export function LocationFields<Values extends LocationValues>({
+  form,
+  plan,
+  ...fieldProps
+}: LocationFieldsProps<Values>): ReactNode {
+  const { name } = form.values;
+  const [chosenName, setChosenName] = useState(name || null);
+  const [isPinning, setIsPinning] = useState(false);
+  const point = getLocationPoint(form.values);
+  const station = point && findNearestStation(point)?.station;
+
+  function setLocation(location: Partial<LocationValues>): void {
+    void form.setValues({ ...form.values, lat: null, lng: null, sight_id: null, ...location });
+    setIsPinning(false);
+  }
+
+  function selectSuggestion({ name, lat, lng, sight_id }: Suggestion): void {
+    Keyboard.dismiss();
+    setChosenName(name);
+    setLocation({ name, lat, lng, sight_id: sight_id ?? null });
+  }
+
+  // An edited name keeps its pin, as in "도톤보리에서 저녁". A cleared name starts another location.
+  function changeName(text: string): void {
+    if (text === "") setLocation({ name: text });
+    else void form.setFieldValue("name", text);
+  }
+
+  function openMap(): void {
+    Keyboard.dismiss();
+    setIsPinning(true);
+  }
+
+  return (
+    <>
+      <FormField
+        {...fieldProps}
+        form={form}
+        name="name"
+        limit={PLAN_LIMITS.stopName}
+        autoCorrect={false}
+        onChangeText={changeName}
+      />
+      {name !== chosenName && (
+        <SuggestionRows text={name} plan={plan} onSelect={selectSuggestion} />
+      )}
+      <RowGroup>
+        {point ? (
+          <Row
+            title="위치를 정했어요"
+            detail={station ? `${station.name_ko}역 근처` : undefined}
+            leading={<Icon name="checkCircle" ink="success" />}
+            trailing={
+              <IconButton
+                icon="closeCircle"
+                label="위치 지우기"
+                ink="muted"
+                size={20}
+                onPress={() => setLocation({})}
+              />
+            }
+            onPress={openMap}
+          />
+        ) : (
+          <Row
+            title="지도에서 위치 정하기"
+            detail="정하지 않으면 이름으로 길을 찾아요"
+            ink="tint"
+            leading={<Icon name="map" />}
+            onPress={openMap}
+          />
+        )}
+      </RowGroup>
+      {isPinning && (
+        <LocationPinSheet
+          initialPoint={point}
+          defaultCenter={plan?.stops
+            .map(getLocationPoint)
+            .findLast((stopPoint) => stopPoint !== null)}
+          onConfirm={({ lat, lng }) => setLocation({ lat, lng })}
+          onClose={() => setIsPinning(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+
+import { TripRow } from "@/components/trips/TripRow";
+import { GroupedList } from "@/components/ui/GroupedList";
+import { EmptyState } from "@/components/ui/States";
+import { SwipeToDelete } from "@/components/ui/SwipeToDelete";
+import type { JapanDate } from "@/contract/japanTime";
+import { usePlanActions } from "@/hooks/planner/usePlanActions";
+import { usePlans } from "@/hooks/planner/usePlans";
+import { confirmAndDeleteTrip } from "@/hooks/trips/tripActions";
+import { useTrips } from "@/hooks/trips/useTrips";
+import { usePullToRefresh } from "@/hooks/ui/usePullToRefresh";
+import { useToday } from "@/hooks/ui/useToday";
+import { useConnection } from "@/providers/ConnectionProvider";
+import { sortByDate } from "@/services/planner/plans";
+import { getEndDate, type SavedTrip } from "@/services/trips/tripDays";
+import { type RecordState, selectEntries, useRecordStore } from "@/stores/sync/recordStore";
+
+import { PlanRow } from "./PlanRow";
+import { SyncNote } from "./SyncNote";
+
+/** A trip that is under way sorts as today. */
+function getSortDate(trip: SavedTrip, today: JapanDate): JapanDate {
+  return trip.start_date <= today && today <= getEndDate(trip) ? today : trip.start_date;
+}
+
+function areTripsSynced(state: RecordState): boolean {
+  return ["trips", "travelers", "expenses"].every((collection) =>
+    selectEntries(state, collection).every(({ pending }) => !pending),
+  );
+}
+
+/** The trips and the plans outside them, upcoming ones first. */
+export function PlanList(): ReactNode {
+  const router = useRouter();
+  const plans = usePlans();
+  const today = useToday();
+  const trips = useTrips().map((trip) => ({ id: trip.id, date: getSortDate(trip, today), trip }));
+  const isSynced = useRecordStore(areTripsSynced) && plans.every((plan) => plan.isSynced);
+  const { openPlan, confirmAndDeletePlan } = usePlanActions();
+  const refreshProps = usePullToRefresh(useConnection().sync.syncNow);
+  const items = sortByDate([...trips, ...plans.filter(({ tripDay }) => !tripDay)], today);
+
+  return (
+    <GroupedList
+      {...refreshProps}
+      items={items}
+      renderRow={(item) =>
+        "trip" in item ? (
+          <SwipeToDelete key={item.id} onDelete={() => confirmAndDeleteTrip(item.trip)}>
+            <TripRow trip={item.trip} today={today} />
+          </SwipeToDelete>
+        ) : (
+          <SwipeToDelete key={item.id} onDelete={() => confirmAndDeletePlan(item)}>
+            <PlanRow plan={item} today={today} onPress={() => openPlan(item.id)} />
+          </SwipeToDelete>
+        )
+      }
+      empty={
+        <EmptyState
+          icon="calendar"
+          title="아직 일정이 없어요"
+          message="며칠짜리 여행이나 하루 일정을 만들어 보세요. 추천 코스를 그대로 담아도 돼요"
+          action={{ label: "추천 코스 보기", onPress: () => router.navigate("/itineraries") }}
+        />
+      }
+      footer={items.length > 0 && <SyncNote isSynced={isSynced} />}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+
+import { LocationFields } from "@/components/planner/LocationFields";
+import { Button } from "@/components/ui/Button";
+import { FormSheet } from "@/components/ui/FormSheet";
+import { locationInputSchema, type NamedLocation } from "@/contract/plans";
+import { useForm } from "@/hooks/ui/useForm";
+import type { SavedTrip } from "@/services/trips/tripDays";
+import { editTrip } from "@/stores/trips/trips";
+
+export function HotelSheet({ trip, onClose }: { trip: SavedTrip; onClose(): void }): ReactNode {
+  function saveHotel(hotel: NamedLocation | null): void {
+    editTrip(trip.id, { hotel });
+    onClose();
+  }
+
+  const form = useForm({
+    initialValues: trip.hotel ?? { name: "", lat: null, lng: null },
+    schema: locationInputSchema,
+    onSubmit: saveHotel,
+  });
+
+  return (
+    <FormSheet title="숙소" form={form} onClose={onClose}>
+      <LocationFields form={form} label="숙소 이름" placeholder="호텔 이름이나 가까운 역" />
+      {trip.hotel && <Button kind="danger" label="숙소 지우기" onPress={() => saveHotel(null)} />}
+    </FormSheet>
+  );
+}

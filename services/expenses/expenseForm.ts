@@ -1,0 +1,17 @@
+import { z } from "zod";
+
+import { EXPENSE_LIMITS, expenseSchema } from "@/contract/expenses";
+import { readAmount } from "@/contract/fields";
+import { INVALID_AMOUNT_MESSAGE } from "@/services/exchange/exchange";
+
+export const expenseFormSchema = expenseSchema
+  .omit({ parent_id: true, created_at: true, won_per_yen: true })
+  .extend({ amount: z.string().trim().min(1, "금액을 입력해 주세요") })
+  .transform((values, context) => {
+    const amount = readAmount(values.amount, values.currency);
+    if (amount && amount <= EXPENSE_LIMITS.amount) return { ...values, amount };
+    const message = amount ? "1억까지 적을 수 있어요" : INVALID_AMOUNT_MESSAGE;
+    context.addIssue({ code: "custom", path: ["amount"], message });
+    return z.NEVER;
+  });
+export type ExpenseValues = z.input<typeof expenseFormSchema>;

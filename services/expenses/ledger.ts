@@ -1,0 +1,58 @@
+import { type Expense, REMOVED_TRAVELER_NAME } from "@/contract/expenses";
+import { joinDetails } from "@/services/ui/format";
+
+export interface SavedExpense extends Expense {
+  id: string;
+}
+
+export interface Traveler {
+  id: string;
+  name: string;
+}
+
+export interface Ledger {
+  parentId: string;
+  /** The member comes first, with `parentId` as id. */
+  travelers: Traveler[];
+  /** Oldest first. */
+  expenses: SavedExpense[];
+}
+
+export interface ExpenseGroup {
+  id: string;
+  dayIndex: number | null;
+  expenses: SavedExpense[];
+}
+
+export function getTravelerName({ travelers }: Ledger, id: string): string {
+  return travelers.find((traveler) => traveler.id === id)?.name ?? REMOVED_TRAVELER_NAME;
+}
+
+export function isSharedByAll({ travelers }: Ledger, { participant_ids }: Expense): boolean {
+  return (
+    participant_ids.length === travelers.length &&
+    travelers.every(({ id }) => participant_ids.includes(id))
+  );
+}
+
+/** "준호 결제 · 모두 함께". Undefined for a member who travels alone. */
+export function describeSplit(ledger: Ledger, expense: Expense): string | undefined {
+  const isForAll = isSharedByAll(ledger, expense);
+  if (ledger.travelers.length === 1 && isForAll) return undefined;
+  const names = expense.participant_ids.map((id) => getTravelerName(ledger, id));
+  return joinDetails(
+    `${getTravelerName(ledger, expense.payer_id)} 결제`,
+    isForAll ? "모두 함께" : `${names.join(", ")} 몫`,
+  );
+}
+
+/** The costs before the trip, and then each day that has any. */
+export function groupByDay(expenses: SavedExpense[]): ExpenseGroup[] {
+  return [...new Set(expenses.map(({ day_index }) => day_index))]
+    .sort((first, second) => (first ?? -1) - (second ?? -1))
+    .map((dayIndex) => ({
+      id: String(dayIndex),
+      dayIndex,
+      expenses: expenses.filter(({ day_index }) => day_index === dayIndex),
+    }));
+}
