@@ -21,11 +21,11 @@ async function fetchAllFormats() {
   ];
 }
 
-async function sharePlan(stopFields = {}) {
+async function sharePlan(stopFields = {}, body = undefined) {
   const [change] = createPlanChanges().changes;
   Object.assign(change.plan.stops[0], stopFields);
   await owner.call(changePlans, { body: { changes: [change] } });
-  const response = await owner.inject({ method: "PUT", url: `/plans/${change.id}/share` });
+  const response = await owner.inject({ method: "PUT", url: `/plans/${change.id}/share`, body });
   const savePlan = (plan) =>
     owner.call(changePlans, {
       body: { changes: [{ ...change, plan, edit: { ...change.edit, count: 2 } }] },
@@ -97,6 +97,12 @@ test("the calendar has an all-day event for each day", async () => {
     "20270307",
     "20270308",
   ]);
+});
+
+test("the calendar truncates a long memo", async () => {
+  const { url } = await sharePlan({ memo: "가".repeat(500) }, { include_memos: true });
+  const { body } = await fetchUrl(`${url}/calendar.ics`);
+  expect(body.replaceAll("\r\n\t", "")).toContain(`DESCRIPTION:${"가".repeat(299)}…\r\n`);
 });
 
 test("a withdrawn link stays closed when the trip is shared again", async () => {

@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
-import { Share } from "react-native";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { useFeed } from "@/hooks/api/useFeed";
 import { useRecords } from "@/hooks/sync/useRecords";
+import { shareText } from "@/hooks/ui/shareText";
 import type { PlaceCopy } from "@/services/places/savedPlaces";
 import { savePlace, unsavePlace } from "@/stores/places/savedPlaces";
-import { showToast } from "@/stores/ui/toast";
 
 /** The header buttons that save and share the place `id`. */
 export function PlaceActions({ id, copy }: { id: string; copy: PlaceCopy }): ReactNode {
@@ -17,7 +16,7 @@ export function PlaceActions({ id, copy }: { id: string; copy: PlaceCopy }): Rea
     const link = publicUrl && `${publicUrl}/share/places/${id}`;
     const lines = [copy.name, copy.name_ja, copy.address, copy.phone, link];
     const message = lines.filter(Boolean).join("\n");
-    Share.share({ message }).catch(() => showToast("공유 창을 열지 못했어요"));
+    shareText(message);
   }
 
   return (

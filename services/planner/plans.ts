@@ -2,7 +2,6 @@ import { splitGraphemes } from "unicode-segmenter/grapheme";
 
 import type { JapanDate } from "@/contract/japanTime";
 import { type Plan, PLAN_LIMITS, planHeaderSchema, type Stop } from "@/contract/plans";
-import { formatStopLines } from "@/contract/planText";
 import { formatDay, formatNumber, joinDetails } from "@/services/ui/format";
 
 export const PLAN_LIMIT_MESSAGE = `일정은 ${formatNumber(PLAN_LIMITS.plans)}개까지 만들 수 있어요. 지난 일정을 지워 주세요`;
@@ -47,5 +46,10 @@ export function formatPlanSummary({ date, stops }: Plan): string {
 
 /** The plan as plain text for the share sheet. */
 export function formatPlanText({ title, date, stops }: Plan): string {
-  return [title, formatDay(date), "", ...formatStopLines(stops)].join("\n").trim();
+  const stopLines = stops.flatMap(({ name, time, memo }, index) => {
+    const heading = time ? `${index + 1}. ${time} ${name}` : `${index + 1}. ${name}`;
+    const memoLines = memo ? memo.split("\n").map((line) => `   ${line}`) : [];
+    return [heading, ...memoLines];
+  });
+  return [title, formatDay(date), "", ...stopLines].join("\n").trim();
 }

@@ -1,4 +1,4 @@
-import { metresBetween, type Point } from "@/contract/geography";
+import { metresBetween } from "@/contract/geography";
 import { getLocationPoint, type NamedLocation, type Stop } from "@/contract/plans";
 import { formatDistance } from "@/services/places/placeFormat";
 import { joinDetails } from "@/services/ui/format";
@@ -26,17 +26,21 @@ export function formatLeg(from: NamedLocation, to: NamedLocation): string | unde
 
 /** The straight-line length in metres of the route through the stops that have a pin. */
 export function measureRoute(stops: Stop[]): number {
-  const points = stops.flatMap((stop): Point | [] => getLocationPoint(stop) ?? []);
+  const points = stops.map(getLocationPoint).filter((point) => point !== null);
   return points.reduce(
     (sum, point, index) => sum + metresBetween(points[index - 1] ?? point, point),
     0,
   );
 }
 
-/** Puts `movableStops`, in their order, at the indexes that they occupy in `stops`. */
+function isMovable(stop: Stop, index: number): boolean {
+  return index > 0 && !stop.time && getLocationPoint(stop) !== null;
+}
+
+/** Puts `movableStops`, in their order, at the movable indexes of `stops`. */
 function fillSlots(stops: Stop[], movableStops: Stop[]): Stop[] {
   const queue = [...movableStops];
-  return stops.map((stop) => (movableStops.includes(stop) ? (queue.shift() ?? stop) : stop));
+  return stops.map((stop, index) => (isMovable(stop, index) ? (queue.shift() ?? stop) : stop));
 }
 
 function orderByNearestNeighbor(stops: Stop[], movableStops: Stop[]): Stop[] {
@@ -56,7 +60,7 @@ function orderByNearestNeighbor(stops: Stop[], movableStops: Stop[]): Stop[] {
  * stop, timed stops and stops without a pin keep their index.
  */
 export function sortByProximity(stops: Stop[]): Stop[] {
-  let bestOrder = stops.filter((stop, index) => index > 0 && !stop.time && getLocationPoint(stop));
+  let bestOrder = stops.filter(isMovable);
   let bestMetres = measureRoute(stops);
 
   function keepIfShorter(order: Stop[]): void {

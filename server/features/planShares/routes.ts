@@ -14,8 +14,9 @@ import type { Context } from "@/server/context";
 import { onlyRow } from "@/server/infrastructure/database/results";
 import { ApiError } from "@/server/infrastructure/http/apiError";
 import { NON_API_ROUTE_OPTIONS } from "@/server/infrastructure/http/openApi";
+import { getClientNetwork } from "@/server/infrastructure/limits/network";
 
-import { createCalendar } from "./calendar";
+import { formatCalendar, listCalendarEvents } from "./calendar";
 import { registerPlanSharePage } from "./page";
 import { loadSharedPlan, loadShareSource } from "./sharedPlan";
 import { planShares, type ShareKey } from "./tables";
@@ -71,7 +72,7 @@ function registerOwnerRoutes({ route, db, publicUrl }: Context, kind: ShareKind)
 }
 
 export function registerPlanShareRoutes(context: Context): void {
-  const { app, route, db, publicUrl } = context;
+  const { app, route, db, limits, publicUrl } = context;
 
   async function requireSharedPlan(token: string): Promise<SharedPlan> {
     const plan = publicUrl && (await loadSharedPlan(db, token));
@@ -87,10 +88,15 @@ export function registerPlanShareRoutes(context: Context): void {
   app.get(getCalendarUrl("/share/plans/:token"), NON_API_ROUTE_OPTIONS, async (request, reply) => {
     const token = shareTokenParams.safeParse(request.params).data?.token;
     if (!token) throw new ApiError("not_found");
-    const calendar = createCalendar(await requireSharedPlan(token), token);
+    const events = listCalendarEvents(await requireSharedPlan(token), token);
+    await limits.consumePoints(
+      "calendarEventsFromNetwork",
+      events.length,
+      getClientNetwork(request.ip),
+    );
     return reply
       .header("x-robots-tag", "noindex")
       .type("text/calendar; charset=utf-8")
-      .send(calendar);
+      .send(formatCalendar(events));
   });
 }
