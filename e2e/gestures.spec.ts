@@ -7,12 +7,15 @@ import type { Phone } from "./support/phone";
 import { advanceQuiz } from "./support/quiz";
 
 const SMALL_PHONE = { viewport: { width: 360, height: 640 }, allowDoubleTaps: true };
+/** An ignored click changes nothing that a test could wait for. */
+const SETTLE_DELAY_MS = 500;
 
 /** Clicks a button, awaits `waitForChange`, and clicks the same point with a timestamp 300 ms later. */
 async function doubleTap(phone: Phone, buttonName: string, waitForChange: () => Promise<void>) {
   const box = await phone.button(buttonName).first().boundingBox();
   const session = await phone.page.context().newCDPSession(phone.page);
-  const point = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  // Off centre, to miss the gap in a row of two buttons.
+  const point = { x: box.x + box.width * 0.55, y: box.y + box.height / 2 };
   async function clickAt(timestamp: number) {
     for (const type of ["mousePressed", "mouseReleased"])
       await session.send("Input.dispatchMouseEvent", {
@@ -26,7 +29,15 @@ async function doubleTap(phone: Phone, buttonName: string, waitForChange: () => 
   const startSeconds = Date.now() / 1000;
   await clickAt(startSeconds);
   await waitForChange();
+  // The test shows nothing unless the second click lands on an enabled button.
+  await phone.page.waitForFunction(
+    ({ x, y }) => document.elementFromPoint(x, y).closest("button:enabled"),
+    point,
+    { timeout: 5000 },
+  );
+  await phone.page.waitForTimeout(SETTLE_DELAY_MS);
   await clickAt(startSeconds + 0.3);
+  await phone.page.waitForTimeout(SETTLE_DELAY_MS);
 }
 
 function getQuizOptions(phone: Phone) {
