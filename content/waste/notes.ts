@@ -70,6 +70,7 @@ export const COURIER = `${PAID_COURIER} 택배로 보내지 못할 때는 30cm �
 export const COURIER_OR_REGULAR = `${PAID_COURIER} 택배로 보내지 못하면 일반 쓰레기로 내요.`;
 export const COURIER_OR_BULKY = `${PAID_COURIER} 택배로 보내지 못하면 대형 쓰레기로 예약해요.`;
 export const APPLIANCE = `${COURIER_OR_BULKY} 30cm 이하면 일반 쓰레기로 내요.`;
+export const SEWING_MACHINE = `전동식은 ${COURIER_OR_BULKY} 전동식이 아닌 것도 대형 쓰레기예요.`;
 export const SLOT = "소형 가전 회수함에 넣어요. 회수함에 낼 수 없으면 일반 쓰레기로 내요.";
 export const SLOT_BATTERY =
   "소형 가전 회수함에 넣어요. 회수함에 낼 수 없으면 전지를 빼고 일반 쓰레기로 내요.";

@@ -8,6 +8,7 @@ import {
   LARGE,
   REFRIGERANT,
   REMOVE_RECHARGEABLE,
+  SEWING_MACHINE,
 } from "@/content/waste/notes";
 
 import type { WasteRow } from "./types";
@@ -44,6 +45,8 @@ export const BULKY_APPLIANCES_ROWS: readonly WasteRow[] = [
   [930, "전기 그릴", "ホットプレート", "", "핫플레이트,전기 팬", COURIER_OR_BULKY, { yen: 200, unit: "1대" }],
   [949, "안마 의자", "マッサージ機（いす型）", "マッサージき", "마사지 의자", BOOK, { yen: 1000, unit: "1대" }],
   [950, "좌식 안마기", "マッサージ機（座いす型）", "マッサージき", "마사지 시트", COURIER_OR_BULKY, { yen: 200, unit: "1대" }],
+  [962, "재봉틀(탁상형)", "ミシン（卓上型）", "", "미싱,가정용 미싱", SEWING_MACHINE],
+  [963, "재봉틀(탁상형 외)", "ミシン（卓上型以外）", "", "미싱,발 재봉틀,발틀", SEWING_MACHINE],
   [996, "순간온수기", "湯沸器", "ゆわかしき", "", BOOK, { yen: 200, unit: "1대" }],
   [1033, "냉풍기", "冷風機", "れいふうき", "冷風扇", `${APPLIANCE} ${REFRIGERANT}`],
 ];

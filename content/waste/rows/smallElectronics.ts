@@ -41,5 +41,6 @@ export const SMALL_ELECTRONICS_ROWS: readonly WasteRow[] = [
   [946, "마우스", "マウス", "", "", `${SLOT} ${REMOVE_BATTERY} ${BUILT_IN}`],
   [977, "메모리 카드", "メモリーカード", "", "SD 카드", `저장된 내용을 지우고 ${SLOT}`],
   [994, "USB 메모리", "USBメモリ", "ユーエスビーメモリ", "유에스비", `저장된 내용을 지우고 ${SLOT}`],
+  [1005, "라디오", "ラジオ・携帯ラジオ", "ラジオ・けいたいラジオ", "휴대용 라디오,방재 라디오", `${SLOT_RECHARGEABLE} ${OVERSIZE}`],
   [1020, "리모컨", "リモコン", "", "리모콘", SLOT_BATTERY],
 ];
