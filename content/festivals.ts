@@ -142,5 +142,5 @@ export const FESTIVAL_NOTE =
 export const FESTIVAL_SOURCE: Source = {
   name: "오사카부, 오사카 관광국, 스미요시 다이샤 등의 행사 안내",
   url: "https://www.osaka-info.jp/",
-  asOf: "2027-01-07",
+  readOn: "2027-01-07",
 };

@@ -121,5 +121,5 @@ export const ITINERARY_NOTE =
 
 export const ITINERARY_SOURCE: Source = {
   name: "위키데이터, 오사카시 오픈 데이터, Geolonia 주소 데이터 등 공개 좌표",
-  asOf: "2027-01-07",
+  readOn: "2027-01-07",
 };

@@ -81,5 +81,5 @@ export const SIZE_CHARTS: readonly SizeChart[] = [
 export const SIZE_SOURCE: Source = {
   name: "한일 치수 비교 자료(kininaru-korean.net), 한국경제TV, 일본 의류 매장의 치수표",
   url: "https://kininaru-korean.net/archives/22846",
-  asOf: "2027-01-07",
+  readOn: "2027-01-07",
 };

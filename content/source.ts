@@ -1,11 +1,11 @@
 import type { JapanDate } from "@/contract/japanTime";
 
+/**
+ * `asOf` is the source's own date, or the date from which its rule applies. A source with neither
+ * has `readOn`, the day on which it was read, which does not imply that its facts were current.
+ */
+export type SourceDate =
+  { asOf: JapanDate; readOn?: undefined } | { asOf?: undefined; readOn: JapanDate };
+
 /** Where a topic's facts come from, shown on its screen so that people can judge and check them. */
-export type Source = { name: string; url?: string; asOf: JapanDate };
-
-const READ_DATE = "2027-01-09";
-
-/** For a page whose own date is unknown. Its name says that `asOf` is only the day it was read. */
-export function createUndatedSource(name: string, url?: string): Source {
-  return { name: `${name} · 작성일 미확인, 읽은 날`, url, asOf: READ_DATE };
-}
+export type Source = { name: string; url?: string } & SourceDate;

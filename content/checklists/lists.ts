@@ -99,5 +99,5 @@ export const CHECKLIST_NOTE =
 export const CHECKLIST_SOURCE: Source = {
   name: "오사카시, 외교부, 오사카대학 등의 생활 안내",
   url: "https://www.city.osaka.lg.jp/",
-  asOf: "2027-01-07",
+  readOn: "2027-01-07",
 };

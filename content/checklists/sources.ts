@@ -1,17 +1,17 @@
-import { createUndatedSource, type Source } from "@/content/source";
+import type { Source } from "@/content/source";
 
 /** The sources of the steps that have no guide. */
 // prettier-ignore
 export const STEP_SOURCES = {
-  residentRecord: createUndatedSource("오쓰시 외국인 주민표 안내", "https://www.otsu-city-callcenter.jp/faq/detail.aspx?id=486"),
-  overseasRegistration: createUndatedSource("외교부 재외국민등록 안내(주애틀랜타 총영사관)", "https://overseas.mofa.go.kr/us-atlanta-ko/brd/m_26349/view.do?page=1&seq=93"),
+  residentRecord: { name: "오쓰시 외국인 주민표 안내", url: "https://www.otsu-city-callcenter.jp/faq/detail.aspx?id=486", readOn: "2027-01-09" },
+  overseasRegistration: { name: "외교부 재외국민등록 안내(주애틀랜타 총영사관)", url: "https://overseas.mofa.go.kr/us-atlanta-ko/brd/m_26349/view.do?page=1&seq=93", readOn: "2027-01-09" },
   overseasCallCenter: { name: "재외국민등록 문의처(미주중앙일보)", url: "https://news.koreadaily.com/2023/11/16/society/generalsociety/20231116212214156.html", asOf: "2023-11-16" },
-  commuterPass: createUndatedSource("오사카예술대학 통학 정기권 안내", "http://www.osaka-geidai.ac.jp/geidai/campuslife/support/commuterpass.html"),
-  commuterPassSchools: createUndatedSource("통학 정기권의 구입 조건(yakudachi.org)", "https://yakudachi.org/teikiken-10"),
+  commuterPass: { name: "오사카예술대학 통학 정기권 안내", url: "http://www.osaka-geidai.ac.jp/geidai/campuslife/support/commuterpass.html", readOn: "2027-01-09" },
+  commuterPassSchools: { name: "통학 정기권의 구입 조건(yakudachi.org)", url: "https://yakudachi.org/teikiken-10", readOn: "2027-01-09" },
   amusementPermit: { name: "풍속영업 허가증의 게시 의무(nextlife-office.com)", url: "https://nextlife-office.com/2018/03/13/huzokueigyou-kyoka-posting-permit/", asOf: "2018-03-13" },
-  workVisa: createUndatedSource("기술·인문지식·국제업무의 학력과 경력 요건(lighthouse88.com)", "https://lighthouse88.com/engineer-specialist-in-humanities-international-services/si-education-experience"),
-  applianceRecycling: createUndatedSource("가시와라시 가전 리사이클 안내", "https://www.city.kashiwara.osaka.jp/docs/2014051500035/"),
-  affiliationOnReturn: createUndatedSource("돗토리대학 소속 기관 신고 안내", "http://www.ciatu.tottori-u.ac.jp/ja/students-immigration4"),
-  affiliationExemption: createUndatedSource("조사이국제대학 졸업 후 절차 안내", "https://www.jiu.ac.jp/eng/lsc/info/detail/id=17954"),
-  accountClosure: createUndatedSource("시치주시치은행 외국인 고객 안내", "https://www.77bank.co.jp/oshirase/gaikokuseki.html"),
+  workVisa: { name: "기술·인문지식·국제업무의 학력과 경력 요건(lighthouse88.com)", url: "https://lighthouse88.com/engineer-specialist-in-humanities-international-services/si-education-experience", readOn: "2027-01-09" },
+  applianceRecycling: { name: "가시와라시 가전 리사이클 안내", url: "https://www.city.kashiwara.osaka.jp/docs/2014051500035/", readOn: "2027-01-09" },
+  affiliationOnReturn: { name: "돗토리대학 소속 기관 신고 안내", url: "http://www.ciatu.tottori-u.ac.jp/ja/students-immigration4", readOn: "2027-01-09" },
+  affiliationExemption: { name: "조사이국제대학 졸업 후 절차 안내", url: "https://www.jiu.ac.jp/eng/lsc/info/detail/id=17954", readOn: "2027-01-09" },
+  accountClosure: { name: "시치주시치은행 외국인 고객 안내", url: "https://www.77bank.co.jp/oshirase/gaikokuseki.html", readOn: "2027-01-09" },
 } satisfies Record<string, Source>;

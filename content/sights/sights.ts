@@ -45,5 +45,5 @@ export function findSight(id: string): Sight | undefined {
 
 export const SIGHT_SOURCE: Source = {
   name: "위키데이터, © OpenStreetMap 기여자 등 공개 좌표",
-  asOf: "2027-01-07",
+  readOn: "2027-01-07",
 };

@@ -87,7 +87,7 @@ export const BULKY_BOOKING = {
 /** The licence requires this line wherever the items are shown. */
 export const WASTE_CREDIT = "出典: 大阪市「品目別収集区分一覧表」(CC BY 4.0) を加工して作成";
 
-export const WASTE_SOURCE: Required<Source> = {
+export const WASTE_SOURCE: Source & { url: string } = {
   name: "오사카시 품목별 수거 구분 일람표",
   url: "https://www.city.osaka.lg.jp/kankyo/page/0000201907.html",
   asOf: "2026-07-06",
