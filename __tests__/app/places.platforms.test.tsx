@@ -17,6 +17,10 @@ const PLACE = {
   status: "verified",
   owner_id: null,
   photo_urls: [],
+  departments: [],
+  prices: [],
+  website_url: "",
+  booking_url: "",
 };
 const RESPONSES = {
   "/places": { items: [PLACE], next_cursor: null },

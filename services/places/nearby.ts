@@ -25,7 +25,7 @@ export interface Nearby {
   fallbackReason?: FallbackReason;
 }
 
-export function sortByDistance(places: readonly PlaceSummary[], centre: Point): NearbyPlace[] {
+function sortByDistance(places: readonly PlaceSummary[], centre: Point): NearbyPlace[] {
   return places
     .map((place) => ({ ...place, distanceMetres: metresBetween(centre, place) }))
     .sort((left, right) => left.distanceMetres - right.distanceMetres);
