@@ -77,6 +77,14 @@ async function returnToForeground() {
 }
 
 describe("waste collection", () => {
+  beforeEach(() => {
+    const permission = { granted: false, canAskAgain: true };
+    Notifications.getPermissionsAsync.mockImplementation(async () => permission);
+    Notifications.requestPermissionsAsync.mockImplementation(async () =>
+      Object.assign(permission, { granted: true }),
+    );
+  });
+
   async function turnOnReminder() {
     await launchApp("/waste/days");
     fireEvent(screen.getByLabelText("전날 저녁에 알림 받기"), "valueChange", true);

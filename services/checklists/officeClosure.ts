@@ -11,7 +11,7 @@ const OFFICE_NAMES: Record<OfficeKind, string> = {
 };
 
 /** Null when `where` is no office. All ward offices have the same hours. */
-export function getOfficeHours(where: StepPlace): OpeningHours | null {
+function getOfficeHours(where: StepPlace): OpeningHours | null {
   return OFFICES.find(({ kind }) => kind === where)?.hours ?? null;
 }
 
