@@ -3,9 +3,9 @@ export const KIT_ITEMS: readonly { id: string; title: string; detail: string }[]
   {
     id: "water",
     title: "마실 물",
-    detail: "가방에는 들 수 있는 만큼, 집에는 한 사람당 하루 3L씩 3일분",
+    detail: "가방에는 들 수 있는 만큼, 집에는 한 사람당 하루 3L씩 일주일분",
   },
-  { id: "food", title: "비상식량", detail: "데우지 않고 먹을 수 있는 것으로 3일분" },
+  { id: "food", title: "비상식량", detail: "가방에는 데우지 않고 먹을 것, 집에는 일주일분" },
   { id: "documents", title: "여권·재류카드 사본", detail: "원본은 대피할 때 몸에 지녀요" },
   { id: "cash", title: "현금과 동전", detail: "정전되면 카드와 ATM을 못 쓸 수 있어요" },
   { id: "battery", title: "보조 배터리와 케이블", detail: "가끔 충전해 두세요" },

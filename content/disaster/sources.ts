@@ -10,8 +10,8 @@ export const DISASTER_SOURCE: Source = {
 };
 
 export const MESSAGE_DIAL_CREDIT = {
-  name: "일본 총무성 소방청",
-  url: "https://www.fdma.go.jp/relocation/e-college/cat65/cat64/cat70/2171.html",
+  name: "NTT 서일본",
+  url: "https://www.ntt-west.co.jp/dengon/qa/",
 };
 
 export const SHELTER_CREDIT = {

@@ -33,7 +33,12 @@ export const CALL_SCRIPT: readonly CallScriptStep[] = [
     cardIds: [3],
     note: "통역을 연결하는 동안 조용해도 끊지 말고 기다려 주세요.",
   },
-  { cue: "어디인지 물어요", cardIds: [4, 36], showsAddress: true },
+  {
+    cue: "어디인지 물어요",
+    cardIds: [4, 36],
+    note: "주소를 모르면 근처 건물이나 음료 자판기에 붙은 주소 표시를 찾아보세요.",
+    showsAddress: true,
+  },
   { cue: "누가 아픈지 물어요", cardIds: [5, 38, 37, 6] },
   { cue: "의식(이시키)이 있는지 물어요", cardIds: [39, 40, 42] },
   { cue: "숨(이키, 코큐)을 쉬는지 물어요", cardIds: [41, 7, 42] },
