@@ -7,7 +7,7 @@ import {
 import { findNearestStation } from "@/content/places/stations";
 import { WARDS } from "@/content/wards";
 import { metresBetween } from "@/contract/geography";
-import { isOpenAt, openingHoursField } from "@/contract/openingHours";
+import { getPeriodsOnDate, isOpenAt, openingHoursField } from "@/contract/openingHours";
 
 const listIds = (predicate) => PUBLIC_PLACES.filter(predicate).map(({ id }) => id);
 const findPlace = (id) => PUBLIC_PLACES.find((place) => place.id === id);
@@ -56,6 +56,13 @@ test("all hours satisfy the schema", () => {
   expect(allHours.filter((hours) => hours && !openingHoursField.safeParse(hours).success)).toEqual(
     [],
   );
+});
+
+test.each([
+  ["a Japanese holiday", "2027-01-11"],
+  ["a weekday at the year's end", "2026-12-29"],
+])("the consulate is closed on %s", (_, date) => {
+  expect(getPeriodsOnDate(findPlace("consulate").hours, date)).toEqual([]);
 });
 
 test("every hospital says how Korean is offered", () => {

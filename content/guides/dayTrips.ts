@@ -151,7 +151,7 @@ export const DAY_TRIPS = {
       },
     ],
     bring: ["교통카드"],
-    costs: [],
+    costs: [{ label: "JR 오사카–산노미야", amount: "420엔" }],
     sentenceIds: [151, 150, 103],
     places: [
       { stationId: "osaka" },
@@ -162,6 +162,11 @@ export const DAY_TRIPS = {
       { sightId: "meriken-park" },
     ],
     aliases: ["고베 가는 법", "고베 당일치기", "코베", "산노미야", "한신", "神戸"],
-    sources: [SOURCES.kobeAccess, SOURCES.kobeFares, SOURCES.kobeThroughTrains],
+    sources: [
+      SOURCES.kobeAccess,
+      SOURCES.kobeFares,
+      SOURCES.jrFareRevision,
+      SOURCES.kobeThroughTrains,
+    ],
   },
 } satisfies Record<string, Guide>;

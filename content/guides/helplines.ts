@@ -10,6 +10,6 @@ export const HELPLINES = {
   labour: {
     label: "노동 조건 상담 핫라인(한국어)",
     number: "0120-613-801",
-    note: "목요일 17:00–22:00, 일요일 9:00–21:00",
+    note: "목요일 17:00–22:00, 일요일 9:00–21:00, 연말연시 제외",
   },
 } satisfies Record<string, Helpline>;

@@ -91,6 +91,7 @@ export const HOUSING = {
       SOURCES.cityRegistration,
       SOURCES.cityAddressNotice,
       SOURCES.osakaUniversity,
+      SOURCES.lateAddressPenalty,
       SOURCES.cityInsurance,
       SOURCES.pensionDeadline,
     ],

@@ -12,6 +12,7 @@ export const SOURCES = {
   cityRegistration: { name: "오사카시 외국인 주민 신고 안내", url: "http://www.city.osaka.lg.jp/seisakukikakushitsu/page/0000298717.html", readOn: "2027-01-09" },
   cityAddressNotice: { name: "오사카시 주소 신고 안내", url: "http://www.city.osaka.lg.jp/shimin/page/0000004767.html", asOf: "2012-07-09" },
   osakaUniversity: { name: "오사카대학 유학생 행정 절차 안내", url: "https://www.osaka-u.ac.jp/ja/international/inbound/support/support-office/procedure/cityhall", readOn: "2027-01-09" },
+  lateAddressPenalty: { name: "주소 신고가 늦을 때의 벌칙(visa-niigata.com)", url: "https://visa-niigata.com/jyusho-todoke/", readOn: "2027-01-09" },
   movingCertificate: { name: "히로시마시 전출·전입 절차 안내", url: "https://www.city.hiroshima.lg.jp/soshiki/4/15231.html", asOf: "2019-10-21" },
   mailForwarding: { name: "우편물 전송 절차(hikkoshitimeline.com)", url: "https://hikkoshitimeline.com/post", readOn: "2027-01-09" },
   mailForwardingPeriod: { name: "도쿄전력 우편물 전송 안내", url: "https://www4.tepco.co.jp/ep/private/moving/va/postoffice.html", readOn: "2027-01-09" },
@@ -82,6 +83,7 @@ export const SOURCES = {
   wageLimitation: { name: "오쓰카상회 임금 청구권 시효 해설", url: "https://mypage.otsuka-shokai.co.jp/contents/business-oyakudachi/soumu/news/syakaihoken-roumushi/column-58.html", asOf: "2023-03-20" },
   wageEvidence: { name: "임금 체불의 증거와 청구(saleschange.work)", url: "https://saleschange.work/contents/column/?p=15545", readOn: "2027-01-09" },
   labourHotline: { name: "아키타현 국제교류협회 노동 상담 안내", url: "http://www.aiahome.or.jp/pages/page-1663658904-1309", readOn: "2027-01-09" },
+  labourHotlineHours: { name: "후생노동성 노동 조건 상담 핫라인 안내", url: "https://www.check-roudou.mhlw.go.jp/lp/hotline/hotline_eng.html", readOn: "2027-01-09" },
 
   // Residence status
   visaRenewal: { name: "재류 기간 갱신 안내(mishina-misaki.jp)", url: "https://mishina-misaki.jp/service/residence-update", readOn: "2027-01-09" },
@@ -111,6 +113,8 @@ export const SOURCES = {
   passportInvalidation: { name: "주일 대사관의 여권 분실 안내를 옮긴 글(티스토리)", url: "https://choistory20.tistory.com/485?category=1086471", readOn: "2027-01-09" },
   passportReissue: { name: "동유모 여권 재발급 안내", url: "https://dongyumo.com/?p=788", readOn: "2027-01-09" },
   consulateHours: { name: "주오사카 총영사관의 민원 안내를 옮긴 공개 자료", asOf: "2026-11-05" },
+  consulateHolidays: { name: "캐나다 한국일보 재외공관 휴무 지침 보도", url: "https://koreatimes.net/ArticleViewer/Article/162355", asOf: "2024-10-03" },
+  consulateYearEnd: { name: "주오사카 총영사관의 연말연시 휴무(ohtak.com)", url: "https://ohtak.com/2018/12/29/104-오사카총영사관도-12-29부터-1-3까지-쉽니다/", asOf: "2018-12-29" },
   consularInterpreting: { name: "외교부 영사콜센터 통역 안내", url: "https://overseas.mofa.go.kr/hr-ko/brd/m_27217/view.do?page=3&seq=1347774", readOn: "2027-01-09" },
   lostPropertyAgency: { name: "경찰청 분실물 안내", url: "https://www.npa.go.jp/bureau/soumu/ishitsubutsu/otoshimono/lost-institution.html", readOn: "2027-01-09" },
   lostProperty: { name: "후쿠오카현 경찰 분실물 안내", url: "https://www.police.pref.fukuoka.jp/somu/kaikei/005.html", readOn: "2027-01-09" },
@@ -131,6 +135,7 @@ export const SOURCES = {
   koreanAllowance: { name: "여행자 휴대품 면세 한도(skycustoms.co.kr)", url: "https://skycustoms.co.kr/post/휴대품-향수-면세-한도-60-100-상향-2024년-1월-1일-시행", asOf: "2024-01-01" },
   koreanAlcoholAllowance: { name: "주류 면세 한도 개정 안내(icenomii.co.kr)", url: "https://losa.icenomii.co.kr/64", asOf: "2025-03-21" },
   airportFares: { name: "난카이·JR·리무진 버스의 운임을 옮긴 공개 자료", asOf: "2026-11-27" },
+  jrFareRevision: { name: "JR 서일본 2025년 운임 개정(kansai-sanpo.com)", url: "https://kansai-sanpo.com/?p=156753", asOf: "2025-04-01" },
   rapit: { name: "난카이 라피트 소개(soul-train.co.jp)", url: "https://soul-train.co.jp/10044", readOn: "2027-01-09" },
   airportBus: { name: "간사이공항 리무진 버스 운임 개정(pattayalife.net)", url: "https://pattayalife.net/archives/65181", asOf: "2024-03-01" },
   airportRapid: { name: "JR 간쿠 쾌속의 차량 분리 안내(nishino-law.com)", url: "https://www.nishino-law.com/publics/index/116/detail=1/b_id=193/r_id=9218", readOn: "2027-01-09" },

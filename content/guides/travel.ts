@@ -50,7 +50,7 @@ export const TRAVEL = {
     title: "간사이공항에서 시내 가기",
     summary: "난바는 난카이, 우메다는 JR이나 리무진 버스",
     answer:
-      "난바로 간다면 난카이 공항급행이 약 45분에 970엔이에요. 우메다(오사카역)는 JR 간쿠 쾌속이 약 70분에 1,210엔이고, 짐이 많으면 리무진 버스가 편해요.",
+      "난바로 간다면 난카이 공항급행이 약 45분에 970엔이에요. 우메다(오사카역)는 JR 간쿠 쾌속이 약 70분에 1,200엔쯤이고, 짐이 많으면 리무진 버스가 편해요.",
     steps: [
       {
         title: "역으로 가요",
@@ -80,7 +80,7 @@ export const TRAVEL = {
     costs: [
       { label: "난카이 공항급행(난바)", amount: "970엔" },
       { label: "난카이 라피트(난바, 정가)", amount: "1,670엔" },
-      { label: "JR 간쿠 쾌속(오사카역)", amount: "1,210엔" },
+      { label: "JR 간쿠 쾌속(오사카역)", amount: "1,200엔쯤" },
       { label: "리무진 버스(우메다)", amount: "1,800엔" },
     ],
     sentenceIds: [96, 150, 97, 147, 103],
@@ -102,7 +102,13 @@ export const TRAVEL = {
       "KIX",
       "関西空港",
     ],
-    sources: [SOURCES.airportFares, SOURCES.rapit, SOURCES.airportRapid, SOURCES.airportBus],
+    sources: [
+      SOURCES.airportFares,
+      SOURCES.jrFareRevision,
+      SOURCES.rapit,
+      SOURCES.airportRapid,
+      SOURCES.airportBus,
+    ],
   },
   icCard: {
     id: "ic-card",
@@ -255,7 +261,7 @@ export const TRAVEL = {
       {
         title: "한국의 면세 한도도 계산해요",
         detail:
-          "한 사람에 800달러까지예요. 술은 합쳐서 2L와 400달러, 담배는 200개비, 향수는 100mL까지 따로 면세예요.",
+          "한 사람에 800달러까지예요. 술은 병 수와 상관없이 합쳐서 2L와 400달러, 담배는 200개비, 향수는 100mL까지 따로 면세예요.",
       },
     ],
     bring: ["여권", "산 물건 전부"],

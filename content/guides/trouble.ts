@@ -8,7 +8,7 @@ export const TROUBLE = {
     title: "여권을 잃어버렸을 때",
     summary: "경찰에 신고하고 총영사관에서 긴급여권을 받아요",
     answer:
-      "가까운 파출소(交番)나 경찰서에 분실 신고를 하고, 접수증을 들고 총영사관에 가서 긴급여권을 신청해요. 창구는 평일 9시부터 16시까지예요. 총영사관에 분실을 신고하면 그 여권은 바로 무효가 되어 나중에 찾아도 쓸 수 없어요.",
+      "가까운 파출소(交番)나 경찰서에 분실 신고를 하고, 접수증을 들고 총영사관에 가서 긴급여권을 신청해요. 창구는 평일 9시부터 16시까지이고, 일본 공휴일과 연말연시, 삼일절·광복절 같은 한국 국경일에는 쉬어요. 총영사관에 분실을 신고하면 그 여권은 바로 무효가 되어 나중에 찾아도 쓸 수 없어요.",
     steps: [
       { title: "들렀던 곳에 먼저 물어요", detail: "숙소, 가게, 역에서 보관하고 있을 수 있어요." },
       {
@@ -57,6 +57,8 @@ export const TROUBLE = {
       SOURCES.passportInvalidation,
       SOURCES.passportReissue,
       SOURCES.consulateHours,
+      SOURCES.consulateHolidays,
+      SOURCES.consulateYearEnd,
       SOURCES.consularInterpreting,
     ],
   },

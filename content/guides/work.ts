@@ -65,6 +65,7 @@ export const WORK = {
       SOURCES.partTimeRights,
       SOURCES.minimumWage,
       SOURCES.labourHotline,
+      SOURCES.labourHotlineHours,
     ],
   },
   resume: {
@@ -147,6 +148,7 @@ export const WORK = {
       SOURCES.wageLimitation,
       SOURCES.wageEvidence,
       SOURCES.labourHotline,
+      SOURCES.labourHotlineHours,
     ],
   },
 } satisfies Record<string, Guide>;

@@ -34,9 +34,9 @@ export const OFFICES: readonly PublicPlace[] = [
     address: "大阪市中央区西心斎橋2-3-4",
     position: { lat: 34.66919, lng: 135.49948 },
     phone: MAIN_CONTACTS.find(({ id }) => id === "consulate")?.number ?? null,
-    hours: createHours([MON_TO_FRI, "09:00-16:00"]),
+    hours: createHours([MON_TO_FRI, "09:00-16:00"], [["holiday", "year_end"]]),
     koreanSupport: ["staff"],
-    note: "점심시간과 한국 국경일에 여는지는 총영사관에 확인해 주세요.",
+    note: "삼일절, 광복절, 개천절, 한글날에도 쉬어요. 제헌절과 점심시간에 여는지는 총영사관에 확인해 주세요.",
     source: { ...EMERGENCY_SOURCE, name: "주오사카 총영사관" },
   },
   {
