@@ -31,11 +31,11 @@ export const BOARD_PROMPTS: Record<Board, { emptyMessage: string; title: string;
   job: {
     emptyMessage: "함께 일할 사람을 찾아보세요",
     title: "어떤 일인가요?",
-    body: "근무지, 시간, 필요한 일본어 수준을 적어 주세요",
+    body: "근무 시간, 필요한 일본어 수준을 적어 주세요",
   },
   meetup: {
     emptyMessage: "함께하고 싶은 모임을 열어 보세요",
     title: "어떤 모임인가요?",
-    body: "인원, 회비, 준비물을 적어 주세요",
+    body: "회비, 준비물을 적어 주세요",
   },
 };

@@ -96,7 +96,7 @@ test.describe("the menu of the member's own comment", () => {
   test("deletes it", async () => {
     await phone.tap("삭제");
     await phone.confirm("삭제");
-    await expect(phone.text(/댓글을 남겨 보세요/)).toBeVisible();
+    await expect(phone.text(/댓글로 남겨 보세요/)).toBeVisible();
   });
 });
 

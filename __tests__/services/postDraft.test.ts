@@ -46,3 +46,27 @@ test("editing a meetup splits meet_at into a Japan date and time", () => {
 test("editing a free item keeps the price 0", () => {
   expect(createDraftFromPost({ board: "trade", price_yen: 0 }).price_yen).toBe("0");
 });
+
+test("a job draft requires the six things that the law does", () => {
+  expect(Object.keys(messagesByField(parseDraft("job", {}).error))).toEqual([
+    "wage_text",
+    "job_duties",
+    "workplace",
+    "employer_name",
+    "employer_address",
+    "employer_contact",
+  ]);
+});
+
+test.each([
+  [" ", null],
+  ["６명", 6],
+  ["1,000", 1000],
+])("the capacity %p parses as %p", (capacity, expected) => {
+  const fields = { meet_date: "2027-03-01", meet_at: "19:30", capacity };
+  expect(parseDraft("meetup", fields).data.capacity).toBe(expected);
+});
+
+test("an announcement needs none of its board's extras", () => {
+  expect(parseDraft("trade", { isAnnouncement: true }).success).toBe(true);
+});

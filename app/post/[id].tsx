@@ -4,6 +4,7 @@ import { type ReactNode, useRef, useState } from "react";
 import { PostChatButton } from "@/components/chat/PostChatButton";
 import { CommentBox, type CommentBoxHandle } from "@/components/community/CommentBox";
 import { CommentEditSheet } from "@/components/community/CommentEditSheet";
+import { PostActions } from "@/components/community/PostActions";
 import { PostThread } from "@/components/community/PostThread";
 import { ReportSheet } from "@/components/reports/ReportSheet";
 import { Banner } from "@/components/ui/Banner";
@@ -43,7 +44,7 @@ export default function PostScreen(): ReactNode {
   const menus = usePostMenus(id, reportAndBlock, (comment) =>
     runAsPublisher(() => setEditedComment(comment)),
   );
-  const commentLabel = post && getCommentLabel(post.board);
+  const commentLabel = post && getCommentLabel(post);
 
   function renderFooter(): ReactNode {
     if (post?.status !== "visible") return null;
@@ -69,7 +70,10 @@ export default function PostScreen(): ReactNode {
       actions={
         post &&
         post.status !== "deleted" && (
-          <MenuButton label="글 메뉴" choices={menus.getPostChoices(post)} />
+          <>
+            {post.status === "visible" && <PostActions post={post} />}
+            <MenuButton label="글 메뉴" choices={menus.getPostChoices(post)} />
+          </>
         )
       }
       footer={
@@ -85,6 +89,7 @@ export default function PostScreen(): ReactNode {
       {post ? (
         <PostThread
           post={post}
+          isPlaceholder={query.isPlaceholderData}
           scrollToCommentId={scrollTargetId}
           refetchPost={query.refetch}
           onSelectAnswer={selectAnswer}

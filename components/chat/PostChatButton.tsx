@@ -36,10 +36,10 @@ export function PostChatButton({ post }: { post: Post }): ReactNode {
     }
   }
 
-  if (post.board === "qa" || post.author_id === null || isTyping) return null;
+  if (post.board === "qa" || post.announcement || post.author_id === null || isTyping) return null;
   return (
     <Button
-      kind={isAuthor ? "soft" : "filled"}
+      kind={isAuthor || post.board === "meetup" ? "soft" : "filled"}
       icon="message"
       label={isAuthor ? "이 글의 채팅 보기" : "채팅하기"}
       busy={createMutation.isPending}

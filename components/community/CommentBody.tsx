@@ -1,23 +1,24 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
 import { Inline } from "@/components/ui/Inline";
+import { LinkedText } from "@/components/ui/LinkedText";
 import { MenuButton } from "@/components/ui/MenuButton";
 import { GAP } from "@/constants/spacing";
 import type { Comment } from "@/contract/comments";
 import type { Post } from "@/contract/posts";
-import { formatByline, getAuthorName, getCommentLabel } from "@/services/community/postFormat";
+import { getAuthorName, getCommentLabel } from "@/services/community/postFormat";
 import type { MenuChoices } from "@/stores/ui/dialogs";
 
+import { Byline } from "./Byline";
 import { HiddenBanner } from "./HiddenBanner";
 
 interface CommentBodyProps {
   post: Post;
   comment: Comment;
   /** Rendered next to the menu button. */
-  action: ReactNode;
+  action?: ReactNode;
   menuChoices: MenuChoices;
 }
 
@@ -27,18 +28,16 @@ export function CommentBody({ post, comment, action, menuChoices }: CommentBodyP
   return (
     <>
       {comment.hidden && <HiddenBanner reason={comment.hidden_reason} />}
-      <AppText variant="prose" selectable>
-        {comment.body}
-      </AppText>
+      <LinkedText variant="prose" selectable>
+        {comment.body ?? ""}
+      </LinkedText>
       <Inline gap={GAP.xs} style={styles.footer}>
         {isByPostAuthor && <Badge label="글쓴이" />}
-        <AppText variant="caption" ink="muted" style={styles.byline}>
-          {formatByline(comment)}
-        </AppText>
+        <Byline content={comment} />
         {!comment.hidden && action}
         <MenuButton
           small
-          label={`${getAuthorName(comment)}님의 ${getCommentLabel(post.board)} 메뉴`}
+          label={`${getAuthorName(comment)}님의 ${getCommentLabel(post)} 메뉴`}
           choices={menuChoices}
         />
       </Inline>
@@ -49,5 +48,4 @@ export function CommentBody({ post, comment, action, menuChoices }: CommentBodyP
 const styles = StyleSheet.create({
   // Negative margins let the touch targets overlap the parent's padding.
   footer: { marginTop: -GAP.sm, marginBottom: -GAP.md, marginRight: -GAP.md },
-  byline: { flex: 1 },
 });

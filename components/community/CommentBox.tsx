@@ -31,7 +31,7 @@ function formatReaders(nicknames: string[]): string {
 
 export function CommentBox({ post, writerNickname, ref, onSubmitted }: CommentBoxProps): ReactNode {
   const input = useRef<TextInput>(null);
-  const commentLabel = getCommentLabel(post.board);
+  const commentLabel = getCommentLabel(post);
   // Remounts the input after each submit: an IME re-inserts its composing syllable into a cleared one.
   const [submitCount, setSubmitCount] = useState(0);
   const form = useCommentForm(post.id, (commentId) => {
@@ -95,7 +95,7 @@ export function CommentBox({ post, writerNickname, ref, onSubmitted }: CommentBo
           key={submitCount}
           ref={input}
           aria-label={`${commentLabel} 쓰기`}
-          placeholder={`${secret ? "비밀 " : ""}${commentLabel} 쓰기`}
+          placeholder={`${secret ? "비밀 " : ""}${replyTo ? "답글" : commentLabel} 쓰기`}
           readOnly={form.isSubmitting}
           value={body}
           onChangeText={(text) => void form.setFieldValue("body", text)}

@@ -1,9 +1,12 @@
 import type { ReactNode } from "react";
 
+import { RowGroup } from "@/components/ui/RowGroup";
 import { Segments } from "@/components/ui/Segments";
+import { SwitchRow } from "@/components/ui/SwitchRow";
 import { BOARD_LABELS } from "@/constants/boards";
 import type { Board } from "@/contract/posts";
 import { useNewPostForm } from "@/hooks/community/useNewPostForm";
+import { useIsModerator } from "@/hooks/moderation/useIsModerator";
 import { createEmptyDraft, isDraftEmpty } from "@/services/community/postDraft";
 
 import { DraftBanner } from "@/components/ui/DraftBanner";
@@ -11,6 +14,7 @@ import { PostForm } from "./PostForm";
 
 export function NewPost({ board }: { board: Board }): ReactNode {
   const { form, isAlreadyPosted } = useNewPostForm(board);
+  const isModerator = useIsModerator();
   const isRestored = !isDraftEmpty(form.initialValues) && !isDraftEmpty(form.values);
   return (
     <PostForm form={form} title="글쓰기" submitLabel="등록">
@@ -29,6 +33,16 @@ export function NewPost({ board }: { board: Board }): ReactNode {
         value={form.values.board}
         onChange={(selectedBoard) => void form.setFieldValue("board", selectedBoard)}
       />
+      {(isModerator || form.values.isAnnouncement) && (
+        <RowGroup>
+          <SwitchRow
+            title="공지로 올리기"
+            detail="이 게시판의 맨 위에 고정돼요"
+            isOn={form.values.isAnnouncement}
+            onChange={(isOn) => void form.setFieldValue("isAnnouncement", isOn)}
+          />
+        </RowGroup>
+      )}
     </PostForm>
   );
 }

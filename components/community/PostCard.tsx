@@ -3,27 +3,34 @@ import { StyleSheet, View } from "react-native";
 
 import { PhotoStrip } from "@/components/photos/PhotoStrip";
 import { AppText } from "@/components/ui/AppText";
+import { Banner } from "@/components/ui/Banner";
 import { Icon } from "@/components/ui/Icon";
 import { Inline } from "@/components/ui/Inline";
+import { LinkedText } from "@/components/ui/LinkedText";
 import { Surface } from "@/components/ui/Surface";
 import type { IconName } from "@/constants/icons";
 import { GAP } from "@/constants/spacing";
+import { POST_WARD_NAMES } from "@/content/postWards";
 import type { Post } from "@/contract/posts";
 import { useAccount } from "@/hooks/account/useAccount";
-import { formatByline, formatMeetingTime, formatPrice } from "@/services/community/postFormat";
+import { formatMeetingTime } from "@/services/community/postFormat";
+import { getWageWarning } from "@/services/community/wage";
 
+import { Byline } from "./Byline";
 import { HiddenBanner } from "./HiddenBanner";
+import { JobDetails } from "./JobDetails";
 import { PostBadge } from "./PostBadge";
 import { SaleActions } from "./SaleActions";
+import { SalePrice } from "./SalePrice";
 
-function DetailLine({ icon, text }: { icon: IconName; text: string | null }): ReactNode {
+function DetailLine({ icon, text }: { icon: IconName; text?: string | null }): ReactNode {
   if (!text) return null;
   return (
     <Inline gap={GAP.sm}>
       <Icon name={icon} size={20} />
-      <AppText bold selectable style={styles.detail}>
+      <LinkedText bold selectable style={styles.detail}>
         {text}
-      </AppText>
+      </LinkedText>
     </Inline>
   );
 }
@@ -46,24 +53,25 @@ export function PostCard({ post }: { post: Post }): ReactNode {
           <AppText variant="title" role="heading" selectable>
             {post.title}
           </AppText>
-          <AppText variant="caption" ink="muted">
-            {formatByline(post)}
-          </AppText>
+          <View style={styles.byline}>
+            <Byline content={post} />
+          </View>
         </View>
         <PhotoStrip urls={post.photo_urls} />
-        {post.price_yen !== null && (
-          <AppText variant="title" ink={post.price_yen === 0 ? "tint" : "text"}>
-            {formatPrice(post.price_yen)}
-          </AppText>
-        )}
+        {post.price_yen !== null && <SalePrice priceYen={post.price_yen} />}
         <DetailLine icon="yen" text={post.wage_text} />
+        <Banner tone="warning" icon="alert" message={getWageWarning(post.wage_text)} />
         <DetailLine icon="calendar" text={post.meet_at && formatMeetingTime(post.meet_at)} />
-        <DetailLine icon="pin" text={post.meet_place} />
+        <DetailLine
+          icon="pin"
+          text={post.ward_id ? POST_WARD_NAMES.get(post.ward_id) : post.meet_place}
+        />
         {!!post.body && (
-          <AppText variant="prose" selectable>
+          <LinkedText variant="prose" selectable>
             {post.body}
-          </AppText>
+          </LinkedText>
         )}
+        {post.wage_text !== null && <JobDetails job={post} isAuthor={isAuthor} />}
         {isAuthor && <SaleActions sale={post} />}
       </Surface>
     </>
@@ -73,5 +81,7 @@ export function PostCard({ post }: { post: Post }): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: GAP.md },
   header: { gap: 6 },
+  // Lets the touch target overlap the gaps around it.
+  byline: { marginVertical: -GAP.md },
   detail: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import { MembersOnly } from "@/components/account/MembersOnly";
 import { RestoredEditBanner } from "@/components/ui/DraftBanner";
 import { Screen } from "@/components/ui/Screen";
 import { EmptyState, PendingState } from "@/components/ui/States";
+import { listMyMeetups } from "@/contract/meetups";
 import { type Post, updatePost } from "@/contract/posts";
 import { useAccount } from "@/hooks/account/useAccount";
 import { useEditForm } from "@/hooks/ui/useEditForm";
@@ -20,7 +21,7 @@ const TITLE = "글 수정";
 function EditForm({ post }: { post: Post }): ReactNode {
   const navigation = useNavigation();
   const goBack = useGoBack();
-  const updateMutation = usePostMutation(updatePost, { quiet: true });
+  const updateMutation = usePostMutation(updatePost, { quiet: true, refreshes: [listMyMeetups] });
   const { form, discardDraft } = useEditForm({
     initialValues: createDraftFromPost(post),
     schema: postDraftSchema,

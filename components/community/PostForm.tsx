@@ -11,8 +11,12 @@ import { BODY_LIMIT, TITLE_LIMIT } from "@/contract/posts";
 import type { Form } from "@/hooks/ui/useForm";
 import { useMemberGate } from "@/hooks/account/useMemberGate";
 import type { PostDraft } from "@/services/community/postDraft";
+import { getWageWarning } from "@/services/community/wage";
+import { confirm } from "@/stores/ui/dialogs";
 
 import { BoardExtras } from "./BoardExtras";
+
+const ANNOUNCEMENT_PROMPTS = { title: "공지 제목", body: "회원에게 알릴 내용을 적어 주세요" };
 
 interface PostFormProps extends PropsWithChildren {
   form: Form<PostDraft>;
@@ -23,11 +27,18 @@ interface PostFormProps extends PropsWithChildren {
 /** The screen that creates or edits a post. `children` render above the fields. */
 export function PostForm({ form, title, submitLabel, children }: PostFormProps): ReactNode {
   const runAsMember = useMemberGate();
-  const prompts = BOARD_PROMPTS[form.values.board];
+  const { board, isAnnouncement, wage_text } = form.values;
+  const prompts = isAnnouncement ? ANNOUNCEMENT_PROMPTS : BOARD_PROMPTS[board];
 
-  function submitAsMember(): void {
+  async function submitAsMember(): Promise<void> {
     // The keyboard would cover the validation errors of lower fields.
     Keyboard.dismiss();
+    const message = board === "job" && !isAnnouncement && form.isValid && getWageWarning(wage_text);
+    if (
+      message &&
+      !(await confirm({ title: "이 급여로 올릴까요?", message, label: "그대로 올리기" }))
+    )
+      return;
     runAsMember(form.submitForm);
   }
 
@@ -45,7 +56,7 @@ export function PostForm({ form, title, submitLabel, children }: PostFormProps):
           placeholder={prompts.title}
           limit={TITLE_LIMIT}
         />
-        <BoardExtras form={form} />
+        {!isAnnouncement && <BoardExtras form={form} />}
         <FormField
           form={form}
           name="body"

@@ -9,8 +9,11 @@ import { Icon } from "@/components/ui/Icon";
 import { Inline } from "@/components/ui/Inline";
 import { Touchable } from "@/components/ui/Touchable";
 import { BOARD_ICONS, BOARD_LABELS } from "@/constants/boards";
+import type { IconName } from "@/constants/icons";
 import { GAP } from "@/constants/spacing";
+import { POST_WARD_NAMES } from "@/content/postWards";
 import type { PostSummary } from "@/contract/posts";
+import { formatAttendeeCount, isUpcomingMeetup } from "@/services/community/meetups";
 import { formatAgo, joinDetails } from "@/services/ui/format";
 import { getAuthorName, getCommentLabel, formatKeyDetail } from "@/services/community/postFormat";
 
@@ -20,21 +23,54 @@ interface PostRowProps {
   post: PostSummary;
   /** For a list that mixes boards. */
   showsBoard?: boolean;
+  /** Replaces the badge of the post's own state. */
+  badge?: ReactNode;
 }
 
-function CommentCount({ post: { board, comment_count } }: PostRowProps): ReactNode {
-  if (comment_count === 0) return null;
+function Counter({
+  icon,
+  label,
+  text,
+}: {
+  icon: IconName;
+  label: string;
+  text: string | number;
+}): ReactNode {
   return (
-    <Inline gap={3} role="img" aria-label={`${getCommentLabel(board)} ${comment_count}개`}>
-      <Icon name="comment" size={14} ink="muted" />
+    <Inline gap={3} role="img" aria-label={label}>
+      <Icon name={icon} size={14} ink="muted" />
       <AppText variant="caption" ink="muted">
-        {comment_count}
+        {text}
       </AppText>
     </Inline>
   );
 }
 
-export function PostRow({ post, showsBoard }: PostRowProps): ReactNode {
+function PostCounters({ post }: PostRowProps): ReactNode {
+  const { comment_count, save_count } = post;
+  const attendeeText = formatAttendeeCount(post);
+  const hasAttendance =
+    isUpcomingMeetup(post) && (post.attendee_count > 0 || post.capacity !== null);
+  return (
+    <>
+      {hasAttendance && (
+        <Counter icon="people" label={`참석 ${attendeeText}`} text={attendeeText} />
+      )}
+      {post.board === "trade" && save_count > 0 && (
+        <Counter icon="bookmark" label={`${save_count}명이 저장`} text={save_count} />
+      )}
+      {comment_count > 0 && (
+        <Counter
+          icon="comment"
+          label={`${getCommentLabel(post)} ${comment_count}개`}
+          text={comment_count}
+        />
+      )}
+    </>
+  );
+}
+
+export function PostRow({ post, showsBoard, badge }: PostRowProps): ReactNode {
   const router = useRouter();
   const { id, board, photo_urls } = post;
   const isStub = post.status === "deleted";
@@ -47,6 +83,7 @@ export function PostRow({ post, showsBoard }: PostRowProps): ReactNode {
       {joinDetails(
         showsBoard && BOARD_LABELS[board],
         !isStub && getAuthorName(post),
+        post.ward_id && POST_WARD_NAMES.get(post.ward_id),
         formatAgo(post.created_at),
       )}
     </AppText>
@@ -64,7 +101,7 @@ export function PostRow({ post, showsBoard }: PostRowProps): ReactNode {
         </AppText>
         {!!keyDetail && byline}
         <Inline>
-          <PostBadge post={post} />
+          {badge || <PostBadge post={post} />}
           {keyDetail ? (
             <AppText
               variant={board === "trade" ? "body" : "label"}
@@ -78,7 +115,7 @@ export function PostRow({ post, showsBoard }: PostRowProps): ReactNode {
           ) : (
             byline
           )}
-          <CommentCount post={post} />
+          <PostCounters post={post} />
         </Inline>
         <MissingWordNote word={post.missing_word} />
       </View>

@@ -11,16 +11,19 @@ import type { Post } from "@/contract/posts";
 import { useAccount } from "@/hooks/account/useAccount";
 import { useApiPages } from "@/hooks/api/useApiPages";
 import { useKeyboardHeight } from "@/hooks/ui/useKeyboardHeight";
-import { getCommentLabel } from "@/services/community/postFormat";
+import { getCommentLabel, isQuestion } from "@/services/community/postFormat";
 import type { MenuChoices } from "@/stores/ui/dialogs";
 
 import { AnswerCard } from "./AnswerCard";
+import { AttendanceCard } from "./AttendanceCard";
 import { CommentRow } from "./CommentRow";
 import { PostCard } from "./PostCard";
 import { WorkNotice } from "./WorkNotice";
 
 interface PostThreadProps {
   post: Post;
+  /** `post` is still its summary from a list. */
+  isPlaceholder: boolean;
   scrollToCommentId?: string;
   refetchPost(): Promise<unknown>;
   onSelectAnswer(answerId: string | null): void;
@@ -28,16 +31,18 @@ interface PostThreadProps {
   getMenuChoices(comment: Comment): MenuChoices;
 }
 
-function formatEmptyMessage({ board, trade_status }: Post, isAuthor: boolean): string {
-  const label = getCommentLabel(board);
+function formatEmptyMessage(post: Post, isAuthor: boolean): string {
+  const label = getCommentLabel(post);
   if (isAuthor) return `${label}이 달리면 알려 드릴게요.`;
-  if (trade_status === "open") return "거래 약속은 채팅으로, 모두가 볼 질문은 댓글로 남겨 보세요.";
+  if (post.trade_status === "open")
+    return "거래 약속은 채팅으로, 모두가 볼 질문은 댓글로 남겨 보세요.";
   return `아직 ${label}이 없어요. 첫 ${label}을 남겨 보세요.`;
 }
 
 /** A post followed by its answers or comments. */
 export function PostThread({
   post,
+  isPlaceholder,
   scrollToCommentId,
   refetchPost,
   onSelectAnswer,
@@ -46,28 +51,29 @@ export function PostThread({
 }: PostThreadProps): ReactNode {
   const pages = useApiPages(listComments, { params: { id: post.id }, query: {} }, { staleTime: 0 });
   const keyboardHeight = useKeyboardHeight();
-  const commentLabel = getCommentLabel(post.board);
-  const isQuestion = post.board === "qa";
+  const commentLabel = getCommentLabel(post);
   const canComment = post.status === "visible";
   const isAuthor = useAccount()?.id === post.author_id;
+  const hasAttendance = post.meet_at !== null && canComment && !post.closed && !isPlaceholder;
   // The list omits the selected answer if the viewer has blocked its author.
   const isSelectedAnswerOmitted =
     !!post.accepted_answer_id &&
     pages.isSuccess &&
     !pages.isRefetching &&
-    !pages.data.some(({ id }) => id === post.accepted_answer_id);
+    !pages.data.some(({ id, deleted }) => id === post.accepted_answer_id && !deleted);
 
   return (
     <PagedList
       pages={pages}
       refresh={() => Promise.all([refetchPost(), pages.refetch()])}
       scrollToId={scrollToCommentId}
-      separate={isQuestion}
+      separate={isQuestion(post)}
       extraBottom={keyboardHeight}
       header={
         <>
           <PostCard post={post} />
-          {post.board === "job" && canComment && <WorkNotice />}
+          {hasAttendance && <AttendanceCard meetup={post} isHost={isAuthor} />}
+          {post.wage_text !== null && canComment && <WorkNotice />}
           {isAuthor && canComment && isSelectedAnswerOmitted && (
             <Banner
               tone="muted"
@@ -82,12 +88,13 @@ export function PostThread({
       }
       empty={canComment && <Footnote>{formatEmptyMessage(post, isAuthor)}</Footnote>}
       renderRow={(comment) =>
-        isQuestion ? (
+        isQuestion(post) ? (
           <AnswerCard
             question={post}
             answer={comment}
             menuChoices={getMenuChoices(comment)}
             onSelect={onSelectAnswer}
+            onReply={canComment ? () => onReply(comment) : undefined}
           />
         ) : (
           <CommentRow

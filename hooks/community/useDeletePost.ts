@@ -1,6 +1,7 @@
 import { deletePost, getPost, type PostSummary } from "@/contract/posts";
 import { removeItem } from "@/services/api/cacheUpdates";
 import { POST_LIST_QUERIES, POST_QUERIES } from "@/services/api/queryGroups";
+import { isUpcomingMeetup } from "@/services/community/meetups";
 import { getCommentLabel } from "@/services/community/postFormat";
 import { confirm } from "@/stores/ui/dialogs";
 import { showToast } from "@/stores/ui/toast";
@@ -17,11 +18,14 @@ export function useDeletePost(onDeleted?: () => void): (post: PostSummary) => Pr
   });
   // A post with comments stays on its board as a stub, which the server builds.
   const stubMutation = useApiMutation(deletePost, { refreshes: POST_QUERIES, onSuccess });
-  return async ({ id, board, comment_count }) => {
-    const commentsNote = comment_count > 0 ? ` 이미 달린 ${getCommentLabel(board)}은 남아요.` : "";
+  return async (post) => {
+    const { id, comment_count } = post;
+    const hasAttendees = isUpcomingMeetup(post) && post.attendee_count > 0;
+    const attendeesNote = hasAttendees ? " 참석자에게는 모임이 취소됐다고 알려요." : "";
+    const commentsNote = comment_count > 0 ? ` 이미 달린 ${getCommentLabel(post)}은 남아요.` : "";
     const isConfirmed = await confirm({
       title: "글을 삭제할까요?",
-      message: `삭제한 글은 되돌릴 수 없어요.${commentsNote}`,
+      message: `삭제한 글은 되돌릴 수 없어요.${commentsNote}${attendeesNote}`,
       label: "삭제",
       destructive: true,
     });

@@ -2,7 +2,15 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useNavigation, useRouter } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
-import { type Board, createPost, deletePost, getPost, updatePost } from "@/contract/posts";
+import { createAnnouncement } from "@/contract/announcements";
+import {
+  type Board,
+  createPost,
+  deletePost,
+  getPost,
+  type Post,
+  updatePost,
+} from "@/contract/posts";
 import { getQueryKey } from "@/services/api/cache";
 import { POST_QUERIES } from "@/services/api/queryGroups";
 import {
@@ -34,12 +42,14 @@ export function useNewPostForm(initialBoard: Board): NewPostForm {
   const queryClient = useQueryClient();
   const { requestPermission } = usePushPermission();
   const { submitDraft, getRetryId, clearRetryId } = useIdempotentCreate(DRAFT_KEY);
-  const createMutation = useApiMutation(createPost, {
+  const createOptions = {
     quiet: true,
     refreshes: POST_QUERIES,
-    onSuccess: (post) =>
+    onSuccess: (post: Post) =>
       queryClient.setQueryData(getQueryKey(getPost, { params: { id: post.id } }), post),
-  });
+  };
+  const createMutation = useApiMutation(createPost, createOptions);
+  const announceMutation = useApiMutation(createAnnouncement, createOptions);
   const updateMutation = usePostMutation(updatePost, { quiet: true });
   const deleteMutation = useApiMutation(deletePost, { quiet: true });
 
@@ -48,12 +58,18 @@ export function useNewPostForm(initialBoard: Board): NewPostForm {
     schema: postDraftSchema,
     draftKey: DRAFT_KEY,
     async onSubmit(body) {
+      const isAnnouncement = "isAnnouncement" in body;
       const { id } = await submitDraft({
-        createItem: (id) => createMutation.mutateAsync({ body: { ...body, id } }),
+        createItem: (id) =>
+          isAnnouncement
+            ? announceMutation.mutateAsync({ body: { ...body, id } })
+            : createMutation.mutateAsync({ body: { ...body, id } }),
         async updateItem(saved) {
           const params = { id: saved.id };
-          if (saved.board === body.board) return updateMutation.mutateAsync({ params, body });
-          // `board` is immutable, so changing it replaces the post.
+          const isSameKind =
+            saved.board === body.board && Boolean(saved.announcement) === isAnnouncement;
+          if (isSameKind) return updateMutation.mutateAsync({ params, body });
+          // A post cannot change its board or become an announcement, so it is replaced.
           await deleteMutation.mutateAsync({ params });
           return null;
         },

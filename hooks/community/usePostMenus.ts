@@ -1,13 +1,21 @@
 import { useRouter } from "expo-router";
 
+import { updateAnnouncement } from "@/contract/announcements";
 import type { Comment } from "@/contract/comments";
-import type { Post } from "@/contract/posts";
+import { listMyMeetups } from "@/contract/meetups";
+import { type Post, updatePost } from "@/contract/posts";
+import { POST_LIST_QUERIES } from "@/services/api/queryGroups";
+import { isUpcomingMeetup } from "@/services/community/meetups";
+import type { MenuChoice } from "@/services/ui/controls";
+import { showToast } from "@/stores/ui/toast";
 import { getCommentLabel } from "@/services/community/postFormat";
 import { confirm, createOwnerChoices, type MenuChoices } from "@/stores/ui/dialogs";
 
 import { useAccount } from "@/hooks/account/useAccount";
 import { useDeleteComment } from "./useCommentMutations";
 import { useDeletePost } from "./useDeletePost";
+import { usePostMutation } from "./usePostMutation";
+import { useIsModerator } from "@/hooks/moderation/useIsModerator";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 import type { ReportAndBlock } from "@/hooks/reports/useReportAndBlock";
 
@@ -26,6 +34,32 @@ export function usePostMenus(
   const memberId = useAccount()?.id;
   const confirmDeletePost = useDeletePost(useGoBack());
   const deleteMutation = useDeleteComment(postId);
+  const isModerator = useIsModerator();
+  const cancelMutation = usePostMutation(updatePost, { refreshes: [listMyMeetups] });
+  const pinMutation = usePostMutation(updateAnnouncement, {
+    refreshes: POST_LIST_QUERIES,
+    onSuccess: ({ announcement }) =>
+      showToast(announcement === "pinned" ? "게시판 맨 위에 고정했어요" : "고정을 풀었어요"),
+  });
+
+  async function confirmCancelMeetup(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: "모임을 취소할까요?",
+      message: "참석자에게 바로 알려요. 취소한 모임은 다시 열 수 없어요.",
+      label: "모임 취소하기",
+      destructive: true,
+    });
+    if (isConfirmed) cancelMutation.mutate({ params: { id: postId }, body: { closed: true } });
+  }
+
+  function createPinChoice(isPinned: boolean): MenuChoice {
+    const announcement = isPinned ? "unpinned" : "pinned";
+    return {
+      label: isPinned ? "고정 풀기" : "맨 위에 고정",
+      icon: isPinned ? "down" : "up",
+      onPress: () => pinMutation.mutate({ params: { id: postId }, body: { announcement } }),
+    };
+  }
 
   async function confirmDeleteComment(id: string, commentLabel: string): Promise<void> {
     const isConfirmed = await confirm({
@@ -43,10 +77,24 @@ export function usePostMenus(
         () => router.navigate({ pathname: "/compose", params: { id: post.id } }),
         () => confirmDeletePost(post),
       );
-      return post.author_id === memberId ? authorChoices : getMenuChoices(post);
+      const pinChoice =
+        isModerator &&
+        post.announcement !== null &&
+        createPinChoice(post.announcement === "pinned");
+      if (post.author_id !== memberId) return [pinChoice, ...getMenuChoices(post)];
+      return [
+        pinChoice,
+        ...authorChoices,
+        isUpcomingMeetup(post) && {
+          label: "모임 취소",
+          icon: "closeCircle",
+          destructive: true,
+          onPress: confirmCancelMeetup,
+        },
+      ];
     },
-    getCommentChoices({ board }, comment) {
-      const commentLabel = getCommentLabel(board);
+    getCommentChoices(post, comment) {
+      const commentLabel = getCommentLabel(post);
       const authorChoices = createOwnerChoices(
         () => onEditComment(comment),
         () => confirmDeleteComment(comment.id, commentLabel),

@@ -2,6 +2,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useCallback, useEffect, useEffectEvent } from "react";
 
 import { listComments } from "@/contract/comments";
+import { listMyMeetups } from "@/contract/meetups";
 import { getPlace } from "@/contract/places";
 import { getPost } from "@/contract/posts";
 import { type PushPayload, setPushToken } from "@/contract/push";
@@ -56,6 +57,7 @@ export function usePushes(): void {
       ...CHAT_QUERIES,
       getPost,
       listComments,
+      listMyMeetups,
       getPlace,
       ...PLACE_LIST_QUERIES,
     ];

@@ -1,6 +1,8 @@
 import { countUnreadMessages, getChat, listChats, listMessages } from "@/contract/chats";
+import { listAnnouncements } from "@/contract/announcements";
 import { listComments } from "@/contract/comments";
 import type { Endpoint } from "@/contract/endpoint";
+import { listMyMeetups } from "@/contract/meetups";
 import { getMember, listMemberPosts } from "@/contract/members";
 import {
   getQueueCounts,
@@ -11,7 +13,8 @@ import {
 } from "@/contract/moderation";
 import { countUnreadNotices, listNotices } from "@/contract/notices";
 import { getPlace, listMyPlaces, listPlaces } from "@/contract/places";
-import { getPost, listMyPosts, listPosts } from "@/contract/posts";
+import { getPost, listCommentedPosts, listMyPosts, listPosts } from "@/contract/posts";
+import { listSavedPosts } from "@/contract/savedPosts";
 import { getRecommendations, listTips } from "@/contract/recommendations";
 import { getPreviousRanking, getRanking } from "@/contract/study";
 
@@ -19,7 +22,15 @@ export const PLACE_LIST_QUERIES = [listPlaces, listMyPlaces];
 
 export const RECOMMENDATION_QUERIES = [getRecommendations, listTips];
 
-export const POST_LIST_QUERIES = [listPosts, listMyPosts, listMemberPosts];
+export const POST_LIST_QUERIES = [
+  listPosts,
+  listMyPosts,
+  listMemberPosts,
+  listCommentedPosts,
+  listSavedPosts,
+  listMyMeetups,
+  listAnnouncements,
+];
 
 /** The queries that hold a copy of a post. */
 export const POST_QUERIES = [...POST_LIST_QUERIES, getPost];

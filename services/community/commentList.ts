@@ -8,6 +8,9 @@ const DELETED_FIELDS = {
   body: null,
   author_id: null,
   author_nickname: null,
+  author_role: null,
+  helpful: false,
+  helpful_count: 0,
   addressee_nickname: null,
 };
 

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { createAnnouncement } from "@/contract/announcements";
 import { inJapan, japanDate } from "@/contract/japanTime";
 import { timeField } from "@/contract/planTime";
 import { type Board, type Post, postContent } from "@/contract/posts";
@@ -9,22 +10,36 @@ const EMPTY_TEXT_FIELDS = {
   title: "",
   body: "",
   price_yen: "",
+  ward_id: "",
   wage_text: "",
+  job_duties: "",
+  workplace: "",
+  employer_name: "",
+  employer_address: "",
+  employer_contact: "",
+  place_id: "",
   meet_date: "",
   /** HH:mm. It shares the API field's name to receive that field's error. */
   meet_at: "",
   meet_place: "",
+  capacity: "",
 };
 
+const announcementContent = createAnnouncement.body.extend({ isAnnouncement: z.literal(true) });
+
 /** The compose form's values. It holds every board's extras, so switching `board` loses no input. */
-export type PostDraft = typeof EMPTY_TEXT_FIELDS & { board: Board; photo_urls: string[] };
-type PostContent = z.input<typeof postContent>;
+export type PostDraft = typeof EMPTY_TEXT_FIELDS & {
+  board: Board;
+  isAnnouncement: boolean;
+  photo_urls: string[];
+};
+type PostContent = z.input<typeof postContent> | z.input<typeof announcementContent>;
 
 export function createEmptyDraft(board: Board): PostDraft {
-  return { ...EMPTY_TEXT_FIELDS, board, photo_urls: [] };
+  return { ...EMPTY_TEXT_FIELDS, board, isAnnouncement: false, photo_urls: [] };
 }
 
-export function isDraftEmpty({ board, ...fields }: PostDraft): boolean {
+export function isDraftEmpty({ board, isAnnouncement, ...fields }: PostDraft): boolean {
   return Object.values(fields).every((value) => value.length === 0);
 }
 
@@ -35,11 +50,20 @@ export function createDraftFromPost(post: Post): PostDraft {
     title,
     body,
     photo_urls,
+    isAnnouncement: !!post.announcement,
     price_yen: String(post.price_yen ?? ""),
+    ward_id: post.ward_id ?? "",
     wage_text: post.wage_text ?? "",
+    job_duties: post.job_duties ?? "",
+    workplace: post.workplace ?? "",
+    employer_name: post.employer_name ?? "",
+    employer_address: post.employer_address ?? "",
+    employer_contact: post.employer_contact ?? "",
+    place_id: post.place_id ?? "",
     meet_date: meet_at ? japanDate(meet_at) : "",
     meet_at: meet_at ? inJapan(meet_at).format("HH:mm") : "",
     meet_place: post.meet_place ?? "",
+    capacity: String(post.capacity ?? ""),
   };
 }
 
@@ -59,11 +83,21 @@ function buildMeetingTimestamp({ meet_date, meet_at }: PostDraft): string {
   return `${meet_date}T${time}:00+09:00`;
 }
 
-/** Converts a draft to a request body, validated by the same schema as on the server. */
+/**
+ * Converts a draft to a request body, validated by the same schema as on the server. That refuses an
+ * empty disclosure field, so the form requires what the API lets a client omit.
+ */
 export const postDraftSchema = z.custom<PostDraft>().transform((draft, context): PostContent => {
   const meet_at = buildMeetingTimestamp(draft);
-  const { data, error } = postContent.safeParse({ ...draft, meet_at });
-  if (data) return data.board === "meetup" ? { ...data, meet_at } : data;
+  const schema = draft.isAnnouncement ? announcementContent : postContent;
+  const { data, error } = schema.safeParse({
+    ...draft,
+    meet_at,
+    ward_id: draft.ward_id || null,
+    place_id: draft.place_id || null,
+    capacity: draft.capacity.trim() || null,
+  });
+  if (data) return "meet_at" in data ? { ...data, meet_at } : data;
 
   const { meet_at: timestampError, ...errors } = messagesByField(error);
   const meetingErrors = timestampError ? getMeetingErrors(draft) : {};

@@ -1,6 +1,6 @@
 import type { Comment } from "@/contract/comments";
 import { inJapan, japanDate } from "@/contract/japanTime";
-import type { Board, PostSummary, TradeStatus } from "@/contract/posts";
+import type { PostSummary, TradeStatus } from "@/contract/posts";
 
 import {
   formatAgo,
@@ -19,14 +19,18 @@ export function getAuthorName({ author_nickname }: { author_nickname: string | n
   return formatNickname(author_nickname);
 }
 
-/** "난바주민 · 3분 전 · 수정됨" */
-export function formatByline(content: PostSummary | Comment): string {
+/** "3분 전 · 수정됨" */
+export function formatAge(content: PostSummary | Comment): string {
   const isEdited = content.updated_at !== content.created_at;
-  return joinDetails(getAuthorName(content), formatAgo(content.created_at), isEdited && "수정됨");
+  return joinDetails(formatAgo(content.created_at), isEdited && "수정됨");
 }
 
-export function getCommentLabel(board: Board): string {
-  return board === "qa" ? "답변" : "댓글";
+export function isQuestion({ board, announcement }: PostSummary): boolean {
+  return board === "qa" && !announcement;
+}
+
+export function getCommentLabel(post: PostSummary): string {
+  return isQuestion(post) ? "답변" : "댓글";
 }
 
 export function formatPrice(priceYen: number): string {

@@ -34,6 +34,15 @@ export default function MyTab(): ReactNode {
               <LinkRow title="내가 쓴 글" icon="document" hue="blue" href="/my/posts" small />
             )}
             {account && (
+              <LinkRow
+                title="저장한 글"
+                icon="bookmark"
+                hue="pink"
+                href="/my/posts?list=saved"
+                small
+              />
+            )}
+            {account && (
               <LinkRow title="내 장소" icon="shop" hue="orange" href="/my/places" small />
             )}
           </RowGroup>

@@ -1,45 +1,38 @@
-import { useRouter } from "expo-router";
-import type { ReactNode } from "react";
+import { useLocalSearchParams } from "expo-router";
+import { type ReactNode, useState } from "react";
 
 import { MembersOnly } from "@/components/account/MembersOnly";
-import { PostRow } from "@/components/community/PostRow";
-import { PagedList } from "@/components/ui/PagedList";
+import {
+  CommentedPosts,
+  MyMeetups,
+  OwnPosts,
+  SavedPosts,
+} from "@/components/community/MyPostLists";
 import { Screen } from "@/components/ui/Screen";
-import { EmptyState } from "@/components/ui/States";
-import { SwipeToDelete } from "@/components/ui/SwipeToDelete";
-import { listMyPosts } from "@/contract/posts";
-import { useApiPages } from "@/hooks/api/useApiPages";
-import { useDeletePost } from "@/hooks/community/useDeletePost";
+import { Segments } from "@/components/ui/Segments";
 
-function MyPosts(): ReactNode {
-  const router = useRouter();
-  const pages = useApiPages(listMyPosts, { query: {} });
-  const confirmDeletePost = useDeletePost();
-  return (
-    <PagedList
-      pages={pages}
-      empty={
-        <EmptyState
-          icon="document"
-          title="아직 쓴 글이 없어요"
-          message="궁금한 것을 묻거나 안 쓰는 물건을 올려 보세요"
-          action={{ label: "글쓰기", onPress: () => router.navigate("/compose") }}
-        />
-      }
-      renderRow={(post) => (
-        <SwipeToDelete key={post.id} onDelete={() => confirmDeletePost(post)}>
-          <PostRow post={post} showsBoard />
-        </SwipeToDelete>
-      )}
-    />
-  );
-}
+const SEGMENT_LABELS = { own: "쓴 글", commented: "댓글", saved: "저장", meetups: "모임" };
+type ListName = keyof typeof SEGMENT_LABELS;
+
+const LISTS = {
+  own: { title: "내가 쓴 글", List: OwnPosts },
+  commented: { title: "댓글 단 글", List: CommentedPosts },
+  saved: { title: "저장한 글", List: SavedPosts },
+  meetups: { title: "내 모임", List: MyMeetups },
+};
 
 export default function MyPostsScreen(): ReactNode {
+  const params = useLocalSearchParams();
+  const [listName, setListName] = useState<ListName>(params.list === "saved" ? "saved" : "own");
+  const { title, List } = LISTS[listName];
   return (
-    <Screen title="내가 쓴 글">
+    <Screen title={title}>
       <MembersOnly reason="로그인하면 내가 쓴 글을 모아 볼 수 있어요">
-        <MyPosts />
+        <List
+          header={
+            <Segments<ListName> labels={SEGMENT_LABELS} value={listName} onChange={setListName} />
+          }
+        />
       </MembersOnly>
     </Screen>
   );

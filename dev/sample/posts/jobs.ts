@@ -6,6 +6,11 @@ export const SAMPLE_JOBS: SampleJob[] = [
     title: "쓰루하시 고깃집 홀 직원 구해요",
     body: "주 3일, 17시부터 22시까지예요. 주문을 받을 정도의 일본어면 되고 저녁을 드려요.",
     wage_text: "시급 1,300엔, 교통비 별도",
+    job_duties: "홀 서빙과 계산",
+    workplace: "쓰루하시역에서 걸어서 3분",
+    employer_name: "소라네 숯불구이",
+    employer_address: "大阪市生野区鶴橋2-0-0",
+    employer_contact: "06-0000-0000",
     comments: [
       ["mina", "워홀 비자가 9개월 남았는데 지원할 수 있나요?"],
       ["sora", "그럼요. 편한 면접 시간을 비밀 댓글로 남겨 주세요.", { isReply: true }],
@@ -16,6 +21,11 @@ export const SAMPLE_JOBS: SampleJob[] = [
     title: "난바 게스트하우스 객실 청소",
     body: "10시부터 14시까지예요. 일본어를 못해도 처음 일주일은 함께 다니며 알려 드려요.",
     wage_text: "시급 1,250엔",
+    job_duties: "객실 청소와 침구 정리",
+    workplace: "난바역 근처 게스트하우스",
+    employer_name: "난바 마루 게스트하우스",
+    employer_address: "大阪市浪速区難波中1-0-0",
+    employer_contact: "https://example.com/apply",
     comments: [["hana", "주말만 일할 수 있을까요?", { secret: true }]],
   },
   {
@@ -29,6 +39,7 @@ export const SAMPLE_JOBS: SampleJob[] = [
     title: "전시회 통역 사흘 하실 분",
     body: "한국 화장품 회사 부스에서 상담을 통역해요. 하루 7시간이고 자료는 미리 드려요.",
     wage_text: "일급 18,000엔",
+    closed: true,
     comments: [
       ["yuna", "정장을 입어야 하나요?"],
       ["taeyang", "단정한 셔츠면 충분해요.", { isReply: true }],

@@ -1,7 +1,10 @@
-import { createComment } from "@/contract/comments";
+import { createAnnouncement } from "@/contract/announcements";
+import { createComment, markHelpful } from "@/contract/comments";
 import type { EndpointInput } from "@/contract/endpoint";
 import { HOUR_MS, inJapan, MINUTE_MS } from "@/contract/japanTime";
+import { attendMeetup } from "@/contract/meetups";
 import { createPost, selectAnswer, updatePost } from "@/contract/posts";
+import { savePost } from "@/contract/savedPosts";
 import type { SampleContext } from "@/dev/sample/load";
 import { uploadIllustration } from "@/dev/sample/photos";
 
@@ -10,21 +13,32 @@ import { SAMPLE_JOBS } from "./jobs";
 import { SAMPLE_MEETUPS } from "./meetups";
 import { SAMPLE_QUESTIONS } from "./questions";
 import { SAMPLE_SALES } from "./sales";
-import type { SampleMeetup, SamplePost, SampleSale } from "./types";
+import type { SampleJob, SampleMeetup, SamplePost, SampleSale } from "./types";
 
 const LAST_ROUND_AGE_MS = 90 * MINUTE_MS;
 const ROUND_INTERVAL_MS = 7 * HOUR_MS;
 const COMMENT_INTERVAL_MS = 8 * MINUTE_MS;
 
+const TRADE_ANNOUNCEMENT = {
+  board: "trade",
+  title: "직접 만나서 확인하고 거래해요",
+  body: "물건을 보기 전에 돈을 먼저 보내 달라고 하면 거래를 멈추고 신고해 주세요.",
+} as const;
+
 /** Creates the post with its comments and returns its id. */
 async function createThread(
   { members, clock }: SampleContext,
-  { author, comments = [], ...content }: SamplePost & EndpointInput<typeof createPost>["body"],
+  {
+    author,
+    comments = [],
+    savedBy = [],
+    ...content
+  }: SamplePost & EndpointInput<typeof createPost>["body"],
 ): Promise<string> {
   const post = await members[author].call(createPost, { body: content });
   const params = { id: post.id };
   let previousCommentId: string | undefined;
-  for (const [commenter, body, { secret, isReply, isSelected } = {}] of comments) {
+  for (const [commenter, body, { secret, isReply, isSelected, helpfulTo = [] } = {}] of comments) {
     clock.advance(COMMENT_INTERVAL_MS);
     const parent_id = isReply ? previousCommentId : null;
     const comment = await members[commenter].call(createComment, {
@@ -33,30 +47,41 @@ async function createThread(
     });
     if (isSelected)
       await members[author].call(selectAnswer, { params, body: { comment_id: comment.id } });
+    for (const voter of helpfulTo)
+      await members[voter].call(markHelpful, { params: { id: comment.id } });
     previousCommentId = comment.id;
   }
+  for (const saver of savedBy) await members[saver].call(savePost, { params });
   return post.id;
 }
 
 async function createSale(
   context: SampleContext,
-  { illustration, isSold, ...sale }: SampleSale,
+  { illustration, trade_status, ...sale }: SampleSale,
 ): Promise<void> {
   const seller = context.members[sale.author];
   const photo_urls = illustration
     ? [await uploadIllustration(seller, drawScene(illustration))]
     : [];
   const id = await createThread(context, { ...sale, board: "trade", photo_urls });
-  if (isSold) await seller.call(updatePost, { params: { id }, body: { trade_status: "sold" } });
+  if (trade_status) await seller.call(updatePost, { params: { id }, body: { trade_status } });
+}
+
+async function createJob(context: SampleContext, { closed, ...job }: SampleJob): Promise<void> {
+  const id = await createThread(context, { ...job, board: "job" });
+  if (closed)
+    await context.members[job.author].call(updatePost, { params: { id }, body: { closed } });
 }
 
 async function createMeetup(
   context: SampleContext,
-  { schedule, ...meetup }: SampleMeetup,
+  { schedule, attendees = [], ...meetup }: SampleMeetup,
 ): Promise<void> {
   const nextWeek = inJapan(Date.now()).add(1, "week");
   const meet_at = nextWeek.day(schedule.weekday).hour(schedule.hour).startOf("hour").toISOString();
-  await createThread(context, { ...meetup, board: "meetup", meet_at });
+  const id = await createThread(context, { ...meetup, board: "meetup", meet_at });
+  for (const attendee of attendees)
+    await context.members[attendee].call(attendMeetup, { params: { id } });
 }
 
 /** Each board's samples are ordered newest first. Boards are interleaved so `seq` follows time. */
@@ -70,9 +95,10 @@ export async function loadSamplePosts(context: SampleContext): Promise<void> {
     const meetup = SAMPLE_MEETUPS[index];
     const sale = SAMPLE_SALES[index];
     if (question) await createThread(context, { ...question, board: "qa" });
-    if (job) await createThread(context, { ...job, board: "job" });
+    if (job) await createJob(context, job);
     if (meetup) await createMeetup(context, meetup);
     if (sale) await createSale(context, sale);
   }
+  await context.members.moderator.call(createAnnouncement, { body: TRADE_ANNOUNCEMENT });
   context.clock.set(Date.now());
 }

@@ -7,6 +7,7 @@ export const SAMPLE_MEETUPS: SampleMeetup[] = [
     body: "이야기할 수 있는 속도로 5km만 뛰어요. 끝나고 커피 한잔해요.",
     meet_place: "모리노미야역 앞 분수",
     schedule: { weekday: 6, hour: 8 },
+    attendees: ["mina", "taeyang"],
     comments: [
       ["mina", "완전 초보도 괜찮나요?"],
       ["seojun", "힘들면 같이 걸어요. 편하게 오세요.", { isReply: true }],
@@ -18,6 +19,8 @@ export const SAMPLE_MEETUPS: SampleMeetup[] = [
     body: "30분씩 한국어와 일본어를 번갈아 써요. 음료값만 각자 내면 돼요.",
     meet_place: "나카자키초역 2번 출구",
     schedule: { weekday: 0, hour: 14 },
+    capacity: 3,
+    attendees: ["yuna", "junho", "sora", "mina"],
     comments: [["yuna", "일본인 친구 한 명과 같이 갈게요."]],
   },
   {
@@ -26,6 +29,8 @@ export const SAMPLE_MEETUPS: SampleMeetup[] = [
     body: "집과 알바 구한 이야기 나눠요. 여섯 명까지이고 예산은 3,000엔쯤이에요.",
     meet_place: "난바역 14번 출구",
     schedule: { weekday: 5, hour: 19 },
+    capacity: 5,
+    attendees: ["junho", "hana", "yuna"],
     comments: [["junho", "워홀 끝난 사람도 끼워 주시나요 ㅎㅎ"]],
   },
   {

@@ -10,8 +10,10 @@ export const SAMPLE_QUESTIONS: SamplePost[] = [
       [
         "junho",
         "재류카드와 여권을 가져가세요. 같은 날 국민건강보험도 가입하면 편해요.",
-        { isSelected: true },
+        { isSelected: true, helpfulTo: ["mina", "hana", "yuna"] },
       ],
+      ["mina", "보험도 같은 창구에서 하나요?", { isReply: true }],
+      ["junho", "창구는 달라요. 전입신고가 끝나면 안내해 줘요.", { isReply: true }],
     ],
   },
   {
