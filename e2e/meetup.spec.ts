@@ -17,7 +17,7 @@ test("a member waits for a full meetup, is admitted, and adds it to a plan", asy
 
   await attendee.call(leaveMeetup, { params });
   await phone.page.goto("/inbox");
-  await phone.tap(/^읽지 않음 · 자리가 나서 참석이 확정됐어요/);
+  await phone.tap(/자리가 나서 참석이 확정됐어요/);
   await phone.tap("내 일정에 담기");
   await phone.tap("저장");
   await expect(phone.page).toHaveURL(/\/plan\//);

@@ -151,7 +151,7 @@ describe("notices", () => {
   test("a new place is pushed to attendees and the waiting list", async () => {
     await editMeetup({ meet_place: "우메다" });
     const expected = [
-      { title: "모임 장소가 바뀌었어요", message: "저녁 모임 · 1월 1일 (금) 19:00 · 우메다" },
+      { title: "모임 장소가 바뀌었어요", message: "1월 1일 (금) 19:00 · 우메다 · 저녁 모임" },
     ];
     expect(await collectPushes(server, first.id)).toMatchObject(expected);
     expect(await collectPushes(server, second.id)).toMatchObject(expected);

@@ -37,6 +37,11 @@ function DeletionForm({ account }: { account: Account }): ReactNode {
             leading={<IconTile icon="photo" hue="indigo" size={30} />}
           />
           <Row
+            title="판매와 구인은 마감되고 모임은 취소돼요"
+            detail="참석하기로 한 모임에서도 빠져요"
+            leading={<IconTile icon="people" hue="purple" size={30} />}
+          />
+          <Row
             title="인증된 장소는 남아요"
             detail="등록자 정보와 인증되지 않은 장소는 지워져요"
             leading={<IconTile icon="shop" hue="orange" size={30} />}

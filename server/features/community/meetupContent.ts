@@ -36,7 +36,7 @@ const MEETUP_NOTICES: NoticeRules<MeetupNoticeKind, Record<"title" | "time" | "p
   isVisibleTo: (recipientId) => sql`${mayReadPost(recipientId)} and not ${posts.closed}`,
   formatNotice: ({ kind, detail }, { title, time, place }) => ({
     headline: formatHeadline(kind, detail),
-    subject: `${title} · ${formatMeetingTime(new Date(time))} · ${place}`,
+    subject: `${formatMeetingTime(new Date(time))} · ${place} · ${title}`,
     quote: null,
   }),
 };
