@@ -30,6 +30,7 @@ export const RESIDENCE = {
     costs: [
       { label: "3개월 이하 허가(창구)", amount: "10,000엔" },
       { label: "6개월 허가(창구)", amount: "18,000엔" },
+      { label: "6개월 초과 1년 미만 허가(창구)", amount: "25,000엔" },
       { label: "1년 허가(창구)", amount: "33,000엔" },
       { label: "1년 허가(인터넷)", amount: "27,000엔과 결제 수수료 330엔" },
       { label: "1년 초과 3년 미만 허가(창구)", amount: "48,000엔" },
