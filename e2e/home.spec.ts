@@ -2,6 +2,7 @@ import { phraseOfDay } from "@/content/learning/phrases";
 import { HOUR_MS, MINUTE_MS } from "@/contract/japanTime";
 
 import { expect, test } from "./support/fixtures";
+import { answerQuestion } from "./support/quiz";
 
 const START_TIME = "2027-01-07T14:00:00+09:00";
 
@@ -115,3 +116,12 @@ for (const label of ["정착 준비", "내 일정"]) {
     await expect(phone.role("heading", "마이도")).toBeVisible();
   });
 }
+
+test("Home offers a missed word for review on a later day", async ({ openApp }) => {
+  const phone = await openApp("/learn", { time: START_TIME, offline: true });
+  await phone.tap(/읽기 퀴즈/);
+  await answerQuestion(phone, { correct: false });
+  await phone.page.clock.setSystemTime("2027-01-10T14:00:00+09:00");
+  await phone.page.goto("/");
+  await expect(phone.button("오늘의 복습 복습할 단어 1개")).toBeVisible();
+});
