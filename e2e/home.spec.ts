@@ -1,5 +1,6 @@
 import { phraseOfDay } from "@/content/learning/phrases";
 import { HOUR_MS, MINUTE_MS } from "@/contract/japanTime";
+import { submitMeetup } from "@/test-utils/community";
 
 import { expect, test } from "./support/fixtures";
 import { answerQuestion } from "./support/quiz";
@@ -124,4 +125,13 @@ test("Home offers a missed word for review on a later day", async ({ openApp }) 
   await phone.page.clock.setSystemTime("2027-01-10T14:00:00+09:00");
   await phone.page.goto("/");
   await expect(phone.button("오늘의 복습 복습할 단어 1개")).toBeVisible();
+});
+
+test("Home links to the member's meetup that begins in an hour", async ({ openApp, server }) => {
+  const host = await server.newMember();
+  const meet_at = new Date(Date.now() + HOUR_MS).toISOString();
+  const meetup = await submitMeetup(host, { title: "저녁 식사", meet_at });
+  const phone = await openApp("/", { as: host });
+  await phone.tap(/^저녁 식사 (오늘|내일) \d\d:\d\d 모임 · 난바/);
+  await expect(phone.page).toHaveURL(new RegExp(`/post/${meetup.id}$`));
 });

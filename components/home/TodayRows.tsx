@@ -4,8 +4,9 @@ import { DeadlineRow } from "@/components/checklists/DeadlineRow";
 import { LinkRow } from "@/components/navigation/LinkRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { CollectionRow } from "@/components/waste/CollectionRow";
-import { addDays } from "@/contract/japanTime";
+import { addDays, daysBetween, inJapan, japanDate } from "@/contract/japanTime";
 import { useDeadlines } from "@/hooks/checklists/useDeadlines";
+import { useNextMeetup } from "@/hooks/community/useNextMeetup";
 import { useDailyReview } from "@/hooks/learn/useDailyReview";
 import { useTodayPlan } from "@/hooks/planner/useTodayPlan";
 import { useToday } from "@/hooks/ui/useToday";
@@ -16,6 +17,8 @@ import { listCollections } from "@/services/waste/collectionDays";
 import { useCollectionDayStore } from "@/stores/waste/collectionDays";
 
 const MAX_ROW_COUNT = 3;
+/** Indexed by the number of days from today. A later meetup has no row. */
+const DAY_LABELS = ["오늘", "내일"];
 
 function usePlanRows(): ReactNode[] {
   const todayPlan = useTodayPlan();
@@ -39,6 +42,26 @@ function useDeadlineRows(): ReactNode[] {
   return selectHomeDeadlines(stepDeadlines, cardDeadline).map((deadline) => (
     <DeadlineRow key={deadline.title} deadline={deadline} />
   ));
+}
+
+function useMeetupRows(): ReactNode[] {
+  const meetup = useNextMeetup();
+  const today = useToday();
+  if (!meetup?.meet_at) return [];
+  const dayLabel = DAY_LABELS[daysBetween(today, japanDate(meetup.meet_at))];
+  if (!dayLabel) return [];
+  const time = inJapan(meetup.meet_at).format("HH:mm");
+  return [
+    <LinkRow
+      key="meetup"
+      small
+      icon="people"
+      hue="green"
+      title={meetup.title}
+      detail={joinDetails(`${dayLabel} ${time} 모임`, meetup.meet_place)}
+      href={`/post/${meetup.id}`}
+    />,
+  ];
 }
 
 function useWasteRows(): ReactNode[] {
@@ -67,6 +90,12 @@ function useReviewRows(): ReactNode[] {
 
 /** What concerns the user today, most important first. Renders nothing when nothing does. */
 export const TodayRows = memo(function TodayRows(): ReactNode {
-  const rows = [...usePlanRows(), ...useDeadlineRows(), ...useWasteRows(), ...useReviewRows()];
+  const rows = [
+    ...usePlanRows(),
+    ...useDeadlineRows(),
+    ...useMeetupRows(),
+    ...useWasteRows(),
+    ...useReviewRows(),
+  ];
   return rows.length > 0 && <RowGroup>{rows.slice(0, MAX_ROW_COUNT)}</RowGroup>;
 });
