@@ -54,7 +54,12 @@ export const requestCode = endpoint({
   summary: "Mail a sign-in code",
   access: "anyone",
   body: z.object({ email: emailField }),
-  reply: z.object({ request_id: z.string(), code_digits: z.number() }),
+  reply: z.object({
+    request_id: z.string(),
+    code_digits: z.number(),
+    /** True if the network's quota is used up, so that only an existing account gets the mail. */
+    members_only: z.boolean().optional(),
+  }),
 });
 
 export const startSession = endpoint({

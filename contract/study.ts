@@ -103,8 +103,13 @@ export const recoverStudy = endpoint({
   url: "/study/recovery",
   summary: "Merge words and days of a `revision` that a restore has lost; idempotent",
   batch: true,
-  body: summarySchema.omit({ id: true }).extend({ revision: revisionField }),
+  body: summarySchema.omit({ id: true }).extend({
+    revision: revisionField,
+    /** Answers up to this time, in epoch milliseconds, are not ranked. */
+    last_guest_answer_time: z.int().nonnegative().default(0),
+  }),
 });
+export type StudySnapshot = z.output<typeof recoverStudy.body>;
 
 const rankingEntrySchema = z.object({
   rank: z.number(),

@@ -36,7 +36,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Con
     frameworkErrors: sendError,
   });
   const db = createDatabase(dependencies.pool);
-  await endRestoredSessions(db);
+  await endRestoredSessions(db, dependencies.clock.now());
   const context: Context = {
     ...dependencies,
     app,

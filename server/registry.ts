@@ -1,5 +1,6 @@
 import type { ContentKind } from "./contentKind";
 import type { Feature } from "./context";
+import { registerCheckpointRoutes } from "./features/accounts/checkpointRoutes";
 import { registerAccountRoutes } from "./features/accounts/routes";
 import { registerAddressRoutes } from "./features/addresses/routes";
 import { MESSAGE_CONTENT } from "./features/chat/content";
@@ -76,6 +77,7 @@ export const CONTENT_KINDS: ContentKind[] = [
 export const FEATURES: Feature[] = [
   registerHealthRoutes,
   registerAccountRoutes,
+  registerCheckpointRoutes,
   registerPostRoutes,
   schedulePostReindexing,
   registerCommentRoutes,

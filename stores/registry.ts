@@ -1,4 +1,5 @@
 import { useAccountStore, useOwnerBackupStore } from "./account/account";
+import { useCheckpointStore } from "./account/checkpoint";
 import { useCodeRequestStore } from "./account/codeRequest";
 import { useOutboxStore } from "./chat/outbox";
 import { useTickStore } from "./checklists/checklists";
@@ -14,12 +15,14 @@ import type { StoreErrorListener, Persistence } from "./storage/persisted";
 import { usePlannerStore } from "./planner/planner";
 import { useReadingStore } from "./learn/reading";
 import { useRecentSearchStore } from "./search/recentSearches";
+import { useSubmittedTermStore } from "./search/submittedTerms";
 import { useStudyReminderStore } from "./learn/reminder";
 import { useStudyStore } from "./learn/study";
 
 export const PERSISTED_STORES: Persistence[] = [
   useAccountStore,
   useOwnerBackupStore,
+  useCheckpointStore,
   useCodeRequestStore,
   useDraftStore,
   useOutboxStore,
@@ -27,6 +30,7 @@ export const PERSISTED_STORES: Persistence[] = [
   useOpenedPushStore,
   useReadingStore,
   useRecentSearchStore,
+  useSubmittedTermStore,
   useStudyStore,
   useStudyReminderStore,
   useFeedStore,

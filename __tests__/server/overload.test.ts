@@ -27,11 +27,14 @@ beforeEach(async () => {
   await shedExcessLoad(app);
   setEventLoopDelay(0);
   await app.register(websocket);
-  app.get("/blocking", async () => {
+  async function respondOnceUnblocked() {
     startedCount += 1;
     await unblocked;
     return "ok";
-  });
+  }
+  app.get("/blocking", respondOnceUnblocked);
+  app.get("/photo", { config: { upstream: "photoStore" } }, respondOnceUnblocked);
+  app.get("/sign-in", { config: { delaysExcessRequests: true } }, respondOnceUnblocked);
   app.get("/quick", () => "ok");
   app.get("/health", () => "ok");
   app.get("/socket", { websocket: true }, () => {});
@@ -52,10 +55,14 @@ async function getStatus(url, remoteAddress = "127.0.0.1") {
 }
 
 /** Resolves, once all requests have arrived, to a promise of each one's status. */
-async function startBlockingRequests(requestCount, getAddress = (_index) => "127.0.0.1") {
+async function startBlockingRequests(
+  requestCount,
+  getAddress = (_index) => "127.0.0.1",
+  url = "/blocking",
+) {
   const expectedCount = arrivedReplies.length + requestCount;
   const statuses = Array.from({ length: requestCount }, (_, index) =>
-    getStatus("/blocking", getAddress(index)),
+    getStatus(url, getAddress(index)),
   );
   await waitUntil(() => arrivedReplies.length === expectedCount);
   return statuses;
@@ -88,6 +95,12 @@ describe("one caller's requests to a route", () => {
     expect(await Promise.all(statuses)).toEqual([...Array(104).fill(200), ...Array(6).fill(503)]);
   });
 
+  test("all run if the route delays excess requests", async () => {
+    const statuses = await startBlockingRequests(110, () => "127.0.0.1", "/sign-in");
+    unblockHandlers();
+    expect(await Promise.all(statuses)).toEqual(Array(110).fill(200));
+  });
+
   test("are dropped if the client disconnects while they wait", async () => {
     const url = await app.listen({ host: "127.0.0.1", port: 0 });
     await startBlockingRequests(4);
@@ -107,6 +120,11 @@ describe("load shedding", () => {
     await startBlockingRequests(256, getDistinctAddress);
     const { statusCode, headers } = await app.inject("/quick");
     expect([statusCode, headers["retry-after"]]).toEqual([503, "5"]);
+  });
+
+  test("keeps other routes open while 256 requests wait for the photo store", async () => {
+    await startBlockingRequests(256, getDistinctAddress, "/photo");
+    expect([await getStatus("/photo"), await getStatus("/quick")]).toEqual([503, 200]);
   });
 
   test("exempts /health", async () => {

@@ -126,6 +126,6 @@ test("deleting the account closes its links", async () => {
 
 test("a restore from a dump closes every link", async () => {
   await server.pool.query("update restore_marker set fingerprint = 'restored'");
-  await endRestoredSessions(server.db);
+  await endRestoredSessions(server.db, server.clock.now());
   expect((await fetchUrl(trip.url)).statusCode).toBe(404);
 });

@@ -1,6 +1,7 @@
 import { DAY_MS } from "@/contract/japanTime";
 import { listPopularTerms, submitSearch } from "@/contract/popularTerms";
 import { searchLogs } from "@/server/features/popularTerms/tables";
+import { rateLimits } from "@/server/infrastructure/limits/tables";
 import {
   createVerifiedPlace,
   fetchPlaceNames,
@@ -52,6 +53,23 @@ test.each([
   const searcher = await getSearcher();
   for (const term of Array(5).fill("냉면")) await searcher.call(submitSearch, { body: { term } });
   expect(await rankAndFetch()).toEqual(["국밥", "냉면"]);
+});
+
+test("a member's search counts again the next day", async () => {
+  const member = await server.newMember();
+  await member.call(submitSearch, { body: { term: "국밥" } });
+  server.clock.advance(DAY_MS);
+  await member.call(submitSearch, { body: { term: "국밥" } });
+  expect(await server.db.$count(searchLogs)).toBe(2);
+});
+
+test("a guest's search stores only the term and its time", async () => {
+  await server.db.delete(rateLimits);
+  await server.guest.call(submitSearch, { body: { term: "족발" } });
+  expect(await server.db.select().from(searchLogs)).toEqual([
+    { id: expect.any(Number), term: "족발", term_key: "족발", created_at: expect.any(Date) },
+  ]);
+  expect(await server.db.select().from(rateLimits)).toEqual([]);
 });
 
 test("a tie goes to the most recent search", async () => {

@@ -17,6 +17,16 @@ test("an empty database lists nothing", async () => {
   expect(await listItems()).toEqual([]);
 });
 
+test("a revalidation reads no shelter", async () => {
+  await importCsv(SITE_CSV);
+  const { etag } = (await server.guest.inject({ url: listShelters.url })).headers;
+  const response = await server.db.transaction(async (tx) => {
+    await tx.execute("lock table shelters");
+    return server.guest.inject({ url: listShelters.url, headers: { "if-none-match": etag } });
+  });
+  expect(response.statusCode).toBe(304);
+});
+
 test("a site has its hazards and a one-line name", async () => {
   await importCsv(SITE_CSV);
   expect(await findItem("みなみ住宅 1号館")).toEqual({

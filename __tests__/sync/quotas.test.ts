@@ -1,8 +1,11 @@
 import { DAY_MS } from "@/contract/japanTime";
 import { MAX_PAGE_BYTES } from "@/contract/paging";
 import { changePlans, listPlans, PLAN_LIMITS } from "@/contract/plans";
-import { getStudyChanges } from "@/contract/study";
+import { changeRecords } from "@/contract/records";
+import { getStudyChanges, recoverStudy } from "@/contract/study";
 import { countJsonBytes } from "@/contract/sync";
+import { createRecordChanges, createStudyRecovery } from "@/test-utils/routes/bodies";
+import { getResultCode } from "@/test-utils/server";
 import { setUpSyncTests } from "@/test-utils/syncDevice";
 
 const DAILY_CHANGES = 5000;
@@ -62,6 +65,40 @@ test("answers beyond the daily quota are counted once, the next day", async () =
   await device.sync();
   expect((await member.call(getStudyChanges)).words).toMatchObject({ 1: { miss_count: 2 } });
 });
+
+test("record changes beyond the daily quota are refused", async () => {
+  await server.limits.consumePoints("syncChanges", DAILY_CHANGES, member.id);
+  const request = member.call(changeRecords, { body: createRecordChanges() });
+  expect(await getResultCode(request)).toBe("rate_limited");
+});
+
+test("a study recovery beyond the daily quota is refused", async () => {
+  await server.limits.consumePoints("studyItems", DAILY_STUDY_ITEMS, member.id);
+  const request = member.call(recoverStudy, { body: createStudyRecovery(new Date()) });
+  expect(await getResultCode(request)).toBe("rate_limited");
+});
+
+test.each([
+  ["day_plans", "id", "gen_random_uuid()"],
+  ["synced_records", "collection, key, field_revisions", "'trips', revision, '{}'"],
+])(
+  "the cleanup of %s deletes only the tombstones before the latest 5,000",
+  async (table, columns, values) => {
+    device.addPlan("kept");
+    device.saveChecklistSettings({ ward_id: "kita" });
+    await device.sync();
+    await server.pool.query(
+      `insert into ${table} (user_id, revision, ${columns})
+     select $1, revision, ${values} from generate_series(1, 5002) revision`,
+      [member.id],
+    );
+
+    await server.runScheduled(`delete_excess_tombstones_of_${table}`);
+
+    const query = `select count(*)::int, min(revision)::int from ${table} where user_id = $1`;
+    expect((await server.pool.query(query, [member.id])).rows).toEqual([{ count: 5001, min: 3 }]);
+  },
+);
 
 test("a refused plan does not use the daily quota", async () => {
   await server.limits.consumePoints("syncChanges", DAILY_CHANGES - 2, member.id);

@@ -1,11 +1,12 @@
 import { execFileSync } from "node:child_process";
 
 import { endSession, getAccount } from "@/contract/account";
+import { getRanking } from "@/contract/study";
 import { endRestoredSessions } from "@/server/infrastructure/identity/restore";
 import { getResultCode } from "@/test-utils/server";
 import { dropResponse, setUpSyncTests, syncInOrder } from "@/test-utils/syncDevice";
 
-const { server, startMemberDevice } = setUpSyncTests();
+const { server, startGuestDevice, startMemberDevice } = setUpSyncTests();
 let member, first, second, planId, dump;
 
 function restoreDump() {
@@ -16,7 +17,7 @@ function restoreDump() {
 /** Restores `dump`, and does what a starting server does. */
 async function restoreDatabase() {
   restoreDump();
-  await endRestoredSessions(server.db);
+  await endRestoredSessions(server.db, server.clock.now());
 }
 
 async function signInAgain(...devices) {
@@ -57,7 +58,7 @@ test("a session that ended after the backup stays ended", async () => {
 });
 
 test("a server start without a restore keeps sessions", async () => {
-  await endRestoredSessions(server.db);
+  await endRestoredSessions(server.db, server.clock.now());
   expect(await getResultCode(member.call(getAccount))).toBe("ok");
 });
 
@@ -175,4 +176,36 @@ test("the data of a member who joined after the backup moves to their new accoun
   expect(newDevice.getTitles()).toEqual(["only copy"]);
   expect(newDevice.getDoneStepIds()).toEqual(["moving-in"]);
   expect(countAnswers(newDevice)).toEqual({ questionCount: 1, missCount: 1 });
+});
+
+describe("the weekly score", () => {
+  const fetchScore = async () => (await member.call(getRanking)).me?.correct_count;
+
+  test("counts each lost answer once, and those given after the restore", async () => {
+    first.answerWord(2, true);
+    await syncInOrder(first, second);
+    first.answerWord(3, true);
+    await first.sync();
+
+    await restoreAndSignIn();
+    second.answerWord(2, true);
+    await syncInOrder(second, first);
+
+    expect(await fetchScore()).toBe(3);
+  });
+
+  test("omits lost answers that were given as a guest", async () => {
+    const device = await startGuestDevice();
+    device.answerWord(2, true);
+    await device.signIn(member);
+    await device.sync();
+    device.answerWord(3, true);
+    await device.sync();
+
+    await restoreDatabase();
+    await signInAgain(device);
+    await device.sync();
+
+    expect(await fetchScore()).toBe(1);
+  });
 });

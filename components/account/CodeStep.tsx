@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { FormField } from "@/components/ui/FormField";
 import { Inline } from "@/components/ui/Inline";
@@ -22,6 +23,9 @@ import { StepHeading } from "./StepHeading";
 
 const codeSchema = startSession.body.pick({ code: true });
 
+const MEMBERS_ONLY_MESSAGE =
+  "이 네트워크에서 요청이 많아 가입한 주소에만 보내고 있어요. 처음이라면 5분 뒤나 다른 네트워크에서 코드를 다시 받아 주세요.";
+
 interface CodeStepProps {
   request: CodeRequest;
   onRequested(request: CodeRequest): void;
@@ -30,7 +34,7 @@ interface CodeStepProps {
 }
 
 export function CodeStep({
-  request: { email, request_id, code_digits },
+  request: { email, request_id, code_digits, members_only },
   onRequested,
   onChangeEmail,
   onSignedIn,
@@ -51,6 +55,7 @@ export function CodeStep({
     onSuccess(reply) {
       onRequested({ email, ...reply });
       form.resetForm();
+      if (reply.members_only) return showToast("지금은 가입한 주소에만 코드를 보내요");
       // A long code is not mailed again while a recent one is valid.
       showToast(
         reply.code_digits === CODE_DIGITS
@@ -64,8 +69,13 @@ export function CodeStep({
     <>
       <StepHeading
         title="메일함을 확인해 주세요"
-        message={`${email} 주소로 ${code_digits}자리 코드를 보냈어요.`}
+        message={
+          members_only
+            ? `${email} 주소로 가입했다면 ${code_digits}자리 코드가 도착해요.`
+            : `${email} 주소로 ${code_digits}자리 코드를 보냈어요.`
+        }
       />
+      {members_only && <Banner tone="warning" message={MEMBERS_ONLY_MESSAGE} />}
       <FormField
         form={form}
         name="code"

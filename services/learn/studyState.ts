@@ -5,6 +5,7 @@ import {
   attemptSchema,
   MAX_SUMMARY_DAYS,
   type StudyChanges,
+  type StudySnapshot,
   type Summary,
 } from "@/contract/study";
 import {
@@ -40,6 +41,8 @@ export const studyStateSchema = z.object({
   revision: z.number(),
   /** False until a full pull has replaced the `confirmed` of version 1.0.0. */
   hasAnswerTimes: z.boolean().default(false),
+  /** In epoch milliseconds. A recovery ranks only later answers. */
+  lastGuestAnswerTime: z.number().default(0),
   /** Immutable until acknowledged, because the server may already have applied it. */
   inFlight: z.object({ summary: summarySchema.optional(), attempts: attemptsSchema }).nullable(),
   /** Aggregates of the attempts that overflowed `queue`, and of sentence and kana answers. */
@@ -54,6 +57,7 @@ export const INITIAL_STUDY_STATE: StudyState = {
   confirmed: EMPTY_PROGRESS,
   revision: 0,
   hasAnswerTimes: true,
+  lastGuestAnswerTime: 0,
   inFlight: null,
   summaries: [],
   queue: [],
@@ -87,8 +91,12 @@ export function enqueueAttempts(state: StudyState, attempts: Attempt[]): StudySt
   const queue = [...state.queue, ...attempts];
   const isGuestQueue = queue.every((attempt) => attempt.as_guest);
   const maxLength = MAX_QUEUE_LENGTH[isGuestQueue ? "guest" : "member"];
+  const guestAnswerTimes = attempts
+    .filter(({ as_guest }) => as_guest)
+    .map(({ answered_at }) => Date.parse(answered_at));
   return {
     ...state,
+    lastGuestAnswerTime: Math.max(state.lastGuestAnswerTime, ...guestAnswerTimes),
     summaries: summarizeOverflow(state.summaries, queue.slice(0, -maxLength)),
     queue: queue.slice(-maxLength),
     progress: mergeProgress([state.progress, aggregateAttempts(attempts)]),
@@ -137,14 +145,18 @@ function splitRecord<Value>(record: Record<string, Value>, size: number): Record
   );
 }
 
-/** Splits the confirmed progress into the requests that bring it back after a restore. */
-export function listRecoveryBatches({ confirmed, revision }: StudyState): StudyChanges[] {
+/**
+ * Splits the confirmed progress into the requests that bring it back after a restore. Words precede
+ * days, because the server adds a word's lost answers to the stored days.
+ */
+export function listRecoveryBatches(state: StudyState): StudySnapshot[] {
+  const { confirmed, revision, lastGuestAnswerTime } = state;
+  const emptyBatch = { ...EMPTY_PROGRESS, revision, last_guest_answer_time: lastGuestAnswerTime };
   return [
     ...splitRecord(confirmed.words, WORDS_PER_RECOVERY_BATCH).map((words) => ({
-      revision,
+      ...emptyBatch,
       words,
-      days: {},
     })),
-    ...splitRecord(confirmed.days, MAX_SUMMARY_DAYS).map((days) => ({ revision, words: {}, days })),
+    ...splitRecord(confirmed.days, MAX_SUMMARY_DAYS).map((days) => ({ ...emptyBatch, days })),
   ];
 }

@@ -38,6 +38,11 @@ export const ACCOUNT_CASES: RouteCase[] = [
     async (actors) => ({ body: await createCodeBody(actors, "signIn") }),
   ],
   ["DELETE /auth/session", MEMBERS],
+  [
+    "POST /checkpoints",
+    PUBLIC,
+    () => ({ body: { checkpoint: { time: Date.now(), signature: "0".repeat(64) } } }),
+  ],
   ["GET /me", MEMBERS],
   [
     "PATCH /me",

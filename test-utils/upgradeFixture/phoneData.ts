@@ -7,6 +7,7 @@ import { getWeather } from "@/contract/weather";
 import type { MemberCaller } from "@/dev/server/callers";
 import { createEmptyDraft } from "@/services/community/postDraft";
 import { setDataOwner } from "@/stores/account/account";
+import { refreshCheckpoint } from "@/stores/account/checkpoint";
 import { saveCodeRequest } from "@/stores/account/codeRequest";
 import { enqueueMessage } from "@/stores/chat/outbox";
 import { setTick } from "@/stores/checklists/checklists";
@@ -23,6 +24,7 @@ import { recordOpenedPush } from "@/stores/notices/openedPushes";
 import { createPlan } from "@/stores/planner/planner";
 import { useReadingStore } from "@/stores/learn/reading";
 import { addRecentSearch } from "@/stores/search/recentSearches";
+import { addSubmittedTerm } from "@/stores/search/submittedTerms";
 import { recordPracticeResult } from "@/stores/learn/practice";
 import { useStudyReminderStore } from "@/stores/learn/reminder";
 import { setSentenceStarred } from "@/stores/learn/starredSentences";
@@ -71,6 +73,7 @@ async function fillFeedStore(member: MemberCaller) {
 export async function createPhoneData(member: MemberCaller) {
   await fillSyncedStores(member);
   await fillFeedStore(member);
+  await refreshCheckpoint(member);
   saveDraft("post.new", { ...createEmptyDraft("trade"), title: "전자레인지", price_yen: "3,000" });
   toggleCollectionWeekday("regular", 1);
   toggleCollectionWeekday("regular", 4);
@@ -84,6 +87,7 @@ export async function createPhoneData(member: MemberCaller) {
   recordOpenedPush(randomUUID());
   addRecentSearch("재류카드");
   addRecentSearch("ゴミ");
+  addSubmittedTerm("치과");
   useStudyReminderStore.setState({ isOn: true, time: "08:30" });
   useReadingStore.setState({ hangul: false });
   useHomeAddressStore.setState({

@@ -4,12 +4,14 @@ import { updatePlace } from "@/contract/places";
 import { createHours, MON_TO_FRI } from "@/content/places/hours";
 import { markHelpful } from "@/contract/comments";
 import { attendMeetup } from "@/contract/meetups";
+import { MINUTE_MS } from "@/contract/japanTime";
 import { submitSearch } from "@/contract/popularTerms";
 import { selectAnswer } from "@/contract/posts";
 import { setPushPreference } from "@/contract/push";
 import { shareSampleTrip } from "@/dev/sample/trips";
 import { savePost } from "@/contract/savedPosts";
 import { importAddressRecords } from "@/server/features/addresses/importer";
+import { addCheckpoint } from "@/server/infrastructure/identity/checkpoints";
 import { openChat, submitMessage } from "@/test-utils/chat";
 import { submitComment, submitPost, submitSale } from "@/test-utils/community";
 import { createTarget, submitReport } from "@/test-utils/moderation";
@@ -116,6 +118,7 @@ export async function createServerData(server: TestServer) {
 
   const postPaths = await createPosts(member, neighbor);
   await server.runScheduled("rank_terms");
+  await addCheckpoint(server.db, new Date(server.clock.now().getTime() - 5 * MINUTE_MS));
   // No job runs after this, which leaves a fan-out and a push in their queues.
   await submitSale(neighbor, { title: "자전거 팝니다" });
   await submitComment(neighbor, await submitPost(member));

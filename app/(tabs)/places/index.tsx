@@ -10,10 +10,9 @@ import { IconButton } from "@/components/ui/IconButton";
 import { ListControls } from "@/components/ui/ListControls";
 import { TabScreen } from "@/components/ui/TabScreen";
 import type { PlaceFilters } from "@/contract/places";
-import { submitSearch } from "@/contract/popularTerms";
-import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useLocationFix } from "@/hooks/map/useLocationFix";
 import { useMemberGate } from "@/hooks/account/useMemberGate";
+import { useTermSubmission } from "@/hooks/places/useTermSubmission";
 import { useSearchLink } from "@/hooks/search/useSearchLink";
 import { useSearchText } from "@/hooks/search/useSearchText";
 import { getPosition } from "@/services/map/location";
@@ -22,7 +21,7 @@ export default function PlacesTab(): ReactNode {
   const router = useRouter();
   const runAsMember = useMemberGate();
   const position = getPosition(useLocationFix().data);
-  const logMutation = useApiMutation(submitSearch, { quiet: true });
+  const submitTerm = useTermSubmission();
   const { field, query } = useSearchText();
   const [chipFilters, setChipFilters] = useState<PlaceFilters>({});
   const [isMapShown, setIsMapShown] = useState(false);
@@ -39,7 +38,7 @@ export default function PlacesTab(): ReactNode {
   });
 
   function logSearch(): void {
-    if (field.value.trim() && !field.error) logMutation.mutate({ body: { term: field.value } });
+    if (field.value.trim() && !field.error) submitTerm(field.value);
   }
 
   function toggleMap(): void {

@@ -16,22 +16,28 @@ import { sessions, UNIQUE_NICKNAME, users } from "@/server/infrastructure/identi
 import { SESSION_ENDED } from "@/server/infrastructure/identity/topics";
 import { getClientNetwork } from "@/server/infrastructure/limits/network";
 
-import { mailCode } from "./codeMail";
+import { mailSignInCode } from "./codeMail";
 import { deleteExpiredCodes, redeemCode } from "./codes";
 import { findOrCreateUser, nicknameColumns } from "./users";
 
 export function registerAccountRoutes(context: Context): void {
   const { route, db, clock, jobs } = context;
 
-  route(requestCode, ({ body, request }) =>
-    mailCode(context, "signIn", body.email, getClientNetwork(request.ip)),
+  route(
+    requestCode,
+    ({ body, request }) => mailSignInCode(context, body.email, getClientNetwork(request.ip)),
+    { config: { upstream: "smtp", delaysExcessRequests: true } },
   );
 
-  route(startSession, async ({ body }) => {
-    const email = await redeemCode(context, "signIn", body.request_id, body.code);
-    const user = await findOrCreateUser(db, email, clock.now());
-    return { token: await openSession(db, user.id, clock.now()), user };
-  });
+  route(
+    startSession,
+    async ({ body }) => {
+      const email = await redeemCode(context, "signIn", body.request_id, body.code);
+      const user = await findOrCreateUser(db, email, clock.now());
+      return { token: await openSession(db, user.id, clock.now()), user };
+    },
+    { config: { delaysExcessRequests: true } },
+  );
 
   route(endSession, async ({ member }) => {
     await db.delete(sessions).where(eq(sessions.id, member.session_id));

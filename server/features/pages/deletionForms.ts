@@ -63,7 +63,10 @@ export async function registerDeletionForms(context: Context, sendPage: PageSend
 
   app.post<{ Body: z.output<typeof emailForm> }>(
     "/delete-account",
-    createFormOptions("deletionEmail", emailForm),
+    {
+      ...createFormOptions("deletionEmail", emailForm),
+      config: { ...NON_API_ROUTE_OPTIONS.config, upstream: "smtp" },
+    },
     async ({ body: { email }, ip }, reply) => {
       const codeRequest = await mailCode(context, "deletion", email, getClientNetwork(ip));
       return sendPage(reply, "deletionCode", { email, ...codeRequest });

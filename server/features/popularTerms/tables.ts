@@ -9,8 +9,6 @@ export const searchLogs = pgTable(
     id: sequence().primaryKey(),
     term: text().notNull(),
     term_key: text().notNull(),
-    /** A digest of the searcher and `term_key`, which differs for each term of one searcher. */
-    dedupe_key: text().unique(),
     created_at: instant().notNull(),
   },
   (log) => [index().on(log.created_at)],

@@ -2,8 +2,9 @@ import { and, eq, like, ne, sql } from "drizzle-orm";
 
 import type { Shelter } from "@/contract/shelters";
 import type { Database } from "@/server/infrastructure/database/connection";
+import { digest } from "@/server/infrastructure/digest";
 
-import { shelters } from "./tables";
+import { shelters, shelterVersion } from "./tables";
 
 /** The length of an id's prefix that identifies the municipality. */
 const MUNICIPALITY_PREFIX_LENGTH = 6;
@@ -21,6 +22,16 @@ async function deleteList(tx: Database, record: Shelter): Promise<string[]> {
     .where(and(like(shelters.id, `${getMunicipalityPrefix(record)}%`), isSameFormat))
     .returning({ id: shelters.id });
   return rows.map(({ id }) => id);
+}
+
+/** A fixed order keeps the digest unchanged after a repeated import. */
+async function updateVersion(tx: Database): Promise<void> {
+  const rows = await tx.select().from(shelters).orderBy(shelters.id);
+  const version = { digest: digest(JSON.stringify(rows)) };
+  await tx
+    .insert(shelterVersion)
+    .values(version)
+    .onConflictDoUpdate({ target: shelterVersion.id, set: version });
 }
 
 /**
@@ -43,6 +54,7 @@ export function replaceShelters(db: Database, records: readonly Shelter[]): Prom
     await tx.execute(sql`
       insert into ${shelters}
       select * from json_populate_recordset(null::${shelters}, ${JSON.stringify(records)})`);
+    await updateVersion(tx);
     return removedCount;
   });
 }

@@ -1,11 +1,18 @@
 import { listShelters } from "@/contract/shelters";
 import type { Context } from "@/server/context";
+import { createRevalidationHook } from "@/server/infrastructure/http/largeResponses";
 
-import { shelters } from "./tables";
+import { shelters, shelterVersion } from "./tables";
 
 export function registerShelterRoutes({ route, db }: Context): void {
-  // A fixed order keeps the response's entity tag unchanged after a repeated import.
-  route(listShelters, async () => ({
-    items: await db.select().from(shelters).orderBy(shelters.id),
-  }));
+  async function readVersion(): Promise<string | undefined> {
+    const [version] = await db.select().from(shelterVersion);
+    return version?.digest;
+  }
+
+  route(
+    listShelters,
+    async () => ({ items: await db.select().from(shelters).orderBy(shelters.id) }),
+    { preHandler: createRevalidationHook(readVersion) },
+  );
 }

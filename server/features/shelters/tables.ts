@@ -1,4 +1,4 @@
-import { doublePrecision, pgTable, text } from "drizzle-orm/pg-core";
+import { boolean, doublePrecision, pgTable, text } from "drizzle-orm/pg-core";
 
 import { HAZARDS, SHELTER_KINDS } from "@/contract/shelters";
 
@@ -11,4 +11,11 @@ export const shelters = pgTable("shelters", {
   lat: doublePrecision().notNull(),
   lng: doublePrecision().notNull(),
   hazards: text({ enum: HAZARDS }).array().notNull(),
+});
+
+/** One row, which each import updates, so that revalidation reads no shelter. */
+export const shelterVersion = pgTable("shelter_version", {
+  id: boolean().primaryKey().default(true),
+  /** A digest of every row of `shelters`. */
+  digest: text().notNull(),
 });

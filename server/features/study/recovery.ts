@@ -1,10 +1,12 @@
 import { and, eq, gt, inArray, ne, sql } from "drizzle-orm";
 
-import type { StudyChanges } from "@/contract/study";
+import { DAY_MS } from "@/contract/japanTime";
+import type { StudySnapshot } from "@/contract/study";
 import {
   aggregateAttempts,
   mergeProgress,
   type Progress,
+  sortAttempts,
   unionProgress,
 } from "@/contract/studyProgress";
 import { listAnswers } from "@/contract/wordStats";
@@ -15,10 +17,13 @@ import { runRevisionTransaction } from "@/server/services/sync/revisions";
 import { clampProgress } from "./clamp";
 import { readAffectedProgress } from "./progressReader";
 import { writeProgress } from "./progressWriter";
+import { addWeeklyScores, countRankedAttempts, type ScoredAttempt } from "./scores";
 import { quizAttempts, studyWords } from "./tables";
 
 /** Bounds the work of one request. Past it, a word or day keeps the higher of its two counts. */
 const MAX_REPLAYED_ATTEMPTS = 5000;
+/** Covers this week's ranking and last week's. */
+const RANKED_PERIOD_MS = 14 * DAY_MS;
 
 /** Answer times in epoch milliseconds, keyed by word id. */
 type AnswerTimes = Record<string, number[]>;
@@ -66,6 +71,38 @@ async function addRecoveredTimes(tx: Database, userId: string, times: AnswerTime
     .where(and(eq(user_id, userId), inArray(word_id, Object.keys(times).map(Number))));
 }
 
+/** Lists the answers that `recovered` adds to the word histories of `stored`, oldest first. */
+function listLostAttempts(
+  stored: Progress,
+  recovered: Progress,
+  lastGuestAnswerTime: number,
+): ScoredAttempt[] {
+  const { words } = unionProgress([stored, recovered]);
+  const attempts = Object.entries(words).flatMap(([id, stats]) =>
+    listAnswers(stats).map(({ time, correct }) => ({
+      word_id: Number(id),
+      correct,
+      answered_at: new Date(time),
+      as_guest: time <= lastGuestAnswerTime,
+    })),
+  );
+  const storedTimes = getAnswerTimes(stored);
+  return sortAttempts(attempts.filter((attempt) => !includesAttempt(storedTimes, attempt)));
+}
+
+/** Adds `attempts` to the weekly scores. Returns their days' new totals, which enforce the daily cap. */
+async function scoreLostAttempts(
+  tx: Database,
+  userId: string,
+  attempts: ScoredAttempt[],
+  now: Date,
+): Promise<Progress> {
+  const delta = { words: {}, days: aggregateAttempts(attempts).days };
+  const stored = await readAffectedProgress(tx, userId, delta);
+  await addWeeklyScores(tx, userId, countRankedAttempts(attempts, stored.days), now);
+  return mergeProgress([stored, delta]);
+}
+
 /**
  * Merges `snapshot`, part of a phone's progress at a lost revision, into the stored progress.
  * Both include the backup's answers, so the result is the union of the stored progress with
@@ -74,11 +111,12 @@ async function addRecoveredTimes(tx: Database, userId: string, times: AnswerTime
 export function recoverProgress(
   context: Context,
   userId: string,
-  snapshot: StudyChanges,
+  snapshot: StudySnapshot,
 ): Promise<void> {
   return runRevisionTransaction(context, userId, async (tx, revisions) => {
     if (!revisions.isLost(snapshot.revision)) return;
-    const recovered = clampProgress(snapshot, context.clock.now());
+    const now = context.clock.now();
+    const recovered = clampProgress(snapshot, now);
     const recoveredTimes = getAnswerTimes(recovered);
     const laterAttempts = await tx
       .select()
@@ -93,8 +131,13 @@ export function recoverProgress(
     );
     const replayed = mergeProgress([recovered, aggregateAttempts(newAttempts)]);
     const stored = await readAffectedProgress(tx, userId, replayed);
+    const lostAttempts = listLostAttempts(stored, recovered, snapshot.last_guest_answer_time);
+    const recentAttempts = lostAttempts.filter(
+      ({ answered_at }) => now.getTime() - answered_at.getTime() < RANKED_PERIOD_MS,
+    );
+    const scored = await scoreLostAttempts(tx, userId, recentAttempts, now);
     const revision = revisions.allocateRevision();
-    await writeProgress(tx, userId, { ...unionProgress([stored, replayed]), revision });
+    await writeProgress(tx, userId, { ...unionProgress([stored, scored, replayed]), revision });
     await addRecoveredTimes(tx, userId, recoveredTimes);
   });
 }

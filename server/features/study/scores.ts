@@ -10,12 +10,14 @@ import { weeklyScores } from "./tables";
 
 const MAX_RANKED_ATTEMPTS_PER_DAY = 2000;
 
+export type ScoredAttempt = Omit<z.output<typeof attemptSchema>, "id" | "mode">;
+
 /** Correct answer counts, keyed by the week's Monday. */
 type CountsByWeek = Map<JapanDate, number>;
 
 /** `storedDays` holds the attempt counts before `attempts`, which count toward the daily cap. */
 export function countRankedAttempts(
-  attempts: z.output<typeof attemptSchema>[],
+  attempts: ScoredAttempt[],
   storedDays: Progress["days"],
 ): CountsByWeek {
   const dailyCounts = new Map<JapanDate, number>();

@@ -1,5 +1,5 @@
 import compress from "@fastify/compress";
-import type { FastifyInstance, FastifyRequest } from "fastify";
+import type { FastifyInstance, FastifyRequest, preHandlerAsyncHookHandler } from "fastify";
 import { hash } from "node:crypto";
 
 /** Above a typical page of a list, so that the frequent reads are neither hashed nor compressed. */
@@ -10,12 +10,25 @@ export function hasEntityTag(request: FastifyRequest, entityTag: string): boolea
   return request.headers["if-none-match"]?.includes(entityTag) ?? false;
 }
 
+/** Uses the version of a route's content as its entity tag, so that a 304 skips the handler. */
+export function createRevalidationHook(
+  readVersion: () => Promise<string | undefined>,
+): preHandlerAsyncHookHandler {
+  return async (request, reply) => {
+    const version = await readVersion();
+    if (!version || reply.sent) return;
+    reply.header("etag", `W/"${version}"`);
+    if (hasEntityTag(request, `"${version}"`)) await reply.status(304).send();
+  };
+}
+
 /** @fastify/etag is no substitute: it hashes every response, including errors and those of writes. */
 function addEntityTags(app: FastifyInstance): void {
   app.addHook("onSend", (request, reply, payload, done) => {
     const isLarge =
       typeof payload === "string" && Buffer.byteLength(payload) >= LARGE_RESPONSE_BYTES;
     if (!isLarge || request.method !== "GET" || reply.statusCode !== 200) return done();
+    if (reply.hasHeader("etag")) return done();
 
     const entityTag = `"${hash("sha1", payload, "base64url")}"`;
     // The tag is weak because the compressed and the plain response share it.

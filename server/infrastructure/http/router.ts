@@ -1,4 +1,4 @@
-import type { FastifyInstance, FastifyRequest } from "fastify";
+import type { FastifyInstance, FastifyRequest, RouteShorthandOptions } from "fastify";
 import type { z } from "zod";
 
 import type { Endpoint, InputPart } from "@/contract/endpoint";
@@ -16,16 +16,18 @@ type HandlerResult<E extends Endpoint> = E extends { reply: infer Reply } ? z.ou
 export type Router = <E extends Endpoint>(
   endpoint: E,
   handler: (input: HandlerInput<E>) => HandlerResult<E> | Promise<HandlerResult<E>>,
+  options?: Pick<RouteShorthandOptions, "config" | "preHandler">,
 ) => void;
 
 export function createRouter(app: FastifyInstance): Router {
-  return (endpoint, handler) => {
+  return (endpoint, handler, options) => {
     const { method, url, summary, access = "member", params, query, body, reply } = endpoint;
     const status = endpoint.creates ? 201 : reply ? 200 : 204;
     app.route({
+      ...options,
       method,
       url,
-      config: { access, batch: endpoint.batch },
+      config: { ...options?.config, access, batch: endpoint.batch },
       schema: {
         summary,
         ...(params && { params }),

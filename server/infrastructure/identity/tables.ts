@@ -60,4 +60,11 @@ export const restoreMarker = pgTable("restore_marker", {
   id: smallint().primaryKey(),
   /** The table's OID and the id of the transaction that inserted the row. */
   fingerprint: text().notNull(),
+  /** Signs checkpoints. It outlives the row, so that a second restore of one backup is detected. */
+  signing_key: uuid().notNull().defaultRandom(),
+  /** When the last restore was detected. */
+  restored_at: instant(),
 });
+
+/** A row every few minutes. One that a phone holds and this table lacks proves a restore. */
+export const checkpoints = pgTable("checkpoints", { created_at: instant().primaryKey() });

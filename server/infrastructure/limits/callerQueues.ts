@@ -1,7 +1,7 @@
 import type { FastifyInstance, FastifyRequest } from "fastify";
 
 import { getCallerRouteKey } from "./callerKey";
-import { createOverloadError, refuseFlood } from "./refusals";
+import { createOverloadError, delayExcessRequest } from "./refusals";
 
 /** Under half of the database pool, so that other callers still get a connection. */
 const MAX_RUNNING_REQUESTS = 4;
@@ -11,8 +11,8 @@ const SLOT_TIMEOUT_MS = 500;
 
 interface CallerQueue {
   runningCount: number;
-  /** Requests whose refusal is being delayed. They count as waiting, so a flood gets no slots. */
-  refusedCount: number;
+  /** Excess requests that are being delayed. They count as waiting, so a flood gets no slots. */
+  delayedCount: number;
   waiters: (() => void)[];
 }
 
@@ -22,20 +22,22 @@ export function queueRequestsByCaller(app: FastifyInstance): void {
   const slotReleasers = new WeakMap<FastifyRequest, () => void>();
 
   function deleteIfIdle(key: string, queue: CallerQueue): void {
-    if (queue.runningCount === 0 && queue.refusedCount === 0) queues.delete(key);
+    if (queue.runningCount === 0 && queue.delayedCount === 0) queues.delete(key);
   }
 
   async function acquireSlot(request: FastifyRequest): Promise<void> {
     const key = getCallerRouteKey(request);
-    const queue = queues.get(key) ?? { runningCount: 0, refusedCount: 0, waiters: [] };
+    const queue = queues.get(key) ?? { runningCount: 0, delayedCount: 0, waiters: [] };
     queues.set(key, queue);
 
-    if (queue.waiters.length + queue.refusedCount >= MAX_WAITING_REQUESTS) {
-      queue.refusedCount += 1;
-      return refuseFlood(createOverloadError(), queue.refusedCount).finally(() => {
-        queue.refusedCount -= 1;
+    if (queue.waiters.length + queue.delayedCount >= MAX_WAITING_REQUESTS) {
+      queue.delayedCount += 1;
+      await delayExcessRequest(queue.delayedCount);
+      queue.delayedCount -= 1;
+      if (!request.routeOptions.config.delaysExcessRequests) {
         deleteIfIdle(key, queue);
-      });
+        throw createOverloadError();
+      }
     }
     if (queue.runningCount < MAX_RUNNING_REQUESTS) queue.runningCount += 1;
     else await new Promise<void>((resolve) => queue.waiters.push(resolve));

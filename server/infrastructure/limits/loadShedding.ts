@@ -5,6 +5,15 @@ import { getHealth } from "@/contract/health";
 
 import { createOverloadError } from "./refusals";
 
+type Upstream = "database" | "photoStore" | "smtp";
+
+declare module "fastify" {
+  interface FastifyContextConfig {
+    /** What the route mostly waits for. The default is "database". */
+    upstream?: Upstream;
+  }
+}
+
 /** This many of the slowest reads still finish within the response timeout. */
 const MAX_ACTIVE_REQUESTS = 256;
 /** Not zero: with few requests, the delay has another cause, which refusing them would not remove. */
@@ -18,9 +27,18 @@ function isExempt({ routeOptions: { url, config } }: FastifyRequest): boolean {
 
 /** Responds with `unavailable` at once while the server has more requests than it can finish. */
 export async function shedExcessLoad(app: FastifyInstance): Promise<void> {
-  const activeRequests = new Set<FastifyRequest>();
+  // Each upstream has its own capacity, so that one that hangs does not use up the others'.
+  const requestsByUpstream: Record<Upstream, Set<FastifyRequest>> = {
+    database: new Set(),
+    photoStore: new Set(),
+    smtp: new Set(),
+  };
   // Without thresholds the plugin only measures.
   await app.register(underPressure);
+
+  function getActiveRequests({ routeOptions }: FastifyRequest): Set<FastifyRequest> {
+    return requestsByUpstream[routeOptions.config.upstream ?? "database"];
+  }
 
   function getCapacity(): number {
     const isUnderPressure = app.memoryUsage().eventLoopDelay > MAX_EVENT_LOOP_DELAY_MS;
@@ -29,6 +47,7 @@ export async function shedExcessLoad(app: FastifyInstance): Promise<void> {
 
   app.addHook("preHandler", (request, reply, done) => {
     if (isExempt(request)) return done();
+    const activeRequests = getActiveRequests(request);
     if (activeRequests.size >= getCapacity()) return done(createOverloadError());
     activeRequests.add(request);
     reply.raw.once("close", () => activeRequests.delete(request));
@@ -37,7 +56,7 @@ export async function shedExcessLoad(app: FastifyInstance): Promise<void> {
 
   // A client that reads its response slowly uses no capacity.
   app.addHook("onSend", (request, _reply, _payload, done) => {
-    activeRequests.delete(request);
+    getActiveRequests(request).delete(request);
     done();
   });
 }

@@ -3,6 +3,16 @@ import { RateLimiterRes } from "rate-limiter-flexible";
 
 import { ApiError } from "@/server/infrastructure/http/apiError";
 
+declare module "fastify" {
+  interface FastifyContextConfig {
+    /**
+     * A small request beyond its caller's limits is delayed as a refusal would be, and then runs.
+     * It is for routes that a guest must reach while another guest floods them from the same network.
+     */
+    delaysExcessRequests?: boolean;
+  }
+}
+
 const MIN_REFUSAL_DELAY_MS = 1000;
 const MAX_REFUSAL_DELAY_MS = 5000;
 /** Holds a flood to about 330 refusals a second, up to 1,600 connections. */
@@ -20,12 +30,11 @@ export function createOverloadError(): ApiError {
   return new ApiError("unavailable", { retryAfterSeconds: OVERLOAD_RETRY_AFTER_SECONDS });
 }
 
-/** Throws `error` after a delay, or a caller that retries in a loop would saturate the server. */
-export async function refuseFlood(error: unknown, pendingRefusalCount = 0): Promise<never> {
+/** Precedes a refusal, or a caller that retries in a loop would saturate the server. */
+export async function delayExcessRequest(pendingRefusalCount = 0): Promise<void> {
   const delayMs = Math.max(
     pendingRefusalCount * DELAY_PER_PENDING_REFUSAL_MS,
     MIN_REFUSAL_DELAY_MS,
   );
   await sleep(Math.min(delayMs, MAX_REFUSAL_DELAY_MS));
-  throw error;
 }

@@ -5,7 +5,7 @@ import { RateLimiterMemory } from "rate-limiter-flexible";
 import { MAX_JSON_BODY_BYTES } from "@/contract/endpoint";
 
 import { getCallerRouteKey } from "./callerKey";
-import { refuseFlood, toQuotaError } from "./refusals";
+import { delayExcessRequest, toQuotaError } from "./refusals";
 
 declare module "fastify" {
   interface FastifyContextConfig {
@@ -30,6 +30,11 @@ function countParsedBytes(request: FastifyRequest, byteCount: number): number {
 function countBodyPoints(request: FastifyRequest, byteCount: number): number {
   const { batch } = request.routeOptions.config;
   return Math.floor(byteCount / (batch ? BATCH_BYTES_PER_POINT : BYTES_PER_POINT));
+}
+
+function isRefusable({ routeOptions, headers }: FastifyRequest): boolean {
+  const isSmall = Number(headers["content-length"] ?? Infinity) < BYTES_PER_POINT;
+  return !(isSmall && routeOptions.config.delaysExcessRequests);
 }
 
 /**
@@ -66,10 +71,13 @@ export function enforceWriteQuota(app: FastifyInstance): void {
     if (request.is404 || !WRITE_METHODS.has(request.method)) return;
     const key = getCallerRouteKey(request);
     const byteCount = countParsedBytes(request, Number(request.headers["content-length"] ?? 0));
-    await quotaLimiter
-      .consume(key, 1 + countBodyPoints(request, byteCount))
-      .catch((error: unknown) => refuseFlood(toQuotaError(error)));
-    await waitForByteRate(key, byteCount);
+    try {
+      await quotaLimiter.consume(key, 1 + countBodyPoints(request, byteCount));
+    } catch (error) {
+      await delayExcessRequest();
+      if (isRefusable(request)) throw toQuotaError(error);
+    }
+    if (isRefusable(request)) await waitForByteRate(key, byteCount);
     if (request.headers["transfer-encoding"]) chargeChunkedBody(request, key);
   });
 }

@@ -45,7 +45,11 @@ export async function registerPhotoRoutes(context: Context): Promise<void> {
 
   for (const [{ url, access, summary, params }, size] of DOWNLOAD_ROUTES) {
     const options = {
-      config: { access, openApi: { response: DOWNLOAD_RESPONSES } },
+      config: {
+        access,
+        upstream: "photoStore" as const,
+        openApi: { response: DOWNLOAD_RESPONSES },
+      },
       schema: { summary, params, response: { default: errorReply } },
     };
     app.get<{ Params: { id: string } }>(url, options, async (request, reply) => {
