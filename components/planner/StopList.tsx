@@ -1,14 +1,31 @@
-import { type ReactNode, useCallback } from "react";
+import { type ReactNode, useCallback, useMemo } from "react";
 import type Animated from "react-native-reanimated";
 import type { AnimatedRef } from "react-native-reanimated";
 import Sortable, { type SortableGridRenderItem } from "react-native-sortables";
 
 import { TOUCH_TARGET } from "@/constants/spacing";
-import type { Stop } from "@/contract/plans";
+import type { NamedLocation, Stop } from "@/contract/plans";
 import type { SavedPlan } from "@/hooks/planner/usePlans";
 import { moveStop } from "@/stores/planner/planner";
 
 import { StopRow } from "./StopRow";
+
+interface StopItem {
+  id: string;
+  stop: Stop;
+  origin?: NamedLocation | null;
+}
+
+const itemCache = new WeakMap<Stop, StopItem>();
+
+/** Returns the same object while `stop` and `origin` are unchanged. */
+function getStopItem(stop: Stop, origin: StopItem["origin"]): StopItem {
+  const cached = itemCache.get(stop);
+  if (cached && cached.origin === origin) return cached;
+  const item = { id: stop.id, stop, origin };
+  itemCache.set(stop, item);
+  return item;
+}
 
 interface StopListProps {
   plan: SavedPlan;
@@ -24,24 +41,31 @@ export function StopList({ plan, scrollViewRef, onEdit, onMoveToDay }: StopListP
   // The first day starts at the airport or a station instead.
   const hotel = tripDay && tripDay.dayIndex > 0 ? tripDay.trip.hotel : undefined;
 
-  const renderStop = useCallback<SortableGridRenderItem<Stop>>(
-    ({ item, index }) => (
+  const items = useMemo(
+    () => stops.map((stop, index) => getStopItem(stop, stops[index - 1] ?? hotel)),
+    [stops, hotel],
+  );
+  const stopCount = stops.length;
+
+  // With a stable `renderItem`, the grid re-renders only the items that changed or moved.
+  const renderStop = useCallback<SortableGridRenderItem<StopItem>>(
+    ({ item: { stop, origin }, index }) => (
       <StopRow
         planId={id}
-        stop={item}
-        origin={index === 0 ? hotel : stops[index - 1]}
+        stop={stop}
+        origin={origin}
         index={index}
-        isLast={index === stops.length - 1}
+        isLast={index === stopCount - 1}
         onEdit={onEdit}
         onMoveToDay={onMoveToDay}
       />
     ),
-    [id, stops, hotel, onEdit, onMoveToDay],
+    [id, stopCount, onEdit, onMoveToDay],
   );
 
   return (
     <Sortable.Grid
-      data={plan.stops}
+      data={items}
       renderItem={renderStop}
       onDragEnd={({ key, fromIndex, toIndex }) => {
         if (toIndex !== fromIndex) moveStop(plan.id, key, toIndex);

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { AccessibilityInfo, View } from "react-native";
 
 import { getWaypoint, type NamedLocation, type Stop } from "@/contract/plans";
@@ -23,7 +23,7 @@ interface StopRowProps {
 }
 
 /** A stop's card with its menu, below the leg that leads to it. */
-export const StopRow = memo(function StopRow({
+export function StopRow({
   planId,
   stop,
   origin,
@@ -86,4 +86,4 @@ export const StopRow = memo(function StopRow({
       <StopCard stop={stop} index={index} onPress={showStopMenu} />
     </View>
   );
-});
+}

@@ -28,7 +28,7 @@ export function DayCards({ days }: { days: ScheduledDay[] }): ReactNode {
           <WeatherCredit />
         </>
       )}
-      {!hasForecast && days.some(({ header }) => header.date > today) && (
+      {weather && !hasForecast && days.some(({ header }) => header.date > today) && (
         <Footnote>날씨는 일주일 전부터 보여 드려요.</Footnote>
       )}
     </>
