@@ -22,7 +22,7 @@ export const SHORTCUTS = {
     icon: "phone",
     hue: "red",
     href: "/emergency",
-    aliases: ["119", "110", "응급실", "구급차", "화재", "경찰", "영사관", "여권 분실", "아플 때"],
+    aliases: ["119", "110", "응급실", "구급차", "화재", "경찰", "영사관", "아플 때"],
   },
   callScript: {
     title: "119에 할 말",
@@ -46,7 +46,7 @@ export const SHORTCUTS = {
     icon: "alert",
     hue: "purple",
     href: "/disaster",
-    aliases: ["재난", "재해", "쓰나미", "지진해일", "홍수", "폭우", "171", "비상 가방", "방재"],
+    aliases: ["재난", "재해", "방재"],
   },
   alertReader: {
     title: "재난 문자 읽기",

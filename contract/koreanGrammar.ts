@@ -9,7 +9,7 @@ const AFTER_VOWEL = /^[는가를와랑]$/;
 /** Verb endings that are rarely the last syllables of a noun. */
 const ENDING =
   "(?:[았었겠]?(?:[어아에나가까세]|[은을][가까]|는데)?요|[았었겠]?(?:습?니[다까]|는데)|[았었]을|으?려[면고]|[어아]야|는|죠)";
-const AMBIGUOUS_ENDING = "(?:[어아]?서|으?면|[기고지게다은을어아야])";
+const AMBIGUOUS_ENDING = "(?:[어아]?서|으?면|[기고지게다은을어아야음])";
 /** Verbs that only turn a noun into a predicate: 개통하려면, 열나요, 어디예요. */
 const LIGHT_VERB = `(?:[하해했할한합되돼됐된될됩나났납있없이예인입]${ENDING}|하[기고면다]|해[서야]?|[했됐났있없][어을]?|[할한된될돼])`;
 
@@ -23,11 +23,12 @@ const NOUN_SUFFIXES = [
 const NOUN_PREFIX = /^(?:폐(?=..)|[헌빈](?=.))/;
 const VERB_ENDING = new RegExp(`(?!^)(?:${ENDING}|${AMBIGUOUS_ENDING})$`);
 
-const QUESTION_WORD = "(?:어디|어딨|어떻|어떡|어떤|어느|언제|얼마|무엇|무슨|누구|뭐|뭔|뭘|몇).*|왜";
+const QUESTION_WORD =
+  "(?:어디|어딨|어떻|어떡|어케|어캐|어떤|어느|언제|얼마|무엇|무슨|누구|뭐|뭔|뭘|몇).*|왜";
 /** Every search is about Osaka and Japan. */
 const GENERIC_NOUN =
-  "방법|법|곳|데|때|것|거|수|좀|제일|근처|주변|가까운|좋은|추천|정보|관련|가능|필요|궁금|오사카|일본";
-const GENERIC_VERB = `(?:[가갈사살파타싶좋찾주]|알려주)${ENDING}|알려줘?|[가사]고|싶[어다은]|[갈살]|날(?=때)`;
+  "방법|법|곳|데|때|것|거|수|좀|제일|근처|주변|가까운|좋은|추천|정보|관련|가능|필요|궁금|오사카|일본|중|후|시|및|혹시|그냥|너무|진짜|많이|갑자기|빨리|꼭|잘|안|못";
+const GENERIC_VERB = `(?:[가갈사살파타싶좋찾주]|알려주)${ENDING}|알려줘?|[가사]고|싶[어다은]|[갈살사가]|[되하]나|인데요?|(?:해야|하면)(?:[할돼됨함]|[되하][는나]요?)|날(?=때)`;
 const STOP_WORD = new RegExp(
   `^(?:${QUESTION_WORD}|(?:${GENERIC_NOUN})(?:${PARTICLE}|${LIGHT_VERB})?|(?:${LIGHT_VERB}|${GENERIC_VERB})(?:방법|[법곳때거데])?)$`,
 );
@@ -39,8 +40,8 @@ const CONTRACTED_VOWELS: Record<string, string[]> = {
   ㅗ: ["ㅗㅏ"],
   ㅡ: ["ㅏ", "ㅓ"],
 };
-/** Endings that join a stem's last syllable: 버린, 버릴, 버립니다. */
-const ENDING_CONSONANTS = ["ㄴ", "ㄹ", "ㅂ"];
+/** Endings that join a stem's last syllable: 버린, 버릴, 버림, 버립니다. */
+const ENDING_CONSONANTS = ["ㄴ", "ㄹ", "ㅁ", "ㅂ"];
 const PAST_TENSE_CONSONANT = "ㅆ";
 
 /** Whether `word` only phrases a question, and names nothing to search for. */
@@ -88,7 +89,7 @@ export function listVerbStems(word: string): string[] {
   return [...new Set([stem, ...lastSyllables.map((last) => stem.slice(0, -1) + last)])];
 }
 
-/** Returns how the conjugations of the verb `stem` begin: 버리, 버린, 버릴, 버립, 버려 and 버렸. */
+/** Returns how the conjugations of the verb `stem` begin: 버리, 버린, 버릴, 버림, 버립, 버려 and 버렸. */
 export function listConjugations(stem: string): string[] {
   const syllable = disassembleCompleteCharacter(stem.slice(-1));
   if (!syllable || !["", "ㄹ"].includes(syllable.jongseong)) return [stem];

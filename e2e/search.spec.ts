@@ -43,3 +43,25 @@ test("a search whose result was opened is a recent search after a restart", asyn
 
   await expect(phone.button("하쓰모데")).toBeVisible();
 });
+
+test("a query for a shop opens Places with that query, on an empty database", async ({
+  openApp,
+}) => {
+  const phone = await openApp();
+  await searchFromHome(phone, "한인 미용실");
+
+  await phone.tap(/^장소에서 ‘한인 미용실’ 찾기/);
+
+  await expect(phone.field("가게 이름, 동네, 진료과")).toHaveValue("한인 미용실");
+});
+
+test("a search becomes a question's title, with the guides that match it", async ({ openApp }) => {
+  const phone = await openApp();
+  await searchFromHome(phone, "자전거 도난");
+
+  await phone.tap(/^커뮤니티에 물어보기/);
+
+  await expect(phone.field("제목")).toHaveValue("자전거 도난");
+  await expect(phone.role("heading", "이미 답이 있을지도 몰라요")).toBeVisible();
+  await expect(phone.text("쓰던 글을 불러왔어요.")).toBeHidden();
+});

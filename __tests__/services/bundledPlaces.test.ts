@@ -16,6 +16,7 @@ test("a department's own hours decide whether it is open", () => {
 test.each([
   ["영사관", "consulate"],
   ["이쿠노 구청", "ward-office-ikuno"],
+  ["이쿠노에서 구청 어디예요", "ward-office-ikuno"],
   ["小児科", "after-hours-chuo"],
 ])("a search for %s finds %s", (q, expectedId) => {
   expect(findIds({ q })).toContain(expectedId);
@@ -25,9 +26,12 @@ test("no public place is a restaurant", () => {
   expect(findIds({ category: "restaurant" })).toEqual([]);
 });
 
-test.each(["난바", "난바 역", "難波駅", "ナンバ"])("%s names Namba Station", (query) => {
-  expect(findStationByName(query).id).toBe("namba");
-});
+test.each(["난바", "난바 역", "難波駅", "ナンバ", "남바역", "sksqk"])(
+  "%s names Namba Station",
+  (query) => {
+    expect(findStationByName(query).id).toBe("namba");
+  },
+);
 
 test("every public place can be saved", () => {
   const refusedPlaces = PUBLIC_PLACES.filter(

@@ -9,9 +9,9 @@ import { boardField } from "@/contract/posts";
 import { useAccount } from "@/hooks/account/useAccount";
 import { useIsUpdateRequired } from "@/hooks/api/useAppUpdate";
 
-/** Edits the post `id` or, without `id`, creates a post on `board`. */
+/** Edits the post `id` or, without `id`, creates a post on `board` with `title` filled in. */
 export default function ComposeScreen(): ReactNode {
-  const { id, board } = useLocalSearchParams();
+  const { id, board, title: postTitle = "" } = useLocalSearchParams();
   const isUpdateRequired = useIsUpdateRequired();
   const account = useAccount();
   const title = id ? "글 수정" : "글쓰기";
@@ -20,6 +20,6 @@ export default function ComposeScreen(): ReactNode {
   return id ? (
     <PostEditor id={String(id)} />
   ) : (
-    <NewPost board={boardField.catch("qa").parse(board)} />
+    <NewPost board={boardField.catch("qa").parse(board)} initialTitle={String(postTitle)} />
   );
 }

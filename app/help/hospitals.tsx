@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
@@ -35,7 +36,10 @@ const DEPARTMENT_LABELS = Object.fromEntries([
 /** Unlike Nearby it has no radius, and waits for neither the network nor a location fix. */
 export default function HospitalsScreen(): ReactNode {
   const dialNumber = useDial();
-  const [department, setDepartment] = useState<Department | "all">("all");
+  const params = useLocalSearchParams();
+  const [department, setDepartment] = useState<Department | "all">(
+    DEPARTMENTS.find((id) => id === params.department) ?? "all",
+  );
   const [opening, setOpening] = useState<OpeningFilter>({});
   const fix = useLocationFix().data;
   const origin = getPosition(fix) ?? NAMBA_STATION;

@@ -30,7 +30,11 @@ export default function UnifiedSearchScreen(): ReactNode {
       {deferredQuery === "" ? (
         <SearchSuggestions onSelect={field.onChangeText} />
       ) : (
-        <SearchOverview query={deferredQuery} debouncedQuery={query} />
+        <SearchOverview
+          query={deferredQuery}
+          isDebounced={query === deferredQuery}
+          onChangeQuery={field.onChangeText}
+        />
       )}
     </SearchScreen>
   );

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { SearchScreen } from "@/components/ui/SearchScreen";
@@ -8,10 +9,11 @@ import { WASTE_WARM_UP_STEPS } from "@/services/waste/wasteSearch";
 
 export default function WasteDictionaryScreen(): ReactNode {
   const { field, deferredQuery } = useSearchText();
+  const { stream } = useLocalSearchParams<{ stream?: string }>();
   useSearchWarmUp(WASTE_WARM_UP_STEPS);
   return (
     <SearchScreen title="분리수거 사전" placeholder="버릴 물건 (한국어, 일본어)" {...field}>
-      <WasteList query={deferredQuery} />
+      <WasteList query={deferredQuery} initialStreamId={stream} />
     </SearchScreen>
   );
 }

@@ -12,12 +12,26 @@ import { createEmptyDraft, isDraftEmpty } from "@/services/community/postDraft";
 import { DraftBanner } from "@/components/ui/DraftBanner";
 import { PostForm } from "./PostForm";
 
-export function NewPost({ board }: { board: Board }): ReactNode {
-  const { form, isAlreadyPosted } = useNewPostForm(board);
+interface NewPostProps {
+  board: Board;
+  /** A stored draft takes precedence, until it is discarded. */
+  initialTitle: string;
+}
+
+export function NewPost({ board, initialTitle }: NewPostProps): ReactNode {
+  const initialDraft = { ...createEmptyDraft(board), title: initialTitle };
+  const { form, isAlreadyPosted } = useNewPostForm(initialDraft);
   const isModerator = useIsModerator();
-  const isRestored = !isDraftEmpty(form.initialValues) && !isDraftEmpty(form.values);
+  const { title } = form.initialValues;
+  const restoredDraft = { ...form.initialValues, title: title === initialTitle ? "" : title };
+  const isRestored = !isDraftEmpty(restoredDraft) && !isDraftEmpty(form.values);
   return (
-    <PostForm form={form} title="글쓰기" submitLabel="등록">
+    <PostForm
+      form={form}
+      title="글쓰기"
+      submitLabel="등록"
+      showsSuggestions={form.values.board === "qa" && !form.values.isAnnouncement}
+    >
       {(isRestored || isAlreadyPosted) && (
         <DraftBanner
           message={
@@ -25,7 +39,7 @@ export function NewPost({ board }: { board: Board }): ReactNode {
               ? "이 글은 이미 올라갔어요. 다시 등록하면 올라간 글이 수정돼요."
               : "쓰던 글을 불러왔어요."
           }
-          onDiscard={() => form.resetForm({ values: createEmptyDraft(board) })}
+          onDiscard={() => form.resetForm({ values: initialDraft })}
         />
       )}
       <Segments

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { Keyboard } from "react-native";
 
 import { PhotoField } from "@/components/photos/PhotoField";
+import { QuestionSuggestions } from "@/components/search/QuestionSuggestions";
 import { FormField } from "@/components/ui/FormField";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
@@ -22,10 +23,17 @@ interface PostFormProps extends PropsWithChildren {
   form: Form<PostDraft>;
   title: string;
   submitLabel: string;
+  showsSuggestions?: boolean;
 }
 
 /** The screen that creates or edits a post. `children` render above the fields. */
-export function PostForm({ form, title, submitLabel, children }: PostFormProps): ReactNode {
+export function PostForm({
+  form,
+  title,
+  submitLabel,
+  showsSuggestions,
+  children,
+}: PostFormProps): ReactNode {
   const runAsMember = useMemberGate();
   const { board, isAnnouncement, wage_text } = form.values;
   const prompts = isAnnouncement ? ANNOUNCEMENT_PROMPTS : BOARD_PROMPTS[board];
@@ -56,6 +64,7 @@ export function PostForm({ form, title, submitLabel, children }: PostFormProps):
           placeholder={prompts.title}
           limit={TITLE_LIMIT}
         />
+        {showsSuggestions && <QuestionSuggestions title={form.values.title} />}
         {!isAnnouncement && <BoardExtras form={form} />}
         <FormField
           form={form}

@@ -13,6 +13,7 @@ import type { PlaceFilters } from "@/contract/places";
 import { useMapFocus } from "@/hooks/map/useMapFocus";
 import { usePlacesInViewport } from "@/hooks/places/usePlacesInViewport";
 import { usePublicEntries } from "@/hooks/places/usePublicEntries";
+import { useRevealMatches } from "@/hooks/places/useRevealMatches";
 import { usePalette } from "@/hooks/ui/usePalette";
 import { boxAround } from "@/services/map/geometry";
 import { NEARBY_RADIUS_METRES } from "@/services/places/nearby";
@@ -46,6 +47,7 @@ export function PlaceMap({ filters, isPublicOnly, position }: PlaceMapProps): Re
     filters,
   );
   const publicEntries = usePublicEntries(filters);
+  useRevealMatches({ filters, isPublicOnly, publicEntries, viewport, moveMap });
   const entries = useMemo(
     () => [...(data?.items.map(createListingEntry) ?? []), ...publicEntries],
     [data, publicEntries],

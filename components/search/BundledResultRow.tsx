@@ -1,62 +1,49 @@
 import { router } from "expo-router";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 
-import { UtteranceRow } from "@/components/learn/UtteranceRow";
-import { WordRow } from "@/components/learn/WordRow";
-import { LinkRow } from "@/components/navigation/LinkRow";
+import { IconTile } from "@/components/ui/IconTile";
 import { Row } from "@/components/ui/Row";
-import { WasteItemRow } from "@/components/waste/WasteItemRow";
-import type { BundledResult } from "@/services/search/bundledSearch";
-import { joinDetails } from "@/services/ui/format";
+import type { ScreenPath } from "@/constants/searchScreens";
+import type { LinkContent } from "@/services/search/bundledItem";
+import type { RankedMatch } from "@/services/search/rankedSearch";
+import { addRecentSearch } from "@/stores/search/recentSearches";
 
+import { BundledItemRow } from "./BundledItemRow";
 import { MissingWordNote } from "./MissingWordNote";
 
-function renderItem({ kind, item }: BundledResult): ReactNode {
-  switch (kind) {
-    case "shortcut":
-      return <LinkRow {...item} />;
-    case "waste":
-      return <WasteItemRow item={item} />;
-    case "word":
-      return <WordRow word={item} />;
-    case "sentence":
-      return <UtteranceRow utterance={item} />;
-    case "step":
-      return (
-        <Row
-          title={item.title}
-          detail={item.summary}
-          onPress={() => router.navigate(`/step/${item.id}`)}
-        />
-      );
-    case "festival":
-      return (
-        <Row
-          title={item.name}
-          detail={item.location}
-          onPress={() => router.navigate(`/festivals/${item.id}`)}
-        />
-      );
-    case "itinerary":
-      return (
-        <Row
-          title={item.title}
-          detail={joinDetails(item.area, `${item.stops.length}곳`)}
-          onPress={() => router.navigate(`/itineraries/${item.id}`)}
-        />
-      );
-  }
+const TAB_HREF = /^\/(weather|places|community|learn|my)([/?]|$)/;
+
+interface TabLinkRowProps {
+  link: LinkContent;
+  href: ScreenPath;
+  query: string;
 }
 
-export const BundledResultRow = memo(function BundledResultRow({
-  result,
-}: {
-  result: BundledResult;
-}): ReactNode {
+/** Opens a screen inside a tab. The tabs are below the search on the stack, so the search closes. */
+function TabLinkRow({ link, href, query }: TabLinkRowProps): ReactNode {
+  function openTab(): void {
+    addRecentSearch(query);
+    router.dismissTo(href, { withAnchor: true });
+  }
+  const tile = <IconTile icon={link.icon} hue={link.hue} />;
+  return <Row title={link.title} detail={link.detail} leading={tile} onPress={openTab} />;
+}
+
+interface BundledResultRowProps {
+  match: RankedMatch;
+  query: string;
+}
+
+export function BundledResultRow({ match, query }: BundledResultRowProps): ReactNode {
+  const { item, missingWord } = match;
   return (
     <>
-      {renderItem(result)}
-      <MissingWordNote word={result.missingWord} isBelowRow />
+      {item.row.type === "link" && TAB_HREF.test(item.href) ? (
+        <TabLinkRow link={item.row.link} href={item.href} query={query} />
+      ) : (
+        <BundledItemRow item={item} />
+      )}
+      <MissingWordNote word={missingWord} isBelowRow />
     </>
   );
-});
+}

@@ -19,7 +19,7 @@ function PlaceResults({ query }: { query: string }): ReactNode {
     <PagedList
       pages={pages}
       renderRow={(place) => <PlaceRow place={place} />}
-      empty={<NoResults />}
+      empty={<NoResults query={query} />}
     />
   );
 }
@@ -30,7 +30,7 @@ function PostResults({ query }: { query: string }): ReactNode {
     <PagedList
       pages={pages}
       renderRow={(post) => <PostRow post={post} showsBoard />}
-      empty={<NoResults />}
+      empty={<NoResults query={query} />}
     />
   );
 }
@@ -42,9 +42,9 @@ export function GroupResults({ kind, query }: { kind: SearchGroupKind; query: st
   const group = searchBundledContent(query).find((candidate) => candidate.kind === kind);
   return (
     <GroupedList
-      items={group?.results ?? []}
-      renderRow={(result) => <BundledResultRow result={result} />}
-      empty={<NoResults />}
+      items={group?.matches.map((match, index) => ({ ...match, id: index })) ?? []}
+      renderRow={(match) => <BundledResultRow match={match} query={query} />}
+      empty={<NoResults query={query} />}
     />
   );
 }

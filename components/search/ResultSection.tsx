@@ -15,7 +15,7 @@ interface ResultSectionProps<Item> {
 }
 
 /** The first results of one group, with a link to the rest. Renders nothing if `items` is empty. */
-export function ResultSection<Item extends { id: string | number }>({
+export function ResultSection<Item>({
   kind,
   query,
   items,
@@ -32,8 +32,8 @@ export function ResultSection<Item extends { id: string | number }>({
       action={items.length > PREVIEW_ROW_COUNT ? showAll : undefined}
     >
       <RowGroup>
-        {items.slice(0, PREVIEW_ROW_COUNT).map((item) => (
-          <Fragment key={item.id}>{renderRow(item)}</Fragment>
+        {items.slice(0, PREVIEW_ROW_COUNT).map((item, index) => (
+          <Fragment key={index}>{renderRow(item)}</Fragment>
         ))}
       </RowGroup>
     </Section>

@@ -1,92 +1,72 @@
 import { memo, type ReactNode, useMemo } from "react";
 import { Keyboard } from "react-native";
 
-import { PostRow } from "@/components/community/PostRow";
-import { PlaceRow } from "@/components/places/PlaceRow";
-import { Banner } from "@/components/ui/Banner";
+import { LinkRow } from "@/components/navigation/LinkRow";
+import { RowGroup } from "@/components/ui/RowGroup";
 import { ScrollBody } from "@/components/ui/ScrollBody";
-import { LoadingState, UpdateRequiredBanner } from "@/components/ui/States";
-import { listPlaces } from "@/contract/places";
-import { listPosts } from "@/contract/posts";
-import { useApiPages } from "@/hooks/api/useApiPages";
-import { useIsUpdateRequired } from "@/hooks/api/useAppUpdate";
+import { Section } from "@/components/ui/Section";
+import { type RemoteResults, useRemoteResults } from "@/hooks/search/useRemoteResults";
+import { createAskLink } from "@/services/search/askLink";
 import { searchBundledContent } from "@/services/search/bundledSearch";
 
-import { BundledResultRow } from "./BundledResultRow";
+import { BundledGroups } from "./BundledGroups";
+import { NearSpellings } from "./NearSpellings";
 import { NoResults } from "./NoResults";
-import { ResultSection } from "./ResultSection";
-
-interface RemoteResultsProps {
-  query: string;
-  hasBundledResults: boolean;
-}
-
-const RemoteResults = memo(function RemoteResults({
-  query,
-  hasBundledResults,
-}: RemoteResultsProps): ReactNode {
-  const places = useApiPages(listPlaces, { query: { q: query } }, { keepPrevious: true });
-  const posts = useApiPages(listPosts, { query: { q: query } }, { keepPrevious: true });
-  const isUpdateRequired = useIsUpdateRequired();
-  const lists = [places, posts];
-  const hasError = lists.some(({ isError }) => isError);
-  const hasResults = lists.some(({ data }) => data?.length);
-
-  if (isUpdateRequired)
-    return <UpdateRequiredBanner message="앱을 업데이트하면 장소와 글도 찾을 수 있어요" />;
-  if (!hasResults && lists.some(({ isFetching }) => isFetching)) return <LoadingState />;
-  if (!hasResults && !hasError) return !hasBundledResults && <NoResults />;
-  return (
-    <>
-      {lists.some(({ isPlaceholderData }) => isPlaceholderData) && <LoadingState />}
-      <ResultSection
-        kind="place"
-        query={query}
-        items={places.data ?? []}
-        renderRow={(place) => <PlaceRow place={place} />}
-      />
-      <ResultSection
-        kind="post"
-        query={query}
-        items={posts.data ?? []}
-        renderRow={(post) => <PostRow post={post} showsBoard />}
-      />
-      {hasError && (
-        <Banner
-          tone="warning"
-          icon="offline"
-          message="장소와 글은 불러오지 못했어요"
-          action={{ label: "다시 시도", onPress: () => lists.forEach(({ refetch }) => refetch()) }}
-        />
-      )}
-    </>
-  );
-});
+import { RemoteSections } from "./RemoteSections";
+import { RemoteStatus } from "./RemoteStatus";
 
 interface SearchOverviewProps {
   query: string;
-  /** `query` after the debounce, for the server. Undefined until the first debounce ends. */
-  debouncedQuery: string | undefined;
+  /** Whether typing has paused, so that the server may be asked. */
+  isDebounced: boolean;
+  onChangeQuery(query: string): void;
 }
 
+/**
+ * Returns the server's rows that belong above, or else below, the partial bundled matches. After the
+ * timeout those are already on screen, so every row goes below them.
+ */
+function filterRemoteRows(
+  { places, posts, hasTimedOut }: RemoteResults,
+  position: "above" | "below",
+): Pick<RemoteResults, "places" | "posts"> {
+  const hasPosition = ({ missing_word }: { missing_word?: string }): boolean =>
+    position === (hasTimedOut || missing_word ? "below" : "above");
+  return { places: places.filter(hasPosition), posts: posts.filter(hasPosition) };
+}
+
+/** Lists complete matches before partial ones. For one `query`, result rows are only ever appended. */
 export const SearchOverview = memo(function SearchOverview({
   query,
-  debouncedQuery,
+  isDebounced,
+  onChangeQuery,
 }: SearchOverviewProps): ReactNode {
   const groups = useMemo(() => searchBundledContent(query), [query]);
+  const remote = useRemoteResults(query, isDebounced);
+  const completeGroups = groups.filter(({ isPartial }) => !isPartial);
+  const upperRows = filterRemoteRows(remote, "above");
+  const completeCount = completeGroups.length + upperRows.places.length + upperRows.posts.length;
+  const hasResults = groups.length + remote.places.length + remote.posts.length > 0;
+
   return (
     <ScrollBody onScrollBeginDrag={Keyboard.dismiss}>
-      {groups.map(({ kind, results }) => (
-        <ResultSection
-          key={kind}
-          kind={kind}
-          query={query}
-          items={results}
-          renderRow={(result) => <BundledResultRow result={result} />}
-        />
-      ))}
-      {debouncedQuery !== undefined && (
-        <RemoteResults query={debouncedQuery} hasBundledResults={groups.length > 0} />
+      <BundledGroups groups={completeGroups} query={query} />
+      {(!remote.isLoading || remote.hasTimedOut) && (
+        <>
+          <RemoteSections {...upperRows} query={query} />
+          {completeCount === 0 && <NearSpellings query={query} onSelect={onChangeQuery} />}
+          <BundledGroups groups={groups.filter(({ isPartial }) => isPartial)} query={query} />
+          <RemoteSections {...filterRemoteRows(remote, "below")} query={query} />
+        </>
+      )}
+      <RemoteStatus remote={remote} />
+      {!remote.isLoading && !hasResults && <NoResults query={query} />}
+      {!remote.isLoading && hasResults && (
+        <Section title="찾는 답이 없나요?">
+          <RowGroup>
+            <LinkRow {...createAskLink(query)} />
+          </RowGroup>
+        </Section>
       )}
     </ScrollBody>
   );

@@ -60,7 +60,7 @@ export const SearchSuggestions = memo(function SearchSuggestions({
           ))}
         </Inline>
         <Footnote>
-          버리는 법, 일본어 표현, 정착 준비, 축제와 코스, 장소와 글을 한국어나 일본어로 한 번에
+          가이드, 버리는 법, 일본어 표현, 병원과 역, 명소, 이웃의 글을 한국어나 일본어로 한 번에
           찾아요.
         </Footnote>
       </Section>

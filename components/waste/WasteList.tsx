@@ -59,9 +59,19 @@ function NoMatch(): ReactNode {
   );
 }
 
+interface WasteListProps {
+  query: string;
+  initialStreamId?: string;
+}
+
 /** Lists the items that match `query`, or every item by stream when `query` is empty. */
-export const WasteList = memo(function WasteList({ query }: { query: string }): ReactNode {
-  const [selectedStream, setSelectedStream] = useState<WasteStream | null>(null);
+export const WasteList = memo(function WasteList({
+  query,
+  initialStreamId,
+}: WasteListProps): ReactNode {
+  const [selectedStream, setSelectedStream] = useState(
+    WASTE_STREAMS.find(({ id }) => id === initialStreamId) ?? null,
+  );
   // Both branches return the same list, so the first keystroke recycles the mounted rows.
   const listProps = { renderRow, scrollResetKey: query, footer: <WasteSource /> };
 

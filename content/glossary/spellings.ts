@@ -14,6 +14,8 @@ export interface Spelling {
   similarity: number;
   /** Whether `pattern` finds only a whole word, with or without a particle. */
   isWholeWord?: boolean;
+  /** Where any literal occurrence of `key` is a match, so that `pattern` need not be compiled. */
+  literalPosition?: "anywhere" | "wordStart";
 }
 
 /**
@@ -30,7 +32,13 @@ export function createTypedSpelling(word: string, guard = ""): Spelling {
   // なんば is a complete word, while ナンバ may be the beginning of ナンバー.
   const isHiraganaTerm = /^[ぁ-ゖ]+$/.test(word) && listEquivalentKeys(key).length > 0;
   const wordEnd = isHiraganaTerm ? "(?!ー)" : "";
-  return { key, pattern: `(?:${buildKeyPattern(key)})${wordEnd}${guard}`, similarity: 1 };
+  const pattern = `(?:${buildKeyPattern(key)})${wordEnd}${guard}`;
+  return {
+    key,
+    pattern,
+    similarity: 1,
+    literalPosition: wordEnd || guard ? undefined : "anywhere",
+  };
 }
 
 /** Returns the spelling that finds `key`, except inside another word. */
@@ -41,7 +49,9 @@ export function createWordSpelling(key: string, similarity: number): Spelling {
 
 /** Returns the spelling that finds `key` at the start of a Korean word. */
 export function createPrefixSpelling(key: string, similarity: number): Spelling {
-  return { key, pattern: buildPrefixPattern(key) + buildCompoundGuard(key), similarity };
+  const guard = buildCompoundGuard(key);
+  const literalPosition = guard ? undefined : "wordStart";
+  return { key, pattern: buildPrefixPattern(key) + guard, similarity, literalPosition };
 }
 
 /** `similarity` is that of `key` itself. */

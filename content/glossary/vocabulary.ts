@@ -7,6 +7,7 @@ import { getSearchKey, toKeyText } from "@/contract/matching";
 import { getSoundKey } from "@/contract/soundKey";
 
 import { listEquivalentKeys, listGlossaryEntries } from "./equivalents";
+import { INTENT_WORDS } from "./intentWords";
 import { isSafeKey } from "./leftOut";
 import { SYNONYMS } from "./synonyms";
 
@@ -21,6 +22,7 @@ function listGroups(): string[][] {
   return [
     ...listGlossaryEntries(),
     ...SYNONYMS.map((group) => group.split(" ")),
+    ...Object.values(INTENT_WORDS).flatMap(({ topics }) => topics.map((topic) => [topic])),
     ...WORDS.map(({ ko, ja, reading }) => [ko, ja, reading]),
     ...WASTE_ITEMS.flatMap(({ name_ko }) => plainNames(name_ko).map((name) => [name])),
     ...WARDS.map(({ name_ko }) => [name_ko, name_ko.replace(/구$/, "")].filter(isSafeKey)),

@@ -8,6 +8,8 @@ import { isKnownWord } from "./vocabulary";
 /** Follows a verb stem, as in `SYNONYMS`. */
 export const VERB_MARK = "-";
 const MAX_COMPOUND_LENGTH = 16;
+/** A modifier and the bound noun after it, typed without a space: 버리는날, 쓰는법, 방학때. */
+const BOUND_NOUN_PHRASE = /^(.+[는을할]|..+(?=[때곳]$))(방법|[법곳때날것거일말])$/;
 /** Jamo that form whole syllables: an initial, a vowel, and up to two finals. */
 const SYLLABLE_JAMO = /^(?:[ㄱ-ㅎ](?:ㅗ[ㅏㅐㅣ]|ㅜ[ㅓㅔㅣ]|ㅡㅣ|[ㅏ-ㅣ])[ㄱ-ㅎ]{0,2})+$/;
 
@@ -40,6 +42,8 @@ function scoreSplit(parts: string[]): number {
 export function splitCompound(word: string): string[] {
   if (word.length > MAX_COMPOUND_LENGTH || /^[ -~]+$/.test(word)) return [word];
   if (isKnownForm(word) || isStopWord(word)) return [word];
+  const [, modifier, boundNoun] = BOUND_NOUN_PHRASE.exec(word) ?? [];
+  if (modifier && boundNoun) return [...splitCompound(modifier), boundNoun];
   const characters = [...word];
   let best = { parts: [word], score: 0 };
   for (let index = 1; index < characters.length; index++) {
@@ -69,4 +73,9 @@ export function switchKeyboardLayout(typedWord: string): string | undefined {
   const latin = convertHangulToQwerty(typedWord).toLowerCase();
   const hasStrayVowel = /[ㅏ-ㅣ]/.test(typedWord);
   return isKnownWord(latin) || (hasStrayVowel && latin.length > 2) ? latin : undefined;
+}
+
+/** Whether `word` is a known word, or else longer than one character and without a verb ending. */
+export function isLikelyNoun(word: string): boolean {
+  return isKnownWord(word) || (word.length > 1 && !hasVerbEnding(word));
 }

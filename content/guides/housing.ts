@@ -86,7 +86,7 @@ export const HOUSING = {
     sentenceIds: [34, 35, 46, 47],
     places: [{ kind: "ward_office" }],
     shortcutIds: ["homeAddress"],
-    aliases: ["주소 등록", "주민 등록", "구약소", "구야쿠쇼", "주민표", "転入届"],
+    aliases: ["주소 등록", "주민 등록", "구약소", "구야쿠쇼", "転入届"],
     sources: [
       SOURCES.cityRegistration,
       SOURCES.cityAddressNotice,

@@ -3,22 +3,10 @@ import { useNavigation, useRouter } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
 import { createAnnouncement } from "@/contract/announcements";
-import {
-  type Board,
-  createPost,
-  deletePost,
-  getPost,
-  type Post,
-  updatePost,
-} from "@/contract/posts";
+import { createPost, deletePost, getPost, type Post, updatePost } from "@/contract/posts";
 import { getQueryKey } from "@/services/api/cache";
 import { POST_QUERIES } from "@/services/api/queryGroups";
-import {
-  createEmptyDraft,
-  isDraftEmpty,
-  type PostDraft,
-  postDraftSchema,
-} from "@/services/community/postDraft";
+import { isDraftEmpty, type PostDraft, postDraftSchema } from "@/services/community/postDraft";
 import { saveDraft } from "@/stores/ui/drafts";
 
 import { useApiMutation } from "@/hooks/api/useApiMutation";
@@ -36,7 +24,7 @@ interface NewPostForm {
   isAlreadyPosted: boolean;
 }
 
-export function useNewPostForm(initialBoard: Board): NewPostForm {
+export function useNewPostForm(initialDraft: PostDraft): NewPostForm {
   const router = useRouter();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
@@ -54,7 +42,7 @@ export function useNewPostForm(initialBoard: Board): NewPostForm {
   const deleteMutation = useApiMutation(deletePost, { quiet: true });
 
   const form = useForm({
-    initialValues: createEmptyDraft(initialBoard),
+    initialValues: initialDraft,
     schema: postDraftSchema,
     draftKey: DRAFT_KEY,
     async onSubmit(body) {

@@ -1,4 +1,5 @@
-import { getExactTerms } from "@/content/glossary/exactTerms";
+import { getExactTerms, type QueryTerm } from "@/content/glossary/exactTerms";
+import { getLooseTerms } from "@/content/glossary/looseTerms";
 import { foldDocument, hasAllTerms } from "@/content/glossary/searchDocument";
 import { getPublicPlaceDocument, PLACE_TAGS } from "@/content/places/placeDocument";
 import { isMedicalPlace, PUBLIC_PLACES } from "@/content/places/publicPlaces";
@@ -17,23 +18,34 @@ function getFoldedDocument(place: PublicPlace): string {
   return (foldedDocumentsById[place.id] ??= foldDocument(getPublicPlaceDocument(place)));
 }
 
+function filterByTerms(terms: QueryTerm[]): PublicPlace[] {
+  if (terms.length === 0) return [];
+  return PUBLIC_PLACES.filter((place) => hasAllTerms(getFoldedDocument(place), terms));
+}
+
+/** Callers sort by distance, so loose matches are returned only in place of exact ones. */
+function searchPublicPlaces(query: string): PublicPlace[] {
+  const exactMatches = filterByTerms(getExactTerms(query, PLACE_TAGS));
+  return exactMatches.length > 0 ? exactMatches : filterByTerms(getLooseTerms(query, PLACE_TAGS));
+}
+
 /** Applies the filters of GET /places to the public places. Only medical ones have a category. */
 export function findPublicEntries(filters: PlaceFilters, now: Instant): PlaceEntry[] {
   const { q, category, korean_spoken, department } = filters;
-  const terms = q ? getExactTerms(q, PLACE_TAGS) : undefined;
-  return PUBLIC_PLACES.filter((place) => {
-    if (category && !(category === "hospital" && isMedicalPlace(place))) return false;
-    if (korean_spoken && !place.koreanSupport?.length) return false;
-    if (department && !place.departments?.includes(department)) return false;
-    return !terms || hasAllTerms(getFoldedDocument(place), terms);
-  })
+  const places = q ? searchPublicPlaces(q) : PUBLIC_PLACES;
+  return places
+    .filter((place) => {
+      if (category && !(category === "hospital" && isMedicalPlace(place))) return false;
+      if (korean_spoken && !place.koreanSupport?.length) return false;
+      return !department || !!place.departments?.includes(department);
+    })
     .map((place) => createPublicEntry(place, department))
     .filter(({ hours }) => matchesOpeningFilters(hours, filters, now));
 }
 
 let stationsByKey: Map<string, Station> | undefined;
 
-/** Returns the station that `query` names, with or without the suffix 역 or 駅. */
+/** Returns the station that `query` names in any spelling, with or without the suffix 역 or 駅. */
 export function findStationByName(query: string): Station | undefined {
   // A name is set after all aliases, so it wins over another station's alias.
   stationsByKey ??= new Map([
@@ -44,5 +56,10 @@ export function findStationByName(query: string): Station | undefined {
       [station.name_ko, station.name_ja].map((name) => [getSearchKey(name), station] as const),
     ),
   ]);
-  return stationsByKey.get(getSearchKey(query).replace(/[역駅]$/, ""));
+  const name = getSearchKey(query).replace(/[역駅]$/, "");
+  const [term, ...otherTerms] = getLooseTerms(name);
+  const spellings = term && otherTerms.length === 0 ? term.spellings : [];
+  return [name, ...spellings.map(({ key }) => key)]
+    .map((key) => stationsByKey?.get(key))
+    .find(Boolean);
 }

@@ -1,77 +1,88 @@
-import { type Shortcut, SHORTCUTS } from "@/constants/shortcuts";
-import { CHECKLIST_STEPS } from "@/content/checklists/lists";
-import type { ChecklistStep } from "@/content/checklists/step";
-import { type Festival, FESTIVALS } from "@/content/festivals";
-import { ITINERARIES, type Itinerary } from "@/content/itineraries";
-import { HELP_CARDS } from "@/content/learning/helpCards";
-import { SENTENCES } from "@/content/learning/sentences";
-import type { Utterance, Word } from "@/content/learning/types";
-import { WORDS } from "@/content/learning/words";
-import { WASTE_ITEMS, type WasteItem } from "@/content/waste/items";
+import type { BundledKind } from "@/constants/searchGroups";
+import { getLooseTerms } from "@/content/glossary/looseTerms";
 
-import { createSearchIndex, type SearchFields } from "./localSearch";
-import { getWasteSearchFields } from "@/services/waste/wasteSearch";
+import type { BundledItem } from "./bundledItem";
+import { findIntentLinks } from "./intentLinks";
+import { listContactItems, listGuideItems, listStepItems } from "./items/helpItems";
+import { listJapaneseItems } from "./items/japaneseItems";
+import { listOutingItems, listPublicPlaceItems, listStationItems } from "./items/placeItems";
+import { listScreenItems } from "./items/screenItems";
+import { listWasteItems } from "./items/wasteItems";
+import { createSpellingIndex } from "./nearSpellings";
+import { createRankedIndex, type RankedMatch } from "./rankedSearch";
 
-type BundledItem =
-  | { kind: "shortcut"; item: Shortcut }
-  | { kind: "waste"; item: WasteItem }
-  | { kind: "word"; item: Word }
-  | { kind: "sentence"; item: Utterance }
-  | { kind: "step"; item: ChecklistStep }
-  | { kind: "festival"; item: Festival }
-  | { kind: "itinerary"; item: Itinerary };
-
-export type BundledResult = BundledItem & { id: number; missingWord?: string };
-type BundledKind = BundledItem["kind"];
+const MAX_NEAR_SPELLING_COUNT = 3;
+/** A loose match is dropped if it scores less than this share of the best match. */
+const MIN_LOOSE_SCORE_SHARE = 0.55;
+/** The first keystroke of a word. As a loose term, it would match most items by their initials. */
+const TRAILING_CONSONANT = /(^| )[ㄱ-ㅎ]$/;
 
 export interface ResultGroup {
   kind: BundledKind;
-  results: BundledResult[];
+  /** Whether its matches lack or correct a word of the query. It holds for all of them or for none. */
+  isPartial: boolean;
+  matches: RankedMatch[];
 }
 
-const BUNDLED_ITEMS: BundledItem[] = [
-  ...Object.values(SHORTCUTS).map((item) => ({ kind: "shortcut" as const, item })),
-  ...WASTE_ITEMS.map((item) => ({ kind: "waste" as const, item })),
-  ...WORDS.map((item) => ({ kind: "word" as const, item })),
-  ...[...SENTENCES, ...HELP_CARDS].map((item) => ({ kind: "sentence" as const, item })),
-  ...CHECKLIST_STEPS.map((item) => ({ kind: "step" as const, item })),
-  ...FESTIVALS.map((item) => ({ kind: "festival" as const, item })),
-  ...ITINERARIES.map((item) => ({ kind: "itinerary" as const, item })),
+/** Of two items with the same score, the earlier ranks first. */
+export const BUNDLED_ITEMS: readonly BundledItem[] = [
+  ...listPublicPlaceItems(),
+  ...listScreenItems(),
+  ...listOutingItems(),
+  ...listGuideItems(),
+  ...listContactItems(),
+  ...listStepItems(),
+  ...listStationItems(),
+  ...listWasteItems(),
+  ...listJapaneseItems(),
 ];
 
-function getSearchFields({ kind, item }: BundledItem): SearchFields {
-  switch (kind) {
-    case "shortcut":
-      return { names: [item.title], aliases: item.aliases };
-    case "waste":
-      return getWasteSearchFields(item);
-    case "word":
-      return { names: [item.ko, item.ja, item.reading] };
-    case "sentence":
-      return { names: [], text: [item.ko, item.ja, item.reading] };
-    case "step":
-      return { names: [item.title], text: [item.summary, item.detail] };
-    case "festival":
-      return { names: [item.name, item.name_ja], text: [item.location, item.description] };
-    case "itinerary":
-      return {
-        names: [item.title, item.area],
-        text: [item.summary, ...item.stops.map(({ name }) => name)],
-      };
-  }
+const rankedIndex = createRankedIndex(BUNDLED_ITEMS);
+const spellingIndex = createSpellingIndex(BUNDLED_ITEMS);
+export const BUNDLED_WARM_UP_STEPS = [...rankedIndex.warmUpSteps, ...spellingIndex.warmUpSteps];
+
+/** Groups `matches` by kind, in order of first appearance. Within a group, exact matches come first. */
+function groupMatches(matches: RankedMatch[], isPartial: boolean): ResultGroup[] {
+  const kinds = new Set(matches.map(({ item }) => item.kind));
+  return [...kinds].map((kind) => ({
+    kind,
+    isPartial,
+    matches: matches
+      .filter(({ item }) => item.kind === kind)
+      .sort((a, b) => Number(b.type === "exact") - Number(a.type === "exact")),
+  }));
 }
 
-const bundledIndex = createSearchIndex<BundledResult>(
-  BUNDLED_ITEMS.map((item, id) => ({ ...item, id })),
-  getSearchFields,
-);
-export const BUNDLED_WARM_UP_STEPS = bundledIndex.warmUpSteps;
+function findGroups(query: string): ResultGroup[] {
+  const terms = getLooseTerms(query.replace(TRAILING_CONSONANT, ""));
+  const matches = [...rankedIndex.search(query, terms), ...findIntentLinks(query, terms)];
+  matches.sort((a, b) => b.score - a.score);
 
-/** Searches all bundled content for `query`. Groups are ordered by their best match. */
+  const minLooseScore = (matches[0]?.score ?? 0) * MIN_LOOSE_SCORE_SHARE;
+  const completeMatches = matches.filter(
+    ({ type, score }) => type === "exact" || (type === "loose" && score >= minLooseScore),
+  );
+  const completeGroups = groupMatches(completeMatches, false);
+  const bestCompleteScore = completeMatches[0]?.score ?? 0;
+  const partialMatches = matches
+    .filter(({ type, score }) => type === "partial" && score > bestCompleteScore)
+    .filter(({ item }) => !completeGroups.some(({ kind }) => kind === item.kind));
+  return [...completeGroups, ...groupMatches(partialMatches, true)];
+}
+
+/** Returns the queries that differ from `query` in an unknown word, by one keystroke or by its last syllable. */
+export function listNearSpellings(query: string): string[] {
+  return spellingIndex.listCorrections(query).slice(0, MAX_NEAR_SPELLING_COUNT);
+}
+
+/**
+ * Searches all bundled content for `query`. Groups are ordered by their best match, partial ones last.
+ * Without any match, it returns the groups of the first near spelling, as partial ones.
+ */
 export function searchBundledContent(query: string): ResultGroup[] {
-  const results = bundledIndex
-    .search(query)
-    .map(({ item, missingWord }) => (missingWord ? { ...item, missingWord } : item));
-  const kinds = [...new Set(results.map(({ kind }) => kind))];
-  return kinds.map((kind) => ({ kind, results: results.filter((result) => result.kind === kind) }));
+  const groups = findGroups(query);
+  if (groups.length > 0) return groups;
+  const [nearSpelling] = listNearSpellings(query);
+  if (!nearSpelling) return [];
+  return findGroups(nearSpelling).map((group) => ({ ...group, isPartial: true }));
 }

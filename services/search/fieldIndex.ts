@@ -1,6 +1,8 @@
 import type { Spelling } from "@/content/glossary/spellings";
 import { toKeyText, WORD_BREAK } from "@/contract/matching";
 
+import { compilePattern } from "./patternCache";
+
 const POSITION_SCORES = { whole: 1, word: 0.8, wordStart: 0.64, midWord: 0.5 };
 /** The share of a score that depends on how much of the field the match covers. */
 const COVERAGE_SHARE = 0.05;
@@ -32,12 +34,23 @@ export interface FieldIndex {
   addScores(scores: Scores, spellings: Spelling[], isCandidate: ItemFilter): void;
 }
 
+function getWords(field: Field): string {
+  return (field.words ??= ` ${toKeyText(field.text.replace(WORD_BREAKS, " "))} `);
+}
+
+function hasSpelling(field: Field, { key, pattern, literalPosition }: Spelling): boolean {
+  if (!field.key.includes(key)) return false;
+  if (literalPosition && field.text.includes(key))
+    return literalPosition === "anywhere" || getWords(field).includes(` ${key}`);
+  return compilePattern(pattern).test(field.text);
+}
+
 function getPositionScore(field: Field, key: string): number {
   if (field.key === key) return POSITION_SCORES.whole;
-  field.words ??= ` ${toKeyText(field.text.replace(WORD_BREAKS, " "))} `;
-  if (field.words.includes(` ${key} `)) return POSITION_SCORES.word;
+  const words = getWords(field);
+  if (words.includes(` ${key} `)) return POSITION_SCORES.word;
   // A match that crosses a space is not in `words`, and always starts a word.
-  const isMidWord = field.words.includes(key) && !field.words.includes(` ${key}`);
+  const isMidWord = words.includes(key) && !words.includes(` ${key}`);
   return isMidWord ? POSITION_SCORES.midWord : POSITION_SCORES.wordStart;
 }
 
@@ -85,11 +98,8 @@ export function createFieldIndex(
 
   function addScores(scores: Scores, spellings: Spelling[], isCandidate: ItemFilter): void {
     for (const spelling of spellings) {
-      let pattern: RegExp | undefined;
       for (const field of findCandidates(spelling.key)) {
-        if (!isCandidate(field.itemIndex) || !field.key.includes(spelling.key)) continue;
-        pattern ??= new RegExp(spelling.pattern, "u");
-        if (!pattern.test(field.text)) continue;
+        if (!isCandidate(field.itemIndex) || !hasSpelling(field, spelling)) continue;
         const bestScore = scores.get(field.itemIndex) ?? 0;
         scores.set(field.itemIndex, Math.max(bestScore, getFieldScore(field, spelling)));
       }

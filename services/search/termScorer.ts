@@ -1,4 +1,6 @@
+import { listEquivalentKeys } from "@/content/glossary/equivalents";
 import type { QueryTerm } from "@/content/glossary/exactTerms";
+import { findKeysBySound, isKnownWord } from "@/content/glossary/vocabulary";
 import { foldText } from "@/contract/matching";
 import { listSoundKeys } from "@/contract/soundKey";
 
@@ -11,6 +13,11 @@ import {
   toLooseRomaji,
 } from "./notations";
 
+const DEFAULT_WEIGHTS: FieldWeights = { names: 1, aliases: 0.9, text: 0.4, context: 0 };
+/** Each lookup builds one table of the glossary. */
+const GLOSSARY_WARM_UP_STEPS = [listEquivalentKeys, isKnownWord, findKeysBySound].map(
+  (lookUp) => (): void => void lookUp(""),
+);
 const ITEMS_PER_WARM_UP_STEP = 25;
 /** Paragraphs are not indexed by sound, which would double the time to build the index. */
 const MAX_SOUND_TEXT_LENGTH = 40;
@@ -30,7 +37,8 @@ type FieldKind = keyof SearchFields;
 export type FieldWeights = Record<FieldKind, number>;
 
 interface TermScorer {
-  scoreTerm(term: QueryTerm, isCandidate: ItemFilter): Scores;
+  /** Scores each term, but only for the items that lack at most `maxMissingCount` earlier terms. */
+  scoreTerms(terms: QueryTerm[], maxMissingCount?: number): Scores[];
   warmUpSteps: (() => void)[];
 }
 
@@ -38,8 +46,9 @@ interface TermScorer {
 export function createTermScorer<Item>(
   items: readonly Item[],
   getFields: (item: Item) => SearchFields,
-  weights: FieldWeights,
+  weightOverrides: Partial<FieldWeights> = {},
 ): TermScorer {
+  const weights = { ...DEFAULT_WEIGHTS, ...weightOverrides };
   const allKinds = Object.keys(weights) as FieldKind[];
   const foldedFieldsByItem: { kind: FieldKind; folded: string }[][] = [];
 
@@ -66,20 +75,33 @@ export function createTermScorer<Item>(
   const romaji = createIndex(["names", "aliases"], toLooseRomaji);
   const stepCount = Math.ceil(items.length / ITEMS_PER_WARM_UP_STEP);
 
-  return {
-    scoreTerm({ word, spellings, soundKeys = [] }, isCandidate) {
-      const scores: Scores = new Map();
-      written.addScores(scores, spellings, isCandidate);
-      initials.addScores(scores, listInitialsSpellings(word), isCandidate);
-      sounds.addScores(scores, soundKeys.map(createSoundSpelling), isCandidate);
-      romaji.addScores(scores, listRomajiSpellings(word), isCandidate);
+  function scoreTerm(
+    { word, spellings, soundKeys = [] }: QueryTerm,
+    isCandidate: ItemFilter,
+  ): Scores {
+    const scores: Scores = new Map();
+    written.addScores(scores, spellings, isCandidate);
+    initials.addScores(scores, listInitialsSpellings(word), isCandidate);
+    sounds.addScores(scores, soundKeys.map(createSoundSpelling), isCandidate);
+    romaji.addScores(scores, listRomajiSpellings(word), isCandidate);
+    return scores;
+  }
+
+  function scoreTerms(terms: QueryTerm[], maxMissingCount = 0): Scores[] {
+    const matchCounts = new Uint8Array(items.length);
+    return terms.map((term, termIndex) => {
+      const minMatchCount = termIndex - maxMissingCount;
+      const scores = scoreTerm(term, (index) => (matchCounts[index] ?? 0) >= minMatchCount);
+      scores.forEach((_, index) => (matchCounts[index] = (matchCounts[index] ?? 0) + 1));
       return scores;
-    },
-    warmUpSteps: [written, initials, sounds, romaji].flatMap((index) =>
-      Array.from(
-        { length: stepCount },
-        (_, step) => () => index.build((step + 1) * ITEMS_PER_WARM_UP_STEP),
-      ),
+    });
+  }
+
+  const buildSteps = [written, initials, sounds, romaji].flatMap((index) =>
+    Array.from(
+      { length: stepCount },
+      (_, step) => () => index.build((step + 1) * ITEMS_PER_WARM_UP_STEP),
     ),
-  };
+  );
+  return { scoreTerms, warmUpSteps: [...GLOSSARY_WARM_UP_STEPS, ...buildSteps] };
 }

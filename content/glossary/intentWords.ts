@@ -1,0 +1,51 @@
+interface IntentWords {
+  /** Words that name the destination. They are removed from the query that is forwarded to it. */
+  markers: string[];
+  /** Words that only the destination answers. */
+  strongTopics: string[];
+  /** Words that the destination answers unless bundled content does. */
+  topics: string[];
+}
+
+function splitWords(text: string): string[] {
+  return text.trim().split(/\s+/);
+}
+
+/** The words that show that a query is meant for a board or for Places. */
+export const INTENT_WORDS = {
+  trade: {
+    markers:
+      splitWords(`중고 중고품 중고거래 중고장터 중고나라 장터 당근 당근마켓 직거래 팝니다 팔아요
+      삽니다 사요 귀국정리 무빙세일 메루카리 지모티`),
+    strongTopics: splitWords("나눔 무료나눔 양도"),
+    topics: splitWords("가구 가전 육아용품 아기용품 교재"),
+  },
+  job: {
+    markers:
+      splitWords(`구인 구직 구인구직 채용 채용공고 일자리 알바자리 알바구함 알바구해요 알바구하기
+      알바모집 알바공고 알바찾기 직원모집 직원구함 求人`),
+    strongTopics: splitWords("단기알바 주말알바 야간알바"),
+    topics: splitWords("알바 아르바이트 바이트 취업 취직 정규직 정사원 파트타임 홀서빙 주방보조"),
+  },
+  meetup: {
+    markers:
+      splitWords(`모임 소모임 동호회 동아리 정모 번개 친목 친구 친구만들기 친구사귀기 교류회 밋업
+      한인회`),
+    strongTopics: splitWords("언어교환 스터디 동행 밥친구 술친구 육아친구"),
+    topics: splitWords("축구 풋살 러닝 등산 배드민턴 테니스 농구 골프 보드게임 독서 육아맘"),
+  },
+  places: {
+    markers: splitWords("파는곳 파는데 잘하는곳 잘하는데"),
+    strongTopics:
+      splitWords(`맛집 한식당 한국식당 한인식당 한국마트 한인마트 한국슈퍼 한국식품 한국음식
+      한인미용실 한국미용실 한인부동산 한국부동산`),
+    topics:
+      splitWords(`미용실 미장원 헤어샵 이발소 네일 네일샵 속눈썹 마사지 부동산 식당 음식점 밥집 한식
+      카페 디저트 빵집 술집 이자카야 고깃집 야키니쿠 치킨 삼겹살 떡볶이 김밥 분식 국밥 냉면 족발 짜장면 짬뽕 순두부
+      김치 반찬 라멘 우동 소바 초밥 스시 돈가스 규카츠 카레 장어덮밥 다코야키 오코노미야키 쿠시카츠 야키토리 브런치
+      마트 슈퍼 정육점 꽃집 안경점 세탁소 빨래방 헬스장 노래방 사진관 학원 교회 성당 여행사 동물병원 한의원
+      행정서사 변호사 세무사 이삿짐센터`),
+  },
+} satisfies Record<string, IntentWords>;
+
+export type IntentTarget = keyof typeof INTENT_WORDS;

@@ -1,0 +1,26 @@
+// prettier-ignore
+export const JAPANESE_KEYWORDS: Record<string, string> = {
+  "/learn/conversation/hospital": "병원, 약국, 진료, 증상, 아플 때, 치과, 의사",
+  "/learn/conversation/real_estate": "집 구할 때, 집주인, 관리 회사, 집 계약, 집 수리",
+  "/learn/conversation/government": "구청, 구약소, 입관, 창구, 민원",
+  "/learn/conversation/salon": "머리 자를 때, 커트, 염색, 파마",
+  "/learn/conversation/phone": "전화, 예약, 통화, 식당 예약, 예약 취소, 예약 변경",
+  "/learn/conversation/shopping": "식당, 주문, 식당 주문, 음식 주문, 카페 주문, 메뉴, 쇼핑, 편의점, 이자카야, 가게, 마트, 계산, 옷 가게",
+  "/learn/conversation/transport": "택시, 택시 타기, 전철, 지하철, 버스, 역무원, 길 묻기, 길 물어보기",
+  "/learn/conversation/other": "은행, 우체국, 알바, 면접, 이웃, 일상",
+
+  "/show/sentence_002": "한국어 되나요, 한국어 하세요, 한국어 가능한 직원",
+  "/show/sentence_082": "얼마예요, 얼마에요, 얼마입니까, 가격 묻기, 이쿠라데스카",
+  "/show/sentence_083": "비닐봉지, 봉지",
+  "/show/sentence_084": "카드 결제, 카드 돼요, 카드 되나요, 카드 사용, 신용카드",
+  "/show/sentence_095": "계산, 계산서, 더치페이",
+  "/show/sentence_117": "한국으로 택배 보내기, 소포 보내기, 국제 택배, 국제 우편, 선편",
+  "/show/sentence_124": "화장실",
+  "/show/phrase_001": "안녕하세요",
+  "/show/phrase_002": "수고하셨습니다, 수고했어요",
+  "/show/phrase_004": "감사합니다, 고맙습니다, ありがとう",
+  "/show/phrase_013": "멧차",
+  "/show/phrase_014": "다이조부",
+  "/show/phrase_016": "혼마",
+  "/show/phrase_045": "실례합니다, 저기요",
+};

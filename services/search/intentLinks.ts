@@ -1,0 +1,75 @@
+import { BOARD_ICONS, BOARD_LABELS } from "@/constants/boards";
+import { SHORTCUTS } from "@/constants/shortcuts";
+import { listEquivalentKeys } from "@/content/glossary/equivalents";
+import { listPhraseKeys, type QueryTerm } from "@/content/glossary/exactTerms";
+import { INTENT_WORDS, type IntentTarget } from "@/content/glossary/intentWords";
+import { getSearchKey } from "@/contract/matching";
+
+import { type BundledItem, createLinkItem, type LinkContent } from "./bundledItem";
+import type { RankedMatch } from "./rankedSearch";
+
+/** A whole keyword of a page scores 0.9, and a whole learning word 0.6. */
+const SCORES = { strong: 0.85, onlyTopic: 0.82, topicWithOtherTerm: 0.5 };
+/** In a longer query, a topic is more likely part of a question: 알바 그만둘 때 월급. */
+const MAX_TOPIC_TERM_COUNT = 2;
+/** Excludes synonyms, and includes base forms and other spellings of the same sound. */
+const MIN_SPELLING_SIMILARITY = 0.75;
+const MONEY_AMOUNT = /^[\d.십백천만]+(엔|円|원)/;
+const TARGETS = Object.keys(INTENT_WORDS) as IntentTarget[];
+
+function createTargetItem(target: IntentTarget, q: string): BundledItem {
+  const isPlaces = target === "places";
+  const name = isPlaces ? "장소" : `${BOARD_LABELS[target]} 게시판`;
+  const link: LinkContent = {
+    title: q ? `${name}에서 ‘${q}’ 찾기` : name,
+    detail: isPlaces ? "이웃이 등록한 가게를 목록과 지도로 봐요" : "이웃의 글을 보거나 직접 올려요",
+    icon: isPlaces ? "pin" : BOARD_ICONS[target],
+    hue: isPlaces ? "orange" : "blue",
+  };
+  const search = new URLSearchParams({ q }).toString();
+  return createLinkItem(
+    "shortcut",
+    isPlaces ? `/places?${search}` : `/community?board=${target}&${search}`,
+    link,
+  );
+}
+
+/** Returns the search keys of `terms[index]`, of its other spellings and of each phrase around it. */
+function listTermKeys(terms: QueryTerm[], index: number): string[] {
+  const words = terms.map(({ word }) => word);
+  const spellingKeys = (terms[index]?.spellings ?? [])
+    .filter(({ similarity }) => similarity >= MIN_SPELLING_SIMILARITY)
+    .map(({ key }) => key);
+  const phraseKeys = listPhraseKeys(words, index);
+  return [...spellingKeys, ...phraseKeys, ...phraseKeys.flatMap(listEquivalentKeys)];
+}
+
+/** Returns links that forward `query` to Places, a board or the exchange calculator, if it is meant for one. */
+export function findIntentLinks(query: string, terms: QueryTerm[]): RankedMatch[] {
+  const queryKey = getSearchKey(query);
+  const keysByTerm = terms.map((_, index) => listTermKeys(terms, index));
+  const findTerms = (words: string[]): QueryTerm[] =>
+    terms.filter((_, index) => keysByTerm[index]?.some((key) => words.includes(key)));
+
+  function getScore(target: IntentTarget): number {
+    const { markers, strongTopics, topics } = INTENT_WORDS[target];
+    // A marker may consist of stop words, which are not among `terms`: 파는 곳.
+    const endsWithMarker = markers.some((marker) => queryKey.endsWith(marker));
+    if (endsWithMarker || findTerms([...markers, ...strongTopics]).length > 0) return SCORES.strong;
+    if (terms.length > MAX_TOPIC_TERM_COUNT || findTerms(topics).length === 0) return 0;
+    return terms.length === 1 ? SCORES.onlyTopic : SCORES.topicWithOtherTerm;
+  }
+
+  const matches = TARGETS.flatMap((target): RankedMatch[] => {
+    const score = getScore(target);
+    if (score === 0) return [];
+    const markerTerms = findTerms(INTENT_WORDS[target].markers);
+    const otherWords = terms.filter((term) => !markerTerms.includes(term)).map(({ word }) => word);
+    return [{ item: createTargetItem(target, otherWords.join(" ")), type: "exact", score }];
+  });
+  if (MONEY_AMOUNT.test(queryKey)) {
+    const item = createLinkItem("shortcut", SHORTCUTS.exchange.href, SHORTCUTS.exchange);
+    matches.push({ item, type: "exact", score: SCORES.strong });
+  }
+  return matches;
+}

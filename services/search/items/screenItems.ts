@@ -1,0 +1,32 @@
+import { PUBLIC_PLACE_TILES } from "@/constants/places";
+import { SEARCH_SCREENS } from "@/constants/searchScreens";
+import { SHORTCUTS } from "@/constants/shortcuts";
+import { PUBLIC_PLACE_KIND_LABELS } from "@/content/places/publicPlaces";
+import { DEPARTMENT_NAMES, DEPARTMENTS } from "@/contract/departments";
+import { type BundledItem, createLinkItem } from "@/services/search/bundledItem";
+
+const NEAREST_PLACE_KINDS = ["ward_office", "police", "after_hours_clinic"] as const;
+
+export function listScreenItems(): BundledItem[] {
+  return [
+    ...DEPARTMENTS.map((department) => {
+      const { ko, ja } = DEPARTMENT_NAMES[department];
+      const link = { ...SHORTCUTS.hospitals, title: `${ko} 찾기` };
+      const href = `${link.href}?department=${department}` as const;
+      return { ...createLinkItem("shortcut", href, link), fields: { names: [ko, ja] } };
+    }),
+    ...NEAREST_PLACE_KINDS.map((kind) =>
+      createLinkItem("shortcut", `/guides/places/${kind}`, {
+        ...PUBLIC_PLACE_TILES[kind],
+        title: `가까운 ${PUBLIC_PLACE_KIND_LABELS[kind]}`,
+        detail: "가까운 곳부터 보여 드려요",
+      }),
+    ),
+    ...SEARCH_SCREENS.map(([href, title, detail, icon, hue]) =>
+      createLinkItem("shortcut", href, { title, detail, icon, hue }),
+    ),
+    ...Object.values(SHORTCUTS).map(({ href, aliases, ...link }) =>
+      createLinkItem("shortcut", href, link, { aliases }),
+    ),
+  ];
+}

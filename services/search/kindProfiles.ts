@@ -1,0 +1,47 @@
+import type { BundledKind } from "@/constants/searchGroups";
+
+interface KindProfile {
+  /** Multiplies each score, so that help outranks vocabulary. */
+  weight: number;
+  /** Space-separated words that a query may add to the name of any item of the kind. */
+  context: string;
+}
+
+const PROCEDURE =
+  "절차 신청 서류 준비 조건 비용 기간 기한 시기 받기 받는 사용 이용 처음 외국인 주의";
+const VISIT = "위치 주소 지도 가기 길 찾기";
+const OPENING_HOURS = "시간 영업시간 운영 업무 휴무 주말 오늘";
+const PHONE = "전화 전화번호 번호 연락처 문의 예약";
+const SPEECH = "일본어 일본말 뜻 의미 발음 읽기 읽는 번역 표현 말 말하기 쓰는";
+
+export const KIND_PROFILES: Record<BundledKind, KindProfile> = {
+  shortcut: { weight: 1, context: "보기 확인 목록 찾기 검색 지금" },
+  guide: { weight: 1, context: PROCEDURE },
+  publicPlace: { weight: 1, context: `${VISIT} ${OPENING_HOURS} ${PHONE}` },
+  sight: { weight: 1, context: `${VISIT} 명소 관광 볼거리 소요` },
+  festival: { weight: 0.9, context: "축제 행사 날짜 기간 시기 일정 명소 구경" },
+  contact: { weight: 0.85, context: PHONE },
+  step: { weight: 0.9, context: PROCEDURE },
+  station: { weight: 0.85, context: `${VISIT} 역 지하철 노선 환승` },
+  itinerary: { weight: 0.8, context: "코스 일정 루트 동선 산책 하루" },
+  waste: { weight: 0.8, context: "버리기 버리는 버려 처리 분리배출 수거 쓰레기 날 요일 捨て方" },
+  situation: { weight: 0.8, context: `${SPEECH} 회화 문장 대화 용어` },
+  sentence: { weight: 0.7, context: SPEECH },
+  word: { weight: 0.6, context: `${SPEECH} 단어 한자` },
+};
+
+/** The ending of a query can name the kind that it asks for. The first matching rule applies. */
+const ENDING_RULES: { kind: BundledKind; ending: RegExp; weight: number }[] = [
+  { kind: "station", ending: /..[역駅]$/, weight: 1.2 },
+  { kind: "sentence", ending: /(주세요|주실래요|주시겠어요)[?!.]*$/, weight: 1.2 },
+  { kind: "sentence", ending: /((?<!필)요|니다|니까)[?!.]*$/, weight: 1.15 },
+];
+
+export function getKindWeights(query: string): Record<BundledKind, number> {
+  const rules = ENDING_RULES.filter(({ ending }) => ending.test(query));
+  const entries = Object.entries(KIND_PROFILES).map(([kind, profile]) => [
+    kind,
+    (rules.find((rule) => rule.kind === kind) ?? profile).weight,
+  ]);
+  return Object.fromEntries(entries);
+}

@@ -1,0 +1,80 @@
+import { disassemble } from "es-hangul";
+
+import { isKnownForm } from "@/content/glossary/wordForms";
+import { isStopWord } from "@/contract/koreanGrammar";
+import { splitQuery } from "@/contract/matching";
+
+import { type BundledItem, getItemFields } from "./bundledItem";
+
+const ITEMS_PER_WARM_UP_STEP = 50;
+/** In jamo or letters. A shorter word is one edit away from too many others. */
+const MIN_KEYSTROKE_COUNT = 4;
+const WORD = /[가-힣]{2,}|[a-z]{4,}/g;
+
+interface SpellingIndex {
+  /** Returns `query` with one unknown word replaced by each near one, the most frequent first. */
+  listCorrections(query: string): string[];
+  warmUpSteps: (() => void)[];
+}
+
+/** Whether one insertion, deletion, substitution or transposition turns `a` into `b`. */
+function isOneEditApart(a: string, b: string): boolean {
+  if (Math.abs(a.length - b.length) > 1) return false;
+  let start = 0;
+  while (start < a.length && a[start] === b[start]) start++;
+  let [endA, endB] = [a.length, b.length];
+  while (endA > start && endB > start && a[endA - 1] === b[endB - 1]) {
+    endA--;
+    endB--;
+  }
+  const differenceLength = Math.max(endA, endB) - start;
+  const isTransposed = endA === endB && a[start] === b[start + 1] && a[start + 1] === b[start];
+  return differenceLength === 1 || (differenceLength === 2 && isTransposed);
+}
+
+/** Indexes the words of the names and aliases of `items`, on first use or in steps. */
+export function createSpellingIndex(items: readonly BundledItem[]): SpellingIndex {
+  const entries = new Map<string, { word: string; keystrokes: string; count: number }>();
+  let indexedCount = 0;
+
+  function build(itemCount: number): void {
+    for (const item of items.slice(indexedCount, itemCount)) {
+      const { names, aliases = [] } = getItemFields(item);
+      for (const word of [...names, ...aliases].join(" ").toLowerCase().match(WORD) ?? []) {
+        const entry = entries.get(word) ?? { word, keystrokes: disassemble(word), count: 0 };
+        entry.count++;
+        entries.set(word, entry);
+      }
+      indexedCount++;
+    }
+  }
+
+  function listNearWords(word: string): string[] {
+    build(items.length);
+    const keystrokes = disassemble(word);
+    if (keystrokes.length < MIN_KEYSTROKE_COUNT) return [];
+    if (entries.has(word) || isKnownForm(word) || isStopWord(word)) return [];
+    const nearWords = [...entries.values()]
+      .filter((entry) => isOneEditApart(keystrokes, entry.keystrokes))
+      .sort((a, b) => b.count - a.count)
+      .map((entry) => entry.word);
+    // Most noun suffixes have one syllable: 환전소, 메뉴판.
+    const stem = word.slice(0, -1);
+    return entries.has(stem) ? [...new Set([...nearWords, stem])] : nearWords;
+  }
+
+  return {
+    listCorrections(query) {
+      const words = splitQuery(query);
+      return words.flatMap((misspelledWord) =>
+        listNearWords(misspelledWord).map((nearWord) =>
+          words.map((word) => (word === misspelledWord ? nearWord : word)).join(" "),
+        ),
+      );
+    },
+    warmUpSteps: Array.from(
+      { length: Math.ceil(items.length / ITEMS_PER_WARM_UP_STEP) },
+      (_, step) => () => build((step + 1) * ITEMS_PER_WARM_UP_STEP),
+    ),
+  };
+}

@@ -1,0 +1,85 @@
+import type { QueryTerm } from "@/content/glossary/exactTerms";
+
+import { type BundledItem, getItemFields } from "./bundledItem";
+import { getKindWeights } from "./kindProfiles";
+import type { MatchType } from "./localSearch";
+import {
+  completeLastTerm,
+  createPhraseTerm,
+  intersectScores,
+  listExactTermLists,
+} from "./termLists";
+import { createTermScorer } from "./termScorer";
+import { getWeightedScores } from "./weightedScores";
+
+/** Below it, the matched words are too small a part of the query, or occur only in long text. */
+const MIN_PARTIAL_SCORE = 0.2;
+/** Of a match that takes the last syllable as still being composed. */
+const COMPLETION_WEIGHT = 0.85;
+
+export interface RankedMatch {
+  item: BundledItem;
+  type: MatchType;
+  /** About 1 for a whole name, whatever the type. */
+  score: number;
+  /** The words of the query that a partial match lacks. The screen must show them. */
+  missingWord?: string;
+}
+
+interface RankedIndex {
+  /** Returns the matches of `query`, highest score first. `looseTerms` must be those of `query`. */
+  search(query: string, looseTerms: QueryTerm[]): RankedMatch[];
+  warmUpSteps: readonly (() => void)[];
+}
+
+/** Creates a search that ranks `items` of different kinds against each other. See docs/search-home.md. */
+export function createRankedIndex(items: readonly BundledItem[]): RankedIndex {
+  const { scoreTerms, warmUpSteps } = createTermScorer(items, getItemFields);
+
+  function search(query: string, looseTerms: QueryTerm[]): RankedMatch[] {
+    const kindWeights = getKindWeights(query);
+    const matches = new Map<number, RankedMatch>();
+
+    /** An item keeps the type of its first match, and the highest score of its complete ones. */
+    function addMatch(
+      index: number,
+      type: MatchType,
+      rawScore: number,
+      missingWord?: string,
+    ): void {
+      const item = items[index] as BundledItem;
+      const score = rawScore * kindWeights[item.kind];
+      const match = matches.get(index);
+      if (!match) matches.set(index, { item, type, score, missingWord });
+      else if (type !== "partial") match.score = Math.max(match.score, score);
+    }
+
+    function addCompleteMatches(type: MatchType, terms: QueryTerm[], weight = 1): void {
+      intersectScores(scoreTerms(terms)).forEach((score, index) =>
+        addMatch(index, type, score * weight),
+      );
+    }
+
+    const exactTermLists = listExactTermLists(query);
+    for (const terms of exactTermLists) addCompleteMatches("exact", terms);
+    if (matches.size === 0) {
+      for (const terms of exactTermLists)
+        addCompleteMatches("loose", completeLastTerm(terms), COMPLETION_WEIGHT);
+    }
+    if (looseTerms.length > 1) {
+      addCompleteMatches("loose", [createPhraseTerm(looseTerms.map(({ word }) => word).join(""))]);
+    }
+    const scoresByTerm = scoreTerms(looseTerms, Infinity);
+    getWeightedScores(items, looseTerms, scoresByTerm).forEach(({ score, missingWords }, index) => {
+      if (missingWords.length === 0) addMatch(index, "loose", score);
+      else if (score >= MIN_PARTIAL_SCORE)
+        addMatch(index, "partial", score, missingWords.join(" "));
+    });
+
+    return [...matches]
+      .sort(([indexA, a], [indexB, b]) => b.score - a.score || indexA - indexB)
+      .map(([, match]) => match);
+  }
+
+  return { search, warmUpSteps };
+}

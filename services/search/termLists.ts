@@ -1,0 +1,35 @@
+import { getExactTerms, type QueryTerm } from "@/content/glossary/exactTerms";
+import { createTypedSpelling } from "@/content/glossary/spellings";
+import { foldText, toKeyText } from "@/contract/matching";
+
+import type { Scores } from "./fieldIndex";
+import { listCompletions } from "./hangulCompletion";
+
+/** Returns the term that finds the words of `text` in order, with or without spaces. */
+export function createPhraseTerm(text: string): QueryTerm {
+  const phrase = foldText(text).replace(/ /g, "");
+  return { word: phrase, spellings: [createTypedSpelling(phrase)] };
+}
+
+/** 전자 레인지 is first of all 전자레인지, and only then two words in any order. */
+export function listExactTermLists(query: string): QueryTerm[][] {
+  const terms = getExactTerms(query);
+  return terms.length < 2 ? [terms] : [[createPhraseTerm(query)], terms];
+}
+
+export function completeLastTerm(terms: QueryTerm[]): QueryTerm[] {
+  return terms.map((term, index) =>
+    index < terms.length - 1 ? term : { ...term, spellings: listCompletions(toKeyText(term.word)) },
+  );
+}
+
+/** Returns the mean score of each item that has an entry in all of `scoresByTerm`. */
+export function intersectScores(scoresByTerm: Scores[]): Scores {
+  const meanScores: Scores = new Map();
+  for (const itemIndex of scoresByTerm[0]?.keys() ?? []) {
+    if (!scoresByTerm.every((scores) => scores.has(itemIndex))) continue;
+    const total = scoresByTerm.reduce((sum, scores) => sum + (scores.get(itemIndex) ?? 0), 0);
+    if (total > 0) meanScores.set(itemIndex, total / scoresByTerm.length);
+  }
+  return meanScores;
+}
