@@ -30,18 +30,22 @@ export function BrowserTabBar(): ReactNode {
         tabBarStyle: { height: 58, backgroundColor: palette.card },
       }}
     >
-      {TABS.map(({ folder, label, icon }) => (
-        <Tabs.Screen
-          key={folder}
-          name={folder}
-          options={{
-            title: label,
-            tabBarAccessibilityLabel: label,
-            tabBarBadge: folder === "community" ? chatBadge : undefined,
-            tabBarIcon: ({ focused }) => <Icon name={icon} ink={focused ? "tint" : "muted"} />,
-          }}
-        />
-      ))}
+      {TABS.map(({ folder, label, icon }) => {
+        const badge = folder === "community" ? chatBadge : undefined;
+        return (
+          <Tabs.Screen
+            key={folder}
+            name={folder}
+            options={{
+              title: label,
+              // An accessible name has the visible text in its visible order: badge, then label.
+              tabBarAccessibilityLabel: badge ? `읽지 않은 메시지 ${badge}, ${label}` : label,
+              tabBarBadge: badge,
+              tabBarIcon: ({ focused }) => <Icon name={icon} ink={focused ? "tint" : "muted"} />,
+            }}
+          />
+        );
+      })}
     </Tabs>
   );
 }
