@@ -12,7 +12,8 @@ export interface MapView {
 
 export function createMap(element: HTMLElement, still: boolean): LeafletMap {
   const map = leafletMap(element, {
-    minZoom: 9,
+    // Low enough for a short, inline map to fit stops anywhere in Japan.
+    minZoom: 3,
     maxZoom: 20,
     zoomSnap: 0.25,
     // Leaflet throws when a map is removed in the middle of an animated zoom.
