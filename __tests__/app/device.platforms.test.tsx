@@ -5,12 +5,13 @@ import { Directory, File, Paths } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
 import * as Location from "expo-location";
 import * as Notifications from "expo-notifications";
-import { act, fireEvent, render, screen } from "expo-router/testing-library";
+import { act, fireEvent, render, screen, within } from "expo-router/testing-library";
 import { getItemAsync } from "expo-secure-store";
 import { AppState, Platform, Share, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { MINUTE_MS } from "@/contract/japanTime";
+import { checkRevision } from "@/contract/sync";
 import { photoPicker } from "@/device/photoPicker";
 import { AppearanceProvider } from "@/providers/AppearanceProvider";
 import { useAccountStore } from "@/stores/account/account";
@@ -18,6 +19,7 @@ import { createPlan } from "@/stores/planner/planner";
 import { loadStores } from "@/stores/registry";
 import { saveDraft } from "@/stores/ui/drafts";
 import { useCollectionDayStore } from "@/stores/waste/collectionDays";
+import { pressButton } from "@/test-utils/interactions";
 import { renderApp } from "@/test-utils/renderApp";
 
 jest.mock("expo-crypto", () => jest.requireActual("@/test-utils/nodeCrypto"));
@@ -155,12 +157,14 @@ describe("location", () => {
     sendRequest.mockImplementation(async (config) =>
       config.url === "/places" ? response : offlineAdapter(config),
     );
+    const findHospitalRow = () => screen.findByRole("button", { name: /솔잎 치과/ });
     mockPosition(NAMBA);
     await launchApp("/help/hospitals");
-    expect(await screen.findByText(/4km/)).toBeOnTheScreen();
+    expect(within(await findHospitalRow()).getByText("4km")).toBeOnTheScreen();
     mockPosition(UMEDA);
     await returnToForeground();
-    expect(await screen.findByText(/10m/)).toBeOnTheScreen();
+    await advanceTime(1000);
+    expect(within(await findHospitalRow()).getByText("10m")).toBeOnTheScreen();
   });
 });
 
@@ -221,11 +225,12 @@ describe("photos", () => {
   );
 });
 
-test("sharing a plan opens the share sheet with its stops", async () => {
+test("sharing a plan as text opens the share sheet with its stops", async () => {
   const planId = createPlan({ title: "나들이", date: "2027-01-09" }, [{ name: "우메다" }]);
   await launchApp(`/plan/${planId}`);
   const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
-  fireEvent.press(screen.getByLabelText(/공유/));
+  await pressButton("일정 공유");
+  await pressButton(/글로 보내기/);
   expect(share).toHaveBeenCalledWith({ message: expect.stringContaining("우메다") });
 });
 
@@ -235,7 +240,7 @@ test("returning to the foreground starts a sync", async () => {
   await launchApp("/waste/bulky");
   sendRequest.mockClear();
   await returnToForeground();
-  expect(sendRequest.mock.calls.map(([{ url }]) => url)).toContain("/study");
+  expect(sendRequest.mock.calls.map(([{ url }]) => url)).toContain(checkRevision.url);
 });
 
 test.each([
