@@ -1,5 +1,6 @@
 import { suspendMember } from "@/contract/moderation";
 import { listMyPlaces } from "@/contract/places";
+import { SUSPENDED_MESSAGE } from "@/services/api/failure";
 import { submitComment, submitPost } from "@/test-utils/community";
 import { createTarget, submitAction, submitReport } from "@/test-utils/moderation";
 import { submitPendingPlace, submitPlaceStatus } from "@/test-utils/places";
@@ -114,8 +115,43 @@ test("a rejection from a stale card is refused, and the queue reloads", async ({
   await expect(queue.text("검토할 장소가 없어요")).toBeVisible();
 });
 
-test("a suspended member is told instead of getting the post form", async ({ openApp }) => {
-  await moderator.call(suspendMember, { params: { id: author.id } });
-  const phone = await openApp("/compose", { as: author });
-  await expect(phone.text("이용이 정지됐어요")).toBeVisible();
+test("the queue's list reloads when its polled count changes", async ({ openApp, server }) => {
+  const queue = await openApp("/my/moderation", { as: moderator, time: new Date().toISOString() });
+  await expect(queue.text("확인할 신고가 없어요")).toBeVisible();
+  await submitReport(await server.newMember(), await createTarget("post", author, moderator));
+  await queue.page.clock.fastForward(30_000);
+  await expect(queue.role("tab", "신고 1")).toBeVisible();
+  await expect(queue.button("숨기기")).toBeVisible();
+});
+
+test("the queue's count reloads with a list", async ({ openApp }) => {
+  const queue = await openApp("/my/moderation", { as: moderator });
+  await expect(queue.text("확인할 신고가 없어요")).toBeVisible();
+  await submitPendingPlace(author);
+  await queue.openTab("숨김");
+  await expect(queue.role("tab", "장소 1")).toBeVisible();
+});
+
+test.describe("a suspended member is told", () => {
+  test.beforeEach(() => moderator.call(suspendMember, { params: { id: author.id } }));
+
+  for (const formPath of ["/compose", "/register-place"]) {
+    test(`instead of getting ${formPath}`, async ({ openApp }) => {
+      const phone = await openApp(formPath, { as: author });
+      await expect(phone.text(SUSPENDED_MESSAGE)).toBeVisible();
+    });
+  }
+
+  test("instead of getting the comment box", async ({ openApp }) => {
+    const post = await submitPost(moderator);
+    const phone = await openApp(`/post/${post.id}`, { as: author });
+    await expect(phone.text(SUSPENDED_MESSAGE)).toBeVisible();
+  });
+
+  test("instead of getting the nickname form", async ({ openApp }) => {
+    const phone = await openApp("/my/profile", { as: author });
+    await phone.tap(/^닉네임/);
+    await expect(phone.text(SUSPENDED_MESSAGE)).toBeVisible();
+    await expect(phone.field("닉네임")).toBeHidden();
+  });
 });

@@ -1,5 +1,6 @@
+import { injectPhoto } from "@/dev/server/photoUpload";
 import { fetchPosts, submitPost } from "@/test-utils/community";
-import { uploadTestPhoto } from "@/test-utils/photos";
+import { createImage, uploadTestPhoto } from "@/test-utils/photos";
 
 import { expect, test } from "./support/fixtures";
 import { addPhotos, pickPhotos } from "./support/photos";
@@ -42,6 +43,21 @@ test("the viewer opens at the tapped photo and pages from there", async ({ openA
   await expect(phone.text("2 / 3")).toBeVisible();
   await phone.tap("다음 사진");
   await expect(phone.text("3 / 3")).toBeVisible();
+});
+
+test("a post's first photo shows that there are five", async ({ openApp }) => {
+  const photo_urls = await Promise.all([1, 2, 3, 4, 5].map(() => uploadTestPhoto(member)));
+  const post = await submitPost(member, { photo_urls });
+  const phone = await openApp(`/post/${post.id}`);
+  await expect(phone.text("1/5")).toBeInViewport();
+});
+
+test("the viewer scrolls a long screenshot at the full width", async ({ openApp }) => {
+  const upload = await injectPhoto(member, await createImage(108, 1500).jpeg().toBuffer());
+  const phone = await openApp(`/photos?urls=${upload.json().url}`, { as: member });
+  const scrollView = phone.page.getByLabel("긴 사진");
+  const heightRatio = await scrollView.evaluate((view) => view.scrollHeight / view.clientWidth);
+  expect(heightRatio).toBeGreaterThan(1500 / 108);
 });
 
 test("the viewer rejects a link parameter that is not a photo URL", async ({ openApp }) => {

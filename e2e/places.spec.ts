@@ -1,6 +1,11 @@
 import { rankTerms } from "@/server/features/popularTerms/ranking";
 import { NAMBA_STATION } from "@/services/map/geometry";
-import { createVerifiedPlace, offsetNorth, UMEDA_STATION } from "@/test-utils/places";
+import {
+  createVerifiedPlace,
+  offsetNorth,
+  submitPendingPlace,
+  UMEDA_STATION,
+} from "@/test-utils/places";
 
 import { mockDirectionsPage } from "./support/directions";
 import { expect, test } from "./support/fixtures";
@@ -152,4 +157,16 @@ test("the list recovers when the network returns", async ({ openApp }) => {
   await expect(phone.text(/오프라인 상태예요/)).toBeVisible();
   await phone.goOnline();
   await expect(phone.button(/솔잎 치과/).first()).toBeVisible();
+});
+
+test("a search without results names the member's pending place that matches it", async ({
+  openApp,
+  server,
+}) => {
+  const member = await server.newMember();
+  for (const name of ["한빛 약방", "온돌 공방", "누리 서점"])
+    await submitPendingPlace(member, { name });
+  const phone = await openApp("/places", { as: member });
+  await phone.field(SEARCH_LABEL).fill("온돌");
+  await expect(phone.text(/‘온돌 공방’ 등록을/)).toBeVisible();
 });

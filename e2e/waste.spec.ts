@@ -24,6 +24,15 @@ test("collection days set once show on Home and on each item after a restart", a
   await expect(phone.button(/ペットボトル/).first()).toContainText("1월 15일 (금) 수거");
 });
 
+test("an item that is collected twice a week shows one date", async ({ openApp }) => {
+  const phone = await openApp("/waste/days", { offline: true, time: "2027-01-11T07:00:00+09:00" });
+  await phone.role("checkbox", "일반 쓰레기 월요일").click();
+  await phone.role("checkbox", "일반 쓰레기 목요일").click();
+  await phone.page.goto("/waste");
+  await phone.field(/버릴 물건/).fill("기저귀");
+  await expect(phone.button(/おむつ/).first()).toContainText("오늘 수거");
+});
+
 test("the reminder switch schedules and cancels the reminder", async ({ openApp }) => {
   const phone = await openApp("/waste/days", OFFLINE_GUEST);
   const reminderSwitch = phone.role("switch", "전날 저녁에 알림 받기");

@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { setTick, useTickStore } from "@/stores/checklists/checklists";
-import { createPlan, usePlannerStore } from "@/stores/planner/planner";
+import { createPlan, deletePlan, findPlan, usePlannerStore } from "@/stores/planner/planner";
 import { renderApp } from "@/test-utils/renderApp";
 
 jest.mock("expo-crypto", () => jest.requireActual("@/test-utils/nodeCrypto"));
@@ -23,6 +23,20 @@ test("a stop's menu reorders the sortable list", async () => {
   fireEvent.press(await screen.findByText("위로 옮기기"));
 
   expect(await screen.findByRole("button", { name: "우메다" })).toHaveTextContent("1우메다");
+});
+
+test("saving a stop restores a plan that was deleted while its form was open", async () => {
+  await usePlannerStore.load(jest.fn());
+  const planId = createPlan({ title: "나들이", date: "2027-01-09" }, [{ name: "난바" }]);
+  renderApp(`/plan/${planId}`);
+  fireEvent.press(await screen.findByRole("button", { name: "장소 추가" }));
+  fireEvent.changeText(await screen.findByLabelText("장소나 할 일"), "점심");
+
+  act(() => deletePlan(planId));
+  fireEvent.press(screen.getByRole("button", { name: "저장" }));
+
+  await screen.findByText("다른 기기에서 지운 일정을 되살렸어요");
+  expect(findPlan(planId).stops).toMatchObject([{ name: "난바" }, { name: "점심" }]);
 });
 
 test("with storage reads delayed 2 s, no step can be tapped before the ticks have loaded", async () => {

@@ -25,6 +25,15 @@ test("an edit restores a plan whose concurrent deletion synced first", async () 
   expect(first.getTitles()).toEqual(["edited"]);
 });
 
+test("a plan that is restored after its deletion was pulled reaches the other device", async () => {
+  const plan = second.findPlan(planId);
+  first.deletePlan(planId);
+  await syncInOrder(first, second);
+  second.restorePlan(planId, plan);
+  await syncInOrder(second, first);
+  expect(first.getTitles()).toEqual(["original"]);
+});
+
 test("a deletion is dropped when a concurrent edit synced first", async () => {
   first.deletePlan(planId);
   second.editPlan(planId, { title: "edited" });

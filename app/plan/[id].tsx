@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useCallback, useState } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 
@@ -35,19 +35,23 @@ const REFUSAL_MESSAGES: Record<Refusal, string> = {
   invalid: "계정에 저장할 수 없는 내용이 있어요. 이름과 메모를 확인해 주세요.",
 };
 
-function PlanEditor({ plan, onDeleted }: { plan: SavedPlan; onDeleted(): void }): ReactNode {
+interface PlanEditorProps {
+  plan: SavedPlan;
+  /** Opens the form of `stop`, or of a new stop. */
+  onOpenStopForm(stop?: Stop): void;
+  onDeleted(): void;
+}
+
+function PlanEditor({ plan, onOpenStopForm, onDeleted }: PlanEditorProps): ReactNode {
   const { confirmAndDeletePlan } = usePlanActions();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const pagePadding = usePagePadding();
-  const [isAddingStop, setIsAddingStop] = useState(false);
   const [isSharing, setIsSharing] = useState(false);
-  // Held here because a sync that deletes the last stop unmounts StopList.
-  const [editedStop, setEditedStop] = useState<Stop | null>(null);
   const [movedStop, setMovedStop] = useState<Stop | null>(null);
   const { tripDay } = plan;
 
   function openStopSheet(): void {
-    if (canAddStops(plan, 1)) setIsAddingStop(true);
+    if (canAddStops(plan, 1)) onOpenStopForm();
     else showToast(STOP_LIMIT_MESSAGE);
   }
 
@@ -90,7 +94,7 @@ function PlanEditor({ plan, onDeleted }: { plan: SavedPlan; onDeleted(): void })
             key={plan.id}
             plan={plan}
             scrollViewRef={scrollViewRef}
-            onEdit={setEditedStop}
+            onEdit={onOpenStopForm}
             onMoveToDay={tripDay && tripDay.trip.day_count > 1 ? setMovedStop : undefined}
           />
         )}
@@ -98,10 +102,6 @@ function PlanEditor({ plan, onDeleted }: { plan: SavedPlan; onDeleted(): void })
           <Footnote>오른쪽 손잡이를 끌거나 장소를 눌러 순서를 바꿀 수 있어요.</Footnote>
         )}
       </Animated.ScrollView>
-      {editedStop && (
-        <StopSheet plan={plan} stop={editedStop} onClose={() => setEditedStop(null)} />
-      )}
-      {isAddingStop && <StopSheet plan={plan} onClose={() => setIsAddingStop(false)} />}
       {movedStop && tripDay && (
         <MoveStopSheet
           currentDay={tripDay}
@@ -125,14 +125,29 @@ export default function PlanScreen(): ReactNode {
   const plan = usePlan(useLocalSearchParams<{ id: string }>().id);
   const goBack = useGoBack();
   const [isClosing, setIsClosing] = useState(false);
+  // Held here, with a copy of the plan, because a sync that deletes the plan unmounts PlanEditor.
+  const [stopForm, setStopForm] = useState<{ stop?: Stop } | null>(null);
+  const [lastPlan, setLastPlan] = useState(plan);
+  if (plan && plan !== lastPlan) setLastPlan(plan);
+  const openStopForm = useCallback((stop?: Stop) => setStopForm({ stop }), []);
 
   function closeScreen(): void {
     setIsClosing(true);
     goBack();
   }
 
-  if (!plan) return <MissingPlanScreen isClosing={isClosing} />;
-  return <PlanEditor plan={plan} onDeleted={closeScreen} />;
+  return (
+    <>
+      {plan ? (
+        <PlanEditor plan={plan} onOpenStopForm={openStopForm} onDeleted={closeScreen} />
+      ) : (
+        <MissingPlanScreen isClosing={isClosing} />
+      )}
+      {stopForm && lastPlan && (
+        <StopSheet plan={lastPlan} stop={stopForm.stop} onClose={() => setStopForm(null)} />
+      )}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

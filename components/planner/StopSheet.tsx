@@ -9,7 +9,7 @@ import { useEditForm } from "@/hooks/ui/useEditForm";
 import { canAddStops, STOP_LIMIT_MESSAGE } from "@/services/planner/plans";
 import type { StopDraft } from "@/services/planner/stopDrafts";
 import { findLocationByName } from "@/services/planner/suggestions";
-import { addStop, saveStop } from "@/stores/planner/planner";
+import { addStop, findPlan, restorePlan, saveStop } from "@/stores/planner/planner";
 import { showToast } from "@/stores/ui/toast";
 
 import { LocationFields } from "./LocationFields";
@@ -42,6 +42,10 @@ export function StopSheet({ plan, stop, onClose }: StopSheetProps): ReactNode {
     initialValues: { ...EMPTY_STOP, ...stop, time: stop?.time ?? "" },
     schema: stopFieldsSchema,
     onSubmit(changes, values) {
+      if (!findPlan(plan.id)) {
+        restorePlan(plan.id, plan);
+        showToast("다른 기기에서 지운 일정을 되살렸어요");
+      }
       if (!stop && canAddStops(plan, 1)) addStop(plan.id, addPinByName(values));
       else if (!stop || !saveStop(plan.id, stop, changes)) return showToast(STOP_LIMIT_MESSAGE);
       onClose();

@@ -89,6 +89,11 @@ export function createPlan(
   return id;
 }
 
+/** Stores a plan again that another device has deleted. */
+export function restorePlan(id: string, { title, date, stops }: Plan): void {
+  setPlan(id, { title, date, stops });
+}
+
 /** Deletes the plan when `getNextPlan` returns null. */
 function updatePlan(id: string, getNextPlan: (plan: Plan) => Plan | null): void {
   const plan = findPlan(id);

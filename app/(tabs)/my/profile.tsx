@@ -14,17 +14,23 @@ import { PROFILE_LABELS } from "@/constants/profiles";
 import { type Account, updateAccount } from "@/contract/account";
 import { useAccount } from "@/hooks/account/useAccount";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
+import { usePublisherGate } from "@/hooks/moderation/usePublisherGate";
 import { refreshAccount } from "@/stores/account/account";
 
 function Profile({ account }: { account: Account }): ReactNode {
   const [isRenaming, setIsRenaming] = useState(false);
+  const runAsPublisher = usePublisherGate();
   const updateMutation = useApiMutation(updateAccount, { onSuccess: refreshAccount });
   const stopRenaming = (): void => setIsRenaming(false);
 
   return (
     <ScrollBody>
       <RowGroup>
-        <Row title="닉네임" value={account.nickname} onPress={() => setIsRenaming(true)} />
+        <Row
+          title="닉네임"
+          value={account.nickname}
+          onPress={() => runAsPublisher(() => setIsRenaming(true))}
+        />
         <Row title="이메일" value={account.email} />
       </RowGroup>
       <Footnote>이메일은 다른 회원에게 보이지 않아요.</Footnote>
