@@ -13,7 +13,7 @@ export const planShares = pgTable(
     token: text().notNull().unique(),
     include_memos: boolean().notNull(),
     include_costs: boolean().notNull(),
-    /** A restore replaces the marker and so ends every link, including those withdrawn since the dump. */
+    /** A restore replaces the marker and so ends every link, including those withdrawn since the backup. */
     restore_marker_id: smallint()
       .notNull()
       .default(1)
