@@ -106,8 +106,17 @@ test.each([
   expect(await server.db.$count(places)).toBe(0);
 });
 
-test("a file in another encoding is refused", async () => {
-  await expect(importFile(encode(CLEAN_FILE, "cp949"))).rejects.toThrow(
-    "Line 2: the text is not UTF-8",
+test.each([
+  ["cp949", "Korean rows", CLEAN_FILE],
+  ["cp949", "a Korean header", "이름,분류,주소\n나루,기타,中央区難波1-1"],
+  [
+    "cp949",
+    "Korean only in an optional column's name",
+    "name,category,address,lat,lng,전화번호\nNaru,hospital,1-1 Namba,34.66,135.5,06-1234-5678",
+  ],
+  ["utf16", "Korean rows", CLEAN_FILE],
+])("a %s file with %s is refused for its encoding", async (encoding, _name, content) => {
+  await expect(importFile(encode(content, encoding))).rejects.toThrow(
+    'text is not UTF-8. In Excel, use Save As with the type "CSV UTF-8".',
   );
 });

@@ -29,7 +29,7 @@ const TRUE_KEYWORDS = ["true", "t", "yes", "y", "1", "1.0", "o", "○", "예", "
 // prettier-ignore
 const FALSE_KEYWORDS = ["", "false", "f", "no", "n", "0", "0.0", "x", "×", "아니요", "아니오", "불가", "불가능", "거짓"];
 
-const ENCODING_ADVICE = 'Save the file as "CSV UTF-8".';
+const ENCODING_ADVICE = 'In Excel, use Save As with the type "CSV UTF-8".';
 
 /** The column of each cell, or undefined for a column that is not imported. */
 type Header = (Column | undefined)[];
@@ -50,10 +50,15 @@ function findColumn(cell: string): Column | undefined {
   );
 }
 
+function hasInvalidUtf8(cells: string[]): boolean {
+  return cells.some((cell) => cell.includes("\uFFFD"));
+}
+
 const PLACE_FORMAT: CsvFormat<Header> = {
   encoding: "utf-8",
-  missingHeaderMessage: `No header row has the columns ${REQUIRED_COLUMNS.join(", ")}. ${ENCODING_ADVICE}`,
+  missingHeaderMessage: `No header row has the columns ${REQUIRED_COLUMNS.join(", ")}.`,
   parseHeader(cells) {
+    if (hasInvalidUtf8(cells)) throw new Error(`The text is not UTF-8. ${ENCODING_ADVICE}`);
     const header = cells.map(findColumn);
     if (!REQUIRED_COLUMNS.every((column) => header.includes(column))) return undefined;
     const duplicate = header.find((column, index) => column && header.indexOf(column) < index);
@@ -90,7 +95,7 @@ function parseRow({ cells, lineNumber, header }: CsvRow<Header>): PlaceFileRow {
     );
   }
 
-  if (cells.some((cell) => cell.includes("\uFFFD")))
+  if (hasInvalidUtf8(cells))
     throw new Error(`Line ${lineNumber}: the text is not UTF-8. ${ENCODING_ADVICE}`);
   if (cells.slice(header.length).some(Boolean)) {
     throw new Error(
