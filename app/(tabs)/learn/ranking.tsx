@@ -20,14 +20,19 @@ import { formatDate } from "@/services/ui/format";
 import { hasUnsyncedWordAnswers } from "@/services/learn/studyState";
 import { useStudyStore } from "@/stores/learn/study";
 
-const RULES_NOTE =
-  "50위까지 보여요. 정답 수가 같으면 먼저 도달한 사람이 앞서고, 일본 시간으로 월요일 0시에 새로 시작해요.";
-
 const WEEK_LABELS: Record<RankingWeek, string> = { current: "이번 주", previous: "지난주" };
 
 const WEEK_TEXTS = {
-  current: { heading: "현재 순위", emptyTitle: "아직 아무도 없어요" },
-  previous: { heading: "최종 순위", emptyTitle: "지난주 기록이 없어요" },
+  current: {
+    heading: "현재 순위",
+    emptyTitle: "아직 아무도 없어요",
+    note: "50위까지 보여요. 정답 수가 같으면 먼저 도달한 사람이 앞서고, 일본 시간으로 월요일 0시에 새로 시작해요.",
+  },
+  previous: {
+    heading: "최종 순위",
+    emptyTitle: "지난주 기록이 없어요",
+    note: "일본 시간으로 일요일 밤 12시까지 맞힌 수예요. 그때까지 인터넷 없이 푼 문제가 나중에 올라오면 순위가 바뀔 수 있어요.",
+  },
 };
 
 export default function RankingScreen(): ReactNode {
@@ -86,7 +91,7 @@ export default function RankingScreen(): ReactNode {
         )}
         header={header}
         empty={empty}
-        footer={ranking && <Footnote>{RULES_NOTE}</Footnote>}
+        footer={ranking && <Footnote>{WEEK_TEXTS[week].note}</Footnote>}
       />
       {account && reportSheetProps && <ReportSheet {...reportSheetProps} />}
     </Screen>
