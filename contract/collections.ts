@@ -1,15 +1,19 @@
 import { z } from "zod";
 
-import { EXPENSE_LIMITS, expenseSchema, travelerSchema } from "./expenses";
+import { EXPENSE_LIMITS, expenseFieldsSchema, expenseSchema, travelerSchema } from "./expenses";
 import { dateField } from "./fields";
 import { savedPlaceSchema } from "./savedPlaces";
-import { TRIP_LIMITS, tripSchema } from "./trips";
+import { TRIP_LIMITS, tripFieldsSchema, tripSchema } from "./trips";
 
-interface Collection {
+export interface Collection {
   /** A released field is never removed, and a new one is optional, so stored records stay valid. */
   schema: z.ZodObject;
   /** For each member. Tombstones are not counted. */
   maxRecords: number;
+  /** When two devices change one of these, the server keeps the overwritten value in `conflict_copy`. */
+  conflictFields?: string[];
+  /** Fields that form one value. A change to any of them sets all of them. */
+  linkedFields?: string[];
 }
 
 const contentIdField = z.string().regex(/^[\w-]{1,40}$/);
@@ -31,8 +35,17 @@ export const COLLECTIONS = {
     maxRecords: 1,
   },
   saved_places: { schema: savedPlaceSchema, maxRecords: 300 },
-  trips: { schema: tripSchema, maxRecords: TRIP_LIMITS.trips },
-  expenses: { schema: expenseSchema, maxRecords: EXPENSE_LIMITS.expenses },
+  trips: {
+    schema: tripSchema,
+    maxRecords: TRIP_LIMITS.trips,
+    conflictFields: Object.keys(tripFieldsSchema.shape),
+  },
+  expenses: {
+    schema: expenseSchema,
+    maxRecords: EXPENSE_LIMITS.expenses,
+    conflictFields: Object.keys(expenseFieldsSchema.shape),
+    linkedFields: ["amount", "currency"],
+  },
   travelers: { schema: travelerSchema, maxRecords: EXPENSE_LIMITS.travelers },
   /** Keyed by sentence id. */
   starred_sentences: { schema: z.object({ starred_at: z.iso.datetime() }), maxRecords: 1000 },

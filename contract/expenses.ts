@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { idField, textField } from "./fields";
+import { dateField, idField, textField } from "./fields";
 
 export const EXPENSE_LIMITS = {
   expenses: 2000,
@@ -16,7 +16,7 @@ export const currencyField = z.enum(["JPY", "KRW"]);
 const childSchema = z.object({
   /** The id of a trip, or of a plan outside any trip. */
   parent_id: idField,
-  /** Epoch milliseconds on the phone that created it. Used only for ordering. */
+  /** Epoch milliseconds on the phone that created it. */
   created_at: z.int().nonnegative(),
 });
 
@@ -25,12 +25,11 @@ export const travelerSchema = childSchema.extend({
   name: textField({ min: 1, max: EXPENSE_LIMITS.travelerName }),
 });
 
-export const expenseSchema = childSchema.extend({
+/** The fields that the member enters. */
+export const expenseFieldsSchema = z.object({
   title: textField({ min: 1, max: EXPENSE_LIMITS.title }),
   amount: z.int().min(1).max(EXPENSE_LIMITS.amount),
   currency: currencyField,
-  /** The rate when the expense was entered. Null until the phone has received its first rate. */
-  won_per_yen: z.number().min(0.01).max(1000).nullable(),
   /** Null for a cost before the trip, such as a flight. */
   day_index: z.int().min(0).max(255).nullable(),
   payer_id: idField,
@@ -41,6 +40,15 @@ export const expenseSchema = childSchema.extend({
       EXPENSE_LIMITS.travelersPerParent,
       `${EXPENSE_LIMITS.travelersPerParent}명까지 고를 수 있어요`,
     ),
+});
+
+export const expenseSchema = childSchema.extend({
+  ...expenseFieldsSchema.shape,
+  /** Null until the phone has received its first rate. */
+  won_per_yen: z.number().min(0.01).max(1000).nullable(),
+  /** The day on which `won_per_yen` was the latest rate. Offline, it can differ from the day of entry. */
+  rate_date: dateField.nullish(),
+  conflict_copy: expenseFieldsSchema.partial().nullish(),
 });
 export type Expense = z.infer<typeof expenseSchema>;
 

@@ -6,11 +6,15 @@ import { locationInputSchema } from "./plans";
 /** `title` leaves room for a day plan's suffix, such as " 30일차", within a plan's title. */
 export const TRIP_LIMITS = { trips: 100, days: 30, title: 60 };
 
-export const tripSchema = z.object({
+export const tripFieldsSchema = z.object({
   title: textField({ min: 1, max: TRIP_LIMITS.title }),
   start_date: dateField,
   day_count: z.int().min(1).max(TRIP_LIMITS.days),
   hotel: locationInputSchema.nullish(),
+});
+
+export const tripSchema = tripFieldsSchema.extend({
+  conflict_copy: tripFieldsSchema.partial().nullish(),
 });
 export type Trip = z.infer<typeof tripSchema>;
 

@@ -6,6 +6,7 @@ import { ExpenseSheet } from "@/components/expenses/ExpenseSheet";
 import { SettlementSection } from "@/components/expenses/SettlementSection";
 import { TotalCard } from "@/components/expenses/TotalCard";
 import { TravelerChips } from "@/components/expenses/TravelerChips";
+import { ConflictBanner } from "@/components/planner/ConflictBanner";
 import { MissingPlanScreen } from "@/components/planner/MissingPlanScreen";
 import { Button } from "@/components/ui/Button";
 import { Footnote } from "@/components/ui/Footnote";
@@ -20,9 +21,10 @@ import { useLedger } from "@/hooks/expenses/useLedger";
 import { usePlan } from "@/hooks/planner/usePlans";
 import { useTrip } from "@/hooks/trips/useTrips";
 import { useToday } from "@/hooks/ui/useToday";
-import { groupByDay, type SavedExpense } from "@/services/expenses/ledger";
+import { createExpenseRate } from "@/services/expenses/expenseRate";
+import { describeExpense, groupByDay, type SavedExpense } from "@/services/expenses/ledger";
 import { listTripDays, type SavedTrip } from "@/services/trips/tripDays";
-import { fillMissingRates } from "@/stores/expenses/expenses";
+import { editExpense, updateExpenseRates } from "@/stores/expenses/expenses";
 
 /** The day that the screen was opened from, else today, else the time before the trip. */
 function getDefaultDayIndex(
@@ -44,15 +46,15 @@ export default function ExpensesScreen(): ReactNode {
   const plan = usePlan(id);
   const ledger = useLedger(id);
   const today = useToday();
-  const wonPerYen = useFeed("rate").value?.rate ?? null;
+  const rate = useFeed("rate").value;
   const [sheet, setSheet] = useState<{ expense?: SavedExpense }>();
   const totals = getTotals(ledger.expenses);
   const hasExpenses = ledger.expenses.length > 0;
-  const isRateMissing = ledger.expenses.some(({ won_per_yen }) => won_per_yen === null);
+  const conflictedExpense = ledger.expenses.find(({ conflict_copy }) => conflict_copy);
 
   useEffect(() => {
-    if (isRateMissing && wonPerYen !== null) fillMissingRates(wonPerYen);
-  }, [isRateMissing, wonPerYen]);
+    if (rate) updateExpenseRates(ledger.expenses, rate);
+  }, [ledger.expenses, rate]);
 
   if (!trip && !plan) return <MissingPlanScreen />;
   return (
@@ -65,6 +67,13 @@ export default function ExpensesScreen(): ReactNode {
         items={groupByDay(ledger.expenses)}
         header={
           <>
+            {conflictedExpense && (
+              <ConflictBanner
+                record={conflictedExpense}
+                formatVersion={(version) => describeExpense(ledger, version, !!trip)}
+                onResolve={(changes) => editExpense(conflictedExpense, changes)}
+              />
+            )}
             {hasExpenses && <TotalCard totals={totals} />}
             <TravelerChips ledger={ledger} />
             {hasExpenses && <SettlementSection ledger={ledger} totals={totals} />}
@@ -87,7 +96,10 @@ export default function ExpensesScreen(): ReactNode {
         }
         footer={
           hasExpenses && (
-            <Footnote>경비마다 적을 때의 환율로 계산해요. 카드 청구액과는 다를 수 있어요.</Footnote>
+            <Footnote>
+              경비마다 적은 날의 환율로 계산해요. 그날 환율을 받지 못했다면 받은 것 중 가까운 날의
+              환율을 쓰고 날짜를 적어 둬요. 카드 청구액과는 다를 수 있어요.
+            </Footnote>
           )
         }
       />
@@ -97,7 +109,7 @@ export default function ExpensesScreen(): ReactNode {
           expense={sheet.expense}
           dayCount={trip?.day_count}
           defaultDayIndex={trip ? getDefaultDayIndex(trip, day, today) : 0}
-          currentWonPerYen={wonPerYen}
+          currentRate={createExpenseRate(rate)}
           onClose={() => setSheet(undefined)}
         />
       )}

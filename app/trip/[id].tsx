@@ -2,6 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import { LinkRow } from "@/components/navigation/LinkRow";
+import { ConflictBanner } from "@/components/planner/ConflictBanner";
 import { MissingPlanScreen } from "@/components/planner/MissingPlanScreen";
 import { ShareSheet } from "@/components/planner/ShareSheet";
 import { TitleCard } from "@/components/planner/TitleCard";
@@ -23,7 +24,8 @@ import { confirmAndDeleteTrip } from "@/hooks/trips/tripActions";
 import { useTrip } from "@/hooks/trips/useTrips";
 import { useTripSchedule } from "@/hooks/trips/useTripSchedule";
 import { formatPlanText } from "@/services/planner/plans";
-import { formatTripSummary, type SavedTrip } from "@/services/trips/tripDays";
+import { describeTrip, formatTripSummary, type SavedTrip } from "@/services/trips/tripDays";
+import { editTrip } from "@/stores/trips/trips";
 
 function TripOverview({ trip, onDeleted }: { trip: SavedTrip; onDeleted(): void }): ReactNode {
   const days = useTripSchedule(trip);
@@ -51,6 +53,11 @@ function TripOverview({ trip, onDeleted }: { trip: SavedTrip; onDeleted(): void 
       }
     >
       <ScrollBody>
+        <ConflictBanner
+          record={trip}
+          formatVersion={describeTrip}
+          onResolve={(changes) => editTrip(trip.id, changes)}
+        />
         <TitleCard title={trip.title} summary={formatTripSummary(trip)}>
           <IconButton
             icon="edit"

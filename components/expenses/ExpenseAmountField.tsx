@@ -10,6 +10,7 @@ import { getTotals } from "@/contract/settlement";
 import type { Form } from "@/hooks/ui/useForm";
 import { formatWonPer100Yen, parseAmount } from "@/services/exchange/exchange";
 import type { ExpenseValues } from "@/services/expenses/expenseForm";
+import { joinDetails } from "@/services/ui/format";
 
 function describeConversion(
   { amount: text, currency }: ExpenseValues,
@@ -26,9 +27,14 @@ function describeConversion(
 interface ExpenseAmountFieldProps {
   form: Form<ExpenseValues>;
   wonPerYen: number | null;
+  rateNote?: string;
 }
 
-export function ExpenseAmountField({ form, wonPerYen }: ExpenseAmountFieldProps): ReactNode {
+export function ExpenseAmountField({
+  form,
+  wonPerYen,
+  rateNote,
+}: ExpenseAmountFieldProps): ReactNode {
   const { values, touched, errors } = form;
   return (
     <Surface>
@@ -50,7 +56,7 @@ export function ExpenseAmountField({ form, wonPerYen }: ExpenseAmountFieldProps)
         }
       />
       <AppText variant="caption" ink="muted">
-        {describeConversion(values, wonPerYen)}
+        {joinDetails(describeConversion(values, wonPerYen), rateNote)}
       </AppText>
     </Surface>
   );

@@ -5,9 +5,12 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
 import { SwipeToDelete } from "@/components/ui/SwipeToDelete";
 import { formatMoney, formatTotals } from "@/contract/costFormat";
+import { japanDate } from "@/contract/japanTime";
 import { getTotals } from "@/contract/settlement";
 import { confirmAndDeleteExpense } from "@/hooks/expenses/confirmAndDeleteExpense";
+import { describeRateDate } from "@/services/expenses/expenseRate";
 import { describeSplit, type Ledger, type SavedExpense } from "@/services/expenses/ledger";
+import { joinDetails } from "@/services/ui/format";
 
 interface ExpenseDaySectionProps {
   title: string;
@@ -29,7 +32,10 @@ export function ExpenseDaySection({
           <SwipeToDelete key={expense.id} onDelete={() => confirmAndDeleteExpense(expense)}>
             <Row
               title={expense.title}
-              detail={describeSplit(ledger, expense)}
+              detail={joinDetails(
+                describeSplit(ledger, expense),
+                describeRateDate(expense, japanDate(expense.created_at)),
+              )}
               value={formatMoney(expense.amount, expense.currency)}
               onPress={() => onEdit(expense)}
             />

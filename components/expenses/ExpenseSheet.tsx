@@ -6,9 +6,12 @@ import { FormField } from "@/components/ui/FormField";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { formatExpenseDay } from "@/contract/costFormat";
 import { EXPENSE_LIMITS } from "@/contract/expenses";
+import { japanDate } from "@/contract/japanTime";
 import { confirmAndDeleteExpense } from "@/hooks/expenses/confirmAndDeleteExpense";
 import { useEditForm } from "@/hooks/ui/useEditForm";
+import { useToday } from "@/hooks/ui/useToday";
 import { expenseFormSchema, type ExpenseValues } from "@/services/expenses/expenseForm";
+import { describeRateDate, type ExpenseRate } from "@/services/expenses/expenseRate";
 import type { Ledger, SavedExpense } from "@/services/expenses/ledger";
 import { formatNumber } from "@/services/ui/format";
 import { addExpense, editExpense } from "@/stores/expenses/expenses";
@@ -28,7 +31,7 @@ interface ExpenseSheetProps {
   /** Undefined for a plan outside a trip, whose expenses have no choice of day. */
   dayCount?: number;
   defaultDayIndex: number | null;
-  currentWonPerYen: number | null;
+  currentRate: ExpenseRate;
   onClose(): void;
 }
 
@@ -45,14 +48,17 @@ function getInitialValues({ ledger, expense, defaultDayIndex }: ExpenseSheetProp
 }
 
 export function ExpenseSheet(props: ExpenseSheetProps): ReactNode {
-  const { ledger, expense, dayCount, currentWonPerYen, onClose } = props;
+  const { ledger, expense, dayCount, currentRate, onClose } = props;
+  const today = useToday();
+  const rate = expense ?? currentRate;
+  const entryDate = expense ? japanDate(expense.created_at) : today;
   const { form } = useEditForm({
     initialValues: getInitialValues(props),
     schema: expenseFormSchema,
     onSubmit(changes, values) {
       const refusal = expense
         ? editExpense(expense, changes)
-        : addExpense({ ...values, parent_id: ledger.parentId, won_per_yen: currentWonPerYen });
+        : addExpense({ ...values, ...currentRate, parent_id: ledger.parentId });
       if (refusal) showToast(LIMIT_MESSAGE);
       else onClose();
     },
@@ -64,7 +70,11 @@ export function ExpenseSheet(props: ExpenseSheetProps): ReactNode {
 
   return (
     <FormSheet title={expense ? "경비 수정" : "새 경비"} form={form} onClose={onClose}>
-      <ExpenseAmountField form={form} wonPerYen={expense?.won_per_yen ?? currentWonPerYen} />
+      <ExpenseAmountField
+        form={form}
+        wonPerYen={rate.won_per_yen}
+        rateNote={describeRateDate(rate, entryDate)}
+      />
       <FormField
         form={form}
         name="title"

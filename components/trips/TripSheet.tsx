@@ -5,7 +5,7 @@ import { DateField } from "@/components/ui/DateField";
 import { FormField } from "@/components/ui/FormField";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { daysBetween } from "@/contract/japanTime";
-import { type Trip, TRIP_LIMITS, tripSchema } from "@/contract/trips";
+import { type Trip, TRIP_LIMITS, tripFieldsSchema } from "@/contract/trips";
 import { createAndOpenTrip } from "@/hooks/trips/tripActions";
 import { useEditForm } from "@/hooks/ui/useEditForm";
 import { useToday } from "@/hooks/ui/useToday";
@@ -20,7 +20,7 @@ export function TripSheet({ trip, onClose }: { trip?: SavedTrip; onClose(): void
   const initialValues: Trip = trip ?? { ...DEFAULT_TRIP, start_date: today };
   const { form } = useEditForm({
     initialValues,
-    schema: tripSchema,
+    schema: tripFieldsSchema,
     onSubmit(changes, values) {
       onClose();
       if (trip) editTrip(trip.id, changes);

@@ -1,11 +1,10 @@
 import { z } from "zod";
 
-import { EXPENSE_LIMITS, expenseSchema } from "@/contract/expenses";
+import { EXPENSE_LIMITS, expenseFieldsSchema } from "@/contract/expenses";
 import { readAmount } from "@/contract/fields";
 import { INVALID_AMOUNT_MESSAGE } from "@/services/exchange/exchange";
 
-export const expenseFormSchema = expenseSchema
-  .omit({ parent_id: true, created_at: true, won_per_yen: true })
+export const expenseFormSchema = expenseFieldsSchema
   .extend({ amount: z.string().trim().min(1, "금액을 입력해 주세요") })
   .transform((values, context) => {
     const amount = readAmount(values.amount, values.currency);

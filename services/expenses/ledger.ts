@@ -1,3 +1,4 @@
+import { formatExpenseDay, formatMoney } from "@/contract/costFormat";
 import { type Expense, REMOVED_TRAVELER_NAME } from "@/contract/expenses";
 import { joinDetails } from "@/services/ui/format";
 
@@ -43,6 +44,16 @@ export function describeSplit(ledger: Ledger, expense: Expense): string | undefi
   return joinDetails(
     `${getTravelerName(ledger, expense.payer_id)} 결제`,
     isForAll ? "모두 함께" : `${names.join(", ")} 몫`,
+  );
+}
+
+/** Every field that the member enters, in one line. */
+export function describeExpense(ledger: Ledger, expense: Expense, isTrip: boolean): string {
+  return joinDetails(
+    expense.title,
+    formatMoney(expense.amount, expense.currency),
+    isTrip && formatExpenseDay(expense.day_index),
+    describeSplit(ledger, expense),
   );
 }
 

@@ -43,3 +43,8 @@ export function formatTripSummary(trip: Trip): string {
   const period = [...dates].map((date) => formatDate(date)).join(" – ");
   return joinDetails(period, formatTripLength(trip.day_count));
 }
+
+/** Every field that the member enters, in one line. */
+export function describeTrip(trip: Trip): string {
+  return joinDetails(trip.title, formatTripSummary(trip), trip.hotel?.name ?? "숙소 없음");
+}

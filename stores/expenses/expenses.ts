@@ -1,7 +1,9 @@
 import { randomUUID } from "expo-crypto";
 
 import type { Expense } from "@/contract/expenses";
+import type { Rate } from "@/contract/rate";
 import type { Refusal } from "@/contract/sync";
+import { createExpenseRate, isCloserRate } from "@/services/expenses/expenseRate";
 import type { SavedExpense } from "@/services/expenses/ledger";
 import { deleteRecord, getRecords, saveRecord } from "@/stores/sync/records";
 
@@ -27,10 +29,11 @@ export function saveTraveler(parentId: string, name: string, id: string): Refusa
   return saveRecord("travelers", id, { parent_id: parentId, name, created_at });
 }
 
-/** Gives `wonPerYen` to the expenses that were entered before the phone had any rate. */
-export function fillMissingRates(wonPerYen: number): void {
-  for (const [id, { won_per_yen }] of getRecords("expenses")) {
-    if (won_per_yen === null) saveRecord("expenses", id, { won_per_yen: wonPerYen });
+/** Gives `rate` to each of `expenses` that has no rate as close to its day of entry. */
+export function updateExpenseRates(expenses: SavedExpense[], rate: Rate): void {
+  const candidate = createExpenseRate(rate);
+  for (const expense of expenses) {
+    if (isCloserRate(candidate, expense)) saveRecord("expenses", expense.id, candidate);
   }
 }
 

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, inArray, isNull } from "drizzle-orm";
+import { and, eq, getTableColumns, inArray, isNull, like } from "drizzle-orm";
 
 import { addDays } from "@/contract/japanTime";
 import type { Plan } from "@/contract/plans";
@@ -26,12 +26,32 @@ async function loadPlans(
   return new Map(rows.map(({ id, plan }) => [id, plan]));
 }
 
+function listDayPlanIds(tripId: string, { day_count }: Trip): string[] {
+  return Array.from({ length: day_count }, (_, dayIndex) => getDayPlanId(tripId, dayIndex));
+}
+
+/** A day's id differs from its trip's only in the last byte. */
+async function isTripDay(db: Database, userId: string, planId: string): Promise<boolean> {
+  const trips = await db
+    .select({ id: syncedRecords.key, value: syncedRecords.value })
+    .from(syncedRecords)
+    .where(
+      and(
+        eq(syncedRecords.user_id, userId),
+        eq(syncedRecords.collection, "trips"),
+        like(syncedRecords.key, `${planId.slice(0, -2)}__`),
+      ),
+    );
+  return trips.some(({ id, value }) => value && listDayPlanIds(id, value as Trip).includes(planId));
+}
+
 async function loadPlan(
   db: Database,
   { user_id, source_id }: ShareKey,
 ): Promise<ShareSource | undefined> {
   const plan = (await loadPlans(db, user_id, [source_id])).get(source_id);
-  if (!plan) return undefined;
+  // The app manages only the trip's link, so a link to one of its days could not be withdrawn.
+  if (!plan || (await isTripDay(db, user_id, source_id))) return undefined;
   const { title, date, stops } = plan;
   return { title, start_date: date, hotel: null, days: [{ date, stops }] };
 }
@@ -51,10 +71,9 @@ async function loadTrip(
       ),
     );
   if (!row?.value) return undefined;
-  const { title, start_date, day_count, hotel = null } = row.value as Trip;
-  const planIds = Array.from({ length: day_count }, (_, dayIndex) =>
-    getDayPlanId(source_id, dayIndex),
-  );
+  const trip = row.value as Trip;
+  const { title, start_date, hotel = null } = trip;
+  const planIds = listDayPlanIds(source_id, trip);
   const plans = await loadPlans(db, user_id, planIds);
   const days = planIds.map((id, dayIndex) => ({
     date: addDays(start_date, dayIndex),
