@@ -6,6 +6,7 @@ import { compilePattern } from "./patternCache";
 const POSITION_SCORES = { whole: 1, word: 0.8, wordStart: 0.64, midWord: 0.5 };
 /** The share of a score that depends on how much of the field the match covers. */
 const COVERAGE_SHARE = 0.05;
+const MAX_ASCII_CODE = 0x7f;
 const WORD_BREAKS = new RegExp(WORD_BREAK, "gu");
 
 interface WeightedText {
@@ -61,21 +62,32 @@ function getFieldScore(field: Field, { key, similarity }: Spelling): number {
   return field.weight * similarity * getPositionScore(field, key) * coverageScore;
 }
 
-/** An index of the texts of `totalCount` items by character, built on first use or in steps. */
+/** Returns a code for each character of `key`, and for each pair of ASCII ones, which are too common alone. */
+function listGramCodes(key: string): number[] {
+  const codes = [];
+  for (let index = 0; index < key.length; index++) {
+    const code = key.charCodeAt(index);
+    const nextCode = key.charCodeAt(index + 1);
+    codes.push(code);
+    if (code <= MAX_ASCII_CODE && nextCode <= MAX_ASCII_CODE) codes.push((code << 16) | nextCode);
+  }
+  return codes;
+}
+
+/** An index of the texts of `totalCount` items by n-gram, built on first use or in steps. */
 export function createFieldIndex(
   totalCount: number,
   getTexts: (itemIndex: number) => WeightedText[],
 ): FieldIndex {
   const allFields: Field[] = [];
-  const fieldsByCharCode = new Map<number, Field[]>();
+  const fieldsByGramCode = new Map<number, Field[]>();
   let indexedCount = 0;
 
   function addField(field: Field): void {
     allFields.push(field);
-    for (let index = 0; index < field.key.length; index++) {
-      const charCode = field.key.charCodeAt(index);
-      const fields = fieldsByCharCode.get(charCode);
-      if (!fields) fieldsByCharCode.set(charCode, [field]);
+    for (const code of listGramCodes(field.key)) {
+      const fields = fieldsByGramCode.get(code);
+      if (!fields) fieldsByGramCode.set(code, [field]);
       else if (fields[fields.length - 1] !== field) fields.push(field);
     }
   }
@@ -87,12 +99,11 @@ export function createFieldIndex(
     }
   }
 
-  /** Returns the fields that have the rarest character of `key`. */
+  /** Returns the fields that have the rarest n-gram of `key`. */
   function findCandidates(key: string): Field[] {
     build(totalCount);
-    return key
-      .split("")
-      .map((character) => fieldsByCharCode.get(character.charCodeAt(0)) ?? [])
+    return listGramCodes(key)
+      .map((code) => fieldsByGramCode.get(code) ?? [])
       .reduce((fewest, fields) => (fields.length < fewest.length ? fields : fewest), allFields);
   }
 

@@ -9,6 +9,7 @@ import {
   intersectScores,
   listExactTermLists,
 } from "./termLists";
+import { cacheTermScores } from "./termScoreCache";
 import { createTermScorer } from "./termScorer";
 import { getWeightedScores } from "./weightedScores";
 
@@ -35,6 +36,7 @@ interface RankedIndex {
 /** Creates a search that ranks `items` of different kinds against each other. See docs/search-home.md. */
 export function createRankedIndex(items: readonly BundledItem[]): RankedIndex {
   const { scoreTerms, warmUpSteps } = createTermScorer(items, getItemFields);
+  const scoreLooseTerms = cacheTermScores(scoreTerms);
 
   function search(query: string, looseTerms: QueryTerm[]): RankedMatch[] {
     const kindWeights = getKindWeights(query);
@@ -69,7 +71,7 @@ export function createRankedIndex(items: readonly BundledItem[]): RankedIndex {
     if (looseTerms.length > 1) {
       addCompleteMatches("loose", [createPhraseTerm(looseTerms.map(({ word }) => word).join(""))]);
     }
-    const scoresByTerm = scoreTerms(looseTerms, Infinity);
+    const scoresByTerm = scoreLooseTerms(looseTerms);
     getWeightedScores(items, looseTerms, scoresByTerm).forEach(({ score, missingWords }, index) => {
       if (missingWords.length === 0) addMatch(index, "loose", score);
       else if (score >= MIN_PARTIAL_SCORE)
