@@ -76,6 +76,7 @@ export async function applyChatEvent(queryClient: QueryClient, event: ChatEvent)
     case "post_changed":
       return restartQueries(queryClient, [
         getQueryKey(getPost, { params: { id: event.post_id } }),
+        getQueryKey(getChat),
         getQueryKey(listChats),
       ]);
   }

@@ -7,6 +7,7 @@ import { updatePost } from "@/contract/posts";
 import { buildDevServer } from "@/dev/server/devServer";
 import { MAX_SOCKETS_PER_MEMBER } from "@/server/features/chat/socketRegistry";
 import { connectMember, createSaleChat, openSocket, submitMessage } from "@/test-utils/chat";
+import { submitAction } from "@/test-utils/moderation";
 import { setUpTestServer } from "@/test-utils/server";
 import { startTcpProxy } from "@/test-utils/tcpProxy";
 
@@ -56,6 +57,18 @@ describe("a socket on another server", () => {
 
   test("learns that the post is sold", async () => {
     await seller.call(updatePost, { params: { id: sale.id }, body: { trade_status: "sold" } });
+    expect(await buyerSocket.waitForEvents("post_changed")).toMatchObject([{ post_id: sale.id }]);
+  });
+
+  test("learns that the post is hidden, and then restored", async () => {
+    const moderator = await server.newMember({ moderator: true });
+    for (const action of ["hide", "restore"])
+      await submitAction(moderator, action, { target_type: "post", target_id: sale.id });
+    expect(await buyerSocket.waitForEvents("post_changed", 2)).toHaveLength(2);
+  });
+
+  test("learns that the post is closed by its author's account deletion", async () => {
+    await seller.call(deleteAccount);
     expect(await buyerSocket.waitForEvents("post_changed")).toMatchObject([{ post_id: sale.id }]);
   });
 

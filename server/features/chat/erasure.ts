@@ -1,6 +1,7 @@
 import { and, eq, lt, notExists, type SQL } from "drizzle-orm";
 
 import type { AccountDeletion } from "@/server/contentKind";
+import { POST_CHANGED } from "@/server/features/community/topics";
 import { isAnyOf } from "@/server/infrastructure/database/conditions";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { publishEvent } from "@/server/infrastructure/database/topics";
@@ -38,6 +39,15 @@ export async function deleteUnreadableMessages(tx: Database, chatIds: string[]):
   await deleteMessagePhotos(tx, messages);
 }
 
+/** Account deletion closes or erases the member's posts, which `chatIds` may have pinned. */
+async function publishPostChanges(tx: Database, chatIds: string[]): Promise<void> {
+  const pinnedPosts = await tx
+    .selectDistinct({ postId: chats.post_id })
+    .from(chats)
+    .where(isAnyOf(chats.id, chatIds));
+  for (const post of pinnedPosts) await publishEvent(tx, POST_CHANGED, post);
+}
+
 /** The peer keeps the chat, and the member's messages in it unless `deleteContent` is set. */
 export async function eraseMemberChats(
   tx: Database,
@@ -50,6 +60,7 @@ export async function eraseMemberChats(
   if (memberships.length === 0) return;
 
   const chatIds = memberships.map(({ chat_id }) => chat_id);
+  await publishPostChanges(tx, chatIds);
   await deleteUnreadableMessages(tx, chatIds);
   if (deleteContent) await eraseMessages(tx, eq(chatMessages.sender_id, userId));
   for (const { chat_id, peer_id } of memberships) {

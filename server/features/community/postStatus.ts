@@ -1,8 +1,10 @@
 import { and, eq } from "drizzle-orm";
 
 import type { Database } from "@/server/infrastructure/database/connection";
+import { publishEvent } from "@/server/infrastructure/database/topics";
 
 import { posts } from "./tables";
+import { POST_CHANGED } from "./topics";
 
 /**
  * Hides or restores a post. Returns false when `postId` is unknown, deleted or already has `status`.
@@ -19,5 +21,6 @@ export async function setPostStatus(
     .update(posts)
     .set({ status, hidden_reason: hiddenReason })
     .where(and(eq(posts.id, postId), eq(posts.status, previousStatus)));
+  if (rowCount) await publishEvent(tx, POST_CHANGED, { postId });
   return rowCount === 1;
 }

@@ -1,4 +1,4 @@
 import { z } from "zod";
 
-/** The author edited or deleted a post, or changed its status. */
+/** A post's text, board-specific fields or status changed. Its counts are not covered. */
 export const POST_CHANGED = { name: "post_changed", payload: z.object({ postId: z.string() }) };
