@@ -10,7 +10,7 @@ import {
   openChat,
   submitMessage,
 } from "@/test-utils/chat";
-import { submitPost, submitSale } from "@/test-utils/community";
+import { submitAnnouncement, submitPost, submitSale } from "@/test-utils/community";
 import { findTablesContaining } from "@/test-utils/deletion";
 import { getResultCode, setUpTestServer } from "@/test-utils/server";
 
@@ -35,6 +35,11 @@ describe("opening a chat", () => {
 
   test("is refused on a question", async () => {
     expect(await getResultCode(openChat(buyer, await submitPost(seller)))).toBe("invalid_input");
+  });
+
+  test("is refused on an announcement", async () => {
+    const announcement = await submitAnnouncement(await server.newMember({ moderator: true }));
+    expect(await getResultCode(openChat(buyer, announcement))).toBe("forbidden");
   });
 
   test("has a quota of 20 new chats an hour, which repeats do not use", async () => {

@@ -34,12 +34,12 @@ async function insertChat(
   userId: string,
   now: Date,
 ): Promise<string> {
-  const { author_id: authorId, board, status } = await lockPost(tx, postId, userId);
+  const { author_id: authorId, board, status, announcement } = await lockPost(tx, postId, userId);
   const concurrentChatId = await reopenChat(tx, postId, userId);
   if (concurrentChatId) return concurrentChatId;
 
   if (status !== "visible") throw new ApiError("not_found");
-  if (authorId === userId) throw new ApiError("forbidden");
+  if (authorId === userId || announcement) throw new ApiError("forbidden");
   if (board === "qa")
     throw new ApiError("invalid_input", { fields: { post_id: QUESTION_CHAT_ERROR } });
   const isAllowed = and(eq(posts.id, postId), mayExchangeMessages(userId, posts.author_id));
