@@ -13,6 +13,9 @@ interface LinkedTextProps extends Omit<AppTextProps, "children"> {
   linkInk?: AppTextProps["ink"];
 }
 
+/** Without an `onLongPress` handler, a long press that selects a link would also open it. */
+function ignoreLongPress(): void {}
+
 /** A member's text, in which http(s) URLs and phone numbers can be tapped. */
 export function LinkedText({ children, linkInk = "tint", ...props }: LinkedTextProps): ReactNode {
   const dial = useDial();
@@ -31,6 +34,7 @@ export function LinkedText({ children, linkInk = "tint", ...props }: LinkedTextP
             ink={linkInk}
             style={styles.link}
             onPress={() => (type === "url" ? openLink(text) : void dial(text))}
+            onLongPress={props.onLongPress ?? ignoreLongPress}
           >
             {text}
           </AppText>
