@@ -3,7 +3,7 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
 import { PUSH_CHANNEL, pushAddress, type PushPayload, pushPayload } from "@/contract/push";
-import type { PushGateway, PushPermission } from "@/services/notices/pushGateway";
+import type { PushGateway, PushMatcher, PushPermission } from "@/services/notices/pushGateway";
 
 import { subscribeToTaps } from "./notificationTaps";
 
@@ -33,14 +33,20 @@ function parsePayload({
 
 /** Receives pushes from APNs and FCM with the native device token. */
 export function createNativePush(): PushGateway {
+  const suppressionMatchers = new Set<PushMatcher>();
+
   // Without a handler, pushes received in the foreground are not displayed.
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
+    async handleNotification({ request }) {
+      const payload = parsePayload(request);
+      const isShown = !payload || ![...suppressionMatchers].some((isMatch) => isMatch(payload));
+      return {
+        shouldShowBanner: isShown,
+        shouldShowList: isShown,
+        shouldPlaySound: isShown,
+        shouldSetBadge: false,
+      };
+    },
   });
 
   return {
@@ -67,6 +73,11 @@ export function createNativePush(): PushGateway {
         if (payload) handler(payload);
       });
       return () => subscription.remove();
+    },
+
+    suppressPushes(isMatch) {
+      suppressionMatchers.add(isMatch);
+      return () => suppressionMatchers.delete(isMatch);
     },
 
     onOpen: (handler) => subscribeToTaps(parsePayload, handler),

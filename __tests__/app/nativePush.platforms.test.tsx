@@ -9,6 +9,7 @@ import { useOpenedPushStore } from "@/stores/notices/openedPushes";
 import { renderApp } from "@/test-utils/renderApp";
 
 const POST_ID = "7c9e6679-7425-40de-944b-e07fc1f90ae7";
+const CHAT_ID = "1b9d6bcd-bbfd-4b2d-9b5d-ab8dfbbd4bed";
 
 function createResponse(data: object = { postId: POST_ID }, triggerType = "push") {
   return {
@@ -79,6 +80,31 @@ test("a tap on a local reminder is ignored", () => {
   createNativePush().onOpen(handler);
   emitResponse(createResponse({}, "weekly"));
   expect(handler).not.toHaveBeenCalled();
+});
+
+describe("`suppressPushes`", () => {
+  let stopSuppressing;
+  beforeEach(() => {
+    stopSuppressing = createNativePush().suppressPushes(({ chatId }) => chatId === CHAT_ID);
+  });
+
+  async function isBannerShown(payload: object) {
+    const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+    return (await handleNotification(createResponse(payload).notification)).shouldShowBanner;
+  }
+
+  test("hides a matching push", async () => {
+    expect(await isBannerShown({ chatId: CHAT_ID })).toBe(false);
+  });
+
+  test("shows any other push", async () => {
+    expect(await isBannerShown({ postId: POST_ID })).toBe(true);
+  });
+
+  test("ends when its returned function is called", async () => {
+    stopSuppressing();
+    expect(await isBannerShown({ chatId: CHAT_ID })).toBe(true);
+  });
 });
 
 describe("after a push cold-starts the app on its post", () => {

@@ -14,6 +14,7 @@ import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useChatMenus } from "@/hooks/chat/useChatMenus";
 import { useMessages } from "@/hooks/chat/useMessages";
 import { useReadMark } from "@/hooks/chat/useReadMark";
+import { useSuppressChatPushes } from "@/hooks/chat/useSuppressChatPushes";
 import { CHAT_CLOSED_MESSAGE, getFailureCode, SUSPENDED_MESSAGE } from "@/services/api/failure";
 import { formatNickname } from "@/services/community/postFormat";
 
@@ -30,6 +31,7 @@ export function ChatRoom({ chatId, account }: { chatId: string; account: Account
     historyQuery.data?.messages.filter(({ sender_id }) => sender_id !== account.id) ?? [];
   const menus = useChatMenus(chatId, receivedMessages);
   useReadMark(chat, account.id, receivedMessages.at(-1)?.number ?? 0);
+  useSuppressChatPushes(chatId);
 
   const combinedQuery = {
     error: chatQuery.error ?? historyQuery.error,

@@ -1,5 +1,10 @@
 import type { Push } from "@/server/infrastructure/pushRelay/sender";
-import type { PushGateway, PushHandler, PushPermission } from "@/services/notices/pushGateway";
+import type {
+  PushGateway,
+  PushHandler,
+  PushMatcher,
+  PushPermission,
+} from "@/services/notices/pushGateway";
 
 import { showPushBanner } from "./pushBanner";
 
@@ -11,7 +16,7 @@ async function getPermission(): Promise<PushPermission> {
   return (localStorage.getItem(PERMISSION_KEY) ?? "undetermined") as PushPermission;
 }
 
-function addHandler(handlers: Set<PushHandler>, handler: PushHandler): () => void {
+function addHandler<Handler>(handlers: Set<Handler>, handler: Handler): () => void {
   handlers.add(handler);
   return () => handlers.delete(handler);
 }
@@ -20,11 +25,13 @@ function addHandler(handlers: Set<PushHandler>, handler: PushHandler): () => voi
 export function createBrowserPush(apiUrl: string): PushGateway {
   const receiveHandlers = new Set<PushHandler>();
   const openHandlers = new Set<PushHandler>();
+  const suppressionMatchers = new Set<PushMatcher>();
   let eventSource: EventSource | undefined;
 
   function handleMessage({ data }: MessageEvent<string>): void {
     const { title, message, payload } = JSON.parse(data) as Push;
     receiveHandlers.forEach((handler) => handler(payload));
+    if ([...suppressionMatchers].some((isMatch) => isMatch(payload))) return;
     showPushBanner(title, message, () => openHandlers.forEach((handler) => handler(payload)));
   }
 
@@ -47,6 +54,7 @@ export function createBrowserPush(apiUrl: string): PushGateway {
       return { token, platform: "ios" };
     },
     onReceive: (handler) => addHandler(receiveHandlers, handler),
+    suppressPushes: (isMatch) => addHandler(suppressionMatchers, isMatch),
     onOpen: (handler) => addHandler(openHandlers, handler),
   };
 }

@@ -1,5 +1,6 @@
 import { blockMember } from "@/contract/blocks";
 import { markChatRead, updateChat } from "@/contract/chats";
+import { setPushPreference } from "@/contract/push";
 import { PUSH_DELAY_MS, PUSH_INTERVAL_MS } from "@/server/features/chat/pushes";
 import { createSaleChat, submitMessage } from "@/test-utils/chat";
 import { collectPushes } from "@/test-utils/notices";
@@ -56,6 +57,10 @@ test("a message after a read mark causes another push", async () => {
 test.each([
   ["reading the message", () => seller.call(markChatRead, { params, body: { number: 1 } })],
   ["muting the chat", () => seller.call(updateChat, { params, body: { muted: true } })],
+  [
+    "turning off chat pushes",
+    () => seller.call(setPushPreference, { params: { id: "chat" }, body: { enabled: false } }),
+  ],
   ["blocking the sender", () => seller.call(blockMember, { params: { id: buyer.id } })],
 ])("%s prevents the push", async (_name, runAction) => {
   await runAction();
