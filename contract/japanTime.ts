@@ -16,8 +16,10 @@ export function inJapan(instant: Instant): Moment {
   return moment.utc(instant).utcOffset(JAPAN_OFFSET_MINUTES);
 }
 
+/** Avoids Moment's slow parser and formatter, because it runs for every study answer. */
 export function japanDate(instant: Instant): JapanDate {
-  return inJapan(instant).format(DATE_FORMAT);
+  const shiftedTime = new Date(instant).getTime() + JAPAN_OFFSET_MINUTES * MINUTE_MS;
+  return new Date(shiftedTime).toISOString().slice(0, DATE_FORMAT.length);
 }
 
 /** The midnight in Japan at which the date begins. */

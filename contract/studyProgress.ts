@@ -55,13 +55,15 @@ function unionDayStats(first: DayStats, second: DayStats): DayStats {
 }
 
 function mergeByKey<Stats>(
-  parts: Record<string, Stats>[],
+  [firstPart, ...otherParts]: Record<string, Stats>[],
   mergeStats: (first: Stats, second: Stats) => Stats,
 ): Record<string, Stats> {
-  const merged: Record<string, Stats> = {};
-  for (const [key, stats] of parts.flatMap((part) => Object.entries(part))) {
-    const previous = merged[key];
-    merged[key] = previous ? mergeStats(previous, stats) : stats;
+  const merged: Record<string, Stats> = { ...firstPart };
+  for (const part of otherParts) {
+    for (const [key, stats] of Object.entries(part)) {
+      const previous = merged[key];
+      merged[key] = previous ? mergeStats(previous, stats) : stats;
+    }
   }
   return merged;
 }
