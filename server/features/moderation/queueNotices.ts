@@ -27,12 +27,18 @@ export const QUEUE_CONTENT: ContentKind = {
   },
 };
 
-/** Replaces the queue notice of each moderator except `actorId`, unless it is recent and unread. */
-export async function notifyModerators(tx: Database, actorId: string, now: Date): Promise<void> {
+/** Replaces the queue notice of each moderator except `excludedId`, unless it is recent and unread. */
+export async function notifyModerators(
+  tx: Database,
+  excludedId: string | undefined,
+  now: Date,
+): Promise<void> {
   const moderators = await tx
     .select({ id: users.id })
     .from(users)
-    .where(and(IS_ACTIVE_MODERATOR, IS_NOT_TOMBSTONE, ne(users.id, actorId)));
+    .where(
+      and(IS_ACTIVE_MODERATOR, IS_NOT_TOMBSTONE, excludedId ? ne(users.id, excludedId) : undefined),
+    );
   const isRecentAndUnread = and(
     eq(notices.kind, NOTICE_KIND),
     isNull(notices.read_at),

@@ -24,8 +24,8 @@ import { countReportedTargets, loadReportPage } from "./reportQueue";
 export function registerModerationRoutes(context: Context): void {
   const { route, db, clock, contentKinds, jobs } = context;
 
-  jobs.handle(notifyModeratorsJob, ({ actorId }) =>
-    db.transaction((tx) => notifyModerators(tx, actorId, clock.now())),
+  jobs.handle(notifyModeratorsJob, ({ excludedId }) =>
+    db.transaction((tx) => notifyModerators(tx, excludedId, clock.now())),
   );
 
   route(getQueueCounts, async () => ({
