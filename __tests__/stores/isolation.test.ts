@@ -58,11 +58,11 @@ describe.each(PERSISTED_STORES.map((store) => store.storageKey))("%s", (key) => 
   });
 
   test("a failed write is reported, and the other stores are saved", async () => {
-    await loadStores(onError);
     await AsyncStorage.clear();
+    await loadStores(onError);
     mockFailure("setItem", key);
 
-    for (const store of PERSISTED_STORES) store.setState(structuredClone(store.getState()));
+    for (const store of PERSISTED_STORES) store.setState(phoneStates[store.storageKey]);
     await loadStores(onError);
 
     expect(onError.mock.calls).toEqual([[storeName, "unwritable"]]);
