@@ -47,15 +47,16 @@ export async function fetchMessageBodies(member: Caller, chat: { id: string }) {
 }
 
 /** Opens a socket to a listening server, and sends `frame` on it. */
-export async function openSocket({ app }: Pick<TestServer, "app">, frame: string) {
+export async function openSocket({ app }: Pick<TestServer, "app">, frame?: string) {
   const socket = new WebSocket(app.listeningOrigin + CHAT_SOCKET_URL);
   await once(socket, "open");
   const events = [];
   socket.on("message", (data) => events.push(JSON.parse(data)));
-  socket.send(frame);
+  if (frame) socket.send(frame);
   const listEvents = (type: string) => events.filter((event) => event.type === type);
   return {
     listEvents,
+    isOpen: () => socket.readyState === WebSocket.OPEN,
     closeCode: once(socket, "close").then(([code]) => code),
     async waitForEvents(type: string, eventCount = 1) {
       await waitUntil(() => listEvents(type).length >= eventCount);

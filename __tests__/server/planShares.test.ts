@@ -129,3 +129,16 @@ test("a restore from a dump closes every link", async () => {
   await endRestoredSessions(server.db, server.clock.now());
   expect((await fetchUrl(trip.url)).statusCode).toBe(404);
 });
+
+test.each([
+  ["page", "/share/plans/:token", "192.0.2.1"],
+  ["calendar", "/share/plans/:token/calendar.ics", "192.0.2.2"],
+  ["JSON", getSharedPlan.url, "192.0.2.3"],
+])(
+  "the %s is refused to a network that has read its quota",
+  async (_format, path, remoteAddress) => {
+    await server.limits.consumePoints("sharedItemsFromNetwork", 20_000, remoteAddress);
+    const url = path.replace(":token", trip.shareToken);
+    expect((await server.guest.inject({ url, remoteAddress })).statusCode).toBe(429);
+  },
+);

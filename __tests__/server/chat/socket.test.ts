@@ -5,6 +5,7 @@ import { CLOSE_CODES } from "@/contract/chatSocket";
 import { suspendMember } from "@/contract/moderation";
 import { updatePost } from "@/contract/posts";
 import { buildDevServer } from "@/dev/server/devServer";
+import { MAX_UNAUTHENTICATED_SOCKETS } from "@/server/features/chat/socket";
 import { MAX_SOCKETS_PER_MEMBER } from "@/server/features/chat/socketRegistry";
 import { connectMember, createSaleChat, openSocket, submitMessage } from "@/test-utils/chat";
 import { submitAction } from "@/test-utils/moderation";
@@ -109,6 +110,14 @@ describe("a socket on another server", () => {
     for (let index = 0; index < MAX_SOCKETS_PER_MEMBER; index++)
       await connectMember(socketServer, buyer);
     expect(await buyerSocket.closeCode).toBe(CLOSE_CODES.tooManySockets);
+  });
+
+  test("is dropped if it has sent no token when too many newer ones have none", async () => {
+    const oldestSocket = await openSocket(socketServer);
+    for (let index = 0; index < MAX_UNAUTHENTICATED_SOCKETS; index++)
+      await openSocket(socketServer);
+    await connectMember(socketServer, seller);
+    expect(oldestSocket.isOpen()).toBe(false);
   });
 
   test("gets `ready` again after a database outage, and then messages", async () => {

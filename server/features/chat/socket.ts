@@ -19,6 +19,8 @@ import { createSocketRegistry, sendEvent, type SocketRegistry } from "./socketRe
 
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
 const MAX_FRAME_BYTES = 1024;
+/** A phone sends its token at once, so the oldest socket is dropped beyond this count. */
+export const MAX_UNAUTHENTICATED_SOCKETS = 256;
 
 function parseToken(frame: string): string | undefined {
   try {
@@ -26,6 +28,22 @@ function parseToken(frame: string): string | undefined {
   } catch {
     return undefined;
   }
+}
+
+/** Keeps `socket` in `pendingSockets` until its first frame, and bounds their count and age. */
+function limitUntilFirstFrame(socket: WebSocket, pendingSockets: Set<WebSocket>): void {
+  const [oldestSocket] = pendingSockets;
+  if (oldestSocket && pendingSockets.size >= MAX_UNAUTHENTICATED_SOCKETS) {
+    pendingSockets.delete(oldestSocket);
+    oldestSocket.terminate();
+  }
+  pendingSockets.add(socket);
+  const timer = setTimeout(() => socket.terminate(), AUTHENTICATION_TIMEOUT_MS).unref();
+  const releaseSocket = (): void => {
+    clearTimeout(timer);
+    pendingSockets.delete(socket);
+  };
+  socket.once("message", releaseSocket).once("close", releaseSocket);
 }
 
 /** Covers a session that expired, or whose `SESSION_ENDED` event this process missed. */
@@ -97,10 +115,10 @@ export async function registerChatSocket(context: Context): Promise<void> {
     },
   });
 
+  const unauthenticatedSockets = new Set<WebSocket>();
   app.get(CHAT_SOCKET_URL, { ...NON_API_ROUTE_OPTIONS, websocket: true }, (socket) => {
-    const timer = setTimeout(() => socket.terminate(), AUTHENTICATION_TIMEOUT_MS).unref();
+    limitUntilFirstFrame(socket, unauthenticatedSockets);
     socket.once("message", (frame) => {
-      clearTimeout(timer);
       socket.once("message", () => socket.terminate());
       authenticateSocket(socket, String(frame)).catch((error) => {
         app.log.error({ err: error }, "socket authentication failed");

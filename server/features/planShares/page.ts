@@ -51,8 +51,8 @@ export function registerPlanSharePage(context: Context): void {
     url: "/share/plans/:token",
     params: shareTokenParams,
     templateFile: "share-plan.html",
-    async loadPage({ token }) {
-      const plan = await loadSharedPlan(context.db, token);
+    async loadPage({ token }, clientIp) {
+      const plan = await loadSharedPlan(context, token, clientIp);
       if (!plan) return undefined;
       const { title, start_date, hotel, days, costs } = plan;
       const isTrip = plan.kind === "trip";

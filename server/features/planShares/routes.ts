@@ -72,10 +72,10 @@ function registerOwnerRoutes({ route, db, publicUrl }: Context, kind: ShareKind)
 }
 
 export function registerPlanShareRoutes(context: Context): void {
-  const { app, route, db, limits, publicUrl } = context;
+  const { app, route, limits, publicUrl } = context;
 
-  async function requireSharedPlan(token: string): Promise<SharedPlan> {
-    const plan = publicUrl && (await loadSharedPlan(db, token));
+  async function requireSharedPlan(token: string, clientIp: string): Promise<SharedPlan> {
+    const plan = publicUrl && (await loadSharedPlan(context, token, clientIp));
     if (!plan) throw new ApiError("not_found");
     return plan;
   }
@@ -83,12 +83,12 @@ export function registerPlanShareRoutes(context: Context): void {
   registerOwnerRoutes(context, "plan");
   registerOwnerRoutes(context, "trip");
   registerPlanSharePage(context);
-  route(getSharedPlan, ({ params }) => requireSharedPlan(params.token));
+  route(getSharedPlan, ({ params, request }) => requireSharedPlan(params.token, request.ip));
 
   app.get(getCalendarUrl("/share/plans/:token"), NON_API_ROUTE_OPTIONS, async (request, reply) => {
     const token = shareTokenParams.safeParse(request.params).data?.token;
     if (!token) throw new ApiError("not_found");
-    const events = listCalendarEvents(await requireSharedPlan(token), token);
+    const events = listCalendarEvents(await requireSharedPlan(token, request.ip), token);
     await limits.consumePoints(
       "calendarEventsFromNetwork",
       events.length,

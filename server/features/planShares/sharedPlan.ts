@@ -4,10 +4,12 @@ import { addDays } from "@/contract/japanTime";
 import type { Plan } from "@/contract/plans";
 import type { SharedPlan } from "@/contract/planShares";
 import { getDayPlanId, type Trip } from "@/contract/trips";
+import type { Context } from "@/server/context";
 import { dayPlans } from "@/server/features/plans/tables";
 import { syncedRecords } from "@/server/features/records/tables";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { users } from "@/server/infrastructure/identity/tables";
+import { getClientNetwork } from "@/server/infrastructure/limits/network";
 
 import { loadSharedCosts } from "./sharedCosts";
 import { planShares, type ShareKey } from "./tables";
@@ -87,8 +89,15 @@ export function loadShareSource(db: Database, key: ShareKey): Promise<ShareSourc
   return key.kind === "plan" ? loadPlan(db, key) : loadTrip(db, key);
 }
 
-/** What a holder of `token` may read. A suspended member's links are paused. */
-export async function loadSharedPlan(db: Database, token: string): Promise<SharedPlan | undefined> {
+/**
+ * Returns what a holder of `token` may read. A suspended member's links are paused. The largest
+ * trip exceeds 2 MB, so its stops and expenses count toward a quota of the reader's network.
+ */
+export async function loadSharedPlan(
+  { db, limits }: Context,
+  token: string,
+  clientIp: string,
+): Promise<SharedPlan | undefined> {
   const [share] = await db
     .select(getTableColumns(planShares))
     .from(planShares)
@@ -101,5 +110,7 @@ export async function loadSharedPlan(db: Database, token: string): Promise<Share
     stops: share.include_memos ? stops : stops.map((stop) => ({ ...stop, memo: "" })),
   }));
   const costs = share.include_costs ? await loadSharedCosts(db, share) : null;
+  const itemCount = days.flatMap(({ stops }) => stops).length + (costs?.expenses.length ?? 0);
+  await limits.consumePoints("sharedItemsFromNetwork", itemCount, getClientNetwork(clientIp));
   return { ...source, kind: share.kind, days, costs };
 }

@@ -19,6 +19,7 @@ const QUOTAS = {
   longCodesForEmail: { points: 1, duration: LONG_CODE_INTERVAL_MINUTES * MINUTE_SECONDS },
   // The window is short because strangers share a network, and any of them can use this up.
   codesFromNetwork: { points: 50, duration: 5 * MINUTE_SECONDS },
+  sharedItemsFromNetwork: { points: 20_000, duration: 5 * MINUTE_SECONDS },
   calendarEventsFromNetwork: { points: 5000, duration: 5 * MINUTE_SECONDS },
   posts: { points: 30, duration: HOUR_SECONDS },
   comments: { points: 120, duration: HOUR_SECONDS },

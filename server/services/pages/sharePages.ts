@@ -33,7 +33,7 @@ interface SharePageDefinition<Params> {
   /** A file in pages/. */
   templateFile: string;
   /** Resolves to undefined for content that a guest may not read. */
-  loadPage(params: Params): Promise<SharePage | undefined>;
+  loadPage(params: Params, clientIp: string): Promise<SharePage | undefined>;
 }
 
 /** Serves a page in the share layout. Invalid params, no content or no `publicUrl` give a 404 page. */
@@ -44,7 +44,7 @@ export function registerSharePage<Params>(
   const template = readPageFile(templateFile);
   app.get(url, NON_API_ROUTE_OPTIONS, async (request, reply) => {
     const parsed = params.safeParse(request.params);
-    const page = publicUrl && parsed.success ? await loadPage(parsed.data) : undefined;
+    const page = publicUrl && parsed.success ? await loadPage(parsed.data, request.ip) : undefined;
     const [pagePath] = request.url.split("?");
     const view = { ...page?.values, ...(page ?? NOT_FOUND_PAGE), publicUrl, pagePath, storeUrls };
     return reply
