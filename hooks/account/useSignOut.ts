@@ -23,10 +23,15 @@ const UNSENT_PROMPT = {
   title: "아직 보내지 못한 채팅이 있어요",
   message: "지금 로그아웃하면 보내지 못한 메시지가 사라져요.",
 };
+const UNSYNCED_AND_UNSENT_PROMPT = {
+  ...UNSYNCED_PROMPT,
+  message: `${UNSYNCED_PROMPT.message} 보내지 못한 채팅 메시지도 사라져요.`,
+};
 
 function getPrompt(hasUnsyncedChanges: boolean): typeof SYNCED_PROMPT {
-  if (hasUnsyncedChanges) return UNSYNCED_PROMPT;
-  return useOutboxStore.getState().messages.length > 0 ? UNSENT_PROMPT : SYNCED_PROMPT;
+  const hasUnsentMessages = useOutboxStore.getState().messages.length > 0;
+  if (hasUnsyncedChanges) return hasUnsentMessages ? UNSYNCED_AND_UNSENT_PROMPT : UNSYNCED_PROMPT;
+  return hasUnsentMessages ? UNSENT_PROMPT : SYNCED_PROMPT;
 }
 
 /** Attempts a final sync, then asks for confirmation, with a warning if data is still unsynced. */
