@@ -14,6 +14,7 @@ export const NOTICE_KINDS = [
   "meetup_promoted",
   "meetup_changed",
   "meetup_cancelled",
+  "meetup_hidden",
   "meetup_reminder",
   "host_comment",
   "post_hidden",

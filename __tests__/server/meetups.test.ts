@@ -4,6 +4,7 @@ import { HOUR_MS } from "@/contract/japanTime";
 import { attendMeetup, leaveMeetup, listAttendees, listMyMeetups } from "@/contract/meetups";
 import { deletePost, updatePost } from "@/contract/posts";
 import { fetchPost, submitComment, submitMeetup, submitSale } from "@/test-utils/community";
+import { submitAction } from "@/test-utils/moderation";
 import { collectPushes, createSubscriber, listInbox } from "@/test-utils/notices";
 import { getResultCode, setUpTestServer } from "@/test-utils/server";
 
@@ -230,5 +231,26 @@ describe("reminders", () => {
     await editMeetup({ closed: true });
     server.clock.advance(HOUR_MS);
     expect(await countReminders(first)).toEqual([0]);
+  });
+});
+
+describe("a meetup that a moderator hides", () => {
+  let moderator, target;
+  beforeEach(async () => {
+    moderator = await server.newMember({ moderator: true });
+    target = { target_type: "post", target_id: params.id };
+    await attendInOrder(first);
+    await submitAction(moderator, "hide", target);
+  });
+
+  test("is announced to its attendees without its title", async () => {
+    expect(await listInbox(first)).toMatchObject([
+      { kind: "meetup_hidden", subject: "1월 1일 (금) 19:00 모임", post_id: null },
+    ]);
+  });
+
+  test("has its notice withdrawn by a restore", async () => {
+    await submitAction(moderator, "restore", target);
+    expect(await listNoticeKinds(first)).toEqual([]);
   });
 });

@@ -18,6 +18,7 @@ const TILES: Record<NoticeKind, Tile> = {
   meetup_joined: { icon: "people", hue: "purple" },
   meetup_promoted: { icon: "people", hue: "green" },
   meetup_changed: { icon: "calendar", hue: "orange" },
+  meetup_hidden: { icon: "calendar", hue: "red" },
   meetup_cancelled: { icon: "calendar", hue: "red" },
   meetup_reminder: { icon: "clock", hue: "purple" },
   host_comment: { icon: "comment", hue: "purple" },

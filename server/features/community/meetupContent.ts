@@ -47,14 +47,18 @@ export const MEETUP_CONTENT: ContentKind = {
   handleBlock: removeBlockedAttendances,
 };
 
-/** Unlike other notices, a cancellation stays listed after its post is deleted or hidden. */
-const CANCELLATION_NOTICES: NoticeRules<"meetup_cancelled", { title: string | null }> = {
-  kinds: ["meetup_cancelled"],
+/** Unlike other notices, these stay listed after their post is deleted or hidden. */
+const CANCELLATION_NOTICES: NoticeRules<
+  "meetup_cancelled" | "meetup_hidden",
+  { title: string | null }
+> = {
+  kinds: ["meetup_cancelled", "meetup_hidden"],
   idColumn: posts.id,
   fields: { title: sql`case when ${posts.status} = 'visible' then ${posts.title} end` },
   isVisibleTo: (recipientId) => not(hasBlocked(recipientId, posts.author_id)),
-  formatNotice: ({ detail: time }, { title }) => ({
-    headline: "모임이 취소됐어요",
+  formatNotice: ({ kind, detail: time }, { title }) => ({
+    headline:
+      kind === "meetup_hidden" ? "참석하려던 모임을 운영진이 숨겼어요" : "모임이 취소됐어요",
     subject: title ? `${title} · ${time}` : `${time} 모임`,
     quote: null,
   }),

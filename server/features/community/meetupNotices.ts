@@ -48,6 +48,11 @@ export async function notifyMeetupChanges(
   }
 }
 
+/** The time identifies a meetup whose post is deleted or hidden. */
+function formatTimeDetail({ meet_at }: PostRow): string | undefined {
+  return meet_at ? formatMeetingTime(meet_at) : undefined;
+}
+
 /** Cancels the upcoming meetups among the posts that match `condition`. */
 export async function cancelMeetups(tx: Database, condition: SQL, now: Date): Promise<void> {
   const meetups = await tx
@@ -56,10 +61,20 @@ export async function cancelMeetups(tx: Database, condition: SQL, now: Date): Pr
     .where(and(condition, isUpcomingMeetup(now)))
     .returning();
   for (const meetup of meetups) {
-    // The time identifies the meetup once its post is deleted.
-    const detail = meetup.meet_at ? formatMeetingTime(meetup.meet_at) : undefined;
+    const detail = formatTimeDetail(meetup);
     await notifyParticipants(tx, meetup, { kind: "meetup_cancelled", detail }, now);
   }
+}
+
+/** Does nothing unless the post `id` is an upcoming meetup. */
+export async function notifyMeetupHidden(tx: Database, id: string, now: Date): Promise<void> {
+  const [meetup] = await tx
+    .select()
+    .from(posts)
+    .where(and(eq(posts.id, id), isUpcomingMeetup(now)));
+  if (!meetup) return;
+  const detail = formatTimeDetail(meetup);
+  await notifyParticipants(tx, meetup, { kind: "meetup_hidden", detail, link: {} }, now);
 }
 
 /** Reminds the host and attendees of each meetup that starts soon. Idempotent. */

@@ -5,10 +5,11 @@ import type { Database } from "@/server/infrastructure/database/connection";
 import { onlyRow } from "@/server/infrastructure/database/results";
 import { ApiError } from "@/server/infrastructure/http/apiError";
 import { ROWS_TO_FETCH } from "@/server/infrastructure/http/paging";
-import { notify } from "@/server/services/notices/notify";
+import { deleteNotices, notify } from "@/server/services/notices/notify";
 import { joinLines } from "@/server/services/reports/targets";
 
 import { lockPost, lockPosts } from "./locks";
+import { notifyMeetupHidden } from "./meetupNotices";
 import { listPostExtras } from "./postFormat";
 import { setPostStatus } from "./postStatus";
 import { type PostRow, posts } from "./tables";
@@ -43,10 +44,12 @@ export const POST_REPORTS: ReportRules = {
     await setPostStatus(tx, id, "hidden", reason);
     const link = { post_id: id };
     await notify(tx, { kind: "post_hidden", to: author_id, subject_id: id, link }, now);
+    await notifyMeetupHidden(tx, id, now);
   },
   async restoreTarget(tx, id, now) {
     const { author_id } = await selectTargets(tx, eq(posts.id, id)).then(onlyRow);
     await setPostStatus(tx, id, "visible");
+    await deleteNotices(tx, ["meetup_hidden"], [id]);
     const link = { post_id: id };
     await notify(tx, { kind: "post_restored", to: author_id, subject_id: id, link }, now);
   },

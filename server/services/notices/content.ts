@@ -15,6 +15,7 @@ const PUSH_CATEGORY_BY_KIND: Partial<Record<NoticeKind, PushCategory>> = {
   meetup_promoted: "meetups",
   meetup_changed: "meetups",
   meetup_cancelled: "meetups",
+  meetup_hidden: "meetups",
   meetup_reminder: "meetups",
   host_comment: "meetups",
 };
