@@ -25,7 +25,7 @@ test("a failed upload resumes when the network returns", async ({ openApp }) => 
 
 test("only five of six picked photos are added", async ({ openApp }) => {
   const phone = await openApp("/compose", { as: member });
-  await addPhotos(phone, 6);
+  await addPhotos(phone, 6, { width: 40, height: 30 });
   await expect(phone.button(/^사진 \d 지우기$/)).toHaveCount(5);
 });
 

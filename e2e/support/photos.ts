@@ -16,8 +16,12 @@ export async function pickPhotos(phone: Phone, buffers: Buffer[]) {
 }
 
 /** Picks `photoCount` JPEGs and waits until no upload is in progress. */
-export async function addPhotos(phone: Phone, photoCount: number) {
-  const jpeg = await createImage(2000, 1500, "teal").jpeg().toBuffer();
+export async function addPhotos(
+  phone: Phone,
+  photoCount: number,
+  { width = 2000, height = 1500 } = {},
+) {
+  const jpeg = await createImage(width, height, "teal").jpeg().toBuffer();
   await pickPhotos(phone, Array(photoCount).fill(jpeg));
   await phone
     .role("progressbar", /올리는 중/)
