@@ -53,6 +53,8 @@ export const openingHoursField = z.object({
 export type OpeningHours = z.infer<typeof openingHoursField> & {
   /** The inclusive MM-DD range of `year_end`, 12-29 to 01-03 by default. Only bundled places set it. */
   year_end_dates?: typeof DEFAULT_YEAR_END_DATES;
+  /** The MM-DD dates that are closed every year, whatever their day type. Only bundled places set it. */
+  closed_dates?: readonly string[];
 };
 
 /** The hours in a reply. It declares no shape, since the serializer would validate each union. */
@@ -83,11 +85,15 @@ export function getEpochDay(date: JapanDate): number {
   return Date.parse(date) / DAY_MS;
 }
 
+function getMonthDay(epochDay: number): string {
+  return new Date(epochDay * DAY_MS).toISOString().slice(5, 10);
+}
+
 export function getDayType(epochDay: number, yearEnd = DEFAULT_YEAR_END_DATES): DayType {
   // Midnight UTC is 09:00 on the same date in Japan.
   const date = new Date(epochDay * DAY_MS);
   const weekday = WEEKDAYS[date.getUTCDay() - 1] ?? "sun";
-  const monthDay = date.toISOString().slice(5, 10);
+  const monthDay = getMonthDay(epochDay);
   if (monthDay >= yearEnd.first || monthDay <= yearEnd.last) return { kind: "year_end", weekday };
   return { kind: isHolidayAt(date) ? "holiday" : "regular", weekday };
 }
@@ -98,6 +104,7 @@ export function getPeriodsOfType(hours: OpeningHours, { kind, weekday }: DayType
 }
 
 function getPeriodsOfDay(hours: OpeningHours, epochDay: number): Period[] | null {
+  if (hours.closed_dates?.includes(getMonthDay(epochDay))) return [];
   return getPeriodsOfType(hours, getDayType(epochDay, hours.year_end_dates));
 }
 

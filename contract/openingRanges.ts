@@ -21,7 +21,9 @@ function getSegmentStart({ kind, weekday }: DayType): number {
 }
 
 /** Returns the int4multirange literal to store. Changing this encoding requires a migration. */
-export function encodeOpenRanges(hours: Omit<OpeningHours, "year_end_dates">): string {
+export function encodeOpenRanges(
+  hours: Omit<OpeningHours, "year_end_dates" | "closed_dates">,
+): string {
   const ranges = DAY_TYPES.flatMap((dayType) => {
     const start = getSegmentStart(dayType);
     const periods = getPeriodsOfType(hours, dayType) ?? [];

@@ -7,7 +7,12 @@ import {
 import { findNearestStation } from "@/content/places/stations";
 import { WARDS } from "@/content/wards";
 import { metresBetween } from "@/contract/geography";
-import { getPeriodsOnDate, isOpenAt, openingHoursField } from "@/contract/openingHours";
+import {
+  getOpeningState,
+  getPeriodsOnDate,
+  isOpenAt,
+  openingHoursField,
+} from "@/contract/openingHours";
 
 const listIds = (predicate) => PUBLIC_PLACES.filter(predicate).map(({ id }) => id);
 const findPlace = (id) => PUBLIC_PLACES.find((place) => place.id === id);
@@ -61,8 +66,24 @@ test("all hours satisfy the schema", () => {
 test.each([
   ["a Japanese holiday", "2027-01-11"],
   ["a weekday at the year's end", "2026-12-29"],
+  ["Independence Movement Day", "2027-03-01"],
+  ["Korea's Constitution Day", "2029-07-17"],
+  ["Liberation Day", "2028-08-15"],
+  ["Korea's National Foundation Day", "2028-10-03"],
+  ["Hangul Day", "2029-10-09"],
 ])("the consulate is closed on %s", (_, date) => {
   expect(getPeriodsOnDate(findPlace("consulate").hours, date)).toEqual([]);
+});
+
+test("the consulate's next opening skips a Korean national day", () => {
+  expect(getOpeningState(findPlace("consulate").hours, "2027-02-28T12:00+09:00")).toEqual({
+    status: "closed",
+    opensAt: new Date("2027-03-02T09:00+09:00"),
+  });
+});
+
+test("a Japanese office is open on a Korean national day", () => {
+  expect(isOpenAt(findPlace("immigration").hours, "2027-03-01T11:00+09:00")).toBe(true);
 });
 
 test("every hospital says how Korean is offered", () => {

@@ -44,6 +44,12 @@ describe("formatClosureNotice", () => {
     );
   });
 
+  test("a deadline at the consulate on a Korean national day names the last open day", () => {
+    expect(formatClosureNotice("consulate", "2027-03-01", TODAY)).toBe(
+      "마지막 날에는 총영사관이 쉬어요. 2월 26일 (금)까지 다녀오세요.",
+    );
+  });
+
   test.each([
     ["an open day", "ward_office", "2027-01-15"],
     ["a past date", "ward_office", "2027-01-03"],

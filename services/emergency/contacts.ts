@@ -2,11 +2,8 @@ import { applyContactOverrides } from "@/content/contactOverrides";
 import { MAIN_CONTACTS, SUPPORT_CONTACTS } from "@/content/emergency";
 import { OFFICES } from "@/content/places/offices";
 import type { ContactOverride } from "@/contract/config";
-import { inJapan, type Instant } from "@/contract/japanTime";
+import type { Instant } from "@/contract/japanTime";
 import { isOpenAt } from "@/contract/openingHours";
-
-/** MM-DD of Korea's national days, on which the consulate may be closed. */
-const KOREAN_NATIONAL_DAYS = ["03-01", "07-17", "08-15", "10-03", "10-09"];
 
 interface Contacts {
   mainContacts: typeof MAIN_CONTACTS;
@@ -15,9 +12,7 @@ interface Contacts {
 
 function isConsulateOpen(instant: Instant): boolean {
   const hours = OFFICES.find(({ id }) => id === "consulate")?.hours ?? null;
-  return (
-    isOpenAt(hours, instant) && !KOREAN_NATIONAL_DAYS.includes(inJapan(instant).format("MM-DD"))
-  );
+  return isOpenAt(hours, instant);
 }
 
 /** Swaps the consulate's office and night line unless the office is known to be open at `instant`. */
