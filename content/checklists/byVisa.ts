@@ -83,7 +83,7 @@ export const WORKING_HOLIDAY = {
     where: "immigration",
     sentenceIds: [45, 50],
     helplines: [HELPLINES.immigration],
-    sources: [STEP_SOURCES.workVisa],
+    sources: [STEP_SOURCES.workVisa, STEP_SOURCES.workVisaPay],
   },
 } satisfies Record<string, ChecklistStep>;
 
@@ -97,6 +97,7 @@ export const EXPAT = {
       "한일 사회보장협정에 따라 5년 이하로 파견된 사람은 한국 국민연금에만 가입해요. 건강보험에는 적용되지 않고, 두 나라의 가입 기간을 합쳐 주지도 않아요. 떠나기 전에 한국 회사의 인사 담당에게 국민연금공단의 ‘사회보장협정 가입증명서’를 받아 달라고 하고, 일본 근무처에 내세요.",
     bring: ["파견을 증명하는 회사 서류"],
     where: { text: "국민연금공단" },
+    sources: [STEP_SOURCES.pensionAgreement, STEP_SOURCES.pensionCertificate],
   },
   family: {
     id: "expat-family",

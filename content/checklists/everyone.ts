@@ -110,7 +110,7 @@ export const EVERYONE = {
     detail:
       "외국에 90일 넘게 머무는 한국 국민의 의무예요. 주소를 정한 날부터 90일 안에 등록하고, 나중에 소급해서 등록할 수는 없어요. 총영사관에 가거나 재외동포365 민원포털(g4k.go.kr)에서 신청해요. 신분증과 함께 비자나 입국 도장처럼 일본 체류를 보여 주는 서류를 내요. 등록한 내용이 바뀌면 30일 안에 신고해요.",
     bring: ["여권", "재류카드"],
-    sources: [STEP_SOURCES.overseasRegistration],
+    sources: [STEP_SOURCES.overseasRegistration, STEP_SOURCES.overseasReports],
   },
   bicycle: {
     id: "bicycle",

@@ -148,7 +148,7 @@ export const LEAVING_STEPS: readonly ChecklistStep[] = [
         note: "한국에서는 02-6747-0404예요",
       },
     ],
-    sources: [STEP_SOURCES.overseasCallCenter],
+    sources: [STEP_SOURCES.overseasReports, STEP_SOURCES.overseasCallCenter],
   },
   {
     ...DEADLINE_STEPS.pensionRefund,

@@ -33,7 +33,7 @@ export const CHILDREN = {
     sentenceIds: [139, 140, 51],
     places: [{ kind: "ward_office" }, { kind: "immigration" }, { kind: "consulate" }],
     aliases: ["임신", "출산", "출생신고", "모자수첩", "아기", "신생아 비자", "母子手帳", "出生届"],
-    sources: [SOURCES.cityChildbirth, SOURCES.birthDeadlines, SOURCES.childSupport],
+    sources: [SOURCES.cityChildbirth, SOURCES.birthDeadlines, SOURCES.childAllowanceDeadline],
   },
   childcare: {
     id: "childcare",
@@ -44,12 +44,13 @@ export const CHILDREN = {
     steps: [
       {
         title: "수당과 의료비 지원을 신청해요",
-        detail: "이사 온 날부터 15일 안에 구의 보건복지센터에서 신청해요.",
+        detail:
+          "구의 보건복지센터에서 15일 안에 신청해요. 일본의 다른 시에서 왔다면 전출신고에 적은 전출 예정일의 다음 날부터 세고, 늦으면 수당을 못 받는 달이 생길 수 있어요. 의료비 지원은 아이가 건강보험에 들어 있어야 받아요.",
       },
       {
         title: "어린이집(保育所)을 신청해요",
         detail:
-          "4월 입소는 전해 10월 무렵에 신청하고, 놓쳤다면 1–2월의 2차 접수를 알아봐요. 그 밖에는 들어가려는 달의 전달 5일까지 신청해요. 유치원은 그 유치원에 직접 신청해요.",
+          "4월 입소는 전해 10월 무렵에 신청하고, 놓쳤다면 1–2월의 2차 접수를 알아봐요. 그 밖에는 들어가려는 달의 전달 5일까지 신청해요. 3–5세 무상 보육은 만 3세가 된 뒤 첫 4월부터예요. 유치원은 그 유치원에 직접 신청해요.",
       },
       {
         title: "학교에 편입해요",
@@ -67,7 +68,7 @@ export const CHILDREN = {
       "어린이집은 재직 증명서처럼 보육이 필요한 이유를 보여 주는 서류",
     ],
     costs: [
-      { label: "3–5세 어린이집 이용료", amount: "무료(급식비, 행사비 별도)" },
+      { label: "3–5세 반 어린이집 이용료", amount: "무료(급식비, 행사비 별도)" },
       { label: "3세 미만 첫째·둘째가 받는 아동수당", amount: "월 15,000엔" },
       { label: "3세부터 첫째·둘째가 받는 아동수당", amount: "월 10,000엔" },
       { label: "셋째부터 받는 아동수당", amount: "월 30,000엔" },
@@ -89,7 +90,9 @@ export const CHILDREN = {
     ],
     sources: [
       SOURCES.childAllowance,
-      SOURCES.childSupport,
+      SOURCES.childAllowanceDeadline,
+      SOURCES.childAllowanceEligibility,
+      SOURCES.childMedicalAid,
       SOURCES.nursery,
       SOURCES.nurserySecondRound,
       SOURCES.freePreschool,

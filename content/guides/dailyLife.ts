@@ -160,7 +160,7 @@ export const DAILY_LIFE = {
     bring: [
       "한국 면허증과 앞뒷면 사본",
       "총영사관이나 JAF의 번역문",
-      "국적이 나온 주민표",
+      "국적이 나온 주민표(6개월 안에 뗀 것)",
       "재류카드",
       "여권과 그 사본",
       "출입국 기록과 운전경력증명서",
@@ -170,6 +170,11 @@ export const DAILY_LIFE = {
     sentenceIds: [158, 45, 47],
     places: [{ kind: "consulate" }, { kind: "ward_office" }],
     aliases: ["면허 교환", "면허 전환", "일본 면허", "운전면허증", "외면 전환", "外免切替"],
-    sources: [SOURCES.licencePolice, SOURCES.licenceBooking, SOURCES.licenceExemption],
+    sources: [
+      SOURCES.licencePolice,
+      SOURCES.licenceBooking,
+      SOURCES.licenceResidentRecord,
+      SOURCES.licenceExemption,
+    ],
   },
 } satisfies Record<string, Guide>;

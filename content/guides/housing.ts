@@ -188,7 +188,7 @@ export const HOUSING = {
       SOURCES.restoration,
       SOURCES.restorationExamples,
       SOURCES.rentalCostItems,
-      SOURCES.coolingOff,
+      SOURCES.consumerHotline,
     ],
   },
   utilities: {

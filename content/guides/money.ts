@@ -156,7 +156,7 @@ export const MONEY = {
       {
         title: "면제나 학생 특례를 함께 신청해요",
         detail:
-          "작년 소득으로 심사하고, 연초에 신청하면 재작년 소득을 봐요. 학생 특례는 대상 학교에 다니고 본인 소득이 128만 엔 이하일 때 받아요.",
+          "작년 소득으로 심사하고, 연초에 신청하면 재작년 소득을 봐요. 면제는 배우자와 세대주의 소득도 봐요. 학생 특례는 대상 학교에 다니고 본인 소득이 128만 엔(부양가족이 없을 때) 이하면 받아요. 1년 미만의 교환 학생이나 연구생은 학생 특례 대신 면제를 신청해요.",
       },
       {
         title: "해마다 다시 신청해요",
@@ -173,7 +173,9 @@ export const MONEY = {
       SOURCES.pensionDeadline,
       SOURCES.pensionEnrolment,
       SOURCES.pensionExemption,
+      SOURCES.pensionHouseholdIncome,
       SOURCES.pensionStudents,
+      SOURCES.pensionExchangeStudents,
       SOURCES.pensionIncomeYear,
       SOURCES.pensionPremium,
     ],
