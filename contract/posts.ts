@@ -54,7 +54,7 @@ export const commonPostFields = {
 };
 
 /** With `wage_text`, the six things that a job advert must state (職業安定法 5条の4). */
-export const jobDisclosure = z.object({
+const jobDisclosure = z.object({
   job_duties: textField({ min: 1, max: 100 }),
   workplace: textField({ min: 1, max: 100 }),
   employer_name: textField({ min: 1, max: 80 }),
