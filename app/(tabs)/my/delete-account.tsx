@@ -61,6 +61,7 @@ function DeletionForm({ account }: { account: Account }): ReactNode {
           ? "이용이 정지된 계정이라, 같은 이메일로는 30일 뒤에 다시 가입할 수 있어요."
           : "같은 이메일로 다시 가입할 수 있지만, 지운 기록은 돌아오지 않아요."}
       </Footnote>
+      <Footnote>삭제 전에 만든 서버 백업에는 그 백업을 지울 때까지 정보가 남아요.</Footnote>
       <Banner tone="danger" message={errorMessage} />
       <Button
         kind="danger"
