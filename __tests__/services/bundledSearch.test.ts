@@ -1,4 +1,5 @@
 import { KEYWORDS_BY_HREF } from "@/content/glossary/keywords/keywords";
+import { NEEDS } from "@/content/glossary/needs";
 import { WORDS } from "@/content/learning/words";
 import { hangulOf } from "@/services/learn/hangul";
 import {
@@ -53,6 +54,49 @@ test.each([
   expect(listHrefs(query)).toContain(expected);
 });
 
+test.each([
+  ["열쇠 잃어버림", "/guides/lost-wallet"],
+  ["열쇠잃어버림", "/guides/lost-wallet"],
+  ["패딩 입어야돼?", "/weather"],
+  ["가스냄새 나요", "/emergency"],
+  ["설사해요", "/help/hospitals?department=internal"],
+])("the need in %s outranks its subject", (query, expected) => {
+  expect(listHrefs(query)[0]).toBe(expected);
+});
+
+test("a need selects the page that matches most of the other words", () => {
+  expect(listHrefs("여권 잃어버렸는데 내일 출국")[0]).toBe("/guides/lost-passport");
+});
+
+test("the page of a need names the words that it lacks", () => {
+  expect(listMatches("열쇠 잃어버림")[0].missingWord).toBe("열쇠");
+});
+
+test.each([
+  ["고장난 선풍기 버리기", "waste"],
+  ["기침 일본어로", "word"],
+])("%s ranks a %s item first despite its need word", (query, expected) => {
+  expect(searchBundledContent(query)[0].kind).toBe(expected);
+});
+
+test("filler words do not make a match partial", () => {
+  expect(listMatches("우리동네 대피소")[0]).toMatchObject({
+    item: { href: "/disaster/shelters" },
+    type: "loose",
+  });
+});
+
+test("a leading modifier weighs less than the topic", () => {
+  expect(listHrefs("아이랑 수족관")[0]).toBe("/sights/kaiyukan");
+});
+
+test.each([
+  ["the sound of a part of a word", "돼지코 필요해?"],
+  ["a word in a guide's long text", "가족비자"],
+])("%s does not give a complete match", (_, query) => {
+  expect(searchBundledContent(query).filter(({ isPartial }) => !isPartial)).toEqual([]);
+});
+
 test("a request ranks its sentence first", () => {
   expect(searchBundledContent("영수증 주세요")[0].kind).toBe("sentence");
 });
@@ -85,6 +129,11 @@ test("every word is found by its printed Hangul reading", () => {
 
 test("every keyword list belongs to an item", () => {
   expect(Object.keys(KEYWORDS_BY_HREF).filter((href) => !ALL_HREFS.includes(href))).toEqual([]);
+});
+
+test("every page of a need is an item", () => {
+  const needHrefs = NEEDS.flatMap(([, ...hrefs]) => hrefs);
+  expect(needHrefs.filter((href) => !ALL_HREFS.includes(href))).toEqual([]);
 });
 
 test("only the screens that belong to another flow are left out", () => {

@@ -7,7 +7,7 @@ interface IntentWords {
   topics: string[];
 }
 
-function splitWords(text: string): string[] {
+export function splitWords(text: string): string[] {
   return text.trim().split(/\s+/);
 }
 
@@ -16,29 +16,33 @@ export const INTENT_WORDS = {
   trade: {
     markers:
       splitWords(`중고 중고품 중고거래 중고장터 중고나라 장터 당근 당근마켓 직거래 팝니다 팔아요
-      삽니다 사요 귀국정리 무빙세일 메루카리 지모티`),
-    strongTopics: splitWords("나눔 무료나눔 양도"),
+      삽니다 사고싶어 사고싶어요 사고싶다 물려받기 귀국정리 무빙세일 메루카리 지모티`),
+    strongTopics: splitWords("나눔 무료나눔 무료드림 양도"),
     topics: splitWords("가구 가전 육아용품 아기용품 교재"),
   },
   job: {
     markers:
       splitWords(`구인 구직 구인구직 채용 채용공고 일자리 알바자리 알바구함 알바구해요 알바구하기
       알바모집 알바공고 알바찾기 직원모집 직원구함 求人`),
-    strongTopics: splitWords("단기알바 주말알바 야간알바"),
+    strongTopics: splitWords("단기알바 주말알바 야간알바 당일알바 일일알바 꿀알바 타이미 타운워크"),
     topics: splitWords("알바 아르바이트 바이트 취업 취직 정규직 정사원 파트타임 홀서빙 주방보조"),
   },
   meetup: {
     markers:
       splitWords(`모임 소모임 동호회 동아리 정모 번개 친목 친구 친구만들기 친구사귀기 교류회 밋업
       한인회`),
-    strongTopics: splitWords("언어교환 스터디 동행 밥친구 술친구 육아친구"),
+    strongTopics: splitWords(
+      "언어교환 스터디 동행 밥친구 술친구 육아친구 메이트 같이가실 같이하실 같이갈사람 맘카페",
+    ),
     topics: splitWords("축구 풋살 러닝 등산 배드민턴 테니스 농구 골프 보드게임 독서 육아맘"),
   },
   places: {
-    markers: splitWords("파는곳 파는데 잘하는곳 잘하는데"),
+    markers: splitWords("파는곳 파는데 파는집 잘하는곳 잘하는데 잘하는집"),
     strongTopics:
       splitWords(`맛집 한식당 한국식당 한인식당 한국마트 한인마트 한국슈퍼 한국식품 한국음식
-      한인미용실 한국미용실 한인부동산 한국부동산`),
+      한인미용실 한국미용실 한인부동산 한국부동산 오마카세 혼밥 혼술 야식 뷔페 회전초밥 텐동 규동 덮밥 돈카츠 스키야키
+      샤브샤브 모츠나베 와규 함박 오므라이스 교자 마라탕 곱창 보쌈 감자탕 삼계탕 닭갈비 찌개 비빔밥 중국집 피자 햄버거
+      치즈케이크 베이커리 빙수 다이소 유니클로 무인양품 니토리 이케아 코스트코 교무슈퍼 이치란 스시로 쿠라스시 스타벅스`),
     topics:
       splitWords(`미용실 미장원 헤어샵 이발소 네일 네일샵 속눈썹 마사지 부동산 식당 음식점 밥집 한식
       카페 디저트 빵집 술집 이자카야 고깃집 야키니쿠 치킨 삼겹살 떡볶이 김밥 분식 국밥 냉면 족발 짜장면 짬뽕 순두부

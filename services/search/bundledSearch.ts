@@ -1,5 +1,7 @@
 import type { BundledKind } from "@/constants/searchGroups";
+import type { QueryTerm } from "@/content/glossary/exactTerms";
 import { getLooseTerms } from "@/content/glossary/looseTerms";
+import { FILLER_WORDS } from "@/content/glossary/minorWords";
 
 import type { BundledItem } from "./bundledItem";
 import { findIntentLinks } from "./intentLinks";
@@ -14,6 +16,8 @@ import { createRankedIndex, type RankedMatch } from "./rankedSearch";
 const MAX_NEAR_SPELLING_COUNT = 3;
 /** A loose match is dropped if it scores less than this share of the best match. */
 const MIN_LOOSE_SCORE_SHARE = 0.55;
+/** A loose match below it, such as a part of a word by its sound, is listed as a correction. */
+const MIN_COMPLETE_LOOSE_SCORE = 0.35;
 /** The first keystroke of a word. As a loose term, it would match most items by their initials. */
 const TRAILING_CONSONANT = /(^| )[ㄱ-ㅎ]$/;
 
@@ -53,19 +57,29 @@ function groupMatches(matches: RankedMatch[], isPartial: boolean): ResultGroup[]
   }));
 }
 
-function findGroups(query: string): ResultGroup[] {
+function getContentTerms(query: string): QueryTerm[] {
   const terms = getLooseTerms(query.replace(TRAILING_CONSONANT, ""));
+  const contentTerms = terms.filter(({ word }) => !FILLER_WORDS.has(word));
+  return contentTerms.length > 0 ? contentTerms : terms;
+}
+
+function isPartialMatch({ type, score }: RankedMatch): boolean {
+  return type === "partial" || (type === "loose" && score < MIN_COMPLETE_LOOSE_SCORE);
+}
+
+function findGroups(query: string): ResultGroup[] {
+  const terms = getContentTerms(query);
   const matches = [...rankedIndex.search(query, terms), ...findIntentLinks(query, terms)];
   matches.sort((a, b) => b.score - a.score);
 
   const minLooseScore = (matches[0]?.score ?? 0) * MIN_LOOSE_SCORE_SHARE;
-  const completeMatches = matches.filter(
-    ({ type, score }) => type === "exact" || (type === "loose" && score >= minLooseScore),
-  );
+  const completeMatches = matches
+    .filter((match) => !isPartialMatch(match))
+    .filter(({ type, score }) => type === "exact" || score >= minLooseScore);
   const completeGroups = groupMatches(completeMatches, false);
   const bestCompleteScore = completeMatches[0]?.score ?? 0;
   const partialMatches = matches
-    .filter(({ type, score }) => type === "partial" && score > bestCompleteScore)
+    .filter((match) => isPartialMatch(match) && match.score > bestCompleteScore)
     .filter(({ item }) => !completeGroups.some(({ kind }) => kind === item.kind));
   return [...completeGroups, ...groupMatches(partialMatches, true)];
 }

@@ -8,9 +8,9 @@ interface KindProfile {
 }
 
 const PROCEDURE =
-  "절차 신청 서류 준비 조건 비용 기간 기한 시기 받기 받는 사용 이용 처음 외국인 주의";
+  "절차 신청 서류 준비 조건 비용 기간 기한 시기 받기 받는 사용 이용 처음 외국인 주의 쓰는 작성 내는";
 const VISIT = "위치 주소 지도 가기 길 찾기";
-const OPENING_HOURS = "시간 영업시간 운영 업무 휴무 주말 오늘";
+const OPENING_HOURS = "시간 영업시간 운영 업무 휴무 휴일 주말 오늘 쉬는 날 점심시간";
 const PHONE = "전화 전화번호 번호 연락처 문의 예약";
 const SPEECH = "일본어 일본말 뜻 의미 발음 읽기 읽는 번역 표현 말 말하기 쓰는";
 
@@ -37,11 +37,14 @@ const ENDING_RULES: { kind: BundledKind; ending: RegExp; weight: number }[] = [
   { kind: "sentence", ending: /((?<!필)요|니다|니까)[?!.]*$/, weight: 1.15 },
 ];
 
-export function getKindWeights(query: string): Record<BundledKind, number> {
+/** These kinds only name a thing, so they rank last in a query that states a need. */
+const WEIGHTS_WITH_NEED = { waste: 0.3, word: 0.3 };
+
+export function getKindWeights(query: string, hasNeed: boolean): Record<BundledKind, number> {
   const rules = ENDING_RULES.filter(({ ending }) => ending.test(query));
   const entries = Object.entries(KIND_PROFILES).map(([kind, profile]) => [
     kind,
     (rules.find((rule) => rule.kind === kind) ?? profile).weight,
   ]);
-  return Object.fromEntries(entries);
+  return { ...Object.fromEntries(entries), ...(hasNeed && WEIGHTS_WITH_NEED) };
 }

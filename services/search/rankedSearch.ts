@@ -3,6 +3,7 @@ import type { QueryTerm } from "@/content/glossary/exactTerms";
 import { type BundledItem, getItemFields } from "./bundledItem";
 import { getKindWeights } from "./kindProfiles";
 import type { MatchType } from "./localSearch";
+import { findNeed, type NeedMatch } from "./needMatch";
 import {
   completeLastTerm,
   createPhraseTerm,
@@ -11,12 +12,14 @@ import {
 } from "./termLists";
 import { cacheTermScores } from "./termScoreCache";
 import { createTermScorer } from "./termScorer";
-import { getWeightedScores } from "./weightedScores";
+import { getWeightedScores, type WeightedScore } from "./weightedScores";
 
 /** Below it, the matched words are too small a part of the query, or occur only in long text. */
 const MIN_PARTIAL_SCORE = 0.2;
 /** Of a match that takes the last syllable as still being composed. */
 const COMPLETION_WEIGHT = 0.85;
+/** Of the page that answers a stated need: above a partial match, and below a whole keyword. */
+const NEED_SCORE = 0.7;
 
 export interface RankedMatch {
   item: BundledItem;
@@ -38,8 +41,25 @@ export function createRankedIndex(items: readonly BundledItem[]): RankedIndex {
   const { scoreTerms, warmUpSteps } = createTermScorer(items, getItemFields);
   const scoreLooseTerms = cacheTermScores(scoreTerms);
 
+  /** Returns the page of `need` that lacks the fewest of the other `words`. */
+  function findNeedPage(
+    { text, hrefs }: NeedMatch,
+    words: string[],
+    weightedScores: Map<number, WeightedScore>,
+  ): { index: number; missingWords: string[] } | undefined {
+    const pages = hrefs.map((href) => {
+      const index = items.findIndex((item) => item.href === href);
+      const missingWords = weightedScores.get(index)?.missingWords ?? words;
+      return { index, missingWords: missingWords.filter((word) => !text.includes(word)) };
+    });
+    const [page] = pages.sort((a, b) => a.missingWords.length - b.missingWords.length);
+    return page?.index === -1 ? undefined : page;
+  }
+
   function search(query: string, looseTerms: QueryTerm[]): RankedMatch[] {
-    const kindWeights = getKindWeights(query);
+    const words = looseTerms.map(({ word }) => word);
+    const need = findNeed(query, words);
+    const kindWeights = getKindWeights(query, need !== undefined);
     const matches = new Map<number, RankedMatch>();
 
     /** An item keeps the type of its first match, and the highest score of its complete ones. */
@@ -68,11 +88,15 @@ export function createRankedIndex(items: readonly BundledItem[]): RankedIndex {
       for (const terms of exactTermLists)
         addCompleteMatches("loose", completeLastTerm(terms), COMPLETION_WEIGHT);
     }
-    if (looseTerms.length > 1) {
-      addCompleteMatches("loose", [createPhraseTerm(looseTerms.map(({ word }) => word).join(""))]);
+    if (words.length > 1) addCompleteMatches("loose", [createPhraseTerm(words.join(""))]);
+    const weightedScores = getWeightedScores(items, looseTerms, scoreLooseTerms(looseTerms));
+    const needPage = need && findNeedPage(need, words, weightedScores);
+    if (needPage) {
+      const { index, missingWords } = needPage;
+      const score = Math.max(weightedScores.get(index)?.score ?? 0, NEED_SCORE);
+      weightedScores.set(index, { score, missingWords });
     }
-    const scoresByTerm = scoreLooseTerms(looseTerms);
-    getWeightedScores(items, looseTerms, scoresByTerm).forEach(({ score, missingWords }, index) => {
+    weightedScores.forEach(({ score, missingWords }, index) => {
       if (missingWords.length === 0) addMatch(index, "loose", score);
       else if (score >= MIN_PARTIAL_SCORE)
         addMatch(index, "partial", score, missingWords.join(" "));

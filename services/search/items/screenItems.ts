@@ -6,6 +6,7 @@ import { DEPARTMENT_NAMES, DEPARTMENTS } from "@/contract/departments";
 import { type BundledItem, createLinkItem } from "@/services/search/bundledItem";
 
 const NEAREST_PLACE_KINDS = ["ward_office", "police", "after_hours_clinic"] as const;
+const DEPARTMENT_CONTEXT = ["병원 의사 진료 예약 한국어 통역 외국인"];
 
 export function listScreenItems(): BundledItem[] {
   return [
@@ -13,7 +14,10 @@ export function listScreenItems(): BundledItem[] {
       const { ko, ja } = DEPARTMENT_NAMES[department];
       const link = { ...SHORTCUTS.hospitals, title: `${ko} 찾기` };
       const href = `${link.href}?department=${department}` as const;
-      return { ...createLinkItem("shortcut", href, link), fields: { names: [ko, ja] } };
+      return {
+        ...createLinkItem("shortcut", href, link),
+        fields: { names: [ko, ja], context: DEPARTMENT_CONTEXT },
+      };
     }),
     ...NEAREST_PLACE_KINDS.map((kind) =>
       createLinkItem("shortcut", `/guides/places/${kind}`, {
