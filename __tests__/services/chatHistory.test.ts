@@ -10,7 +10,10 @@ function listNumbers(count: number) {
 
 /** The server's page that ends with `lastNumber`. */
 function createPage(lastNumber: number) {
-  const items = listNumbers(lastNumber).slice(-PAGE_SIZE).reverse().map((number) => ({ number }));
+  const items = listNumbers(lastNumber)
+    .slice(-PAGE_SIZE)
+    .reverse()
+    .map((number) => ({ number }));
   return { items, next_cursor: lastNumber > PAGE_SIZE ? "cursor" : null };
 }
 
@@ -25,7 +28,8 @@ test("any mix of lost events, repeats, refetches and paging ends with each messa
       repeat: () => (history = appendMessage(history, { number: lastNumber }) ?? history),
       deliver: () => (history = appendMessage(history, { number: ++lastNumber }) ?? history),
       loadOlder() {
-        if (history.hasOlder) history = mergeOlderPage(history, createPage(history.messages[0].number - 1));
+        if (history.hasOlder)
+          history = mergeOlderPage(history, createPage(history.messages[0].number - 1));
       },
     };
     for (const name of steps) actions[name]();
