@@ -48,7 +48,7 @@ test("a draft that is reopened while its request is in flight is created once", 
   const post = await submitSale(await server.newMember(), { title: "냉장고 팝니다" });
   const phone = await openApp("/community?board=trade", { as: await server.newMember() });
   await phone.tap(/냉장고 팝니다/);
-  await expect(phone.text(/댓글을 남겨 보세요/)).toBeVisible();
+  await expect(phone.text(/댓글로 남겨 보세요/)).toBeVisible();
   await phone.field("댓글 쓰기").fill("살게요");
   let pausedRoute;
   await phone.page.route(COMMENTS_URL, async (route) => {
@@ -71,7 +71,7 @@ test("a draft that is reopened while its request is in flight is created once", 
 test("after a lost response, other text is a second comment", async ({ openApp, server }) => {
   const post = await submitSale(await server.newMember());
   const phone = await openApp(`/post/${post.id}`, { as: await server.newMember() });
-  await phone.text(/댓글을 남겨 보세요/).waitFor();
+  await phone.text(/댓글로 남겨 보세요/).waitFor();
   await phone.field("댓글 쓰기").fill("살게요");
   await phone.dropNextResponse(COMMENTS_URL);
   await phone.tap("보내기");
