@@ -93,8 +93,10 @@ test("a seller with no keyword alert gets a push for the first comment", async (
 }) => {
   const phone = await openApp("/community?board=trade", { as: await server.newMember() });
   const tokenUpload = phone.page.waitForResponse("**/me/push-token");
+  // Opening the new post marks its notices as read, and a read notice is not pushed.
+  const readMark = phone.page.waitForResponse("**/notices/read");
   await publishSaleWithPhotos(phone);
-  await tokenUpload;
+  await Promise.all([tokenUpload, readMark]);
   const [post] = await fetchPosts(server.guest);
   await submitComment(await server.newMember(), post, { body: "제가 살게요" });
   await expect(phone.role("complementary", "푸시 알림")).toBeVisible();
