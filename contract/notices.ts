@@ -77,5 +77,9 @@ export const markNoticesRead = endpoint({
   method: "POST",
   url: "/notices/read",
   summary: "Mark my notices as read: one by id, those about one post or place, or else all",
-  body: noticeLink.extend({ id: idField.optional() }),
+  body: noticeLink.extend({
+    id: idField.optional(),
+    /** Leaves newer notices unread. It is a duration, so the phone's clock plays no part. */
+    min_age_ms: z.int32().nonnegative().optional(),
+  }),
 });

@@ -91,6 +91,14 @@ test("marking by `post_id` leaves other posts' notices unread", async () => {
   ]);
 });
 
+test("marking with `min_age_ms` leaves newer notices unread", async () => {
+  await submitComment(commenter, post);
+  server.clock.advance(DAY_MS);
+  await submitComment(commenter, post);
+  await author.call(markNoticesRead, { body: { post_id: post.id, min_age_ms: DAY_MS / 2 } });
+  expect(await listInbox(author)).toMatchObject([{ read: false }, { read: true }]);
+});
+
 test("marking by `id` leaves the post's other notices unread", async () => {
   await submitComment(commenter, post);
   await submitComment(commenter, post);

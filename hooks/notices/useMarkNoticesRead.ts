@@ -3,7 +3,7 @@ import { countUnreadNotices, listNotices, markNoticesRead, type Notice } from "@
 import { type ApiMutation, useApiMutation } from "@/hooks/api/useApiMutation";
 import { updateList } from "@/services/api/cacheUpdates";
 
-type NoticeFilter = EndpointInput<typeof markNoticesRead>["body"];
+type NoticeFilter = Omit<EndpointInput<typeof markNoticesRead>["body"], "min_age_ms">;
 
 function matchesFilter(notice: Notice, filter: NoticeFilter): boolean {
   const fieldNames = Object.keys(filter) as (keyof NoticeFilter)[];
@@ -13,9 +13,11 @@ function matchesFilter(notice: Notice, filter: NoticeFilter): boolean {
 export function useMarkNoticesRead({ quiet = false } = {}): ApiMutation<typeof markNoticesRead> {
   return useApiMutation(markNoticesRead, {
     quiet,
-    optimisticUpdate: ({ body }) =>
+    optimisticUpdate: ({ body: { min_age_ms, ...filter } }) =>
       updateList(listNotices, { query: {} }, (notices) =>
-        notices.map((notice) => (matchesFilter(notice, body) ? { ...notice, read: true } : notice)),
+        notices.map((notice) =>
+          matchesFilter(notice, filter) ? { ...notice, read: true } : notice,
+        ),
       ),
     refreshes: [countUnreadNotices],
   });

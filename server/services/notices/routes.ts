@@ -1,4 +1,4 @@
-import { and, eq, isNull, lt, sql } from "drizzle-orm";
+import { and, eq, isNull, lt, lte, sql } from "drizzle-orm";
 
 import { DAY_MS } from "@/contract/japanTime";
 import { countUnreadNotices, listNotices, markNoticesRead } from "@/contract/notices";
@@ -17,15 +17,17 @@ export function registerNoticeRoutes(context: Context): void {
 
   route(countUnreadNotices, ({ member }) => inbox.countUnread(member.id));
 
-  route(markNoticesRead, async ({ member, body: { id, ...link } }) => {
+  route(markNoticesRead, async ({ member, body: { id, min_age_ms, ...link } }) => {
+    const now = clock.now();
     await db
       .update(notices)
-      .set({ read_at: clock.now() })
+      .set({ read_at: now })
       .where(
         and(
           eq(notices.user_id, member.id),
           isNull(notices.read_at),
           id ? eq(notices.id, id) : undefined,
+          min_age_ms ? lte(notices.created_at, new Date(now.getTime() - min_age_ms)) : undefined,
           sql`${notices.link} @> ${JSON.stringify(link)}`,
         ),
       );
