@@ -72,7 +72,7 @@ function createChannelRunner(channel: SyncChannel, options: RunnerOptions): Sync
     isQueued = false;
     cancelScheduledRun();
     const token = options.getToken();
-    if (pause?.token === token && Date.now() < pause.endsAt)
+    if (pause && pause.token === token && Date.now() < pause.endsAt)
       return scheduleRun(pause.endsAt - Date.now());
     try {
       if (token) await syncChannel(channel, token, options);
