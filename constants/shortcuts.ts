@@ -81,12 +81,12 @@ export const SHORTCUTS = {
     aliases: ["증상", "알레르기", "아플 때"],
   },
   hospitals: {
-    title: "한국어가 통하는 병원",
-    detail: "지금 여는 곳부터 보여 드려요",
+    title: "병원 찾기",
+    detail: "한국어 지원 병원과 야간·휴일 진료소",
     icon: "hospital",
     hue: "green",
     href: "/help/hospitals",
-    aliases: ["아플 때"],
+    aliases: ["아플 때", "한국어가 통하는 병원"],
   },
   homeAddress: {
     title: "내 주소",

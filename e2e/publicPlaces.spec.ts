@@ -32,7 +32,7 @@ for (const { name, time, clinic, destination } of VISITS) {
         time: new Date(`${time}+09:00`),
       });
       await mockDirectionsPage(phone);
-      await phone.tap(/^한국어가 통하는 병원/);
+      await phone.tap(/^병원 찾기/);
       await phone.role("checkbox", "소아과").click();
       const firstRow = phone.button(/공공 정보/).first();
       await expect(firstRow).toContainText(`${clinic}영업 중`);

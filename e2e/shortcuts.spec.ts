@@ -36,7 +36,7 @@ test("Emergency leads to the Korean-speaking hospitals at any distance, nearest 
     ...grantLocation(UMEDA_STATION),
     time: "2027-01-20T02:00+09:00",
   });
-  await phone.tap(/^한국어가 통하는 병원/);
+  await phone.tap(/^병원 찾기/);
   await phone.role("checkbox", "소아과").click();
   await expect(phone.button(/인증됨/)).toHaveCount(2);
   // FlashList positions its rows absolutely, so DOM order is not the visible order.
