@@ -49,6 +49,11 @@ async function createGeocodeRequest({ server }: Actors) {
 
 export const PLACE_CASES: RouteCase[] = [
   [
+    "GET /share/places/:id",
+    PUBLIC,
+    async (actors) => ({ params: await createVerifiedPlaceParams(actors) }),
+  ],
+  [
     "GET /places",
     PUBLIC,
     () => ({
