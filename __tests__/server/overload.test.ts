@@ -36,6 +36,10 @@ beforeEach(async () => {
   app.get("/photo", { config: { upstream: "photoStore" } }, respondOnceUnblocked);
   app.get("/sign-in", { config: { delaysExcessRequests: true } }, respondOnceUnblocked);
   app.get("/quick", () => "ok");
+  app.get("/large", () => {
+    startedCount += 1;
+    return "x".repeat(200_000);
+  });
   app.get("/health", () => "ok");
   app.get("/socket", { websocket: true }, () => {});
 });
@@ -72,6 +76,24 @@ async function startBlockingRequests(
 const getDistinctAddress = (index) => `2001:db8:0:${index}::1`;
 
 describe("one caller's requests to a route", () => {
+  test("keep their slots for 500 ms if their responses are large", async () => {
+    const statuses = await startBlockingRequests(5, undefined, "/large");
+    await Promise.all(statuses.slice(0, 4));
+    expect(startedCount).toBe(4);
+    jest.advanceTimersByTime(500);
+    expect(await statuses[4]).toBe(200);
+  });
+
+  test("are refused after waiting for over 5 seconds", async () => {
+    const statuses = await startBlockingRequests(5);
+    const laterTime = performance.now() + 6000;
+    const clock = jest.spyOn(performance, "now").mockReturnValue(laterTime);
+    unblockHandlers();
+    const results = await Promise.all(statuses);
+    clock.mockRestore();
+    expect(results).toEqual([200, 200, 200, 200, 503]);
+  });
+
   test("run 4 at a time", async () => {
     await startBlockingRequests(10);
     expect(startedCount).toBe(4);

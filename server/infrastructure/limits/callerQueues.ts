@@ -8,6 +8,10 @@ const MAX_RUNNING_REQUESTS = 4;
 const MAX_WAITING_REQUESTS = 100;
 /** A request that runs longer is waiting, as for an upload or SMTP, and yields its slot. */
 const SLOT_TIMEOUT_MS = 500;
+/** Below the response timeout, so that the refusal has `Retry-After`. */
+const MAX_WAIT_MS = 5000;
+/** Building a longer response blocks the event loop, so it keeps its slot until `SLOT_TIMEOUT_MS`. */
+const MAX_SMALL_RESPONSE_LENGTH = 100_000;
 
 interface CallerQueue {
   runningCount: number;
@@ -58,15 +62,22 @@ export function queueRequestsByCaller(app: FastifyInstance): void {
   }
 
   app.addHook("preHandler", async (request, reply) => {
+    const queuedAt = performance.now();
     await acquireSlot(request);
     const isAbandoned = reply.sent || reply.raw.destroyed;
     if (isAbandoned || request.routeOptions.config.isWebSocket) releaseSlot(request);
     // Hijacking skips the handler.
     if (isAbandoned) reply.hijack();
+    else if (
+      performance.now() - queuedAt > MAX_WAIT_MS &&
+      !request.routeOptions.config.delaysExcessRequests
+    )
+      throw createOverloadError();
   });
 
-  app.addHook("onSend", (request, _reply, _payload, done) => {
-    releaseSlot(request);
+  app.addHook("onSend", (request, _reply, payload, done) => {
+    const isLarge = typeof payload === "string" && payload.length > MAX_SMALL_RESPONSE_LENGTH;
+    if (!isLarge) releaseSlot(request);
     done();
   });
 }
