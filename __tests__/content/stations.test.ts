@@ -53,6 +53,14 @@ test("the nearest station to Kaiyukan is Osakako, about 500 m away", () => {
   expect(distanceMetres).toBeCloseTo(500, -2);
 });
 
-test("a point far from every listed station has no nearest station", () => {
+test.each([
+  ["布施", { lat: 34.6645, lng: 135.5635 }],
+  ["緑地公園", { lat: 34.7715, lng: 135.4955 }],
+  ["阪急中津", { lat: 34.7098, lng: 135.4925 }],
+])("the local station %s is preferred to a farther Metro station", (expected, point) => {
+  expect(findNearestStation(point).station.name_ja).toBe(expected);
+});
+
+test("a point far from every station has no nearest station", () => {
   expect(findNearestStation({ lat: 34.4172, lng: 135.6511 })).toBeNull();
 });

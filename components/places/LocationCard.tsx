@@ -1,26 +1,20 @@
-import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
 import { MapCard } from "@/components/map/MapCard";
-import { AppText } from "@/components/ui/AppText";
-import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { RowGroup } from "@/components/ui/RowGroup";
-import { Touchable } from "@/components/ui/Touchable";
 import { findNearestStation } from "@/content/places/stations";
 import { copyText } from "@/hooks/ui/copyText";
 import type { PlaceEntry } from "@/services/places/placeEntry";
-import { formatDistance } from "@/services/places/placeFormat";
 import { createEntryPins, getStreetLevelBox } from "@/services/places/placePins";
 
 import { InfoRow } from "./InfoRow";
-import { StationNumbers } from "./StationNumbers";
+import { NearestStationRow } from "./NearestStationRow";
 
 const MAP_HEIGHT = 180;
 
 /** The address of `entry` and, if it has a position, its nearest station and a map. */
 export function LocationCard({ entry }: { entry: PlaceEntry }): ReactNode {
-  const router = useRouter();
   const { address, position } = entry;
   const nearest = position && findNearestStation(position);
   return (
@@ -41,20 +35,7 @@ export function LocationCard({ entry }: { entry: PlaceEntry }): ReactNode {
             />
           }
         />
-        {nearest && (
-          <Touchable onPress={() => router.navigate(`/stations/${nearest.station.id}`)}>
-            <InfoRow
-              icon="train"
-              label="가까운 역"
-              trailing={<Icon name="forward" size={18} ink="muted" />}
-            >
-              <AppText>
-                {`${nearest.station.name_ko}역에서 직선 ${formatDistance(nearest.distanceMetres)}`}
-              </AppText>
-              <StationNumbers station={nearest.station} />
-            </InfoRow>
-          </Touchable>
-        )}
+        {nearest && <NearestStationRow {...nearest} />}
       </RowGroup>
       {position && (
         <MapCard

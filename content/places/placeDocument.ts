@@ -9,7 +9,7 @@ import { findNearestStation } from "./stations";
 import type { PublicPlace } from "./types";
 
 /** Raise it when `getPlaceDocument` or the stations change. The server then reindexes every place. */
-export const PLACE_DOCUMENT_VERSION = 2;
+export const PLACE_DOCUMENT_VERSION = 3;
 
 export const PLACE_TAGS: SearchTags = {
   TAGKOREAN: ["한국어", "한국말", "한국어가능", "한국인", "한인", "韓国語", "韓国語対応"],
