@@ -53,8 +53,11 @@ export const openingHoursField = z.object({
 export type OpeningHours = z.infer<typeof openingHoursField> & {
   /** The inclusive MM-DD range of `year_end`, 12-29 to 01-03 by default. Only bundled places set it. */
   year_end_dates?: typeof DEFAULT_YEAR_END_DATES;
-  /** The MM-DD dates that are closed every year, whatever their day type. Only bundled places set it. */
-  closed_dates?: readonly string[];
+  /**
+   * Another country's holidays as MM-DD, which are closed. The Monday after one on a weekend is its
+   * substitute, whose hours are unknown. Only bundled places set it.
+   */
+  national_days?: readonly string[];
 };
 
 /** The hours in a reply. It declares no shape, since the serializer would validate each union. */
@@ -103,9 +106,18 @@ export function getPeriodsOfType(hours: OpeningHours, { kind, weekday }: DayType
   return periods === "regular" ? hours[weekday] : periods;
 }
 
+function isNationalDay(hours: OpeningHours, epochDay: number): boolean {
+  return hours.national_days?.includes(getMonthDay(epochDay)) ?? false;
+}
+
 function getPeriodsOfDay(hours: OpeningHours, epochDay: number): Period[] | null {
-  if (hours.closed_dates?.includes(getMonthDay(epochDay))) return [];
-  return getPeriodsOfType(hours, getDayType(epochDay, hours.year_end_dates));
+  if (isNationalDay(hours, epochDay)) return [];
+  const dayType = getDayType(epochDay, hours.year_end_dates);
+  const isSubstituteDay =
+    dayType.kind === "regular" &&
+    dayType.weekday === "mon" &&
+    (isNationalDay(hours, epochDay - 1) || isNationalDay(hours, epochDay - 2));
+  return isSubstituteDay ? null : getPeriodsOfType(hours, dayType);
 }
 
 /** Returns the periods that begin on `date`: empty when closed, null when unknown. */

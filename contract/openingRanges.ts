@@ -22,7 +22,7 @@ function getSegmentStart({ kind, weekday }: DayType): number {
 
 /** Returns the int4multirange literal to store. Changing this encoding requires a migration. */
 export function encodeOpenRanges(
-  hours: Omit<OpeningHours, "year_end_dates" | "closed_dates">,
+  hours: Omit<OpeningHours, "year_end_dates" | "national_days">,
 ): string {
   const ranges = DAY_TYPES.flatMap((dayType) => {
     const start = getSegmentStart(dayType);

@@ -30,6 +30,7 @@ describe("readContactsFile", () => {
     [{ id: "embassy", number: "03-0000-0000" }, "[0].id"],
     [{ id: "nurse_line", number: "#7119" }, "[0].number"],
     [{ id: "consulate", number: "06-0000-0000", hour: "24시간" }, '"hour"'],
+    [{ id: "consulate", number: "06-0000-0000", hours: "평일 낮" }, "[0].hours"],
   ])("rejects %j and names %s", async (override, expectedField) => {
     const filePath = await writeContactsFile([override]);
     await expect(readContactsFile(filePath)).rejects.toThrow(expectedField);

@@ -44,6 +44,12 @@ describe("formatClosureNotice", () => {
     );
   });
 
+  test("the consulate may be closed on a Korean substitute holiday", () => {
+    expect(formatClosureNotice("consulate", "2027-08-16", TODAY)).toBe(
+      "마지막 날에는 총영사관이 쉴 수 있어요. 8월 13일 (금)까지 다녀오세요.",
+    );
+  });
+
   test("a deadline at the consulate on a Korean national day names the last open day", () => {
     expect(formatClosureNotice("consulate", "2027-03-01", TODAY)).toBe(
       "마지막 날에는 총영사관이 쉬어요. 2월 26일 (금)까지 다녀오세요.",

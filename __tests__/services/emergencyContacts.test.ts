@@ -16,6 +16,8 @@ test.each([
   ["on a Saturday", "2027-01-09T12:00", NIGHT_NUMBER],
   ["on a Japanese holiday", "2027-01-11T11:00", NIGHT_NUMBER],
   ["on a Korean national day", "2027-03-01T11:00", NIGHT_NUMBER],
+  ["on a Korean substitute holiday", "2027-08-16T11:00", NIGHT_NUMBER],
+  ["on the day after it", "2027-08-17T11:00", OFFICE_NUMBER],
 ])("the consulate's button %s (%s) dials %s", (_, japanTime, expected) => {
   const { mainContacts } = arrangeContacts([], `${japanTime}+09:00`);
   expect(getNumbers(mainContacts)).toEqual(["119", "110", expected]);
@@ -31,6 +33,19 @@ test("a configured night number reaches the consulate's button", () => {
     "090-0000-0000",
   );
 });
+
+test.each([
+  ["평일 09:00–17:00", "16:30", OFFICE_NUMBER],
+  ["평일 ９：００～１７：００", "16:30", OFFICE_NUMBER],
+  ["평일 9:00 - 12:00, 13:30 - 16:00", "12:30", NIGHT_NUMBER],
+])(
+  "with the configured hours %s, the consulate's button at %s dials %s",
+  (hours, time, expected) => {
+    const overrides = [{ id: "consulate", number: OFFICE_NUMBER, hours }];
+    const { mainContacts } = arrangeContacts(overrides, `2027-01-08T${time}+09:00`);
+    expect(getNumbers(mainContacts)).toContain(expected);
+  },
+);
 
 describe("the 119 script", () => {
   const scriptIds = CALL_SCRIPT.flatMap(({ cardIds }) => cardIds);

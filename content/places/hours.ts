@@ -1,7 +1,7 @@
 import { DAY_MINUTES, type OpeningHours, type Period } from "@/contract/openingHours";
 
-type Day = Exclude<keyof OpeningHours, "year_end_dates" | "closed_dates">;
-type TimeRange = `${number}:${number}-${number}:${number}`;
+type Day = Exclude<keyof OpeningHours, "year_end_dates" | "national_days">;
+export type TimeRange = `${number}:${number}-${number}:${number}`;
 /** Days and their periods. A rule without periods closes its days. */
 type HoursRule = readonly [days: readonly Day[], ...periods: TimeRange[]];
 

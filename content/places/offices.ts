@@ -1,6 +1,7 @@
 import { EMERGENCY_SOURCE, MAIN_CONTACTS } from "@/content/emergency";
 import { IMMIGRATION_BUREAU, type Office, type Ward, WARD_SOURCE, WARDS } from "@/content/wards";
 
+import { parseConsulateHours } from "./consulateHours";
 import { createHours, MON_TO_FRI } from "./hours";
 import { IMMIGRATION_SOURCE } from "./sources";
 import type { PublicPlace } from "./types";
@@ -16,8 +17,7 @@ const WARD_OFFICE_PHONES: Record<Ward["id"], string | null> = {
   tennoji: "06-6774-9986", tsurumi: "06-6915-9625", yodogawa: "06-6308-9986",
 };
 const WARD_OFFICE_HOURS = createHours([MON_TO_FRI, "09:00-17:30"], [["holiday", "year_end"]]);
-/** MM-DD. Korea's missions close on these as well as on the host country's holidays. */
-const KOREAN_NATIONAL_DAYS = ["03-01", "07-17", "08-15", "10-03", "10-09"];
+const CONSULATE_CONTACT = MAIN_CONTACTS.find(({ id }) => id === "consulate");
 
 function pickOfficeFields(
   office: Office,
@@ -35,11 +35,8 @@ export const OFFICES: readonly PublicPlace[] = [
     aliases: ["한국 영사관", "대사관"],
     address: "大阪市中央区西心斎橋2-3-4",
     position: { lat: 34.66919, lng: 135.49948 },
-    phone: MAIN_CONTACTS.find(({ id }) => id === "consulate")?.number ?? null,
-    hours: {
-      ...createHours([MON_TO_FRI, "09:00-16:00"], [["holiday", "year_end"]]),
-      closed_dates: KOREAN_NATIONAL_DAYS,
-    },
+    phone: CONSULATE_CONTACT?.number ?? null,
+    hours: parseConsulateHours(CONSULATE_CONTACT?.hours ?? ""),
     koreanSupport: ["staff"],
     note: "삼일절, 제헌절, 광복절, 개천절, 한글날에도 쉬어요. 한국의 대체 공휴일과 점심시간에 여는지는 총영사관에 확인해 주세요.",
     source: { ...EMERGENCY_SOURCE, name: "주오사카 총영사관" },

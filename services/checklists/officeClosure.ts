@@ -1,7 +1,7 @@
 import type { OfficeKind, StepPlace } from "@/content/checklists/step";
 import { OFFICES } from "@/content/places/offices";
 import { addDays, type JapanDate, startOfDate } from "@/contract/japanTime";
-import { isOpenOnDate, type OpeningHours } from "@/contract/openingHours";
+import { getPeriodsOnDate, isOpenOnDate, type OpeningHours } from "@/contract/openingHours";
 import { formatDay } from "@/services/ui/format";
 
 const OFFICE_NAMES: Record<OfficeKind, string> = {
@@ -29,6 +29,7 @@ function isFourthSunday(date: JapanDate): boolean {
 }
 
 function formatClosure(kind: OfficeKind, date: JapanDate): string {
+  if (getPeriodsOnDate(getOfficeHours(kind), date) === null) return "쉴 수 있어요";
   return kind === "ward_office" && isFourthSunday(date) ? "일부 창구만 열어요" : "쉬어요";
 }
 

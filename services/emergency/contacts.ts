@@ -1,6 +1,6 @@
 import { applyContactOverrides } from "@/content/contactOverrides";
 import { MAIN_CONTACTS, SUPPORT_CONTACTS } from "@/content/emergency";
-import { OFFICES } from "@/content/places/offices";
+import { parseConsulateHours } from "@/content/places/consulateHours";
 import type { ContactOverride } from "@/contract/config";
 import type { Instant } from "@/contract/japanTime";
 import { isOpenAt } from "@/contract/openingHours";
@@ -8,11 +8,6 @@ import { isOpenAt } from "@/contract/openingHours";
 interface Contacts {
   mainContacts: typeof MAIN_CONTACTS;
   supportContacts: typeof SUPPORT_CONTACTS;
-}
-
-function isConsulateOpen(instant: Instant): boolean {
-  const hours = OFFICES.find(({ id }) => id === "consulate")?.hours ?? null;
-  return isOpenAt(hours, instant);
 }
 
 /** Swaps the consulate's office and night line unless the office is known to be open at `instant`. */
@@ -24,7 +19,9 @@ export function arrangeContacts(
   const supportContacts = applyContactOverrides(SUPPORT_CONTACTS, overrides);
   const office = mainContacts.find(({ id }) => id === "consulate");
   const nightLine = supportContacts.find(({ id }) => id === "consulate_night");
-  if (!office || !nightLine || isConsulateOpen(instant)) return { mainContacts, supportContacts };
+  if (!office || !nightLine || isOpenAt(parseConsulateHours(office.hours), instant)) {
+    return { mainContacts, supportContacts };
+  }
   return {
     mainContacts: mainContacts.map((contact) =>
       contact === office ? { ...nightLine, id: office.id } : contact,
