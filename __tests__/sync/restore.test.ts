@@ -9,6 +9,10 @@ import { dropResponse, setUpSyncTests, syncInOrder } from "@/test-utils/syncDevi
 const { server, startGuestDevice, startMemberDevice } = setUpSyncTests();
 let member, first, second, planId, dump;
 
+function createDump() {
+  dump = execFileSync("pg_dump", ["--format=custom", server.databaseUrl]);
+}
+
 function restoreDump() {
   const options = ["--clean", "--no-owner", "--single-transaction", "--dbname", server.databaseUrl];
   execFileSync("pg_restore", options, { input: dump });
@@ -48,7 +52,7 @@ beforeEach(async () => {
   first.answerWord(1, false);
   await first.sync();
   second = await startMemberDevice(member);
-  dump = execFileSync("pg_dump", ["--format=custom", server.databaseUrl]);
+  createDump();
 });
 
 test("a session that ended after the backup stays ended", async () => {
@@ -96,6 +100,23 @@ test("deletions made after the backup are repeated", async () => {
   await restoreAndSignIn();
   await syncInOrder(first, second);
   expect([second.getTitles(), second.getSettings()]).toEqual([[], undefined]);
+});
+
+test("each of 120 deletions made after the backup is repeated", async () => {
+  const ids = Array.from({ length: 120 }, () => first.addPlan("deleted"));
+  const starred_at = server.clock.now().toISOString();
+  for (const id of ids) first.saveRecord("starred_sentences", id, { starred_at });
+  await first.sync();
+  createDump();
+  for (const id of ids) first.deletePlan(id);
+  first.deleteRecord("starred_sentences", ...ids);
+  await syncInOrder(first, first);
+
+  await restoreAndSignIn();
+  await syncInOrder(first, second);
+
+  expect(second.getTitles()).toEqual(["backed up"]);
+  expect(second.getRecords("starred_sentences").size).toBe(0);
 });
 
 test.each([

@@ -3,7 +3,6 @@ import type { Edit } from "@/contract/sync";
 import { addCopySuffix } from "@/services/planner/plans";
 import { hasChanges, mergePlans } from "@/services/planner/threeWayMerge";
 import { createEdit, isSameEdit } from "@/stores/sync/edits";
-import { pruneTombstones } from "@/stores/sync/tombstones";
 import { getTripDaysByPlanId } from "@/stores/trips/tripDays";
 
 import { createPlanEntry, type PlanEntry } from "./planner";
@@ -77,5 +76,5 @@ export function mergeVersions(entries: PlanEntry[], versions: PlanVersion[]): Pl
   for (const version of versions) {
     if (!entriesById.get(version.id)?.edit) entriesById.set(version.id, version);
   }
-  return pruneTombstones([...entriesById.values()], ({ plan, edit }) => !plan && !edit);
+  return [...entriesById.values()];
 }

@@ -3,7 +3,6 @@ import { z } from "zod";
 import { createPersistedStore } from "@/stores/storage/persisted";
 
 import { type RecordEntry, recordEntrySchema } from "./recordEntry";
-import { pruneTombstones } from "./tombstones";
 
 const stateSchema = z.object({
   /** Includes the collections and fields of newer apps, since `cursor` has passed them. */
@@ -40,7 +39,10 @@ function applyUpdates(entries: RecordEntry[], updates: EntryUpdate[]): RecordEnt
   const entriesByKey = new Map(entries.map((entry) => [entry.key, entry]));
   for (const { key, getNextEntry } of updates)
     entriesByKey.set(key, getNextEntry(entriesByKey.get(key) ?? { key, revision: 0, value: null }));
-  return pruneTombstones([...entriesByKey.values()], ({ value, pending }) => !value && !pending);
+  // A record that was deleted before the server stored it needs no tombstone.
+  return [...entriesByKey.values()].filter(
+    ({ value, pending, revision }) => value || pending || revision > 0,
+  );
 }
 
 /** Applies `updates` in one state change. Other collections keep their identity. */

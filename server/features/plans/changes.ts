@@ -1,4 +1,4 @@
-import { and, count, eq, inArray, sql } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, sql } from "drizzle-orm";
 import { isDeepStrictEqual } from "node:util";
 
 import { MAX_PAGE_BYTES } from "@/contract/paging";
@@ -6,7 +6,6 @@ import { type Plan, PLAN_LIMITS, type PlanChange, type PlanResult } from "@/cont
 import { countJsonBytes } from "@/contract/sync";
 import type { Context } from "@/server/context";
 import type { Database } from "@/server/infrastructure/database/connection";
-import { onlyRow } from "@/server/infrastructure/database/results";
 import { digest } from "@/server/infrastructure/digest";
 import { runSyncTransaction, type SyncState } from "@/server/services/sync/receipts";
 
@@ -23,13 +22,8 @@ interface BatchState {
   planCount: number;
 }
 
-async function countPlans(db: Database, userId: string): Promise<number> {
-  const { planCount } = await db
-    .select({ planCount: count(dayPlans.plan) })
-    .from(dayPlans)
-    .where(eq(dayPlans.user_id, userId))
-    .then(onlyRow);
-  return planCount;
+function countPlans(db: Database, userId: string): Promise<number> {
+  return db.$count(dayPlans, and(eq(dayPlans.user_id, userId), isNotNull(dayPlans.plan)));
 }
 
 async function loadBatchState(

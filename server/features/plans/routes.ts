@@ -1,9 +1,8 @@
-import { and, eq, getTableColumns, gt, isNull, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, gt, sql } from "drizzle-orm";
 
 import { changePlans, listPlans } from "@/contract/plans";
 import type { Context } from "@/server/context";
 import { PAGE_LIMIT, toByteLimitedPage } from "@/server/infrastructure/http/paging";
-import { scheduleTombstoneCleanup } from "@/server/services/sync/tombstones";
 
 import { applyPlanChanges } from "./changes";
 import { dayPlans } from "./tables";
@@ -31,6 +30,4 @@ export function registerPlanRoutes(context: Context): void {
   route(changePlans, async ({ member, body }) => ({
     results: await applyPlanChanges(context, member.id, body.changes),
   }));
-
-  scheduleTombstoneCleanup(context, dayPlans, isNull(dayPlans.plan));
 }

@@ -1,6 +1,8 @@
+import { isNotNull } from "drizzle-orm";
 import {
   bigint,
   boolean,
+  index,
   jsonb,
   pgTable,
   primaryKey,
@@ -28,6 +30,7 @@ export const dayPlans = pgTable(
   (row) => [
     primaryKey({ columns: [row.user_id, row.id] }),
     uniqueIndex().on(row.user_id, row.revision),
+    index().on(row.user_id).where(isNotNull(row.plan)),
   ],
 );
 export type PlanRow = Omit<typeof dayPlans.$inferSelect, "user_id">;

@@ -1,4 +1,4 @@
-import { and, count, eq, inArray, sql } from "drizzle-orm";
+import { and, count, eq, inArray, isNotNull, sql } from "drizzle-orm";
 
 import type { Database } from "@/server/infrastructure/database/connection";
 
@@ -36,9 +36,9 @@ export async function loadBatch(
     .from(syncedRecords)
     .where(and(isInCollections, inArray(syncedRecords.key, keys)));
   const counts = await tx
-    .select({ collection: syncedRecords.collection, recordCount: count(syncedRecords.value) })
+    .select({ collection: syncedRecords.collection, recordCount: count() })
     .from(syncedRecords)
-    .where(isInCollections)
+    .where(and(isInCollections, isNotNull(syncedRecords.value)))
     .groupBy(syncedRecords.collection);
 
   const storedRows = new Map(rows.map((row) => [formatId(row), row]));

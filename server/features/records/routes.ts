@@ -1,10 +1,9 @@
-import { and, eq, gt, isNull, sql } from "drizzle-orm";
+import { and, eq, gt, sql } from "drizzle-orm";
 
 import { changeRecords, listRecords, RECORDS_PER_REQUEST } from "@/contract/records";
 import type { Context } from "@/server/context";
 import { createLiteralLimit } from "@/server/infrastructure/database/preparedStatements";
 import { toByteLimitedPage } from "@/server/infrastructure/http/paging";
-import { scheduleTombstoneCleanup } from "@/server/services/sync/tombstones";
 
 import { applyRecordChanges } from "./changes";
 import { syncedRecords } from "./tables";
@@ -31,6 +30,4 @@ export function registerRecordRoutes(context: Context): void {
   route(changeRecords, async ({ member, body }) => ({
     results: await applyRecordChanges(context, member.id, body.changes),
   }));
-
-  scheduleTombstoneCleanup(context, syncedRecords, isNull(value));
 }

@@ -1,4 +1,5 @@
-import { jsonb, pgTable, primaryKey, text, uniqueIndex } from "drizzle-orm/pg-core";
+import { isNotNull } from "drizzle-orm";
+import { index, jsonb, pgTable, primaryKey, text, uniqueIndex } from "drizzle-orm/pg-core";
 
 import type { RecordFields } from "@/contract/records";
 import { createUserIdColumn } from "@/server/infrastructure/identity/tables";
@@ -21,6 +22,7 @@ export const syncedRecords = pgTable(
   (record) => [
     primaryKey({ columns: [record.user_id, record.collection, record.key] }),
     uniqueIndex().on(record.user_id, record.revision),
+    index().on(record.user_id, record.collection).where(isNotNull(record.value)),
   ],
 );
 export type RecordRow = Omit<typeof syncedRecords.$inferSelect, "user_id">;

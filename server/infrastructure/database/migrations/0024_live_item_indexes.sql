@@ -1,0 +1,2 @@
+CREATE INDEX "day_plans_user_id_index" ON "day_plans" USING btree ("user_id") WHERE "day_plans"."plan" is not null;--> statement-breakpoint
+CREATE INDEX "synced_records_user_id_collection_index" ON "synced_records" USING btree ("user_id","collection") WHERE "synced_records"."value" is not null;
