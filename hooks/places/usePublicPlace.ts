@@ -1,13 +1,15 @@
+import { applyContactOverrides } from "@/content/contactOverrides";
 import { MAIN_CONTACTS } from "@/content/emergency";
+import { parseConsulateHours } from "@/content/places/consulateHours";
 import { findPublicPlace } from "@/content/places/publicPlaces";
 import type { PublicPlace } from "@/content/places/types";
 import { useFeed } from "@/hooks/api/useFeed";
-import { applyContactOverrides } from "@/content/contactOverrides";
 
-/** Returns the public place `id`. The operator's correction of an emergency number applies to it. */
+/** Returns the public place `id`. The consulate has the number and hours that the operator configured. */
 export function usePublicPlace(id: string): PublicPlace | undefined {
   const overrides = useFeed("config").value?.emergency_contacts;
   const place = findPublicPlace(id);
-  const contact = applyContactOverrides(MAIN_CONTACTS, overrides).find((item) => item.id === id);
-  return place && contact ? { ...place, phone: contact.number } : place;
+  const consulate = applyContactOverrides(MAIN_CONTACTS, overrides).find((item) => item.id === id);
+  if (!place || !consulate) return place;
+  return { ...place, phone: consulate.number, hours: parseConsulateHours(consulate.hours) };
 }
