@@ -12,7 +12,7 @@ import { useFeedStore } from "./api/feeds";
 import { useHomeAddressStore } from "./emergency/homeAddress";
 import { useOpenedPushStore } from "./notices/openedPushes";
 import type { StoreErrorListener, Persistence } from "./storage/persisted";
-import { usePlannerStore } from "./planner/planner";
+import { usePlannerStore } from "./planner/planStore";
 import { useReadingStore } from "./learn/reading";
 import { useRecentSearchStore } from "./search/recentSearches";
 import { useSubmittedTermStore } from "./search/submittedTerms";

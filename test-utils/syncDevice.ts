@@ -33,6 +33,7 @@ function loadAppModules() {
       ...jest.requireActual("@/services/api/client"),
       ...jest.requireActual("@/stores/checklists/checklists"),
       ...jest.requireActual("@/stores/planner/planner"),
+      ...jest.requireActual("@/stores/planner/planStore"),
       ...jest.requireActual("@/stores/trips/trips"),
       ...jest.requireActual("@/stores/expenses/expenses"),
       ...jest.requireActual("@/stores/registry"),

@@ -2,7 +2,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { setTick, useTickStore } from "@/stores/checklists/checklists";
-import { createPlan, deletePlan, findPlan, usePlannerStore } from "@/stores/planner/planner";
+import { createPlan, deletePlan, findPlan } from "@/stores/planner/planner";
+import { usePlannerStore } from "@/stores/planner/planStore";
 import { renderApp } from "@/test-utils/renderApp";
 
 jest.mock("expo-crypto", () => jest.requireActual("@/test-utils/nodeCrypto"));

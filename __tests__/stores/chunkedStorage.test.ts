@@ -2,7 +2,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { PLAN_LIMITS } from "@/contract/plans";
 import { createChunkedStorage } from "@/stores/storage/chunkedStorage";
-import { createPlan, usePlannerStore } from "@/stores/planner/planner";
+import { createPlan } from "@/stores/planner/planner";
+import { usePlannerStore } from "@/stores/planner/planStore";
 
 const ANDROID_VALUE_LIMIT_BYTES = 2_000_000;
 const LONG_TEXT = "가".repeat(1_200_000);

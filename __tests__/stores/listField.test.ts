@@ -76,6 +76,25 @@ test("a save that fails between the item and the root leaves the previous list",
   expect(await loadNotes()).toEqual([FIRST, SECOND]);
 });
 
+test("an item that is replaced during the save of a longer list is saved too", async () => {
+  const store = await loadStore();
+  AsyncStorage.setItem.mockImplementationOnce((key, value) => {
+    store.replaceItem(0, EDITED);
+    return AsyncStorage.multiSet([[key, value]]);
+  });
+  store.setState(({ notes }) => ({ notes: [...notes, FIRST] }));
+  await store.saved();
+  expect(await loadNotes()).toEqual([EDITED, SECOND, FIRST]);
+});
+
+test("a replaced item whose write failed is written by the next save", async () => {
+  const store = await loadStore();
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error("disk is full"));
+  store.replaceItem(1, EDITED);
+  await store.saved();
+  expect(await loadNotes()).toEqual([FIRST, EDITED]);
+});
+
 test("an item that spans several chunks survives the save of another item", async () => {
   const longNote = { text: "가".repeat(1_200_000) };
   await saveNotes([longNote, SECOND]);

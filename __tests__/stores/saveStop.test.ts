@@ -1,4 +1,5 @@
-import { createPlan, deleteStop, saveStop, usePlannerStore } from "@/stores/planner/planner";
+import { createPlan, deleteStop, saveStop } from "@/stores/planner/planner";
+import { usePlannerStore } from "@/stores/planner/planStore";
 
 jest.mock("expo-crypto", () => jest.requireActual("@/test-utils/nodeCrypto"));
 

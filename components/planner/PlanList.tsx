@@ -15,6 +15,7 @@ import { useToday } from "@/hooks/ui/useToday";
 import { useConnection } from "@/providers/ConnectionProvider";
 import { sortByDate } from "@/services/planner/plans";
 import { getEndDate, type SavedTrip } from "@/services/trips/tripDays";
+import { getEntryLookup, usePlannerStore } from "@/stores/planner/planStore";
 import { type RecordState, selectEntries, useRecordStore } from "@/stores/sync/recordStore";
 
 import { PlanRow } from "./PlanRow";
@@ -31,13 +32,18 @@ function areTripsSynced(state: RecordState): boolean {
   );
 }
 
+function PlannerSyncNote(): ReactNode {
+  const arePlansSynced = usePlannerStore(() => getEntryLookup().pendingEntries.size === 0);
+  const isSynced = useRecordStore(areTripsSynced) && arePlansSynced;
+  return <SyncNote isSynced={isSynced} />;
+}
+
 /** The trips and the plans outside them, upcoming ones first. */
 export function PlanList(): ReactNode {
   const router = useRouter();
   const plans = usePlans();
   const today = useToday();
   const trips = useTrips().map((trip) => ({ id: trip.id, date: getSortDate(trip, today), trip }));
-  const isSynced = useRecordStore(areTripsSynced) && plans.every((plan) => plan.isSynced);
   const { openPlan, confirmAndDeletePlan } = usePlanActions();
   const refreshProps = usePullToRefresh(useConnection().sync.syncNow);
   const items = sortByDate([...trips, ...plans.filter(({ tripDay }) => !tripDay)], today);
@@ -65,7 +71,7 @@ export function PlanList(): ReactNode {
           action={{ label: "추천 코스 보기", onPress: () => router.navigate("/itineraries") }}
         />
       }
-      footer={items.length > 0 && <SyncNote isSynced={isSynced} />}
+      footer={items.length > 0 && <PlannerSyncNote />}
     />
   );
 }

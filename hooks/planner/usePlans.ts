@@ -7,12 +7,11 @@ import { useRecords } from "@/hooks/sync/useRecords";
 import { useToday } from "@/hooks/ui/useToday";
 import { sortByDate } from "@/services/planner/plans";
 import type { TripDay } from "@/services/trips/tripDays";
-import { type PlanEntry, usePlannerStore } from "@/stores/planner/planner";
+import { findEntry, type PlanEntry, usePlannerStore } from "@/stores/planner/planStore";
 import { getTripDaysByPlanId } from "@/stores/trips/tripDays";
 
 export interface SavedPlan extends Plan {
   id: string;
-  isSynced: boolean;
   refusal?: Refusal;
   /** Set when the plan is a day of a trip. */
   tripDay?: TripDay;
@@ -21,68 +20,49 @@ export interface SavedPlan extends Plan {
 type TripDays = ReadonlyMap<string, TripDay>;
 
 function toSavedPlan(
-  { id, plan, edit, refusal }: PlanEntry,
+  { id, plan, refusal }: Pick<PlanEntry, "id" | "plan" | "refusal">,
   tripDays: TripDays,
 ): SavedPlan | undefined {
   const tripDay = tripDays.get(id);
-  return plan ? { ...plan, ...tripDay?.header, id, isSynced: !edit, refusal, tripDay } : undefined;
+  return plan ? { ...plan, ...tripDay?.header, id, refusal, tripDay } : undefined;
 }
 
 function useTripDays(): TripDays {
   return getTripDaysByPlanId(useRecords("trips"));
 }
 
-/** Re-renders only when the entry that `selectEntry` returns has changed. */
-function useSelectedPlan(
-  selectEntry: (entries: PlanEntry[], tripDays: TripDays) => PlanEntry | undefined,
-): SavedPlan | undefined {
-  const tripDays = useTripDays();
-  const entry = usePlannerStore(({ entries }) => selectEntry(entries, tripDays));
-  return useMemo(() => entry && toSavedPlan(entry, tripDays), [entry, tripDays]);
-}
-
+/** Re-renders when the plan `id` changes, but not when it syncs. */
 export function usePlan(id: string): SavedPlan | undefined {
-  return useSelectedPlan((entries) => entries.find((entry) => entry.id === id));
+  const tripDays = useTripDays();
+  const plan = usePlannerStore(() => findEntry(id)?.plan ?? null);
+  const refusal = usePlannerStore(() => findEntry(id)?.refusal);
+  return useMemo(() => toSavedPlan({ id, plan, refusal }, tripDays), [id, plan, refusal, tripDays]);
 }
 
-/** The earliest plan from today on. A trip's day counts once it has a stop. */
-export function useNextPlan(): SavedPlan | undefined {
-  const today = useToday();
-  return useSelectedPlan((entries, tripDays) => {
-    let next: { entry: PlanEntry; date: string } | undefined;
-    for (const entry of entries) {
-      const tripDay = tripDays.get(entry.id);
-      if (!entry.plan || (tripDay && entry.plan.stops.length === 0)) continue;
-      const { date } = tripDay?.header ?? entry.plan;
-      if (date >= today && (!next || date < next.date)) next = { entry, date };
-    }
-    return next?.entry;
-  });
-}
-
-/** Follows the store only while the screen has focus, so a list under the plan screen costs an edit nothing. */
-function useEntriesWhileFocused(): PlanEntry[] {
+/**
+ * All plans on this device, upcoming ones first. It follows the store only while the screen has
+ * focus, so the screens under a plan's add nothing to an edit.
+ */
+export function usePlans(): SavedPlan[] {
   const [state, setState] = useState(usePlannerStore.getState);
+  const tripDays = useTripDays();
+  const today = useToday();
   useFocusEffect(
     useCallback(() => {
       setState(usePlannerStore.getState());
       return usePlannerStore.subscribe((nextState) => setState(nextState));
     }, []),
   );
-  return state.entries;
+  return useMemo(() => {
+    const plans = state.entries.flatMap((entry) => toSavedPlan(entry, tripDays) ?? []);
+    return sortByDate(plans, today);
+  }, [state, tripDays, today]);
 }
 
-/** All plans on this device, upcoming ones first. */
-export function usePlans(): SavedPlan[] {
-  const entries = useEntriesWhileFocused();
-  const tripDays = useTripDays();
+/** The earliest plan from today on. A trip's day counts once it has a stop. */
+export function useNextPlan(): SavedPlan | undefined {
   const today = useToday();
-  return useMemo(
-    () =>
-      sortByDate(
-        entries.flatMap((entry) => toSavedPlan(entry, tripDays) ?? []),
-        today,
-      ),
-    [entries, tripDays, today],
+  return usePlans().find(
+    ({ date, stops, tripDay }) => date >= today && (!tripDay || stops.length > 0),
   );
 }

@@ -3,7 +3,8 @@ import { useShallow } from "zustand/react/shallow";
 
 import type { Plan } from "@/contract/plans";
 import { listTripDays, type SavedTrip, type TripDay } from "@/services/trips/tripDays";
-import { usePlannerStore } from "@/stores/planner/planner";
+import { findPlan } from "@/stores/planner/planner";
+import { usePlannerStore } from "@/stores/planner/planStore";
 
 export interface ScheduledDay extends TripDay {
   /** Has no stops while the day has no stored plan. */
@@ -13,9 +14,7 @@ export interface ScheduledDay extends TripDay {
 export function useTripSchedule(trip: SavedTrip): ScheduledDay[] {
   const days = useMemo(() => listTripDays(trip), [trip]);
   const stopsByDay = usePlannerStore(
-    useShallow(({ entries }) =>
-      days.map(({ planId }) => entries.find(({ id }) => id === planId)?.plan?.stops),
-    ),
+    useShallow(() => days.map(({ planId }) => findPlan(planId)?.stops)),
   );
   return useMemo(
     () =>

@@ -3,20 +3,15 @@ import {
   listPlans,
   PLAN_CHANGES_PER_REQUEST,
   type PlanResult,
+  type PlanVersion,
 } from "@/contract/plans";
+import { hasChanges } from "@/services/planner/threeWayMerge";
 import { getFirstBatch } from "@/stores/sync/batches";
 import type { ShowMessage, SendRequest, SyncChannel } from "@/stores/sync/channel";
 
 import { findChangedStops, type LocalEdit, mergeMovedStops } from "./movedStops";
-import {
-  applyResult,
-  getMergeBase,
-  markAsLost,
-  markAsSent,
-  mergeVersions,
-  type SentChange,
-} from "./planMerge";
-import { usePlannerStore } from "./planner";
+import { applyResult, getMergeBase, markAsLost, markAsSent, type SentChange } from "./planMerge";
+import { findEntry, getEntryLookup, saveEntries, usePlannerStore } from "./planStore";
 
 const CONFLICT_MESSAGE = "다른 기기에서도 고친 일정이 있어서 둘 다 남겼어요";
 const REFUSAL_MESSAGE = "계정에 저장하지 못한 일정이 있어요. 내 일정에서 확인해 주세요";
@@ -24,19 +19,15 @@ const TOO_LARGE: PlanResult = { outcome: "refused", reason: "too_large" };
 
 /** Deletions come first, since they free quota for new plans. */
 function listPendingChanges(): SentChange[] {
-  const changes = usePlannerStore
-    .getState()
-    .entries.flatMap(({ id, revision, plan, edit, isResend }) =>
+  const changes = [...getEntryLookup().pendingEntries.values()].flatMap(
+    ({ id, revision, plan, edit, isResend }) =>
       edit ? { id, revision, plan, edit, is_resend: isResend } : [],
-    );
+  );
   return [...changes.filter(({ plan }) => !plan), ...changes.filter(({ plan }) => plan)];
 }
 
 function markBatchAsSent(batch: SentChange[]): void {
-  const sentIds = new Set(batch.map(({ id }) => id));
-  usePlannerStore.setState(({ entries }) => ({
-    entries: entries.map((entry) => (sentIds.has(entry.id) ? markAsSent(entry) : entry)),
-  }));
+  saveEntries(batch.flatMap(({ id }) => findEntry(id) ?? []).map(markAsSent));
 }
 
 function storeResults(
@@ -44,21 +35,23 @@ function storeResults(
   results: Record<string, PlanResult>,
   showMessage: ShowMessage,
 ): void {
-  const sentChanges = new Map(batch.map((change) => [change.id, change]));
   const messages = new Set<string>();
   const localEdits: LocalEdit[] = [];
-  const entries = usePlannerStore.getState().entries.flatMap((entry) => {
-    const sent = sentChanges.get(entry.id);
-    const result = results[entry.id];
-    if (!sent || !result) return [entry];
+  const entries = batch.flatMap((sent) => {
+    const entry = findEntry(sent.id);
+    const result = results[sent.id];
+    if (!entry || !result) return [];
     localEdits.push({ base: getMergeBase(entry, result), plan: entry.plan });
     const replacements = applyResult(entry, sent, result);
     if (replacements.length > 1) messages.add(CONFLICT_MESSAGE);
     if (result.outcome === "refused" && !entry.refusal) messages.add(REFUSAL_MESSAGE);
     return replacements;
   });
-  usePlannerStore.setState({ entries });
-  mergeMovedStops([...sentChanges.keys()], findChangedStops(localEdits));
+  saveEntries(entries);
+  mergeMovedStops(
+    batch.map(({ id }) => id),
+    findChangedStops(localEdits),
+  );
   for (const message of messages) showMessage(message);
 }
 
@@ -84,12 +77,19 @@ async function pushChanges(sendRequest: SendRequest, showMessage: ShowMessage): 
   }
 }
 
+/** An entry with an unconfirmed edit is skipped, and resolved when it is pushed. */
+function shouldStoreVersion(version: PlanVersion): boolean {
+  const entry = findEntry(version.id);
+  return !entry || (!entry.edit && hasChanges(entry, version));
+}
+
 async function pullChanges(sendRequest: SendRequest): Promise<void> {
   const query = { cursor: String(usePlannerStore.getState().cursor) };
   const { items, next_cursor } = await sendRequest(listPlans, { query });
   const cursor = items.at(-1)?.revision;
   if (!cursor) return;
-  usePlannerStore.setState(({ entries }) => ({ entries: mergeVersions(entries, items), cursor }));
+  saveEntries(items.filter(shouldStoreVersion));
+  usePlannerStore.setState({ cursor });
   mergeMovedStops(items.map(({ id }) => id));
   if (next_cursor) await pullChanges(sendRequest);
 }
@@ -97,14 +97,13 @@ async function pullChanges(sendRequest: SendRequest): Promise<void> {
 export const planChannel: SyncChannel = {
   // A rejected plan is retried by the next run but does not trigger one.
   subscribe: (listener) =>
-    usePlannerStore.subscribe(({ entries }) => {
-      if (entries.some(({ edit, refusal }) => edit && !refusal)) listener();
+    usePlannerStore.subscribe(() => {
+      for (const { refusal } of getEntryLookup().pendingEntries.values())
+        if (!refusal) return listener();
     }),
-  hasUnsyncedChanges: () => usePlannerStore.getState().entries.some(({ edit }) => edit),
-  getLatestRevision() {
-    const { entries, cursor } = usePlannerStore.getState();
-    return Math.max(cursor, ...entries.map(({ revision }) => revision));
-  },
+  hasUnsyncedChanges: () => getEntryLookup().pendingEntries.size > 0,
+  getLatestRevision: () =>
+    Math.max(usePlannerStore.getState().cursor, getEntryLookup().latestRevision),
   recoverLostData(retainedRevision) {
     usePlannerStore.setState(({ entries, cursor }) => ({
       entries: entries.map((entry) =>

@@ -5,7 +5,8 @@ import { hasChanges, mergePlans } from "@/services/planner/threeWayMerge";
 import { createEdit, isSameEdit } from "@/stores/sync/edits";
 import { getTripDaysByPlanId } from "@/stores/trips/tripDays";
 
-import { createPlanEntry, type PlanEntry } from "./planner";
+import { createPlanEntry } from "./planner";
+import type { PlanEntry } from "./planStore";
 
 const MAX_SENT_VERSIONS = 5;
 
@@ -68,13 +69,4 @@ export function applyResult(entry: PlanEntry, sent: SentChange, result: PlanResu
     case "refused":
       return hasNewerEdit ? [entry] : [{ ...entry, refusal: result.reason }];
   }
-}
-
-/** Merges the server's `versions`. An entry with an unconfirmed edit is resolved when it is pushed. */
-export function mergeVersions(entries: PlanEntry[], versions: PlanVersion[]): PlanEntry[] {
-  const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
-  for (const version of versions) {
-    if (!entriesById.get(version.id)?.edit) entriesById.set(version.id, version);
-  }
-  return [...entriesById.values()];
 }

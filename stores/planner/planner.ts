@@ -1,52 +1,10 @@
 import { randomUUID } from "expo-crypto";
-import { z } from "zod";
 
-import {
-  type Plan,
-  PLAN_LIMITS,
-  type PlanHeader,
-  planSchema,
-  planVersionSchema,
-  type Stop,
-  stopSchema,
-} from "@/contract/plans";
-import { editSchema, refusalSchema } from "@/contract/sync";
+import { type Plan, PLAN_LIMITS, type PlanHeader, type Stop } from "@/contract/plans";
 import type { StopDraft } from "@/services/planner/stopDrafts";
-
-import { createPersistedStore } from "@/stores/storage/persisted";
 import { createEdit, isGuestData } from "@/stores/sync/edits";
 
-/** Keeps the fields of a newer app, so that they follow a stop to another day. */
-const storedPlanSchema = planSchema.extend({ stops: z.array(stopSchema.loose()) }).loose();
-
-const entrySchema = planVersionSchema.extend({
-  plan: storedPlanSchema.nullable(),
-  /** Present until the server has confirmed this device's changes. */
-  edit: editSchema.optional(),
-  /** The plan at `revision`, kept with `edit` for merging. */
-  base: storedPlanSchema.optional(),
-  /** The latest versions that were sent without a response. The server may have saved any of them. */
-  sentVersions: z.array(z.object({ count: z.number(), plan: storedPlanSchema })).optional(),
-  /** Why the server rejected `edit`. */
-  refusal: refusalSchema.optional(),
-  /** `edit` only resends `revision`, which a restore has lost. */
-  isResend: z.boolean().optional(),
-});
-export type PlanEntry = z.infer<typeof entrySchema>;
-
-export const usePlannerStore = createPersistedStore({
-  name: "planner",
-  scope: "account",
-  version: 1,
-  schema: z.object({
-    entries: z.array(entrySchema),
-    /** The highest revision pulled from the server. */
-    cursor: z.number(),
-  }),
-  initial: { entries: [], cursor: 0 },
-  listField: "entries",
-  resetOnItemLoss: { cursor: 0 },
-});
+import { findEntry, type PlanEntry, removeEntry, saveEntries, usePlannerStore } from "./planStore";
 
 function createStop(draft: StopDraft): Stop {
   const { name, lat = null, lng = null, time = null, memo = "", sight_id } = draft;
@@ -58,7 +16,7 @@ export function createPlanEntry(plan: Plan): PlanEntry {
 }
 
 export function findPlan(id: string): Plan | undefined {
-  return usePlannerStore.getState().entries.find((entry) => entry.id === id)?.plan ?? undefined;
+  return findEntry(id)?.plan ?? undefined;
 }
 
 export function canCreatePlans(newPlanCount: number): boolean {
@@ -68,15 +26,12 @@ export function canCreatePlans(newPlanCount: number): boolean {
 
 /** Creates or replaces the plan `id`, or deletes it when `plan` is null. */
 function setPlan(id: string, plan: Plan | null): void {
-  usePlannerStore.setState(({ entries }) => {
-    const stored = entries.find((entry) => entry.id === id);
-    if (!stored) return { entries: [...entries, { id, revision: 0, plan, edit: createEdit() }] };
-    if (!plan && isGuestData()) return { entries: entries.filter((entry) => entry !== stored) };
-    const { revision, edit, sentVersions } = stored;
-    const base = edit ? stored.base : (stored.plan ?? undefined);
-    const edited = { id, revision, plan, edit: createEdit(edit), base, sentVersions };
-    return { entries: entries.map((entry) => (entry === stored ? edited : entry)) };
-  });
+  if (!plan && isGuestData()) return removeEntry(id);
+  const stored = findEntry(id);
+  if (!stored) return saveEntries([{ id, revision: 0, plan, edit: createEdit() }]);
+  const { revision, edit, sentVersions } = stored;
+  const base = edit ? stored.base : (stored.plan ?? undefined);
+  saveEntries([{ id, revision, plan, edit: createEdit(edit), base, sentVersions }]);
 }
 
 /** Returns the new plan's id. */
@@ -155,6 +110,7 @@ export function moveStopToDay(planId: string, stopId: string, targetPlanId: stri
   const stop = findPlan(planId)?.stops.find(({ id }) => id === stopId);
   if (!stop || !findPlan(targetPlanId)) return;
   const moved = { ...stop, move_count: (stop.move_count ?? 0) + 1 };
-  deleteStop(planId, stopId);
+  // The plans are saved in this order, so an interrupted save can't lose the stop.
   updateStops(targetPlanId, (stops) => [...stops.filter(({ id }) => id !== stopId), moved]);
+  deleteStop(planId, stopId);
 }

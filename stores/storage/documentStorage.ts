@@ -9,11 +9,18 @@ export interface StoredDocument {
   itemTexts: string[];
 }
 
+interface Replacement {
+  index: number;
+  item: object;
+}
+
 interface DocumentStorage {
   /** An item that is missing from storage reads as "", which is invalid JSON. */
   readDocument(): Promise<StoredDocument | null>;
   /** Declares `items` equal to the `itemTexts` just read, so that they are not written again. */
   markItemsStored(items: readonly object[]): void;
+  /** Replaces an item of `items` in place. The next write of `items` then visits no other item. */
+  replaceItem(items: object[], index: number, item: object): void;
   writeDocument(root: object, items: readonly object[]): Promise<void>;
   removeDocument(): Promise<void>;
 }
@@ -21,15 +28,19 @@ interface DocumentStorage {
 /**
  * Stores a root object and a list of immutable items. `key` holds the root's JSON followed by one
  * line for the key of each item. A write stores only the new items, under new keys and before the
- * root lists them, so an interrupted write leaves the previous document intact. When one item is
- * the only change, it is overwritten instead, which is also atomic and independent of the item count.
+ * root lists them, so an interrupted write leaves the previous document intact. A change of
+ * one item overwrites that item instead, which is also atomic.
  */
 export function createDocumentStorage(key: string): DocumentStorage {
   const rootStorage = createChunkedStorage(key);
   const itemKeyPrefix = `${key}/`;
   let storedRootText: string | undefined;
   let itemKeys: string[] = [];
-  let keysByItem = new Map<object, string | undefined>();
+  /** The item that each of `itemKeys` holds, where known. */
+  let storedItems: object[] = [];
+  /** The caller's array at the last read or write. Only `replacements` have changed it since. */
+  let storedList: readonly object[] | undefined;
+  let replacements: Replacement[] = [];
 
   async function readItem(itemKey: string): Promise<string> {
     return (await createChunkedStorage(itemKey).readText()) ?? "";
@@ -41,23 +52,41 @@ export function createDocumentStorage(key: string): DocumentStorage {
     return itemKey;
   }
 
-  /** Returns false, and writes nothing, unless `items` differ from the stored ones at exactly one index. */
-  async function overwriteSingleItem(items: readonly object[]): Promise<boolean> {
-    const [item, ...otherItems] = items.filter(
-      (candidate, index) => keysByItem.get(candidate) !== itemKeys[index],
+  /** Returns undefined if the change from the stored items to `items` needs a new root to be atomic. */
+  function findReplacements(items: readonly object[]): Replacement[] | undefined {
+    if (items === storedList) return replacements;
+    const changed = items.flatMap((item, index) =>
+      item === storedItems[index] ? [] : { index, item },
     );
-    const itemKey = item && itemKeys[items.indexOf(item)];
-    if (!itemKey || otherItems.length > 0 || items.length !== itemKeys.length) return false;
+    return changed.length === 1 && items.length === itemKeys.length ? changed : undefined;
+  }
+
+  async function overwriteItem({ index, item }: Replacement): Promise<void> {
+    const itemKey = itemKeys[index];
+    if (!itemKey) throw new RangeError(`"${key}" has no item at index ${index}.`);
     const itemStorage = createChunkedStorage(itemKey);
     // The read finds the stored generation of chunks, which the write must not reuse.
     await itemStorage.readText();
     await itemStorage.writeText(JSON.stringify(item));
-    markItemsStored(items);
-    return true;
+    storedItems[index] = item;
+  }
+
+  async function writeRootAndNewItems(rootText: string, items: object[]): Promise<void> {
+    const keysByItem = new Map(storedItems.map((item, index) => [item, itemKeys[index]]));
+    const nextKeys: string[] = [];
+    for (const item of items) nextKeys.push(keysByItem.get(item) ?? (await writeItem(item)));
+    await rootStorage.writeText([rootText, ...nextKeys].join("\n"));
+    const hasChangedKeys = itemKeys.some((itemKey, index) => itemKey !== nextKeys[index]);
+    storedRootText = rootText;
+    itemKeys = nextKeys;
+    storedItems = items;
+    if (hasChangedKeys) await removeStaleItems();
   }
 
   function markItemsStored(items: readonly object[]): void {
-    keysByItem = new Map(items.map((item, index) => [item, itemKeys[index]]));
+    storedItems = [...items];
+    storedList = items;
+    replacements = [];
   }
 
   async function removeStaleItems(): Promise<void> {
@@ -76,28 +105,32 @@ export function createDocumentStorage(key: string): DocumentStorage {
       const [rootText, ...storedKeys] = text?.split("\n") ?? [];
       storedRootText = rootText;
       itemKeys = storedKeys;
-      keysByItem.clear();
+      markItemsStored([]);
       if (rootText === undefined) return null;
       return { rootText, itemTexts: await Promise.all(itemKeys.map(readItem)) };
     },
 
+    replaceItem(items, index, item) {
+      items[index] = item;
+      replacements.push({ index, item });
+    },
+
     async writeDocument(root, items) {
       const rootText = JSON.stringify(root);
-      if (rootText === storedRootText && (await overwriteSingleItem(items))) return;
-      const nextKeys: string[] = [];
-      for (const item of items) nextKeys.push(keysByItem.get(item) ?? (await writeItem(item)));
-      await rootStorage.writeText([rootText, ...nextKeys].join("\n"));
-      const hadItems = itemKeys.length > 0;
-      storedRootText = rootText;
-      itemKeys = nextKeys;
-      markItemsStored(items);
-      if (hadItems) await removeStaleItems();
+      const overwrites = rootText === storedRootText && findReplacements(items);
+      replacements = [];
+      // If this write fails, the next one compares every item.
+      storedList = undefined;
+      if (overwrites) for (const replacement of overwrites) await overwriteItem(replacement);
+      else await writeRootAndNewItems(rootText, [...items]);
+      storedList = items;
     },
 
     async removeDocument() {
       await rootStorage.removeText();
+      storedRootText = undefined;
       itemKeys = [];
-      keysByItem.clear();
+      markItemsStored([]);
       await removeStaleItems();
     },
   };

@@ -32,7 +32,14 @@ export interface Persistence {
   erase(): Promise<void>;
 }
 
-export type PersistedStore<State> = UseBoundStore<StoreApi<State>> & Persistence;
+export type PersistedStore<State> = UseBoundStore<StoreApi<State>> &
+  Persistence & {
+    /**
+     * Replaces and saves one item of `listField` in constant time. The array keeps its identity, so
+     * the subscribers of a store that uses this select items, or the whole state.
+     */
+    replaceItem(index: number, item: object): void;
+  };
 
 interface DecodedState<State> {
   state: State;
@@ -58,7 +65,7 @@ export function createPersistedStore<State extends object>(
     return listField ? (state[listField] as object[]) : [];
   }
 
-  function replaceItems(state: object, items: unknown[]): object {
+  function copyWithItems(state: object, items: unknown[]): object {
     return listField ? { ...state, [listField]: items } : state;
   }
 
@@ -69,7 +76,7 @@ export function createPersistedStore<State extends object>(
     try {
       const root = envelopeSchema.parse(JSON.parse(rootText));
       const items = itemTexts.map((itemText) => JSON.parse(itemText));
-      const storedState = items.length > 0 ? replaceItems(root.state, items) : root.state;
+      const storedState = items.length > 0 ? copyWithItems(root.state, items) : root.state;
       const isMigrated = root.version !== version;
       const state = schema.parse(isMigrated ? migrate?.(storedState, root.version) : storedState);
       return { state, isMigrated };
@@ -91,7 +98,7 @@ export function createPersistedStore<State extends object>(
   }
 
   function writeState(state: State): Promise<void> {
-    return storage.writeDocument({ version, state: replaceItems(state, []) }, getItems(state));
+    return storage.writeDocument({ version, state: copyWithItems(state, []) }, getItems(state));
   }
 
   async function writeIfDirty(): Promise<void> {
@@ -136,5 +143,10 @@ export function createPersistedStore<State extends object>(
     await Promise.all([storage.removeDocument(), damagedBackup.removeText()]);
   }
 
-  return Object.assign(store, { storageKey, scope, load, erase, saved: enqueueWrite });
+  function replaceItem(index: number, item: object): void {
+    storage.replaceItem(getItems(store.getState()), index, item);
+    store.setState((state) => ({ ...state }));
+  }
+
+  return Object.assign(store, { storageKey, scope, load, erase, replaceItem, saved: enqueueWrite });
 }
