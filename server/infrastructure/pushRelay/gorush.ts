@@ -25,12 +25,12 @@ const responseSchema = z.object({
 
 /** `collapse_id` and `tag` make the device replace a push that is sent again after a timeout. */
 function buildNotification(push: Push): object {
+  // Gorush logs a top-level `message` by default, but never `alert` or `notification`.
+  const text = { title: push.title, body: push.message };
   const common = {
     notif_id: String(push.id),
     platform: GORUSH_PLATFORMS[push.platform],
     tokens: [push.token],
-    title: push.title,
-    message: push.message,
     // On iOS, expo-notifications reads the payload only from the top-level key `body`.
     data: { body: push.payload },
   };
@@ -38,6 +38,7 @@ function buildNotification(push: Push): object {
     const expiration = Math.floor(Date.now() / 1000) + push.ttlSeconds;
     return {
       ...common,
+      alert: text,
       topic: IOS_BUNDLE_ID,
       sound: "default",
       collapse_id: push.collapseId,
@@ -48,6 +49,7 @@ function buildNotification(push: Push): object {
   const notification = { channel_id: PUSH_CHANNEL, tag: push.collapseId };
   return {
     ...common,
+    notification: text,
     // In the foreground, expo-notifications takes the tag from `data`.
     data: { ...common.data, tag: push.collapseId },
     // Gorush before 1.21.3 does not forward a top-level `priority` to FCM.
