@@ -1,4 +1,4 @@
-import { and, desc, sql } from "drizzle-orm";
+import { and, type Column, desc, type SQL, sql } from "drizzle-orm";
 
 import type { Point } from "@/contract/geography";
 import type { Database } from "@/server/infrastructure/database/connection";
@@ -41,17 +41,35 @@ function findMatches(candidates: AddressRow[], { name, numberings }: ParsedAddre
   );
 }
 
+/** The coordinate of a town's own point or, if it has none, of the centroid of its blocks. */
+function aggregateTownCoordinate(coordinate: Column): SQL<number> {
+  return sql`coalesce(
+    min(${coordinate}) filter (where ${addressPoints.block} = ''),
+    round(avg(${coordinate})::numeric, 6))`;
+}
+
 export function createGeocoder(db: Database): Geocoder {
+  const isInCandidateTown = and(
+    sql`${addressPoints.town} = any(${sql.placeholder("towns")})`,
+    sql`${addressPoints.chome} = any(${sql.placeholder("chomes")})`,
+  );
+  const townPoints = db
+    .select({
+      town: addressPoints.town,
+      chome: addressPoints.chome,
+      block: sql<string>`''`,
+      city: addressPoints.city,
+      lat: aggregateTownCoordinate(addressPoints.lat),
+      lng: aggregateTownCoordinate(addressPoints.lng),
+    })
+    .from(addressPoints)
+    .where(isInCandidateTown)
+    .groupBy(addressPoints.town, addressPoints.chome, addressPoints.city);
   const candidateQuery = db
     .select()
     .from(addressPoints)
-    .where(
-      and(
-        sql`${addressPoints.town} = any(${sql.placeholder("towns")})`,
-        sql`${addressPoints.chome} = any(${sql.placeholder("chomes")})`,
-        sql`${addressPoints.block} = any(${sql.placeholder("blocks")})`,
-      ),
-    )
+    .where(and(isInCandidateTown, sql`${addressPoints.block} = any(${sql.placeholder("blocks")})`))
+    .unionAll(townPoints)
     // Sorts a block's row before its town's row, whose `block` is empty.
     .orderBy(desc(addressPoints.block))
     .prepare("address_candidates");
@@ -66,7 +84,7 @@ export function createGeocoder(db: Database): Geocoder {
     const candidates = await candidateQuery.execute({
       towns: [...new Set(towns)],
       chomes: numberings.map(({ chome }) => chome),
-      blocks: ["", ...numberings.map(({ block }) => block)],
+      blocks: numberings.map(({ block }) => block),
     });
     const matchLists = interpretations.map((parsed) => findMatches(candidates, parsed));
     return selectUnambiguousPoint(matchLists.find(({ length }) => length > 0) ?? []);

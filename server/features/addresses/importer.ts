@@ -29,24 +29,22 @@ async function stageRecords(tx: Database, records: AddressRecord[]): Promise<voi
     select * from json_populate_recordset(null::staged_points, ${JSON.stringify(rows)})`);
 }
 
-async function mergeStagedRecords(tx: Database): Promise<void> {
+/** Replaces town points and block points separately, because they come from different files. */
+async function replaceWithStagedRecords(tx: Database): Promise<void> {
   await tx.execute(sql`
-    insert into ${addressPoints} as existing (town, chome, block, city, lat, lng)
-    select distinct on (town, chome, block, city) town, chome, block, city, lat, lng
-    from staged_points
-    order by town, chome, block, city, representative desc nulls last, lat, lng
-    on conflict (town, chome, block, city) do update set lat = excluded.lat, lng = excluded.lng
-    where (existing.lat, existing.lng) <> (excluded.lat, excluded.lng)`);
-  // A town without a town-level record gets the centroid of its blocks.
+    delete from ${addressPoints}
+    where (city, block = '') in (select city, block = '' from staged_points)`);
   await tx.execute(sql`
     insert into ${addressPoints} (town, chome, block, city, lat, lng)
-    select town, chome, '', city, round(avg(lat::numeric), 6), round(avg(lng::numeric), 6)
+    select distinct on (town, chome, block, city) town, chome, block, city, lat, lng
     from staged_points
-    group by town, chome, city
-    on conflict do nothing`);
+    order by town, chome, block, city, representative desc nulls last, lat, lng`);
 }
 
-/** Upserts `records` in one transaction, rolled back if iterating them throws. Returns their count. */
+/**
+ * Replaces the points of each city in `records` in one transaction, which is rolled back if
+ * iterating them throws. Returns their count.
+ */
 export function importAddressRecords(
   db: Database,
   records: AsyncIterable<AddressRecord> | Iterable<AddressRecord>,
@@ -68,7 +66,7 @@ export function importAddressRecords(
       }
     }
     await stageRecords(tx, batch);
-    await mergeStagedRecords(tx);
+    await replaceWithStagedRecords(tx);
     return recordCount;
   });
 }
