@@ -172,7 +172,12 @@ describe("the error names the cause", () => {
       "Line 2: expected 14 cells but found 15",
     ],
     ["an empty town column", TOWN_CSV.replace(/西心斎橋二丁目|茶屋町/g, ""), "no row with a town"],
-    ["an empty city", TOWN_CSV.replace("大阪市北区", ""), "Line 3: 市区町村名 is empty"],
+    ["an empty city", TOWN_CSV.replace("大阪市北区", ""), 'Line 3: 市区町村名 ""'],
+    [
+      "a corrupt city",
+      TOWN_CSV.replace("大阪市北区", "大阪市?区"),
+      'Line 3: 市区町村名 "大阪市?区"',
+    ],
     ["a decimal comma", TOWN_CSV.replace("34.707", "34,707"), 'Line 3: 緯度 "34,707"'],
     ["truncation inside quotes", TOWN_CSV.slice(0, TOWN_CSV.indexOf("99")), "Quote Not Closed"],
     [

@@ -6,6 +6,7 @@ import type { AddressRecord } from "./importer";
 
 const PREFECTURE = "大阪府";
 const PREFECTURE_NAME = /^\p{sc=Han}{2,3}[都道府県]$/u;
+const CITY_NAME = /^\p{sc=Han}+[市区町村]$/u;
 const DECIMAL_DEGREES = /^\d{2,3}\.\d+$/;
 /** The value of 更新後履歴フラグ for a block that no longer exists. */
 const DELETED_FLAG = "3";
@@ -80,7 +81,10 @@ function parseRecord({ cells, lineNumber, header }: CsvRow<Header>): AddressReco
     );
   }
   if (getCell("history") === DELETED_FLAG) return undefined;
-  if (!getCell("city")) throw new Error(`Line ${lineNumber}: 市区町村名 is empty.`);
+  const city = getCell("city");
+  if (!CITY_NAME.test(city)) {
+    throw new Error(`Line ${lineNumber}: 市区町村名 "${city}" is not a municipality name.`);
+  }
 
   const point = { lat: Number(getCell("lat")), lng: Number(getCell("lng")) };
   if (!isInBox(point, OSAKA_PREFECTURE)) {
@@ -93,7 +97,7 @@ function parseRecord({ cells, lineNumber, header }: CsvRow<Header>): AddressReco
   if (!town) return undefined;
   return {
     ...point,
-    city: getCell("city"),
+    city,
     town,
     block: getCell("block"),
     representative: getCell("representative") === "1",
