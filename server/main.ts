@@ -21,6 +21,8 @@ import { readSettings, s3Settings, serverSettings } from "./settings";
 
 /** A lock wait ends before the 9-second response timeout. Jobs need the longer statement timeout. */
 const QUERY_TIMEOUTS = { lockMs: 8000, statementMs: 25_000, responseMs: 30_000 };
+/** Node's default of 511 overflows in a burst of connections, and a dropped one retries after 1 s. */
+const LISTEN_BACKLOG = 4096;
 
 async function openPhotoStore(directory: string, bucketUrl?: string): Promise<FileStore> {
   if (!bucketUrl) return openDirectoryStore(directory);
@@ -81,7 +83,7 @@ async function startServer(): Promise<void> {
     await pool.end();
   });
   await jobs.start();
-  await app.listen({ host: settings.HOST, port: settings.PORT });
+  await app.listen({ host: settings.HOST, port: settings.PORT, backlog: LISTEN_BACKLOG });
 }
 
 startServer().catch(exitWithCause);

@@ -6,6 +6,10 @@ import { listPosts } from "@/contract/posts";
 import { submitComment, submitPost } from "@/test-utils/community";
 import { submitPendingPlace } from "@/test-utils/places";
 import { getResultCode, setUpTestServer } from "@/test-utils/server";
+import { waitUntil } from "@/test-utils/waitUntil";
+
+const BLOCKED_TOKEN_QUERIES = `select from pg_locks
+  where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`;
 
 const server = setUpTestServer();
 
@@ -44,6 +48,18 @@ test.each([listPosts, listPlaces])(
     ]);
   },
 );
+
+test("one network's invalid tokens do not occupy the database pool", async () => {
+  const request = { url: "/me", headers: { authorization: "Bearer invalid" } };
+  let refusals;
+  await server.db.transaction(async (tx) => {
+    await tx.execute("lock table deleted_account_tokens");
+    refusals = Array.from({ length: 30 }, () => server.guest.inject(request));
+    await waitUntil(async () => (await tx.execute(BLOCKED_TOKEN_QUERIES)).rowCount >= 4);
+    expect(await getResultCode(server.guest.call(listPosts, { query: {} }))).toBe("ok");
+  });
+  await Promise.all(refusals);
+});
 
 test("a member can write 120 comments an hour", async () => {
   const member = await server.newMember();

@@ -26,18 +26,14 @@ export function registerAccountRoutes(context: Context): void {
   route(
     requestCode,
     ({ body, request }) => mailSignInCode(context, body.email, getClientNetwork(request.ip)),
-    { config: { upstream: "smtp", delaysExcessRequests: true } },
+    { config: { upstream: "smtp" } },
   );
 
-  route(
-    startSession,
-    async ({ body }) => {
-      const email = await redeemCode(context, "signIn", body.request_id, body.code);
-      const user = await findOrCreateUser(db, email, clock.now());
-      return { token: await openSession(db, user.id, clock.now()), user };
-    },
-    { config: { delaysExcessRequests: true } },
-  );
+  route(startSession, async ({ body }) => {
+    const email = await redeemCode(context, "signIn", body.request_id, body.code);
+    const user = await findOrCreateUser(db, email, clock.now());
+    return { token: await openSession(db, user.id, clock.now()), user };
+  });
 
   route(endSession, async ({ member }) => {
     await db.delete(sessions).where(eq(sessions.id, member.session_id));

@@ -38,6 +38,8 @@ export function enforceAccess(app: FastifyInstance, db: Database, findMember: Me
       request.member = await findMember(token);
       // Also on public routes, so that the app learns at once that its session has ended.
       if (!request.member) {
+        // Without the queue, a flood of invalid tokens would occupy the database pool.
+        await app.acquireCallerSlot(request);
         const reason = (await isDeletedToken(db, token)) ? "account_deleted" : undefined;
         throw new ApiError("sign_in_required", { reason });
       }

@@ -1,83 +1,79 @@
 import type { FastifyInstance, FastifyRequest } from "fastify";
 
 import { getCallerRouteKey } from "./callerKey";
-import { createOverloadError, delayExcessRequest } from "./refusals";
+import { isPacedByClient } from "./loadShedding";
+import { createOverloadError } from "./refusals";
+import { createKeyedSemaphore } from "./semaphore";
 
-/** Under half of the database pool, so that other callers still get a connection. */
-const MAX_RUNNING_REQUESTS = 4;
-const MAX_WAITING_REQUESTS = 100;
-/** A request that runs longer is waiting, as for an upload or SMTP, and yields its slot. */
-const SLOT_TIMEOUT_MS = 500;
-/** Below the response timeout, so that the refusal has `Retry-After`. */
-const MAX_WAIT_MS = 5000;
-/** Building a longer response blocks the event loop, so it keeps its slot until `SLOT_TIMEOUT_MS`. */
-const MAX_SMALL_RESPONSE_LENGTH = 100_000;
-
-interface CallerQueue {
-  runningCount: number;
-  /** Excess requests that are being delayed. They count as waiting, so a flood gets no slots. */
-  delayedCount: number;
-  waiters: (() => void)[];
+declare module "fastify" {
+  interface FastifyInstance {
+    /** Waits in the caller's queue, as every request does before its handler. Throws unavailable. */
+    acquireCallerSlot(request: FastifyRequest): Promise<void>;
+  }
 }
 
-/** Limits how many of one caller's requests to a route run at once. The rest wait or are refused. */
-export function queueRequestsByCaller(app: FastifyInstance): void {
-  const queues = new Map<string, CallerQueue>();
-  const slotReleasers = new WeakMap<FastifyRequest, () => void>();
+/** Under half of the database pool, so that other callers still get a connection. */
+const SLOT_COUNT = 4;
+/** Below the response timeout, so that the refusal has `Retry-After`. It also slows a retry loop. */
+const MAX_WAIT_MS = 5000;
+/** Below `MAX_WAIT_MS`, so that a caller that sends one request at a time is never refused. */
+const MAX_HOLD_MS = 4000;
+/** A request that waits for SMTP or the photo store uses neither the pool nor the event loop. */
+const MAX_UPSTREAM_HOLD_MS = 100;
+const MAX_SMALL_RESPONSE_LENGTH = 100_000;
+/**
+ * Building a large response blocks the event loop, so its slot is held for this multiple of its
+ * duration. A caller's slots then take at most a fifth of the loop's time, however slow the machine.
+ */
+const LARGE_RESPONSE_HOLD_FACTOR = 5 * SLOT_COUNT;
 
-  function deleteIfIdle(key: string, queue: CallerQueue): void {
-    if (queue.runningCount === 0 && queue.delayedCount === 0) queues.delete(key);
-  }
+interface Slot {
+  key: string;
+  acquiredAt: number;
+  timer: NodeJS.Timeout;
+}
+
+/** Limits how many of one caller's requests to a route run at once. The rest wait in order. */
+export function queueRequestsByCaller(app: FastifyInstance): void {
+  const semaphore = createKeyedSemaphore(SLOT_COUNT, MAX_WAIT_MS);
+  const heldSlots = new Map<FastifyRequest, Slot>();
 
   async function acquireSlot(request: FastifyRequest): Promise<void> {
     const key = getCallerRouteKey(request);
-    const queue = queues.get(key) ?? { runningCount: 0, delayedCount: 0, waiters: [] };
-    queues.set(key, queue);
-
-    if (queue.waiters.length + queue.delayedCount >= MAX_WAITING_REQUESTS) {
-      queue.delayedCount += 1;
-      await delayExcessRequest(queue.delayedCount);
-      queue.delayedCount -= 1;
-      if (!request.routeOptions.config.delaysExcessRequests) {
-        deleteIfIdle(key, queue);
-        throw createOverloadError();
-      }
-    }
-    if (queue.runningCount < MAX_RUNNING_REQUESTS) queue.runningCount += 1;
-    else await new Promise<void>((resolve) => queue.waiters.push(resolve));
-
-    const timer = setTimeout(releaseSlot, SLOT_TIMEOUT_MS, request).unref();
-    slotReleasers.set(request, () => {
-      clearTimeout(timer);
-      const startNextRequest = queue.waiters.shift();
-      if (startNextRequest) startNextRequest();
-      else queue.runningCount -= 1;
-      deleteIfIdle(key, queue);
-    });
+    if (!(await semaphore.acquire(key))) throw createOverloadError();
+    const maxHoldMs = request.routeOptions.config.upstream ? MAX_UPSTREAM_HOLD_MS : MAX_HOLD_MS;
+    const timer = setTimeout(releaseSlot, maxHoldMs, request).unref();
+    heldSlots.set(request, { key, acquiredAt: performance.now(), timer });
   }
 
   function releaseSlot(request: FastifyRequest): void {
-    slotReleasers.get(request)?.();
-    slotReleasers.delete(request);
+    const slot = heldSlots.get(request);
+    if (!slot) return;
+    heldSlots.delete(request);
+    clearTimeout(slot.timer);
+    semaphore.release(slot.key);
   }
 
+  app.decorate("acquireCallerSlot", acquireSlot);
+
   app.addHook("preHandler", async (request, reply) => {
-    const queuedAt = performance.now();
+    if (isPacedByClient(request)) return;
     await acquireSlot(request);
     const isAbandoned = reply.sent || reply.raw.destroyed;
-    if (isAbandoned || request.routeOptions.config.isWebSocket) releaseSlot(request);
+    if (!isAbandoned) return;
+    releaseSlot(request);
     // Hijacking skips the handler.
-    if (isAbandoned) reply.hijack();
-    else if (
-      performance.now() - queuedAt > MAX_WAIT_MS &&
-      !request.routeOptions.config.delaysExcessRequests
-    )
-      throw createOverloadError();
+    reply.hijack();
   });
 
   app.addHook("onSend", (request, _reply, payload, done) => {
-    const isLarge = typeof payload === "string" && payload.length > MAX_SMALL_RESPONSE_LENGTH;
-    if (!isLarge) releaseSlot(request);
+    const slot = heldSlots.get(request);
+    if (slot && typeof payload === "string" && payload.length > MAX_SMALL_RESPONSE_LENGTH) {
+      const holdMs = (performance.now() - slot.acquiredAt) * LARGE_RESPONSE_HOLD_FACTOR;
+      setTimeout(releaseSlot, holdMs, request).unref();
+    } else {
+      releaseSlot(request);
+    }
     done();
   });
 }

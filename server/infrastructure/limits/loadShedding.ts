@@ -5,11 +5,11 @@ import { getHealth } from "@/contract/health";
 
 import { createOverloadError } from "./refusals";
 
-type Upstream = "database" | "photoStore" | "smtp";
+type Upstream = "photoStore" | "smtp";
 
 declare module "fastify" {
   interface FastifyContextConfig {
-    /** What the route mostly waits for. The default is "database". */
+    /** What the route mostly waits for, if not the database. */
     upstream?: Upstream;
   }
 }
@@ -21,14 +21,14 @@ const MAX_ACTIVE_REQUESTS_UNDER_PRESSURE = 64;
 const MAX_EVENT_LOOP_DELAY_MS = 100;
 
 /** A socket or a route with a timeout of its own, such as an upload, mostly waits for its client. */
-function isExempt({ routeOptions: { url, config } }: FastifyRequest): boolean {
-  return url === getHealth.url || !!config.isWebSocket || config.timeoutMs !== undefined;
+export function isPacedByClient({ routeOptions: { config } }: FastifyRequest): boolean {
+  return !!config.isWebSocket || config.timeoutMs !== undefined;
 }
 
 /** Responds with `unavailable` at once while the server has more requests than it can finish. */
 export async function shedExcessLoad(app: FastifyInstance): Promise<void> {
   // Each upstream has its own capacity, so that one that hangs does not use up the others'.
-  const requestsByUpstream: Record<Upstream, Set<FastifyRequest>> = {
+  const requestsByUpstream: Record<Upstream | "database", Set<FastifyRequest>> = {
     database: new Set(),
     photoStore: new Set(),
     smtp: new Set(),
@@ -46,7 +46,7 @@ export async function shedExcessLoad(app: FastifyInstance): Promise<void> {
   }
 
   app.addHook("preHandler", (request, reply, done) => {
-    if (isExempt(request)) return done();
+    if (isPacedByClient(request) || request.routeOptions.url === getHealth.url) return done();
     const activeRequests = getActiveRequests(request);
     if (activeRequests.size >= getCapacity()) return done(createOverloadError());
     activeRequests.add(request);

@@ -5,7 +5,7 @@ import { RateLimiterMemory } from "rate-limiter-flexible";
 import { MAX_JSON_BODY_BYTES } from "@/contract/endpoint";
 
 import { getCallerRouteKey } from "./callerKey";
-import { delayExcessRequest, toQuotaError } from "./refusals";
+import { toQuotaError } from "./refusals";
 
 declare module "fastify" {
   interface FastifyContextConfig {
@@ -14,6 +14,8 @@ declare module "fastify" {
 }
 
 const WRITE_QUOTA = { points: 600, duration: 5 * 60 };
+/** Without it, a caller that retries in a loop would saturate the server with refusals. */
+const OVER_QUOTA_DELAY_MS = 1000;
 /** Parsing and validating a body blocks the event loop, so large ones must be spaced out. */
 const BYTE_RATE = { points: MAX_JSON_BODY_BYTES, duration: 1 };
 const MAX_BYTE_RATE_WAITS = 3;
@@ -32,9 +34,9 @@ function countBodyPoints(request: FastifyRequest, byteCount: number): number {
   return Math.floor(byteCount / (batch ? BATCH_BYTES_PER_POINT : BYTES_PER_POINT));
 }
 
-function isRefusable({ routeOptions, headers }: FastifyRequest): boolean {
-  const isSmall = Number(headers["content-length"] ?? Infinity) < BYTES_PER_POINT;
-  return !(isSmall && routeOptions.config.delaysExcessRequests);
+/** Guests on a network share a quota, so refusing these would let one keep the rest from signing in. */
+function isSmallGuestWrite({ member, headers }: FastifyRequest): boolean {
+  return !member && Number(headers["content-length"] ?? Infinity) < BYTES_PER_POINT;
 }
 
 /**
@@ -71,13 +73,12 @@ export function enforceWriteQuota(app: FastifyInstance): void {
     if (request.is404 || !WRITE_METHODS.has(request.method)) return;
     const key = getCallerRouteKey(request);
     const byteCount = countParsedBytes(request, Number(request.headers["content-length"] ?? 0));
-    try {
-      await quotaLimiter.consume(key, 1 + countBodyPoints(request, byteCount));
-    } catch (error) {
-      await delayExcessRequest();
-      if (isRefusable(request)) throw toQuotaError(error);
-    }
-    if (isRefusable(request)) await waitForByteRate(key, byteCount);
+    const usage = await quotaLimiter.penalty(key, 1 + countBodyPoints(request, byteCount));
+    const isOverQuota = usage.consumedPoints > WRITE_QUOTA.points;
+    if (isOverQuota) await sleep(OVER_QUOTA_DELAY_MS);
+    if (isSmallGuestWrite(request)) return;
+    if (isOverQuota) throw toQuotaError(usage);
+    await waitForByteRate(key, byteCount);
     if (request.headers["transfer-encoding"]) chargeChunkedBody(request, key);
   });
 }
