@@ -132,6 +132,11 @@ export const getPreviousRanking = endpoint({
   ...getRanking,
   url: "/ranking/previous",
   summary: "Read last week's top 50 and my own rank",
+  reply: getRanking.reply.extend({
+    /** The date at whose start the ranks become final, or null once they are. */
+    closes_on: z.string().nullable(),
+  }),
 });
 
 export type Ranking = z.infer<typeof getRanking.reply>;
+export type PreviousRanking = z.infer<typeof getPreviousRanking.reply>;

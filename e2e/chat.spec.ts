@@ -119,3 +119,14 @@ test("a member sends a photo, then reports and blocks the peer", async ({ server
   await phone.tap("신고하기");
   await expect(phone.text("아직 채팅이 없어요")).toBeVisible();
 });
+
+test("the server knows of an open chat until its screen is left", async ({ server, openApp }) => {
+  const { seller, buyer } = await createSaleChat(server);
+  const countPresences = async () =>
+    (await server.pool.query("select from chat_presences")).rowCount;
+  const phone = await openApp("/chats", { as: buyer });
+  await phone.tap(new RegExp(`^${seller.nickname}`));
+  await expect.poll(countPresences).toBe(1);
+  await phone.page.goBack();
+  await expect.poll(countPresences).toBe(0);
+});

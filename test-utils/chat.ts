@@ -56,6 +56,8 @@ export async function openSocket({ app }: Pick<TestServer, "app">, frame?: strin
   const listEvents = (type: string) => events.filter((event) => event.type === type);
   return {
     listEvents,
+    setOpenChat: (chatId) => socket.send(JSON.stringify({ open_chat_id: chatId })),
+    terminate: () => socket.terminate(),
     isOpen: () => socket.readyState === WebSocket.OPEN,
     closeCode: once(socket, "close").then(([code]) => code),
     async waitForEvents(type: string, eventCount = 1) {

@@ -32,6 +32,7 @@ test.each([
   createChatSocket.mockReturnValue({
     connect: () => (isConnected = true),
     disconnect: () => (isConnected = false),
+    setOpenChat: jest.fn(),
   });
   focusManager.setFocused(true);
   useAccountStore.setState({ account: { id: "member" } });

@@ -43,6 +43,33 @@ test("a frame reaches the listener", () => {
   expect(onEvent).toHaveBeenCalledWith({ type: "ready" });
 });
 
+test("the open chat is sent after `ready`, and not before", () => {
+  socket.setOpenChat("chat");
+  expect(NativeWebSocketModule.send).toHaveBeenCalledTimes(1);
+  emitNativeEvent("websocketMessage", { type: "text", data: '{"type":"ready"}' });
+  expect(NativeWebSocketModule.send.mock.lastCall[0]).toBe('{"open_chat_id":"chat"}');
+});
+
+test("leaving a chat is sent at once", () => {
+  emitNativeEvent("websocketMessage", { type: "text", data: '{"type":"ready"}' });
+  socket.setOpenChat(null);
+  expect(NativeWebSocketModule.send.mock.lastCall[0]).toBe('{"open_chat_id":null}');
+});
+
+test("a chat that is opened between connections is sent after the next token", async () => {
+  emitNativeEvent("websocketMessage", { type: "text", data: '{"type":"ready"}' });
+  emitNativeEvent("websocketFailed", { message: "reset" });
+  NativeWebSocketModule.send.mockClear();
+  socket.setOpenChat("chat");
+  await jest.advanceTimersByTimeAsync(3000);
+  emitNativeEvent("websocketOpen");
+  emitNativeEvent("websocketMessage", { type: "text", data: '{"type":"ready"}' });
+  expect(NativeWebSocketModule.send.mock.calls.map(([frame]) => frame)).toEqual([
+    '{"token":"secret"}',
+    '{"open_chat_id":"chat"}',
+  ]);
+});
+
 test("a failed connection is reopened", async () => {
   emitNativeEvent("websocketFailed", { message: "reset" });
   await jest.advanceTimersByTimeAsync(3000);

@@ -1,3 +1,4 @@
+import { deleteAccount } from "@/contract/account";
 import { blockMember } from "@/contract/blocks";
 import { suspendMember } from "@/contract/moderation";
 import { getPreviousRanking, getRanking, submitAttempts } from "@/contract/study";
@@ -11,7 +12,7 @@ const server = setUpTestServer();
 
 beforeEach(async () => {
   server.clock.set(NOW);
-  await server.pool.query("truncate weekly_scores, score_histogram");
+  await server.pool.query("truncate weekly_scores, score_histogram, closed_weeks cascade");
 });
 
 async function createRankedMember(score, attempt = TODAY) {
@@ -122,4 +123,96 @@ test("last week's ranking ends at Sunday midnight in Japan", async () => {
   const member = await createRankedMember(3, { answered_at: "2027-01-10T23:59:59+09:00" });
   await submitCorrectAttempts(member, 5, { answered_at: "2027-01-11T00:00:00+09:00" });
   expect((await member.call(getPreviousRanking)).me).toMatchObject({ rank: 1, correct_count: 3 });
+});
+
+describe("last week's ranking", () => {
+  const BEFORE_CLOSING = "2027-01-18T23:59:00+09:00";
+  const CLOSING = "2027-01-19T00:00:00+09:00";
+  let first, second;
+
+  async function closeRanking() {
+    server.clock.set(CLOSING);
+    await server.runScheduled("close_ranking");
+  }
+
+  function setRestoreTime(time) {
+    return server.pool.query("update restore_marker set restored_at = $1", [time]);
+  }
+
+  beforeEach(async () => {
+    first = await createRankedMember(5);
+    second = await createRankedMember(2);
+  });
+  afterEach(() => setRestoreTime(null));
+
+  test("counts a late answer until the closing date that it states", async () => {
+    server.clock.set(BEFORE_CLOSING);
+    await server.runScheduled("close_ranking");
+    await submitCorrectAttempts(second, 9, TODAY);
+    expect(await second.call(getPreviousRanking)).toMatchObject({
+      closes_on: "2027-01-19",
+      me: { rank: 1, correct_count: 11 },
+    });
+  });
+
+  test.each([
+    ["the job", () => server.runScheduled("close_ranking")],
+    [
+      "concurrent reads",
+      () => Promise.all([first, second].map((member) => member.call(getPreviousRanking))),
+    ],
+  ])("ignores a late answer once closed by %s", async (_name, close) => {
+    server.clock.set(CLOSING);
+    await close();
+    await submitCorrectAttempts(second, 9, TODAY);
+    expect(await second.call(getPreviousRanking)).toMatchObject({
+      closes_on: null,
+      items: [{ user_id: first.id }, { user_id: second.id }],
+      me: { rank: 2, correct_count: 2 },
+    });
+  });
+
+  test("stays empty if it closed empty", async () => {
+    await server.pool.query("truncate weekly_scores");
+    await closeRanking();
+    await submitCorrectAttempts(second, 9, TODAY);
+    expect(await second.call(getPreviousRanking)).toEqual({ closes_on: null, items: [], me: null });
+  });
+
+  test("keeps a final rank outside the top 50", async () => {
+    await insertScores(120, 60);
+    await closeRanking();
+    const { items, me } = await second.call(getPreviousRanking);
+    expect(items).toHaveLength(50);
+    expect(me.rank).toBe(120);
+  });
+
+  test.each([
+    ["deleted", () => first.call(deleteAccount)],
+    ["blocked", () => second.call(blockMember, { params: { id: first.id } })],
+    [
+      "suspended",
+      async () => {
+        const moderator = await server.newMember({ moderator: true });
+        await moderator.call(suspendMember, { params: { id: first.id } });
+      },
+    ],
+  ])("omits a member who is %s after the closing, and moves no rank", async (_name, remove) => {
+    await closeRanking();
+    await remove();
+    const { items } = await second.call(getPreviousRanking);
+    expect(items).toMatchObject([{ user_id: second.id, rank: 2 }]);
+  });
+
+  test("stays open for the day after a restore that has lost the closing", async () => {
+    await setRestoreTime(CLOSING);
+    await closeRanking();
+    expect((await second.call(getPreviousRanking)).closes_on).toBe("2027-01-21");
+  });
+
+  test("stays final after a restore that includes the closing", async () => {
+    await closeRanking();
+    await setRestoreTime(CLOSING);
+    expect((await second.call(getPreviousRanking)).closes_on).toBeNull();
+  });
 });

@@ -13,8 +13,8 @@ import { getChat } from "@/contract/chats";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useChatMenus } from "@/hooks/chat/useChatMenus";
 import { useMessages } from "@/hooks/chat/useMessages";
+import { useOpenChat } from "@/hooks/chat/useOpenChat";
 import { useReadMark } from "@/hooks/chat/useReadMark";
-import { useSuppressChatPushes } from "@/hooks/chat/useSuppressChatPushes";
 import { CHAT_CLOSED_MESSAGE, getFailureCode, SUSPENDED_MESSAGE } from "@/services/api/failure";
 import { formatNickname } from "@/services/community/postFormat";
 
@@ -31,7 +31,7 @@ export function ChatRoom({ chatId, account }: { chatId: string; account: Account
     historyQuery.data?.messages.filter(({ sender_id }) => sender_id !== account.id) ?? [];
   const menus = useChatMenus(chatId, receivedMessages);
   useReadMark(chat, account.id, receivedMessages.at(-1)?.number ?? 0);
-  useSuppressChatPushes(chatId);
+  useOpenChat(chatId);
 
   const combinedQuery = {
     error: chatQuery.error ?? historyQuery.error,

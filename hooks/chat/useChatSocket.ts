@@ -7,6 +7,7 @@ import { useConnection } from "@/providers/ConnectionProvider";
 import { useDevice } from "@/providers/DeviceContext";
 import { applyChatEvent } from "@/services/chat/chatCache";
 import { createChatSocket } from "@/services/chat/chatSocket";
+import { useOpenChatStore } from "@/stores/chat/openChat";
 
 /** Applies live chat events while a member has the app in the foreground. Mount it once. */
 export function useChatSocket(): void {
@@ -28,9 +29,14 @@ export function useChatSocket(): void {
       else socket.disconnect();
     }
     updateConnection();
+    socket.setOpenChat(useOpenChatStore.getState().chatId);
+    const unsubscribeFromOpenChat = useOpenChatStore.subscribe(({ chatId }) =>
+      socket.setOpenChat(chatId),
+    );
     const unsubscribeFromFocus = focusManager.subscribe(updateConnection);
     const unsubscribeFromNetwork = onlineManager.subscribe(updateConnection);
     return () => {
+      unsubscribeFromOpenChat();
       unsubscribeFromFocus();
       unsubscribeFromNetwork();
       socket.disconnect();

@@ -2,7 +2,12 @@ import { useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import { mondayOf } from "@/contract/japanTime";
-import { getPreviousRanking, getRanking, type Ranking } from "@/contract/study";
+import {
+  getPreviousRanking,
+  getRanking,
+  type PreviousRanking,
+  type Ranking,
+} from "@/contract/study";
 import { getQueryKey } from "@/services/api/cache";
 import { useStudyStore } from "@/stores/learn/study";
 
@@ -12,7 +17,9 @@ import { useToday } from "@/hooks/ui/useToday";
 export type RankingWeek = "current" | "previous";
 
 /** The ranking of `week`, refetched when attempts sync and when a new week starts. */
-export function useRanking(week: RankingWeek = "current"): UseQueryResult<Ranking> {
+export function useRanking(
+  week: RankingWeek = "current",
+): UseQueryResult<Ranking & Partial<PreviousRanking>> {
   const queryClient = useQueryClient();
   const revision = useStudyStore((state) => state.revision);
   const weekStart = mondayOf(useToday());

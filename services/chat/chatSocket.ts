@@ -15,6 +15,8 @@ export interface ChatSocket {
   /** Opens a new connection, and keeps reconnecting until `disconnect` is called. */
   connect(): void;
   disconnect(): void;
+  /** Tells the server which chat is on screen, now and on each later connection. */
+  setOpenChat(chatId: string | null): void;
 }
 
 export function createChatSocket(
@@ -33,6 +35,14 @@ export function createChatSocket(
   // The default, "blob", makes React Native register a native blob handler for each connection.
   socket.binaryType = "arraybuffer";
   let silenceTimer: ReturnType<typeof setTimeout> | undefined;
+  let isReady = false;
+  let openChatId: string | null = null;
+
+  function sendPresence(): void {
+    // A closed socket would queue the frame, and send it before the next connection's token.
+    if (isReady && socket.readyState === socket.OPEN)
+      socket.send(JSON.stringify({ open_chat_id: openChatId }));
+  }
 
   /** A connection that lost its network emits no `close` event. */
   function restartSilenceTimer(): void {
@@ -41,14 +51,27 @@ export function createChatSocket(
   }
 
   socket.addEventListener("open", () => {
+    isReady = false;
     restartSilenceTimer();
     socket.send(JSON.stringify({ token }));
   });
   socket.addEventListener("message", ({ data }) => {
     restartSilenceTimer();
-    onEvent(JSON.parse(data));
+    const event: ChatEvent = JSON.parse(data);
+    if (event.type === "ready") {
+      isReady = true;
+      if (openChatId) sendPresence();
+    }
+    onEvent(event);
   });
   socket.addEventListener("close", () => clearTimeout(silenceTimer));
 
-  return { connect: () => socket.reconnect(), disconnect: () => socket.close() };
+  return {
+    connect: () => socket.reconnect(),
+    disconnect: () => socket.close(),
+    setOpenChat(chatId) {
+      openChatId = chatId;
+      sendPresence();
+    },
+  };
 }

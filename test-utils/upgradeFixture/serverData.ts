@@ -1,16 +1,20 @@
+import { randomUUID } from "node:crypto";
+
 import { deleteAccount, requestCode } from "@/contract/account";
 import { blockMember } from "@/contract/blocks";
+import { listChats } from "@/contract/chats";
 import { updatePlace } from "@/contract/places";
 import { createHours, MON_TO_FRI } from "@/content/places/hours";
 import { markHelpful } from "@/contract/comments";
 import { attendMeetup } from "@/contract/meetups";
-import { MINUTE_MS } from "@/contract/japanTime";
+import { DAY_MS, MINUTE_MS } from "@/contract/japanTime";
 import { submitSearch } from "@/contract/popularTerms";
 import { selectAnswer } from "@/contract/posts";
 import { setPushPreference } from "@/contract/push";
 import { shareSampleTrip } from "@/dev/sample/trips";
 import { savePost } from "@/contract/savedPosts";
 import { importAddressRecords } from "@/server/features/addresses/importer";
+import { chatPresences } from "@/server/features/chat/tables";
 import { addCheckpoint } from "@/server/infrastructure/identity/checkpoints";
 import { openChat, submitMessage } from "@/test-utils/chat";
 import { submitComment, submitPost, submitSale } from "@/test-utils/community";
@@ -20,6 +24,7 @@ import { uploadTestPhoto } from "@/test-utils/photos";
 import { submitPendingPlace } from "@/test-utils/places";
 import type { TestServer } from "@/test-utils/server";
 import { importGsiCsv, SITE_CSV } from "@/test-utils/shelters";
+import { submitCorrectAttempts } from "@/test-utils/study";
 
 const MEMBER_PATHS = [
   "/me",
@@ -41,6 +46,7 @@ const MEMBER_PATHS = [
   "/records",
   "/study",
   "/ranking",
+  "/ranking/previous",
   "/rate",
   "/weather",
 ];
@@ -118,7 +124,18 @@ export async function createServerData(server: TestServer) {
 
   const postPaths = await createPosts(member, neighbor);
   await server.runScheduled("rank_terms");
-  await addCheckpoint(server.db, new Date(server.clock.now().getTime() - 5 * MINUTE_MS));
+  const nowMs = server.clock.now().getTime();
+  await submitCorrectAttempts(neighbor, 3, {
+    answered_at: new Date(nowMs - 7 * DAY_MS).toISOString(),
+  });
+  await server.runScheduled("close_ranking");
+  await server.db.insert(chatPresences).values({
+    connection_id: randomUUID(),
+    chat_id: (await member.call(listChats)).items[0].id,
+    user_id: member.id,
+    expires_at: new Date(nowMs + 5 * MINUTE_MS),
+  });
+  await addCheckpoint(server.db, new Date(nowMs - 5 * MINUTE_MS));
   // No job runs after this, which leaves a fan-out and a push in their queues.
   await submitSale(neighbor, { title: "자전거 팝니다" });
   await submitComment(neighbor, await submitPost(member));

@@ -1,8 +1,10 @@
 import { blockMember } from "@/contract/blocks";
 import { markChatRead, updateChat } from "@/contract/chats";
 import { setPushPreference } from "@/contract/push";
-import { PUSH_DELAY_MS, PUSH_INTERVAL_MS } from "@/server/features/chat/pushes";
-import { createSaleChat, submitMessage } from "@/test-utils/chat";
+import { buildDevServer } from "@/dev/server/devServer";
+import { PRESENCE_TTL_MS } from "@/server/features/chat/presence";
+import { PUSH_DELAY_MS, PUSH_INTERVAL_MS, queueDuePushes } from "@/server/features/chat/pushes";
+import { connectMember, createSaleChat, submitMessage } from "@/test-utils/chat";
 import { collectPushes } from "@/test-utils/notices";
 import { setUpTestServer } from "@/test-utils/server";
 import { waitUntil } from "@/test-utils/waitUntil";
@@ -65,4 +67,75 @@ test.each([
 ])("%s prevents the push", async (_name, runAction) => {
   await runAction();
   expect(await collectDuePushes()).toEqual([]);
+});
+
+describe("with a socket on another server", () => {
+  let socketServer, socket;
+
+  function waitForPresenceCount(expectedCount) {
+    return waitUntil(async () => {
+      const query = "select from chat_presences where chat_id = $1";
+      return (await server.pool.query(query, [chat.id])).rowCount === expectedCount;
+    });
+  }
+
+  async function enterChat(memberSocket) {
+    memberSocket.setOpenChat(chat.id);
+    await waitForPresenceCount(1);
+  }
+
+  beforeAll(async () => {
+    const { databaseUrl, photoDirectory, clock } = server;
+    socketServer = await buildDevServer(databaseUrl, { photoDirectory, clock, logLevel: "silent" });
+    await socketServer.app.listen({ host: "127.0.0.1", port: 0 });
+  });
+  afterAll(() => socketServer.close());
+  beforeEach(async () => {
+    socket = await connectMember(socketServer, seller);
+  });
+
+  test("an open chat gets no push, also without a read mark", async () => {
+    await enterChat(socket);
+    expect(await collectDuePushes()).toEqual([]);
+  });
+
+  test("the sender's open chat does not hold the push", async () => {
+    await enterChat(await connectMember(socketServer, buyer));
+    expect(await collectDuePushes()).toHaveLength(1);
+  });
+
+  test.each([
+    ["the member leaves the screen", () => socket.setOpenChat(null)],
+    ["the socket is lost", () => socket.terminate()],
+  ])("an unread message gets its push once %s", async (_name, endPresence) => {
+    await enterChat(socket);
+    await collectDuePushes();
+    endPresence();
+    await waitForPresenceCount(0);
+    expect(await collectDuePushes()).toHaveLength(1);
+  });
+
+  test("an unread message gets its push once the presence has expired", async () => {
+    await enterChat(socket);
+    server.clock.advance(PRESENCE_TTL_MS);
+    expect(await collectDuePushes()).toHaveLength(1);
+  });
+
+  test("a late read mark cancels the held push", async () => {
+    await enterChat(socket);
+    await collectDuePushes();
+    await seller.call(markChatRead, { params, body: { number: 1 } });
+    socket.terminate();
+    await waitForPresenceCount(0);
+    expect(await collectDuePushes()).toEqual([]);
+  });
+
+  test("a push that was queued before the chat opened is held too", async () => {
+    server.clock.advance(PUSH_DELAY_MS);
+    await queueDuePushes(server);
+    await enterChat(socket);
+    expect(await collectPushes(server, seller.id)).toEqual([]);
+    server.clock.advance(PRESENCE_TTL_MS);
+    expect(await collectDuePushes()).toHaveLength(1);
+  });
 });

@@ -5,7 +5,10 @@ import { CLOSE_CODES } from "@/contract/chatSocket";
 import { suspendMember } from "@/contract/moderation";
 import { updatePost } from "@/contract/posts";
 import { buildDevServer } from "@/dev/server/devServer";
-import { MAX_UNAUTHENTICATED_SOCKETS } from "@/server/features/chat/socket";
+import {
+  MAX_FRAMES_PER_HEARTBEAT,
+  MAX_UNAUTHENTICATED_SOCKETS,
+} from "@/server/features/chat/socket";
 import { MAX_SOCKETS_PER_MEMBER } from "@/server/features/chat/socketRegistry";
 import { connectMember, createSaleChat, openSocket, submitMessage } from "@/test-utils/chat";
 import { submitAction } from "@/test-utils/moderation";
@@ -105,6 +108,13 @@ describe("a socket on another server", () => {
       expect(await socket.closeCode).toBe(CLOSE_CODES.unauthorized);
     },
   );
+
+  test("is dropped after too many frames", async () => {
+    for (let index = 0; index <= MAX_FRAMES_PER_HEARTBEAT; index++)
+      buyerSocket.setOpenChat(chat.id);
+    await buyerSocket.closeCode;
+    expect(buyerSocket.isOpen()).toBe(false);
+  });
 
   test("is closed when its member opens too many newer ones", async () => {
     for (let index = 0; index < MAX_SOCKETS_PER_MEMBER; index++)

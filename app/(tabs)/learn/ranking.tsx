@@ -31,7 +31,7 @@ const WEEK_TEXTS = {
   previous: {
     heading: "최종 순위",
     emptyTitle: "지난주 기록이 없어요",
-    note: "일본 시간으로 일요일 밤 12시까지 맞힌 수예요. 그때까지 인터넷 없이 푼 문제가 나중에 올라오면 순위가 바뀔 수 있어요.",
+    note: "일본 시간으로 일요일 밤 12시까지 맞히고, 집계가 끝나기 전에 올라온 문제만 세요.",
   },
 };
 
@@ -42,25 +42,31 @@ export default function RankingScreen(): ReactNode {
   const hasUnsyncedChanges = useStudyStore(hasUnsyncedWordAnswers);
   const query = useRanking(week);
   const { data: ranking, error, refetch } = query;
+  const closingDate = ranking?.closes_on;
   const { getMemberChoices, reportSheetProps } = useReportAndBlock();
   const refreshProps = usePullToRefresh(refetch);
 
   const header = (
     <>
       <Segments labels={WEEK_LABELS} value={week} onChange={setWeek} />
-      {account && hasUnsyncedChanges && (
+      {account && hasUnsyncedChanges && week === "current" && (
         <Banner message="푼 문제는 휴대폰에 저장했어요. 연결되면 랭킹에 반영돼요." />
       )}
       {ranking && (
         <>
           {error && <FailureBanner error={error} onRetry={refetch} />}
+          {closingDate && (
+            <Banner
+              message={`일본 시간으로 ${formatDate(closingDate)} 0시에 확정돼요. 지난주에 인터넷 없이 푼 문제는 그 전에 연결해서 앱을 열면 반영돼요.`}
+            />
+          )}
           {week === "current" ? (
             <OwnRankCard entry={ranking.me} />
           ) : (
             <PreviousRankCard entry={ranking.me} />
           )}
           <Section
-            title={WEEK_TEXTS[week].heading}
+            title={closingDate ? "집계 중" : WEEK_TEXTS[week].heading}
             note={`${formatDate(weekStart)} ~ ${formatDate(addDays(weekStart, 6))}`}
           />
         </>

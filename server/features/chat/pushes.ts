@@ -1,4 +1,4 @@
-import { and, eq, lte, not, type SQL, sql } from "drizzle-orm";
+import { and, eq, isNotNull, lte, not, type SQL, sql } from "drizzle-orm";
 
 import { MINUTE_MS } from "@/contract/japanTime";
 import type { ContentKind } from "@/server/contentKind";
@@ -7,10 +7,11 @@ import { isAnyOf } from "@/server/infrastructure/database/conditions";
 import { users } from "@/server/infrastructure/identity/tables";
 import { queuePushes } from "@/server/services/push/queue";
 
+import { deleteExpiredPresences, IS_PRESENT } from "./presence";
 import { chatMembers, chatMessages } from "./tables";
 import { HAS_UNREAD, mayExchangeMessages } from "./visibility";
 
-/** An open chat marks a message as read within this time, which cancels its push. */
+/** The messages within this time share a push, and a read mark cancels it. */
 export const PUSH_DELAY_MS = 3000;
 /** After a push, further unread messages cause no push for this long. */
 export const PUSH_INTERVAL_MS = 5 * MINUTE_MS;
@@ -29,12 +30,18 @@ export const CHAT_CONTENT: ContentKind = {
   type: "chat",
   async loadPushes({ db }, requests) {
     const chatIds = requests.map(({ sourceId }) => sourceId);
+    // A chat can be opened while its push is queued. The push is then held again.
+    await db
+      .update(chatMembers)
+      .set({ push_due_at: sql`${pushed_at}`, pushed_at: null })
+      .where(and(isAnyOf(chat_id, chatIds), isNotNull(pushed_at), IS_PRESENT));
     const isLastReceived = and(
       eq(chatMessages.chat_id, chat_id),
       eq(chatMessages.number, chatMembers.received_number),
     );
     const shouldPush = and(
       HAS_UNREAD,
+      not(IS_PRESENT),
       not(chatMembers.muted),
       mayExchangeMessages(user_id, peer_id),
     );
@@ -60,13 +67,15 @@ export const CHAT_CONTENT: ContentKind = {
   },
 };
 
-function queueDuePushes({ db, clock }: Context): Promise<void> {
+/** The push of an open chat stays due, until the chat is read or no longer open. */
+export async function queueDuePushes({ db, clock }: Context): Promise<void> {
   const now = clock.now();
-  return db.transaction(async (tx) => {
+  await deleteExpiredPresences(db, now);
+  await db.transaction(async (tx) => {
     const dueKeys = tx
       .select({ chat_id, user_id })
       .from(chatMembers)
-      .where(lte(push_due_at, now))
+      .where(and(lte(push_due_at, now), not(IS_PRESENT)))
       .for("no key update", { skipLocked: true });
     const requests = await tx
       .update(chatMembers)
@@ -77,14 +86,10 @@ function queueDuePushes({ db, clock }: Context): Promise<void> {
   });
 }
 
-/**
- * Returns a function to call after each message, which queues its push once that is due. A scheduled
- * job covers the timers of a process that has stopped.
- */
+/** Returns a function that runs `queueDuePushes` after `PUSH_DELAY_MS`. */
 export function createPushScheduler(context: Context): () => void {
-  const { app, jobs } = context;
+  const { app } = context;
   const timersByDueMs = new Map<number, ReturnType<typeof setTimeout>>();
-  jobs.schedule("queue_chat_pushes", "* * * * *", () => queueDuePushes(context));
   app.addHook("onClose", async () => timersByDueMs.forEach((timer) => clearTimeout(timer)));
 
   function handleTimer(dueMs: number): void {
@@ -97,6 +102,6 @@ export function createPushScheduler(context: Context): () => void {
     const dueMs =
       Math.ceil((Date.now() + PUSH_DELAY_MS) / TIMER_RESOLUTION_MS) * TIMER_RESOLUTION_MS;
     if (timersByDueMs.has(dueMs)) return;
-    timersByDueMs.set(dueMs, setTimeout(handleTimer, dueMs - Date.now(), dueMs));
+    timersByDueMs.set(dueMs, setTimeout(handleTimer, dueMs - Date.now(), dueMs).unref());
   };
 }

@@ -15,12 +15,12 @@ import type { Context } from "@/server/context";
 
 import { findOrCreateChat } from "./creation";
 import { advanceReadMark, clearHistory, setMuted } from "./membership";
-import { createPushScheduler } from "./pushes";
+import { createPushScheduler, queueDuePushes } from "./pushes";
 import { createChatReader } from "./reader";
 import { createMessageSender } from "./sending";
 
 export function registerChatRoutes(context: Context): void {
-  const { route, db, clock } = context;
+  const { route, db, clock, jobs } = context;
   const reader = createChatReader(db);
   const sendMessage = createMessageSender(db, reader);
   const schedulePush = createPushScheduler(context);
@@ -62,4 +62,7 @@ export function registerChatRoutes(context: Context): void {
     schedulePush();
     return message;
   });
+
+  // Covers the timers and the open chats of a process that has stopped.
+  jobs.schedule("queue_chat_pushes", "* * * * *", () => queueDuePushes(context));
 }

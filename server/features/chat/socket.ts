@@ -1,10 +1,13 @@
 import websocket, { type WebSocket } from "@fastify/websocket";
+import { randomUUID } from "node:crypto";
+import type { z } from "zod";
 
 import {
   authenticationFrame,
   CHAT_SOCKET_URL,
   CLOSE_CODES,
   HEARTBEAT_INTERVAL_MS,
+  presenceFrame,
 } from "@/contract/chatSocket";
 import type { Context } from "@/server/context";
 import { isAnyOf } from "@/server/infrastructure/database/conditions";
@@ -15,16 +18,24 @@ import { createMemberFinder } from "@/server/infrastructure/identity/sessions";
 import { sessions } from "@/server/infrastructure/identity/tables";
 
 import { forwardEvents } from "./forwarding";
-import { createSocketRegistry, sendEvent, type SocketRegistry } from "./socketRegistry";
+import { createPresenceWriter } from "./presence";
+import { createPushScheduler } from "./pushes";
+import {
+  type Connection,
+  createSocketRegistry,
+  sendEvent,
+  type SocketRegistry,
+} from "./socketRegistry";
 
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
 const MAX_FRAME_BYTES = 1024;
 /** A phone sends its token at once, so the oldest socket is dropped beyond this count. */
 export const MAX_UNAUTHENTICATED_SOCKETS = 256;
+export const MAX_FRAMES_PER_HEARTBEAT = 100;
 
-function parseToken(frame: string): string | undefined {
+function parseFrame<Frame>(schema: z.ZodType<Frame>, text: string): Frame | undefined {
   try {
-    return authenticationFrame.parse(JSON.parse(frame)).token;
+    return schema.parse(JSON.parse(text));
   } catch {
     return undefined;
   }
@@ -62,7 +73,11 @@ async function closeEndedSessions(db: Database, registry: SocketRegistry): Promi
 }
 
 /** A ping detects a dead client. A client cannot observe pings, so it gets an event as well. */
-function startHeartbeat({ app, db }: Context, registry: SocketRegistry): void {
+function startHeartbeat(
+  { app, db }: Context,
+  registry: SocketRegistry,
+  renewPresence: (connection: Connection) => void,
+): void {
   const socketsAwaitingPong = new WeakSet<WebSocket>();
 
   function checkSocket(socket: WebSocket): void {
@@ -74,7 +89,11 @@ function startHeartbeat({ app, db }: Context, registry: SocketRegistry): void {
   }
 
   const timer = setInterval(() => {
-    for (const { socket } of registry.listConnections()) checkSocket(socket);
+    for (const connection of registry.listConnections()) {
+      checkSocket(connection.socket);
+      connection.frameCount = 0;
+      if (connection.openChatId) renewPresence(connection);
+    }
     closeEndedSessions(db, registry).catch((error) =>
       app.log.error({ err: error }, "socket session check failed"),
     );
@@ -82,7 +101,7 @@ function startHeartbeat({ app, db }: Context, registry: SocketRegistry): void {
   app.addHook("onClose", async () => clearInterval(timer));
 }
 
-/** The socket only carries events to clients. All writes are HTTP requests. */
+/** The socket carries events to a client, and its open chat back. All other writes are HTTP requests. */
 export async function registerChatSocket(context: Context): Promise<void> {
   const { app, db, pool, clock } = context;
   const findMember = createMemberFinder(db, clock);
@@ -92,14 +111,43 @@ export async function registerChatSocket(context: Context): Promise<void> {
     for (const { socket } of registry.listConnections()) sendEvent(socket, { type: "ready" });
   });
   forwardEvents(db, listener, registry);
-  startHeartbeat(context, registry);
+  // Leaving a chat releases the push that was held for its unread messages.
+  const savePresence = createPresenceWriter(context, createPushScheduler(context));
+  startHeartbeat(context, registry, savePresence);
+
+  function setOpenChat(connection: Connection, chatId: string | null): void {
+    if (connection.openChatId === chatId) return;
+    connection.openChatId = chatId;
+    savePresence(connection);
+  }
+
+  function handlePresenceFrame(connection: Connection, text: string): void {
+    const frame = parseFrame(presenceFrame, text);
+    connection.frameCount += 1;
+    if (!frame || connection.frameCount > MAX_FRAMES_PER_HEARTBEAT) connection.socket.terminate();
+    else setOpenChat(connection, frame.open_chat_id);
+  }
 
   async function authenticateSocket(socket: WebSocket, frame: string): Promise<void> {
-    const token = parseToken(frame);
+    const refuseFrame = (): void => socket.terminate();
+    socket.on("message", refuseFrame);
+    const token = parseFrame(authenticationFrame, frame)?.token;
     const member = token && (await findMember(token));
     if (!member) return socket.close(CLOSE_CODES.unauthorized);
     if (socket.readyState !== socket.OPEN) return;
-    registry.addConnection({ socket, userId: member.id, sessionId: member.session_id });
+    const connection: Connection = {
+      id: randomUUID(),
+      socket,
+      userId: member.id,
+      sessionId: member.session_id,
+      openChatId: null,
+      frameCount: 0,
+    };
+    registry.addConnection(connection);
+    socket
+      .off("message", refuseFrame)
+      .on("message", (data) => handlePresenceFrame(connection, String(data)))
+      .on("close", () => setOpenChat(connection, null));
     if (listener.isListening()) sendEvent(socket, { type: "ready" });
     else listener.start();
   }
@@ -119,7 +167,6 @@ export async function registerChatSocket(context: Context): Promise<void> {
   app.get(CHAT_SOCKET_URL, { ...NON_API_ROUTE_OPTIONS, websocket: true }, (socket) => {
     limitUntilFirstFrame(socket, unauthenticatedSockets);
     socket.once("message", (frame) => {
-      socket.once("message", () => socket.terminate());
       authenticateSocket(socket, String(frame)).catch((error) => {
         app.log.error({ err: error }, "socket authentication failed");
         socket.terminate();

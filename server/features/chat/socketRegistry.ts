@@ -6,10 +6,14 @@ export const MAX_SOCKETS_PER_MEMBER = 10;
 /** A client that falls further behind is disconnected, and refetches when it reconnects. */
 const MAX_BUFFERED_BYTES = 256 * 1024;
 
-interface Connection {
+export interface Connection {
+  id: string;
   socket: WebSocket;
   userId: string;
   sessionId: string;
+  openChatId: string | null;
+  /** Frames received since the last heartbeat. */
+  frameCount: number;
 }
 
 /** The authenticated sockets of this process. */

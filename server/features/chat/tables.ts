@@ -1,6 +1,7 @@
 import { isNotNull } from "drizzle-orm";
 import {
   boolean,
+  foreignKey,
   index,
   integer,
   pgTable,
@@ -56,6 +57,25 @@ export const chatMembers = pgTable(
     index().on(member.user_id),
     index().on(member.peer_id),
     index().on(member.push_due_at).where(isNotNull(member.push_due_at)),
+  ],
+);
+
+/** The chat that a socket has open. Its member gets no push for that chat meanwhile. */
+export const chatPresences = pgTable(
+  "chat_presences",
+  {
+    connection_id: uuid().primaryKey(),
+    chat_id: uuid().notNull(),
+    user_id: uuid().notNull(),
+    expires_at: instant().notNull(),
+  },
+  (presence) => [
+    foreignKey({
+      name: "chat_presences_member_fk",
+      columns: [presence.chat_id, presence.user_id],
+      foreignColumns: [chatMembers.chat_id, chatMembers.user_id],
+    }).onDelete("cascade"),
+    index().on(presence.chat_id, presence.user_id),
   ],
 );
 

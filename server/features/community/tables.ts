@@ -152,7 +152,7 @@ export const comments = pgTable(
       .on(comment.seq)
       .where(sql`status = 'hidden'`),
     index().on(comment.parent_id),
-    index().on(comment.author_id),
+    index().on(comment.author_id, comment.created_at),
     index().on(comment.addressee_id),
   ],
 );

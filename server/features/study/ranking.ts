@@ -13,7 +13,12 @@ import { hasBlocked } from "@/server/services/blocks/visibility";
 
 import { scoreHistogram, weeklyScores } from "./tables";
 
-const RANKING_SIZE = 50;
+export const RANKING_SIZE = 50;
+export const RANKING_ORDER = [
+  desc(weeklyScores.correct_count),
+  weeklyScores.reached_at,
+  weeklyScores.user_id,
+];
 
 type RankingReader = (weekStart: JapanDate, viewer: User | null) => Promise<Ranking>;
 
@@ -27,7 +32,7 @@ export function createRankingReader(db: Database): RankingReader {
     .from(weeklyScores)
     .innerJoin(users, eq(users.id, user_id))
     .where(and(eq(week_start, week), isNull(users.suspended_at)))
-    .orderBy(desc(correct_count), reached_at, user_id)
+    .orderBy(...RANKING_ORDER)
     .limit(createLiteralLimit(RANKING_SIZE))
     .prepare("ranking_top_scores");
 

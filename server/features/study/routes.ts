@@ -1,4 +1,4 @@
-import { addDays, japanDate, mondayOf } from "@/contract/japanTime";
+import { japanDate, mondayOf } from "@/contract/japanTime";
 import {
   getPreviousRanking,
   getRanking,
@@ -10,6 +10,7 @@ import { EMPTY_PROGRESS, type Progress } from "@/contract/studyProgress";
 import type { Context } from "@/server/context";
 
 import { applyBatch } from "./attempts";
+import { closePreviousWeekIfDue, createPreviousRankingReader } from "./finalRanking";
 import { readChanges } from "./progressReader";
 import { createRankingReader } from "./ranking";
 import { recoverProgress } from "./recovery";
@@ -19,8 +20,9 @@ function countEntries({ words, days }: Progress = EMPTY_PROGRESS): number {
 }
 
 export function registerStudyRoutes(context: Context): void {
-  const { route, db, clock, limits } = context;
+  const { route, db, clock, limits, jobs } = context;
   const readRanking = createRankingReader(db);
+  const readPreviousRanking = createPreviousRankingReader(db);
 
   route(submitAttempts, async ({ member, body }) => {
     const itemCount = body.attempts.length + countEntries(body.summary);
@@ -38,7 +40,9 @@ export function registerStudyRoutes(context: Context): void {
 
   route(getRanking, ({ member }) => readRanking(mondayOf(japanDate(clock.now())), member));
 
-  route(getPreviousRanking, ({ member }) =>
-    readRanking(addDays(mondayOf(japanDate(clock.now())), -7), member),
-  );
+  route(getPreviousRanking, ({ member }) => readPreviousRanking(clock.now(), member));
+
+  jobs.schedule("close_ranking", "0 * * * *", async () => {
+    await closePreviousWeekIfDue(db, clock.now());
+  });
 }

@@ -111,3 +111,20 @@ export const scoreHistogram = pgTable(
   },
   (bucket) => [primaryKey({ columns: [bucket.week_start, bucket.correct_count] })],
 );
+
+/** A week whose ranking is final, also if no member ranked in it. */
+export const closedWeeks = pgTable("closed_weeks", { week_start: date().primaryKey() });
+
+/** The ranking as it stood when its week closed. */
+export const finalRanks = pgTable(
+  "final_ranks",
+  {
+    user_id: createUserIdColumn(),
+    week_start: date()
+      .notNull()
+      .references(() => closedWeeks.week_start, { onDelete: "cascade" }),
+    rank: integer().notNull(),
+    correct_count: integer().notNull(),
+  },
+  (entry) => [primaryKey({ columns: [entry.user_id, entry.week_start] }), index().on(entry.rank)],
+);
