@@ -1,58 +1,64 @@
-import { and, desc, eq, gt, inArray, type SQL } from "drizzle-orm";
+import { eq, type SQL, sql } from "drizzle-orm";
 
 import type { StudyChanges } from "@/contract/study";
 import { EMPTY_PROGRESS, type Progress } from "@/contract/studyProgress";
 import type { Database } from "@/server/infrastructure/database/connection";
 
-import { studyDays, studyRevisions, studyWords } from "./tables";
+import { quizAttempts, studyDays, studyRevisions, studyWords } from "./tables";
 
 /** Over 13 years of daily study. It bounds the response of a member who has invented more dates. */
-const MAX_RETURNED_DAYS = 5000;
+const RETURNED_DAYS_LIMIT = sql`order by date desc limit 5000`;
 
-async function readProgress(
-  db: Database,
-  userId: string,
-  filters: Record<keyof Progress, SQL>,
-): Promise<Progress> {
-  const words = await db
-    .select()
-    .from(studyWords)
-    .where(and(eq(studyWords.user_id, userId), filters.words));
-  const days = await db
-    .select()
-    .from(studyDays)
-    .where(and(eq(studyDays.user_id, userId), filters.days));
-  return {
-    words: Object.fromEntries(
-      words.map(
-        ({ word_id, miss_count, correct_run, last_missed_at, correct_times, miss_times }) => [
-          word_id,
-          {
-            miss_count,
-            correct_run,
-            last_missed_at: last_missed_at?.toISOString() ?? null,
-            correct_times,
-            miss_times,
-          },
-        ],
-      ),
-    ),
-    days: Object.fromEntries(
-      days.map(({ date, questions, correct }) => [date, { questions, correct }]),
-    ),
-  };
+/** Answer times in epoch milliseconds, keyed by word id. */
+export type AnswerTimes = Record<string, number[]>;
+
+interface StoredProgress extends StudyChanges {
+  storedAttemptIds: string[];
+  /** The answers of all words that a recovery has counted. Their ids were lost, so times identify them. */
+  recoveredTimes: AnswerTimes;
 }
 
-/** Reads the stored stats of the words and days that appear in `delta`. */
-export function readAffectedProgress(
+function selectWords(userId: string, filter: SQL): SQL<Progress["words"]> {
+  return sql`(
+    select coalesce(json_object_agg(word_id, json_build_object(
+      'miss_count', miss_count,
+      'correct_run', correct_run,
+      'last_missed_at', to_char(last_missed_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+      'correct_times', correct_times,
+      'miss_times', miss_times)), '{}')
+    from ${studyWords} where user_id = ${userId} and ${filter})`;
+}
+
+function selectDays(userId: string, filter: SQL, limit?: SQL): SQL<Progress["days"]> {
+  return sql`(
+    select coalesce(json_object_agg(date, json_build_object(
+      'questions', questions, 'correct', correct)), '{}')
+    from (select * from ${studyDays} where user_id = ${userId} and ${filter} ${limit}) as day)`;
+}
+
+/** Reads the stored stats of the words and days that appear in `delta`, and which of `attemptIds` are stored. */
+export async function readAffectedProgress(
   db: Database,
   userId: string,
   delta: Progress,
-): Promise<Progress> {
-  return readProgress(db, userId, {
-    words: inArray(studyWords.word_id, Object.keys(delta.words).map(Number)),
-    days: inArray(studyDays.date, Object.keys(delta.days)),
-  });
+  attemptIds: string[] = [],
+): Promise<StoredProgress> {
+  const [stored] = await db
+    .select({
+      revision: studyRevisions.revision,
+      storedAttemptIds: sql<string[]>`array(
+        select id from ${quizAttempts} where user_id = ${userId} and id = any(${sql.param(attemptIds)}))`,
+      words: selectWords(userId, sql`word_id = any(${sql.param(Object.keys(delta.words))})`),
+      days: selectDays(userId, sql`date = any(${sql.param(Object.keys(delta.days))})`),
+      recoveredTimes: sql<AnswerTimes>`(
+        select coalesce(json_object_agg(word_id, recovered_times), '{}')
+        from ${studyWords} where user_id = ${userId} and recovered_times <> '{}')`,
+    })
+    .from(studyRevisions)
+    .where(eq(studyRevisions.user_id, userId))
+    .prepare("affected_study_progress")
+    .execute();
+  return stored ?? { ...EMPTY_PROGRESS, revision: 0, storedAttemptIds: [], recoveredTimes: {} };
 }
 
 export async function readChanges(
@@ -60,21 +66,18 @@ export async function readChanges(
   userId: string,
   since: number,
 ): Promise<StudyChanges> {
-  // The revision is read before the rows, so a concurrent batch is resent rather than skipped.
-  const [latest] = await db.select().from(studyRevisions).where(eq(studyRevisions.user_id, userId));
-  const revision = latest?.revision ?? 0;
-  if (since === revision) return { ...EMPTY_PROGRESS, revision };
-  // `since` exceeds `revision` after the database is restored from a backup.
-  const baseRevision = since > revision ? 0 : since;
-  const changedDates = db
-    .select({ date: studyDays.date })
-    .from(studyDays)
-    .where(and(eq(studyDays.user_id, userId), gt(studyDays.revision, baseRevision)))
-    .orderBy(desc(studyDays.date))
-    .limit(MAX_RETURNED_DAYS);
-  const changed = await readProgress(db, userId, {
-    words: gt(studyWords.revision, baseRevision),
-    days: inArray(studyDays.date, changedDates),
-  });
-  return { ...changed, revision };
+  // `since` exceeds the member's revision after the database is restored from a backup.
+  const isChanged = sql`revision >
+    case when ${since}::bigint > ${studyRevisions}.revision then 0 else ${since}::bigint end`;
+  const [changes] = await db
+    .select({
+      revision: studyRevisions.revision,
+      words: selectWords(userId, isChanged),
+      days: selectDays(userId, isChanged, RETURNED_DAYS_LIMIT),
+    })
+    .from(studyRevisions)
+    .where(eq(studyRevisions.user_id, userId))
+    .prepare("study_changes")
+    .execute();
+  return changes ?? { ...EMPTY_PROGRESS, revision: 0 };
 }

@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, ne, sql } from "drizzle-orm";
+import { and, eq, gt, inArray, sql } from "drizzle-orm";
 
 import { DAY_MS } from "@/contract/japanTime";
 import type { StudySnapshot } from "@/contract/study";
@@ -15,18 +15,15 @@ import type { Database } from "@/server/infrastructure/database/connection";
 import { runRevisionTransaction } from "@/server/services/sync/revisions";
 
 import { clampProgress } from "./clamp";
-import { readAffectedProgress } from "./progressReader";
+import { type AnswerTimes, readAffectedProgress } from "./progressReader";
 import { writeProgress } from "./progressWriter";
-import { addWeeklyScores, countRankedAttempts, type ScoredAttempt } from "./scores";
+import { listScoreIncrements, type ScoredAttempt } from "./scores";
 import { quizAttempts, studyWords } from "./tables";
 
 /** Bounds the work of one request. Past it, a word or day keeps the higher of its two counts. */
 const MAX_REPLAYED_ATTEMPTS = 5000;
 /** Covers this week's ranking and last week's. */
 const RANKED_PERIOD_MS = 14 * DAY_MS;
-
-/** Answer times in epoch milliseconds, keyed by word id. */
-type AnswerTimes = Record<string, number[]>;
 
 function getAnswerTimes({ words }: Progress): AnswerTimes {
   return Object.fromEntries(
@@ -48,15 +45,6 @@ export function includesSummary(times: AnswerTimes, summary: Progress): boolean 
   );
 }
 
-/** Reads the answers that a recovery has counted. Their ids were lost, so times identify them. */
-export async function readRecoveredTimes(tx: Database, userId: string): Promise<AnswerTimes> {
-  const rows = await tx
-    .select({ wordId: studyWords.word_id, times: studyWords.recovered_times })
-    .from(studyWords)
-    .where(and(eq(studyWords.user_id, userId), ne(studyWords.recovered_times, [])));
-  return Object.fromEntries(rows.map(({ wordId, times }) => [wordId, times]));
-}
-
 /** Keeps only the times that are still in each word's history, which bounds the column. */
 async function addRecoveredTimes(tx: Database, userId: string, times: AnswerTimes): Promise<void> {
   const { user_id, word_id, correct_times, miss_times, recovered_times } = studyWords;
@@ -71,36 +59,23 @@ async function addRecoveredTimes(tx: Database, userId: string, times: AnswerTime
     .where(and(eq(user_id, userId), inArray(word_id, Object.keys(times).map(Number))));
 }
 
-/** Lists the answers that `recovered` adds to the word histories of `stored`, oldest first. */
-function listLostAttempts(
-  stored: Progress,
-  recovered: Progress,
+/** Lists the answers in the word histories of `progress` that can still be ranked, oldest first. */
+function listRecentAttempts(
+  { words }: Progress,
   lastGuestAnswerTime: number,
-): ScoredAttempt[] {
-  const { words } = unionProgress([stored, recovered]);
-  const attempts = Object.entries(words).flatMap(([id, stats]) =>
-    listAnswers(stats).map(({ time, correct }) => ({
-      word_id: Number(id),
-      correct,
-      answered_at: new Date(time),
-      as_guest: time <= lastGuestAnswerTime,
-    })),
-  );
-  const storedTimes = getAnswerTimes(stored);
-  return sortAttempts(attempts.filter((attempt) => !includesAttempt(storedTimes, attempt)));
-}
-
-/** Adds `attempts` to the weekly scores. Returns their days' new totals, which enforce the daily cap. */
-async function scoreLostAttempts(
-  tx: Database,
-  userId: string,
-  attempts: ScoredAttempt[],
   now: Date,
-): Promise<Progress> {
-  const delta = { words: {}, days: aggregateAttempts(attempts).days };
-  const stored = await readAffectedProgress(tx, userId, delta);
-  await addWeeklyScores(tx, userId, countRankedAttempts(attempts, stored.days), now);
-  return mergeProgress([stored, delta]);
+): ScoredAttempt[] {
+  const attempts = Object.entries(words).flatMap(([id, stats]) =>
+    listAnswers(stats)
+      .filter(({ time }) => now.getTime() - time < RANKED_PERIOD_MS)
+      .map(({ time, correct }) => ({
+        word_id: Number(id),
+        correct,
+        answered_at: new Date(time),
+        as_guest: time <= lastGuestAnswerTime,
+      })),
+  );
+  return sortAttempts(attempts);
 }
 
 /**
@@ -123,21 +98,36 @@ export function recoverProgress(
       .from(quizAttempts)
       .where(and(eq(quizAttempts.user_id, userId), gt(quizAttempts.revision, snapshot.revision)))
       .limit(MAX_REPLAYED_ATTEMPTS);
+    const recentAttempts = listRecentAttempts(recovered, snapshot.last_guest_answer_time, now);
+    const affected = mergeProgress([
+      recovered,
+      aggregateAttempts([...laterAttempts, ...recentAttempts]),
+    ]);
     // Earlier requests brought the other words of the same snapshot.
-    const earlierTimes = await readRecoveredTimes(tx, userId);
+    const { recoveredTimes: earlierTimes, ...stored } = await readAffectedProgress(
+      tx,
+      userId,
+      affected,
+    );
     const newAttempts = laterAttempts.filter(
       (attempt) =>
         !includesAttempt(recoveredTimes, attempt) && !includesAttempt(earlierTimes, attempt),
     );
     const replayed = mergeProgress([recovered, aggregateAttempts(newAttempts)]);
-    const stored = await readAffectedProgress(tx, userId, replayed);
-    const lostAttempts = listLostAttempts(stored, recovered, snapshot.last_guest_answer_time);
-    const recentAttempts = lostAttempts.filter(
-      ({ answered_at }) => now.getTime() - answered_at.getTime() < RANKED_PERIOD_MS,
+
+    const storedTimes = getAnswerTimes(stored);
+    const combined = unionProgress([stored, recovered]);
+    const lostAttempts = listRecentAttempts(combined, snapshot.last_guest_answer_time, now).filter(
+      (attempt) => !includesAttempt(storedTimes, attempt),
     );
-    const scored = await scoreLostAttempts(tx, userId, recentAttempts, now);
+    // The days count the scored answers at once, which enforces the daily cap across requests.
+    const scored = mergeProgress([
+      stored,
+      { words: {}, days: aggregateAttempts(lostAttempts).days },
+    ]);
     const revision = revisions.allocateRevision();
-    await writeProgress(tx, userId, { ...unionProgress([stored, scored, replayed]), revision });
+    const changes = { ...unionProgress([scored, replayed]), revision };
+    await writeProgress(tx, userId, changes, listScoreIncrements(lostAttempts, stored.days, now));
     await addRecoveredTimes(tx, userId, recoveredTimes);
   });
 }

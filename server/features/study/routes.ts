@@ -8,6 +8,7 @@ import {
 } from "@/contract/study";
 import { EMPTY_PROGRESS, type Progress } from "@/contract/studyProgress";
 import type { Context } from "@/server/context";
+import { runRevisionTransaction } from "@/server/services/sync/revisions";
 
 import { applyBatch } from "./attempts";
 import { closePreviousWeekIfDue, createPreviousRankingReader } from "./finalRanking";
@@ -27,8 +28,9 @@ export function registerStudyRoutes(context: Context): void {
   route(submitAttempts, async ({ member, body }) => {
     const itemCount = body.attempts.length + countEntries(body.summary);
     await limits.consumePoints("studyItems", itemCount, member.id);
-    await applyBatch(context, member.id, body);
-    return readChanges(db, member.id, body.since);
+    return runRevisionTransaction(context, member.id, (tx, revisions) =>
+      applyBatch(tx, member.id, body, revisions.allocateRevision(), clock.now()),
+    );
   });
 
   route(recoverStudy, async ({ member, body }) => {

@@ -1,10 +1,9 @@
-import { sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 import type { z } from "zod";
 
 import { type JapanDate, japanDate, mondayOf } from "@/contract/japanTime";
 import type { attemptSchema } from "@/contract/study";
 import type { Progress } from "@/contract/studyProgress";
-import type { Database } from "@/server/infrastructure/database/connection";
 
 import { weeklyScores } from "./tables";
 
@@ -12,51 +11,51 @@ const MAX_RANKED_ATTEMPTS_PER_DAY = 2000;
 
 export type ScoredAttempt = Omit<z.output<typeof attemptSchema>, "id" | "mode">;
 
-/** Correct answer counts, keyed by the week's Monday. */
-type CountsByWeek = Map<JapanDate, number>;
+export type ScoreIncrement = Omit<typeof weeklyScores.$inferSelect, "user_id">;
 
 /** `storedDays` holds the attempt counts before `attempts`, which count toward the daily cap. */
-export function countRankedAttempts(
+function countRankedByDate(
   attempts: ScoredAttempt[],
   storedDays: Progress["days"],
-): CountsByWeek {
+): Map<JapanDate, number> {
   const dailyCounts = new Map<JapanDate, number>();
-  const countsByWeek: CountsByWeek = new Map();
+  const rankedCounts = new Map<JapanDate, number>();
   for (const { correct, answered_at, as_guest } of attempts) {
     const date = japanDate(answered_at);
     const dailyCount = (dailyCounts.get(date) ?? storedDays[date]?.questions ?? 0) + 1;
     dailyCounts.set(date, dailyCount);
     if (!correct || as_guest || dailyCount > MAX_RANKED_ATTEMPTS_PER_DAY) continue;
-    const weekStart = mondayOf(date);
-    countsByWeek.set(weekStart, (countsByWeek.get(weekStart) ?? 0) + 1);
+    rankedCounts.set(date, (rankedCounts.get(date) ?? 0) + 1);
   }
-  return countsByWeek;
+  return rankedCounts;
 }
 
-export async function addWeeklyScores(
-  tx: Database,
-  userId: string,
-  countsByWeek: CountsByWeek,
+/** Returns what `attempts` add to each week's score. */
+export function listScoreIncrements(
+  attempts: ScoredAttempt[],
+  storedDays: Progress["days"],
   now: Date,
-): Promise<void> {
-  if (countsByWeek.size === 0) return;
+): ScoreIncrement[] {
+  const countsByWeek = new Map<JapanDate, number>();
+  for (const [date, rankedCount] of countRankedByDate(attempts, storedDays)) {
+    const weekStart = mondayOf(date);
+    countsByWeek.set(weekStart, (countsByWeek.get(weekStart) ?? 0) + rankedCount);
+  }
+  return [...countsByWeek].map(([week_start, correct_count]) => ({
+    week_start,
+    correct_count,
+    reached_at: now,
+  }));
+}
+
+export function buildScoreUpsert(userId: string, increments: ScoreIncrement[]): SQL {
   // Every transaction locks `score_histogram` rows in ascending order, which prevents deadlocks.
-  const rows = [...countsByWeek]
-    .sort(([a], [b]) => a.localeCompare(b))
-    .map(([week_start, correct_count]) => ({
-      user_id: userId,
-      week_start,
-      correct_count,
-      reached_at: now,
-    }));
-  await tx
-    .insert(weeklyScores)
-    .values(rows)
-    .onConflictDoUpdate({
-      target: [weeklyScores.user_id, weeklyScores.week_start],
-      set: {
-        reached_at: now,
-        correct_count: sql`${weeklyScores.correct_count} + excluded.correct_count`,
-      },
-    });
+  return sql`
+    insert into ${weeklyScores} (user_id, week_start, correct_count, reached_at)
+    select ${userId}::uuid, week_start, correct_count, reached_at
+    from json_populate_recordset(null::${weeklyScores}, ${JSON.stringify(increments)})
+    order by week_start
+    on conflict (user_id, week_start) do update set
+      reached_at = excluded.reached_at,
+      correct_count = ${weeklyScores.correct_count} + excluded.correct_count`;
 }
