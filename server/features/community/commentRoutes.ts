@@ -15,7 +15,7 @@ import { addComment, editComment, findOwnComment } from "./commentWriting";
 import { addHelpfulVote, removeHelpfulVote } from "./helpfulVotes";
 import { comments } from "./tables";
 
-export function registerCommentRoutes({ route, db, clock, limits }: Context): void {
+export function registerCommentRoutes({ route, db, clock }: Context): void {
   const reader = createCommentReader(db);
 
   route(listComments, ({ params, query, member }) =>
@@ -27,8 +27,8 @@ export function registerCommentRoutes({ route, db, clock, limits }: Context): vo
       columns: { id: comments.id, creator: comments.author_id },
       id: body.id,
       creatorId: member.id,
+      isAtomic: true,
       async create(id) {
-        await limits.consumeQuota("comments", member.id);
         const comment = { ...body, id, post_id: params.id, author_id: member.id };
         await db.transaction((tx) => addComment(tx, comment, clock.now()));
       },

@@ -1,19 +1,31 @@
-import { eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import type { z } from "zod";
 
 import { type createComment, NO_READER_ERROR } from "@/contract/comments";
+import { HOUR_MS } from "@/contract/japanTime";
 import type { Database } from "@/server/infrastructure/database/connection";
+import { createLiteralLimit } from "@/server/infrastructure/database/preparedStatements";
 import { ApiError } from "@/server/infrastructure/http/apiError";
+import { hasBlocked } from "@/server/services/blocks/visibility";
 import { notify } from "@/server/services/notices/notify";
 
 import { assertNotBlocked } from "./authorBlock";
 import { findLiveComment } from "./liveComment";
 import { lockPost } from "./locks";
 import { notifyParticipants } from "./meetupNotices";
-import { type CommentRow, comments, posts } from "./tables";
+import { type CommentRow, comments, type PostRow, posts } from "./tables";
+import { mayOpenPost } from "./visibility";
+
+const HOURLY_COMMENT_QUOTA = 120;
 
 type NewComment = z.output<typeof createComment.body> &
   Record<"id" | "post_id" | "author_id", string>;
+
+type CommentedPost = Pick<PostRow, "id" | "board" | "status" | "author_id" | "attendee_count"> & {
+  isWriterBlocked: boolean;
+  /** When the oldest comment of the writer's used-up quota was created. */
+  quotaStart: Date | null;
+};
 
 /** A reply to the writer's own secret reply continues that conversation, with the same readers. */
 function getAddresseeId(target: CommentRow, writerId: string): string | null {
@@ -37,15 +49,46 @@ function assertHasReader(readerIds: (string | null | undefined)[], writerId: str
   throw new ApiError("invalid_input", { fields: { secret: NO_READER_ERROR } });
 }
 
+/** Takes the lock of `lockPost`, and reads only what a new comment needs. */
+async function lockCommentedPost(
+  tx: Database,
+  id: string,
+  writerId: string,
+  now: Date,
+): Promise<CommentedPost> {
+  const { board, status, author_id, attendee_count } = posts;
+  const isWriterBlocked = hasBlocked(author_id, writerId);
+  // Counts stored comments, because a counter in `rate_limits` would add a commit to each.
+  const quotaStart = sql`(
+    select created_at from ${comments}
+    where author_id = ${writerId} and created_at > ${new Date(now.getTime() - HOUR_MS)}
+    order by created_at desc offset ${createLiteralLimit(HOURLY_COMMENT_QUOTA - 1)} limit 1)`.mapWith(
+    comments.created_at,
+  );
+  const [post] = await tx
+    .select({ id: posts.id, board, status, author_id, attendee_count, isWriterBlocked, quotaStart })
+    .from(posts)
+    .where(and(eq(posts.id, id), mayOpenPost(writerId)))
+    .for("no key update")
+    .prepare("lock_commented_post")
+    .execute();
+  if (!post) throw new ApiError("not_found");
+  return post;
+}
+
 export async function addComment(tx: Database, comment: NewComment, now: Date): Promise<void> {
   const { id, post_id, author_id, parent_id, secret } = comment;
-  const post = await lockPost(tx, post_id, author_id);
+  const post = await lockCommentedPost(tx, post_id, author_id, now);
+  if (post.quotaStart) {
+    const waitMs = post.quotaStart.getTime() + HOUR_MS - now.getTime();
+    throw new ApiError("rate_limited", { retryAfterSeconds: Math.ceil(waitMs / 1000) });
+  }
   if (post.status !== "visible") throw new ApiError("wrong_state");
   if (post.board === "qa" && secret)
     throw new ApiError("invalid_input", {
       fields: { secret: "질문에는 비밀 댓글을 달 수 없어요" },
     });
-  await assertNotBlocked(tx, post, author_id);
+  if (post.isWriterBlocked) throw new ApiError("blocked");
   const replyFields = parent_id
     ? getReplyFields(await findLiveComment(tx, post_id, parent_id, author_id), author_id)
     : {};
@@ -53,13 +96,11 @@ export async function addComment(tx: Database, comment: NewComment, now: Date): 
     assertHasReader([post.author_id, replyFields.addressee_id], author_id);
   }
 
+  const countUpdate = sql`update ${posts} set comment_count = comment_count + 1 where id = ${post_id}`;
   await tx
+    .with(tx.$with("counted", {}).as(countUpdate))
     .insert(comments)
     .values({ ...comment, ...replyFields, created_at: now, updated_at: now });
-  await tx
-    .update(posts)
-    .set({ comment_count: post.comment_count + 1 })
-    .where(eq(posts.id, post_id));
 
   // The shared `dedupe_key` gives a post's author who is also the addressee only the first notice.
   const subject = { subject_id: id, link: { post_id }, dedupe_key: "comment", by: author_id };

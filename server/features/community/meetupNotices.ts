@@ -14,7 +14,7 @@ import { isUpcomingMeetup } from "./visibility";
 /** Notifies the attendees and the waiting list. The subject is `meetup`, unless `event` names another. */
 export function notifyParticipants(
   tx: Database,
-  meetup: PostRow,
+  meetup: Pick<PostRow, "id">,
   event: Pick<NoticeEvent, "kind"> & Partial<NoticeEvent>,
   now: Date,
 ): Promise<void> {

@@ -1,7 +1,7 @@
 import { type Column, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 
 import { blocks } from "@/server/services/blocks/tables";
-import { hasBlocked, isBlockBy, type MemberId } from "@/server/services/blocks/visibility";
+import { hasBlocked, type MemberId } from "@/server/services/blocks/visibility";
 
 import { comments, posts } from "./tables";
 
@@ -66,10 +66,12 @@ export function mayReadComment(reader: MemberId): SQL<boolean> {
 
 /** The `comment_count` of the query's post, less the comments of members whom `reader` has blocked. */
 export function countUnblockedComments(reader: MemberId): SQL<number> {
+  const blockedIds = sql`(select ${blocks.blocked_id} from ${blocks} where ${blocks.blocker_id} = ${reader})`;
   // Evaluated once per statement, so a reader without blocks causes no read of `comments`.
-  const hasBlocks = sql`exists (select from ${blocks} where ${blocks.blocker_id} = ${reader})`;
+  const hasBlocks = sql`exists ${blockedIds}`;
+  // A join can be planned to read every blocked member's comments for each post.
   const blockedCount = sql`(
-    select count(*)::int from ${comments} join ${blocks} on ${isBlockBy(reader, comments.author_id)}
+    select count(*) filter (where ${comments.author_id} in ${blockedIds})::int from ${comments}
     where ${comments.post_id} = ${posts.id} and ${comments.status} = 'visible')`;
   return sql`${posts.comment_count} - case when ${hasBlocks} then ${blockedCount} else 0 end`;
 }

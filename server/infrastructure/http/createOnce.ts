@@ -12,7 +12,9 @@ interface Creation {
   /** The id that the app chose, if it chose one. */
   id: string | undefined;
   creatorId: string;
-  /** Consumes the quota, validates and inserts. A retry skips all of it. */
+  /** `create` is one transaction, so a retry may run it and fail instead of being looked up first. */
+  isAtomic?: boolean;
+  /** Consumes the quota, validates and inserts. Unless `isAtomic`, a retry skips all of it. */
   create(id: string): Promise<void>;
 }
 
@@ -30,7 +32,7 @@ export async function createOnce(db: Database, creation: Creation): Promise<stri
     return !!row;
   }
 
-  if (await wasCreated()) return id;
+  if (!creation.isAtomic && (await wasCreated())) return id;
   try {
     await create(id);
   } catch (error) {

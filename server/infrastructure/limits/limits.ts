@@ -22,7 +22,6 @@ const QUOTAS = {
   sharedItemsFromNetwork: { points: 20_000, duration: 5 * MINUTE_SECONDS },
   calendarEventsFromNetwork: { points: 5000, duration: 5 * MINUTE_SECONDS },
   posts: { points: 30, duration: HOUR_SECONDS },
-  comments: { points: 120, duration: HOUR_SECONDS },
   chats: { points: 20, duration: HOUR_SECONDS },
   reports: { points: 30, duration: HOUR_SECONDS },
   places: { points: 10, duration: HOUR_SECONDS },

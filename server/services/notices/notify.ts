@@ -4,8 +4,7 @@ import type { NoticeKind, NoticeLink } from "@/contract/notices";
 import type { PushRequest } from "@/server/contentKind";
 import { isAnyOf } from "@/server/infrastructure/database/conditions";
 import type { Database } from "@/server/infrastructure/database/connection";
-import { blocks } from "@/server/services/blocks/tables";
-import { hasBlocked, isBlockBy } from "@/server/services/blocks/visibility";
+import { hasBlocked } from "@/server/services/blocks/visibility";
 import { queuePushes } from "@/server/services/push/queue";
 
 import { NOTICE_CONTENT } from "./content";
@@ -21,33 +20,12 @@ export interface NoticeEvent {
   dedupe_key?: string;
 }
 
-/**
- * Inserts a notice for `to` and queues its push, unless `to` equals or has blocked `by`, or already
- * has a notice with the same `subject_id` and `dedupe_key`. `to` is null for a deleted account.
- */
-export async function notify(
-  tx: Database,
-  { to, by, ...columns }: NoticeEvent & { to: string | null },
-  now: Date,
-): Promise<void> {
-  if (!to || to === by) return;
-  if (by && (await tx.$count(blocks, isBlockBy(to, by))) > 0) return;
-  const [notice] = await tx
-    .insert(notices)
-    .values({ user_id: to, ...columns, created_at: now })
-    .onConflictDoNothing()
-    .returning({ id: notices.id });
-  if (!notice) return;
-  await queuePushes(tx, NOTICE_CONTENT.type, [{ sourceId: notice.id, userId: to }], now);
-}
-
-/** Like `notify`, for each member whose id `recipientIds` selects. Its pushes use the bulk lane. */
-export async function notifyMembers(
+async function insertNotices(
   tx: Database,
   recipientIds: SQLWrapper,
   { kind, by, subject_id, link, detail, dedupe_key }: NoticeEvent,
   now: Date,
-): Promise<void> {
+): Promise<PushRequest[]> {
   const actorId = by ?? null;
   const { rows } = await tx.execute<PushRequest>(sql`
     insert into ${notices} (user_id, kind, subject_id, link, detail, dedupe_key, created_at)
@@ -57,7 +35,32 @@ export async function notifyMembers(
     where recipient.id is distinct from ${actorId} and not ${hasBlocked(sql`recipient.id`, actorId)}
     on conflict do nothing
     returning id as "sourceId", user_id as "userId"`);
-  if (rows.length > 0) await queuePushes(tx, NOTICE_CONTENT.type, rows, now, "bulk");
+  return rows;
+}
+
+/**
+ * Inserts a notice for `to` and queues its push, unless `to` equals or has blocked `by`, or already
+ * has a notice with the same `subject_id` and `dedupe_key`. `to` is null for a deleted account.
+ */
+export async function notify(
+  tx: Database,
+  { to, ...event }: NoticeEvent & { to: string | null },
+  now: Date,
+): Promise<void> {
+  if (!to || to === event.by) return;
+  const requests = await insertNotices(tx, sql`(select ${to}::uuid)`, event, now);
+  if (requests.length > 0) await queuePushes(tx, NOTICE_CONTENT.type, requests, now);
+}
+
+/** Like `notify`, for each member whose id `recipientIds` selects. Its pushes use the bulk lane. */
+export async function notifyMembers(
+  tx: Database,
+  recipientIds: SQLWrapper,
+  event: NoticeEvent,
+  now: Date,
+): Promise<void> {
+  const requests = await insertNotices(tx, recipientIds, event, now);
+  if (requests.length > 0) await queuePushes(tx, NOTICE_CONTENT.type, requests, now, "bulk");
 }
 
 /** Clears the link of the notices of `kinds` about `subjectIds`, for those that outlive their subject. */
