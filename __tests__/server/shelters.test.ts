@@ -1,7 +1,8 @@
 import { encode } from "iconv-lite";
+import { gunzipSync } from "node:zlib";
 
 import { listShelters } from "@/contract/shelters";
-import { shelters } from "@/server/features/shelters/tables";
+import { shelters, shelterVersion } from "@/server/features/shelters/tables";
 import { runEntry } from "@/test-utils/release";
 import { setUpTestServer } from "@/test-utils/server";
 import { importGsiCsv, SHELTER_CSV, SITE_CSV } from "@/test-utils/shelters";
@@ -11,7 +12,10 @@ const importCsv = (content) => importGsiCsv(server, content);
 const listItems = async () => (await server.guest.call(listShelters)).items;
 const findItem = async (name) => (await listItems()).find((item) => item.name === name);
 
-beforeEach(() => server.db.delete(shelters));
+beforeEach(async () => {
+  await server.db.delete(shelters);
+  await server.db.delete(shelterVersion);
+});
 
 test("an empty database lists nothing", async () => {
   expect(await listItems()).toEqual([]);
@@ -25,6 +29,13 @@ test("a revalidation reads no shelter", async () => {
     return server.guest.inject({ url: listShelters.url, headers: { "if-none-match": etag } });
   });
   expect(response.statusCode).toBe(304);
+});
+
+test("the gzip response holds the same list", async () => {
+  await importCsv(SITE_CSV);
+  const headers = { "accept-encoding": "gzip, deflate, br" };
+  const { rawPayload } = await server.guest.inject({ url: listShelters.url, headers });
+  expect(JSON.parse(gunzipSync(rawPayload)).items).toEqual(await listItems());
 });
 
 test("a site has its hazards and a one-line name", async () => {

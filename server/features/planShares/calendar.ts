@@ -1,23 +1,18 @@
-import { createEvents, type DateArray, type EventAttributes } from "ics";
+import { ICalCalendar, type ICalEventData } from "ical-generator";
 
-import { addDays, HOUR_MS, type JapanDate, startOfDate } from "@/contract/japanTime";
+import { addDays, HOUR_MS, type JapanDate } from "@/contract/japanTime";
 import { getLocationPoint, type Stop } from "@/contract/plans";
 import type { SharedPlan } from "@/contract/planShares";
 import { truncateText } from "@/contract/text";
 import { formatDayNumber } from "@/contract/trips";
 import { digest } from "@/server/infrastructure/digest";
 
-/** `ics` validates each event in about a millisecond, and folds a line in quadratic time. */
+/** These bound the file, which anyone with the link can request. */
 const MAX_STOP_EVENTS = 100;
 const MAX_DESCRIPTION_CODE_POINTS = 300;
 
-function toDateArray(date: JapanDate): DateArray {
-  const day = startOfDate(date);
-  return [day.year(), day.month() + 1, day.date()];
-}
-
 /** Each timed stop lasts an hour, or until the next one starts. */
-function createStopEvents(date: JapanDate, stops: Stop[]): EventAttributes[] {
+function createStopEvents(date: JapanDate, stops: Stop[]): ICalEventData[] {
   const timedStops = stops.flatMap((stop) =>
     stop.time ? { stop, start: Date.parse(`${date}T${stop.time}+09:00`) } : [],
   );
@@ -25,13 +20,12 @@ function createStopEvents(date: JapanDate, stops: Stop[]): EventAttributes[] {
     const laterStarts = timedStops.map((other) => other.start).filter((time) => time > start);
     const point = getLocationPoint(stop);
     return {
-      uid: `${stop.id}@maido`,
-      title: stop.name,
+      id: `${stop.id}@maido`,
+      summary: stop.name,
       description: truncateText(stop.memo, MAX_DESCRIPTION_CODE_POINTS),
-      location: stop.name,
-      ...(point && { geo: { lat: point.lat, lon: point.lng } }),
-      start,
-      end: Math.min(start + HOUR_MS, ...laterStarts),
+      location: { title: stop.name, ...(point && { geo: { lat: point.lat, lon: point.lng } }) },
+      start: new Date(start),
+      end: new Date(Math.min(start + HOUR_MS, ...laterStarts)),
     };
   });
 }
@@ -40,24 +34,23 @@ function createStopEvents(date: JapanDate, stops: Stop[]): EventAttributes[] {
 export function listCalendarEvents(
   { kind, title, days }: SharedPlan,
   token: string,
-): EventAttributes[] {
+): ICalEventData[] {
   const dayEvents = days.map(({ date, stops }, dayIndex) => ({
     // A digest, so that a forwarded file does not reveal the link.
-    uid: `${digest(`${token}/${dayIndex}`)}@maido`,
-    title: kind === "trip" ? `${title} ${formatDayNumber(dayIndex)}` : title,
+    id: `${digest(`${token}/${dayIndex}`)}@maido`,
+    summary: kind === "trip" ? `${title} ${formatDayNumber(dayIndex)}` : title,
     description: truncateText(
       stops.map(({ name }) => name).join(" → "),
       MAX_DESCRIPTION_CODE_POINTS,
     ),
-    start: toDateArray(date),
-    end: toDateArray(addDays(date, 1)),
+    allDay: true,
+    start: new Date(date),
+    end: new Date(addDays(date, 1)),
   }));
   const stopEvents = days.flatMap(({ date, stops }) => createStopEvents(date, stops));
   return [...dayEvents, ...stopEvents.slice(0, MAX_STOP_EVENTS)];
 }
 
-export function formatCalendar(events: EventAttributes[]): string {
-  const { error, value } = createEvents(events, { productId: "maido" });
-  if (value === null) throw error;
-  return value;
+export function formatCalendar(events: ICalEventData[]): string {
+  return `${new ICalCalendar({ prodId: "//Maido//Maido//KO", events }).toString()}\r\n`;
 }

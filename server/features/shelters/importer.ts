@@ -2,8 +2,8 @@ import { and, eq, like, ne, sql } from "drizzle-orm";
 
 import type { Shelter } from "@/contract/shelters";
 import type { Database } from "@/server/infrastructure/database/connection";
-import { digest } from "@/server/infrastructure/digest";
 
+import { readShelterList } from "./list";
 import { shelters, shelterVersion } from "./tables";
 
 /** The length of an id's prefix that identifies the municipality. */
@@ -24,14 +24,12 @@ async function deleteList(tx: Database, record: Shelter): Promise<string[]> {
   return rows.map(({ id }) => id);
 }
 
-/** A fixed order keeps the digest unchanged after a repeated import. */
 async function updateVersion(tx: Database): Promise<void> {
-  const rows = await tx.select().from(shelters).orderBy(shelters.id);
-  const version = { digest: digest(JSON.stringify(rows)) };
+  const { digest } = await readShelterList(tx);
   await tx
     .insert(shelterVersion)
-    .values(version)
-    .onConflictDoUpdate({ target: shelterVersion.id, set: version });
+    .values({ digest })
+    .onConflictDoUpdate({ target: shelterVersion.id, set: { digest } });
 }
 
 /**

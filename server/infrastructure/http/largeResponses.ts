@@ -1,5 +1,5 @@
 import compress from "@fastify/compress";
-import type { FastifyInstance, FastifyRequest, preHandlerAsyncHookHandler } from "fastify";
+import type { FastifyInstance, FastifyRequest } from "fastify";
 import { hash } from "node:crypto";
 
 /** Above a typical page of a list, so that the frequent reads are neither hashed nor compressed. */
@@ -8,18 +8,6 @@ const LARGE_RESPONSE_BYTES = 32 * 1024;
 /** Whether `If-None-Match` lists the quoted `entityTag`, as a weak or a strong tag. */
 export function hasEntityTag(request: FastifyRequest, entityTag: string): boolean {
   return request.headers["if-none-match"]?.includes(entityTag) ?? false;
-}
-
-/** Uses the version of a route's content as its entity tag, so that a 304 skips the handler. */
-export function createRevalidationHook(
-  readVersion: () => Promise<string | undefined>,
-): preHandlerAsyncHookHandler {
-  return async (request, reply) => {
-    const version = await readVersion();
-    if (!version || reply.sent) return;
-    reply.header("etag", `W/"${version}"`);
-    if (hasEntityTag(request, `"${version}"`)) await reply.status(304).send();
-  };
 }
 
 /** @fastify/etag is no substitute: it hashes every response, including errors and those of writes. */
