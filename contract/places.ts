@@ -150,6 +150,24 @@ export const listPlaces = endpoint({
 });
 export type PlaceFilters = Omit<z.input<typeof listPlaces.query>, "bbox" | "cursor">;
 
+const placePinSchema = placeBaseSchema.pick({
+  id: true,
+  name: true,
+  category: true,
+  lat: true,
+  lng: true,
+});
+export type PlacePin = z.input<typeof placePinSchema>;
+
+export const listPlacePins = endpoint({
+  method: "GET",
+  url: "/place-pins",
+  summary: "List the map pins of the verified places in a box, newest first",
+  access: "anyone",
+  query: listPlaces.query.extend({ bbox: boxField }),
+  reply: pageOf(placePinSchema),
+});
+
 export const listMyPlaces = endpoint({
   method: "GET",
   url: "/me/places",

@@ -61,6 +61,11 @@ test("pressing a cluster separates its pins, including those with equal coordina
   expect(onPressPin.mock.calls).toEqual([["2층 식당"]]);
 });
 
+test("a cluster of partial pins gives its count as a lower bound", async () => {
+  await openMap({ clustered: true, partial: true });
+  expect(screen.getByRole("button", { name: "2곳 이상 확대해서 보기" })).toHaveTextContent("2+");
+});
+
 test("`onViewChange` fires when the map is ready and when the value of `focus` changes", async () => {
   const onViewChange = jest.fn();
   await openMap({ onViewChange });

@@ -1,11 +1,12 @@
 import fc from "fast-check";
 
-import { BOX_PAGE_SIZE } from "@/server/features/places/lists";
+import { isInBox } from "@/contract/geography";
+import { BOX_PAGE_SIZE, PIN_PAGE_SIZE } from "@/server/features/places/lists";
 import { places } from "@/server/features/places/tables";
 import { createApi } from "@/services/api/client";
 import { boxAround, NAMBA_STATION } from "@/services/map/geometry";
 import { findNearbyPlaces } from "@/services/places/nearby";
-import { formatCoarseBbox } from "@/services/places/placesInBox";
+import { formatCoarseBbox, getPinArea, loadPins } from "@/services/places/placesInBox";
 import { createVerifiedPlace, offsetNorth, UMEDA_STATION } from "@/test-utils/places";
 import { setUpTestServer } from "@/test-utils/server";
 
@@ -111,4 +112,21 @@ test("all positions in one grid cell send the same bbox", () => {
     }),
     { seed: SEED },
   );
+});
+
+describe("the map's pins", () => {
+  test("are one page, marked as partial, in a wide and crowded view", async () => {
+    const page = await loadPins(api, getPinArea(boxAround(UMEDA_STATION, 5000)), {});
+    expect(page.items).toHaveLength(PIN_PAGE_SIZE);
+    expect(page.next_cursor).not.toBeNull();
+  });
+
+  test("include every place in a view that is zoomed in", async () => {
+    const viewport = boxAround(UMEDA_STATION, 400);
+    const page = await loadPins(api, getPinArea(viewport), {});
+    const listVisibleIds = (items) =>
+      getIds(items.filter((item) => isInBox(item, viewport))).sort();
+    expect(listVisibleIds(page.items)).toEqual(listVisibleIds(scanPlaces(UMEDA_STATION, 1000)));
+    expect(page.next_cursor).toBeNull();
+  });
 });

@@ -27,7 +27,7 @@ import { useReportAndBlock } from "@/hooks/reports/useReportAndBlock";
 import { useRecords } from "@/hooks/sync/useRecords";
 import { findCachedItem } from "@/services/api/cachedItems";
 import { getFailureCode } from "@/services/api/failure";
-import { PLACE_LIST_QUERIES } from "@/services/api/queryGroups";
+import { PLACE_SUMMARY_QUERIES } from "@/services/api/queryGroups";
 import { createListingEntry } from "@/services/places/placeEntry";
 import { createPlaceCopy, restoreListing } from "@/services/places/savedPlaces";
 import { createPlaceStop } from "@/services/planner/stopDrafts";
@@ -91,7 +91,7 @@ export default function PlaceScreen(): ReactNode {
   }
 
   if (!place) {
-    const listItem = findCachedItem<PlaceBase>(queryClient, PLACE_LIST_QUERIES, id);
+    const listItem = findCachedItem<PlaceBase>(queryClient, PLACE_SUMMARY_QUERIES, id);
     return (
       <Screen title="장소">
         <ScrollBody>

@@ -5,16 +5,22 @@ import { AppText } from "@/components/ui/AppText";
 import { RADIUS, TOUCH_TARGET } from "@/constants/spacing";
 import { usePalette } from "@/hooks/ui/usePalette";
 
-export function clusterLabel(count: number): string {
-  return `${count}곳 확대해서 보기`;
+interface ClusterSize {
+  count: number;
+  /** `count` is a lower bound. */
+  partial?: boolean;
 }
 
-export function ClusterFace({ count }: { count: number }): ReactNode {
+export function formatClusterLabel({ count, partial }: ClusterSize): string {
+  return `${count}곳${partial ? " 이상" : ""} 확대해서 보기`;
+}
+
+export function ClusterFace({ count, partial }: ClusterSize): ReactNode {
   const { solid, onSolid } = usePalette();
   return (
     <View style={[styles.disc, { backgroundColor: solid, borderColor: onSolid }]}>
       <AppText bold ink="onSolid" allowFontScaling={false}>
-        {count}
+        {partial ? `${count}+` : count}
       </AppText>
     </View>
   );
@@ -24,7 +30,7 @@ const styles = StyleSheet.create({
   disc: {
     alignItems: "center",
     justifyContent: "center",
-    width: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
     height: TOUCH_TARGET,
     borderRadius: RADIUS.capsule,
     borderWidth: 3,

@@ -11,7 +11,7 @@ import { GAP, RADIUS, TOUCH_TARGET } from "@/constants/spacing";
 import { type Box, isInBox, OSAKA_PREFECTURE, type Point } from "@/contract/geography";
 import type { PlaceFilters } from "@/contract/places";
 import { useMapFocus } from "@/hooks/map/useMapFocus";
-import { usePlacesInViewport } from "@/hooks/places/usePlacesInViewport";
+import { usePlacePins } from "@/hooks/places/usePlacePins";
 import { usePublicEntries } from "@/hooks/places/usePublicEntries";
 import { useRevealMatches } from "@/hooks/places/useRevealMatches";
 import { usePalette } from "@/hooks/ui/usePalette";
@@ -19,7 +19,7 @@ import { boxAround } from "@/services/map/geometry";
 import { NEARBY_RADIUS_METRES } from "@/services/places/nearby";
 import { createListingEntry, type PlaceEntry } from "@/services/places/placeEntry";
 import { CENTRAL_OSAKA, createEntryPins } from "@/services/places/placePins";
-import { formatNumber } from "@/services/ui/format";
+import { formatNumber, joinDetails } from "@/services/ui/format";
 
 import { LocateButton } from "./LocateButton";
 import { PlaceSheet } from "./PlaceSheet";
@@ -36,13 +36,19 @@ function getFocus(position?: Point): Box {
   return isInOsaka ? boxAround(position, NEARBY_RADIUS_METRES) : CENTRAL_OSAKA;
 }
 
+function formatPlaceCount(visibleCount: number, isPartial: boolean): string {
+  const count = formatNumber(visibleCount);
+  if (!isPartial) return `이 지역 ${count}곳`;
+  return joinDetails(visibleCount > 0 && `${count}곳 이상`, "확대하면 모두 보여요");
+}
+
 export function PlaceMap({ filters, isPublicOnly, position }: PlaceMapProps): ReactNode {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   const [mapFocus, moveMap] = useMapFocus(getFocus(position));
   const [viewport, setViewport] = useState(mapFocus.focus);
   const [selectedPlace, setSelectedPlace] = useState<PlaceEntry>();
-  const { data, error, isFetching, refetch } = usePlacesInViewport(
+  const { data, error, isFetching, refetch } = usePlacePins(
     isPublicOnly ? null : viewport,
     filters,
   );
@@ -54,6 +60,7 @@ export function PlaceMap({ filters, isPublicOnly, position }: PlaceMapProps): Re
   );
   const pins = useMemo(() => createEntryPins(entries), [entries]);
   const visibleCount = pins.filter((pin) => isInBox(pin, viewport)).length;
+  const isPartial = !!data?.next_cursor;
 
   return (
     <View style={[styles.container, { paddingBottom: bottom + GAP.md }]}>
@@ -61,6 +68,7 @@ export function PlaceMap({ filters, isPublicOnly, position }: PlaceMapProps): Re
       <MapCard
         {...mapFocus}
         clustered
+        partial={isPartial}
         pins={pins}
         selectedId={selectedPlace?.id}
         userPosition={position}
@@ -74,10 +82,10 @@ export function PlaceMap({ filters, isPublicOnly, position }: PlaceMapProps): Re
             style={[styles.status, { backgroundColor: palette.card }]}
           >
             {isFetching && <ActivityIndicator aria-hidden color={palette.muted} />}
-            <AppText variant="label" bold maxFontSizeMultiplier={1.3}>
-              {isFetching ? "찾는 중" : `이 지역 ${formatNumber(visibleCount)}곳`}
+            <AppText variant="label" bold maxFontSizeMultiplier={1.3} style={styles.statusText}>
+              {isFetching ? "찾는 중" : formatPlaceCount(visibleCount, isPartial)}
             </AppText>
-            {!isFetching && visibleCount === 0 && (
+            {!isFetching && !isPartial && visibleCount === 0 && (
               <Button
                 kind="plain"
                 small
@@ -91,7 +99,7 @@ export function PlaceMap({ filters, isPublicOnly, position }: PlaceMapProps): Re
       </MapCard>
       {selectedPlace && (
         <PlaceSheet
-          entry={selectedPlace}
+          pinEntry={selectedPlace}
           position={position}
           onClose={() => setSelectedPlace(undefined)}
         />
@@ -106,8 +114,10 @@ const styles = StyleSheet.create({
     position: "absolute",
     top: GAP.md,
     left: GAP.md,
+    maxWidth: "92%",
     minHeight: TOUCH_TARGET,
     paddingHorizontal: GAP.lg,
     borderRadius: RADIUS.capsule,
   },
+  statusText: { flexShrink: 1 },
 });

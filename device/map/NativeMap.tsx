@@ -23,6 +23,7 @@ export function NativeMap({
   focus,
   pins,
   clustered = false,
+  partial,
   joined,
   selectedId,
   userPosition,
@@ -66,7 +67,9 @@ export function NativeMap({
       // Its spiral drops pins when two clusters are in view; `spreadPins` does that job.
       spiralEnabled={false}
       animationEnabled={false}
-      renderCluster={(cluster: Cluster) => <ClusterMarker key={cluster.id} {...cluster} />}
+      renderCluster={(cluster: Cluster) => (
+        <ClusterMarker key={cluster.id} {...cluster} partial={partial} />
+      )}
       style={StyleSheet.absoluteFill}
       initialRegion={initialRegion}
       rotateEnabled={false}

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Platform, View } from "react-native";
 import { type LatLng, type MapMarkerProps, Marker } from "react-native-maps";
 
-import { ClusterFace, clusterLabel } from "@/components/map/ClusterFace";
+import { ClusterFace, formatClusterLabel } from "@/components/map/ClusterFace";
 import { PinFace, pinSize } from "@/components/map/PinFace";
 import type { MapPin } from "@/services/map/map";
 import { type ClusterLeaf, pointOfLeaf } from "@/services/map/mapLayout";
@@ -59,17 +59,17 @@ export interface Cluster extends ClusterLeaf {
   onPress: () => void;
 }
 
-export function ClusterMarker(cluster: Cluster): ReactNode {
+export function ClusterMarker({ partial, ...cluster }: Cluster & { partial?: boolean }): ReactNode {
   const count = cluster.properties.point_count;
   return (
     <LabelledMarker
-      key={count}
-      label={clusterLabel(count)}
+      key={[count, partial].join()}
+      label={formatClusterLabel({ count, partial })}
       coordinate={coordinateOf(pointOfLeaf(cluster))}
       anchor={{ x: 0.5, y: 0.5 }}
       onPress={cluster.onPress}
     >
-      <ClusterFace count={count} />
+      <ClusterFace count={count} partial={partial} />
     </LabelledMarker>
   );
 }

@@ -8,16 +8,13 @@ import { formatCoarseBbox, loadPlacesInBox } from "@/services/places/placesInBox
 
 import { useDeferredFocus } from "@/hooks/navigation/useDeferredFocus";
 
-/**
- * Loads the places in and just around `viewport`, or none when it is null. A pan within one grid
- * cell hits the cache.
- */
+/** Loads all the places in and just around `viewport`. */
 export function usePlacesInViewport(
-  viewport: Box | null,
+  viewport: Box,
   filters: PlaceFilters,
 ): UseQueryResult<{ items: PlaceSummary[] }> {
   const { api } = useConnection();
-  const bbox = viewport && formatCoarseBbox(viewport);
+  const bbox = formatCoarseBbox(viewport);
   return useQuery({
     queryKey: [...getQueryKey(listPlaces), "viewport", bbox, filters],
     queryFn: async ({ signal }) => ({ items: await loadPlacesInBox(api, bbox, filters, signal) }),

@@ -18,6 +18,8 @@ export interface MapProps {
   pins: readonly MapPin[];
   /** Gathers crowded pins under a count, which zooms in when pressed. */
   clustered?: boolean;
+  /** `pins` omits some places, so that a cluster's count is a lower bound. */
+  partial?: boolean;
   /** Joins the pins with a line, in their order. */
   joined?: boolean;
   /** Takes no gestures, so that the page around it scrolls. */

@@ -12,7 +12,7 @@ import type { Department } from "@/contract/departments";
 import { metresBetween, type Point } from "@/contract/geography";
 import type { Instant } from "@/contract/japanTime";
 import { getOpeningState, type OpeningHours } from "@/contract/openingHours";
-import { CATEGORY_NAMES, type PlaceBase, type PlaceSummary } from "@/contract/places";
+import { CATEGORY_NAMES, type PlacePin, type PlaceSummary } from "@/contract/places";
 
 /** What a row, a pin and a header show of a member's listing or of a public place. */
 export interface PlaceEntry {
@@ -32,17 +32,15 @@ export interface PlaceEntry {
 
 const OPENING_RANKS = { open: 0, closing_soon: 0, unknown: 1, closed: 2 };
 
-export function createListingEntry(
-  place: Omit<PlaceBase, "status"> & Partial<PlaceSummary>,
-): PlaceEntry {
+export function createListingEntry(place: PlacePin & Partial<PlaceSummary>): PlaceEntry {
   return {
     id: place.id,
     isPublic: false,
     name: place.name,
     kindLabel: CATEGORY_NAMES[place.category],
-    address: place.address,
+    address: place.address ?? "",
     position: { lat: place.lat, lng: place.lng },
-    hours: place.opening_hours,
+    hours: place.opening_hours ?? null,
     tile: CATEGORY_TILES[place.category],
     koreanBadge: place.korean_spoken ? { label: "한국어" } : undefined,
     photoUrl: place.photo_url,

@@ -1,5 +1,12 @@
 import { type Box, OSAKA_PREFECTURE } from "@/contract/geography";
-import { listPlaces, type PlaceFilters, type PlaceSummary } from "@/contract/places";
+import type { Page } from "@/contract/paging";
+import {
+  listPlacePins,
+  listPlaces,
+  type PlaceFilters,
+  type PlacePin,
+  type PlaceSummary,
+} from "@/contract/places";
 
 import type { Api } from "@/services/api/client";
 
@@ -29,6 +36,19 @@ export function formatCoarseBbox(area: Box): string | null {
   return west <= east && south <= north ? edges.join() : null;
 }
 
+async function loadAllPages<Item>(
+  loadPage: (cursor?: string) => Promise<Page<Item>>,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await loadPage(cursor);
+    items.push(...page.items);
+    cursor = page.next_cursor ?? undefined;
+  } while (cursor);
+  return items;
+}
+
 /** Requests every page of verified places in `bbox`. A null `bbox` contains none. */
 export async function loadPlacesInBox(
   api: Api,
@@ -37,12 +57,33 @@ export async function loadPlacesInBox(
   signal?: AbortSignal,
 ): Promise<PlaceSummary[]> {
   if (!bbox) return [];
-  const places: PlaceSummary[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await api.call(listPlaces, { query: { ...filters, bbox, cursor } }, { signal });
-    places.push(...page.items);
-    cursor = page.next_cursor ?? undefined;
-  } while (cursor);
-  return places;
+  return loadAllPages((cursor) =>
+    api.call(listPlaces, { query: { ...filters, bbox, cursor } }, { signal }),
+  );
+}
+
+interface PinArea {
+  bbox: string;
+  /** Zooming in cannot shrink `bbox` any further. */
+  isSmallest: boolean;
+}
+
+/** Returns null when `viewport` lies outside the prefecture. */
+export function getPinArea(viewport: Box): PinArea | null {
+  const bbox = formatCoarseBbox(viewport);
+  const spanDegrees = Math.max(viewport.east - viewport.west, viewport.north - viewport.south);
+  return bbox ? { bbox, isSmallest: spanDegrees <= GRID_DEGREES } : null;
+}
+
+/** Requests one page of pins, or every page of the smallest area, so that zooming in reveals each place. */
+export async function loadPins(
+  api: Api,
+  area: PinArea | null,
+  filters: PlaceFilters,
+  signal?: AbortSignal,
+): Promise<Page<PlacePin>> {
+  if (!area) return { items: [], next_cursor: null };
+  const loadPage = (cursor?: string): Promise<Page<PlacePin>> =>
+    api.call(listPlacePins, { query: { ...filters, bbox: area.bbox, cursor } }, { signal });
+  return area.isSmallest ? { items: await loadAllPages(loadPage), next_cursor: null } : loadPage();
 }

@@ -69,6 +69,11 @@ export const PLACE_CASES: RouteCase[] = [
       },
     }),
   ],
+  [
+    "GET /place-pins",
+    PUBLIC,
+    () => ({ query: { q: "치과", bbox: "135,34,136,35", cursor: "99" } }),
+  ],
   ["GET /me/places", MEMBERS, () => ({ query: { cursor: "99" } })],
   [
     "GET /places/:id",

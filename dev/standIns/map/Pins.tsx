@@ -2,7 +2,7 @@ import type { Map as LeafletMap } from "leaflet";
 import { type ReactNode, useMemo } from "react";
 import Supercluster from "supercluster";
 
-import { ClusterFace, clusterLabel } from "@/components/map/ClusterFace";
+import { ClusterFace, formatClusterLabel } from "@/components/map/ClusterFace";
 import { PinFace } from "@/components/map/PinFace";
 import type { MapPin, MapProps } from "@/services/map/map";
 import {
@@ -32,6 +32,7 @@ export function Pins({
   view,
   pins,
   clustered,
+  partial,
   selectedId,
   onPressPin,
   onPick,
@@ -64,10 +65,10 @@ export function Pins({
         map={map}
         kind="cluster"
         point={pointOfLeaf(feature)}
-        label={clusterLabel(count)}
+        label={formatClusterLabel({ count, partial })}
         onPress={() => fitMapToBox(map, clusterFocus(index.getLeaves(id, Infinity)))}
       >
-        <ClusterFace count={count} />
+        <ClusterFace count={count} partial={partial} />
       </LeafletMarker>
     );
   });

@@ -1,13 +1,14 @@
-import { and, between, desc, eq, lt, type SQL, sql } from "drizzle-orm";
+import { and, between, desc, eq, lt, type Placeholder, type SQL, sql } from "drizzle-orm";
 import type { z } from "zod";
 
 import { encodeDateRanges, encodeInstantRanges, listHourSlots } from "@/contract/openingRanges";
 import { type Page, PAGE_SIZE } from "@/contract/paging";
-import type { listPlaces, PlaceSummary } from "@/contract/places";
+import type { listPlaces, PlacePin, PlaceSummary } from "@/contract/places";
 import type { Database } from "@/server/infrastructure/database/connection";
 import {
   createLiteralLimit,
   createStatementCache,
+  type Statement,
 } from "@/server/infrastructure/database/preparedStatements";
 import { ROWS_TO_FETCH, toPage } from "@/server/infrastructure/http/paging";
 import type { Search } from "@/server/services/search/searchCondition";
@@ -16,25 +17,35 @@ import { placeSearch } from "./search";
 import { type PlaceRecord, places } from "./tables";
 import { IS_LISTED } from "./visibility";
 
-/** Nearby and the map read whole boxes, so a page of a box is long. */
+/** Nearby counts and sorts a whole box on the phone, so a page of a box is long. */
 export const BOX_PAGE_SIZE = 2000;
+/** About as many 44-point markers as cover a large phone's map. */
+export const PIN_PAGE_SIZE = 150;
 
 type ListQuery = z.output<typeof listPlaces.query>;
 type SummaryRow = PlaceSummary & { seq: number };
+type PinRow = PlacePin & { seq: number };
+type PlaceLister<Row> = (query: ListQuery, now: Date) => Promise<Page<Row>>;
 
-const SUMMARY_COLUMNS = {
+const PIN_COLUMNS = {
   id: places.id,
   seq: places.seq,
   name: places.name,
   category: places.category,
-  address: places.address,
   lat: places.lat,
   lng: places.lng,
+};
+
+const SUMMARY_COLUMNS = {
+  ...PIN_COLUMNS,
+  address: places.address,
   korean_spoken: places.korean_spoken,
   opening_hours: places.opening_hours,
   status: places.status,
   photo_url: sql<string | null>`${places.photo_urls}[1]`,
 };
+
+const NEWEST_FIRST = desc(places.seq);
 
 const IS_IN_BOX = and(
   between(places.lat, sql.placeholder("south"), sql.placeholder("north")),
@@ -58,38 +69,42 @@ function buildFilter(query: ListQuery): SQL | undefined {
   );
 }
 
-function getPageSize(query: ListQuery): number {
-  return query.bbox ? BOX_PAGE_SIZE : PAGE_SIZE;
-}
-
 /** Each combination of filters has its own statement, so that each is planned on its own index. */
-function getStatementName(query: ListQuery, searchVariant?: string): string {
+function getStatementName(listName: string, query: ListQuery, searchVariant?: string): string {
   const { category, korean_spoken, department, open_now, open_on, bbox } = query;
   const filters = [category, korean_spoken, department, open_now, open_on, bbox];
   const flags = filters.map((value) => (value ? 1 : 0));
-  return `places_${flags.join("")}_${searchVariant ?? "list"}`;
+  return `${listName}_${flags.join("")}_${searchVariant ?? "list"}`;
 }
 
-export function createPlaceLister(
-  db: Database,
-): (query: ListQuery, now: Date) => Promise<Page<SummaryRow>> {
-  const getStatement = createStatementCache<SummaryRow>();
+interface PlaceList<Row> {
+  name: string;
+  getPageSize(query: ListQuery): number;
+  selectRows(
+    condition: SQL | undefined,
+    limit: Placeholder,
+  ): { prepare(name: string): Statement<Row> };
+}
 
-  function selectPlaces(query: ListQuery, now: Date, search?: Search): Promise<SummaryRow[]> {
+function createLister<Row extends PinRow>({
+  name,
+  getPageSize,
+  selectRows,
+}: PlaceList<Row>): PlaceLister<Row> {
+  const getStatement = createStatementCache<Row>();
+
+  function selectPlaces(query: ListQuery, now: Date, search?: Search): Promise<Row[]> {
     const { category, bbox, cursor = Number.MAX_SAFE_INTEGER } = query;
     const pageSize = getPageSize(query);
-    const statement = getStatement(getStatementName(query, search?.variant), () => {
+    const statement = getStatement(getStatementName(name, query, search?.variant), () => {
       const condition = search
         ? search.buildCondition(buildFilter(query), pageSize + 1)
         : and(buildFilter(query), lt(places.seq, sql.placeholder("cursor")));
-      const select = db
-        .select(SUMMARY_COLUMNS)
-        .from(places)
-        .where(condition)
-        .orderBy(desc(places.seq))
-        .limit(createLiteralLimit(pageSize + 1));
-      // The best index depends on how many places are open, and only an unnamed statement is planned on every execution.
-      return query.open_now && !search ? { prepare: () => select.prepare("") } : select;
+      const select = selectRows(condition, createLiteralLimit(pageSize + 1));
+      // The best index depends on how many places are open or in the box, and only an unnamed
+      // statement is planned on every execution.
+      const needsCustomPlan = (query.open_now || bbox) && !search;
+      return needsCustomPlan ? { prepare: () => select.prepare("") } : select;
     });
     const nowRanges = query.open_now && encodeInstantRanges(now);
     return statement.execute({
@@ -115,6 +130,24 @@ export function createPlaceLister(
   };
 }
 
+export function createPlaceLister(db: Database): PlaceLister<SummaryRow> {
+  return createLister<SummaryRow>({
+    name: "places",
+    getPageSize: ({ bbox }) => (bbox ? BOX_PAGE_SIZE : PAGE_SIZE),
+    selectRows: (condition, limit) =>
+      db.select(SUMMARY_COLUMNS).from(places).where(condition).orderBy(NEWEST_FIRST).limit(limit),
+  });
+}
+
+export function createPinLister(db: Database): PlaceLister<PinRow> {
+  return createLister<PinRow>({
+    name: "place_pins",
+    getPageSize: () => PIN_PAGE_SIZE,
+    selectRows: (condition, limit) =>
+      db.select(PIN_COLUMNS).from(places).where(condition).orderBy(NEWEST_FIRST).limit(limit),
+  });
+}
+
 export async function listOwnedPlaces(
   db: Database,
   ownerId: string,
@@ -124,7 +157,7 @@ export async function listOwnedPlaces(
     .select()
     .from(places)
     .where(and(eq(places.owner_id, ownerId), lt(places.seq, cursor)))
-    .orderBy(desc(places.seq))
+    .orderBy(NEWEST_FIRST)
     .limit(ROWS_TO_FETCH);
   return toPage(rows);
 }

@@ -4,6 +4,7 @@ import {
   deletePlace,
   getPlace,
   listMyPlaces,
+  listPlacePins,
   listPlaces,
   setPlaceStatus,
   updatePlace,
@@ -15,7 +16,7 @@ import { assertExpectedState, resolveReports } from "@/server/services/reports/o
 import { announceQueueItem } from "@/server/services/reports/queueJob";
 
 import { decideEdit, editPlace } from "./editing";
-import { createPlaceLister, listOwnedPlaces } from "./lists";
+import { createPinLister, createPlaceLister, listOwnedPlaces } from "./lists";
 import { resolvePin } from "./pin";
 import { createPlaceReader } from "./reading";
 import { changePlaceStatus, lockPlace } from "./status";
@@ -24,9 +25,12 @@ import { deleteOwnedPlace, insertPlace } from "./writing";
 
 export function registerPlaceRoutes({ route, db, clock, limits }: Context): void {
   const listVerifiedPlaces = createPlaceLister(db);
+  const listPins = createPinLister(db);
   const readPlace = createPlaceReader(db);
 
   route(listPlaces, ({ query }) => listVerifiedPlaces(query, clock.now()));
+
+  route(listPlacePins, ({ query }) => listPins(query, clock.now()));
 
   route(listMyPlaces, ({ member, query }) => listOwnedPlaces(db, member.id, query.cursor));
 

@@ -1,6 +1,6 @@
 import { type Placeholder, type SQL, sql } from "drizzle-orm";
 
-interface Statement<Row> {
+export interface Statement<Row> {
   execute(placeholderValues: Record<string, unknown>): Promise<Row[]>;
 }
 
