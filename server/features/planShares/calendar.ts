@@ -31,10 +31,7 @@ function createStopEvents(date: JapanDate, stops: Stop[]): ICalEventData[] {
 }
 
 /** An all-day event for each day, followed by the events of the timed stops. */
-export function listCalendarEvents(
-  { kind, title, days }: SharedPlan,
-  token: string,
-): ICalEventData[] {
+function listCalendarEvents({ kind, title, days }: SharedPlan, token: string): ICalEventData[] {
   const dayEvents = days.map(({ date, stops }, dayIndex) => ({
     // A digest, so that a forwarded file does not reveal the link.
     id: `${digest(`${token}/${dayIndex}`)}@maido`,
@@ -51,6 +48,7 @@ export function listCalendarEvents(
   return [...dayEvents, ...stopEvents.slice(0, MAX_STOP_EVENTS)];
 }
 
-export function formatCalendar(events: ICalEventData[]): string {
+export function formatCalendar(plan: SharedPlan, token: string): string {
+  const events = listCalendarEvents(plan, token);
   return `${new ICalCalendar({ prodId: "//Maido//Maido//KO", events }).toString()}\r\n`;
 }

@@ -14,9 +14,8 @@ import type { Context } from "@/server/context";
 import { onlyRow } from "@/server/infrastructure/database/results";
 import { ApiError } from "@/server/infrastructure/http/apiError";
 import { NON_API_ROUTE_OPTIONS } from "@/server/infrastructure/http/openApi";
-import { getClientNetwork } from "@/server/infrastructure/limits/network";
 
-import { formatCalendar, listCalendarEvents } from "./calendar";
+import { formatCalendar } from "./calendar";
 import { registerPlanSharePage } from "./page";
 import { loadSharedPlan, loadShareSource } from "./sharedPlan";
 import { planShares, type ShareKey } from "./tables";
@@ -72,10 +71,14 @@ function registerOwnerRoutes({ route, db, publicUrl }: Context, kind: ShareKind)
 }
 
 export function registerPlanShareRoutes(context: Context): void {
-  const { app, route, limits, publicUrl } = context;
+  const { app, route, publicUrl } = context;
 
-  async function requireSharedPlan(token: string, clientIp: string): Promise<SharedPlan> {
-    const plan = publicUrl && (await loadSharedPlan(context, token, clientIp));
+  async function requireSharedPlan(
+    token: string,
+    clientIp: string,
+    options?: { omitCosts: boolean },
+  ): Promise<SharedPlan> {
+    const plan = publicUrl && (await loadSharedPlan(context, token, clientIp, options));
     if (!plan) throw new ApiError("not_found");
     return plan;
   }
@@ -88,15 +91,10 @@ export function registerPlanShareRoutes(context: Context): void {
   app.get(getCalendarUrl("/share/plans/:token"), NON_API_ROUTE_OPTIONS, async (request, reply) => {
     const token = shareTokenParams.safeParse(request.params).data?.token;
     if (!token) throw new ApiError("not_found");
-    const events = listCalendarEvents(await requireSharedPlan(token, request.ip), token);
-    await limits.consumePoints(
-      "calendarEventsFromNetwork",
-      events.length,
-      getClientNetwork(request.ip),
-    );
+    const plan = await requireSharedPlan(token, request.ip, { omitCosts: true });
     return reply
       .header("x-robots-tag", "noindex")
       .type("text/calendar; charset=utf-8")
-      .send(formatCalendar(events));
+      .send(formatCalendar(plan, token));
   });
 }

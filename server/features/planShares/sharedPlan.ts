@@ -97,6 +97,7 @@ export async function loadSharedPlan(
   { db, limits }: Context,
   token: string,
   clientIp: string,
+  { omitCosts = false } = {},
 ): Promise<SharedPlan | undefined> {
   const [share] = await db
     .select(getTableColumns(planShares))
@@ -109,7 +110,7 @@ export async function loadSharedPlan(
     date,
     stops: share.include_memos ? stops : stops.map((stop) => ({ ...stop, memo: "" })),
   }));
-  const costs = share.include_costs ? await loadSharedCosts(db, share) : null;
+  const costs = share.include_costs && !omitCosts ? await loadSharedCosts(db, share) : null;
   const itemCount = days.flatMap(({ stops }) => stops).length + (costs?.expenses.length ?? 0);
   await limits.consumePoints("sharedItemsFromNetwork", itemCount, getClientNetwork(clientIp));
   return { ...source, kind: share.kind, days, costs };

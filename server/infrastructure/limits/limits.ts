@@ -20,7 +20,6 @@ const QUOTAS = {
   // The window is short because strangers share a network, and any of them can use this up.
   codesFromNetwork: { points: 50, duration: 5 * MINUTE_SECONDS },
   sharedItemsFromNetwork: { points: 20_000, duration: 5 * MINUTE_SECONDS },
-  calendarEventsFromNetwork: { points: 5000, duration: 5 * MINUTE_SECONDS },
   posts: { points: 30, duration: HOUR_SECONDS },
   chats: { points: 20, duration: HOUR_SECONDS },
   reports: { points: 30, duration: HOUR_SECONDS },
