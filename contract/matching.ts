@@ -20,8 +20,8 @@ const VARIANT = new RegExp(`[${[...CANONICAL_CHARACTERS.keys()].join("")}]`, "gu
 const INNER_PUNCTUATION = /(?<=\d),(?=\d)|(?<=[a-z])['-](?=[a-z\d])|(?<=\d)['-](?=[a-z])/g;
 /** A query may start or end at such punctuation, which the folded text no longer has. */
 const OUTER_PUNCTUATION = /^[-',・]+|[-',・]+$/g;
-/** Most names match it, which saves the phone several passes over each. */
-const ALREADY_FOLDED = /^[가-힣ぁ-ゖァ-ヴー]+(?: [가-힣]+)*$/;
+/** Most names and Korean sentences match it, which saves the phone several passes over each. */
+const ALREADY_FOLDED = /^[가-힣ぁ-ゖァ-ヴー\d.?()]+(?:,? [가-힣\d.?()]+)*$/;
 const DOT_AFTER_KANA = /([ぁ-ゖゝゞー])・/g;
 /**
  * What stands before the start of a word: space, punctuation, symbols and emoji. The ranges are

@@ -3,13 +3,15 @@ import { toRomaji } from "wanakana";
 
 import { listNounStems } from "./koreanGrammar";
 import { toKeyText } from "./matching";
+import { memoize } from "./memoize";
 
 const MORA = /[ぁ-ゖ][ゃゅょぁぃぅぇぉ]?|ー/g;
 const SYLLABLE = new RegExp(`[가-힣]|${MORA.source}`, "g");
 const WORD = /[가-힣]+|[ぁ-ゖ][ぁ-ゖー]*|[ァ-ヶ][ァ-ヶー]*/g;
+const WORD_OR_LINE_BREAK = new RegExp(`${WORD.source}|\n`, "g");
 /** Loanword sounds, which wanakana would spell kana by kana: ソファ as "sofua". */
 // prettier-ignore
-const LOAN_SOUNDS = {
+const LOAN_SOUNDS: Record<string, string> = {
   ふぁ: "fa", ふぃ: "fi", ふぇ: "fe", ふぉ: "fo", てぃ: "ti", でぃ: "di", うぃ: "wi", うぇ: "we", うぉ: "wo",
 };
 
@@ -30,37 +32,32 @@ const SOUND_MERGERS: [RegExp, string][] = [
   [/eo$/, "a"], // 센터, 센타
 ];
 
-const romajiByMora = new Map([...Object.entries(LOAN_SOUNDS), ["ー", ""]]);
-const soundBySyllable = new Map<string, string>();
-
-function romanizeMora(mora: string): string {
-  if (!romajiByMora.has(mora)) romajiByMora.set(mora, toRomaji(mora));
-  return romajiByMora.get(mora) ?? "";
-}
+const romanizeMora = memoize((mora) => (mora === "ー" ? "" : (LOAN_SOUNDS[mora] ?? toRomaji(mora))));
 
 /** Romanizes the hiragana of `text`, without っ and ー. */
 export function romanizeKana(text: string): string {
   return text.replace(MORA, romanizeMora);
 }
 
-function getSyllableSound(syllable: string): string {
-  let sound = soundBySyllable.get(syllable);
-  if (sound === undefined) {
-    sound = /[가-힣]/.test(syllable) ? romanize(syllable) : romanizeMora(syllable);
-    for (const [pattern, replacement] of SOUND_MERGERS) sound = sound.replace(pattern, replacement);
-    soundBySyllable.set(syllable, sound);
-  }
+const getSyllableSound = memoize((syllable) => {
+  let sound = /[가-힣]/.test(syllable) ? romanize(syllable) : romanizeMora(syllable);
+  for (const [pattern, replacement] of SOUND_MERGERS) sound = sound.replace(pattern, replacement);
   return sound;
-}
+});
 
 /**
  * Returns the key that the Hangul and kana spellings of the folded `word` share: 야칭, 야친 and やちん
  * all give "yajin". After changing it, raise `ANALYSIS_VERSION` on the server.
  */
 export function getSoundKey(word: string): string {
-  return toKeyText(word.replace(/は$/, "わ"))
+  return toKeyText(word.replace(/は(?= |$)/g, "わ"))
     .replace(SYLLABLE, getSyllableSound)
     .replace(/ou+|ei+|(.)\1+/g, (longSound) => longSound.charAt(0));
+}
+
+/** Returns the sound keys of the Hangul and kana words of `folded` between spaces, line by line. */
+export function toSoundText(folded: string): string {
+  return getSoundKey((folded.match(WORD_OR_LINE_BREAK) ?? []).join(" "));
 }
 
 /** Returns the sound keys of the Hangul and kana words of `folded`, then those of their stems. */

@@ -1,18 +1,14 @@
 import { useEffect } from "react";
 
-/** Half a frame, so that typing and animations are not held up. */
-const TASK_BUDGET_MS = 8;
-
-/** Runs the `warmUpSteps` of a search index in short tasks, while the screen and the keyboard open. */
+/** Runs each of the `warmUpSteps` of a search index in its own task, while the screen opens. */
 export function useSearchWarmUp(warmUpSteps: readonly (() => void)[]): void {
   useEffect(() => {
     const pendingSteps = [...warmUpSteps];
-    let timer = setTimeout(runSteps);
+    let timer = setTimeout(runNextStep);
 
-    function runSteps(): void {
-      const deadline = performance.now() + TASK_BUDGET_MS;
-      while (pendingSteps.length > 0 && performance.now() < deadline) pendingSteps.shift()?.();
-      if (pendingSteps.length > 0) timer = setTimeout(runSteps);
+    function runNextStep(): void {
+      pendingSteps.shift()?.();
+      if (pendingSteps.length > 0) timer = setTimeout(runNextStep);
     }
 
     return () => clearTimeout(timer);

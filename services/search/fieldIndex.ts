@@ -1,121 +1,136 @@
 import type { Spelling } from "@/content/glossary/spellings";
 import { toKeyText, WORD_BREAK } from "@/contract/matching";
 
-import { compilePattern } from "./patternCache";
-
 const POSITION_SCORES = { whole: 1, word: 0.8, wordStart: 0.64, midWord: 0.5 };
 /** The share of a score that depends on how much of the field the match covers. */
 const COVERAGE_SHARE = 0.05;
-const MAX_ASCII_CODE = 0x7f;
+/** A keystroke changes one word of a query, so the scores of its other spellings are reused. */
+const MAX_CACHED_SPELLING_COUNT = 200;
 const WORD_BREAKS = new RegExp(WORD_BREAK, "gu");
 
-interface WeightedText {
-  /** Folded. */
+export interface Field {
+  itemIndex: number;
+  /** Folded, so it is one line. */
   text: string;
   weight: number;
-}
-
-interface Field extends WeightedText {
-  itemIndex: number;
-  /** The search key of `text`. */
-  key: string;
-  /** The words of `text`, each between spaces. Computed on first use. */
-  words?: string;
 }
 
 /** Scores from 0 to 1, by item index. An item without a match has no entry. */
 export type Scores = Map<number, number>;
 
-export type ItemFilter = (itemIndex: number) => boolean;
-
 export interface FieldIndex {
-  /** Indexes the first `itemCount` items, if they are not indexed yet. */
-  build(itemCount: number): void;
-  /** Raises the entry in `scores` of each candidate item to its best match of `spellings`. */
-  addScores(scores: Scores, spellings: Spelling[], isCandidate: ItemFilter): void;
+  /** Raises each item's entry in `scores` to its best match of `spelling`. */
+  addScores(scores: Scores, spelling: Spelling): void;
 }
 
-function getWords(field: Field): string {
-  return (field.words ??= ` ${toKeyText(field.text.replace(WORD_BREAKS, " "))} `);
+function raiseScore(scores: Scores, itemIndex: number, score: number): void {
+  scores.set(itemIndex, Math.max(scores.get(itemIndex) ?? 0, score));
 }
 
-function hasSpelling(field: Field, { key, pattern, literalPosition }: Spelling): boolean {
-  if (!field.key.includes(key)) return false;
-  if (literalPosition && field.text.includes(key))
-    return literalPosition === "anywhere" || getWords(field).includes(` ${key}`);
-  return compilePattern(pattern).test(field.text);
-}
-
-function getPositionScore(field: Field, key: string): number {
-  if (field.key === key) return POSITION_SCORES.whole;
-  const words = getWords(field);
+/** `words` are those of the field, each between spaces. */
+function getPositionScore(words: string, key: string): number {
   if (words.includes(` ${key} `)) return POSITION_SCORES.word;
   // A match that crosses a space is not in `words`, and always starts a word.
   const isMidWord = words.includes(key) && !words.includes(` ${key}`);
   return isMidWord ? POSITION_SCORES.midWord : POSITION_SCORES.wordStart;
 }
 
-function getFieldScore(field: Field, { key, similarity }: Spelling): number {
-  if (field.weight === 0) return 0;
-  const coverage = Math.max(key.length, 1) / field.key.length;
-  const coverageScore = 1 - COVERAGE_SHARE * (1 - coverage);
-  return field.weight * similarity * getPositionScore(field, key) * coverageScore;
+/** Returns the offset at which each line of `text` starts, and the offset after the last line. */
+function listLineOffsets(text: string): number[] {
+  const offsets = [0];
+  for (let end = text.indexOf("\n"); end !== -1; end = text.indexOf("\n", end + 1))
+    offsets.push(end + 1);
+  offsets.push(text.length + 1);
+  return offsets;
 }
 
-/** Returns a code for each character of `key`, and for each pair of ASCII ones, which are too common alone. */
-function listGramCodes(key: string): number[] {
-  const codes = [];
-  for (let index = 0; index < key.length; index++) {
-    const code = key.charCodeAt(index);
-    const nextCode = key.charCodeAt(index + 1);
-    codes.push(code);
-    if (code <= MAX_ASCII_CODE && nextCode <= MAX_ASCII_CODE) codes.push((code << 16) | nextCode);
+/** Returns the index of the line that contains `offset`, by binary search. */
+function findLineIndex(lineOffsets: number[], offset: number): number {
+  let low = 0;
+  let high = lineOffsets.length - 1;
+  while (high - low > 1) {
+    const middle = (low + high) >> 1;
+    if ((lineOffsets[middle] as number) <= offset) low = middle;
+    else high = middle;
   }
-  return codes;
+  return low;
 }
 
-/** An index of the texts of `totalCount` items by n-gram, built on first use or in steps. */
+/**
+ * Indexes `fields` as one string with a line for each, so that converting and scanning them are a few
+ * calls of native code. `convertText` must keep line breaks.
+ */
 export function createFieldIndex(
-  totalCount: number,
-  getTexts: (itemIndex: number) => WeightedText[],
+  fields: readonly Field[],
+  convertText = (text: string): string => text,
 ): FieldIndex {
-  const allFields: Field[] = [];
-  const fieldsByGramCode = new Map<number, Field[]>();
-  let indexedCount = 0;
+  const allText = convertText(fields.map(({ text }) => text).join("\n"));
+  const texts = allText.split("\n");
+  const allKeys = toKeyText(allText).replaceAll(" ", "");
+  const keyOffsets = listLineOffsets(allKeys);
+  const wordsByField = new Array<string | undefined>(fields.length);
+  /** In order of last use. */
+  const scoresByPattern = new Map<string, Scores>();
 
-  function addField(field: Field): void {
-    allFields.push(field);
-    for (const code of listGramCodes(field.key)) {
-      const fields = fieldsByGramCode.get(code);
-      if (!fields) fieldsByGramCode.set(code, [field]);
-      else if (fields[fields.length - 1] !== field) fields.push(field);
+  function getWords(index: number): string {
+    const text = texts[index] as string;
+    return (wordsByField[index] ??= ` ${toKeyText(text.replace(WORD_BREAKS, " "))} `);
+  }
+
+  /** Returns the indexes of the fields whose search key contains `key`. */
+  function findFields(key: string): number[] {
+    const indexes = [];
+    let offset = key === "" ? -1 : allKeys.indexOf(key);
+    while (offset !== -1) {
+      const index = findLineIndex(keyOffsets, offset);
+      indexes.push(index);
+      offset = allKeys.indexOf(key, keyOffsets[index + 1]);
     }
+    return indexes;
   }
 
-  function build(itemCount: number): void {
-    for (; indexedCount < Math.min(itemCount, totalCount); indexedCount++) {
-      for (const { text, weight } of getTexts(indexedCount))
-        addField({ text, weight, itemIndex: indexedCount, key: toKeyText(text).replace(/ /g, "") });
+  function getMatchScore(index: number, key: string): number {
+    const fieldKeyLength = (keyOffsets[index + 1] as number) - (keyOffsets[index] as number) - 1;
+    const coverage = key.length / fieldKeyLength;
+    if (coverage === 1) return POSITION_SCORES.whole;
+    return getPositionScore(getWords(index), key) * (1 - COVERAGE_SHARE * (1 - coverage));
+  }
+
+  function scoreItems({ key, pattern, literalPosition }: Spelling): Scores {
+    let regExp: RegExp | undefined;
+
+    function hasSpelling(index: number): boolean {
+      const text = texts[index] as string;
+      if (literalPosition && text.includes(key))
+        return literalPosition === "anywhere" || getWords(index).includes(` ${key}`);
+      regExp ??= new RegExp(pattern, "u");
+      return regExp.test(text);
     }
-  }
 
-  /** Returns the fields that have the rarest n-gram of `key`. */
-  function findCandidates(key: string): Field[] {
-    build(totalCount);
-    return listGramCodes(key)
-      .map((code) => fieldsByGramCode.get(code) ?? [])
-      .reduce((fewest, fields) => (fields.length < fewest.length ? fields : fewest), allFields);
-  }
-
-  function addScores(scores: Scores, spellings: Spelling[], isCandidate: ItemFilter): void {
-    for (const spelling of spellings) {
-      for (const field of findCandidates(spelling.key)) {
-        if (!isCandidate(field.itemIndex) || !hasSpelling(field, spelling)) continue;
-        const bestScore = scores.get(field.itemIndex) ?? 0;
-        scores.set(field.itemIndex, Math.max(bestScore, getFieldScore(field, spelling)));
-      }
+    const scores: Scores = new Map();
+    for (const index of findFields(key).filter(hasSpelling)) {
+      const { itemIndex, weight } = fields[index] as Field;
+      raiseScore(scores, itemIndex, weight * getMatchScore(index, key));
     }
+    return scores;
   }
 
-  return { build, addScores };
+  function getCachedScores(spelling: Spelling): Scores {
+    const scores = scoresByPattern.get(spelling.pattern) ?? scoreItems(spelling);
+    scoresByPattern.delete(spelling.pattern);
+    scoresByPattern.set(spelling.pattern, scores);
+    if (scoresByPattern.size > MAX_CACHED_SPELLING_COUNT) {
+      const [oldestPattern] = scoresByPattern.keys();
+      scoresByPattern.delete(oldestPattern as string);
+    }
+    return scores;
+  }
+
+  function addScores(scores: Scores, spelling: Spelling): void {
+    getCachedScores(spelling).forEach((score, itemIndex) =>
+      raiseScore(scores, itemIndex, score * spelling.similarity),
+    );
+  }
+
+  return { addScores };
 }

@@ -23,7 +23,7 @@ interface SearchMatch<Item> {
 export interface SearchIndex<Item> {
   /** Returns the matches of `query`, highest score first. */
   search(query: string): SearchMatch<Item>[];
-  /** Short tasks that build the index ahead of the first search. See `useSearchWarmUp`. */
+  /** Tasks that build the index ahead of the first search. See `useSearchWarmUp`. */
   warmUpSteps: readonly (() => void)[];
 }
 
@@ -33,7 +33,7 @@ export function createSearchIndex<Item>(
   getFields: (item: Item) => SearchFields,
   weights: Partial<FieldWeights> = {},
 ): SearchIndex<Item> {
-  const { scoreTerms, warmUpSteps } = createTermScorer(items, getFields, weights);
+  const { scoreTerm, warmUpSteps } = createTermScorer(items, getFields, weights);
 
   function search(query: string): SearchMatch<Item>[] {
     const matches = new Map<number, SearchMatch<Item>>();
@@ -47,15 +47,15 @@ export function createSearchIndex<Item>(
     }
 
     const exactTermLists = listExactTermLists(query);
-    for (const terms of exactTermLists) addMatches("exact", scoreTerms(terms));
+    for (const terms of exactTermLists) addMatches("exact", terms.map(scoreTerm));
 
     // The last syllable counts as incomplete only without a match, so 가스 doesn't return 가습기.
     if (matches.size === 0) {
-      for (const terms of exactTermLists) addMatches("loose", scoreTerms(completeLastTerm(terms)));
+      for (const terms of exactTermLists) addMatches("loose", completeLastTerm(terms).map(scoreTerm));
     }
 
     const looseTerms = matches.size < MIN_EXACT_MATCH_COUNT ? getLooseTerms(query) : [];
-    const looseScores = scoreTerms(looseTerms, 1);
+    const looseScores = looseTerms.map(scoreTerm);
     addMatches("loose", looseScores);
 
     if (matches.size === 0) {

@@ -1,15 +1,20 @@
-import { disassemble } from "es-hangul";
-
 import { isKnownForm } from "@/content/glossary/wordForms";
 import { isStopWord } from "@/contract/koreanGrammar";
 import { splitQuery } from "@/contract/matching";
+import { createLazy } from "@/contract/memoize";
 
 import { type BundledItem, getItemFields } from "./bundledItem";
+import { toJamo } from "./notations";
 
-const ITEMS_PER_WARM_UP_STEP = 50;
 /** In jamo or letters. A shorter word is one edit away from too many others. */
 const MIN_KEYSTROKE_COUNT = 4;
 const WORD = /[가-힣]{2,}|[a-z]{4,}/g;
+
+interface WordEntry {
+  word: string;
+  keystrokes: string;
+  count: number;
+}
 
 interface SpellingIndex {
   /** Returns `query` with one unknown word replaced by each near one, the most frequent first. */
@@ -32,26 +37,24 @@ function isOneEditApart(a: string, b: string): boolean {
   return differenceLength === 1 || (differenceLength === 2 && isTransposed);
 }
 
-/** Indexes the words of the names and aliases of `items`, on first use or in steps. */
-export function createSpellingIndex(items: readonly BundledItem[]): SpellingIndex {
-  const entries = new Map<string, { word: string; keystrokes: string; count: number }>();
-  let indexedCount = 0;
-
-  function build(itemCount: number): void {
-    for (const item of items.slice(indexedCount, itemCount)) {
-      const { names, aliases = [] } = getItemFields(item);
-      for (const word of [...names, ...aliases].join(" ").toLowerCase().match(WORD) ?? []) {
-        const entry = entries.get(word) ?? { word, keystrokes: disassemble(word), count: 0 };
-        entry.count++;
-        entries.set(word, entry);
-      }
-      indexedCount++;
-    }
+function countWords(items: readonly BundledItem[]): Map<string, WordEntry> {
+  const texts = items.map(getItemFields).flatMap(({ names, aliases = [] }) => names.concat(aliases));
+  const entries = new Map<string, WordEntry>();
+  for (const word of texts.join(" ").toLowerCase().match(WORD) ?? []) {
+    const entry = entries.get(word);
+    if (entry) entry.count++;
+    else entries.set(word, { word, keystrokes: toJamo(word), count: 1 });
   }
+  return entries;
+}
+
+/** Indexes the words of the names and aliases of `items`, on first use. */
+export function createSpellingIndex(items: readonly BundledItem[]): SpellingIndex {
+  const getEntries = createLazy(() => countWords(items));
 
   function listNearWords(word: string): string[] {
-    build(items.length);
-    const keystrokes = disassemble(word);
+    const entries = getEntries();
+    const keystrokes = toJamo(word);
     if (keystrokes.length < MIN_KEYSTROKE_COUNT) return [];
     if (entries.has(word) || isKnownForm(word) || isStopWord(word)) return [];
     const nearWords = [...entries.values()]
@@ -72,9 +75,6 @@ export function createSpellingIndex(items: readonly BundledItem[]): SpellingInde
         ),
       );
     },
-    warmUpSteps: Array.from(
-      { length: Math.ceil(items.length / ITEMS_PER_WARM_UP_STEP) },
-      (_, step) => () => build((step + 1) * ITEMS_PER_WARM_UP_STEP),
-    ),
+    warmUpSteps: [getEntries],
   };
 }

@@ -2,6 +2,7 @@ import { disassemble, getChoseong } from "es-hangul";
 
 import type { Spelling } from "@/content/glossary/spellings";
 import { buildKeyPattern, buildLiteralPattern, toKeyText, WORD_BREAK } from "@/contract/matching";
+import { memoize } from "@/contract/memoize";
 import { romanizeKana } from "@/contract/soundKey";
 
 /** A shorter key must start a word, or it would be found all over. */
@@ -24,22 +25,26 @@ export function toLooseRomaji(folded: string): string {
     .replace(/([a-z])\1+/g, "$1");
 }
 
-const initialBySyllable: Record<string, string> = {};
+const getInitial = memoize(getChoseong);
+const getJamo = memoize(disassemble);
 
 export function toInitials(folded: string): string {
-  return folded.replace(
-    /[가-힣]/g,
-    (syllable) => (initialBySyllable[syllable] ??= getChoseong(syllable)),
-  );
+  return folded.replace(/[가-힣]/g, getInitial);
 }
 
-export function buildWordStartPattern(key: string): string {
-  return `(?:^|${WORD_BREAK})${buildLiteralPattern(key, " ?")}`;
+/** Spells the syllables of `text` as their keystrokes: 값 as ㄱㅏㅂㅅ. */
+export function toJamo(text: string): string {
+  return text.replace(/[ㄱ-ㅣ가-힣]/g, getJamo);
+}
+
+export function createWordStartSpelling(key: string): Spelling {
+  const pattern = `(?:^|${WORD_BREAK})${buildLiteralPattern(key, " ?")}`;
+  return { key, pattern, similarity: 1, literalPosition: "wordStart" };
 }
 
 function createSpelling(key: string, minMidWordLength: number): Spelling {
-  const pattern = key.length < minMidWordLength ? buildWordStartPattern(key) : buildKeyPattern(key);
-  return { key, pattern, similarity: 1 };
+  if (key.length < minMidWordLength) return createWordStartSpelling(key);
+  return { key, pattern: buildKeyPattern(key), similarity: 1, literalPosition: "anywhere" };
 }
 
 /** Returns the spelling of `word` in text converted by `toLooseRomaji`, if `word` may be romaji. */
@@ -53,10 +58,10 @@ export function listRomajiSpellings(word: string): Spelling[] {
 export function listInitialsSpellings(word: string): Spelling[] {
   if (!/^[ㄱ-ㅎ]+$/.test(word)) return [];
   // A keyboard fuses ㅂ and ㅅ typed in a row into ㅄ.
-  return [createSpelling(disassemble(word), MIN_MID_WORD_LENGTH.initials)];
+  return [createSpelling(toJamo(word), MIN_MID_WORD_LENGTH.initials)];
 }
 
-/** Returns the spelling of `soundKey` in a space-separated list of sound keys. */
+/** Returns the spelling of `soundKey` in text converted by `toSoundText`. */
 export function createSoundSpelling(soundKey: string): Spelling {
   const { pattern } = createSpelling(soundKey, MIN_MID_WORD_LENGTH.sound);
   const wordEnd = soundKey.length < MIN_SOUND_PREFIX_LENGTH ? "(?: |$)" : "";

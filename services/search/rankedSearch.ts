@@ -10,7 +10,6 @@ import {
   intersectScores,
   listExactTermLists,
 } from "./termLists";
-import { cacheTermScores } from "./termScoreCache";
 import { createTermScorer } from "./termScorer";
 import { getWeightedScores, type WeightedScore } from "./weightedScores";
 
@@ -38,8 +37,7 @@ interface RankedIndex {
 
 /** Creates a search that ranks `items` of different kinds against each other. See docs/search-home.md. */
 export function createRankedIndex(items: readonly BundledItem[]): RankedIndex {
-  const { scoreTerms, warmUpSteps } = createTermScorer(items, getItemFields);
-  const scoreLooseTerms = cacheTermScores(scoreTerms);
+  const { scoreTerm, warmUpSteps } = createTermScorer(items, getItemFields);
 
   /** Returns the page of `need` that lacks the fewest of the other `words`. */
   function findNeedPage(
@@ -77,7 +75,7 @@ export function createRankedIndex(items: readonly BundledItem[]): RankedIndex {
     }
 
     function addCompleteMatches(type: MatchType, terms: QueryTerm[], weight = 1): void {
-      intersectScores(scoreTerms(terms)).forEach((score, index) =>
+      intersectScores(terms.map(scoreTerm)).forEach((score, index) =>
         addMatch(index, type, score * weight),
       );
     }
@@ -89,7 +87,7 @@ export function createRankedIndex(items: readonly BundledItem[]): RankedIndex {
         addCompleteMatches("loose", completeLastTerm(terms), COMPLETION_WEIGHT);
     }
     if (words.length > 1) addCompleteMatches("loose", [createPhraseTerm(words.join(""))]);
-    const weightedScores = getWeightedScores(items, looseTerms, scoreLooseTerms(looseTerms));
+    const weightedScores = getWeightedScores(items, looseTerms, looseTerms.map(scoreTerm));
     const needPage = need && findNeedPage(need, words, weightedScores);
     if (needPage) {
       const { index, missingWords } = needPage;

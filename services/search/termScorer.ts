@@ -2,9 +2,10 @@ import { listEquivalentKeys } from "@/content/glossary/equivalents";
 import type { QueryTerm } from "@/content/glossary/exactTerms";
 import { findKeysBySound, isKnownWord } from "@/content/glossary/vocabulary";
 import { foldText } from "@/contract/matching";
-import { listSoundKeys } from "@/contract/soundKey";
+import { createLazy } from "@/contract/memoize";
+import { toSoundText } from "@/contract/soundKey";
 
-import { createFieldIndex, type FieldIndex, type ItemFilter, type Scores } from "./fieldIndex";
+import { createFieldIndex, type Field, type Scores } from "./fieldIndex";
 import {
   createSoundSpelling,
   listInitialsSpellings,
@@ -18,12 +19,9 @@ const DEFAULT_WEIGHTS: FieldWeights = { names: 1, aliases: 0.9, text: 0.4, conte
 const GLOSSARY_WARM_UP_STEPS = [listEquivalentKeys, isKnownWord, findKeysBySound].map(
   (lookUp) => (): void => void lookUp(""),
 );
-const ITEMS_PER_WARM_UP_STEP = 25;
-/** Paragraphs are not indexed by sound, which would double the time to build the index. */
-const MAX_SOUND_TEXT_LENGTH = 40;
 
 export interface SearchFields {
-  /** Titles and kana readings. These and `aliases` are also found by romaji and initial consonants. */
+  /** Titles and kana readings. These and `aliases` are also found by sound, romaji and initial consonants. */
   names: readonly string[];
   aliases?: readonly string[];
   /** Longer text. */
@@ -37,8 +35,7 @@ type FieldKind = keyof SearchFields;
 export type FieldWeights = Record<FieldKind, number>;
 
 interface TermScorer {
-  /** Scores each term, but only for the items that lack at most `maxMissingCount` earlier terms. */
-  scoreTerms(terms: QueryTerm[], maxMissingCount?: number): Scores[];
+  scoreTerm(term: QueryTerm): Scores;
   warmUpSteps: (() => void)[];
 }
 
@@ -49,59 +46,45 @@ export function createTermScorer<Item>(
   weightOverrides: Partial<FieldWeights> = {},
 ): TermScorer {
   const weights = { ...DEFAULT_WEIGHTS, ...weightOverrides };
-  const allKinds = Object.keys(weights) as FieldKind[];
-  const foldedFieldsByItem: { kind: FieldKind; folded: string }[][] = [];
+  const getItemFields = createLazy(() => items.map(getFields));
 
-  function foldFields(item: Item): { kind: FieldKind; folded: string }[] {
-    const fields = getFields(item);
-    return allKinds.flatMap((kind) =>
-      [...new Set(fields[kind])].map((text) => ({ kind, folded: foldText(text) })),
+  function listFields(kind: FieldKind): Field[] {
+    const weight = weights[kind];
+    return getItemFields().flatMap((fields, itemIndex) =>
+      (fields[kind] ?? []).map((text) => ({ itemIndex, text: foldText(text), weight })),
     );
   }
 
-  function createIndex(kinds: FieldKind[], convert: (folded: string) => string): FieldIndex {
-    return createFieldIndex(items.length, (index) =>
-      (foldedFieldsByItem[index] ??= foldFields(items[index] as Item))
-        .filter(({ kind }) => kinds.includes(kind))
-        .map(({ kind, folded }) => ({ text: convert(folded), weight: weights[kind] })),
-    );
-  }
-
-  const written = createIndex(allKinds, (folded) => folded);
-  const initials = createIndex(["names", "aliases"], toInitials);
-  const sounds = createIndex(["names", "aliases", "text"], (folded) =>
-    folded.length > MAX_SOUND_TEXT_LENGTH ? "" : listSoundKeys(folded).join(" "),
+  const getNames = createLazy(() => listFields("names").concat(listFields("aliases")));
+  const getWrittenIndex = createLazy(() =>
+    createFieldIndex(getNames().concat(listFields("text"), listFields("context"))),
   );
-  const romaji = createIndex(["names", "aliases"], toLooseRomaji);
-  const stepCount = Math.ceil(items.length / ITEMS_PER_WARM_UP_STEP);
+  const getInitialsIndex = createLazy(() => createFieldIndex(getNames(), toInitials));
+  const getSoundIndex = createLazy(() => createFieldIndex(getNames(), toSoundText));
+  const getRomajiIndex = createLazy(() => createFieldIndex(getNames(), toLooseRomaji));
 
   function scoreTerm(
     { word, spellings, soundKeys = [] }: QueryTerm,
-    isCandidate: ItemFilter,
   ): Scores {
     const scores: Scores = new Map();
-    written.addScores(scores, spellings, isCandidate);
-    initials.addScores(scores, listInitialsSpellings(word), isCandidate);
-    sounds.addScores(scores, soundKeys.map(createSoundSpelling), isCandidate);
-    romaji.addScores(scores, listRomajiSpellings(word), isCandidate);
+    for (const spelling of spellings) getWrittenIndex().addScores(scores, spelling);
+    for (const spelling of listInitialsSpellings(word))
+      getInitialsIndex().addScores(scores, spelling);
+    for (const spelling of soundKeys.map(createSoundSpelling))
+      getSoundIndex().addScores(scores, spelling);
+    for (const spelling of listRomajiSpellings(word))
+      getRomajiIndex().addScores(scores, spelling);
     return scores;
   }
 
-  function scoreTerms(terms: QueryTerm[], maxMissingCount = 0): Scores[] {
-    const matchCounts = new Uint8Array(items.length);
-    return terms.map((term, termIndex) => {
-      const minMatchCount = termIndex - maxMissingCount;
-      const scores = scoreTerm(term, (index) => (matchCounts[index] ?? 0) >= minMatchCount);
-      scores.forEach((_, index) => (matchCounts[index] = (matchCounts[index] ?? 0) + 1));
-      return scores;
-    });
-  }
-
-  const buildSteps = [written, initials, sounds, romaji].flatMap((index) =>
-    Array.from(
-      { length: stepCount },
-      (_, step) => () => index.build((step + 1) * ITEMS_PER_WARM_UP_STEP),
-    ),
-  );
-  return { scoreTerms, warmUpSteps: [...GLOSSARY_WARM_UP_STEPS, ...buildSteps] };
+  // In the order in which typing needs them.
+  const warmUpSteps = [
+    getNames,
+    getWrittenIndex,
+    getInitialsIndex,
+    ...GLOSSARY_WARM_UP_STEPS,
+    getSoundIndex,
+    getRomajiIndex,
+  ];
+  return { scoreTerm, warmUpSteps };
 }

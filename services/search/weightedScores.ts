@@ -41,8 +41,8 @@ export interface WeightedScore {
 }
 
 function listContextKinds(term: QueryTerm): BundledKind[] {
-  const [scores] = contextScorer.scoreTerms([term]);
-  return KINDS.filter((_, index) => (scores?.get(index) ?? 0) >= MIN_CONTEXT_MATCH_SCORE);
+  const scores = contextScorer.scoreTerm(term);
+  return KINDS.filter((_, index) => (scores.get(index) ?? 0) >= MIN_CONTEXT_MATCH_SCORE);
 }
 
 function getWordWeight(word: string, index: number): number {
