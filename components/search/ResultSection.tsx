@@ -7,21 +7,20 @@ import { SEARCH_GROUP_LABELS, type SearchGroupKind } from "@/constants/searchGro
 
 const PREVIEW_ROW_COUNT = 3;
 
-interface ResultSectionProps<Item> {
+export interface ResultSectionProps<Item> {
   kind: SearchGroupKind;
   query: string;
   items: readonly Item[];
   renderRow(item: Item): ReactNode;
 }
 
-/** The first results of one group, with a link to the rest. Renders nothing if `items` is empty. */
+/** The first results of one group, with a link to the rest. */
 export function ResultSection<Item>({
   kind,
   query,
   items,
   renderRow,
 }: ResultSectionProps<Item>): ReactNode {
-  if (items.length === 0) return null;
   const showAll = {
     label: "더 보기",
     onPress: () => router.navigate({ pathname: "/search/[kind]", params: { kind, q: query } }),

@@ -1,19 +1,20 @@
 import { memo, type ReactNode, useMemo } from "react";
-import { Keyboard } from "react-native";
 
+import { PostRow } from "@/components/community/PostRow";
 import { LinkRow } from "@/components/navigation/LinkRow";
+import { PlaceRow } from "@/components/places/PlaceRow";
+import { GroupedList } from "@/components/ui/GroupedList";
 import { RowGroup } from "@/components/ui/RowGroup";
-import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Section } from "@/components/ui/Section";
 import { type RemoteResults, useRemoteResults } from "@/hooks/search/useRemoteResults";
 import { createAskLink } from "@/services/search/askLink";
-import { searchBundledContent } from "@/services/search/bundledSearch";
+import { listNearSpellings, searchBundledContent } from "@/services/search/bundledSearch";
 
-import { BundledGroups } from "./BundledGroups";
+import { BundledResultRow } from "./BundledResultRow";
 import { NearSpellings } from "./NearSpellings";
 import { NoResults } from "./NoResults";
-import { RemoteSections } from "./RemoteSections";
 import { RemoteStatus } from "./RemoteStatus";
+import { ResultSection, type ResultSectionProps } from "./ResultSection";
 
 interface SearchOverviewProps {
   query: string;
@@ -22,17 +23,54 @@ interface SearchOverviewProps {
   onChangeQuery(query: string): void;
 }
 
-/**
- * Returns the server's rows that belong above, or else below, the partial bundled matches. After the
- * timeout those are already on screen, so every row goes below them.
- */
-function filterRemoteRows(
-  { places, posts, hasTimedOut }: RemoteResults,
-  position: "above" | "below",
-): Pick<RemoteResults, "places" | "posts"> {
+interface ListSection {
+  id: string;
+  element: ReactNode;
+}
+
+/** Complete matches are listed above the near spellings, and partial ones below. */
+type Position = "above" | "below";
+
+/** Returns no section if `props.items` is empty. */
+function createSections<Item>(position: Position, props: ResultSectionProps<Item>): ListSection[] {
+  if (props.items.length === 0) return [];
+  return [{ id: `${props.kind} ${position}`, element: <ResultSection {...props} /> }];
+}
+
+function getBundledSections(query: string): Record<Position, ListSection[]> {
+  const groups = searchBundledContent(query);
+  const listSections = (position: Position): ListSection[] =>
+    groups
+      .filter(({ isPartial }) => position === (isPartial ? "below" : "above"))
+      .flatMap(({ kind, matches }) =>
+        createSections(position, {
+          kind,
+          query,
+          items: matches,
+          renderRow: (match) => <BundledResultRow match={match} query={query} />,
+        }),
+      );
+  return { above: listSections("above"), below: listSections("below") };
+}
+
+/** After the timeout the partial bundled matches are on screen, so every row goes below them. */
+function listRemoteSections(query: string, remote: RemoteResults, position: Position): ListSection[] {
   const hasPosition = ({ missing_word }: { missing_word?: string }): boolean =>
-    position === (hasTimedOut || missing_word ? "below" : "above");
-  return { places: places.filter(hasPosition), posts: posts.filter(hasPosition) };
+    position === (remote.hasTimedOut || missing_word ? "below" : "above");
+  return [
+    ...createSections(position, {
+      kind: "place",
+      query,
+      items: remote.places.filter(hasPosition),
+      renderRow: (place) => <PlaceRow place={place} />,
+    }),
+    ...createSections(position, {
+      kind: "post",
+      query,
+      items: remote.posts.filter(hasPosition),
+      renderRow: (post) => <PostRow post={post} showsBoard />,
+    }),
+  ];
 }
 
 /** Lists complete matches before partial ones. For one `query`, result rows are only ever appended. */
@@ -41,33 +79,40 @@ export const SearchOverview = memo(function SearchOverview({
   isDebounced,
   onChangeQuery,
 }: SearchOverviewProps): ReactNode {
-  const groups = useMemo(() => searchBundledContent(query), [query]);
+  // React skips an unchanged element, so these do not render again when the server answers.
+  const bundledSections = useMemo(() => getBundledSections(query), [query]);
   const remote = useRemoteResults(query, isDebounced);
-  const completeGroups = groups.filter(({ isPartial }) => !isPartial);
-  const upperRows = filterRemoteRows(remote, "above");
-  const completeCount = completeGroups.length + upperRows.places.length + upperRows.posts.length;
-  const hasResults = groups.length + remote.places.length + remote.posts.length > 0;
+
+  const sections = [...bundledSections.above];
+  if (!remote.isLoading || remote.hasTimedOut) {
+    sections.push(...listRemoteSections(query, remote, "above"));
+    const spellings = sections.length === 0 ? listNearSpellings(query) : [];
+    if (spellings.length > 0) {
+      const element = <NearSpellings spellings={spellings} onSelect={onChangeQuery} />;
+      sections.push({ id: "nearSpellings", element });
+    }
+    sections.push(...bundledSections.below, ...listRemoteSections(query, remote, "below"));
+  }
 
   return (
-    <ScrollBody onScrollBeginDrag={Keyboard.dismiss}>
-      <BundledGroups groups={completeGroups} query={query} />
-      {(!remote.isLoading || remote.hasTimedOut) && (
+    <GroupedList
+      separate
+      items={sections}
+      renderRow={({ element }) => element}
+      scrollResetKey={query}
+      footer={
         <>
-          <RemoteSections {...upperRows} query={query} />
-          {completeCount === 0 && <NearSpellings query={query} onSelect={onChangeQuery} />}
-          <BundledGroups groups={groups.filter(({ isPartial }) => isPartial)} query={query} />
-          <RemoteSections {...filterRemoteRows(remote, "below")} query={query} />
+          <RemoteStatus remote={remote} />
+          {!remote.isLoading && sections.length === 0 && <NoResults query={query} />}
+          {!remote.isLoading && sections.length > 0 && (
+            <Section title="찾는 답이 없나요?">
+              <RowGroup>
+                <LinkRow {...createAskLink(query)} />
+              </RowGroup>
+            </Section>
+          )}
         </>
-      )}
-      <RemoteStatus remote={remote} />
-      {!remote.isLoading && !hasResults && <NoResults query={query} />}
-      {!remote.isLoading && hasResults && (
-        <Section title="찾는 답이 없나요?">
-          <RowGroup>
-            <LinkRow {...createAskLink(query)} />
-          </RowGroup>
-        </Section>
-      )}
-    </ScrollBody>
+      }
+    />
   );
 });
