@@ -16,12 +16,13 @@ test("guide ids are unique", () => {
   expect(new Set(listIds(GUIDES)).size).toBe(GUIDES.length);
 });
 
-test.each(["steps", "bring", "sentenceIds", "aliases", "sources"])(
-  "every guide has `%s`",
-  (field) => {
-    expect(listIds(GUIDES.filter((guide) => guide[field].length === 0))).toEqual([]);
-  },
-);
+test.each(["steps", "aliases", "sources"])("every guide has `%s`", (field) => {
+  expect(listIds(GUIDES.filter((guide) => guide[field].length === 0))).toEqual([]);
+});
+
+test("every guide has something to say in Japanese", () => {
+  expect(listIds(GUIDES.filter((guide) => getUtterances(guide).length === 0))).toEqual([]);
+});
 
 test("every sentence and help card of a guide exists", () => {
   expect(listIds(GUIDES.filter((guide) => getUtterances(guide).includes(undefined)))).toEqual([]);

@@ -99,4 +99,48 @@ export const CHILDREN = {
       SOURCES.school,
     ],
   },
+  vaccinations: {
+    id: "vaccinations",
+    title: "아이의 예방접종",
+    summary: "정기 접종은 정해진 나이에 맞으면 무료예요",
+    answer:
+      "BCG, B형 간염, 홍역·풍진, 수두, 일본뇌염 같은 정기 예방접종은 정해진 나이, 횟수, 간격을 지키면 무료예요. 그 나이를 벗어나거나 오사카시가 위탁하지 않은 병원에서 맞으면 돈을 내요.",
+    steps: [
+      {
+        title: "위탁 병원(委託医療機関)을 찾아요",
+        detail: "시내라면 다른 구의 병원도 돼요. BCG를 맞는 곳은 구의 보건복지센터에 물어봐요.",
+      },
+      { title: "의사와 일정을 정해요", detail: "한국에서 맞은 기록도 함께 보여 주세요." },
+    ],
+    bring: ["모자건강수첩", "지금까지의 접종 기록"],
+    costs: [{ label: "정기 예방접종", amount: "무료" }],
+    sentenceIds: [68, 12, 16],
+    places: [{ kind: "ward_office" }],
+    shortcutIds: ["hospitals"],
+    aliases: ["예방접종", "예방 주사", "백신", "접종 일정", "BCG", "予防接種"],
+    sources: [SOURCES.vaccinations, SOURCES.vaccinationAges],
+  },
+  koreanSchools: {
+    id: "korean-schools",
+    title: "한국계 학교",
+    summary: "시내에 건국학교와 금강학교가 있어요",
+    answer:
+      "두 곳 모두 일본 학교교육법이 정한 정규 학교(一条校)인 사립학교예요. 일본의 교육 과정에 더해 한국어와 한국의 역사, 지리를 가르쳐요. 입학과 편입은 학교에 직접 신청해요.",
+    steps: [
+      {
+        title: "건국학교(白頭学院 建国)",
+        detail: "스미요시구 오리오노에 있고, 유치원부터 고등학교까지 있어요.",
+      },
+      {
+        title: "금강학교(大阪金剛インターナショナル)",
+        detail: "스미노에구 난코키타에 있고, 초등학교부터 고등학교까지 있어요.",
+      },
+    ],
+    bring: [],
+    costs: [],
+    sentenceIds: [2, 45],
+    places: [],
+    aliases: ["한국 학교", "민족 학교", "건국학교", "백두학원", "금강학교", "금강학원"],
+    sources: [SOURCES.keongukSchool, SOURCES.kongoSchool],
+  },
 } satisfies Record<string, Guide>;

@@ -233,4 +233,34 @@ export const HOUSING = {
     ],
     sources: [SOURCES.utilities, SOURCES.utilityPayment],
   },
+  homeTrouble: {
+    id: "home-trouble",
+    title: "집의 고장, 누수, 열쇠 분실",
+    summary: "업자를 부르기 전에 관리 회사에 연락해요",
+    answer:
+      "빌린 집의 설비가 고장 나거나 열쇠를 잃어버리면 관리 회사(管理会社)나 집주인에게 먼저 연락해요. 낡아서 난 고장은 보통 집주인이 고쳐 주지만, 연락 없이 업자를 부르면 그 비용을 돌려받지 못할 수 있어요.",
+    steps: [
+      {
+        title: "물이 새면 밸브부터 잠가요",
+        detail:
+          "싱크대 아래의 밸브(止水栓)를 시계 방향으로 돌려요. 안 돌아가면 현관 밖 수도 계량기함의 밸브(元栓)를 잠그고, 젖은 곳을 사진으로 남겨요.",
+      },
+      {
+        title: "열쇠는 마음대로 바꾸지 않아요",
+        detail:
+          "관리 회사가 예비 열쇠로 열어 주기도 해요. 허락 없이 자물쇠를 바꾸면 계약 위반이 될 수 있어요.",
+      },
+      {
+        title: "밤이나 휴일에는 긴급 창구를 찾아요",
+        detail:
+          "계약서의 긴급 연락처, 24시간 지원 서비스, 화재 보험의 무료 서비스를 찾아봐요. 급해서 업자를 불렀다면 영수증과 사진을 남겨요.",
+      },
+    ],
+    bring: ["임대 계약서"],
+    costs: [],
+    sentenceIds: [29, 75],
+    places: [],
+    aliases: ["집 수리", "관리 회사", "水漏れ", "管理会社"],
+    sources: [SOURCES.waterLeak, SOURCES.repairCosts, SOURCES.lostKey, SOURCES.managerClosed],
+  },
 } satisfies Record<string, Guide>;

@@ -219,4 +219,36 @@ export const MONEY = {
       SOURCES.pensionRefundTax,
     ],
   },
+  creditCard: {
+    id: "credit-card",
+    title: "신용카드 만들기",
+    summary: "일본 주소, 계좌, 전화번호부터 갖춰요",
+    answer:
+      "3개월 넘게 머무는 외국인은 일본 주소, 은행 계좌, 전화번호가 있으면 신청할 수 있어요. 심사에서는 재류 자격과 남은 재류 기간을 봐요. 심사가 걱정되면 체크카드(デビットカード)나 선불카드부터 쓰세요.",
+    steps: [
+      {
+        title: "재류 기간이 넉넉할 때 신청해요",
+        detail: "얼마 남지 않았다면 갱신한 뒤에 신청하는 편이 유리해요.",
+      },
+      {
+        title: "재류카드와 똑같이 적어요",
+        detail: "이름과 주소를 그대로 적어요. 카드는 그 주소로 우편으로 와요.",
+      },
+      {
+        title: "한 번에 한 곳만 신청해요",
+        detail: "현금 서비스 한도(キャッシング枠)는 0으로 해요.",
+      },
+    ],
+    bring: ["재류카드", "일본 은행 계좌", "학생증이나 소득 증명 서류"],
+    costs: [],
+    sentenceIds: [45, 46],
+    places: [],
+    aliases: ["신용카드", "신용카드 발급", "카드 심사", "크레딧 카드", "クレジットカード"],
+    sources: [
+      SOURCES.creditCardPapers,
+      SOURCES.creditCardForStudents,
+      SOURCES.creditCardScreening,
+      SOURCES.cardKinds,
+    ],
+  },
 } satisfies Record<string, Guide>;

@@ -160,4 +160,28 @@ export const RESIDENCE = {
       SOURCES.residentAdvice,
     ],
   },
+  seal: {
+    id: "seal",
+    title: "도장과 인감 등록",
+    summary: "주민표에 적힌 이름으로 새겨야 해요",
+    answer:
+      "차나 집을 살 때처럼 중요한 계약에는 구청에 등록한 도장(実印)과 인감증명서가 필요해요. 주민 등록을 한 15세 이상이면 외국인도 한 개를 등록할 수 있어요. 은행 같은 일상 용무에는 등록하지 않은 도장(認印)을 써요.",
+    steps: [
+      {
+        title: "주민표의 이름으로 도장을 만들어요",
+        detail:
+          "재류카드에 영문 이름만 있으면 한자 도장은 등록할 수 없어요. 크기는 보통 8mm보다 크고 25mm 이내여야 하고, 고무도장은 안 돼요.",
+      },
+      {
+        title: "본인이 구청에 가요",
+        detail: "재류카드를 가져가면 보통 그날 인감등록증과 증명서를 받을 수 있어요.",
+      },
+    ],
+    bring: ["등록할 도장", "재류카드"],
+    costs: [],
+    sentenceIds: [44, 110],
+    places: [{ kind: "ward_office" }],
+    aliases: ["도장", "인감", "도장 만들기", "인감증명서", "한코", "印鑑登録", "実印"],
+    sources: [SOURCES.sealKinds, SOURCES.sealForForeigners, SOURCES.sealRules],
+  },
 } satisfies Record<string, Guide>;

@@ -18,6 +18,10 @@ export const SOURCES = {
   mailForwardingPeriod: { name: "도쿄전력 우편물 전송 안내", url: "https://www4.tepco.co.jp/ep/private/moving/va/postoffice.html", readOn: "2027-01-09" },
   utilities: { name: "au 전기·수도·가스 이사 절차", url: "https://au.com/energy/denkigasnosusume/011", readOn: "2027-01-09" },
   utilityPayment: { name: "전기·가스·수도 생활 안내(b-cause.co.jp)", url: "https://www.b-cause.co.jp/11contents/19/", readOn: "2027-01-09" },
+  waterLeak: { name: "임대 주택의 누수 대처(waterleak.jp)", url: "https://waterleak.jp/vhff3dd66", readOn: "2027-01-09" },
+  repairCosts: { name: "임대 주택의 수리비 부담(kitchen-fix.jp)", url: "https://kitchen-fix.jp/s1f4i", readOn: "2027-01-09" },
+  lostKey: { name: "임대 주택의 열쇠 분실(bikekey.net)", url: "https://bikekey.net/s70fn", readOn: "2027-01-09" },
+  managerClosed: { name: "관리 회사가 쉴 때의 연락처(chintai-trouble-navi.com)", url: "https://chintai-trouble-navi.com/property-manager-closed-emergency", readOn: "2027-01-09" },
 
   // Daily life
   phoneContract: { name: "외국인의 휴대폰 계약 서류(phone-cierge.com)", url: "https://phone-cierge.com/foreigner-identification_contract-procedure", readOn: "2027-01-09" },
@@ -33,6 +37,12 @@ export const SOURCES = {
   licenceBooking: { name: "오사카부 경찰 면허 전환 예약 안내", url: "https://www.police.pref.osaka.lg.jp/tetsuduki/untenmenkyo/3694.html", asOf: "2025-06-13" },
   licenceResidentRecord: { name: "오사카부의 면허 전환 개정 해설(office-yamanami.com)", url: "https://office-yamanami.com/2025/11/12/%e5%a4%a7%e9%98%aa%e5%ba%9c%e3%81%ab%e3%81%8a%e3%81%91%e3%82%8b%e5%a4%96%e5%9b%bd%e5%85%8d%e8%a8%b1%e8%a8%bc%e3%81%8b%e3%82%89%e6%97%a5%e6%9c%ac%e5%85%8d%e8%a8%b1%e8%a8%bc%e3%81%b8%e3%81%ae%e5%88%87", asOf: "2025-11-12" },
   licenceExemption: { name: "2025년 10월 면허 전환 개정 해설(suzuki-hideo.org)", url: "https://suzuki-hideo.org/userblog/index.php?action=view&blog_id=2175338", asOf: "2025-09-24" },
+  parcelKinds: { name: "국제 우편의 종류(morekorea.net)", url: "https://www.morekorea.net/article.php?no=714", asOf: "2018-07-02" },
+  parcelSpeed: { name: "EMS 보내는 법(ems.but.jp)", url: "http://ems.but.jp/introduce/ems-2/", readOn: "2027-01-09" },
+  parcelLabels: { name: "국제 우편 송장 만들기(teilab.net)", url: "https://teilab.net/?p=47450", readOn: "2027-01-09" },
+  parcelToKorea: { name: "한국으로 소포 보내기(happytram.net)", url: "https://happytram.net/?p=3801", readOn: "2027-01-09" },
+  eraReiwa: { name: "레이와의 서기 환산(appli-world.jp)", url: "https://appli-world.jp/posts/3614", asOf: "2019-04-05" },
+  eraConversion: { name: "연호와 서기의 변환(eisusouken.co.jp)", url: "http://www.eisusouken.co.jp/2022/03/26/%E3%80%8C%E5%85%83%E5%8F%B7%E3%80%8D%E3%81%A8%E3%80%8C%E8%A5%BF%E6%9A%A6%E3%80%8D%E3%82%92%E3%83%91%E3%83%91%E3%81%A3%E3%81%A8%E5%A4%89%E6%8F%9B%EF%BC%81/", asOf: "2022-03-26" },
 
   // Money
   postBank: { name: "유초은행 외국인 계좌 개설 안내", url: "https://www.jp-bank.japanpost.jp/kaisetu/kat_gaikokujin.html", readOn: "2027-01-09" },
@@ -59,6 +69,10 @@ export const SOURCES = {
   pensionRefundCap: { name: "탈퇴 일시금의 상한(office-rapito.com)", url: "https://office-rapito.com/?p=1068", asOf: "2026-01-01" },
   pensionRefundAmendment: { name: "2025년 연금법 개정 해설(office-yoshimoto.jp)", url: "https://office-yoshimoto.jp/working-visa/blog/archives/971", readOn: "2027-01-09" },
   pensionRefundTax: { name: "탈퇴 일시금의 세금 환급(lighthouse66.com)", url: "https://lighthouse66.com/tax-for-foreigners-taxation-selective-taxation-of-retirement-income-for-foreigners-lump-sum-withdrawal-from-welfare-pension/", readOn: "2027-01-09" },
+  creditCardPapers: { name: "외국인의 신용카드 신청 서류(a-tm.co.jp)", url: "https://creditcard.a-tm.co.jp/articles/creditcard-foreigner-3143/", readOn: "2027-01-09" },
+  creditCardForStudents: { name: "유학생의 신용카드 신청(358dokari.com)", url: "https://358dokari.com/?p=3106", readOn: "2027-01-09" },
+  creditCardScreening: { name: "유학생의 신용카드 심사(gakuca.com)", url: "https://gakuca.com/international-student", readOn: "2027-01-09" },
+  cardKinds: { name: "외국인이 만들기 쉬운 카드(my-japan-life.com)", url: "https://my-japan-life.com/how-to-apply-card-for-foreign-residents", readOn: "2027-01-09" },
 
   // Health
   cityInsurance: { name: "오사카시 콜센터 국민건강보험 안내", url: "http://www.osaka-city-callcenter.jp/faq/detail.aspx?id=1329", readOn: "2027-01-09" },
@@ -100,6 +114,9 @@ export const SOURCES = {
   permanentResidencePeriod: { name: "영주 허가 가이드라인 개정 해설(synergy-f.net)", url: "https://synergy-f.net/?p=21515", asOf: "2026-02-24" },
   permanentResidenceRevision: { name: "출입국재류관리청의 개정 가이드라인을 옮긴 공개 자료", asOf: "2026-10-18" },
   permanentResidentCard: { name: "영주자의 재류카드 갱신(attorney-office.com)", url: "https://attorney-office.com/blog/372", readOn: "2027-01-09" },
+  sealKinds: { name: "가고시마시 인감 등록 안내", url: "http://www.city.kagoshima.lg.jp/soumu/shichoshitu/kokusai/ja/report/seal.html", readOn: "2027-01-09" },
+  sealForForeigners: { name: "도시마구 외국인 인감 등록 안내", url: "http://www.city.toshima.lg.jp/info/jp/personal_seals.html", readOn: "2027-01-09" },
+  sealRules: { name: "오쓰시 인감 등록 안내", url: "https://www.city.otsu.lg.jp/kurashi/juminhyo/sho/shomei/1389769431377.html", asOf: "2024-01-22" },
 
   // Children
   cityChildbirth: { name: "오사카시 외국인 출산·육아 안내", url: "http://www.city.osaka.lg.jp/seisakukikakushitsu/page/0000298788.html", asOf: "2017-04-13" },
@@ -112,6 +129,10 @@ export const SOURCES = {
   nurserySecondRound: { name: "오사카시 히가시요도가와구 어린이집 2차 접수 안내", url: "https://www.city.osaka.lg.jp/higashiyodogawa/page/0000522684.html", asOf: "2026-01-09" },
   freePreschool: { name: "오사카부 국제교류재단 유아 교육 안내", url: "http://www.ofix.or.jp/life/jpn/education/06.html", readOn: "2027-01-09" },
   school: { name: "오사카부 국제교류재단 의무 교육 안내", url: "http://ofix.or.jp/life/jpn/education/02.html", readOn: "2027-01-09" },
+  vaccinations: { name: "오사카시 정기 예방접종 안내", url: "http://www.city.osaka.lg.jp/kenko/page/0000371475.html", asOf: "2017-01-06" },
+  vaccinationAges: { name: "덴노지구 예방접종 안내", url: "https://www.city.osaka.lg.jp/tennoji/page/0000532070.html", asOf: "2024-10-01" },
+  keongukSchool: { name: "건국학교 소개(pedia.3rd-in.co.jp)", url: "https://pedia.3rd-in.co.jp/wiki/%E5%BB%BA%E5%9B%BD%E5%B9%BC%E3%83%BB%E5%B0%8F%E3%83%BB%E4%B8%AD%E3%83%BB%E9%AB%98%E7%AD%89%E5%AD%A6%E6%A0%A1", readOn: "2027-01-09" },
+  kongoSchool: { name: "위키백과의 금강학교 문서를 옮긴 공개 자료", readOn: "2027-01-09" },
 
   // Trouble
   emergencyPassport: { name: "주일 대사관의 긴급여권 안내를 옮긴 글(tokyohibi.com)", url: "https://456.tokyohibi.com/2024/06/passport.html", asOf: "2024-06-01" },
@@ -168,4 +189,7 @@ export const SOURCES = {
   kobeAccess: { name: "고베와 간사이 각지의 교통(furusato-web.jp)", url: "https://furusato-web.jp/topics/226479", readOn: "2027-01-09" },
   kobeFares: { name: "도요게이자이 오사카–고베 노선 비교", url: "https://toyokeizai.net/articles/-/231250", asOf: "2018-07-01" },
   kobeThroughTrains: { name: "한신·긴테쓰 직통 운행 안내(narakanko-enjoy.com)", url: "https://narakanko-enjoy.com/?p=56226", readOn: "2027-01-09" },
+  voltage: { name: "일본정부관광국 전압과 플러그 안내", url: "https://jnto.bmeurl.co/13849DEC", readOn: "2027-01-09" },
+  tipping: { name: "일본 여행의 기본(justluxe.com)", url: "https://justluxe.com/travel/453__tokyo-travel-guide-basics.php", readOn: "2027-01-09" },
+  streetSmoking: { name: "닛테레 뉴스 오사카시 노상 흡연 금지 보도", url: "https://news.ntv.co.jp/category/society/yt2969ae4d068348f99b5acba652693fbd", asOf: "2025-01-27" },
 } satisfies Record<string, Source>;

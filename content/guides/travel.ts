@@ -291,4 +291,41 @@ export const TRAVEL = {
       SOURCES.koreanAlcoholAllowance,
     ],
   },
+  travelBasics: {
+    id: "travel-basics",
+    title: "콘센트, 팁, 흡연",
+    summary: "100V 전압에, 팁은 없고, 길에서는 금연이에요",
+    answer:
+      "전압은 100V이고 플러그는 납작한 두 핀이라 변환 플러그가 필요해요. 팁은 주지 않아도 돼요. 오사카 시내의 길과 공원에서는 담배를 피울 수 없어요.",
+    steps: [
+      {
+        title: "기기가 100V에서 되는지 봐요",
+        detail: "변환 플러그는 요도바시카메라나 빅카메라 같은 가전 매장에서도 팔아요.",
+      },
+      { title: "팁은 따로 내지 않아요", detail: "호텔과 식당은 계산서에 봉사료가 붙기도 해요." },
+      {
+        title: "담배는 흡연소에서 피워요",
+        detail: "가열식 담배도 단속해요. 흡연소는 오사카시 홈페이지의 지도(喫煙所マップ)에 나와요.",
+      },
+    ],
+    bring: ["변환 플러그(돼지코)"],
+    costs: [{ label: "길에서 흡연한 과태료", amount: "1,000엔" }],
+    sentenceIds: [],
+    helpCardIds: [54],
+    places: [{ sightId: "yodobashi-umeda" }],
+    aliases: [
+      "전압",
+      "110V",
+      "220V",
+      "돼지코",
+      "변환 플러그",
+      "변압기",
+      "어댑터",
+      "팁 문화",
+      "흡연 구역",
+      "흡연소",
+      "담배 피우는 곳",
+    ],
+    sources: [SOURCES.voltage, SOURCES.tipping, SOURCES.streetSmoking],
+  },
 } satisfies Record<string, Guide>;
