@@ -32,7 +32,9 @@ const SOUND_MERGERS: [RegExp, string][] = [
   [/eo$/, "a"], // 센터, 센타
 ];
 
-const romanizeMora = memoize((mora) => (mora === "ー" ? "" : (LOAN_SOUNDS[mora] ?? toRomaji(mora))));
+const romanizeMora = memoize((mora) =>
+  mora === "ー" ? "" : (LOAN_SOUNDS[mora] ?? toRomaji(mora)),
+);
 
 /** Romanizes the hiragana of `text`, without っ and ー. */
 export function romanizeKana(text: string): string {
@@ -55,9 +57,10 @@ export function getSoundKey(word: string): string {
     .replace(/ou+|ei+|(.)\1+/g, (longSound) => longSound.charAt(0));
 }
 
-/** Returns the sound keys of the Hangul and kana words of `folded` between spaces, line by line. */
+/** Spells the Hangul and kana words of `folded` as sound keys. It keeps line breaks. */
 export function toSoundText(folded: string): string {
-  return getSoundKey((folded.match(WORD_OR_LINE_BREAK) ?? []).join(" "));
+  const words = folded.match(WORD_OR_LINE_BREAK) ?? [];
+  return getSoundKey(words.join(" "));
 }
 
 /** Returns the sound keys of the Hangul and kana words of `folded`, then those of their stems. */

@@ -55,8 +55,8 @@ test.each([
 });
 
 test.each([
-  ["열쇠 잃어버림", "/guides/lost-wallet"],
-  ["열쇠잃어버림", "/guides/lost-wallet"],
+  ["우산 잃어버림", "/guides/lost-wallet"],
+  ["우산잃어버림", "/guides/lost-wallet"],
   ["패딩 입어야돼?", "/weather"],
   ["가스냄새 나요", "/emergency"],
   ["설사해요", "/help/hospitals?department=internal"],
@@ -64,12 +64,17 @@ test.each([
   expect(listHrefs(query)[0]).toBe(expected);
 });
 
-test("a need selects the page that matches most of the other words", () => {
-  expect(listHrefs("여권 잃어버렸는데 내일 출국")[0]).toBe("/guides/lost-passport");
+test.each([
+  ["여권 잃어버렸는데 내일 출국", "/guides/lost-passport"],
+  ["여권분실신고", "/guides/lost-passport"],
+  ["열쇠 잃어버림", "/guides/home-trouble"],
+  ["애기 토해요", "/help/hospitals?department=pediatrics"],
+])("the other words of %s select the page of its need", (query, expected) => {
+  expect(listHrefs(query)[0]).toBe(expected);
 });
 
 test("the page of a need names the words that it lacks", () => {
-  expect(listMatches("열쇠 잃어버림")[0].missingWord).toBe("열쇠");
+  expect(listMatches("목도리 잃어버림")[0].missingWord).toBe("목도리");
 });
 
 test.each([
@@ -90,11 +95,35 @@ test("a leading modifier weighs less than the topic", () => {
   expect(listHrefs("아이랑 수족관")[0]).toBe("/sights/kaiyukan");
 });
 
-test.each([
-  ["the sound of a part of a word", "돼지코 필요해?"],
-  ["a word in a guide's long text", "가족비자"],
-])("%s does not give a complete match", (_, query) => {
-  expect(searchBundledContent(query).filter(({ isPartial }) => !isPartial)).toEqual([]);
+test("a word in a guide's long text does not give a complete match", () => {
+  expect(searchBundledContent("가족비자").filter(({ isPartial }) => !isPartial)).toEqual([]);
+});
+
+test.each(["비자 얼마나 걸려", "연금 꼭 내야하나", "건강보험료 너무 비싸요"])(
+  "the generic verb in %s does not make its match partial",
+  (query) => {
+    expect(searchBundledContent(query)[0]).toMatchObject({ kind: "guide", isPartial: false });
+  },
+);
+
+test("a match of only a modifier is not a result", () => {
+  expect(listHrefs("기모노 대여")).not.toContain("/step/travel-data");
+});
+
+test("words scattered over a guide's long text rank below a match of a title", () => {
+  expect(listHrefs("오사카 입국 준비")[0]).toBe("/guides/entering-japan");
+});
+
+test("a name that ends like a verb is a topic", () => {
+  expect(listHrefs("피규어 거리")[0]).toBe("/sights/den-den-town");
+});
+
+test("a noun is split from the question word before it", () => {
+  expect(listHrefs("쓰레기 무슨요일")[0]).toBe("/waste/days");
+});
+
+test("a request for a translation ranks the sentence before its words", () => {
+  expect(listHrefs("봉투 필요없어요 일본어로")[0]).toBe("/show/sentence_083");
 });
 
 test("a request ranks its sentence first", () => {

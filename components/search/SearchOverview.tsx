@@ -54,7 +54,11 @@ function getBundledSections(query: string): Record<Position, ListSection[]> {
 }
 
 /** After the timeout the partial bundled matches are on screen, so every row goes below them. */
-function listRemoteSections(query: string, remote: RemoteResults, position: Position): ListSection[] {
+function listRemoteSections(
+  query: string,
+  remote: RemoteResults,
+  position: Position,
+): ListSection[] {
   const hasPosition = ({ missing_word }: { missing_word?: string }): boolean =>
     position === (remote.hasTimedOut || missing_word ? "below" : "above");
   return [

@@ -1,15 +1,38 @@
+import { listNounStems } from "@/contract/koreanGrammar";
+
 import { splitWords } from "./intentWords";
+import { isKnownWord } from "./vocabulary";
 
-/** Ignored by Home's loose matches. They are not stop words, since they can narrow a search of posts. */
-export const FILLER_WORDS: ReadonlySet<string> = new Set(
+const FILLER_WORDS = new Set(
   splitWords(`우리 동네 저희 제가 내가 나는 요즘 보통 대충 그럼 근데 일단 당장 방금 바로 다시 계속 자꾸 항상
-    아직 벌써 미리 직접 싼 싸게 저렴한 유명한 괜찮은 쉬운 쉽게 간단한 가장 인기 후기 꿀팁 총정리 종류 차이
-    나요 어요 났어 나옴 나와 나와요 왔어 왔어요 왔는데 옴 오나 오면 걸림 걸렸어 걸렸어요 걸렸는데 당함
-    같아요 같은데 되는지 있는지 있나 ㅠ ㅠㅠ ㅜ ㅜㅜ`),
+    아직 벌써 미리 직접 싼 싼곳 싼데 싼거 싸게 저렴한 유명한 괜찮은 쉬운 쉽게 간단한 가장 인기 후기 꿀팁 총정리 종류 차이
+    추천템 필수템 리스트 목록 순서 며칠 사용법 vs
+    전에 후에 가는길 왜이렇게 쓸수 할수 어때 어때요 해도돼 해도돼요 내는 떼는 받아
+    나요 어요 났어 나옴 옴 걸림 당함 나와 걸려 비싸 비쌈 ㅠ ㅠㅠ ㅜ ㅜㅜ`),
+);
+/** Verbs that fit any topic, with any ending of a question: 내야 하나, 얼마나 걸려, 안 와요. */
+const FILLER_VERB = new RegExp(
+  "^(?:[안못](?![줘줄]))?(?:[가갈갔오와올왔내낼냈사살봐볼줘줄써쓸들떼말같있없되]|나[오와왔]|걸[리려렸]|비싸|괜찮)" +
+    "(?:[어아]?(?:야(?:[돼됨함지해]|돼요|해요|[하되]나요?)?|도(?:[돼됨]|돼요|되나요?)?|요)|[어아]|나요?|까요?|는[데지]|은데|으?면|만한)$",
 );
 
-/** Words that say when, with whom or of what sort, and are rarely the topic: 아이랑 수족관. */
-export const MODIFIER_WORDS: ReadonlySet<string> = new Set(
+const MODIFIER_WORDS = new Set(
   splitWords(`지금 오늘 내일 이번 다음 아침 저녁 밤 새벽 야간 주말 평일 아이 아이랑 애 애들 아기 애기 어린이
-    남편 아내 부모님 엄마 아빠 혼자 외국인 한국인 한국 한국어 국제 무료 공짜`),
+    남편 아내 부모님 엄마 아빠 혼자 외국인 한국인 한국 한국어 일본어 국제 무료 공짜
+    신청 신고 접수 등록 발급 변경 갱신 해지 설치 대여 예약 수수료 요금 비용 가격 할인 시간
+    올해 작년 내년 입장 입장료 영업시간 시간표 기간 기한 서류 사이트`),
 );
+/** 39도, 1월, 3살. */
+const QUANTITY = /^\d+(?:[도월일살세시분명개년]|개월|학년|시간)$/;
+
+/** Home's loose matches ignore it. It is not a stop word, since it can narrow a search of posts. */
+export function isFillerWord(word: string): boolean {
+  return FILLER_WORDS.has(word) || (FILLER_VERB.test(word) && !isKnownWord(word));
+}
+
+/** Whether `word` says when, with whom, how much or which errand, and so is rarely the topic. */
+export function isModifier(word: string): boolean {
+  return (
+    [word, ...listNounStems(word)].some((noun) => MODIFIER_WORDS.has(noun)) || QUANTITY.test(word)
+  );
+}

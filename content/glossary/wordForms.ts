@@ -10,6 +10,9 @@ export const VERB_MARK = "-";
 const MAX_COMPOUND_LENGTH = 16;
 /** A modifier and the bound noun after it, typed without a space: 버리는날, 쓰는법, 방학때. */
 const BOUND_NOUN_PHRASE = /^(.+[는을할]|..+(?=[때곳]$))(방법|[법곳때날것거일말])$/;
+/** A noun and a stop word, typed without a space: 무슨요일, 물좀. */
+const UNSPACED_STOP_WORD = /^(무슨|어느|어떤)(.+)$|^(.+)(좀)$/;
+const LATIN_AND_HANGUL = /^([a-z]{2,})([가-힣]{2,})$/;
 /** Jamo that form whole syllables: an initial, a vowel, and up to two finals. */
 const SYLLABLE_JAMO = /^(?:[ㄱ-ㅎ](?:ㅗ[ㅏㅐㅣ]|ㅜ[ㅓㅔㅣ]|ㅡㅣ|[ㅏ-ㅣ])[ㄱ-ㅎ]{0,2})+$/;
 
@@ -41,6 +44,8 @@ function scoreSplit(parts: string[]): number {
 /** Splits `word` around the known words in it: 난바치과 gives 난바 and 치과. */
 export function splitCompound(word: string): string[] {
   if (word.length > MAX_COMPOUND_LENGTH || /^[ -~]+$/.test(word)) return [word];
+  const unspacedParts = UNSPACED_STOP_WORD.exec(word)?.slice(1).filter(Boolean);
+  if (unspacedParts?.some(isKnownForm) && !isKnownForm(word)) return unspacedParts;
   if (isKnownForm(word) || isStopWord(word)) return [word];
   const [, modifier, boundNoun] = BOUND_NOUN_PHRASE.exec(word) ?? [];
   if (modifier && boundNoun) return [...splitCompound(modifier), boundNoun];
@@ -49,9 +54,11 @@ export function splitCompound(word: string): string[] {
   for (let index = 1; index < characters.length; index++) {
     const parts = [characters.slice(0, index).join(""), characters.slice(index).join("")];
     const score = scoreSplit(parts);
-    if (score > best.score) best = { parts, score };
+    if (score > 0 && score >= best.score) best = { parts, score };
   }
   if (best.score > 0) return best.parts.flatMap(splitCompound);
+  const [, latin, hangul] = LATIN_AND_HANGUL.exec(word) ?? [];
+  if (latin && hangul && listBaseForms(word).length === 0) return [latin, hangul];
   // Most nouns of four syllables consist of two words of two.
   const isLongNoun = /^[가-힣]{4}$/.test(word) && listBaseForms(word).length === 0;
   return isLongNoun ? [word.slice(0, 2), word.slice(2)] : [word];

@@ -1,7 +1,7 @@
 import type { BundledKind } from "@/constants/searchGroups";
 import type { QueryTerm } from "@/content/glossary/exactTerms";
 import { getLooseTerms } from "@/content/glossary/looseTerms";
-import { FILLER_WORDS } from "@/content/glossary/minorWords";
+import { isFillerWord } from "@/content/glossary/minorWords";
 
 import type { BundledItem } from "./bundledItem";
 import { findIntentLinks } from "./intentLinks";
@@ -59,7 +59,7 @@ function groupMatches(matches: RankedMatch[], isPartial: boolean): ResultGroup[]
 
 function getContentTerms(query: string): QueryTerm[] {
   const terms = getLooseTerms(query.replace(TRAILING_CONSONANT, ""));
-  const contentTerms = terms.filter(({ word }) => !FILLER_WORDS.has(word));
+  const contentTerms = terms.filter(({ word }) => !isFillerWord(word));
   return contentTerms.length > 0 ? contentTerms : terms;
 }
 
@@ -84,7 +84,7 @@ function findGroups(query: string): ResultGroup[] {
   return [...completeGroups, ...groupMatches(partialMatches, true)];
 }
 
-/** Returns the queries that differ from `query` in an unknown word, by one keystroke or by its last syllable. */
+/** Returns the queries that differ from `query` in an unknown word, by one keystroke or by a suffix. */
 export function listNearSpellings(query: string): string[] {
   return spellingIndex.listCorrections(query).slice(0, MAX_NEAR_SPELLING_COUNT);
 }

@@ -24,24 +24,30 @@ export const KIND_PROFILES: Record<BundledKind, KindProfile> = {
   step: { weight: 0.9, context: PROCEDURE },
   station: { weight: 0.85, context: `${VISIT} 역 지하철 노선 환승` },
   itinerary: { weight: 0.8, context: "코스 일정 루트 동선 산책 하루" },
-  waste: { weight: 0.8, context: "버리기 버리는 버려 처리 분리배출 수거 쓰레기 날 요일 捨て方" },
+  waste: { weight: 0.74, context: "버리기 버리는 버려 처리 분리배출 수거 쓰레기 날 요일 捨て方" },
   situation: { weight: 0.8, context: `${SPEECH} 회화 문장 대화 용어` },
   sentence: { weight: 0.7, context: SPEECH },
   word: { weight: 0.6, context: `${SPEECH} 단어 한자` },
 };
 
-/** The ending of a query can name the kind that it asks for. The first matching rule applies. */
-const ENDING_RULES: { kind: BundledKind; ending: RegExp; weight: number }[] = [
-  { kind: "station", ending: /..[역駅]$/, weight: 1.2 },
-  { kind: "sentence", ending: /(주세요|주실래요|주시겠어요)[?!.]*$/, weight: 1.2 },
-  { kind: "sentence", ending: /((?<!필)요|니다|니까)[?!.]*$/, weight: 1.15 },
+/** The wording of a query can show which kind it asks for. A kind's first matching rule applies. */
+const WORDING_RULES: { kind: BundledKind; pattern: RegExp; weight: number }[] = [
+  { kind: "station", pattern: /..[역駅]$/, weight: 1.2 },
+  { kind: "sentence", pattern: /(주세요|주실래요|주시겠어요)[?!.]*$/, weight: 1.2 },
+  { kind: "sentence", pattern: /((?<!필)요|니다|니까)[?!.]*$/, weight: 1.15 },
+  { kind: "waste", pattern: /버[리려릴림]|쓰레기|폐|처분|수거|분리/, weight: 0.8 },
+  { kind: "waste", pattern: /(추천|가격|사용법|쓰는 ?법)[?!.]*$/, weight: 0.3 },
 ];
+
+/** It follows the phrase whose ending counts: 봉투 필요 없어요 일본어로. */
+const TRANSLATION_REQUEST = / ?(일본어|일본말|일어)로?( 뭐.*| 어떻게.*)?$/;
 
 /** These kinds only name a thing, so they rank last in a query that states a need. */
 const WEIGHTS_WITH_NEED = { waste: 0.3, word: 0.3 };
 
 export function getKindWeights(query: string, hasNeed: boolean): Record<BundledKind, number> {
-  const rules = ENDING_RULES.filter(({ ending }) => ending.test(query));
+  const phrase = query.replace(TRANSLATION_REQUEST, "");
+  const rules = WORDING_RULES.filter(({ pattern }) => pattern.test(phrase));
   const entries = Object.entries(KIND_PROFILES).map(([kind, profile]) => [
     kind,
     (rules.find((rule) => rule.kind === kind) ?? profile).weight,

@@ -51,7 +51,8 @@ export function createSearchIndex<Item>(
 
     // The last syllable counts as incomplete only without a match, so 가스 doesn't return 가습기.
     if (matches.size === 0) {
-      for (const terms of exactTermLists) addMatches("loose", completeLastTerm(terms).map(scoreTerm));
+      for (const terms of exactTermLists)
+        addMatches("loose", completeLastTerm(terms).map(scoreTerm));
     }
 
     const looseTerms = matches.size < MIN_EXACT_MATCH_COUNT ? getLooseTerms(query) : [];

@@ -38,7 +38,9 @@ function isOneEditApart(a: string, b: string): boolean {
 }
 
 function countWords(items: readonly BundledItem[]): Map<string, WordEntry> {
-  const texts = items.map(getItemFields).flatMap(({ names, aliases = [] }) => names.concat(aliases));
+  const texts = items
+    .map(getItemFields)
+    .flatMap(({ names, aliases = [] }) => names.concat(aliases));
   const entries = new Map<string, WordEntry>();
   for (const word of texts.join(" ").toLowerCase().match(WORD) ?? []) {
     const entry = entries.get(word);
@@ -61,9 +63,10 @@ export function createSpellingIndex(items: readonly BundledItem[]): SpellingInde
       .filter((entry) => isOneEditApart(keystrokes, entry.keystrokes))
       .sort((a, b) => b.count - a.count)
       .map((entry) => entry.word);
-    // Most noun suffixes have one syllable: 환전소, 메뉴판.
-    const stem = word.slice(0, -1);
-    return entries.has(stem) ? [...new Set([...nearWords, stem])] : nearWords;
+    // A suffix has one syllable, or more after a long word: 환전소, 자격외활동허가증.
+    const stems = [1, 2, 3].map((suffixLength) => word.slice(0, -suffixLength));
+    const stem = stems.find((each) => entries.has(each) && each.length > word.length / 2);
+    return stem ? [...new Set([...nearWords, stem])] : nearWords;
   }
 
   return {

@@ -3,12 +3,14 @@ import { disassemble, getChoseong } from "es-hangul";
 import type { Spelling } from "@/content/glossary/spellings";
 import { buildKeyPattern, buildLiteralPattern, toKeyText, WORD_BREAK } from "@/contract/matching";
 import { memoize } from "@/contract/memoize";
-import { romanizeKana } from "@/contract/soundKey";
+import { getSoundKey, romanizeKana } from "@/contract/soundKey";
 
 /** A shorter key must start a word, or it would be found all over. */
 const MIN_MID_WORD_LENGTH = { romaji: 4, initials: 3, sound: 8 };
-/** A shorter sound key must be a whole word. */
+/** A shorter sound key must be a whole word, with or without a particle. */
 const MIN_SOUND_PREFIX_LENGTH = 7;
+const PARTICLES = ["에서", "에", "으로", "까지", "부터", "는", "을", "를", "의"];
+const SOUND_WORD_END = `(?:${PARTICLES.map(getSoundKey).join("|")})?(?: |$)`;
 const SOUND_SIMILARITY = 0.8;
 // prettier-ignore
 const TO_HEPBURN: Record<string, string> = {
@@ -64,6 +66,6 @@ export function listInitialsSpellings(word: string): Spelling[] {
 /** Returns the spelling of `soundKey` in text converted by `toSoundText`. */
 export function createSoundSpelling(soundKey: string): Spelling {
   const { pattern } = createSpelling(soundKey, MIN_MID_WORD_LENGTH.sound);
-  const wordEnd = soundKey.length < MIN_SOUND_PREFIX_LENGTH ? "(?: |$)" : "";
+  const wordEnd = soundKey.length < MIN_SOUND_PREFIX_LENGTH ? SOUND_WORD_END : "";
   return { key: soundKey, pattern: pattern + wordEnd, similarity: SOUND_SIMILARITY };
 }

@@ -1,4 +1,5 @@
 import type { QueryTerm } from "@/content/glossary/exactTerms";
+import { isModifier } from "@/content/glossary/minorWords";
 
 import { type BundledItem, getItemFields } from "./bundledItem";
 import { getKindWeights } from "./kindProfiles";
@@ -11,7 +12,7 @@ import {
   listExactTermLists,
 } from "./termLists";
 import { createTermScorer } from "./termScorer";
-import { getWeightedScores, type WeightedScore } from "./weightedScores";
+import { getWeightedScores, isChanceMatch, type WeightedScore } from "./weightedScores";
 
 /** Below it, the matched words are too small a part of the query, or occur only in long text. */
 const MIN_PARTIAL_SCORE = 0.2;
@@ -35,6 +36,11 @@ interface RankedIndex {
   warmUpSteps: readonly (() => void)[];
 }
 
+/** A modifier counts half. */
+function weighWords(words: string[]): number {
+  return words.length - words.filter(isModifier).length / 2;
+}
+
 /** Creates a search that ranks `items` of different kinds against each other. See docs/search-home.md. */
 export function createRankedIndex(items: readonly BundledItem[]): RankedIndex {
   const { scoreTerm, warmUpSteps } = createTermScorer(items, getItemFields);
@@ -50,7 +56,7 @@ export function createRankedIndex(items: readonly BundledItem[]): RankedIndex {
       const missingWords = weightedScores.get(index)?.missingWords ?? words;
       return { index, missingWords: missingWords.filter((word) => !text.includes(word)) };
     });
-    const [page] = pages.sort((a, b) => a.missingWords.length - b.missingWords.length);
+    const [page] = pages.sort((a, b) => weighWords(a.missingWords) - weighWords(b.missingWords));
     return page?.index === -1 ? undefined : page;
   }
 
@@ -75,9 +81,14 @@ export function createRankedIndex(items: readonly BundledItem[]): RankedIndex {
     }
 
     function addCompleteMatches(type: MatchType, terms: QueryTerm[], weight = 1): void {
-      intersectScores(terms.map(scoreTerm)).forEach((score, index) =>
-        addMatch(index, type, score * weight),
-      );
+      const scoresByTerm = terms.map(scoreTerm);
+      intersectScores(scoresByTerm).forEach((score, index) => {
+        const { kind } = items[index] as BundledItem;
+        const isScattered =
+          terms.length > 1 &&
+          scoresByTerm.some((scores) => isChanceMatch(kind, scores.get(index) ?? 0));
+        addMatch(index, isScattered ? "loose" : type, score * weight);
+      });
     }
 
     const exactTermLists = listExactTermLists(query);

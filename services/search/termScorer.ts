@@ -63,17 +63,14 @@ export function createTermScorer<Item>(
   const getSoundIndex = createLazy(() => createFieldIndex(getNames(), toSoundText));
   const getRomajiIndex = createLazy(() => createFieldIndex(getNames(), toLooseRomaji));
 
-  function scoreTerm(
-    { word, spellings, soundKeys = [] }: QueryTerm,
-  ): Scores {
+  function scoreTerm({ word, spellings, soundKeys = [] }: QueryTerm): Scores {
     const scores: Scores = new Map();
     for (const spelling of spellings) getWrittenIndex().addScores(scores, spelling);
     for (const spelling of listInitialsSpellings(word))
       getInitialsIndex().addScores(scores, spelling);
     for (const spelling of soundKeys.map(createSoundSpelling))
       getSoundIndex().addScores(scores, spelling);
-    for (const spelling of listRomajiSpellings(word))
-      getRomajiIndex().addScores(scores, spelling);
+    for (const spelling of listRomajiSpellings(word)) getRomajiIndex().addScores(scores, spelling);
     return scores;
   }
 

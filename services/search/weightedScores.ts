@@ -1,6 +1,6 @@
 import type { BundledKind } from "@/constants/searchGroups";
 import type { QueryTerm } from "@/content/glossary/exactTerms";
-import { MODIFIER_WORDS } from "@/content/glossary/minorWords";
+import { isModifier } from "@/content/glossary/minorWords";
 import { isLikelyNoun } from "@/content/glossary/wordForms";
 
 import type { BundledItem } from "./bundledItem";
@@ -13,10 +13,11 @@ const MIN_CONTEXT_MATCH_SCORE = 0.65;
 const CONTEXT_SCORE = 0.9;
 /** Reached by a match in a name or an alias, but not in long text. */
 const MIN_NAME_MATCH_SCORE = 0.42;
-const NON_NOUN_WEIGHT = 0.6;
-const MODIFIER_WEIGHT = 0.5;
-/** A Korean query names its topic first. */
-const FIRST_TERM_WEIGHT = 1.3;
+/** Reached by a whole name or alias, which is a noun even if it ends like a verb: 피규어, 출생신고. */
+const MIN_WHOLE_NAME_SCORE = 0.85;
+const ROLE_WEIGHTS = { topic: 1, predicate: 0.6, modifier: 0.5 };
+/** A Korean query names its main topic first. */
+const FIRST_TOPIC_WEIGHT = 1.3;
 /** Added to each match count, so that a very rare word does not outweigh all others. */
 const MATCH_COUNT_SMOOTHING = 10;
 /** Their text is long enough to contain one word of a query by chance. */
@@ -27,9 +28,12 @@ const contextScorer = createTermScorer(KINDS, (kind) => ({
   names: KIND_PROFILES[kind].context.split(" "),
 }));
 
+type Role = keyof typeof ROLE_WEIGHTS;
+
 interface WeightedTerm {
   word: string;
   weight: number;
+  role: Role;
   scores: Scores;
   /** The kinds that have the term as a context word. */
   contextKinds: BundledKind[];
@@ -45,9 +49,15 @@ function listContextKinds(term: QueryTerm): BundledKind[] {
   return KINDS.filter((_, index) => (scores.get(index) ?? 0) >= MIN_CONTEXT_MATCH_SCORE);
 }
 
-function getWordWeight(word: string, index: number): number {
-  if (MODIFIER_WORDS.has(word)) return MODIFIER_WEIGHT;
-  return (isLikelyNoun(word) ? 1 : NON_NOUN_WEIGHT) * (index === 0 ? FIRST_TERM_WEIGHT : 1);
+function getRole(word: string, scores: Scores): Role {
+  if (isModifier(word)) return "modifier";
+  const isNoun = isLikelyNoun(word) || Math.max(...scores.values()) >= MIN_WHOLE_NAME_SCORE;
+  return isNoun ? "topic" : "predicate";
+}
+
+/** Whether a match with `score` may be a chance occurrence, in a query of several words. */
+export function isChanceMatch(kind: BundledKind, score: number): boolean {
+  return PROSE_KINDS.includes(kind) && score < MIN_NAME_MATCH_SCORE;
 }
 
 function scoreItem(terms: WeightedTerm[], itemIndex: number, kind: BundledKind): WeightedScore {
@@ -55,7 +65,6 @@ function scoreItem(terms: WeightedTerm[], itemIndex: number, kind: BundledKind):
     ({ scores, contextKinds }) =>
       !contextKinds.includes(kind) && (scores.get(itemIndex) ?? 0) >= MIN_NAME_MATCH_SCORE,
   );
-  const minTermScore = hasNameMatch && PROSE_KINDS.includes(kind) ? MIN_NAME_MATCH_SCORE : 0;
   const missingWords = [];
   let weightedSum = 0;
   let totalWeight = 0;
@@ -64,7 +73,8 @@ function scoreItem(terms: WeightedTerm[], itemIndex: number, kind: BundledKind):
     const isContextWord = contextKinds.includes(kind) || scores.get(itemIndex) === 0;
     const contextScore = hasNameMatch && isContextWord ? CONTEXT_SCORE : 0;
     const termScore = Math.max(scores.get(itemIndex) ?? 0, contextScore);
-    if (termScore === 0 || termScore < minTermScore) missingWords.push(word);
+    if (termScore === 0 || (terms.length > 1 && isChanceMatch(kind, termScore)))
+      missingWords.push(word);
     weightedSum += weight * termScore;
     totalWeight += weight;
   }
@@ -73,24 +83,31 @@ function scoreItem(terms: WeightedTerm[], itemIndex: number, kind: BundledKind):
 
 /**
  * Returns, by item index, the mean of `scoresByTerm` weighted by each term's inverse document
- * frequency. An item needs a match of at least one term that is not a context word of its kind.
+ * frequency. An item needs a match of a topic term that is not a context word of its kind.
  */
 export function getWeightedScores(
   items: readonly BundledItem[],
   terms: QueryTerm[],
   scoresByTerm: Scores[],
 ): Map<number, WeightedScore> {
+  const roles = terms.map(({ word }, index) => getRole(word, scoresByTerm[index] as Scores));
   const weightedTerms = terms.map((term, index): WeightedTerm => {
-    const { word } = term;
-    const scores: Scores = scoresByTerm[index] ?? new Map();
+    const scores = scoresByTerm[index] as Scores;
+    const role = roles[index] as Role;
     const weight =
       Math.log(1 + items.length / (scores.size + MATCH_COUNT_SMOOTHING)) *
-      getWordWeight(word, index);
-    return { word, weight, scores, contextKinds: terms.length > 1 ? listContextKinds(term) : [] };
+      ROLE_WEIGHTS[role] *
+      (index === roles.indexOf("topic") ? FIRST_TOPIC_WEIGHT : 1);
+    const contextKinds = terms.length > 1 ? listContextKinds(term) : [];
+    return { word: term.word, role, weight, scores, contextKinds };
   });
+  // 기모노 대여 is not about any other rental.
+  const topicTerms = weightedTerms.filter(
+    ({ role }) => role === "topic" || !roles.includes("topic"),
+  );
 
   const weightedScores = new Map<number, WeightedScore>();
-  for (const { scores, contextKinds } of weightedTerms) {
+  for (const { scores, contextKinds } of topicTerms) {
     for (const itemIndex of scores.keys()) {
       const { kind } = items[itemIndex] as BundledItem;
       if (weightedScores.has(itemIndex) || contextKinds.includes(kind)) continue;

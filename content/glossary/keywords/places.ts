@@ -1,6 +1,6 @@
 // prettier-ignore
 export const PLACE_KEYWORDS: Record<string, string> = {
-  "/public-places/consulate": "영사관, 총영사관, 여권 갱신, 여권 연장, 여권 발급, 여권 만료, 여권 신청, 아기 여권, 영사 민원, 공증, 領事館, 가족 관계 증명서, 기본 증명서, 혼인 관계 증명서, 증명서 발급, 위임장, 공동 인증서, 료지칸, 여권 유효 기간",
+  "/public-places/consulate": "영사관, 총영사관, 여권 갱신, 여권 연장, 여권 발급, 여권 만료, 여권 신청, 아기 여권, 영사 민원, 공증, 領事館, 가족 관계 증명서, 기본 증명서, 혼인 관계 증명서, 증명서 발급, 위임장, 공동 인증서, 료지칸, 여권 유효 기간, 혼인 신고, 병역, 군대 연기, 국외 여행 허가, 재외 선거, 재외 투표",
   "/public-places/immigration": "입관, 입국관리소, 출입국, 이민국, 재류 자격 변경, 入管",
 
   "/sights/dotonbori": "번화가, 먹자골목, 먹거리, 길거리 음식, 도톤보리 크루즈",
@@ -13,8 +13,8 @@ export const PLACE_KEYWORDS: Record<string, string> = {
   "/sights/hep-five": "관람차",
   "/sights/hankyu-umeda": "백화점",
   "/sights/yodobashi-umeda": "전자제품 매장, 가챠",
-  "/sights/housing-museum": "비 오는 날, 실내 관광",
-  "/sights/osaka-castle": "오사카성",
+  "/sights/housing-museum": "비 오는 날, 실내 관광, 우천",
+  "/sights/osaka-castle": "오사카성, osaka castle, 오사카성 역",
   "/sights/abeno-harukas": "하루카스, 야경, 야경 명소, 전망대",
   "/sights/spa-world": "온천, 수영장, 워터파크, 찜질방, 목욕탕, 사우나, 물놀이",
   "/sights/tennoji-zoo": "동물원",
@@ -30,6 +30,7 @@ export const PLACE_KEYWORDS: Record<string, string> = {
   "/sights/bamboo-grove": "아라시야마",
   "/sights/koshien": "야구장, 한신 타이거스, 야구, 야구 직관",
   "/sights/science-museum": "플라네타륨, 아이 체험",
+  "/sights/fushimi-inari": "후시미 이나리, 여우 신사",
 
   "/festivals/tenjin": "불꽃놀이, 불꽃 축제, 하나비, 花火",
   "/festivals/castle-cherry": "벚꽃, 벚꽃 명소, 벚꽃놀이, 벚꽃 개화, 꽃구경, 사쿠라, 花見",
