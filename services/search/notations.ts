@@ -9,7 +9,8 @@ import { getSoundKey, romanizeKana } from "@/contract/soundKey";
 const MIN_MID_WORD_LENGTH = { romaji: 4, initials: 3, sound: 8 };
 /** A shorter sound key must be a whole word, with or without a particle. */
 const MIN_SOUND_PREFIX_LENGTH = 7;
-const PARTICLES = ["에서", "에", "으로", "까지", "부터", "는", "을", "를", "의"];
+/** 서 is what remains of 에서 after the same vowel: 까페에서. */
+const PARTICLES = ["에서", "서", "에", "으로", "까지", "부터", "는", "을", "를", "의"];
 const SOUND_WORD_END = `(?:${PARTICLES.map(getSoundKey).join("|")})?(?: |$)`;
 const SOUND_SIMILARITY = 0.8;
 // prettier-ignore
