@@ -16,6 +16,9 @@ import { NoResults } from "./NoResults";
 import { RemoteStatus } from "./RemoteStatus";
 import { ResultSection, type ResultSectionProps } from "./ResultSection";
 
+/** In points. FlashList's default would render two more groups off screen at each keystroke. */
+const DRAW_DISTANCE = 50;
+
 interface SearchOverviewProps {
   query: string;
   /** Whether typing has paused, so that the server may be asked. */
@@ -101,6 +104,7 @@ export const SearchOverview = memo(function SearchOverview({
   return (
     <GroupedList
       separate
+      drawDistance={DRAW_DISTANCE}
       items={sections}
       renderRow={({ element }) => element}
       scrollResetKey={query}

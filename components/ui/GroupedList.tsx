@@ -15,7 +15,7 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 
 export interface GroupedListProps<Item> extends Pick<
   FlashListProps<Item>,
-  "onEndReached" | "onRefresh" | "refreshing"
+  "drawDistance" | "onEndReached" | "onRefresh" | "refreshing"
 > {
   items: readonly Item[];
   renderRow(item: Item, index: number): ReactNode;

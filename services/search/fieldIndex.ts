@@ -1,5 +1,6 @@
 import type { Spelling } from "@/content/glossary/spellings";
 import { toKeyText, WORD_BREAK } from "@/contract/matching";
+import { createLazy } from "@/contract/memoize";
 
 const POSITION_SCORES = { whole: 1, word: 0.8, wordStart: 0.64, midWord: 0.5 };
 /** The share of a score that depends on how much of the field the match covers. */
@@ -66,6 +67,7 @@ export function createFieldIndex(
 ): FieldIndex {
   const allText = convertText(fields.map(({ text }) => text).join("\n"));
   const texts = allText.split("\n");
+  const getTextOffsets = createLazy(() => listLineOffsets(allText));
   const allKeys = toKeyText(allText).replaceAll(" ", "");
   const keyOffsets = listLineOffsets(allKeys);
   const wordsByField = new Array<string | undefined>(fields.length);
@@ -80,7 +82,7 @@ export function createFieldIndex(
   /** Returns the indexes of the fields whose search key contains `key`. */
   function findFields(key: string): number[] {
     const indexes = [];
-    let offset = key === "" ? -1 : allKeys.indexOf(key);
+    let offset = allKeys.indexOf(key);
     while (offset !== -1) {
       const index = findLineIndex(keyOffsets, offset);
       indexes.push(index);
@@ -89,14 +91,35 @@ export function createFieldIndex(
     return indexes;
   }
 
-  function getMatchScore(index: number, key: string): number {
+  /** Returns 1 for a match of `matchLength` characters that is the whole field. */
+  function getCoverageScore(index: number, matchLength: number): number {
     const fieldKeyLength = (keyOffsets[index + 1] as number) - (keyOffsets[index] as number) - 1;
-    const coverage = key.length / fieldKeyLength;
-    if (coverage === 1) return POSITION_SCORES.whole;
-    return getPositionScore(getWords(index), key) * (1 - COVERAGE_SHARE * (1 - coverage));
+    return 1 - COVERAGE_SHARE * (1 - matchLength / fieldKeyLength);
+  }
+
+  function getMatchScore(index: number, key: string): number {
+    const coverageScore = getCoverageScore(index, key.length);
+    if (coverageScore === 1) return POSITION_SCORES.whole;
+    return getPositionScore(getWords(index), key) * coverageScore;
+  }
+
+  /** The completion of a first syllable has no key to look up, so its `pattern` scans all text. */
+  function scoreWordStarts(pattern: string): Scores {
+    const scores: Scores = new Map();
+    for (const match of allText.matchAll(new RegExp(pattern, "gu"))) {
+      const index = findLineIndex(getTextOffsets(), match.index + match[0].length - 1);
+      const { itemIndex, weight } = fields[index] as Field;
+      raiseScore(
+        scores,
+        itemIndex,
+        weight * POSITION_SCORES.wordStart * getCoverageScore(index, 1),
+      );
+    }
+    return scores;
   }
 
   function scoreItems({ key, pattern, literalPosition }: Spelling): Scores {
+    if (key === "") return scoreWordStarts(pattern);
     let regExp: RegExp | undefined;
 
     function hasSpelling(index: number): boolean {
@@ -108,9 +131,11 @@ export function createFieldIndex(
     }
 
     const scores: Scores = new Map();
-    for (const index of findFields(key).filter(hasSpelling)) {
+    for (const index of findFields(key)) {
       const { itemIndex, weight } = fields[index] as Field;
-      raiseScore(scores, itemIndex, weight * getMatchScore(index, key));
+      const canRaiseScore = weight >= (scores.get(itemIndex) ?? 0);
+      if (canRaiseScore && hasSpelling(index))
+        raiseScore(scores, itemIndex, weight * getMatchScore(index, key));
     }
     return scores;
   }

@@ -23,8 +23,6 @@ function listExtensions(prefix: string, lastCharacter: string): Spelling[] {
     if (!toJamo(syllable).startsWith(typedJamo)) break;
     syllables.push(syllable);
   }
-  // An index looks up a spelling's key, so the key cannot be an empty prefix.
-  if (prefix === "") return syllables.map(createWordStartSpelling);
   return syllables.length > 0 ? [createCompletion(prefix, syllables.join(""))] : [];
 }
 
