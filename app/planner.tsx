@@ -6,12 +6,11 @@ import { TripSheet } from "@/components/trips/TripSheet";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Screen } from "@/components/ui/Screen";
-import { usePlanActions } from "@/hooks/planner/usePlanActions";
+import { createAndOpenPlan } from "@/hooks/planner/planActions";
 import { useToday } from "@/hooks/ui/useToday";
 
 export default function PlannerScreen(): ReactNode {
   const today = useToday();
-  const { createAndOpenPlan } = usePlanActions();
   const [openSheet, setOpenSheet] = useState<"plan" | "trip">();
   const closeSheet = (): void => setOpenSheet(undefined);
 

@@ -23,15 +23,23 @@ import { useGoBack } from "@/hooks/navigation/useGoBack";
 import { confirmAndDeleteTrip } from "@/hooks/trips/tripActions";
 import { useTrip } from "@/hooks/trips/useTrips";
 import { useTripSchedule } from "@/hooks/trips/useTripSchedule";
+import { useLastDefined } from "@/hooks/ui/useLastDefined";
 import { formatPlanText } from "@/services/planner/plans";
 import { describeTrip, formatTripSummary, type SavedTrip } from "@/services/trips/tripDays";
 import { editTrip } from "@/stores/trips/trips";
 
-function TripOverview({ trip, onDeleted }: { trip: SavedTrip; onDeleted(): void }): ReactNode {
+type TripForm = "header" | "hotel";
+
+interface TripOverviewProps {
+  trip: SavedTrip;
+  onOpenForm(form: TripForm): void;
+  onDeleted(): void;
+}
+
+function TripOverview({ trip, onOpenForm, onDeleted }: TripOverviewProps): ReactNode {
   const days = useTripSchedule(trip);
   const { expenses } = useLedger(trip.id);
-  const [openSheet, setOpenSheet] = useState<"header" | "hotel" | "share">();
-  const closeSheet = (): void => setOpenSheet(undefined);
+  const [isSharing, setIsSharing] = useState(false);
 
   async function requestDeletion(): Promise<void> {
     if (await confirmAndDeleteTrip(trip)) onDeleted();
@@ -42,12 +50,7 @@ function TripOverview({ trip, onDeleted }: { trip: SavedTrip; onDeleted(): void 
       title="여행"
       actions={
         <>
-          <IconButton
-            icon="share"
-            label="여행 공유"
-            size={24}
-            onPress={() => setOpenSheet("share")}
-          />
+          <IconButton icon="share" label="여행 공유" size={24} onPress={() => setIsSharing(true)} />
           <IconButton icon="trash" label="여행 삭제" size={24} onPress={requestDeletion} />
         </>
       }
@@ -58,16 +61,13 @@ function TripOverview({ trip, onDeleted }: { trip: SavedTrip; onDeleted(): void 
           formatVersion={describeTrip}
           onResolve={(changes) => editTrip(trip.id, changes)}
         />
-        <TitleCard title={trip.title} summary={formatTripSummary(trip)}>
-          <IconButton
-            icon="edit"
-            ground="tintSoft"
-            label="이름과 날짜 바꾸기"
-            onPress={() => setOpenSheet("header")}
-          />
-        </TitleCard>
+        <TitleCard
+          title={trip.title}
+          summary={formatTripSummary(trip)}
+          onEdit={() => onOpenForm("header")}
+        />
         <RowGroup>
-          <HotelRow hotel={trip.hotel} onPress={() => setOpenSheet("hotel")} />
+          <HotelRow hotel={trip.hotel} onPress={() => onOpenForm("hotel")} />
           <LinkRow
             title="경비"
             detail={
@@ -87,14 +87,12 @@ function TripOverview({ trip, onDeleted }: { trip: SavedTrip; onDeleted(): void 
           <LinkRow {...SHORTCUTS.sights} small />
         </RowGroup>
       </ScrollBody>
-      {openSheet === "header" && <TripSheet trip={trip} onClose={closeSheet} />}
-      {openSheet === "hotel" && <HotelSheet trip={trip} onClose={closeSheet} />}
-      {openSheet === "share" && (
+      {isSharing && (
         <ShareSheet
           kind="trip"
           id={trip.id}
           text={days.map(({ plan }) => formatPlanText(plan)).join("\n\n")}
-          onClose={closeSheet}
+          onClose={() => setIsSharing(false)}
         />
       )}
     </Screen>
@@ -103,14 +101,27 @@ function TripOverview({ trip, onDeleted }: { trip: SavedTrip; onDeleted(): void 
 
 export default function TripScreen(): ReactNode {
   const trip = useTrip(useLocalSearchParams<{ id: string }>().id);
+  // A form stays open, with its input, when a sync deletes the trip.
+  const lastTrip = useLastDefined(trip);
   const goBack = useGoBack();
   const [isClosing, setIsClosing] = useState(false);
+  const [openForm, setOpenForm] = useState<TripForm>();
+  const closeForm = (): void => setOpenForm(undefined);
 
   function closeScreen(): void {
     setIsClosing(true);
     goBack();
   }
 
-  if (!trip) return <MissingPlanScreen isClosing={isClosing} />;
-  return <TripOverview trip={trip} onDeleted={closeScreen} />;
+  return (
+    <>
+      {trip ? (
+        <TripOverview trip={trip} onOpenForm={setOpenForm} onDeleted={closeScreen} />
+      ) : (
+        <MissingPlanScreen isClosing={isClosing} />
+      )}
+      {lastTrip && openForm === "header" && <TripSheet trip={lastTrip} onClose={closeForm} />}
+      {lastTrip && openForm === "hotel" && <HotelSheet trip={lastTrip} onClose={closeForm} />}
+    </>
+  );
 }

@@ -32,6 +32,7 @@ interface ExpenseSheetProps {
   dayCount?: number;
   defaultDayIndex: number | null;
   currentRate: ExpenseRate;
+  onSaved(): void;
   onClose(): void;
 }
 
@@ -48,7 +49,7 @@ function getInitialValues({ ledger, expense, defaultDayIndex }: ExpenseSheetProp
 }
 
 export function ExpenseSheet(props: ExpenseSheetProps): ReactNode {
-  const { ledger, expense, dayCount, currentRate, onClose } = props;
+  const { ledger, expense, dayCount, currentRate, onSaved, onClose } = props;
   const today = useToday();
   const rate = expense ?? currentRate;
   const entryDate = expense ? japanDate(expense.created_at) : today;
@@ -59,8 +60,9 @@ export function ExpenseSheet(props: ExpenseSheetProps): ReactNode {
       const refusal = expense
         ? editExpense(expense, changes)
         : addExpense({ ...values, ...currentRate, parent_id: ledger.parentId });
-      if (refusal) showToast(LIMIT_MESSAGE);
-      else onClose();
+      if (refusal) return showToast(LIMIT_MESSAGE);
+      onSaved();
+      onClose();
     },
   });
 

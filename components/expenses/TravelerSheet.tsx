@@ -20,10 +20,16 @@ interface TravelerSheetProps {
   ledger: Ledger;
   /** The traveler to rename. Without it, the form adds one. */
   traveler?: Traveler;
+  onSaved(): void;
   onClose(): void;
 }
 
-export function TravelerSheet({ ledger, traveler, onClose }: TravelerSheetProps): ReactNode {
+export function TravelerSheet({
+  ledger,
+  traveler,
+  onSaved,
+  onClose,
+}: TravelerSheetProps): ReactNode {
   const [sharesEarlierCosts, setSharesEarlierCosts] = useState(true);
   const earlierCosts = traveler
     ? []
@@ -42,6 +48,7 @@ export function TravelerSheet({ ledger, traveler, onClose }: TravelerSheetProps)
       if (refusal) return form.setStatus(LIMIT_MESSAGE);
       for (const expense of sharesEarlierCosts ? earlierCosts : [])
         editExpense(expense, { participant_ids: [...expense.participant_ids, id] });
+      onSaved();
       onClose();
     },
   });

@@ -6,7 +6,7 @@ import { GroupedList } from "@/components/ui/GroupedList";
 import { EmptyState } from "@/components/ui/States";
 import { SwipeToDelete } from "@/components/ui/SwipeToDelete";
 import type { JapanDate } from "@/contract/japanTime";
-import { usePlanActions } from "@/hooks/planner/usePlanActions";
+import { confirmAndDeletePlan } from "@/hooks/planner/planActions";
 import { usePlans } from "@/hooks/planner/usePlans";
 import { confirmAndDeleteTrip } from "@/hooks/trips/tripActions";
 import { useTrips } from "@/hooks/trips/useTrips";
@@ -44,7 +44,6 @@ export function PlanList(): ReactNode {
   const plans = usePlans();
   const today = useToday();
   const trips = useTrips().map((trip) => ({ id: trip.id, date: getSortDate(trip, today), trip }));
-  const { openPlan, confirmAndDeletePlan } = usePlanActions();
   const refreshProps = usePullToRefresh(useConnection().sync.syncNow);
   const items = sortByDate([...trips, ...plans.filter(({ tripDay }) => !tripDay)], today);
 
@@ -58,8 +57,12 @@ export function PlanList(): ReactNode {
             <TripRow trip={item.trip} today={today} />
           </SwipeToDelete>
         ) : (
-          <SwipeToDelete key={item.id} onDelete={() => confirmAndDeletePlan(item)}>
-            <PlanRow plan={item} today={today} onPress={() => openPlan(item.id)} />
+          <SwipeToDelete key={item.id} onDelete={() => confirmAndDeletePlan(item.id, item.title)}>
+            <PlanRow
+              plan={item}
+              today={today}
+              onPress={() => router.navigate(`/plan/${item.id}`)}
+            />
           </SwipeToDelete>
         )
       }

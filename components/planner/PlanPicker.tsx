@@ -8,7 +8,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import type { JapanDate } from "@/contract/japanTime";
 import { PAGE_SIZE } from "@/contract/paging";
 import { addStopsToPlan, prepareDay } from "@/hooks/planner/addStops";
-import { usePlanActions } from "@/hooks/planner/usePlanActions";
+import { createAndOpenPlan } from "@/hooks/planner/planActions";
 import { type SavedPlan, usePlans } from "@/hooks/planner/usePlans";
 import { useTrips } from "@/hooks/trips/useTrips";
 import { useToday } from "@/hooks/ui/useToday";
@@ -33,7 +33,6 @@ export function PlanPicker({ title, stops, dateWindow, onClose }: PlanPickerProp
   const today = useToday();
   const plans = usePlans().filter(({ tripDay }) => !tripDay);
   const trips = useTrips().filter((trip) => getEndDate(trip) >= today);
-  const { createAndOpenPlan } = usePlanActions();
   const [isCreating, setIsCreating] = useState(plans.length + trips.length === 0);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
 

@@ -13,7 +13,8 @@ interface PlanSheetProps {
   initialValues: PlanHeader;
   /** A date outside it shows a warning, and can still be saved. */
   dateWindow?: DateWindow;
-  onSave(header: PlanHeader, changes: Partial<PlanHeader>): void;
+  /** Returns whether the plan was saved. If not, the form stays open. */
+  onSave(header: PlanHeader, changes: Partial<PlanHeader>): boolean;
   onClose(): void;
 }
 
@@ -29,8 +30,7 @@ export function PlanSheet({
     initialValues,
     schema: planHeaderSchema,
     onSubmit(changes, header) {
-      onClose();
-      onSave(header, changes);
+      if (onSave(header, changes)) onClose();
     },
   });
 

@@ -1,13 +1,14 @@
 import { useRouter } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 
 import { Banner } from "@/components/ui/Banner";
 import { Chip, ChipBar } from "@/components/ui/Chip";
 import type { Stop } from "@/contract/plans";
-import type { SavedPlan } from "@/hooks/planner/usePlans";
 import { formatDistance } from "@/services/places/placeFormat";
 import { measureRoute, sortByProximity } from "@/services/planner/route";
-import { orderStops } from "@/stores/planner/planner";
+import type { TripDay } from "@/services/trips/tripDays";
+import { findPlan, orderStops } from "@/stores/planner/planner";
+import { usePlannerStore } from "@/stores/planner/planStore";
 import { showToast } from "@/stores/ui/toast";
 
 import { ItinerarySheet } from "./ItinerarySheet";
@@ -24,17 +25,31 @@ function getIds(stops: Stop[]): string[] {
   return stops.map(({ id }) => id);
 }
 
-export function PlanTools({ plan }: { plan: SavedPlan }): ReactNode {
+function isCurrentOrder(planId: string, stopIds: string[]): boolean {
+  return getIds(findPlan(planId)?.stops ?? []).join() === stopIds.join();
+}
+
+interface PlanToolsProps {
+  id: string;
+  tripDay?: TripDay;
+  stopCount: number;
+}
+
+export const PlanTools = memo(function PlanTools({
+  id,
+  tripDay,
+  stopCount,
+}: PlanToolsProps): ReactNode {
   const router = useRouter();
   const [isPickingItinerary, setIsPickingItinerary] = useState(false);
   const [lastSort, setLastSort] = useState<SortResult>();
-  const { id, stops, tripDay } = plan;
-  const isCurrentOrder = (ids: string[]): boolean => ids.join() === getIds(stops).join();
+  const canUndoSort = usePlannerStore(() => !!lastSort && isCurrentOrder(id, lastSort.sortedIds));
 
   function sortStops(): void {
+    const stops = findPlan(id)?.stops ?? [];
     const sorted = sortByProximity(stops);
     const sortedIds = getIds(sorted);
-    if (isCurrentOrder(sortedIds))
+    if (isCurrentOrder(id, sortedIds))
       return showToast("바꿀 순서가 없어요. 첫 장소와 시간을 정한 곳은 그대로 둬요");
     orderStops(id, sortedIds);
     setLastSort({
@@ -54,14 +69,14 @@ export function PlanTools({ plan }: { plan: SavedPlan }): ReactNode {
   return (
     <>
       <ChipBar>
-        {stops.length >= MIN_SORTABLE_STOP_COUNT && (
+        {stopCount >= MIN_SORTABLE_STOP_COUNT && (
           <Chip icon="swap" label="가까운 순으로 정리" onPress={sortStops} />
         )}
         <Chip icon="route" label="코스 담기" onPress={() => setIsPickingItinerary(true)} />
         <Chip icon="yen" label="경비" onPress={openExpenses} />
         <Chip icon="camera" label="명소" onPress={() => router.navigate("/sights")} />
       </ChipBar>
-      {lastSort && isCurrentOrder(lastSort.sortedIds) && (
+      {lastSort && canUndoSort && (
         <Banner
           icon="route"
           message={`동선이 ${formatDistance(lastSort.savedMetres)} 줄었어요`}
@@ -73,4 +88,4 @@ export function PlanTools({ plan }: { plan: SavedPlan }): ReactNode {
       )}
     </>
   );
-}
+});

@@ -4,12 +4,13 @@ import { FormField } from "@/components/ui/FormField";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { TimeField } from "@/components/ui/TimeField";
 import { PLAN_LIMITS, type Stop, stopFieldsSchema } from "@/contract/plans";
+import { restorePlanIfDeleted } from "@/hooks/planner/planActions";
 import type { SavedPlan } from "@/hooks/planner/usePlans";
 import { useEditForm } from "@/hooks/ui/useEditForm";
 import { canAddStops, STOP_LIMIT_MESSAGE } from "@/services/planner/plans";
 import type { StopDraft } from "@/services/planner/stopDrafts";
 import { findLocationByName } from "@/services/planner/suggestions";
-import { addStop, findPlan, restorePlan, saveStop } from "@/stores/planner/planner";
+import { addStop, saveStop } from "@/stores/planner/planner";
 import { showToast } from "@/stores/ui/toast";
 
 import { LocationFields } from "./LocationFields";
@@ -42,10 +43,7 @@ export function StopSheet({ plan, stop, onClose }: StopSheetProps): ReactNode {
     initialValues: { ...EMPTY_STOP, ...stop, time: stop?.time ?? "" },
     schema: stopFieldsSchema,
     onSubmit(changes, values) {
-      if (!findPlan(plan.id)) {
-        restorePlan(plan.id, plan);
-        showToast("다른 기기에서 지운 일정을 되살렸어요");
-      }
+      restorePlanIfDeleted(plan);
       if (!stop && canAddStops(plan, 1)) addStop(plan.id, addPinByName(values));
       else if (!stop || !saveStop(plan.id, stop, changes)) return showToast(STOP_LIMIT_MESSAGE);
       onClose();

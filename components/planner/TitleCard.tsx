@@ -1,17 +1,19 @@
-import type { PropsWithChildren, ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
+import { IconButton } from "@/components/ui/IconButton";
 import { Surface } from "@/components/ui/Surface";
 import { GAP } from "@/constants/spacing";
 
-interface TitleCardProps extends PropsWithChildren {
+interface TitleCardProps {
   title: string;
   summary: string;
+  onEdit?(): void;
 }
 
-/** The first card of a plan or trip, with `children` at its end. */
-export function TitleCard({ title, summary, children }: TitleCardProps): ReactNode {
+/** The first card of a plan or trip. */
+export function TitleCard({ title, summary, onEdit }: TitleCardProps): ReactNode {
   return (
     <Surface style={styles.card}>
       <View style={styles.texts}>
@@ -22,7 +24,9 @@ export function TitleCard({ title, summary, children }: TitleCardProps): ReactNo
           {summary}
         </AppText>
       </View>
-      {children}
+      {onEdit && (
+        <IconButton icon="edit" ground="tintSoft" label="이름과 날짜 바꾸기" onPress={onEdit} />
+      )}
     </Surface>
   );
 }

@@ -4,14 +4,13 @@ import { PlanPicker } from "@/components/planner/PlanPicker";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import type { Itinerary } from "@/content/itineraries";
-import { usePlanActions } from "@/hooks/planner/usePlanActions";
+import { createAndOpenPlan } from "@/hooks/planner/planActions";
 import { useToday } from "@/hooks/ui/useToday";
 import { createItineraryStops } from "@/services/planner/stopDrafts";
 
 /** Copies `itinerary` into a new plan dated today in one tap, or into a chosen day. */
 export function AddItineraryButton({ itinerary }: { itinerary: Itinerary }): ReactNode {
   const today = useToday();
-  const { createAndOpenPlan } = usePlanActions();
   const [isPicking, setIsPicking] = useState(false);
   const { title } = itinerary;
   const stops = createItineraryStops(itinerary);

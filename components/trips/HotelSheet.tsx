@@ -4,12 +4,14 @@ import { LocationFields } from "@/components/planner/LocationFields";
 import { Button } from "@/components/ui/Button";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { locationInputSchema, type NamedLocation } from "@/contract/plans";
+import { restoreTripIfDeleted } from "@/hooks/trips/tripActions";
 import { useForm } from "@/hooks/ui/useForm";
 import type { SavedTrip } from "@/services/trips/tripDays";
 import { editTrip } from "@/stores/trips/trips";
 
 export function HotelSheet({ trip, onClose }: { trip: SavedTrip; onClose(): void }): ReactNode {
   function saveHotel(hotel: NamedLocation | null): void {
+    restoreTripIfDeleted(trip);
     editTrip(trip.id, { hotel });
     onClose();
   }

@@ -1,5 +1,5 @@
 import { useRouter } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useMemo } from "react";
 
 import { Banner } from "@/components/ui/Banner";
 import { useLedger } from "@/hooks/expenses/useLedger";
@@ -16,8 +16,11 @@ import { confirm } from "@/stores/ui/dialogs";
 export function JoinTripBanner({ plan }: { plan: SavedPlan }): ReactNode {
   const router = useRouter();
   const { expenses } = useLedger(plan.id);
-  const days = [...getTripDaysByPlanId(useRecords("trips")).values()];
-  const matchingDay = days.find(({ header }) => header.date === plan.date);
+  const days = getTripDaysByPlanId(useRecords("trips"));
+  const matchingDay = useMemo(
+    () => [...days.values()].find(({ header }) => header.date === plan.date),
+    [days, plan.date],
+  );
   if (!matchingDay || plan.stops.length === 0 || expenses.length > 0) return null;
 
   async function confirmAndJoinDay(day: TripDay): Promise<void> {

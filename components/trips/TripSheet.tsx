@@ -6,7 +6,7 @@ import { FormField } from "@/components/ui/FormField";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { daysBetween } from "@/contract/japanTime";
 import { type Trip, TRIP_LIMITS, tripFieldsSchema } from "@/contract/trips";
-import { createAndOpenTrip } from "@/hooks/trips/tripActions";
+import { createAndOpenTrip, restoreTripIfDeleted } from "@/hooks/trips/tripActions";
 import { useEditForm } from "@/hooks/ui/useEditForm";
 import { useToday } from "@/hooks/ui/useToday";
 import { formatTripLength, getEndDate, type SavedTrip } from "@/services/trips/tripDays";
@@ -22,9 +22,13 @@ export function TripSheet({ trip, onClose }: { trip?: SavedTrip; onClose(): void
     initialValues,
     schema: tripFieldsSchema,
     onSubmit(changes, values) {
-      onClose();
-      if (trip) editTrip(trip.id, changes);
-      else createAndOpenTrip(values);
+      if (trip) {
+        restoreTripIfDeleted(trip);
+        editTrip(trip.id, changes);
+        onClose();
+      } else if (createAndOpenTrip(values)) {
+        onClose();
+      }
     },
   });
   const { start_date, day_count } = form.values;

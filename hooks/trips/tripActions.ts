@@ -5,18 +5,27 @@ import { PLAN_LIMIT_MESSAGE } from "@/services/planner/plans";
 import type { StopDraft } from "@/services/planner/stopDrafts";
 import type { SavedTrip } from "@/services/trips/tripDays";
 import { canCreatePlans } from "@/stores/planner/planner";
+import { getRecords, saveRecord } from "@/stores/sync/records";
 import { createTrip, deleteTrip } from "@/stores/trips/trips";
 import { confirm } from "@/stores/ui/dialogs";
 import { showToast } from "@/stores/ui/toast";
 
 const TRIP_LIMIT_MESSAGE = `여행은 ${TRIP_LIMITS.trips}개까지 만들 수 있어요. 지난 여행을 지워 주세요`;
 
-/** Shows a toast instead when a limit is reached. */
-export function createAndOpenTrip(trip: Trip, stopsByDay: StopDraft[][] = []): void {
-  if (!canCreatePlans(stopsByDay.length)) return showToast(PLAN_LIMIT_MESSAGE);
-  const savedTrip = createTrip(trip, stopsByDay);
+/** Returns false, and names the limit in a toast, when a limit is reached. */
+export function createAndOpenTrip(trip: Trip, stopsByDay: StopDraft[][] = []): boolean {
+  const hasRoomForDays = canCreatePlans(stopsByDay.length);
+  const savedTrip = hasRoomForDays && createTrip(trip, stopsByDay);
   if (savedTrip) router.navigate(`/trip/${savedTrip.id}`);
-  else showToast(TRIP_LIMIT_MESSAGE);
+  else showToast(hasRoomForDays ? TRIP_LIMIT_MESSAGE : PLAN_LIMIT_MESSAGE);
+  return !!savedTrip;
+}
+
+/** A form calls this before it saves, since another device may have deleted the trip meanwhile. */
+export function restoreTripIfDeleted({ id, ...trip }: SavedTrip): void {
+  if (getRecords("trips").has(id)) return;
+  const refusal = saveRecord("trips", id, trip);
+  showToast(refusal ? TRIP_LIMIT_MESSAGE : "다른 기기에서 지운 여행이라 새로 만들어 저장했어요");
 }
 
 /** Asks for confirmation first, and resolves to whether the trip was deleted. */

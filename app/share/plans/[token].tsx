@@ -7,7 +7,7 @@ import { Screen } from "@/components/ui/Screen";
 import { EmptyState, PendingState } from "@/components/ui/States";
 import { getSharedPlan, type SharedPlan } from "@/contract/planShares";
 import { useApiQuery } from "@/hooks/api/useApiQuery";
-import { usePlanActions } from "@/hooks/planner/usePlanActions";
+import { createAndOpenPlan } from "@/hooks/planner/planActions";
 import { createAndOpenTrip } from "@/hooks/trips/tripActions";
 import { getFailureCode } from "@/services/api/failure";
 
@@ -16,7 +16,6 @@ const TITLE = "공유받은 일정";
 export default function SharedPlanScreen(): ReactNode {
   const { token } = useLocalSearchParams<{ token: string }>();
   const query = useApiQuery(getSharedPlan, { params: { token } }, { staleTime: 0, gcTime: 0 });
-  const { createAndOpenPlan } = usePlanActions();
 
   function copyPlan({ kind, title, start_date, hotel, days }: SharedPlan): void {
     const stopsByDay = days.map(({ stops }) => stops);
