@@ -1,6 +1,12 @@
 import { z } from "zod";
 
-import { EXPENSE_LIMITS, expenseFieldsSchema, expenseSchema, travelerSchema } from "./expenses";
+import {
+  EXPENSE_LIMITS,
+  expenseFieldsSchema,
+  expenseSchema,
+  travelerFieldsSchema,
+  travelerSchema,
+} from "./expenses";
 import { dateField } from "./fields";
 import { savedPlaceSchema } from "./savedPlaces";
 import { TRIP_LIMITS, tripFieldsSchema, tripSchema } from "./trips";
@@ -46,7 +52,11 @@ export const COLLECTIONS = {
     conflictFields: Object.keys(expenseFieldsSchema.shape),
     linkedFields: ["amount", "currency"],
   },
-  travelers: { schema: travelerSchema, maxRecords: EXPENSE_LIMITS.travelers },
+  travelers: {
+    schema: travelerSchema,
+    maxRecords: EXPENSE_LIMITS.travelers,
+    conflictFields: Object.keys(travelerFieldsSchema.shape),
+  },
   /** Keyed by sentence id. */
   starred_sentences: { schema: z.object({ starred_at: z.iso.datetime() }), maxRecords: 1000 },
   /** A sentence's or kana's latest result. The keys are in `services/learn/practice.ts`. */

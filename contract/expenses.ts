@@ -20,9 +20,15 @@ const childSchema = z.object({
   created_at: z.int().nonnegative(),
 });
 
+/** The fields that the member enters. */
+export const travelerFieldsSchema = z.object({
+  name: textField({ min: 1, max: EXPENSE_LIMITS.travelerName }),
+});
+
 /** The member is the traveler whose key equals `parent_id`, and has a record only once renamed. */
 export const travelerSchema = childSchema.extend({
-  name: textField({ min: 1, max: EXPENSE_LIMITS.travelerName }),
+  ...travelerFieldsSchema.shape,
+  conflict_copy: travelerFieldsSchema.partial().nullish(),
 });
 
 /** The fields that the member enters. */

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { getSharedPlan, SHARE_ENDPOINTS } from "@/contract/planShares";
 import { getDayPlanId } from "@/contract/trips";
 import { getResultCode } from "@/test-utils/server";
@@ -80,13 +82,36 @@ test("an edit after a lost response does not conflict with the device's own", as
   expect(getExpense(first).conflict_copy).toBeUndefined();
 });
 
-test("of two concurrent hotels, the overwritten one is kept as a copy", async () => {
-  first.editTrip(tripId, { hotel: createHotel("난바 호텔") });
-  second.editTrip(tripId, { hotel: createHotel("우메다 호텔") });
+test.each([
+  ["trips", "title", "난바", "우메다"],
+  ["trips", "start_date", "2027-03-06", "2027-03-07"],
+  ["trips", "day_count", 3, 4],
+  ["trips", "hotel", createHotel("난바 호텔"), createHotel("우메다 호텔")],
+  ["expenses", "title", "라멘", "우동"],
+  ["expenses", "day_index", null, 1],
+  ["expenses", "payer_id", randomUUID(), randomUUID()],
+  ["expenses", "participant_ids", [randomUUID()], [randomUUID()]],
+])(
+  "of two concurrent values of %s.%s, the overwritten one is kept as a copy",
+  async (collection, field, firstValue, secondValue) => {
+    const key = collection === "trips" ? tripId : "lunch";
+    first.saveRecord(collection, key, { [field]: firstValue });
+    second.saveRecord(collection, key, { [field]: secondValue });
+    await syncInOrder(first, second);
+    expect(second.getRecords(collection).get(key)).toMatchObject({
+      [field]: secondValue,
+      conflict_copy: { [field]: firstValue },
+    });
+  },
+);
+
+test("of two concurrent names of a traveler, the overwritten one is kept as a copy", async () => {
+  first.saveTraveler(tripId, "미나", tripId);
+  second.saveTraveler(tripId, "민아", tripId);
   await syncInOrder(first, second);
-  expect(second.getRecords("trips").get(tripId)).toMatchObject({
-    hotel: { name: "우메다 호텔" },
-    conflict_copy: { hotel: { name: "난바 호텔" } },
+  expect(second.getRecords("travelers").get(tripId)).toMatchObject({
+    name: "민아",
+    conflict_copy: { name: "미나" },
   });
 });
 

@@ -57,6 +57,7 @@ function TripOverview({ trip, onOpenForm, onDeleted }: TripOverviewProps): React
     >
       <ScrollBody>
         <ConflictBanner
+          title={trip.title}
           record={trip}
           formatVersion={describeTrip}
           onResolve={(changes) => editTrip(trip.id, changes)}

@@ -14,6 +14,7 @@ import {
   type Traveler,
 } from "@/services/expenses/ledger";
 import { editExpense } from "@/stores/expenses/expenses";
+import { saveRecord } from "@/stores/sync/records";
 
 import { ExpenseDaySection } from "./ExpenseDaySection";
 import { SettlementSection } from "./SettlementSection";
@@ -38,6 +39,7 @@ export function ExpenseList({
   const totals = getTotals(ledger.expenses);
   const hasExpenses = ledger.expenses.length > 0;
   const conflictedExpense = ledger.expenses.find(({ conflict_copy }) => conflict_copy);
+  const conflictedTraveler = ledger.travelers.find(({ conflict_copy }) => conflict_copy);
   return (
     <GroupedList
       separate
@@ -46,9 +48,18 @@ export function ExpenseList({
         <>
           {conflictedExpense && (
             <ConflictBanner
+              title={conflictedExpense.title}
               record={conflictedExpense}
               formatVersion={(version) => describeExpense(ledger, version, isTrip)}
               onResolve={(changes) => editExpense(conflictedExpense, changes)}
+            />
+          )}
+          {conflictedTraveler && (
+            <ConflictBanner
+              title={conflictedTraveler.name}
+              record={conflictedTraveler}
+              formatVersion={({ name }) => name}
+              onResolve={(changes) => saveRecord("travelers", conflictedTraveler.id, changes)}
             />
           )}
           {hasExpenses && <TotalCard totals={totals} />}

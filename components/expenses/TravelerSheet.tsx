@@ -43,6 +43,8 @@ export function TravelerSheet({
       name: travelerSchema.shape.name.refine(isUnused, "같은 이름의 일행이 있어요"),
     }),
     onSubmit({ name }): void {
+      // An untouched name must not overwrite one that another device has set meanwhile.
+      if (name === traveler?.name) return onClose();
       const id = traveler?.id ?? randomUUID();
       const refusal = saveTraveler(ledger.parentId, name, id);
       if (refusal) return form.setStatus(LIMIT_MESSAGE);

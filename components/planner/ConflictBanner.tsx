@@ -4,7 +4,8 @@ import { Banner } from "@/components/ui/Banner";
 import { ask } from "@/stores/ui/dialogs";
 
 interface ConflictBannerProps<Value> {
-  record: Value & { title: string; conflict_copy?: Partial<Value> | null };
+  title: string;
+  record: Value & { conflict_copy?: Partial<Value> | null };
   formatVersion(version: Value): string;
   /** Saves the `changes` that leave only the chosen version. */
   onResolve(changes: Partial<Value> | { conflict_copy: null }): void;
@@ -12,11 +13,12 @@ interface ConflictBannerProps<Value> {
 
 /** Offers the choice between `record` and its conflict copy. Renders nothing without a copy. */
 export function ConflictBanner<Value>({
+  title,
   record,
   formatVersion,
   onResolve,
 }: ConflictBannerProps<Value>): ReactNode {
-  const { title, conflict_copy } = record;
+  const { conflict_copy } = record;
   if (!conflict_copy) return null;
 
   function askForVersion(): void {

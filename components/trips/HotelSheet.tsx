@@ -5,7 +5,7 @@ import { Button } from "@/components/ui/Button";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { locationInputSchema, type NamedLocation } from "@/contract/plans";
 import { restoreTripIfDeleted } from "@/hooks/trips/tripActions";
-import { useForm } from "@/hooks/ui/useForm";
+import { useEditForm } from "@/hooks/ui/useEditForm";
 import type { SavedTrip } from "@/services/trips/tripDays";
 import { editTrip } from "@/stores/trips/trips";
 
@@ -16,10 +16,13 @@ export function HotelSheet({ trip, onClose }: { trip: SavedTrip; onClose(): void
     onClose();
   }
 
-  const form = useForm({
+  const { form } = useEditForm({
     initialValues: trip.hotel ?? { name: "", lat: null, lng: null },
     schema: locationInputSchema,
-    onSubmit: saveHotel,
+    onSubmit(changes, hotel) {
+      if (Object.keys(changes).length > 0) saveHotel(hotel);
+      else onClose();
+    },
   });
 
   return (

@@ -19,7 +19,7 @@ export function useLedger(parentId: string): Ledger {
   const expenses = useRecords("expenses");
   const travelers = useRecords("travelers");
   return useMemo(() => {
-    const owner = { id: parentId, name: travelers.get(parentId)?.name ?? DEFAULT_OWNER_NAME };
+    const owner = { name: DEFAULT_OWNER_NAME, ...travelers.get(parentId), id: parentId };
     const companions = listChildren(travelers, parentId).filter(({ id }) => id !== parentId);
     return {
       parentId,

@@ -9,6 +9,7 @@ export interface SavedExpense extends Expense {
 export interface Traveler {
   id: string;
   name: string;
+  conflict_copy?: { name?: string } | null;
 }
 
 export interface Ledger {
