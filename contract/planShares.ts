@@ -41,7 +41,10 @@ const sharedPlanSchema = z.object({
   hotel: locationSchema.nullable(),
   /** A stop's `memo` is empty unless the owner includes memos. */
   days: z.array(
-    z.object({ date: z.string(), stops: z.array(stopSchema.omit({ move_count: true })) }),
+    z.object({
+      date: z.string(),
+      stops: z.array(stopSchema.omit({ move_count: true, meetup: true })),
+    }),
   ),
   /** Null unless the owner includes costs and has entered some. */
   costs: sharedCostsSchema.nullable(),

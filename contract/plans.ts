@@ -6,6 +6,7 @@ import { dateField, idField, textField } from "./fields";
 import type { Point } from "./geography";
 import { pageOf, pageQuery } from "./paging";
 import { timeField } from "./planTime";
+import { meetPlaceField } from "./posts";
 import { editSchema, refusalSchema, revisionField } from "./sync";
 
 export const PLAN_LIMITS = { plans: 1000, stops: 50, title: 80, stopName: 80, memo: 500 };
@@ -36,6 +37,7 @@ export const stopFieldsSchema = locationInputSchema.extend({
 const stopInputSchema = stopFieldsSchema.extend({
   id: idField,
   move_count: z.int32().nonnegative().optional(),
+  meetup: z.object({ post_id: idField, time: timeField, place: meetPlaceField }).nullish(),
 });
 
 const planInputSchema = planHeaderSchema.extend({
@@ -72,6 +74,10 @@ export const stopSchema = z.object({
   sight_id: z.string().nullish(),
   /** How often the stop has moved between the days of its trip. */
   move_count: z.number().optional(),
+  /** The meetup that the stop was made from, as it was when the stop was last updated. */
+  meetup: z
+    .object({ post_id: z.string(), time: z.string().nullable(), place: z.string() })
+    .nullish(),
 });
 export type Stop = z.infer<typeof stopSchema>;
 

@@ -78,9 +78,10 @@ const job = {
   ...jobDisclosure.partial().shape,
   place_id: idField.nullish(),
 };
+export const meetPlaceField = textField({ min: 1, max: 100 });
 const meetup = {
   meet_at: instantField,
-  meet_place: textField({ min: 1, max: 100 }),
+  meet_place: meetPlaceField,
   capacity: capacityField.nullish(),
 };
 

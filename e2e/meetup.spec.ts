@@ -1,4 +1,5 @@
 import { attendMeetup, leaveMeetup } from "@/contract/meetups";
+import { updatePost } from "@/contract/posts";
 import { submitMeetup } from "@/test-utils/community";
 
 import { expect, test } from "./support/fixtures";
@@ -22,4 +23,24 @@ test("a member waits for a full meetup, is admitted, and adds it to a plan", asy
   await phone.tap("저장");
   await expect(phone.page).toHaveURL(/\/plan\//);
   await expect(phone.text(/19:00/).first()).toBeVisible();
+});
+
+test("a moved meetup has its new time on Home and in the plan that holds it", async ({
+  openApp,
+  server,
+}) => {
+  const host = await server.newMember();
+  const params = await submitMeetup(host, { title: "저녁 모임" });
+  const phone = await openApp(`/post/${params.id}`, { as: host, time: "2100-01-01T10:00+09:00" });
+  await phone.tap("내 일정에 담기");
+  await phone.tap("저장");
+  await phone.page.waitForResponse("**/plans/changes");
+
+  await host.call(updatePost, { params, body: { meet_at: "2100-01-01T20:00:00+09:00" } });
+  const secondPhone = await openApp("/", { as: host, time: "2100-01-01T10:00+09:00" });
+  await secondPhone.tap(/다음 장소 · 20:00/);
+  await secondPhone.tap("반영하기");
+
+  await expect(secondPhone.button("반영하기")).toBeHidden();
+  await expect(secondPhone.button("1 저녁 모임 20:00 난바")).toBeVisible();
 });

@@ -12,12 +12,12 @@ import { MEETUP_REMINDER_HOURS } from "@/contract/meetups";
 import type { Post } from "@/contract/posts";
 import { useAttendance } from "@/hooks/community/useAttendance";
 import {
-  createMeetupStop,
   formatAttendeeCount,
   getMeetupDateWindow,
   isMeetupFull,
   isUpcomingMeetup,
 } from "@/services/community/meetups";
+import { createMeetupStop } from "@/services/planner/meetupStops";
 import { joinDetails } from "@/services/ui/format";
 
 import { AttendeeSheet } from "./AttendeeSheet";

@@ -9,6 +9,7 @@ import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { GAP, TOUCH_TARGET } from "@/constants/spacing";
 import type { Stop } from "@/contract/plans";
+import { formatStopDetail } from "@/services/planner/plans";
 
 interface StopCardProps {
   stop: Stop;
@@ -21,7 +22,7 @@ export function StopCard({ stop, index, onPress }: StopCardProps): ReactNode {
     <RowGroup>
       <Row
         title={stop.name}
-        detail={stop.memo}
+        detail={formatStopDetail(stop)}
         badge={stop.time && <Badge label={stop.time} />}
         onPress={onPress}
         leading={<StopNumber value={index + 1} />}

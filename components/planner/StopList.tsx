@@ -1,11 +1,13 @@
-import { type ReactNode, useCallback, useMemo } from "react";
+import { type ReactNode, useCallback } from "react";
 import type Animated from "react-native-reanimated";
 import type { AnimatedRef } from "react-native-reanimated";
 import Sortable, { type SortableGridRenderItem } from "react-native-sortables";
 
 import { TOUCH_TARGET } from "@/constants/spacing";
 import type { NamedLocation, Stop } from "@/contract/plans";
+import { useMeetupChanges } from "@/hooks/planner/useMeetupChanges";
 import type { SavedPlan } from "@/hooks/planner/usePlans";
+import type { MeetupChange } from "@/services/planner/meetupStops";
 import { moveStop } from "@/stores/planner/planner";
 
 import { StopRow } from "./StopRow";
@@ -14,15 +16,20 @@ interface StopItem {
   id: string;
   stop: Stop;
   origin?: NamedLocation | null;
+  meetupChange?: MeetupChange;
 }
 
 const itemCache = new WeakMap<Stop, StopItem>();
 
-/** Returns the same object while `stop` and `origin` are unchanged. */
-function getStopItem(stop: Stop, origin: StopItem["origin"]): StopItem {
+/** Returns the same object while the arguments are unchanged. */
+function getStopItem(
+  stop: Stop,
+  origin: StopItem["origin"],
+  meetupChange?: MeetupChange,
+): StopItem {
   const cached = itemCache.get(stop);
-  if (cached && cached.origin === origin) return cached;
-  const item = { id: stop.id, stop, origin };
+  if (cached && cached.origin === origin && cached.meetupChange === meetupChange) return cached;
+  const item = { id: stop.id, stop, origin, meetupChange };
   itemCache.set(stop, item);
   return item;
 }
@@ -41,19 +48,20 @@ export function StopList({ plan, scrollViewRef, onEdit, onMoveToDay }: StopListP
   // The first day starts at the airport or a station instead.
   const hotel = tripDay && tripDay.dayIndex > 0 ? tripDay.trip.hotel : undefined;
 
-  const items = useMemo(
-    () => stops.map((stop, index) => getStopItem(stop, stops[index - 1] ?? hotel)),
-    [stops, hotel],
+  const meetupChanges = useMeetupChanges(plan);
+  const items = stops.map((stop, index) =>
+    getStopItem(stop, stops[index - 1] ?? hotel, meetupChanges.get(stop.id)),
   );
   const stopCount = stops.length;
 
   // With a stable `renderItem`, the grid re-renders only the items that changed or moved.
   const renderStop = useCallback<SortableGridRenderItem<StopItem>>(
-    ({ item: { stop, origin }, index }) => (
+    ({ item: { stop, origin, meetupChange }, index }) => (
       <StopRow
         planId={id}
         stop={stop}
         origin={origin}
+        meetupChange={meetupChange}
         index={index}
         isLast={index === stopCount - 1}
         onEdit={onEdit}

@@ -4,10 +4,11 @@ import { AccessibilityInfo, View } from "react-native";
 
 import { getWaypoint, type NamedLocation, type Stop } from "@/contract/plans";
 import { openDirections } from "@/hooks/map/openDirections";
-
+import { applyMeetupChange, type MeetupChange } from "@/services/planner/meetupStops";
 import { confirm, showMenu } from "@/stores/ui/dialogs";
-import { deleteStop, moveStop } from "@/stores/planner/planner";
+import { deleteStop, moveStop, saveStop } from "@/stores/planner/planner";
 
+import { MeetupChangeBanner } from "./MeetupChangeBanner";
 import { StopCard } from "./StopCard";
 import { StopLeg } from "./StopLeg";
 
@@ -16,6 +17,7 @@ interface StopRowProps {
   stop: Stop;
   /** The previous stop, or the hotel for the first stop. */
   origin?: NamedLocation | null;
+  meetupChange?: MeetupChange;
   index: number;
   isLast: boolean;
   onEdit(stop: Stop): void;
@@ -27,6 +29,7 @@ export function StopRow({
   planId,
   stop,
   origin,
+  meetupChange,
   index,
   isLast,
   onEdit,
@@ -56,6 +59,11 @@ export function StopRow({
         icon: "info",
         onPress: () => router.navigate(`/sights/${stop.sight_id}`),
       },
+      !!stop.meetup && {
+        label: "모임 글 보기",
+        icon: "people",
+        onPress: () => router.navigate(`/post/${stop.meetup?.post_id}`),
+      },
       index > 0 && {
         label: "위로 옮기기",
         icon: "up",
@@ -83,7 +91,18 @@ export function StopRow({
   return (
     <View>
       {origin && <StopLeg from={origin} to={stop} isFromHotel={index === 0} />}
-      <StopCard stop={stop} index={index} onPress={showStopMenu} />
+      <StopCard
+        stop={meetupChange ? applyMeetupChange(stop, meetupChange) : stop}
+        index={index}
+        onPress={showStopMenu}
+      />
+      {meetupChange && (
+        <MeetupChangeBanner
+          change={meetupChange}
+          onUpdate={(changes) => saveStop(planId, stop, changes)}
+          onRemove={confirmAndDeleteStop}
+        />
+      )}
     </View>
   );
 }

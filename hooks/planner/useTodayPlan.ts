@@ -5,6 +5,7 @@ import type { Stop } from "@/contract/plans";
 import { useToday } from "@/hooks/ui/useToday";
 import { findNextStop } from "@/services/planner/plans";
 
+import { useMeetupChanges } from "./useMeetupChanges";
 import { type SavedPlan, useNextPlan } from "./usePlans";
 
 function subscribeToMinutes(onChange: () => void): () => void {
@@ -16,9 +17,15 @@ function subscribeToMinutes(onChange: () => void): () => void {
 export function useTodayPlan(): { plan: SavedPlan; nextStop?: Stop } | undefined {
   const nextPlan = useNextPlan();
   const plan = nextPlan?.date === useToday() ? nextPlan : undefined;
+  const meetupChanges = useMeetupChanges(plan);
+  const stops = (plan?.stops ?? []).flatMap((stop) => {
+    const change = meetupChanges.get(stop.id);
+    if (!change) return stop;
+    return change.update ? { ...stop, ...change.update } : [];
+  });
   const nextStop = useSyncExternalStore(
     subscribeToMinutes,
-    () => plan && findNextStop(plan, inJapan(Date.now()).format("HH:mm")),
+    () => plan && findNextStop({ ...plan, stops }, inJapan(Date.now()).format("HH:mm")),
   );
   return plan && { plan, nextStop };
 }

@@ -1,7 +1,6 @@
-import { inJapan, japanDate } from "@/contract/japanTime";
+import { japanDate } from "@/contract/japanTime";
 import type { PostSummary } from "@/contract/posts";
 import type { DateWindow } from "@/services/planner/dateWindow";
-import type { StopDraft } from "@/services/planner/stopDrafts";
 import { formatDay } from "@/services/ui/format";
 
 export function isUpcomingMeetup({ meet_at, closed }: PostSummary): boolean {
@@ -15,10 +14,6 @@ export function isMeetupFull({ capacity, attendee_count }: PostSummary): boolean
 /** "3/6명", or "3명" without a capacity. */
 export function formatAttendeeCount({ capacity, attendee_count }: PostSummary): string {
   return capacity === null ? `${attendee_count}명` : `${attendee_count}/${capacity}명`;
-}
-
-export function createMeetupStop({ title, meet_place }: PostSummary, meetAt: string): StopDraft {
-  return { name: title, time: inJapan(meetAt).format("HH:mm"), memo: meet_place ?? "" };
 }
 
 export function getMeetupDateWindow(meetAt: string): DateWindow {

@@ -44,12 +44,21 @@ export function formatPlanSummary({ date, stops }: Plan): string {
   return joinDetails(formatDay(date), stops.length > 0 && `${stops.length}곳`);
 }
 
+/** The meeting place, with the meetup's time unless it is the stop's, and then the memo. */
+export function formatStopDetail({ time, meetup, memo }: Stop): string {
+  const meetupLine =
+    meetup && joinDetails(meetup.time !== time && `${meetup.time} 모임`, meetup.place);
+  return [meetupLine, memo].filter(Boolean).join("\n");
+}
+
 /** The plan as plain text for the share sheet. */
 export function formatPlanText({ title, date, stops }: Plan): string {
-  const stopLines = stops.flatMap(({ name, time, memo }, index) => {
+  const stopLines = stops.flatMap((stop, index) => {
+    const { name, time } = stop;
+    const detail = formatStopDetail(stop);
     const heading = time ? `${index + 1}. ${time} ${name}` : `${index + 1}. ${name}`;
-    const memoLines = memo ? memo.split("\n").map((line) => `   ${line}`) : [];
-    return [heading, ...memoLines];
+    const detailLines = detail ? detail.split("\n").map((line) => `   ${line}`) : [];
+    return [heading, ...detailLines];
   });
   return [title, formatDay(date), "", ...stopLines].join("\n").trim();
 }

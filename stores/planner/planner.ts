@@ -7,8 +7,17 @@ import { createEdit, isGuestData } from "@/stores/sync/edits";
 import { findEntry, type PlanEntry, removeEntry, saveEntries, usePlannerStore } from "./planStore";
 
 function createStop(draft: StopDraft): Stop {
-  const { name, lat = null, lng = null, time = null, memo = "", sight_id } = draft;
-  return { id: randomUUID(), name, lat, lng, time, memo, ...(sight_id && { sight_id }) };
+  const { name, lat = null, lng = null, time = null, memo = "", sight_id, meetup } = draft;
+  return {
+    id: randomUUID(),
+    name,
+    lat,
+    lng,
+    time,
+    memo,
+    ...(sight_id && { sight_id }),
+    ...(meetup && { meetup }),
+  };
 }
 
 export function createPlanEntry(plan: Plan): PlanEntry {

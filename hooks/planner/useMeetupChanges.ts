@@ -1,0 +1,33 @@
+import { useQueries } from "@tanstack/react-query";
+
+import type { Plan } from "@/contract/plans";
+import { getPost } from "@/contract/posts";
+import { useDeferredFocus } from "@/hooks/navigation/useDeferredFocus";
+import { useConnection } from "@/providers/ConnectionProvider";
+import { getQueryKey } from "@/services/api/cache";
+import { getFailureCode } from "@/services/api/failure";
+import { findMeetupChange, type MeetupChange } from "@/services/planner/meetupStops";
+
+/** Fetches the meetups that stops of `plan` were made from, and returns their changes by stop id. */
+export function useMeetupChanges(plan: Plan | undefined): Map<string, MeetupChange> {
+  const { api } = useConnection();
+  const isFocused = useDeferredFocus();
+  const postIds = [...new Set(plan?.stops.flatMap(({ meetup }) => meetup?.post_id ?? []))];
+  const queries = useQueries({
+    queries: postIds.map((id) => ({
+      queryKey: getQueryKey(getPost, { params: { id } }),
+      queryFn: () => api.call(getPost, { params: { id } }),
+      enabled: isFocused,
+    })),
+  });
+
+  const changes = new Map<string, MeetupChange>();
+  if (!plan) return changes;
+  for (const stop of plan.stops) {
+    const query = stop.meetup && queries[postIds.indexOf(stop.meetup.post_id)];
+    const post = query?.error && getFailureCode(query.error) === "not_found" ? null : query?.data;
+    const change = post !== undefined && findMeetupChange(stop, plan.date, post);
+    if (change) changes.set(stop.id, change);
+  }
+  return changes;
+}
