@@ -1,24 +1,21 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { NotFoundScreen } from "@/components/navigation/NotFoundScreen";
 import { AddToPlannerButton } from "@/components/planner/AddToPlannerButton";
 import { FestivalBadge } from "@/components/travel/FestivalBadge";
-import { FestivalVenue } from "@/components/travel/FestivalVenue";
+import { IntroCard } from "@/components/travel/IntroCard";
+import { VenueMap } from "@/components/travel/VenueMap";
 import { AppText } from "@/components/ui/AppText";
 import { Footnote } from "@/components/ui/Footnote";
 import { Icon } from "@/components/ui/Icon";
-import { IconTile } from "@/components/ui/IconTile";
-import { Inline } from "@/components/ui/Inline";
 import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SourceNote } from "@/components/ui/SourceNote";
-import { Surface } from "@/components/ui/Surface";
-import { GAP } from "@/constants/spacing";
 import { FESTIVAL_NOTE, FESTIVAL_SOURCE } from "@/content/festivals";
+import { SIGHT_SOURCE } from "@/content/sights/sights";
 import { startOfDate } from "@/contract/japanTime";
 import { useToday } from "@/hooks/ui/useToday";
 import { getFestivalDateWindow, parseMonthParam } from "@/services/travel/festivalCalendar";
@@ -32,26 +29,18 @@ export default function FestivalDetailScreen(): ReactNode {
   const festival = calendarMonth && upcomingFestival(params.id, calendarMonth.earliestDate);
   if (!festival) return <NotFoundScreen />;
 
-  const { name, name_ja, description, dates, dateLabel, location } = festival;
+  const { id, name, name_ja, description, dates, dateLabel, location, lat, lng } = festival;
+  const hasPin = lat !== undefined && lng !== undefined;
   const stop = createFestivalStop(festival);
   const dateWindow = getFestivalDateWindow(festival);
   return (
     <Screen title="축제" footer={<AddToPlannerButton stop={stop} dateWindow={dateWindow} />}>
       <ScrollBody>
-        <Surface style={styles.header}>
-          <Inline gap={GAP.md}>
-            <IconTile icon="festival" hue="pink" size={56} />
-            <View style={styles.names}>
-              <AppText variant="title" role="heading">
-                {name}
-              </AppText>
-              <AppText variant="label" ink="muted" japanese selectable>
-                {name_ja}
-              </AppText>
-            </View>
-          </Inline>
-          <AppText variant="prose">{description}</AppText>
-        </Surface>
+        <IntroCard icon="festival" hue="pink" title={name} description={description}>
+          <AppText variant="label" ink="muted" japanese selectable>
+            {name_ja}
+          </AppText>
+        </IntroCard>
         <RowGroup>
           <Row
             leading={<Icon name="calendar" ink="muted" />}
@@ -60,15 +49,13 @@ export default function FestivalDetailScreen(): ReactNode {
           />
           <Row leading={<Icon name="pin" ink="muted" />} title={location} />
         </RowGroup>
-        <FestivalVenue festival={festival} />
+        {hasPin && (
+          <VenueMap pin={{ id, lat, lng, label: location, mark: "festival", hue: "pink" }} />
+        )}
         <Footnote>{FESTIVAL_NOTE}</Footnote>
         <SourceNote source={FESTIVAL_SOURCE} />
+        {hasPin && <SourceNote source={SIGHT_SOURCE} />}
       </ScrollBody>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: GAP.md },
-  names: { flex: 1 },
-});

@@ -33,7 +33,7 @@ export default function ItineraryDetailScreen(): ReactNode {
             <AppText variant="label" bold>
               {formatItineraryMeta(itinerary)}
             </AppText>
-            <Badge label="위치 확인" tone="success" />
+            <Badge label="위치 확인됨" tone="success" />
           </Inline>
           <AppText variant="label" ink="muted">
             {summary}

@@ -1,34 +1,25 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { MapCard } from "@/components/map/MapCard";
 import { NotFoundScreen } from "@/components/navigation/NotFoundScreen";
+import { JapaneseNameCard } from "@/components/places/JapaneseNameCard";
 import { AddToPlannerButton } from "@/components/planner/AddToPlannerButton";
+import { IntroCard } from "@/components/travel/IntroCard";
+import { VenueMap } from "@/components/travel/VenueMap";
 import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
 import { Footnote } from "@/components/ui/Footnote";
 import { Icon } from "@/components/ui/Icon";
-import { IconTile } from "@/components/ui/IconTile";
-import { Inline } from "@/components/ui/Inline";
 import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SourceNote } from "@/components/ui/SourceNote";
-import { Surface } from "@/components/ui/Surface";
-import { GAP } from "@/constants/spacing";
 import { STATIONS_BY_ID } from "@/content/places/stations";
 import { findSight, SIGHT_SOURCE } from "@/content/sights/sights";
-import { openDirections } from "@/hooks/map/openDirections";
-import { boxAround } from "@/services/map/geometry";
 import { createSightStop } from "@/services/planner/stopDrafts";
 import { createSightPin, getSightArea, getSightTile } from "@/services/sights/sights";
 import { formatDuration } from "@/services/travel/itineraries";
 import { joinDetails } from "@/services/ui/format";
-
-const MAP_HEIGHT = 180;
-const MAP_RADIUS_METRES = 500;
 
 export default function SightDetailScreen(): ReactNode {
   const sight = findSight(useLocalSearchParams<{ id: string }>().id);
@@ -39,28 +30,12 @@ export default function SightDetailScreen(): ReactNode {
   return (
     <Screen title="명소" footer={<AddToPlannerButton stop={createSightStop(sight)} />}>
       <ScrollBody>
-        <Surface style={styles.header}>
-          <Inline gap={GAP.md}>
-            <IconTile {...getSightTile(sight)} size={56} />
-            <View style={styles.names}>
-              <AppText variant="title" role="heading">
-                {sight.name_ko}
-              </AppText>
-              <AppText variant="label" ink="muted">
-                {getSightArea(sight).name}
-              </AppText>
-            </View>
-          </Inline>
-          <AppText variant="prose">{sight.summary}</AppText>
-        </Surface>
-        <Surface>
-          <AppText variant="caption" ink="muted">
-            택시나 역에서 보여 주세요
+        <IntroCard {...getSightTile(sight)} title={sight.name_ko} description={sight.summary}>
+          <AppText variant="label" ink="muted">
+            {getSightArea(sight).name}
           </AppText>
-          <AppText variant="title" japanese selectable>
-            {sight.name_ja}
-          </AppText>
-        </Surface>
+        </IntroCard>
+        <JapaneseNameCard name={sight.name_ja} />
         <RowGroup>
           <Row
             leading={<Icon name="train" ink="muted" />}
@@ -73,26 +48,10 @@ export default function SightDetailScreen(): ReactNode {
             value={`약 ${formatDuration(sight.minutes)}`}
           />
         </RowGroup>
-        <MapCard
-          still
-          height={MAP_HEIGHT}
-          focus={boxAround(sight, MAP_RADIUS_METRES)}
-          pins={[createSightPin(sight)]}
-        />
-        <Button
-          kind="soft"
-          icon="directions"
-          label="길찾기"
-          onPress={() => openDirections(sight)}
-        />
+        <VenueMap pin={createSightPin(sight)} />
         <Footnote>여는 시간과 요금은 가기 전에 시설에 확인해 주세요.</Footnote>
         <SourceNote source={SIGHT_SOURCE} />
       </ScrollBody>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: GAP.md },
-  names: { flex: 1 },
-});

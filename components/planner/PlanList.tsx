@@ -1,10 +1,13 @@
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
+import { LinkRow } from "@/components/navigation/LinkRow";
 import { TripRow } from "@/components/trips/TripRow";
 import { GroupedList } from "@/components/ui/GroupedList";
+import { RowGroup } from "@/components/ui/RowGroup";
 import { EmptyState } from "@/components/ui/States";
 import { SwipeToDelete } from "@/components/ui/SwipeToDelete";
+import { SHORTCUTS } from "@/constants/shortcuts";
 import type { JapanDate } from "@/contract/japanTime";
 import { confirmAndDeletePlan } from "@/hooks/planner/planActions";
 import { usePlans } from "@/hooks/planner/usePlans";
@@ -71,10 +74,24 @@ export function PlanList(): ReactNode {
           icon="calendar"
           title="아직 일정이 없어요"
           message="며칠짜리 여행이나 하루 일정을 만들어 보세요. 추천 코스를 그대로 담아도 돼요"
-          action={{ label: "추천 코스 보기", onPress: () => router.navigate("/itineraries") }}
         />
       }
-      footer={items.length > 0 && <PlannerSyncNote />}
+      footer={
+        <>
+          {items.length > 0 && <PlannerSyncNote />}
+          <RowGroup>
+            <LinkRow
+              title="추천 코스"
+              detail="하루에 둘러보는 동네별 코스"
+              icon="route"
+              hue="blue"
+              href="/itineraries"
+              small
+            />
+            <LinkRow {...SHORTCUTS.sights} small />
+          </RowGroup>
+        </>
+      }
     />
   );
 }
