@@ -23,7 +23,8 @@ const DAY_LABELS = ["오늘", "내일"];
 function usePlanRows(): ReactNode[] {
   const todayPlan = useTodayPlan();
   if (!todayPlan) return [];
-  const { plan, nextStop } = todayPlan;
+  const { plan, nextStop, meetupMessage } = todayPlan;
+  const nextStopText = nextStop && joinDetails("다음 장소", nextStop.time, nextStop.name);
   return [
     <LinkRow
       key="plan"
@@ -31,7 +32,7 @@ function usePlanRows(): ReactNode[] {
       icon="calendar"
       hue="orange"
       title={plan.title}
-      detail={nextStop ? joinDetails("다음 장소", nextStop.time, nextStop.name) : "오늘 일정"}
+      detail={nextStopText ?? meetupMessage ?? "오늘 일정"}
       href={`/plan/${plan.id}`}
     />,
   ];

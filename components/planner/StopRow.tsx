@@ -35,6 +35,8 @@ export function StopRow({
   onEdit,
   onMoveToDay,
 }: StopRowProps): ReactNode {
+  const currentStop = meetupChange ? applyMeetupChange(stop, meetupChange) : stop;
+
   function moveAndAnnounceStop(toIndex: number): void {
     moveStop(planId, stop.id, toIndex);
     AccessibilityInfo.announceForAccessibility(`${toIndex + 1}번째로 옮겼어요`);
@@ -52,7 +54,7 @@ export function StopRow({
 
   function showStopMenu(): void {
     showMenu(stop.name, [
-      { label: "수정", icon: "edit", onPress: () => onEdit(stop) },
+      { label: "수정", icon: "edit", onPress: () => onEdit(currentStop) },
       { label: "길찾기", icon: "directions", onPress: () => openDirections(getWaypoint(stop)) },
       !!stop.sight_id && {
         label: "명소 정보와 일본어 이름",
@@ -91,11 +93,7 @@ export function StopRow({
   return (
     <View>
       {origin && <StopLeg from={origin} to={stop} isFromHotel={index === 0} />}
-      <StopCard
-        stop={meetupChange ? applyMeetupChange(stop, meetupChange) : stop}
-        index={index}
-        onPress={showStopMenu}
-      />
+      <StopCard stop={currentStop} index={index} onPress={showStopMenu} />
       {meetupChange && (
         <MeetupChangeBanner
           change={meetupChange}

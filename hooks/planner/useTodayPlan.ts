@@ -13,8 +13,16 @@ function subscribeToMinutes(onChange: () => void): () => void {
   return () => clearInterval(timer);
 }
 
-/** Today's plan or trip day. `nextStop` is undefined once the last stop's time has passed. */
-export function useTodayPlan(): { plan: SavedPlan; nextStop?: Stop } | undefined {
+interface TodayPlan {
+  plan: SavedPlan;
+  /** Undefined once the last stop's time has passed. A meetup that is cancelled or on another day is skipped. */
+  nextStop?: Stop;
+  /** Why a meetup was skipped. */
+  meetupMessage?: string;
+}
+
+/** Today's plan or trip day. */
+export function useTodayPlan(): TodayPlan | undefined {
   const nextPlan = useNextPlan();
   const plan = nextPlan?.date === useToday() ? nextPlan : undefined;
   const meetupChanges = useMeetupChanges(plan);
@@ -27,5 +35,6 @@ export function useTodayPlan(): { plan: SavedPlan; nextStop?: Stop } | undefined
     subscribeToMinutes,
     () => plan && findNextStop({ ...plan, stops }, inJapan(Date.now()).format("HH:mm")),
   );
-  return plan && { plan, nextStop };
+  const meetupMessage = [...meetupChanges.values()].find(({ update }) => !update)?.message;
+  return plan && { plan, nextStop, meetupMessage };
 }
