@@ -33,8 +33,7 @@ test("a moved meetup has its new time on Home and in the plan that holds it", as
   const params = await submitMeetup(host, { title: "저녁 모임" });
   const phone = await openApp(`/post/${params.id}`, { as: host, time: "2100-01-01T10:00+09:00" });
   await phone.tap("내 일정에 담기");
-  await phone.tap("저장");
-  await phone.page.waitForResponse("**/plans/changes");
+  await Promise.all([phone.page.waitForResponse("**/plans/changes"), phone.tap("저장")]);
 
   await host.call(updatePost, { params, body: { meet_at: "2100-01-01T20:00:00+09:00" } });
   const secondPhone = await openApp("/", { as: host, time: "2100-01-01T10:00+09:00" });
