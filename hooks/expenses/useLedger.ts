@@ -1,9 +1,7 @@
 import { useMemo } from "react";
 
 import { useRecords } from "@/hooks/sync/useRecords";
-import type { Ledger } from "@/services/expenses/ledger";
-
-const DEFAULT_OWNER_NAME = "나";
+import { DEFAULT_OWNER_NAME, type Ledger } from "@/services/expenses/ledger";
 
 function listChildren<Value extends { parent_id: string; created_at: number }>(
   records: ReadonlyMap<string, Value>,

@@ -2,6 +2,8 @@ import { formatExpenseDay, formatMoney } from "@/contract/costFormat";
 import { type Expense, REMOVED_TRAVELER_NAME } from "@/contract/expenses";
 import { joinDetails } from "@/services/ui/format";
 
+export const DEFAULT_OWNER_NAME = "나";
+
 export interface SavedExpense extends Expense {
   id: string;
 }
@@ -42,9 +44,11 @@ export function describeSplit(ledger: Ledger, expense: Expense): string | undefi
   const isForAll = isSharedByAll(ledger, expense);
   if (ledger.travelers.length === 1 && isForAll) return undefined;
   const names = expense.participant_ids.map((id) => getTravelerName(ledger, id));
+  const participants = names.join(", ");
+  const shareText = participants === DEFAULT_OWNER_NAME ? "내 몫" : `${participants} 몫`;
   return joinDetails(
     `${getTravelerName(ledger, expense.payer_id)} 결제`,
-    isForAll ? "모두 함께" : `${names.join(", ")} 몫`,
+    isForAll ? "모두 함께" : shareText,
   );
 }
 
