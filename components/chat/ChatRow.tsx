@@ -4,12 +4,11 @@ import { StyleSheet, View } from "react-native";
 
 import { Thumbnail } from "@/components/photos/Thumbnail";
 import { AppText } from "@/components/ui/AppText";
+import { ContentRow } from "@/components/ui/ContentRow";
 import { CountBadge } from "@/components/ui/CountBadge";
 import { Icon } from "@/components/ui/Icon";
 import { Inline } from "@/components/ui/Inline";
-import { Touchable } from "@/components/ui/Touchable";
 import { BOARD_ICONS } from "@/constants/boards";
-import { GAP } from "@/constants/spacing";
 import type { Chat } from "@/contract/chats";
 import { formatMessagePreview, MISSING_POST_TEXT } from "@/services/chat/chatFormat";
 import { formatNickname } from "@/services/community/postFormat";
@@ -31,59 +30,50 @@ export function ChatRow({ chat, onLongPress }: { chat: Chat; onLongPress(): void
   const previewInk = unreadBadge ? "text" : "muted";
 
   return (
-    <Touchable
+    <ContentRow
+      leading={
+        <Thumbnail url={chat.post_photo_url} icon={BOARD_ICONS[chat.post_board]} size={56} />
+      }
       onPress={() => router.navigate(`/chat/${chat.id}`)}
       onLongPress={onLongPress}
-      style={styles.row}
     >
-      <Thumbnail url={chat.post_photo_url} icon={BOARD_ICONS[chat.post_board]} size={56} />
-      <View style={[styles.fill, styles.texts]}>
-        <Inline>
-          <AppText bold numberOfLines={1} style={styles.nickname}>
-            {nickname}
-          </AppText>
-          {chat.muted && (
-            <View role="img" aria-label="알림 꺼짐">
-              <Icon name="bellOff" size={14} ink="muted" />
-            </View>
-          )}
-          <AppText variant="caption" ink="muted" style={styles.time}>
-            {relativeTime}
-          </AppText>
-        </Inline>
-        <Inline>
-          <AppText
-            variant="label"
-            ink={hasUnsent ? "warning" : previewInk}
-            numberOfLines={1}
-            style={styles.fill}
-          >
-            {preview}
-          </AppText>
-          {!!unreadBadge && (
-            <View role="img" aria-label={`읽지 않은 메시지 ${unreadBadge}개`}>
-              <CountBadge text={unreadBadge} />
-            </View>
-          )}
-        </Inline>
-        <AppText variant="caption" ink="muted" numberOfLines={1}>
-          {postTitle}
+      <Inline>
+        <AppText bold numberOfLines={1} style={styles.nickname}>
+          {nickname}
         </AppText>
-      </View>
-    </Touchable>
+        {chat.muted && (
+          <View role="img" aria-label="알림 꺼짐">
+            <Icon name="bellOff" size={14} ink="muted" />
+          </View>
+        )}
+        <AppText variant="caption" ink="muted" style={styles.time}>
+          {relativeTime}
+        </AppText>
+      </Inline>
+      <Inline>
+        <AppText
+          variant="label"
+          ink={hasUnsent ? "warning" : previewInk}
+          numberOfLines={1}
+          style={styles.fill}
+        >
+          {preview}
+        </AppText>
+        {!!unreadBadge && (
+          <View role="img" aria-label={`읽지 않은 메시지 ${unreadBadge}개`}>
+            <CountBadge text={unreadBadge} />
+          </View>
+        )}
+      </Inline>
+      <AppText variant="caption" ink="muted" numberOfLines={1}>
+        {postTitle}
+      </AppText>
+    </ContentRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: GAP.md,
-    paddingHorizontal: GAP.lg,
-    paddingVertical: GAP.md,
-  },
   fill: { flex: 1 },
-  texts: { gap: 2 },
   nickname: { flexShrink: 1 },
   time: { flexShrink: 0, marginLeft: "auto" },
 });

@@ -1,16 +1,15 @@
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Thumbnail } from "@/components/photos/Thumbnail";
 import { MissingWordNote } from "@/components/search/MissingWordNote";
 import { AppText } from "@/components/ui/AppText";
+import { ContentRow } from "@/components/ui/ContentRow";
 import { Icon } from "@/components/ui/Icon";
 import { Inline } from "@/components/ui/Inline";
-import { Touchable } from "@/components/ui/Touchable";
 import { BOARD_ICONS, BOARD_LABELS } from "@/constants/boards";
 import type { IconName } from "@/constants/icons";
-import { GAP } from "@/constants/spacing";
 import { POST_WARD_NAMES } from "@/content/postWards";
 import type { PostSummary } from "@/contract/posts";
 import { formatAttendeeCount, isUpcomingMeetup } from "@/services/community/meetups";
@@ -90,48 +89,37 @@ export function PostRow({ post, showsBoard, badge }: PostRowProps): ReactNode {
   );
 
   return (
-    <Touchable
+    <ContentRow
+      leading={board === "trade" && !isStub && thumbnail}
+      trailing={board !== "trade" && photo_urls.length > 0 && thumbnail}
       onPress={() => router.navigate({ pathname: "/post/[id]", params: { id } })}
-      style={styles.row}
     >
-      {board === "trade" && !isStub && thumbnail}
-      <View style={[styles.fill, styles.texts]}>
-        <AppText numberOfLines={2} ink={isStub ? "muted" : "text"}>
-          {isStub ? "삭제된 글이에요" : post.title}
-        </AppText>
-        {!!keyDetail && byline}
-        <Inline>
-          {badge || <PostBadge post={post} />}
-          {keyDetail ? (
-            <AppText
-              variant={board === "trade" ? "body" : "label"}
-              ink={post.price_yen === 0 ? "tint" : "text"}
-              bold
-              numberOfLines={1}
-              style={styles.fill}
-            >
-              {keyDetail}
-            </AppText>
-          ) : (
-            byline
-          )}
-          <PostCounters post={post} />
-        </Inline>
-        <MissingWordNote word={post.missing_word} />
-      </View>
-      {board !== "trade" && photo_urls.length > 0 && thumbnail}
-    </Touchable>
+      <AppText numberOfLines={2} ink={isStub ? "muted" : "text"}>
+        {isStub ? "삭제된 글이에요" : post.title}
+      </AppText>
+      {!!keyDetail && byline}
+      <Inline>
+        {badge || <PostBadge post={post} />}
+        {keyDetail ? (
+          <AppText
+            variant={board === "trade" ? "body" : "label"}
+            ink={post.price_yen === 0 ? "tint" : "text"}
+            bold
+            numberOfLines={1}
+            style={styles.fill}
+          >
+            {keyDetail}
+          </AppText>
+        ) : (
+          byline
+        )}
+        <PostCounters post={post} />
+      </Inline>
+      <MissingWordNote word={post.missing_word} />
+    </ContentRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: GAP.md,
-    paddingHorizontal: GAP.lg,
-    paddingVertical: GAP.md,
-  },
   fill: { flex: 1 },
-  texts: { gap: 3 },
 });

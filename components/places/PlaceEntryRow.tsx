@@ -4,9 +4,9 @@ import { StyleSheet, View } from "react-native";
 
 import { MissingWordNote } from "@/components/search/MissingWordNote";
 import { AppText } from "@/components/ui/AppText";
+import { ContentRow } from "@/components/ui/ContentRow";
 import { Icon } from "@/components/ui/Icon";
 import { Inline } from "@/components/ui/Inline";
-import { Touchable } from "@/components/ui/Touchable";
 import { GAP } from "@/constants/spacing";
 import type { JapanDate } from "@/contract/japanTime";
 import { getPeriodsOnDate } from "@/contract/openingHours";
@@ -31,47 +31,40 @@ interface PlaceEntryRowProps {
 export function PlaceEntryRow({ entry, distanceMetres, date }: PlaceEntryRowProps): ReactNode {
   const router = useRouter();
   const { hours, isPublic } = entry;
+  const distance = distanceMetres !== undefined && (
+    <AppText variant="caption" ink="muted">
+      {formatDistance(distanceMetres)}
+    </AppText>
+  );
   return (
-    <Touchable style={styles.row} onPress={() => router.navigate(getEntryHref(entry))}>
-      <PlaceImage tile={entry.tile} photoUrl={entry.photoUrl} />
-      <View style={styles.texts}>
-        <Inline gap={GAP.xs}>
-          <AppText bold numberOfLines={2} style={styles.name}>
-            {entry.name}
-          </AppText>
-          {!isPublic && (
-            <View role="img" aria-label="인증됨">
-              <Icon name="verified" size={17} />
-            </View>
-          )}
-        </Inline>
-        {!!date && (
-          <AppText variant="caption">
-            {`${formatDay(date)} ${formatPeriods(getPeriodsOnDate(hours, date))}`}
-          </AppText>
+    <ContentRow
+      leading={<PlaceImage tile={entry.tile} photoUrl={entry.photoUrl} />}
+      trailing={distance}
+      onPress={() => router.navigate(getEntryHref(entry))}
+    >
+      <Inline gap={GAP.xs}>
+        <AppText bold numberOfLines={2} style={styles.name}>
+          {entry.name}
+        </AppText>
+        {!isPublic && (
+          <View role="img" aria-label="인증됨">
+            <Icon name="verified" size={17} />
+          </View>
         )}
-        {!date && (hours || isPublic) && <OpeningLine hours={hours} />}
-        {!date && entry.hoursByDepartment && <OpenDepartments entry={entry} />}
-        <PlaceMeta entry={entry} />
-        <MissingWordNote word={entry.missingWord} />
-      </View>
-      {distanceMetres !== undefined && (
-        <AppText variant="caption" ink="muted">
-          {formatDistance(distanceMetres)}
+      </Inline>
+      {!!date && (
+        <AppText variant="caption">
+          {`${formatDay(date)} ${formatPeriods(getPeriodsOnDate(hours, date))}`}
         </AppText>
       )}
-    </Touchable>
+      {!date && (hours || isPublic) && <OpeningLine hours={hours} />}
+      {!date && entry.hoursByDepartment && <OpenDepartments entry={entry} />}
+      <PlaceMeta entry={entry} />
+      <MissingWordNote word={entry.missingWord} />
+    </ContentRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: GAP.md,
-    paddingHorizontal: GAP.lg,
-    paddingVertical: GAP.md,
-  },
-  texts: { flex: 1, gap: 2 },
   name: { flexShrink: 1 },
 });
