@@ -73,6 +73,8 @@ const config: ExpoConfig = {
       "expo-audio",
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
+    // Native resources, since `require` would add a module for each clip to the JavaScript bundle.
+    ["expo-asset", { assets: ["./assets/audio"] }],
     ["expo-notifications", { icon: "./assets/images/notification-icon.png", color: BRAND_BLUE }],
     ["react-native-maps", { androidGoogleMapsApiKey }],
     ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],

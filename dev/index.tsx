@@ -13,6 +13,7 @@ import { Root } from "@/Root";
 import type { Device } from "@/services/device";
 
 import { ignoreMediaRejections } from "./mediaRejections";
+import { getBrowserClip } from "./standIns/browserClips";
 import { browserDialer } from "./standIns/browserDialer";
 import { browserPhotoPicker } from "./standIns/browserPhotoPicker";
 import { createBrowserPush } from "./standIns/browserPush";
@@ -34,7 +35,7 @@ const browser: Device = {
   Map: BrowserMap,
   tokenStore: browserTokenStore,
   network: networkMonitor,
-  clipPlayer: createClipPlayer(),
+  clipPlayer: createClipPlayer(getBrowserClip),
   dialer: browserDialer,
   locator,
   photoPicker: browserPhotoPicker,

@@ -1,6 +1,10 @@
-import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from "expo-audio";
+import {
+  type AudioPlayer,
+  type AudioSource,
+  createAudioPlayer,
+  setAudioModeAsync,
+} from "expo-audio";
 
-import { CLIPS } from "@/assets/audio/clips";
 import type { ClipPlayer } from "@/services/learn/clipPlayer";
 
 /**
@@ -15,7 +19,7 @@ interface Playback {
   onEnd(hasFailed: boolean): void;
 }
 
-export function createClipPlayer(): ClipPlayer {
+export function createClipPlayer(getClip: (audioFile: string) => AudioSource): ClipPlayer {
   let player: AudioPlayer | undefined;
   let activePlayback: Playback | undefined;
   let pauseTimer: ReturnType<typeof setTimeout> | undefined;
@@ -42,11 +46,9 @@ export function createClipPlayer(): ClipPlayer {
     if (!player)
       await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: "duckOthers" });
     if (playback !== activePlayback) return;
-    const clip = CLIPS[playback.audioFile];
-    if (clip === undefined) throw new Error(`audioFile "${playback.audioFile}" is not in CLIPS.`);
     player ??= createNativePlayer();
     // Replacing the source rewinds a finished clip and retries a failed one.
-    player.replace(clip);
+    player.replace(getClip(playback.audioFile));
     player.setPlaybackRate(playback.rate, "high");
     player.play();
   }

@@ -7,6 +7,7 @@ import { readBuildSettings } from "./buildSettings";
 import { createClipPlayer } from "./clipPlayer";
 import { nativeControls } from "./controls/nativeControls";
 import { dialer } from "./dialer";
+import { getEmbeddedClip } from "./embeddedClips";
 import { locator } from "./locator";
 import { NativeMap } from "./map/NativeMap";
 import { installMessageEvent } from "./messageEvent";
@@ -32,7 +33,7 @@ export function createPhone(): Device {
     Map: Platform.OS === "android" && !hasAndroidMapsKey ? null : NativeMap,
     tokenStore: secureTokenStore,
     network: networkMonitor,
-    clipPlayer: createClipPlayer(),
+    clipPlayer: createClipPlayer(getEmbeddedClip),
     dialer,
     locator,
     photoPicker,

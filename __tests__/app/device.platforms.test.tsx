@@ -12,6 +12,7 @@ import { AppState, Platform, Share, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { MINUTE_MS } from "@/contract/japanTime";
 import { checkRevision } from "@/contract/sync";
+import { getEmbeddedClip } from "@/device/embeddedClips";
 import { photoPicker } from "@/device/photoPicker";
 import { AppearanceProvider } from "@/providers/AppearanceProvider";
 import { useAccountStore } from "@/stores/account/account";
@@ -269,4 +270,9 @@ test("the patched FlashList ignores a layout event from a row that was removed",
   const { onLayout } = secondRow.props;
   screen.rerender(<FlashList data={["first"]} renderItem={renderItem} />);
   expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 44 } } })).not.toThrow();
+});
+
+test("a clip is a file in the iOS bundle, and a raw resource without extension on Android", () => {
+  const uri = Platform.select({ ios: `${Paths.bundle.uri}word_001.mp3`, android: "word_001" });
+  expect(getEmbeddedClip("word_001.mp3")).toEqual({ uri });
 });

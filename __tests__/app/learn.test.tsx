@@ -1,8 +1,8 @@
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 
-import { CLIPS } from "@/assets/audio/clips";
 import { createClipPlayer } from "@/device/clipPlayer";
+import { getEmbeddedClip } from "@/device/embeddedClips";
 import { renderApp } from "@/test-utils/renderApp";
 
 beforeEach(() => jest.clearAllMocks());
@@ -41,8 +41,8 @@ test.each([
   { startsNextClip: true, pauseCount: 0 },
 ])("a stop with startsNextClip $startsNextClip pauses $pauseCount times", async (scenario) => {
   jest.useFakeTimers();
-  const [audioFile] = Object.keys(CLIPS);
-  const clipPlayer = createClipPlayer();
+  const audioFile = "word_001.mp3";
+  const clipPlayer = createClipPlayer(getEmbeddedClip);
   const stopClip = clipPlayer.play(audioFile, 1, jest.fn());
   await jest.advanceTimersByTimeAsync(100);
 

@@ -1,7 +1,7 @@
 export interface Clip {
   /** Katakana as pronounced, with accents, devoicing and breaks: see docs/learning-content.md. */
   spoken: string;
-  /** The clip's file name in assets/audio, and its key in `CLIPS`. */
+  /** The clip's file name in assets/audio. */
   audio_file: string;
 }
 
