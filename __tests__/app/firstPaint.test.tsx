@@ -16,6 +16,12 @@ jest.mock("@/content/sights/rows", () => mockEvaluate("@/content/sights/rows"));
 jest.mock("@/content/waste/rows/byStream", () => mockEvaluate("@/content/waste/rows/byStream"));
 jest.mock("@/services/search/fieldIndex", () => mockEvaluate("@/services/search/fieldIndex"));
 
+// The router evaluates a route when it first renders it.
+jest.mock("@/app/(tabs)/places/index", () => mockEvaluate("@/app/(tabs)/places/index"));
+jest.mock("@/app/(tabs)/community/index", () => mockEvaluate("@/app/(tabs)/community/index"));
+jest.mock("@/app/(tabs)/learn/index", () => mockEvaluate("@/app/(tabs)/learn/index"));
+jest.mock("@/app/(tabs)/my/index", () => mockEvaluate("@/app/(tabs)/my/index"));
+
 const mockOnHomeMount = jest.fn();
 jest.mock("@/components/home/SearchButton", () => {
   const { useEffect } = jest.requireActual("react");
@@ -28,8 +34,9 @@ jest.mock("@/components/home/SearchButton", () => {
   };
 });
 
-test("Home mounts before any guide, sight, waste entry or search index is evaluated", async () => {
+test("Home mounts before any guide, sight, waste entry, search index or hidden tab is evaluated", async () => {
   renderApp("/");
   await waitFor(() => expect(mockOnHomeMount).toHaveBeenCalled());
   expect(mockOnHomeMount).toHaveBeenNthCalledWith(1, []);
+  await waitFor(() => expect(globalThis.evaluatedModules).toContain("@/app/(tabs)/my/index"));
 });

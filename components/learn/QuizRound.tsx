@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { useStore } from "zustand";
 
 import { Screen } from "@/components/ui/Screen";
@@ -53,9 +53,7 @@ export function QuizRound({ config, onStartRound }: QuizRoundProps): ReactNode {
   } = useStore(quizStore);
   const question = questions[questionIndex];
   const selection = selections[questionIndex];
-  // The options show their marks first; the reading and the footer mount after that paint.
-  const deferredSelection = useDeferredValue(selection);
-  const isRevealed = selection !== undefined && selection === deferredSelection;
+  const isAnswered = selection !== undefined;
 
   if (questions.length === 0) return <EmptyRound config={config} onStartRound={onStartRound} />;
   if (introWords.length > 0) {
@@ -81,9 +79,9 @@ export function QuizRound({ config, onStartRound }: QuizRoundProps): ReactNode {
   return (
     <QuestionScreen
       round={{ questionIndex, questionCount: questions.length, advanceQuestion }}
-      feedback={isRevealed && <QuizFeedback word={word} isCorrect={selection === word} />}
+      feedback={isAnswered && <QuizFeedback word={word} isCorrect={selection === word} />}
     >
-      <QuizPrompt word={word} mode={config.mode} isAnswered={isRevealed} />
+      <QuizPrompt word={word} mode={config.mode} isAnswered={isAnswered} />
       <QuizOptions
         options={options}
         answer={word}

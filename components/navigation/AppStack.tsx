@@ -1,5 +1,5 @@
 import { Stack } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
 import { useDevice } from "@/providers/DeviceContext";
 
@@ -10,7 +10,7 @@ import { MemberScope } from "./MemberScope";
 const UNSCOPED_ROUTES = ["(tabs)", "(modals)/sign-in"];
 
 /** A native stack with the app's headers. */
-export function AppStack(): ReactNode {
+export const AppStack = memo(function AppStack(): ReactNode {
   const { BackButton } = useDevice().controls;
   return (
     <Stack
@@ -20,4 +20,4 @@ export function AppStack(): ReactNode {
       }
     />
   );
-}
+});

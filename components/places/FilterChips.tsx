@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { Chip, ChipBar } from "@/components/ui/Chip";
@@ -19,7 +19,7 @@ interface FilterChipsProps {
   onChangeFilters(filters: PlaceFilters): void;
 }
 
-export function FilterChips({
+export const FilterChips = memo(function FilterChips({
   group,
   filters,
   onChangeGroup,
@@ -45,4 +45,4 @@ export function FilterChips({
       </ChipBar>
     </View>
   );
-}
+});

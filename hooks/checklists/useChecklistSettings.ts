@@ -1,3 +1,5 @@
+import { useMemo } from "react";
+
 import { useRecords } from "@/hooks/sync/useRecords";
 import { CHECKLIST_SETTINGS_KEY, type ChecklistSettings } from "@/stores/checklists/settings";
 
@@ -10,5 +12,6 @@ const DEFAULT_SETTINGS = {
 };
 
 export function useChecklistSettings(): Required<ChecklistSettings> {
-  return { ...DEFAULT_SETTINGS, ...useRecords("checklist_settings").get(CHECKLIST_SETTINGS_KEY) };
+  const settings = useRecords("checklist_settings").get(CHECKLIST_SETTINGS_KEY);
+  return useMemo(() => ({ ...DEFAULT_SETTINGS, ...settings }), [settings]);
 }

@@ -16,6 +16,13 @@ import { WeatherCredit } from "@/components/weather/WeatherCredit";
 import { useFeed } from "@/hooks/api/useFeed";
 import { usePullToRefresh } from "@/hooks/ui/usePullToRefresh";
 
+const HEADER_ACTIONS = (
+  <>
+    <ChatListButton />
+    <InboxButton />
+  </>
+);
+
 export default function HomeTab(): ReactNode {
   const weather = useFeed("weather");
   const rate = useFeed("rate");
@@ -25,15 +32,7 @@ export default function HomeTab(): ReactNode {
     Promise.all([weather, rate, config].map(({ query }) => query.refetch())),
   );
   return (
-    <TabScreen
-      title="마이도"
-      actions={
-        <>
-          <ChatListButton />
-          <InboxButton />
-        </>
-      }
-    >
+    <TabScreen title="마이도" actions={HEADER_ACTIONS}>
       <ScrollBody refreshControl={<RefreshControl {...refresh} />}>
         <SearchButton />
         <TodayRows />

@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useNavigation, useRouter } from "expo-router";
+import { router, useLocalSearchParams, useNavigation } from "expo-router";
 import type { ReactNode } from "react";
 
 import { ChatListButton } from "@/components/chat/ChatListButton";
@@ -12,8 +12,14 @@ import { type Board, boardField } from "@/contract/posts";
 import { useSearchLink } from "@/hooks/search/useSearchLink";
 import { useSearchText } from "@/hooks/search/useSearchText";
 
+const HEADER_ACTIONS = (
+  <>
+    <IconButton icon="bellAdd" label="키워드 알림" onPress={() => router.navigate("/keywords")} />
+    <ChatListButton />
+  </>
+);
+
 export default function CommunityTab(): ReactNode {
-  const router = useRouter();
   const { setParams } = useNavigation<{ setParams(params: { board: Board }): void }>();
   const board = boardField.catch("qa").parse(useLocalSearchParams().board);
   const { field, query } = useSearchText();
@@ -22,16 +28,7 @@ export default function CommunityTab(): ReactNode {
   return (
     <TabScreen
       title="커뮤니티"
-      actions={
-        <>
-          <IconButton
-            icon="bellAdd"
-            label="키워드 알림"
-            onPress={() => router.navigate("/keywords")}
-          />
-          <ChatListButton />
-        </>
-      }
+      actions={HEADER_ACTIONS}
       search={{ ...field, placeholder: `${BOARD_LABELS[board]} 글 검색` }}
     >
       <BoardList

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { RefreshControl } from "react-native";
 
+import { ErrorNoteRow } from "@/components/learn/ErrorNoteRow";
 import { QuizModeCard } from "@/components/learn/QuizModeCard";
 import { ReviewCard } from "@/components/learn/ReviewCard";
 import { StreakCard } from "@/components/learn/StreakCard";
@@ -14,11 +15,9 @@ import { Section } from "@/components/ui/Section";
 import { TabScreen } from "@/components/ui/TabScreen";
 import { GAP } from "@/constants/spacing";
 import { MAX_WORD_ID, type RankingEntry } from "@/contract/study";
-import { useDeferredProgress } from "@/hooks/learn/useDeferredProgress";
 import { useRanking } from "@/hooks/learn/useRanking";
 import { usePullToRefresh } from "@/hooks/ui/usePullToRefresh";
 import { useConnection } from "@/providers/ConnectionProvider";
-import { isInErrorNote } from "@/services/learn/errorNote";
 import { formatNumber, joinDetails } from "@/services/ui/format";
 
 const HEADER_ACTIONS = (
@@ -40,7 +39,6 @@ export default function LearnTab(): ReactNode {
   const { sync } = useConnection();
   const { data: ranking, refetch } = useRanking();
   const refreshProps = usePullToRefresh(() => Promise.all([sync.syncNow(), refetch()]));
-  const missedCount = Object.values(useDeferredProgress().words).filter(isInErrorNote).length;
   return (
     <TabScreen title="학습" actions={HEADER_ACTIONS}>
       <ScrollBody refreshControl={<RefreshControl {...refreshProps} />}>
@@ -82,15 +80,7 @@ export default function LearnTab(): ReactNode {
             <QuizModeCard mode="listening" />
           </Inline>
           <RowGroup>
-            <LinkRow
-              title="오답 노트"
-              detail={
-                missedCount > 0 ? `다시 볼 단어 ${missedCount}개` : "틀린 단어가 여기에 모여요"
-              }
-              icon="note"
-              hue="red"
-              href="/learn/error-note"
-            />
+            <ErrorNoteRow />
             <LinkRow
               title="주간 랭킹"
               detail={ranking?.me ? formatOwnRank(ranking.me) : "이번 주에 많이 맞힌 사람들"}
