@@ -1,17 +1,11 @@
 import { type ReactNode, useCallback } from "react";
-import { StyleSheet } from "react-native";
-import Animated, { useAnimatedRef } from "react-native-reanimated";
 
 import { JoinTripBanner } from "@/components/trips/JoinTripBanner";
 import { Banner } from "@/components/ui/Banner";
-import { Footnote } from "@/components/ui/Footnote";
 import { Section } from "@/components/ui/Section";
-import { EmptyState } from "@/components/ui/States";
-import { GAP } from "@/constants/spacing";
 import type { Stop } from "@/contract/plans";
 import type { Refusal } from "@/contract/sync";
 import { usePlan } from "@/hooks/planner/usePlans";
-import { usePagePadding } from "@/hooks/ui/usePagePadding";
 import { formatDayNumber } from "@/contract/trips";
 import { formatPlanSummary } from "@/services/planner/plans";
 
@@ -35,8 +29,6 @@ interface PlanContentProps {
 /** The scrolling part of a plan's screen. */
 export function PlanContent({ id, onOpenSheet }: PlanContentProps): ReactNode {
   const plan = usePlan(id);
-  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const pagePadding = usePagePadding();
   const openStopForm = useCallback(
     (stop: Stop) => onOpenSheet({ kind: "stop", stop }),
     [onOpenSheet],
@@ -48,12 +40,8 @@ export function PlanContent({ id, onOpenSheet }: PlanContentProps): ReactNode {
   if (!plan) return null;
 
   const { title, stops, refusal, tripDay } = plan;
-  return (
-    <Animated.ScrollView
-      ref={scrollViewRef}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, pagePadding]}
-    >
+  const header = (
+    <>
       <Banner tone="warning" message={refusal && REFUSAL_MESSAGES[refusal]} />
       {tripDay ? (
         <Section title={formatDayNumber(tripDay.dayIndex)} note={formatPlanSummary(plan)}>
@@ -71,28 +59,15 @@ export function PlanContent({ id, onOpenSheet }: PlanContentProps): ReactNode {
         </>
       )}
       <PlanTools id={id} tripDay={tripDay} stopCount={stops.length} />
-      {stops.length === 0 ? (
-        <EmptyState
-          icon="pin"
-          title="아직 담은 곳이 없어요"
-          message="아래 버튼으로 명소나 역을 찾거나, 추천 코스를 담아 보세요"
-        />
-      ) : (
-        <StopList
-          key={id}
-          plan={plan}
-          scrollViewRef={scrollViewRef}
-          onEdit={openStopForm}
-          onMoveToDay={tripDay && tripDay.trip.day_count > 1 ? openDayPicker : undefined}
-        />
-      )}
-      {stops.length > 1 && (
-        <Footnote>오른쪽 손잡이를 끌거나 장소를 눌러 순서를 바꿀 수 있어요.</Footnote>
-      )}
-    </Animated.ScrollView>
+    </>
+  );
+  return (
+    <StopList
+      key={id}
+      plan={plan}
+      header={header}
+      onEdit={openStopForm}
+      onMoveToDay={tripDay && tripDay.trip.day_count > 1 ? openDayPicker : undefined}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: GAP.md },
-});

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import Sortable from "react-native-sortables";
+import { useReorderableDrag } from "react-native-reorderable-list";
 
 import { StopNumber } from "@/components/map/StopNumber";
 import { Badge } from "@/components/ui/Badge";
@@ -17,6 +17,21 @@ interface StopCardProps {
   onPress(): void;
 }
 
+/** Starts a drag on touch. It is not a button: screen reader users move a stop from its menu. */
+function DragHandle({ index }: { index: number }): ReactNode {
+  const startDrag = useReorderableDrag();
+  return (
+    <View
+      testID={`drag-handle-${index}`}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={startDrag}
+      style={styles.handle}
+    >
+      <Icon name="drag" ink="muted" />
+    </View>
+  );
+}
+
 export function StopCard({ stop, index, onPress }: StopCardProps): ReactNode {
   return (
     <RowGroup>
@@ -26,13 +41,7 @@ export function StopCard({ stop, index, onPress }: StopCardProps): ReactNode {
         badge={stop.time && <Badge label={stop.time} />}
         onPress={onPress}
         leading={<StopNumber value={index + 1} />}
-        trailing={
-          <Sortable.Handle>
-            <View testID={`drag-handle-${index}`} style={styles.handle}>
-              <Icon name="drag" ink="muted" />
-            </View>
-          </Sortable.Handle>
-        }
+        trailing={<DragHandle index={index} />}
       />
     </RowGroup>
   );

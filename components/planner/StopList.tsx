@@ -1,90 +1,84 @@
-import { type ReactNode, useCallback } from "react";
-import type Animated from "react-native-reanimated";
-import type { AnimatedRef } from "react-native-reanimated";
-import Sortable, { type SortableGridRenderItem } from "react-native-sortables";
+import { memo, type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Gesture } from "react-native-gesture-handler";
+import ReorderableList from "react-native-reorderable-list";
 
-import { TOUCH_TARGET } from "@/constants/spacing";
-import type { NamedLocation, Stop } from "@/contract/plans";
+import { Footnote } from "@/components/ui/Footnote";
+import { EmptyState } from "@/components/ui/States";
+import { GAP } from "@/constants/spacing";
+import type { Stop } from "@/contract/plans";
 import { useMeetupChanges } from "@/hooks/planner/useMeetupChanges";
 import type { SavedPlan } from "@/hooks/planner/usePlans";
-import type { MeetupChange } from "@/services/planner/meetupStops";
+import { usePagePadding } from "@/hooks/ui/usePagePadding";
 import { moveStop } from "@/stores/planner/planner";
 
 import { StopRow } from "./StopRow";
 
-interface StopItem {
-  id: string;
-  stop: Stop;
-  origin?: NamedLocation | null;
-  meetupChange?: MeetupChange;
-}
+/** A pan starts after this vertical distance, which leaves taps and the back swipe alone. */
+const PAN_OFFSET = 10;
 
-const itemCache = new WeakMap<Stop, StopItem>();
-
-/** Returns the same object while the arguments are unchanged. */
-function getStopItem(
-  stop: Stop,
-  origin: StopItem["origin"],
-  meetupChange?: MeetupChange,
-): StopItem {
-  const cached = itemCache.get(stop);
-  if (cached && cached.origin === origin && cached.meetupChange === meetupChange) return cached;
-  const item = { id: stop.id, stop, origin, meetupChange };
-  itemCache.set(stop, item);
-  return item;
-}
+const MemoizedStopRow = memo(StopRow);
 
 interface StopListProps {
   plan: SavedPlan;
-  /** Scrolls when a dragged stop nears its edge. */
-  scrollViewRef: AnimatedRef<Animated.ScrollView>;
+  /** Scrolls with the stops. */
+  header: ReactNode;
   onEdit(stop: Stop): void;
   onMoveToDay?(stop: Stop): void;
 }
 
 /** A plan's stops, reordered by dragging a handle or, without gestures, from a stop's menu. */
-export function StopList({ plan, scrollViewRef, onEdit, onMoveToDay }: StopListProps): ReactNode {
+export function StopList({ plan, header, onEdit, onMoveToDay }: StopListProps): ReactNode {
   const { id, stops, tripDay } = plan;
+  const pagePadding = usePagePadding();
+  const meetupChanges = useMeetupChanges(plan);
+  const [panGesture] = useState(() => Gesture.Pan().activeOffsetY([-PAN_OFFSET, PAN_OFFSET]));
   // The first day starts at the airport or a station instead.
   const hotel = tripDay && tripDay.dayIndex > 0 ? tripDay.trip.hotel : undefined;
 
-  const meetupChanges = useMeetupChanges(plan);
-  const items = stops.map((stop, index) =>
-    getStopItem(stop, stops[index - 1] ?? hotel, meetupChanges.get(stop.id)),
-  );
-  const stopCount = stops.length;
-
-  // With a stable `renderItem`, the grid re-renders only the items that changed or moved.
-  const renderStop = useCallback<SortableGridRenderItem<StopItem>>(
-    ({ item: { stop, origin, meetupChange }, index }) => (
-      <StopRow
-        planId={id}
-        stop={stop}
-        origin={origin}
-        meetupChange={meetupChange}
-        index={index}
-        isLast={index === stopCount - 1}
-        onEdit={onEdit}
-        onMoveToDay={onMoveToDay}
-      />
-    ),
-    [id, stopCount, onEdit, onMoveToDay],
-  );
-
   return (
-    <Sortable.Grid
-      data={items}
-      renderItem={renderStop}
-      onDragEnd={({ key, fromIndex, toIndex }) => {
-        if (toIndex !== fromIndex) moveStop(plan.id, key, toIndex);
+    <ReorderableList
+      data={stops}
+      keyExtractor={(stop) => stop.id}
+      renderItem={({ item: stop, index }) => (
+        <MemoizedStopRow
+          planId={id}
+          stop={stop}
+          origin={stops[index - 1] ?? hotel}
+          meetupChange={meetupChanges.get(stop.id)}
+          index={index}
+          isLast={index === stops.length - 1}
+          onEdit={onEdit}
+          onMoveToDay={onMoveToDay}
+        />
+      )}
+      panGesture={panGesture}
+      onReorder={({ from, to }) => {
+        const stop = stops[from];
+        if (stop) moveStop(id, stop.id, to);
       }}
-      customHandle
-      dragActivationDelay={0}
-      // The default of 5 points cancels a drag that starts moving within its first frame.
-      dragActivationFailOffset={TOUCH_TARGET}
-      activeItemScale={1.03}
-      overDrag="vertical"
-      scrollableRef={scrollViewRef}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListEmptyComponent={
+        <EmptyState
+          icon="pin"
+          title="아직 담은 곳이 없어요"
+          message="아래 버튼으로 명소나 역을 찾거나, 추천 코스를 담아 보세요"
+        />
+      }
+      ListFooterComponent={
+        stops.length > 1 ? (
+          <Footnote>오른쪽 손잡이를 끌거나 장소를 눌러 순서를 바꿀 수 있어요.</Footnote>
+        ) : null
+      }
+      ListFooterComponentStyle={styles.footer}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, pagePadding]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  header: { gap: GAP.md, paddingBottom: GAP.md },
+  footer: { paddingTop: GAP.md },
+});
