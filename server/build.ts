@@ -16,7 +16,6 @@ import { addSecurityHeaders } from "./infrastructure/http/securityHeaders";
 import { compileSerializer } from "./infrastructure/http/serializer";
 import { enforceResponseTimeout } from "./infrastructure/http/timeout";
 import { markWebSocketRoutes } from "./infrastructure/http/webSocketRoutes";
-import { endRestoredSessions } from "./infrastructure/identity/restore";
 import { createMemberFinder } from "./infrastructure/identity/sessions";
 import { createJobRunner } from "./infrastructure/jobs/runner";
 import { queueRequestsByCaller } from "./infrastructure/limits/callerQueues";
@@ -36,7 +35,6 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Con
     frameworkErrors: sendError,
   });
   const db = createDatabase(dependencies.pool);
-  await endRestoredSessions(db, dependencies.clock.now());
   const context: Context = {
     ...dependencies,
     app,

@@ -1,6 +1,5 @@
 import type { ContentKind } from "./contentKind";
 import type { Feature } from "./context";
-import { registerCheckpointRoutes } from "./features/accounts/checkpointRoutes";
 import { registerAccountRoutes } from "./features/accounts/routes";
 import { registerAddressRoutes } from "./features/addresses/routes";
 import { MESSAGE_CONTENT } from "./features/chat/content";
@@ -44,6 +43,7 @@ import { registerPlanRoutes } from "./features/plans/routes";
 import { registerPlanShareRoutes } from "./features/planShares/routes";
 import { registerPopularTermRoutes } from "./features/popularTerms/routes";
 import { registerRecordRoutes } from "./features/records/routes";
+import { registerRestoreRoutes } from "./features/restore/routes";
 import { registerShelterRoutes } from "./features/shelters/routes";
 import { registerStudyRoutes } from "./features/study/routes";
 import { registerTickRoutes } from "./features/ticks/routes";
@@ -77,7 +77,7 @@ export const CONTENT_KINDS: ContentKind[] = [
 export const FEATURES: Feature[] = [
   registerHealthRoutes,
   registerAccountRoutes,
-  registerCheckpointRoutes,
+  registerRestoreRoutes,
   registerPostRoutes,
   schedulePostReindexing,
   registerCommentRoutes,

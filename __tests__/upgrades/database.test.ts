@@ -56,7 +56,11 @@ async function restoreDump(databaseUrl, dumpPath) {
     await client.query(await readFile(dumpPath, "utf8"));
     const { restore_marker, ...rowsByTable } = await readTables(client);
     // The fixture stands for an upgrade in place, whereas a detected restore would end its sessions.
-    if (restore_marker) await client.query("delete from public.restore_marker");
+    if (restore_marker) {
+      await client.query(
+        "update public.restore_marker set fingerprint = concat(tableoid, '/', pg_current_xact_id()::xid)",
+      );
+    }
     return rowsByTable;
   } finally {
     await client.end();
@@ -131,7 +135,9 @@ describe.each(listFixtureVersions())("the database of version %s", (version) => 
 
   test("serves its photo and thumbnail", async () => {
     const [url] = originalTables.posts.flatMap((post) => post.photo_urls);
-    const fileNames = (await readdir(paths.photoDirectory)).sort();
+    const fileNames = (await readdir(paths.photoDirectory))
+      .filter((name) => name.endsWith(".jpg"))
+      .sort();
     const [photo, thumbnail] = await Promise.all(
       fileNames.map((name) => readFile(join(paths.photoDirectory, name))),
     );

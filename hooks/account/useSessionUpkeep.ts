@@ -15,7 +15,9 @@ export function useSessionUpkeep(): void {
   useWhenReachable(
     useCallback(() => {
       const refresh = memberId && api.call(getAccount, {}).then(refreshAccount);
-      void Promise.allSettled([refresh, session.settleSignOuts(), refreshCheckpoint(api)]);
+      // In this order, the phone receives the checkpoint that its own sign-out has added.
+      const checkpointRefresh = session.settleSignOuts().finally(() => refreshCheckpoint(api));
+      void Promise.allSettled([refresh, checkpointRefresh]);
     }, [api, session, memberId]),
   );
 }

@@ -15,7 +15,6 @@ import { shareSampleTrip } from "@/dev/sample/trips";
 import { savePost } from "@/contract/savedPosts";
 import { importAddressRecords } from "@/server/features/addresses/importer";
 import { chatPresences } from "@/server/features/chat/tables";
-import { addCheckpoint } from "@/server/infrastructure/identity/checkpoints";
 import { openChat, submitMessage } from "@/test-utils/chat";
 import { submitComment, submitPost, submitSale } from "@/test-utils/community";
 import { createTarget, submitReport } from "@/test-utils/moderation";
@@ -135,7 +134,6 @@ export async function createServerData(server: TestServer) {
     user_id: member.id,
     expires_at: new Date(nowMs + 5 * MINUTE_MS),
   });
-  await addCheckpoint(server.db, new Date(nowMs - 5 * MINUTE_MS));
   // No job runs after this, which leaves a fan-out and a push in their queues.
   await submitSale(neighbor, { title: "자전거 팝니다" });
   await submitComment(neighbor, await submitPost(member));

@@ -17,6 +17,8 @@ beforeAll(() => {
   server.app.addHook("preHandler", async ({ member }) => {
     if (!userIdsToDelete.has(member?.id)) return;
     await deleteUser(server, { userId: member.id, deleteContent: true });
+    // The job that writes the deletion file holds the id until it has run.
+    await server.jobs.runDue();
   });
 });
 

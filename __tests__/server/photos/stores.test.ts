@@ -1,8 +1,10 @@
+import { eq } from "drizzle-orm";
 import path from "node:path";
 import sharp from "sharp";
 
 import { DAY_MS } from "@/contract/japanTime";
 import { thumbnailUrl } from "@/contract/photos";
+import { users } from "@/server/infrastructure/identity/tables";
 import { photos } from "@/server/services/photos/tables";
 import { submitPost } from "@/test-utils/community";
 import { formatErrorResponse, waitForEmptyJobQueue } from "@/test-utils/failures";
@@ -64,6 +66,18 @@ function defineStoreTests(settings) {
     });
     expect((await downloadPhoto(url)).status).toBe(404);
     expect((await downloadPhoto(thumbnailUrl(url))).status).toBe(404);
+  });
+
+  test("keeps the file by which a restored account is deleted again", async () => {
+    const backedUpUsers = await server.db.select().from(users).where(eq(users.id, member.id));
+    await release.sendRequest("DELETE", "/me", undefined, member.token);
+    await waitForEmptyJobQueue(server);
+
+    await server.db.insert(users).values(backedUpUsers);
+    await server.pool.query("select graphile_worker.add_job('add_checkpoint')");
+    await waitForEmptyJobQueue(server);
+
+    expect(await server.db.$count(users, eq(users.id, member.id))).toBe(0);
   });
 }
 

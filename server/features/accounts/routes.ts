@@ -15,6 +15,7 @@ import { deleteIdleSessions, openSession } from "@/server/infrastructure/identit
 import { sessions, UNIQUE_NICKNAME, users } from "@/server/infrastructure/identity/tables";
 import { SESSION_ENDED } from "@/server/infrastructure/identity/topics";
 import { getClientNetwork } from "@/server/infrastructure/limits/network";
+import { addCheckpoint } from "@/server/services/restore/checkpointFiles";
 
 import { mailSignInCode } from "./codeMail";
 import { deleteExpiredCodes, redeemCode } from "./codes";
@@ -38,6 +39,7 @@ export function registerAccountRoutes(context: Context): void {
   route(endSession, async ({ member }) => {
     await db.delete(sessions).where(eq(sessions.id, member.session_id));
     await publishEvent(db, SESSION_ENDED, { userId: member.id, sessionId: member.session_id });
+    await addCheckpoint(context);
   });
 
   route(getAccount, ({ member }) => member);

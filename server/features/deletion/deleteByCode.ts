@@ -4,7 +4,7 @@ import { findUserByEmail } from "@/server/features/accounts/users";
 import { ApiError } from "@/server/infrastructure/http/apiError";
 import { isDeletedToken, recordDeletedToken } from "@/server/infrastructure/identity/deletedTokens";
 
-import { deleteUser } from "./deleteUser";
+import { deleteUser, recordDeletion } from "./deleteUser";
 
 interface DeletionRequest {
   request_id: string;
@@ -33,12 +33,15 @@ export async function deleteUserByCode(
     );
     if (email instanceof ApiError) return email;
     const user = await findUserByEmail(db, email);
-    if (!user) return false;
-    await deleteUser({ ...context, db }, { userId: user.id, deleteContent: delete_content });
+    if (!user) return undefined;
     await recordDeletedToken(db, token, context.clock.now());
-    return true;
+    return deleteUser({ ...context, db }, { userId: user.id, deleteContent: delete_content });
   });
-  if (!(result instanceof ApiError)) return result;
+  if (!result) return false;
+  if (!(result instanceof ApiError)) {
+    await recordDeletion(context, result);
+    return true;
+  }
   if (await isDeletedToken(context.db, token)) return true;
   throw result;
 }

@@ -10,14 +10,18 @@ import { publishEvent } from "@/server/infrastructure/database/topics";
 import { recordDeletedSessions } from "@/server/infrastructure/identity/deletedTokens";
 import { type User, users } from "@/server/infrastructure/identity/tables";
 import { SESSION_ENDED } from "@/server/infrastructure/identity/topics";
+import { enqueue } from "@/server/infrastructure/jobs/queue";
 import { photos } from "@/server/services/photos/tables";
 import { reports } from "@/server/services/reports/tables";
+import { addCheckpoint } from "@/server/services/restore/checkpointFiles";
+
+import { type DeletionRecord, WRITE_DELETION_FILE, writeDeletionFile } from "./deletionFiles";
 
 /**
  * Moves the photos and reports of `user` to a tombstone: a nameless `users` row with a new id, which
  * the purge job deletes. It retains `email` only for a suspended member, to block a new sign-up.
  */
-async function moveToTombstone(tx: Database, user: User, now: Date): Promise<void> {
+async function moveToTombstone(tx: Database, user: User, requestedAt: Date): Promise<void> {
   const { id } = await tx
     .insert(users)
     .values({
@@ -25,8 +29,8 @@ async function moveToTombstone(tx: Database, user: User, now: Date): Promise<voi
       nickname: "",
       nickname_key: "",
       suspended_at: user.suspended_at,
-      deletion_requested_at: now,
-      created_at: now,
+      deletion_requested_at: requestedAt,
+      created_at: requestedAt,
     })
     .returning({ id: users.id })
     .then(onlyRow);
@@ -38,20 +42,32 @@ async function moveToTombstone(tx: Database, user: User, now: Date): Promise<voi
 /**
  * Deletes the `users` row of `userId`, if it still exists. Its foreign keys then delete the member's
  * private data, clear their authorship, and reject any write of theirs that is still in flight.
+ * The purge counts from `requestedAt`.
  */
-export function deleteUser(
+export async function deleteUser(
   { db, clock, contentKinds }: Context,
   deletion: AccountDeletion,
-): Promise<void> {
+  requestedAt: Date = clock.now(),
+): Promise<DeletionRecord> {
   const { userId } = deletion;
-  return runWithLockRetry(db, async (tx) => {
+  const record = { ...deletion, time: requestedAt.getTime() };
+  await runWithLockRetry(db, async (tx) => {
     const [user] = await tx.select().from(users).where(eq(users.id, userId)).for("update");
     if (!user) return;
     for (const kind of contentKinds) await kind.eraseMemberContent?.(tx, deletion, clock.now());
     await tx.delete(signInCodes).where(eq(signInCodes.email, user.email));
-    await moveToTombstone(tx, user, clock.now());
+    await moveToTombstone(tx, user, requestedAt);
     await recordDeletedSessions(tx, userId, clock.now());
     await tx.delete(users).where(eq(users.id, userId));
+    await enqueue(tx, WRITE_DELETION_FILE, record);
     await publishEvent(tx, SESSION_ENDED, { userId });
   });
+  return record;
+}
+
+/** Makes a committed deletion survive a restore before it is acknowledged. */
+export async function recordDeletion(context: Context, record: DeletionRecord): Promise<void> {
+  // The job that `deleteUser` has queued retries a failed write, and logs it.
+  await writeDeletionFile(context.photoStore, record).catch(() => undefined);
+  await addCheckpoint(context);
 }

@@ -14,6 +14,7 @@ import type { Context } from "@/server/context";
 import { onlyRow } from "@/server/infrastructure/database/results";
 import { ApiError } from "@/server/infrastructure/http/apiError";
 import { NON_API_ROUTE_OPTIONS } from "@/server/infrastructure/http/openApi";
+import { addCheckpoint } from "@/server/services/restore/checkpointFiles";
 
 import { formatCalendar } from "./calendar";
 import { registerPlanSharePage } from "./page";
@@ -30,7 +31,8 @@ function hasKey({ user_id, kind, source_id }: ShareKey): SQL | undefined {
   );
 }
 
-function registerOwnerRoutes({ route, db, publicUrl }: Context, kind: ShareKind): void {
+function registerOwnerRoutes(context: Context, kind: ShareKind): void {
+  const { route, db, publicUrl } = context;
   const { getShare, putShare, deleteShare } = SHARE_ENDPOINTS[kind];
   const buildUrl = (token: string): string => `${publicUrl}/share/plans/${token}`;
 
@@ -51,15 +53,18 @@ function registerOwnerRoutes({ route, db, publicUrl }: Context, kind: ShareKind)
     const key = { user_id: member.id, kind, source_id: params.id };
     await assertSourceExists(key);
     const options = { ...DEFAULT_SHARE_OPTIONS, ...body };
+    const token = randomBytes(TOKEN_BYTES).toString("base64url");
     const share = await db
       .insert(planShares)
-      .values({ ...key, ...options, token: randomBytes(TOKEN_BYTES).toString("base64url") })
+      .values({ ...key, ...options, token })
       .onConflictDoUpdate({
         target: [planShares.user_id, planShares.kind, planShares.source_id],
         set: options,
       })
       .returning()
       .then(onlyRow);
+    // The new options of an existing link may withdraw its memos or costs.
+    if (share.token !== token) await addCheckpoint(context);
     return { ...share, url: buildUrl(share.token) };
   });
 
@@ -67,6 +72,7 @@ function registerOwnerRoutes({ route, db, publicUrl }: Context, kind: ShareKind)
     const key = { user_id: member.id, kind, source_id: params.id };
     const deletedShares = await db.delete(planShares).where(hasKey(key)).returning();
     if (deletedShares.length === 0) await assertSourceExists(key);
+    else await addCheckpoint(context);
   });
 }
 

@@ -1,8 +1,9 @@
 import { drizzle, type NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
 import type { PgDatabase } from "drizzle-orm/pg-core";
-import { type ClientBase, Pool } from "pg";
+import { type ClientBase, Pool, type PoolClient } from "pg";
 
 import { hasSqlState, isDatabaseUnavailable } from "./errors";
+import { createRestartCheck } from "./restarts";
 
 /** The database, or a transaction on it. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
@@ -41,8 +42,12 @@ export function openPool(connectionString: string, timeouts?: QueryTimeouts): Po
     connectionString,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     query_timeout: timeouts?.responseMs,
-    onConnect: (client) => configureClient(client, timeouts),
+    async onConnect(client) {
+      await configureClient(client, timeouts);
+      await checkForRestart(client as PoolClient);
+    },
   });
+  const checkForRestart = createRestartCheck(pool);
   pool.on("error", ignoreConnectionError);
   // graphile-worker warns about a pool that has no `connect` listener.
   pool.on("connect", (client) => client.on("error", ignoreConnectionError));

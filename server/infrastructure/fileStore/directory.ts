@@ -1,4 +1,13 @@
-import { access, constants, mkdir, readFile, rm, statfs, writeFile } from "node:fs/promises";
+import {
+  access,
+  constants,
+  mkdir,
+  readdir,
+  readFile,
+  rm,
+  statfs,
+  writeFile,
+} from "node:fs/promises";
 import path from "node:path";
 
 import type { FileStore } from "./store";
@@ -19,8 +28,10 @@ export async function checkDirectoryWritable(directory: string): Promise<void> {
   }
 }
 
-function ignoreMissingFile(error: NodeJS.ErrnoException): undefined {
-  if (error.code !== "ENOENT") throw error;
+function ignoreErrorCode(code: string): (error: NodeJS.ErrnoException) => undefined {
+  return (error) => {
+    if (error.code !== code) throw error;
+  };
 }
 
 /** Creates `directory` if it does not exist. */
@@ -28,8 +39,15 @@ export async function openDirectoryStore(directory: string): Promise<FileStore> 
   await mkdir(directory, { recursive: true });
   return {
     temporaryDirectory: directory,
-    writeFile: (name, bytes) => writeFile(path.join(directory, name), bytes, { flush: true }),
-    readFile: (name) => readFile(path.join(directory, name)).catch(ignoreMissingFile),
+    async writeFile(name, bytes) {
+      const filePath = path.join(directory, name);
+      // Not recursive: a `directory` that has disappeared must keep failing the health check.
+      if (name.includes("/")) await mkdir(path.dirname(filePath)).catch(ignoreErrorCode("EEXIST"));
+      await writeFile(filePath, bytes, { flush: true });
+    },
+    readFile: (name) => readFile(path.join(directory, name)).catch(ignoreErrorCode("ENOENT")),
+    listFiles: async (subdirectory) =>
+      (await readdir(path.join(directory, subdirectory)).catch(ignoreErrorCode("ENOENT"))) ?? [],
     deleteFile: (name) => rm(path.join(directory, name), { force: true }),
     checkWritable: () => checkDirectoryWritable(directory),
   };

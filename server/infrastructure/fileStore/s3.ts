@@ -43,6 +43,12 @@ export function createS3Store(bucket: S3Bucket): FileStore {
       const bytes = await client.getObjectArrayBuffer(name);
       return bytes ? Buffer.from(bytes) : undefined;
     },
+    async listFiles(directory) {
+      const prefix = `${directory}/`;
+      const objects = await client.listObjects("/", prefix);
+      if (!objects) throw new Error(`The bucket at ${bucket.endpoint} does not exist.`);
+      return objects.map(({ Key }) => Key.slice(prefix.length));
+    },
     async deleteFile(name) {
       await client.deleteObject(name);
     },

@@ -66,5 +66,5 @@ export const restoreMarker = pgTable("restore_marker", {
   restored_at: instant(),
 });
 
-/** A row every few minutes. One that a phone holds and this table lacks proves a restore. */
+/** One that a phone or the photo store holds and this table lacks proves a restore. */
 export const checkpoints = pgTable("checkpoints", { created_at: instant().primaryKey() });
