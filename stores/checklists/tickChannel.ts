@@ -3,6 +3,7 @@ import { useTickStore } from "./checklists";
 
 import type { ShowMessage, SendRequest, SyncChannel } from "@/stores/sync/channel";
 import { createEdit, isSameEdit } from "@/stores/sync/edits";
+import { findLatestRevision } from "@/stores/sync/revisions";
 
 const REFUSAL_MESSAGE = "체크한 항목 일부를 계정에 저장하지 못했어요. 이 휴대폰에는 남아 있어요";
 
@@ -48,8 +49,7 @@ export const tickChannel: SyncChannel = {
       if (ticks.some(({ edit, isRefused }) => edit && !isRefused)) listener();
     }),
   hasUnsyncedChanges: () => useTickStore.getState().ticks.some(({ edit }) => edit),
-  getLatestRevision: () =>
-    Math.max(0, ...useTickStore.getState().ticks.map(({ revision = 0 }) => revision)),
+  getLatestRevision: () => findLatestRevision(useTickStore.getState().ticks),
   recoverLostData(retainedRevision) {
     useTickStore.setState(({ ticks }) => ({
       ticks: ticks.map((tick) => {

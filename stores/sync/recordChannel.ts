@@ -15,6 +15,7 @@ import {
   requireConfirmation,
 } from "./recordEntry";
 import { updateEntries, useRecordStore } from "./recordStore";
+import { findLatestRevision } from "./revisions";
 
 const REFUSAL_MESSAGE = "기록 일부를 계정에 저장하지 못했어요. 이 휴대폰에는 남아 있어요";
 
@@ -91,9 +92,9 @@ export const recordChannel: SyncChannel = {
     }),
   hasUnsyncedChanges: () => findEntries(({ pending }) => pending).length > 0,
   getLatestRevision() {
-    const { cursor } = useRecordStore.getState();
-    const pushedEntries = findEntries(({ revision }) => revision > cursor);
-    return Math.max(cursor, ...pushedEntries.map(({ revision }) => revision));
+    const { collections, cursor } = useRecordStore.getState();
+    const entries = collections.flatMap((collection) => collection.entries);
+    return findLatestRevision(entries, cursor);
   },
   recoverLostData(retainedRevision) {
     const lostEntries = findEntries(({ revision }) => revision > retainedRevision);
