@@ -1,6 +1,6 @@
 // `npm run fixture`. Jest runs this file because the stores need its AsyncStorage mock.
 import { execFileSync } from "node:child_process";
-import { cp, mkdir, rm, writeFile } from "node:fs/promises";
+import { cp, mkdir, writeFile } from "node:fs/promises";
 
 import { createCaller } from "@/dev/server/callers";
 import { version } from "@/package.json";
@@ -56,8 +56,8 @@ async function saveDatabase() {
 test(`writes the upgrade fixture of version ${version}`, async () => {
   const { requests, phoneStorage, phoneStates } = await generateFixtureData(server);
 
-  await rm(paths.directory, { recursive: true, force: true });
-  await mkdir(paths.directory, { recursive: true });
+  // Fails if the fixture exists, because a released fixture must never change.
+  await mkdir(paths.directory);
   await writeJson(paths.phoneStorage, phoneStorage);
   await writeFile(paths.phoneStates, `${JSON.stringify(phoneStates)}\n`);
   await saveResponses(requests);

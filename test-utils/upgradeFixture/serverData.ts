@@ -28,6 +28,8 @@ import { submitCorrectAttempts } from "@/test-utils/study";
 const MEMBER_PATHS = [
   "/me",
   "/me/posts",
+  "/me/saved-posts",
+  "/me/meetups",
   "/me/places",
   "/me/push-preferences",
   "/posts",
@@ -50,7 +52,7 @@ const MEMBER_PATHS = [
   "/weather",
 ];
 
-/** Creates a post on each board, with comments. Returns the paths that read them. */
+/** Creates a post on each board, with comments and a chat. Returns the paths that read them. */
 async function createPosts(member, neighbor): Promise<string[]> {
   const question = await submitPost(member, {
     title: "転入届는 어디에 내나요?",
@@ -65,7 +67,8 @@ async function createPosts(member, neighbor): Promise<string[]> {
   });
   const offer = await submitComment(member, sale, { body: "토요일에 갈게요.", secret: true });
   await submitComment(neighbor, sale, { body: "좋아요!", parent_id: offer.id });
-  await submitMessage(member, await openChat(member, sale), { body: "아직 있나요?" });
+  const chat = await openChat(member, sale);
+  await submitMessage(member, chat, { body: "아직 있나요?" });
   const job = await submitPost(neighbor, {
     board: "job",
     title: "주말 홀 직원 구해요",
@@ -82,10 +85,11 @@ async function createPosts(member, neighbor): Promise<string[]> {
   await member.call(markHelpful, { params: { id: answer.id } });
   await member.call(savePost, { params: { id: sale.id } });
   await member.call(attendMeetup, { params: { id: meetup.id } });
-  return [question, sale, job, meetup].flatMap(({ id }) => [
+  const postPaths = [question, sale, job, meetup].flatMap(({ id }) => [
     `/posts/${id}`,
     `/posts/${id}/comments`,
   ]);
+  return [...postPaths, `/chats/${chat.id}/messages`];
 }
 
 /**
@@ -103,7 +107,7 @@ export async function createServerData(server: TestServer) {
   await member.call(setPushPreference, { params: { id: "price_drops" }, body: { enabled: false } });
   await server.guest.call(requestCode, { body: { email: "mina@example.com" } });
 
-  await shareSampleTrip(neighbor, "2025-05-03");
+  const { shareToken } = await shareSampleTrip(neighbor, "2025-05-03");
 
   const town = { city: "大阪市中央区", town: "難波三丁目", lat: 34.666, lng: 135.501 };
   await importAddressRecords(server.db, [town]);
@@ -138,7 +142,12 @@ export async function createServerData(server: TestServer) {
   await submitSale(neighbor, { title: "자전거 팝니다" });
   await submitComment(neighbor, await submitPost(member));
 
-  const memberPaths = [...MEMBER_PATHS, ...postPaths, `/places/${place.target_id}`];
+  const memberPaths = [
+    ...MEMBER_PATHS,
+    ...postPaths,
+    `/places/${place.target_id}`,
+    `/shared-plans/${shareToken}`,
+  ];
   const requests = [
     ...memberPaths.map((path) => ({ path, token: member.token })),
     { path: "/moderation/reports", token: moderator.token },
