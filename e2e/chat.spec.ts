@@ -5,7 +5,7 @@ import { submitSale } from "@/test-utils/community";
 import { createImage } from "@/test-utils/photos";
 
 import { expect, test } from "./support/fixtures";
-import { type Phone, signedInStorage } from "./support/phone";
+import { type Phone, createStorageState } from "./support/phone";
 import { createReverseProxy } from "./support/reverseProxy";
 
 const cleanups = [];
@@ -45,7 +45,7 @@ test("a sale goes from chat to sold on two servers, one of which is killed", asy
   async function openPhone(member, path: string) {
     const host = await hostPreviewWithApi(createReverseProxy(() => upstreams[member.id]));
     cleanups.push(host.close);
-    return openApp(path, { baseURL: host.url, storageState: signedInStorage(host.url, member) });
+    return openApp(path, { baseURL: host.url, storageState: createStorageState(host.url, member) });
   }
   const sellerPhone = await openPhone(seller, "/community");
   const buyerPhone = await openPhone(buyer, `/post/${sale.id}`);

@@ -37,12 +37,12 @@ export async function startReleaseServer(
     return (await sendRequest(method, path, body, token)).json();
   }
 
-  async function signIn(email: string) {
+  async function createSession(email: string) {
     const { request_id } = await fetchJson("POST", "/auth/code", { email });
     const code = server.smtp.getLatestCode();
     const { token } = await fetchJson("POST", "/auth/session", { request_id, code });
     return { request_id, code, token };
   }
 
-  return { ...server, sendRequest, fetchJson, signIn };
+  return { ...server, sendRequest, fetchJson, createSession };
 }

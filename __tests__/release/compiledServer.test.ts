@@ -75,12 +75,12 @@ describe("the compiled server, outside the checkout", () => {
 
   test("signs a member in", async () => {
     const email = "mina@example.com";
-    const { token } = await server.signIn(email);
+    const { token } = await server.createSession(email);
     expect(await server.fetchJson("GET", "/me", undefined, token)).toMatchObject({ email });
   });
 
   test("serves a post with its photo", async () => {
-    const { token } = await server.signIn("photographer@example.com");
+    const { token } = await server.createSession("photographer@example.com");
     const photoUrl = await uploadPhoto(createImage(64, 48), token);
     const { id } = await submitSale({ photo_urls: [photoUrl] }, token);
 
@@ -92,8 +92,8 @@ describe("the compiled server, outside the checkout", () => {
   });
 
   test("delivers a keyword notice", async () => {
-    const subscriber = await server.signIn("subscriber@example.com");
-    const seller = await server.signIn("seller@example.com");
+    const subscriber = await server.createSession("subscriber@example.com");
+    const seller = await server.createSession("seller@example.com");
     const fetchInbox = () => server.fetchJson("GET", "/notices", undefined, subscriber.token);
     await server.sendRequest("POST", "/keywords", { keyword: "냉장고" }, subscriber.token);
 
@@ -113,7 +113,7 @@ describe("the compiled server, outside the checkout", () => {
   });
 
   test("runs the moderator command", async () => {
-    const { token } = await server.signIn("staff@example.com");
+    const { token } = await server.createSession("staff@example.com");
     await runScript("moderator -- staff@example.com");
     expect((await server.fetchJson("GET", "/me", undefined, token)).role).toBe("moderator");
   });

@@ -35,7 +35,7 @@ async function requestCredentials(email) {
   return { request_id, code: server.mailbox.codeFor(email) };
 }
 
-const signIn = (body) => getResultCode(server.guest.call(startSession, { body }));
+const submitCode = (body) => getResultCode(server.guest.call(startSession, { body }));
 
 beforeEach(async () => {
   await server.db.delete(rateLimits);
@@ -68,25 +68,25 @@ describe("after a stranger on the same network has requested 30 codes for an add
   test("its owner signs in at once, however often the stranger guesses", async () => {
     const credentials = await requestCredentials(email);
     for (let index = 0; index < 10; index++)
-      expect(await signIn({ ...credentials, code: "0".repeat(16) })).toBe("wrong_code");
-    expect(await signIn(credentials)).toBe("ok");
+      expect(await submitCode({ ...credentials, code: "0".repeat(16) })).toBe("wrong_code");
+    expect(await submitCode(credentials)).toBe("ok");
   });
 
   test("its owner can sign in a second device at once", async () => {
-    await signIn(await requestCredentials(email));
-    expect(await signIn(await requestCredentials(email))).toBe("ok");
+    await submitCode(await requestCredentials(email));
+    expect(await submitCode(await requestCredentials(email))).toBe("ok");
   });
 
   test("the long code works once", async () => {
     const credentials = await requestCredentials(email);
-    await signIn(credentials);
-    expect(await signIn(credentials)).toBe("wrong_code");
+    await submitCode(credentials);
+    expect(await submitCode(credentials)).toBe("wrong_code");
   });
 
   test("the long code expires after 15 minutes", async () => {
     const credentials = await requestCredentials(email);
     server.clock.advance(15 * MINUTE_MS);
-    expect(await signIn(credentials)).toBe("code_expired");
+    expect(await submitCode(credentials)).toBe("code_expired");
   });
 
   test("the long sign-in code does not confirm a deletion", async () => {

@@ -26,7 +26,7 @@ describe("after a sign-in", () => {
   let request_id, code, token;
 
   beforeAll(async () => {
-    ({ request_id, code, token } = await server.signIn(email));
+    ({ request_id, code, token } = await server.createSession(email));
   });
 
   test("the code has been sent over SMTP", () => {
@@ -54,7 +54,7 @@ describe("after a sign-in", () => {
 });
 
 test("the moderator command sets the member's role", async () => {
-  const { token } = await server.signIn("staff@example.com");
+  const { token } = await server.createSession("staff@example.com");
   expect(await runModeratorCommand("Staff@Example.com").exitCode).toBe(0);
   expect((await server.fetchJson("GET", "/me", undefined, token)).role).toBe("moderator");
 });

@@ -32,7 +32,7 @@ async function signInAgain(...devices) {
   }
 }
 
-async function restoreAndSignIn() {
+async function restoreAndSignInDevices() {
   await restoreDatabase();
   await signInAgain(first, second);
 }
@@ -75,7 +75,7 @@ test("changes made after the backup reach the other device once", async () => {
   first.answerWord(1, false);
   await first.sync();
 
-  await restoreAndSignIn();
+  await restoreAndSignInDevices();
   await first.sync(dropResponse);
   await syncInOrder(first, second);
 
@@ -97,7 +97,7 @@ test("deletions made after the backup are repeated", async () => {
   first.deletePlan(planId);
   first.deleteRecord("checklist_settings", first.CHECKLIST_SETTINGS_KEY);
   await first.sync();
-  await restoreAndSignIn();
+  await restoreAndSignInDevices();
   await syncInOrder(first, second);
   expect([second.getTitles(), second.getSettings()]).toEqual([[], undefined]);
 });
@@ -112,7 +112,7 @@ test("each of 120 deletions made after the backup is repeated", async () => {
   first.deleteRecord("starred_sentences", ...ids);
   await syncInOrder(first, first);
 
-  await restoreAndSignIn();
+  await restoreAndSignInDevices();
   await syncInOrder(first, second);
 
   expect(second.getTitles()).toEqual(["backed up"]);
@@ -134,7 +134,7 @@ test.each([
   first.answerWord(1, false);
   await first.sync();
 
-  await restoreAndSignIn();
+  await restoreAndSignInDevices();
   await syncDevices();
 
   expect(second.getTitles()).toEqual(["newer"]);
@@ -149,7 +149,7 @@ test("lost changes merge with those that another device made after the restore",
   first.answerWord(1, false);
   await first.sync();
 
-  await restoreAndSignIn();
+  await restoreAndSignInDevices();
   second.editPlan(planId, { title: "new" });
   second.saveChecklistSettings({ ward_id: "naniwa" });
   second.answerWord(1, false);
@@ -163,7 +163,7 @@ test("lost changes merge with those that another device made after the restore",
 test("a late resend of a plan that was recovered and edited creates no copy", async () => {
   first.editPlan(planId, { title: "lost" });
   await syncInOrder(first, second);
-  await restoreAndSignIn();
+  await restoreAndSignInDevices();
   first.editPlan(planId, { title: "new" });
   await syncInOrder(first, second);
   expect(second.getTitles()).toEqual(["new"]);
@@ -176,7 +176,7 @@ test.each([
   second.answerWord(1, false);
   await second.sync(dropResponse);
   await first.sync();
-  await restoreAndSignIn();
+  await restoreAndSignInDevices();
   await syncDevices();
   expect(countAnswers(first)).toEqual({ questionCount: 2, missCount: 2 });
 });
@@ -208,7 +208,7 @@ describe("the weekly score", () => {
     first.answerWord(3, true);
     await first.sync();
 
-    await restoreAndSignIn();
+    await restoreAndSignInDevices();
     second.answerWord(2, true);
     await syncInOrder(second, first);
 

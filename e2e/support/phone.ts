@@ -5,7 +5,10 @@ import type { TestServer } from "@/test-utils/server";
 
 const API = "**/api/**";
 
-export function signedInStorage(origin: string, { token, call, inject, ...account }: MemberCaller) {
+export function createStorageState(
+  origin: string,
+  { token, call, inject, ...account }: MemberCaller,
+) {
   const stored = { version: 1, state: { account, dataOwnerId: account.id } };
   const localStorage = [
     { name: "token.active", value: token },

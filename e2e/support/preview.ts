@@ -5,7 +5,7 @@ import { hostPreview } from "@/dev/server/previewHost";
 import { startTestServer } from "@/test-utils/server";
 
 import { preventDoubleTaps } from "./clickSpacing";
-import { createPhoneDriver, signedInStorage } from "./phone";
+import { createPhoneDriver, createStorageState } from "./phone";
 
 interface PhoneOptions extends BrowserContextOptions {
   /** Starts signed in as this member. */
@@ -31,7 +31,7 @@ export async function startPreview(browser: Browser) {
       path = "/",
       { as, time, offline, allowDoubleTaps, ...options }: PhoneOptions = {},
     ) {
-      const storageState = as && signedInStorage(host.url, as);
+      const storageState = as && createStorageState(host.url, as);
       const context = await browser.newContext({ baseURL: host.url, storageState, ...options });
       contexts.push(context);
       const page = await context.newPage();

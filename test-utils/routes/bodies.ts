@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { NAMBA_STATION } from "@/services/map/geometry";
+import { createAttempt } from "@/test-utils/study";
 
 export function createPlanChanges() {
   const stop = {
@@ -45,16 +46,7 @@ export function createAttemptBatch(answeredAt: Date) {
   const answered_at = answeredAt.toISOString();
   return {
     since: 0,
-    attempts: [
-      {
-        id: randomUUID(),
-        mode: "reading",
-        word_id: 1,
-        correct: true,
-        answered_at,
-        as_guest: false,
-      },
-    ],
+    attempts: [createAttempt({ answered_at, as_guest: false })],
     summary: {
       id: randomUUID(),
       words: { 2: { miss_count: 1, correct_run: 0, last_missed_at: answered_at } },
