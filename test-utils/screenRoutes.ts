@@ -1,11 +1,15 @@
 import { readdirSync } from "node:fs";
 
-/** The pathname pattern of every screen file: "(tabs)/my/index.tsx" gives "/my". */
-export const SCREEN_ROUTES = readdirSync("app", { recursive: true, encoding: "utf8" })
-  .filter((file) => file.endsWith(".tsx") && !/_layout|\+not-found/.test(file))
-  .map((file) => "/" + file.replace(/\(\w+\)\//g, "").replace(/(\/?index)?\.tsx$/, ""))
-  .sort();
+/** The pathname pattern of every screen file in `directory`: "(tabs)/my/index.tsx" gives "/my". */
+function listRoutes(directory: string): string[] {
+  return readdirSync(directory, { recursive: true, encoding: "utf8" })
+    .filter((file) => file.endsWith(".tsx") && !/_layout|\+not-found/.test(file))
+    .map((file) => "/" + file.replace(/\(\w+\)\//g, "").replace(/(\/?index)?\.tsx$/, ""))
+    .sort();
+}
 
+export const SCREEN_ROUTES = listRoutes("app");
+export const TAB_STACK_ROUTES = listRoutes("app/(tabs)");
 export const TAB_ROUTES = ["/", "/places", "/community", "/learn", "/my"];
 
 /** Matches the not-found and error states. */

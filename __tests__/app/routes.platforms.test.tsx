@@ -5,13 +5,20 @@ import { getItemAsync } from "expo-secure-store";
 import { Platform } from "react-native";
 import { ScreenStackItem } from "react-native-screens";
 
+import { NativeTabBar } from "@/device/NativeTabBar";
 import { useAccountStore } from "@/stores/account/account";
 import { createPlan } from "@/stores/planner/planner";
 import { loadStores } from "@/stores/registry";
 import { createTrip } from "@/stores/trips/trips";
 import { renderApp } from "@/test-utils/renderApp";
 import { startSampleServer } from "@/test-utils/sampleServer/client";
-import { buildScreenUrl, FAILURE_TEXT, SCREEN_ROUTES, TAB_ROUTES } from "@/test-utils/screenRoutes";
+import {
+  buildScreenUrl,
+  FAILURE_TEXT,
+  SCREEN_ROUTES,
+  TAB_ROUTES,
+  TAB_STACK_ROUTES,
+} from "@/test-utils/screenRoutes";
 
 jest.mock("expo-crypto", () => jest.requireActual("@/test-utils/nodeCrypto"));
 jest.mock("expo-secure-store");
@@ -65,7 +72,9 @@ async function openRoute(route) {
   const planId = route === "/plan/[id]" ? createSamplePlan() : undefined;
   const tripId = /^\/(trip|expenses)\//.test(route) ? createSampleTrip() : undefined;
   const url = buildScreenUrl(route, { ...server.routeParams, tripId, planId });
-  renderApp(url, { apiUrl: server.url, crashReporter: { report: console.error } });
+  // The tabs take longer to render than a screen that covers them, and have cases of their own.
+  const TabBar = TAB_STACK_ROUTES.includes(route) ? NativeTabBar : () => null;
+  renderApp(url, { TabBar, apiUrl: server.url, crashReporter: { report: console.error } });
   await server.waitForRequests();
 }
 
