@@ -1,4 +1,5 @@
 import { fetchComments, fetchPosts, submitComment, submitSale } from "@/test-utils/community";
+import { uploadTestPhoto } from "@/test-utils/photos";
 
 import { expect, test } from "./support/fixtures";
 import { addPhotos } from "./support/photos";
@@ -44,9 +45,9 @@ test("a sale with photos is arranged in secret comments and marked sold", async 
 });
 
 test("a board requests only the thumbnail of a post's first photo", async ({ openApp, server }) => {
-  await publishSaleWithPhotos(
-    await openApp("/community?board=trade", { as: await server.newMember() }),
-  );
+  const seller = await server.newMember();
+  const photo_urls = [await uploadTestPhoto(seller), await uploadTestPhoto(seller)];
+  await submitSale(seller, { photo_urls });
   const phone = await openApp("/community");
   const photoUrls = new Set();
   phone.page.on("request", (request) => {

@@ -17,14 +17,9 @@ test.beforeEach(async ({ openApp, server }) => {
   await phone.field("이메일").waitFor();
 });
 
-test("the same member's sign-in keeps the draft", async () => {
+test("the same member's sign-in returns to the draft without its error", async () => {
   await phone.signIn(member.email);
   await expect(phone.field("제목")).toHaveValue(TITLE);
-});
-
-test("a sign-in clears the form's request to sign in", async () => {
-  await phone.signIn(member.email);
-  await phone.field("제목").waitFor();
   await expect(phone.text("로그인이 필요해요")).toBeHidden();
 });
 

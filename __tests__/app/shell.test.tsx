@@ -1,7 +1,9 @@
 import { init } from "@sentry/react-native";
-import { fireEvent, screen } from "expo-router/testing-library";
+import { Image } from "expo-image";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { startSentry } from "@/device/sentry";
+import { useAccountStore } from "@/stores/account/account";
 import { pressButton } from "@/test-utils/interactions";
 import { renderApp } from "@/test-utils/renderApp";
 
@@ -55,4 +57,23 @@ test.each([
 ])("%s shows the not-found screen", async (url) => {
   renderApp(url);
   expect(await screen.findByText("없는 화면이에요")).toBeVisible();
+});
+
+test.each([
+  { event: "a sign-out", previousId: "mina", nextId: null, clearCount: 1 },
+  { event: "another member's sign-in", previousId: "mina", nextId: "junho", clearCount: 1 },
+  { event: "a guest's sign-in", previousId: null, nextId: "mina", clearCount: 0 },
+])("$event clears the image caches $clearCount times", async (scenario) => {
+  const { previousId, nextId, clearCount } = scenario;
+  jest.spyOn(Image, "clearDiskCache");
+  jest.spyOn(Image, "clearMemoryCache");
+  renderApp("/my");
+  await screen.findByText("설정");
+  await act(async () => useAccountStore.setState({ dataOwnerId: previousId }));
+  jest.clearAllMocks();
+
+  await act(async () => useAccountStore.setState({ dataOwnerId: nextId }));
+
+  expect(Image.clearDiskCache).toHaveBeenCalledTimes(clearCount);
+  expect(Image.clearMemoryCache).toHaveBeenCalledTimes(clearCount);
 });

@@ -6,8 +6,8 @@ test("upcoming plans sort soonest first, ahead of past plans", () => {
   expect(sortedDates).toEqual(["2027-01-08", "2027-02-01", "2027-01-07", "2027-01-01"]);
 });
 
-test("shared text includes a stop's time and indented memo lines", () => {
+test("shared text has the title, the date, and a stop's time and indented memo lines", () => {
   const stops = [{ name: "구청", time: "09:30", memo: "여권\n재류카드" }];
   const text = formatPlanText({ title: "전입", date: "2027-01-08", stops });
-  expect(text).toContain("1. 09:30 구청\n   여권\n   재류카드");
+  expect(text).toBe("전입\n1월 8일 (금)\n\n1. 09:30 구청\n   여권\n   재류카드");
 });
