@@ -2,6 +2,19 @@ const expoPreset = require("jest-expo/jest-preset");
 
 const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
 
+/** Reading a global in Jest's sandbox calls into C++, so these become each module's own variables. */
+const sandboxInjectedGlobals = [
+  "Array",
+  "JSON",
+  "Math",
+  "Number",
+  "Object",
+  "Reflect",
+  "Set",
+  "String",
+  "Symbol",
+];
+
 /** Packages that ship only ES modules, which Jest has to compile. */
 const ESM_FOR_PHONE = ["@shopify/flash-list", "supercluster", "kdbush"];
 
@@ -20,6 +33,7 @@ function phoneProject(platform, filePattern) {
     setupFiles: ["<rootDir>/test-utils/nativeMocks.ts"],
     setupFilesAfterEnv: ["<rootDir>/test-utils/stackTraceLimit.ts"],
     moduleNameMapper,
+    sandboxInjectedGlobals,
     transform: { [SOURCE_PATTERN]: ["<rootDir>/test-utils/phoneTransformer.js", babelOptions] },
     transformIgnorePatterns: [
       ignoredPackages.replace("(?!(", `(?!(${ESM_FOR_PHONE.join("|")}|`),
@@ -45,6 +59,7 @@ module.exports = {
           "@react-native-async-storage/async-storage/jest/async-storage-mock",
         "^expo-crypto$": "<rootDir>/test-utils/nodeCrypto.ts",
       },
+      sandboxInjectedGlobals,
       transform: {
         "\\.m?[jt]s$": [
           "babel-jest",

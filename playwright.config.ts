@@ -6,6 +6,7 @@ export default defineConfig({
   testDir: "e2e",
   globalSetup: "./e2e/support/exportPreview.ts",
   fullyParallel: true,
+  workers: "100%",
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   timeout: 90_000,

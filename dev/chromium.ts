@@ -2,7 +2,8 @@ import type { LaunchOptions } from "@playwright/test";
 import { existsSync } from "node:fs";
 import path from "node:path";
 
-const PROGRAM_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+/** In order of preference. The headless shell has no browser UI, so it opens a page with less CPU. */
+const PROGRAM_NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 /** Each of these starts a renderer process for every browser context. */
 const PRELOADING_FEATURES = [

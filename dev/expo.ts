@@ -1,5 +1,6 @@
 import { type ChildProcess, spawn } from "node:child_process";
 import { once } from "node:events";
+import { availableParallelism } from "node:os";
 
 /** Keeps Expo's command line off the network, and from opening DevTools. */
 const OFFLINE = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" };
@@ -17,7 +18,12 @@ export function startExpo(
 
 /** Runs `expo export` with `args`, printing only its warnings and errors. */
 export async function runExpoExport(args: string[]): Promise<void> {
-  const [exitCode] = await once(startExpo(["export", ...args], {}, "ignore"), "exit");
+  // By default, Metro uses one of two cores.
+  const workerArgs = ["--max-workers", String(availableParallelism())];
+  const [exitCode] = await once(
+    startExpo(["export", ...workerArgs, ...args], {}, "ignore"),
+    "exit",
+  );
   if (exitCode !== 0) throw new Error(`"expo export ${args.join(" ")}" exited with ${exitCode}.`);
 }
 
