@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { createSessionEntries } from "@/dev/previewSession";
 import type { MemberCaller } from "@/dev/server/callers";
 import type { TestServer } from "@/test-utils/server";
 
@@ -9,11 +10,8 @@ export function createStorageState(
   origin: string,
   { token, call, inject, ...account }: MemberCaller,
 ) {
-  const stored = { version: 1, state: { account, dataOwnerId: account.id } };
-  const localStorage = [
-    { name: "token.active", value: token },
-    { name: "maido.account", value: JSON.stringify(stored) },
-  ];
+  const entries = Object.entries(createSessionEntries(token, account));
+  const localStorage = entries.map(([name, value]) => ({ name, value }));
   return { cookies: [], origins: [{ origin, localStorage }] };
 }
 
