@@ -54,7 +54,7 @@ jest.mock("@/device/buildSettings", () => ({
 // No request leaves these tests: each fails as it does with no network.
 axios.defaults.adapter = () => Promise.reject(new AxiosError("offline", AxiosError.ERR_NETWORK));
 jest.mock("@/services/chat/chatSocket", () => ({
-  createChatSocket: jest.fn(() => ({ connect() {}, disconnect() {} })),
+  createChatSocket: jest.fn(() => ({ connect() {}, disconnect() {}, setOpenChat() {} })),
 }));
 
 jest.mock("react-native/Libraries/Modal/Modal", () => jest.requireActual("./modalMock"));
