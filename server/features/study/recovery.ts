@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, sql } from "drizzle-orm";
+import { and, eq, gt, sql } from "drizzle-orm";
 
 import { DAY_MS } from "@/contract/japanTime";
 import type { StudySnapshot } from "@/contract/study";
@@ -12,6 +12,7 @@ import {
 import { listAnswers } from "@/contract/wordStats";
 import type { Context } from "@/server/context";
 import type { Database } from "@/server/infrastructure/database/connection";
+import { createLiteralLimit } from "@/server/infrastructure/database/preparedStatements";
 import { runRevisionTransaction } from "@/server/services/sync/revisions";
 
 import { clampProgress } from "./clamp";
@@ -56,7 +57,9 @@ async function addRecoveredTimes(tx: Database, userId: string, times: AnswerTime
         select answer_time from unnest(${correct_times} || ${miss_times}) as answer_time
         where answer_time = any(${recovered_times}) or ${addedTimes} @> to_jsonb(answer_time))`,
     })
-    .where(and(eq(user_id, userId), inArray(word_id, Object.keys(times).map(Number))));
+    .where(and(eq(user_id, userId), sql`${addedTimes} is not null`))
+    .prepare("add_recovered_times")
+    .execute();
 }
 
 /** Lists the answers in the word histories of `progress` that can still be ranked, oldest first. */
@@ -97,7 +100,9 @@ export function recoverProgress(
       .select()
       .from(quizAttempts)
       .where(and(eq(quizAttempts.user_id, userId), gt(quizAttempts.revision, snapshot.revision)))
-      .limit(MAX_REPLAYED_ATTEMPTS);
+      .limit(createLiteralLimit(MAX_REPLAYED_ATTEMPTS))
+      .prepare("attempts_after_revision")
+      .execute();
     const recentAttempts = listRecentAttempts(recovered, snapshot.last_guest_answer_time, now);
     const affected = mergeProgress([
       recovered,

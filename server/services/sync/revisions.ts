@@ -22,7 +22,12 @@ export interface Revisions {
 }
 
 export function readRevisionRanges(db: Database, userId: string): Promise<RevisionRange[]> {
-  return db.select().from(revisionRanges).where(eq(revisionRanges.user_id, userId));
+  return db
+    .select()
+    .from(revisionRanges)
+    .where(eq(revisionRanges.user_id, userId))
+    .prepare("revision_ranges")
+    .execute();
 }
 
 /** Returns the highest revision in `ranges` that is at most `revision`, or 0. */
@@ -66,7 +71,9 @@ export function runRevisionTransaction<Result>(
       .onConflictDoUpdate({
         target: [revisionRanges.user_id, revisionRanges.epoch],
         set: { last_revision: lastRevision },
-      });
+      })
+      .prepare("upsert_revision_range")
+      .execute();
     return result;
   });
 }
