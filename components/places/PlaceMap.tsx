@@ -114,7 +114,8 @@ const styles = StyleSheet.create({
     position: "absolute",
     top: GAP.md,
     left: GAP.md,
-    maxWidth: "92%",
+    // Stays clear of `LocateButton` on a 320-point screen.
+    maxWidth: "74%",
     minHeight: TOUCH_TARGET,
     paddingHorizontal: GAP.lg,
     borderRadius: RADIUS.capsule,
