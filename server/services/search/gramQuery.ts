@@ -2,7 +2,10 @@ import type { QueryTerm } from "@/content/glossary/exactTerms";
 import type { Spelling } from "@/content/glossary/spellings";
 import { getSoundKey } from "@/contract/soundKey";
 
-import { getKeyGrams, getSoundGram } from "./grams";
+import { getKeyGrams, getSoundGram, getSpacingGramSets } from "./grams";
+
+/** Each count of sets is another prepared statement, and a longer query has few candidates anyway. */
+const MAX_SPACING_SET_COUNT = 6;
 
 /**
  * A search as a conjunction, which PostgreSQL evaluates in one index scan. Given an OR of spellings,
@@ -38,10 +41,15 @@ function getAlternativeGramSets(term: QueryTerm): number[][] {
 }
 
 export function buildGramQuery(terms: QueryTerm[]): GramQuery {
+  const requiredSpellings = terms
+    .filter((term) => !hasAlternatives(term))
+    .flatMap(({ spellings }) => spellings);
+  const spacingGramSets = requiredSpellings.flatMap(({ key }) => getSpacingGramSets(key));
   return {
-    requiredGrams: terms
-      .filter((term) => !hasAlternatives(term))
-      .flatMap(({ spellings }) => spellings.flatMap(getSpellingGrams)),
-    alternativeGramSets: terms.filter(hasAlternatives).flatMap(getAlternativeGramSets),
+    requiredGrams: requiredSpellings.flatMap(getSpellingGrams),
+    alternativeGramSets: [
+      ...terms.filter(hasAlternatives).flatMap(getAlternativeGramSets),
+      ...spacingGramSets.slice(0, MAX_SPACING_SET_COUNT),
+    ],
   };
 }

@@ -5,7 +5,7 @@ import type { Database } from "@/server/infrastructure/database/connection";
 import { enqueue } from "@/server/infrastructure/jobs/queue";
 
 /** Raise it when `foldText`, `getSoundKey`, `listNounStems` or the grams change. */
-export const ANALYSIS_VERSION = 1;
+export const ANALYSIS_VERSION = 2;
 export const REINDEX_BATCH_SIZE = 100;
 
 /**
