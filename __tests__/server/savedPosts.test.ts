@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { deleteAccount } from "@/contract/account";
 import { blockMember } from "@/contract/blocks";
 import { deleteComment } from "@/contract/comments";
@@ -35,6 +37,25 @@ test("unsaving twice counts once", async () => {
 
 test("another viewer sees only the count", async () => {
   expect(await fetchPost(seller, params)).toMatchObject({ saved: false, save_count: 1 });
+});
+
+test("simultaneous reads each get their own post, as their own viewer sees it", async () => {
+  const reads = [
+    [seller, params.id],
+    [buyer, randomUUID()],
+    [buyer, params.id],
+    [buyer, olderPost.id],
+  ];
+  const responses = await Promise.all(
+    reads.map(([viewer, id]) => viewer.inject({ url: `/posts/${id}` })),
+  );
+  expect(responses.map(({ statusCode }) => statusCode)).toEqual([200, 404, 200, 200]);
+  expect(responses.map((response) => response.json())).toMatchObject([
+    { id: params.id, saved: false },
+    {},
+    { id: params.id, saved: true },
+    { id: olderPost.id, saved: false },
+  ]);
 });
 
 test("the last saved post is listed first", async () => {

@@ -4,6 +4,7 @@ import { z } from "zod";
 
 import { instantField } from "@/contract/fields";
 import { addResponseCheck } from "@/dev/server/responseCheck";
+import { JsonText } from "@/server/infrastructure/database/json";
 import { compileSerializer } from "@/server/infrastructure/http/serializer";
 
 const schema = z.object({ title: z.string(), meet_at: instantField.nullable() });
@@ -30,6 +31,17 @@ test("the serializer throws for a missing field", () => {
 test("the dev server's response check rejects a value that the serializer would coerce", async () => {
   const app = fastify().setSerializerCompiler(compileSerializer);
   app.get("/", { schema: { response: { 200: schema } } }, () => ({ title: null, meet_at: null }));
+  addResponseCheck(app);
+  expect((await app.inject("/")).statusCode).toBe(500);
+});
+
+test.each([
+  ["an undeclared field", { title: "제목", meet_at: null, email: "mina@example.com" }],
+  ["an instant in another format", { title: "제목", meet_at: "2027-01-09T19:00:00+09:00" }],
+])("the dev server's response check rejects JSON text with %s", async (_, payload) => {
+  const app = fastify().setSerializerCompiler(compileSerializer);
+  const json = new JsonText(JSON.stringify(payload));
+  app.get("/", { schema: { response: { 200: schema } } }, () => json);
   addResponseCheck(app);
   expect((await app.inject("/")).statusCode).toBe(500);
 });

@@ -98,3 +98,14 @@ test("a refused field is named", async () => {
     fields: { email: "이메일 주소를 확인해 주세요" },
   });
 });
+
+test("simultaneous requests each get the member of their own token", async () => {
+  const [first, leaver, second] = await Promise.all([1, 2, 3].map(() => server.newMember()));
+  await leaver.call(endSession);
+
+  const responses = await Promise.all(
+    [second, leaver, first, second].map((member) => member.inject({ url: getAccount.url })),
+  );
+  const memberIds = responses.map((response) => response.json().id);
+  expect(memberIds).toEqual([second.id, undefined, first.id, second.id]);
+});

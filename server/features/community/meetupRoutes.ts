@@ -7,6 +7,7 @@ import {
   listMyMeetups,
   MAX_LISTED_MEETUPS,
 } from "@/contract/meetups";
+import type { Post } from "@/contract/posts";
 import type { Context } from "@/server/context";
 import { createLiteralLimit } from "@/server/infrastructure/database/preparedStatements";
 import { ApiError } from "@/server/infrastructure/http/apiError";
@@ -82,7 +83,8 @@ export function registerMeetupRoutes(context: Context): void {
   });
 
   route(listAttendees, async ({ params: { id }, query: { cursor = 0 }, member }) => {
-    const meetup = await reader.getPost(id, member.id);
+    const { text } = await reader.getPost(id, member.id);
+    const meetup: Post = JSON.parse(text);
     if (meetup.author_id !== member.id && !meetup.attendance) throw new ApiError("forbidden");
     return toPage(await attendeesQuery.execute({ id, cursor, reader: member.id }));
   });

@@ -4,26 +4,32 @@ import type { z } from "zod";
 import type { Page } from "@/contract/paging";
 import type { postSummary } from "@/contract/posts";
 import type { Database } from "@/server/infrastructure/database/connection";
+import { buildJsonObject, type JsonText } from "@/server/infrastructure/database/json";
 import { createMemberPlaceholder } from "@/server/infrastructure/database/preparedStatements";
-import { PAGE_LIMIT, toPage } from "@/server/infrastructure/http/paging";
+import { PAGE_LIMIT, toJsonPage } from "@/server/infrastructure/http/paging";
 import { users } from "@/server/infrastructure/identity/tables";
 
 import { posts } from "./tables";
 import { countUnblockedComments } from "./visibility";
 
-export type SummaryRow = z.output<typeof postSummary> & { seq: number };
+type Summary = z.output<typeof postSummary>;
+export type SummaryPage = JsonText<Page<Summary>>;
+
+export interface SummaryRow {
+  seq: number;
+  json: JsonText<Summary>;
+}
 
 /** `values` fills `READER_PARAM` and the placeholders of the list's condition. */
 type PostList = (
   values: { reader: string | null; [name: string]: unknown },
   cursor?: number,
-) => Promise<Page<SummaryRow>>;
+) => Promise<SummaryPage>;
 
 export const READER_PARAM = createMemberPlaceholder("reader");
 
 export const SUMMARY_COLUMNS = {
   id: posts.id,
-  seq: posts.seq,
   board: posts.board,
   status: posts.status,
   author_id: users.id,
@@ -47,13 +53,15 @@ export const SUMMARY_COLUMNS = {
   updated_at: posts.updated_at,
 };
 
+const SUMMARY_JSON = buildJsonObject(SUMMARY_COLUMNS);
+
 /** Joins `users`. The stub of a deleted post has no author. */
 export const IS_SHOWN_AUTHOR = and(eq(users.id, posts.author_id), ne(posts.status, "deleted"));
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
 export function selectNewestPosts(db: Database, where: SQL | undefined, ...leadingOrder: SQL[]) {
   return db
-    .select(SUMMARY_COLUMNS)
+    .select({ seq: posts.seq, json: SUMMARY_JSON })
     .from(posts)
     .leftJoin(users, IS_SHOWN_AUTHOR)
     .where(where)
@@ -73,5 +81,5 @@ export function preparePostList(
   const where = and(condition, IS_BEFORE_CURSOR);
   const statement = selectNewestPosts(db, where, ...leadingOrder).prepare(name);
   return async (values, cursor = Number.MAX_SAFE_INTEGER) =>
-    toPage(await statement.execute({ ...values, cursor }));
+    toJsonPage(await statement.execute({ ...values, cursor }));
 }

@@ -1,60 +1,33 @@
 import { and, desc, eq, inArray, ne, sql } from "drizzle-orm";
 import type { z } from "zod";
 
-import type { Page } from "@/contract/paging";
-import type { AttendanceStatus, listPosts, postDetail } from "@/contract/posts";
+import type { listPosts } from "@/contract/posts";
 import type { Context } from "@/server/context";
-import { places } from "@/server/features/places/tables";
-import { IS_LISTED } from "@/server/features/places/visibility";
 import { createStatementCache } from "@/server/infrastructure/database/preparedStatements";
-import { ApiError } from "@/server/infrastructure/http/apiError";
-import { toPage } from "@/server/infrastructure/http/paging";
-import { users } from "@/server/infrastructure/identity/tables";
+import { toJsonPage } from "@/server/infrastructure/http/paging";
 
+import { createPostGetter, type PostGetter } from "./postDetail";
 import { buildPostFilter } from "./postFilters";
 import {
   IS_BEFORE_CURSOR,
-  IS_SHOWN_AUTHOR,
   preparePostList,
   READER_PARAM,
   selectNewestPosts,
-  SUMMARY_COLUMNS,
+  type SummaryPage,
   type SummaryRow,
 } from "./postQueries";
 import { postSearch } from "./postSearch";
-import { attendances, comments, posts, savedPosts } from "./tables";
-import { isPostListedFor, isPostLiveFor, mayOpenPost } from "./visibility";
+import { comments, posts } from "./tables";
+import { isPostListedFor, isPostLiveFor } from "./visibility";
 
 type ListQuery = z.output<typeof listPosts.query>;
 
 interface PostReader {
-  listPosts(query: ListQuery, reader: string | null): Promise<Page<SummaryRow>>;
-  listOwnPosts(reader: string, cursor?: number): Promise<Page<SummaryRow>>;
-  listCommentedPosts(reader: string, cursor?: number): Promise<Page<SummaryRow>>;
-  getPost(id: string, reader: string | null): Promise<z.output<typeof postDetail>>;
+  listPosts(query: ListQuery, reader: string | null): Promise<SummaryPage>;
+  listOwnPosts(reader: string, cursor?: number): Promise<SummaryPage>;
+  listCommentedPosts(reader: string, cursor?: number): Promise<SummaryPage>;
+  getPost: PostGetter;
 }
-
-const DETAIL_COLUMNS = {
-  ...SUMMARY_COLUMNS,
-  author_role: users.role,
-  body: posts.body,
-  hidden_reason: posts.hidden_reason,
-  employer_name: posts.employer_name,
-  employer_address: posts.employer_address,
-  employer_contact: posts.employer_contact,
-  job_duties: posts.job_duties,
-  workplace: posts.workplace,
-  place_id: places.id,
-  place_name: places.name,
-  waiting_count: posts.waiting_count,
-  // The counts spare most posts these two lookups.
-  attendance: sql<AttendanceStatus | null>`case when ${posts.attendee_count} > 0 then (
-    select ${attendances.status} from ${attendances}
-    where ${attendances.post_id} = ${posts.id} and ${attendances.user_id} = ${READER_PARAM}) end`,
-  saved: sql<boolean>`${posts.save_count} > 0 and exists (
-    select from ${savedPosts}
-    where ${savedPosts.post_id} = ${posts.id} and ${savedPosts.user_id} = ${READER_PARAM})`,
-};
 
 /** Pinned announcements have a list of their own. */
 const IS_IN_BOARD_LIST = sql`${isPostListedFor(READER_PARAM)}
@@ -79,23 +52,13 @@ export function createPostReader({ db, clock }: Context): PostReader {
     .where(and(eq(comments.author_id, READER_PARAM), ne(comments.status, "deleted")));
   const isCommented = and(inArray(posts.id, commentedPostIds), isPostListedFor(READER_PARAM));
   const listCommented = preparePostList(db, "posts_of_commenter", isCommented);
-  const detailQuery = db
-    .select(DETAIL_COLUMNS)
-    .from(posts)
-    .leftJoin(users, IS_SHOWN_AUTHOR)
-    .leftJoin(
-      places,
-      and(eq(places.id, posts.place_id), eq(places.owner_id, posts.author_id), IS_LISTED),
-    )
-    .where(and(eq(posts.id, sql.placeholder("id")), mayOpenPost(READER_PARAM)))
-    .prepare("post_by_id");
   const getSearchStatement = createStatementCache<SummaryRow>();
 
   // A filtered query is not prepared, because the best index depends on the filter's values.
   async function searchPosts(
     query: ListQuery & { q: string },
     reader: string | null,
-  ): Promise<Page<SummaryRow>> {
+  ): Promise<SummaryPage> {
     const { q, board, cursor } = query;
     const filter = buildPostFilter(query, clock.now());
     const matches = await postSearch.findMatches({ q, partition: board, cursor }, (search) => {
@@ -106,7 +69,12 @@ export function createPostReader({ db, clock }: Context): PostReader {
         : getSearchStatement(`search_posts_${search.variant}`, buildQuery);
       return statement.execute({ ...search.values, reader });
     });
-    return toPage(matches);
+    return toJsonPage(
+      matches.map(({ seq, json, missing_word }) => ({
+        seq,
+        json: missing_word ? json.addFields({ missing_word }) : json,
+      })),
+    );
   }
 
   return {
@@ -121,17 +89,13 @@ export function createPostReader({ db, clock }: Context): PostReader {
         IS_BEFORE_CURSOR,
         isPostLiveFor(READER_PARAM),
       );
-      return toPage(await selectNewestPosts(db, where).execute({ reader, cursor }));
+      return toJsonPage(await selectNewestPosts(db, where).execute({ reader, cursor }));
     },
 
     listOwnPosts: (reader, cursor) => listOwn({ reader }, cursor),
 
     listCommentedPosts: (reader, cursor) => listCommented({ reader }, cursor),
 
-    async getPost(id, reader) {
-      const [post] = await detailQuery.execute({ id, reader });
-      if (!post) throw new ApiError("not_found");
-      return post;
-    },
+    getPost: createPostGetter(db),
   };
 }

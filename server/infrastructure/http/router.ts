@@ -3,6 +3,7 @@ import type { z } from "zod";
 
 import type { Endpoint, InputPart } from "@/contract/endpoint";
 import { errorReply } from "@/contract/errors";
+import type { JsonText } from "@/server/infrastructure/database/json";
 import type { Member } from "@/server/infrastructure/identity/sessions";
 
 /** A request as its handler sees it: validated, and allowed by the endpoint's access rule. */
@@ -11,7 +12,9 @@ type HandlerInput<E extends Endpoint> = { [Part in keyof E & InputPart]: z.outpu
   request: FastifyRequest;
 };
 
-type HandlerResult<E extends Endpoint> = E extends { reply: infer Reply } ? z.output<Reply> : void;
+type HandlerResult<E extends Endpoint> = E extends { reply: infer Reply }
+  ? z.output<Reply> | JsonText<z.output<Reply>>
+  : void;
 
 export type Router = <E extends Endpoint>(
   endpoint: E,

@@ -1,6 +1,8 @@
 import buildSerializer, { type Schema } from "fast-json-stringify";
 import { z } from "zod";
 
+import { JsonText } from "@/server/infrastructure/database/json";
+
 /**
  * Compiles the zod response `schema` to a function that writes only its declared fields, in a third
  * of the time of `z.encode` and `JSON.stringify`. It coerces values instead of validating them.
@@ -16,5 +18,6 @@ export function compileSerializer({ schema }: { schema: z.ZodType }): (payload: 
       delete jsonSchema.exclusiveMaximum;
     },
   });
-  return buildSerializer(jsonSchema as Schema);
+  const serialize = buildSerializer(jsonSchema as Schema);
+  return (payload) => (payload instanceof JsonText ? payload.text : serialize(payload));
 }

@@ -3,7 +3,12 @@ import { randomBytes } from "node:crypto";
 
 import { DAY_MS, HOUR_MS } from "@/contract/japanTime";
 import type { Clock } from "@/server/infrastructure/clock";
+import {
+  createArrayPlaceholder,
+  createBatchedLookup,
+} from "@/server/infrastructure/database/batching";
 import type { Database } from "@/server/infrastructure/database/connection";
+import { createLiteralLimit } from "@/server/infrastructure/database/preparedStatements";
 import { digest } from "@/server/infrastructure/digest";
 
 import { sessions, type User, users } from "./tables";
@@ -24,16 +29,33 @@ export async function openSession(db: Database, userId: string, now: Date): Prom
   return token;
 }
 
+/** Has no cache, so that a sign-out or a suspension applies at once on every server. */
 export function createMemberFinder(db: Database, clock: Clock): MemberFinder {
-  const byToken = db
-    .select({ ...getTableColumns(users), session_id: sessions.id, used: sessions.last_used_at })
+  // The limit keeps this a subquery, which runs on the indexes once for each lookup.
+  const sessionMember = db
+    .select({
+      ...getTableColumns(users),
+      session_id: sql<string>`${sessions.id}`.as("session_id"),
+      used: sessions.last_used_at,
+    })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.user_id))
-    .where(eq(sessions.token_hash, sql.placeholder("hash")))
-    .prepare("member_by_token");
+    .where(eq(sessions.token_hash, sql`lookups.token_hash`))
+    .limit(createLiteralLimit(1))
+    .as("member");
+  const tokenHashesParam = createArrayPlaceholder("tokenHashes", "text");
+  const statement = db
+    .select()
+    .from(sql`unnest(${tokenHashesParam}) with ordinality as lookups(token_hash)`)
+    .leftJoinLateral(sessionMember, sql`true`)
+    .orderBy(sql`lookups.ordinality`)
+    .prepare("members_by_token");
+  const findByTokenHash = createBatchedLookup((tokenHashes: readonly string[]) =>
+    statement.execute({ tokenHashes }),
+  );
 
   return async (token) => {
-    const [member] = await byToken.execute({ hash: digest(token) });
+    const { member } = await findByTokenHash(digest(token));
     if (!member) return null;
     const now = clock.now();
     const idle = now.getTime() - member.used.getTime();
