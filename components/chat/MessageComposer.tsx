@@ -1,13 +1,10 @@
 import { type ReactNode, useRef, useState } from "react";
-import { Platform, StyleSheet, type TextInput } from "react-native";
+import { Platform, type TextInput } from "react-native";
 import { z } from "zod";
 
 import { Chip, ChipBar } from "@/components/ui/Chip";
-import { ComposerInput } from "@/components/ui/ComposerInput";
-import { FieldError } from "@/components/ui/Footnote";
+import { Composer } from "@/components/ui/Composer";
 import { IconButton } from "@/components/ui/IconButton";
-import { Inline } from "@/components/ui/Inline";
-import { GAP } from "@/constants/spacing";
 import { messageBodyField } from "@/contract/chats";
 import { PHOTO_LIMIT } from "@/contract/photos";
 import { usePushPermission } from "@/hooks/notices/usePushPermission";
@@ -50,7 +47,7 @@ export function MessageComposer({
     onSubmit({ body }) {
       if (body) sendMessage(body);
       form.resetForm({ values: EMPTY_DRAFT });
-      // The iOS Korean keyboard re-inserts its composing syllable into an input that is only cleared.
+      // Only the iOS Korean keyboard needs a new `inputKey`.
       if (Platform.OS === "ios" && input.current?.isFocused())
         setRemountCount((count) => count + 1);
     },
@@ -72,38 +69,11 @@ export function MessageComposer({
           ))}
         </ChipBar>
       )}
-      <FieldError message={form.errors.body} />
-      <Inline gap={GAP.sm} style={styles.inputRow}>
-        <IconButton
-          icon="photo"
-          label="사진 보내기"
-          ink="muted"
-          ground="fill"
-          onPress={showPhotoMenu}
-        />
-        <ComposerInput
-          key={remountCount}
-          ref={input}
-          autoFocus={remountCount > 0}
-          aria-label="메시지"
-          placeholder="메시지 보내기"
-          value={form.values.body}
-          onChangeText={(text) => void form.setFieldValue("body", text)}
-        />
-        <IconButton
-          icon="send"
-          label="보내기"
-          ink="onSolid"
-          ground="solid"
-          repeatable
-          disabled={form.values.body.trim() === ""}
-          onPress={form.submitForm}
-        />
-      </Inline>
+      <Composer ref={input} inputKey={remountCount} autoFocus={remountCount > 0} aria-label="메시지" placeholder="메시지 보내기" value={form.values.body} error={form.errors.body}
+leading={<IconButton icon="photo" label="사진 보내기" ink="muted" ground="fill" onPress={showPhotoMenu} />}
+onChangeText={(text) => void form.setFieldValue("body", text)} onSend={form.submitForm} />
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  inputRow: { alignItems: "flex-end" },
-});
+

@@ -1,8 +1,8 @@
 import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
 import { AccessibilityInfo, StyleSheet, type TextInput } from "react-native";
 
-import { ComposerInput } from "@/components/ui/ComposerInput";
-import { FieldError, Footnote } from "@/components/ui/Footnote";
+import { Composer } from "@/components/ui/Composer";
+import { Footnote } from "@/components/ui/Footnote";
 import { IconButton } from "@/components/ui/IconButton";
 import { Inline } from "@/components/ui/Inline";
 import { GAP } from "@/constants/spacing";
@@ -32,7 +32,6 @@ function formatReaders(nicknames: string[]): string {
 export function CommentBox({ post, writerNickname, ref, onSubmitted }: CommentBoxProps): ReactNode {
   const input = useRef<TextInput>(null);
   const commentLabel = getCommentLabel(post);
-  // Remounts the input after each submit: an IME re-inserts its composing syllable into a cleared one.
   const [submitCount, setSubmitCount] = useState(0);
   const form = useCommentForm(post.id, (commentId) => {
     setSubmitCount((count) => count + 1);
@@ -41,7 +40,6 @@ export function CommentBox({ post, writerNickname, ref, onSubmitted }: CommentBo
     onSubmitted(commentId);
   });
   const { body, secret, replyTo } = form.values;
-  const isEmpty = body.trim() === "";
   const readers = listSecretReaders(writerNickname, post.author_nickname, replyTo);
 
   useImperativeHandle(ref, () => ({
@@ -62,8 +60,17 @@ export function CommentBox({ post, writerNickname, ref, onSubmitted }: CommentBo
     void form.submitForm();
   }
 
-  return (
-    <>
+  const secretButton = post.board !== "qa" && (
+          <IconButton
+            icon={secret ? "lock" : "lockOpen"}
+            label={secret ? "비밀 댓글 끄기" : "비밀 댓글로 쓰기"}
+            ink={secret ? "tint" : "muted"}
+            ground={secret ? "tintSoft" : "fill"}
+            disabled={form.isSubmitting}
+            onPress={toggleSecret}
+          />);
+
+return (<>
       {replyTo && (
         <Inline style={styles.replyingTo}>
           <Footnote bold style={styles.fill}>
@@ -79,37 +86,11 @@ export function CommentBox({ post, writerNickname, ref, onSubmitted }: CommentBo
         </Inline>
       )}
       {secret && <Footnote>{formatReaders(readers)}</Footnote>}
-      <FieldError message={isEmpty ? undefined : (form.errors.body ?? form.status)} />
-      <Inline gap={GAP.sm} style={styles.inputRow}>
-        {post.board !== "qa" && (
-          <IconButton
-            icon={secret ? "lock" : "lockOpen"}
-            label={secret ? "비밀 댓글 끄기" : "비밀 댓글로 쓰기"}
-            ink={secret ? "tint" : "muted"}
-            ground={secret ? "tintSoft" : "fill"}
-            disabled={form.isSubmitting}
-            onPress={toggleSecret}
-          />
-        )}
-        <ComposerInput
-          key={submitCount}
-          ref={input}
-          aria-label={`${commentLabel} 쓰기`}
-          placeholder={`${secret ? "비밀 " : ""}${replyTo ? "답글" : commentLabel} 쓰기`}
-          readOnly={form.isSubmitting}
-          value={body}
-          onChangeText={(text) => void form.setFieldValue("body", text)}
-        />
-        <IconButton
-          icon="send"
-          label="보내기"
-          ink="onSolid"
-          ground="solid"
-          busy={form.isSubmitting}
-          disabled={isEmpty || (secret && readers.length === 0)}
-          onPress={submitComment}
-        />
-      </Inline>
+      <Composer ref={input} inputKey={submitCount} aria-label={`${commentLabel} 쓰기`}
+placeholder={`${secret ? "비밀 " : ""}${replyTo ? "답글" : commentLabel} 쓰기`} value={body}
+error={body.trim() === "" ? undefined : (form.errors.body ?? form.status)}
+leading={secretButton} isSending={form.isSubmitting} isSendDisabled={secret && readers.length === 0}
+onChangeText={(text) => void form.setFieldValue("body", text)} onSend={submitComment} />
     </>
   );
 }
@@ -117,5 +98,5 @@ export function CommentBox({ post, writerNickname, ref, onSubmitted }: CommentBo
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   replyingTo: { marginVertical: -GAP.md },
-  inputRow: { alignItems: "flex-end" },
+  
 });

@@ -45,39 +45,26 @@ export function OwnPosts({ header }: ListProps): ReactNode {
   );
 }
 
-export function CommentedPosts({ header }: ListProps): ReactNode {
-  const pages = useApiPages(listCommentedPosts, { query: {} }, { staleTime: 0 });
-  return (
-    <PagedList
-      pages={pages}
-      header={header}
-      empty={
-        <EmptyState
-          icon="comment"
-          title="아직 댓글 단 글이 없어요"
-          message="댓글이나 답변을 남기면 그 글을 여기에 모아 드려요"
-        />
-      }
-      renderRow={(post) => <PostRow post={post} showsBoard />}
-    />
-  );
-}
+const COLLECTIONS = {
+  commented: {
+    endpoint: listCommentedPosts,
+    icon: "comment",
+    title: "아직 댓글 단 글이 없어요",
+    message: "댓글이나 답변을 남기면 그 글을 여기에 모아 드려요",
+  },
+  saved: {
+    endpoint: listSavedPosts,
+    icon: "bookmark",
+    title: "아직 저장한 글이 없어요",
+    message: "글 위의 책갈피를 눌러 저장해 보세요. 물건은 가격이 내려가면 알려 드려요",
+  },
+} as const;
 
-export function SavedPosts({ header }: ListProps): ReactNode {
-  const pages = useApiPages(listSavedPosts, { query: {} });
+export function CollectedPosts({ name, header }: ListProps & { name: keyof typeof COLLECTIONS }): ReactNode {
+  const { endpoint, ...emptyState } = COLLECTIONS[name];
+  const pages = useApiPages(endpoint, { query: {} }, { staleTime: 0 });
   return (
-    <PagedList
-      pages={pages}
-      header={header}
-      empty={
-        <EmptyState
-          icon="bookmark"
-          title="아직 저장한 글이 없어요"
-          message="글 위의 책갈피를 눌러 저장해 보세요. 물건은 가격이 내려가면 알려 드려요"
-        />
-      }
-      renderRow={(post) => <PostRow post={post} showsBoard />}
-    />
+    <PagedList pages={pages} header={header} empty={<EmptyState {...emptyState} />} renderRow={(post) => <PostRow post={post} showsBoard />} />
   );
 }
 

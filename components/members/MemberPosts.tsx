@@ -4,11 +4,9 @@ import { PostRow } from "@/components/community/PostRow";
 import { PagedList } from "@/components/ui/PagedList";
 import { Segments } from "@/components/ui/Segments";
 import { EmptyState } from "@/components/ui/States";
-import { listBlocks, unblockMember } from "@/contract/blocks";
 import { listMemberPosts, type MemberList, type MemberProfile } from "@/contract/members";
-import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useApiPages } from "@/hooks/api/useApiPages";
-import { COMMUNITY_QUERIES } from "@/services/api/queryGroups";
+import { useUnblockMember } from "@/hooks/reports/useUnblockMember";
 
 import { MemberCard } from "./MemberCard";
 
@@ -40,9 +38,7 @@ export function MemberPosts({ member }: { member: MemberProfile }): ReactNode {
   const [list, setList] = useState<MemberList>("posts");
   const params = { id: member.id };
   const pages = useApiPages(listMemberPosts, { params, query: { list } }, { staleTime: 0 });
-  const unblockMutation = useApiMutation(unblockMember, {
-    refreshes: [...COMMUNITY_QUERIES, listBlocks],
-  });
+  const unblockMutation = useUnblockMember();
   return (
     <PagedList
       pages={pages}

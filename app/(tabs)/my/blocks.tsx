@@ -6,20 +6,15 @@ import { PagedList } from "@/components/ui/PagedList";
 import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { EmptyState } from "@/components/ui/States";
-import { listBlocks, unblockMember } from "@/contract/blocks";
+import { listBlocks } from "@/contract/blocks";
 import { japanDate } from "@/contract/japanTime";
-import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useApiPages } from "@/hooks/api/useApiPages";
-import { COMMUNITY_QUERIES } from "@/services/api/queryGroups";
+import { useUnblockMember } from "@/hooks/reports/useUnblockMember";
 import { formatDate } from "@/services/ui/format";
-import { showToast } from "@/stores/ui/toast";
 
 function BlockedMembers(): ReactNode {
   const pages = useApiPages(listBlocks, { query: {} });
-  const unblockMutation = useApiMutation(unblockMember, {
-    refreshes: [...COMMUNITY_QUERIES, listBlocks],
-    onSuccess: () => showToast("차단을 풀었어요"),
-  });
+  const unblockMutation = useUnblockMember();
   return (
     <PagedList
       pages={pages}
