@@ -11,7 +11,7 @@ const JPEG = { format: SaveFormat.JPEG, compress: 0.85 };
 const PHOTO_DIRECTORY = "picked-photos/";
 
 /** Copies `uri` out of the picker's cache, which the system may purge, and returns its address. */
-async function copyToDocuments({ uri }: ImagePicker.ImagePickerAsset): Promise<string> {
+async function copyToDocuments({ uri }: { uri: string }): Promise<string> {
   new Directory(Paths.document, PHOTO_DIRECTORY).create({ idempotent: true });
   const cachedFile = new File(uri);
   const address = PHOTO_DIRECTORY + randomUUID() + cachedFile.extension;
@@ -21,6 +21,19 @@ async function copyToDocuments({ uri }: ImagePicker.ImagePickerAsset): Promise<s
 
 function resolveUri(address: string): string {
   return address.startsWith(PHOTO_DIRECTORY) ? new File(Paths.document, address).uri : address;
+}
+
+/**
+ * expo-image-picker has no pending result after a process kill, which skips `onDestroy`. The camera
+ * app still writes its shot to the empty file that was created for it in the picker's cache.
+ */
+function listCameraFiles(modifiedSince: number): File[] {
+  const directory = new Directory(Paths.cache, "ImagePicker");
+  if (!directory.exists) return [];
+  return directory
+    .list()
+    .filter((entry) => entry instanceof File)
+    .filter(({ size, lastModified }) => size > 0 && (lastModified ?? 0) >= modifiedSince);
 }
 
 export const photoPicker = {
@@ -44,10 +57,10 @@ export const photoPicker = {
     return Promise.all((assets ?? []).map(copyToDocuments));
   },
 
-  async recoverPhotos() {
+  async recoverPhotos(launchedAt) {
     const result = await ImagePicker.getPendingResultAsync();
     const assets = result && "assets" in result ? result.assets : null;
-    return Promise.all((assets ?? []).map(copyToDocuments));
+ return Promise.all((assets ?? listCameraFiles(launchedAt)).map(copyToDocuments));
   },
 
   async shrink(address) {

@@ -1,3 +1,4 @@
+import { pressAlertButton } from "@/test-utils/nativeControls";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { FlashList } from "@shopify/flash-list";
 import axios from "axios";
@@ -206,24 +207,43 @@ describe("photos", () => {
     expect(screen.queryAllByLabelText("사진 1 지우기").length).toBe(photoCount);
   });
 
-  test.each([
-    ["/compose", 1],
-    ["/compose?board=trade", 0],
-  ])(
-    "after /compose was destroyed under the camera, %s recovers %d photos",
-    async (url, photoCount) => {
-      ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
-      ImagePicker.launchCameraAsync.mockReturnValue(new Promise(() => undefined));
-      await launchApp("/compose");
-      fireEvent.press(screen.getByLabelText("사진 촬영"));
-      await advanceTime(1000);
-      screen.unmount();
+  async function killAppDuringCamera() {
+    ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+    ImagePicker.launchCameraAsync.mockReturnValue(new Promise(() => undefined));
+    await launchApp("/compose");
+    fireEvent.press(screen.getByLabelText("사진 촬영"));
+    await advanceTime(1000);
+    screen.unmount();
+    mockPickerResult(ImagePicker.getPendingResultAsync);
+  }
 
-      mockPickerResult(ImagePicker.getPendingResultAsync);
-      await launchApp(url);
-      expect(screen.queryAllByLabelText("사진 1 지우기").length).toBe(photoCount);
-    },
-  );
+  test("the compose form of any board offers the shot of a killed one", async () => {
+    await killAppDuringCamera();
+    await launchApp("/compose?board=trade");
+    expect(screen.queryAllByLabelText("사진 1 지우기").length).toBe(0);
+    await pressAlertButton("올리기");
+    expect(screen.queryAllByLabelText("사진 1 지우기").length).toBe(1);
+  });
+
+  test("another screen leaves the shot of a killed compose form pending", async () => {
+    await killAppDuringCamera();
+    await launchApp("/register-place");
+    expect(screen.getByLabelText("사진 촬영")).toBeOnTheScreen();
+    expect(ImagePicker.getPendingResultAsync).not.toHaveBeenCalled();
+  });
+
+  test("without a pending result, only the file that the camera wrote is recovered", async () => {
+    const directory = new Directory(Paths.cache, "ImagePicker");
+    directory.create();
+    new File(directory, "earlier.jpg").write("earlier shot");
+    const shot = new File(directory, "shot.jpg");
+    shot.write("new shot");
+    new File(directory, "cancelled.jpg").create();
+    ImagePicker.getPendingResultAsync.mockResolvedValue(null);
+    const addresses = await photoPicker.recoverPhotos(shot.lastModified);
+    const files = addresses.map((address) => new File(photoPicker.resolveUri(address)));
+    expect(files.map((file) => file.textSync())).toEqual(["new shot"]);
+  });
 });
 
 test("sharing a plan as text opens the share sheet with its stops", async () => {

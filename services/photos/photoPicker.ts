@@ -9,8 +9,8 @@ export interface PhotoPicker {
   requestCameraPermission(): Promise<boolean>;
   /** Opens the camera, and resolves to one address, or to none if cancelled. */
   takePhoto(): Promise<string[]>;
-  /** Resolves once to the photos of a `pick` or `takePhoto` during which Android destroyed the activity. */
-  recoverPhotos(): Promise<string[]>;
+  /** Resolves to the photos of a `pick` or `takePhoto` at `launchedAt`, during which Android killed the app. */
+  recoverPhotos(launchedAt: number): Promise<string[]>;
   /** Returns the URI that displays `address`. Any other URI or URL is returned unchanged. */
   resolveUri(address: string): string;
   /** A picked photo as a JPEG no larger than the server keeps. */
