@@ -60,7 +60,7 @@ export const photoPicker = {
   async recoverPhotos(launchedAt) {
     const result = await ImagePicker.getPendingResultAsync();
     const assets = result && "assets" in result ? result.assets : null;
- return Promise.all((assets ?? listCameraFiles(launchedAt)).map(copyToDocuments));
+    return Promise.all((assets ?? listCameraFiles(launchedAt)).map(copyToDocuments));
   },
 
   async shrink(address) {

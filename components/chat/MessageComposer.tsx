@@ -69,11 +69,26 @@ export function MessageComposer({
           ))}
         </ChipBar>
       )}
-      <Composer ref={input} inputKey={remountCount} autoFocus={remountCount > 0} aria-label="메시지" placeholder="메시지 보내기" value={form.values.body} error={form.errors.body}
-leading={<IconButton icon="photo" label="사진 보내기" ink="muted" ground="fill" onPress={showPhotoMenu} />}
-onChangeText={(text) => void form.setFieldValue("body", text)} onSend={form.submitForm} />
+      <Composer
+        ref={input}
+        inputKey={remountCount}
+        autoFocus={remountCount > 0}
+        aria-label="메시지"
+        placeholder="메시지 보내기"
+        value={form.values.body}
+        error={form.errors.body}
+        leading={
+          <IconButton
+            icon="photo"
+            label="사진 보내기"
+            ink="muted"
+            ground="fill"
+            onPress={showPhotoMenu}
+          />
+        }
+        onChangeText={(text) => void form.setFieldValue("body", text)}
+        onSend={form.submitForm}
+      />
     </>
   );
 }
-
-

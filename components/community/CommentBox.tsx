@@ -61,16 +61,18 @@ export function CommentBox({ post, writerNickname, ref, onSubmitted }: CommentBo
   }
 
   const secretButton = post.board !== "qa" && (
-          <IconButton
-            icon={secret ? "lock" : "lockOpen"}
-            label={secret ? "비밀 댓글 끄기" : "비밀 댓글로 쓰기"}
-            ink={secret ? "tint" : "muted"}
-            ground={secret ? "tintSoft" : "fill"}
-            disabled={form.isSubmitting}
-            onPress={toggleSecret}
-          />);
+    <IconButton
+      icon={secret ? "lock" : "lockOpen"}
+      label={secret ? "비밀 댓글 끄기" : "비밀 댓글로 쓰기"}
+      ink={secret ? "tint" : "muted"}
+      ground={secret ? "tintSoft" : "fill"}
+      disabled={form.isSubmitting}
+      onPress={toggleSecret}
+    />
+  );
 
-return (<>
+  return (
+    <>
       {replyTo && (
         <Inline style={styles.replyingTo}>
           <Footnote bold style={styles.fill}>
@@ -86,11 +88,19 @@ return (<>
         </Inline>
       )}
       {secret && <Footnote>{formatReaders(readers)}</Footnote>}
-      <Composer ref={input} inputKey={submitCount} aria-label={`${commentLabel} 쓰기`}
-placeholder={`${secret ? "비밀 " : ""}${replyTo ? "답글" : commentLabel} 쓰기`} value={body}
-error={body.trim() === "" ? undefined : (form.errors.body ?? form.status)}
-leading={secretButton} isSending={form.isSubmitting} isSendDisabled={secret && readers.length === 0}
-onChangeText={(text) => void form.setFieldValue("body", text)} onSend={submitComment} />
+      <Composer
+        ref={input}
+        inputKey={submitCount}
+        aria-label={`${commentLabel} 쓰기`}
+        placeholder={`${secret ? "비밀 " : ""}${replyTo ? "답글" : commentLabel} 쓰기`}
+        value={body}
+        error={body.trim() === "" ? undefined : (form.errors.body ?? form.status)}
+        leading={secretButton}
+        isSending={form.isSubmitting}
+        isSendDisabled={secret && readers.length === 0}
+        onChangeText={(text) => void form.setFieldValue("body", text)}
+        onSend={submitComment}
+      />
     </>
   );
 }
@@ -98,5 +108,4 @@ onChangeText={(text) => void form.setFieldValue("body", text)} onSend={submitCom
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   replyingTo: { marginVertical: -GAP.md },
-  
 });

@@ -60,11 +60,19 @@ const COLLECTIONS = {
   },
 } as const;
 
-export function CollectedPosts({ name, header }: ListProps & { name: keyof typeof COLLECTIONS }): ReactNode {
+export function CollectedPosts({
+  name,
+  header,
+}: ListProps & { name: keyof typeof COLLECTIONS }): ReactNode {
   const { endpoint, ...emptyState } = COLLECTIONS[name];
   const pages = useApiPages(endpoint, { query: {} }, { staleTime: 0 });
   return (
-    <PagedList pages={pages} header={header} empty={<EmptyState {...emptyState} />} renderRow={(post) => <PostRow post={post} showsBoard />} />
+    <PagedList
+      pages={pages}
+      header={header}
+      empty={<EmptyState {...emptyState} />}
+      renderRow={(post) => <PostRow post={post} showsBoard />}
+    />
   );
 }
 

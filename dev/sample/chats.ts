@@ -19,6 +19,25 @@ interface SampleChat {
 
 const SAMPLE_CHATS: SampleChat[] = [
   {
+    board: "job",
+    author: "sora",
+    visitor: "mina",
+    messages: [
+      ["mina", 60, "안녕하세요, 목요일 오후에 면접 볼 수 있어요."],
+      ["sora", 55, "3시에 오세요. 길을 못 찾으면 06-0000-0000으로 전화 주세요."],
+    ],
+  },
+  {
+    board: "trade",
+    author: "jiwon",
+    visitor: "mina",
+    messages: [
+      ["mina", 1500, "안녕하세요, 아직 있나요?"],
+      ["jiwon", 1490, "네. 예약금 1,000엔을 먼저 송금해 주실 수 있나요?"],
+      ["mina", 1480, "만나서 보고 드릴게요."],
+    ],
+  },
+  {
     board: "meetup",
     author: "taeyang",
     visitor: "mina",

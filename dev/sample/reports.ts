@@ -1,3 +1,4 @@
+import { blockMember } from "@/contract/blocks";
 import { createComment } from "@/contract/comments";
 import { MINUTE_MS } from "@/contract/japanTime";
 import { createPost } from "@/contract/posts";
@@ -5,7 +6,7 @@ import { createReport } from "@/contract/reports";
 
 import type { SampleContext } from "./load";
 
-/** Fills the report queue with one post and one comment. */
+/** Fills the report queue with one post and one comment, and blocks the post's author. */
 export async function loadSampleReports({ members, clock }: SampleContext): Promise<void> {
   const { seojun, mina, hana, junho } = members;
   clock.set(Date.now() - 20 * MINUTE_MS);
@@ -24,6 +25,7 @@ export async function loadSampleReports({ members, clock }: SampleContext): Prom
   const postTarget = { target_type: "post", target_id: post.id } as const;
   await mina.call(createReport, { body: { ...postTarget, reason: "사기가 의심돼요" } });
   await hana.call(createReport, { body: { ...postTarget, reason: "되팔 수 없는 표예요" } });
+  await hana.call(blockMember, { params: { id: seojun.id } });
   await seojun.call(createReport, {
     body: { target_type: "comment", target_id: comment.id, reason: "욕설이나 혐오 표현이 있어요" },
   });

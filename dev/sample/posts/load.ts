@@ -3,10 +3,12 @@ import { createComment, markHelpful } from "@/contract/comments";
 import type { EndpointInput } from "@/contract/endpoint";
 import { HOUR_MS, inJapan, MINUTE_MS } from "@/contract/japanTime";
 import { attendMeetup } from "@/contract/meetups";
+import { listMyPlaces } from "@/contract/places";
 import { createPost, selectAnswer, updatePost } from "@/contract/posts";
 import { savePost } from "@/contract/savedPosts";
 import type { SampleContext } from "@/dev/sample/load";
 import { uploadIllustration } from "@/dev/sample/photos";
+import type { MemberCaller } from "@/dev/server/callers";
 
 import { drawScene } from "./illustrations";
 import { SAMPLE_JOBS } from "./jobs";
@@ -25,18 +27,20 @@ const TRADE_ANNOUNCEMENT = {
   body: "물건을 보기 전에 돈을 먼저 보내 달라고 하면 거래를 멈추고 신고해 주세요.",
 } as const;
 
-/** Creates the post with its comments and returns its id. */
 async function createThread(
   { members, clock }: SampleContext,
   {
     author,
     comments = [],
     savedBy = [],
+    attendees = [],
+    changes,
     ...content
   }: SamplePost & EndpointInput<typeof createPost>["body"],
-): Promise<string> {
+): Promise<void> {
   const post = await members[author].call(createPost, { body: content });
   const params = { id: post.id };
+  for (const attendee of attendees) await members[attendee].call(attendMeetup, { params });
   let previousCommentId: string | undefined;
   for (const [commenter, body, { secret, isReply, isSelected, helpfulTo = [] } = {}] of comments) {
     clock.advance(COMMENT_INTERVAL_MS);
@@ -52,36 +56,50 @@ async function createThread(
     previousCommentId = comment.id;
   }
   for (const saver of savedBy) await members[saver].call(savePost, { params });
-  return post.id;
+  if (changes) await members[author].call(updatePost, { params, body: changes });
 }
 
 async function createSale(
   context: SampleContext,
-  { illustration, trade_status, ...sale }: SampleSale,
+  { illustration, ...sale }: SampleSale,
 ): Promise<void> {
   const seller = context.members[sale.author];
   const photo_urls = illustration
     ? [await uploadIllustration(seller, drawScene(illustration))]
     : [];
-  const id = await createThread(context, { ...sale, board: "trade", photo_urls });
-  if (trade_status) await seller.call(updatePost, { params: { id }, body: { trade_status } });
+  await createThread(context, { ...sale, board: "trade", photo_urls });
 }
 
-async function createJob(context: SampleContext, { closed, ...job }: SampleJob): Promise<void> {
-  const id = await createThread(context, { ...job, board: "job" });
-  if (closed)
-    await context.members[job.author].call(updatePost, { params: { id }, body: { closed } });
+async function getEmployerFields(
+  owner: MemberCaller,
+): Promise<Partial<SampleJob> & { place_id: string }> {
+  const { items } = await owner.call(listMyPlaces, { query: {} });
+  const place = items.findLast(
+    ({ status, category }) => status === "verified" && category === "restaurant",
+  );
+  if (!place?.phone) throw new Error(`Member ${owner.id} has no verified restaurant with a phone.`);
+  const { id, name, address, phone } = place;
+  return {
+    place_id: id,
+    workplace: name,
+    employer_name: name,
+    employer_address: address,
+    employer_contact: phone,
+  };
+}
+
+async function createJob(context: SampleContext, { linksPlace, ...job }: SampleJob): Promise<void> {
+  const employerFields = linksPlace && (await getEmployerFields(context.members[job.author]));
+  await createThread(context, { ...job, ...employerFields, board: "job" });
 }
 
 async function createMeetup(
   context: SampleContext,
-  { schedule, attendees = [], ...meetup }: SampleMeetup,
+  { schedule, ...meetup }: SampleMeetup,
 ): Promise<void> {
   const nextWeek = inJapan(Date.now()).add(1, "week");
   const meet_at = nextWeek.day(schedule.weekday).hour(schedule.hour).startOf("hour").toISOString();
-  const id = await createThread(context, { ...meetup, board: "meetup", meet_at });
-  for (const attendee of attendees)
-    await context.members[attendee].call(attendMeetup, { params: { id } });
+  await createThread(context, { ...meetup, board: "meetup", meet_at });
 }
 
 /** Each board's samples are ordered newest first. Boards are interleaved so `seq` follows time. */

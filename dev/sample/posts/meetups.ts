@@ -5,12 +5,14 @@ export const SAMPLE_MEETUPS: SampleMeetup[] = [
     author: "seojun",
     title: "오사카성 한 바퀴 같이 뛰어요",
     body: "이야기할 수 있는 속도로 5km만 뛰어요. 끝나고 커피 한잔해요.",
-    meet_place: "모리노미야역 앞 분수",
+    meet_place: "오사카조코엔역 개찰구",
+    changes: { meet_place: "모리노미야역 앞 분수" },
     schedule: { weekday: 6, hour: 8 },
     attendees: ["mina", "taeyang"],
     comments: [
       ["mina", "완전 초보도 괜찮나요?"],
       ["seojun", "힘들면 같이 걸어요. 편하게 오세요.", { isReply: true }],
+      ["seojun", "코스는 https://example.com/course에서 미리 보세요."],
     ],
   },
   {
@@ -39,6 +41,7 @@ export const SAMPLE_MEETUPS: SampleMeetup[] = [
     body: "포장길이라 운동화면 충분해요. 비가 오면 한 주 미뤄요.",
     meet_place: "한큐 미노오역 개찰구",
     schedule: { weekday: 0, hour: 10 },
+    attendees: ["mina"],
   },
   {
     author: "jiwon",
@@ -54,6 +57,8 @@ export const SAMPLE_MEETUPS: SampleMeetup[] = [
     body: "실력은 상관없어요. 구장비는 한 사람에 1,000엔이에요.",
     meet_place: "나가이역 3번 출구",
     schedule: { weekday: 3, hour: 20 },
+    capacity: 2,
+    attendees: ["seojun"],
     comments: [["seojun", "한 자리 부탁드려요!"]],
   },
   {
@@ -85,5 +90,7 @@ export const SAMPLE_MEETUPS: SampleMeetup[] = [
     body: "휴대폰 카메라도 환영해요. 한 시간 반쯤 천천히 걸어요.",
     meet_place: "중앙공회당 정문",
     schedule: { weekday: 4, hour: 19 },
+    attendees: ["mina"],
+    changes: { closed: true },
   },
 ];

@@ -1,4 +1,5 @@
-import type { JobField, TradeStatus } from "@/contract/posts";
+import type { EndpointInput } from "@/contract/endpoint";
+import type { JobField, updatePost } from "@/contract/posts";
 import type { SampleMembers } from "@/dev/sample/members";
 
 type MemberName = keyof SampleMembers;
@@ -16,27 +17,30 @@ export interface SamplePost {
   title: string;
   body: string;
   savedBy?: MemberName[];
+  /** A meetup's members, in order of joining. Those beyond `capacity` wait. */
+  attendees?: MemberName[];
+  /** The author's edit, made after the comments, saves and attendances. */
+  changes?: EndpointInput<typeof updatePost>["body"];
   comments?: [author: MemberName, body: string, options?: CommentOptions][];
 }
 
 export interface SampleSale extends SamplePost {
   price_yen: number;
   ward_id?: string;
-  trade_status?: TradeStatus;
+
   /** SVG shapes on a 120 × 120 canvas, uploaded as the post's photo. */
   illustration?: string;
 }
 
 export interface SampleJob extends SamplePost, Partial<Record<JobField, string>> {
   wage_text: string;
-  closed?: boolean;
+  /** Links a verified restaurant of the author, which fills in the employer fields. */
+  linksPlace?: boolean;
 }
 
 export interface SampleMeetup extends SamplePost {
   meet_place: string;
   capacity?: number;
-  /** In order of joining. Those beyond `capacity` wait. */
-  attendees?: MemberName[];
   /** `weekday` is 0 for Sunday; `hour` is in Japan time. */
   schedule: { weekday: number; hour: number };
 }
