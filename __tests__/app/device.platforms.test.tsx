@@ -207,7 +207,7 @@ describe("photos", () => {
     expect(screen.queryAllByLabelText("사진 1 지우기").length).toBe(photoCount);
   });
 
-  async function killAppDuringCamera() {
+  test("the compose form of any board offers the shot of a killed one", async () => {
     ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
     ImagePicker.launchCameraAsync.mockReturnValue(new Promise(() => undefined));
     await launchApp("/compose");
@@ -215,19 +215,16 @@ describe("photos", () => {
     await advanceTime(1000);
     screen.unmount();
     mockPickerResult(ImagePicker.getPendingResultAsync);
-  }
 
-  test("the compose form of any board offers the shot of a killed one", async () => {
-    await killAppDuringCamera();
     await launchApp("/compose?board=trade");
     expect(screen.queryAllByLabelText("사진 1 지우기").length).toBe(0);
     await pressAlertButton("올리기");
     expect(screen.queryAllByLabelText("사진 1 지우기").length).toBe(1);
   });
 
-  test("another screen leaves the shot of a killed compose form pending", async () => {
-    await killAppDuringCamera();
-    await launchApp("/register-place");
+  test("the compose form leaves the shot of a killed chat pending", async () => {
+    saveDraft("photoRequest", { screenId: '["chat/[id]","1"]', launchedAt: 0 });
+    await launchApp("/compose");
     expect(screen.getByLabelText("사진 촬영")).toBeOnTheScreen();
     expect(ImagePicker.getPendingResultAsync).not.toHaveBeenCalled();
   });
