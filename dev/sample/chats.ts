@@ -17,16 +17,8 @@ interface SampleChat {
   messages: [sender: MemberName, ageMinutes: number, body: string, illustration?: string][];
 }
 
+/** Ordered by their last message, oldest first. */
 const SAMPLE_CHATS: SampleChat[] = [
-  {
-    board: "job",
-    author: "sora",
-    visitor: "mina",
-    messages: [
-      ["mina", 60, "안녕하세요, 목요일 오후에 면접 볼 수 있어요."],
-      ["sora", 55, "3시에 오세요. 길을 못 찾으면 06-0000-0000으로 전화 주세요."],
-    ],
-  },
   {
     board: "trade",
     author: "jiwon",
@@ -45,6 +37,15 @@ const SAMPLE_CHATS: SampleChat[] = [
       ["mina", 1300, "안녕하세요, 혼자 가도 괜찮나요?"],
       ["taeyang", 1280, "그럼요. 절반은 혼자 오세요."],
       ["mina", 200, "그럼 일요일에 뵐게요!"],
+    ],
+  },
+  {
+    board: "job",
+    author: "sora",
+    visitor: "mina",
+    messages: [
+      ["mina", 60, "안녕하세요, 목요일 오후에 면접 볼 수 있어요."],
+      ["sora", 55, "3시에 오세요. 길을 못 찾으면 06-0000-0000으로 전화 주세요."],
     ],
   },
   {

@@ -17,7 +17,7 @@ import { SAMPLE_QUESTIONS } from "./questions";
 import { SAMPLE_SALES } from "./sales";
 import type { SampleJob, SampleMeetup, SamplePost, SampleSale } from "./types";
 
-const LAST_ROUND_AGE_MS = 90 * MINUTE_MS;
+const LAST_ROUND_AGE_MS = 2 * HOUR_MS;
 const ROUND_INTERVAL_MS = 7 * HOUR_MS;
 const COMMENT_INTERVAL_MS = 8 * MINUTE_MS;
 
@@ -116,6 +116,8 @@ export async function loadSamplePosts(context: SampleContext): Promise<void> {
     if (job) await createJob(context, job);
     if (meetup) await createMeetup(context, meetup);
     if (sale) await createSale(context, sale);
+    // Dates the keyword notices with their posts.
+    await context.server.jobs.runDue();
   }
   await context.members.moderator.call(createAnnouncement, { body: TRADE_ANNOUNCEMENT });
   context.clock.set(Date.now());
