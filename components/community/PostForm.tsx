@@ -53,7 +53,9 @@ export function PostForm({
   return (
     <Screen
       title={title}
-      footer={<SubmitButton form={form} label={submitLabel} onPress={submitAsMember} />}
+      footer={
+        <SubmitButton form={form} label={submitLabel} summarizesErrors onPress={submitAsMember} />
+      }
     >
       <ScrollBody>
         {children}

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 
-import { Banner } from "@/components/ui/Banner";
 import { Footnote } from "@/components/ui/Footnote";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
@@ -37,7 +36,6 @@ export function PlaceFormScreen({
   onDiscard,
 }: PlaceFormScreenProps): ReactNode {
   const hasDraft = JSON.stringify(form.values) !== JSON.stringify(initialValues);
-  const hasErrors = form.submitCount > 0 && !form.isValid;
 
   async function discardDraft(): Promise<void> {
     const isConfirmed = await confirm({
@@ -57,13 +55,7 @@ export function PlaceFormScreen({
       actions={
         hasDraft && <IconButton icon="trash" label="입력한 내용 지우기" onPress={discardDraft} />
       }
-      footer={
-        <>
-          {/* The invalid field may be scrolled out of view. */}
-          {hasErrors && <Banner tone="danger" message="빠졌거나 잘못된 항목이 있어요" />}
-          <SubmitButton form={form} label={submitLabel} onPress={onSubmit} />
-        </>
-      }
+      footer={<SubmitButton form={form} label={submitLabel} summarizesErrors onPress={onSubmit} />}
     >
       <ScrollBody>
         {banner}
