@@ -1,6 +1,8 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { DefaultTheme, ThemeProvider } from "expo-router";
+import { fireEvent, render, screen } from "expo-router/testing-library";
 import { Commands as searchBarCommands } from "react-native-screens/lib/commonjs/fabric/SearchBarNativeComponent";
 
+import { NoticeRow } from "@/components/notices/NoticeRow";
 import { fillSearchBar, findNativeView, selectSegment } from "@/test-utils/nativeControls";
 import { renderApp } from "@/test-utils/renderApp";
 
@@ -30,4 +32,20 @@ test("typed text is not written back to the header's search bar", async () => {
 test("a post opened offline shows the offline message", async () => {
   renderApp("/post/3f1c2a9e-7b64-4d58-9a31-0c5e8d7f6b42");
   expect(await screen.findByText(/오프라인 상태예요/)).toBeOnTheScreen();
+});
+
+test("a notice that opens no screen shows the moderator's whole reason", () => {
+  const notice = {
+    kind: "message_removed",
+    headline: "지웠어요",
+    subject: "채팅",
+    quote: "사유",
+    created_at: "2027-01-01T00:00:00Z",
+  };
+  render(
+    <ThemeProvider value={DefaultTheme}>
+      <NoticeRow notice={notice} onPress={jest.fn()} />
+    </ThemeProvider>,
+  );
+  expect(screen.getByText("사유").props.numberOfLines).toBeUndefined();
 });

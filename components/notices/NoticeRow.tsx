@@ -45,6 +45,8 @@ const DEFAULT_TILE: Tile = { icon: "bell", hue: "blue" };
 export function NoticeRow({ notice, onPress }: { notice: Notice; onPress(): void }): ReactNode {
   const { tint } = usePalette();
   const { kind, headline, subject, quote, read, created_at } = notice;
+  // Without a screen to open, this row is the only place to read a moderator's reason.
+  const hasScreen = !!(notice.post_id ?? notice.place_id);
   const relativeTime = formatAgo(created_at);
   return (
     <Touchable
@@ -57,8 +59,8 @@ export function NoticeRow({ notice, onPress }: { notice: Notice; onPress(): void
         <AppText variant="label" ink={read ? "muted" : "text"} bold={!read}>
           {headline}
         </AppText>
-        <AppText numberOfLines={2}>{quote ?? subject}</AppText>
-        <AppText variant="caption" ink="muted" numberOfLines={1}>
+        <AppText numberOfLines={hasScreen ? 2 : undefined}>{quote ?? subject}</AppText>
+        <AppText variant="caption" ink="muted" numberOfLines={hasScreen ? 1 : undefined}>
           {joinDetails(relativeTime, quote && subject)}
         </AppText>
       </View>

@@ -9,7 +9,8 @@ const FINAL_SYNC_TIMEOUT_MS = 3000;
 
 const SYNCED_PROMPT = {
   title: "로그아웃할까요?",
-  message: "이 휴대폰에서 내 기록이 지워져요. 다시 로그인하면 계정에 저장된 기록을 불러와요.",
+  message:
+    "일정, 체크, 학습 기록은 다시 로그인하면 불러와요. 쓰던 글과 긴급용 내 주소는 이 휴대폰에만 있어서 지워져요.",
   label: "로그아웃",
 };
 const UNSYNCED_PROMPT = {

@@ -58,7 +58,7 @@ export function useReportAndBlock(onBlocked?: (memberId: string) => void): Repor
     ask({
       title: `${nickname}님을 차단할까요?`,
       message:
-        "이 회원의 글, 댓글, 채팅, 알림, 랭킹이 보이지 않고, 이 회원은 내게 댓글이나 채팅을 보낼 수 없어요. 규칙을 어긴 내용이라면 먼저 신고해 주세요.",
+        "이 회원의 글, 댓글, 채팅, 알림, 랭킹이 보이지 않고, 이 회원은 내게 댓글이나 채팅을 보낼 수 없어요. 서로의 모임 참석도 취소돼요. 규칙을 어긴 내용이라면 먼저 신고해 주세요.",
       choices: [
         {
           label: "신고하고 차단",

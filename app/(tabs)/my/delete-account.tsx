@@ -28,7 +28,7 @@ function DeletionForm({ account }: { account: Account }): ReactNode {
         <RowGroup>
           <Row
             title="내 기록이 바로 지워져요"
-            detail="닉네임, 키워드, 학습 기록, 랭킹, 일정, 여행과 경비, 공유 링크, 저장한 장소, 체크리스트"
+            detail="닉네임, 키워드, 학습 기록, 랭킹, 일정, 여행과 경비, 공유 링크, 저장한 글과 장소, 체크리스트"
             leading={<IconTile icon="trash" hue="red" size={30} />}
           />
           <Row

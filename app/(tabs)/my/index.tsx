@@ -27,7 +27,6 @@ export default function MyTab(): ReactNode {
         <PlanningSection />
         <Section title="내 활동">
           <RowGroup>
-            <LinkRow title="학습 기록" icon="stats" hue="green" href="/my/study" small />
             {account && <ChatListLink />}
             {account && <InboxRow />}
             {account && (
@@ -42,9 +41,11 @@ export default function MyTab(): ReactNode {
                 small
               />
             )}
+            <LinkRow title="저장한 장소" icon="pin" hue="purple" href="/saved-places" small />
             {account && (
               <LinkRow title="내 장소" icon="shop" hue="orange" href="/my/places" small />
             )}
+            <LinkRow title="학습 기록" icon="stats" hue="green" href="/my/study" small />
           </RowGroup>
         </Section>
         <Section title="설정">

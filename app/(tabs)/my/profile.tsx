@@ -31,7 +31,7 @@ function Profile({ account }: { account: Account }): ReactNode {
           value={account.nickname}
           onPress={() => runAsPublisher(() => setIsRenaming(true))}
         />
-        <Row title="이메일" value={account.email} />
+        <Row title="이메일" detail={account.email} />
       </RowGroup>
       <Footnote>이메일은 다른 회원에게 보이지 않아요.</Footnote>
       <Section title="오사카에서 나는">

@@ -16,7 +16,7 @@ import { patchItem } from "@/services/api/cacheUpdates";
 const CATEGORY_TEXTS: Record<PushCategory, { title: string; detail: string }> = {
   chat: { title: "채팅", detail: "새 메시지" },
   comments: { title: "댓글과 답변", detail: "내 글의 댓글, 답글, 답변 채택" },
-  meetups: { title: "참석하는 모임", detail: "변경, 취소, 모임장의 댓글, 시작 전 알림" },
+  meetups: { title: "내 모임", detail: "참석, 변경, 취소, 모임장의 댓글, 시작 전 알림" },
   price_drops: { title: "가격 내림", detail: "저장한 물건의 가격이 내려갔을 때" },
   keywords: { title: "키워드", detail: "내 키워드에 맞는 새 글" },
 };
