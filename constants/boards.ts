@@ -29,7 +29,8 @@ export const BOARD_PROMPTS: Record<Board, { emptyMessage: string; title: string;
     body: "상태와 거래할 곳을 적어 주세요. 약속은 채팅으로 잡을 수 있어요",
   },
   job: {
-    emptyMessage: "함께 일할 사람을 찾아보세요",
+    emptyMessage:
+      "함께 일할 사람을 찾아보세요. 일자리를 찾는다면 위의 종 버튼으로 키워드 알림을 받아 보세요",
     title: "어떤 일인가요?",
     body: "근무 시간, 필요한 일본어 수준을 적어 주세요",
   },

@@ -12,7 +12,7 @@ export const QUICK_REPLIES: Record<Board, Record<"author" | "visitor", string[]>
     visitor: ["안녕하세요, 아직 구하시나요?", "일본어는 얼마나 필요한가요?"],
   },
   meetup: {
-    author: ["네, 환영해요!", "죄송해요, 자리가 다 찼어요"],
-    visitor: ["안녕하세요, 참여하고 싶어요", "혼자 가도 괜찮나요?"],
+    author: ["네, 환영해요!", "글에서 ‘참석하기’를 눌러 주세요"],
+    visitor: ["안녕하세요, 혼자 가도 괜찮나요?", "준비물이 있나요?"],
   },
 };

@@ -13,6 +13,7 @@ test.beforeEach(async ({ openApp, server }) => {
 });
 
 async function sendComment(body) {
+  await phone.tap("댓글 쓰기");
   await phone.field("댓글 쓰기").fill(body);
   await phone.tap("보내기");
 }

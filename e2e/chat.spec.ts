@@ -84,6 +84,24 @@ test("a sale goes from chat to sold on two servers, one of which is killed", asy
     await expect.poll(() => readRowTexts(phone)).toEqual(expectedRows);
 });
 
+test("a guest's chat opens after sign-in", async ({ server, openApp }) => {
+  const sale = await submitSale(await server.newMember());
+  const phone = await openApp(`/post/${sale.id}`);
+  await phone.tap("채팅하기");
+  await phone.signIn("buyer@example.com", "구매자");
+  await expect(phone.field("메시지")).toBeVisible();
+});
+
+test("the quick replies leave when the item is sold", async ({ server, openApp }) => {
+  const { seller, buyer, chat } = await createSaleChat(server);
+  await submitMessage(buyer, chat);
+  const phone = await openApp(`/chat/${chat.id}`, { as: seller });
+  await expect(phone.button("네, 아직 있어요")).toBeVisible();
+  await phone.tap("상태 변경");
+  await phone.text("판매 완료로 바꾸기").click();
+  await expect(phone.text("네, 아직 있어요")).toBeHidden();
+});
+
 test("an offline message survives a restart and is sent once", async ({ server, openApp }) => {
   const { buyer, chat } = await createSaleChat(server);
   const phone = await openApp(`/chat/${chat.id}`, { as: buyer, offline: true });

@@ -137,6 +137,7 @@ test("a new comment is scrolled into view past unloaded pages", async ({ openApp
   const post = await submitSale(seller);
   for (let index = 0; index < 3 * PAGE_SIZE; index++) await submitComment(seller, post);
   const phone = await openApp(`/post/${post.id}`, { as: await server.newMember() });
+  await phone.tap("댓글 쓰기");
   await phone.field("댓글 쓰기").fill("제가 살게요");
   await phone.tap("보내기");
   await expect(phone.page.getByRole("article").getByText("제가 살게요")).toBeInViewport();

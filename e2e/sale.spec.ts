@@ -1,4 +1,10 @@
-import { fetchComments, fetchPosts, submitComment, submitSale } from "@/test-utils/community";
+import {
+  fetchComments,
+  fetchPosts,
+  submitComment,
+  submitPost,
+  submitSale,
+} from "@/test-utils/community";
 import { uploadTestPhoto } from "@/test-utils/photos";
 
 import { expect, test } from "./support/fixtures";
@@ -25,6 +31,7 @@ test("a sale with photos is arranged in secret comments and marked sold", async 
   await buyerPhone.tap("사진 2 크게 보기");
   await expect(buyerPhone.text(/^2 ?\/ ?2$/)).toBeVisible();
   await buyerPhone.tap("닫기");
+  await buyerPhone.tap("댓글 쓰기");
   await buyerPhone.tap("비밀 댓글로 쓰기");
   await buyerPhone.field("댓글 쓰기").fill("080-0000-0000으로 연락 주세요");
   await buyerPhone.tap("보내기");
@@ -62,6 +69,7 @@ test("a board requests only the thumbnail of a post's first photo", async ({ ope
 test("a secret comment's draft is still secret after a restart", async ({ openApp, server }) => {
   const post = await submitSale(await server.newMember());
   const phone = await openApp(`/post/${post.id}`, { as: await server.newMember() });
+  await phone.tap("댓글 쓰기");
   await phone.tap("비밀 댓글로 쓰기");
   await phone.field("댓글 쓰기").fill("080-0000-0000");
   await phone.restart();
@@ -74,9 +82,9 @@ test("a comment sent during IME composition is saved whole, once, and clears the
   openApp,
   server,
 }) => {
-  const post = await submitSale(await server.newMember());
+  const post = await submitPost(await server.newMember());
   const phone = await openApp(`/post/${post.id}`, { as: await server.newMember() });
-  await phone.field("댓글 쓰기").fill("찜");
+  await phone.field("답변 쓰기").fill("찜");
   const devTools = await phone.page.context().newCDPSession(phone.page);
   await devTools.send("Input.imeSetComposition", {
     text: "닭",
@@ -84,7 +92,7 @@ test("a comment sent during IME composition is saved whole, once, and clears the
     selectionEnd: 1,
   });
   await phone.tap("보내기");
-  await expect(phone.field("댓글 쓰기")).toHaveValue("");
+  await expect(phone.field("답변 쓰기")).toHaveValue("");
   expect(await fetchComments(server.guest, post)).toMatchObject([{ body: "찜닭" }]);
 });
 

@@ -1,14 +1,12 @@
-import { useLocalSearchParams, useRouter } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useRef, useState } from "react";
 
-import { PostChatButton } from "@/components/chat/PostChatButton";
-import { CommentBox, type CommentBoxHandle } from "@/components/community/CommentBox";
+import type { CommentBoxHandle } from "@/components/community/CommentBox";
 import { CommentEditSheet } from "@/components/community/CommentEditSheet";
 import { PostActions } from "@/components/community/PostActions";
+import { PostFooter } from "@/components/community/PostFooter";
 import { PostThread } from "@/components/community/PostThread";
 import { ReportSheet } from "@/components/reports/ReportSheet";
-import { Banner } from "@/components/ui/Banner";
-import { Button } from "@/components/ui/Button";
 import { MenuButton } from "@/components/ui/MenuButton";
 import { Screen } from "@/components/ui/Screen";
 import { PendingState } from "@/components/ui/States";
@@ -22,11 +20,10 @@ import { usePost } from "@/hooks/community/usePost";
 import { usePostMenus } from "@/hooks/community/usePostMenus";
 import { useMarkViewedNoticesRead } from "@/hooks/notices/useMarkViewedNoticesRead";
 import { useReportAndBlock } from "@/hooks/reports/useReportAndBlock";
-import { getFailureCode, SUSPENDED_MESSAGE } from "@/services/api/failure";
+import { getFailureCode } from "@/services/api/failure";
 import { getCommentLabel } from "@/services/community/postFormat";
 
 export default function PostScreen(): ReactNode {
-  const router = useRouter();
   const goBack = useGoBack();
   const account = useAccount();
   const runAsPublisher = usePublisherGate();
@@ -46,24 +43,6 @@ export default function PostScreen(): ReactNode {
   );
   const commentLabel = post && getCommentLabel(post);
 
-  function renderFooter(): ReactNode {
-    if (post?.status !== "visible") return null;
-    if (!account) {
-      const label = `로그인하고 ${commentLabel} 쓰기`;
-      return <Button kind="soft" small label={label} onPress={() => router.navigate("/sign-in")} />;
-    }
-    if (account.suspended_at) return <Banner tone="warning" message={SUSPENDED_MESSAGE} />;
-    return (
-      <CommentBox
-        key={post.id}
-        ref={commentBox}
-        post={post}
-        writerNickname={account.nickname}
-        onSubmitted={setScrollTargetId}
-      />
-    );
-  }
-
   return (
     <Screen
       title={post ? BOARD_LABELS[post.board] : "커뮤니티"}
@@ -78,10 +57,7 @@ export default function PostScreen(): ReactNode {
       }
       footer={
         post?.status === "visible" && (
-          <>
-            <PostChatButton post={post} />
-            {renderFooter()}
-          </>
+          <PostFooter post={post} commentBoxRef={commentBox} onCommented={setScrollTargetId} />
         )
       }
       footerGround="card"

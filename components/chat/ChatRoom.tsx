@@ -6,7 +6,6 @@ import { Banner } from "@/components/ui/Banner";
 import { MenuButton } from "@/components/ui/MenuButton";
 import { Screen } from "@/components/ui/Screen";
 import { FailureBanner, PendingState } from "@/components/ui/States";
-import { QUICK_REPLIES } from "@/constants/quickReplies";
 import { GAP } from "@/constants/spacing";
 import type { Account } from "@/contract/account";
 import { getChat } from "@/contract/chats";
@@ -42,19 +41,18 @@ export function ChatRoom({ chatId, account }: { chatId: string; account: Account
   // Pending messages are shown even if the history cannot be loaded.
   const showsList =
     !isMissing && (!!historyQuery.data || (historyQuery.isError && items.length > 0));
-
-  function getQuickReplies(): string[] {
-    const hasWritten = items.length > receivedMessages.length;
-    if (!chat || !historyQuery.data || hasWritten) return [];
-    return QUICK_REPLIES[chat.post_board][chat.is_post_author ? "author" : "visitor"];
-  }
+  const isFirstMessage = !!historyQuery.data && items.length === receivedMessages.length;
 
   function renderFooter(): ReactNode {
     if (isMissing) return null;
     if (account.suspended_at) return <Banner tone="warning" message={SUSPENDED_MESSAGE} />;
     if (chat?.can_send === false) return <Banner tone="muted" message={CHAT_CLOSED_MESSAGE} />;
     return (
-      <MessageComposer chatId={chatId} memberId={account.id} quickReplies={getQuickReplies()} />
+      <MessageComposer
+        chatId={chatId}
+        memberId={account.id}
+        quickReplyChat={isFirstMessage ? chat : undefined}
+      />
     );
   }
 

@@ -2,10 +2,9 @@ import { type ReactNode, useRef, useState } from "react";
 import { Platform, type TextInput } from "react-native";
 import { z } from "zod";
 
-import { Chip, ChipBar } from "@/components/ui/Chip";
 import { Composer } from "@/components/ui/Composer";
 import { IconButton } from "@/components/ui/IconButton";
-import { messageBodyField } from "@/contract/chats";
+import { type Chat, messageBodyField } from "@/contract/chats";
 import { PHOTO_LIMIT } from "@/contract/photos";
 import { usePushPermission } from "@/hooks/notices/usePushPermission";
 import { usePhotoSources } from "@/hooks/photos/usePhotoSources";
@@ -13,19 +12,22 @@ import { type Form, useForm } from "@/hooks/ui/useForm";
 import { enqueueMessage } from "@/stores/chat/outbox";
 import { showMenu } from "@/stores/ui/dialogs";
 
+import { QuickReplies } from "./QuickReplies";
+
 const EMPTY_DRAFT = { body: "" };
 const draftSchema = z.object({ body: messageBodyField });
 
 interface MessageComposerProps {
   chatId: string;
   memberId: string;
-  quickReplies: string[];
+  /** Set while the chat's quick replies are offered. */
+  quickReplyChat?: Chat;
 }
 
 export function MessageComposer({
   chatId,
   memberId,
-  quickReplies,
+  quickReplyChat,
 }: MessageComposerProps): ReactNode {
   const { requestPermission } = usePushPermission();
   const input = useRef<TextInput>(null);
@@ -62,13 +64,7 @@ export function MessageComposer({
 
   return (
     <>
-      {quickReplies.length > 0 && (
-        <ChipBar>
-          {quickReplies.map((text) => (
-            <Chip key={text} label={text} onPress={() => sendMessage(text)} />
-          ))}
-        </ChipBar>
-      )}
+      {quickReplyChat && <QuickReplies chat={quickReplyChat} onSend={sendMessage} />}
       <Composer
         ref={input}
         inputKey={remountCount}

@@ -43,9 +43,9 @@ export function PinnedPost({ chat }: { chat: Chat }): ReactNode {
             {isMissing ? MISSING_POST_TEXT : (post?.title ?? chat.post_title)}
           </AppText>
           {post && (
-            <Inline>
+            <Inline wrap>
               <PostBadge post={post} />
-              <AppText variant="label" bold numberOfLines={1} style={styles.texts}>
+              <AppText variant="label" bold numberOfLines={1} style={styles.keyDetail}>
                 {formatKeyDetail(post)}
               </AppText>
             </Inline>
@@ -67,4 +67,5 @@ const styles = StyleSheet.create({
   },
   link: { flex: 1, flexDirection: "row", alignItems: "center", gap: GAP.md, padding: GAP.md },
   texts: { flex: 1, gap: 2 },
+  keyDetail: { flexShrink: 1 },
 });

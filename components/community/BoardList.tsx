@@ -26,6 +26,8 @@ export function BoardList({ board, q, header }: BoardListProps): ReactNode {
   const isFiltered = Object.values(filters).some((value) => value !== undefined);
   const announcements = useApiPages(listAnnouncements, { query: { board } });
   const pages = useApiPages(listPosts, { query: { board, q, ...filters } }, { keepPrevious: true });
+  const hasNothingToFilter =
+    !isFiltered && !q && !pages.isPlaceholderData && pages.data?.length === 0;
   const keywordAction = useKeywordAction(q);
   const noMatches = (
     <EmptyState
@@ -57,7 +59,9 @@ export function BoardList({ board, q, header }: BoardListProps): ReactNode {
       header={
         <>
           {header}
-          <BoardFilters board={board} filters={filters} onChange={setFilters} />
+          {!hasNothingToFilter && (
+            <BoardFilters board={board} filters={filters} onChange={setFilters} />
+          )}
           {!q && <PinnedAnnouncements announcements={announcements.data ?? []} />}
           {board === "meetup" && !q && <NextMeetupCard />}
           {board === "job" && !q && <WorkNotice />}

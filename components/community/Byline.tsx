@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: GAP.xs,
     minHeight: TOUCH_TARGET,
+    paddingVertical: GAP.md,
   },
   text: { flexShrink: 1 },
 });

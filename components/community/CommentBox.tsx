@@ -1,6 +1,8 @@
-import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
-import { AccessibilityInfo, StyleSheet, type TextInput } from "react-native";
+import { type ReactNode, type Ref, useEffect, useImperativeHandle, useRef, useState } from "react";
+import { AccessibilityInfo, Keyboard, StyleSheet, type TextInput } from "react-native";
 
+import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Composer } from "@/components/ui/Composer";
 import { Footnote } from "@/components/ui/Footnote";
 import { IconButton } from "@/components/ui/IconButton";
@@ -9,6 +11,7 @@ import { GAP } from "@/constants/spacing";
 import { type Comment, NO_READER_ERROR } from "@/contract/comments";
 import type { Post } from "@/contract/posts";
 import { useCommentForm } from "@/hooks/community/useCommentForm";
+import { useKeyboardHeight } from "@/hooks/ui/useKeyboardHeight";
 import { getAuthorName, getCommentLabel } from "@/services/community/postFormat";
 import { listSecretReaders } from "@/services/community/secretReaders";
 import { showToast } from "@/stores/ui/toast";
@@ -20,6 +23,8 @@ export interface CommentBoxHandle {
 interface CommentBoxProps {
   post: Post;
   writerNickname: string;
+  /** With it, the box starts as a button, so that its input is not mistaken for the private chat's. */
+  chatButton: ReactNode;
   ref: Ref<CommentBoxHandle>;
   onSubmitted(commentId: string): void;
 }
@@ -29,11 +34,20 @@ function formatReaders(nicknames: string[]): string {
   return `나와 ${nicknames.map((nickname) => `${nickname}님`).join(", ")}만 볼 수 있어요`;
 }
 
-export function CommentBox({ post, writerNickname, ref, onSubmitted }: CommentBoxProps): ReactNode {
+export function CommentBox({
+  post,
+  writerNickname,
+  chatButton,
+  ref,
+  onSubmitted,
+}: CommentBoxProps): ReactNode {
   const input = useRef<TextInput>(null);
   const commentLabel = getCommentLabel(post);
   const [submitCount, setSubmitCount] = useState(0);
+  const [isOpen, setIsOpen] = useState(false);
+  const isKeyboardOpen = useKeyboardHeight() > 0;
   const form = useCommentForm(post.id, (commentId) => {
+    setIsOpen(false);
     setSubmitCount((count) => count + 1);
     // A toast would cover the new comment.
     AccessibilityInfo.announceForAccessibility(`${commentLabel}을 남겼어요`);
@@ -46,9 +60,15 @@ export function CommentBox({ post, writerNickname, ref, onSubmitted }: CommentBo
     startReply({ id, author_nickname, addressee_nickname, secret: isSecretThread }) {
       const target = { id, author_nickname, addressee_nickname, secret: isSecretThread };
       void form.setValues({ body, secret: secret || isSecretThread, replyTo: target });
+      setIsOpen(true);
       input.current?.focus();
     },
   }));
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener("keyboardDidHide", () => setIsOpen(false));
+    return () => subscription.remove();
+  }, []);
 
   function toggleSecret(): void {
     if (replyTo?.secret) showToast("비밀 댓글에 다는 답글은 항상 비밀이에요");
@@ -58,6 +78,15 @@ export function CommentBox({ post, writerNickname, ref, onSubmitted }: CommentBo
   function submitComment(): void {
     input.current?.blur();
     void form.submitForm();
+  }
+
+  if (chatButton && !isOpen && !body && !secret && !replyTo) {
+    return (
+      <ButtonRow>
+        <Button kind="neutral" label="댓글 쓰기" onPress={() => setIsOpen(true)} />
+        {chatButton}
+      </ButtonRow>
+    );
   }
 
   const secretButton = post.board !== "qa" && (
@@ -73,6 +102,7 @@ export function CommentBox({ post, writerNickname, ref, onSubmitted }: CommentBo
 
   return (
     <>
+      {!isKeyboardOpen && chatButton}
       {replyTo && (
         <Inline style={styles.replyingTo}>
           <Footnote bold style={styles.fill}>
@@ -91,6 +121,7 @@ export function CommentBox({ post, writerNickname, ref, onSubmitted }: CommentBo
       <Composer
         ref={input}
         inputKey={submitCount}
+        autoFocus={isOpen}
         aria-label={`${commentLabel} 쓰기`}
         placeholder={`${secret ? "비밀 " : ""}${replyTo ? "답글" : commentLabel} 쓰기`}
         value={body}
@@ -99,6 +130,7 @@ export function CommentBox({ post, writerNickname, ref, onSubmitted }: CommentBo
         isSending={form.isSubmitting}
         isSendDisabled={secret && readers.length === 0}
         onChangeText={(text) => void form.setFieldValue("body", text)}
+        onFocus={() => setIsOpen(true)}
         onSend={submitComment}
       />
     </>

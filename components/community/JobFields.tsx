@@ -81,6 +81,9 @@ export function JobFields({ form }: { form: Form<PostDraft> }): ReactNode {
       />
       {wageWarning ? <Banner tone="warning" icon="alert" message={wageWarning} /> : <WorkNotice />}
       <PlaceLinkField form={form} />
+      <Footnote>
+        급여와 아래 다섯 가지는 일본 직업안정법에 따라 꼭 적어야 하고, 누구나 볼 수 있어요.
+      </Footnote>
       {JOB_FIELDS.map((name) => (
         <FormField
           key={name}
@@ -90,9 +93,6 @@ export function JobFields({ form }: { form: Form<PostDraft> }): ReactNode {
           placeholder={PLACEHOLDERS[name]}
         />
       ))}
-      <Footnote>
-        급여부터 연락처까지 여섯 가지는 일본 직업안정법에 따라 꼭 적어야 하고, 누구나 볼 수 있어요.
-      </Footnote>
     </>
   );
 }

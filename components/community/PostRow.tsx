@@ -77,14 +77,14 @@ export function PostRow({ post, showsBoard, badge }: PostRowProps): ReactNode {
   const thumbnail = (
     <Thumbnail url={photo_urls[0]} icon={BOARD_ICONS[board]} size={board === "trade" ? 72 : 56} />
   );
+  // The board and ward replace the nickname, because a narrow row would truncate the time.
+  const origin = joinDetails(
+    showsBoard && BOARD_LABELS[board],
+    post.ward_id && POST_WARD_NAMES.get(post.ward_id),
+  );
   const byline = (
     <AppText variant="caption" ink="muted" numberOfLines={1} style={!keyDetail && styles.fill}>
-      {joinDetails(
-        showsBoard && BOARD_LABELS[board],
-        !isStub && getAuthorName(post),
-        post.ward_id && POST_WARD_NAMES.get(post.ward_id),
-        formatAgo(post.created_at),
-      )}
+      {joinDetails(origin || (!isStub && getAuthorName(post)), formatAgo(post.created_at))}
     </AppText>
   );
 
@@ -98,7 +98,7 @@ export function PostRow({ post, showsBoard, badge }: PostRowProps): ReactNode {
         {isStub ? "삭제된 글이에요" : post.title}
       </AppText>
       {!!keyDetail && byline}
-      <Inline>
+      <Inline wrap={board === "trade" || board === "meetup"}>
         {badge || <PostBadge post={post} />}
         {keyDetail ? (
           <AppText
@@ -106,7 +106,7 @@ export function PostRow({ post, showsBoard, badge }: PostRowProps): ReactNode {
             ink={post.price_yen === 0 ? "tint" : "text"}
             bold
             numberOfLines={1}
-            style={styles.fill}
+            style={styles.keyDetail}
           >
             {keyDetail}
           </AppText>
@@ -122,4 +122,5 @@ export function PostRow({ post, showsBoard, badge }: PostRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  keyDetail: { flexGrow: 1, flexShrink: 1 },
 });

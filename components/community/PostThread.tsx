@@ -51,7 +51,9 @@ export function PostThread({
 }: PostThreadProps): ReactNode {
   const pages = useApiPages(listComments, { params: { id: post.id }, query: {} }, { staleTime: 0 });
   const keyboardHeight = useKeyboardHeight();
-  const commentLabel = getCommentLabel(post);
+  // `comment_count` includes replies, which are not answers.
+  const hasAnswerReplies = isQuestion(post) && pages.data?.some(({ parent_id }) => parent_id);
+  const countLabel = hasAnswerReplies ? "답변과 답글" : getCommentLabel(post);
   const canComment = post.status === "visible";
   const isAuthor = useAccount()?.id === post.author_id;
   const hasAttendance = post.meet_at !== null && canComment && !post.closed && !isPlaceholder;
@@ -82,7 +84,7 @@ export function PostThread({
             />
           )}
           <View style={styles.heading}>
-            <Section title={`${commentLabel} ${post.comment_count}`} />
+            <Section title={`${countLabel} ${post.comment_count}`} />
           </View>
         </>
       }

@@ -18,8 +18,8 @@ export function WorkNotice(): ReactNode {
   return (
     <>
       <Banner
-        message={`${WAGE_TEXT}이에요(${EFFECTIVE_DATE_TEXT}). 비자별 근무 제한도 확인하세요.`}
-        action={{ label: "자세히", onPress: () => setIsOpen(true) }}
+        message={`${WAGE_TEXT}이에요`}
+        action={{ label: "비자별 제한", onPress: () => setIsOpen(true) }}
       />
       {isOpen && (
         <Sheet title="일하기 전에 확인하세요" onClose={() => setIsOpen(false)}>

@@ -46,7 +46,7 @@ export function MemberCard({ member }: { member: MemberProfile }): ReactNode {
       {!member.blocked && (
         <>
           <Hairline />
-          <Inline>
+          <Inline style={styles.statistics}>
             <Statistic label="쓴 글" count={member.post_count} />
             <Statistic label="거래 완료" count={member.sold_count} />
             <Statistic label="채택된 답변" count={member.selected_answer_count} />
@@ -61,4 +61,5 @@ const styles = StyleSheet.create({
   card: { gap: GAP.md },
   fill: { flex: 1, gap: 2 },
   nickname: { flexShrink: 1 },
+  statistics: { alignItems: "flex-start" },
 });

@@ -8,6 +8,7 @@ import type { Ink } from "@/constants/palette";
 import { GAP } from "@/constants/spacing";
 import { usePalette } from "@/hooks/ui/usePalette";
 
+import { Hairline } from "./Hairline";
 import { Inline } from "./Inline";
 
 interface ScreenProps extends PropsWithChildren {
@@ -40,6 +41,7 @@ export function Screen({
       <View style={styles.screen}>{children}</View>
       {!!footer && (
         <KeyboardStickyView offset={{ opened: bottom }}>
+          {footerGround !== "page" && <Hairline />}
           <View style={[styles.footer, { backgroundColor, paddingBottom: bottom + GAP.md }]}>
             {footer}
           </View>
