@@ -1,4 +1,4 @@
-import { createThrowawayDatabase } from "@/dev/server/database";
+import { createThrowawayDatabase, getDatabaseName, withAdminClient } from "@/dev/server/database";
 import { openPool } from "@/server/infrastructure/database/connection";
 import { migrateDatabase } from "@/server/infrastructure/database/migrate";
 import journal from "@/server/infrastructure/database/migrations/meta/_journal.json";
@@ -6,7 +6,7 @@ import journal from "@/server/infrastructure/database/migrations/meta/_journal.j
 let database;
 let pools = [];
 
-afterAll(async () => {
+afterEach(async () => {
   await Promise.all(pools.map((pool) => pool.end()));
   await database?.drop();
 });
@@ -19,4 +19,16 @@ test("servers that start together on an empty database apply each migration once
 
   const { rowCount } = await pools[0].query("select from drizzle.__drizzle_migrations");
   expect(rowCount).toBe(journal.entries.length);
+});
+
+test("a database whose encoding is not UTF8 is refused", async () => {
+  database = await createThrowawayDatabase();
+  const name = getDatabaseName(database.url);
+  await withAdminClient(async (admin) => {
+    await admin.query(`drop database ${name}`);
+    await admin.query(`create database ${name} template template0 encoding 'SQL_ASCII' locale 'C'`);
+  });
+  pools = [openPool(database.url)];
+
+  await expect(migrateDatabase(pools[0])).rejects.toThrow("encoding UTF8, got SQL_ASCII");
 });
