@@ -29,6 +29,7 @@ const RECORDS = [
   ["豊中市", "栄町"],
   ["池田市", "栄町"],
   ["門真市", "一番町"],
+  ["門真市", "大字三番"],
   ["堺市堺区", "甲斐町東二丁"],
   ["三島郡島本町", "大字山崎"],
 ].map(([city, town, block = ""], index) => ({
@@ -89,6 +90,8 @@ test.each([
   ["a town that spans two wards", "日本橋4-2-3", "大阪市浪速区日本橋四丁目"],
   ["a town that starts with a numeral", "十三本町1-2-3", "大阪市淀川区十三本町一丁目"],
   ["a town that contains 番", "門真市一番町2-3", "門真市一番町"],
+  ["a town named like a block", "大阪府門真市大字三番3番4号", "門真市大字三番"],
+  ["a town named like a block, without 大字", "門真市三番120", "門真市大字三番"],
   ["a town without chome", "難波千日前3-4", "大阪市中央区難波千日前"],
   ["an underground mall", "北区角田町梅田地下街2-9", "大阪市北区角田町"],
   ["a building and no block", "北区角田町 阪急グランドビル 27F", "大阪市北区角田町"],

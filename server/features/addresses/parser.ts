@@ -5,8 +5,10 @@ import { KANJI_NUMBER, normalizeName, normalizeNumber, normalizeText } from "./n
 const NON_JAPANESE = String.raw`[^\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]`;
 /** A label, the country, a postcode and the prefecture. 日本橋 is a town, not the country. */
 const PREFIX = new RegExp(`^(${NON_JAPANESE}|住所|所在地|日本国?(?!橋)|大阪[府 ])*`, "u");
-/** Kanji count as a number only before a unit or a dash: 十三本町, 八丁畷町 and 一番町 are names. */
-const KANJI_BEFORE_UNIT = `${KANJI_NUMBER}(?=丁目|[丁ノ](?:\\d|${KANJI_NUMBER})|丁(?: |$)|丁?-|番(?!町))`;
+/** The 番 of 一番町, and of Kadoma's town 三番, is part of a name. */
+const BLOCK_UNIT = "(?<!(?:門真市|大字) ?三)番(?!町)";
+/** Kanji count as a number only before a unit or a dash: 十三本町 and 八丁畷町 are names. */
+const KANJI_BEFORE_UNIT = `${KANJI_NUMBER}(?=丁目|[丁ノ](?:\\d|${KANJI_NUMBER})|丁(?: |$)|丁?-|${BLOCK_UNIT})`;
 /** A few blocks are identified by a letter: 上町A番. */
 const FIRST_NUMBER = new RegExp(`(\\d+|${KANJI_BEFORE_UNIT}|[A-Z](?=[-番])) ?(丁目?|番)?`);
 /** Does not match a floor, a room or a building name such as 三井ビル. */
