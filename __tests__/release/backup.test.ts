@@ -16,7 +16,7 @@ beforeAll(async () => {
 afterAll(() => rm(workDirectory, { recursive: true }));
 
 test("the documented photo backup succeeds during uploads", async () => {
-  const [command] = /^tar -czf .*/m.exec(await readFile("docs/operations.md", "utf8"));
+  const [command] = /^tar -czf .*/m.exec(await readFile("docs/backup.md", "utf8"));
   const PHOTO_DIR = path.join(workDirectory, "photos");
   await mkdir(PHOTO_DIR);
   await writeFile(path.join(PHOTO_DIR, "photo.jpg"), randomBytes(5_000_000));
