@@ -29,6 +29,7 @@ export const travelerFieldsSchema = z.object({
 export const travelerSchema = childSchema.extend({
   ...travelerFieldsSchema.shape,
   conflict_copy: travelerFieldsSchema.partial().nullish(),
+  queued_copies: z.array(travelerFieldsSchema.partial()).nullish(),
 });
 
 /** The fields that the member enters. */
@@ -55,6 +56,7 @@ export const expenseSchema = childSchema.extend({
   /** The day on which `won_per_yen` was the latest rate. Offline, it can differ from the day of entry. */
   rate_date: dateField.nullish(),
   conflict_copy: expenseFieldsSchema.partial().nullish(),
+  queued_copies: z.array(expenseFieldsSchema.partial()).nullish(),
 });
 export type Expense = z.infer<typeof expenseSchema>;
 

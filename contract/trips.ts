@@ -15,6 +15,7 @@ export const tripFieldsSchema = z.object({
 
 export const tripSchema = tripFieldsSchema.extend({
   conflict_copy: tripFieldsSchema.partial().nullish(),
+  queued_copies: z.array(tripFieldsSchema.partial()).nullish(),
 });
 export type Trip = z.infer<typeof tripSchema>;
 

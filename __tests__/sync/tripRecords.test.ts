@@ -1,12 +1,13 @@
 import { randomUUID } from "node:crypto";
 
 import { getSharedPlan, SHARE_ENDPOINTS } from "@/contract/planShares";
+import { changeRecords, listRecords } from "@/contract/records";
 import { getDayPlanId } from "@/contract/trips";
 import { getResultCode } from "@/test-utils/server";
-import { dropResponse, setUpSyncTests, syncInOrder } from "@/test-utils/syncDevice";
+import { deliverRequest, dropResponse, setUpSyncTests, syncInOrder } from "@/test-utils/syncDevice";
 
 const { server, startGuestDevice } = setUpSyncTests();
-let member, first, second, tripId;
+let member, first, second, third, tripId;
 
 const getExpense = (device) => device.getRecords("expenses").get("lunch");
 const saveExpense = (device, fields) => device.saveRecord("expenses", "lunch", fields);
@@ -17,9 +18,21 @@ function applyRate(rate, fetchDate) {
   first.updateExpenseRates(expenses, { rate, fetched_at: `${fetchDate}T08:00:00+09:00` });
 }
 
+/** Syncs `device`, and calls `edit` while its first request to `targetEndpoint` is in flight. */
+function syncWithEdit(device, targetEndpoint, edit) {
+  return device.sync((send, endpoint) => {
+    if (endpoint.url === targetEndpoint.url) {
+      device.network = deliverRequest;
+      edit();
+    }
+    return send();
+  });
+}
+
 beforeAll(async () => {
   first = await startGuestDevice();
   second = await startGuestDevice();
+  third = await startGuestDevice();
 });
 
 beforeEach(async () => {
@@ -80,6 +93,87 @@ test("an edit after a lost response does not conflict with the device's own", as
   saveExpense(first, { amount: 3200 });
   await first.sync();
   expect(getExpense(first).conflict_copy).toBeUndefined();
+});
+
+test("an edit made during a pull keeps the pulled value as a copy", async () => {
+  saveExpense(first, { amount: 3100 });
+  await first.sync();
+  await syncWithEdit(second, listRecords, () => saveExpense(second, { amount: 3200 }));
+  await second.sync();
+  expect(getExpense(second)).toMatchObject({ amount: 3200, conflict_copy: { amount: 3100 } });
+});
+
+test("an edit made during the push of another field keeps the other device's value", async () => {
+  saveExpense(first, { amount: 3100 });
+  await first.sync();
+  saveExpense(second, { title: "저녁" });
+  await syncWithEdit(second, changeRecords, () => saveExpense(second, { amount: 3200 }));
+  await second.sync();
+  expect(getExpense(second)).toMatchObject({ amount: 3200, conflict_copy: { amount: 3100 } });
+});
+
+test("an edit after the lost response for another field keeps the other device's value", async () => {
+  saveExpense(first, { amount: 3100 });
+  await first.sync();
+  saveExpense(second, { title: "저녁" });
+  await second.sync(dropResponse);
+  saveExpense(second, { amount: 3200 });
+  await second.sync();
+  expect(getExpense(second)).toMatchObject({ amount: 3200, conflict_copy: { amount: 3100 } });
+});
+
+test("a deletion made during a pull does not remove the pulled edit", async () => {
+  saveExpense(first, { amount: 3100 });
+  await first.sync();
+  await syncWithEdit(second, listRecords, () => second.deleteRecord("expenses", "lunch"));
+  await second.sync();
+  expect(getExpense(second)).toMatchObject({ amount: 3100 });
+});
+
+describe("with three concurrent amounts", () => {
+  const discardCopy = (device) => saveExpense(device, { conflict_copy: null });
+
+  beforeEach(async () => {
+    await third.signIn(member);
+    await third.sync();
+    saveExpense(first, { amount: 28_000, currency: "KRW" });
+    saveExpense(second, { amount: 3200 });
+    saveExpense(third, { amount: 3300 });
+    await syncInOrder(first, second, third, first, second);
+  });
+
+  test("choosing the first copy reveals the second, in its own currency", async () => {
+    saveExpense(first, { ...getExpense(first).conflict_copy, conflict_copy: null });
+    await first.sync();
+    expect(getExpense(first)).toMatchObject({
+      amount: 28_000,
+      currency: "KRW",
+      conflict_copy: { amount: 3200, currency: "JPY" },
+    });
+  });
+
+  test("two devices that discard the first copy leave the second", async () => {
+    discardCopy(first);
+    discardCopy(second);
+    await syncInOrder(first, second);
+    expect(getExpense(second).conflict_copy).toMatchObject({ amount: 3200 });
+  });
+
+  test("a discard that is resent after a lost response leaves the second copy", async () => {
+    discardCopy(first);
+    await first.sync(dropResponse);
+    saveExpense(first, { title: "저녁" });
+    await first.sync();
+    expect(getExpense(first).conflict_copy).toMatchObject({ amount: 3200 });
+  });
+
+  test("discarding both copies leaves only the last amount", async () => {
+    discardCopy(first);
+    await first.sync();
+    discardCopy(first);
+    await first.sync();
+    expect(getExpense(first)).toMatchObject({ amount: 3300, conflict_copy: null });
+  });
 });
 
 test.each([

@@ -61,12 +61,19 @@ export function requireConfirmation(entry: RecordEntry): RecordEntry {
   return { ...entry, pending: { ...pending, sentFields: listChangedFields(entry) } };
 }
 
-/** Replays the pending changes of `entry` on the server's `latest` version. */
+/**
+ * Replays the pending changes of `entry` on the server's `latest` version. If they conflict with it,
+ * `entry` keeps its revision, from which the server detects the conflict at the next push.
+ */
 export function rebaseEntry(entry: RecordEntry, latest: RecordVersion): RecordEntry {
   const { key, value, pending } = entry;
   const { revision, value: base } = latest;
   if (!pending) return { key, revision, value: base };
-  const changes = listChangedFields(entry).map((name) => [name, value?.[name]]);
+  const localFields = listChangedFields(entry);
+  const remoteFields = Object.keys(getChangedFields(pending.base ?? {}, base ?? {}));
+  const hasConflict = remoteFields.some((name) => !value || localFields.includes(name));
+  if (hasConflict) return requireConfirmation(entry);
+  const changes = localFields.map((name) => [name, value?.[name]]);
   const rebased = value && base ? { ...base, ...Object.fromEntries(changes) } : value;
   return dropEmptyChange({ key, revision, value: rebased, pending: { ...pending, base } });
 }

@@ -5,7 +5,7 @@ import type { Context } from "@/server/context";
 import { runSyncTransaction, type SyncState } from "@/server/services/sync/receipts";
 
 import { loadBatch, type RecordBatch } from "./batch";
-import { addConflictCopy, addLinkedFields } from "./conflicts";
+import { resolveConflicts } from "./conflicts";
 import { mergeChange } from "./merge";
 
 /** Returns the reason if `change` is refused. */
@@ -21,9 +21,10 @@ function applyChange(
 
   const stored = batch.getRow(change);
   // After a lost response, the device doesn't know the revision that its own change produced.
-  const revision = Math.max(change.revision, receipts.getReceipt(edit)?.revision ?? 0);
-  const linkedChange = addLinkedFields({ ...change, revision }, collection);
-  const merged = mergeChange(stored, addConflictCopy(linkedChange, stored, collection), revisions);
+  const receiptRevision = receipts.getReceipt(edit)?.revision ?? 0;
+  const revision = Math.max(change.revision, receiptRevision);
+  const resolved = resolveConflicts(change, stored, collection, receiptRevision);
+  const merged = resolved ? mergeChange(stored, { ...resolved, revision }, revisions) : stored;
   if (merged === stored) {
     receipts.addReceipt({ ...edit, revision });
     return undefined;

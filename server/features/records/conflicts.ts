@@ -5,36 +5,66 @@ import type { RecordChange, RecordFields } from "@/contract/records";
 
 import type { RecordRow } from "./tables";
 
-export function addLinkedFields(
-  change: RecordChange,
-  { linkedFields = [] }: Collection,
-): RecordChange {
-  if (!linkedFields.some((name) => change.changed_fields.includes(name))) return change;
-  return { ...change, changed_fields: [...change.changed_fields, ...linkedFields] };
+interface ConflictCopies {
+  /** The copy that phones show. */
+  conflict_copy?: RecordFields | null;
+  /** The copies that follow it, oldest first. */
+  queued_copies?: RecordFields[] | null;
 }
 
-/** Extends `change` to keep, in `conflict_copy`, each value that it overwrites without having seen it. */
-export function addConflictCopy(
+function addLinkedFields(names: string[], { linkedFields = [] }: Collection): string[] {
+  return linkedFields.some((name) => names.includes(name)) ? [...names, ...linkedFields] : names;
+}
+
+/** Returns only the fields that change, so `conflict_copy` keeps its revision while it is shown. */
+function updateCopies(
+  { conflict_copy, queued_copies }: ConflictCopies,
+  newCopy: RecordFields,
+  isShownCopyCleared: boolean,
+): ConflictCopies {
+  const hasNewCopy = Object.keys(newCopy).length > 0;
+  if (!hasNewCopy && !isShownCopyCleared) return {};
+  const queue = [...(queued_copies ?? []), ...(hasNewCopy ? [newCopy] : [])];
+  if (conflict_copy && !isShownCopyCleared) return { queued_copies: queue };
+  return { conflict_copy: queue[0] ?? null, queued_copies: queue.slice(1) };
+}
+
+/**
+ * Extends `change` to keep a copy of each value that it overwrites without having seen it. Returns
+ * undefined for a deletion of such values. `receiptRevision` is that of the device's previous change.
+ */
+export function resolveConflicts(
   change: RecordChange,
   { value: storedValue, field_revisions }: RecordRow,
-  { conflictFields = [] }: Collection,
-): RecordChange {
-  const { value, changed_fields, revision } = change;
-  if (!value || !storedValue) return change;
-  const conflictingFields = conflictFields.filter(
+  collection: Collection,
+  receiptRevision: number,
+): RecordChange | undefined {
+  const { value } = change;
+  const unseenFields = Object.entries(field_revisions)
+    .filter(([, revision]) => revision > change.revision && revision !== receiptRevision)
+    .map(([name]) => name);
+  if (!value) return unseenFields.length > 0 ? undefined : change;
+  if (!storedValue) return change;
+
+  const changedFields = addLinkedFields(change.changed_fields, collection);
+  const conflictingFields = unseenFields.filter(
     (name) =>
-      changed_fields.includes(name) &&
-      (field_revisions[name] ?? 0) > revision &&
+      collection.conflictFields?.includes(name) &&
+      changedFields.includes(name) &&
       !isDeepStrictEqual(value[name], storedValue[name]),
   );
-  if (conflictingFields.length === 0) return change;
-  const conflict_copy = {
-    ...(storedValue.conflict_copy as RecordFields | null | undefined),
-    ...Object.fromEntries(conflictingFields.map((name) => [name, storedValue[name]])),
-  };
+  const newCopy = Object.fromEntries(
+    addLinkedFields(conflictingFields, collection).map((name) => [name, storedValue[name]]),
+  );
+  const hasSeenCopy = (field_revisions.conflict_copy ?? 0) <= change.revision;
+  const clearsCopy = changedFields.includes("conflict_copy") && !value.conflict_copy;
+  const copyChanges = updateCopies(storedValue, newCopy, hasSeenCopy && clearsCopy);
   return {
     ...change,
-    value: { ...value, conflict_copy },
-    changed_fields: [...changed_fields, "conflict_copy"],
+    value: { ...value, ...copyChanges },
+    changed_fields: [
+      ...changedFields.filter((name) => name !== "conflict_copy" && name !== "queued_copies"),
+      ...Object.keys(copyChanges),
+    ],
   };
 }

@@ -5,8 +5,7 @@ import type { RecordRow } from "./tables";
 
 function mergeDeletion(row: RecordRow, change: RecordChange, revisions: Revisions): RecordRow {
   const isBaseLost = revisions.isLost(change.revision);
-  const hasConcurrentEdit = Math.max(0, ...Object.values(row.field_revisions)) > change.revision;
-  if (hasConcurrentEdit || (!row.value && !isBaseLost)) return row;
+  if (!row.value && !isBaseLost) return row;
   const revision = revisions.allocateRevision();
   const deletion_revision = Math.max(
     row.deletion_revision,
