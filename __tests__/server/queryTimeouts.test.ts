@@ -1,3 +1,5 @@
+import { once } from "node:events";
+
 import { openPool } from "@/server/infrastructure/database/connection";
 import { isDatabaseUnavailable } from "@/server/infrastructure/database/errors";
 import { setUpTestServer } from "@/test-utils/server";
@@ -35,4 +37,24 @@ test("no setting is sent as a startup parameter, which PgBouncer refuses", async
   proxy.disconnectOnMatch(/\0(options|\w+_timeout)\0/);
   const { rows } = await pool.query("show idle_in_transaction_session_timeout");
   expect(rows).toEqual([{ idle_in_transaction_session_timeout: "30s" }]);
+});
+
+describe("the response timeout", () => {
+  let client;
+  beforeEach(async () => {
+    pool = openPool(proxy.url, { ...TIMEOUTS, responseMs: 1000 });
+    client = await pool.connect();
+  });
+  afterEach(() => client.release(true));
+
+  test("closes a connection that does not respond to a query, as an outage", async () => {
+    proxy.dropTraffic();
+    const error = await client.query("select 1").catch((error) => error);
+    expect(isDatabaseUnavailable(error)).toBe(true);
+  });
+
+  test("leaves an idle connection open", async () => {
+    await once(client.connection.stream, "timeout");
+    expect((await client.query("select 1")).rowCount).toBe(1);
+  });
 });

@@ -67,7 +67,7 @@ test("requests get 503 before the query timeout while the database is unresponsi
   await waitForEmptyJobQueue(server);
   proxy.dropTraffic();
   expect(await collectErrors(member)).toEqual(Array(4).fill("503 unavailable"));
-  expect(release.readOutput()).not.toContain("Query read timeout");
+  expect(release.readOutput()).toContain("No response after 9000 ms.");
 });
 
 test("a post whose commit is lost is not acknowledged", async () => {

@@ -1,6 +1,7 @@
 import { drizzle, type NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
 import type { PgDatabase } from "drizzle-orm/pg-core";
-import { type ClientBase, Pool, type PoolClient } from "pg";
+import type { Socket } from "node:net";
+import { type Client, type ClientBase, Pool, type PoolClient } from "pg";
 
 import { hasSqlState, isDatabaseUnavailable } from "./errors";
 import { createRestartCheck } from "./restarts";
@@ -24,6 +25,20 @@ const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 /** A lost connection fails its query and is replaced. An unhandled `error` event would be fatal. */
 function ignoreConnectionError(): void {}
 
+/**
+ * Closes the connection when a query gets no response for `timeoutMs`. With pg's `query_timeout`, V8
+ * keeps every query's rows until a full garbage collection, which costs CPU time and memory.
+ */
+function closeUnresponsiveConnection(client: Client, timeoutMs: number): void {
+  const socket = client.connection.stream as Socket;
+  let answeredByteCount = socket.bytesWritten;
+  client.on("drain", () => (answeredByteCount = socket.bytesWritten));
+  socket.setTimeout(timeoutMs).on("timeout", () => {
+    const hasPendingQuery = socket.bytesWritten > answeredByteCount;
+    if (hasPendingQuery) socket.destroy();
+  });
+}
+
 /** Sets parameters with SET, because PgBouncer refuses them as startup parameters. */
 async function configureClient(client: ClientBase, timeouts?: QueryTimeouts): Promise<void> {
   // The pool emits `connect`, which adds the same listener, only after this function resolves.
@@ -41,8 +56,8 @@ export function openPool(connectionString: string, timeouts?: QueryTimeouts): Po
   const pool = new Pool({
     connectionString,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    query_timeout: timeouts?.responseMs,
     async onConnect(client) {
+      if (timeouts) closeUnresponsiveConnection(client as Client, timeouts.responseMs);
       await configureClient(client, timeouts);
       await checkForRestart(client as PoolClient);
     },

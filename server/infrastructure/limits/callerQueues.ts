@@ -10,6 +10,9 @@ declare module "fastify" {
     /** Waits in the caller's queue, as every request does before its handler. Throws unavailable. */
     acquireCallerSlot(request: FastifyRequest): Promise<void>;
   }
+  interface FastifyRequest {
+    callerSlot: Slot | null;
+  }
 }
 
 /** Under half of the database pool, so that other callers still get a connection. */
@@ -36,25 +39,25 @@ interface Slot {
 /** Limits how many of one caller's requests to a route run at once. The rest wait in order. */
 export function queueRequestsByCaller(app: FastifyInstance): void {
   const semaphore = createKeyedSemaphore(SLOT_COUNT, MAX_WAIT_MS);
-  const heldSlots = new Map<FastifyRequest, Slot>();
 
   async function acquireSlot(request: FastifyRequest): Promise<void> {
     const key = getCallerRouteKey(request);
     if (!(await semaphore.acquire(key))) throw createOverloadError();
     const maxHoldMs = request.routeOptions.config.upstream ? MAX_UPSTREAM_HOLD_MS : MAX_HOLD_MS;
     const timer = setTimeout(releaseSlot, maxHoldMs, request).unref();
-    heldSlots.set(request, { key, acquiredAt: performance.now(), timer });
+    request.callerSlot = { key, acquiredAt: performance.now(), timer };
   }
 
   function releaseSlot(request: FastifyRequest): void {
-    const slot = heldSlots.get(request);
+    const slot = request.callerSlot;
     if (!slot) return;
-    heldSlots.delete(request);
+    request.callerSlot = null;
     clearTimeout(slot.timer);
     semaphore.release(slot.key);
   }
 
   app.decorate("acquireCallerSlot", acquireSlot);
+  app.decorateRequest("callerSlot", null);
 
   app.addHook("preHandler", async (request, reply) => {
     if (isPacedByClient(request)) return;
@@ -67,7 +70,7 @@ export function queueRequestsByCaller(app: FastifyInstance): void {
   });
 
   app.addHook("onSend", (request, _reply, payload, done) => {
-    const slot = heldSlots.get(request);
+    const slot = request.callerSlot;
     if (slot && typeof payload === "string" && payload.length > MAX_SMALL_RESPONSE_LENGTH) {
       const holdMs = (performance.now() - slot.acquiredAt) * LARGE_RESPONSE_HOLD_FACTOR;
       setTimeout(releaseSlot, holdMs, request).unref();

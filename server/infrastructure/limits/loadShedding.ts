@@ -12,6 +12,9 @@ declare module "fastify" {
     /** What the route mostly waits for, if not the database. */
     upstream?: Upstream;
   }
+  interface FastifyRequest {
+    usesCapacity: boolean;
+  }
 }
 
 /** This many of the slowest reads still finish within the response timeout. */
@@ -25,19 +28,22 @@ export function isPacedByClient({ routeOptions: { config } }: FastifyRequest): b
   return !!config.isWebSocket || config.timeoutMs !== undefined;
 }
 
+function getUpstream({ routeOptions }: FastifyRequest): Upstream | "database" {
+  return routeOptions.config.upstream ?? "database";
+}
+
 /** Responds with `unavailable` at once while the server has more requests than it can finish. */
 export async function shedExcessLoad(app: FastifyInstance): Promise<void> {
   // Each upstream has its own capacity, so that one that hangs does not use up the others'.
-  const requestsByUpstream: Record<Upstream | "database", Set<FastifyRequest>> = {
-    database: new Set(),
-    photoStore: new Set(),
-    smtp: new Set(),
-  };
+  // These are counts, because V8 keeps the former members of a Set until a full garbage collection.
+  const activeCounts = { database: 0, photoStore: 0, smtp: 0 };
+  app.decorateRequest("usesCapacity", false);
   // Without thresholds the plugin only measures.
   await app.register(underPressure);
 
-  function getActiveRequests({ routeOptions }: FastifyRequest): Set<FastifyRequest> {
-    return requestsByUpstream[routeOptions.config.upstream ?? "database"];
+  function releaseCapacity(request: FastifyRequest): void {
+    if (request.usesCapacity) activeCounts[getUpstream(request)] -= 1;
+    request.usesCapacity = false;
   }
 
   function getCapacity(): number {
@@ -47,16 +53,17 @@ export async function shedExcessLoad(app: FastifyInstance): Promise<void> {
 
   app.addHook("preHandler", (request, reply, done) => {
     if (isPacedByClient(request) || request.routeOptions.url === getHealth.url) return done();
-    const activeRequests = getActiveRequests(request);
-    if (activeRequests.size >= getCapacity()) return done(createOverloadError());
-    activeRequests.add(request);
-    reply.raw.once("close", () => activeRequests.delete(request));
+    const upstream = getUpstream(request);
+    if (activeCounts[upstream] >= getCapacity()) return done(createOverloadError());
+    activeCounts[upstream] += 1;
+    request.usesCapacity = true;
+    reply.raw.on("close", () => releaseCapacity(request));
     done();
   });
 
   // A client that reads its response slowly uses no capacity.
   app.addHook("onSend", (request, _reply, _payload, done) => {
-    getActiveRequests(request).delete(request);
+    releaseCapacity(request);
     done();
   });
 }

@@ -1,5 +1,6 @@
 import type { FastifyInstance } from "fastify";
 import ipaddr from "ipaddr.js";
+import { isIPv4 } from "node:net";
 
 /** The required reverse proxy is normally on this host or its private network. */
 export const DEFAULT_TRUSTED_PROXIES = "loopback,linklocal,uniquelocal";
@@ -27,6 +28,7 @@ export function removeForwardedPorts(app: FastifyInstance): void {
  * address, since one subscriber controls a whole /64. Unparsable addresses share one key.
  */
 export function getClientNetwork(clientAddress: string): string {
+  if (isIPv4(clientAddress)) return clientAddress;
   if (!ipaddr.isValid(clientAddress)) return "unknown";
   const address = ipaddr.process(clientAddress);
   if (address.kind() === "ipv4") return address.toString();
