@@ -1,11 +1,14 @@
-import { and, desc, eq, lt, ne, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, lt, ne, type SQL } from "drizzle-orm";
 import type { z } from "zod";
 
 import type { Page } from "@/contract/paging";
 import type { postSummary } from "@/contract/posts";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { buildJsonObject, type JsonText } from "@/server/infrastructure/database/json";
-import { createMemberPlaceholder } from "@/server/infrastructure/database/preparedStatements";
+import {
+  createMemberPlaceholder,
+  createOpaquePlaceholder,
+} from "@/server/infrastructure/database/preparedStatements";
 import { PAGE_LIMIT, toJsonPage } from "@/server/infrastructure/http/paging";
 import { users } from "@/server/infrastructure/identity/tables";
 
@@ -69,8 +72,6 @@ export function selectNewestPosts(db: Database, where: SQL | undefined, ...leadi
     .limit(PAGE_LIMIT);
 }
 
-export const IS_BEFORE_CURSOR = lt(posts.seq, sql.placeholder("cursor"));
-
 /** Prepares a paged list of the posts that match `condition`, which must include their visibility. */
 export function preparePostList(
   db: Database,
@@ -78,7 +79,7 @@ export function preparePostList(
   condition: SQL | undefined,
   ...leadingOrder: SQL[]
 ): PostList {
-  const where = and(condition, IS_BEFORE_CURSOR);
+  const where = and(condition, lt(posts.seq, createOpaquePlaceholder("cursor", "bigint")));
   const statement = selectNewestPosts(db, where, ...leadingOrder).prepare(name);
   return async (values, cursor = Number.MAX_SAFE_INTEGER) =>
     toJsonPage(await statement.execute({ ...values, cursor }));

@@ -1,15 +1,17 @@
-import { and, desc, eq, inArray, ne, sql } from "drizzle-orm";
+import { and, desc, eq, inArray, lt, ne, sql } from "drizzle-orm";
 import type { z } from "zod";
 
 import type { listPosts } from "@/contract/posts";
 import type { Context } from "@/server/context";
-import { createStatementCache } from "@/server/infrastructure/database/preparedStatements";
+import {
+  createOpaquePlaceholder,
+  createStatementCache,
+} from "@/server/infrastructure/database/preparedStatements";
 import { toJsonPage } from "@/server/infrastructure/http/paging";
 
 import { createPostGetter, type PostGetter } from "./postDetail";
 import { buildPostFilter } from "./postFilters";
 import {
-  IS_BEFORE_CURSOR,
   preparePostList,
   READER_PARAM,
   selectNewestPosts,
@@ -37,7 +39,7 @@ export function createPostReader({ db, clock }: Context): PostReader {
   const listAllBoards = preparePostList(db, "posts_of_all_boards", IS_IN_BOARD_LIST);
   // Unlike `=`, `= any` keeps `board` in the sort order, which only the (board, seq) index provides.
   // Otherwise the generic plan filters the `seq` index, and reads every post for an empty board.
-  const isOnBoard = sql`${posts.board} = any(array[${sql.placeholder("board")}::text])`;
+  const isOnBoard = sql`${posts.board} = any(array[${createOpaquePlaceholder("board", "text")}])`;
   const listBoard = preparePostList(
     db,
     "posts_of_board",
@@ -86,10 +88,10 @@ export function createPostReader({ db, clock }: Context): PostReader {
       const where = and(
         board && eq(posts.board, board),
         filter,
-        IS_BEFORE_CURSOR,
+        lt(posts.seq, cursor),
         isPostLiveFor(READER_PARAM),
       );
-      return toJsonPage(await selectNewestPosts(db, where).execute({ reader, cursor }));
+      return toJsonPage(await selectNewestPosts(db, where).execute({ reader }));
     },
 
     listOwnPosts: (reader, cursor) => listOwn({ reader }, cursor),

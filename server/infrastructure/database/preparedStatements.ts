@@ -27,9 +27,17 @@ export function createLiteralLimit(rowCount: number): Placeholder {
 }
 
 /**
- * A placeholder for a member id that may be null. The subquery hides the value from the planner,
- * which would otherwise find a cheaper plan for null and replan on every guest request.
+ * A placeholder in a subquery, which hides its value from the planner. PostgreSQL replans each
+ * execution of a statement if it estimates a lower cost for the actual values than for unknown ones.
  */
+export function createOpaquePlaceholder(
+  name: string,
+  type: "bigint" | "text" | "uuid" | "int[]",
+): SQL {
+  return sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
+}
+
+/** A placeholder for a member id that may be null, for which the planner finds a cheaper plan. */
 export function createMemberPlaceholder(name: string): SQL {
-  return sql`(select ${sql.placeholder(name)}::uuid)`;
+  return createOpaquePlaceholder(name, "uuid");
 }

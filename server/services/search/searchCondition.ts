@@ -2,6 +2,7 @@ import { and, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import type { AnyPgColumn } from "drizzle-orm/pg-core";
 
 import type { QueryTerm } from "@/content/glossary/exactTerms";
+import { createOpaquePlaceholder } from "@/server/infrastructure/database/preparedStatements";
 import { ROWS_TO_FETCH } from "@/server/infrastructure/http/paging";
 
 import { buildGramQuery, getSoundGrams } from "./gramQuery";
@@ -88,8 +89,10 @@ export function buildSearch(
     const bucketGram = buildBucketGram(sql`buckets.bucket`, sql.placeholder("partitionNumber"));
     const hasGrams = and(
       sql`grams @> array[${bucketGram}]`,
-      sql`grams @> ${sql.placeholder("requiredGrams")}::int[]`,
-      ...Object.keys(gramSets).map((name) => sql`grams && ${sql.placeholder(name)}::int[]`),
+      sql`grams @> ${createOpaquePlaceholder("requiredGrams", "int[]")}`,
+      ...Object.keys(gramSets).map(
+        (name) => sql`grams && ${createOpaquePlaceholder(name, "int[]")}`,
+      ),
     );
     // Ordering by `seq + 0` keeps the planner on the gram index and off the primary key.
     // `offset 0` keeps the recheck outside the sort, so that it stops at a full page.
