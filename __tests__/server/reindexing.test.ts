@@ -6,15 +6,19 @@ import { setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer();
 
-test("one run reindexes more outdated posts than fit in a batch", async () => {
-  const postCount = REINDEX_BATCH_SIZE + 1;
+async function insertOutdatedPosts(title, postCount) {
   await server.pool.query(
     `with inserted as (
       insert into posts (board, title, body, created_at, updated_at)
-      select 'qa', '가야금', '본문', now(), now() from generate_series(1, $1) returning seq)
+      select 'qa', $2, '본문', now(), now() from generate_series(1, $1) returning seq)
     insert into post_search (seq, folded, grams) select seq, '', '{}' from inserted`,
-    [postCount],
+    [postCount, title],
   );
+}
+
+test("one run reindexes more outdated posts than fit in a batch", async () => {
+  const postCount = REINDEX_BATCH_SIZE + 1;
+  await insertOutdatedPosts("가야금", postCount);
   await runReindexing(server);
   expect(await fetchPostIds(server.guest, { q: "가야금" })).toHaveLength(postCount);
 });
@@ -35,4 +39,10 @@ test("an alert that is not reindexed yet still matches", async () => {
   );
   await submitSale(await server.newMember(), { title: "우메다 세탁기" });
   expect(await collectPushes(server, subscriber.id)).toHaveLength(1);
+});
+
+test("an outdated post is found as soon as the server has started", async () => {
+  await insertOutdatedPosts("거문고 연습", 1);
+  await server.jobs.start();
+  expect(await fetchPostIds(server.guest, { q: "거문고연습" })).toHaveLength(1);
 });

@@ -27,6 +27,8 @@ export interface JobRunner {
    * is enqueued. However slow `work` is, it occupies at most one worker of each process.
    */
   schedule(name: string, pattern: string, work: () => Promise<void>): void;
+  /** Runs `task` on every server, before `start` polls the queue. */
+  addStartupTask(task: () => Promise<void>): void;
   start(): Promise<void>;
   /** True if the last poll of the queue failed, or the runner has stopped. */
   isStalled(): boolean;
@@ -38,6 +40,7 @@ export interface JobRunner {
 export function createJobRunner(pool: Pool, log: FastifyBaseLogger): JobRunner {
   const taskList: TaskList = {};
   const cronItems: CronItem[] = [];
+  const startupTasks: (() => Promise<void>)[] = [];
   const options: RunnerOptions = {
     pgPool: pool,
     taskList,
@@ -82,7 +85,9 @@ export function createJobRunner(pool: Pool, log: FastifyBaseLogger): JobRunner {
       // No `jobKey`: the next tick would mark a job that is still running as permanently failed.
       cronItems.push({ task: name, match: pattern, options: { backfillPeriod: 0 } });
     },
+    addStartupTask: (task) => startupTasks.push(task),
     async start() {
+      for (const task of startupTasks) await task();
       const parsedCronItems = parseCronItems(cronItems);
       pollMonitor = createPollMonitor();
       const { events } = pollMonitor;
