@@ -33,9 +33,20 @@ test("without a position, sites are measured from the chosen station", async ({
   server,
 }) => {
   await importGsiCsv(server, SITE_CSV);
-  const phone = await openApp("/disaster/shelters?hazard=earthquake");
+  const phone = await openApp("/disaster/shelters");
+  await phone.tap("지진");
   await phone.tap("가까운 역으로 찾기");
   await phone.field("역 이름").fill("난바역");
   await phone.tap(/^난바역/);
   await expect(phone.button(/길찾기$/).first()).toHaveAccessibleName("駅前公園 길찾기");
+});
+
+test("the typhoon guide leads to a site, although none is designated for storm surge", async ({
+  openApp,
+  server,
+}) => {
+  await importGsiCsv(server, SITE_CSV);
+  const phone = await openApp("/disaster/guide/typhoon", grantLocation(NAMBA_STATION));
+  await phone.tap("가까운 대피 장소 찾기");
+  await expect(phone.button(/길찾기$/).first()).toHaveAccessibleName("みなみ住宅 1号館 길찾기");
 });

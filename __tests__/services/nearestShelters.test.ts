@@ -4,7 +4,7 @@ import {
   mayBeGroundLevel,
   sortSheltersByDistance,
 } from "@/services/disaster/nearestShelters";
-import { getShelterAdvice } from "@/services/disaster/shelterAdvice";
+import { getShelterAdvice, PURPOSE_OPTIONS } from "@/services/disaster/shelterAdvice";
 
 const ORIGIN = { lat: 34.6, lng: 135.5 };
 const SHELTERS = [
@@ -58,9 +58,9 @@ test.each([
 });
 
 test("a hazard without sites is not presented as harmless", () => {
-  expect(getShelterAdvice("storm_surge", 0)).toContain("위험이 없다는 뜻이 아니에요");
+  expect(getShelterAdvice(PURPOSE_OPTIONS[0], 0)).toContain("위험이 없다는 뜻이 아니에요");
 });
 
 test("a distant nearest site warns that the area may be missing", () => {
-  expect(getShelterAdvice("tsunami", 10, 8000)).toContain("목록에 없을 수 있으니");
+  expect(getShelterAdvice(PURPOSE_OPTIONS[0], 10, 8000)).toContain("목록에 없을 수 있으니");
 });

@@ -3,13 +3,11 @@ import { type ReactNode, useState } from "react";
 import { OfficialWarningsLink } from "@/components/disaster/OfficialWarningsLink";
 import { PastedAlert } from "@/components/disaster/PastedAlert";
 import { WordPicker } from "@/components/disaster/WordPicker";
-import { LinkRow } from "@/components/navigation/LinkRow";
-import { RowGroup } from "@/components/ui/RowGroup";
+import { ShortcutGroup } from "@/components/navigation/ShortcutGroup";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Segments } from "@/components/ui/Segments";
 import { SourceNote } from "@/components/ui/SourceNote";
-import { SHORTCUTS } from "@/constants/shortcuts";
 import { DISASTER_SOURCE } from "@/content/disaster/sources";
 
 const MODE_LABELS = { paste: "붙여 넣기", words: "단어 고르기" };
@@ -24,10 +22,7 @@ export default function AlertReaderScreen(): ReactNode {
         <Segments<Mode> labels={MODE_LABELS} value={mode} onChange={setMode} />
         {mode === "paste" ? <PastedAlert text={text} onChange={setText} /> : <WordPicker />}
         <OfficialWarningsLink />
-        <RowGroup>
-          <LinkRow {...SHORTCUTS.shelters} />
-          <LinkRow {...SHORTCUTS.shelterCards} />
-        </RowGroup>
+        <ShortcutGroup ids={["shelters", "shelterCards"]} />
         <SourceNote source={DISASTER_SOURCE} />
       </ScrollBody>
     </Screen>

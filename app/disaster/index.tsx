@@ -3,11 +3,11 @@ import type { ReactNode } from "react";
 import { DISASTER_TILES } from "@/components/disaster/appearance";
 import { OfficialWarningsLink } from "@/components/disaster/OfficialWarningsLink";
 import { LinkRow } from "@/components/navigation/LinkRow";
+import { ShortcutGroup } from "@/components/navigation/ShortcutGroup";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Section } from "@/components/ui/Section";
-import { SHORTCUTS } from "@/constants/shortcuts";
 import { DISASTER_GUIDES } from "@/content/disaster/guides";
 
 export default function DisasterScreen(): ReactNode {
@@ -27,11 +27,7 @@ export default function DisasterScreen(): ReactNode {
             ))}
           </RowGroup>
         </Section>
-        <RowGroup>
-          <LinkRow {...SHORTCUTS.alertReader} />
-          <LinkRow {...SHORTCUTS.shelters} />
-          <LinkRow {...SHORTCUTS.shelterCards} />
-        </RowGroup>
+        <ShortcutGroup ids={["alertReader", "shelters", "shelterCards"]} />
         <OfficialWarningsLink />
         <Section title="알아 두고 준비하기">
           <RowGroup>

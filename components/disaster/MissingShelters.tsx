@@ -1,11 +1,9 @@
 import type { ReactNode } from "react";
 
-import { LinkRow } from "@/components/navigation/LinkRow";
+import { ShortcutGroup } from "@/components/navigation/ShortcutGroup";
 import { Banner } from "@/components/ui/Banner";
-import { RowGroup } from "@/components/ui/RowGroup";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { EmptyState, LoadingState } from "@/components/ui/States";
-import { SHORTCUTS } from "@/constants/shortcuts";
 import type { ShelterData } from "@/hooks/disaster/useShelters";
 
 import { CityMapButton } from "./ShelterNotices";
@@ -40,9 +38,7 @@ export function MissingShelters({ data }: { data: ShelterData }): ReactNode {
       />
       <Reason {...data} />
       <CityMapButton />
-      <RowGroup>
-        <LinkRow {...SHORTCUTS.shelterCards} />
-      </RowGroup>
+      <ShortcutGroup ids={["shelterCards"]} />
     </ScrollBody>
   );
 }

@@ -9,12 +9,12 @@ import { GAP } from "@/constants/spacing";
 import type { Station } from "@/content/places/stations";
 import type { Shelter } from "@/contract/shelters";
 import { useLocationFix } from "@/hooks/map/useLocationFix";
+import { filterShelters, sortSheltersByDistance } from "@/services/disaster/nearestShelters";
 import {
-  filterShelters,
-  type ShelterPurpose,
-  sortSheltersByDistance,
-} from "@/services/disaster/nearestShelters";
-import { getShelterAdvice, PURPOSE_OPTIONS } from "@/services/disaster/shelterAdvice";
+  getShelterAdvice,
+  PURPOSE_OPTIONS,
+  type PurposeOption,
+} from "@/services/disaster/shelterAdvice";
 import { getPosition } from "@/services/map/location";
 
 import { OriginBanner } from "./OriginBanner";
@@ -27,9 +27,8 @@ const COLLAPSED_ROW_COUNT = 5;
 
 interface ShelterListProps {
   shelters: readonly Shelter[];
-  /** Undefined until the user chooses, since a site for the wrong hazard can be dangerous. */
-  purpose?: ShelterPurpose;
-  onPurposeChange(purpose: ShelterPurpose): void;
+  purpose: PurposeOption;
+  onPurposeChange(purpose: PurposeOption): void;
   hasSaveFailed: boolean;
 }
 
@@ -45,10 +44,7 @@ export function ShelterList({
   const [isExpanded, setIsExpanded] = useState(false);
   const position = getPosition(fix);
   const origin = position ?? station;
-  const matches = useMemo(
-    () => (purpose ? filterShelters(shelters, purpose) : []),
-    [shelters, purpose],
-  );
+  const matches = useMemo(() => filterShelters(shelters, purpose.id), [shelters, purpose]);
   const sorted = useMemo(
     () => (origin ? sortSheltersByDistance(matches, origin) : []),
     [matches, origin],
@@ -60,17 +56,17 @@ export function ShelterList({
       <GroupedList
         items={rows}
         renderRow={(item) =>
-          origin && purpose && <ShelterRow item={item} origin={origin} purpose={purpose} />
+          origin && <ShelterRow item={item} origin={origin} purpose={purpose.id} />
         }
         header={
           <>
             <Inline wrap gap={GAP.sm}>
-              {PURPOSE_OPTIONS.map(({ id, label }) => (
+              {PURPOSE_OPTIONS.map((option) => (
                 <Chip
-                  key={id}
-                  label={label}
-                  selected={id === purpose}
-                  onPress={() => onPurposeChange(id)}
+                  key={option.id}
+                  label={option.label}
+                  selected={option === purpose}
+                  onPress={() => onPurposeChange(option)}
                 />
               ))}
             </Inline>

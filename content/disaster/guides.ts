@@ -66,7 +66,8 @@ export const DISASTER_GUIDES: readonly DisasterGuide[] = [
     id: "typhoon",
     title: "태풍",
     headline: "튼튼한 건물 안, 창문에서 먼 곳으로",
-    hazard: "storm_surge",
+    // Osaka City designates no site for storm surge. Its flood sites are evacuation buildings.
+    hazard: "flood",
     sections: [
       {
         title: "비바람이 강할 때",

@@ -4,7 +4,13 @@ import type { ShelterPurpose } from "./nearestShelters";
 const COVERAGE_METRES = 2000;
 const CLIMB_ADVICE = "튼튼한 건물의 3층 이상으로, 가능한 한 높이 올라가세요.";
 
-export const PURPOSE_OPTIONS: readonly { id: ShelterPurpose; label: string; advice: string }[] = [
+export interface PurposeOption {
+  id: ShelterPurpose;
+  label: string;
+  advice: string;
+}
+
+export const PURPOSE_OPTIONS: readonly PurposeOption[] = [
   { id: "tsunami", label: "쓰나미", advice: `바다와 강 쪽으로 가지 마세요. ${CLIMB_ADVICE}` },
   {
     id: "earthquake",
@@ -28,12 +34,10 @@ export const PURPOSE_OPTIONS: readonly { id: ShelterPurpose; label: string; advi
 
 /** The text above the list. `nearestMetres` is undefined while the user's position is unknown. */
 export function getShelterAdvice(
-  purpose: ShelterPurpose | undefined,
+  { advice }: PurposeOption,
   matchCount: number,
   nearestMetres?: number,
 ): string {
-  const advice = PURPOSE_OPTIONS.find(({ id }) => id === purpose)?.advice;
-  if (!advice) return "어떤 재난인지 위에서 골라 주세요. 재난마다 피할 곳이 달라요.";
   if (matchCount === 0)
     return `이 목록에는 지정된 곳이 없어요. 위험이 없다는 뜻이 아니에요. ${advice}`;
   if (nearestMetres !== undefined && nearestMetres > COVERAGE_METRES)
