@@ -11,9 +11,9 @@ import { TYPE_SCALE } from "@/constants/typeScale";
 import type { Rate } from "@/contract/rate";
 import type { Weather } from "@/contract/weather";
 import type { Feed } from "@/hooks/api/useFeed";
-import { useIsWeatherStale } from "@/hooks/weather/useIsWeatherStale";
+import { useCurrentMinute } from "@/hooks/ui/useCurrentMinute";
 import { formatRateDate, formatWonPer100Yen } from "@/services/exchange/exchange";
-import { formatTemperature } from "@/services/weather/forecast";
+import { formatTemperature, isWeatherStale } from "@/services/weather/forecast";
 import { formatTime, joinDetails } from "@/services/ui/format";
 
 interface FeedCardProps extends PropsWithChildren {
@@ -59,7 +59,8 @@ interface FeedCardsProps {
 }
 
 export function FeedCards({ weather, rate }: FeedCardsProps): ReactNode {
-  const isStale = useIsWeatherStale(weather.value);
+  const now = useCurrentMinute();
+  const isStale = !!weather.value && isWeatherStale(weather.value, now);
   return (
     <Inline gap={GAP.md} style={styles.cards}>
       <FeedCard

@@ -36,7 +36,7 @@ export const HelperGrid = memo(function HelperGrid(): ReactNode {
       {listHelpers(shortcut).map(({ title, icon, hue, href }) => (
         <Touchable key={title} onPress={() => router.navigate(href)} style={styles.cell}>
           <IconTile icon={icon} hue={hue} />
-          <AppText variant="caption" centered>
+          <AppText variant="caption" centered maxFontSizeMultiplier={1.3}>
             {title}
           </AppText>
         </Touchable>
@@ -47,5 +47,11 @@ export const HelperGrid = memo(function HelperGrid(): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: 0, padding: GAP.sm },
-  cell: { alignItems: "center", gap: 6, width: "25%", paddingVertical: GAP.sm },
+  cell: {
+    alignItems: "center",
+    gap: 6,
+    width: "25%",
+    paddingHorizontal: 2,
+    paddingVertical: GAP.sm,
+  },
 });

@@ -4,15 +4,15 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Surface } from "@/components/ui/Surface";
 import type { Weather } from "@/contract/weather";
-import { useIsWeatherStale } from "@/hooks/weather/useIsWeatherStale";
-import { formatTemperature } from "@/services/weather/forecast";
+import { useCurrentMinute } from "@/hooks/ui/useCurrentMinute";
+import { formatTemperature, isWeatherStale } from "@/services/weather/forecast";
 import { formatTime, joinDetails } from "@/services/ui/format";
 
 import { WeatherIcon } from "./WeatherIcon";
 
 export function CurrentWeather({ weather }: { weather: Weather }): ReactNode {
   const { temp_c, condition, feels_like_c, humidity_percent, fetched_at } = weather;
-  const isStale = useIsWeatherStale(weather);
+  const isStale = isWeatherStale(weather, useCurrentMinute());
   return (
     <Surface style={styles.card}>
       <View style={styles.texts}>

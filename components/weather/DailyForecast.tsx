@@ -26,10 +26,10 @@ function DayRow({ day, title }: { day: DayForecast; title: string }): ReactNode 
         </AppText>
       )}
       <WeatherIcon sky={day} size={26} />
-      <AppText ink="muted" style={styles.temperature}>
+      <AppText ink="muted" maxFontSizeMultiplier={1.3} style={styles.temperature}>
         {min}
       </AppText>
-      <AppText bold style={styles.temperature}>
+      <AppText bold maxFontSizeMultiplier={1.3} style={styles.temperature}>
         {max}
       </AppText>
     </Inline>

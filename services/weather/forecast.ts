@@ -8,10 +8,7 @@ type Forecast = Pick<WeatherValue, "hours" | "days">;
 const MAX_WEATHER_AGE_MS = 3 * HOUR_MS;
 
 /** A successful request can return stale weather: the server keeps its last value in an outage. */
-export function isWeatherStale(
-  { fetched_at }: Pick<Weather, "fetched_at">,
-  now = Date.now(),
-): boolean {
+export function isWeatherStale({ fetched_at }: Pick<Weather, "fetched_at">, now: number): boolean {
   return now - Date.parse(fetched_at) > MAX_WEATHER_AGE_MS;
 }
 
