@@ -4,6 +4,7 @@ import { users } from "@/server/infrastructure/identity/tables";
 
 import { loadSampleAddresses } from "./addresses";
 import { loadSampleChats } from "./chats";
+import { loadSampleChecklist } from "./checklists";
 import { loadSampleKeywords } from "./keywords";
 import { type SampleMembers, signInSampleMembers } from "./members";
 import { loadSamplePlaces, loadSamplePopularTerms } from "./places/load";
@@ -31,6 +32,7 @@ const LOADERS: ((context: SampleContext) => Promise<void>)[] = [
   loadSampleReports,
   loadSampleStudy,
   loadSampleTrip,
+  loadSampleChecklist,
 ];
 
 /** Fills a database that has no members yet, through the server's own routes. */
