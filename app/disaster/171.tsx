@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { StepSection } from "@/components/disaster/StepSection";
+import { ProcedureSection } from "@/components/guides/ProcedureSection";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { CreditNote } from "@/components/ui/CreditNote";
@@ -21,7 +21,7 @@ export default function MessageDialScreen(): ReactNode {
       <ScrollBody>
         <Banner message="큰 재난으로 전화가 잘 안 될 때 열리는 안부 사서함이에요. 구조 요청은 119에 하세요." />
         {MESSAGE_DIAL_SECTIONS.map((section) => (
-          <StepSection key={section.title} {...section} />
+          <ProcedureSection key={section.title} {...section} />
         ))}
         <Footnote>
           안내 음성은 일본어예요. 일본 전화번호가 없거나 가족이 한국에 있다면 메신저나 문자로 소식을

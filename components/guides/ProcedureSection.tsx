@@ -8,18 +8,30 @@ import { Section } from "@/components/ui/Section";
 import { GAP } from "@/constants/spacing";
 import type { Guide } from "@/content/guides/guide";
 
-export function ProcedureSection({ steps }: Pick<Guide, "steps">): ReactNode {
+interface ProcedureSectionProps {
+  title: string;
+  /** Each step is a sentence, or a title with its detail. */
+  steps: readonly string[] | Guide["steps"];
+}
+
+export function ProcedureSection({ title, steps }: ProcedureSectionProps): ReactNode {
   return (
-    <Section title="이렇게 해요">
+    <Section title={title}>
       <RowGroup>
-        {steps.map(({ title, detail }, index) => (
-          <View key={title} style={styles.row}>
+        {steps.map((step, index) => (
+          <View key={index} accessible style={styles.row}>
             <StopNumber soft value={index + 1} />
             <View style={styles.texts}>
-              <AppText bold>{title}</AppText>
-              <AppText variant="label" selectable>
-                {detail}
-              </AppText>
+              {typeof step === "string" ? (
+                <AppText variant="prose">{step}</AppText>
+              ) : (
+                <>
+                  <AppText bold>{step.title}</AppText>
+                  <AppText variant="label" selectable>
+                    {step.detail}
+                  </AppText>
+                </>
+              )}
             </View>
           </View>
         ))}

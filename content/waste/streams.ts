@@ -71,11 +71,12 @@ export const NON_BURNABLE_NOTICE =
 
 export const BULKY_BOOKING = {
   url: "https://ecolife.e-tumo.jp/kankyo-osaka-u/",
-  phones: [
-    { label: "휴대폰에서 (유료)", number: "06-6530-1530" },
-    { label: "유선 전화에서 (무료)", number: "0120-79-0053" },
-  ],
-  phoneHours: "월–토 09:00–17:00 (12월 29일–1월 3일 제외)",
+  contact: {
+    label: "대형 쓰레기 접수 센터",
+    number: "06-6530-1530",
+    hours: "월–토 09:00–17:00",
+    note: "통화료가 들어요. 유선 전화라면 0120-79-0053이 무료예요. 12월 29일–1월 3일은 쉬어요.",
+  },
   steps: [
     "인터넷(24시간)이나 전화로 예약해요. 수거는 빨라도 3–4일 뒤예요.",
     "수수료는 품목에 따라 200엔, 400엔, 700엔, 1,000엔 중 하나예요. 인터넷 예약은 카드나 QR 결제도 돼요.",

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 
 import { DISASTER_TILES } from "@/components/disaster/appearance";
 import { OfficialWarningsLink } from "@/components/disaster/OfficialWarningsLink";
-import { StepSection } from "@/components/disaster/StepSection";
+import { ProcedureSection } from "@/components/guides/ProcedureSection";
 import { NotFoundScreen } from "@/components/navigation/NotFoundScreen";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -38,7 +38,7 @@ export default function DisasterGuideScreen(): ReactNode {
           </AppText>
         </Surface>
         {guide.sections.map((section) => (
-          <StepSection key={section.title} {...section} />
+          <ProcedureSection key={section.title} {...section} />
         ))}
         <OfficialWarningsLink />
         <SourceNote source={DISASTER_SOURCE} />
