@@ -21,7 +21,7 @@ test("collection days set once show on Home and on each item after a restart", a
   await expect(phone.button(/플라스틱.*내일 내는 쓰레기/)).toBeVisible();
   await phone.tap("분리수거");
   await phone.field(/버릴 물건/).fill("페트병");
-  await expect(phone.button(/ペットボトル/).first()).toContainText("1월 15일 (금) 수거");
+  await expect(phone.button(/^페트병 ペットボトル/)).toContainText("1월 15일 (금) 수거");
 });
 
 test("an item that is collected twice a week shows one date", async ({ openApp }) => {

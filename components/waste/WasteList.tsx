@@ -5,7 +5,7 @@ import { Banner } from "@/components/ui/Banner";
 import { Chip, ChipBar } from "@/components/ui/Chip";
 import { GroupedList } from "@/components/ui/GroupedList";
 import { EmptyState } from "@/components/ui/States";
-import { WASTE_ITEMS } from "@/content/waste/items";
+import { WASTE_ITEMS_COMMON_FIRST } from "@/content/waste/items";
 import { WASTE_SOURCE, WASTE_STREAMS, type WasteStream } from "@/content/waste/streams";
 import { openLink } from "@/hooks/navigation/openLink";
 import { searchWaste, type WasteResult } from "@/services/waste/wasteSearch";
@@ -79,7 +79,9 @@ export const WasteList = memo(function WasteList({
     return (
       <GroupedList
         {...listProps}
-        items={WASTE_ITEMS.filter(({ stream }) => !selectedStream || stream === selectedStream)}
+        items={WASTE_ITEMS_COMMON_FIRST.filter(
+          ({ stream }) => !selectedStream || stream === selectedStream,
+        )}
         header={<StreamFilter selectedStream={selectedStream} onSelect={setSelectedStream} />}
       />
     );

@@ -56,6 +56,15 @@ export const WASTE_ITEMS: readonly WasteItem[] = [
   ...UNLISTED_ROWS.map(createUnlistedItem),
 ].sort((a, b) => (a.name_ko < b.name_ko ? -1 : 1));
 
+/** Food, a PET bottle, a can, a glass bottle, a lunch tray, a plastic bag, a box and so on. */
+const COMMON_ITEM_IDS = [703, 876, 17, 21, 340, 807, 578, 196, 73, 224, 496, 832];
+
+/** The order of the dictionary without a query: what most households discard, then the rest. */
+export const WASTE_ITEMS_COMMON_FIRST: readonly WasteItem[] = [
+  ...COMMON_ITEM_IDS.flatMap((itemId) => WASTE_ITEMS.filter(({ id }) => id === itemId)),
+  ...WASTE_ITEMS.filter(({ id }) => !COMMON_ITEM_IDS.includes(id)),
+];
+
 /** True when an item of another stream is bulky waste under a condition that its note states. */
 export function hasBulkyAlternative({ stream, note }: WasteItem): boolean {
   return stream.id !== "bulky" && note.includes(BULKY_ROUTE);
