@@ -23,7 +23,6 @@ export default function DeadlinesScreen(): ReactNode {
     <Screen title={SHORTCUTS.deadlines.title}>
       <ScrollBody>
         {(isStepReminderOn || (isCardReminderOn && cardDeadline)) && <ReminderPermissionBanner />}
-        <ResidenceCardSection deadline={cardDeadline} />
         <Section title="법으로 정한 기한">
           <RowGroup>
             <ReminderSwitchRow
@@ -47,6 +46,7 @@ export default function DeadlinesScreen(): ReactNode {
             <BaseDateButton kind="departure" />
           </Inline>
         </Section>
+        <ResidenceCardSection deadline={cardDeadline} />
       </ScrollBody>
     </Screen>
   );

@@ -3,14 +3,13 @@ import type { ReactNode } from "react";
 import { CallButton } from "@/components/emergency/CallButton";
 import { ContactRow } from "@/components/emergency/ContactRow";
 import { DataSimNotice } from "@/components/emergency/DataSimNotice";
-import { LinkRow } from "@/components/navigation/LinkRow";
+import { ShortcutGroup } from "@/components/navigation/ShortcutGroup";
 import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Section } from "@/components/ui/Section";
 import { SourceNote } from "@/components/ui/SourceNote";
-import { SHORTCUTS } from "@/constants/shortcuts";
 import { EMERGENCY_SOURCE, SUPPORT_TOPIC_LABELS } from "@/content/emergency";
 import { useFeed } from "@/hooks/api/useFeed";
 import { useCurrentMinute } from "@/hooks/ui/useCurrentMinute";
@@ -25,12 +24,7 @@ export default function EmergencyScreen(): ReactNode {
         {mainContacts.map((contact) => (
           <CallButton key={contact.id} contact={contact} />
         ))}
-        <RowGroup>
-          <LinkRow {...SHORTCUTS.callScript} />
-          <LinkRow {...SHORTCUTS.disaster} />
-          <LinkRow {...SHORTCUTS.helpCards} />
-          <LinkRow {...SHORTCUTS.hospitals} />
-        </RowGroup>
+        <ShortcutGroup ids={["callScript", "hospitals", "helpCards", "disaster"]} />
         <DataSimNotice />
         {Object.entries(SUPPORT_TOPIC_LABELS).map(([topic, label]) => (
           <Section key={topic} title={label}>

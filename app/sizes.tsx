@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from "react";
 
 import { SizeTable } from "@/components/travel/SizeTable";
-import { Banner } from "@/components/ui/Banner";
+import { ChipSelect } from "@/components/ui/ChipSelect";
+import { Footnote } from "@/components/ui/Footnote";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
-import { Segments } from "@/components/ui/Segments";
 import { SourceNote } from "@/components/ui/SourceNote";
 import { SIZE_CHARTS, SIZE_SOURCE, type SizeKind } from "@/content/sizes";
 
@@ -18,9 +18,9 @@ export default function SizeChartScreen(): ReactNode {
   return (
     <Screen title="한일 사이즈">
       <ScrollBody>
-        <Segments labels={CHART_TITLES} value={selectedKind} onChange={setSelectedKind} />
-        <Banner message={chart?.note} />
+        <ChipSelect labels={CHART_TITLES} value={selectedKind} onChange={setSelectedKind} />
         {chart && <SizeTable chart={chart} />}
+        <Footnote>{chart?.note}</Footnote>
         <SourceNote source={SIZE_SOURCE} />
       </ScrollBody>
     </Screen>

@@ -21,7 +21,7 @@ test("a new guest completes the move-in errand with the API unreachable", async 
   });
 
   await test.step("selecting a ward shows its office", async () => {
-    await phone.tap("사는 구 고르기");
+    await phone.tap(/^사는 곳의 구청/);
     await phone.role("radio", "나니와구").click();
     await expect(phone.text("나니와구청")).toBeVisible();
   });
@@ -47,8 +47,9 @@ test("a new guest completes the move-in errand with the API unreachable", async 
 test("directions lead to the selected ward's office", async ({ openApp }) => {
   const phone = await openApp("/step/moving-in", OFFLINE_GUEST);
   await mockDirectionsPage(phone);
-  await phone.tap("사는 구 고르기");
+  await phone.tap(/^사는 곳의 구청/);
   await phone.role("radio", "나니와구").click();
+  await phone.tap(/^나니와구청/);
   await phone.tap("길찾기");
   await expect(phone.page).toHaveURL(/destination=34.65941%2C135.49947$/);
 });
@@ -122,3 +123,17 @@ for (const [profileLabel, stepTitle] of [
     await expect(secondPhone.role("checkbox", stepTitle)).toBeChecked();
   });
 }
+
+test("a move-in date that was set offline is not reported as saved in the account", async ({
+  openApp,
+  server,
+}) => {
+  const phone = await openApp("/checklists", {
+    offline: true,
+    time: OFFLINE_GUEST.time,
+    as: await server.newMember(),
+  });
+  await phone.tap("입주일 정하기");
+  await phone.role("radio", "1월 3일 (일)").click();
+  await expect(phone.text(/연결되면 계정에도 저장해요/)).toBeVisible();
+});

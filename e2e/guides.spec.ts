@@ -6,6 +6,7 @@ test("an offline guest follows the lost-passport guide to the consulate", async 
   const phone = await openApp("/", { offline: true, time: "2027-01-07T10:00+09:00" });
   await mockDirectionsPage(phone);
   await phone.tap(/^생활·여행 가이드/);
+  await phone.openTab("곤란할 때");
   await phone.tap(/^여권을 잃어버렸을 때/);
 
   await test.step("without a position, police stations are sorted from Namba", async () => {

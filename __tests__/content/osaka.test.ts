@@ -12,9 +12,9 @@ test("the emergency numbers are the published ones", () => {
     ["consulate", "06-4256-2345"],
     ["consulate_night", "090-3050-0746"],
     ["consular_call_center", "+82-2-3210-0404"],
-    ["visitor_hotline", "050-3816-2787"],
     ["nurse_line", "06-6582-7119"],
     ["child_nurse_line", "06-6765-3650"],
+    ["visitor_hotline", "050-3816-2787"],
   ]);
 });
 

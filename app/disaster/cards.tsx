@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { HelpCardHint, HelpCardSections } from "@/components/emergency/HelpCardSections";
+import { HelpCardSections } from "@/components/emergency/HelpCardSections";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 
@@ -8,7 +8,6 @@ export default function ShelterCardsScreen(): ReactNode {
   return (
     <Screen title="대피할 때 쓰는 카드">
       <ScrollBody>
-        <HelpCardHint />
         <HelpCardSections groups={["evacuation", "shelter"]} />
       </ScrollBody>
     </Screen>

@@ -26,12 +26,12 @@ export default function GuideScreen(): ReactNode {
     <Screen title={guide.title}>
       <ScrollBody>
         <SummaryCard summary={guide.summary} detail={guide.answer} />
-        <ProcedureSection steps={guide.steps} />
+        <ProcedureSection title="이렇게 해요" steps={guide.steps} />
         <BringSection items={guide.bring} />
         <CostSection costs={guide.costs} />
         <PlaceSection places={guide.places} />
         <ContactSection contactIds={guide.contactIds} helplines={guide.helplines} />
-        <UtteranceSection title="일본어로 말하기" utterances={getUtterances(guide)} />
+        <UtteranceSection utterances={getUtterances(guide)} />
         <ErrandSection guide={guide} />
         <ShortcutGroup ids={[...(guide.shortcutIds ?? []), "ask"]} />
         {guide.sources.map((source) => (

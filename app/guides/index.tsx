@@ -10,22 +10,19 @@ import { SHORTCUTS } from "@/constants/shortcuts";
 import { GUIDE_TOPICS } from "@/content/guides/guides";
 import { useSettlementList } from "@/hooks/checklists/useSettlementList";
 
-type Category = "living" | "travel";
-
-const CATEGORY_LABELS: Record<Category, string> = { living: "생활", travel: "여행" };
+const CATEGORY_LABELS = { living: "생활", travel: "여행", trouble: "곤란할 때" };
+type Category = keyof typeof CATEGORY_LABELS;
 
 export default function GuideListScreen(): ReactNode {
   const isTraveler = useSettlementList().listId === "traveler";
   const [selectedCategory, setSelectedCategory] = useState<Category>(
     isTraveler ? "travel" : "living",
   );
-  const topics = GUIDE_TOPICS.filter(
-    ({ category }) => category === "trouble" || category === selectedCategory,
-  );
+  const topics = GUIDE_TOPICS.filter(({ category }) => category === selectedCategory);
   return (
     <Screen title={SHORTCUTS.guides.title}>
       <ScrollBody>
-        <Segments
+        <Segments<Category>
           labels={CATEGORY_LABELS}
           value={selectedCategory}
           onChange={setSelectedCategory}

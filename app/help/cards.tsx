@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { AddressCard } from "@/components/emergency/AddressCard";
-import { HelpCardHint, HelpCardSections } from "@/components/emergency/HelpCardSections";
+import { HelpCardSections } from "@/components/emergency/HelpCardSections";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { HELP_GROUPS } from "@/content/learning/helpCards";
@@ -12,7 +12,6 @@ export default function HelpCardsScreen(): ReactNode {
   return (
     <Screen title="보여 주는 카드">
       <ScrollBody>
-        <HelpCardHint />
         <AddressCard />
         <HelpCardSections groups={CARD_GROUPS} />
       </ScrollBody>

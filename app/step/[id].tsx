@@ -24,7 +24,7 @@ import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SourceNote } from "@/components/ui/SourceNote";
 import { SHORTCUTS } from "@/constants/shortcuts";
 import { GAP } from "@/constants/spacing";
-import { CHECKLIST_NOTE, CHECKLIST_SOURCE, CHECKLIST_STEPS } from "@/content/checklists/lists";
+import { CHECKLIST_SOURCE, CHECKLIST_STEPS } from "@/content/checklists/lists";
 import type { ChecklistStep } from "@/content/checklists/step";
 import { useChecklistSettings } from "@/hooks/checklists/useChecklistSettings";
 import { useDoneStepIds } from "@/hooks/checklists/useDoneStepIds";
@@ -41,6 +41,7 @@ function StepDetail({ step }: { step: ChecklistStep }): ReactNode {
   const isDone = useDoneStepIds().has(step.id);
   const today = useToday();
   const dueDate = getDueDate(step, settings, today);
+  const isAtOffice = typeof step.where === "string";
 
   return (
     <Screen
@@ -72,27 +73,33 @@ function StepDetail({ step }: { step: ChecklistStep }): ReactNode {
         {dueDate && !isDone && (
           <Banner tone="warning" message={formatClosureNotice(step.where, dueDate.date, today)} />
         )}
-        {step.guide && (
+        {(step.guide || step.shortcutIds) && (
           <RowGroup>
-            <LinkRow
-              {...SHORTCUTS.guides}
-              title="가이드에서 자세히 보기"
-              detail={step.guide.title}
-              href={`/guides/${step.guide.id}`}
-            />
+            {step.guide && (
+              <LinkRow
+                {...SHORTCUTS.guides}
+                title="가이드에서 자세히 보기"
+                detail={step.guide.title}
+                href={`/guides/${step.guide.id}`}
+              />
+            )}
+            {step.shortcutIds?.map((id) => (
+              <LinkRow key={id} {...SHORTCUTS[id]} />
+            ))}
           </RowGroup>
         )}
-        <ShortcutGroup ids={step.shortcutIds} />
         <BringSection items={step.bring}>
-          <Footnote>{CHECKLIST_NOTE}</Footnote>
+          {isAtOffice && (
+            <Footnote>
+              재류 자격이나 가족 상황에 따라 창구에서 서류를 더 달라고 할 수 있어요.
+            </Footnote>
+          )}
         </BringSection>
-        <LocationSection step={step} />
+        <LocationSection where={step.where} />
         <ContactSection helplines={step.helplines} />
-        <UtteranceSection title="창구에서 할 말" utterances={getUtterances(step)} />
+        <UtteranceSection utterances={getUtterances(step)} />
         <ErrandWords stepId={step.id} />
-        <RowGroup>
-          <LinkRow {...SHORTCUTS.ask} />
-        </RowGroup>
+        <ShortcutGroup ids={["ask"]} />
         {step.sources?.map((source) => (
           <SourceNote key={source.name} source={source} />
         ))}

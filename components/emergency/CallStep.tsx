@@ -9,13 +9,13 @@ import { Section } from "@/components/ui/Section";
 import { Surface } from "@/components/ui/Surface";
 import { GAP } from "@/constants/spacing";
 import type { CallScriptStep, NumberReading } from "@/content/learning/callScript";
-import { HELP_CARDS } from "@/content/learning/helpCards";
-import type { HelpCard } from "@/content/learning/types";
+import type { Utterance } from "@/content/learning/types";
+import { getUtterances } from "@/services/guides/utterances";
 import { hangulOf } from "@/services/learn/hangul";
 
 import { AddressCard } from "./AddressCard";
 
-function Answer({ card }: { card: HelpCard }): ReactNode {
+function Answer({ card }: { card: Utterance }): ReactNode {
   return (
     <Inline gap={GAP.sm}>
       <View style={styles.texts}>
@@ -45,12 +45,12 @@ function NumberTable({ numbers }: { numbers: readonly NumberReading[] }): ReactN
 
 /** One question of the 119 script. It is read aloud, so its Hangul ignores the reading settings. */
 export function CallStep({ step }: { step: CallScriptStep }): ReactNode {
-  const cards = step.cardIds.flatMap((cardId) => HELP_CARDS.filter(({ id }) => id === cardId));
+  const cards = getUtterances({ helpCardIds: step.cardIds });
   return (
     <Section title={step.cue}>
       <Surface>
         {cards.map((card, index) => (
-          <Fragment key={card.id}>
+          <Fragment key={card.ja}>
             {index > 0 && <Hairline />}
             <Answer card={card} />
           </Fragment>

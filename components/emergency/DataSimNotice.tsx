@@ -1,12 +1,19 @@
 import type { ReactNode } from "react";
 
-import { Banner } from "@/components/ui/Banner";
+import { LinkRow } from "@/components/navigation/LinkRow";
+import { RowGroup } from "@/components/ui/RowGroup";
 
+/** Opens the help card that asks a bystander to make the call. */
 export function DataSimNotice(): ReactNode {
   return (
-    <Banner
-      tone="warning"
-      message="데이터 전용 유심·eSIM은 119와 110에 연결되지 않을 수 있으니 통신사에 미리 확인해 주세요. 연결되지 않으면 바로 주변 사람에게 걸어 달라고 부탁하세요."
-    />
+    <RowGroup>
+      <LinkRow
+        title="대신 걸어 달라고 부탁하기"
+        detail="데이터 전용 유심·eSIM은 119와 110에 연결되지 않을 수 있어요"
+        icon="people"
+        hue="gray"
+        href="/show/help_011"
+      />
+    </RowGroup>
   );
 }

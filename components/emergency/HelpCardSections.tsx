@@ -23,18 +23,19 @@ function HelpCardRow({ card }: { card: HelpCard }): ReactNode {
   );
 }
 
-export function HelpCardHint(): ReactNode {
-  return <Footnote>문장을 누르면 일본어가 크게 나와요. 인터넷이 없어도 쓸 수 있어요.</Footnote>;
-}
-
 export function HelpCardSections({ groups }: { groups: readonly HelpGroup[] }): ReactNode {
-  return HELP_GROUPS.filter(({ id }) => groups.includes(id)).map(({ id, label }) => (
-    <Section key={id} title={label}>
-      <RowGroup>
-        {HELP_CARDS.filter(({ group }) => group === id).map((card) => (
-          <HelpCardRow key={card.id} card={card} />
-        ))}
-      </RowGroup>
-    </Section>
-  ));
+  return (
+    <>
+      <Footnote>문장을 누르면 일본어가 크게 나와요. 인터넷이 없어도 쓸 수 있어요.</Footnote>
+      {HELP_GROUPS.filter(({ id }) => groups.includes(id)).map(({ id, label }) => (
+        <Section key={id} title={label}>
+          <RowGroup>
+            {HELP_CARDS.filter(({ group }) => group === id).map((card) => (
+              <HelpCardRow key={card.id} card={card} />
+            ))}
+          </RowGroup>
+        </Section>
+      ))}
+    </>
+  );
 }

@@ -6,15 +6,10 @@ import { Section } from "@/components/ui/Section";
 import type { Utterance } from "@/content/learning/types";
 import { clipNameOf } from "@/services/learn/clipName";
 
-interface UtteranceSectionProps {
-  title: string;
-  utterances: Utterance[];
-}
-
-export function UtteranceSection({ title, utterances }: UtteranceSectionProps): ReactNode {
+export function UtteranceSection({ utterances }: { utterances: Utterance[] }): ReactNode {
   if (utterances.length === 0) return null;
   return (
-    <Section title={title}>
+    <Section title="일본어로 말하기">
       <RowGroup>
         {utterances.map((utterance) => (
           <UtteranceRow key={clipNameOf(utterance)} utterance={utterance} />

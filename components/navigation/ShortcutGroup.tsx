@@ -4,8 +4,7 @@ import { LinkRow } from "./LinkRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { type ShortcutId, SHORTCUTS } from "@/constants/shortcuts";
 
-export function ShortcutGroup({ ids }: { ids?: readonly ShortcutId[] }): ReactNode {
-  if (!ids) return null;
+export function ShortcutGroup({ ids }: { ids: readonly ShortcutId[] }): ReactNode {
   return (
     <RowGroup>
       {ids.map((id) => (

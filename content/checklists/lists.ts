@@ -93,9 +93,6 @@ export const CHECKLIST_STEPS: readonly ChecklistStep[] = [
   ...new Set(Object.values(CHECKLISTS).flatMap(({ steps }) => steps)),
 ];
 
-export const CHECKLIST_NOTE =
-  "재류 자격이나 가족 상황에 따라 창구에서 서류를 더 달라고 할 수 있어요.";
-
 export const CHECKLIST_SOURCE: Source = {
   name: "오사카시, 외교부, 오사카대학 등의 생활 안내",
   url: "https://www.city.osaka.lg.jp/",

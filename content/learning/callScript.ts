@@ -42,7 +42,8 @@ export const CALL_SCRIPT: readonly CallScriptStep[] = [
   { cue: "누가 아픈지 물어요", cardIds: [5, 38, 37, 6] },
   { cue: "의식(이시키)이 있는지 물어요", cardIds: [39, 40, 42] },
   { cue: "숨(이키, 코큐)을 쉬는지 물어요", cardIds: [41, 7, 42] },
-  { cue: "증상을 물어요", cardIds: [14, 15, 16, 17, 18, 19, 43, 44] },
+  { cue: "증상을 물어요", cardIds: [14, 15, 16, 17, 18, 19, 43, 44, 28] },
+  { cue: "아이가 아프다면", cardIds: [21, 22, 23, 24, 25] },
   {
     cue: "나이(난사이, 넨레)를 물어요",
     cardIds: [45],

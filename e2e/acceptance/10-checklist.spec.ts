@@ -7,7 +7,8 @@ test("10. three working holiday ticks show as 3/N and survive a restart", async 
   const phone = await openApp("/", { offline: true });
   await phone.openTab("마이");
   await phone.tap(/^정착 준비/);
-  await phone.openTab("워홀");
+  await phone.tap(/바꾸기$/);
+  await phone.role("radio", "워킹홀리데이").click();
   await expect(phone.text(`0 / ${stepCount}`)).toBeVisible();
 
   for (const index of [0, 1, 2]) await phone.page.getByRole("checkbox").nth(index).click();
