@@ -31,6 +31,11 @@ export const CREDITS: readonly Credit[] = [
     name: "出典: 国土交通省「位置参照情報」を加工して作成",
     url: "https://nlftp.mlit.go.jp/isj/",
   },
+  {
+    topic: "오사카부 경계",
+    name: "出典: 国土交通省「国土数値情報（行政区域データ）」を加工して作成",
+    url: "https://nlftp.mlit.go.jp/ksj/",
+  },
   { topic: "긴급 전화", ...EMERGENCY_SOURCE },
   { topic: "재난 용어와 행동 요령", ...DISASTER_SOURCE },
   { topic: "대피 장소", ...SHELTER_CREDIT },

@@ -15,9 +15,13 @@ test.each([
 test.each([
   ["Sannomiya", true, 34.6946, 135.1955],
   ["Amagasaki", true, 34.7186, 135.4173],
+  ["JR Amagasaki", true, 34.7318, 135.4317],
+  ["Ikoma", true, 34.6932, 135.6979],
+  ["Kawanishi-Noseguchi", true, 34.8276, 135.4131],
   ["Arashiyama", true, 35.0094, 135.6668],
   ["Namba", false, 34.6666, 135.5003],
   ["Kansai Airport", false, 34.4347, 135.244],
+  ["Itami Airport", false, 34.7909, 135.4417],
   ["Yumeshima", false, 34.652, 135.389],
   ["Nose", false, 34.9724, 135.4142],
 ])("isPointOutsideOsaka(%s) is %s", (_name, expected, lat, lng) => {

@@ -3,7 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { GAP } from "@/constants/spacing";
-import { isInBox, OSAKA_PREFECTURE, type Point } from "@/contract/geography";
+import type { Point } from "@/contract/geography";
+import { isPointOutsideOsaka } from "@/contract/prefecture";
 import { useRequestLocation } from "@/hooks/map/useRequestLocation";
 import { type Fix, getPosition } from "@/services/map/location";
 import { showToast } from "@/stores/ui/toast";
@@ -15,8 +16,8 @@ export function LocateButton({ onLocate }: { onLocate(position: Point): void }):
   function handleFix(fix: Fix): void {
     const position = getPosition(fix);
     if (!position) return;
-    if (isInBox(position, OSAKA_PREFECTURE)) onLocate(position);
-    else showToast("현재 위치가 오사카부 밖이에요");
+    if (isPointOutsideOsaka(position)) showToast("현재 위치가 오사카부 밖이에요");
+    else onLocate(position);
   }
 
   return (

@@ -10,6 +10,7 @@ import { FailureBanner } from "@/components/ui/States";
 import { GAP, RADIUS, TOUCH_TARGET } from "@/constants/spacing";
 import { type Box, isInBox, OSAKA_PREFECTURE, type Point } from "@/contract/geography";
 import type { PlaceFilters } from "@/contract/places";
+import { isPointOutsideOsaka } from "@/contract/prefecture";
 import { useMapFocus } from "@/hooks/map/useMapFocus";
 import { usePlacePins } from "@/hooks/places/usePlacePins";
 import { usePublicEntries } from "@/hooks/places/usePublicEntries";
@@ -32,7 +33,7 @@ interface PlaceMapProps {
 }
 
 function getFocus(position?: Point): Box {
-  const isInOsaka = position && isInBox(position, OSAKA_PREFECTURE);
+  const isInOsaka = position && !isPointOutsideOsaka(position);
   return isInOsaka ? boxAround(position, NEARBY_RADIUS_METRES) : CENTRAL_OSAKA;
 }
 
