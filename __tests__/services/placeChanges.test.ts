@@ -1,4 +1,4 @@
-import { listPlaceChanges } from "@/services/places/placeChanges";
+import { getRevertingChanges, listPlaceChanges } from "@/services/places/placeChanges";
 
 const PLACE = {
   name: "서울치과",
@@ -20,4 +20,12 @@ test.each([
   [{ photo_urls: ["b", "a"] }, [{ label: "사진", after: "순서 바뀜" }]],
 ])("the edit %j is listed as %j", (edit, expected) => {
   expect(listPlaceChanges(PLACE, { ...PLACE, ...edit })).toEqual(expected);
+});
+
+test("withdrawing an edit sends only the fields that it changed", () => {
+  expect(getRevertingChanges(PLACE, { phone: "06-1234-5678" })).toEqual({ phone: null });
+});
+
+test("withdrawing a move sends both coordinates", () => {
+  expect(getRevertingChanges(PLACE, { lat: 34.67 })).toEqual({ lat: 34.66, lng: 135.5 });
 });

@@ -8,6 +8,7 @@ import { useIsModerator } from "@/hooks/moderation/useIsModerator";
 import { useGoBack } from "@/hooks/navigation/useGoBack";
 import { useSavePlace } from "@/hooks/places/useSavePlace";
 import { useEditForm } from "@/hooks/ui/useEditForm";
+import { includePin } from "@/services/places/placeChanges";
 import { createPlaceDraft, placeDraftSchema } from "@/services/places/placeDraft";
 import { confirm } from "@/stores/ui/dialogs";
 import { showToast } from "@/stores/ui/toast";
@@ -37,11 +38,8 @@ export function EditPlaceForm({ place }: { place: Place }): ReactNode {
     initialValues,
     schema: placeDraftSchema,
     draftKey: `place.${place.id}`,
-    async onSubmit(changes, { lat, lng }) {
-      // The server takes both coordinates or neither, and geocodes a new address that has none.
-      const hasMoved = "address" in changes || "lat" in changes || "lng" in changes;
-      const body = hasMoved ? { ...changes, lat, lng } : changes;
-      await sendUpdate({ params: { id: place.id }, body });
+    async onSubmit(changes, content) {
+      await sendUpdate({ params: { id: place.id }, body: includePin(changes, content) });
       showToast(Object.keys(changes).length > 0 ? "저장했어요" : "바뀐 내용이 없어요");
       if (navigation.isFocused()) goBack();
     },

@@ -7,6 +7,7 @@ import { getPlace, type Place, type PlaceEdit, updatePlace } from "@/contract/pl
 import { useAccount } from "@/hooks/account/useAccount";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { PLACE_LIST_QUERIES } from "@/services/api/queryGroups";
+import { getRevertingChanges } from "@/services/places/placeChanges";
 import { formatEditMessage } from "@/services/places/placeFormat";
 import { confirm } from "@/stores/ui/dialogs";
 
@@ -26,8 +27,8 @@ export function PlaceEditCard({ place, edit }: { place: Place; edit: PlaceEdit }
       label: "수정 취소",
       destructive: true,
     });
-    // Sending the public values leaves the edit without changes, which removes it.
-    if (isConfirmed) revertMutation.mutate({ params: { id: place.id }, body: place });
+    const body = getRevertingChanges(place, edit.changes);
+    if (isConfirmed) revertMutation.mutate({ params: { id: place.id }, body });
   }
 
   return (

@@ -1,4 +1,5 @@
-import { metresBetween } from "@/contract/geography";
+import { getChangedFields } from "@/contract/changedFields";
+import { metresBetween, type Point } from "@/contract/geography";
 import { CATEGORY_NAMES, type PlaceContent } from "@/contract/places";
 import { joinDetails } from "@/services/ui/format";
 
@@ -69,4 +70,21 @@ export function listPlaceChanges(before: PlaceContent, after: PlaceContent): Pla
     changes.push({ label: "사진", after: formatPhotoChange(before.photo_urls, after.photo_urls) });
   }
   return changes;
+}
+
+/** Adds both coordinates when `changes` move the place, since the server would geocode a lone address. */
+export function includePin(
+  changes: Partial<PlaceContent>,
+  { lat, lng }: Point,
+): Partial<PlaceContent> {
+  const hasMoved = "address" in changes || "lat" in changes || "lng" in changes;
+  return hasMoved ? { ...changes, lat, lng } : changes;
+}
+
+/** Returns the public value of each field in `changes`. Sending them withdraws that edit. */
+export function getRevertingChanges(
+  place: PlaceContent,
+  changes: Partial<PlaceContent>,
+): Partial<PlaceContent> {
+  return includePin(getChangedFields({ ...place, ...changes }, place), place);
 }
