@@ -91,7 +91,7 @@ export function PlaceReviewCard({
           after={place}
         />
       )}
-      <AuthorLine author={place.author} />
+      {place.author && <AuthorLine author={place.author} />}
       {place.report_count > 0 && (
         <OpenReports reports={place.reports} totalCount={place.report_count} />
       )}

@@ -6,6 +6,7 @@ import { PagedList } from "@/components/ui/PagedList";
 import { EmptyState } from "@/components/ui/States";
 import { REPORT_REASONS } from "@/constants/reasons";
 import { listPlacesByStatus, type PlaceReview, type ReviewStatus } from "@/contract/moderation";
+import { hasPendingEdit } from "@/contract/placeEdits";
 import { setPlaceStatus } from "@/contract/places";
 import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useApiPages } from "@/hooks/api/useApiPages";
@@ -80,7 +81,7 @@ export function PlaceReviews(): ReactNode {
       )}
       {sheet?.action === "reject" && (
         <ReasonSheet
-          title="장소 반려"
+          title={hasPendingEdit(sheet.place) ? "수정 반려" : "장소 반려"}
           note="등록한 회원이 이 사유를 보고 고쳐서 다시 낼 수 있어요."
           reasons={REPORT_REASONS.place}
           submitLabel="반려하고 알리기"

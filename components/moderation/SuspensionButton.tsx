@@ -22,7 +22,7 @@ export function SuspensionButton({ member }: { member: Author }): ReactNode {
   async function confirmSuspension(): Promise<void> {
     const isConfirmed = await confirm({
       title: `${member.nickname}님의 이용을 정지할까요?`,
-      message: "정지를 풀 때까지 글, 댓글, 장소를 올리거나 신고할 수 없어요.",
+      message: "정지를 풀 때까지 글, 댓글, 장소를 올릴 수 없고 채팅과 신고도 할 수 없어요.",
       label: "이용 정지",
       destructive: true,
     });

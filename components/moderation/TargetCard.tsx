@@ -1,3 +1,4 @@
+import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/Button";
@@ -32,13 +33,27 @@ export function TargetCard({
   onRestore,
   onDismiss,
 }: TargetCardProps): ReactNode {
+  const router = useRouter();
+  const isCorrection = target.target_type === "place_correction";
+  // An imported place never had an author, so it must not show a deleted member.
+  const isOwnerless = !target.author && (isCorrection || target.target_type === "place");
   const isReported = target.report_count > 0;
   const isHidden = target.status === "hidden";
   return (
     <Surface>
       <TargetContent target={target} />
-      <AuthorLine author={target.author} />
+      {!isOwnerless && <AuthorLine author={target.author} />}
       {isReported && <OpenReports reports={target.reports} totalCount={target.report_count} />}
+      {isCorrection && target.status !== "deleted" && (
+        <Button
+          small
+          icon="edit"
+          label="장소 수정"
+          onPress={() =>
+            router.navigate({ pathname: "/register-place", params: { id: target.id } })
+          }
+        />
+      )}
       <ButtonRow style={{ marginTop: GAP.xs }}>
         {isHidden ? (
           <Button small kind="soft" label="복구" busy={isBusy} onPress={onRestore} />

@@ -54,7 +54,7 @@ export function ReportSheet({
       reasons={REPORT_REASONS[targetType]}
       submitLabel="신고하기"
       {...(isCorrection && CORRECTION_LABELS)}
-      draftKey={`report.${targetId}`}
+      draftKey={`${isCorrection ? "correction" : "report"}.${targetId}`}
       onSubmit={(reason) =>
         reportMutation.mutateAsync({
           body: { target_type: targetType, target_id: targetId, reason },
