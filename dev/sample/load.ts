@@ -7,6 +7,7 @@ import { loadSampleChats } from "./chats";
 import { loadSampleChecklist } from "./checklists";
 import { loadSampleKeywords } from "./keywords";
 import { type SampleMembers, signInSampleMembers } from "./members";
+import { loadSamplePlaceQueue, loadSampleSavedPlaces } from "./places/activity";
 import { loadSamplePlaces, loadSamplePopularTerms } from "./places/load";
 import { loadSamplePosts } from "./posts/load";
 import { loadSampleReports } from "./reports";
@@ -25,6 +26,8 @@ const LOADERS: ((context: SampleContext) => Promise<void>)[] = [
   loadSampleAddresses,
   loadSampleShelters,
   loadSamplePlaces,
+  loadSamplePlaceQueue,
+  loadSampleSavedPlaces,
   loadSamplePopularTerms,
   loadSampleKeywords,
   loadSamplePosts,
