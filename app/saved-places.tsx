@@ -7,12 +7,13 @@ import { Screen } from "@/components/ui/Screen";
 import { EmptyState } from "@/components/ui/States";
 import { SwipeToDelete } from "@/components/ui/SwipeToDelete";
 import { useAccount } from "@/hooks/account/useAccount";
+import { usePublicPlaces } from "@/hooks/places/usePublicPlaces";
 import { useRecords } from "@/hooks/sync/useRecords";
 import { listSavedEntries } from "@/services/places/savedPlaces";
 import { unsavePlace } from "@/stores/places/savedPlaces";
 
 export default function SavedPlacesScreen(): ReactNode {
-  const entries = listSavedEntries(useRecords("saved_places"));
+  const entries = listSavedEntries(useRecords("saved_places"), usePublicPlaces());
   const isGuest = useAccount() === null;
   return (
     <Screen title="저장한 장소">

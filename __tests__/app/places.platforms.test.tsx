@@ -3,6 +3,8 @@ import * as Linking from "expo-linking";
 import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { Platform } from "react-native";
 
+import { createHours } from "@/content/places/hours";
+import { WEEKDAYS } from "@/contract/openingHours";
 import { renderApp } from "@/test-utils/renderApp";
 
 jest.mock("expo-linking", () => ({ ...jest.requireActual("expo-linking"), openURL: jest.fn() }));
@@ -14,6 +16,7 @@ const PLACE = {
   address: "大阪市浪速区難波中1-1",
   lat: 34.6612,
   lng: 135.5021,
+  opening_hours: createHours([[...WEEKDAYS, "holiday", "year_end"], "00:00-24:00"]),
   status: "verified",
   owner_id: null,
   photo_urls: [],
@@ -54,4 +57,11 @@ test("Directions falls back to the browser when no map app is installed", async 
   const webUrl = "https://www.google.com/maps/dir/?api=1&destination=34.6612%2C135.5021";
   const expectedUrls = Platform.OS === "ios" ? [...iosUrls, webUrl] : [webUrl];
   await waitFor(() => expect(Linking.openURL.mock.calls.flat()).toEqual(expectedUrls));
+});
+
+test("the hospital list applies the open-now filter on the phone", async () => {
+  renderApp("/help/hospitals", { locator: DISABLED_LOCATOR });
+  await screen.findByText(PLACE.name);
+  fireEvent.press(screen.getByText("지금 영업 중"));
+  expect(screen.getByText(PLACE.name)).toBeOnTheScreen();
 });

@@ -1,12 +1,22 @@
 import { PUBLIC_PLACES } from "@/content/places/publicPlaces";
 import { savedPlaceSchema } from "@/contract/savedPlaces";
-import { findPublicEntries, findStationByName } from "@/services/places/bundledPlaces";
+import {
+  findPublicEntries,
+  findStationByName,
+  listPublicPlaces,
+} from "@/services/places/bundledPlaces";
 
-const findIds = (filters, time = "2027-01-20T02:00") =>
-  findPublicEntries(filters, `${time}+09:00`).map(({ id }) => id);
+const findIds = (filters, time = "2027-01-20T02:00", overrides = []) =>
+  findPublicEntries(listPublicPlaces(overrides), filters, `${time}+09:00`).map(({ id }) => id);
 
 test("at 02:00 on a weekday, only the central clinic sees children", () => {
   expect(findIds({ department: "pediatrics", open_now: "true" })).toEqual(["after-hours-chuo"]);
+});
+
+test("the operator's hours for the consulate decide whether it is open", () => {
+  const overrides = [{ id: "consulate", hours: "평일 09:00–12:00, 13:30–16:00" }];
+  expect(findIds({ open_now: "true" }, "2027-01-20T12:30")).toContain("consulate");
+  expect(findIds({ open_now: "true" }, "2027-01-20T12:30", overrides)).not.toContain("consulate");
 });
 
 test("a department's own hours decide whether it is open", () => {

@@ -59,7 +59,7 @@ export default function HospitalsScreen(): ReactNode {
           <>
             <Banner
               tone="warning"
-              message="가기 전에 진료하는지, 한국어가 되는지 먼저 전화해 보세요. 위급하면 바로 119에 걸어 주세요."
+              message="진료와 한국어가 되는지 먼저 전화해 보세요. 위급하면 119에 걸어 주세요."
             />
             {hotline && (
               <Banner
@@ -75,9 +75,7 @@ export default function HospitalsScreen(): ReactNode {
               </ChipBar>
             </View>
             {isFixFailure(fix) && entries.length > 0 && <NearbyFallbackBanner reason={fix} />}
-            {hasListingsFailed && (
-              <Footnote>연결되지 않아 앱에 담긴 공공 정보만 보여 드려요.</Footnote>
-            )}
+            {hasListingsFailed && <Footnote>지금은 앱에 담긴 공공 정보만 보여 드려요.</Footnote>}
           </>
         }
         renderRow={(entry) => (

@@ -18,7 +18,7 @@ import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SourceNote } from "@/components/ui/SourceNote";
 import { SHORTCUTS } from "@/constants/shortcuts";
 import { isMedicalPlace } from "@/content/places/publicPlaces";
-import { usePublicPlace } from "@/hooks/places/usePublicPlace";
+import { usePublicPlaces } from "@/hooks/places/usePublicPlaces";
 import { createPublicEntry } from "@/services/places/placeEntry";
 
 const PHONE_FIRST_MESSAGE =
@@ -26,10 +26,11 @@ const PHONE_FIRST_MESSAGE =
 const NO_PHONE_MESSAGE = "확인된 전화번호가 없어요. 가기 전에 아래 출처에서 확인해 주세요.";
 
 export default function PublicPlaceScreen(): ReactNode {
-  const place = usePublicPlace(useLocalSearchParams<{ id: string }>().id);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const place = usePublicPlaces().find((candidate) => candidate.id === id);
   if (!place) return <NotFoundScreen />;
 
-  const { id, name_ko: name, name_ja, address, position, phone, note } = place;
+  const { name_ko: name, name_ja, address, position, phone, note } = place;
   const entry = createPublicEntry(place);
   return (
     <Screen

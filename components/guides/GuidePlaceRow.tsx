@@ -2,17 +2,18 @@ import type { ReactNode } from "react";
 
 import { LinkRow } from "@/components/navigation/LinkRow";
 import { PlaceEntryRow } from "@/components/places/PlaceEntryRow";
+import { StationRow } from "@/components/places/StationRow";
 import { SightRow } from "@/components/sights/SightRow";
 import { IconTile } from "@/components/ui/IconTile";
 import { Row } from "@/components/ui/Row";
-import { PUBLIC_PLACE_TILES, STATION_TILE } from "@/constants/places";
+import { PUBLIC_PLACE_TILES } from "@/constants/places";
 import type { Guide } from "@/content/guides/guide";
 import { findOffice } from "@/content/places/offices";
 import { PUBLIC_PLACE_KIND_LABELS } from "@/content/places/publicPlaces";
 import { STATIONS_BY_ID } from "@/content/places/stations";
 import { findSight } from "@/content/sights/sights";
+import { usePublicPlaces } from "@/hooks/places/usePublicPlaces";
 import { createPublicEntry } from "@/services/places/placeEntry";
-import { joinDetails } from "@/services/ui/format";
 
 interface GuidePlaceRowProps {
   place: Guide["places"][number];
@@ -21,24 +22,16 @@ interface GuidePlaceRowProps {
 }
 
 export function GuidePlaceRow({ place, wardId, onPickWard }: GuidePlaceRowProps): ReactNode {
+  const publicPlaces = usePublicPlaces();
   if ("sightId" in place) {
     const sight = findSight(place.sightId);
     return sight && <SightRow sight={sight} />;
   }
-  if ("stationId" in place) {
-    const { id, name_ko, lines } = STATIONS_BY_ID[place.stationId];
-    return (
-      <LinkRow
-        {...STATION_TILE}
-        title={`${name_ko}역`}
-        detail={joinDetails(...lines.map((line) => line.name_ko))}
-        href={`/stations/${id}`}
-      />
-    );
-  }
+  if ("stationId" in place) return <StationRow station={STATIONS_BY_ID[place.stationId]} />;
 
   const { kind } = place;
-  const office = findOffice(kind, wardId);
+  const officeId = findOffice(kind, wardId)?.id;
+  const office = publicPlaces.find(({ id }) => id === officeId);
   if (office) return <PlaceEntryRow entry={createPublicEntry(office)} />;
   if (kind === "ward_office") {
     return (

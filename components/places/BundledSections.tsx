@@ -4,16 +4,15 @@ import { LinkRow } from "@/components/navigation/LinkRow";
 import { Button } from "@/components/ui/Button";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
-import { STATION_TILE } from "@/constants/places";
 import { SHORTCUTS } from "@/constants/shortcuts";
 import type { Point } from "@/contract/geography";
 import type { PlaceFilters } from "@/contract/places";
 import { usePublicEntries } from "@/hooks/places/usePublicEntries";
 import { findStationByName } from "@/services/places/bundledPlaces";
 import { getEntryDistance } from "@/services/places/placeEntry";
-import { joinDetails } from "@/services/ui/format";
 
 import { PlaceEntryRow } from "./PlaceEntryRow";
+import { StationRow } from "./StationRow";
 
 /** A search shows fewer, so that the members' listings start on the first screen. */
 const PREVIEW_ROW_COUNTS = { browsing: 3, searching: 2 };
@@ -33,12 +32,7 @@ export function BundledSections({ filters, position, onShowAll }: BundledSection
     <>
       {station && (
         <RowGroup>
-          <LinkRow
-            {...STATION_TILE}
-            title={`${station.name_ko}역`}
-            detail={joinDetails(...station.lines.map((line) => line.name_ko))}
-            href={`/stations/${station.id}`}
-          />
+          <StationRow station={station} />
         </RowGroup>
       )}
       {entries.length > 0 && (

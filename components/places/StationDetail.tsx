@@ -14,10 +14,10 @@ import { FailureBanner, LoadingState } from "@/components/ui/States";
 import { Surface } from "@/components/ui/Surface";
 import { STATION_TILE } from "@/constants/places";
 import { GAP } from "@/constants/spacing";
-import { PUBLIC_PLACES } from "@/content/places/publicPlaces";
 import type { Station } from "@/content/places/stations";
 import { openDirections } from "@/hooks/map/openDirections";
 import { usePlacesInViewport } from "@/hooks/places/usePlacesInViewport";
+import { usePublicPlaces } from "@/hooks/places/usePublicPlaces";
 import { boxAround } from "@/services/map/geometry";
 import {
   createListingEntry,
@@ -35,9 +35,10 @@ const WALKING_RADIUS_METRES = 800;
 
 export function StationDetail({ station }: { station: Station }): ReactNode {
   const query = usePlacesInViewport(boxAround(station, WALKING_RADIUS_METRES), {});
+  const publicPlaces = usePublicPlaces();
   const entries = [
     ...(query.data?.items.map(createListingEntry) ?? []),
-    ...PUBLIC_PLACES.map((place) => createPublicEntry(place)),
+    ...publicPlaces.map((place) => createPublicEntry(place)),
   ].filter((entry) => (getEntryDistance(entry, station) ?? Infinity) <= WALKING_RADIUS_METRES);
 
   return (

@@ -1,15 +1,16 @@
 import { OSAKA_PREFECTURE, type Point } from "@/contract/geography";
 import type { PlaceFilters } from "@/contract/places";
 import { useCurrentMinute } from "@/hooks/ui/useCurrentMinute";
-import { findPublicEntries } from "@/services/places/bundledPlaces";
 import {
   createListingEntry,
   type PlaceEntry,
   sortEntriesByDistance,
   sortOpenFirst,
 } from "@/services/places/placeEntry";
+import { matchesOpeningFilters } from "@/services/places/placeFilters";
 
 import { usePlacesInViewport } from "./usePlacesInViewport";
+import { usePublicEntries } from "./usePublicEntries";
 
 /** The public clinics and the listings that speak Korean: open ones first, then nearest to `origin`. */
 export function useHospitals(
@@ -17,17 +18,19 @@ export function useHospitals(
   origin: Point,
 ): { entries: PlaceEntry[]; hasListingsFailed: boolean } {
   const now = useCurrentMinute();
-  const hospitalFilters = { ...filters, category: "hospital" } as const;
+  const hospitalFilters = { category: "hospital", department: filters.department } as const;
+  const publicEntries = usePublicEntries(hospitalFilters);
   const query = usePlacesInViewport(OSAKA_PREFECTURE, {
     ...hospitalFilters,
     korean_spoken: "true",
   });
   // Placeholder data belongs to the previous filters, and would list another department.
   const listings = query.isPlaceholderData ? [] : (query.data?.items ?? []);
-  const entries = sortEntriesByDistance(
-    [...listings.map(createListingEntry), ...findPublicEntries(hospitalFilters, now)],
-    origin,
+  // Hours are filtered on the phone, so that `open_now` stays current and works offline.
+  const matches = [...listings.map(createListingEntry), ...publicEntries].filter(({ hours }) =>
+    matchesOpeningFilters(hours, filters, now),
   );
+  const entries = sortEntriesByDistance(matches, origin);
   return {
     entries: filters.open_on ? entries : sortOpenFirst(entries, now),
     hasListingsFailed: query.isLoadingError,

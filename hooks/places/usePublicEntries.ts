@@ -7,14 +7,17 @@ import { NAMBA_STATION } from "@/services/map/geometry";
 import { findPublicEntries } from "@/services/places/bundledPlaces";
 import { type PlaceEntry, sortEntriesByDistance } from "@/services/places/placeEntry";
 
+import { usePublicPlaces } from "./usePublicPlaces";
+
 /** The public places that match `filters`, nearest to `position` first. */
 export function usePublicEntries(
   filters: PlaceFilters,
   position: Point = NAMBA_STATION,
 ): PlaceEntry[] {
+  const places = usePublicPlaces();
   const now = useCurrentMinute();
   return useMemo(
-    () => sortEntriesByDistance(findPublicEntries(filters, now), position),
-    [filters, now, position],
+    () => sortEntriesByDistance(findPublicEntries(places, filters, now), position),
+    [places, filters, now, position],
   );
 }

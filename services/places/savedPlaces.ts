@@ -1,4 +1,4 @@
-import { findPublicPlace } from "@/content/places/publicPlaces";
+import type { PublicPlace } from "@/content/places/types";
 import type { Place } from "@/contract/places";
 import type { SavedPlace } from "@/contract/savedPlaces";
 
@@ -46,12 +46,15 @@ export function restoreListing(id: string, copy?: PlaceCopy): ListingFacts | und
   };
 }
 
-/** Newest first. A public place is shown as the app bundles it now, not as it was saved. */
-export function listSavedEntries(savedPlaces: ReadonlyMap<string, SavedPlace>): PlaceEntry[] {
+/** Newest first. A public place is shown as `publicPlaces` has it now, not as it was saved. */
+export function listSavedEntries(
+  savedPlaces: ReadonlyMap<string, SavedPlace>,
+  publicPlaces: PublicPlace[],
+): PlaceEntry[] {
   return [...savedPlaces]
     .sort(([, left], [, right]) => right.saved_at - left.saved_at)
     .flatMap(([id, copy]) => {
-      const publicPlace = findPublicPlace(id);
+      const publicPlace = publicPlaces.find((place) => place.id === id);
       if (publicPlace) return createPublicEntry(publicPlace);
       const listing = restoreListing(id, copy);
       return listing ? createListingEntry(listing) : [];
