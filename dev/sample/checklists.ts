@@ -13,10 +13,9 @@ const DONE_STEP_COUNT = 11;
 const DAYS_SINCE_MOVE_IN = 80;
 
 export async function loadSampleChecklist({ members }: { members: SampleMembers }): Promise<void> {
-  const edit = { id: randomUUID(), count: 1 };
   const ticks = CHECKLISTS.working_holiday.steps
     .slice(0, DONE_STEP_COUNT)
-    .map(({ id }) => ({ item_id: id, done: true, edit }));
+    .map(({ id }) => ({ item_id: id, done: true, edit: { id: randomUUID(), count: 1 } }));
   const moveInDate = addDays(japanDate(Date.now()), -DAYS_SINCE_MOVE_IN);
   const value = { ward_id: "naniwa", move_in: moveInDate, card_expiry: addDays(moveInDate, 365) };
   const settings = {
@@ -24,7 +23,7 @@ export async function loadSampleChecklist({ members }: { members: SampleMembers 
     key: "default",
     value,
     revision: 0,
-    edit,
+    edit: { id: randomUUID(), count: 1 },
     changed_fields: Object.keys(value),
   };
   await members.mina.call(updateAccount, { body: { profile_type: "working_holiday" } });
