@@ -73,6 +73,34 @@ test.each([
   expect(listHrefs(query)[0]).toBe(expected);
 });
 
+test.each(["애기 열날때", "아들 배아파", "3살 설사"])(
+  "the child word in %s selects pediatrics",
+  (query) => {
+    expect(listHrefs(query)[0]).toBe("/help/hospitals?department=pediatrics");
+  },
+);
+
+test("the page of a need outranks a sentence with the same words", () => {
+  expect(listHrefs("여권 잃어버렸어요")[0]).toBe("/guides/lost-passport");
+});
+
+test.each([
+  ["고추장 어디서 팔아요", "/places?q=고추장"],
+  ["밥솥 구함", "/community?board=trade&q=밥솥"],
+  ["보드게임 하실분", "/community?board=meetup&q=보드게임"],
+  ["호텔 청소 알바", "/community?board=job&q=호텔+청소+알바"],
+])("the ending of %s ranks the link to %s first", (query, expected) => {
+  expect(listHrefs(query)[0]).toBe(expected);
+});
+
+test("a leading setting word weighs less than the topic", () => {
+  expect(listHrefs("우리집 수거일")[0]).toBe("/waste/days");
+});
+
+test("a partial match of a whole keyword outranks one of a part of a keyword", () => {
+  expect(listHrefs("필수 코스")[0]).toBe("/itineraries");
+});
+
 test("the page of a need names the words that it lacks", () => {
   expect(listMatches("목도리 잃어버림")[0].missingWord).toBe("목도리");
 });

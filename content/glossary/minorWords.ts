@@ -8,6 +8,7 @@ const FILLER_WORDS = new Set(
     아직 벌써 미리 직접 싼 싼곳 싼데 싼거 싸게 저렴한 유명한 괜찮은 쉬운 쉽게 간단한 가장 인기 후기 꿀팁 총정리 종류 차이
     추천템 필수템 리스트 목록 순서 며칠 사용법 vs
     전에 후에 가는길 왜이렇게 쓸수 할수 어때 어때요 해도돼 해도돼요 내는 떼는 받아
+    없이 예쁜 이쁜 심해 할말 만들고 챙기기 달라고 보러 하러 보는 사러 관해 대해 대한 위한 정도
     나요 어요 났어 나옴 옴 걸림 당함 나와 걸려 비싸 비쌈 ㅠ ㅠㅠ ㅜ ㅜㅜ`),
 );
 /** Verbs that fit any topic, with any ending of a question: 내야 하나, 얼마나 걸려, 안 와요. */
@@ -17,10 +18,17 @@ const FILLER_VERB = new RegExp(
 );
 
 const MODIFIER_WORDS = new Set(
-  splitWords(`지금 오늘 내일 이번 다음 아침 저녁 밤 새벽 야간 주말 평일 아이 아이랑 애 애들 아기 애기 어린이
+  splitWords(`지금 오늘 내일 이번 다음 아침 저녁 밤 새벽 야간 주말 평일
+    유학생 학생 대학생 교환학생 직장인 회사원 여행객 관광객 와이프 남친 여친 남자 여자 어른 성인
     남편 아내 부모님 엄마 아빠 혼자 외국인 한국인 한국 한국어 일본어 국제 무료 공짜
     신청 신고 접수 등록 발급 변경 갱신 해지 설치 대여 예약 수수료 요금 비용 가격 할인 시간
-    올해 작년 내년 입장 입장료 영업시간 시간표 기간 기한 서류 사이트`),
+    봄 여름 가을 겨울 올해 작년 내년 입장 입장료 영업시간 시간표 기간 기한 서류 사이트 장소`),
+);
+const CHILD_WORD =
+  /^(?:아이|애|아기|애기|아가|딸|아들|어린이|유아|신생아|돌아기|돌쟁이|초딩|\d살|\d+개월)들?(?:[이가은는도]|이?랑|한테)?$/;
+const SETTING_WORDS = new Set(
+  splitWords(`난바 우메다 덴노지 텐노지 신사이바시 쓰루하시 츠루하시 신오사카 시내 편의점 지하철 전철
+    호텔 숙소 학교 회사 여행 워홀 주재원 가족 우리집`),
 );
 /** 39도, 1월, 3살. */
 const QUANTITY = /^\d+(?:[도월일살세시분명개년]|개월|학년|시간)$/;
@@ -30,9 +38,20 @@ export function isFillerWord(word: string): boolean {
   return FILLER_WORDS.has(word) || (FILLER_VERB.test(word) && !isKnownWord(word));
 }
 
+export function isChildWord(word: string): boolean {
+  return CHILD_WORD.test(word);
+}
+
+/** Whether `word` usually says where a topic arises, as in 우메다 쇼핑 and 편의점 택배. */
+export function isSettingWord(word: string): boolean {
+  return SETTING_WORDS.has(word);
+}
+
 /** Whether `word` says when, with whom, how much or which errand, and so is rarely the topic. */
 export function isModifier(word: string): boolean {
   return (
-    [word, ...listNounStems(word)].some((noun) => MODIFIER_WORDS.has(noun)) || QUANTITY.test(word)
+    [word, ...listNounStems(word)].some((noun) => MODIFIER_WORDS.has(noun)) ||
+    isChildWord(word) ||
+    QUANTITY.test(word)
   );
 }

@@ -29,17 +29,7 @@ export const DAILY_LIFE = {
     costs: [],
     sentenceIds: [114, 115, 116],
     places: [],
-    aliases: [
-      "핸드폰",
-      "폰 개통",
-      "유심",
-      "이심",
-      "esim",
-      "알뜰폰",
-      "통신사",
-      "일본 번호",
-      "格安SIM",
-    ],
+    aliases: ["핸드폰", "폰 개통", "유심", "esim", "알뜰폰", "통신사", "일본 번호", "格安SIM"],
     sources: [SOURCES.phoneContract, SOURCES.phoneConditions, SOURCES.dataOnlySim],
   },
   redelivery: {

@@ -20,6 +20,9 @@ const MIN_LOOSE_SCORE_SHARE = 0.55;
 const MIN_COMPLETE_LOOSE_SCORE = 0.35;
 /** The first keystroke of a word. As a loose term, it would match most items by their initials. */
 const TRAILING_CONSONANT = /(^| )[ㄱ-ㅎ]$/;
+/** 귀국전 and 졸업후 are searched as their event. */
+const BEFORE_OR_AFTER_EVENT =
+  /([귀입출]국|졸업|도착|[이퇴]사|출산|입주|퇴거|여행|만료) ?[전후]에?(?= |$)/;
 
 export interface ResultGroup {
   kind: BundledKind;
@@ -58,7 +61,9 @@ function groupMatches(matches: RankedMatch[], isPartial: boolean): ResultGroup[]
 }
 
 function getContentTerms(query: string): QueryTerm[] {
-  const terms = getLooseTerms(query.replace(TRAILING_CONSONANT, ""));
+  const terms = getLooseTerms(
+    query.replace(TRAILING_CONSONANT, "").replace(BEFORE_OR_AFTER_EVENT, "$1"),
+  );
   const contentTerms = terms.filter(({ word }) => !isFillerWord(word));
   return contentTerms.length > 0 ? contentTerms : terms;
 }

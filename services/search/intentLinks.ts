@@ -2,20 +2,40 @@ import { BOARD_ICONS, BOARD_LABELS } from "@/constants/boards";
 import { SHORTCUTS } from "@/constants/shortcuts";
 import { listEquivalentKeys } from "@/content/glossary/equivalents";
 import { listPhraseKeys, type QueryTerm } from "@/content/glossary/exactTerms";
-import { INTENT_WORDS, type IntentTarget } from "@/content/glossary/intentWords";
+import { INTENT_WORDS, type IntentTarget, splitWords } from "@/content/glossary/intentWords";
 import { getSearchKey } from "@/contract/matching";
 
 import { type BundledItem, createLinkItem, type LinkContent } from "./bundledItem";
 import type { RankedMatch } from "./rankedSearch";
 
 /** A whole keyword of a page scores 0.9, and a whole learning word 0.6. */
-const SCORES = { strong: 0.85, onlyTopic: 0.82, topicWithOtherTerm: 0.5 };
+const SCORES = {
+  request: 0.86,
+  strong: 0.85,
+  onlyTopic: 0.82,
+  topicWithOtherTerm: 0.5,
+  leadingTopic: 0.3,
+};
 /** In a longer query, a topic is more likely part of a question: 알바 그만둘 때 월급. */
 const MAX_TOPIC_TERM_COUNT = 2;
 /** Excludes synonyms, and includes base forms and other spellings of the same sound. */
 const MIN_SPELLING_SIMILARITY = 0.75;
 const MONEY_AMOUNT = /^[\d.십백천만]+(엔|円|원)/;
+/** Endings that ask for a target whatever precedes them. A search key has no spaces. */
+const REQUEST_ENDINGS: Partial<Record<IntentTarget, RegExp>> = {
+  places: /.(?:어디(?:서|에서?)?(?:[사살삼팔파팜]|구[매입해]).{0,2}|가게|매장|전문점|[샵숍])$/,
+  meetup:
+    /(?:(?<!가져)[하가으치]실분|[할갈을볼놀칠]사람|같이[가해하먹].{1,2})(?:구함|구해요|모집)?$/,
+  job: /(?:알바|직원|스태프)생?(?:구함|구해요|구합니다|모집|자리|공고)$|(?:식당|마트)알바$/,
+};
+/** 밥솥 구함. It applies only to a query that no other target claims. */
+const TRADE_ENDING =
+  /.(?<!룸메|메이트|집|방|원룸)(?:구함|구해요|구합니다|가져가실분|가져가세요|팔기)$/;
 const TARGETS = Object.keys(INTENT_WORDS) as IntentTarget[];
+const UNFORWARDED_WORDS = [
+  ...TARGETS.flatMap((target) => INTENT_WORDS[target].markers),
+  ...splitWords("구함 구해요 구합니다 가게 매장 전문점 같이 같이할 하실분 가실분 사람"),
+];
 
 function createTargetItem(target: IntentTarget, q: string): BundledItem {
   const isPlaces = target === "places";
@@ -52,21 +72,35 @@ export function findIntentLinks(query: string, terms: QueryTerm[]): RankedMatch[
     terms.filter((_, index) => keysByTerm[index]?.some((key) => words.includes(key)));
 
   function getScore(target: IntentTarget): number {
+    if (REQUEST_ENDINGS[target]?.test(queryKey)) return SCORES.request;
     const { markers, strongTopics, topics } = INTENT_WORDS[target];
     // A marker may consist of stop words, which are not among `terms`: 파는 곳.
     const endsWithMarker = markers.some((marker) => queryKey.endsWith(marker));
     if (endsWithMarker || findTerms([...markers, ...strongTopics]).length > 0) return SCORES.strong;
-    if (terms.length > MAX_TOPIC_TERM_COUNT || findTerms(topics).length === 0) return 0;
-    return terms.length === 1 ? SCORES.onlyTopic : SCORES.topicWithOtherTerm;
+    const topicTerms = findTerms(topics);
+    if (topicTerms.length === 0) return 0;
+    if (terms.length === 1) return SCORES.onlyTopic;
+    // 호텔 청소 알바 is a kind of job, and 알바 휴게시간 a question about one.
+    if (topicTerms.at(-1) === terms.at(-1)) return SCORES.topicWithOtherTerm;
+    if (terms.length > MAX_TOPIC_TERM_COUNT) return 0;
+    return target === "places" ? SCORES.topicWithOtherTerm : SCORES.leadingTopic;
   }
 
+  const markerTerms = findTerms(UNFORWARDED_WORDS);
+  const forwardedQuery = terms
+    .filter((term) => !markerTerms.includes(term))
+    .map(({ word }) => word)
+    .join(" ");
   const matches = TARGETS.flatMap((target): RankedMatch[] => {
     const score = getScore(target);
     if (score === 0) return [];
-    const markerTerms = findTerms(INTENT_WORDS[target].markers);
-    const otherWords = terms.filter((term) => !markerTerms.includes(term)).map(({ word }) => word);
-    return [{ item: createTargetItem(target, otherWords.join(" ")), type: "exact", score }];
+    const type = score === SCORES.leadingTopic ? "loose" : "exact";
+    return [{ item: createTargetItem(target, forwardedQuery), type, score }];
   });
+  if (matches.length === 0 && TRADE_ENDING.test(queryKey)) {
+    const item = createTargetItem("trade", forwardedQuery);
+    matches.push({ item, type: "exact", score: SCORES.strong });
+  }
   if (MONEY_AMOUNT.test(queryKey)) {
     const item = createLinkItem("shortcut", SHORTCUTS.exchange.href, SHORTCUTS.exchange);
     matches.push({ item, type: "exact", score: SCORES.strong });

@@ -33,10 +33,19 @@ export const KIND_PROFILES: Record<BundledKind, KindProfile> = {
 /** The wording of a query can show which kind it asks for. A kind's first matching rule applies. */
 const WORDING_RULES: { kind: BundledKind; pattern: RegExp; weight: number }[] = [
   { kind: "station", pattern: /..[역駅]$/, weight: 1.2 },
-  { kind: "sentence", pattern: /(주세요|주실래요|주시겠어요)[?!.]*$/, weight: 1.2 },
+  {
+    kind: "sentence",
+    pattern: /^(이거|이건|저거) |(주세요|주실래요|주시겠어요|달라고)[?!.]*$/,
+    weight: 1.2,
+  },
   { kind: "sentence", pattern: /((?<!필)요|니다|니까)[?!.]*$/, weight: 1.15 },
+  { kind: "situation", pattern: /.(일본어|회화|표현|문장|용어|[는할] ?말)$/, weight: 1.05 },
   { kind: "waste", pattern: /버[리려릴림]|쓰레기|폐|처분|수거|분리/, weight: 0.8 },
-  { kind: "waste", pattern: /(추천|가격|사용법|쓰는 ?법)[?!.]*$/, weight: 0.3 },
+  {
+    kind: "waste",
+    pattern: /(추천|가격|사용법|쓰는 ?법|대여|렌탈|구[매입]|설치|리스트|마트)[?!.]*$/,
+    weight: 0.3,
+  },
 ];
 
 /** It follows the phrase whose ending counts: 봉투 필요 없어요 일본어로. */
@@ -47,7 +56,7 @@ const WEIGHTS_WITH_NEED = { waste: 0.3, word: 0.3 };
 
 export function getKindWeights(query: string, hasNeed: boolean): Record<BundledKind, number> {
   const phrase = query.replace(TRANSLATION_REQUEST, "");
-  const rules = WORDING_RULES.filter(({ pattern }) => pattern.test(phrase));
+  const rules = WORDING_RULES.filter(({ pattern }) => pattern.test(phrase) || pattern.test(query));
   const entries = Object.entries(KIND_PROFILES).map(([kind, profile]) => [
     kind,
     (rules.find((rule) => rule.kind === kind) ?? profile).weight,

@@ -1,4 +1,5 @@
-import { NEEDS } from "@/content/glossary/needs";
+import { isChildWord } from "@/content/glossary/minorWords";
+import { NEEDS, PEDIATRICS_HREF } from "@/content/glossary/needs";
 
 const NEED_RULES = NEEDS.map(([stems, ...hrefs]) => {
   const alternatives = stems.replace(/, /g, "|").replace(/ /g, " ?");
@@ -19,7 +20,10 @@ export function findNeed(query: string, words: string[]): NeedMatch | undefined 
   const splitQuery = words.join(" ");
   for (const { pattern, hrefs } of NEED_RULES) {
     const [text] = pattern.exec(query) ?? pattern.exec(splitQuery) ?? [];
-    if (text) return { text, hrefs };
+    if (!text) continue;
+    const childWords = hrefs.includes(PEDIATRICS_HREF) ? words.filter(isChildWord) : [];
+    if (childWords.length === 0) return { text, hrefs };
+    return { text: [text, ...childWords].join(" "), hrefs: [PEDIATRICS_HREF, ...hrefs] };
   }
   return undefined;
 }

@@ -18,8 +18,8 @@ import { getWeightedScores, isChanceMatch, type WeightedScore } from "./weighted
 const MIN_PARTIAL_SCORE = 0.2;
 /** Of a match that takes the last syllable as still being composed. */
 const COMPLETION_WEIGHT = 0.85;
-/** Of the page that answers a stated need: above a partial match, and below a whole keyword. */
-const NEED_SCORE = 0.7;
+/** Of the page that answers a stated need. A whole keyword scores 0.9, and a link 0.85. */
+const NEED_SCORES = { complete: 0.88, partial: 0.7 };
 
 export interface RankedMatch {
   item: BundledItem;
@@ -102,7 +102,8 @@ export function createRankedIndex(items: readonly BundledItem[]): RankedIndex {
     const needPage = need && findNeedPage(need, words, weightedScores);
     if (needPage) {
       const { index, missingWords } = needPage;
-      const score = Math.max(weightedScores.get(index)?.score ?? 0, NEED_SCORE);
+      const needScore = NEED_SCORES[missingWords.length === 0 ? "complete" : "partial"];
+      const score = Math.max(weightedScores.get(index)?.score ?? 0, needScore);
       weightedScores.set(index, { score, missingWords });
     }
     weightedScores.forEach(({ score, missingWords }, index) => {

@@ -1,6 +1,6 @@
 import type { BundledKind } from "@/constants/searchGroups";
 import type { QueryTerm } from "@/content/glossary/exactTerms";
-import { isModifier } from "@/content/glossary/minorWords";
+import { isModifier, isSettingWord } from "@/content/glossary/minorWords";
 import { isLikelyNoun } from "@/content/glossary/wordForms";
 
 import type { BundledItem } from "./bundledItem";
@@ -15,9 +15,11 @@ const CONTEXT_SCORE = 0.9;
 const MIN_NAME_MATCH_SCORE = 0.42;
 /** Reached by a whole name or alias, which is a noun even if it ends like a verb: 피규어, 출생신고. */
 const MIN_WHOLE_NAME_SCORE = 0.85;
-const ROLE_WEIGHTS = { topic: 1, predicate: 0.6, modifier: 0.5 };
+const ROLE_WEIGHTS = { topic: 1, predicate: 0.6, setting: 0.6, modifier: 0.5 };
 /** A Korean query names its main topic first. */
 const FIRST_TOPIC_WEIGHT = 1.3;
+/** Of a partial match with one word of a longer name: 필수 코스 is not about 필수 표현. */
+const FRAGMENT_WEIGHT = 0.75;
 /** Added to each match count, so that a very rare word does not outweigh all others. */
 const MATCH_COUNT_SMOOTHING = 10;
 /** Their text is long enough to contain one word of a query by chance. */
@@ -51,6 +53,7 @@ function listContextKinds(term: QueryTerm): BundledKind[] {
 
 function getRole(word: string, scores: Scores): Role {
   if (isModifier(word)) return "modifier";
+  if (isSettingWord(word)) return "setting";
   const isNoun = isLikelyNoun(word) || Math.max(...scores.values()) >= MIN_WHOLE_NAME_SCORE;
   return isNoun ? "topic" : "predicate";
 }
@@ -78,7 +81,11 @@ function scoreItem(terms: WeightedTerm[], itemIndex: number, kind: BundledKind):
     weightedSum += weight * termScore;
     totalWeight += weight;
   }
-  return { score: weightedSum / totalWeight, missingWords };
+  const hasWholeName = terms.some(
+    ({ scores }) => (scores.get(itemIndex) ?? 0) >= MIN_WHOLE_NAME_SCORE,
+  );
+  const isFragment = terms.length > 1 && missingWords.length === terms.length - 1 && !hasWholeName;
+  return { score: (weightedSum / totalWeight) * (isFragment ? FRAGMENT_WEIGHT : 1), missingWords };
 }
 
 /**
@@ -103,7 +110,7 @@ export function getWeightedScores(
   });
   // 기모노 대여 is not about any other rental.
   const topicTerms = weightedTerms.filter(
-    ({ role }) => role === "topic" || !roles.includes("topic"),
+    ({ role }) => role === "topic" || role === "setting" || !roles.includes("topic"),
   );
 
   const weightedScores = new Map<number, WeightedScore>();
