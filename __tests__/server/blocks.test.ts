@@ -34,6 +34,16 @@ test.each([{}, { board: "qa" }, { q: "제목" }])(
   },
 );
 
+test("simultaneous board lists each apply their own viewer's blocks", async () => {
+  const viewers = [blocked, blocker, server.guest, blocker, blocked];
+  const lists = await Promise.all(viewers.map((viewer) => fetchPosts(viewer, { board: "qa" })));
+  const unfiltered = [{ id: blockedPost.id }, { id: blockerPost.id, comment_count: 1 }];
+  const filtered = [{ id: blockerPost.id, comment_count: 0 }];
+  const isOfThisTest = ({ id }) => [blockedPost.id, blockerPost.id].includes(id);
+  const expected = [unfiltered, filtered, unfiltered, filtered, unfiltered];
+  expect(lists.map((posts) => posts.filter(isOfThisTest))).toMatchObject(expected);
+});
+
 test("a blocked member's post is not found by id", async () => {
   expect(await getResultCode(fetchPost(blocker, blockedPost))).toBe("not_found");
 });

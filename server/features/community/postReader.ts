@@ -1,14 +1,12 @@
-import { and, desc, eq, inArray, lt, ne, sql } from "drizzle-orm";
+import { and, eq, inArray, lt, ne } from "drizzle-orm";
 import type { z } from "zod";
 
 import type { listPosts } from "@/contract/posts";
 import type { Context } from "@/server/context";
-import {
-  createOpaquePlaceholder,
-  createStatementCache,
-} from "@/server/infrastructure/database/preparedStatements";
+import { createStatementCache } from "@/server/infrastructure/database/preparedStatements";
 import { toJsonPage } from "@/server/infrastructure/http/paging";
 
+import { createBoardList } from "./boardList";
 import { createPostGetter, type PostGetter } from "./postDetail";
 import { buildPostFilter } from "./postFilters";
 import {
@@ -20,7 +18,7 @@ import {
 } from "./postQueries";
 import { postSearch } from "./postSearch";
 import { comments, posts } from "./tables";
-import { isPostListedFor, isPostLiveFor } from "./visibility";
+import { isInBoardListFor, isPostListedFor, isPostLiveFor } from "./visibility";
 
 type ListQuery = z.output<typeof listPosts.query>;
 
@@ -31,21 +29,9 @@ interface PostReader {
   getPost: PostGetter;
 }
 
-/** Pinned announcements have a list of their own. */
-const IS_IN_BOARD_LIST = sql`${isPostListedFor(READER_PARAM)}
-  and ${posts.announcement} is distinct from 'pinned'`;
-
 export function createPostReader({ db, clock }: Context): PostReader {
-  const listAllBoards = preparePostList(db, "posts_of_all_boards", IS_IN_BOARD_LIST);
-  // Unlike `=`, `= any` keeps `board` in the sort order, which only the (board, seq) index provides.
-  // Otherwise the generic plan filters the `seq` index, and reads every post for an empty board.
-  const isOnBoard = sql`${posts.board} = any(array[${createOpaquePlaceholder("board", "text")}])`;
-  const listBoard = preparePostList(
-    db,
-    "posts_of_board",
-    and(isOnBoard, IS_IN_BOARD_LIST),
-    desc(posts.board),
-  );
+  const listAllBoards = preparePostList(db, "posts_of_all_boards", isInBoardListFor(READER_PARAM));
+  const listBoard = createBoardList(db);
   const isOwn = and(eq(posts.author_id, READER_PARAM), ne(posts.status, "deleted"));
   const listOwn = preparePostList(db, "posts_of_author", isOwn);
   const commentedPostIds = db
@@ -84,7 +70,8 @@ export function createPostReader({ db, clock }: Context): PostReader {
       const { q, board, cursor = Number.MAX_SAFE_INTEGER } = query;
       if (q) return searchPosts({ ...query, q }, reader);
       const filter = buildPostFilter(query, clock.now());
-      if (!filter) return (board ? listBoard : listAllBoards)({ board, reader }, cursor);
+      if (!filter)
+        return board ? listBoard({ board, reader, cursor }) : listAllBoards({ reader }, cursor);
       const where = and(
         board && eq(posts.board, board),
         filter,

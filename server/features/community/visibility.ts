@@ -38,6 +38,11 @@ export function isPostListedFor(reader: MemberId): SQL<boolean> {
   return unlessBlocked(reader, isPublished, isStub);
 }
 
+/** Pinned announcements have a list of their own. */
+export function isInBoardListFor(reader: MemberId): SQL<boolean> {
+  return sql`(${isPostListedFor(reader)} and ${posts.announcement} is distinct from 'pinned')`;
+}
+
 /** A link opens the post or its stub. A hidden post opens for its author alone. */
 export function mayOpenPost(reader: MemberId): SQL<boolean> {
   return unlessBlocked(reader, isPublished, isStub, isHiddenPostOf(reader));

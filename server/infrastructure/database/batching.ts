@@ -8,16 +8,18 @@ import { type SQL, sql } from "drizzle-orm";
  */
 export function createBatchedLookup<Key, Value>(
   loadValues: (keys: readonly Key[]) => Promise<Value[]>,
+  maxBatchSize?: number,
 ): (key: Key) => Promise<Value> {
   const loader = new DataLoader(loadValues, {
     cache: false,
+    maxBatchSize,
     batchScheduleFn: (dispatch) => setImmediate(dispatch),
   });
   return (key) => loader.load(key);
 }
 
 /** The subquery hides the array's length, for which PostgreSQL would replan each execution. */
-export function createArrayPlaceholder(name: string, elementType: "text" | "uuid"): SQL {
+export function createArrayPlaceholder(name: string, elementType: "bigint" | "text" | "uuid"): SQL {
   const arrayType = sql.raw(`${elementType}[]`);
   return sql`(select ${sql.placeholder(name)}::${arrayType})::${arrayType}`;
 }

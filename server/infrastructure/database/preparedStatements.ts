@@ -30,10 +30,7 @@ export function createLiteralLimit(rowCount: number): Placeholder {
  * A placeholder in a subquery, which hides its value from the planner. PostgreSQL replans each
  * execution of a statement if it estimates a lower cost for the actual values than for unknown ones.
  */
-export function createOpaquePlaceholder(
-  name: string,
-  type: "bigint" | "text" | "uuid" | "int[]",
-): SQL {
+export function createOpaquePlaceholder(name: string, type: "bigint" | "uuid" | "int[]"): SQL {
   return sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
 }
 
