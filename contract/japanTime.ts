@@ -4,6 +4,9 @@ import moment, { type Moment } from "moment";
 export type JapanDate = string;
 export type Instant = Date | number | string;
 
+/** By moment's `day()`, in which Sunday is 0. */
+export const WEEKDAY_NAMES = ["일", "월", "화", "수", "목", "금", "토"] as const;
+
 const JAPAN_OFFSET_MINUTES = 9 * 60;
 const DATE_FORMAT = "YYYY-MM-DD";
 
@@ -38,4 +41,10 @@ export function daysBetween(from: JapanDate, to: JapanDate): number {
 
 export function mondayOf(date: JapanDate): JapanDate {
   return startOfDate(date).startOf("isoWeek").format(DATE_FORMAT);
+}
+
+/** "1월 9일 (토) 19:00" */
+export function formatJapanDateTime(instant: Instant): string {
+  const time = inJapan(instant);
+  return time.format(`M월 D일 (${WEEKDAY_NAMES[time.day()]}) HH:mm`);
 }

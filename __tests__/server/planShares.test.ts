@@ -1,8 +1,11 @@
 import { deleteAccount } from "@/contract/account";
+import { createMeetupStop } from "@/contract/meetupStops";
 import { changePlans } from "@/contract/plans";
 import { getSharedPlan, SHARE_ENDPOINTS } from "@/contract/planShares";
+import { updatePost } from "@/contract/posts";
 import { shareSampleTrip } from "@/dev/sample/trips";
 import { endRestoredSessions } from "@/server/infrastructure/identity/restore";
+import { submitMeetup } from "@/test-utils/community";
 import { createPlanChanges } from "@/test-utils/routes/bodies";
 import { getResultCode, setUpTestServer } from "@/test-utils/server";
 
@@ -77,6 +80,23 @@ test("the page shows an edit made after sharing", async () => {
   const { url, plan, savePlan } = await sharePlan();
   await savePlan({ ...plan, title: "바뀐 이름" });
   expect((await fetchUrl(url)).body).toContain("바뀐 이름");
+});
+
+test.each([
+  ["a new time", { meet_at: "2100-01-01T11:30:00Z" }, { time: "20:30", memo: "" }],
+  ["a cancellation", { closed: true }, { time: null, memo: "모임이 취소됐어요" }],
+])("a shared stop shows %s of its meetup", async (_, body, expectedStop) => {
+  const host = await server.newMember();
+  const post = await submitMeetup(host, { meet_at: "2100-01-01T10:00:00Z" });
+  const { url, plan, savePlan } = await sharePlan();
+  const stops = [{ ...plan.stops[0], ...createMeetupStop(post, post.meet_at) }];
+  await savePlan({ ...plan, date: "2100-01-01", stops });
+
+  await host.call(updatePost, { params: { id: post.id }, body });
+
+  const token = url.split("/").at(-1);
+  const { days } = await server.guest.call(getSharedPlan, { params: { token } });
+  expect(days[0].stops).toMatchObject([expectedStop]);
 });
 
 test("a stop's name stays text in the page and its directions link", async () => {

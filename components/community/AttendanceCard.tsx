@@ -9,6 +9,7 @@ import { Inline } from "@/components/ui/Inline";
 import { Surface } from "@/components/ui/Surface";
 import { GAP } from "@/constants/spacing";
 import { MEETUP_REMINDER_HOURS } from "@/contract/meetups";
+import { createMeetupStop } from "@/contract/meetupStops";
 import type { Post } from "@/contract/posts";
 import { useAttendance } from "@/hooks/community/useAttendance";
 import {
@@ -17,7 +18,6 @@ import {
   isMeetupFull,
   isUpcomingMeetup,
 } from "@/services/community/meetups";
-import { createMeetupStop } from "@/services/planner/meetupStops";
 import { joinDetails } from "@/services/ui/format";
 
 import { AttendeeSheet } from "./AttendeeSheet";

@@ -6,12 +6,12 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Inline } from "@/components/ui/Inline";
 import { Surface } from "@/components/ui/Surface";
 import { GAP, RADIUS } from "@/constants/spacing";
-import { type JapanDate, japanDate, startOfDate } from "@/contract/japanTime";
+import { type JapanDate, japanDate, startOfDate, WEEKDAY_NAMES } from "@/contract/japanTime";
 import type { Progress } from "@/contract/studyProgress";
 import { usePalette } from "@/hooks/ui/usePalette";
 import { useToday } from "@/hooks/ui/useToday";
 import { listMonthWeeks, listWeekDates } from "@/services/learn/stats";
-import { formatDate, WEEKDAY_NAMES } from "@/services/ui/format";
+import { formatDate } from "@/services/ui/format";
 
 /** Seven columns must fit a 320-point screen. */
 const MAX_DAY_FONT_SCALE = 1.3;

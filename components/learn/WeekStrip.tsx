@@ -6,10 +6,9 @@ import { Icon } from "@/components/ui/Icon";
 import { Inline } from "@/components/ui/Inline";
 import { HUES } from "@/constants/palette";
 import { GAP, RADIUS } from "@/constants/spacing";
-import { type JapanDate, startOfDate } from "@/contract/japanTime";
+import { type JapanDate, startOfDate, WEEKDAY_NAMES } from "@/contract/japanTime";
 import type { Progress } from "@/contract/studyProgress";
 import { usePalette } from "@/hooks/ui/usePalette";
-import { WEEKDAY_NAMES } from "@/services/ui/format";
 import { listWeekDates } from "@/services/learn/stats";
 
 interface WeekStripProps {

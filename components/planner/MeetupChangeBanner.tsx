@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
 import { GAP } from "@/constants/spacing";
+import type { MeetupChange } from "@/contract/meetupStops";
 import type { Stop } from "@/contract/plans";
-import type { MeetupChange } from "@/services/planner/meetupStops";
 
 interface MeetupChangeBannerProps {
   change: MeetupChange;

@@ -2,9 +2,9 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { AccessibilityInfo, View } from "react-native";
 
+import { applyMeetupChange, type MeetupChange } from "@/contract/meetupStops";
 import { getWaypoint, type NamedLocation, type Stop } from "@/contract/plans";
 import { openDirections } from "@/hooks/map/openDirections";
-import { applyMeetupChange, type MeetupChange } from "@/services/planner/meetupStops";
 import { confirm, showMenu } from "@/stores/ui/dialogs";
 import { deleteStop, moveStop, saveStop } from "@/stores/planner/planner";
 

@@ -7,8 +7,8 @@ import { Surface } from "@/components/ui/Surface";
 import { Touchable } from "@/components/ui/Touchable";
 import { GAP, RADIUS, TOUCH_TARGET } from "@/constants/spacing";
 import type { WasteStream } from "@/content/waste/streams";
+import { WEEKDAY_NAMES } from "@/contract/japanTime";
 import { usePalette } from "@/hooks/ui/usePalette";
-import { WEEKDAY_NAMES } from "@/services/ui/format";
 import { toggleCollectionWeekday, useCollectionDayStore } from "@/stores/waste/collectionDays";
 
 const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];

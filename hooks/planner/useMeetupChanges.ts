@@ -1,12 +1,12 @@
 import { useQueries } from "@tanstack/react-query";
 
+import { findMeetupChange, type MeetupChange } from "@/contract/meetupStops";
 import type { Plan } from "@/contract/plans";
 import { getPost } from "@/contract/posts";
 import { useDeferredFocus } from "@/hooks/navigation/useDeferredFocus";
 import { useConnection } from "@/providers/ConnectionProvider";
 import { getQueryKey } from "@/services/api/cache";
 import { getFailureCode } from "@/services/api/failure";
-import { findMeetupChange, type MeetupChange } from "@/services/planner/meetupStops";
 
 /** Fetches the meetups that stops of `plan` were made from, and returns their changes by stop id. */
 export function useMeetupChanges(plan: Plan | undefined): Map<string, MeetupChange> {

@@ -1,4 +1,4 @@
-import { daysBetween, inJapan, type Instant, japanDate } from "@/contract/japanTime";
+import { daysBetween, inJapan, type Instant, japanDate, WEEKDAY_NAMES } from "@/contract/japanTime";
 import {
   DAY_MINUTES,
   getOpeningState,
@@ -7,7 +7,7 @@ import {
   type Period,
   WEEKDAYS,
 } from "@/contract/openingHours";
-import { formatDate, WEEKDAY_NAMES } from "@/services/ui/format";
+import { formatDate } from "@/services/ui/format";
 
 export const SPECIAL_DAYS = ["holiday", "year_end"] as const;
 

@@ -7,11 +7,9 @@ import {
   type JapanDate,
   MINUTE_MS,
   startOfDate,
+  WEEKDAY_NAMES,
 } from "@/contract/japanTime";
 import { MAX_UNREAD_COUNT } from "@/contract/notices";
-
-/** By moment's `day()`, in which Sunday is 0. */
-export const WEEKDAY_NAMES = ["일", "월", "화", "수", "목", "금", "토"] as const;
 
 const numberFormat = new Intl.NumberFormat("ko-KR");
 

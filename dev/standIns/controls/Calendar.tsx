@@ -7,10 +7,16 @@ import { Inline } from "@/components/ui/Inline";
 import { Surface } from "@/components/ui/Surface";
 import { Touchable } from "@/components/ui/Touchable";
 import { GAP, RADIUS, TOUCH_TARGET } from "@/constants/spacing";
-import { addDays, japanDate, type JapanDate, startOfDate } from "@/contract/japanTime";
+import {
+  addDays,
+  japanDate,
+  type JapanDate,
+  startOfDate,
+  WEEKDAY_NAMES,
+} from "@/contract/japanTime";
 import { usePalette } from "@/hooks/ui/usePalette";
 import { useToday } from "@/hooks/ui/useToday";
-import { formatDay, WEEKDAY_NAMES } from "@/services/ui/format";
+import { formatDay } from "@/services/ui/format";
 
 /** Every month gets six, so that the arrows stay under the thumb. */
 const WEEKS = [0, 1, 2, 3, 4, 5];

@@ -1,10 +1,10 @@
 import { not, sql } from "drizzle-orm";
 
+import { formatJapanDateTime } from "@/contract/japanTime";
 import type { ContentKind, NoticeRules } from "@/server/contentKind";
 import { hasBlocked } from "@/server/services/blocks/visibility";
 
 import { removeBlockedAttendances } from "./attendance";
-import { formatMeetingTime } from "./postFormat";
 import { posts } from "./tables";
 import { mayReadPost } from "./visibility";
 
@@ -36,7 +36,7 @@ const MEETUP_NOTICES: NoticeRules<MeetupNoticeKind, Record<"title" | "time" | "p
   isVisibleTo: (recipientId) => sql`${mayReadPost(recipientId)} and not ${posts.closed}`,
   formatNotice: ({ kind, detail }, { title, time, place }) => ({
     headline: formatHeadline(kind, detail),
-    subject: `${formatMeetingTime(new Date(time))} · ${place} · ${title}`,
+    subject: `${formatJapanDateTime(time)} · ${place} · ${title}`,
     quote: null,
   }),
 };

@@ -1,13 +1,12 @@
 import { and, eq, gt, lte, type SQL } from "drizzle-orm";
 
-import { HOUR_MS, japanDate } from "@/contract/japanTime";
+import { formatJapanDateTime, HOUR_MS, japanDate } from "@/contract/japanTime";
 import { MEETUP_REMINDER_HOURS } from "@/contract/meetups";
 import type { Context } from "@/server/context";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { deleteNotices, type NoticeEvent, notifyMembers } from "@/server/services/notices/notify";
 
 import { lockPostRows } from "./locks";
-import { formatMeetingTime } from "./postFormat";
 import { attendances, type PostRow, posts } from "./tables";
 import { isUpcomingMeetup } from "./visibility";
 
@@ -50,7 +49,7 @@ export async function notifyMeetupChanges(
 
 /** The time identifies a meetup whose post is deleted or hidden. */
 function formatTimeDetail({ meet_at }: PostRow): string | undefined {
-  return meet_at ? formatMeetingTime(meet_at) : undefined;
+  return meet_at ? formatJapanDateTime(meet_at) : undefined;
 }
 
 /** Cancels the upcoming meetups among the posts that match `condition`. */

@@ -1,22 +1,8 @@
 import { POST_WARD_NAMES } from "@/content/postWards";
+import { formatJapanDateTime } from "@/contract/japanTime";
 import { JOB_FIELD_LABELS, JOB_FIELDS } from "@/contract/posts";
 
 import type { PostRow } from "./tables";
-
-const MEETING_TIME_FORMAT = new Intl.DateTimeFormat("ko-KR", {
-  timeZone: "Asia/Tokyo",
-  month: "long",
-  day: "numeric",
-  weekday: "short",
-  hour: "2-digit",
-  minute: "2-digit",
-  hourCycle: "h23",
-});
-
-/** "1월 9일 (토) 19:00", in Japan time. */
-export function formatMeetingTime(meetAt: Date): string {
-  return MEETING_TIME_FORMAT.format(meetAt);
-}
 
 export function formatYen(amount: number): string {
   return `${amount.toLocaleString("ko-KR")}엔`;
@@ -30,7 +16,7 @@ export function listPostExtras(post: PostRow): { label: string; text: string }[]
     { label: "거래 지역", text: ward_id && POST_WARD_NAMES.get(ward_id) },
     { label: "급여", text: post.wage_text },
     ...JOB_FIELDS.map((name) => ({ label: JOB_FIELD_LABELS[name], text: post[name] })),
-    { label: "일시", text: meet_at && formatMeetingTime(meet_at) },
+    { label: "일시", text: meet_at && formatJapanDateTime(meet_at) },
     { label: "장소", text: post.meet_place },
   ];
   return extras.flatMap(({ label, text }) => (text ? { label, text } : []));

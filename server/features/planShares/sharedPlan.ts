@@ -11,6 +11,7 @@ import type { Database } from "@/server/infrastructure/database/connection";
 import { users } from "@/server/infrastructure/identity/tables";
 import { getClientNetwork } from "@/server/infrastructure/limits/network";
 
+import { applyMeetupChanges } from "./meetupChanges";
 import { loadSharedCosts } from "./sharedCosts";
 import { planShares, type ShareKey } from "./tables";
 
@@ -106,10 +107,11 @@ export async function loadSharedPlan(
     .where(and(eq(planShares.token, token), isNull(users.suspended_at)));
   const source = share && (await loadShareSource(db, share));
   if (!share || !source) return undefined;
-  const days = source.days.map(({ date, stops }) => ({
+  const storedDays = source.days.map(({ date, stops }) => ({
     date,
     stops: share.include_memos ? stops : stops.map((stop) => ({ ...stop, memo: "" })),
   }));
+  const days = await applyMeetupChanges(db, storedDays);
   const costs = share.include_costs && !omitCosts ? await loadSharedCosts(db, share) : null;
   const itemCount = days.flatMap(({ stops }) => stops).length + (costs?.expenses.length ?? 0);
   await limits.consumePoints("sharedItemsFromNetwork", itemCount, getClientNetwork(clientIp));

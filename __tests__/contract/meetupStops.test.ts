@@ -1,4 +1,4 @@
-import { createMeetupStop, findMeetupChange } from "@/services/planner/meetupStops";
+import { createMeetupStop, findMeetupChange } from "@/contract/meetupStops";
 import { formatStopDetail } from "@/services/planner/plans";
 
 const PLAN_DATE = "2027-03-05";

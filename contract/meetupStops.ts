@@ -1,8 +1,10 @@
-import { inJapan, type JapanDate, japanDate } from "@/contract/japanTime";
-import type { Stop } from "@/contract/plans";
-import type { PostSummary } from "@/contract/posts";
-import { formatDay } from "@/services/ui/format";
+import { formatJapanDateTime, inJapan, type Instant, type JapanDate, japanDate } from "./japanTime";
+import type { Stop } from "./plans";
+import type { PostSummary } from "./posts";
 
+type MeetupPost = Pick<PostSummary, "id" | "title" | "meet_place" | "closed"> & {
+  meet_at: Instant | null;
+};
 type MeetupFields = Pick<Stop, "time" | "meetup">;
 
 export interface MeetupChange {
@@ -12,8 +14,8 @@ export interface MeetupChange {
 }
 
 export function createMeetupStop(
-  { id, title, meet_place }: PostSummary,
-  meetAt: string,
+  { id, title, meet_place }: MeetupPost,
+  meetAt: Instant,
 ): Pick<Stop, "name"> & MeetupFields {
   const time = inJapan(meetAt).format("HH:mm");
   return { name: title, time, meetup: { post_id: id, time, place: meet_place ?? "" } };
@@ -23,13 +25,13 @@ export function createMeetupStop(
 export function findMeetupChange(
   stop: Stop,
   planDate: JapanDate,
-  post: PostSummary | null,
+  post: MeetupPost | null,
 ): MeetupChange | undefined {
   if (!post?.meet_at) return { message: "취소됐거나 더 볼 수 없는 모임이에요" };
   if (post.closed) return { message: "모임이 취소됐어요" };
-  const date = japanDate(post.meet_at);
+  if (japanDate(post.meet_at) !== planDate)
+    return { message: `모임은 ${formatJapanDateTime(post.meet_at)}에 열려요` };
   const { time, meetup } = createMeetupStop(post, post.meet_at);
-  if (date !== planDate) return { message: `모임은 ${formatDay(date)} ${time}에 열려요` };
   if (time === stop.meetup?.time && post.meet_place === stop.meetup.place) return undefined;
   const hasOwnTime = stop.time !== stop.meetup?.time;
   return {
