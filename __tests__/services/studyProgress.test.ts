@@ -4,6 +4,11 @@ import { japanDate } from "@/contract/japanTime";
 import { aggregateAttempts, mergeProgress } from "@/contract/studyProgress";
 import { listMissedWords } from "@/services/learn/missedWords";
 import { getCurrentStreak, getLongestStreak, listWeekDates } from "@/services/learn/stats";
+import {
+  enqueueAttempts,
+  hasUnsyncedScore,
+  INITIAL_STUDY_STATE,
+} from "@/services/learn/studyState";
 import { createAttempt } from "@/test-utils/study";
 
 function createStudyDays(...instants) {
@@ -61,6 +66,18 @@ test.each([
 ])("the week of %s runs from %s to %s", (date, monday, sunday) => {
   const dates = listWeekDates(date);
   expect([dates[0], dates.at(-1)]).toEqual([monday, sunday]);
+});
+
+test.each([
+  [{ answered_at: "2027-01-04T00:00:00+09:00" }, true],
+  [{ answered_at: "2027-01-10T23:59:59+09:00" }, true],
+  [{ answered_at: "2027-01-03T23:59:59+09:00" }, false],
+  [{ answered_at: "2027-01-11T00:00:00+09:00" }, false],
+  [{ answered_at: "2027-01-05T12:00:00+09:00", correct: false }, false],
+  [{ answered_at: "2027-01-05T12:00:00+09:00", as_guest: true }, false],
+])("the queued attempt %j counts for the week from 2027-01-04: %s", (fields, expected) => {
+  const state = enqueueAttempts(INITIAL_STUDY_STATE, [createAttempt(fields)]);
+  expect(hasUnsyncedScore(state, "2027-01-04")).toBe(expected);
 });
 
 test("progress does not depend on the grouping or arrival order of attempts", () => {

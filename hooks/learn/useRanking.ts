@@ -16,17 +16,17 @@ import { useToday } from "@/hooks/ui/useToday";
 
 export type RankingWeek = "current" | "previous";
 
-/** The ranking of `week`, refetched when attempts sync and when a new week starts. */
+/** The ranking of `week`, refetched when attempts sync and when the date changes. */
 export function useRanking(
   week: RankingWeek = "current",
 ): UseQueryResult<Ranking & Partial<PreviousRanking>> {
   const queryClient = useQueryClient();
   const revision = useStudyStore((state) => state.revision);
-  const weekStart = mondayOf(useToday());
+  const today = useToday();
   const endpoint = week === "current" ? getRanking : getPreviousRanking;
   useEffect(() => {
     void queryClient.invalidateQueries({ queryKey: getQueryKey(endpoint) });
-  }, [queryClient, endpoint, revision]);
+  }, [queryClient, endpoint, revision, today]);
   // `weekStart` is not sent. It keys the cache, so that an earlier week's ranking is never shown.
-  return useApiQuery(endpoint, { weekStart });
+  return useApiQuery(endpoint, { weekStart: mondayOf(today) });
 }

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import type { JapanDate } from "@/contract/japanTime";
 import {
   type Attempt,
   attemptSchema,
@@ -15,6 +16,8 @@ import {
   progressSchema,
 } from "@/contract/studyProgress";
 import { wordStatsSchema } from "@/contract/wordStats";
+
+import { getEpochDay, getEpochDayAt } from "./epochDay";
 
 const BATCH_SIZE = 500;
 /** Summarized attempts are not ranked, so a member's queue is longer than a guest's. */
@@ -107,9 +110,12 @@ export function hasUnsyncedAttempts({ inFlight, summaries, queue }: StudyState):
   return inFlight !== null || summaries.length > 0 || queue.length > 0;
 }
 
-/** Whether an unsynced answer can still change the ranking. */
-export function hasUnsyncedWordAnswers({ inFlight, queue }: StudyState): boolean {
-  return queue.length > 0 || !!inFlight?.attempts.length;
+/** Whether an unsynced attempt counts for the ranking of the week from `weekStart`. */
+export function hasUnsyncedScore({ inFlight, queue }: StudyState, weekStart: JapanDate): boolean {
+  return [...(inFlight?.attempts ?? []), ...queue].some(({ correct, as_guest, answered_at }) => {
+    const dayIndex = getEpochDayAt(Date.parse(answered_at)) - getEpochDay(weekStart);
+    return correct && !as_guest && dayIndex >= 0 && dayIndex < 7;
+  });
 }
 
 /** Moves the oldest unsynced data to `inFlight`, unless a batch is already there. */

@@ -17,7 +17,7 @@ import { usePullToRefresh } from "@/hooks/ui/usePullToRefresh";
 import { type RankingWeek, useRanking } from "@/hooks/learn/useRanking";
 import { useToday } from "@/hooks/ui/useToday";
 import { formatDate } from "@/services/ui/format";
-import { hasUnsyncedWordAnswers } from "@/services/learn/studyState";
+import { hasUnsyncedScore } from "@/services/learn/studyState";
 import { useStudyStore } from "@/stores/learn/study";
 
 const WEEK_LABELS: Record<RankingWeek, string> = { current: "이번 주", previous: "지난주" };
@@ -38,27 +38,27 @@ const WEEK_TEXTS = {
 export default function RankingScreen(): ReactNode {
   const account = useAccount();
   const [week, setWeek] = useState<RankingWeek>("current");
-  const weekStart = addDays(mondayOf(useToday()), week === "current" ? 0 : -7);
-  const hasUnsyncedChanges = useStudyStore(hasUnsyncedWordAnswers);
+  const today = useToday();
+  const weekStart = addDays(mondayOf(today), week === "current" ? 0 : -7);
+  const isScoreUnsynced = useStudyStore((state) => hasUnsyncedScore(state, weekStart));
   const query = useRanking(week);
   const { data: ranking, error, refetch } = query;
-  const closingDate = ranking?.closes_on;
+  // A cached `closes_on` can be in the past while offline.
+  const closingDate = ranking?.closes_on && ranking.closes_on > today ? ranking.closes_on : null;
   const { getMemberChoices, reportSheetProps } = useReportAndBlock();
   const refreshProps = usePullToRefresh(refetch);
 
   const header = (
     <>
       <Segments labels={WEEK_LABELS} value={week} onChange={setWeek} />
-      {account && hasUnsyncedChanges && week === "current" && (
+      {account && isScoreUnsynced && (week === "current" || closingDate) && (
         <Banner message="푼 문제는 휴대폰에 저장했어요. 연결되면 랭킹에 반영돼요." />
       )}
       {ranking && (
         <>
           {error && <FailureBanner error={error} onRetry={refetch} />}
           {closingDate && (
-            <Banner
-              message={`일본 시간으로 ${formatDate(closingDate)} 0시에 확정돼요. 지난주에 인터넷 없이 푼 문제는 그 전에 연결해서 앱을 열면 반영돼요.`}
-            />
+            <Banner message={`순위는 일본 시간으로 ${formatDate(closingDate)} 0시에 확정돼요.`} />
           )}
           {week === "current" ? (
             <OwnRankCard entry={ranking.me} />
@@ -66,7 +66,7 @@ export default function RankingScreen(): ReactNode {
             <PreviousRankCard entry={ranking.me} />
           )}
           <Section
-            title={closingDate ? "집계 중" : WEEK_TEXTS[week].heading}
+            title={ranking.closes_on ? "집계 중" : WEEK_TEXTS[week].heading}
             note={`${formatDate(weekStart)} ~ ${formatDate(addDays(weekStart, 6))}`}
           />
         </>
