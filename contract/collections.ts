@@ -61,7 +61,12 @@ export const COLLECTIONS = {
   starred_sentences: { schema: z.object({ starred_at: z.iso.datetime() }), maxRecords: 1000 },
   /** A sentence's or kana's latest result. The keys are in `services/learn/practice.ts`. */
   practice_results: {
-    schema: z.object({ correct_run: z.int().min(0), answered_at: z.iso.datetime() }),
+    schema: z.object({
+      correct_run: z.int().min(0),
+      /** Whether `correct_run` has reached 2 on any device since the last miss. */
+      is_confirmed: z.boolean().optional(),
+      answered_at: z.iso.datetime(),
+    }),
     maxRecords: 1000,
   },
   /** Keyed by the id of a kit item. */

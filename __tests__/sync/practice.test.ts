@@ -1,4 +1,5 @@
 import { getRanking } from "@/contract/study";
+import { isKnown } from "@/services/learn/practice";
 import { sumAnswers } from "@/services/learn/stats";
 import { dropResponse, setUpSyncTests, syncInOrder } from "@/test-utils/syncDevice";
 
@@ -40,3 +41,19 @@ test("a guest's practice result reaches the account's other device", async () =>
   await syncInOrder(guest, second);
   expect(second.getRecords("practice_results").get("sentence/12").correct_run).toBe(1);
 });
+
+test.each([
+  { isCorrect: true, expected: true },
+  { isCorrect: false, expected: false },
+])(
+  "a known kana stays known after a guest's answer with isCorrect $isCorrect: $expected",
+  async ({ isCorrect, expected }) => {
+    first.recordPracticeResult("kana/あ", true);
+    first.recordPracticeResult("kana/あ", true);
+    const guest = await startGuestDevice();
+    guest.recordPracticeResult("kana/あ", isCorrect);
+    await guest.signIn(member);
+    await syncInOrder(first, guest, second);
+    expect(isKnown({ text: "あ" }, second.getRecords("practice_results"))).toBe(expected);
+  },
+);

@@ -5,9 +5,6 @@ import type { RecordValue } from "@/contract/collections";
 export type PracticeItem = Sentence | Kana;
 export type PracticeResults = ReadonlyMap<string, RecordValue<"practice_results">>;
 
-/** A kana needs two, because one correct answer among four options can be a guess. */
-const CORRECT_RUN_TO_KNOW = { sentence: 1, kana: 2 };
-
 export function getPracticeKey(item: PracticeItem): string {
   return isSentence(item) ? `sentence/${item.id}` : `kana/${item.text}`;
 }
@@ -20,10 +17,11 @@ export function getCorrectRun(item: PracticeItem, results: PracticeResults): num
   return results.get(getPracticeKey(item))?.correct_run ?? 0;
 }
 
+/** A kana needs a second correct answer, because one among four options can be a guess. */
 export function isKnown(item: PracticeItem, results: PracticeResults): boolean {
-  return (
-    getCorrectRun(item, results) >= CORRECT_RUN_TO_KNOW[isSentence(item) ? "sentence" : "kana"]
-  );
+  const result = results.get(getPracticeKey(item));
+  if (!result?.correct_run) return false;
+  return isSentence(item) || result.correct_run > 1 || !!result.is_confirmed;
 }
 
 export function countKnown(items: readonly PracticeItem[], results: PracticeResults): number {

@@ -14,8 +14,11 @@ export function countPracticeAnswer(isCorrect: boolean): void {
 
 export function recordPracticeResult(key: string, isCorrect: boolean): void {
   const previousRun = getRecords("practice_results").get(key)?.correct_run ?? 0;
+  const correct_run = isCorrect ? previousRun + 1 : 0;
   saveRecord("practice_results", key, {
-    correct_run: isCorrect ? previousRun + 1 : 0,
+    correct_run,
+    // A first correct answer must not overwrite another device's `is_confirmed`.
+    is_confirmed: correct_run === 1 ? undefined : isCorrect,
     answered_at: new Date().toISOString(),
   });
 }
