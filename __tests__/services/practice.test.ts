@@ -34,6 +34,18 @@ describe("sentence practice", () => {
     }
   });
 
+  test("the pieces of every sentence spell its `spoken` without marks", () => {
+    for (const sentence of SENTENCES) {
+      const texts = getPieces(sentence).map(({ spoken }) => spoken);
+      expect(texts.join("")).toBe(sentence.spoken.replace(/['_^ 、。？]/g, ""));
+    }
+  });
+
+  test("a piece's `spoken` has the sounds of its own particles and long vowels", () => {
+    const texts = getPieces(findSentence(103)).map(({ spoken }) => spoken);
+    expect(texts).toEqual(["シューデンワ", "ナンジ", "デスカ"]);
+  });
+
   test("every question has two distractors and no duplicate piece", () => {
     for (const sentence of SENTENCES) {
       const [{ pieces }] = createSentenceRound([sentence], new Map(), random);

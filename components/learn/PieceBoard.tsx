@@ -8,6 +8,7 @@ import { GAP, RADIUS, TOUCH_TARGET } from "@/constants/spacing";
 import { usePalette } from "@/hooks/ui/usePalette";
 import type { Piece } from "@/services/learn/sentenceRound";
 
+import { HangulLine } from "./HangulLine";
 import { RubyText } from "./RubyText";
 
 const ENTERING = FadeIn.duration(120);
@@ -27,6 +28,7 @@ function PieceTile({ piece, ...props }: PieceTileProps): ReactNode {
       {...props}
     >
       <RubyText ja={piece.ja} reading={piece.reading} size={19} />
+      <HangulLine spoken={piece.spoken} aria-hidden />
     </Touchable>
   );
 }
@@ -98,7 +100,7 @@ export function PieceBoard({
 const styles = StyleSheet.create({
   tiles: { flexDirection: "row", flexWrap: "wrap", alignContent: "flex-start", gap: GAP.sm },
   // `minHeight` fits two rows of tiles.
-  sentence: { minHeight: 144, padding: GAP.md, borderRadius: RADIUS.card },
+  sentence: { minHeight: 164, padding: GAP.md, borderRadius: RADIUS.card },
   bank: { justifyContent: "center", paddingTop: GAP.sm },
   hint: { padding: GAP.xs },
   slot: { maxWidth: "100%", borderRadius: RADIUS.control },
@@ -111,7 +113,7 @@ const styles = StyleSheet.create({
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: GAP.md,
-    paddingVertical: GAP.sm,
+    paddingVertical: GAP.xs,
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },

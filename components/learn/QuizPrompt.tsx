@@ -49,17 +49,15 @@ export const QuizPrompt = memo(function QuizPrompt({
           무슨 뜻일까요?
         </AppText>
       )}
-      {(isListening || isAnswered) && (
-        <Inline gap={GAP.md}>
-          <PlayButton
-            utterance={word}
-            label="다시 듣기"
-            autoPlay={isListening}
-            onFailure={handleFailure}
-          />
-          <PlayButton utterance={word} label="천천히 듣기" slow onFailure={handleFailure} />
-        </Inline>
-      )}
+      <Inline gap={GAP.md}>
+        <PlayButton
+          utterance={word}
+          label={isListening ? "다시 듣기" : "듣기"}
+          autoPlay={isListening}
+          onFailure={handleFailure}
+        />
+        <PlayButton utterance={word} label="천천히 듣기" slow onFailure={handleFailure} />
+      </Inline>
     </Surface>
   );
 });

@@ -1,8 +1,6 @@
 import type { Word } from "@/content/learning/types";
 
-import { parseSpoken } from "./spoken";
-
-const WRITTEN_MORA = /.[ゃゅょァィゥェォャュョ]?/g;
+import { parseSpoken, splitMorae } from "./spoken";
 
 export interface PitchAccent {
   /** The morae as `reading` spells them. */
@@ -14,7 +12,7 @@ export interface PitchAccent {
 export function getPitchAccent({ reading, spoken }: Word): PitchAccent {
   const phrase = parseSpoken(spoken)[0]?.phrases[0];
   if (!phrase) throw new Error(`spoken "${spoken}" has no accent phrase.`);
-  const writtenMorae = reading.match(WRITTEN_MORA) ?? [];
+  const writtenMorae = splitMorae(reading);
   return {
     morae: phrase.morae.map(({ kana, high }, index) => ({
       kana: writtenMorae[index] ?? kana,

@@ -5,6 +5,7 @@ import type { Sentence } from "@/content/learning/types";
 import { type PracticeResults, sortByPriority } from "./practice";
 import { rubyOf, splitIntoTokens } from "./ruby";
 import { type Random, shuffleItems } from "./shuffle";
+import { splitMorae } from "./spoken";
 
 const ROUND_LENGTH = 5;
 const DISTRACTOR_COUNT = 2;
@@ -12,10 +13,7 @@ const PUNCTUATION = /[、。？]/;
 const KANJI_OR_KATAKANA = /[^ぁ-ゖー]/g;
 const NOUN_WITH_PARTICLE = /[^ぁ-ゖ][はがをにの]$/;
 
-export interface Piece {
-  ja: string;
-  reading: string;
-}
+export type Piece = Pick<Sentence, "ja" | "reading" | "spoken">;
 
 export interface SentenceQuestion {
   item: Sentence;
@@ -23,8 +21,9 @@ export interface SentenceQuestion {
   pieces: Piece[];
 }
 
-export function getPieces({ id, ja, reading }: Sentence): Piece[] {
+export function getPieces({ id, ja, reading, spoken }: Sentence): Piece[] {
   const tokens = splitIntoTokens(rubyOf(ja, reading)).filter(({ text }) => !PUNCTUATION.test(text));
+  const morae = splitMorae(spoken);
   return (SENTENCE_CUTS[id]?.split(/[|/]/) ?? []).map((pieceText) => {
     const piece = { ja: "", reading: "" };
     while (piece.ja !== pieceText) {
@@ -33,7 +32,7 @@ export function getPieces({ id, ja, reading }: Sentence): Piece[] {
       piece.ja += token.text;
       piece.reading += token.ruby ?? token.text;
     }
-    return piece;
+    return { ...piece, spoken: morae.splice(0, splitMorae(piece.reading).length).join("") };
   });
 }
 

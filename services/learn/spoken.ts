@@ -52,3 +52,8 @@ export function parseSpoken(spoken: string): Clause[] {
     question: Boolean(question),
   }));
 }
+
+/** Returns the morae of a reading or a spoken form, without marks and punctuation. */
+export function splitMorae(text: string): string[] {
+  return text.match(/[ぁ-ゖァ-ヴー][ゃゅょァィゥェォャュョ]?/g) ?? [];
+}

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 
 import { ReadingSwitches } from "@/components/learn/ReadingSwitches";
 import { UtteranceText } from "@/components/learn/UtteranceText";
-import { Footnote } from "@/components/ui/Footnote";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Section } from "@/components/ui/Section";
@@ -16,7 +15,6 @@ export default function ReadingSettingsScreen(): ReactNode {
     <Screen title="읽기 도움">
       <ScrollBody>
         <ReadingSwitches />
-        <Footnote>한글 발음의 ‘-’는 앞소리를 길게 끌라는 뜻이에요.</Footnote>
         {PREVIEW_SENTENCE && (
           <Section title="미리 보기">
             <Surface>
