@@ -1,39 +1,14 @@
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
-import { type Action, Button } from "@/components/ui/Button";
-import { IconTile } from "@/components/ui/IconTile";
-import { Inline } from "@/components/ui/Inline";
-import { Surface } from "@/components/ui/Surface";
-import { GAP } from "@/constants/spacing";
+import type { Tile } from "@/components/ui/IconTile";
 import type { RankingEntry } from "@/contract/study";
 import { useAccount } from "@/hooks/account/useAccount";
 import { formatNumber } from "@/services/ui/format";
 
-interface RankCardProps {
-  title: string;
-  detail: string;
-  action?: Action;
-}
+import { StatusCard } from "./StatusCard";
 
-function RankCard({ title, detail, action }: RankCardProps): ReactNode {
-  return (
-    <Surface style={styles.card}>
-      <Inline gap={GAP.md}>
-        <IconTile icon="trophy" hue="orange" />
-        <View style={styles.texts}>
-          <AppText variant="heading">{title}</AppText>
-          <AppText variant="caption" ink="muted">
-            {detail}
-          </AppText>
-        </View>
-      </Inline>
-      {action && <Button small {...action} />}
-    </Surface>
-  );
-}
+const RANK_TILE: Tile = { icon: "trophy", hue: "orange" };
 
 /** Shows the viewer's rank, or how to get one when `entry` is null. */
 export function OwnRankCard({ entry }: { entry: RankingEntry | null }): ReactNode {
@@ -41,7 +16,8 @@ export function OwnRankCard({ entry }: { entry: RankingEntry | null }): ReactNod
   const account = useAccount();
   if (!account) {
     return (
-      <RankCard
+      <StatusCard
+        tile={RANK_TILE}
         title="랭킹에 참여해 보세요"
         detail="로그인한 뒤에 맞힌 문제부터 집계돼요"
         action={{ label: "로그인하고 참여하기", onPress: () => router.navigate("/sign-in") }}
@@ -49,11 +25,18 @@ export function OwnRankCard({ entry }: { entry: RankingEntry | null }): ReactNod
     );
   }
   if (account.suspended_at) {
-    return <RankCard title="지금은 순위가 없어요" detail="이용 정지가 풀리면 다시 랭킹에 올라요" />;
+    return (
+      <StatusCard
+        tile={RANK_TILE}
+        title="지금은 순위가 없어요"
+        detail="이용 정지가 풀리면 다시 랭킹에 올라요"
+      />
+    );
   }
   if (!entry) {
     return (
-      <RankCard
+      <StatusCard
+        tile={RANK_TILE}
         title="아직 순위가 없어요"
         detail="한 문제만 맞혀도 랭킹에 올라요"
         action={{ label: "퀴즈 풀기", onPress: () => router.navigate("/quiz") }}
@@ -61,7 +44,8 @@ export function OwnRankCard({ entry }: { entry: RankingEntry | null }): ReactNod
     );
   }
   return (
-    <RankCard
+    <StatusCard
+      tile={RANK_TILE}
       title={`내 순위 ${formatNumber(entry.rank)}위`}
       detail={`이번 주에 ${formatNumber(entry.correct_count)}개 맞혔어요`}
     />
@@ -71,14 +55,10 @@ export function OwnRankCard({ entry }: { entry: RankingEntry | null }): ReactNod
 export function PreviousRankCard({ entry }: { entry: RankingEntry | null }): ReactNode {
   if (!entry) return null;
   return (
-    <RankCard
+    <StatusCard
+      tile={RANK_TILE}
       title={`지난주 내 순위 ${formatNumber(entry.rank)}위`}
       detail={`한 주 동안 ${formatNumber(entry.correct_count)}개 맞혔어요`}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: GAP.md },
-  texts: { flex: 1, gap: 2 },
-});

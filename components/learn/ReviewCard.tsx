@@ -1,16 +1,11 @@
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
-import { IconTile } from "@/components/ui/IconTile";
-import { Inline } from "@/components/ui/Inline";
-import { Surface } from "@/components/ui/Surface";
-import { GAP } from "@/constants/spacing";
 import { useDailyReview } from "@/hooks/learn/useDailyReview";
 import { type DailyReview, formatReviewDay } from "@/services/learn/review";
 import { joinDetails } from "@/services/ui/format";
+
+import { StatusCard } from "./StatusCard";
 
 function formatDetail(review: DailyReview | undefined): string {
   if (!review) return "잊을 때쯤 다시 물어봐요";
@@ -24,28 +19,18 @@ function formatDetail(review: DailyReview | undefined): string {
 
 export const ReviewCard = memo(function ReviewCard(): ReactNode {
   const review = useDailyReview();
-  const isComplete = review?.remainingCount === 0;
+  const detail = formatDetail(review);
+  if (review?.remainingCount === 0) {
+    return (
+      <StatusCard tile={{ icon: "check", hue: "green" }} title="오늘의 복습 완료" detail={detail} />
+    );
+  }
   return (
-    <Surface style={styles.card}>
-      <Inline gap={GAP.md}>
-        {isComplete ? <IconTile icon="check" hue="green" /> : <IconTile icon="study" hue="blue" />}
-        <View style={styles.texts}>
-          <AppText variant="heading" role="heading">
-            {isComplete ? "오늘의 복습 완료" : "오늘의 복습"}
-          </AppText>
-          <AppText variant="label" ink="muted">
-            {formatDetail(review)}
-          </AppText>
-        </View>
-      </Inline>
-      {!isComplete && (
-        <Button label="복습 시작" onPress={() => router.navigate("/quiz?review=true")} />
-      )}
-    </Surface>
+    <StatusCard
+      tile={{ icon: "study", hue: "blue" }}
+      title="오늘의 복습"
+      detail={detail}
+      action={{ label: "복습 시작", onPress: () => router.navigate("/quiz?review=true") }}
+    />
   );
-});
-
-const styles = StyleSheet.create({
-  card: { gap: GAP.lg },
-  texts: { flex: 1, gap: 2 },
 });
