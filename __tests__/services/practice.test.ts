@@ -94,6 +94,12 @@ describe("the kana drill", () => {
     expect(optionTexts).toEqual(Array(2).fill(expect.arrayContaining(["シ", "ツ"])));
   });
 
+  test("a kana without look-alikes has four options from its own round", () => {
+    const round = createKanaRound("hiragana", new Map(), random);
+    const { options } = round.find(({ item }) => item.text === "か");
+    expect(options.filter((option) => round.some(({ item }) => item === option))).toHaveLength(4);
+  });
+
   test("the next pair follows once a pair is known", () => {
     const results = new Map(createResults([{ text: "シ" }, { text: "ツ" }], 2));
     const pairQuestions = createKanaRound("katakana", results, random).slice(-2);

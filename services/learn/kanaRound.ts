@@ -45,20 +45,21 @@ export function createKanaRound(
   random: Random = Math.random,
 ): KanaQuestion[] {
   const allKana = listKana(script);
+  const pair = pickLookAlikePair(script, results);
+  const roundKana = sortByPriority(allKana, results)
+    .filter((kana) => !pair.includes(kana))
+    .slice(0, CHART_QUESTION_COUNT)
+    .concat(pair);
 
   function createQuestion(item: Kana, prompt: KanaQuestion["prompt"]): KanaQuestion {
     const lookAlikes = allKana.filter((kana) => isLookAlike(script, item, kana));
-    const sameLength = allKana.filter(({ text }) => text.length === item.text.length);
-    const candidates = [...lookAlikes, ...shuffleItems(sameLength, random)];
+    // A kana that has not been taught could be ruled out without reading `item`.
+    const candidates = [...lookAlikes, ...shuffleItems(roundKana, random)];
     return { item, prompt, options: pickOptions(item, candidates, isHomophone, random) };
   }
 
-  const pair = pickLookAlikePair(script, results);
-  const nextKana = sortByPriority(allKana, results)
-    .filter((kana) => !pair.includes(kana))
-    .slice(0, CHART_QUESTION_COUNT);
   return [
-    ...shuffleItems([...nextKana, ...pair], random).map((kana) => createQuestion(kana, "glyph")),
+    ...shuffleItems(roundKana, random).map((kana) => createQuestion(kana, "glyph")),
     ...shuffleItems(pair, random).map((kana) => createQuestion(kana, "sound")),
   ];
 }
