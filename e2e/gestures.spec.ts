@@ -4,7 +4,7 @@ import { submitPendingPlace } from "@/test-utils/places";
 
 import { expect, test } from "./support/fixtures";
 import type { Phone } from "./support/phone";
-import { advanceQuiz } from "./support/quiz";
+import { advanceQuiz, getWordLocator } from "./support/quiz";
 
 const SMALL_PHONE = { viewport: { width: 360, height: 640 }, allowDoubleTaps: true };
 /** An ignored click changes nothing that a test could wait for. */
@@ -84,12 +84,15 @@ test("a double tap on 인증 does not verify the next place", async ({ openApp, 
   expect(items.map(({ status }) => status).sort()).toEqual(["pending", "verified"]);
 });
 
-test("the quiz's footer leaves the last option visible on a small phone", async ({ openApp }) => {
+test("the quiz's footer leaves the word and the last option visible on a small phone", async ({
+  openApp,
+}) => {
   const phone = await openApp("/quiz?mode=reading", SMALL_PHONE);
   const options = getQuizOptions(phone);
   await options.first().click();
   await phone.button("다음").waitFor();
   await expect(options.last()).toBeInViewport({ ratio: 1 });
+  await expect(getWordLocator(phone)).toBeInViewport({ ratio: 1 });
 });
 
 test("dragging a sheet down closes it", async ({ openApp }) => {

@@ -100,9 +100,9 @@ export function PieceBoard({
 const styles = StyleSheet.create({
   tiles: { flexDirection: "row", flexWrap: "wrap", alignContent: "flex-start", gap: GAP.sm },
   // `minHeight` fits two rows of tiles.
-  sentence: { minHeight: 164, padding: GAP.md, borderRadius: RADIUS.card },
-  bank: { justifyContent: "center", paddingTop: GAP.sm },
-  hint: { padding: GAP.xs },
+  sentence: { minHeight: 156, padding: GAP.sm, borderRadius: RADIUS.card },
+  bank: { justifyContent: "center" },
+  hint: { padding: GAP.sm },
   slot: { maxWidth: "100%", borderRadius: RADIUS.control },
   slotContent: { flexGrow: 1 },
   hidden: { opacity: 0 },

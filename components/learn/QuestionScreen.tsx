@@ -44,7 +44,13 @@ export function QuestionScreen({
         )
       }
     >
-      <ScrollBody key={questionIndex} ref={scrollView} onLayout={scrollToOptions}>
+      <ScrollBody
+        key={questionIndex}
+        ref={scrollView}
+        onLayout={scrollToOptions}
+        // With bottom padding, `scrollToEnd` would hide the reading.
+        contentContainerStyle={!!feedback && { paddingBottom: 0 }}
+      >
         <ProgressBar label="퀴즈 진행" done={questionIndex + 1} total={questionCount} />
         {children}
       </ScrollBody>

@@ -85,6 +85,6 @@ export function SentenceQuestionScreen({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", minHeight: 118 },
+  card: { flexDirection: "row", alignItems: "center" },
   texts: { flex: 1, gap: 2 },
 });

@@ -45,7 +45,7 @@ export function UtteranceRow({ utterance, header, note }: UtteranceRowProps): Re
         >
           <Icon name="expand" size={18} />
           <AppText variant="label" ink="tint">
-            크게 보여 주기
+            보여 주기
           </AppText>
         </Touchable>
       </Inline>

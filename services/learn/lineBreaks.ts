@@ -12,7 +12,7 @@ const SEGMENT_END = /([、。？！を]|[^ぁ-ゖ、。]は)$/;
 /** Hiragana other than the polite prefixes お and ご. */
 const HIRAGANA_END = /(?![おご])[ぁ-ゖ]$/;
 const WORD_START = /^[おご]?[^ぁ-ゖ、。？！]/;
-const AUXILIARY_START = /^(くださ|いただ|ありま|ござい|もらえ|いいで)/;
+const AUXILIARY_START = /^(くださ|いただ|ありま|おりま|ござい|もらえ|いいで)/;
 
 function splitUnits(runs: RubyRun[]): TextUnit[] {
   const units: TextUnit[] = [];
