@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { PlayAllButton } from "@/components/learn/PlayAllButton";
@@ -19,7 +20,11 @@ export default function StarredSentencesScreen(): ReactNode {
           <EmptyState
             icon="starOutline"
             title="별표를 단 문장이 없어요"
-            message="문장 아래의 별을 누르면 여기에 모여요. 창구에서 바로 꺼내 쓰세요."
+            message="문장 아래의 별을 누르면 여기에 모여요"
+            action={{
+              label: "문장 고르기",
+              onPress: () => router.dismissTo("/learn/conversation", { withAnchor: true }),
+            }}
           />
         }
       />

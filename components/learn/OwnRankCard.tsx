@@ -57,8 +57,8 @@ export function PreviousRankCard({ entry }: { entry: RankingEntry | null }): Rea
   return (
     <StatusCard
       tile={RANK_TILE}
-      title={`지난주 내 순위 ${formatNumber(entry.rank)}위`}
-      detail={`한 주 동안 ${formatNumber(entry.correct_count)}개 맞혔어요`}
+      title={`내 순위 ${formatNumber(entry.rank)}위`}
+      detail={`지난주에 ${formatNumber(entry.correct_count)}개 맞혔어요`}
     />
   );
 }

@@ -9,12 +9,12 @@ import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { WORDS } from "@/content/learning/words";
 import { useAccount } from "@/hooks/account/useAccount";
+import { useToday } from "@/hooks/ui/useToday";
 import { formatNumber, formatPercent } from "@/services/ui/format";
 import { listMissedWords } from "@/services/learn/missedWords";
-import { getLongestStreak, sumAnswers } from "@/services/learn/stats";
+import { getCurrentStreak, getLongestStreak, sumAnswers } from "@/services/learn/stats";
 import { useStudyStore } from "@/stores/learn/study";
 
-import { StreakCard } from "./StreakCard";
 import { StudyCalendar } from "./StudyCalendar";
 
 export function StudyHistoryScreen(): ReactNode {
@@ -22,10 +22,10 @@ export function StudyHistoryScreen(): ReactNode {
   const account = useAccount();
   const { words, days } = useStudyStore((state) => state.progress);
   const { questionCount, correctCount } = sumAnswers(days);
+  const streak = getCurrentStreak(days, useToday());
   return (
     <Screen title="학습 기록">
       <ScrollBody>
-        <StreakCard />
         <StudyCalendar days={days} />
         <RowGroup>
           <Row title="푼 문제" value={`${formatNumber(questionCount)}문제`} />
@@ -33,6 +33,7 @@ export function StudyHistoryScreen(): ReactNode {
             <Row title="정답률" value={formatPercent(correctCount, questionCount)} />
           )}
           <Row title="공부한 날" value={`${formatNumber(Object.keys(days).length)}일`} />
+          <Row title="현재 연속 기록" value={`${formatNumber(streak)}일`} />
           <Row title="최장 연속 기록" value={`${formatNumber(getLongestStreak(days))}일`} />
         </RowGroup>
         <RowGroup>

@@ -54,14 +54,14 @@ export default function LearnTab(): ReactNode {
           />
           <LinkRow
             title="상황별 회화"
-            detail="병원, 부동산, 관공서에서 쓸 문장 연습"
+            detail="병원, 구청에서 쓸 문장 연습"
             icon="chat"
             hue="green"
             href="/learn/conversation"
           />
           <LinkRow
             title="가나"
-            detail="히라가나와 가타카나부터 차근차근"
+            detail="히라가나와 가타카나 익히기"
             icon="translate"
             hue="pink"
             href="/learn/kana"

@@ -10,7 +10,7 @@ import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { Segments } from "@/components/ui/Segments";
 import { EmptyState, FailureBanner, PendingState } from "@/components/ui/States";
-import { addDays, mondayOf } from "@/contract/japanTime";
+import { addDays, type JapanDate, mondayOf, startOfDate } from "@/contract/japanTime";
 import { useAccount } from "@/hooks/account/useAccount";
 import { useReportAndBlock } from "@/hooks/reports/useReportAndBlock";
 import { usePullToRefresh } from "@/hooks/ui/usePullToRefresh";
@@ -34,6 +34,11 @@ const WEEK_TEXTS = {
     note: "일본 시간으로 일요일 밤 12시까지 맞힌 수예요. 한번 확정된 순위는 바뀌지 않아요.",
   },
 };
+
+function formatWeek(weekStart: JapanDate): string {
+  const monday = startOfDate(weekStart);
+  return `${monday.format("M/D")} ~ ${monday.add(6, "days").format("M/D")}`;
+}
 
 export default function RankingScreen(): ReactNode {
   const account = useAccount();
@@ -67,7 +72,7 @@ export default function RankingScreen(): ReactNode {
           )}
           <Section
             title={ranking.closes_on ? "집계 중" : WEEK_TEXTS[week].heading}
-            note={`${formatDate(weekStart)} ~ ${formatDate(addDays(weekStart, 6))}`}
+            note={formatWeek(weekStart)}
           />
         </>
       )}

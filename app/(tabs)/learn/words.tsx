@@ -38,7 +38,7 @@ export default function WordBookScreen(): ReactNode {
       footer={
         <ButtonRow>
           <Button kind="soft" label="듣고 풀기" onPress={() => startRound("listening")} />
-          <Button label="이 주제 풀기" onPress={() => startRound("reading")} />
+          <Button label="보고 풀기" onPress={() => startRound("reading")} />
         </ButtonRow>
       }
     >
