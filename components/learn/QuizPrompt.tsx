@@ -64,5 +64,5 @@ export const QuizPrompt = memo(function QuizPrompt({
 
 const styles = StyleSheet.create({
   // `minHeight` fits the answered state, so the options don't shift on answer.
-  card: { minHeight: 204, alignItems: "center", justifyContent: "center" },
+  card: { minHeight: 192, alignItems: "center", justifyContent: "center" },
 });
