@@ -34,15 +34,21 @@ test("each of the 24 wards has its own id", () => {
   expect(new Set(WARDS.map(({ id }) => id)).size).toBe(24);
 });
 
-test("every pin lies in or next to Osaka City", () => {
+test("every office and itinerary stop lies in or next to Osaka City", () => {
   const pins = [
     IMMIGRATION_BUREAU,
     ...WARDS.map(({ office }) => office),
     ...ITINERARIES.flatMap(({ stops }) => stops),
-    ...FESTIVALS.filter(({ lat, lng }) => lat || lng),
   ];
   expect(
     pins.filter(({ lat, lng }) => !(lat > 34.58 && lat < 34.87 && lng > 135.4 && lng < 135.6)),
+  ).toEqual([]);
+});
+
+test("every festival's pin lies between Kishiwada and Kyoto", () => {
+  const pins = FESTIVALS.filter(({ lat, lng }) => lat || lng);
+  expect(
+    pins.filter(({ lat, lng }) => !(lat > 34.4 && lat < 35.1 && lng > 135.3 && lng < 135.8)),
   ).toEqual([]);
 });
 
