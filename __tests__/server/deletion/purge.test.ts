@@ -15,6 +15,7 @@ import { recommendPlace } from "@/contract/recommendations";
 import { changeTicks } from "@/contract/ticks";
 import { shareSampleTrip } from "@/dev/sample/trips";
 import { attendances, helpfulVotes } from "@/server/features/community/tables";
+import { closedWeeks, finalRanks } from "@/server/features/study/tables";
 import { users } from "@/server/infrastructure/identity/tables";
 import { openChat, submitMessage } from "@/test-utils/chat";
 import { fetchPost, submitComment, submitSale } from "@/test-utils/community";
@@ -72,6 +73,11 @@ async function createFixture(server) {
   await member.call(submitAttempts, { body: createAttemptBatch(server.clock.now()) });
   await member.call(requestCode, { body: { email: member.email } });
   await server.jobs.runDue();
+  const week = { week_start: "2026-01-05" };
+  await server.db.insert(closedWeeks).values(week);
+  await server.db
+    .insert(finalRanks)
+    .values({ ...week, user_id: member.id, rank: 1, correct_count: 1 });
   await member.call(blockMember, { params: { id: moderator.id } });
   await moderator.call(blockMember, { params: { id: member.id } });
   await moderator.call(suspendMember, { params: { id: member.id } });
