@@ -6,7 +6,7 @@ import {
   openPool,
 } from "@/server/infrastructure/database/connection";
 import { migrateDatabase } from "@/server/infrastructure/database/migrate";
-import { exitWithCause } from "@/server/infrastructure/exit";
+import { describeCause, exitWithCause } from "@/server/infrastructure/exit";
 import { databaseSettings, readSettings } from "@/server/settings";
 
 /** Runs an operator's command, which takes one argument, on the database at DATABASE_URL. */
@@ -22,7 +22,18 @@ export function runCommand(
     .then(() => pool.end(), exitWithCause);
 }
 
-/** npm runs scripts in the project root and stores the caller's working directory in INIT_CWD. */
-export function resolveFileArgument(file: string): string {
-  return path.resolve(process.env.INIT_CWD ?? "", file);
+/** Runs a command that imports one file in a transaction, and prints the summary that it returns. */
+export function runImportCommand(
+  { usage, rollbackMessage }: { usage: string; rollbackMessage: string },
+  importFile: (db: Database, filePath: string) => Promise<string>,
+): void {
+  runCommand(usage, async (db, file) => {
+    // npm runs scripts in the project root and stores the caller's working directory in INIT_CWD.
+    const filePath = path.resolve(process.env.INIT_CWD ?? "", file);
+    try {
+      console.log(await importFile(db, filePath));
+    } catch (error) {
+      throw new Error(`Cannot import ${file}: ${describeCause(error)}\n${rollbackMessage}`);
+    }
+  });
 }

@@ -8,13 +8,10 @@ import {
 } from "@/contract/recommendations";
 import type { Context } from "@/server/context";
 import type { Database } from "@/server/infrastructure/database/connection";
-import {
-  createLiteralLimit,
-  createMemberPlaceholder,
-} from "@/server/infrastructure/database/preparedStatements";
+import { createMemberPlaceholder } from "@/server/infrastructure/database/preparedStatements";
 import { onlyRow } from "@/server/infrastructure/database/results";
 import { ApiError } from "@/server/infrastructure/http/apiError";
-import { ROWS_TO_FETCH, toPage } from "@/server/infrastructure/http/paging";
+import { PAGE_LIMIT, toPage } from "@/server/infrastructure/http/paging";
 import type { Member } from "@/server/infrastructure/identity/sessions";
 import { users } from "@/server/infrastructure/identity/tables";
 import { hasBlocked } from "@/server/services/blocks/visibility";
@@ -84,7 +81,7 @@ export function registerRecommendationRoutes({ route, db, clock }: Context): voi
       ),
     )
     .orderBy(desc(seq))
-    .limit(createLiteralLimit(ROWS_TO_FETCH))
+    .limit(PAGE_LIMIT)
     .prepare("place_tips");
 
   route(getRecommendations, async ({ member, params }) => {
