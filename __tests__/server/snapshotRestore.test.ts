@@ -118,6 +118,14 @@ describe("with the photo store intact", () => {
   });
 });
 
+test("the checkpoint file of another database ends no session", async () => {
+  server.clock.advance(1);
+  const fileName = `${server.clock.now().getTime()}.${"0".repeat(64)}`;
+  await server.photoStore.writeFile(`checkpoints/${fileName}`, Buffer.alloc(0));
+  await startRestoredServer();
+  expect(await getRestoredSessionResult(member)).toBe("ok");
+});
+
 describe("with the photo store restored too", () => {
   async function sendCheckpoint(target, checkpoint) {
     const body = { checkpoint };

@@ -2,15 +2,17 @@ import { eq } from "drizzle-orm";
 import path from "node:path";
 import sharp from "sharp";
 
+import { endSession } from "@/contract/account";
 import { DAY_MS } from "@/contract/japanTime";
 import { thumbnailUrl } from "@/contract/photos";
 import { users } from "@/server/infrastructure/identity/tables";
 import { photos } from "@/server/services/photos/tables";
 import { submitPost } from "@/test-utils/community";
+import { submitDeletion } from "@/test-utils/deletion";
 import { formatErrorResponse, waitForEmptyJobQueue } from "@/test-utils/failures";
 import { sendTestPhoto, uploadTestPhoto } from "@/test-utils/photos";
 import { startReleaseServer } from "@/test-utils/release";
-import { setUpTestServer } from "@/test-utils/server";
+import { getResultCode, setUpTestServer } from "@/test-utils/server";
 import { startMockUpstream } from "@/test-utils/upstream";
 
 const S3_SETTINGS = {
@@ -112,5 +114,19 @@ describe("a failing S3 store", () => {
     ["/health", () => release.sendRequest("GET", "/health")],
   ])("gives 503 for %s", async (_description, sendRequest) => {
     expect(await formatErrorResponse(await sendRequest())).toBe("503 unavailable");
+  });
+});
+
+describe("an unresponsive store", () => {
+  beforeEach(() => {
+    jest.spyOn(server.photoStore, "writeFile").mockReturnValue(new Promise(() => undefined));
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  test.each([
+    ["a sign-out", () => member.call(endSession)],
+    ["an account deletion", () => submitDeletion(member)],
+  ])("does not fail %s", async (_description, sendRequest) => {
+    expect(await getResultCode(sendRequest())).toBe("ok");
   });
 });

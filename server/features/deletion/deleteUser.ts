@@ -14,6 +14,7 @@ import { enqueue } from "@/server/infrastructure/jobs/queue";
 import { photos } from "@/server/services/photos/tables";
 import { reports } from "@/server/services/reports/tables";
 import { addCheckpoint } from "@/server/services/restore/checkpointFiles";
+import { waitForStoreWrite } from "@/server/services/restore/storeWrites";
 
 import { type DeletionRecord, WRITE_DELETION_FILE, writeDeletionFile } from "./deletionFiles";
 
@@ -67,7 +68,7 @@ export async function deleteUser(
 
 /** Makes a committed deletion survive a restore before it is acknowledged. */
 export async function recordDeletion(context: Context, record: DeletionRecord): Promise<void> {
-  // The job that `deleteUser` has queued retries a failed write, and logs it.
-  await writeDeletionFile(context.photoStore, record).catch(() => undefined);
-  await addCheckpoint(context);
+  // The job that `deleteUser` has queued retries a failed write.
+  const write = writeDeletionFile(context.photoStore, record);
+  await Promise.all([waitForStoreWrite(write, context.app.log), addCheckpoint(context)]);
 }

@@ -2,6 +2,7 @@ import { type Checkpoint, checkpointSchema } from "@/contract/checkpoints";
 import type { Context } from "@/server/context";
 
 import { endSessionsIfLost, insertCheckpoint } from "./checkpoints";
+import { waitForStoreWrite } from "./storeWrites";
 
 /** Holds an empty file for each checkpoint, so extracting an older archive overwrites none. */
 const DIRECTORY = "checkpoints";
@@ -19,9 +20,8 @@ function parseFileName(fileName: string): Checkpoint | undefined {
 export async function addCheckpoint({ app, db, clock, photoStore }: Context): Promise<void> {
   const checkpoint = await insertCheckpoint(db, clock.now());
   // After a failure, the file of the next scheduled checkpoint covers this one.
-  await photoStore
-    .writeFile(formatFilePath(checkpoint), Buffer.alloc(0))
-    .catch((err: unknown) => app.log.error({ err }, "checkpoint file write failed"));
+  const write = photoStore.writeFile(formatFilePath(checkpoint), Buffer.alloc(0));
+  await waitForStoreWrite(write, app.log);
 }
 
 /** Ends every session if the database has lost the checkpoint of a file. Keeps only the latest file. */
