@@ -90,11 +90,17 @@ export async function queueDuePushes({ db, clock }: Context): Promise<void> {
 export function createPushScheduler(context: Context): () => void {
   const { app } = context;
   const timersByDueMs = new Map<number, ReturnType<typeof setTimeout>>();
-  app.addHook("onClose", async () => timersByDueMs.forEach((timer) => clearTimeout(timer)));
+  let latestRun = Promise.resolve();
+  app.addHook("onClose", async () => {
+    timersByDueMs.forEach((timer) => clearTimeout(timer));
+    await latestRun;
+  });
 
   function handleTimer(dueMs: number): void {
     timersByDueMs.delete(dueMs);
-    queueDuePushes(context).catch((error) => app.log.error({ err: error }, "chat pushes failed"));
+    latestRun = queueDuePushes(context).catch((error) =>
+      app.log.error({ err: error }, "chat pushes failed"),
+    );
   }
 
   return () => {
