@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { deleteAccount } from "@/contract/account";
 import { blockMember, listBlocks, unblockMember } from "@/contract/blocks";
 import { deleteComment, updateComment } from "@/contract/comments";
 import {
@@ -98,4 +99,24 @@ test("members cannot block themselves", async () => {
 
 test("an unknown member id is not found", async () => {
   expect(await getResultCode(submitBlock(randomUUID()))).toBe("not_found");
+});
+
+describe("after the blocked member deletes the account", () => {
+  beforeEach(() => blocked.call(deleteAccount));
+
+  test("the post stays hidden from the blocker", async () => {
+    expect(await fetchPostIds(blocker, { board: "qa" })).not.toContain(blockedPost.id);
+  });
+
+  test("the comment stays hidden from the blocker", async () => {
+    expect(await fetchComments(blocker, blockerPost)).toEqual([]);
+  });
+
+  test("the blocker's comment count excludes the comment", async () => {
+    expect((await fetchPost(blocker, blockerPost)).comment_count).toBe(0);
+  });
+
+  test("a guest still sees the post", async () => {
+    expect(await fetchPostIds(server.guest, { board: "qa" })).toContain(blockedPost.id);
+  });
 });

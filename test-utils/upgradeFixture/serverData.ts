@@ -102,6 +102,7 @@ export async function createServerData(server: TestServer) {
   const moderator = await server.newMember({ nickname: "동네지킴이", moderator: true });
   const deletedMember = await server.newMember();
   await submitPost(deletedMember, { title: "귀국 전에 연금은 어떻게 하나요?" });
+  await member.call(blockMember, { params: { id: deletedMember.id } });
   await deletedMember.call(deleteAccount);
   await member.call(blockMember, { params: { id: (await server.newMember()).id } });
   await member.call(setPushPreference, { params: { id: "price_drops" }, body: { enabled: false } });

@@ -18,7 +18,7 @@ import { attendances, helpfulVotes } from "@/server/features/community/tables";
 import { closedWeeks, finalRanks } from "@/server/features/study/tables";
 import { users } from "@/server/infrastructure/identity/tables";
 import { openChat, submitMessage } from "@/test-utils/chat";
-import { fetchPost, submitComment, submitSale } from "@/test-utils/community";
+import { fetchPost, submitComment, submitSale, submitPost } from "@/test-utils/community";
 import { findTablesContaining, submitDeletion } from "@/test-utils/deletion";
 import { submitReport } from "@/test-utils/moderation";
 import { createSubscriber } from "@/test-utils/notices";
@@ -78,6 +78,10 @@ async function createFixture(server) {
   await server.db
     .insert(finalRanks)
     .values({ ...week, user_id: member.id, rank: 1, correct_count: 1 });
+  const formerMember = await server.newMember();
+  await submitPost(formerMember);
+  await member.call(blockMember, { params: { id: formerMember.id } });
+  await submitDeletion(formerMember, { deleteContent: false });
   await member.call(blockMember, { params: { id: moderator.id } });
   await moderator.call(blockMember, { params: { id: member.id } });
   await moderator.call(suspendMember, { params: { id: member.id } });

@@ -3,13 +3,14 @@ import { and, eq, inArray, isNotNull, type SQL, sql } from "drizzle-orm";
 import type { ContentStatus } from "@/contract/posts";
 import type { AccountDeletion } from "@/server/contentKind";
 import type { Database } from "@/server/infrastructure/database/connection";
+import { blocks } from "@/server/services/blocks/tables";
 
 import { isJoinedBy, removeAttendance } from "./attendance";
 import { updateCommentStatuses } from "./commentStatus";
 import { lockMemberThreads, lockPostRows } from "./locks";
 import { cancelMeetups } from "./meetupNotices";
 import { erasePosts } from "./postWriting";
-import { comments, posts, savedPosts } from "./tables";
+import { blockedContent, comments, posts, savedPosts } from "./tables";
 import { IS_UNSOLD } from "./visibility";
 
 /** Hidden content is always erased, because only its author could read it. */
@@ -44,6 +45,20 @@ async function removeParticipation(tx: Database, userId: string, now: Date): Pro
     .where(and(eq(savedPosts.post_id, posts.id), eq(savedPosts.user_id, userId)));
 }
 
+/** Blocks end with the account, so its posts and comments are hidden from each blocker by their ids. */
+async function moveBlocksToContent(tx: Database, userId: string): Promise<void> {
+  for (const table of [posts, comments]) {
+    const rows = tx
+      .select({ blocker_id: blocks.blocker_id, content_id: table.id })
+      .from(blocks)
+      .innerJoin(table, eq(table.author_id, blocks.blocked_id))
+      .where(eq(blocks.blocked_id, userId))
+      // Waits for a blocker's concurrent deletion, which would otherwise violate the foreign key.
+      .for("key share", { of: blocks });
+    await tx.insert(blockedContent).select(rows).onConflictDoNothing();
+  }
+}
+
 export async function eraseMemberPostsAndComments(
   tx: Database,
   deletion: AccountDeletion,
@@ -52,6 +67,7 @@ export async function eraseMemberPostsAndComments(
   await lockMemberThreads(tx, deletion.userId);
   await updateCommentStatuses(tx, isErasedBy(deletion, comments), "deleted");
   await erasePosts(tx, isErasedBy(deletion, posts), now);
+  await moveBlocksToContent(tx, deletion.userId);
   await closeOffers(tx, deletion.userId, now);
   await removeParticipation(tx, deletion.userId, now);
 }

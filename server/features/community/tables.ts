@@ -168,3 +168,10 @@ export const helpfulVotes = pgTable(
   },
   (vote) => [primaryKey({ columns: [vote.comment_id, vote.user_id] }), index().on(vote.user_id)],
 );
+
+/** The posts and comments of a deleted account that stay hidden from a member who had blocked it. */
+export const blockedContent = pgTable(
+  "blocked_content",
+  { blocker_id: createUserIdColumn(), content_id: uuid().notNull() },
+  (row) => [primaryKey({ columns: [row.blocker_id, row.content_id] })],
+);
