@@ -22,6 +22,15 @@ test.each([
   expect(listPlaceChanges(PLACE, { ...PLACE, ...edit })).toEqual(expected);
 });
 
+test("a changed price is listed without the unchanged ones", () => {
+  const perm = { name: "펌", yen: 9900 };
+  const before = { ...PLACE, prices: [{ name: "커트", yen: 4400 }, perm] };
+  const after = { ...PLACE, prices: [{ name: "커트", yen: 4950 }, perm] };
+  expect(listPlaceChanges(before, after)).toEqual([
+    { label: "가격", before: "커트 4,400엔", after: "커트 4,950엔" },
+  ]);
+});
+
 test("withdrawing an edit sends only the fields that it changed", () => {
   expect(getRevertingChanges(PLACE, { phone: "06-1234-5678" })).toEqual({ phone: null });
 });

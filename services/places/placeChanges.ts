@@ -51,15 +51,31 @@ function formatPhotoChange(before: string[], after: string[]): string {
   );
 }
 
+/** Returns the lines of `text` that `otherText` lacks. */
+function omitSharedLines(text: string, otherText: string): string {
+  const otherLines = new Set(otherText.split("\n"));
+  return text
+    .split("\n")
+    .filter((line) => !otherLines.has(line))
+    .join("\n");
+}
+
+/** A price list shows only the items that differ, unless they were just reordered. */
+function createTextChange(label: string, before: string, after: string): PlaceChange {
+  const removed = omitSharedLines(before, after);
+  const added = omitSharedLines(after, before);
+  if (label === "가격" && (removed || added))
+    return { label, before: removed || "없음", after: added || "삭제" };
+  return { label, before: before || "없음", after: after || "없음" };
+}
+
 /** Lists each field that differs between two versions of a place, worded for display. */
 export function listPlaceChanges(before: PlaceContent, after: PlaceContent): PlaceChange[] {
   const changes: PlaceChange[] = Object.entries(TEXT_FIELDS)
     .filter(([, getText]) => getText(before) !== getText(after))
-    .map(([label, getText]) => ({
-      label,
-      before: getText(before) || "없음",
-      after: getText(after) || "없음",
-    }));
+    .map(([label, getText]) =>
+      createTextChange(label, getText(before) ?? "", getText(after) ?? ""),
+    );
   if (before.lat !== after.lat || before.lng !== after.lng) {
     changes.push({
       label: "위치",
