@@ -16,7 +16,14 @@ const LABEL = "가까운 역";
 export function NearestStationRow({ station, distanceMetres }: NearestStation): ReactNode {
   const router = useRouter();
   const text = `${station.name_ko}역에서 직선 ${formatDistance(distanceMetres)}`;
-  if (!("id" in station)) return <InfoRow icon="train" label={LABEL} value={text} />;
+  if (!("id" in station)) {
+    return (
+      <InfoRow icon="train" label={LABEL}>
+        <AppText>{text}</AppText>
+        <AppText variant="caption" ink="muted" japanese>{`${station.name_ja}駅`}</AppText>
+      </InfoRow>
+    );
+  }
   return (
     <Touchable onPress={() => router.navigate(`/stations/${station.id}`)}>
       <InfoRow icon="train" label={LABEL} trailing={<Icon name="forward" size={18} ink="muted" />}>
