@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
-import { ButtonRow } from "@/components/ui/ButtonRow";
+import { Inline } from "@/components/ui/Inline";
+import { GAP } from "@/constants/spacing";
 import { useDial } from "@/hooks/emergency/useDial";
 import { openDirections } from "@/hooks/map/openDirections";
 import type { PlaceEntry } from "@/services/places/placeEntry";
@@ -14,15 +16,27 @@ interface ContactButtonsProps {
 export function ContactButtons({ entry, phone }: ContactButtonsProps): ReactNode {
   const dialNumber = useDial();
   return (
-    <ButtonRow>
+    <Inline wrap gap={GAP.sm} style={styles.row}>
       <Button
         icon="directions"
         label="길찾기"
+        style={styles.button}
         onPress={() => openDirections(entry.position ?? entry.address)}
       />
       {!!phone && (
-        <Button kind="soft" icon="phone" label="전화" onPress={() => dialNumber(phone)} />
+        <Button
+          kind="soft"
+          icon="phone"
+          label="전화"
+          style={styles.button}
+          onPress={() => dialNumber(phone)}
+        />
       )}
-    </ButtonRow>
+    </Inline>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { rowGap: GAP.sm },
+  button: { flexGrow: 1 },
+});
