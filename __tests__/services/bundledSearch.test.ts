@@ -80,6 +80,14 @@ test.each(["애기 열날때", "아들 배아파", "3살 설사"])(
   },
 );
 
+test("a symptom without a child word does not select pediatrics", () => {
+  expect(listHrefs("열 나는데 병원")[0]).toBe("/help/hospitals?department=internal");
+});
+
+test("a link forwards a split word whole", () => {
+  expect(listHrefs("고베 스테이크")[0]).toBe("/places?q=고베+스테이크");
+});
+
 test("the page of a need outranks a sentence with the same words", () => {
   expect(listHrefs("여권 잃어버렸어요")[0]).toBe("/guides/lost-passport");
 });
@@ -152,6 +160,10 @@ test("a noun is split from the question word before it", () => {
 
 test("a request for a translation ranks the sentence before its words", () => {
   expect(listHrefs("봉투 필요없어요 일본어로")[0]).toBe("/show/sentence_083");
+});
+
+test("a request to translate only stop words finds the sentence", () => {
+  expect(listHrefs("얼마예요 일본어")[0]).toBe("/show/sentence_082");
 });
 
 test("a request ranks its sentence first", () => {

@@ -10,6 +10,7 @@ import { listJapaneseItems } from "./items/japaneseItems";
 import { listOutingItems, listPublicPlaceItems, listStationItems } from "./items/placeItems";
 import { listScreenItems } from "./items/screenItems";
 import { listWasteItems } from "./items/wasteItems";
+import { removeTranslationRequest } from "./kindProfiles";
 import { createSpellingIndex } from "./nearSpellings";
 import { createRankedIndex, type RankedMatch } from "./rankedSearch";
 
@@ -74,6 +75,10 @@ function isPartialMatch({ type, score }: RankedMatch): boolean {
 
 function findGroups(query: string): ResultGroup[] {
   const terms = getContentTerms(query);
+  // The phrase of 얼마예요 일본어로 consists of stop words, so the request would be its only term.
+  const phrase = removeTranslationRequest(query);
+  if (terms.length === 1 && phrase !== query && phrase.endsWith("요")) return findGroups(phrase);
+
   const matches = [...rankedIndex.search(query, terms), ...findIntentLinks(query, terms)];
   matches.sort((a, b) => b.score - a.score);
 

@@ -13,28 +13,31 @@ const SCORES = {
   request: 0.86,
   strong: 0.85,
   onlyTopic: 0.82,
-  topicWithOtherTerm: 0.5,
-  leadingTopic: 0.3,
+  lastTopic: 0.65,
+  leadingTopic: 0.5,
+  weak: 0.3,
 };
-/** In a longer query, a topic is more likely part of a question: 알바 그만둘 때 월급. */
+/** In a longer query, a leading topic is more likely part of a question: 알바 그만둘 때 월급. */
 const MAX_TOPIC_TERM_COUNT = 2;
 /** Excludes synonyms, and includes base forms and other spellings of the same sound. */
 const MIN_SPELLING_SIMILARITY = 0.75;
 const MONEY_AMOUNT = /^[\d.십백천만]+(엔|円|원)/;
 /** Endings that ask for a target whatever precedes them. A search key has no spaces. */
 const REQUEST_ENDINGS: Partial<Record<IntentTarget, RegExp>> = {
-  places: /.(?:어디(?:서|에서?)?(?:[사살삼팔파팜]|구[매입해]).{0,2}|가게|매장|전문점|[샵숍])$/,
+  places:
+    /.(?:어디(?:서|에서?)?(?:[사살삼팔파팜]|구[매입해]).{0,2}|(?:싼|사는)[곳데]|어디가싸|가게|매장|전문점|[샵숍])$/,
   meetup:
     /(?:(?<!가져)[하가으치]실분|[할갈을볼놀칠]사람|같이[가해하먹].{1,2})(?:구함|구해요|모집)?$/,
   job: /(?:알바|직원|스태프)생?(?:구함|구해요|구합니다|모집|자리|공고)$|(?:식당|마트)알바$/,
 };
 /** 밥솥 구함. It applies only to a query that no other target claims. */
 const TRADE_ENDING =
-  /.(?<!룸메|메이트|집|방|원룸)(?:구함|구해요|구합니다|가져가실분|가져가세요|팔기)$/;
+  /.(?<!룸메|메이트|집|방|원룸)(?:구함|구해요|구합니다|가져가실분|가져가세요|(?<!부탁|감사|축하)드려요|팔기)$/;
+const LOCATION_QUESTION = /^(?:근처|주변|가까운).|.(?:근처|어디서)$/;
 const TARGETS = Object.keys(INTENT_WORDS) as IntentTarget[];
 const UNFORWARDED_WORDS = [
   ...TARGETS.flatMap((target) => INTENT_WORDS[target].markers),
-  ...splitWords("구함 구해요 구합니다 가게 매장 전문점 같이 같이할 하실분 가실분 사람"),
+  ...splitWords("구함 구해요 구합니다 드려요 팔기 가게 매장 전문점 같이 같이할 하실분 가실분 사람"),
 ];
 
 function createTargetItem(target: IntentTarget, q: string): BundledItem {
@@ -64,6 +67,16 @@ function listTermKeys(terms: QueryTerm[], index: number): string[] {
   return [...spellingKeys, ...phraseKeys, ...phraseKeys.flatMap(listEquivalentKeys)];
 }
 
+/** Joins `terms` with the spacing of `query`, so that a split word such as 스테이크 stays whole. */
+function joinTerms(query: string, terms: QueryTerm[]): string {
+  const words = terms.map(({ word }) => word);
+  return words
+    .map((word, index) =>
+      index === 0 || query.includes(words[index - 1] + word) ? word : ` ${word}`,
+    )
+    .join("");
+}
+
 /** Returns links that forward `query` to Places, a board or the exchange calculator, if it is meant for one. */
 export function findIntentLinks(query: string, terms: QueryTerm[]): RankedMatch[] {
   const queryKey = getSearchKey(query);
@@ -78,23 +91,24 @@ export function findIntentLinks(query: string, terms: QueryTerm[]): RankedMatch[
     const endsWithMarker = markers.some((marker) => queryKey.endsWith(marker));
     if (endsWithMarker || findTerms([...markers, ...strongTopics]).length > 0) return SCORES.strong;
     const topicTerms = findTerms(topics);
-    if (topicTerms.length === 0) return 0;
+    if (topicTerms.length === 0)
+      return target === "places" && LOCATION_QUESTION.test(queryKey) ? SCORES.weak : 0;
     if (terms.length === 1) return SCORES.onlyTopic;
     // 호텔 청소 알바 is a kind of job, and 알바 휴게시간 a question about one.
-    if (topicTerms.at(-1) === terms.at(-1)) return SCORES.topicWithOtherTerm;
+    if (topicTerms.at(-1) === terms.at(-1)) return SCORES.lastTopic;
     if (terms.length > MAX_TOPIC_TERM_COUNT) return 0;
-    return target === "places" ? SCORES.topicWithOtherTerm : SCORES.leadingTopic;
+    return target === "places" ? SCORES.leadingTopic : SCORES.weak;
   }
 
   const markerTerms = findTerms(UNFORWARDED_WORDS);
-  const forwardedQuery = terms
-    .filter((term) => !markerTerms.includes(term))
-    .map(({ word }) => word)
-    .join(" ");
+  const forwardedQuery = joinTerms(
+    query,
+    terms.filter((term) => !markerTerms.includes(term)),
+  );
   const matches = TARGETS.flatMap((target): RankedMatch[] => {
     const score = getScore(target);
     if (score === 0) return [];
-    const type = score === SCORES.leadingTopic ? "loose" : "exact";
+    const type = score < SCORES.onlyTopic ? "loose" : "exact";
     return [{ item: createTargetItem(target, forwardedQuery), type, score }];
   });
   if (matches.length === 0 && TRADE_ENDING.test(queryKey)) {

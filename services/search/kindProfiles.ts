@@ -46,6 +46,9 @@ const WORDING_RULES: { kind: BundledKind; pattern: RegExp; weight: number }[] = 
     pattern: /(추천|가격|사용법|쓰는 ?법|대여|렌탈|구[매입]|설치|리스트|마트)[?!.]*$/,
     weight: 0.3,
   },
+  { kind: "waste", pattern: /\S \S/, weight: 0.6 },
+  // 봉투 주세요 is better answered by its word than by 봉투는 필요 없어요.
+  { kind: "word", pattern: /주세요[?!.]*$/, weight: 0.85 },
 ];
 
 /** It follows the phrase whose ending counts: 봉투 필요 없어요 일본어로. */
@@ -54,8 +57,12 @@ const TRANSLATION_REQUEST = / ?(일본어|일본말|일어)로?( 뭐.*| 어떻�
 /** These kinds only name a thing, so they rank last in a query that states a need. */
 const WEIGHTS_WITH_NEED = { waste: 0.3, word: 0.3 };
 
+export function removeTranslationRequest(query: string): string {
+  return query.replace(TRANSLATION_REQUEST, "");
+}
+
 export function getKindWeights(query: string, hasNeed: boolean): Record<BundledKind, number> {
-  const phrase = query.replace(TRANSLATION_REQUEST, "");
+  const phrase = removeTranslationRequest(query);
   const rules = WORDING_RULES.filter(({ pattern }) => pattern.test(phrase) || pattern.test(query));
   const entries = Object.entries(KIND_PROFILES).map(([kind, profile]) => [
     kind,

@@ -13,12 +13,14 @@ const MIN_CONTEXT_MATCH_SCORE = 0.65;
 const CONTEXT_SCORE = 0.9;
 /** Reached by a match in a name or an alias, but not in long text. */
 const MIN_NAME_MATCH_SCORE = 0.42;
+/** Reached by a word of a title and by a whole keyword, but not by a word of a keyword. */
+const MIN_TITLE_WORD_SCORE = 0.75;
 /** Reached by a whole name or alias, which is a noun even if it ends like a verb: 피규어, 출생신고. */
 const MIN_WHOLE_NAME_SCORE = 0.85;
 const ROLE_WEIGHTS = { topic: 1, predicate: 0.6, setting: 0.6, modifier: 0.5 };
 /** A Korean query names its main topic first. */
 const FIRST_TOPIC_WEIGHT = 1.3;
-/** Of a partial match with one word of a longer name: 필수 코스 is not about 필수 표현. */
+/** Of a partial match with one word of a longer keyword: 필수 코스 is not about 필수 표현. */
 const FRAGMENT_WEIGHT = 0.75;
 /** Added to each match count, so that a very rare word does not outweigh all others. */
 const MATCH_COUNT_SMOOTHING = 10;
@@ -81,10 +83,11 @@ function scoreItem(terms: WeightedTerm[], itemIndex: number, kind: BundledKind):
     weightedSum += weight * termScore;
     totalWeight += weight;
   }
-  const hasWholeName = terms.some(
-    ({ scores }) => (scores.get(itemIndex) ?? 0) >= MIN_WHOLE_NAME_SCORE,
+  const hasStrongMatch = terms.some(
+    ({ scores }) => (scores.get(itemIndex) ?? 0) >= MIN_TITLE_WORD_SCORE,
   );
-  const isFragment = terms.length > 1 && missingWords.length === terms.length - 1 && !hasWholeName;
+  const isFragment =
+    terms.length > 1 && missingWords.length === terms.length - 1 && !hasStrongMatch;
   return { score: (weightedSum / totalWeight) * (isFragment ? FRAGMENT_WEIGHT : 1), missingWords };
 }
 
