@@ -16,14 +16,17 @@ async function measureEdit(planCount) {
   jest.clearAllMocks();
   counter.readCount = 0;
 
-  device.editPlan(planIds.at(-1), { title: "교토" });
-  await device.sync();
+  // The second sync also pulls the first edit back.
+  for (const title of ["교토", "나라"]) {
+    device.editPlan(planIds.at(-1), { title });
+    await device.sync();
+  }
   await usePlannerStore.saved();
 
   return {
     isSynced: !device.hasUnsyncedChanges(),
     entryReadCount: counter.readCount,
-    writtenLengths: storage.setItem.mock.calls.map(([, value]) => value.length),
+    writtenLength: storage.setItem.mock.calls.reduce((sum, [, value]) => sum + value.length, 0),
     keyScanCount: storage.getAllKeys.mock.calls.length,
   };
 }

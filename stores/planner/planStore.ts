@@ -43,6 +43,8 @@ interface EntryLookup {
   /** The entries that have an `edit`, by id. */
   pendingEntries: Map<string, PlanEntry>;
   latestRevision: number;
+  /** The cursor after the latest pull into these entries. It can be ahead of the saved one. */
+  cursor?: number;
 }
 
 const lookupCache = new WeakMap<PlanEntry[], EntryLookup>();
