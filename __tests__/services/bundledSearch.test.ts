@@ -101,6 +101,45 @@ test.each([
   expect(listHrefs(query)[0]).toBe(expected);
 });
 
+test.each([
+  ["분유", "/places?q=분유"],
+  ["란도셀", "/community?board=trade&q=란도셀"],
+])("the product %s ranks its link before its waste item", (query, expected) => {
+  expect(listHrefs(query)[0]).toBe(expected);
+});
+
+test("a request for disposal ranks a product's waste item first", () => {
+  expect(searchBundledContent("란도셀 버리기")[0].kind).toBe("waste");
+});
+
+test("an unlisted kind of venue links to Places by its ending", () => {
+  expect(listHrefs("캠핑장")[0]).toBe("/places?q=캠핑장");
+});
+
+test("a request for advice links to the question board", () => {
+  expect(listHrefs("살기좋은 동네")[0]).toContain("/community?board=qa");
+});
+
+test.each([
+  ["라멘 주문", "/learn/conversation/shopping"],
+  ["면접 일본어", "/show/sentence_135"],
+])("%s ranks what to say first", (query, expected) => {
+  expect(listHrefs(query)[0]).toBe(expected);
+});
+
+test("a topic inside a keyword about something else gives a partial match", () => {
+  const match = listMatches("택시 요금").find(({ item }) => item.href === "/guides/lost-wallet");
+  expect(match).toMatchObject({ type: "partial", missingWord: "요금" });
+});
+
+test("a word that only a guide's long text has is found as a weak match", () => {
+  expect(searchBundledContent("히네노")[0]).toMatchObject({ kind: "guide", isPartial: true });
+});
+
+test("a medicine named after a symptom selects the drugstore guide", () => {
+  expect(listHrefs("아이 기침약")[0]).toBe("/guides/drugstore");
+});
+
 test("a leading setting word weighs less than the topic", () => {
   expect(listHrefs("우리집 수거일")[0]).toBe("/waste/days");
 });

@@ -1,10 +1,12 @@
-interface IntentWords {
+export interface IntentWords {
   /** Words that name the destination. They are removed from the query that is forwarded to it. */
   markers: string[];
   /** Words that only the destination answers. */
   strongTopics: string[];
   /** Words that the destination answers unless bundled content does. */
   topics: string[];
+  /** Topics that people buy more often than they discard. They are not in the shared vocabulary. */
+  products?: string[];
 }
 
 export function splitWords(text: string): string[] {
@@ -19,13 +21,16 @@ export const INTENT_WORDS = {
       삽니다 사고싶어 사고싶어요 사고싶다 물려받기 귀국정리 귀국세일 무빙세일 메루카리 지모티`),
     strongTopics: splitWords("나눔 무료나눔 무료드림 양도"),
     topics: splitWords("가구 가전 육아용품 아기용품 교재"),
+    products:
+      splitWords(`란도셀 유모차 카시트 아기띠 아기침대 아기의자 아기옷 바운서 보행기 유축기 교복 체육복
+      책가방 전집 동화책 그림책 한글책 전공책 문제집 자취템 전기자전거 마마차리`),
   },
   job: {
     markers:
       splitWords(`구인 구직 구인구직 채용 채용공고 일자리 알바자리 알바구함 알바구해요 알바구하기
       알바모집 알바공고 알바찾기 알바사이트 직원모집 직원구함 求人`),
     strongTopics: splitWords(
-      "단기알바 주말알바 야간알바 당일알바 일일알바 꿀알바 타이미 타운워크 인턴 과외 강사",
+      "단기알바 주말알바 야간알바 당일알바 일일알바 꿀알바 타이미 타운워크 인턴 인턴십 과외 강사",
     ),
     topics: splitWords("알바 아르바이트 바이트 취업 취직 정규직 정사원 파트타임 홀서빙 주방보조"),
   },
@@ -46,13 +51,20 @@ export const INTENT_WORDS = {
       샤브샤브 모츠나베 와규 함박 오므라이스 교자 마라탕 곱창 보쌈 감자탕 삼계탕 닭갈비 찌개 비빔밥 중국집 피자 햄버거
       케이크 스테이크 배달 치즈케이크 베이커리 빙수 다이소 유니클로 무인양품 니토리 이케아 코스트코 교무슈퍼 이치란 스시로 쿠라스시 스타벅스
       가라오케 프린트 인쇄 복사 피시방 pc방 만화방 볼링장 당구장 오락실 필라테스 요가 왁싱 안경 렌즈 문구점 서점
-      맥도날드 스키야 요시노야 마츠야 로손 세븐일레븐 패밀리마트 빅카메라 로프트 포켓몬센터 백엔샵 100엔샵`),
+      맥도날드 스키야 요시노야 마츠야 로손 세븐일레븐 패밀리마트 빅카메라 로프트 포켓몬센터 백엔샵 100엔샵
+      업무슈퍼 아카짱혼포 토이저러스 산리오 치이카와 지브리 오니츠카 빔즈 할랄 비건 루프탑 노미호다이 태권도 발레
+      카츠동 가츠동 오야코동 카이센동 츠케멘 튀김 사시미 해산물 복어 호르몬 당고 파르페 크레페 푸딩 아이스크림 팬케이크
+      551 리쿠로 하이볼 와인바 재즈바 칵테일 킷사텐 클라이밍 독서실 스터디룸`),
     topics:
       splitWords(`미용실 미장원 헤어샵 이발소 네일 네일샵 속눈썹 마사지 부동산 식당 음식점 밥집 한식
       카페 디저트 빵집 술집 이자카야 고깃집 야키니쿠 치킨 삼겹살 떡볶이 김밥 분식 국밥 냉면 족발 짜장면 짬뽕 순두부
       김치 반찬 라멘 우동 소바 초밥 스시 돈가스 규카츠 카레 장어덮밥 다코야키 오코노미야키 쿠시카츠 야키토리 브런치
       마트 슈퍼 정육점 꽃집 안경점 세탁소 빨래방 헬스장 노래방 사진관 학원 교회 성당 여행사 동물병원 한의원
       행정서사 변호사 세무사 이삿짐센터`),
+    products:
+      splitWords(`분유 액상분유 이유식 기저귀 젖병 물티슈 실내화 학용품 생리대 선크림 체온계 쌀 고춧가루 고추장 된장
+      쌈장 참기름 들기름 액젓 깻잎 배추 미역 당면 떡 만두 라면 신라면 소주 막걸리 사케 위스키 과자 고기 과일
+      곤약젤리 도쿄바나나 로이스`),
   },
 } satisfies Record<string, IntentWords>;
 

@@ -10,15 +10,14 @@ import { listJapaneseItems } from "./items/japaneseItems";
 import { listOutingItems, listPublicPlaceItems, listStationItems } from "./items/placeItems";
 import { listScreenItems } from "./items/screenItems";
 import { listWasteItems } from "./items/wasteItems";
-import { removeTranslationRequest } from "./kindProfiles";
+import { KIND_PROFILES, removeTranslationRequest } from "./kindProfiles";
 import { createSpellingIndex } from "./nearSpellings";
 import { createRankedIndex, type RankedMatch } from "./rankedSearch";
+import { isChanceMatch } from "./weightedScores";
 
 const MAX_NEAR_SPELLING_COUNT = 3;
-/** A loose match is dropped if it scores less than this share of the best match. */
+/** A loose match is weak below this share of the best score, or of the score of a whole name of its kind. */
 const MIN_LOOSE_SCORE_SHARE = 0.55;
-/** A loose match below it, such as a part of a word by its sound, is listed as a correction. */
-const MIN_COMPLETE_LOOSE_SCORE = 0.35;
 /** The first keystroke of a word. As a loose term, it would match most items by their initials. */
 const TRAILING_CONSONANT = /(^| )[ㄱ-ㅎ]$/;
 /** 귀국전 and 졸업후 are searched as their event. */
@@ -49,7 +48,7 @@ const rankedIndex = createRankedIndex(BUNDLED_ITEMS);
 const spellingIndex = createSpellingIndex(BUNDLED_ITEMS);
 export const BUNDLED_WARM_UP_STEPS = [...rankedIndex.warmUpSteps, ...spellingIndex.warmUpSteps];
 
-/** Groups `matches` by kind, in order of first appearance. Within a group, exact matches come first. */
+/** Groups `matches` by kind, in order of first appearance. In a complete group, exact matches come first. */
 function groupMatches(matches: RankedMatch[], isPartial: boolean): ResultGroup[] {
   const kinds = new Set(matches.map(({ item }) => item.kind));
   return [...kinds].map((kind) => ({
@@ -57,7 +56,7 @@ function groupMatches(matches: RankedMatch[], isPartial: boolean): ResultGroup[]
     isPartial,
     matches: matches
       .filter(({ item }) => item.kind === kind)
-      .sort((a, b) => Number(b.type === "exact") - Number(a.type === "exact")),
+      .sort((a, b) => (isPartial ? 0 : Number(b.type === "exact") - Number(a.type === "exact"))),
   }));
 }
 
@@ -69,8 +68,9 @@ function getContentTerms(query: string): QueryTerm[] {
   return contentTerms.length > 0 ? contentTerms : terms;
 }
 
-function isPartialMatch({ type, score }: RankedMatch): boolean {
-  return type === "partial" || (type === "loose" && score < MIN_COMPLETE_LOOSE_SCORE);
+function isCompleteMatch({ item, type, score }: RankedMatch, bestScore: number): boolean {
+  if (type !== "loose") return type === "exact";
+  return score >= Math.max(bestScore, KIND_PROFILES[item.kind].weight) * MIN_LOOSE_SCORE_SHARE;
 }
 
 function findGroups(query: string): ResultGroup[] {
@@ -82,14 +82,18 @@ function findGroups(query: string): ResultGroup[] {
   const matches = [...rankedIndex.search(query, terms), ...findIntentLinks(query, terms)];
   matches.sort((a, b) => b.score - a.score);
 
-  const minLooseScore = (matches[0]?.score ?? 0) * MIN_LOOSE_SCORE_SHARE;
-  const completeMatches = matches
-    .filter((match) => !isPartialMatch(match))
-    .filter(({ type, score }) => type === "exact" || score >= minLooseScore);
+  const bestScore = matches[0]?.score ?? 0;
+  const isComplete = (match: RankedMatch): boolean => isCompleteMatch(match, bestScore);
+  const hasAnswer = matches.some(
+    (match) => isComplete(match) && !isChanceMatch(match.item.kind, match.score),
+  );
+  if (!hasAnswer) return groupMatches(matches, true);
+
+  const completeMatches = matches.filter(isComplete);
   const completeGroups = groupMatches(completeMatches, false);
   const bestCompleteScore = completeMatches[0]?.score ?? 0;
   const partialMatches = matches
-    .filter((match) => isPartialMatch(match) && match.score > bestCompleteScore)
+    .filter((match) => !isComplete(match) && match.score > bestCompleteScore)
     .filter(({ item }) => !completeGroups.some(({ kind }) => kind === item.kind));
   return [...completeGroups, ...groupMatches(partialMatches, true)];
 }

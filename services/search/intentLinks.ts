@@ -2,7 +2,13 @@ import { BOARD_ICONS, BOARD_LABELS } from "@/constants/boards";
 import { SHORTCUTS } from "@/constants/shortcuts";
 import { listEquivalentKeys } from "@/content/glossary/equivalents";
 import { listPhraseKeys, type QueryTerm } from "@/content/glossary/exactTerms";
-import { INTENT_WORDS, type IntentTarget, splitWords } from "@/content/glossary/intentWords";
+import {
+  INTENT_WORDS,
+  type IntentTarget,
+  type IntentWords,
+  splitWords,
+} from "@/content/glossary/intentWords";
+import { isModifier } from "@/content/glossary/minorWords";
 import { getSearchKey } from "@/contract/matching";
 
 import { type BundledItem, createLinkItem, type LinkContent } from "./bundledItem";
@@ -14,7 +20,8 @@ const SCORES = {
   strong: 0.85,
   onlyTopic: 0.82,
   lastTopic: 0.65,
-  leadingTopic: 0.5,
+  leadingTopic: 0.55,
+  suggestion: 0.64,
   weak: 0.3,
 };
 /** In a longer query, a leading topic is more likely part of a question: 알바 그만둘 때 월급. */
@@ -33,14 +40,22 @@ const REQUEST_ENDINGS: Partial<Record<IntentTarget, RegExp>> = {
 /** 밥솥 구함. It applies only to a query that no other target claims. */
 const TRADE_ENDING =
   /.(?<!룸메|메이트|집|방|원룸)(?:구함|구해요|구합니다|가져가실분|가져가세요|(?<!부탁|감사|축하)드려요|팔기)$/;
-const LOCATION_QUESTION = /^(?:근처|주변|가까운).|.(?:근처|어디서)$/;
+const LOCATION_QUESTION = /^(?:근처|주변|가까운).|.(?:근처|어디서?|구[매입]|싸게|수선|추천)$/;
+/** 라멘 주문 asks what to say, not where to go. */
+const SPEECH_WORD = /주문|시키는|시킬|일본어로?$/;
+/** The endings of kinds of venue and of dishes: 어학원, 캡슐호텔, 몬자야키. */
+const VENUE_ENDING =
+  /(?:학원|.교실|(?:어|전문)학교|[권도]도장|[핑키프구차습]장|[화육서]관|[문리과]점|[유선리]소|조리원|공방|호텔|숙소|료칸|민박|하우스|클럽|[샵숍]|야[키끼]|구이|볶음|전골|국수|나베|커피|요리|마사지)$/;
+/** Asks for an opinion or an experience, which only neighbours have. */
+const ADVICE_REQUEST =
+  /살기좋|살만한|어디살|어느(?:동네|지역|구)|(?:동네|지역)추천|좋은동네|치안|학군|평판|경험담|조언|고민|(?:어디|뭐|어떤게|어느게)가?(?:좋|나아|나은|낫|괜찮)|(?:보신|아시는|계신|다니시는)분/;
 const TARGETS = Object.keys(INTENT_WORDS) as IntentTarget[];
 const UNFORWARDED_WORDS = [
   ...TARGETS.flatMap((target) => INTENT_WORDS[target].markers),
   ...splitWords("구함 구해요 구합니다 드려요 팔기 가게 매장 전문점 같이 같이할 하실분 가실분 사람"),
 ];
 
-function createTargetItem(target: IntentTarget, q: string): BundledItem {
+function createTargetItem(target: IntentTarget | "qa", q: string): BundledItem {
   const isPlaces = target === "places";
   const name = isPlaces ? "장소" : `${BOARD_LABELS[target]} 게시판`;
   const link: LinkContent = {
@@ -83,19 +98,21 @@ export function findIntentLinks(query: string, terms: QueryTerm[]): RankedMatch[
   const keysByTerm = terms.map((_, index) => listTermKeys(terms, index));
   const findTerms = (words: string[]): QueryTerm[] =>
     terms.filter((_, index) => keysByTerm[index]?.some((key) => words.includes(key)));
+  const mainTerms = terms.filter(({ word }) => !isModifier(word));
 
   function getScore(target: IntentTarget): number {
     if (REQUEST_ENDINGS[target]?.test(queryKey)) return SCORES.request;
-    const { markers, strongTopics, topics } = INTENT_WORDS[target];
+    if (target === "places" && SPEECH_WORD.test(queryKey)) return 0;
+    const { markers, strongTopics, topics, products = [] }: IntentWords = INTENT_WORDS[target];
     // A marker may consist of stop words, which are not among `terms`: 파는 곳.
     const endsWithMarker = markers.some((marker) => queryKey.endsWith(marker));
     if (endsWithMarker || findTerms([...markers, ...strongTopics]).length > 0) return SCORES.strong;
-    const topicTerms = findTerms(topics);
+    const topicTerms = findTerms(mainTerms.length === 1 ? [...topics, ...products] : topics);
     if (topicTerms.length === 0)
       return target === "places" && LOCATION_QUESTION.test(queryKey) ? SCORES.weak : 0;
     if (terms.length === 1) return SCORES.onlyTopic;
     // 호텔 청소 알바 is a kind of job, and 알바 휴게시간 a question about one.
-    if (topicTerms.at(-1) === terms.at(-1)) return SCORES.lastTopic;
+    if (topicTerms.at(-1) === mainTerms.at(-1)) return SCORES.lastTopic;
     if (terms.length > MAX_TOPIC_TERM_COUNT) return 0;
     return target === "places" ? SCORES.leadingTopic : SCORES.weak;
   }
@@ -114,6 +131,14 @@ export function findIntentLinks(query: string, terms: QueryTerm[]): RankedMatch[
   if (matches.length === 0 && TRADE_ENDING.test(queryKey)) {
     const item = createTargetItem("trade", forwardedQuery);
     matches.push({ item, type: "exact", score: SCORES.strong });
+  }
+  if (matches.length === 0 && VENUE_ENDING.test(forwardedQuery.replaceAll(" ", ""))) {
+    const item = createTargetItem("places", forwardedQuery);
+    matches.push({ item, type: "partial", score: SCORES.suggestion });
+  }
+  if (ADVICE_REQUEST.test(queryKey)) {
+    const item = createTargetItem("qa", forwardedQuery);
+    matches.push({ item, type: "partial", score: SCORES.suggestion });
   }
   if (MONEY_AMOUNT.test(queryKey)) {
     const item = createLinkItem("shortcut", SHORTCUTS.exchange.href, SHORTCUTS.exchange);

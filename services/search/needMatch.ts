@@ -6,7 +6,8 @@ const NEED_RULES = NEEDS.map(([stems, ...hrefs]) => {
   return { pattern: new RegExp(`(?:^| )(?:${alternatives})\\S*`, "g"), hrefs };
 });
 /** 고장난 선풍기 버리기 and 기침 일본어로 do ask for the waste item and the word. */
-const DISPOSAL_OR_TRANSLATION = /(?<![잃잊]어 ?)버[리려릴림]|폐기|처분|일본어|일본말|뜻/;
+const DISPOSAL_OR_TRANSLATION =
+  /(?<![잃잊]어 ?)버[리려릴림]|폐기|처분|일본어|일본말|뜻|말하기|표현/;
 
 export interface NeedMatch {
   /** The parts of the query that state the need. */

@@ -1,7 +1,8 @@
 import type { QueryTerm } from "@/content/glossary/exactTerms";
-import { isModifier } from "@/content/glossary/minorWords";
+import { isChildWord, isModifier } from "@/content/glossary/minorWords";
 
 import { type BundledItem, getItemFields } from "./bundledItem";
+import { hasOnlyKeywordFragments } from "./keywordFragments";
 import { getKindWeights } from "./kindProfiles";
 import type { MatchType } from "./localSearch";
 import { findNeed, type NeedMatch } from "./needMatch";
@@ -18,6 +19,8 @@ import { getWeightedScores, isChanceMatch, type WeightedScore } from "./weighted
 const MIN_PARTIAL_SCORE = 0.2;
 /** Of a match that takes the last syllable as still being composed. */
 const COMPLETION_WEIGHT = 0.85;
+/** Of a match that has its topics only inside keywords about something else. */
+const KEYWORD_FRAGMENT_WEIGHT = 0.9;
 /** Of the page that answers a stated need. A whole keyword scores 0.9, and a link 0.85. */
 const NEED_SCORES = { complete: 0.88, partial: 0.7 };
 
@@ -36,9 +39,10 @@ interface RankedIndex {
   warmUpSteps: readonly (() => void)[];
 }
 
-/** A modifier counts half. */
+/** A modifier counts half, and a word for a child does not count. */
 function weighWords(words: string[]): number {
-  return words.length - words.filter(isModifier).length / 2;
+  const countedWords = words.filter((word) => !isChildWord(word));
+  return countedWords.length - countedWords.filter(isModifier).length / 2;
 }
 
 /** Creates a search that ranks `items` of different kinds against each other. See docs/search-home.md. */
@@ -110,6 +114,20 @@ export function createRankedIndex(items: readonly BundledItem[]): RankedIndex {
       if (missingWords.length === 0) addMatch(index, "loose", score);
       else if (score >= MIN_PARTIAL_SCORE)
         addMatch(index, "partial", score, missingWords.join(" "));
+    });
+
+    const mainTopic = words.find((word) => !isModifier(word));
+    const missingWord = words.filter((word) => word !== mainTopic).join(" ");
+    matches.forEach(({ item, type, score }, index) => {
+      // A single word may be the beginning of a keyword that is still being typed.
+      const isExempt = index === needPage?.index || (type === "exact" && words.length === 1);
+      if (type !== "partial" && !isExempt && hasOnlyKeywordFragments(item, query, looseTerms))
+        matches.set(index, {
+          item,
+          type: "partial",
+          score: score * KEYWORD_FRAGMENT_WEIGHT,
+          missingWord,
+        });
     });
 
     return [...matches]

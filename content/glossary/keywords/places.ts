@@ -1,6 +1,6 @@
 // prettier-ignore
 export const PLACE_KEYWORDS: Record<string, string> = {
-  "/public-places/consulate": "영사관, 총영사관, 여권 갱신, 여권 연장, 여권 발급, 여권 만료, 여권 신청, 아기 여권, 영사 민원, 공증, 領事館, 가족 관계 증명서, 기본 증명서, 혼인 관계 증명서, 증명서 발급, 위임장, 공동 인증서, 료지칸, 여권 유효 기간, 혼인 신고, 병역, 군대 연기, 국외 여행 허가, 재외 선거, 재외 투표",
+  "/public-places/consulate": "영사관, 총영사관, 여권 갱신, 여권 연장, 여권 발급, 여권 만료, 여권 신청, 아기 여권, 영사 민원, 공증, 領事館, 가족 관계 증명서, 기본 증명서, 혼인 관계 증명서, 증명서 발급, 위임장, 공동 인증서, 료지칸, 여권 유효 기간, 혼인 신고, 병역, 군대 연기, 국외 여행 허가, 재외 선거, 재외 투표, 아이 여권",
   "/public-places/immigration": "입관, 입국관리소, 출입국, 이민국, 재류 자격 변경, 入管",
 
   "/sights/dotonbori": "번화가, 먹자골목, 먹거리, 길거리 음식, 도톤보리 크루즈",
@@ -16,7 +16,7 @@ export const PLACE_KEYWORDS: Record<string, string> = {
   "/sights/housing-museum": "비 오는 날, 실내 관광, 우천, 실내, 실내 명소",
   "/sights/osaka-castle": "osaka castle, 오사카성 역",
   "/sights/abeno-harukas": "하루카스, 야경, 야경 명소, 전망대",
-  "/sights/spa-world": "온천, 수영장, 워터파크, 찜질방, 목욕탕, 사우나, 물놀이",
+  "/sights/spa-world": "온천, 수영장, 워터파크, 찜질방, 목욕탕, 사우나, 물놀이, 센토, 대욕장",
   "/sights/tennoji-zoo": "동물원",
   "/sights/tennoji-park": "공원, 놀이터, 피크닉",
   "/sights/usj": "해리포터",
