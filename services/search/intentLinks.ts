@@ -34,21 +34,22 @@ const REQUEST_ENDINGS: Partial<Record<IntentTarget, RegExp>> = {
   places:
     /.(?:어디(?:서|에서?)?(?:[사살삼팔파팜]|구[매입해]).{0,2}|(?:싼|사는)[곳데]|어디가싸|가게|매장|전문점|[샵숍])$/,
   meetup:
-    /(?:(?<!가져)[하가으치]실분|[할갈을볼놀칠]사람|같이[가해하먹].{1,2})(?:구함|구해요|모집)?$/,
-  job: /(?:알바|직원|스태프)생?(?:구함|구해요|구합니다|모집|자리|공고)$|(?:식당|마트)알바$/,
+    /(?:(?<!가져)[하가으치]실분|[할갈을볼놀칠]사람|같이[밥술]?[가해하먹].{1,2})(?:구함|구해요|모집)?$/,
+  job: /(?:알바|직원|스태프)생?(?:구함|구해요|구합니다|모집|자리|공고|찾.{1,3})$|(?:식당|마트)알바$/,
 };
 /** 밥솥 구함. It applies only to a query that no other target claims. */
 const TRADE_ENDING =
   /.(?<!룸메|메이트|집|방|원룸)(?:구함|구해요|구합니다|가져가실분|가져가세요|(?<!부탁|감사|축하)드려요|팔기)$/;
-const LOCATION_QUESTION = /^(?:근처|주변|가까운).|.(?:근처|어디서?|구[매입]|싸게|수선|추천)$/;
-/** 라멘 주문 asks what to say, not where to go. */
-const SPEECH_WORD = /주문|시키는|시킬|일본어로?$/;
+const LOCATION_QUESTION =
+  /^(?:근처|주변|가까운).|.(?:근처|어디서?|구[매입]|싸게|수선|추천|는[곳데])$/;
+/** These ask for something other than a place: 라멘 주문, 배달 알바, 안경 버리기. */
+const NON_PLACE_REQUEST = /주문|시키는|시킬|재배달|버[리려릴]|(?:일본어로?|뜻|알바|바이[트토])$/;
 /** The endings of kinds of venue and of dishes: 어학원, 캡슐호텔, 몬자야키. */
 const VENUE_ENDING =
-  /(?:학원|.교실|(?:어|전문)학교|[권도]도장|[핑키프구차습]장|[화육서]관|[문리과]점|[유선리]소|조리원|공방|호텔|숙소|료칸|민박|하우스|클럽|[샵숍]|야[키끼]|구이|볶음|전골|국수|나베|커피|요리|마사지)$/;
+  /(?:학원|.교실|레슨|(?:어|전문)학교|[권도]도장|[핑키프구차습]장|[화육서]관|[문리과]점|[유선리]소|조리원|공방|호텔|숙소|료칸|민박|하우스|클럽|[샵숍]|야[키끼]|구이|볶음|전골|국수|나베|커피|요리|마사지|[술밥]집)$/;
 /** Asks for an opinion or an experience, which only neighbours have. */
 const ADVICE_REQUEST =
-  /살기좋|살만한|어디살|어느(?:동네|지역|구)|(?:동네|지역)추천|좋은동네|치안|학군|평판|경험담|조언|고민|(?:어디|뭐|어떤게|어느게)가?(?:좋|나아|나은|낫|괜찮)|(?:보신|아시는|계신|다니시는)분/;
+  /살기좋|살만한|어디살|어느(?:동네|지역|구)|(?:동네|지역)추천|좋은동네|숙소(?:위치|어디)|치안|학군|평판|경험담|조언|고민|(?:어디|뭐|어떤게|어느게)가?(?:좋|나아|나은|낫|괜찮)|(?:보신|아시는|계신|다니시는)분/;
 const TARGETS = Object.keys(INTENT_WORDS) as IntentTarget[];
 const UNFORWARDED_WORDS = [
   ...TARGETS.flatMap((target) => INTENT_WORDS[target].markers),
@@ -102,7 +103,7 @@ export function findIntentLinks(query: string, terms: QueryTerm[]): RankedMatch[
 
   function getScore(target: IntentTarget): number {
     if (REQUEST_ENDINGS[target]?.test(queryKey)) return SCORES.request;
-    if (target === "places" && SPEECH_WORD.test(queryKey)) return 0;
+    if (target === "places" && NON_PLACE_REQUEST.test(queryKey)) return 0;
     const { markers, strongTopics, topics, products = [] }: IntentWords = INTENT_WORDS[target];
     // A marker may consist of stop words, which are not among `terms`: 파는 곳.
     const endsWithMarker = markers.some((marker) => queryKey.endsWith(marker));

@@ -17,23 +17,25 @@ function coversKeyword(query: string, terms: QueryTerm[], keyword: string): bool
 }
 
 /**
- * Whether `item` has each topic of `query` only inside keywords about something else, as 택시 of
- * 택시 요금 is inside 택시 분실. `terms` must be the loose terms of `query`.
+ * Returns a test of whether an item has each topic of `query` only inside keywords about something else,
+ * as 택시 of 택시 요금 is inside 택시 분실. `terms` must be the loose terms of `query`.
  */
-export function hasOnlyKeywordFragments(
-  { href, fields: { names, aliases = [] } }: BundledItem,
+export function createFragmentTest(
   query: string,
   terms: QueryTerm[],
-): boolean {
-  const keywords = listKeywords(href);
-  if (keywords.length === 0) return false;
+): (item: BundledItem) => boolean {
   const topics = terms.filter(({ word }) => !isModifier(word));
-  const isFragment = (topic: QueryTerm): boolean =>
-    ![...names, ...aliases].some((name) => hasTerm(name.toLowerCase(), topic)) &&
-    keywords.some((keyword) => hasTerm(keyword, topic));
-  return (
-    topics.length > 0 &&
-    topics.every(isFragment) &&
-    !keywords.some((keyword) => coversKeyword(query, terms, keyword))
-  );
+  return ({ kind, href, fields: { names, aliases = [] } }) => {
+    // The aliases of a guide are topics too, and those of other items are names.
+    const keywords = kind === "guide" ? [...aliases, ...listKeywords(href)] : listKeywords(href);
+    const allNames = kind === "guide" ? names : [...names, ...aliases];
+    const isFragment = (topic: QueryTerm): boolean =>
+      keywords.some((keyword) => hasTerm(keyword, topic)) &&
+      !allNames.some((name) => hasTerm(name.toLowerCase(), topic));
+    return (
+      topics.length > 0 &&
+      topics.every(isFragment) &&
+      !keywords.some((keyword) => coversKeyword(query, terms, keyword))
+    );
+  };
 }

@@ -2,7 +2,7 @@ import type { QueryTerm } from "@/content/glossary/exactTerms";
 import { isChildWord, isModifier } from "@/content/glossary/minorWords";
 
 import { type BundledItem, getItemFields } from "./bundledItem";
-import { hasOnlyKeywordFragments } from "./keywordFragments";
+import { createFragmentTest } from "./keywordFragments";
 import { getKindWeights } from "./kindProfiles";
 import type { MatchType } from "./localSearch";
 import { findNeed, type NeedMatch } from "./needMatch";
@@ -116,12 +116,13 @@ export function createRankedIndex(items: readonly BundledItem[]): RankedIndex {
         addMatch(index, "partial", score, missingWords.join(" "));
     });
 
+    const hasOnlyFragments = createFragmentTest(query, looseTerms);
     const mainTopic = words.find((word) => !isModifier(word));
     const missingWord = words.filter((word) => word !== mainTopic).join(" ");
     matches.forEach(({ item, type, score }, index) => {
       // A single word may be the beginning of a keyword that is still being typed.
       const isExempt = index === needPage?.index || (type === "exact" && words.length === 1);
-      if (type !== "partial" && !isExempt && hasOnlyKeywordFragments(item, query, looseTerms))
+      if (type !== "partial" && !isExempt && hasOnlyFragments(item))
         matches.set(index, {
           item,
           type: "partial",

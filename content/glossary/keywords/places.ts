@@ -1,9 +1,9 @@
 // prettier-ignore
 export const PLACE_KEYWORDS: Record<string, string> = {
-  "/public-places/consulate": "영사관, 총영사관, 여권 갱신, 여권 연장, 여권 발급, 여권 만료, 여권 신청, 아기 여권, 영사 민원, 공증, 領事館, 가족 관계 증명서, 기본 증명서, 혼인 관계 증명서, 증명서 발급, 위임장, 공동 인증서, 료지칸, 여권 유효 기간, 혼인 신고, 병역, 군대 연기, 국외 여행 허가, 재외 선거, 재외 투표, 아이 여권",
+  "/public-places/consulate": "영사관, 총영사관, 여권 갱신, 여권 연장, 여권 발급, 여권 만료, 여권 신청, 아기 여권, 영사 민원, 공증, 領事館, 가족 관계 증명서, 기본 증명서, 혼인 관계 증명서, 증명서 발급, 위임장, 공동 인증서, 료지칸, 여권 유효 기간, 혼인 신고, 병역, 군대 연기, 국외 여행 허가, 재외 선거, 재외 투표, 아이 여권, 재외국민 투표",
   "/public-places/immigration": "입관, 입국관리소, 출입국, 이민국, 재류 자격 변경, 入管",
 
-  "/sights/dotonbori": "번화가, 먹자골목, 먹거리, 길거리 음식, 도톤보리 크루즈",
+  "/sights/dotonbori": "번화가, 먹자골목, 먹거리, 길거리 음식, 도톤보리 크루즈, 리버 크루즈",
   "/sights/don-quijote-dotonbori": "돈키호테, 기념품, 선물, 기념품 쇼핑, 쇼핑 리스트, 오미야게, 살 것, 쇼핑템, 과자 선물, 귀국 선물",
   "/sights/shinsaibashi": "쇼핑, 쇼핑 거리, 옷 쇼핑, 화장품 쇼핑, 명품",
   "/sights/amerikamura": "빈티지, 구제 샵, 빈티지 샵, 구제 옷",
@@ -28,7 +28,7 @@ export const PLACE_KEYWORDS: Record<string, string> = {
   "/sights/rinku-outlets": "아울렛, 아웃렛",
   "/sights/nara-park": "사슴, 사슴 먹이, 사슴 센베",
   "/sights/bamboo-grove": "아라시야마",
-  "/sights/koshien": "야구장, 한신 타이거스, 야구, 야구 직관",
+  "/sights/koshien": "야구장, 한신 타이거스, 야구, 야구 직관, 한신 경기",
   "/sights/science-museum": "아이 체험, 실내 놀거리, 아이랑 실내",
   "/sights/fushimi-inari": "후시미 이나리",
   "/sights/grand-front": "우메다 쇼핑",
