@@ -112,8 +112,11 @@ test("a request for disposal ranks a product's waste item first", () => {
   expect(searchBundledContent("란도셀 버리기")[0].kind).toBe("waste");
 });
 
-test("an unlisted kind of venue links to Places by its ending", () => {
-  expect(listHrefs("캠핑장")[0]).toBe("/places?q=캠핑장");
+test.each([
+  ["캠핑장", "/places?q=캠핑장"],
+  ["숙소 추천", "/places?q=숙소"],
+])("the unlisted kind of venue in %s links to Places", (query, expected) => {
+  expect(listHrefs(query)[0]).toBe(expected);
 });
 
 test("a request for advice links to the question board", () => {

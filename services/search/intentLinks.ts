@@ -93,6 +93,17 @@ function joinTerms(query: string, terms: QueryTerm[]): string {
     .join("");
 }
 
+/** Scores the link to Places by wording alone, for a query without any of its listed words. */
+function getUnlistedPlaceScore(queryKey: string, terms: QueryTerm[]): number {
+  if (VENUE_ENDING.test(terms.map(({ word }) => word).join(""))) return SCORES.suggestion;
+  return LOCATION_QUESTION.test(queryKey) ? SCORES.weak : 0;
+}
+
+function getMatchType(score: number): RankedMatch["type"] {
+  if (score === SCORES.suggestion) return "partial";
+  return score < SCORES.onlyTopic ? "loose" : "exact";
+}
+
 /** Returns links that forward `query` to Places, a board or the exchange calculator, if it is meant for one. */
 export function findIntentLinks(query: string, terms: QueryTerm[]): RankedMatch[] {
   const queryKey = getSearchKey(query);
@@ -110,7 +121,7 @@ export function findIntentLinks(query: string, terms: QueryTerm[]): RankedMatch[
     if (endsWithMarker || findTerms([...markers, ...strongTopics]).length > 0) return SCORES.strong;
     const topicTerms = findTerms(mainTerms.length === 1 ? [...topics, ...products] : topics);
     if (topicTerms.length === 0)
-      return target === "places" && LOCATION_QUESTION.test(queryKey) ? SCORES.weak : 0;
+      return target === "places" ? getUnlistedPlaceScore(queryKey, terms) : 0;
     if (terms.length === 1) return SCORES.onlyTopic;
     // 호텔 청소 알바 is a kind of job, and 알바 휴게시간 a question about one.
     if (topicTerms.at(-1) === mainTerms.at(-1)) return SCORES.lastTopic;
@@ -126,16 +137,11 @@ export function findIntentLinks(query: string, terms: QueryTerm[]): RankedMatch[
   const matches = TARGETS.flatMap((target): RankedMatch[] => {
     const score = getScore(target);
     if (score === 0) return [];
-    const type = score < SCORES.onlyTopic ? "loose" : "exact";
-    return [{ item: createTargetItem(target, forwardedQuery), type, score }];
+    return [{ item: createTargetItem(target, forwardedQuery), type: getMatchType(score), score }];
   });
   if (matches.length === 0 && TRADE_ENDING.test(queryKey)) {
     const item = createTargetItem("trade", forwardedQuery);
     matches.push({ item, type: "exact", score: SCORES.strong });
-  }
-  if (matches.length === 0 && VENUE_ENDING.test(forwardedQuery.replaceAll(" ", ""))) {
-    const item = createTargetItem("places", forwardedQuery);
-    matches.push({ item, type: "partial", score: SCORES.suggestion });
   }
   if (ADVICE_REQUEST.test(queryKey)) {
     const item = createTargetItem("qa", forwardedQuery);
