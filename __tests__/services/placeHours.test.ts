@@ -57,6 +57,22 @@ describe("the hours form", () => {
     ]);
   });
 
+  test("inserts the break of an overnight range before midnight", () => {
+    expect(insertBreak({ opens: "18:00", closes: "05:00" })).toEqual([
+      { opens: "18:00", closes: "22:00" },
+      { opens: "23:00", closes: "05:00" },
+    ]);
+  });
+
+  test("says where to enter a reopening after midnight", () => {
+    const ranges = [
+      { opens: "18:00", closes: "23:30" },
+      { opens: "00:30", closes: "05:00" },
+    ];
+    const draft = { ...createHoursDraft(null), schedules: [{ days: ["fri"], ranges }] };
+    expect(hoursDraftSchema.safeParse(draft).error.issues[0].message).toContain("다음 요일");
+  });
+
   test("refuses a schedule without days", () => {
     const draft = createHoursDraft(HOURS);
     const schedules = toggleScheduleDay(draft.schedules, 1, "sat");

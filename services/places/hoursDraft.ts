@@ -29,6 +29,10 @@ export interface HoursDraft extends Record<(typeof SPECIAL_DAYS)[number], Specia
 }
 
 export const DEFAULT_RANGE: TimeRange = { opens: "10:00", closes: "19:00" };
+/** 22:00. A period belongs to the day on which it opens, so a break must end before midnight. */
+const LATEST_BREAK_START = 22 * 60;
+const OVERNIGHT_BREAK_ERROR =
+  "이른 시간부터 넣어 주세요. 자정이 지나 다시 여는 시간은 다음 요일에 넣어요";
 
 function parseMinutes(time: string): number {
   const [hour = 0, minute = 0] = time.split(":").map(Number);
@@ -48,7 +52,8 @@ function toTimeRange({ opens, closes }: Period): TimeRange {
 /** Splits `range` around a one-hour break near its middle, which the member then adjusts. */
 export function insertBreak(range: TimeRange): TimeRange[] {
   const { opens, closes } = toPeriod(range);
-  const breakStart = Math.floor((opens + closes) / 2 / 60) * 60;
+  const middle = Math.floor((opens + closes) / 2 / 60) * 60;
+  const breakStart = opens < LATEST_BREAK_START ? Math.min(middle, LATEST_BREAK_START) : middle;
   return [
     { opens, closes: breakStart },
     { opens: breakStart + 60, closes },
@@ -103,6 +108,11 @@ function getDayValue(draft: HoursDraft, day: ScheduleDay): OpeningHours["holiday
   return { closed: [], regular: "regular" as const, unknown: null }[draft[day]];
 }
 
+/** Whether a range opens earlier than the one before it, which means on the next day. */
+function hasOvernightBreak({ ranges }: Schedule): boolean {
+  return ranges.some(({ opens }, index) => opens < (ranges[index - 1]?.opens ?? ""));
+}
+
 /** Parses an `HoursDraft` into opening hours. Every error is reported at `schedules`. */
 export const hoursDraftSchema = z.custom<HoursDraft>().transform((draft, context): OpeningHours => {
   const entries = SCHEDULE_DAYS.map((day) => [day, getDayValue(draft, day)]);
@@ -110,7 +120,9 @@ export const hoursDraftSchema = z.custom<HoursDraft>().transform((draft, context
   const hasDays =
     draft.schedules.length > 0 && draft.schedules.every(({ days }) => days.length > 0);
   if (data && hasDays) return data;
-  const message = error?.issues[0]?.message ?? "영업시간마다 요일을 하나 이상 골라 주세요";
+  const message = draft.schedules.some(hasOvernightBreak)
+    ? OVERNIGHT_BREAK_ERROR
+    : (error?.issues[0]?.message ?? "영업시간마다 요일을 하나 이상 골라 주세요");
   context.addIssue({ code: "custom", path: ["schedules"], message });
   return z.NEVER;
 });
