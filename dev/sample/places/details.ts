@@ -19,7 +19,7 @@ export const SAMPLE_DETAILS: Record<string, Partial<PlaceContent>> = {
     name_ja: "ヘア モトゥンイ", hours_text: "펌은 18:00까지 접수해요",
     opening_hours: { ...createHours([WEEKDAYS, "10:00-20:00"], [["mon", "year_end"]]), holiday: "regular" },
     prices: [{ name: "커트", yen: 4400 }, { name: "디지털 펌", yen: 13200 }, { name: "앞머리 정리", yen: 0 }],
-    website_url: "https://example.com", booking_url: "https://example.com/reserve",
+    website_url: "https://example.com", booking_url: "https://example.com/reserve", instagram: "maido.sample.salon",
   },
   "솔잎 치과": {
     name_ja: "ソルリプ歯科", departments: ["dentistry"], hours_text: "예약한 분을 먼저 진료해요",
