@@ -5,8 +5,8 @@ export function createLazy<Value>(createValue: () => Value): () => Value {
 }
 
 /** Keeps each result of `convert`, so its inputs must be a bounded set, such as the syllables. */
-export function memoize(convert: (input: string) => string): (input: string) => string {
-  const results = new Map<string, string>();
+export function memoize<Result>(convert: (input: string) => Result): (input: string) => Result {
+  const results = new Map<string, Result>();
   return (input) => {
     let result = results.get(input);
     if (result === undefined) {

@@ -1,6 +1,6 @@
 import type { Spelling } from "@/content/glossary/spellings";
 import { toKeyText, WORD_BREAK } from "@/contract/matching";
-import { createLazy } from "@/contract/memoize";
+import { createLazy, memoize } from "@/contract/memoize";
 
 const POSITION_SCORES = { whole: 1, word: 0.8, wordStart: 0.64, midWord: 0.5 };
 /** The share of a score that depends on how much of the field the match covers. */
@@ -69,6 +69,7 @@ export function createFieldIndex(
   const texts = allText.split("\n");
   const getTextOffsets = createLazy(() => listLineOffsets(allText));
   const allKeys = toKeyText(allText).replaceAll(" ", "");
+  const keys = allKeys.split("\n");
   const keyOffsets = listLineOffsets(allKeys);
   const wordsByField = new Array<string | undefined>(fields.length);
   /** In order of last use. */
@@ -79,16 +80,23 @@ export function createFieldIndex(
     return (wordsByField[index] ??= ` ${toKeyText(text.replace(WORD_BREAKS, " "))} `);
   }
 
-  /** Returns the indexes of the fields whose search key contains `key`. */
-  function findFields(key: string): number[] {
+  const findFieldsWithCharacter = memoize((character): number[] => {
     const indexes = [];
-    let offset = allKeys.indexOf(key);
+    let offset = allKeys.indexOf(character);
     while (offset !== -1) {
       const index = findLineIndex(keyOffsets, offset);
       indexes.push(index);
-      offset = allKeys.indexOf(key, keyOffsets[index + 1]);
+      offset = allKeys.indexOf(character, keyOffsets[index + 1]);
     }
     return indexes;
+  });
+
+  /** Returns the indexes of the fields whose search key contains `key`. */
+  function findFields(key: string): number[] {
+    const withFirst = findFieldsWithCharacter(key.charAt(0));
+    const withLast = findFieldsWithCharacter(key.slice(-1));
+    const candidates = withFirst.length < withLast.length ? withFirst : withLast;
+    return candidates.filter((index) => (keys[index] as string).includes(key));
   }
 
   /** Returns 1 for a match of `matchLength` characters that is the whole field. */
@@ -106,8 +114,12 @@ export function createFieldIndex(
   /** The completion of a first syllable has no key to look up, so its `pattern` scans all text. */
   function scoreWordStarts(pattern: string): Scores {
     const scores: Scores = new Map();
-    for (const match of allText.matchAll(new RegExp(pattern, "gu"))) {
-      const index = findLineIndex(getTextOffsets(), match.index + match[0].length - 1);
+    const textOffsets = getTextOffsets();
+    const regExp = new RegExp(pattern, "gu");
+    while (regExp.test(allText)) {
+      const index = findLineIndex(textOffsets, regExp.lastIndex - 1);
+      // A second match in the field would score the same.
+      regExp.lastIndex = textOffsets[index + 1] as number;
       const { itemIndex, weight } = fields[index] as Field;
       raiseScore(
         scores,
