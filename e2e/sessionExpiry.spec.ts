@@ -12,7 +12,15 @@ test.beforeEach(async ({ openApp, server }) => {
   phone = await openApp("/compose", { as: member });
   await phone.field("제목").fill(TITLE);
   await phone.field("내용").fill("한국어가 되는 곳이면 좋겠어요");
-  await member.call(endSession);
+  // Ended earlier, the session's closing chat socket could open the sign-in screen before the tap.
+  await phone.page.route(
+    "**/api/posts",
+    async (route) => {
+      await member.call(endSession);
+      await route.continue();
+    },
+    { times: 1 },
+  );
   await phone.tap("등록");
   await phone.field("이메일").waitFor();
 });
