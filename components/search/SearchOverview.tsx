@@ -3,6 +3,7 @@ import { memo, type ReactNode, useMemo } from "react";
 import { PostRow } from "@/components/community/PostRow";
 import { LinkRow } from "@/components/navigation/LinkRow";
 import { PlaceRow } from "@/components/places/PlaceRow";
+import { Footnote } from "@/components/ui/Footnote";
 import { GroupedList } from "@/components/ui/GroupedList";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
@@ -30,6 +31,11 @@ interface ListSection {
   id: string;
   element: ReactNode;
 }
+
+const PARTIAL_MATCH_NOTE: ListSection = {
+  id: "partialMatchNote",
+  element: <Footnote>아래는 검색어와 꼭 맞지는 않는 비슷한 결과예요</Footnote>,
+};
 
 /** Complete matches are listed above the near spellings, and partial ones below. */
 type Position = "above" | "below";
@@ -98,6 +104,7 @@ export const SearchOverview = memo(function SearchOverview({
       const element = <NearSpellings spellings={spellings} onSelect={onChangeQuery} />;
       sections.push({ id: "nearSpellings", element });
     }
+    if (bundledSections.below.length > 0) sections.push(PARTIAL_MATCH_NOTE);
     sections.push(...bundledSections.below, ...listRemoteSections(query, remote, "below"));
   }
 
