@@ -2,11 +2,15 @@ import type { Spelling } from "@/content/glossary/spellings";
 import { toKeyText, WORD_BREAK } from "@/contract/matching";
 import { createLazy, memoize } from "@/contract/memoize";
 
+import { groupByNumber } from "./grouping";
+
 const POSITION_SCORES = { whole: 1, word: 0.8, wordStart: 0.64, midWord: 0.5 };
 /** The share of a score that depends on how much of the field the match covers. */
 const COVERAGE_SHARE = 0.05;
 /** A keystroke changes one word of a query, so the scores of its other spellings are reused. */
 const MAX_CACHED_SPELLING_COUNT = 200;
+/** With more candidates, indexing their fields costs as much as scanning all. */
+const MAX_CANDIDATE_COUNT = 50;
 const WORD_BREAKS = new RegExp(WORD_BREAK, "gu");
 
 export interface Field {
@@ -20,8 +24,8 @@ export interface Field {
 export type Scores = Map<number, number>;
 
 export interface FieldIndex {
-  /** Raises each item's entry in `scores` to its best match of `spelling`. */
-  addScores(scores: Scores, spelling: Spelling): void;
+  /** Raises each item's entry in `scores` to its best match of `spelling`. It may skip items outside `candidates`. */
+  addScores(scores: Scores, spelling: Spelling, candidates?: Scores): void;
 }
 
 function raiseScore(scores: Scores, itemIndex: number, score: number): void {
@@ -71,6 +75,7 @@ export function createFieldIndex(
   const allKeys = toKeyText(allText).replaceAll(" ", "");
   const keys = allKeys.split("\n");
   const keyOffsets = listLineOffsets(allKeys);
+  const getFieldsByItem = createLazy(() => groupByNumber(fields, ({ itemIndex }) => itemIndex));
   const wordsByField = new Array<string | undefined>(fields.length);
   /** In order of last use. */
   const scoresByPattern = new Map<string, Scores>();
@@ -130,7 +135,7 @@ export function createFieldIndex(
     return scores;
   }
 
-  function scoreItems({ key, pattern, literalPosition }: Spelling): Scores {
+  function scoreItems({ key, pattern, literalPosition, isWholeWord }: Spelling): Scores {
     if (key === "") return scoreWordStarts(pattern);
     let regExp: RegExp | undefined;
 
@@ -138,7 +143,8 @@ export function createFieldIndex(
       const text = texts[index] as string;
       if (literalPosition && text.includes(key))
         return literalPosition === "anywhere" || getWords(index).includes(` ${key}`);
-      regExp ??= new RegExp(pattern, "u");
+      // A whole syllable's pattern has no astral characters, and runs faster without Unicode mode.
+      regExp ??= new RegExp(pattern, isWholeWord ? "" : "u");
       return regExp.test(text);
     }
 
@@ -163,7 +169,18 @@ export function createFieldIndex(
     return scores;
   }
 
-  function addScores(scores: Scores, spelling: Spelling): void {
+  /** One character occurs in thousands of fields, so it is faster to index the few candidates' own. */
+  function addCandidateScores(scores: Scores, spelling: Spelling, candidates: Scores): void {
+    const candidateFields = [...candidates.keys()].flatMap(
+      (index) => getFieldsByItem()[index] ?? [],
+    );
+    createFieldIndex(candidateFields, convertText).addScores(scores, spelling);
+  }
+
+  function addScores(scores: Scores, spelling: Spelling, candidates?: Scores): void {
+    if (candidates?.size === 0) return;
+    if (candidates && candidates.size <= MAX_CANDIDATE_COUNT && spelling.key.length <= 1)
+      return addCandidateScores(scores, spelling, candidates);
     getCachedScores(spelling).forEach((score, itemIndex) =>
       raiseScore(scores, itemIndex, score * spelling.similarity),
     );

@@ -33,7 +33,7 @@ export function createSearchIndex<Item>(
   getFields: (item: Item) => SearchFields,
   weights: Partial<FieldWeights> = {},
 ): SearchIndex<Item> {
-  const { scoreTerm, warmUpSteps } = createTermScorer(items, getFields, weights);
+  const { scoreTerm, scoreAllTerms, warmUpSteps } = createTermScorer(items, getFields, weights);
 
   function search(query: string): SearchMatch<Item>[] {
     const matches = new Map<number, SearchMatch<Item>>();
@@ -47,12 +47,12 @@ export function createSearchIndex<Item>(
     }
 
     const exactTermLists = listExactTermLists(query);
-    for (const terms of exactTermLists) addMatches("exact", terms.map(scoreTerm));
+    for (const terms of exactTermLists) addMatches("exact", scoreAllTerms(terms));
 
     // The last syllable counts as incomplete only without a match, so 가스 doesn't return 가습기.
     if (matches.size === 0) {
       for (const terms of exactTermLists)
-        addMatches("loose", completeLastTerm(terms).map(scoreTerm));
+        addMatches("loose", scoreAllTerms(completeLastTerm(terms)));
     }
 
     const looseTerms = matches.size < MIN_EXACT_MATCH_COUNT ? getLooseTerms(query) : [];

@@ -4,6 +4,7 @@ import { splitQuery } from "@/contract/matching";
 import { createLazy } from "@/contract/memoize";
 
 import { type BundledItem, getItemFields } from "./bundledItem";
+import { groupByNumber } from "./grouping";
 import { toJamo } from "./notations";
 
 /** In jamo or letters. A shorter word is one edit away from too many others. */
@@ -24,7 +25,6 @@ interface SpellingIndex {
 
 /** Whether one insertion, deletion, substitution or transposition turns `a` into `b`. */
 function isOneEditApart(a: string, b: string): boolean {
-  if (Math.abs(a.length - b.length) > 1) return false;
   let start = 0;
   while (start < a.length && a[start] === b[start]) start++;
   let [endA, endB] = [a.length, b.length];
@@ -53,14 +53,18 @@ function countWords(items: readonly BundledItem[]): Map<string, WordEntry> {
 /** Indexes the words of the names and aliases of `items`, on first use. */
 export function createSpellingIndex(items: readonly BundledItem[]): SpellingIndex {
   const getEntries = createLazy(() => countWords(items));
+  const getEntriesByLength = createLazy(() =>
+    groupByNumber(getEntries().values(), ({ keystrokes }) => keystrokes.length),
+  );
 
   function listNearWords(word: string): string[] {
     const entries = getEntries();
     const keystrokes = toJamo(word);
     if (keystrokes.length < MIN_KEYSTROKE_COUNT) return [];
     if (entries.has(word) || isKnownForm(word) || isStopWord(word)) return [];
-    const nearWords = [...entries.values()]
-      .filter((entry) => isOneEditApart(keystrokes, entry.keystrokes))
+    const nearWords = getEntriesByLength()
+      .slice(keystrokes.length - 1, keystrokes.length + 2)
+      .flatMap((group) => group.filter((entry) => isOneEditApart(keystrokes, entry.keystrokes)))
       .sort((a, b) => b.count - a.count)
       .map((entry) => entry.word);
     // A suffix has one syllable, or more after a long word: 환전소, 자격외활동허가증.
@@ -78,6 +82,6 @@ export function createSpellingIndex(items: readonly BundledItem[]): SpellingInde
         ),
       );
     },
-    warmUpSteps: [getEntries],
+    warmUpSteps: [getEntriesByLength],
   };
 }

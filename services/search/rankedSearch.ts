@@ -47,7 +47,7 @@ function weighWords(words: string[]): number {
 
 /** Creates a search that ranks `items` of different kinds against each other. See docs/search-home.md. */
 export function createRankedIndex(items: readonly BundledItem[]): RankedIndex {
-  const { scoreTerm, warmUpSteps } = createTermScorer(items, getItemFields);
+  const { scoreTerm, scoreAllTerms, warmUpSteps } = createTermScorer(items, getItemFields);
 
   /** Returns the page of `need` that lacks the fewest of the other `words`. */
   function findNeedPage(
@@ -85,7 +85,7 @@ export function createRankedIndex(items: readonly BundledItem[]): RankedIndex {
     }
 
     function addCompleteMatches(type: MatchType, terms: QueryTerm[], weight = 1): void {
-      const scoresByTerm = terms.map(scoreTerm);
+      const scoresByTerm = scoreAllTerms(terms);
       intersectScores(scoresByTerm).forEach((score, index) => {
         const { kind } = items[index] as BundledItem;
         const isScattered =

@@ -36,6 +36,8 @@ export type FieldWeights = Record<FieldKind, number>;
 
 interface TermScorer {
   scoreTerm(term: QueryTerm): Scores;
+  /** For a query that needs all of `terms`. A term's scores may omit the items that lack an earlier one. */
+  scoreAllTerms(terms: QueryTerm[]): Scores[];
   warmUpSteps: (() => void)[];
 }
 
@@ -63,15 +65,24 @@ export function createTermScorer<Item>(
   const getSoundIndex = createLazy(() => createFieldIndex(getNames(), toSoundText));
   const getRomajiIndex = createLazy(() => createFieldIndex(getNames(), toLooseRomaji));
 
-  function scoreTerm({ word, spellings, soundKeys = [] }: QueryTerm): Scores {
+  function scoreCandidates(
+    { word, spellings, soundKeys = [] }: QueryTerm,
+    candidates?: Scores,
+  ): Scores {
     const scores: Scores = new Map();
-    for (const spelling of spellings) getWrittenIndex().addScores(scores, spelling);
+    for (const spelling of spellings) getWrittenIndex().addScores(scores, spelling, candidates);
     for (const spelling of listInitialsSpellings(word))
-      getInitialsIndex().addScores(scores, spelling);
+      getInitialsIndex().addScores(scores, spelling, candidates);
     for (const spelling of soundKeys.map(createSoundSpelling))
       getSoundIndex().addScores(scores, spelling);
     for (const spelling of listRomajiSpellings(word)) getRomajiIndex().addScores(scores, spelling);
     return scores;
+  }
+
+  function scoreAllTerms(terms: QueryTerm[]): Scores[] {
+    const scoresByTerm: Scores[] = [];
+    for (const term of terms) scoresByTerm.push(scoreCandidates(term, scoresByTerm.at(-1)));
+    return scoresByTerm;
   }
 
   // In the order in which typing needs them.
@@ -83,5 +94,5 @@ export function createTermScorer<Item>(
     getSoundIndex,
     getRomajiIndex,
   ];
-  return { scoreTerm, warmUpSteps };
+  return { scoreTerm: (term) => scoreCandidates(term), scoreAllTerms, warmUpSteps };
 }

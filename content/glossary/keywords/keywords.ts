@@ -1,3 +1,5 @@
+import { memoize } from "@/contract/memoize";
+
 import { GUIDE_KEYWORDS } from "./guides";
 import { JAPANESE_KEYWORDS } from "./japanese";
 import { PLACE_KEYWORDS } from "./places";
@@ -14,6 +16,6 @@ export const KEYWORDS_BY_HREF: Record<string, string> = {
   ...JAPANESE_KEYWORDS,
 };
 
-export function listKeywords(href: string): string[] {
-  return KEYWORDS_BY_HREF[href]?.split(", ") ?? [];
-}
+export const listKeywords = memoize(
+  (href): readonly string[] => KEYWORDS_BY_HREF[href]?.split(", ") ?? [],
+);
