@@ -1,4 +1,5 @@
 import { defineConfig } from "@playwright/test";
+import { availableParallelism } from "node:os";
 
 import { chromiumOptions } from "./dev/chromium";
 
@@ -6,7 +7,8 @@ export default defineConfig({
   testDir: "e2e",
   globalSetup: "./e2e/support/exportPreview.ts",
   fullyParallel: true,
-  workers: "100%",
+  // "100%" would also count the cores that this process may not use.
+  workers: availableParallelism(),
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   timeout: 90_000,
