@@ -3,7 +3,10 @@ import type { z } from "zod";
 
 import type { listPosts } from "@/contract/posts";
 import type { Context } from "@/server/context";
-import { createStatementCache } from "@/server/infrastructure/database/preparedStatements";
+import {
+  createStatementCache,
+  type Statement,
+} from "@/server/infrastructure/database/preparedStatements";
 import { toJsonPage } from "@/server/infrastructure/http/paging";
 
 import { createBoardList } from "./boardList";
@@ -52,7 +55,7 @@ export function createPostReader({ db, clock }: Context): PostReader {
     const matches = await postSearch.findMatches({ q, partition: board, cursor }, (search) => {
       const buildQuery = (): ReturnType<typeof selectNewestPosts> =>
         selectNewestPosts(db, search.buildCondition(and(isPostLiveFor(READER_PARAM), filter)));
-      const statement = filter
+      const statement: Statement<SummaryRow> = filter
         ? buildQuery()
         : getSearchStatement(`search_posts_${search.variant}`, buildQuery);
       return statement.execute({ ...search.values, reader });
