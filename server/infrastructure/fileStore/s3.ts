@@ -5,6 +5,8 @@ import { checkDirectoryWritable } from "./directory";
 import type { FileStore } from "./store";
 
 const REQUEST_TIMEOUT_MS = 20_000;
+/** For each page of a listing. After a database restart, every query waits for two listings. */
+const LIST_TIMEOUT_MS = 2000;
 const PROBE_KEY = "health-check";
 /** Stores charge for each write, and anyone can request `/health`. */
 const PROBE_INTERVAL_MS = 15_000;
@@ -19,6 +21,7 @@ interface S3Bucket {
 
 export function createS3Store(bucket: S3Bucket): FileStore {
   const client = new S3mini({ ...bucket, requestAbortTimeout: REQUEST_TIMEOUT_MS });
+  const listClient = new S3mini({ ...bucket, requestAbortTimeout: LIST_TIMEOUT_MS });
   const temporaryDirectory = tmpdir();
   let probe: { result: Promise<void>; expiresAt: number } | undefined;
 
@@ -45,7 +48,7 @@ export function createS3Store(bucket: S3Bucket): FileStore {
     },
     async listFiles(directory) {
       const prefix = `${directory}/`;
-      const objects = await client.listObjects("/", prefix);
+      const objects = await listClient.listObjects("/", prefix);
       if (!objects) throw new Error(`The bucket at ${bucket.endpoint} does not exist.`);
       return objects.map(({ Key }) => Key.slice(prefix.length));
     },
