@@ -94,7 +94,9 @@ function parseRecord({ cells, lineNumber, header }: CsvRow<Header>): AddressReco
     );
   }
   const town = getCell("town") + getCell("subdivision");
-  if (!town) return undefined;
+  // In a block-level file, a row without a block would replace its city's town-level points.
+  const lacksBlock = header.indexes.block >= 0 && !getCell("block");
+  if (!town || lacksBlock) return undefined;
   return {
     ...point,
     city,
