@@ -43,7 +43,9 @@ export function resolveConflicts(
   const unseenFields = Object.entries(field_revisions)
     .filter(([, revision]) => revision > change.revision && revision !== receiptRevision)
     .map(([name]) => name);
-  if (!value) return unseenFields.length > 0 ? undefined : change;
+  const hasSeenCopy = (field_revisions.conflict_copy ?? 0) <= change.revision;
+  const hasUnseenValue = unseenFields.length > 0 || (!!storedValue?.conflict_copy && !hasSeenCopy);
+  if (!value) return hasUnseenValue ? undefined : change;
   if (!storedValue) return change;
 
   const changedFields = addLinkedFields(change.changed_fields, collection);
@@ -56,7 +58,6 @@ export function resolveConflicts(
   const newCopy = Object.fromEntries(
     addLinkedFields(conflictingFields, collection).map((name) => [name, storedValue[name]]),
   );
-  const hasSeenCopy = (field_revisions.conflict_copy ?? 0) <= change.revision;
   const clearsCopy = changedFields.includes("conflict_copy") && !value.conflict_copy;
   const copyChanges = updateCopies(storedValue, newCopy, hasSeenCopy && clearsCopy);
   return {
