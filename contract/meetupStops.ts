@@ -44,3 +44,9 @@ export function findMeetupChange(
 export function applyMeetupChange(stop: Stop, change: MeetupChange): Stop {
   return { ...stop, time: null, meetup: null, ...change.update };
 }
+
+/** `stop` as others read it. If the meetup is off that day, its memo says why. */
+export function toSharedStop(stop: Stop, change: MeetupChange | undefined): Stop {
+  if (!change) return stop;
+  return { ...applyMeetupChange(stop, change), memo: change.update ? stop.memo : change.message };
+}

@@ -39,7 +39,7 @@ const sharedPlanSchema = z.object({
   title: z.string(),
   start_date: z.string(),
   hotel: locationSchema.nullable(),
-  /** A stop's `memo` is empty unless the owner includes memos. */
+  /** A stop's `memo` is empty unless the owner includes memos, or says why its meetup is off. */
   days: z.array(
     z.object({
       date: z.string(),

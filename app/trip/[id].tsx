@@ -24,7 +24,6 @@ import { confirmAndDeleteTrip } from "@/hooks/trips/tripActions";
 import { useTrip } from "@/hooks/trips/useTrips";
 import { useTripSchedule } from "@/hooks/trips/useTripSchedule";
 import { useLastDefined } from "@/hooks/ui/useLastDefined";
-import { formatPlanText } from "@/services/planner/plans";
 import { describeTrip, formatTripSummary, type SavedTrip } from "@/services/trips/tripDays";
 import { editTrip } from "@/stores/trips/trips";
 
@@ -92,7 +91,7 @@ function TripOverview({ trip, onOpenForm, onDeleted }: TripOverviewProps): React
         <ShareSheet
           kind="trip"
           id={trip.id}
-          text={days.map(({ plan }) => formatPlanText(plan)).join("\n\n")}
+          plans={days.map(({ plan }) => plan)}
           onClose={() => setIsSharing(false)}
         />
       )}

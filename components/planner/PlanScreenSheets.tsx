@@ -4,7 +4,6 @@ import { MoveStopSheet } from "@/components/trips/MoveStopSheet";
 import type { PlanHeader, Stop } from "@/contract/plans";
 import { restorePlanIfDeleted } from "@/hooks/planner/planActions";
 import type { SavedPlan } from "@/hooks/planner/usePlans";
-import { formatPlanText } from "@/services/planner/plans";
 import { editPlan } from "@/stores/planner/planner";
 
 import { PlanSheet } from "./PlanSheet";
@@ -52,7 +51,7 @@ export function PlanScreenSheets({ plan, openSheet, onClose }: PlanScreenSheetsP
         <ShareSheet
           kind={tripDay ? "trip" : "plan"}
           id={tripDay?.trip.id ?? id}
-          text={formatPlanText(plan)}
+          plans={[plan]}
           onClose={onClose}
         />
       );

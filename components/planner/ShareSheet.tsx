@@ -4,25 +4,35 @@ import type { ReactNode } from "react";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
+import { toSharedStop } from "@/contract/meetupStops";
+import type { Plan } from "@/contract/plans";
 import type { ShareKind } from "@/contract/planShares";
 import { useAccount } from "@/hooks/account/useAccount";
 import { useFeed } from "@/hooks/api/useFeed";
+import { useMeetupChanges } from "@/hooks/planner/useMeetupChanges";
 import { shareText } from "@/hooks/ui/shareText";
+import { formatPlanText } from "@/services/planner/plans";
 
 import { ShareLinkControls } from "./ShareLinkControls";
 
 interface ShareSheetProps {
   kind: ShareKind;
   id: string;
-  /** The plan or trip as plain text. */
-  text: string;
+  /** The days to send as plain text. */
+  plans: Plan[];
   onClose(): void;
 }
 
-export function ShareSheet({ kind, id, text, onClose }: ShareSheetProps): ReactNode {
+export function ShareSheet({ kind, id, plans, onClose }: ShareSheetProps): ReactNode {
   const router = useRouter();
   const account = useAccount();
   const canShareLinks = useFeed("config").value?.public_url !== null;
+  const meetupChanges = useMeetupChanges(plans);
+
+  function formatCurrentPlan(plan: Plan): string {
+    const stops = plan.stops.map((stop) => toSharedStop(stop, meetupChanges.get(stop.id)));
+    return formatPlanText({ ...plan, stops });
+  }
 
   // This sheet is a window overlay, which would cover the system's share sheet.
   function closeAndSend(message: string): void {
@@ -43,7 +53,7 @@ export function ShareSheet({ kind, id, text, onClose }: ShareSheetProps): ReactN
         kind="neutral"
         icon="document"
         label="글로 보내기 (메모 포함)"
-        onPress={() => closeAndSend(text)}
+        onPress={() => closeAndSend(plans.map(formatCurrentPlan).join("\n\n"))}
       />
     </Sheet>
   );

@@ -31,7 +31,7 @@ interface StopListProps {
 export function StopList({ plan, header, onEdit, onMoveToDay }: StopListProps): ReactNode {
   const { id, stops, tripDay } = plan;
   const pagePadding = usePagePadding();
-  const meetupChanges = useMeetupChanges(plan);
+  const meetupChanges = useMeetupChanges([plan]);
   const [panGesture] = useState(() => Gesture.Pan().activeOffsetY([-PAN_OFFSET, PAN_OFFSET]));
   // The first day starts at the airport or a station instead.
   const hotel = tripDay && tripDay.dayIndex > 0 ? tripDay.trip.hotel : undefined;

@@ -44,8 +44,11 @@ export function StopSheet({ plan, stop, onClose }: StopSheetProps): ReactNode {
     schema: stopFieldsSchema,
     onSubmit(changes, values) {
       restorePlanIfDeleted(plan);
+      // Against an outdated `meetup`, a new time could pass for the meetup's own and be replaced.
+      const meetupFields = stop?.meetup && "time" in changes && { meetup: stop.meetup };
       if (!stop && canAddStops(plan, 1)) addStop(plan.id, addPinByName(values));
-      else if (!stop || !saveStop(plan.id, stop, changes)) return showToast(STOP_LIMIT_MESSAGE);
+      else if (!stop || !saveStop(plan.id, stop, { ...changes, ...meetupFields }))
+        return showToast(STOP_LIMIT_MESSAGE);
       onClose();
     },
   });

@@ -8,11 +8,13 @@ import { useConnection } from "@/providers/ConnectionProvider";
 import { getQueryKey } from "@/services/api/cache";
 import { getFailureCode } from "@/services/api/failure";
 
-/** Fetches the meetups that stops of `plan` were made from, and returns their changes by stop id. */
-export function useMeetupChanges(plan: Plan | undefined): Map<string, MeetupChange> {
+/** Fetches the meetups that stops of `plans` were made from, and returns their changes by stop id. */
+export function useMeetupChanges(plans: readonly Plan[]): Map<string, MeetupChange> {
   const { api } = useConnection();
   const isFocused = useDeferredFocus();
-  const postIds = [...new Set(plan?.stops.flatMap(({ meetup }) => meetup?.post_id ?? []))];
+  const postIds = [
+    ...new Set(plans.flatMap(({ stops }) => stops).flatMap(({ meetup }) => meetup?.post_id ?? [])),
+  ];
   const queries = useQueries({
     queries: postIds.map((id) => ({
       queryKey: getQueryKey(getPost, { params: { id } }),
@@ -22,12 +24,13 @@ export function useMeetupChanges(plan: Plan | undefined): Map<string, MeetupChan
   });
 
   const changes = new Map<string, MeetupChange>();
-  if (!plan) return changes;
-  for (const stop of plan.stops) {
-    const query = stop.meetup && queries[postIds.indexOf(stop.meetup.post_id)];
-    const post = query?.error && getFailureCode(query.error) === "not_found" ? null : query?.data;
-    const change = post !== undefined && findMeetupChange(stop, plan.date, post);
-    if (change) changes.set(stop.id, change);
+  for (const { date, stops } of plans) {
+    for (const stop of stops) {
+      const query = stop.meetup && queries[postIds.indexOf(stop.meetup.post_id)];
+      const post = query?.error && getFailureCode(query.error) === "not_found" ? null : query?.data;
+      const change = post !== undefined && findMeetupChange(stop, date, post);
+      if (change) changes.set(stop.id, change);
+    }
   }
   return changes;
 }

@@ -25,7 +25,7 @@ interface TodayPlan {
 export function useTodayPlan(): TodayPlan | undefined {
   const nextPlan = useNextPlan();
   const plan = nextPlan?.date === useToday() ? nextPlan : undefined;
-  const meetupChanges = useMeetupChanges(plan);
+  const meetupChanges = useMeetupChanges(plan ? [plan] : []);
   const stops = (plan?.stops ?? []).flatMap((stop) => {
     const change = meetupChanges.get(stop.id);
     if (!change) return stop;

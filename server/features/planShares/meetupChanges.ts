@@ -1,6 +1,6 @@
 import { and } from "drizzle-orm";
 
-import { applyMeetupChange, findMeetupChange } from "@/contract/meetupStops";
+import { findMeetupChange, toSharedStop } from "@/contract/meetupStops";
 import type { Plan } from "@/contract/plans";
 import { posts } from "@/server/features/community/tables";
 import { isPostLiveFor } from "@/server/features/community/visibility";
@@ -9,7 +9,7 @@ import type { Database } from "@/server/infrastructure/database/connection";
 
 type Day = Pick<Plan, "date" | "stops">;
 
-/** Updates each stop made from a meetup. If the meetup is off that day, the stop's memo says why. */
+/** Updates each stop made from a meetup. */
 export async function applyMeetupChanges(db: Database, days: Day[]): Promise<Day[]> {
   const postIds = days.flatMap(({ stops }) => stops).flatMap(({ meetup }) => meetup?.post_id ?? []);
   if (postIds.length === 0) return days;
@@ -25,9 +25,7 @@ export async function applyMeetupChanges(db: Database, days: Day[]): Promise<Day
     stops: stops.map((stop) => {
       if (!stop.meetup) return stop;
       const change = findMeetupChange(stop, date, postsById.get(stop.meetup.post_id) ?? null);
-      if (!change) return stop;
-      const memo = change.update ? stop.memo : change.message;
-      return { ...applyMeetupChange(stop, change), memo };
+      return toSharedStop(stop, change);
     }),
   }));
 }
