@@ -19,7 +19,7 @@ import { useToday } from "@/hooks/ui/useToday";
 import { createExpenseRate } from "@/services/expenses/expenseRate";
 import type { SavedExpense, Traveler } from "@/services/expenses/ledger";
 import { listTripDays, type SavedTrip } from "@/services/trips/tripDays";
-import { updateExpenseRates } from "@/stores/expenses/expenses";
+import { saveTraveler, updateExpenseRates } from "@/stores/expenses/expenses";
 
 /** The day that the screen was opened from, else today, else the time before the trip. */
 function getDefaultDayIndex(
@@ -45,14 +45,24 @@ export default function ExpensesScreen(): ReactNode {
   const ledger = useLedger(id);
   const today = useToday();
   const rate = useFeed("rate").value;
-  const [expenseForm, setExpenseForm] = useState<{ expense?: SavedExpense }>();
+  const [expenseForm, setExpenseForm] = useState<{
+    expense?: SavedExpense;
+    travelers: Traveler[];
+  }>();
   const [travelerForm, setTravelerForm] = useState<{ traveler?: Traveler }>();
 
   useEffect(() => {
     if (rate) updateExpenseRates(ledger.expenses, rate);
   }, [ledger.expenses, rate]);
 
+  function openExpenseForm(expense?: SavedExpense): void {
+    setExpenseForm({ expense, travelers: ledger.travelers });
+  }
+
   function restoreParentIfDeleted(): void {
+    if (trip || plan) return;
+    for (const traveler of expenseForm?.travelers ?? [])
+      saveTraveler(id, traveler.name, traveler.id);
     if (lastTrip) restoreTripIfDeleted(lastTrip);
     if (lastPlan) restorePlanIfDeleted(lastPlan);
   }
@@ -62,12 +72,12 @@ export default function ExpensesScreen(): ReactNode {
       {trip || plan ? (
         <Screen
           title="경비"
-          footer={<Button icon="add" label="경비 추가" onPress={() => setExpenseForm({})} />}
+          footer={<Button icon="add" label="경비 추가" onPress={() => openExpenseForm()} />}
         >
           <ExpenseList
             ledger={ledger}
             isTrip={!!trip}
-            onEditExpense={(expense) => setExpenseForm({ expense })}
+            onEditExpense={openExpenseForm}
             onOpenTravelerForm={(traveler) => setTravelerForm({ traveler })}
           />
         </Screen>
