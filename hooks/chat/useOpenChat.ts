@@ -5,7 +5,7 @@ import { useDevice } from "@/providers/DeviceContext";
 import { useOpenChatStore } from "@/stores/chat/openChat";
 
 /**
- * Marks `chatId` as open while its screen has focus, so that the server holds its pushes. One that
+ * Marks `chatId` as open while its screen has focus, so that the server defers its pushes. One that
  * is sent while the socket is down is hidden.
  */
 export function useOpenChat(chatId: string): void {

@@ -18,10 +18,10 @@ import type { SavedPlan } from "./usePlans";
 
 /** Returns false, and names the limit in a toast, when the plan limit is reached. */
 export function createAndOpenPlan(header: PlanHeader, stops?: readonly StopDraft[]): boolean {
-  const hasRoom = canCreatePlans(1);
-  if (hasRoom) router.navigate(`/plan/${createPlan(header, stops)}`);
+  const isWithinPlanLimit = canCreatePlans(1);
+  if (isWithinPlanLimit) router.navigate(`/plan/${createPlan(header, stops)}`);
   else showToast(PLAN_LIMIT_MESSAGE);
-  return hasRoom;
+  return isWithinPlanLimit;
 }
 
 /** Asks for confirmation first, and resolves to whether the plan was deleted. */

@@ -40,8 +40,8 @@ export function usePlan(id: string): SavedPlan | undefined {
 }
 
 /**
- * All plans on this device, upcoming ones first. It follows the store only while the screen has
- * focus, so the screens under a plan's add nothing to an edit.
+ * All plans on this device, upcoming ones first. It subscribes only while the screen has focus, so
+ * an edit does not re-render the screens under the plan's.
  */
 export function usePlans(): SavedPlan[] {
   const [state, setState] = useState(usePlannerStore.getState);

@@ -14,10 +14,10 @@ const TRIP_LIMIT_MESSAGE = `여행은 ${TRIP_LIMITS.trips}개까지 만들 수 �
 
 /** Returns false, and names the limit in a toast, when a limit is reached. */
 export function createAndOpenTrip(trip: Trip, stopsByDay: StopDraft[][] = []): boolean {
-  const hasRoomForDays = canCreatePlans(stopsByDay.length);
-  const savedTrip = hasRoomForDays && createTrip(trip, stopsByDay);
+  const isWithinPlanLimit = canCreatePlans(stopsByDay.length);
+  const savedTrip = isWithinPlanLimit && createTrip(trip, stopsByDay);
   if (savedTrip) router.navigate(`/trip/${savedTrip.id}`);
-  else showToast(hasRoomForDays ? TRIP_LIMIT_MESSAGE : PLAN_LIMIT_MESSAGE);
+  else showToast(isWithinPlanLimit ? TRIP_LIMIT_MESSAGE : PLAN_LIMIT_MESSAGE);
   return !!savedTrip;
 }
 

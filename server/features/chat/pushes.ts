@@ -98,9 +98,9 @@ export function createPushScheduler(context: Context): () => void {
 
   function handleTimer(dueMs: number): void {
     timersByDueMs.delete(dueMs);
-    latestRun = queueDuePushes(context).catch((error) =>
-      app.log.error({ err: error }, "chat pushes failed"),
-    );
+    latestRun = latestRun
+      .then(() => queueDuePushes(context))
+      .catch((error) => app.log.error({ err: error }, "chat pushes failed"));
   }
 
   return () => {

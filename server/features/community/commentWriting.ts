@@ -98,7 +98,7 @@ export async function addComment(tx: Database, comment: NewComment, now: Date): 
 
   const countUpdate = sql`update ${posts} set comment_count = comment_count + 1 where id = ${post_id}`;
   await tx
-    .with(tx.$with("counted", {}).as(countUpdate))
+    .with(tx.$with("count_update", {}).as(countUpdate))
     .insert(comments)
     .values({ ...comment, ...replyFields, created_at: now, updated_at: now });
 

@@ -36,7 +36,7 @@ export function createMemberFinder(db: Database, clock: Clock): MemberFinder {
     .select({
       ...getTableColumns(users),
       session_id: sql<string>`${sessions.id}`.as("session_id"),
-      used: sessions.last_used_at,
+      last_used_at: sessions.last_used_at,
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.user_id))
@@ -58,7 +58,7 @@ export function createMemberFinder(db: Database, clock: Clock): MemberFinder {
     const { member } = await findByTokenHash(digest(token));
     if (!member) return null;
     const now = clock.now();
-    const idle = now.getTime() - member.used.getTime();
+    const idle = now.getTime() - member.last_used_at.getTime();
     if (idle >= MAX_IDLE_MS) return null;
     if (idle >= TOUCH_AFTER_MS) {
       await db
