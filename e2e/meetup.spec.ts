@@ -25,21 +25,45 @@ test("a member waits for a full meetup, is admitted, and adds it to a plan", asy
   await expect(phone.text(/19:00/).first()).toBeVisible();
 });
 
-test("a moved meetup has its new time on Home and in the plan that holds it", async ({
-  openApp,
-  server,
-}) => {
-  const host = await server.newMember();
-  const params = await submitMeetup(host, { title: "저녁 모임" });
-  const phone = await openApp(`/post/${params.id}`, { as: host, time: "2100-01-01T10:00+09:00" });
-  await phone.tap("내 일정에 담기");
-  await Promise.all([phone.page.waitForResponse("**/plans/changes"), phone.tap("저장")]);
+test.describe("a meetup in a plan that moves from 19:00 to 20:00", () => {
+  let phone;
 
-  await host.call(updatePost, { params, body: { meet_at: "2100-01-01T20:00:00+09:00" } });
-  const secondPhone = await openApp("/", { as: host, time: "2100-01-01T10:00+09:00" });
-  await secondPhone.tap(/다음 장소 · 20:00/);
-  await secondPhone.tap("반영하기");
+  test.beforeEach(async ({ openApp, server }) => {
+    const host = await server.newMember();
+    const params = await submitMeetup(host, { title: "저녁 모임" });
+    const phoneOptions = { as: host, time: "2100-01-01T10:00+09:00" };
+    const firstPhone = await openApp(`/post/${params.id}`, phoneOptions);
+    await firstPhone.tap("내 일정에 담기");
+    await Promise.all([
+      firstPhone.page.waitForResponse("**/plans/changes"),
+      firstPhone.tap("저장"),
+    ]);
+    await host.call(updatePost, { params, body: { meet_at: "2100-01-01T20:00:00+09:00" } });
+    phone = await openApp("/", phoneOptions);
+    await phone.tap(/다음 장소 · 20:00/);
+  });
 
-  await expect(secondPhone.button("반영하기")).toBeHidden();
-  await expect(secondPhone.button("1 저녁 모임 20:00 난바")).toBeVisible();
+  test("saves its new time in one tap", async () => {
+    await phone.tap("반영하기");
+    await expect(phone.button("반영하기")).toBeHidden();
+    await expect(phone.button("1 저녁 모임 20:00 난바")).toBeVisible();
+  });
+
+  test("has its new time in the shared text", async () => {
+    await phone.page.evaluate(() => {
+      navigator.share = async ({ text }) => sessionStorage.setItem("sharedText", text);
+    });
+    await phone.tap("일정 공유");
+    await phone.tap(/^글로 보내기/);
+    const readSharedText = () => phone.page.evaluate(() => sessionStorage.getItem("sharedText"));
+    await expect.poll(readSharedText).toContain("20:00 저녁 모임");
+  });
+
+  test("keeps 19:00 when the member sets that time", async () => {
+    await phone.tap("1 저녁 모임 20:00 난바");
+    await phone.tap("수정");
+    await phone.pickTime("시간 (선택)", "19:00");
+    await phone.tap("저장");
+    await expect(phone.button(/^1 저녁 모임 19:00/)).toBeVisible();
+  });
 });

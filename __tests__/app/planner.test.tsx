@@ -1,8 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
+import { randomUUID } from "node:crypto";
 
 import { setTick, useTickStore } from "@/stores/checklists/checklists";
+import { saveTraveler } from "@/stores/expenses/expenses";
 import { createPlan, deletePlan, editPlan, findPlan } from "@/stores/planner/planner";
 import { usePlannerStore } from "@/stores/planner/planStore";
 import { getRecords } from "@/stores/sync/records";
@@ -88,6 +90,22 @@ test("saving an expense restores a trip that was deleted while its form was open
   fireEvent.press(screen.getByRole("button", { name: "저장" }));
 
   expect(await screen.findByText("라멘")).toBeOnTheScreen();
+});
+
+test("saving an expense also restores the deleted trip's companions", async () => {
+  const tripId = await createStoredTrip();
+  const companionId = randomUUID();
+  saveTraveler(tripId, "준호", companionId);
+  renderApp(`/expenses/${tripId}`);
+  fireEvent.press(await screen.findByRole("button", { name: "경비 추가" }));
+  fireEvent.changeText(await screen.findByLabelText("금액"), "900");
+  fireEvent.changeText(screen.getByLabelText("내용"), "라멘");
+
+  act(() => deleteTrip(tripId));
+  fireEvent.press(screen.getByRole("button", { name: "저장" }));
+
+  await screen.findByText("라멘");
+  expect(getRecords("travelers").get(companionId)).toMatchObject({ name: "준호" });
 });
 
 test("no mounted screen scans the plans when one is edited", async () => {

@@ -90,6 +90,12 @@ describe("a block-level file", () => {
     expect(await findLatitude("西心斎橋2-3-1")).toBe(34.662);
   });
 
+  test("with an empty block cell keeps the city's town points", async () => {
+    await importCsv(TOWN_CSV);
+    await importCsv(`${BLOCK_CSV}大阪府,大阪市北区,角田町,,,6,0,0,34.703,135.499,1,1,0,0\n`);
+    expect(await findLatitude("茶屋町1-1")).toBe(34.707);
+  });
+
   test("gives a new town the centroid of its blocks", async () => {
     await importCsv(BLOCK_CSV);
     expect(await findLatitude("西心斎橋2丁目")).toBe(34.664);

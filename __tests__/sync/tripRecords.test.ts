@@ -122,6 +122,16 @@ test("an edit after the lost response for another field keeps the other device's
   expect(getExpense(second)).toMatchObject({ amount: 3200, conflict_copy: { amount: 3100 } });
 });
 
+test("a deletion after a lost response does not remove the overwritten value", async () => {
+  saveExpense(first, { amount: 3100 });
+  await first.sync();
+  saveExpense(second, { amount: 3200 });
+  await second.sync(dropResponse);
+  second.deleteRecord("expenses", "lunch");
+  await second.sync();
+  expect(getExpense(second)).toMatchObject({ conflict_copy: { amount: 3100 } });
+});
+
 test("a deletion made during a pull does not remove the pulled edit", async () => {
   saveExpense(first, { amount: 3100 });
   await first.sync();
