@@ -101,6 +101,7 @@ export function createFieldIndex(
     const withFirst = findFieldsWithCharacter(key.charAt(0));
     const withLast = findFieldsWithCharacter(key.slice(-1));
     const candidates = withFirst.length < withLast.length ? withFirst : withLast;
+    if (key.length === 1) return candidates;
     return candidates.filter((index) => (keys[index] as string).includes(key));
   }
 
@@ -137,12 +138,13 @@ export function createFieldIndex(
 
   function scoreItems({ key, pattern, literalPosition, isWholeWord }: Spelling): Scores {
     if (key === "") return scoreWordStarts(pattern);
+    const wordStart = ` ${key}`;
     let regExp: RegExp | undefined;
 
     function hasSpelling(index: number): boolean {
       const text = texts[index] as string;
       if (literalPosition && text.includes(key))
-        return literalPosition === "anywhere" || getWords(index).includes(` ${key}`);
+        return literalPosition === "anywhere" || getWords(index).includes(wordStart);
       // A whole syllable's pattern has no astral characters, and runs faster without Unicode mode.
       regExp ??= new RegExp(pattern, isWholeWord ? "" : "u");
       return regExp.test(text);

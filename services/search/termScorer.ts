@@ -73,7 +73,8 @@ export function createTermScorer<Item>(
     for (const spelling of spellings) getWrittenIndex().addScores(scores, spelling, candidates);
     for (const spelling of listInitialsSpellings(word))
       getInitialsIndex().addScores(scores, spelling, candidates);
-    for (const spelling of soundKeys.map(createSoundSpelling))
+    // One vowel, as in the first keystrokes of 오오사카, occurs in nearly every name.
+    for (const spelling of soundKeys.filter((key) => key.length > 1).map(createSoundSpelling))
       getSoundIndex().addScores(scores, spelling);
     for (const spelling of listRomajiSpellings(word)) getRomajiIndex().addScores(scores, spelling);
     return scores;
