@@ -2,6 +2,7 @@ import { toHiragana } from "wanakana";
 
 import { isStopWord, listConjugations, listNounStems } from "@/contract/koreanGrammar";
 import { splitQuery, toKeyText } from "@/contract/matching";
+import { memoize } from "@/contract/memoize";
 import { getSoundKey } from "@/contract/soundKey";
 import { isSingleSyllable } from "@/contract/wordPattern";
 
@@ -123,10 +124,12 @@ function getDisplayWord(word: string): string {
 export function getLooseTerms(query: string, tags: SearchTags = {}): LooseTerm[] {
   const words = listWords(query);
   const intendedWords = words.map(({ intended }) => intended);
+  // Each word of a phrase asks about it.
+  const isPhrase = memoize(isKnownPhrase);
   const allParts = words.flatMap(({ typed, intended }, index) => {
     const [, ...phraseKeys] = listPhraseKeys(intendedWords, index);
     // A text that has the whole compound or phrase matches each of its parts.
-    const wholes = [typed, intended, ...phraseKeys.filter(isKnownPhrase)];
+    const wholes = [typed, intended, ...phraseKeys.filter(isPhrase)];
     return splitCompound(intended).map((part, _, parts) => {
       // Without its other parts, only a known word is worth searching for.
       const isOptional = parts.every((other) => other === part || isKnownForm(other));

@@ -24,7 +24,7 @@ export interface Field {
 export type Scores = Map<number, number>;
 
 export interface FieldIndex {
-  /** Raises each item's entry in `scores` to its best match of `spelling`. It may skip items outside `candidates`. */
+  /** Raises each item's entry in `scores` to its best match of `spelling`. It skips items outside `candidates`. */
   addScores(scores: Scores, spelling: Spelling, candidates?: Scores): void;
 }
 
@@ -183,9 +183,10 @@ export function createFieldIndex(
     if (candidates?.size === 0) return;
     if (candidates && candidates.size <= MAX_CANDIDATE_COUNT && spelling.key.length <= 1)
       return addCandidateScores(scores, spelling, candidates);
-    getCachedScores(spelling).forEach((score, itemIndex) =>
-      raiseScore(scores, itemIndex, score * spelling.similarity),
-    );
+    getCachedScores(spelling).forEach((score, itemIndex) => {
+      if (!candidates || candidates.has(itemIndex))
+        raiseScore(scores, itemIndex, score * spelling.similarity);
+    });
   }
 
   return { addScores };
