@@ -53,6 +53,7 @@ type SupportContact = EmergencyContact<SupportContactId> & {
 };
 
 // The nurse lines use their ordinary numbers, since IP phones can't dial #7119 and #8000.
+// Whether they offer interpreters is unknown.
 export const SUPPORT_CONTACTS: readonly SupportContact[] = [
   {
     id: "consulate_night",
@@ -79,7 +80,7 @@ export const SUPPORT_CONTACTS: readonly SupportContact[] = [
     number: "06-6582-7119",
     hours: "24시간",
     korean_spoken: false,
-    note: "구급안심센터 오사카(#7119)에 일본어로 물어봐요. 위급해 보이면 상담하지 말고 바로 119에 걸어 주세요.",
+    note: "구급안심센터 오사카(#7119)예요. 일본어만 통할 수도 있어요. 위급해 보이면 상담하지 말고 바로 119에 걸어 주세요.",
   },
   {
     id: "child_nurse_line",
@@ -88,7 +89,7 @@ export const SUPPORT_CONTACTS: readonly SupportContact[] = [
     number: "06-6765-3650",
     hours: "19:00–08:00",
     korean_spoken: false,
-    note: "오사카부 소아 구급 전화 상담(#8000)이에요. 지금 병원에 가야 할지 일본어로 물어볼 수 있어요.",
+    note: "오사카부 소아 구급 전화 상담(#8000)이에요. 지금 병원에 가야 할지 물어봐요. 일본어만 통할 수도 있어요.",
   },
   {
     id: "visitor_hotline",

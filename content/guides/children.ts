@@ -104,21 +104,21 @@ export const CHILDREN = {
     title: "아이의 예방접종",
     summary: "정기 접종은 정해진 나이에 맞으면 무료예요",
     answer:
-      "BCG, B형 간염, 홍역·풍진, 수두, 일본뇌염 같은 정기 예방접종은 정해진 나이, 횟수, 간격을 지키면 무료예요. 그 나이를 벗어나거나 오사카시가 위탁하지 않은 병원에서 맞으면 돈을 내요.",
+      "BCG, B형 간염, 홍역·풍진, 수두, 일본뇌염 같은 정기 예방접종은 정해진 나이, 횟수, 간격을 지키면 무료예요. 그 나이를 벗어나거나 오사카시가 위탁하지 않은 병원에서 맞으면 원칙적으로 본인 부담이에요.",
     steps: [
       {
         title: "위탁 병원(委託医療機関)을 찾아요",
-        detail: "시내라면 다른 구의 병원도 돼요. BCG를 맞는 곳은 구의 보건복지센터에 물어봐요.",
+        detail: "시내라면 다른 구의 병원도 돼요. BCG도 위탁 병원에 예약하고 맞을 수 있어요.",
       },
       { title: "의사와 일정을 정해요", detail: "한국에서 맞은 기록도 함께 보여 주세요." },
     ],
-    bring: ["모자건강수첩", "지금까지의 접종 기록"],
+    bring: ["모자건강수첩", "예방접종 수첩(予防接種手帳)", "지금까지의 접종 기록"],
     costs: [{ label: "정기 예방접종", amount: "무료" }],
     sentenceIds: [68, 12, 16],
     places: [{ kind: "ward_office" }],
     shortcutIds: ["hospitals"],
     aliases: ["예방접종", "예방 주사", "백신", "접종 일정", "BCG", "予防接種"],
-    sources: [SOURCES.vaccinations, SOURCES.vaccinationAges],
+    sources: [SOURCES.vaccinations, SOURCES.vaccinationAges, SOURCES.bcgVaccination],
   },
   koreanSchools: {
     id: "korean-schools",

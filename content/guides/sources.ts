@@ -19,8 +19,8 @@ export const SOURCES = {
   utilities: { name: "au 전기·수도·가스 이사 절차", url: "https://au.com/energy/denkigasnosusume/011", readOn: "2027-01-09" },
   utilityPayment: { name: "전기·가스·수도 생활 안내(b-cause.co.jp)", url: "https://www.b-cause.co.jp/11contents/19/", readOn: "2027-01-09" },
   waterLeak: { name: "임대 주택의 누수 대처(waterleak.jp)", url: "https://waterleak.jp/vhff3dd66", readOn: "2027-01-09" },
-  repairCosts: { name: "임대 주택의 수리비 부담(kitchen-fix.jp)", url: "https://kitchen-fix.jp/s1f4i", readOn: "2027-01-09" },
-  lostKey: { name: "임대 주택의 열쇠 분실(bikekey.net)", url: "https://bikekey.net/s70fn", readOn: "2027-01-09" },
+  repairCosts: { name: "임대 주택의 수리비 부담(mizushop.biz)", url: "https://mizushop.biz/jn7y", readOn: "2027-01-09" },
+  lostKey: { name: "임대 주택의 열쇠 분실(security-measures.org)", url: "http://security-measures.org/95vv5", readOn: "2027-01-09" },
   managerClosed: { name: "관리 회사가 쉴 때의 연락처(chintai-trouble-navi.com)", url: "https://chintai-trouble-navi.com/property-manager-closed-emergency", readOn: "2027-01-09" },
 
   // Daily life
@@ -39,7 +39,7 @@ export const SOURCES = {
   licenceExemption: { name: "2025년 10월 면허 전환 개정 해설(suzuki-hideo.org)", url: "https://suzuki-hideo.org/userblog/index.php?action=view&blog_id=2175338", asOf: "2025-09-24" },
   parcelKinds: { name: "국제 우편의 종류(morekorea.net)", url: "https://www.morekorea.net/article.php?no=714", asOf: "2018-07-02" },
   parcelSpeed: { name: "EMS 보내는 법(ems.but.jp)", url: "http://ems.but.jp/introduce/ems-2/", readOn: "2027-01-09" },
-  parcelLabels: { name: "국제 우편 송장 만들기(teilab.net)", url: "https://teilab.net/?p=47450", readOn: "2027-01-09" },
+  parcelLabels: { name: "일본우편 국제 우편 송장 안내", url: "https://post.japanpost.jp/int/ead/index.html", asOf: "2024-03-01" },
   parcelToKorea: { name: "한국으로 소포 보내기(happytram.net)", url: "https://happytram.net/?p=3801", readOn: "2027-01-09" },
   eraReiwa: { name: "레이와의 서기 환산(appli-world.jp)", url: "https://appli-world.jp/posts/3614", asOf: "2019-04-05" },
   eraConversion: { name: "연호와 서기의 변환(eisusouken.co.jp)", url: "http://www.eisusouken.co.jp/2022/03/26/%E3%80%8C%E5%85%83%E5%8F%B7%E3%80%8D%E3%81%A8%E3%80%8C%E8%A5%BF%E6%9A%A6%E3%80%8D%E3%82%92%E3%83%91%E3%83%91%E3%81%A3%E3%81%A8%E5%A4%89%E6%8F%9B%EF%BC%81/", asOf: "2022-03-26" },
@@ -131,6 +131,7 @@ export const SOURCES = {
   school: { name: "오사카부 국제교류재단 의무 교육 안내", url: "http://ofix.or.jp/life/jpn/education/02.html", readOn: "2027-01-09" },
   vaccinations: { name: "오사카시 정기 예방접종 안내", url: "http://www.city.osaka.lg.jp/kenko/page/0000371475.html", asOf: "2017-01-06" },
   vaccinationAges: { name: "덴노지구 예방접종 안내", url: "https://www.city.osaka.lg.jp/tennoji/page/0000532070.html", asOf: "2024-10-01" },
+  bcgVaccination: { name: "오사카시 BCG 접종 안내", url: "https://www.city.osaka.lg.jp/kenko/page/0000540707.html", asOf: "2021-10-01" },
   keongukSchool: { name: "건국학교 소개(pedia.3rd-in.co.jp)", url: "https://pedia.3rd-in.co.jp/wiki/%E5%BB%BA%E5%9B%BD%E5%B9%BC%E3%83%BB%E5%B0%8F%E3%83%BB%E4%B8%AD%E3%83%BB%E9%AB%98%E7%AD%89%E5%AD%A6%E6%A0%A1", readOn: "2027-01-09" },
   kongoSchool: { name: "위키백과의 금강학교 문서를 옮긴 공개 자료", readOn: "2027-01-09" },
 

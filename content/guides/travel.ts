@@ -294,12 +294,12 @@ export const TRAVEL = {
   travelBasics: {
     id: "travel-basics",
     title: "콘센트, 팁, 흡연",
-    summary: "100V 전압에, 팁은 없고, 길에서는 금연이에요",
+    summary: "전압은 100V, 팁은 없고, 길에서는 금연이에요",
     answer:
       "전압은 100V이고 플러그는 납작한 두 핀이라 변환 플러그가 필요해요. 팁은 주지 않아도 돼요. 오사카 시내의 길과 공원에서는 담배를 피울 수 없어요.",
     steps: [
       {
-        title: "기기가 100V에서 되는지 봐요",
+        title: "100V에서 쓸 수 있는 기기인지 봐요",
         detail: "변환 플러그는 요도바시카메라나 빅카메라 같은 가전 매장에서도 팔아요.",
       },
       { title: "팁은 따로 내지 않아요", detail: "호텔과 식당은 계산서에 봉사료가 붙기도 해요." },
@@ -309,7 +309,7 @@ export const TRAVEL = {
       },
     ],
     bring: ["변환 플러그(돼지코)"],
-    costs: [{ label: "길에서 흡연한 과태료", amount: "1,000엔" }],
+    costs: [{ label: "길거리 흡연 과태료", amount: "1,000엔" }],
     sentenceIds: [],
     helpCardIds: [54],
     places: [{ sightId: "yodobashi-umeda" }],
