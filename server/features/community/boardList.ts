@@ -12,7 +12,7 @@ import { users } from "@/server/infrastructure/identity/tables";
 
 import { IS_SHOWN_AUTHOR, SUMMARY_COLUMNS, type SummaryPage } from "./postQueries";
 import { posts } from "./tables";
-import { countUnblockedComments, isInBoardListFor } from "./visibility";
+import { countUnblockedComments, isPostInBoardListFor } from "./visibility";
 
 interface Lookup {
   board: Board;
@@ -44,7 +44,7 @@ export function createBoardList(db: Database): (lookup: Lookup) => Promise<Summa
     .select({ seq: posts.seq, json: json.as("json") })
     .from(posts)
     .leftJoin(users, IS_SHOWN_AUTHOR)
-    .where(and(IS_ON_BOARD, lt(posts.seq, sql`lookups.cursor`), isInBoardListFor(READER)))
+    .where(and(IS_ON_BOARD, lt(posts.seq, sql`lookups.cursor`), isPostInBoardListFor(READER)))
     .orderBy(desc(posts.board), desc(posts.seq))
     .limit(PAGE_LIMIT)
     .as("rows");

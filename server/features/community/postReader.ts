@@ -21,7 +21,7 @@ import {
 } from "./postQueries";
 import { postSearch } from "./postSearch";
 import { comments, posts } from "./tables";
-import { isInBoardListFor, isPostListedFor, isPostLiveFor } from "./visibility";
+import { isPostInBoardListFor, isPostListedFor, isPostLiveFor } from "./visibility";
 
 type ListQuery = z.output<typeof listPosts.query>;
 
@@ -33,7 +33,11 @@ interface PostReader {
 }
 
 export function createPostReader({ db, clock }: Context): PostReader {
-  const listAllBoards = preparePostList(db, "posts_of_all_boards", isInBoardListFor(READER_PARAM));
+  const listAllBoards = preparePostList(
+    db,
+    "posts_of_all_boards",
+    isPostInBoardListFor(READER_PARAM),
+  );
   const listBoard = createBoardList(db);
   const isOwn = and(eq(posts.author_id, READER_PARAM), ne(posts.status, "deleted"));
   const listOwn = preparePostList(db, "posts_of_author", isOwn);

@@ -50,7 +50,7 @@ export function isPostListedFor(reader: MemberId): SQL<boolean> {
 }
 
 /** Pinned announcements have a list of their own. */
-export function isInBoardListFor(reader: MemberId): SQL<boolean> {
+export function isPostInBoardListFor(reader: MemberId): SQL<boolean> {
   return sql`(${isPostListedFor(reader)} and ${posts.announcement} is distinct from 'pinned')`;
 }
 
