@@ -107,7 +107,7 @@ export function createFieldIndex(
 
   /** Returns 1 for a match of `matchLength` characters that is the whole field. */
   function getCoverageScore(index: number, matchLength: number): number {
-    const fieldKeyLength = (keyOffsets[index + 1] as number) - (keyOffsets[index] as number) - 1;
+    const fieldKeyLength = (keys[index] as string).length;
     return 1 - COVERAGE_SHARE * (1 - matchLength / fieldKeyLength);
   }
 
