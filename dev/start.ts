@@ -6,7 +6,7 @@ import { readSettings } from "@/server/settings";
 
 import { startExpo } from "./expo";
 import { loadSampleData } from "./sample/load";
-import { SAMPLE_MEMBERS } from "./sample/members";
+import { SAMPLE_MEMBERS, SUSPENDED_MEMBER } from "./sample/members";
 import { createDatabaseIfMissing, devDatabaseUrl } from "./server/database";
 import { buildDevServer } from "./server/devServer";
 
@@ -45,7 +45,8 @@ Maido is starting. Ctrl-C stops it.
   Mailbox   ${apiUrl}/dev/mailbox
 
 Sign in with any address and read its code in the mailbox.
-Sample members: ${mina.email}, ${junho.email}. Moderator: ${moderator.email}.
+Sample members: ${mina.email}, ${junho.email}.
+Moderator: ${moderator.email}. Suspended member: ${SUSPENDED_MEMBER.email}.
 `);
 }
 

@@ -1,8 +1,9 @@
 import { createChat, createMessage, markChatRead } from "@/contract/chats";
 import { MINUTE_MS } from "@/contract/japanTime";
-import { type Board, listPosts } from "@/contract/posts";
+import type { Board } from "@/contract/posts";
 
 import type { SampleContext } from "./load";
+import { findNewestPost } from "./lookups";
 import type { SampleMembers } from "./members";
 import { uploadIllustration } from "./photos";
 import { BICYCLE, drawScene } from "./posts/illustrations";
@@ -78,9 +79,7 @@ async function loadSampleChat(
   sample: SampleChat,
 ): Promise<void> {
   const { board, author, visitor } = sample;
-  const { items } = await members[visitor].call(listPosts, { query: { board } });
-  const post = items.find(({ author_id }) => author_id === members[author].id);
-  if (!post) throw new Error(`No sample post by "${author}" on board "${board}".`);
+  const post = await findNewestPost(members[author], board);
   const { id } = await members[visitor].call(createChat, { body: { post_id: post.id } });
 
   for (const [name, ageMinutes, body, illustration] of sample.messages) {
@@ -97,5 +96,4 @@ async function loadSampleChat(
 
 export async function loadSampleChats(context: SampleContext): Promise<void> {
   for (const sample of SAMPLE_CHATS) await loadSampleChat(context, sample);
-  context.clock.set(Date.now());
 }

@@ -1,3 +1,4 @@
+import { DAY_MS } from "@/contract/japanTime";
 import { createMovableClock, type MovableClock } from "@/dev/server/clock";
 import { buildDevServer, type DevServer, type DevServerOptions } from "@/dev/server/devServer";
 import { users } from "@/server/infrastructure/identity/tables";
@@ -7,13 +8,18 @@ import { loadSampleChats } from "./chats";
 import { loadSampleChecklist } from "./checklists";
 import { loadSampleKeywords } from "./keywords";
 import { type SampleMembers, signInSampleMembers } from "./members";
+import { loadSampleReports } from "./moderation/reports";
+import { loadSampleSuspension } from "./moderation/suspension";
 import { loadSamplePlaceQueue, loadSampleSavedPlaces } from "./places/activity";
 import { loadSamplePlaces, loadSamplePopularTerms } from "./places/load";
+import { loadSamplePostHistory } from "./posts/history";
 import { loadSamplePosts } from "./posts/load";
-import { loadSampleReports } from "./reports";
 import { loadSampleShelters } from "./shelters";
 import { loadSampleStudy } from "./study";
 import { loadSampleTrip } from "./trips";
+
+/** Exceeds the age of every sample post and place. */
+const ACCOUNT_AGE_MS = 45 * DAY_MS;
 
 /** Passed to each loader. Setting `clock` backdates the rows that the loader creates. */
 export interface SampleContext {
@@ -22,6 +28,7 @@ export interface SampleContext {
   members: SampleMembers;
 }
 
+/** Boards list posts in insertion order, so the loaders of older posts come first. */
 const LOADERS: ((context: SampleContext) => Promise<void>)[] = [
   loadSampleAddresses,
   loadSampleShelters,
@@ -30,9 +37,11 @@ const LOADERS: ((context: SampleContext) => Promise<void>)[] = [
   loadSampleSavedPlaces,
   loadSamplePopularTerms,
   loadSampleKeywords,
+  loadSamplePostHistory,
+  loadSampleReports,
   loadSamplePosts,
   loadSampleChats,
-  loadSampleReports,
+  loadSampleSuspension,
   loadSampleStudy,
   loadSampleTrip,
   loadSampleChecklist,
@@ -47,8 +56,12 @@ export async function loadSampleData(
   const server = await buildDevServer(databaseUrl, { ...parts, clock });
   try {
     if ((await server.db.$count(users)) > 0) return;
+    clock.set(Date.now() - ACCOUNT_AGE_MS);
     const members = await signInSampleMembers(server);
-    for (const load of LOADERS) await load({ server, clock, members });
+    for (const load of LOADERS) {
+      clock.set(Date.now());
+      await load({ server, clock, members });
+    }
   } finally {
     await server.close();
   }

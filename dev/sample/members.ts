@@ -13,6 +13,8 @@ export const SAMPLE_MEMBERS = {
   moderator: { email: "moderator@example.com", nickname: "동네지킴이", moderator: true },
 } satisfies Record<string, Persona>;
 
+export const SUSPENDED_MEMBER: Persona = { email: "suspended@example.com", nickname: "빠른환전" };
+
 export type SampleMembers = Record<keyof typeof SAMPLE_MEMBERS, MemberCaller>;
 
 export async function signInSampleMembers(context: Context): Promise<SampleMembers> {

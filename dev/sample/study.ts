@@ -3,7 +3,6 @@ import { randomInt, randomUUID } from "node:crypto";
 import { listKana } from "@/content/learning/kana";
 import { listSentences } from "@/content/learning/sentences";
 import { WORDS } from "@/content/learning/words";
-import type { CollectionName, RecordValue } from "@/contract/collections";
 import { DAY_MS, japanDate } from "@/contract/japanTime";
 import { changeRecords, type RecordChange } from "@/contract/records";
 import { type Attempt, submitAttempts } from "@/contract/study";
@@ -12,6 +11,7 @@ import { getPracticeKey } from "@/services/learn/practice";
 import { createRound } from "@/services/learn/round";
 
 import type { SampleContext } from "./load";
+import { createRecordChange } from "./records";
 
 const STUDY_DAY_COUNT = 14;
 const ACCURACY_PERCENT = 85;
@@ -41,15 +41,6 @@ function createAttempts(now: number): Attempt[] {
   return attempts;
 }
 
-function createRecordChange<Name extends CollectionName>(
-  collection: Name,
-  key: string,
-  value: RecordValue<Name>,
-): RecordChange {
-  const edit = { id: randomUUID(), count: 1 };
-  return { collection, key, value, edit, revision: 0, changed_fields: Object.keys(value) };
-}
-
 function createPracticeRecords(now: number): RecordChange[] {
   const time = new Date(now).toISOString();
   const knownItems = [
@@ -70,9 +61,8 @@ function createPracticeRecords(now: number): RecordChange[] {
 }
 
 /** Gives every sample member two weeks of study, which fills both rankings. */
-export async function loadSampleStudy({ clock, members }: SampleContext): Promise<void> {
+export async function loadSampleStudy({ members }: SampleContext): Promise<void> {
   const now = Date.now();
-  clock.set(now);
   for (const member of Object.values(members)) {
     await member.call(submitAttempts, { body: { attempts: createAttempts(now) } });
     await member.call(changeRecords, { body: { changes: createPracticeRecords(now) } });

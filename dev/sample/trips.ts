@@ -10,6 +10,7 @@ import { formatDayNumber, getDayPlanId } from "@/contract/trips";
 import type { MemberCaller } from "@/dev/server/callers";
 
 import type { SampleMembers } from "./members";
+import { createRecordChange } from "./records";
 
 type SampleStop = [sightId: string, time?: string, memo?: string];
 
@@ -27,7 +28,7 @@ const EXPENSES = [
   { title: "USJ 입장권", amount: 19_800, currency: "JPY", day_index: null },
   { title: "라피트", amount: 2980, currency: "JPY", day_index: 0 },
   { title: "오코노미야키", amount: 4350, currency: "JPY", day_index: 0 },
-];
+] as const;
 
 interface SampleTrip {
   tripId: string;
@@ -55,36 +56,29 @@ export function generateSampleTrip(startDate: JapanDate): SampleTrip {
       stops: stops.map(createStop),
     },
   }));
-  const participant_ids = [tripId, companionId];
   const records = [
-    {
-      collection: "trips",
-      key: tripId,
-      value: { title: TITLE, start_date: startDate, day_count: DAYS.length, hotel: HOTEL },
-    },
-    {
-      collection: "travelers",
-      key: companionId,
-      value: { parent_id: tripId, name: "준호", created_at: 0 },
-    },
-    ...EXPENSES.map((expense, index) => ({
-      collection: "expenses",
-      key: randomUUID(),
-      value: {
+    createRecordChange("trips", tripId, {
+      title: TITLE,
+      start_date: startDate,
+      day_count: DAYS.length,
+      hotel: HOTEL,
+    }),
+    createRecordChange("travelers", companionId, {
+      parent_id: tripId,
+      name: "준호",
+      created_at: 0,
+    }),
+    ...EXPENSES.map((expense, index) =>
+      createRecordChange("expenses", randomUUID(), {
         ...expense,
         parent_id: tripId,
         created_at: index,
         won_per_yen: 9.3,
-        payer_id: participant_ids[index % 2],
-        participant_ids,
-      },
-    })),
-  ].map((record) => ({
-    ...record,
-    revision: 0,
-    edit: { id: randomUUID(), count: 1 },
-    changed_fields: Object.keys(record.value),
-  }));
+        payer_id: index % 2 === 0 ? tripId : companionId,
+        participant_ids: [tripId, companionId],
+      }),
+    ),
+  ];
   return {
     tripId,
     planInput: { body: { changes: plans } },

@@ -1,18 +1,10 @@
-import { randomUUID } from "node:crypto";
-
-import { getPlace, listPlaces, type Place, updatePlace } from "@/contract/places";
+import { updatePlace } from "@/contract/places";
 import { changeRecords } from "@/contract/records";
 import { createReport } from "@/contract/reports";
 import { savedPlaceSchema } from "@/contract/savedPlaces";
 import type { SampleContext } from "@/dev/sample/load";
-import type { MemberCaller } from "@/dev/server/callers";
-
-async function findListing(member: MemberCaller, name: string): Promise<Place> {
-  const { items } = await member.call(listPlaces, { query: { q: name } });
-  const listing = items.find((item) => item.name === name);
-  if (!listing) throw new Error(`No sample listing has the name "${name}"`);
-  return member.call(getPlace, { params: { id: listing.id } });
-}
+import { findListing } from "@/dev/sample/lookups";
+import { createRecordChange } from "@/dev/sample/records";
 
 /** Adds an owner's edit, a correction and a place that three reports hid to the queue. */
 export async function loadSamplePlaceQueue({ members }: SampleContext): Promise<void> {
@@ -48,14 +40,7 @@ export async function loadSampleSavedPlaces({ members: { mina } }: SampleContext
   for (const listingName of ["솔잎 치과", "장독대 한국마트"]) {
     const listing = await findListing(mina, listingName);
     const value = savedPlaceSchema.parse({ ...listing, saved_at: Date.now() });
-    const change = {
-      collection: "saved_places",
-      key: listing.id,
-      value,
-      revision: 0,
-      edit: { id: randomUUID(), count: 1 },
-      changed_fields: Object.keys(value),
-    };
+    const change = createRecordChange("saved_places", listing.id, value);
     await mina.call(changeRecords, { body: { changes: [change] } });
   }
 }

@@ -54,7 +54,6 @@ export async function loadSamplePlaces({ clock, members }: SampleContext): Promi
     for (const [tipIndex, tip] of (SAMPLE_TIPS[listing.name] ?? []).entries())
       await neighbors[tipIndex]?.call(recommendPlace, { params: { id }, body: { tip } });
   }
-  clock.set(Date.now());
 }
 
 /** Requires the sample places, since only a term that matches a place is counted. */

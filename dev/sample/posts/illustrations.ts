@@ -16,9 +16,11 @@ export const MICROWAVE = `<rect x="18" y="46" width="84" height="52" rx="5" fill
 export const TELEVISION = `<path d="M60 80v16M42 97h36" stroke="#323f4b" stroke-width="5"/>
   <rect x="17" y="32" width="86" height="52" rx="2" fill="#52606d" stroke="#1f2933" stroke-width="3"/>`;
 
+export const CLOSE_UP_VIEW_BOX = "20 30 80 60";
+
 /** Returns an SVG document with `shapes` in front of a wall and a floor. */
-export function drawScene(shapes: string): string {
-  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="-20 0 160 120" width="960" height="720">
+export function drawScene(shapes: string, viewBox = "-20 0 160 120"): string {
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}" width="960" height="720">
     <path d="M-20 0h160v120H-20z" fill="#e4ddd2"/><path d="M-20 90h160v30H-20z" fill="#c4a57f"/>
     ${shapes}</svg>`;
 }

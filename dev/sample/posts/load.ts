@@ -10,7 +10,7 @@ import type { SampleContext } from "@/dev/sample/load";
 import { uploadIllustration } from "@/dev/sample/photos";
 import type { MemberCaller } from "@/dev/server/callers";
 
-import { drawScene } from "./illustrations";
+import { CLOSE_UP_VIEW_BOX, drawScene } from "./illustrations";
 import { SAMPLE_JOBS } from "./jobs";
 import { SAMPLE_MEETUPS } from "./meetups";
 import { SAMPLE_QUESTIONS } from "./questions";
@@ -64,9 +64,10 @@ async function createSale(
   { illustration, ...sale }: SampleSale,
 ): Promise<void> {
   const seller = context.members[sale.author];
-  const photo_urls = illustration
-    ? [await uploadIllustration(seller, drawScene(illustration))]
+  const scenes = illustration
+    ? [drawScene(illustration), drawScene(illustration, CLOSE_UP_VIEW_BOX)]
     : [];
+  const photo_urls = await Promise.all(scenes.map((svg) => uploadIllustration(seller, svg)));
   await createThread(context, { ...sale, board: "trade", photo_urls });
 }
 
@@ -120,5 +121,4 @@ export async function loadSamplePosts(context: SampleContext): Promise<void> {
     await context.server.jobs.runDue();
   }
   await context.members.moderator.call(createAnnouncement, { body: TRADE_ANNOUNCEMENT });
-  context.clock.set(Date.now());
 }
