@@ -6,6 +6,7 @@ import { startTestServer } from "@/test-utils/server";
 
 import { preventDoubleTaps } from "./clickSpacing";
 import { createPhoneDriver, createStorageState } from "./phone";
+import { enablePointerCapture } from "./pointerCapture";
 
 interface PhoneOptions extends BrowserContextOptions {
   /** Starts signed in as this member. */
@@ -37,6 +38,7 @@ export async function startPreview(browser: Browser) {
       const page = await context.newPage();
       page.on("pageerror", (error) => pageErrors.push(error));
       const phone = createPhoneDriver(page, server);
+      await enablePointerCapture(page);
       if (time) await page.clock.install({ time });
       if (!allowDoubleTaps) await preventDoubleTaps(page);
       if (offline) await phone.goOffline();
