@@ -168,6 +168,23 @@ export const listPlacePins = endpoint({
   reply: pageOf(placePinSchema),
 });
 
+/** The server orders by a flat projection, so a later place can be nearer by this fraction. */
+export const NEAREST_ORDER_TOLERANCE = 0.01;
+
+export const listNearestPlaces = endpoint({
+  method: "GET",
+  url: "/nearest-places",
+  summary: "List verified places, nearest to lat and lng first",
+  access: "anyone",
+  query: listPlaces.query.omit({ q: true, bbox: true }).extend({
+    lat: z.coerce.number<number>().min(-90).max(90),
+    lng: z.coerce.number<number>().min(-180).max(180),
+    cursor: z.coerce.number<string>().min(0).optional(),
+  }),
+  reply: listPlaces.reply,
+});
+export type NearbyFilters = Omit<PlaceFilters, "q">;
+
 export const listMyPlaces = endpoint({
   method: "GET",
   url: "/me/places",

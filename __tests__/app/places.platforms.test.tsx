@@ -27,6 +27,7 @@ const PLACE = {
 };
 const RESPONSES = {
   "/places": { items: [PLACE], next_cursor: null },
+  "/nearest-places": { items: [PLACE], next_cursor: null },
   [`/places/${PLACE.id}`]: PLACE,
 };
 const DISABLED_LOCATOR = { requestPermissionOnce: async () => {}, isEnabled: async () => false };

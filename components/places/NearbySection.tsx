@@ -6,7 +6,7 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
 import { PendingState } from "@/components/ui/States";
 import { Surface } from "@/components/ui/Surface";
-import type { PlaceFilters } from "@/contract/places";
+import type { NearbyFilters } from "@/contract/places";
 import { useNearby } from "@/hooks/places/useNearby";
 import { formatNumber } from "@/services/ui/format";
 import { NEARBY_RADIUS_METRES } from "@/services/places/nearby";
@@ -17,7 +17,7 @@ import { PlaceRow } from "./PlaceRow";
 
 const PREVIEW_ROW_COUNT = 5;
 
-export function NearbySection({ filters }: { filters: PlaceFilters }): ReactNode {
+export function NearbySection({ filters }: { filters: NearbyFilters }): ReactNode {
   const router = useRouter();
   const nearby = useNearby(filters);
   if (!nearby.data) {
@@ -30,7 +30,8 @@ export function NearbySection({ filters }: { filters: PlaceFilters }): ReactNode
     );
   }
 
-  const { items, fallbackReason } = nearby.data;
+  const items = nearby.data;
+  const fallbackReason = items[0]?.fallbackReason;
   const note = fallbackReason ? "난바역 기준" : `${formatDistance(NEARBY_RADIUS_METRES)} 이내`;
   return (
     <Section title="내 주변" note={note}>
@@ -48,7 +49,7 @@ export function NearbySection({ filters }: { filters: PlaceFilters }): ReactNode
           <Button
             kind="plain"
             small
-            label={`${formatNumber(items.length)}곳 모두 보기`}
+            label={nearby.hasNextPage ? "모두 보기" : `${formatNumber(items.length)}곳 모두 보기`}
             onPress={() => router.navigate({ pathname: "/places/nearby", params: filters })}
           />
         )}

@@ -16,7 +16,7 @@ import { STATION_TILE } from "@/constants/places";
 import { GAP } from "@/constants/spacing";
 import type { Station } from "@/content/places/stations";
 import { openDirections } from "@/hooks/map/openDirections";
-import { usePlacesInViewport } from "@/hooks/places/usePlacesInViewport";
+import { usePlacesInBox } from "@/hooks/places/usePlacesInBox";
 import { usePublicPlaces } from "@/hooks/places/usePublicPlaces";
 import { boxAround } from "@/services/map/geometry";
 import {
@@ -34,7 +34,7 @@ import { LineDot } from "./StationNumbers";
 const WALKING_RADIUS_METRES = 800;
 
 export function StationDetail({ station }: { station: Station }): ReactNode {
-  const query = usePlacesInViewport(boxAround(station, WALKING_RADIUS_METRES), {});
+  const query = usePlacesInBox(boxAround(station, WALKING_RADIUS_METRES), {});
   const publicPlaces = usePublicPlaces();
   const entries = [
     ...(query.data?.items.map(createListingEntry) ?? []),

@@ -24,7 +24,7 @@ interface Options {
   keepPrevious?: boolean;
 }
 
-function flatten<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
+export function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
 }
 
@@ -44,7 +44,7 @@ export function useApiPages<E extends Endpoint>(
     },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.next_cursor,
-    select: flatten,
+    select: flattenPages,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     enabled: enabled && isFocused,
     ...options,

@@ -9,7 +9,7 @@ import {
 } from "@/services/places/placeEntry";
 import { matchesOpeningFilters } from "@/services/places/placeFilters";
 
-import { usePlacesInViewport } from "./usePlacesInViewport";
+import { usePlacesInBox } from "./usePlacesInBox";
 import { usePublicEntries } from "./usePublicEntries";
 
 /** The public clinics and the listings that speak Korean: open ones first, then nearest to `origin`. */
@@ -20,7 +20,7 @@ export function useHospitals(
   const now = useCurrentMinute();
   const hospitalFilters = { category: "hospital", department: filters.department } as const;
   const publicEntries = usePublicEntries(hospitalFilters);
-  const query = usePlacesInViewport(OSAKA_PREFECTURE, {
+  const query = usePlacesInBox(OSAKA_PREFECTURE, {
     ...hospitalFilters,
     korean_spoken: "true",
   });

@@ -1,19 +1,25 @@
-import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { keepPreviousData, skipToken, useInfiniteQuery } from "@tanstack/react-query";
 
-import { listPlaces, type PlaceFilters } from "@/contract/places";
+import { listNearestPlaces, type NearbyFilters } from "@/contract/places";
+import { flattenPages, type Pages } from "@/hooks/api/useApiPages";
+import { useLocationFix } from "@/hooks/map/useLocationFix";
+import { useDeferredFocus } from "@/hooks/navigation/useDeferredFocus";
 import { useConnection } from "@/providers/ConnectionProvider";
 import { getQueryKey } from "@/services/api/cache";
-import { findNearbyPlaces, type Nearby } from "@/services/places/nearby";
+import { loadNearbyPage, type NearbyPage, type NearbyPlace } from "@/services/places/nearby";
 
-import { useDeferredFocus } from "@/hooks/navigation/useDeferredFocus";
-import { useLocationFix } from "@/hooks/map/useLocationFix";
-
-export function useNearby(filters: PlaceFilters): UseQueryResult<Nearby> {
+export function useNearby(filters: NearbyFilters): Pages<NearbyPlace> {
   const { api } = useConnection();
   const fix = useLocationFix().data;
-  return useQuery({
-    queryKey: [...getQueryKey(listPlaces), "nearby", fix, filters],
-    queryFn: fix ? ({ signal }) => findNearbyPlaces(api, fix, filters, signal) : skipToken,
+  return useInfiniteQuery({
+    queryKey: [...getQueryKey(listNearestPlaces), fix, filters],
+    queryFn: fix
+      ? ({ pageParam, signal }) =>
+          loadNearbyPage(api, fix, filters, { previousPage: pageParam, signal })
+      : skipToken,
+    initialPageParam: undefined as NearbyPage | undefined,
+    getNextPageParam: (page) => (page.next_cursor ? page : undefined),
+    select: flattenPages,
     placeholderData: keepPreviousData,
     enabled: useDeferredFocus(),
   });

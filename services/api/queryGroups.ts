@@ -12,14 +12,20 @@ import {
   listSuspendedMembers,
 } from "@/contract/moderation";
 import { countUnreadNotices, listNotices } from "@/contract/notices";
-import { getPlace, listMyPlaces, listPlacePins, listPlaces } from "@/contract/places";
+import {
+  getPlace,
+  listMyPlaces,
+  listNearestPlaces,
+  listPlacePins,
+  listPlaces,
+} from "@/contract/places";
 import { getPost, listCommentedPosts, listMyPosts, listPosts } from "@/contract/posts";
 import { listSavedPosts } from "@/contract/savedPosts";
 import { getRecommendations, listTips } from "@/contract/recommendations";
 import { getPreviousRanking, getRanking } from "@/contract/study";
 
 /** The lists whose items are enough for the header of a place's screen. */
-export const PLACE_SUMMARY_QUERIES = [listPlaces, listMyPlaces];
+export const PLACE_SUMMARY_QUERIES = [listPlaces, listNearestPlaces, listMyPlaces];
 
 export const PLACE_LIST_QUERIES = [...PLACE_SUMMARY_QUERIES, listPlacePins];
 

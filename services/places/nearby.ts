@@ -1,60 +1,104 @@
 import { metresBetween, type Point } from "@/contract/geography";
-import type { PlaceFilters, PlaceSummary } from "@/contract/places";
+import type { Page } from "@/contract/paging";
+import {
+  listNearestPlaces,
+  type NearbyFilters,
+  NEAREST_ORDER_TOLERANCE,
+  type PlaceSummary,
+} from "@/contract/places";
 import type { Api } from "@/services/api/client";
 import { boxAround, NAMBA_STATION } from "@/services/map/geometry";
 import { type Fix, type FixFailure, isFixFailure } from "@/services/map/location";
 
-import { formatCoarseBbox, loadPlacesInBox } from "./placesInBox";
+import { overlapsPrefecture, roundToGrid } from "./placesInBox";
 
 export const NEARBY_RADIUS_METRES = 1500;
 
 /** Keeps floating-point error from excluding a place at exactly the radius. */
-const TOLERANCE_METRES = 1e-6;
+const MAX_DISTANCE_METRES = NEARBY_RADIUS_METRES + 1e-6;
 const FALLBACK_PLACE_COUNT = 10;
-/** The last covers the whole prefecture. */
-const FALLBACK_RADII_METRES = [NEARBY_RADIUS_METRES, 6000, 100_000];
-
-type NearbyPlace = PlaceSummary & { distanceMetres: number };
+const MIN_PAGE_SIZE = 10;
+/** Stopping at a smaller radius would tell the server that the user is within it. */
+const MIN_LOADED_RADIUS_METRES = 500;
 
 export type FallbackReason = FixFailure | "none_in_range";
 
-export interface Nearby {
-  /** Sorted by `distanceMetres`. */
-  items: NearbyPlace[];
-  /** Set when `items` are measured from Namba Station instead of from the user. */
+export interface NearbyPlace extends PlaceSummary {
+  distanceMetres: number;
+  /** Set when `distanceMetres` is measured from Namba Station instead of from the user. */
   fallbackReason?: FallbackReason;
 }
 
-function sortByDistance(places: readonly PlaceSummary[], centre: Point): NearbyPlace[] {
+/** `items` are sorted by `distanceMetres`. */
+export interface NearbyPage extends Page<NearbyPlace> {
+  /** Loaded places that a place of a later response may precede. */
+  deferredItems: NearbyPlace[];
+}
+
+type NearestLoader = (origin: Point, cursor?: string) => Promise<Page<PlaceSummary>>;
+
+function sortByDistance(places: readonly PlaceSummary[], origin: Point): NearbyPlace[] {
   return places
-    .map((place) => ({ ...place, distanceMetres: metresBetween(centre, place) }))
+    .map((place) => ({ ...place, distanceMetres: metresBetween(origin, place) }))
     .sort((left, right) => left.distanceMetres - right.distanceMetres);
 }
 
-export async function findNearbyPlaces(
+/**
+ * The server receives only a rounded `position`, and lists places outwards from there. A place is
+ * returned once the loaded circle contains every place that could be nearer to `position`.
+ */
+async function loadPageAround(
+  loadNearest: NearestLoader,
+  position: Point,
+  previousPage?: NearbyPage,
+): Promise<NearbyPage> {
+  const gridPoint = { lat: roundToGrid(position.lat), lng: roundToGrid(position.lng) };
+  const offsetMetres = metresBetween(position, gridPoint);
+  let candidates = previousPage?.deferredItems ?? [];
+  let cursor = previousPage?.next_cursor ?? undefined;
+  while (true) {
+    const { items: loadedItems, next_cursor } = await loadNearest(gridPoint, cursor);
+    candidates = sortByDistance([...candidates, ...loadedItems], position).filter(
+      (place) => place.distanceMetres <= MAX_DISTANCE_METRES,
+    );
+    const loadedRadiusMetres =
+      metresBetween(gridPoint, loadedItems.at(-1) ?? gridPoint) * (1 - NEAREST_ORDER_TOLERANCE);
+    const completeRadiusMetres = loadedRadiusMetres - offsetMetres;
+    if (!next_cursor || completeRadiusMetres >= MAX_DISTANCE_METRES)
+      return { items: candidates, deferredItems: [], next_cursor: null };
+
+    const items = candidates.filter((place) => place.distanceMetres <= completeRadiusMetres);
+    if (items.length >= MIN_PAGE_SIZE && loadedRadiusMetres >= MIN_LOADED_RADIUS_METRES)
+      return { items, deferredItems: candidates.slice(items.length), next_cursor };
+    cursor = next_cursor;
+  }
+}
+
+async function loadFallbackPage(
+  loadNearest: NearestLoader,
+  fallbackReason: FallbackReason,
+): Promise<NearbyPage> {
+  const page = await loadNearest(NAMBA_STATION);
+  const items = sortByDistance(page.items, NAMBA_STATION)
+    .slice(0, FALLBACK_PLACE_COUNT)
+    .map((place) => ({ ...place, fallbackReason }));
+  return { items, deferredItems: [], next_cursor: null };
+}
+
+/** Loads the page of places around `fix` that follows `previousPage`, or the first one. */
+export async function loadNearbyPage(
   api: Api,
   fix: Fix,
-  filters: PlaceFilters,
-  signal?: AbortSignal,
-): Promise<Nearby> {
-  async function findPlacesWithin(centre: Point, radiusMetres: number): Promise<NearbyPlace[]> {
-    const bbox = formatCoarseBbox(boxAround(centre, radiusMetres));
-    const candidates = await loadPlacesInBox(api, bbox, filters, signal);
-    return sortByDistance(candidates, centre).filter(
-      (place) => place.distanceMetres <= radiusMetres + TOLERANCE_METRES,
-    );
-  }
+  filters: NearbyFilters,
+  { previousPage, signal }: { previousPage?: NearbyPage; signal?: AbortSignal } = {},
+): Promise<NearbyPage> {
+  const loadNearest: NearestLoader = (origin, cursor) =>
+    api.call(listNearestPlaces, { query: { ...filters, ...origin, cursor } }, { signal });
 
-  async function findFallbackPlaces(fallbackReason: FallbackReason): Promise<Nearby> {
-    let items: NearbyPlace[] = [];
-    for (const radiusMetres of FALLBACK_RADII_METRES) {
-      items = await findPlacesWithin(NAMBA_STATION, radiusMetres);
-      if (items.length >= FALLBACK_PLACE_COUNT) break;
-    }
-    return { items: items.slice(0, FALLBACK_PLACE_COUNT), fallbackReason };
+  if (isFixFailure(fix)) return loadFallbackPage(loadNearest, fix);
+  if (overlapsPrefecture(boxAround(fix, NEARBY_RADIUS_METRES))) {
+    const page = await loadPageAround(loadNearest, fix, previousPage);
+    if (previousPage || page.items.length > 0) return page;
   }
-
-  if (isFixFailure(fix)) return findFallbackPlaces(fix);
-  const items = await findPlacesWithin(fix, NEARBY_RADIUS_METRES);
-  return items.length > 0 ? { items } : findFallbackPlaces("none_in_range");
+  return loadFallbackPage(loadNearest, "none_in_range");
 }

@@ -13,27 +13,38 @@ import type { Api } from "@/services/api/client";
 /** About a kilometre. */
 const GRID_DEGREES = 0.01;
 
+/** Coarsens a coordinate of the user's position before it is sent. */
+export function roundToGrid(degrees: number): number {
+  return Math.round(degrees / GRID_DEGREES) * GRID_DEGREES;
+}
+
 /** Returns a range that contains `min` to `max` and has its midpoint on the grid. */
 function expandToGrid(min: number, max: number): [number, number] {
-  const midpoint = Math.round((min + max) / 2 / GRID_DEGREES) * GRID_DEGREES;
+  const midpoint = roundToGrid((min + max) / 2);
   const cellCount = Math.ceil((max - min) / GRID_DEGREES) + 1;
   const halfSpan = (cellCount * GRID_DEGREES) / 2;
   return [midpoint - halfSpan, midpoint + halfSpan];
 }
 
-/**
- * Returns a `bbox` parameter that covers `area` around a rounded centre, since `area` may be centred
- * on the user. Returns null when it lies outside the prefecture.
- */
-export function formatCoarseBbox(area: Box): string | null {
-  const [left, right] = expandToGrid(area.west, area.east);
-  const [bottom, top] = expandToGrid(area.south, area.north);
-  const west = Math.max(left, OSAKA_PREFECTURE.west);
-  const south = Math.max(bottom, OSAKA_PREFECTURE.south);
-  const east = Math.min(right, OSAKA_PREFECTURE.east);
-  const north = Math.min(top, OSAKA_PREFECTURE.north);
-  const edges = [west, south, east, north].map((degrees) => degrees.toFixed(3));
+/** Returns the `bbox` parameter for the part of `area` in the prefecture, or null without one. */
+function formatBbox(area: Box): string | null {
+  const west = Math.max(area.west, OSAKA_PREFECTURE.west);
+  const south = Math.max(area.south, OSAKA_PREFECTURE.south);
+  const east = Math.min(area.east, OSAKA_PREFECTURE.east);
+  const north = Math.min(area.north, OSAKA_PREFECTURE.north);
+  const edges = [west, south, east, north].map((degrees) => degrees.toFixed(6));
   return west <= east && south <= north ? edges.join() : null;
+}
+
+/** Covers `area` around a rounded centre, since `area` may be centred on the user. */
+function formatCoarseBbox(area: Box): string | null {
+  const [west, east] = expandToGrid(area.west, area.east);
+  const [south, north] = expandToGrid(area.south, area.north);
+  return formatBbox({ west, south, east, north });
+}
+
+export function overlapsPrefecture(area: Box): boolean {
+  return formatBbox(area) !== null;
 }
 
 async function loadAllPages<Item>(
@@ -49,13 +60,14 @@ async function loadAllPages<Item>(
   return items;
 }
 
-/** Requests every page of verified places in `bbox`. A null `bbox` contains none. */
+/** Requests every page of verified places in `area`, which must not reveal the user's position. */
 export async function loadPlacesInBox(
   api: Api,
-  bbox: string | null,
+  area: Box,
   filters: PlaceFilters,
   signal?: AbortSignal,
 ): Promise<PlaceSummary[]> {
+  const bbox = formatBbox(area);
   if (!bbox) return [];
   return loadAllPages((cursor) =>
     api.call(listPlaces, { query: { ...filters, bbox, cursor } }, { signal }),

@@ -74,6 +74,11 @@ export const PLACE_CASES: RouteCase[] = [
     PUBLIC,
     () => ({ query: { q: "치과", bbox: "135,34,136,35", cursor: "99" } }),
   ],
+  [
+    "GET /nearest-places",
+    PUBLIC,
+    () => ({ query: { lat: "34.67", lng: "135.5", category: "hospital", cursor: "0.01" } }),
+  ],
   ["GET /me/places", MEMBERS, () => ({ query: { cursor: "99" } })],
   [
     "GET /places/:id",

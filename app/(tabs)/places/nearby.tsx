@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 
 import { NearbyFallbackBanner } from "@/components/places/NearbyFallbackBanner";
 import { PlaceRow } from "@/components/places/PlaceRow";
-import { GroupedList } from "@/components/ui/GroupedList";
+import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
-import { EmptyState, PendingState } from "@/components/ui/States";
+import { EmptyState } from "@/components/ui/States";
 import { CATEGORY_NAMES, listPlaces } from "@/contract/places";
 import { useNearby } from "@/hooks/places/useNearby";
 import { joinDetails } from "@/services/ui/format";
@@ -17,7 +17,7 @@ const filtersSchema = listPlaces.query
 export default function NearbyScreen(): ReactNode {
   const filters = filtersSchema.parse(useLocalSearchParams());
   const nearby = useNearby(filters);
-  const fallbackReason = nearby.data?.fallbackReason;
+  const fallbackReason = nearby.data?.[0]?.fallbackReason;
   const title = joinDetails(
     "내 주변",
     filters.category && CATEGORY_NAMES[filters.category],
@@ -26,18 +26,14 @@ export default function NearbyScreen(): ReactNode {
   );
   return (
     <Screen title={title}>
-      <GroupedList
-        items={nearby.data?.items ?? []}
+      <PagedList
+        pages={nearby}
         header={fallbackReason && <NearbyFallbackBanner reason={fallbackReason} />}
         renderRow={(place) => (
           <PlaceRow place={place} date={filters.open_on} distanceMetres={place.distanceMetres} />
         )}
         empty={
-          nearby.data ? (
-            <EmptyState icon="pin" title="주변에 장소가 없어요" message="다른 분류로 찾아보세요" />
-          ) : (
-            <PendingState query={nearby} />
-          )
+          <EmptyState icon="pin" title="주변에 장소가 없어요" message="다른 분류로 찾아보세요" />
         }
       />
     </Screen>

@@ -17,8 +17,8 @@ import { placeSearch } from "./search";
 import { type PlaceRecord, places } from "./tables";
 import { IS_LISTED } from "./visibility";
 
-/** Nearby counts and sorts a whole box on the phone, so a page of a box is long. */
-export const BOX_PAGE_SIZE = 2000;
+/** The phone sorts an area's places itself, so it needs more of them than a screen shows. */
+export const AREA_PAGE_SIZE = 100;
 /** About as many 44-point markers as cover a large phone's map. */
 export const PIN_PAGE_SIZE = 150;
 
@@ -36,7 +36,7 @@ const PIN_COLUMNS = {
   lng: places.lng,
 };
 
-const SUMMARY_COLUMNS = {
+export const SUMMARY_COLUMNS = {
   ...PIN_COLUMNS,
   address: places.address,
   korean_spoken: places.korean_spoken,
@@ -55,7 +55,7 @@ const IS_IN_BOX = and(
 const IS_OPEN_NOW = sql`${places.open_ranges} && ${sql.placeholder("nowRanges")}::int4multirange
   and ${places.open_hour_slots} && ${sql.placeholder("nowSlots")}::smallint[]`;
 
-function buildFilter(query: ListQuery): SQL | undefined {
+export function buildFilter(query: ListQuery): SQL | undefined {
   return and(
     IS_LISTED,
     query.category && eq(places.category, sql.placeholder("category")),
@@ -69,8 +69,25 @@ function buildFilter(query: ListQuery): SQL | undefined {
   );
 }
 
+/** Returns the values of the placeholders in `buildFilter(query)`. */
+export function getFilterValues(query: ListQuery, now: Date): Record<string, unknown> {
+  const nowRanges = query.open_now && encodeInstantRanges(now);
+  return {
+    ...query.bbox,
+    category: query.category,
+    department: query.department,
+    nowRanges,
+    nowSlots: nowRanges && listHourSlots(nowRanges),
+    dateRanges: query.open_on && encodeDateRanges(query.open_on),
+  };
+}
+
 /** Each combination of filters has its own statement, so that each is planned on its own index. */
-function getStatementName(listName: string, query: ListQuery, searchVariant?: string): string {
+export function getStatementName(
+  listName: string,
+  query: ListQuery,
+  searchVariant?: string,
+): string {
   const { category, korean_spoken, department, open_now, open_on, bbox } = query;
   const filters = [category, korean_spoken, department, open_now, open_on, bbox];
   const flags = filters.map((value) => (value ? 1 : 0));
@@ -94,7 +111,7 @@ function createLister<Row extends PinRow>({
   const getStatement = createStatementCache<Row>();
 
   function selectPlaces(query: ListQuery, now: Date, search?: Search): Promise<Row[]> {
-    const { category, bbox, cursor = Number.MAX_SAFE_INTEGER } = query;
+    const { bbox, cursor = Number.MAX_SAFE_INTEGER } = query;
     const pageSize = getPageSize(query);
     const statement = getStatement(getStatementName(name, query, search?.variant), () => {
       const condition = search
@@ -106,17 +123,7 @@ function createLister<Row extends PinRow>({
       const needsCustomPlan = (query.open_now || bbox) && !search;
       return needsCustomPlan ? { prepare: () => select.prepare("") } : select;
     });
-    const nowRanges = query.open_now && encodeInstantRanges(now);
-    return statement.execute({
-      ...bbox,
-      category,
-      cursor,
-      department: query.department,
-      nowRanges,
-      nowSlots: nowRanges && listHourSlots(nowRanges),
-      dateRanges: query.open_on && encodeDateRanges(query.open_on),
-      ...search?.values,
-    });
+    return statement.execute({ ...getFilterValues(query, now), cursor, ...search?.values });
   }
 
   return async (query, now) => {
@@ -133,7 +140,7 @@ function createLister<Row extends PinRow>({
 export function createPlaceLister(db: Database): PlaceLister<SummaryRow> {
   return createLister<SummaryRow>({
     name: "places",
-    getPageSize: ({ bbox }) => (bbox ? BOX_PAGE_SIZE : PAGE_SIZE),
+    getPageSize: ({ bbox }) => (bbox ? AREA_PAGE_SIZE : PAGE_SIZE),
     selectRows: (condition, limit) =>
       db.select(SUMMARY_COLUMNS).from(places).where(condition).orderBy(NEWEST_FIRST).limit(limit),
   });

@@ -4,6 +4,7 @@ import {
   deletePlace,
   getPlace,
   listMyPlaces,
+  listNearestPlaces,
   listPlacePins,
   listPlaces,
   setPlaceStatus,
@@ -17,6 +18,7 @@ import { announceQueueItem } from "@/server/services/reports/queueJob";
 
 import { decideEdit, editPlace } from "./editing";
 import { createPinLister, createPlaceLister, listOwnedPlaces } from "./lists";
+import { createNearestLister } from "./nearest";
 import { resolvePin } from "./pin";
 import { createPlaceReader } from "./reading";
 import { changePlaceStatus, lockPlace } from "./status";
@@ -26,11 +28,14 @@ import { deleteOwnedPlace, insertPlace } from "./writing";
 export function registerPlaceRoutes({ route, db, clock, limits }: Context): void {
   const listVerifiedPlaces = createPlaceLister(db);
   const listPins = createPinLister(db);
+  const listNearest = createNearestLister(db);
   const readPlace = createPlaceReader(db);
 
   route(listPlaces, ({ query }) => listVerifiedPlaces(query, clock.now()));
 
   route(listPlacePins, ({ query }) => listPins(query, clock.now()));
+
+  route(listNearestPlaces, ({ query }) => listNearest(query, clock.now()));
 
   route(listMyPlaces, ({ member, query }) => listOwnedPlaces(db, member.id, query.cursor));
 

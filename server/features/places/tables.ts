@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import {
   boolean,
   customType,
@@ -24,6 +24,11 @@ import { createUserIdColumn, users } from "@/server/infrastructure/identity/tabl
 import { searchTable } from "@/server/services/search/searchTable";
 
 const int4multirange = customType<{ data: string }>({ dataType: () => "int4multirange" });
+
+/** Returns a point in degrees of latitude. 0.8224 is the cosine of the prefecture's middle latitude. */
+export function projectPosition({ lat, lng }: { lat: SQLWrapper; lng: SQLWrapper }): SQL {
+  return sql`point(${lng} * 0.8224::float8, ${lat})`;
+}
 
 export const places = pgTable(
   "places",
@@ -81,6 +86,9 @@ export const places = pgTable(
       .where(sql`status = 'verified'`),
     index()
       .on(place.lat, place.lng)
+      .where(sql`status = 'verified'`),
+    index("places_position_index")
+      .using("gist", projectPosition(place))
       .where(sql`status = 'verified'`),
   ],
 );

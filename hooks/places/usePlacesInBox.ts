@@ -4,20 +4,18 @@ import type { Box } from "@/contract/geography";
 import { listPlaces, type PlaceFilters, type PlaceSummary } from "@/contract/places";
 import { useConnection } from "@/providers/ConnectionProvider";
 import { getQueryKey } from "@/services/api/cache";
-import { formatCoarseBbox, loadPlacesInBox } from "@/services/places/placesInBox";
+import { loadPlacesInBox } from "@/services/places/placesInBox";
 
 import { useDeferredFocus } from "@/hooks/navigation/useDeferredFocus";
 
-/** Loads all the places in and just around `viewport`. */
-export function usePlacesInViewport(
-  viewport: Box,
+export function usePlacesInBox(
+  area: Box,
   filters: PlaceFilters,
 ): UseQueryResult<{ items: PlaceSummary[] }> {
   const { api } = useConnection();
-  const bbox = formatCoarseBbox(viewport);
   return useQuery({
-    queryKey: [...getQueryKey(listPlaces), "viewport", bbox, filters],
-    queryFn: async ({ signal }) => ({ items: await loadPlacesInBox(api, bbox, filters, signal) }),
+    queryKey: [...getQueryKey(listPlaces), "box", area, filters],
+    queryFn: async ({ signal }) => ({ items: await loadPlacesInBox(api, area, filters, signal) }),
     placeholderData: keepPreviousData,
     enabled: useDeferredFocus(),
   });

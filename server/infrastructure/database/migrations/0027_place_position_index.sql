@@ -1,0 +1,1 @@
+CREATE INDEX "places_position_index" ON "places" USING gist (point("lng" * 0.8224::float8, "lat")) WHERE status = 'verified';
