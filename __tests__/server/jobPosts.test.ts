@@ -1,6 +1,6 @@
 import { deleteAccount } from "@/contract/account";
 import { deletePost, updatePost } from "@/contract/posts";
-import { fetchPost, submitComment, submitJob } from "@/test-utils/community";
+import { fetchPost, fetchPostIds, submitComment, submitJob } from "@/test-utils/community";
 import { createTarget, fetchQueueItem, submitAction, submitReport } from "@/test-utils/moderation";
 import { submitPendingPlace } from "@/test-utils/places";
 import { setUpTestServer } from "@/test-utils/server";
@@ -58,6 +58,12 @@ test("deleting an account closes its jobs and erases their contact details", asy
     employer_address: null,
     employer_contact: null,
   });
+});
+
+test("a deleted account's job is not found by its employer's name", async () => {
+  const job = await submitJob(employer, DISCLOSURE);
+  await employer.call(deleteAccount);
+  expect(await fetchPostIds(server.guest, { q: "온돌식당" })).not.toContain(job.id);
 });
 
 describe("a linked place", () => {

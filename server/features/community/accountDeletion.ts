@@ -9,6 +9,7 @@ import { isJoinedBy, removeAttendance } from "./attendance";
 import { updateCommentStatuses } from "./commentStatus";
 import { lockMemberThreads, lockPostRows } from "./locks";
 import { cancelMeetups } from "./meetupNotices";
+import { indexPost } from "./postSearch";
 import { erasePosts } from "./postWriting";
 import { blockedContent, comments, posts, savedPosts } from "./tables";
 import { IS_UNSOLD } from "./visibility";
@@ -26,10 +27,12 @@ function isErasedBy(
 async function closeOffers(tx: Database, userId: string, now: Date): Promise<void> {
   const isOwn = eq(posts.author_id, userId);
   await tx.update(posts).set({ trade_status: "sold" }).where(and(isOwn, IS_UNSOLD));
-  await tx
+  const jobs = await tx
     .update(posts)
     .set({ closed: true, employer_name: null, employer_address: null, employer_contact: null })
-    .where(and(isOwn, isNotNull(posts.wage_text)));
+    .where(and(isOwn, isNotNull(posts.wage_text)))
+    .returning();
+  for (const job of jobs) await indexPost(tx, job);
   await cancelMeetups(tx, isOwn, now);
 }
 

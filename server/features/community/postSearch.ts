@@ -12,7 +12,7 @@ import { createTextSearch } from "@/server/services/search/textSearch";
 import { type PostRow, posts, postSearchEntries } from "./tables";
 
 /** Raise it when `getPostDocument` changes. The server then reindexes every post. */
-const POST_DOCUMENT_VERSION = 2;
+const POST_DOCUMENT_VERSION = 3;
 
 export const POST_TAGS = {
   TAGQUESTION: ["질문"],
