@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { dateField, idField, textField } from "./fields";
+import { MAX_QUEUED_COPIES } from "./records";
 
 export const EXPENSE_LIMITS = {
   expenses: 2000,
@@ -29,7 +30,7 @@ export const travelerFieldsSchema = z.object({
 export const travelerSchema = childSchema.extend({
   ...travelerFieldsSchema.shape,
   conflict_copy: travelerFieldsSchema.partial().nullish(),
-  queued_copies: z.array(travelerFieldsSchema.partial()).nullish(),
+  queued_copies: z.array(travelerFieldsSchema.partial()).max(MAX_QUEUED_COPIES).nullish(),
 });
 
 /** The fields that the member enters. */
@@ -56,7 +57,7 @@ export const expenseSchema = childSchema.extend({
   /** The day on which `won_per_yen` was the latest rate. Offline, it can differ from the day of entry. */
   rate_date: dateField.nullish(),
   conflict_copy: expenseFieldsSchema.partial().nullish(),
-  queued_copies: z.array(expenseFieldsSchema.partial()).nullish(),
+  queued_copies: z.array(expenseFieldsSchema.partial()).max(MAX_QUEUED_COPIES).nullish(),
 });
 export type Expense = z.infer<typeof expenseSchema>;
 

@@ -7,6 +7,7 @@ import { editSchema, refusalSchema, revisionField } from "./sync";
 
 export const RECORDS_PER_REQUEST = 50;
 export const MAX_RECORD_BYTES = 8 * 1024;
+export const MAX_QUEUED_COPIES = 100;
 const MAX_FIELDS = 50;
 
 const nameField = z.string().regex(/^[a-z]\w{0,39}$/);

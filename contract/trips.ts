@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { dateField, textField } from "./fields";
 import { locationInputSchema } from "./plans";
+import { MAX_QUEUED_COPIES } from "./records";
 
 /** `title` leaves room for a day plan's suffix, such as " 30일차", within a plan's title. */
 export const TRIP_LIMITS = { trips: 100, days: 30, title: 60 };
@@ -15,7 +16,7 @@ export const tripFieldsSchema = z.object({
 
 export const tripSchema = tripFieldsSchema.extend({
   conflict_copy: tripFieldsSchema.partial().nullish(),
-  queued_copies: z.array(tripFieldsSchema.partial()).nullish(),
+  queued_copies: z.array(tripFieldsSchema.partial()).max(MAX_QUEUED_COPIES).nullish(),
 });
 export type Trip = z.infer<typeof tripSchema>;
 

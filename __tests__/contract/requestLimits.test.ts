@@ -2,6 +2,7 @@ import { readdirSync } from "node:fs";
 import path from "node:path";
 import { z } from "zod";
 
+import { COLLECTIONS } from "@/contract/collections";
 import { recordField } from "@/contract/fields";
 
 const CONTRACT_DIRECTORY = path.join(__dirname, "../../contract");
@@ -10,6 +11,14 @@ const endpoints = readdirSync(CONTRACT_DIRECTORY, { recursive: true })
   .filter((fileName) => fileName.endsWith(".ts"))
   .flatMap((fileName) => Object.values(jest.requireActual(path.join(CONTRACT_DIRECTORY, fileName))))
   .filter((value) => value?.method && value.url);
+
+const inputs = [
+  ...endpoints.map(({ method, url, params, query, body }) => ({
+    name: `${method} ${url}`,
+    schemas: [params, query, body].filter(Boolean),
+  })),
+  ...Object.entries(COLLECTIONS).map(([name, { schema }]) => ({ name, schemas: [schema] })),
+];
 
 /** Returns the schemas that `schema` passes its input to. */
 function listChildSchemas({ def }) {
@@ -24,17 +33,16 @@ function listNestedSchemas(schema) {
 }
 
 function listRequestSchemas(type) {
-  return endpoints.flatMap(({ method, url, params, query, body }) =>
-    [params, query, body]
-      .filter(Boolean)
+  return inputs.flatMap(({ name, schemas }) =>
+    schemas
       .flatMap(listNestedSchemas)
       .filter((schema) => schema.type === type)
-      .map((schema) => ({ route: `${method} ${url}`, schema })),
+      .map((schema) => ({ name, schema })),
   );
 }
 
 test.each(listRequestSchemas("array"))(
-  "an array of $route checks a `max` before its items",
+  "an array of $name checks a `max` before its items",
   ({ schema }) => {
     const { maxItems } = z.toJSONSchema(schema, { io: "input" });
     expect(maxItems).toBeDefined();
@@ -43,7 +51,7 @@ test.each(listRequestSchemas("array"))(
   },
 );
 
-test.each(listRequestSchemas("record"))("a record of $route is a `recordField`", ({ schema }) => {
+test.each(listRequestSchemas("record"))("a record of $name is a `recordField`", ({ schema }) => {
   expect(schema.meta()?.maxProperties).toBeDefined();
 });
 
