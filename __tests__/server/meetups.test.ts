@@ -103,6 +103,15 @@ describe("attendance", () => {
     expect(await getResultCode(attendInOrder(first))).toBe("blocked");
   });
 
+  test("a member blocked after a meetup does not attend it on a new date", async () => {
+    await editMeetup({ meet_at: getTimestampAfterHours(1) });
+    await attendInOrder(first);
+    server.clock.advance(2 * HOUR_MS);
+    await host.call(blockMember, { params: { id: first.id } });
+    const meetup = await editMeetup({ meet_at: getTimestampAfterHours(24) });
+    expect(meetup.attendee_count).toBe(0);
+  });
+
   test("a cancelled meetup cannot be attended", async () => {
     await editMeetup({ closed: true });
     expect(await getResultCode(attendInOrder(first))).toBe("wrong_state");

@@ -8,7 +8,6 @@ import { notify, notifyMembers } from "@/server/services/notices/notify";
 import { assertNotBlocked } from "./authorBlock";
 import { lockPost, lockPostRows } from "./locks";
 import { attendances, type PostRow, posts } from "./tables";
-import { isUpcomingMeetup } from "./visibility";
 
 /** `isUpcomingMeetup` for a loaded row. */
 export function isUpcoming({ meet_at, closed }: PostRow, now: Date): boolean {
@@ -99,7 +98,7 @@ export function isJoinedBy(userId: string): SQL {
     select ${attendances.post_id} from ${attendances} where ${attendances.user_id} = ${userId})`;
 }
 
-/** Removes each of the two members from the upcoming meetups that the other hosts. */
+/** Removes each of the two members from the other's meetups, past ones too: they can get a new date. */
 export async function removeBlockedAttendances(
   tx: Database,
   { blockerId, blockedId }: Block,
@@ -109,7 +108,7 @@ export async function removeBlockedAttendances(
     and(eq(posts.author_id, blockerId), isJoinedBy(blockedId)),
     and(eq(posts.author_id, blockedId), isJoinedBy(blockerId)),
   );
-  for (const meetup of await lockPostRows(tx, and(isShared, isUpcomingMeetup(now)))) {
+  for (const meetup of await lockPostRows(tx, isShared)) {
     await removeAttendance(tx, meetup, meetup.author_id === blockerId ? blockedId : blockerId, now);
   }
 }
