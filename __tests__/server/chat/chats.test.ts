@@ -1,3 +1,4 @@
+import { deleteAccount } from "@/contract/account";
 import { blockMember, unblockMember } from "@/contract/blocks";
 import { countUnreadMessages, leaveChat, markChatRead } from "@/contract/chats";
 import { suspendMember } from "@/contract/moderation";
@@ -136,6 +137,12 @@ describe("a block", () => {
   });
 
   test("hides the chat and its unread count from the blocker", async () => {
+    expect(await fetchChatIds(seller)).toEqual([]);
+    expect(await seller.call(countUnreadMessages)).toEqual({ count: 0 });
+  });
+
+  test("keeps the chat hidden after the blocked account is deleted", async () => {
+    await buyer.call(deleteAccount);
     expect(await fetchChatIds(seller)).toEqual([]);
     expect(await seller.call(countUnreadMessages)).toEqual({ count: 0 });
   });

@@ -5,10 +5,21 @@ import { POST_CHANGED } from "@/server/features/community/topics";
 import { isAnyOf } from "@/server/infrastructure/database/conditions";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { publishEvent } from "@/server/infrastructure/database/topics";
+import { hasBlocked } from "@/server/services/blocks/visibility";
 import { deleteParentPhotos } from "@/server/services/photos/attachments";
 
 import { chatMembers, chatMessages, chats } from "./tables";
 import { CHAT_EVENT } from "./topics";
+import { LAST_NUMBER } from "./visibility";
+
+/** The values of a `chat_members` row that hide the chat and its messages so far. */
+export const CLEARED_MEMBERSHIP = {
+  opened: false,
+  left_number: LAST_NUMBER,
+  read_number: LAST_NUMBER,
+  push_due_at: null,
+  pushed_at: null,
+};
 
 function deleteMessagePhotos(tx: Database, messages: { id: string }[]): Promise<void> {
   const messageIds = messages.map(({ id }) => id);
@@ -59,6 +70,11 @@ export async function eraseMemberChats(
     .returning();
   if (memberships.length === 0) return;
 
+  // Blocks end with the account, which would show the chat to a blocker again.
+  await tx
+    .update(chatMembers)
+    .set(CLEARED_MEMBERSHIP)
+    .where(and(eq(chatMembers.peer_id, userId), hasBlocked(chatMembers.user_id, userId)));
   const chatIds = memberships.map(({ chat_id }) => chat_id);
   await publishPostChanges(tx, chatIds);
   await deleteUnreadableMessages(tx, chatIds);

@@ -1,19 +1,16 @@
-import { and, eq, type SQL, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import type { PgUpdateSetSource } from "drizzle-orm/pg-core";
 
 import type { Database } from "@/server/infrastructure/database/connection";
 import { publishEvent } from "@/server/infrastructure/database/topics";
 import { ApiError } from "@/server/infrastructure/http/apiError";
 
-import { deleteUnreadableMessages } from "./erasure";
+import { CLEARED_MEMBERSHIP, deleteUnreadableMessages } from "./erasure";
 import { chatMembers, chats } from "./tables";
 import { CHAT_EVENT } from "./topics";
-import { isVisibleMembership } from "./visibility";
+import { isVisibleMembership, LAST_NUMBER } from "./visibility";
 
 type MembershipKey = Record<"chatId" | "userId", string>;
-
-const LAST_NUMBER: SQL = sql`(
-  select ${chats.last_number} from ${chats} where ${chats.id} = ${chatMembers.chat_id})`;
 
 async function updateMembership(
   db: Database,
@@ -63,13 +60,7 @@ export async function clearHistory(tx: Database, key: MembershipKey): Promise<vo
     .from(chats)
     .where(eq(chats.id, key.chatId))
     .for("no key update");
-  await updateMembership(tx, key, {
-    opened: false,
-    left_number: LAST_NUMBER,
-    read_number: LAST_NUMBER,
-    push_due_at: null,
-    pushed_at: null,
-  });
+  await updateMembership(tx, key, CLEARED_MEMBERSHIP);
   await deleteUnreadableMessages(tx, [key.chatId]);
   await publishEvent(tx, CHAT_EVENT, {
     userIds: [key.userId],

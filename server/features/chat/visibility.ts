@@ -3,7 +3,7 @@ import { type SQL, sql } from "drizzle-orm";
 import { users } from "@/server/infrastructure/identity/tables";
 import { hasBlocked, type MemberId } from "@/server/services/blocks/visibility";
 
-import { chatMembers, chatMessages } from "./tables";
+import { chatMembers, chatMessages, chats } from "./tables";
 
 const { chat_id, user_id, peer_id, left_number, read_number, received_number } = chatMembers;
 
@@ -28,6 +28,10 @@ export function mayExchangeMessages(first: MemberId, second: MemberId): SQL<bool
   return sql`(${activeCount} = 2
     and not ${hasBlocked(first, second)} and not ${hasBlocked(second, first)})`;
 }
+
+/** The number of the last message in a `chat_members` row's chat. */
+export const LAST_NUMBER: SQL = sql`(
+  select ${chats.last_number} from ${chats} where ${chats.id} = ${chatMembers.chat_id})`;
 
 /** A condition on a `chat_members` row. */
 export const HAS_UNREAD = sql`${received_number} > ${read_number}`;
