@@ -30,7 +30,7 @@ export const BODY_LIMIT = 5000;
 const PRICE_LIMIT = 10_000_000;
 const BAD_PRICE = "0엔부터 10,000,000엔까지 숫자로 입력해 주세요";
 const CAPACITY_LIMIT = 1000;
-const BAD_CAPACITY = "1명부터 1,000명까지 숫자로 입력해 주세요";
+const INVALID_CAPACITY_ERROR = "1명부터 1,000명까지 숫자로 입력해 주세요";
 
 export const boardField = z.enum(BOARDS);
 
@@ -40,10 +40,10 @@ const priceField = z
   .pipe(z.int(BAD_PRICE).min(0, BAD_PRICE).max(PRICE_LIMIT, BAD_PRICE));
 
 const capacityField = z
-  .union([z.number(), z.string().max(32, BAD_CAPACITY)], BAD_CAPACITY)
+  .union([z.number(), z.string().max(32, INVALID_CAPACITY_ERROR)], INVALID_CAPACITY_ERROR)
   .transform((count) => toPlainAscii(String(count)).replace(/,(?=\d{3})|명$/g, ""))
-  .pipe(z.string().regex(/^\d+$/, BAD_CAPACITY).transform(Number))
-  .pipe(z.number().min(1, BAD_CAPACITY).max(CAPACITY_LIMIT, BAD_CAPACITY));
+  .pipe(z.string().regex(/^\d+$/, INVALID_CAPACITY_ERROR).transform(Number))
+  .pipe(z.number().min(1, INVALID_CAPACITY_ERROR).max(CAPACITY_LIMIT, INVALID_CAPACITY_ERROR));
 
 const wardIdField = z.string().regex(/^[a-z]{1,20}$/);
 

@@ -1,6 +1,11 @@
 import { isInBox, OSAKA_PREFECTURE } from "@/contract/geography";
 import { toPlainAscii } from "@/contract/text";
-import { CSV_DELIMITERS, type CsvRow, readCsvFile } from "@/server/infrastructure/csv/csvFile";
+import {
+  assertCellCount,
+  CSV_DELIMITERS,
+  type CsvRow,
+  readCsvFile,
+} from "@/server/infrastructure/csv/csvFile";
 
 import type { AddressRecord } from "./importer";
 
@@ -68,18 +73,10 @@ function parseRecord({ cells, lineNumber, header }: CsvRow<Header>): AddressReco
     throw new Error(`Line ${lineNumber}: 都道府県名 "${prefecture}" is not a prefecture name.`);
   }
   if (prefecture !== PREFECTURE) return undefined;
-  if (cells.length < header.namedColumnCount) {
-    throw new Error(
-      `Line ${lineNumber}: expected ${header.namedColumnCount} cells but found ${cells.length}. ` +
-        "The file may be truncated.",
-    );
-  }
-  if (cells.slice(header.columnCount).some(Boolean)) {
-    throw new Error(
-      `Line ${lineNumber}: expected ${header.columnCount} cells but found ${cells.length}. ` +
-        "A value may contain an unquoted comma, semicolon, tab or |.",
-    );
-  }
+  assertCellCount(
+    { cells, lineNumber },
+    { minCount: header.namedColumnCount, maxCount: header.columnCount },
+  );
   if (getCell("history") === DELETED_FLAG) return undefined;
   const city = getCell("city");
   if (!CITY_NAME.test(city)) {

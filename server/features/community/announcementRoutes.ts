@@ -22,10 +22,10 @@ const IS_PINNED_ON_BOARD = sql`${posts.announcement} = 'pinned'
 export function registerAnnouncementRoutes(context: Context): void {
   const { route, db, clock } = context;
   const reader = createPostReader(context);
-  const listPinned = preparePostList(db, "pinned_announcements", IS_PINNED_ON_BOARD);
+  const listPinnedAnnouncements = preparePostList(db, "pinned_announcements", IS_PINNED_ON_BOARD);
 
   route(listAnnouncements, ({ query: { board, cursor }, member }) =>
-    listPinned({ board, reader: member?.id ?? null }, cursor),
+    listPinnedAnnouncements({ board, reader: member?.id ?? null }, cursor),
   );
 
   route(createAnnouncement, async ({ body, member }) => {

@@ -40,13 +40,13 @@ export function createPostReader({ db, clock }: Context): PostReader {
   );
   const listBoard = createBoardList(db);
   const isOwn = and(eq(posts.author_id, READER_PARAM), ne(posts.status, "deleted"));
-  const listOwn = preparePostList(db, "posts_of_author", isOwn);
+  const listPostsOfAuthor = preparePostList(db, "posts_of_author", isOwn);
   const commentedPostIds = db
     .select({ id: comments.post_id })
     .from(comments)
     .where(and(eq(comments.author_id, READER_PARAM), ne(comments.status, "deleted")));
   const isCommented = and(inArray(posts.id, commentedPostIds), isPostListedFor(READER_PARAM));
-  const listCommented = preparePostList(db, "posts_of_commenter", isCommented);
+  const listPostsOfCommenter = preparePostList(db, "posts_of_commenter", isCommented);
   const getSearchStatement = createStatementCache<SummaryRow>();
 
   // A filtered query is not prepared, because the best index depends on the filter's values.
@@ -88,9 +88,9 @@ export function createPostReader({ db, clock }: Context): PostReader {
       return toJsonPage(await selectNewestPosts(db, where).execute({ reader }));
     },
 
-    listOwnPosts: (reader, cursor) => listOwn({ reader }, cursor),
+    listOwnPosts: (reader, cursor) => listPostsOfAuthor({ reader }, cursor),
 
-    listCommentedPosts: (reader, cursor) => listCommented({ reader }, cursor),
+    listCommentedPosts: (reader, cursor) => listPostsOfCommenter({ reader }, cursor),
 
     getPost: createPostGetter(db),
   };

@@ -1,12 +1,12 @@
 import { eq, sql } from "drizzle-orm";
 
+import { formatMoney } from "@/contract/costFormat";
 import { japanDate } from "@/contract/japanTime";
 import type { ContentKind, NoticeRules } from "@/server/contentKind";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { notifyMembers } from "@/server/services/notices/notify";
 import { notices } from "@/server/services/notices/tables";
 
-import { formatYen } from "./postFormat";
 import { type PostRow, posts, savedPosts } from "./tables";
 import { IS_UNSOLD, mayReadPost } from "./visibility";
 
@@ -23,7 +23,7 @@ const PRICE_DROP_NOTICES: NoticeRules<"price_dropped", { title: string; price: n
     headline:
       price === 0
         ? "저장한 물건이 나눔으로 바뀌었어요"
-        : `저장한 물건의 가격이 ${formatYen(price)}으로 내렸어요`,
+        : `저장한 물건의 가격이 ${formatMoney(price, "JPY")}으로 내렸어요`,
     subject: title,
     quote: null,
   }),

@@ -4,12 +4,9 @@ import type { ContentKind, NoticeRules, ReportRules, Target } from "@/server/con
 import { generateNickname, nicknameColumns } from "@/server/features/accounts/users";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { ApiError } from "@/server/infrastructure/http/apiError";
+import { lockUser } from "@/server/infrastructure/identity/lock";
 import { IS_NOT_TOMBSTONE, users } from "@/server/infrastructure/identity/tables";
 import { notify } from "@/server/services/notices/notify";
-
-async function lockMember(tx: Database, id: string): Promise<void> {
-  await tx.select({ id: users.id }).from(users).where(eq(users.id, id)).for("no key update");
-}
 
 async function findTargets(db: Database, ids: string[]): Promise<Target[]> {
   const members = await db
@@ -46,12 +43,12 @@ async function resetNickname(tx: Database, id: string): Promise<void> {
 const MEMBER_REPORTS: ReportRules = {
   async lockForReport(tx, id, reporter) {
     if (id === reporter.id) throw new ApiError("forbidden");
-    await lockMember(tx, id);
+    await lockUser(tx, id);
     const [target] = await findTargets(tx, [id]);
     if (!target) throw new ApiError("not_found");
     return target;
   },
-  lockForModeration: lockMember,
+  lockForModeration: lockUser,
   findTargets,
   listHiddenTargets: async () => [],
   async hideTarget(tx, { id }, reason, now) {

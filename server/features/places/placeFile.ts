@@ -3,7 +3,12 @@ import type { z } from "zod";
 import { CATEGORY_NAMES, createPlace, PLACE_CATEGORIES, PLACE_LIMITS } from "@/contract/places";
 import { ADDRESS_LIMIT } from "@/contract/geocoding";
 import { toPlainAscii, truncateText } from "@/contract/text";
-import { type CsvFormat, type CsvRow, readCsvFile } from "@/server/infrastructure/csv/csvFile";
+import {
+  assertCellCount,
+  type CsvFormat,
+  type CsvRow,
+  readCsvFile,
+} from "@/server/infrastructure/csv/csvFile";
 
 const MAX_QUOTED_LENGTH = 40;
 
@@ -97,12 +102,7 @@ function parseRow({ cells, lineNumber, header }: CsvRow<Header>): PlaceFileRow {
 
   if (hasInvalidUtf8(cells))
     throw new Error(`Line ${lineNumber}: the text is not UTF-8. ${ENCODING_ADVICE}`);
-  if (cells.slice(header.length).some(Boolean)) {
-    throw new Error(
-      `Line ${lineNumber}: expected ${header.length} cells but found ${cells.length}. ` +
-        "Put a value that contains the delimiter in double quotes.",
-    );
-  }
+  assertCellCount({ cells, lineNumber }, { maxCount: header.length });
   const result = createPlace.body.safeParse({
     ...Object.fromEntries(COLUMN_NAMES.map((column) => [column, getCell(column)])),
     category: parseCategory(getCell("category")),

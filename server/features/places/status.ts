@@ -2,9 +2,9 @@ import { eq, type SQL } from "drizzle-orm";
 
 import type { PlaceStatus } from "@/contract/places";
 import type { Database } from "@/server/infrastructure/database/connection";
-import { onlyRow } from "@/server/infrastructure/database/results";
 import { ApiError } from "@/server/infrastructure/http/apiError";
 
+import { updatePlaceRow } from "./changes";
 import { notifyOwner } from "./notices";
 import { type PlaceRecord, places } from "./tables";
 
@@ -57,12 +57,7 @@ export async function changePlaceStatus(
     // `verified_at` is kept for `restorePlace`.
     hidden: { status_reason: reason || null },
   }[status];
-  return tx
-    .update(places)
-    .set({ status, ...statusFields, previous_version: null })
-    .where(eq(places.id, place.id))
-    .returning()
-    .then(onlyRow);
+  return updatePlaceRow(tx, place.id, { status, ...statusFields, previous_version: null });
 }
 
 /** Unhides the place `id`. One that was not verified when it was hidden returns to pending. */
@@ -71,7 +66,7 @@ export async function restorePlace(tx: Database, id: string, now: Date): Promise
   if (place.verified_at) {
     await changePlaceStatus(tx, place, { status: "verified" }, now);
   } else {
-    await tx.update(places).set(PENDING_STATE).where(eq(places.id, id));
+    await updatePlaceRow(tx, id, PENDING_STATE);
     await notifyOwner(tx, place, "place_restored", now);
   }
 }

@@ -3,7 +3,12 @@ import { isDeepStrictEqual } from "node:util";
 import { isInBox, OSAKA_PREFECTURE, type Point } from "@/contract/geography";
 import { type Hazard, HAZARDS, type Shelter } from "@/contract/shelters";
 import { dropInvisible, toPlainAscii } from "@/contract/text";
-import { type CsvFormat, type CsvRow, readCsvFile } from "@/server/infrastructure/csv/csvFile";
+import {
+  assertCellCount,
+  type CsvFormat,
+  type CsvRow,
+  readCsvFile,
+} from "@/server/infrastructure/csv/csvFile";
 
 const ID_FORMAT = /^E\d{13}$/;
 const OSAKA_ID_PREFIX = "E27";
@@ -80,17 +85,6 @@ function parseKind(row: GsiRow, id: string): Shelter["kind"] {
     : "shelter";
 }
 
-/** A missing cell can mean a cut coordinate, and a surplus one shifts the hazard flags. */
-function assertCellCount({ cells, header, lineNumber }: GsiRow): void {
-  const expectedCount = header.columnNames.findLastIndex(Boolean) + 1;
-  if (cells.length >= expectedCount && !cells.slice(header.columnNames.length).some(Boolean))
-    return;
-  throw new Error(
-    `Line ${lineNumber}: expected ${expectedCount} cells but found ${cells.length}. ` +
-      "The file may be truncated, or a value may contain an unquoted delimiter.",
-  );
-}
-
 /** Returns undefined for a note or another prefecture's row. Throws if the row is invalid. */
 function parseRow(row: GsiRow): Shelter | undefined {
   const id = getText(row, "共通ID").toUpperCase();
@@ -101,7 +95,12 @@ function parseRow(row: GsiRow): Shelter | undefined {
     throw new Error(`Line ${row.lineNumber}: 共通ID "${id}" is not an E followed by 13 digits.`);
   }
   if (!id.startsWith(OSAKA_ID_PREFIX)) return undefined;
-  assertCellCount(row);
+  const { columnNames } = row.header;
+  // A missing cell can mean a cut coordinate, and a surplus one shifts the hazard flags.
+  assertCellCount(row, {
+    minCount: columnNames.findLastIndex(Boolean) + 1,
+    maxCount: columnNames.length,
+  });
   const name = getText(row, "施設場所名");
   if (!name) throw new Error(`Line ${row.lineNumber}: 施設・場所名 is empty.`);
   return {

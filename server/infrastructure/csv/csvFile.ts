@@ -80,3 +80,20 @@ export async function* readCsvFile<Header>(
   }
   throw new Error(missingHeaderMessage);
 }
+
+/** Throws if the row has fewer than `minCount` cells, or a value after cell `maxCount`. */
+export function assertCellCount(
+  { cells, lineNumber }: Pick<CsvRow<unknown>, "cells" | "lineNumber">,
+  { minCount = 0, maxCount }: { minCount?: number; maxCount: number },
+): void {
+  const createError = (expectedCount: number, cause: string): Error =>
+    new Error(
+      `Line ${lineNumber}: expected ${expectedCount} cells but found ${cells.length}. ${cause}`,
+    );
+  if (cells.length < minCount) throw createError(minCount, "The file may be truncated.");
+  if (cells.slice(maxCount).some(Boolean))
+    throw createError(
+      maxCount,
+      "A value may contain an unquoted delimiter: put it in double quotes.",
+    );
+}

@@ -15,7 +15,7 @@ export function scheduleReindexing(
   name: string,
   reindexBatch: (tx: Database) => Promise<number>,
 ): void {
-  async function reindexAll(): Promise<void> {
+  async function reindexOutdatedRows(): Promise<void> {
     let rowCount: number;
     do {
       rowCount = await db.transaction(reindexBatch);
@@ -23,6 +23,6 @@ export function scheduleReindexing(
     } while (rowCount === REINDEX_BATCH_SIZE);
   }
 
-  jobs.addStartupTask(reindexAll);
-  jobs.schedule(name, "* * * * *", reindexAll);
+  jobs.addStartupTask(reindexOutdatedRows);
+  jobs.schedule(name, "* * * * *", reindexOutdatedRows);
 }
