@@ -1,17 +1,14 @@
 import { useSyncExternalStore } from "react";
 
-import { inJapan, MINUTE_MS } from "@/contract/japanTime";
+import { inJapan } from "@/contract/japanTime";
+import { applyMeetupChange } from "@/contract/meetupStops";
 import type { Stop } from "@/contract/plans";
+import { subscribeToMinutes } from "@/hooks/ui/useCurrentMinute";
 import { useToday } from "@/hooks/ui/useToday";
 import { findNextStop } from "@/services/planner/plans";
 
 import { useMeetupChanges } from "./useMeetupChanges";
 import { type SavedPlan, useNextPlan } from "./usePlans";
-
-function subscribeToMinutes(onChange: () => void): () => void {
-  const timer = setInterval(onChange, MINUTE_MS);
-  return () => clearInterval(timer);
-}
 
 interface TodayPlan {
   plan: SavedPlan;
@@ -29,7 +26,7 @@ export function useTodayPlan(): TodayPlan | undefined {
   const stops = (plan?.stops ?? []).flatMap((stop) => {
     const change = meetupChanges.get(stop.id);
     if (!change) return stop;
-    return change.update ? { ...stop, ...change.update } : [];
+    return change.update ? applyMeetupChange(stop, change) : [];
   });
   const nextStop = useSyncExternalStore(
     subscribeToMinutes,

@@ -1,7 +1,8 @@
-import { focusManager } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
 
 import { DAY_MS, japanDate, type JapanDate, startOfDate } from "@/contract/japanTime";
+
+import { subscribeToClock } from "./subscribeToClock";
 
 /** Returns a hook for the date in Japan `offsetMs` from now. */
 export function createDateHook(offsetMs: number): () => JapanDate {
@@ -19,19 +20,7 @@ export function createDateHook(offsetMs: number): () => JapanDate {
   }
 
   function watchDate(onChange: () => void): () => void {
-    let timer: ReturnType<typeof setTimeout>;
-    function notifyAndReschedule(): void {
-      onChange();
-      clearTimeout(timer);
-      timer = setTimeout(notifyAndReschedule, getCurrentDay().endMs - Date.now());
-    }
-    notifyAndReschedule();
-    // Timers are suspended while the app is in the background.
-    const stopWatchingFocus = focusManager.subscribe(notifyAndReschedule);
-    return () => {
-      clearTimeout(timer);
-      stopWatchingFocus();
-    };
+    return subscribeToClock(() => getCurrentDay().endMs, onChange);
   }
 
   return function useDate(): JapanDate {

@@ -7,7 +7,7 @@ import {
   HEARTBEAT_INTERVAL_MS,
 } from "@/contract/chatSocket";
 
-const SILENCE_TIMEOUT_MS = HEARTBEAT_INTERVAL_MS + 10_000;
+const IDLE_TIMEOUT_MS = HEARTBEAT_INTERVAL_MS + 10_000;
 const CONNECT_TIMEOUT_MS = 10_000;
 const MIN_RECONNECT_DELAY_MS = 1000;
 
@@ -34,7 +34,7 @@ export function createChatSocket(
   });
   // The default, "blob", makes React Native register a native blob handler for each connection.
   socket.binaryType = "arraybuffer";
-  let silenceTimer: ReturnType<typeof setTimeout> | undefined;
+  let idleTimer: ReturnType<typeof setTimeout> | undefined;
   let isReady = false;
   let openChatId: string | null = null;
 
@@ -45,18 +45,18 @@ export function createChatSocket(
   }
 
   /** A connection that lost its network emits no `close` event. */
-  function restartSilenceTimer(): void {
-    clearTimeout(silenceTimer);
-    silenceTimer = setTimeout(() => socket.reconnect(), SILENCE_TIMEOUT_MS);
+  function restartIdleTimer(): void {
+    clearTimeout(idleTimer);
+    idleTimer = setTimeout(() => socket.reconnect(), IDLE_TIMEOUT_MS);
   }
 
   socket.addEventListener("open", () => {
     isReady = false;
-    restartSilenceTimer();
+    restartIdleTimer();
     socket.send(JSON.stringify({ token }));
   });
   socket.addEventListener("message", ({ data }) => {
-    restartSilenceTimer();
+    restartIdleTimer();
     const event: ChatEvent = JSON.parse(data);
     if (event.type === "ready") {
       isReady = true;
@@ -64,7 +64,7 @@ export function createChatSocket(
     }
     onEvent(event);
   });
-  socket.addEventListener("close", () => clearTimeout(silenceTimer));
+  socket.addEventListener("close", () => clearTimeout(idleTimer));
 
   return {
     connect: () => socket.reconnect(),

@@ -37,10 +37,10 @@ export function getDailyReview(statsByWordId: Progress["words"], date: JapanDate
   const unseenCount = MAX_WORD_ID - schedules.length;
   const introducedCount = schedules.filter(({ firstAnswerDay }) => firstAnswerDay === day).length;
   const answeredCount = schedules.filter(({ lastAnswerDay }) => lastAnswerDay === day).length;
-  const spareLoad = MAX_DAILY_LOAD - answeredCount - dueWordIds.length;
+  const remainingCapacity = MAX_DAILY_LOAD - answeredCount - dueWordIds.length;
   const newWordCount = Math.max(
     0,
-    Math.min(unseenCount, NEW_WORDS_PER_DAY - introducedCount, spareLoad),
+    Math.min(unseenCount, NEW_WORDS_PER_DAY - introducedCount, remainingCapacity),
   );
 
   const remainingCount = dueWordIds.length + newWordCount;

@@ -63,18 +63,18 @@ export function sortByProximity(stops: Stop[]): Stop[] {
   let bestOrder = stops.filter(isMovable);
   let bestMetres = measureRoute(stops);
 
-  function keepIfShorter(order: Stop[]): void {
+  function updateBestOrder(order: Stop[]): void {
     const metres = measureRoute(fillSlots(stops, order));
     if (Math.round(metres) >= Math.round(bestMetres)) return;
     bestOrder = order;
     bestMetres = metres;
   }
 
-  keepIfShorter(orderByNearestNeighbor(stops, bestOrder));
+  updateBestOrder(orderByNearestNeighbor(stops, bestOrder));
   for (let start = 0; start < bestOrder.length; start++) {
     for (let end = start + 2; end <= bestOrder.length; end++) {
       const reversed = bestOrder.slice(start, end).reverse();
-      keepIfShorter([...bestOrder.slice(0, start), ...reversed, ...bestOrder.slice(end)]);
+      updateBestOrder([...bestOrder.slice(0, start), ...reversed, ...bestOrder.slice(end)]);
     }
   }
   return fillSlots(stops, bestOrder);
