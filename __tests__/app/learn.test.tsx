@@ -1,9 +1,12 @@
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
+import { useKeepAwake } from "expo-keep-awake";
 import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 
 import { createClipPlayer } from "@/device/clipPlayer";
 import { getEmbeddedClip } from "@/device/embeddedClips";
 import { renderApp } from "@/test-utils/renderApp";
+
+jest.mock("expo-keep-awake");
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -20,6 +23,12 @@ test("clips play while the phone is muted", async () => {
   expect(setAudioModeAsync).toHaveBeenCalledWith(
     expect.objectContaining({ playsInSilentMode: true }),
   );
+});
+
+test("playing a situation through keeps the screen on", async () => {
+  renderApp("/learn/conversation/hospital");
+  fireEvent.press(await screen.findByRole("button", { name: "이어 듣기" }));
+  expect(useKeepAwake).toHaveBeenCalled();
 });
 
 test("each replay reloads the clip, so it plays from the start", async () => {

@@ -1,3 +1,4 @@
+import { useKeepAwake } from "expo-keep-awake";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
@@ -18,6 +19,8 @@ interface PlayerSheetProps {
 }
 
 function PlayerSheet({ sentences, onClose }: PlayerSheetProps): ReactNode {
+  // Playback pauses when the screen locks.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { index, isPlaying, playFrom, pause } = usePlaylist(sentences);
   const sentence = sentences[index];
   return (
