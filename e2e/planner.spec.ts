@@ -17,6 +17,16 @@ test("a dragged stop keeps its new position after a restart", async () => {
   await expectStopOrder(phone, ["우메다", "도톤보리", "오사카성"]);
 });
 
+test("a tap on a drag handle does not start a drag", async () => {
+  // Dispatched in one task, so that the touch ends before the list gets to start the drag.
+  await phone.page.getByTestId("drag-handle-0").evaluate((handle) => {
+    for (const type of ["mousedown", "mouseup"])
+      handle.dispatchEvent(new MouseEvent(type, { bubbles: true }));
+  });
+  await dragStop(phone, 1, 2);
+  await expectStopOrder(phone, ["오사카성", "도톤보리", "우메다"]);
+});
+
 test("a stop's time and memo are edited", async () => {
   await phone.tap(/우메다/);
   await phone.tap("수정");

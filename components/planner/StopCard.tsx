@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useReorderableDrag } from "react-native-reorderable-list";
-import { useDebouncedCallback } from "use-debounce";
 
 import { StopNumber } from "@/components/map/StopNumber";
 import { Badge } from "@/components/ui/Badge";
@@ -12,9 +11,6 @@ import { GAP, TOUCH_TARGET } from "@/constants/spacing";
 import type { Stop } from "@/contract/plans";
 import { formatStopDetail } from "@/services/planner/plans";
 
-/** Lets a release cancel the start: a drag that starts after its touch has ended locks the list. */
-const DRAG_DELAY_MS = 50;
-
 interface StopCardProps {
   stop: Stop;
   index: number;
@@ -23,14 +19,12 @@ interface StopCardProps {
 
 /** Starts a drag on touch. It is not a button: screen reader users move a stop from its menu. */
 function DragHandle({ index }: { index: number }): ReactNode {
-  const startDrag = useDebouncedCallback(useReorderableDrag(), DRAG_DELAY_MS);
+  const startDrag = useReorderableDrag();
   return (
     <View
       testID={`drag-handle-${index}`}
       onStartShouldSetResponder={() => true}
-      onResponderGrant={() => startDrag()}
-      onResponderRelease={startDrag.cancel}
-      onResponderTerminate={startDrag.cancel}
+      onResponderGrant={startDrag}
       style={styles.handle}
     >
       <Icon name="drag" ink="muted" />
