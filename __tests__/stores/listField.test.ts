@@ -8,13 +8,17 @@ const FIRST = { text: "first" };
 const SECOND = { text: "second" };
 const EDITED = { text: "edited" };
 const onError = jest.fn();
+const writeValue = AsyncStorage.setItem.getMockImplementation();
 
 async function loadStore(overrides = {}) {
   const store = createPersistedStore({
     name: "notes",
     scope: "account",
     version: 1,
-    schema: z.object({ notes: z.array(z.object({ text: z.string() })) }),
+    schema: z.object({
+      notes: z.array(z.object({ text: z.string() })),
+      cursor: z.number().optional(),
+    }),
     initial: { notes: [] },
     listField: "notes",
     ...overrides,
@@ -30,7 +34,12 @@ async function saveNotes(notes) {
 }
 
 async function replaceSecondNote(store) {
-  store.setState(({ notes }) => ({ notes: [notes[0], EDITED] }));
+  store.setItems([{ index: 1, item: EDITED }]);
+  await store.saved();
+}
+
+async function appendNote(store, item) {
+  store.setItems([{ index: store.getState().notes.length, item }]);
   await store.saved();
 }
 
@@ -42,7 +51,15 @@ async function getItemKeys() {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(`${KEY}/`));
 }
 
+/** Lets `writeCount` more writes succeed. */
+function failWritesAfter(writeCount) {
+  AsyncStorage.setItem.mockRejectedValue(new Error("disk is full"));
+  for (let index = 0; index < writeCount; index++)
+    AsyncStorage.setItem.mockImplementationOnce(writeValue);
+}
+
 beforeEach(async () => {
+  AsyncStorage.setItem.mockImplementation(writeValue);
   await AsyncStorage.clear();
   await saveNotes([FIRST, SECOND]);
   AsyncStorage.setItem.mockClear();
@@ -60,17 +77,64 @@ test("a save after a restart writes only the changed item", async () => {
   expect(writes.map(([, value]) => JSON.parse(value))).toEqual([EDITED]);
 });
 
-test("a save removes the replaced item", async () => {
-  await replaceSecondNote(await loadStore());
-  expect(await getItemKeys()).toHaveLength(2);
+test("a save of a new array removes the previous key list and the replaced item", async () => {
+  const [firstKey] = await getItemKeys();
+  const store = await loadStore();
+  store.setState(({ notes }) => ({ notes: [notes[0], EDITED] }));
+  await store.saved();
+  const [[editedKey], [listKey]] = AsyncStorage.setItem.mock.calls;
+  expect(await getItemKeys()).toEqual([firstKey, editedKey, listKey]);
+});
+
+test("a change of another field writes only the root", async () => {
+  const store = await loadStore();
+  store.setState({ cursor: 7 });
+  await store.saved();
+  expect(AsyncStorage.setItem.mock.calls.map(([key]) => key)).toEqual([KEY]);
+  expect((await loadStore()).getState()).toEqual({ notes: [FIRST, SECOND], cursor: 7 });
+});
+
+test("items that are appended after each restart reload in order", async () => {
+  await appendNote(await loadStore(), EDITED);
+  await appendNote(await loadStore(), FIRST);
+  expect(await loadNotes()).toEqual([FIRST, SECOND, EDITED, FIRST]);
+});
+
+test("an appended item survives a removal and the next append at its index", async () => {
+  const store = await loadStore();
+  await appendNote(store, EDITED);
+  store.setState(({ notes }) => ({ notes: notes.slice(1) }));
+  await store.saved();
+  await appendNote(store, FIRST);
+  expect(await loadNotes()).toEqual([SECOND, EDITED, FIRST]);
+});
+
+test.each([0, 1, 2, 3])(
+  "a save that stops after %i writes keeps a moved value and the previous cursor",
+  async (writeCount) => {
+    const store = await loadStore();
+    failWritesAfter(writeCount);
+    store.setItems([
+      { index: 1, item: EDITED },
+      { index: 2, item: SECOND },
+    ]);
+    store.setState({ cursor: 7 });
+    await expect(store.saved()).rejects.toThrow("disk is full");
+    expect((await loadStore()).getState()).toEqual({ notes: expect.arrayContaining([SECOND]) });
+  },
+);
+
+test("an append to a root that lists its item keys, as 1.1.0 did, keeps their items", async () => {
+  const [firstKey, secondKey] = await getItemKeys();
+  const rootText = JSON.stringify({ version: 1, state: { notes: [] } });
+  await AsyncStorage.setItem(KEY, [rootText, secondKey, firstKey].join("\n"));
+  await appendNote(await loadStore(), EDITED);
+  expect(await loadNotes()).toEqual([SECOND, FIRST, EDITED]);
 });
 
 test("a save that fails between the item and the root leaves the previous list", async () => {
   const store = await loadStore();
-  AsyncStorage.setItem
-    .mockImplementationOnce((key, value) => AsyncStorage.multiSet([[key, value]]))
-    .mockRejectedValueOnce(new Error("disk is full"))
-    .mockRejectedValueOnce(new Error("disk is full"));
+  failWritesAfter(2);
   store.setState(({ notes }) => ({ notes: [...notes, EDITED] }));
   await expect(store.saved()).rejects.toThrow("disk is full");
   expect(await loadNotes()).toEqual([FIRST, SECOND]);
@@ -79,7 +143,7 @@ test("a save that fails between the item and the root leaves the previous list",
 test("an item that is replaced during the save of a longer list is saved too", async () => {
   const store = await loadStore();
   AsyncStorage.setItem.mockImplementationOnce((key, value) => {
-    store.replaceItem(0, EDITED);
+    store.setItems([{ index: 0, item: EDITED }]);
     return AsyncStorage.multiSet([[key, value]]);
   });
   store.setState(({ notes }) => ({ notes: [...notes, FIRST] }));
@@ -90,7 +154,7 @@ test("an item that is replaced during the save of a longer list is saved too", a
 test("a replaced item whose write failed is written by the next save", async () => {
   const store = await loadStore();
   AsyncStorage.setItem.mockRejectedValueOnce(new Error("disk is full"));
-  store.replaceItem(1, EDITED);
+  store.setItems([{ index: 1, item: EDITED }]);
   await store.saved();
   expect(await loadNotes()).toEqual([FIRST, EDITED]);
 });
@@ -137,6 +201,14 @@ test("a lost item is reported at one start only", async () => {
   await loadStore();
   expect(await loadNotes()).toEqual([SECOND]);
   expect(onError).toHaveBeenCalledTimes(1);
+});
+
+test("erase drops the items that were appended to the initial state", async () => {
+  await AsyncStorage.clear();
+  const store = await loadStore();
+  await appendNote(store, FIRST);
+  await store.erase();
+  expect(store.getState().notes).toEqual([]);
 });
 
 test("erase removes every item", async () => {

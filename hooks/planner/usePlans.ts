@@ -1,13 +1,14 @@
-import { useFocusEffect } from "expo-router";
-import { useCallback, useMemo, useState } from "react";
+import { useMemo } from "react";
 
 import type { Plan } from "@/contract/plans";
 import type { Refusal } from "@/contract/sync";
-import { useRecords } from "@/hooks/sync/useRecords";
+import { useStoreWhileFocused } from "@/hooks/navigation/useStoreWhileFocused";
 import { useToday } from "@/hooks/ui/useToday";
 import { sortByDate } from "@/services/planner/plans";
 import type { TripDay } from "@/services/trips/tripDays";
 import { findEntry, type PlanEntry, usePlannerStore } from "@/stores/planner/planStore";
+import { getRecords } from "@/stores/sync/records";
+import { type RecordState, useRecordStore } from "@/stores/sync/recordStore";
 import { getTripDaysByPlanId } from "@/stores/trips/tripDays";
 
 export interface SavedPlan extends Plan {
@@ -17,44 +18,39 @@ export interface SavedPlan extends Plan {
   tripDay?: TripDay;
 }
 
-type TripDays = ReadonlyMap<string, TripDay>;
-
 function toSavedPlan(
   { id, plan, refusal }: Pick<PlanEntry, "id" | "plan" | "refusal">,
-  tripDays: TripDays,
+  tripDay: TripDay | undefined,
 ): SavedPlan | undefined {
-  const tripDay = tripDays.get(id);
   return plan ? { ...plan, ...tripDay?.header, id, refusal, tripDay } : undefined;
 }
 
-function useTripDays(): TripDays {
-  return getTripDaysByPlanId(useRecords("trips"));
+function selectTripDays(state: RecordState): ReadonlyMap<string, TripDay> {
+  return getTripDaysByPlanId(getRecords("trips", state));
+}
+
+/** `entries` changes in place, so only the state's identity tells of a change. */
+function selectWholeState<State>(state: State): State {
+  return state;
 }
 
 /** Re-renders when the plan `id` changes, but not when it syncs. */
 export function usePlan(id: string): SavedPlan | undefined {
-  const tripDays = useTripDays();
+  const tripDay = useRecordStore((state) => selectTripDays(state).get(id));
   const plan = usePlannerStore(() => findEntry(id)?.plan ?? null);
   const refusal = usePlannerStore(() => findEntry(id)?.refusal);
-  return useMemo(() => toSavedPlan({ id, plan, refusal }, tripDays), [id, plan, refusal, tripDays]);
+  return useMemo(() => toSavedPlan({ id, plan, refusal }, tripDay), [id, plan, refusal, tripDay]);
 }
 
-/**
- * All plans on this device, upcoming ones first. It subscribes only while the screen has focus, so
- * an edit does not re-render the screens under the plan's.
- */
+/** All plans on this device, upcoming ones first. It updates only while the screen has focus. */
 export function usePlans(): SavedPlan[] {
-  const [state, setState] = useState(usePlannerStore.getState);
-  const tripDays = useTripDays();
+  const state = useStoreWhileFocused(usePlannerStore, selectWholeState);
+  const tripDays = useStoreWhileFocused(useRecordStore, selectTripDays);
   const today = useToday();
-  useFocusEffect(
-    useCallback(() => {
-      setState(usePlannerStore.getState());
-      return usePlannerStore.subscribe((nextState) => setState(nextState));
-    }, []),
-  );
   return useMemo(() => {
-    const plans = state.entries.flatMap((entry) => toSavedPlan(entry, tripDays) ?? []);
+    const plans = state.entries.flatMap(
+      (entry) => toSavedPlan(entry, tripDays.get(entry.id)) ?? [],
+    );
     return sortByDate(plans, today);
   }, [state, tripDays, today]);
 }

@@ -83,28 +83,13 @@ function shouldStoreVersion(version: PlanVersion): boolean {
   return !entry || (!entry.edit && hasChanges(entry, version));
 }
 
-function getCursor(): number {
-  return getEntryLookup().cursor ?? usePlannerStore.getState().cursor;
-}
-
-/**
- * Saving the cursor rewrites the list of all plans. Of the pulls that return only this device's own
- * edits, only the first saves it.
- */
-function advanceCursor(cursor: number, hasNewVersions: boolean): void {
-  const lookup = getEntryLookup();
-  if (hasNewVersions || lookup.cursor === undefined) usePlannerStore.setState({ cursor });
-  lookup.cursor = cursor;
-}
-
 async function pullChanges(sendRequest: SendRequest): Promise<void> {
-  const query = { cursor: String(getCursor()) };
+  const query = { cursor: String(usePlannerStore.getState().cursor) };
   const { items, next_cursor } = await sendRequest(listPlans, { query });
   const cursor = items.at(-1)?.revision;
   if (!cursor) return;
-  const newVersions = items.filter(shouldStoreVersion);
-  saveEntries(newVersions);
-  advanceCursor(cursor, newVersions.length > 0);
+  saveEntries(items.filter(shouldStoreVersion));
+  usePlannerStore.setState({ cursor });
   mergeMovedStops(items.map(({ id }) => id));
   if (next_cursor) await pullChanges(sendRequest);
 }
@@ -117,7 +102,8 @@ export const planChannel: SyncChannel = {
         if (!refusal) return listener();
     }),
   hasUnsyncedChanges: () => getEntryLookup().pendingEntries.size > 0,
-  getLatestRevision: () => Math.max(getCursor(), getEntryLookup().latestRevision),
+  getLatestRevision: () =>
+    Math.max(usePlannerStore.getState().cursor, getEntryLookup().latestRevision),
   recoverLostData(retainedRevision) {
     usePlannerStore.setState(({ entries, cursor }) => ({
       entries: entries.map((entry) =>

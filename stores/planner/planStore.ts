@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { planSchema, planVersionSchema, stopSchema } from "@/contract/plans";
 import { editSchema, refusalSchema } from "@/contract/sync";
+import type { ItemChange } from "@/stores/storage/documentStorage";
 import { createPersistedStore } from "@/stores/storage/persisted";
 
 /** Keeps the fields of a newer app, so that they follow a stop to another day. */
@@ -27,7 +28,7 @@ export const usePlannerStore = createPersistedStore({
   scope: "account",
   version: 1,
   schema: z.object({
-    /** `saveEntries` replaces its items in place. */
+    /** `saveEntries` changes it in place. */
     entries: z.array(entrySchema),
     /** The highest revision pulled from the server. */
     cursor: z.number(),
@@ -40,28 +41,35 @@ export const usePlannerStore = createPersistedStore({
 /** What an edit and its sync need to know about all entries, so that they visit only their own. */
 interface EntryLookup {
   indexesById: Map<string, number>;
+  /** The ids of the entries that are not tombstones. */
+  planIds: Set<string>;
   /** The entries that have an `edit`, by id. */
   pendingEntries: Map<string, PlanEntry>;
   latestRevision: number;
-  /** The cursor after the latest pull into these entries. It can be ahead of the saved one. */
-  cursor?: number;
 }
 
 const lookupCache = new WeakMap<PlanEntry[], EntryLookup>();
 
 function updateLookup(lookup: EntryLookup, entry: PlanEntry, index: number): void {
   lookup.indexesById.set(entry.id, index);
+  if (entry.plan) lookup.planIds.add(entry.id);
+  else lookup.planIds.delete(entry.id);
   if (entry.edit) lookup.pendingEntries.set(entry.id, entry);
   else lookup.pendingEntries.delete(entry.id);
   lookup.latestRevision = Math.max(lookup.latestRevision, entry.revision);
 }
 
-/** Built once for each `entries` array, which is replaced when an entry is added or removed. */
+/** Built once for each `entries` array, which only a load, an erasure or a recovery replaces. */
 export function getEntryLookup(): EntryLookup {
   const { entries } = usePlannerStore.getState();
   let lookup = lookupCache.get(entries);
   if (!lookup) {
-    lookup = { indexesById: new Map(), pendingEntries: new Map(), latestRevision: 0 };
+    lookup = {
+      indexesById: new Map(),
+      planIds: new Set(),
+      pendingEntries: new Map(),
+      latestRevision: 0,
+    };
     for (const [index, entry] of entries.entries()) updateLookup(lookup, entry, index);
     lookupCache.set(entries, lookup);
   }
@@ -73,25 +81,14 @@ export function findEntry(id: string): PlanEntry | undefined {
   return index === undefined ? undefined : usePlannerStore.getState().entries[index];
 }
 
-/** Replaces the stored entries that have the same ids, each in constant time, and appends the others. */
-export function saveEntries(savedEntries: PlanEntry[]): void {
+/** Replaces the stored entries that have the same ids and appends the others, each in constant time. */
+export function saveEntries(entries: PlanEntry[]): void {
   const lookup = getEntryLookup();
-  const newEntries: PlanEntry[] = [];
-  for (const entry of savedEntries) {
-    const index = lookup.indexesById.get(entry.id);
-    if (index === undefined) {
-      newEntries.push(entry);
-    } else {
-      updateLookup(lookup, entry, index);
-      usePlannerStore.replaceItem(index, entry);
-    }
+  const changes: ItemChange[] = [];
+  for (const entry of entries) {
+    const index = lookup.indexesById.get(entry.id) ?? lookup.indexesById.size;
+    updateLookup(lookup, entry, index);
+    changes.push({ index, item: entry });
   }
-  if (newEntries.length > 0)
-    usePlannerStore.setState(({ entries }) => ({ entries: [...entries, ...newEntries] }));
-}
-
-export function removeEntry(id: string): void {
-  usePlannerStore.setState(({ entries }) => ({
-    entries: entries.filter((entry) => entry.id !== id),
-  }));
+  usePlannerStore.setItems(changes);
 }

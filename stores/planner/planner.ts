@@ -4,7 +4,7 @@ import { type Plan, PLAN_LIMITS, type PlanHeader, type Stop } from "@/contract/p
 import type { StopDraft } from "@/services/planner/stopDrafts";
 import { createEdit, isGuestData } from "@/stores/sync/edits";
 
-import { findEntry, type PlanEntry, removeEntry, saveEntries, usePlannerStore } from "./planStore";
+import { findEntry, getEntryLookup, type PlanEntry, saveEntries } from "./planStore";
 
 function createStop(draft: StopDraft): Stop {
   const { name, lat = null, lng = null, time = null, memo = "", sight_id, meetup } = draft;
@@ -29,13 +29,12 @@ export function findPlan(id: string): Plan | undefined {
 }
 
 export function canCreatePlans(newPlanCount: number): boolean {
-  const planCount = usePlannerStore.getState().entries.filter(({ plan }) => plan).length;
-  return planCount + newPlanCount <= PLAN_LIMITS.plans;
+  return getEntryLookup().planIds.size + newPlanCount <= PLAN_LIMITS.plans;
 }
 
 /** Creates or replaces the plan `id`, or deletes it when `plan` is null. */
 function setPlan(id: string, plan: Plan | null): void {
-  if (!plan && isGuestData()) return removeEntry(id);
+  if (!plan && isGuestData()) return saveEntries([{ id, revision: 0, plan }]);
   const stored = findEntry(id);
   if (!stored) return saveEntries([{ id, revision: 0, plan, edit: createEdit() }]);
   const { revision, edit, sentVersions } = stored;

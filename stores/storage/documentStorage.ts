@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 
 import { createChunkedStorage, getBaseKey } from "./chunkedStorage";
+import { createRootStorage, getAppendedItemKey, type Root } from "./rootStorage";
 
 /** The JSON of a document's root and of each of its items. */
 export interface StoredDocument {
@@ -9,7 +10,8 @@ export interface StoredDocument {
   itemTexts: string[];
 }
 
-interface Replacement {
+export interface ItemChange {
+  /** The list's length appends `item`. */
   index: number;
   item: object;
 }
@@ -19,49 +21,45 @@ interface DocumentStorage {
   readDocument(): Promise<StoredDocument | null>;
   /** Declares `items` equal to the `itemTexts` just read, so that they are not written again. */
   markItemsStored(items: readonly object[]): void;
-  /** Replaces an item of `items` in place. The next write of `items` then visits no other item. */
-  replaceItem(items: object[], index: number, item: object): void;
+  /** Changes `items` in place. The next write of `items` then visits no other item. */
+  setItem(items: object[], change: ItemChange): void;
   writeDocument(root: object, items: readonly object[]): Promise<void>;
   removeDocument(): Promise<void>;
 }
 
+async function readItem(itemKey: string): Promise<string> {
+  return (await createChunkedStorage(itemKey).readText()) ?? "";
+}
+
 /**
- * Stores a root object and a list of immutable items. `key` holds the root's JSON followed by one
- * line for the key of each item. A write stores only the new items, under new keys and before the
- * root lists them, so an interrupted write leaves the previous document intact. A change of
- * one item overwrites that item instead, which is also atomic.
+ * Stores a root object and a list of immutable items, each under its own key. Changes by `setItem`
+ * are written one by one, each atomically. Any other change is written atomically as a whole.
  */
 export function createDocumentStorage(key: string): DocumentStorage {
-  const rootStorage = createChunkedStorage(key);
+  const rootStorage = createRootStorage(key);
   const itemKeyPrefix = `${key}/`;
-  let storedRootText: string | undefined;
+  let storedRoot: Root | undefined;
   let itemKeys: string[] = [];
   /** The item that each of `itemKeys` holds, where known. */
   let storedItems: object[] = [];
-  /** The caller's array at the last read or write. Only `replacements` have changed it since. */
+  /** The caller's array at the last read or write. Only `unsavedChanges` have changed it since. */
   let storedList: readonly object[] | undefined;
-  let replacements: Replacement[] = [];
+  let unsavedChanges: ItemChange[] = [];
 
-  async function readItem(itemKey: string): Promise<string> {
-    return (await createChunkedStorage(itemKey).readText()) ?? "";
+  async function writeRoot(root: Root): Promise<void> {
+    await rootStorage.writeRoot(root);
+    storedRoot = root;
   }
 
-  async function writeItem(item: object): Promise<string> {
-    const itemKey = itemKeyPrefix + randomUUID();
+  async function writeNewItem(
+    item: object,
+    itemKey = itemKeyPrefix + randomUUID(),
+  ): Promise<string> {
     await createChunkedStorage(itemKey).writeText(JSON.stringify(item));
     return itemKey;
   }
 
-  /** Returns undefined if the change from the stored items to `items` needs a new root to be atomic. */
-  function findReplacements(items: readonly object[]): Replacement[] | undefined {
-    if (items === storedList) return replacements;
-    const changed = items.flatMap((item, index) =>
-      item === storedItems[index] ? [] : { index, item },
-    );
-    return changed.length === 1 && items.length === itemKeys.length ? changed : undefined;
-  }
-
-  async function overwriteItem({ index, item }: Replacement): Promise<void> {
+  async function overwriteItem({ index, item }: ItemChange): Promise<void> {
     const itemKey = itemKeys[index];
     if (!itemKey) throw new RangeError(`"${key}" has no item at index ${index}.`);
     const itemStorage = createChunkedStorage(itemKey);
@@ -71,26 +69,53 @@ export function createDocumentStorage(key: string): DocumentStorage {
     storedItems[index] = item;
   }
 
-  async function writeRootAndNewItems(rootText: string, items: object[]): Promise<void> {
+  async function appendItems(root: Required<Root>, newItems: object[]): Promise<void> {
+    const { listKey, itemCount } = root;
+    const newKeys: string[] = [];
+    for (const [offset, item] of newItems.entries())
+      newKeys.push(await writeNewItem(item, getAppendedItemKey(listKey, itemCount + offset)));
+    await writeRoot({ ...root, itemCount: itemCount + newItems.length });
+    itemKeys.push(...newKeys);
+    storedItems.push(...newItems);
+  }
+
+  /**
+   * New items come first, since they may hold data that has left another item. `rootText` comes
+   * last, so that an interrupted write leaves no cursor ahead of the items.
+   */
+  async function writeChanges(
+    root: Required<Root>,
+    rootText: string,
+    items: readonly object[],
+    changes: ItemChange[],
+  ): Promise<void> {
+    const itemCount = items.length;
+    if (itemCount > root.itemCount) await appendItems(root, items.slice(root.itemCount));
+    for (const change of changes) if (change.index < root.itemCount) await overwriteItem(change);
+    if (rootText !== root.text) await writeRoot({ ...root, text: rootText, itemCount });
+  }
+
+  /** Writes new items under new keys before the root, so an interruption leaves the previous document. */
+  async function writeSnapshot(rootText: string, items: object[]): Promise<void> {
     const keysByItem = new Map(storedItems.map((item, index) => [item, itemKeys[index]]));
     const nextKeys: string[] = [];
-    for (const item of items) nextKeys.push(keysByItem.get(item) ?? (await writeItem(item)));
-    await rootStorage.writeText([rootText, ...nextKeys].join("\n"));
-    const hasChangedKeys = itemKeys.some((itemKey, index) => itemKey !== nextKeys[index]);
-    storedRootText = rootText;
+    for (const item of items) nextKeys.push(keysByItem.get(item) ?? (await writeNewItem(item)));
+    const listKey = items.length > 0 ? await rootStorage.writeKeyList(nextKeys) : undefined;
+    await writeRoot({ text: rootText, itemCount: items.length, listKey });
+    const hadItems = itemKeys.length > 0;
     itemKeys = nextKeys;
     storedItems = items;
-    if (hasChangedKeys) await removeStaleItems();
+    if (hadItems) await removeStaleKeys();
   }
 
   function markItemsStored(items: readonly object[]): void {
     storedItems = [...items];
     storedList = items;
-    replacements = [];
+    unsavedChanges = [];
   }
 
-  async function removeStaleItems(): Promise<void> {
-    const currentKeys = new Set(itemKeys);
+  async function removeStaleKeys(): Promise<void> {
+    const currentKeys = new Set([storedRoot?.listKey, ...itemKeys]);
     const staleKeys = (await AsyncStorage.getAllKeys()).filter(
       (storedKey) => storedKey.startsWith(itemKeyPrefix) && !currentKeys.has(getBaseKey(storedKey)),
     );
@@ -101,37 +126,40 @@ export function createDocumentStorage(key: string): DocumentStorage {
     markItemsStored,
 
     async readDocument() {
-      const text = await rootStorage.readText();
-      const [rootText, ...storedKeys] = text?.split("\n") ?? [];
-      storedRootText = rootText;
-      itemKeys = storedKeys;
+      const stored = await rootStorage.readRoot();
+      storedRoot = stored?.root;
+      itemKeys = stored?.itemKeys ?? [];
       markItemsStored([]);
-      if (rootText === undefined) return null;
-      return { rootText, itemTexts: await Promise.all(itemKeys.map(readItem)) };
+      if (!stored) return null;
+      return { rootText: stored.root.text, itemTexts: await Promise.all(itemKeys.map(readItem)) };
     },
 
-    replaceItem(items, index, item) {
-      items[index] = item;
-      replacements.push({ index, item });
+    setItem(items, change) {
+      items[change.index] = change.item;
+      // Only consecutive changes are combined, so that items are written in the order of change.
+      if (unsavedChanges.at(-1)?.index === change.index) unsavedChanges.pop();
+      unsavedChanges.push(change);
     },
 
     async writeDocument(root, items) {
       const rootText = JSON.stringify(root);
-      const overwrites = rootText === storedRootText && findReplacements(items);
-      replacements = [];
-      // If this write fails, the next one compares every item.
+      const changes = items === storedList && unsavedChanges;
+      const listKey = storedRoot?.listKey;
+      unsavedChanges = [];
+      // If this write fails, the next one is a snapshot.
       storedList = undefined;
-      if (overwrites) for (const replacement of overwrites) await overwriteItem(replacement);
-      else await writeRootAndNewItems(rootText, [...items]);
+      if (changes && storedRoot && listKey)
+        await writeChanges({ ...storedRoot, listKey }, rootText, items, changes);
+      else await writeSnapshot(rootText, [...items]);
       storedList = items;
     },
 
     async removeDocument() {
-      await rootStorage.removeText();
-      storedRootText = undefined;
+      await rootStorage.removeRoot();
+      storedRoot = undefined;
       itemKeys = [];
       markItemsStored([]);
-      await removeStaleItems();
+      await removeStaleKeys();
     },
   };
 }

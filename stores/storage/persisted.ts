@@ -2,7 +2,7 @@ import { z } from "zod";
 import { create, type StoreApi, type UseBoundStore } from "zustand";
 
 import { createChunkedStorage } from "./chunkedStorage";
-import { createDocumentStorage, type StoredDocument } from "./documentStorage";
+import { createDocumentStorage, type ItemChange, type StoredDocument } from "./documentStorage";
 
 export type StoreErrorCode = "unreadable" | "damaged" | "unwritable";
 export type StoreErrorListener = (storeName: string, errorCode: StoreErrorCode) => void;
@@ -35,10 +35,10 @@ export interface Persistence {
 export type PersistedStore<State> = UseBoundStore<StoreApi<State>> &
   Persistence & {
     /**
-     * Replaces and saves one item of `listField` in constant time. The array keeps its identity, so
-     * the subscribers of a store that uses this select items, or the whole state.
+     * Replaces or appends items of `listField`, and saves each in constant time. The array keeps its
+     * identity, so the subscribers of a store that uses this select items, or the whole state.
      */
-    replaceItem(index: number, item: object): void;
+    setItems(changes: ItemChange[]): void;
   };
 
 interface DecodedState<State> {
@@ -56,7 +56,7 @@ export function createPersistedStore<State extends object>(
   const storageKey = `maido.${name}`;
   const storage = createDocumentStorage(storageKey);
   const damagedBackup = createChunkedStorage(`${storageKey}.damaged`);
-  const store = create<State>(() => initial);
+  const store = create<State>(createInitialState);
   let unsubscribe: (() => void) | undefined;
   let writeQueue = Promise.resolve();
   let isDirty = false;
@@ -65,8 +65,13 @@ export function createPersistedStore<State extends object>(
     return listField ? (state[listField] as object[]) : [];
   }
 
-  function copyWithItems(state: object, items: unknown[]): object {
+  function copyWithItems<Value extends object>(state: Value, items: unknown[]): Value {
     return listField ? { ...state, [listField]: items } : state;
+  }
+
+  /** Copies the list, since `setItems` changes it in place. */
+  function createInitialState(): State {
+    return copyWithItems(initial, [...getItems(initial)]);
   }
 
   function parseDocument({
@@ -94,7 +99,8 @@ export function createPersistedStore<State extends object>(
     }
     const validTexts = itemTexts.filter((text) => parseDocument({ rootText, itemTexts: [text] }));
     const partial = parseDocument({ rootText, itemTexts: validTexts });
-    return { state: partial ? { ...partial.state, ...resetOnItemLoss } : initial, isDamaged: true };
+    const state = partial ? { ...partial.state, ...resetOnItemLoss } : createInitialState();
+    return { state, isDamaged: true };
   }
 
   function writeState(state: State): Promise<void> {
@@ -121,7 +127,7 @@ export function createPersistedStore<State extends object>(
     try {
       const stored = await storage.readDocument();
       const decoded = stored && decodeState(stored);
-      store.setState(decoded?.state ?? initial, true);
+      store.setState(decoded?.state ?? createInitialState(), true);
       if (stored && decoded?.isDamaged) {
         await damagedBackup.writeText([stored.rootText, ...stored.itemTexts].join("\n"));
         await writeState(decoded.state);
@@ -138,15 +144,16 @@ export function createPersistedStore<State extends object>(
   }
 
   async function erase(): Promise<void> {
-    store.setState(initial, true);
+    store.setState(createInitialState(), true);
     await writeQueue;
     await Promise.all([storage.removeDocument(), damagedBackup.removeText()]);
   }
 
-  function replaceItem(index: number, item: object): void {
-    storage.replaceItem(getItems(store.getState()), index, item);
+  function setItems(changes: ItemChange[]): void {
+    if (changes.length === 0) return;
+    for (const change of changes) storage.setItem(getItems(store.getState()), change);
     store.setState((state) => ({ ...state }));
   }
 
-  return Object.assign(store, { storageKey, scope, load, erase, replaceItem, saved: enqueueWrite });
+  return Object.assign(store, { storageKey, scope, load, erase, setItems, saved: enqueueWrite });
 }

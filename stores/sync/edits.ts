@@ -13,7 +13,7 @@ export function isSameEdit(first: Edit | undefined, second: Edit | undefined): b
   return first?.id === second?.id && first?.count === second?.count;
 }
 
-/** A guest's removals leave no tombstone, so a later merge removes nothing from the account. */
+/** A guest's removals are never sent, so a later merge removes nothing from the account. */
 export function isGuestData(): boolean {
   return useAccountStore.getState().dataOwnerId === null;
 }

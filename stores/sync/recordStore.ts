@@ -47,15 +47,15 @@ function applyUpdates(entries: RecordEntry[], updates: EntryUpdate[]): RecordEnt
 
 /** Applies `updates` in one state change. Other collections keep their identity. */
 export function updateEntries(updates: EntryUpdate[]): void {
-  if (updates.length === 0) return;
-  useRecordStore.setState((state) => {
-    const names = new Set(updates.map(({ collection }) => collection));
-    const updated = [...names].map((name) => {
+  const state = useRecordStore.getState();
+  const updatedNames = new Set(updates.map(({ collection }) => collection));
+  // A new collection is appended.
+  const allNames = [...new Set([...state.collections.map(({ name }) => name), ...updatedNames])];
+  useRecordStore.setItems(
+    [...updatedNames].map((name) => {
       const ownUpdates = updates.filter(({ collection }) => collection === name);
-      return { name, entries: applyUpdates(selectEntries(state, name), ownUpdates) };
-    });
-    return {
-      collections: [...state.collections.filter(({ name }) => !names.has(name)), ...updated],
-    };
-  });
+      const entries = applyUpdates(selectEntries(state, name), ownUpdates);
+      return { index: allNames.indexOf(name), item: { name, entries } };
+    }),
+  );
 }
