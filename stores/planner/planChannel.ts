@@ -6,8 +6,9 @@ import {
   type PlanVersion,
 } from "@/contract/plans";
 import { hasChanges } from "@/services/planner/threeWayMerge";
-import { getFirstBatch } from "@/stores/sync/batches";
+import { exceedsBodyLimit, pushInBatches } from "@/stores/sync/batches";
 import type { ShowMessage, SendRequest, SyncChannel } from "@/stores/sync/channel";
+import { pullPages } from "@/stores/sync/cursor";
 
 import { findChangedStops, type LocalEdit, mergeMovedStops } from "./movedStops";
 import { applyResult, getMergeBase, markAsLost, markAsSent, type SentChange } from "./planMerge";
@@ -17,17 +18,21 @@ const CONFLICT_MESSAGE = "다른 기기에서도 고친 일정이 있어서 둘 
 const REFUSAL_MESSAGE = "계정에 저장하지 못한 일정이 있어요. 내 일정에서 확인해 주세요";
 const TOO_LARGE: PlanResult = { outcome: "refused", reason: "too_large" };
 
-/** Deletions come first, since they free quota for new plans. */
 function listPendingChanges(): SentChange[] {
-  const changes = [...getEntryLookup().pendingEntries.values()].flatMap(
+  return [...getEntryLookup().pendingEntries.values()].flatMap(
     ({ id, revision, plan, edit, isResend }) =>
       edit ? { id, revision, plan, edit, is_resend: isResend } : [],
   );
-  return [...changes.filter(({ plan }) => !plan), ...changes.filter(({ plan }) => plan)];
 }
 
-function markBatchAsSent(batch: SentChange[]): void {
+async function sendBatch(
+  sendRequest: SendRequest,
+  batch: SentChange[],
+): Promise<Record<string, PlanResult>> {
+  if (exceedsBodyLimit(batch)) return Object.fromEntries(batch.map(({ id }) => [id, TOO_LARGE]));
   saveEntries(batch.flatMap(({ id }) => findEntry(id) ?? []).map(markAsSent));
+  const { results } = await sendRequest(changePlans, { body: { changes: batch } });
+  return results;
 }
 
 function storeResults(
@@ -55,26 +60,18 @@ function storeResults(
   for (const message of messages) showMessage(message);
 }
 
-async function pushChanges(sendRequest: SendRequest, showMessage: ShowMessage): Promise<void> {
-  const attemptedEditIds = new Set<string>();
-  while (true) {
-    const changes = listPendingChanges().filter(({ edit }) => !attemptedEditIds.has(edit.id));
-    const [firstChange] = changes;
-    if (!firstChange) return;
-    const batch = getFirstBatch(changes, PLAN_CHANGES_PER_REQUEST);
-    if (batch.length === 0) {
-      attemptedEditIds.add(firstChange.edit.id);
-      storeResults([firstChange], { [firstChange.id]: TOO_LARGE }, showMessage);
-      continue;
-    }
-    markBatchAsSent(batch);
-    const { results } = await sendRequest(changePlans, { body: { changes: batch } });
-    // A full response leaves the last changes without a result, but never the first.
-    for (const { id, edit } of batch) {
-      if (results[id] || id === firstChange.id) attemptedEditIds.add(edit.id);
-    }
-    storeResults(batch, results, showMessage);
-  }
+function pushChanges(sendRequest: SendRequest, showMessage: ShowMessage): Promise<void> {
+  return pushInBatches({
+    maxChangeCount: PLAN_CHANGES_PER_REQUEST,
+    listPendingChanges,
+    isDeletion: ({ plan }) => !plan,
+    async pushBatch(batch) {
+      const results = await sendBatch(sendRequest, batch);
+      storeResults(batch, results, showMessage);
+      // A full response leaves the last changes without a result.
+      return batch.filter(({ id }) => !results[id]);
+    },
+  });
 }
 
 /** An entry with an unconfirmed edit is skipped, and resolved when it is pushed. */
@@ -83,15 +80,9 @@ function shouldStoreVersion(version: PlanVersion): boolean {
   return !entry || (!entry.edit && hasChanges(entry, version));
 }
 
-async function pullChanges(sendRequest: SendRequest): Promise<void> {
-  const query = { cursor: String(usePlannerStore.getState().cursor) };
-  const { items, next_cursor } = await sendRequest(listPlans, { query });
-  const cursor = items.at(-1)?.revision;
-  if (!cursor) return;
-  saveEntries(items.filter(shouldStoreVersion));
-  usePlannerStore.setState({ cursor });
-  mergeMovedStops(items.map(({ id }) => id));
-  if (next_cursor) await pullChanges(sendRequest);
+function storeVersions(versions: PlanVersion[]): void {
+  saveEntries(versions.filter(shouldStoreVersion));
+  mergeMovedStops(versions.map(({ id }) => id));
 }
 
 export const planChannel: SyncChannel = {
@@ -114,7 +105,7 @@ export const planChannel: SyncChannel = {
   },
   async sync(sendRequest, showMessage) {
     // Pulling first brings in the day that a stop has moved to, before an edit of it is merged.
-    await pullChanges(sendRequest);
+    await pullPages(usePlannerStore, (query) => sendRequest(listPlans, { query }), storeVersions);
     await pushChanges(sendRequest, showMessage);
   },
 };

@@ -3,10 +3,12 @@ import {
   listRecords,
   type RecordChange,
   RECORDS_PER_REQUEST,
+  type RecordVersion,
 } from "@/contract/records";
 
-import { getFirstBatch } from "./batches";
+import { pushInBatches } from "./batches";
 import type { SendRequest, ShowMessage, SyncChannel } from "./channel";
+import { pullPages } from "./cursor";
 import {
   confirmEntry,
   listChangedFields,
@@ -33,18 +35,16 @@ function countRefusals(): number {
   return findEntries(({ pending }) => pending?.refusal).length;
 }
 
-/** Deletions come first, since they free quota for new records. */
 function listPendingChanges(): RecordChange[] {
-  const changes = findEntries(({ pending }) => pending).flatMap((entry) => {
+  return findEntries(({ pending }) => pending).flatMap((entry) => {
     const { pending, ...version } = entry;
     return pending
       ? { ...version, edit: pending.edit, changed_fields: listChangedFields(entry) }
       : [];
   });
-  return [...changes.filter(({ value }) => !value), ...changes.filter(({ value }) => value)];
 }
 
-async function pushBatch(sendRequest: SendRequest, changes: RecordChange[]): Promise<void> {
+async function sendBatch(sendRequest: SendRequest, changes: RecordChange[]): Promise<void> {
   updateEntries(changes.map((change) => ({ ...change, getNextEntry: requireConfirmation })));
   const { results } = await sendRequest(changeRecords, { body: { changes } });
   updateEntries(
@@ -59,29 +59,23 @@ async function pushBatch(sendRequest: SendRequest, changes: RecordChange[]): Pro
   );
 }
 
-async function pushChanges(sendRequest: SendRequest, showMessage: ShowMessage): Promise<void> {
-  const attemptedEditIds = new Set<string>();
-  while (true) {
-    const changes = listPendingChanges().filter(({ edit }) => !attemptedEditIds.has(edit.id));
-    const batch = getFirstBatch(changes, RECORDS_PER_REQUEST);
-    if (batch.length === 0) return;
-    for (const { edit } of batch) attemptedEditIds.add(edit.id);
-    const previousRefusalCount = countRefusals();
-    await pushBatch(sendRequest, batch);
-    if (countRefusals() > previousRefusalCount) showMessage(REFUSAL_MESSAGE);
-  }
+function pushChanges(sendRequest: SendRequest, showMessage: ShowMessage): Promise<void> {
+  return pushInBatches({
+    maxChangeCount: RECORDS_PER_REQUEST,
+    listPendingChanges,
+    isDeletion: ({ value }) => !value,
+    async pushBatch(batch) {
+      const previousRefusalCount = countRefusals();
+      await sendBatch(sendRequest, batch);
+      if (countRefusals() > previousRefusalCount) showMessage(REFUSAL_MESSAGE);
+    },
+  });
 }
 
-async function pullChanges(sendRequest: SendRequest): Promise<void> {
-  const query = { cursor: String(useRecordStore.getState().cursor) };
-  const { items, next_cursor } = await sendRequest(listRecords, { query });
-  const cursor = items.at(-1)?.revision;
-  if (!cursor) return;
+function storeVersions(versions: RecordVersion[]): void {
   updateEntries(
-    items.map((latest) => ({ ...latest, getNextEntry: (entry) => rebaseEntry(entry, latest) })),
+    versions.map((latest) => ({ ...latest, getNextEntry: (entry) => rebaseEntry(entry, latest) })),
   );
-  useRecordStore.setState({ cursor });
-  if (next_cursor) await pullChanges(sendRequest);
 }
 
 export const recordChannel: SyncChannel = {
@@ -103,6 +97,6 @@ export const recordChannel: SyncChannel = {
   },
   async sync(sendRequest, showMessage) {
     await pushChanges(sendRequest, showMessage);
-    await pullChanges(sendRequest);
+    await pullPages(useRecordStore, (query) => sendRequest(listRecords, { query }), storeVersions);
   },
 };
