@@ -99,9 +99,45 @@ test("a guest's attempts are added to the account without being ranked", async (
   expect(await getScore()).toBe(1);
 });
 
+test("a restart keeps the progress of a batch that got no response", async () => {
+  recordAttempt(createAttempt({ correct: false }));
+  await syncWithLostResponse();
+  recordAttempt(createAttempt());
+  const expectedProgress = getLocalProgress();
+  await reloadStore();
+  expect(getLocalProgress()).toEqual(expectedProgress);
+});
+
+describe("after three years of 100 answers a day", () => {
+  let state;
+
+  async function measureAnswerWriteLength() {
+    await reloadStore();
+    AsyncStorage.setItem.mockClear();
+    recordAttempt(createAttempt());
+    await useStudyStore.saved();
+    return AsyncStorage.setItem.mock.calls.map(([, value]) => value).join("").length;
+  }
+
+  beforeAll(() => {
+    state = createThreeYearState({ as_guest: true });
+  });
+  beforeEach(() => useStudyStore.setState(state));
+
+  test("a guest's answer writes under 20 KB", async () => {
+    useAccountStore.setState({ account: null });
+    expect(await measureAnswerWriteLength()).toBeLessThan(20_000);
+  });
+
+  test("a synced member's answer writes under 1 KB", async () => {
+    await studyChannel.sync(member.call);
+    expect(await measureAnswerWriteLength()).toBeLessThan(1000);
+  });
+});
+
 describe.each([
-  ["guest", true, 500_000],
-  ["member", false, 800_000],
+  ["guest", true, 300_000],
+  ["member", false, 600_000],
 ])("three unsynced years of 100 answers a day as a %s", (_, as_guest, maxBytes) => {
   let state;
   beforeAll(() => {
@@ -119,6 +155,7 @@ describe.each([
   test("load after a restart with every study day", async () => {
     await reloadStore();
     expect(Object.keys(getLocalProgress().days)).toHaveLength(THREE_YEARS_IN_DAYS);
+    expect(getLocalProgress()).toEqual(state.progress);
   });
 
   test("reach the server exactly once despite a lost response", async () => {

@@ -13,6 +13,7 @@ import {
   aggregateAttempts,
   EMPTY_PROGRESS,
   mergeProgress,
+  type Progress,
   progressSchema,
 } from "@/contract/studyProgress";
 import { wordStatsSchema } from "@/contract/wordStats";
@@ -22,6 +23,8 @@ import { getEpochDay, getEpochDayAt } from "./epochDay";
 const BATCH_SIZE = 500;
 /** Summarized attempts are not ranked, so a member's queue is longer than a guest's. */
 const MAX_QUEUE_LENGTH = { guest: 100, member: 2000 };
+/** What an overflow leaves. A guest's queue gets room, so that most answers change no summary. */
+const TRIMMED_QUEUE_LENGTH = { ...MAX_QUEUE_LENGTH, guest: 50 };
 
 /** With `MAX_SUMMARY_DAYS`, this keeps a recovery request under the body limit. */
 const WORDS_PER_RECOVERY_BATCH = 200;
@@ -38,7 +41,7 @@ const attemptsSchema = z.array(attemptSchema.extend({ answered_at: z.string() })
 const summarySchema = storedProgressSchema.extend({ id: z.string() });
 
 /** Local study data. From oldest to newest: `confirmed`, `inFlight`, `summaries`, `queue`. */
-export const studyStateSchema = z.object({
+const storedStateSchema = z.object({
   /** The server's progress at `revision`. */
   confirmed: storedProgressSchema,
   revision: z.number(),
@@ -51,9 +54,23 @@ export const studyStateSchema = z.object({
   /** Aggregates of the attempts that overflowed `queue`, and of sentence and kana answers. */
   summaries: z.array(summarySchema),
   queue: attemptsSchema,
-  /** The cached merge of all the above, which screens read. */
-  progress: storedProgressSchema,
 });
+type StoredState = z.infer<typeof storedStateSchema>;
+
+/** Adds `progress`, the cached merge of all study data, which screens read. */
+function addProgress(state: StoredState): StoredState & { progress: Progress } {
+  const { confirmed, inFlight, summaries, queue } = state;
+  const progress = mergeProgress([
+    confirmed,
+    inFlight?.summary ?? EMPTY_PROGRESS,
+    aggregateAttempts(inFlight?.attempts ?? []),
+    ...summaries,
+    aggregateAttempts(queue),
+  ]);
+  return { ...state, progress };
+}
+
+export const studyStateSchema = storedStateSchema.transform(addProgress);
 export type StudyState = z.infer<typeof studyStateSchema>;
 
 export const INITIAL_STUDY_STATE: StudyState = {
@@ -92,16 +109,17 @@ export function enqueueSummary(state: StudyState, summary: Summary): StudyState 
 
 export function enqueueAttempts(state: StudyState, attempts: Attempt[]): StudyState {
   const queue = [...state.queue, ...attempts];
-  const isGuestQueue = queue.every((attempt) => attempt.as_guest);
-  const maxLength = MAX_QUEUE_LENGTH[isGuestQueue ? "guest" : "member"];
+  const owner = queue.every((attempt) => attempt.as_guest) ? "guest" : "member";
+  const overflowLength =
+    queue.length > MAX_QUEUE_LENGTH[owner] ? queue.length - TRIMMED_QUEUE_LENGTH[owner] : 0;
   const guestAnswerTimes = attempts
     .filter(({ as_guest }) => as_guest)
     .map(({ answered_at }) => Date.parse(answered_at));
   return {
     ...state,
     lastGuestAnswerTime: Math.max(state.lastGuestAnswerTime, ...guestAnswerTimes),
-    summaries: summarizeOverflow(state.summaries, queue.slice(0, -maxLength)),
-    queue: queue.slice(-maxLength),
+    summaries: summarizeOverflow(state.summaries, queue.slice(0, overflowLength)),
+    queue: queue.slice(overflowLength),
     progress: mergeProgress([state.progress, aggregateAttempts(attempts)]),
   };
 }
@@ -140,8 +158,7 @@ export function applyServerChanges(
     words: { ...state.confirmed.words, ...words },
     days: { ...state.confirmed.days, ...days },
   };
-  const progress = mergeProgress([confirmed, ...state.summaries, aggregateAttempts(state.queue)]);
-  return { ...state, confirmed, revision, hasAnswerTimes: true, inFlight: null, progress };
+  return addProgress({ ...state, confirmed, revision, hasAnswerTimes: true, inFlight: null });
 }
 
 function splitRecord<Value>(record: Record<string, Value>, size: number): Record<string, Value>[] {

@@ -14,6 +14,8 @@ export const useStudyStore = createPersistedStore({
   version: 1,
   schema: studyStateSchema,
   initial: INITIAL_STUDY_STATE,
+  largeFields: ["confirmed", "summaries"],
+  derivedField: "progress",
 });
 
 export function recordAttempt(answer: Omit<Attempt, "answered_at" | "as_guest">): void {

@@ -108,6 +108,14 @@ export function createDocumentStorage(key: string): DocumentStorage {
     if (hadItems) await removeStaleKeys();
   }
 
+  /** Returns undefined if `items` differ from the stored ones by more than `setItem` changes. */
+  function findChanges(items: readonly object[]): ItemChange[] | undefined {
+    if (items === storedList) return unsavedChanges;
+    const isUnchanged =
+      items.length === itemKeys.length && items.every((item, index) => item === storedItems[index]);
+    return isUnchanged ? [] : undefined;
+  }
+
   function markItemsStored(items: readonly object[]): void {
     storedItems = [...items];
     storedList = items;
@@ -143,7 +151,7 @@ export function createDocumentStorage(key: string): DocumentStorage {
 
     async writeDocument(root, items) {
       const rootText = JSON.stringify(root);
-      const changes = items === storedList && unsavedChanges;
+      const changes = findChanges(items);
       const listKey = storedRoot?.listKey;
       unsavedChanges = [];
       // If this write fails, the next one is a snapshot.

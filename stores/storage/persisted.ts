@@ -20,6 +20,10 @@ interface StoreDefinition<State> {
   listField?: keyof NoInfer<State>;
   /** Applied when a damaged item of `listField` is dropped, for example to pull it again. */
   resetOnItemLoss?: Partial<NoInfer<State>>;
+  /** Large objects, in a store without a `listField`. Each is stored like one of its items. */
+  largeFields?: (keyof NoInfer<State>)[];
+  /** A field that is not stored, because `schema` computes it from the others. */
+  derivedField?: keyof NoInfer<State>;
 }
 
 export interface Persistence {
@@ -52,7 +56,8 @@ const envelopeSchema = z.object({ version: z.number(), state: z.looseObject({}) 
 export function createPersistedStore<State extends object>(
   definition: StoreDefinition<State>,
 ): PersistedStore<State> {
-  const { name, scope, version, schema, initial, migrate, listField, resetOnItemLoss } = definition;
+  const { name, scope, version, schema, initial, migrate } = definition;
+  const { listField, resetOnItemLoss, largeFields = [], derivedField } = definition;
   const storageKey = `maido.${name}`;
   const storage = createDocumentStorage(storageKey);
   const damagedBackup = createChunkedStorage(`${storageKey}.damaged`);
@@ -62,11 +67,14 @@ export function createPersistedStore<State extends object>(
   let isDirty = false;
 
   function getItems(state: State): object[] {
-    return listField ? (state[listField] as object[]) : [];
+    if (listField) return state[listField] as object[];
+    return largeFields.map((field) => state[field] as object);
   }
 
   function copyWithItems<Value extends object>(state: Value, items: unknown[]): Value {
-    return listField ? { ...state, [listField]: items } : state;
+    if (listField) return { ...state, [listField]: items };
+    const fields = largeFields.map((field, index) => [field, items[index]]);
+    return { ...state, ...Object.fromEntries(fields) };
   }
 
   /** Copies the list, since `setItems` changes it in place. */
@@ -104,7 +112,9 @@ export function createPersistedStore<State extends object>(
   }
 
   function writeState(state: State): Promise<void> {
-    return storage.writeDocument({ version, state: copyWithItems(state, []) }, getItems(state));
+    const storedState = derivedField ? { ...state, [derivedField]: undefined } : state;
+    const root = { version, state: copyWithItems(storedState, []) };
+    return storage.writeDocument(root, getItems(state));
   }
 
   async function writeIfDirty(): Promise<void> {
