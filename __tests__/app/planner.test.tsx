@@ -129,6 +129,19 @@ test.each([
   expect(counter.readCount).toBeLessThan(planCount);
 });
 
+test("the screen under a checklist renders a tick only when it regains focus", async () => {
+  const progressText = /개 중 1개 완료/;
+  renderApp("/my");
+  await screen.findByText("일정과 준비");
+  act(() => router.navigate("/checklists"));
+
+  fireEvent.press(await screen.findByRole("checkbox", { name: "전입신고" }));
+  expect(screen.queryByText(progressText, { includeHiddenElements: true })).toBeNull();
+
+  act(() => router.back());
+  expect(await screen.findByText(progressText)).toBeOnTheScreen();
+});
+
 test("with storage reads delayed 2 s, no step can be tapped before the ticks have loaded", async () => {
   setTick("moving-in", true);
   AsyncStorage.getItem.mockImplementation(async (key) => {

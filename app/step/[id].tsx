@@ -27,7 +27,7 @@ import { GAP } from "@/constants/spacing";
 import { CHECKLIST_SOURCE, CHECKLIST_STEPS } from "@/content/checklists/lists";
 import type { ChecklistStep } from "@/content/checklists/step";
 import { useChecklistSettings } from "@/hooks/checklists/useChecklistSettings";
-import { useDoneStepIds } from "@/hooks/checklists/useDoneStepIds";
+import { useIsStepDone } from "@/hooks/checklists/useIsStepDone";
 import { useToday } from "@/hooks/ui/useToday";
 import { getDueDate } from "@/services/checklists/checklists";
 import { formatClosureNotice } from "@/services/checklists/officeClosure";
@@ -38,7 +38,7 @@ import { setTick } from "@/stores/checklists/checklists";
 
 function StepDetail({ step }: { step: ChecklistStep }): ReactNode {
   const settings = useChecklistSettings();
-  const isDone = useDoneStepIds().has(step.id);
+  const isDone = useIsStepDone(step.id);
   const today = useToday();
   const dueDate = getDueDate(step, settings, today);
   const isAtOffice = typeof step.where === "string";

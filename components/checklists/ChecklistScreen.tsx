@@ -41,6 +41,29 @@ function ChecklistSyncNote(): ReactNode {
   return <SyncNote isSynced={areTicksSynced && areSettingsSynced} />;
 }
 
+function ProgressCard({ checklist }: { checklist: Checklist }): ReactNode {
+  const { steps, countsFrom } = checklist;
+  const doneCount = countDoneSteps(checklist, useDoneStepIds());
+  return (
+    <Surface>
+      <Inline spread wrap>
+        <AppText variant="figure">
+          {doneCount}
+          <AppText variant="label" ink="muted">{` / ${steps.length}`}</AppText>
+        </AppText>
+        {countsFrom && <BaseDateButton kind={countsFrom} />}
+      </Inline>
+      <ProgressBar label={`${checklist.title} 진행률`} done={doneCount} total={steps.length} />
+    </Surface>
+  );
+}
+
+function CompletionBanner({ checklist }: { checklist: Checklist }): ReactNode {
+  const doneCount = countDoneSteps(checklist, useDoneStepIds());
+  if (doneCount < checklist.steps.length) return null;
+  return <Banner tone="success" icon="checkCircle" message="모두 마쳤어요. 수고 많으셨어요!" />;
+}
+
 interface ChecklistScreenProps {
   title: string;
   checklist: Checklist;
@@ -48,29 +71,18 @@ interface ChecklistScreenProps {
   header?: ReactNode;
 }
 
-/** The progress card and the steps of `checklist`, grouped by stage. */
+/** The progress card and the steps of `checklist`, grouped by stage. A tick does not re-render it. */
 export function ChecklistScreen({ title, checklist, header }: ChecklistScreenProps): ReactNode {
   const { steps, countsFrom } = checklist;
   const today = useToday();
   const settings = useChecklistSettings();
-  const doneStepIds = useDoneStepIds();
-  const doneCount = countDoneSteps(checklist, doneStepIds);
   const stages = [...new Set(steps.map(({ stage }) => stage))];
 
   return (
     <Screen title={title} actions={checklist !== CHECKLISTS.traveler && DEADLINES_BUTTON}>
       <ScrollBody>
         {header}
-        <Surface>
-          <Inline spread wrap>
-            <AppText variant="figure">
-              {doneCount}
-              <AppText variant="label" ink="muted">{` / ${steps.length}`}</AppText>
-            </AppText>
-            {countsFrom && <BaseDateButton kind={countsFrom} />}
-          </Inline>
-          <ProgressBar label={`${checklist.title} 진행률`} done={doneCount} total={steps.length} />
-        </Surface>
+        <ProgressCard checklist={checklist} />
         {countsFrom && <BaseDateHint kind={countsFrom} />}
         {stages.map((stage) => (
           <Section key={stage} title={stage}>
@@ -78,20 +90,12 @@ export function ChecklistScreen({ title, checklist, header }: ChecklistScreenPro
               {steps
                 .filter((step) => step.stage === stage)
                 .map((step) => (
-                  <StepRow
-                    key={step.id}
-                    step={step}
-                    isDone={doneStepIds.has(step.id)}
-                    baseDates={settings}
-                    today={today}
-                  />
+                  <StepRow key={step.id} step={step} baseDates={settings} today={today} />
                 ))}
             </RowGroup>
           </Section>
         ))}
-        {doneCount === steps.length && (
-          <Banner tone="success" icon="checkCircle" message="모두 마쳤어요. 수고 많으셨어요!" />
-        )}
+        <CompletionBanner checklist={checklist} />
         <ChecklistSyncNote />
         <SourceNote source={CHECKLIST_SOURCE} />
       </ScrollBody>

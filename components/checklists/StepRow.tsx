@@ -10,6 +10,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { GAP } from "@/constants/spacing";
 import type { ChecklistStep } from "@/content/checklists/step";
 import type { JapanDate } from "@/contract/japanTime";
+import { useIsStepDone } from "@/hooks/checklists/useIsStepDone";
 import { type BaseDates, getDueDate } from "@/services/checklists/checklists";
 import { formatClosureNotice } from "@/services/checklists/officeClosure";
 import { setTick } from "@/stores/checklists/checklists";
@@ -18,19 +19,14 @@ import { DueBadge } from "./DueBadge";
 
 interface StepRowProps {
   step: ChecklistStep;
-  isDone: boolean;
   baseDates: BaseDates;
   today: JapanDate;
 }
 
 /** A tap on the row toggles the step. The button at its end opens the step's detail. */
-export const StepRow = memo(function StepRow({
-  step,
-  isDone,
-  baseDates,
-  today,
-}: StepRowProps): ReactNode {
+export const StepRow = memo(function StepRow({ step, baseDates, today }: StepRowProps): ReactNode {
   const router = useRouter();
+  const isDone = useIsStepDone(step.id);
   const dueDate = getDueDate(step, baseDates, today);
   const closureNotice = dueDate && !isDone && formatClosureNotice(step.where, dueDate.date, today);
   return (

@@ -10,12 +10,12 @@ import { CHECKLIST_STEPS } from "@/content/checklists/lists";
 import type { ChecklistStep } from "@/content/checklists/step";
 import type { Guide } from "@/content/guides/guide";
 import { useChecklistSettings } from "@/hooks/checklists/useChecklistSettings";
-import { useDoneStepIds } from "@/hooks/checklists/useDoneStepIds";
+import { useIsStepDone } from "@/hooks/checklists/useIsStepDone";
 import { useToday } from "@/hooks/ui/useToday";
 import { getDueDate } from "@/services/checklists/checklists";
 
 function StatusBadge({ step }: { step: ChecklistStep }): ReactNode {
-  const isDone = useDoneStepIds().has(step.id);
+  const isDone = useIsStepDone(step.id);
   const dueDate = getDueDate(step, useChecklistSettings(), useToday());
   if (isDone) return <Badge tone="success" label="완료했어요" />;
   return dueDate && <DueBadge dueDate={dueDate} />;

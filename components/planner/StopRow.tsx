@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { AccessibilityInfo, View } from "react-native";
 
 import { applyMeetupChange, type MeetupChange } from "@/contract/meetupStops";
@@ -12,11 +12,9 @@ import { MeetupChangeBanner } from "./MeetupChangeBanner";
 import { StopCard } from "./StopCard";
 import { StopLeg } from "./StopLeg";
 
-interface StopRowProps {
+interface StopWithMenuProps {
   planId: string;
   stop: Stop;
-  /** The previous stop, or the hotel for the first stop. */
-  origin?: NamedLocation | null;
   meetupChange?: MeetupChange;
   index: number;
   isLast: boolean;
@@ -24,17 +22,20 @@ interface StopRowProps {
   onMoveToDay?(stop: Stop): void;
 }
 
-/** A stop's card with its menu, below the leg that leads to it. */
-export function StopRow({
+interface StopRowProps extends StopWithMenuProps {
+  /** The previous stop, or the hotel for the first stop. */
+  origin?: NamedLocation | null;
+}
+
+const StopWithMenu = memo(function StopWithMenu({
   planId,
   stop,
-  origin,
   meetupChange,
   index,
   isLast,
   onEdit,
   onMoveToDay,
-}: StopRowProps): ReactNode {
+}: StopWithMenuProps): ReactNode {
   const currentStop = meetupChange ? applyMeetupChange(stop, meetupChange) : stop;
 
   function moveAndAnnounceStop(toIndex: number): void {
@@ -91,8 +92,7 @@ export function StopRow({
   }
 
   return (
-    <View>
-      {origin && <StopLeg from={origin} to={stop} isFromHotel={index === 0} />}
+    <>
       <StopCard stop={currentStop} index={index} onPress={showStopMenu} />
       {meetupChange && (
         <MeetupChangeBanner
@@ -101,6 +101,16 @@ export function StopRow({
           onRemove={confirmAndDeleteStop}
         />
       )}
+    </>
+  );
+});
+
+/** A stop's card with its menu, below the leg that leads to it. */
+export function StopRow({ origin, ...props }: StopRowProps): ReactNode {
+  return (
+    <View>
+      {origin && <StopLeg from={origin} to={props.stop} isFromHotel={props.index === 0} />}
+      <StopWithMenu {...props} />
     </View>
   );
 }

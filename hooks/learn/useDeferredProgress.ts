@@ -1,19 +1,13 @@
-import { startTransition, useEffect, useState } from "react";
-
 import type { Progress } from "@/contract/studyProgress";
+import { useStoreWhileFocused } from "@/hooks/navigation/useStoreWhileFocused";
+import type { StudyState } from "@/services/learn/studyState";
 import { useStudyStore } from "@/stores/learn/study";
 
-/** The study progress, updated in a transition so that screens under the quiz delay no answer. */
-export function useDeferredProgress(): Progress {
-  const [progress, setProgress] = useState(() => useStudyStore.getState().progress);
-
-  useEffect(() => {
-    function updateProgress(): void {
-      startTransition(() => setProgress(useStudyStore.getState().progress));
-    }
-    updateProgress();
-    return useStudyStore.subscribe(updateProgress);
-  }, []);
-
+function selectProgress({ progress }: StudyState): Progress {
   return progress;
+}
+
+/** The study progress. A screen under the quiz updates when it regains focus. */
+export function useDeferredProgress(): Progress {
+  return useStoreWhileFocused(useStudyStore, selectProgress);
 }

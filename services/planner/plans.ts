@@ -26,14 +26,17 @@ export function findNextStop({ stops }: Plan, currentTime: string): Stop | undef
   return stops[stops.findLastIndex(({ time }) => time !== null && time < currentTime) + 1];
 }
 
+function compareDates(first: { date: JapanDate }, second: { date: JapanDate }): number {
+  if (first.date === second.date) return 0;
+  return first.date < second.date ? -1 : 1;
+}
+
 /** Items from `today` on, soonest first, followed by past items, most recent first. */
 export function sortByDate<Item extends { date: JapanDate }>(
   items: readonly Item[],
   today: JapanDate,
 ): Item[] {
-  const sorted = [...items].sort(
-    (first, second) => Date.parse(first.date) - Date.parse(second.date),
-  );
+  const sorted = [...items].sort(compareDates);
   const upcoming = sorted.filter(({ date }) => date >= today);
   const past = sorted.filter(({ date }) => date < today);
   return [...upcoming, ...past.reverse()];

@@ -16,7 +16,7 @@ const entrySchema = tickSchema.extend({
   isResend: z.boolean().optional(),
   isRefused: z.boolean().optional(),
 });
-type TickEntry = z.infer<typeof entrySchema>;
+export type TickEntry = z.infer<typeof entrySchema>;
 
 export const useTickStore = createPersistedStore({
   name: "ticks",
