@@ -26,4 +26,11 @@ describe.each(listFixtureVersions())("the phone storage of version %s", (version
     const store = PERSISTED_STORES.find(({ storageKey }) => storageKey === key);
     expect(store.getState()).toMatchObject(expectedStates[key]);
   });
+
+  test("keeps every value after a save and a restart", async () => {
+    for (const store of PERSISTED_STORES) store.setState({});
+    await loadStores(onError);
+    const states = PERSISTED_STORES.map((store) => [store.storageKey, store.getState()]);
+    expect(Object.fromEntries(states)).toMatchObject(expectedStates);
+  });
 });
