@@ -1,5 +1,3 @@
-import { find as findUrls } from "linkifyjs";
-
 export interface TextSegment {
   type: "text" | "url" | "phone";
   text: string;
@@ -11,10 +9,13 @@ interface Match {
 }
 
 /** Korean or Japanese continues a URL only where it starts a path segment or a query value. */
-const URL_CANDIDATE = /https?:\/\/[a-z\d](?:[!-~]|(?<=[/=#_+])[가-힣ぁ-ヿ一-鿿]+)*/gi;
+const URL_CANDIDATE = /https?:\/\/[a-z\d][\w.:@-]*(?:[/?#](?:[!-~]|(?<=[/=#_+])[가-힣ぁ-ヿ一-鿿]+)*)?/gi;
 /** One syllable counts as a particle only after a slash, because nouns end in the same syllables. */
 const TRAILING_PARTICLE =
   /(?:에서[는도]?|으로|부터|까지|입니다|이에요|예요|(?<=\/)[에로을를은는이가도와과])$/;
+const PUNCTUATION = /[.,:;!?'"]/;
+const OPENING_BRACKETS = "([{<";
+const CLOSING_BRACKETS = ")]}>";
 
 const FULL_WIDTH_PHONE_CHARACTER = /[０-９＋－（）．]/g;
 const DASH = /[‐‑–−ー]/g;
@@ -23,12 +24,24 @@ const PHONE_CANDIDATE =
 /** A Japanese or Korean number. Only those of Seoul can have 9 digits. */
 const PHONE_DIGITS = /^(?:8[12]0?|0)(?:[1-9]\d{8,9}|2\d{7})$/;
 
+/** The URL ends before the first unmatched closing bracket, and before trailing punctuation. */
+function getUrlLength(candidate: string): number {
+  const openBrackets: string[] = [];
+  let length = 0;
+  for (const [index, character] of [...candidate].entries()) {
+    const expectedBracket = OPENING_BRACKETS[CLOSING_BRACKETS.indexOf(character)];
+    if (expectedBracket && openBrackets.pop() !== expectedBracket) break;
+    if (OPENING_BRACKETS.includes(character)) openBrackets.push(character);
+    else if (!PUNCTUATION.test(character)) length = index + 1;
+  }
+  return length;
+}
+
 function matchUrls(text: string): Match[] {
-  return [...text.matchAll(URL_CANDIDATE)].flatMap(({ 0: candidate, index }) => {
-    // linkifyjs drops closing punctuation and unbalanced brackets.
-    const [url] = findUrls(candidate.replace(TRAILING_PARTICLE, ""), "url");
-    return url?.start === 0 ? { index, length: url.end } : [];
-  });
+  return [...text.matchAll(URL_CANDIDATE)].map(({ 0: candidate, index }) => ({
+    index,
+    length: getUrlLength(candidate.replace(TRAILING_PARTICLE, "")),
+  }));
 }
 
 function matchPhoneNumbers(text: string): Match[] {
