@@ -7,6 +7,7 @@ import { getSoundKey } from "@/contract/soundKey";
 import { isSingleSyllable } from "@/contract/wordPattern";
 
 import { listPhraseKeys, type QueryTerm } from "./exactTerms";
+import { createRecentCache, memoizeRecent } from "./recentCache";
 import {
   createPrefixSpelling,
   createTypedSpelling,
@@ -36,6 +37,14 @@ const LONG_VOWEL_MARK = /([가-힣])-/g;
 export interface LooseTerm extends Required<QueryTerm> {
   /** Whether a partial match may lack this term. */
   isOptional: boolean;
+}
+
+interface QueryWord {
+  typed: string;
+  /** `typed` in the right keyboard layout. */
+  intended: string;
+  /** The words that `intended` is a compound of. */
+  parts: { part: string; isOptional: boolean }[];
 }
 
 type Variants = Pick<LooseTerm, "spellings" | "soundKeys">;
@@ -96,21 +105,27 @@ function mergeVariants(variants: Variants[]): Variants {
   return { spellings: [...spellingByKey.values()], soundKeys: [...soundKeys] };
 }
 
-/** Returns each folded word of `query` as `typed`, and as `intended` in the right keyboard layout. */
-function listWords(query: string): { typed: string; intended: string }[] {
-  const rawWords = query.normalize("NFC").replace(LONG_VOWEL_MARK, "$1").split(SEPARATOR);
-  return rawWords.flatMap((rawWord) =>
-    splitQuery(rawWord).map((typed) => ({
-      typed,
-      intended: switchKeyboardLayout(rawWord) ?? typed,
-    })),
-  );
+function listParts(word: string): QueryWord["parts"] {
+  return splitCompound(word).map((part, _, parts) => ({
+    part,
+    // Without its other parts, only a known word is worth searching for.
+    isOptional: parts.every((other) => other === part || isKnownForm(other)),
+  }));
 }
 
+const parseRawWord = memoizeRecent((rawWord): QueryWord[] =>
+  splitQuery(rawWord).map((typed) => {
+    const intended = switchKeyboardLayout(rawWord) ?? typed;
+    return { typed, intended, parts: listParts(intended) };
+  }),
+);
+
 /** Whether the words joined in `key` are one known word, however it is spelled: 덴시 렌지. */
-function isKnownPhrase(key: string): boolean {
-  return isKnownForm(key) || listWordSoundKeys(key).flatMap(findKeysBySound).length > 0;
-}
+const isKnownPhrase = memoizeRecent(
+  (key): boolean => isKnownForm(key) || listWordSoundKeys(key).flatMap(findKeysBySound).length > 0,
+);
+
+const getCachedTerm = createRecentCache<LooseTerm>();
 
 /** Removes the particle of a known noun, for display. */
 function getDisplayWord(word: string): string {
@@ -122,27 +137,26 @@ function getDisplayWord(word: string): string {
  * the base forms, synonyms and other spellings of its word.
  */
 export function getLooseTerms(query: string, tags: SearchTags = {}): LooseTerm[] {
-  const words = listWords(query);
+  const rawWords = query.normalize("NFC").replace(LONG_VOWEL_MARK, "$1").split(SEPARATOR);
+  const words = rawWords.flatMap(parseRawWord);
   const intendedWords = words.map(({ intended }) => intended);
-  // Each word of a phrase asks about it.
-  const isPhrase = memoize(isKnownPhrase);
-  const allParts = words.flatMap(({ typed, intended }, index) => {
+  const allParts = words.flatMap(({ typed, intended, parts }, index) => {
     const [, ...phraseKeys] = listPhraseKeys(intendedWords, index);
     // A text that has the whole compound or phrase matches each of its parts.
-    const wholes = [typed, intended, ...phraseKeys.filter(isPhrase)];
-    return splitCompound(intended).map((part, _, parts) => {
-      // Without its other parts, only a known word is worth searching for.
-      const isOptional = parts.every((other) => other === part || isKnownForm(other));
-      return { part, wholes, isOptional };
-    });
+    const wholes = [typed, intended, ...phraseKeys.filter(isKnownPhrase)];
+    return parts.map(({ part, isOptional }) => ({ part, wholes, isOptional }));
   });
   const contentParts = allParts.filter(({ part }) => !isStopWord(part));
   const parts = contentParts.length > 0 ? contentParts : allParts;
   if (parts.length > MAX_TERM_COUNT) return [];
 
-  return parts.map(({ part, wholes, isOptional }) => ({
-    word: getDisplayWord(part),
-    ...mergeVariants([...new Set([part, ...wholes])].map((word) => getVariants(word, tags))),
-    isOptional: isOptional && parts.length > 1,
-  }));
+  return parts.map(({ part, wholes, isOptional: isOptionalPart }) => {
+    const forms = [...new Set([part, ...wholes])];
+    const isOptional = isOptionalPart && parts.length > 1;
+    return getCachedTerm(JSON.stringify([forms, isOptional, tags]), () => ({
+      word: getDisplayWord(part),
+      ...mergeVariants(forms.map((word) => getVariants(word, tags))),
+      isOptional,
+    }));
+  });
 }

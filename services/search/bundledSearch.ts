@@ -50,13 +50,16 @@ export const BUNDLED_WARM_UP_STEPS = [...rankedIndex.warmUpSteps, ...spellingInd
 
 /** Groups `matches` by kind, in order of first appearance. In a complete group, exact matches come first. */
 function groupMatches(matches: RankedMatch[], isPartial: boolean): ResultGroup[] {
-  const kinds = new Set(matches.map(({ item }) => item.kind));
-  return [...kinds].map((kind) => ({
+  const listsByKind = new Map<BundledKind, Record<"exact" | "other", RankedMatch[]>>();
+  for (const match of matches) {
+    const lists = listsByKind.get(match.item.kind) ?? { exact: [], other: [] };
+    lists[!isPartial && match.type === "exact" ? "exact" : "other"].push(match);
+    listsByKind.set(match.item.kind, lists);
+  }
+  return [...listsByKind].map(([kind, { exact, other }]) => ({
     kind,
     isPartial,
-    matches: matches
-      .filter(({ item }) => item.kind === kind)
-      .sort((a, b) => (isPartial ? 0 : Number(b.type === "exact") - Number(a.type === "exact"))),
+    matches: exact.concat(other),
   }));
 }
 

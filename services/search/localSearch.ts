@@ -1,8 +1,8 @@
 import { MIN_EXACT_MATCH_COUNT } from "@/content/glossary/exactTerms";
 import { getLooseTerms } from "@/content/glossary/looseTerms";
 
-import type { Scores } from "./fieldIndex";
-import { completeLastTerm, intersectScores, listExactTermLists } from "./termLists";
+import type { Scores } from "./fieldScores";
+import { completeLastTerm, intersectScores, listExactTermLists, sortMatches } from "./termLists";
 import { createTermScorer, type FieldWeights, type SearchFields } from "./termScorer";
 
 export type { SearchFields };
@@ -66,9 +66,7 @@ export function createSearchIndex<Item>(
       });
     }
 
-    return [...matches]
-      .sort(([indexA, a], [indexB, b]) => b.score - a.score || indexA - indexB)
-      .map(([, match]) => match);
+    return sortMatches(matches);
   }
 
   return { search, warmUpSteps };

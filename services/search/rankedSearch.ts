@@ -11,6 +11,7 @@ import {
   createPhraseTerm,
   intersectScores,
   listExactTermLists,
+  sortMatches,
 } from "./termLists";
 import { createTermScorer } from "./termScorer";
 import { getWeightedScores, isChanceMatch, type WeightedScore } from "./weightedScores";
@@ -131,9 +132,7 @@ export function createRankedIndex(items: readonly BundledItem[]): RankedIndex {
         });
     });
 
-    return [...matches]
-      .sort(([indexA, a], [indexB, b]) => b.score - a.score || indexA - indexB)
-      .map(([, match]) => match);
+    return sortMatches(matches);
   }
 
   return { search, warmUpSteps };

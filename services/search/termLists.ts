@@ -2,7 +2,7 @@ import { getExactTerms, type QueryTerm } from "@/content/glossary/exactTerms";
 import { createTypedSpelling } from "@/content/glossary/spellings";
 import { foldText, toKeyText } from "@/contract/matching";
 
-import type { Scores } from "./fieldIndex";
+import type { Scores } from "./fieldScores";
 import { listCompletions } from "./hangulCompletion";
 
 /** Returns the term that finds the words of `text` in order, with or without spaces. */
@@ -26,10 +26,24 @@ export function completeLastTerm(terms: QueryTerm[]): QueryTerm[] {
 /** Returns the mean score of each item that has an entry in all of `scoresByTerm`. */
 export function intersectScores(scoresByTerm: Scores[]): Scores {
   const meanScores: Scores = new Map();
-  for (const itemIndex of scoresByTerm[0]?.keys() ?? []) {
-    if (!scoresByTerm.every((scores) => scores.has(itemIndex))) continue;
-    const total = scoresByTerm.reduce((sum, scores) => sum + (scores.get(itemIndex) ?? 0), 0);
+  scoresByTerm.at(-1)?.forEach((_, itemIndex) => {
+    let total = 0;
+    for (const scores of scoresByTerm) {
+      const score = scores.get(itemIndex);
+      if (score === undefined) return;
+      total += score;
+    }
     if (total > 0) meanScores.set(itemIndex, total / scoresByTerm.length);
-  }
+  });
   return meanScores;
+}
+
+/** Returns the values of `matchesByItem`, highest score first, and then in the order of the items. */
+export function sortMatches<Match extends { score: number }>(
+  matchesByItem: Map<number, Match>,
+): Match[] {
+  const itemIndexes = Uint32Array.from(matchesByItem.keys()).sort();
+  return Array.from(itemIndexes, (index) => matchesByItem.get(index) as Match).sort(
+    (a, b) => b.score - a.score,
+  );
 }

@@ -5,7 +5,8 @@ import { foldText } from "@/contract/matching";
 import { createLazy } from "@/contract/memoize";
 import { toSoundText } from "@/contract/soundKey";
 
-import { createFieldIndex, type Field, type Scores } from "./fieldIndex";
+import { createFieldIndex, type Field } from "./fieldIndex";
+import { addSpellingScores, type Scores } from "./fieldScores";
 import {
   createSoundSpelling,
   listInitialsSpellings,
@@ -70,13 +71,25 @@ export function createTermScorer<Item>(
     candidates?: Scores,
   ): Scores {
     const scores: Scores = new Map();
-    for (const spelling of spellings) getWrittenIndex().addScores(scores, spelling, candidates);
+    if (candidates?.size === 0) return scores;
+    for (const spelling of spellings)
+      addSpellingScores(scores, getWrittenIndex(), spelling, candidates);
     for (const spelling of listInitialsSpellings(word))
-      getInitialsIndex().addScores(scores, spelling, candidates);
+      addSpellingScores(scores, getInitialsIndex(), spelling, candidates);
     // One vowel, as in the first keystrokes of 오오사카, occurs in nearly every name.
     for (const spelling of soundKeys.filter((key) => key.length > 1).map(createSoundSpelling))
-      getSoundIndex().addScores(scores, spelling);
-    for (const spelling of listRomajiSpellings(word)) getRomajiIndex().addScores(scores, spelling);
+      addSpellingScores(scores, getSoundIndex(), spelling, candidates);
+    for (const spelling of listRomajiSpellings(word))
+      addSpellingScores(scores, getRomajiIndex(), spelling, candidates);
+    return scores;
+  }
+
+  // A keystroke changes one word, and `getLooseTerms` returns the same objects for the others.
+  const cachedScores = new WeakMap<QueryTerm, Scores>();
+
+  function scoreTerm(term: QueryTerm): Scores {
+    const scores = cachedScores.get(term) ?? scoreCandidates(term);
+    cachedScores.set(term, scores);
     return scores;
   }
 
@@ -95,5 +108,5 @@ export function createTermScorer<Item>(
     getSoundIndex,
     getRomajiIndex,
   ];
-  return { scoreTerm: (term) => scoreCandidates(term), scoreAllTerms, warmUpSteps };
+  return { scoreTerm, scoreAllTerms, warmUpSteps };
 }

@@ -4,7 +4,7 @@ import { isModifier, isSettingWord } from "@/content/glossary/minorWords";
 import { isLikelyNoun } from "@/content/glossary/wordForms";
 
 import type { BundledItem } from "./bundledItem";
-import type { Scores } from "./fieldIndex";
+import type { Scores } from "./fieldScores";
 import { KIND_PROFILES } from "./kindProfiles";
 import { createTermScorer } from "./termScorer";
 
