@@ -58,6 +58,9 @@ test.each([
   ["우산 잃어버림", "/guides/lost-wallet"],
   ["우산잃어버림", "/guides/lost-wallet"],
   ["패딩 입어야돼?", "/weather"],
+  ["옷 뭐입지", "/weather"],
+  ["차 사고 났어요", "/emergency"],
+  ["애가 침대에서 떨어짐", "/emergency"],
   ["가스냄새 나요", "/emergency"],
   ["설사해요", "/help/hospitals?department=internal"],
 ])("the need in %s outranks its subject", (query, expected) => {
@@ -94,6 +97,8 @@ test("the page of a need outranks a sentence with the same words", () => {
 
 test.each([
   ["고추장 어디서 팔아요", "/places?q=고추장"],
+  ["교재 구해요", "/community?board=trade&q=교재"],
+  ["유카타 대여", "/places?q=유카타+대여"],
   ["밥솥 구함", "/community?board=trade&q=밥솥"],
   ["보드게임 하실분", "/community?board=meetup&q=보드게임"],
   ["호텔 청소 알바", "/community?board=job&q=호텔+청소+알바"],
@@ -119,8 +124,8 @@ test.each([
   expect(listHrefs(query)[0]).toBe(expected);
 });
 
-test("a request for advice links to the question board", () => {
-  expect(listHrefs("살기좋은 동네")[0]).toContain("/community?board=qa");
+test("a request for advice searches the question board for its noun", () => {
+  expect(listHrefs("살기좋은 동네")[0]).toBe("/community?board=qa&q=동네");
 });
 
 test.each([
@@ -130,9 +135,77 @@ test.each([
   expect(listHrefs(query)[0]).toBe(expected);
 });
 
-test("a topic inside a keyword about something else gives a partial match", () => {
-  const match = listMatches("택시 요금").find(({ item }) => item.href === "/guides/lost-wallet");
-  expect(match).toMatchObject({ type: "partial", missingWord: "요금" });
+test("a topic inside a keyword about something else is not a result", () => {
+  expect(listHrefs("택시 요금")).not.toContain("/guides/lost-wallet");
+});
+
+test.each(["일본 공휴일", "오토시가 뭐야", "장마 언제"])(
+  "a part of a keyword does not answer %s",
+  (query) => {
+    expect(searchBundledContent(query).filter(({ isPartial }) => !isPartial)).toEqual([]);
+  },
+);
+
+test.each(["페이페이 가입", "토익 시험장", "결석 신고", "비행기 결항"])(
+  "%s lists no row that shares only a fragment",
+  (query) => {
+    expect(listHrefs(query)).toEqual([]);
+  },
+);
+
+test.each([
+  ["사진 찍어주세요", "주세요"],
+  ["한국에서 송금받기", "한국에서"],
+])("a title that contradicts %s is a partial match without %s", (query, expected) => {
+  expect(listMatches(query)[0]).toMatchObject({ type: "partial", missingWord: expected });
+});
+
+test.each([
+  ["바이토 구함", "/community?board=job&q=바이토"],
+  ["아르바이트 구해요", "/community?board=job&q=아르바이트"],
+  ["머리 잘하는 미용실", "/places?q=머리+미용실"],
+  ["난바 라멘집", "/places?q=난바+라멘"],
+])("the request for a topic in %s ranks the link to %s first", (query, expected) => {
+  expect(listHrefs(query)[0]).toBe(expected);
+});
+
+test("a predicate that sounds like a board's topic gives no link", () => {
+  expect(listHrefs("비자 만료 한달 남음")[0]).toBe("/guides/visa-renewal");
+});
+
+test("an amount in another question does not link to the exchange calculator", () => {
+  expect(listHrefs("103만엔 벽")).not.toContain("/exchange");
+});
+
+test("a partial match of a title outranks a loose match of scattered keywords", () => {
+  expect(listHrefs("예방접종 한국이랑 차이")[0]).toBe("/guides/vaccinations");
+});
+
+test("a loose match of a name outranks an exact match in long text", () => {
+  expect(listHrefs("가이유칸 가는길")[0]).toBe("/sights/kaiyukan");
+});
+
+test("a word whose last syllable is still being composed is listed", () => {
+  expect(listHrefs("냉장ㄱ")).toContain("/word/1");
+});
+
+test("a casual ending is read as the polite one", () => {
+  expect(listHrefs("얼마에여")[0]).toBe("/show/sentence_082");
+});
+
+test("a typo that splits into known words gives the results of its correction", () => {
+  expect(listHrefs("어린이짐")[0]).toBe("/guides/childcare");
+});
+
+test.each([
+  ["110볼트", "110 볼트"],
+  ["리무진시간표", "리무진 시간표"],
+])("%s has the near spelling %s", (query, expected) => {
+  expect(listNearSpellings(query)).toContain(expected);
+});
+
+test("a distant key with another sound is not a near spelling", () => {
+  expect(listNearSpellings("비행기")).not.toContain("보행기");
 });
 
 test("a word that only a guide's long text has is found as a weak match", () => {

@@ -12,6 +12,7 @@ import {
 /** Loose matches are added when a search has fewer exact matches than this. */
 export const MIN_EXACT_MATCH_COUNT = 3;
 const MAX_PHRASE_WORD_COUNT = 3;
+const MIN_CLOSE_SIMILARITY = 0.75;
 
 /** A word of a query. A match needs one of its `spellings`. */
 export interface QueryTerm {
@@ -25,6 +26,13 @@ interface ExactOptions {
   includesEquivalents?: boolean;
   /** Keeps even the word as typed from matching in an unrelated compound: 알바 in 알바니아. */
   excludesCompounds?: boolean;
+}
+
+/** Returns the search keys of a term's base forms, equivalents and other spellings, but not of its synonyms. */
+export function listCloseKeys({ spellings }: QueryTerm): string[] {
+  return spellings
+    .filter(({ similarity }) => similarity >= MIN_CLOSE_SIMILARITY)
+    .map(({ key }) => key);
 }
 
 /** Returns the search keys of `words[index]` and of each phrase around it, as 전자 레인지 is one term. */

@@ -2,7 +2,6 @@ import { toHiragana } from "wanakana";
 
 import { isStopWord, listConjugations, listNounStems } from "@/contract/koreanGrammar";
 import { splitQuery, toKeyText } from "@/contract/matching";
-import { memoize } from "@/contract/memoize";
 import { getSoundKey } from "@/contract/soundKey";
 import { isSingleSyllable } from "@/contract/wordPattern";
 
@@ -125,6 +124,7 @@ const isKnownPhrase = memoizeRecent(
   (key): boolean => isKnownForm(key) || listWordSoundKeys(key).flatMap(findKeysBySound).length > 0,
 );
 
+const getCachedVariants = createRecentCache<Variants>();
 const getCachedTerm = createRecentCache<LooseTerm>();
 
 /** Removes the particle of a known noun, for display. */
@@ -153,9 +153,14 @@ export function getLooseTerms(query: string, tags: SearchTags = {}): LooseTerm[]
   return parts.map(({ part, wholes, isOptional: isOptionalPart }) => {
     const forms = [...new Set([part, ...wholes])];
     const isOptional = isOptionalPart && parts.length > 1;
-    return getCachedTerm(JSON.stringify([forms, isOptional, tags]), () => ({
+    const cacheKey = JSON.stringify([forms, isOptional, tags]);
+    return getCachedTerm(cacheKey, () => ({
       word: getDisplayWord(part),
-      ...mergeVariants(forms.map((word) => getVariants(word, tags))),
+      ...mergeVariants(
+        forms.map((word) =>
+          getCachedVariants(JSON.stringify([word, tags]), () => getVariants(word, tags)),
+        ),
+      ),
       isOptional,
     }));
   });

@@ -12,6 +12,8 @@ export interface Spelling {
   pattern: string;
   /** 1 for the word as typed, and less the further it is from that. */
   similarity: number;
+  /** For a syllable that is still being composed, the character class that follows `key`. */
+  nextCharacter?: string;
   /** Whether `pattern` finds only a whole word, with or without a particle. */
   isWholeWord?: boolean;
   /** Where any literal occurrence of `key` is a match, so that `pattern` need not be compiled. */

@@ -7,7 +7,7 @@ import { getSearchKey, toKeyText } from "@/contract/matching";
 import { getSoundKey } from "@/contract/soundKey";
 
 import { listEquivalentKeys, listGlossaryEntries } from "./equivalents";
-import { INTENT_WORDS } from "./intentWords";
+import { INTENT_WORDS, OTHER_VENUES } from "./intentWords";
 import { isSafeKey } from "./leftOut";
 import { SYNONYMS } from "./synonyms";
 
@@ -23,6 +23,7 @@ function listGroups(): string[][] {
     ...listGlossaryEntries(),
     ...SYNONYMS.map((group) => group.split(" ")),
     ...Object.values(INTENT_WORDS).flatMap(({ topics }) => topics.map((topic) => [topic])),
+    ...OTHER_VENUES.map((venue) => [venue]),
     ...WORDS.map(({ ko, ja, reading }) => [ko, ja, reading]),
     ...WASTE_ITEMS.flatMap(({ name_ko }) => plainNames(name_ko).map((name) => [name])),
     ...WARDS.map(({ name_ko }) => [name_ko, name_ko.replace(/구$/, "")].filter(isSafeKey)),

@@ -3,6 +3,7 @@ import { convertHangulToQwerty, convertQwertyToAlphabet, convertQwertyToHangul }
 import { hasVerbEnding, isStopWord, listNounStems, listVerbStems } from "@/contract/koreanGrammar";
 import { NON_INITIAL_KANA } from "@/contract/wordPattern";
 
+import { memoizeRecent } from "./recentCache";
 import { isKnownWord } from "./vocabulary";
 
 /** Follows a verb stem, as in `SYNONYMS`. */
@@ -17,7 +18,7 @@ const LATIN_AND_HANGUL = /^([a-z]{2,})([가-힣]{2,})$/;
 const SYLLABLE_JAMO = /^(?:[ㄱ-ㅎ](?:ㅗ[ㅏㅐㅣ]|ㅜ[ㅓㅔㅣ]|ㅡㅣ|[ㅏ-ㅣ])[ㄱ-ㅎ]{0,2})+$/;
 
 /** Returns the nouns and verbs that `word` may be a form of: only the known ones, if there are any. */
-export function listBaseForms(word: string): string[] {
+export const listBaseForms = memoizeRecent((word): readonly string[] => {
   if (isKnownWord(word)) return [];
   const nouns = listNounStems(word);
   const verbStems = listVerbStems(word);
@@ -25,7 +26,7 @@ export function listBaseForms(word: string): string[] {
   if (knownForms.length > 0) return knownForms;
   const likelyStems = hasVerbEnding(word) ? verbStems.filter(({ length }) => length > 1) : [];
   return [...nouns, ...likelyStems.map((stem) => stem + VERB_MARK)];
-}
+});
 
 /** Whether `word` is a known word, with or without particles and endings. */
 export function isKnownForm(word: string): boolean {

@@ -1,8 +1,12 @@
+import type { Spelling } from "@/content/glossary/spellings";
 import { toKeyText } from "@/contract/matching";
-import { memoize } from "@/contract/memoize";
+import { createLazy, memoize } from "@/contract/memoize";
 
-/** A Latin letter is in more fields than this, and then scanning all is faster than testing each. */
-const MAX_FILTERED_FIELD_COUNT = 400;
+import { groupByNumber } from "./grouping";
+
+/** One Latin letter is in most fields, and three are as selective as a Hangul syllable. */
+const LATIN_GRAM_LENGTH = 3;
+const MAX_SCANNED_ITEM_COUNT = 50;
 
 export interface Field {
   itemIndex: number;
@@ -19,8 +23,8 @@ export interface IndexedField extends Field {
 }
 
 export interface FieldIndex {
-  /** Returns the fields whose search key contains `key`. */
-  findFields(key: string): readonly IndexedField[];
+  /** Returns the fields that may match `spelling`, only of the item indexes in `items` if given. */
+  findFields(spelling: Spelling, items?: ReadonlyMap<number, unknown>): readonly IndexedField[];
 }
 
 /** Returns the offset at which each of `lines` starts once joined, and the offset after the last. */
@@ -40,6 +44,10 @@ function findLineIndex(lineOffsets: number[], offset: number): number {
     else high = middle;
   }
   return low;
+}
+
+function filterByKey(fields: IndexedField[], key: string): IndexedField[] {
+  return fields.filter((field) => field.key.includes(key));
 }
 
 /**
@@ -63,25 +71,50 @@ export function createFieldIndex(
     words: undefined,
   }));
 
-  function scanFields(key: string): IndexedField[] {
+  /** `findOffset` returns the offset of the next match in `allKeys` from `start`, or -1. */
+  function scanFields(findOffset: (start: number) => number): IndexedField[] {
     const foundFields: IndexedField[] = [];
-    let offset = allKeys.indexOf(key);
+    let offset = findOffset(0);
     while (offset !== -1) {
       const index = findLineIndex(keyOffsets, offset);
       foundFields.push(indexedFields[index] as IndexedField);
-      offset = allKeys.indexOf(key, keyOffsets[index + 1]);
+      offset = findOffset(keyOffsets[index + 1] as number);
     }
     return foundFields;
   }
 
-  const findFieldsWithCharacter = memoize(scanFields);
+  function findFieldsWithCharacter(characterClass: string): IndexedField[] {
+    const regExp = new RegExp(characterClass, "g");
+    return scanFields((start) => {
+      regExp.lastIndex = start;
+      return regExp.test(allKeys) ? regExp.lastIndex - 1 : -1;
+    });
+  }
 
-  function findFields(key: string): readonly IndexedField[] {
-    if (key === "") return indexedFields;
-    const candidates = findFieldsWithCharacter(key.charAt(0));
-    if (key.length === 1) return candidates;
-    if (candidates.length > MAX_FILTERED_FIELD_COUNT) return scanFields(key);
-    return candidates.filter((field) => field.key.includes(key));
+  const findFieldsWithGram = memoize((gram) => scanFields((start) => allKeys.indexOf(gram, start)));
+  const getFieldsByItem = createLazy(() =>
+    groupByNumber(indexedFields, ({ itemIndex }) => itemIndex),
+  );
+
+  /** Tests only the fields with the first or the last n-gram of `key`, whichever is rarer. */
+  function findFieldsWithKey(key: string): IndexedField[] {
+    const gramLength = /^[a-z]/.test(key) ? LATIN_GRAM_LENGTH : 1;
+    const withFirst = findFieldsWithGram(key.slice(0, gramLength));
+    if (key.length <= gramLength) return withFirst;
+    const withLast = findFieldsWithGram(key.slice(-gramLength));
+    return filterByKey(withFirst.length < withLast.length ? withFirst : withLast, key);
+  }
+
+  function findFields(
+    { key, nextCharacter = "." }: Spelling,
+    items?: ReadonlyMap<number, unknown>,
+  ): readonly IndexedField[] {
+    // One character is in thousands of fields, so it is faster to test those of a few items.
+    if (items && key.length <= 1 && items.size <= MAX_SCANNED_ITEM_COUNT)
+      return [...items.keys()].flatMap((index) => filterByKey(getFieldsByItem()[index] ?? [], key));
+    const foundFields =
+      key === "" ? findFieldsWithCharacter(nextCharacter) : findFieldsWithKey(key);
+    return items ? foundFields.filter(({ itemIndex }) => items.has(itemIndex)) : foundFields;
   }
 
   return { findFields };

@@ -11,6 +11,16 @@ const WORD_BREAKS = new RegExp(WORD_BREAK, "gu");
 /** Scores from 0 to 1, by item index. An item without a match has no entry. */
 export type Scores = Map<number, number>;
 
+interface Matcher {
+  spelling: Spelling;
+  /** The key after a space. */
+  wordStart: string;
+  /** The key between spaces. */
+  wholeWord: string;
+  /** Compiled when a field first needs it. */
+  regExp: RegExp | undefined;
+}
+
 function getWords(field: IndexedField): string {
   return (field.words ??= ` ${toKeyText(field.text.replace(WORD_BREAKS, " "))} `);
 }
@@ -20,46 +30,51 @@ function getCoverageScore(field: IndexedField, matchLength: number): number {
   return 1 - COVERAGE_SHARE * (1 - matchLength / field.key.length);
 }
 
-/**
- * Raises each item's entry in `scores` to its best match of `spelling` in `index`. It skips items
- * outside `candidates`.
- */
+function getPositionScore(
+  field: IndexedField,
+  { spelling: { key }, wordStart, wholeWord }: Matcher,
+): number {
+  // The completion of a word's first syllable has no key.
+  if (key === "") return POSITION_SCORES.wordStart;
+  if (key.length === field.key.length) return POSITION_SCORES.whole;
+  const words = getWords(field);
+  if (words.includes(wordStart))
+    return words.includes(wholeWord) ? POSITION_SCORES.word : POSITION_SCORES.wordStart;
+  // A match that crosses a space is not in `words`, and always starts a word.
+  return words.includes(key) ? POSITION_SCORES.midWord : POSITION_SCORES.wordStart;
+}
+
+/** The key of `field` must contain that of the spelling. */
+function hasSpelling(field: IndexedField, matcher: Matcher): boolean {
+  const { key, pattern, literalPosition, isWholeWord } = matcher.spelling;
+  if (literalPosition === "anywhere" && key.length === 1) return true;
+  if (literalPosition && field.text.includes(key))
+    return literalPosition === "anywhere" || getWords(field).includes(matcher.wordStart);
+  // A whole syllable's pattern has no astral characters, and runs faster without Unicode mode.
+  matcher.regExp ??= new RegExp(pattern, isWholeWord ? "" : "u");
+  return matcher.regExp.test(field.text);
+}
+
+/** Raises each item's entry in `scores` to its best match of `spelling`. It skips items outside `candidates`. */
 export function addSpellingScores(
   scores: Scores,
   index: FieldIndex,
-  { key, pattern, similarity, literalPosition, isWholeWord }: Spelling,
+  spelling: Spelling,
   candidates?: Scores,
 ): void {
-  const fields = index.findFields(key);
-  if (fields.length === 0) return;
-  const [wordStart, wholeWord] = [` ${key}`, ` ${key} `];
-  let regExp: RegExp | undefined;
-
-  function hasSpelling(field: IndexedField): boolean {
-    if (literalPosition && field.text.includes(key))
-      return literalPosition === "anywhere" || getWords(field).includes(wordStart);
-    // A whole syllable's pattern has no astral characters, and runs faster without Unicode mode.
-    regExp ??= new RegExp(pattern, isWholeWord ? "" : "u");
-    return regExp.test(field.text);
-  }
-
-  function getPositionScore(field: IndexedField): number {
-    // The completion of a word's first syllable has no key.
-    if (key === "") return POSITION_SCORES.wordStart;
-    if (key === field.key) return POSITION_SCORES.whole;
-    const words = getWords(field);
-    if (words.includes(wholeWord)) return POSITION_SCORES.word;
-    // A match that crosses a space is not in `words`, and always starts a word.
-    const isMidWord = !words.includes(wordStart) && words.includes(key);
-    return isMidWord ? POSITION_SCORES.midWord : POSITION_SCORES.wordStart;
-  }
-
-  for (const field of fields) {
+  const { key, similarity } = spelling;
+  const matcher: Matcher = {
+    spelling,
+    wordStart: ` ${key}`,
+    wholeWord: ` ${key} `,
+    regExp: undefined,
+  };
+  const matchLength = Math.max(key.length, 1);
+  for (const field of index.findFields(spelling, candidates)) {
     const { itemIndex, weight } = field;
-    if (candidates && !candidates.has(itemIndex)) continue;
     const bestScore = scores.get(itemIndex) ?? 0;
-    if (weight * similarity < bestScore || !hasSpelling(field)) continue;
-    const matchScore = getPositionScore(field) * getCoverageScore(field, Math.max(key.length, 1));
+    if (weight * similarity < bestScore || !hasSpelling(field, matcher)) continue;
+    const matchScore = getPositionScore(field, matcher) * getCoverageScore(field, matchLength);
     const score = weight * matchScore * similarity;
     if (score >= bestScore) scores.set(itemIndex, score);
   }

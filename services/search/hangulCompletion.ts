@@ -9,9 +9,10 @@ const MAX_EXTENSION_COUNT = 4 * 28;
 
 /** A completion counts only at the start of a word, so 비자 doesn't return 티비장. */
 function createCompletion(prefix: string, nextCharacters: string): Spelling {
-  // With the rare characters first, a scan of all text tests few offsets for a word start.
-  const pattern = `[${nextCharacters}](?<=${createWordStartSpelling(prefix).pattern} ?.)`;
-  return { key: prefix, pattern, similarity: 1 };
+  const nextCharacter = `[${nextCharacters}]`;
+  // With the rare characters first, few offsets are tested for a word start.
+  const pattern = `${nextCharacter}(?<=${createWordStartSpelling(prefix).pattern} ?.)`;
+  return { key: prefix, pattern, similarity: 1, nextCharacter };
 }
 
 /** The last syllable may grow: 냉자 to 냉장. */

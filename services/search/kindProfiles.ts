@@ -22,7 +22,7 @@ export const KIND_PROFILES: Record<BundledKind, KindProfile> = {
   festival: { weight: 0.9, context: "축제 행사 날짜 기간 시기 일정 명소 구경" },
   contact: { weight: 0.85, context: PHONE },
   step: { weight: 0.9, context: PROCEDURE },
-  station: { weight: 0.85, context: `${VISIT} 역 지하철 노선 환승` },
+  station: { weight: 0.85, context: `${VISIT} 역 지하철 노선 환승 출구` },
   itinerary: { weight: 0.8, context: "코스 일정 루트 동선 산책 하루" },
   waste: { weight: 0.74, context: "버리기 버리는 버려 처리 분리배출 수거 쓰레기 날 요일 捨て方" },
   situation: { weight: 0.8, context: `${SPEECH} 회화 문장 대화 용어` },
@@ -35,6 +35,8 @@ const SPEECH_REQUEST = /.(일본어로?|회화|표현|문장|용어|멘트|[는�
 /** The wording of a query can show which kind it asks for. A kind's first matching rule applies. */
 const WORDING_RULES: { kind: BundledKind; pattern: RegExp; weight: number }[] = [
   { kind: "station", pattern: /..[역駅]$/, weight: 1.2 },
+  // 주말 치과 asks which clinic is open, and 주말 is a context word of every one.
+  { kind: "publicPlace", pattern: /^(주말|공?휴일|연휴|오늘)/, weight: 0.65 },
   {
     kind: "sentence",
     pattern: /^(이거|이건|저거) |(주세요|주실래요|주시겠어요|달라고)[?!.]*$/,
@@ -45,7 +47,7 @@ const WORDING_RULES: { kind: BundledKind; pattern: RegExp; weight: number }[] = 
   { kind: "sentence", pattern: SPEECH_REQUEST, weight: 0.8 },
   { kind: "guide", pattern: SPEECH_REQUEST, weight: 0.7 },
   { kind: "step", pattern: SPEECH_REQUEST, weight: 0.6 },
-  { kind: "waste", pattern: /버[리려릴림]|쓰레기|폐|처분|수거|분리/, weight: 0.8 },
+  { kind: "waste", pattern: /버[리려릴림]|쓰레기(?!통)|폐|처분|수거|분리/, weight: 0.8 },
   {
     kind: "waste",
     pattern:
@@ -55,6 +57,12 @@ const WORDING_RULES: { kind: BundledKind; pattern: RegExp; weight: number }[] = 
   { kind: "waste", pattern: /\S \S/, weight: 0.5 },
   // 봉투 주세요 is better answered by its word than by 봉투는 필요 없어요.
   { kind: "word", pattern: /주세요[?!.]*$/, weight: 0.85 },
+  // A word's card does not tell what to do, where or when.
+  {
+    kind: "word",
+    pattern: /^(?!.*(일본어|뜻|읽|발음)).*(때$|[하나되]면|어떡|방법|어디|언제)/,
+    weight: 0.3,
+  },
 ];
 
 /** It follows the phrase whose ending counts: 봉투 필요 없어요 일본어로. */
@@ -62,6 +70,10 @@ const TRANSLATION_REQUEST = / ?(일본어|일본말|일어)로?( 뭐.*| 어떻�
 
 /** These kinds only name a thing, so they rank last in a query that states a need. */
 const WEIGHTS_WITH_NEED = { waste: 0.3, word: 0.3 };
+
+export function isContextWord(kind: BundledKind, word: string): boolean {
+  return ` ${KIND_PROFILES[kind].context} `.includes(` ${word} `);
+}
 
 export function removeTranslationRequest(query: string): string {
   return query.replace(TRANSLATION_REQUEST, "");

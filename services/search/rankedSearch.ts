@@ -1,10 +1,11 @@
 import type { QueryTerm } from "@/content/glossary/exactTerms";
 import { isChildWord, isModifier } from "@/content/glossary/minorWords";
+import { memoize } from "@/contract/memoize";
 
 import { type BundledItem, getItemFields } from "./bundledItem";
-import { createFragmentTest } from "./keywordFragments";
 import { getKindWeights } from "./kindProfiles";
 import type { MatchType } from "./localSearch";
+import { createMatchVerifier } from "./matchVerifier";
 import { findNeed, type NeedMatch } from "./needMatch";
 import {
   completeLastTerm,
@@ -20,8 +21,6 @@ import { getWeightedScores, isChanceMatch, type WeightedScore } from "./weighted
 const MIN_PARTIAL_SCORE = 0.2;
 /** Of a match that takes the last syllable as still being composed. */
 const COMPLETION_WEIGHT = 0.85;
-/** Of a match that has its topics only inside keywords about something else. */
-const KEYWORD_FRAGMENT_WEIGHT = 0.9;
 /** Of the page that answers a stated need. A whole keyword scores 0.9, and a link 0.85. */
 const NEED_SCORES = { complete: 0.88, partial: 0.7 };
 
@@ -49,6 +48,7 @@ function weighWords(words: string[]): number {
 /** Creates a search that ranks `items` of different kinds against each other. See docs/search-home.md. */
 export function createRankedIndex(items: readonly BundledItem[]): RankedIndex {
   const { scoreTerm, scoreAllTerms, warmUpSteps } = createTermScorer(items, getItemFields);
+  const findItemIndex = memoize((href) => items.findIndex((item) => item.href === href));
 
   /** Returns the page of `need` that lacks the fewest of the other `words`. */
   function findNeedPage(
@@ -57,7 +57,7 @@ export function createRankedIndex(items: readonly BundledItem[]): RankedIndex {
     weightedScores: Map<number, WeightedScore>,
   ): { index: number; missingWords: string[] } | undefined {
     const pages = hrefs.map((href) => {
-      const index = items.findIndex((item) => item.href === href);
+      const index = findItemIndex(href);
       const missingWords = weightedScores.get(index)?.missingWords ?? words;
       return { index, missingWords: missingWords.filter((word) => !text.includes(word)) };
     });
@@ -102,6 +102,8 @@ export function createRankedIndex(items: readonly BundledItem[]): RankedIndex {
       for (const terms of exactTermLists)
         addCompleteMatches("loose", completeLastTerm(terms), COMPLETION_WEIGHT);
     }
+    // A single word may be the beginning of a keyword that is still being typed, so these are not verified.
+    const prefixMatchCount = exactTermLists.length === 1 ? matches.size : 0;
     if (words.length > 1) addCompleteMatches("loose", [createPhraseTerm(words.join(""))]);
     const weightedScores = getWeightedScores(items, looseTerms, looseTerms.map(scoreTerm));
     const needPage = need && findNeedPage(need, words, weightedScores);
@@ -117,20 +119,14 @@ export function createRankedIndex(items: readonly BundledItem[]): RankedIndex {
         addMatch(index, "partial", score, missingWords.join(" "));
     });
 
-    const hasOnlyFragments = createFragmentTest(query, looseTerms);
-    const mainTopic = words.find((word) => !isModifier(word));
-    const missingWord = words.filter((word) => word !== mainTopic).join(" ");
-    matches.forEach(({ item, type, score }, index) => {
-      // A single word may be the beginning of a keyword that is still being typed.
-      const isExempt = index === needPage?.index || (type === "exact" && words.length === 1);
-      if (type !== "partial" && !isExempt && hasOnlyFragments(item))
-        matches.set(index, {
-          item,
-          type: "partial",
-          score: score * KEYWORD_FRAGMENT_WEIGHT,
-          missingWord,
-        });
-    });
+    const verifyMatch = createMatchVerifier(query, looseTerms, need);
+    for (const index of [...matches.keys()].slice(prefixMatchCount)) {
+      const match = matches.get(index) as RankedMatch;
+      if (match.type === "partial" || index === needPage?.index) continue;
+      const verifiedMatch = verifyMatch(match);
+      if (verifiedMatch) matches.set(index, verifiedMatch);
+      else matches.delete(index);
+    }
 
     return sortMatches(matches);
   }

@@ -76,8 +76,8 @@ export function createTermScorer<Item>(
       addSpellingScores(scores, getWrittenIndex(), spelling, candidates);
     for (const spelling of listInitialsSpellings(word))
       addSpellingScores(scores, getInitialsIndex(), spelling, candidates);
-    // One vowel, as in the first keystrokes of 오오사카, occurs in nearly every name.
-    for (const spelling of soundKeys.filter((key) => key.length > 1).map(createSoundSpelling))
+    // One mora, such as 오오 or 페이, sounds like too many unrelated words.
+    for (const spelling of soundKeys.filter((key) => key.length > 2).map(createSoundSpelling))
       addSpellingScores(scores, getSoundIndex(), spelling, candidates);
     for (const spelling of listRomajiSpellings(word))
       addSpellingScores(scores, getRomajiIndex(), spelling, candidates);

@@ -1,7 +1,6 @@
 import type { BundledKind } from "@/constants/searchGroups";
 import type { QueryTerm } from "@/content/glossary/exactTerms";
-import { isModifier, isSettingWord } from "@/content/glossary/minorWords";
-import { isLikelyNoun } from "@/content/glossary/wordForms";
+import { isModifier, isPredicate, isSettingWord } from "@/content/glossary/minorWords";
 
 import type { BundledItem } from "./bundledItem";
 import type { Scores } from "./fieldScores";
@@ -12,20 +11,22 @@ import { createTermScorer } from "./termScorer";
 const MIN_CONTEXT_MATCH_SCORE = 0.65;
 const CONTEXT_SCORE = 0.9;
 /** Reached by a match in a name or an alias, but not in long text. */
-const MIN_NAME_MATCH_SCORE = 0.42;
+export const MIN_NAME_MATCH_SCORE = 0.42;
+/** Reached by a match that starts a word of a name or an alias. */
+const MIN_WORD_START_SCORE = 0.495;
 /** Reached by a word of a title and by a whole keyword, but not by a word of a keyword. */
-const MIN_TITLE_WORD_SCORE = 0.75;
+export const MIN_TITLE_WORD_SCORE = 0.722;
 /** Reached by a whole name or alias, which is a noun even if it ends like a verb: 피규어, 출생신고. */
-const MIN_WHOLE_NAME_SCORE = 0.85;
-const ROLE_WEIGHTS = { topic: 1, predicate: 0.6, setting: 0.6, modifier: 0.5 };
+export const MIN_WHOLE_NAME_SCORE = 0.85;
+/** A topic this long is rarely part of a name by chance: 과학관 in 시립과학관. */
+const MIN_DISTINCTIVE_LENGTH = 3;
+const ROLE_WEIGHTS = { topic: 1, predicate: 0.45, setting: 0.6, modifier: 0.5 };
 /** A Korean query names its main topic first. */
 const FIRST_TOPIC_WEIGHT = 1.3;
-/** Of a partial match with one word of a longer keyword: 필수 코스 is not about 필수 표현. */
-const FRAGMENT_WEIGHT = 0.75;
 /** Added to each match count, so that a very rare word does not outweigh all others. */
 const MATCH_COUNT_SMOOTHING = 10;
 /** Their text is long enough to contain one word of a query by chance. */
-const PROSE_KINDS: BundledKind[] = ["guide", "step"];
+const PROSE_KINDS: BundledKind[] = ["guide", "step", "festival"];
 
 const KINDS = Object.keys(KIND_PROFILES) as BundledKind[];
 const contextScorer = createTermScorer(KINDS, (kind) => ({
@@ -56,7 +57,7 @@ function listContextKinds(term: QueryTerm): BundledKind[] {
 function getRole(word: string, scores: Scores): Role {
   if (isModifier(word)) return "modifier";
   if (isSettingWord(word)) return "setting";
-  const isNoun = isLikelyNoun(word) || Math.max(...scores.values()) >= MIN_WHOLE_NAME_SCORE;
+  const isNoun = !isPredicate(word) || Math.max(...scores.values()) >= MIN_WHOLE_NAME_SCORE;
   return isNoun ? "topic" : "predicate";
 }
 
@@ -83,12 +84,29 @@ function scoreItem(terms: WeightedTerm[], itemIndex: number, kind: BundledKind):
     weightedSum += weight * termScore;
     totalWeight += weight;
   }
-  const hasStrongMatch = terms.some(
-    ({ scores }) => (scores.get(itemIndex) ?? 0) >= MIN_TITLE_WORD_SCORE,
+  return { score: weightedSum / totalWeight, missingWords };
+}
+
+/**
+ * Whether the item has enough of several `terms` to be listed. One word of a longer keyword is rarely
+ * enough: 토익 시험장 is not about 면허 시험장.
+ */
+function hasEvidence(terms: WeightedTerm[], itemIndex: number, isComplete: boolean): boolean {
+  const hasScore = ({ scores }: WeightedTerm, minScore: number): boolean =>
+    (scores.get(itemIndex) ?? 0) >= minScore;
+  const wordTerms = terms.filter((term) => hasScore(term, MIN_WORD_START_SCORE));
+  const lacksOnlyPredicates = terms.every(
+    (term) => term.role === "predicate" || wordTerms.includes(term),
   );
-  const isFragment =
-    terms.length > 1 && missingWords.length === terms.length - 1 && !hasStrongMatch;
-  return { score: (weightedSum / totalWeight) * (isFragment ? FRAGMENT_WEIGHT : 1), missingWords };
+  const hasSupport = isComplete || lacksOnlyPredicates || wordTerms.length > 1;
+  const nounCount = terms.filter(({ role }) => role === "topic" || role === "setting").length;
+  return terms.some((term) => {
+    if (term.role === "modifier" && nounCount > 0) return false;
+    const isDistinctive =
+      term.role === "topic" && nounCount === 1 && term.word.length >= MIN_DISTINCTIVE_LENGTH;
+    if (isDistinctive) return hasScore(term, MIN_NAME_MATCH_SCORE);
+    return hasScore(term, hasSupport ? MIN_WORD_START_SCORE : MIN_TITLE_WORD_SCORE);
+  });
 }
 
 /**
@@ -121,7 +139,10 @@ export function getWeightedScores(
     for (const itemIndex of scores.keys()) {
       const { kind } = items[itemIndex] as BundledItem;
       if (weightedScores.has(itemIndex) || contextKinds.includes(kind)) continue;
-      weightedScores.set(itemIndex, scoreItem(weightedTerms, itemIndex, kind));
+      const weightedScore = scoreItem(weightedTerms, itemIndex, kind);
+      const isComplete = weightedScore.missingWords.length === 0;
+      if (terms.length === 1 || hasEvidence(weightedTerms, itemIndex, isComplete))
+        weightedScores.set(itemIndex, weightedScore);
     }
   }
   return weightedScores;
