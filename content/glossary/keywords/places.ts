@@ -4,7 +4,7 @@ export const PLACE_KEYWORDS: Record<string, string> = {
   "/public-places/immigration": "입관, 입국관리소, 출입국, 이민국, 재류 자격 변경, 入管",
 
   "/sights/dotonbori": "번화가, 먹자골목, 먹거리, 길거리 음식, 도톤보리 크루즈, 리버 크루즈",
-  "/sights/don-quijote-dotonbori": "돈키호테, 기념품, 선물, 기념품 쇼핑, 쇼핑 리스트, 오미야게, 살 것, 쇼핑템, 과자 선물, 귀국 선물",
+  "/sights/don-quijote-dotonbori": "돈키호테, 기념품, 선물, 쇼핑 리스트, 오미야게, 살 것, 쇼핑템, 과자 선물, 귀국 선물",
   "/sights/shinsaibashi": "쇼핑, 쇼핑 거리, 옷 쇼핑, 화장품 쇼핑, 명품",
   "/sights/amerikamura": "빈티지, 구제 샵, 빈티지 샵, 구제 옷",
   "/sights/kuromon-market": "시장, 전통 시장, 수산 시장",
@@ -13,7 +13,7 @@ export const PLACE_KEYWORDS: Record<string, string> = {
   "/sights/hep-five": "관람차",
   "/sights/hankyu-umeda": "백화점",
   "/sights/yodobashi-umeda": "전자제품 매장, 가챠",
-  "/sights/housing-museum": "비 오는 날, 실내 관광, 우천, 실내, 실내 명소",
+  "/sights/housing-museum": "우천, 실내",
   "/sights/osaka-castle": "osaka castle, 오사카성 역",
   "/sights/abeno-harukas": "하루카스, 야경, 야경 명소, 전망대",
   "/sights/spa-world": "온천, 수영장, 워터파크, 찜질방, 목욕탕, 사우나, 물놀이, 센토, 대욕장",
@@ -47,12 +47,12 @@ export const PLACE_KEYWORDS: Record<string, string> = {
   "/sights/nakanoshima-art-museum": "미술관, 전시회",
 
   "/festivals/tenjin": "불꽃놀이, 불꽃 축제, 하나비, 花火",
-  "/festivals/castle-cherry": "벚꽃, 벚꽃 명소, 벚꽃놀이, 벚꽃 개화, 꽃구경, 사쿠라, 花見",
+  "/festivals/castle-cherry": "벚꽃, 벚꽃놀이, 벚꽃 개화, 꽃구경, 사쿠라, 花見",
   "/festivals/hatsumode": "새해, 새해 참배, 신정, 1월 1일",
   "/festivals/midosuji-lights": "크리스마스, 겨울 조명",
   "/festivals/joya-no-kane": "연말, 카운트다운",
   "/festivals/shitennoji-market": "플리마켓, 골동품",
-  "/festivals/minoh-leaves": "단풍, 단풍 명소, 단풍놀이",
+  "/festivals/minoh-leaves": "단풍, 단풍놀이",
   "/festivals/sumo": "스모",
   "/itineraries/bay": "바다, 항구",
 };
