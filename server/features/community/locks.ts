@@ -1,18 +1,23 @@
-import { and, eq, inArray, or, type SQL } from "drizzle-orm";
+import { and, eq, inArray, or, type SQL, sql } from "drizzle-orm";
 
 import type { Database } from "@/server/infrastructure/database/connection";
+import { defineStatement } from "@/server/infrastructure/database/preparedStatements";
 import { ApiError } from "@/server/infrastructure/http/apiError";
 
 import { attendances, comments, type PostRow, posts, savedPosts } from "./tables";
 import { mayOpenPost } from "./visibility";
 
-/** Every change to a post or its comments takes this lock first, so that they happen in turn. */
-export async function lockPost(tx: Database, id: string, memberId: string): Promise<PostRow> {
-  const [post] = await tx
+const lockOpenablePost = defineStatement("lock_post", (db) =>
+  db
     .select()
     .from(posts)
-    .where(and(eq(posts.id, id), mayOpenPost(memberId)))
-    .for("no key update");
+    .where(and(eq(posts.id, sql.placeholder("id")), mayOpenPost(sql.placeholder("memberId"))))
+    .for("no key update"),
+);
+
+/** Every change to a post or its comments takes this lock first, so that they happen in turn. */
+export async function lockPost(tx: Database, id: string, memberId: string): Promise<PostRow> {
+  const [post] = await lockOpenablePost(tx, { id, memberId });
   if (!post) throw new ApiError("not_found");
   return post;
 }

@@ -3,6 +3,7 @@ import { eq, type SQL, sql } from "drizzle-orm";
 import type { StudyChanges } from "@/contract/study";
 import { EMPTY_PROGRESS, type Progress } from "@/contract/studyProgress";
 import type { Database } from "@/server/infrastructure/database/connection";
+import { defineStatement } from "@/server/infrastructure/database/preparedStatements";
 
 import { quizAttempts, studyDays, studyRevisions, studyWords } from "./tables";
 
@@ -18,7 +19,9 @@ interface StoredProgress extends StudyChanges {
   recoveredTimes: AnswerTimes;
 }
 
-function selectWords(userId: string, filter: SQL): SQL<Progress["words"]> {
+const USER_ID = sql.placeholder("userId");
+
+function selectWords(filter: SQL): SQL<Progress["words"]> {
   return sql`(
     select coalesce(json_object_agg(word_id, json_build_object(
       'miss_count', miss_count,
@@ -26,15 +29,32 @@ function selectWords(userId: string, filter: SQL): SQL<Progress["words"]> {
       'last_missed_at', to_char(last_missed_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
       'correct_times', correct_times,
       'miss_times', miss_times)), '{}')
-    from ${studyWords} where user_id = ${userId} and ${filter})`;
+    from ${studyWords} where user_id = ${USER_ID} and ${filter})`;
 }
 
-function selectDays(userId: string, filter: SQL, limit?: SQL): SQL<Progress["days"]> {
+function selectDays(filter: SQL, limit?: SQL): SQL<Progress["days"]> {
   return sql`(
     select coalesce(json_object_agg(date, json_build_object(
       'questions', questions, 'correct', correct)), '{}')
-    from (select * from ${studyDays} where user_id = ${userId} and ${filter} ${limit}) as day)`;
+    from (select * from ${studyDays} where user_id = ${USER_ID} and ${filter} ${limit}) as day)`;
 }
+
+const selectAffectedProgress = defineStatement("affected_study_progress", (db) =>
+  db
+    .select({
+      revision: studyRevisions.revision,
+      storedAttemptIds: sql<string[]>`array(
+        select id from ${quizAttempts}
+        where user_id = ${USER_ID} and id = any(${sql.placeholder("attemptIds")}))`,
+      words: selectWords(sql`word_id = any(${sql.placeholder("wordIds")})`),
+      days: selectDays(sql`date = any(${sql.placeholder("dates")})`),
+      recoveredTimes: sql<AnswerTimes>`(
+        select coalesce(json_object_agg(word_id, recovered_times), '{}')
+        from ${studyWords} where user_id = ${USER_ID} and recovered_times <> '{}')`,
+    })
+    .from(studyRevisions)
+    .where(eq(studyRevisions.user_id, USER_ID)),
+);
 
 /** Reads the stored stats of the words and days that appear in `delta`, and which of `attemptIds` are stored. */
 export async function readAffectedProgress(
@@ -43,41 +63,32 @@ export async function readAffectedProgress(
   delta: Progress,
   attemptIds: string[] = [],
 ): Promise<StoredProgress> {
-  const [stored] = await db
-    .select({
-      revision: studyRevisions.revision,
-      storedAttemptIds: sql<string[]>`array(
-        select id from ${quizAttempts} where user_id = ${userId} and id = any(${sql.param(attemptIds)}))`,
-      words: selectWords(userId, sql`word_id = any(${sql.param(Object.keys(delta.words))})`),
-      days: selectDays(userId, sql`date = any(${sql.param(Object.keys(delta.days))})`),
-      recoveredTimes: sql<AnswerTimes>`(
-        select coalesce(json_object_agg(word_id, recovered_times), '{}')
-        from ${studyWords} where user_id = ${userId} and recovered_times <> '{}')`,
-    })
-    .from(studyRevisions)
-    .where(eq(studyRevisions.user_id, userId))
-    .prepare("affected_study_progress")
-    .execute();
+  const wordIds = Object.keys(delta.words);
+  const dates = Object.keys(delta.days);
+  const [stored] = await selectAffectedProgress(db, { userId, attemptIds, wordIds, dates });
   return stored ?? { ...EMPTY_PROGRESS, revision: 0, storedAttemptIds: [], recoveredTimes: {} };
 }
+
+const selectChanges = defineStatement("study_changes", (db) => {
+  const since = sql`${sql.placeholder("since")}::bigint`;
+  // `since` exceeds the member's revision after the database is restored from a backup.
+  const isChanged = sql`revision >
+    case when ${since} > ${studyRevisions}.revision then 0 else ${since} end`;
+  return db
+    .select({
+      revision: studyRevisions.revision,
+      words: selectWords(isChanged),
+      days: selectDays(isChanged, RETURNED_DAYS_LIMIT),
+    })
+    .from(studyRevisions)
+    .where(eq(studyRevisions.user_id, USER_ID));
+});
 
 export async function readChanges(
   db: Database,
   userId: string,
   since: number,
 ): Promise<StudyChanges> {
-  // `since` exceeds the member's revision after the database is restored from a backup.
-  const isChanged = sql`revision >
-    case when ${since}::bigint > ${studyRevisions}.revision then 0 else ${since}::bigint end`;
-  const [changes] = await db
-    .select({
-      revision: studyRevisions.revision,
-      words: selectWords(userId, isChanged),
-      days: selectDays(userId, isChanged, RETURNED_DAYS_LIMIT),
-    })
-    .from(studyRevisions)
-    .where(eq(studyRevisions.user_id, userId))
-    .prepare("study_changes")
-    .execute();
+  const [changes] = await selectChanges(db, { userId, since });
   return changes ?? { ...EMPTY_PROGRESS, revision: 0 };
 }

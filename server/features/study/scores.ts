@@ -1,11 +1,10 @@
-import { type SQL, sql } from "drizzle-orm";
 import type { z } from "zod";
 
 import { type JapanDate, japanDate, mondayOf } from "@/contract/japanTime";
 import type { attemptSchema } from "@/contract/study";
 import type { Progress } from "@/contract/studyProgress";
 
-import { weeklyScores } from "./tables";
+import type { weeklyScores } from "./tables";
 
 const MAX_RANKED_ATTEMPTS_PER_DAY = 2000;
 
@@ -46,16 +45,4 @@ export function listScoreIncrements(
     correct_count,
     reached_at: now,
   }));
-}
-
-export function buildScoreUpsert(userId: string, increments: ScoreIncrement[]): SQL {
-  // Every transaction locks `score_histogram` rows in ascending order, which prevents deadlocks.
-  return sql`
-    insert into ${weeklyScores} (user_id, week_start, correct_count, reached_at)
-    select ${userId}::uuid, week_start, correct_count, reached_at
-    from json_populate_recordset(null::${weeklyScores}, ${JSON.stringify(increments)})
-    order by week_start
-    on conflict (user_id, week_start) do update set
-      reached_at = excluded.reached_at,
-      correct_count = ${weeklyScores.correct_count} + excluded.correct_count`;
 }

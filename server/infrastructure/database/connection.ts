@@ -75,9 +75,12 @@ export function openPool(connectionString: string, timeouts?: QueryTimeouts): Po
  */
 export function createDatabase(pool: Pool): Database {
   const db: Database = drizzle(pool);
+  // Reusing a connection's Drizzle instance preserves the statements of `defineStatement`.
+  const connections = new WeakMap<PoolClient, Database>();
   db.transaction = async (callback, config) => {
     const client = await pool.connect();
-    const connection: Database = drizzle(client);
+    const connection: Database = connections.get(client) ?? drizzle(client);
+    connections.set(client, connection);
     let shouldDestroyClient = false;
     try {
       return await connection.transaction(callback, config);

@@ -1,13 +1,37 @@
 import { type Placeholder, type SQL, sql } from "drizzle-orm";
 
-export interface Statement<Row> {
-  execute(placeholderValues: Record<string, unknown>): Promise<Row[]>;
+import type { Database } from "./connection";
+
+type PlaceholderValues = Record<string, unknown>;
+
+interface PreparedQuery<Result> {
+  execute(values: PlaceholderValues): Promise<Result>;
 }
+
+export type Statement<Row> = PreparedQuery<Row[]>;
 
 type StatementGetter<Row> = (
   name: string,
   buildQuery: () => { prepare(name: string): Statement<Row> },
 ) => Statement<Row>;
+
+/**
+ * Returns a function that executes a prepared statement on the pool or in a transaction. `buildQuery`
+ * runs once for each connection, so every value that varies must be a placeholder.
+ */
+export function defineStatement<Result>(
+  name: string,
+  buildQuery: (db: Database) => { prepare(name: string): PreparedQuery<Result> },
+): (db: Database, values: PlaceholderValues) => Promise<Result> {
+  const statements = new WeakMap<object, PreparedQuery<Result>>();
+  return (db, values) => {
+    // The transactions of one connection share a Drizzle session, to which a statement is bound.
+    const { session } = db._;
+    const statement = statements.get(session) ?? buildQuery(db).prepare(name);
+    statements.set(session, statement);
+    return statement.execute(values);
+  };
+}
 
 /**
  * Prepares the variants of a query on first use. `name` must determine the SQL that `buildQuery`

@@ -2,6 +2,7 @@ import { sql } from "drizzle-orm";
 import type { z } from "zod";
 
 import type { Database } from "@/server/infrastructure/database/connection";
+import { defineStatement } from "@/server/infrastructure/database/preparedStatements";
 
 /** Durable background work. A job may run more than once, so its handler must be safe to repeat. */
 export interface Job<Payload> {
@@ -13,13 +14,18 @@ export interface Job<Payload> {
   priority?: number;
 }
 
+const addJob = defineStatement("enqueue_job", (db) =>
+  db.select({}).from(sql`graphile_worker.add_job(
+    ${sql.placeholder("name")}, ${sql.placeholder("json")}::json,
+    max_attempts => ${sql.placeholder("maxAttempts")}, priority => ${sql.placeholder("priority")})`),
+);
+
 /** Queued through a transaction, the job exists exactly when that transaction commits. */
 export async function enqueue<Payload>(
   db: Database,
   job: Job<Payload>,
   payload: Payload,
 ): Promise<void> {
-  await db.execute(sql`select 1 from graphile_worker.add_job(
-    ${job.name}, ${JSON.stringify(payload)}::json,
-    max_attempts => ${job.maxAttempts ?? null}, priority => ${job.priority ?? null})`);
+  const { name, maxAttempts = null, priority = null } = job;
+  await addJob(db, { name, maxAttempts, priority, json: JSON.stringify(payload) });
 }

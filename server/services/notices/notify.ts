@@ -1,9 +1,9 @@
 import { and, inArray, sql, type SQLWrapper } from "drizzle-orm";
 
 import type { NoticeKind, NoticeLink } from "@/contract/notices";
-import type { PushRequest } from "@/server/contentKind";
 import { isAnyOf } from "@/server/infrastructure/database/conditions";
 import type { Database } from "@/server/infrastructure/database/connection";
+import { defineStatement } from "@/server/infrastructure/database/preparedStatements";
 import { hasBlocked } from "@/server/services/blocks/visibility";
 import { queuePushes } from "@/server/services/push/queue";
 
@@ -20,23 +20,33 @@ export interface NoticeEvent {
   dedupe_key?: string;
 }
 
-async function insertNotices(
-  tx: Database,
-  recipientIds: SQLWrapper,
-  { kind, by, subject_id, link, detail, dedupe_key }: NoticeEvent,
-  now: Date,
-): Promise<PushRequest[]> {
-  const actorId = by ?? null;
-  const { rows } = await tx.execute<PushRequest>(sql`
+/** Execute it with the values of `toPlaceholderValues`. Its rows are push requests. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
+function buildNoticeInsert(db: Database, recipientIds: SQLWrapper) {
+  const actorId = sql.placeholder("by");
+  const insert = sql`
     insert into ${notices} (user_id, kind, subject_id, link, detail, dedupe_key, created_at)
-    select recipient.id, ${kind}, ${subject_id}::uuid, ${JSON.stringify(link)}::jsonb,
-      ${detail ?? null}, ${dedupe_key ?? null}, ${now}::timestamptz
+    select recipient.id, ${sql.placeholder("kind")}, ${sql.placeholder("subject_id")}::uuid,
+      ${sql.placeholder("link")}::jsonb, ${sql.placeholder("detail")},
+      ${sql.placeholder("dedupe_key")}, ${sql.placeholder("now")}::timestamptz
     from ${recipientIds} as recipient (id)
     where recipient.id is distinct from ${actorId} and not ${hasBlocked(sql`recipient.id`, actorId)}
     on conflict do nothing
-    returning id as "sourceId", user_id as "userId"`);
-  return rows;
+    returning id, user_id`;
+  return db
+    .with(db.$with("inserted", {}).as(insert))
+    .select({ sourceId: sql<string>`id`, userId: sql<string>`user_id` })
+    .from(sql`inserted`);
 }
+
+function toPlaceholderValues(event: NoticeEvent, now: Date): Record<string, unknown> {
+  const { kind, subject_id, link, by = null, detail = null, dedupe_key = null } = event;
+  return { kind, subject_id, link: JSON.stringify(link), by, detail, dedupe_key, now };
+}
+
+const insertNotice = defineStatement("insert_notice", (db) =>
+  buildNoticeInsert(db, sql`(select ${sql.placeholder("to")}::uuid)`),
+);
 
 /**
  * Inserts a notice for `to` and queues its push, unless `to` equals or has blocked `by`, or already
@@ -48,7 +58,7 @@ export async function notify(
   now: Date,
 ): Promise<void> {
   if (!to || to === event.by) return;
-  const requests = await insertNotices(tx, sql`(select ${to}::uuid)`, event, now);
+  const requests = await insertNotice(tx, { ...toPlaceholderValues(event, now), to });
   if (requests.length > 0) await queuePushes(tx, NOTICE_CONTENT.type, requests, now);
 }
 
@@ -59,7 +69,9 @@ export async function notifyMembers(
   event: NoticeEvent,
   now: Date,
 ): Promise<void> {
-  const requests = await insertNotices(tx, recipientIds, event, now);
+  const requests = await buildNoticeInsert(tx, recipientIds).execute(
+    toPlaceholderValues(event, now),
+  );
   if (requests.length > 0) await queuePushes(tx, NOTICE_CONTENT.type, requests, now, "bulk");
 }
 

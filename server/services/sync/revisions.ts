@@ -2,6 +2,7 @@ import { eq, sql } from "drizzle-orm";
 
 import type { Context } from "@/server/context";
 import type { Database } from "@/server/infrastructure/database/connection";
+import { defineStatement } from "@/server/infrastructure/database/preparedStatements";
 import { lockUser } from "@/server/infrastructure/identity/lock";
 
 import { revisionRanges } from "./tables";
@@ -21,13 +22,30 @@ export interface Revisions {
   isLost(revision: number): boolean;
 }
 
-export function readRevisionRanges(db: Database, userId: string): Promise<RevisionRange[]> {
-  return db
+const selectRanges = defineStatement("revision_ranges", (db) =>
+  db
     .select()
     .from(revisionRanges)
-    .where(eq(revisionRanges.user_id, userId))
-    .prepare("revision_ranges")
-    .execute();
+    .where(eq(revisionRanges.user_id, sql.placeholder("userId"))),
+);
+
+const upsertRange = defineStatement("upsert_revision_range", (db) =>
+  db
+    .insert(revisionRanges)
+    .values({
+      user_id: sql.placeholder("userId"),
+      epoch: CURRENT_EPOCH,
+      first_revision: sql.placeholder("firstRevision"),
+      last_revision: sql.placeholder("lastRevision"),
+    })
+    .onConflictDoUpdate({
+      target: [revisionRanges.user_id, revisionRanges.epoch],
+      set: { last_revision: sql`excluded.last_revision` },
+    }),
+);
+
+export function readRevisionRanges(db: Database, userId: string): Promise<RevisionRange[]> {
+  return selectRanges(db, { userId });
 }
 
 /** Returns the highest revision in `ranges` that is at most `revision`, or 0. */
@@ -60,20 +78,7 @@ export function runRevisionTransaction<Result>(
     });
 
     if (lastRevision === startRevision) return result;
-    await tx
-      .insert(revisionRanges)
-      .values({
-        user_id: userId,
-        epoch: CURRENT_EPOCH,
-        first_revision: startRevision + 1,
-        last_revision: lastRevision,
-      })
-      .onConflictDoUpdate({
-        target: [revisionRanges.user_id, revisionRanges.epoch],
-        set: { last_revision: lastRevision },
-      })
-      .prepare("upsert_revision_range")
-      .execute();
+    await upsertRange(tx, { userId, firstRevision: startRevision + 1, lastRevision });
     return result;
   });
 }
