@@ -10,6 +10,10 @@ import type { SearchTable } from "./searchTable";
 
 /** A search sorts no more candidates than this at a time, however common its words. */
 export const BUCKET_SIZE = 4096;
+/** The newest bucket may be nearly empty, so a common word can need two to fill a page. */
+const ALWAYS_VISITED_BUCKET_COUNT = 2;
+/** A search with at most this many candidates visits only the older buckets that hold one. */
+const MAX_RARE_CANDIDATE_COUNT = 32;
 /** Partitions are numbered from 1, and 0 stands for all of them. */
 const PARTITION_NUMBER_COUNT = 16;
 
@@ -58,6 +62,18 @@ function nameGramSets(prefix: string, gramSets: number[][]): Record<string, numb
   return Object.fromEntries(gramSets.map((grams, index) => [`${prefix}${index}`, grams]));
 }
 
+/**
+ * Selects the array of the buckets that hold a candidate, or null if the candidates are not rare.
+ * Its one index scan costs less than a scan for each bucket.
+ */
+function selectRareBuckets(entries: SearchTable, hasGrams: SQL | undefined): SQL {
+  const maxCount = inlineNumber(MAX_RARE_CANDIDATE_COUNT);
+  return sql`(
+    select coalesce(array_agg(seq / ${inlineNumber(BUCKET_SIZE)}), '{}')
+    from (select seq from ${entries} where ${hasGrams} limit ${maxCount} + 1) candidate
+    having count(*) <= ${maxCount})::bigint[]`;
+}
+
 const PATTERNS = sql`(${sql.placeholder("patterns")}::text[])`;
 const EXACT_RECHECK = sql`candidate.folded ~ all${PATTERNS}`;
 
@@ -88,7 +104,6 @@ export function buildSearch(
     const cursorParam = sql.placeholder("cursor");
     const bucketGram = buildBucketGram(sql`buckets.bucket`, sql.placeholder("partitionNumber"));
     const hasGrams = and(
-      sql`grams @> array[${bucketGram}]`,
       sql`grams @> ${createOpaquePlaceholder("requiredGrams", "int[]")}`,
       ...Object.keys(gramSets).map(
         (name) => sql`grams && ${createOpaquePlaceholder(name, "int[]")}`,
@@ -105,13 +120,15 @@ export function buildSearch(
         select candidate.seq
         from (
           select seq + 0 as seq, folded, grams from ${entries}
-          where ${hasGrams} and seq + 0 < ${cursorParam}
+          where grams @> array[${bucketGram}] and ${hasGrams} and seq + 0 < ${cursorParam}
           order by 1 desc offset 0
         ) candidate
         where ${isLoose ? buildLooseRecheck(Object.keys(soundSets)) : EXACT_RECHECK}
           and (select ${filter} from ${seq.table} where ${seq} = candidate.seq)
         order by candidate.seq desc limit ${inlineNumber(limit)}
       ) found
+      where buckets.step <= ${inlineNumber(ALWAYS_VISITED_BUCKET_COUNT)}
+        or (buckets.bucket = any(${selectRareBuckets(entries, hasGrams)})) is not false
       order by buckets.step limit ${inlineNumber(limit)}))`;
   }
 
