@@ -59,6 +59,11 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Con
   await optimizeLargeResponses(app);
   await serveOpenApi(app);
   for (const addFeature of FEATURES) await addFeature(context);
+  context.jobs.schedule(
+    "delete_expired_quota_counters",
+    "*/10 * * * *",
+    context.limits.deleteExpiredCounters,
+  );
   app.addHook("onClose", () => context.jobs.stop());
   return context;
 }

@@ -9,6 +9,7 @@ import {
   defineStatement,
 } from "@/server/infrastructure/database/preparedStatements";
 import { ApiError } from "@/server/infrastructure/http/apiError";
+import { createQuotaError } from "@/server/infrastructure/limits/refusals";
 import { hasBlocked } from "@/server/services/blocks/visibility";
 import { notify } from "@/server/services/notices/notify";
 
@@ -94,10 +95,7 @@ export async function addComment(tx: Database, comment: NewComment, now: Date): 
   const windowStart = new Date(now.getTime() - HOUR_MS);
   const [post] = await lockCommentedPost(tx, { post_id, author_id, windowStart });
   if (!post) throw new ApiError("not_found");
-  if (post.quotaStart) {
-    const waitMs = post.quotaStart.getTime() + HOUR_MS - now.getTime();
-    throw new ApiError("rate_limited", { retryAfterSeconds: Math.ceil(waitMs / 1000) });
-  }
+  if (post.quotaStart) throw createQuotaError(post.quotaStart.getTime() - windowStart.getTime());
   if (post.status !== "visible") throw new ApiError("wrong_state");
   if (post.board === "qa" && comment.secret)
     throw new ApiError("invalid_input", {

@@ -1,33 +1,28 @@
-import { getTableName } from "drizzle-orm";
 import type { Pool } from "pg";
-import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
 
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/contract/japanTime";
 import { digest } from "@/server/infrastructure/digest";
 
-import { toQuotaError } from "./refusals";
-import { rateLimits } from "./tables";
-
-const MINUTE_SECONDS = 60;
-const HOUR_SECONDS = 60 * MINUTE_SECONDS;
-const DAY_SECONDS = 24 * HOUR_SECONDS;
+import { createCounters } from "./counters";
+import { createQuotaError } from "./refusals";
 
 export const LONG_CODE_INTERVAL_MINUTES = 5;
 
 const QUOTAS = {
-  codesForEmailFromNetwork: { points: 5, duration: HOUR_SECONDS },
-  codesForEmail: { points: 25, duration: DAY_SECONDS },
-  longCodesForEmail: { points: 1, duration: LONG_CODE_INTERVAL_MINUTES * MINUTE_SECONDS },
+  codesForEmailFromNetwork: { points: 5, durationMs: HOUR_MS },
+  codesForEmail: { points: 25, durationMs: DAY_MS },
+  longCodesForEmail: { points: 1, durationMs: LONG_CODE_INTERVAL_MINUTES * MINUTE_MS },
   // The window is short because strangers share a network, and any of them can use this up.
-  codesFromNetwork: { points: 50, duration: 5 * MINUTE_SECONDS },
-  sharedItemsFromNetwork: { points: 20_000, duration: 5 * MINUTE_SECONDS },
-  posts: { points: 30, duration: HOUR_SECONDS },
-  chats: { points: 20, duration: HOUR_SECONDS },
-  reports: { points: 30, duration: HOUR_SECONDS },
-  places: { points: 10, duration: HOUR_SECONDS },
-  photos: { points: 150, duration: HOUR_SECONDS },
+  codesFromNetwork: { points: 50, durationMs: 5 * MINUTE_MS },
+  sharedItemsFromNetwork: { points: 20_000, durationMs: 5 * MINUTE_MS },
+  posts: { points: 30, durationMs: HOUR_MS },
+  chats: { points: 20, durationMs: HOUR_MS },
+  reports: { points: 30, durationMs: HOUR_MS },
+  places: { points: 10, durationMs: HOUR_MS },
+  photos: { points: 150, durationMs: HOUR_MS },
   // Both exceed the largest request, so a phone with a longer backlog sends it over several days.
-  syncChanges: { points: 5000, duration: DAY_SECONDS },
-  studyItems: { points: 10_000, duration: DAY_SECONDS },
+  syncChanges: { points: 5000, durationMs: DAY_MS },
+  studyItems: { points: 10_000, durationMs: DAY_MS },
 };
 export type QuotaName = keyof typeof QUOTAS;
 
@@ -43,37 +38,26 @@ export interface Limits {
   consumePoints(name: QuotaName, points: number, ...keyParts: string[]): Promise<void>;
   refundPoints(name: QuotaName, points: number, ...keyParts: string[]): Promise<void>;
   resetQuota(name: QuotaName, ...keyParts: string[]): Promise<void>;
+  deleteExpiredCounters(): Promise<void>;
+}
+
+function getCounterKey(name: QuotaName, keyParts: string[]): string {
+  return `${name}:${digest(...keyParts)}`;
 }
 
 /** The counters are in PostgreSQL, so all servers share them. Their keys are stored hashed. */
 export function createLimits(pool: Pool): Limits {
-  const limiters: Partial<Record<QuotaName, RateLimiterPostgres>> = {};
-
-  function getLimiter(name: QuotaName): RateLimiterPostgres {
-    return (limiters[name] ??= new RateLimiterPostgres({
-      ...QUOTAS[name],
-      keyPrefix: name,
-      storeClient: pool,
-      storeType: "pool",
-      tableName: getTableName(rateLimits),
-      tableCreated: true,
-    }));
-  }
+  const { addPoints, deleteCounter, deleteExpiredCounters } = createCounters(pool);
 
   async function consumePoints(
     name: QuotaName,
     points: number,
     ...keyParts: string[]
   ): Promise<void> {
-    const limiter = getLimiter(name);
-    const key = digest(...keyParts);
-    try {
-      await limiter.consume(key, points);
-    } catch (error) {
-      // The limiter also counts the points that it refuses.
-      if (error instanceof RateLimiterRes) await limiter.reward(key, points);
-      throw toQuotaError(error);
-    }
+    const usage = await addPoints(getCounterKey(name, keyParts), points, QUOTAS[name].durationMs);
+    if (usage.points <= QUOTAS[name].points) return;
+    await refundPoints(name, points, ...keyParts);
+    throw createQuotaError(usage.remainingMs);
   }
 
   async function refundPoints(
@@ -81,7 +65,8 @@ export function createLimits(pool: Pool): Limits {
     points: number,
     ...keyParts: string[]
   ): Promise<void> {
-    if (points > 0) await getLimiter(name).reward(digest(...keyParts), points);
+    if (points > 0)
+      await addPoints(getCounterKey(name, keyParts), -points, QUOTAS[name].durationMs);
   }
 
   return {
@@ -89,8 +74,7 @@ export function createLimits(pool: Pool): Limits {
     refundQuota: (name, ...keyParts) => refundPoints(name, 1, ...keyParts),
     consumePoints,
     refundPoints,
-    async resetQuota(name, ...keyParts) {
-      await getLimiter(name).delete(digest(...keyParts));
-    },
+    resetQuota: (name, ...keyParts) => deleteCounter(getCounterKey(name, keyParts)),
+    deleteExpiredCounters,
   };
 }

@@ -1,8 +1,8 @@
 import { bigint, integer, pgTable, varchar } from "drizzle-orm/pg-core";
 
-/** The layout that rate-limiter-flexible expects, in this column order. */
 export const rateLimits = pgTable("rate_limits", {
   key: varchar({ length: 255 }).primaryKey(),
   points: integer().notNull().default(0),
+  /** The end of the window, in epoch milliseconds. */
   expire: bigint({ mode: "number" }),
 });
