@@ -15,6 +15,8 @@ import { IS_ANSWER, isCommentPresentFor, mayOpenPost, mayReadComment } from "./v
 
 type CommentView = z.output<typeof createComment.reply>;
 
+type Visibility = Record<"isPresent" | "isReadable", SQL>;
+
 interface CommentReader {
   listComments(postId: string, reader: string | null, cursor?: number): Promise<Page<CommentView>>;
   getComment(id: string, reader: string): Promise<CommentView>;
@@ -22,13 +24,18 @@ interface CommentReader {
 
 const READER_PARAM = createMemberPlaceholder("reader");
 const ID_PARAM = sql.placeholder("id");
-const isPresent = isCommentPresentFor(READER_PARAM);
-const isReadable = mayReadComment(READER_PARAM);
+const VISIBILITY: Visibility = {
+  isPresent: isCommentPresentFor(READER_PARAM),
+  isReadable: mayReadComment(READER_PARAM),
+};
+/** For a query that selects only readable comments. Each repeated check adds subplans to start. */
+const FULL_VISIBILITY: Visibility = { isPresent: sql`true`, isReadable: sql`true` };
 const isVotable = sql`${IS_ANSWER} and ${comments.status} = 'visible'`;
 const FROM_VOTES = sql`from ${helpfulVotes} where ${helpfulVotes.comment_id} = ${comments.id}`;
 
 /** What the reader may not see never leaves the database. */
-const VIEW_COLUMNS = {
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
+const buildViewColumns = ({ isPresent, isReadable }: Visibility) => ({
   id: comments.id,
   seq: comments.seq,
   post_id: comments.post_id,
@@ -49,7 +56,7 @@ const VIEW_COLUMNS = {
     select ${FROM_VOTES} and ${helpfulVotes.user_id} = ${READER_PARAM})`,
   created_at: comments.created_at,
   updated_at: comments.updated_at,
-};
+});
 
 const THREAD_ID = sql`coalesce(${comments.parent_id}, ${comments.id})`;
 const THREAD_SEQ = sql`coalesce(${comments.parent_seq}, ${comments.seq})`;
@@ -60,12 +67,12 @@ const isAfterCursor = sql`(${THREAD_ORDER}) > (
 
 export function createCommentReader(db: Database): CommentReader {
   // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
-  const selectComments = (...conditions: (SQL | undefined)[]) =>
+  const selectComments = (visibility: Visibility, ...conditions: (SQL | undefined)[]) =>
     db
-      .select(VIEW_COLUMNS)
+      .select(buildViewColumns(visibility))
       .from(comments)
       .innerJoin(posts, eq(posts.id, comments.post_id))
-      .leftJoin(users, and(eq(users.id, comments.author_id), isReadable))
+      .leftJoin(users, and(eq(users.id, comments.author_id), visibility.isReadable))
       .where(and(...conditions));
 
   const reply = alias(comments, "reply");
@@ -76,26 +83,30 @@ export function createCommentReader(db: Database): CommentReader {
       .where(and(eq(reply.parent_id, comments.id), isCommentPresentFor(READER_PARAM, reply))),
   );
   const pageQuery = selectComments(
+    VISIBILITY,
     eq(comments.post_id, ID_PARAM),
     isAfterCursor,
     sql`${THREAD_ID} is distinct from ${posts.accepted_answer_id}`,
-    or(isPresent, hasReplies),
+    or(VISIBILITY.isPresent, hasReplies),
   )
     .orderBy(THREAD_ORDER)
     .limit(PAGE_LIMIT)
     .prepare("comments_of_post");
   const answerThreadQuery = selectComments(
+    VISIBILITY,
     eq(comments.post_id, ID_PARAM),
     sql`${THREAD_SEQ} = (select seq from ${comments} where id = ${sql.placeholder("answerId")})`,
     sql`${comments.seq} > ${CURSOR_PARAM}`,
-    or(isPresent, hasReplies),
+    or(VISIBILITY.isPresent, hasReplies),
   )
     .orderBy(THREAD_ORDER)
     .limit(PAGE_LIMIT)
     .prepare("comments_of_selected_answer");
-  const commentQuery = selectComments(eq(comments.id, ID_PARAM), isReadable).prepare(
-    "comment_by_id",
-  );
+  const commentQuery = selectComments(
+    FULL_VISIBILITY,
+    eq(comments.id, ID_PARAM),
+    VISIBILITY.isReadable,
+  ).prepare("comment_by_id");
   const postQuery = db
     .select({
       answerId: posts.accepted_answer_id,
