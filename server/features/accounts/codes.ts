@@ -1,4 +1,4 @@
-import { and, eq, gt, lt, lte, sql } from "drizzle-orm";
+import { and, eq, gt, lt, lte, not, sql } from "drizzle-orm";
 import { hash, randomInt } from "node:crypto";
 
 import { CODE_DIGITS, CODE_MINUTES, LONG_CODE_DIGITS } from "@/contract/account";
@@ -86,21 +86,33 @@ async function redeemShortCode(
   requestId: string,
   code: string,
 ): Promise<string> {
-  const isRequest = eq(signInCodes.request_hash, digest(purpose, requestId));
-  // `tries` is incremented before the comparison, so that concurrent requests share `MAX_ATTEMPTS`.
-  const [request] = await db
+  const isUsable = and(
+    eq(signInCodes.request_hash, digest(purpose, requestId)),
+    lt(signInCodes.tries, MAX_ATTEMPTS),
+    gt(signInCodes.expires_at, clock.now()),
+  );
+  const isMatch = eq(signInCodes.code_hash, digest(requestId, code));
+  const codeDeletion = db
+    .delete(signInCodes)
+    .where(and(isUsable, isMatch))
+    .returning({ email: signInCodes.email });
+  const triesUpdate = db
     .update(signInCodes)
     .set({ tries: sql`${signInCodes.tries} + 1` })
-    .where(
-      and(isRequest, lt(signInCodes.tries, MAX_ATTEMPTS), gt(signInCodes.expires_at, clock.now())),
-    )
-    .returning();
-  if (!request) throw new ApiError("code_expired");
-  if (request.code_hash !== digest(requestId, code)) throw new ApiError("wrong_code");
+    .where(and(isUsable, not(isMatch)))
+    .returning({ tries: signInCodes.tries });
 
-  const [used] = await db.delete(signInCodes).where(isRequest).returning();
-  if (!used) throw new ApiError("code_expired");
-  return used.email;
+  // One statement compares and counts, so that concurrent requests share `MAX_ATTEMPTS`.
+  const match = db.$with("match").as(codeDeletion);
+  const mismatch = db.$with("mismatch").as(triesUpdate);
+  const [outcome] = await db
+    .with(match, mismatch)
+    .select({ email: match.email })
+    .from(match)
+    .fullJoin(mismatch, sql`true`);
+  if (!outcome) throw new ApiError("code_expired");
+  if (!outcome.email) throw new ApiError("wrong_code");
+  return outcome.email;
 }
 
 /** Consumes `code` and returns its e-mail address. Throws wrong_code or code_expired. */
