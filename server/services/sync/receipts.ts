@@ -1,9 +1,10 @@
-import { and, eq, inArray, lt, sql } from "drizzle-orm";
+import { and, eq, lt, sql } from "drizzle-orm";
 
 import { DAY_MS } from "@/contract/japanTime";
 import type { Edit } from "@/contract/sync";
 import type { Context } from "@/server/context";
 import type { Database } from "@/server/infrastructure/database/connection";
+import { defineStatement } from "@/server/infrastructure/database/preparedStatements";
 
 import { type Revisions, runRevisionTransaction } from "./revisions";
 import { editReceipts } from "./tables";
@@ -25,6 +26,34 @@ export interface SyncState {
   revisions: Revisions;
 }
 
+const USER_ID = sql`${sql.placeholder("userId")}::uuid`;
+
+const selectReceipts = defineStatement("edit_receipts", (db) => {
+  const isRequested = sql`${editReceipts.id} = any(${sql.placeholder("editIds")})`;
+  return db
+    .select()
+    .from(editReceipts)
+    .where(and(eq(editReceipts.user_id, USER_ID), isRequested));
+});
+
+const upsertReceipts = defineStatement("upsert_edit_receipts", (db) => {
+  const rows = sql`
+    select ${USER_ID}, id, count, revision, digest, ${sql.placeholder("now")}::timestamptz
+    from json_populate_recordset(null::${editReceipts}, ${sql.placeholder("receiptsJson")})`;
+  return db
+    .insert(editReceipts)
+    .select(rows)
+    .onConflictDoUpdate({
+      target: [editReceipts.user_id, editReceipts.id],
+      set: {
+        count: sql`excluded.count`,
+        revision: sql`excluded.revision`,
+        digest: sql`excluded.digest`,
+        applied_at: sql`excluded.applied_at`,
+      },
+    });
+});
+
 /**
  * Runs `applyChanges` in a revision transaction. The receipts of `changes` are loaded before it,
  * and the receipts that it adds are saved after it. Each counts toward the member's daily quota.
@@ -39,10 +68,7 @@ export async function runSyncTransaction<Result>(
   let unappliedCount = changes.length;
   const transaction = runRevisionTransaction(context, userId, async (tx, revisions) => {
     const editIds = changes.map(({ edit }) => edit.id);
-    const rows = await tx
-      .select()
-      .from(editReceipts)
-      .where(and(eq(editReceipts.user_id, userId), inArray(editReceipts.id, editIds)));
+    const rows = await selectReceipts(tx, { userId, editIds });
     const stored = new Map(rows.map((receipt) => [receipt.id, receipt]));
     const added = new Map<string, Receipt>();
     const getReceipt: Receipts["getReceipt"] = ({ id }) => added.get(id) ?? stored.get(id);
@@ -58,19 +84,8 @@ export async function runSyncTransaction<Result>(
     const result = await applyChanges(tx, { receipts, revisions });
 
     if (added.size === 0) return result;
-    const applied_at = context.clock.now();
-    await tx
-      .insert(editReceipts)
-      .values([...added.values()].map((receipt) => ({ ...receipt, user_id: userId, applied_at })))
-      .onConflictDoUpdate({
-        target: [editReceipts.user_id, editReceipts.id],
-        set: {
-          count: sql`excluded.count`,
-          revision: sql`excluded.revision`,
-          digest: sql`excluded.digest`,
-          applied_at,
-        },
-      });
+    const receiptsJson = JSON.stringify([...added.values()]);
+    await upsertReceipts(tx, { userId, receiptsJson, now: context.clock.now() });
     return result;
   });
   // A phone resends its refused changes at every run, which must not use up the quota.
