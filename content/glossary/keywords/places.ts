@@ -3,6 +3,8 @@ export const PLACE_KEYWORDS: Record<string, string> = {
   "/public-places/consulate": "영사관, 총영사관, 여권 갱신, 여권 연장, 여권 발급, 여권 만료, 여권 신청, 아기 여권, 영사 민원, 공증, 領事館, 가족 관계 증명서, 기본 증명서, 혼인 관계 증명서, 증명서 발급, 위임장, 공동 인증서, 료지칸, 여권 유효 기간, 혼인 신고, 병역, 군대 연기, 국외 여행 허가, 재외 선거, 재외 투표, 아이 여권, 재외국민 투표",
   "/public-places/immigration": "입관, 입국관리소, 출입국, 이민국, 재류 자격 변경, 入管",
 
+  "/stations/shin-osaka": "신칸센, 도쿄 신칸센, 나고야 신칸센, 후쿠오카 신칸센",
+
   "/sights/dotonbori": "번화가, 먹자골목, 먹거리, 길거리 음식, 도톤보리 크루즈, 리버 크루즈",
   "/sights/don-quijote-dotonbori": "돈키호테, 기념품, 선물, 쇼핑 리스트, 오미야게, 살 것, 쇼핑템, 과자 선물, 귀국 선물",
   "/sights/shinsaibashi": "쇼핑, 쇼핑 거리, 옷 쇼핑, 화장품 쇼핑, 명품",
@@ -18,6 +20,8 @@ export const PLACE_KEYWORDS: Record<string, string> = {
   "/sights/abeno-harukas": "하루카스, 야경, 야경 명소, 전망대",
   "/sights/spa-world": "온천, 수영장, 워터파크, 찜질방, 목욕탕, 사우나, 물놀이, 센토, 대욕장",
   "/sights/tennoji-zoo": "동물원",
+  "/sights/expo-park": "큰 공원, 넓은 공원",
+  "/itineraries/tennoji": "쿠시카츠 소스",
   "/sights/tennoji-park": "공원, 놀이터, 피크닉",
   "/sights/usj": "해리포터",
   "/sights/kaiyukan": "수족관, 고래상어",
