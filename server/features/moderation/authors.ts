@@ -1,6 +1,8 @@
-import { and, desc, eq, inArray, isNotNull, sql } from "drizzle-orm";
+import { and, desc, eq, isNotNull, sql } from "drizzle-orm";
 
+import { isAnyOf } from "@/server/infrastructure/database/conditions";
 import type { Database } from "@/server/infrastructure/database/connection";
+import { defineStatement } from "@/server/infrastructure/database/preparedStatements";
 import { publishEvent } from "@/server/infrastructure/database/topics";
 import { ApiError } from "@/server/infrastructure/http/apiError";
 import { IS_NOT_TOMBSTONE, type User, users } from "@/server/infrastructure/identity/tables";
@@ -11,16 +13,20 @@ export type WithAuthor<Item> = Item & { author: Author | null };
 
 const AUTHOR_COLUMNS = { id: users.id, nickname: users.nickname, suspended_at: users.suspended_at };
 
+const selectAuthors = defineStatement("authors_by_id", (db) =>
+  db
+    .select(AUTHOR_COLUMNS)
+    .from(users)
+    .where(and(isAnyOf(users.id, sql.placeholder("authorIds")), IS_NOT_TOMBSTONE)),
+);
+
 /** Adds `author` to each of `items`, with one query. It is null for a deleted account. */
 export async function attachAuthors<Item extends { author_id: string | null }>(
   db: Database,
   items: Item[],
 ): Promise<WithAuthor<Item>[]> {
   const authorIds = items.flatMap((item) => item.author_id ?? []);
-  const authors = await db
-    .select(AUTHOR_COLUMNS)
-    .from(users)
-    .where(and(inArray(users.id, authorIds), IS_NOT_TOMBSTONE));
+  const authors = await selectAuthors(db, { authorIds });
   return items.map((item) => ({
     ...item,
     author: authors.find((author) => author.id === item.author_id) ?? null,

@@ -3,6 +3,7 @@ import { and, eq, lt, sql } from "drizzle-orm";
 import { DAY_MS } from "@/contract/japanTime";
 import type { Edit } from "@/contract/sync";
 import type { Context } from "@/server/context";
+import { isAnyOf } from "@/server/infrastructure/database/conditions";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { defineStatement } from "@/server/infrastructure/database/preparedStatements";
 
@@ -29,7 +30,7 @@ export interface SyncState {
 const USER_ID = sql`${sql.placeholder("userId")}::uuid`;
 
 const selectReceipts = defineStatement("edit_receipts", (db) => {
-  const isRequested = sql`${editReceipts.id} = any(${sql.placeholder("editIds")})`;
+  const isRequested = isAnyOf(editReceipts.id, sql.placeholder("editIds"));
   return db
     .select()
     .from(editReceipts)
