@@ -3,6 +3,7 @@ import * as Linking from "expo-linking";
 import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { Platform } from "react-native";
 
+import { openWalkingDirections } from "@/hooks/map/openDirections";
 import { createHours } from "@/content/places/hours";
 import { WEEKDAYS } from "@/contract/openingHours";
 import { renderApp } from "@/test-utils/renderApp";
@@ -58,6 +59,17 @@ test("Directions falls back to the browser when no map app is installed", async 
   const webUrl = "https://www.google.com/maps/dir/?api=1&destination=34.6612%2C135.5021";
   const expectedUrls = Platform.OS === "ios" ? [...iosUrls, webUrl] : [webUrl];
   await waitFor(() => expect(Linking.openURL.mock.calls.flat()).toEqual(expectedUrls));
+});
+
+test("walking directions select that mode in every map app", async () => {
+  Linking.openURL.mockClear().mockRejectedValue(new Error("No app handles the URL"));
+
+  openWalkingDirections(PLACE);
+
+  const iosModes = ["directionsmode=walking", "dirflg=w"];
+  const expectedModes = [...(Platform.OS === "ios" ? iosModes : []), "travelmode=walking"];
+  const getModes = () => Linking.openURL.mock.calls.map(([url]) => url.split("&").at(-1));
+  await waitFor(() => expect(getModes()).toEqual(expectedModes));
 });
 
 test("the hospital list applies the open-now filter on the phone", async () => {

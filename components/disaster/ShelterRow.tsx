@@ -6,7 +6,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Inline } from "@/components/ui/Inline";
 import { GAP } from "@/constants/spacing";
 import type { Point } from "@/contract/geography";
-import { openDirections } from "@/hooks/map/openDirections";
+import { openWalkingDirections } from "@/hooks/map/openDirections";
 import {
   formatDirection,
   isWaterHazard,
@@ -50,7 +50,7 @@ export function ShelterRow({
         icon="directions"
         ground="tintSoft"
         label={`${shelter.name} 길찾기`}
-        onPress={() => openDirections(shelter)}
+        onPress={() => openWalkingDirections(shelter)}
       />
     </Inline>
   );

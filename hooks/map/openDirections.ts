@@ -4,18 +4,18 @@ import { Platform } from "react-native";
 import { buildDirectionsUrl, encodeWaypoint, type Waypoint } from "@/contract/directions";
 import { showToast } from "@/stores/ui/toast";
 
-/** In order of preference. The last opens Google Maps where it is installed, else the browser. */
-function directionLinks(destination: Waypoint, origin?: Waypoint): string[] {
-  const universal = buildDirectionsUrl(destination, origin);
-  if (Platform.OS !== "ios") return [universal];
-  const query = `daddr=${encodeWaypoint(destination)}`;
-  if (!origin) return [`comgooglemaps://?${query}`, `maps://?${query}`, universal];
-  const routeQuery = `${query}&saddr=${encodeWaypoint(origin)}`;
-  return [
-    `comgooglemaps://?${routeQuery}&directionsmode=transit`,
-    `maps://?${routeQuery}&dirflg=r`,
-    universal,
-  ];
+/** The query parameter that selects each mode in Google Maps and Apple Maps. */
+const IOS_MODE_PARAMETERS = {
+  default: { google: "", apple: "" },
+  transit: { google: "&directionsmode=transit", apple: "&dirflg=r" },
+  walking: { google: "&directionsmode=walking", apple: "&dirflg=w" },
+};
+
+/** In order of preference. Android needs none, since the web link opens Google Maps there. */
+function buildAppLinks(query: string, mode: keyof typeof IOS_MODE_PARAMETERS): string[] {
+  if (Platform.OS !== "ios") return [];
+  const { google, apple } = IOS_MODE_PARAMETERS[mode];
+  return [`comgooglemaps://?${query}${google}`, `maps://?${query}${apple}`];
 }
 
 // `canOpenURL` says no to any scheme that the app has not declared, so each link is simply tried.
@@ -26,5 +26,15 @@ function openFirst([link, ...others]: string[]): void {
 
 /** Opens directions in a map app or else the browser: by transit from `origin`, if it is given. */
 export function openDirections(destination: Waypoint, origin?: Waypoint): void {
-  openFirst(directionLinks(destination, origin));
+  const query = `daddr=${encodeWaypoint(destination)}`;
+  const appLinks = origin
+    ? buildAppLinks(`${query}&saddr=${encodeWaypoint(origin)}`, "transit")
+    : buildAppLinks(query, "default");
+  openFirst([...appLinks, buildDirectionsUrl(destination, origin)]);
+}
+
+/** Opens directions on foot, whichever mode the map app last used. */
+export function openWalkingDirections(destination: Waypoint): void {
+  const appLinks = buildAppLinks(`daddr=${encodeWaypoint(destination)}`, "walking");
+  openFirst([...appLinks, `${buildDirectionsUrl(destination)}&travelmode=walking`]);
 }
