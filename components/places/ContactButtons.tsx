@@ -1,9 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
-import { Inline } from "@/components/ui/Inline";
-import { GAP } from "@/constants/spacing";
+import { ButtonRow } from "@/components/ui/ButtonRow";
 import { useDial } from "@/hooks/emergency/useDial";
 import { openDirections } from "@/hooks/map/openDirections";
 import type { PlaceEntry } from "@/services/places/placeEntry";
@@ -16,11 +14,11 @@ interface ContactButtonsProps {
 export function ContactButtons({ entry, phone }: ContactButtonsProps): ReactNode {
   const dialNumber = useDial();
   return (
-    <Inline wrap gap={GAP.sm} style={styles.row}>
+    <ButtonRow>
       <Button
         icon="directions"
         label="길찾기"
-        style={styles.button}
+
         onPress={() => openDirections(entry.position ?? entry.address)}
       />
       {!!phone && (
@@ -28,15 +26,10 @@ export function ContactButtons({ entry, phone }: ContactButtonsProps): ReactNode
           kind="soft"
           icon="phone"
           label="전화"
-          style={styles.button}
+
           onPress={() => dialNumber(phone)}
         />
       )}
-    </Inline>
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { rowGap: GAP.sm },
-  button: { flexGrow: 1 },
-});

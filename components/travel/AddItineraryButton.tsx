@@ -17,7 +17,7 @@ export function AddItineraryButton({ itinerary }: { itinerary: Itinerary }): Rea
   return (
     <>
       <ButtonRow>
-        <Button kind="soft" label="날짜 골라 담기" onPress={() => setIsPicking(true)} />
+        <Button kind="soft" label="날짜 고르기" onPress={() => setIsPicking(true)} />
         <Button
           label="내 일정에 담기"
           onPress={() => createAndOpenPlan({ title, date: today }, stops)}

@@ -5,15 +5,16 @@ import { GAP } from "@/constants/spacing";
 
 import { Inline } from "./Inline";
 
-/** Lays out its buttons at equal widths. */
+/** Stretches its buttons across the row. A button that does not fit wraps to the next line. */
 export function ButtonRow({ children, style }: Pick<ViewProps, "children" | "style">): ReactNode {
   return (
-    <Inline gap={GAP.sm} style={style}>
+    <Inline wrap gap={GAP.sm} style={[styles.row, style]}>
       {Children.map(children, (button) => button && <View style={styles.cell}>{button}</View>)}
     </Inline>
   );
 }
 
 const styles = StyleSheet.create({
-  cell: { flex: 1 },
+  row: { rowGap: GAP.sm },
+  cell: { flexGrow: 1, maxWidth: "100%" },
 });
