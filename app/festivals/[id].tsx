@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { NotFoundScreen } from "@/components/navigation/NotFoundScreen";
 import { AddToPlannerButton } from "@/components/planner/AddToPlannerButton";
 import { FestivalBadge } from "@/components/travel/FestivalBadge";
-import { IntroCard } from "@/components/travel/IntroCard";
+import { IntroCard } from "@/components/places/IntroCard";
 import { VenueMap } from "@/components/travel/VenueMap";
 import { AppText } from "@/components/ui/AppText";
 import { Footnote } from "@/components/ui/Footnote";
@@ -36,10 +36,17 @@ export default function FestivalDetailScreen(): ReactNode {
   return (
     <Screen title="축제" footer={<AddToPlannerButton stop={stop} dateWindow={dateWindow} />}>
       <ScrollBody>
-        <IntroCard icon="festival" hue="pink" title={name} description={description}>
-          <AppText variant="label" ink="muted" japanese selectable>
-            {name_ja}
-          </AppText>
+        <IntroCard
+          icon="festival"
+          hue="pink"
+          title={name}
+          subtitle={
+            <AppText variant="label" ink="muted" japanese selectable>
+              {name_ja}
+            </AppText>
+          }
+        >
+          <AppText variant="prose">{description}</AppText>
         </IntroCard>
         <RowGroup>
           <Row

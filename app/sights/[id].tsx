@@ -1,10 +1,10 @@
-import { useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { NotFoundScreen } from "@/components/navigation/NotFoundScreen";
 import { JapaneseNameCard } from "@/components/places/JapaneseNameCard";
 import { AddToPlannerButton } from "@/components/planner/AddToPlannerButton";
-import { IntroCard } from "@/components/travel/IntroCard";
+import { IntroCard } from "@/components/places/IntroCard";
 import { VenueMap } from "@/components/travel/VenueMap";
 import { AppText } from "@/components/ui/AppText";
 import { Footnote } from "@/components/ui/Footnote";
@@ -30,10 +30,16 @@ export default function SightDetailScreen(): ReactNode {
   return (
     <Screen title="명소" footer={<AddToPlannerButton stop={createSightStop(sight)} />}>
       <ScrollBody>
-        <IntroCard {...getSightTile(sight)} title={sight.name_ko} description={sight.summary}>
-          <AppText variant="label" ink="muted">
-            {getSightArea(sight).name}
-          </AppText>
+        <IntroCard
+          {...getSightTile(sight)}
+          title={sight.name_ko}
+          subtitle={
+            <AppText variant="label" ink="muted">
+              {getSightArea(sight).name}
+            </AppText>
+          }
+        >
+          <AppText variant="prose">{sight.summary}</AppText>
         </IntroCard>
         <JapaneseNameCard name={sight.name_ja} />
         <RowGroup>
@@ -41,6 +47,7 @@ export default function SightDetailScreen(): ReactNode {
             leading={<Icon name="train" ink="muted" />}
             title={`${station.name_ko}역`}
             detail={[joinDetails(...lines), sight.access].filter(Boolean).join("\n")}
+            onPress={() => router.navigate(`/stations/${station.id}`)}
           />
           <Row
             leading={<Icon name="clock" ink="muted" />}

@@ -1,13 +1,8 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
-import { IconTile } from "@/components/ui/IconTile";
-import { Inline } from "@/components/ui/Inline";
-import { Surface } from "@/components/ui/Surface";
-import { GAP } from "@/constants/spacing";
 import type { PlaceEntry } from "@/services/places/placeEntry";
 
+import { IntroCard } from "./IntroCard";
 import { PlaceMeta } from "./PlaceMeta";
 
 /** The detail screen's first card. It needs only the fields of a list item. */
@@ -16,22 +11,8 @@ export function PlaceHeader({
   children,
 }: PropsWithChildren<{ entry: PlaceEntry }>): ReactNode {
   return (
-    <Surface style={styles.card}>
-      <Inline gap={GAP.md}>
-        <IconTile {...entry.tile} size={56} />
-        <View style={styles.texts}>
-          <AppText variant="title" role="heading" selectable>
-            {entry.name}
-          </AppText>
-          <PlaceMeta entry={entry} />
-        </View>
-      </Inline>
+    <IntroCard {...entry.tile} title={entry.name} subtitle={<PlaceMeta entry={entry} />}>
       {children}
-    </Surface>
+    </IntroCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: GAP.md },
-  texts: { flex: 1, gap: 2 },
-});

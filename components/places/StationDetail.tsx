@@ -1,19 +1,14 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Footnote } from "@/components/ui/Footnote";
 import { GroupedList } from "@/components/ui/GroupedList";
-import { IconTile } from "@/components/ui/IconTile";
-import { Inline } from "@/components/ui/Inline";
 import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
 import { FailureBanner, LoadingState } from "@/components/ui/States";
-import { Surface } from "@/components/ui/Surface";
 import { STATION_TILE } from "@/constants/places";
-import { GAP } from "@/constants/spacing";
 import type { Station } from "@/content/places/stations";
 import { openDirections } from "@/hooks/map/openDirections";
 import { usePlacesInBox } from "@/hooks/places/usePlacesInBox";
@@ -27,6 +22,7 @@ import {
 } from "@/services/places/placeEntry";
 import { formatDistance } from "@/services/places/placeFormat";
 
+import { IntroCard } from "./IntroCard";
 import { JapaneseNameCard } from "./JapaneseNameCard";
 import { PlaceEntryRow } from "./PlaceEntryRow";
 import { LineDot } from "./StationNumbers";
@@ -46,15 +42,9 @@ export function StationDetail({ station }: { station: Station }): ReactNode {
       items={sortEntriesByDistance(entries, station)}
       header={
         <>
-          <Surface style={styles.card}>
-            <Inline gap={GAP.md}>
-              <IconTile {...STATION_TILE} size={56} />
-              <AppText variant="title" role="heading" style={styles.name}>
-                {`${station.name_ko}역`}
-              </AppText>
-            </Inline>
+          <IntroCard {...STATION_TILE} title={`${station.name_ko}역`}>
             <Button icon="directions" label="길찾기" onPress={() => openDirections(station)} />
-          </Surface>
+          </IntroCard>
           <JapaneseNameCard name={`${station.name_ja}駅`} />
           <RowGroup>
             {station.lines.map(({ id, name_ko, name_ja, color, number }) => (
@@ -88,8 +78,3 @@ export function StationDetail({ station }: { station: Station }): ReactNode {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: GAP.md },
-  name: { flex: 1 },
-});

@@ -13,23 +13,23 @@ interface IntroCardProps extends PropsWithChildren {
   icon: IconName;
   hue: Hue;
   title: string;
-  description: string;
+  subtitle?: ReactNode;
 }
 
-/** The first card of a sight or festival, with `children` below its title. */
-export function IntroCard({ icon, hue, title, description, children }: IntroCardProps): ReactNode {
+/** The first card of a place, station, sight or festival. */
+export function IntroCard({ icon, hue, title, subtitle, children }: IntroCardProps): ReactNode {
   return (
     <Surface style={styles.card}>
       <Inline gap={GAP.md}>
         <IconTile icon={icon} hue={hue} size={56} />
         <View style={styles.texts}>
-          <AppText variant="title" role="heading">
+          <AppText variant="title" role="heading" selectable>
             {title}
           </AppText>
-          {children}
+          {subtitle}
         </View>
       </Inline>
-      <AppText variant="prose">{description}</AppText>
+      {children}
     </Surface>
   );
 }
