@@ -4,7 +4,7 @@ import { PlaceEntryRow } from "@/components/places/PlaceEntryRow";
 import { Footnote } from "@/components/ui/Footnote";
 import { GroupedList } from "@/components/ui/GroupedList";
 import { Screen } from "@/components/ui/Screen";
-import { EmptyState } from "@/components/ui/States";
+import { SyncedEmptyState } from "@/components/sync/SyncedEmptyState";
 import { SwipeToDelete } from "@/components/ui/SwipeToDelete";
 import { useAccount } from "@/hooks/account/useAccount";
 import { usePublicPlaces } from "@/hooks/places/usePublicPlaces";
@@ -25,7 +25,7 @@ export default function SavedPlacesScreen(): ReactNode {
           </SwipeToDelete>
         )}
         empty={
-          <EmptyState
+          <SyncedEmptyState
             icon="bookmark"
             title="저장한 장소가 없어요"
             message="장소 화면에서 책갈피를 누르면 여기에 모이고, 인터넷 없이도 볼 수 있어요"

@@ -106,3 +106,17 @@ test("a day plan joins the trip day that has its date", async ({ openApp }) => {
   await phone.tap("전체");
   await expect(phone.button(/^1일차.*도톤보리/)).toBeVisible();
 });
+
+test("a member's planner is not called empty while the server is unreachable", async ({
+  openApp,
+  server,
+}) => {
+  const member = await server.newMember();
+  await shareSampleTrip(member, "2027-03-05");
+  const phone = await openApp("/planner", { as: member, offline: true });
+  await expect(phone.text("계정에 연결하지 못했어요")).toBeVisible();
+
+  await phone.goOnline();
+
+  await expect(phone.button(/^둘이서 오사카/)).toBeVisible();
+});

@@ -5,7 +5,7 @@ import { LinkRow } from "@/components/navigation/LinkRow";
 import { TripRow } from "@/components/trips/TripRow";
 import { GroupedList } from "@/components/ui/GroupedList";
 import { RowGroup } from "@/components/ui/RowGroup";
-import { EmptyState } from "@/components/ui/States";
+import { SyncedEmptyState } from "@/components/sync/SyncedEmptyState";
 import { SwipeToDelete } from "@/components/ui/SwipeToDelete";
 import { SHORTCUTS } from "@/constants/shortcuts";
 import type { JapanDate } from "@/contract/japanTime";
@@ -70,7 +70,7 @@ export function PlanList(): ReactNode {
         )
       }
       empty={
-        <EmptyState
+        <SyncedEmptyState
           icon="calendar"
           title="아직 일정이 없어요"
           message="며칠짜리 여행이나 하루 일정을 만들어 보세요. 추천 코스를 그대로 담아도 돼요"
