@@ -43,7 +43,7 @@ export function PlaceEntryRow({ entry, distanceMetres, date }: PlaceEntryRowProp
       onPress={() => router.navigate(getEntryHref(entry))}
     >
       <Inline gap={GAP.xs}>
-        <AppText bold numberOfLines={2} style={styles.name}>
+        <AppText bold numberOfLines={3} style={styles.name}>
           {entry.name}
         </AppText>
         {!isPublic && (

@@ -1,4 +1,3 @@
-import { openURL } from "expo-linking";
 import type { ReactNode } from "react";
 
 import { Icon } from "@/components/ui/Icon";
@@ -6,8 +5,8 @@ import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
 import type { Place } from "@/contract/places";
+import { openLink } from "@/hooks/navigation/openLink";
 import { formatPrice } from "@/services/places/placeFormat";
-import { showToast } from "@/stores/ui/toast";
 
 /** Shown beside a link, so that a reader sees where it leads. */
 function getHost(url: string): string | undefined {
@@ -47,7 +46,7 @@ export function PlaceOffers({ place }: { place: Place }): ReactNode {
               detail={detail}
               ink="tint"
               leading={<Icon name="external" size={22} />}
-              onPress={() => openURL(url).catch(() => showToast("링크를 열지 못했어요"))}
+              onPress={() => openLink(url)}
             />
           ))}
         </RowGroup>

@@ -60,15 +60,6 @@ export function PlaceSheet({ pinEntry, position, onClose }: PlaceSheetProps): Re
           <View style={styles.texts}>
             {entry.hours && <OpeningLine hours={entry.hours} />}
             <PlaceMeta entry={entry} />
-            {isLoading ? (
-              <AppText variant="label" ink="muted">
-                주소를 불러오는 중이에요
-              </AppText>
-            ) : (
-              <AppText variant="label" japanese>
-                {entry.address}
-              </AppText>
-            )}
           </View>
           {distanceMetres !== undefined && (
             <AppText variant="caption" ink="muted">
@@ -76,6 +67,15 @@ export function PlaceSheet({ pinEntry, position, onClose }: PlaceSheetProps): Re
             </AppText>
           )}
         </Inline>
+        {isLoading ? (
+          <AppText variant="label" ink="muted">
+            주소를 불러오는 중이에요
+          </AppText>
+        ) : (
+          <AppText variant="label" japanese>
+            {entry.address}
+          </AppText>
+        )}
       </Surface>
       <ButtonRow>
         <Button

@@ -28,6 +28,7 @@ export function ShareSheet({ kind, id, plans, onClose }: ShareSheetProps): React
   const account = useAccount();
   const canShareLinks = useFeed("config").value?.public_url !== null;
   const meetupChanges = useMeetupChanges(plans);
+  const isTripDay = kind === "trip" && plans.length === 1;
 
   function formatCurrentPlan(plan: Plan): string {
     const stops = plan.stops.map((stop) => toSharedStop(stop, meetupChanges.get(stop.id)));
@@ -52,7 +53,7 @@ export function ShareSheet({ kind, id, plans, onClose }: ShareSheetProps): React
       <Button
         kind="neutral"
         icon="document"
-        label="글로 보내기 (메모 포함)"
+        label={isTripDay ? "이날만 글로 보내기 (메모 포함)" : "글로 보내기 (메모 포함)"}
         onPress={() => closeAndSend(plans.map(formatCurrentPlan).join("\n\n"))}
       />
     </Sheet>

@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     gap: GAP.lg,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: 22,
+    paddingVertical: GAP.sm,
   },
   description: { flex: 1 },
 });

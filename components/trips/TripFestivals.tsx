@@ -17,7 +17,7 @@ export function TripFestivals({ trip }: { trip: Trip }): ReactNode {
   );
   if (occurrences.length === 0) return null;
   return (
-    <Section title="여행 중 열리는 축제">
+    <Section title="여행 무렵의 축제">
       <RowGroup>
         {occurrences.map(({ festival, month }) => (
           <FestivalRow key={`${festival.id}/${month}`} festival={festival} month={month} />

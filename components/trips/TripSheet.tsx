@@ -51,7 +51,7 @@ export function TripSheet({ trip, onClose }: { trip?: SavedTrip; onClose(): void
       />
       <DateField
         label="오는 날"
-        hint={`${formatTripLength(day_count)} · ${TRIP_LIMITS.days}일까지 짤 수 있어요`}
+        hint={`${formatTripLength(day_count)} · 최대 ${TRIP_LIMITS.days}일`}
         value={getEndDate(form.values)}
         earliest={start_date}
         latest={getEndDate({ ...form.values, day_count: TRIP_LIMITS.days })}

@@ -46,8 +46,9 @@ export function describeSplit(ledger: Ledger, expense: Expense): string | undefi
   const names = expense.participant_ids.map((id) => getTravelerName(ledger, id));
   const participants = names.join(", ");
   const shareText = participants === DEFAULT_OWNER_NAME ? "내 몫" : `${participants} 몫`;
+  const payer = getTravelerName(ledger, expense.payer_id);
   return joinDetails(
-    `${getTravelerName(ledger, expense.payer_id)} 결제`,
+    payer === DEFAULT_OWNER_NAME ? "내가 결제" : `${payer} 결제`,
     isForAll ? "모두 함께" : shareText,
   );
 }

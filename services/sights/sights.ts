@@ -42,7 +42,10 @@ export function createSightPin(sight: Sight): MapPin {
   return { id: sight.id, label: sight.name_ko, lat: sight.lat, lng: sight.lng, mark: icon, hue };
 }
 
-/** "난바역 · 약 1시간 30분" */
+/** "난바역 · 머무는 시간 30분" */
 export function formatSightMeta({ stationId, minutes }: Sight): string {
-  return joinDetails(`${STATIONS_BY_ID[stationId].name_ko}역`, `약 ${formatDuration(minutes)}`);
+  return joinDetails(
+    `${STATIONS_BY_ID[stationId].name_ko}역`,
+    `머무는 시간 ${formatDuration(minutes)}`,
+  );
 }
