@@ -1,8 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { router } from "expo-router";
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { randomUUID } from "node:crypto";
 
+import { STATIONS_BY_ID } from "@/content/places/stations";
+import { findSight } from "@/content/sights/sights";
 import { setTick } from "@/stores/checklists/checklists";
 import { saveTraveler } from "@/stores/expenses/expenses";
 import { createPlan, deletePlan, editPlan, findPlan } from "@/stores/planner/planner";
@@ -46,6 +48,37 @@ test("a stop's menu reorders the sortable list", async () => {
   fireEvent.press(await screen.findByText("위로 옮기기"));
 
   expect(await screen.findByRole("button", { name: "우메다" })).toHaveTextContent("1우메다");
+});
+
+test.each([
+  ["도톤보리에서 저녁", { lat: 34.6687, sight_id: "dotonbori" }],
+  ["점심", { lat: null, sight_id: null }],
+  ["USJ", { lat: findSight("usj").lat, sight_id: "usj" }],
+])("renaming the stop 도톤보리 to %s leaves the pin %j", async (name, expected) => {
+  const planId = createPlan({ title: "나들이", date: "2027-01-09" }, [
+    { name: "도톤보리", lat: 34.6687, lng: 135.5013, sight_id: "dotonbori" },
+  ]);
+  renderApp(`/plan/${planId}`);
+  fireEvent.press(await screen.findByText("도톤보리"));
+  fireEvent.press(await screen.findByText("수정"));
+
+  fireEvent.changeText(await screen.findByLabelText("장소나 할 일"), name);
+  fireEvent.press(screen.getByRole("button", { name: "저장" }));
+
+  await waitFor(() => expect(findPlan(planId).stops).toMatchObject([{ name, ...expected }]));
+});
+
+test("a hotel that is named like a station gets its pin", async () => {
+  const tripId = createTrip({ title: "여행", start_date: "2027-03-05", day_count: 2 }).id;
+  renderApp(`/trip/${tripId}`);
+  fireEvent.press(await screen.findByText("숙소"));
+
+  fireEvent.changeText(await screen.findByLabelText("숙소 이름"), "난바역");
+  fireEvent.press(screen.getByRole("button", { name: "저장" }));
+
+  await screen.findByLabelText("숙소 길찾기");
+  const { lat, lng } = STATIONS_BY_ID.namba;
+  expect(getRecords("trips").get(tripId).hotel).toEqual({ name: "난바역", lat, lng });
 });
 
 describe("a plan that was deleted while its form was open", () => {

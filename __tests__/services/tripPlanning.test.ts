@@ -5,7 +5,7 @@ import { getWaypoint } from "@/contract/plans";
 import { expenseFormSchema } from "@/services/expenses/expenseForm";
 import { findNextStop } from "@/services/planner/plans";
 import { formatLeg, measureRoute, sortByProximity } from "@/services/planner/route";
-import { bundledSuggestionIndex, findLocationByName } from "@/services/planner/suggestions";
+import { bundledSuggestionIndex, findPinForChanges } from "@/services/planner/suggestions";
 import { listFestivalsBetween } from "@/services/travel/festivalCalendar";
 
 /** A stop `metres` north of a fixed point. */
@@ -98,7 +98,16 @@ test.each([
   ["오사카 공항", undefined],
   ["점심", undefined],
 ])("the typed name %s is pinned at the sight %s", (name, expected) => {
-  expect(findLocationByName(name)?.sight_id).toBe(expected);
+  expect(findPinForChanges({ name })?.sight_id).toBe(expected);
+});
+
+test("a pin that was set on the map is kept for a bundled name", () => {
+  expect(findPinForChanges({ name: "도톤보리", lat: 34.67, lng: 135.5 })).toBeUndefined();
+});
+
+test("a stop named 숙소 gets the hotel's pin", () => {
+  const hotel = { name: "난바 호텔", lat: 34.66, lng: 135.5 };
+  expect(findPinForChanges({ name: "숙소" }, hotel)).toMatchObject({ lat: 34.66, lng: 135.5 });
 });
 
 test("a trip across New Year lists a festival of its second month", () => {

@@ -71,7 +71,12 @@ export function ExpenseSheet(props: ExpenseSheetProps): ReactNode {
   }
 
   return (
-    <FormSheet title={expense ? "경비 수정" : "새 경비"} form={form} onClose={onClose}>
+    <FormSheet
+      title={expense ? "경비 수정" : "새 경비"}
+      form={form}
+      summarizesErrors
+      onClose={onClose}
+    >
       <ExpenseAmountField
         form={form}
         wonPerYen={rate.won_per_yen}

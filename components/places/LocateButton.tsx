@@ -9,14 +9,20 @@ import { useRequestLocation } from "@/hooks/map/useRequestLocation";
 import { type Fix, getPosition } from "@/services/map/location";
 import { showToast } from "@/stores/ui/toast";
 
-/** A button in a map's corner. Calls `onLocate` with the user's position if it is in the prefecture. */
-export function LocateButton({ onLocate }: { onLocate(position: Point): void }): ReactNode {
+interface LocateButtonProps {
+  /** Shows a toast instead of calling `onLocate` for a position outside Osaka Prefecture. */
+  isOsakaOnly?: boolean;
+  onLocate(position: Point): void;
+}
+
+/** A button in a map's corner that requests the user's position. */
+export function LocateButton({ isOsakaOnly, onLocate }: LocateButtonProps): ReactNode {
   const locationRequest = useRequestLocation();
 
   function handleFix(fix: Fix): void {
     const position = getPosition(fix);
     if (!position) return;
-    if (isPointOutsideOsaka(position)) showToast("현재 위치가 오사카부 밖이에요");
+    if (isOsakaOnly && isPointOutsideOsaka(position)) showToast("현재 위치가 오사카부 밖이에요");
     else onLocate(position);
   }
 

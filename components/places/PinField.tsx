@@ -1,4 +1,6 @@
 import { type ReactNode, useState } from "react";
+import { Banner } from "@/components/ui/Banner";
+import { CENTRAL_OSAKA } from "@/services/places/placePins";
 
 import { Labelled } from "@/components/ui/Field";
 import { Icon } from "@/components/ui/Icon";
@@ -27,10 +29,22 @@ function PinSheet({ address, pin, onConfirm, onClose }: PinSheetProps): ReactNod
       {suggestion.isPending ? (
         <LoadingState />
       ) : (
-        <PinPicker
-          initialPoint={suggestion.data ?? null}
-          onConfirm={({ lat, lng }) => onConfirm({ lat, lng, address })}
-        />
+        <>
+          {suggestion.data ? (
+            <Banner message="위치가 다르면 지도를 눌러 핀을 옮겨 주세요" />
+          ) : (
+            <Banner
+              tone="warning"
+              message="주소로 위치를 찾지 못했어요. 지도를 눌러 핀을 놓아 주세요"
+            />
+          )}
+          <PinPicker
+            isOsakaOnly
+            initialPoint={suggestion.data ?? null}
+            defaultFocus={CENTRAL_OSAKA}
+            onConfirm={({ lat, lng }) => onConfirm({ lat, lng, address })}
+          />
+        </>
       )}
     </Sheet>
   );

@@ -2,34 +2,41 @@ import { type ReactNode, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { MapCard } from "@/components/map/MapCard";
-import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { FieldError } from "@/components/ui/Footnote";
-import type { Point } from "@/contract/geography";
+import type { Box, Point } from "@/contract/geography";
 import { OUTSIDE_PREFECTURE_ERROR } from "@/contract/placeFields";
 import { isPointOutsideOsaka } from "@/contract/prefecture";
 import { useMapFocus } from "@/hooks/map/useMapFocus";
-import { CENTRAL_OSAKA, getStreetLevelBox } from "@/services/places/placePins";
+import { getStreetLevelBox } from "@/services/places/placePins";
 
 import { LocateButton } from "./LocateButton";
 
 /** Small enough that the sheet does not scroll, which would intercept the map's gestures. */
 const MAP_HEIGHT_RATIO = 0.4;
-const PIN_APPEARANCE = { id: "picked", label: "선택한 위치", mark: "shop", hue: "blue" } as const;
+const PIN_APPEARANCE = { id: "picked", label: "선택한 위치", mark: "pin", hue: "blue" } as const;
 
 interface PinPickerProps {
-  /** Null when the address could not be geocoded. */
   initialPoint: Point | null;
+  /** Where the map opens without an `initialPoint`. */
+  defaultFocus: Box;
+  /** Refuses a point outside Osaka Prefecture. */
+  isOsakaOnly?: boolean;
   onConfirm(point: Point): void;
 }
 
-export function PinPicker({ initialPoint, onConfirm }: PinPickerProps): ReactNode {
+export function PinPicker({
+  initialPoint,
+  defaultFocus,
+  isOsakaOnly,
+  onConfirm,
+}: PinPickerProps): ReactNode {
   const mapHeight = useWindowDimensions().height * MAP_HEIGHT_RATIO;
   const [point, setPoint] = useState(initialPoint);
   const [mapFocus, moveMap] = useMapFocus(
-    initialPoint ? getStreetLevelBox(initialPoint) : CENTRAL_OSAKA,
+    initialPoint ? getStreetLevelBox(initialPoint) : defaultFocus,
   );
-  const isOutside = point !== null && isPointOutsideOsaka(point);
+  const isOutside = isOsakaOnly && point !== null && isPointOutsideOsaka(point);
 
   function movePinToUser(position: Point): void {
     setPoint(position);
@@ -38,14 +45,6 @@ export function PinPicker({ initialPoint, onConfirm }: PinPickerProps): ReactNod
 
   return (
     <>
-      {initialPoint ? (
-        <Banner message="위치가 다르면 지도를 눌러 핀을 옮겨 주세요" />
-      ) : (
-        <Banner
-          tone="warning"
-          message="주소로 위치를 찾지 못했어요. 지도를 눌러 핀을 놓아 주세요"
-        />
-      )}
       {/* A sibling of the card, so that a build without a map can still set the pin. */}
       <View>
         <MapCard
@@ -55,7 +54,7 @@ export function PinPicker({ initialPoint, onConfirm }: PinPickerProps): ReactNod
           selectedId={PIN_APPEARANCE.id}
           onPick={setPoint}
         />
-        <LocateButton onLocate={movePinToUser} />
+        <LocateButton isOsakaOnly={isOsakaOnly} onLocate={movePinToUser} />
       </View>
       {isOutside && <FieldError message={OUTSIDE_PREFECTURE_ERROR} />}
       <Button

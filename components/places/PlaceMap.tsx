@@ -96,7 +96,7 @@ export function PlaceMap({ filters, isPublicOnly, position }: PlaceMapProps): Re
             )}
           </Inline>
         )}
-        <LocateButton onLocate={(point) => moveMap(getFocus(point))} />
+        <LocateButton isOsakaOnly onLocate={(point) => moveMap(getFocus(point))} />
       </MapCard>
       {selectedPlace && (
         <PlaceSheet

@@ -14,7 +14,12 @@ import { useSuggestions } from "@/hooks/planner/useSuggestions";
 import type { Form } from "@/hooks/ui/useForm";
 import type { Suggestion } from "@/services/planner/suggestions";
 
-import { LocationPinSheet } from "./LocationPinSheet";
+import { PinPicker } from "@/components/places/PinPicker";
+import { Footnote } from "@/components/ui/Footnote";
+import { Sheet } from "@/components/ui/Sheet";
+import { boxAround, NAMBA_STATION } from "@/services/map/geometry";
+
+const DISTRICT_RADIUS_METRES = 1200;
 
 type LocationValues = NamedLocation & Pick<Stop, "sight_id">;
 
@@ -62,6 +67,7 @@ export function LocationFields<Values extends LocationValues>({
   const [isPinning, setIsPinning] = useState(false);
   const point = getLocationPoint(form.values);
   const station = point && findNearestStation(point)?.station;
+  const lastStopPoint = plan?.stops.map(getLocationPoint).findLast(Boolean);
 
   function setLocation(location: Partial<LocationValues>): void {
     void form.setValues({ ...form.values, lat: null, lng: null, sight_id: null, ...location });
@@ -74,9 +80,10 @@ export function LocationFields<Values extends LocationValues>({
     setLocation({ name, lat, lng, sight_id: sight_id ?? null });
   }
 
-  // An edited name keeps its pin, as in "도톤보리에서 저녁". A cleared name starts another location.
+  // An edited name keeps its pin, as in "도톤보리에서 저녁". A cleared or overwritten name loses it.
   function changeName(text: string): void {
-    if (text === "") setLocation({ name: text });
+    const isOverwritten = name === chosenName && text[0] !== name[0] && text.at(-1) !== name.at(-1);
+    if (text === "" || isOverwritten) setLocation({ name: text });
     else void form.setFieldValue("name", text);
   }
 
@@ -126,14 +133,14 @@ export function LocationFields<Values extends LocationValues>({
         )}
       </RowGroup>
       {isPinning && (
-        <LocationPinSheet
-          initialPoint={point}
-          defaultCenter={plan?.stops
-            .map(getLocationPoint)
-            .findLast((stopPoint) => stopPoint !== null)}
-          onConfirm={({ lat, lng }) => setLocation({ lat, lng })}
-          onClose={() => setIsPinning(false)}
-        />
+        <Sheet title="위치 정하기" onClose={() => setIsPinning(false)}>
+          <Footnote>지도를 눌러 핀을 놓아 주세요.</Footnote>
+          <PinPicker
+            initialPoint={point}
+            defaultFocus={boxAround(lastStopPoint ?? NAMBA_STATION, DISTRICT_RADIUS_METRES)}
+            onConfirm={({ lat, lng }) => setLocation({ lat, lng })}
+          />
+        </Sheet>
       )}
     </>
   );

@@ -8,8 +8,7 @@ import { restorePlanIfDeleted } from "@/hooks/planner/planActions";
 import type { SavedPlan } from "@/hooks/planner/usePlans";
 import { useEditForm } from "@/hooks/ui/useEditForm";
 import { canAddStops, STOP_LIMIT_MESSAGE } from "@/services/planner/plans";
-import type { StopDraft } from "@/services/planner/stopDrafts";
-import { findLocationByName } from "@/services/planner/suggestions";
+import { findPinForChanges } from "@/services/planner/suggestions";
 import { addStop, saveStop } from "@/stores/planner/planner";
 import { showToast } from "@/stores/ui/toast";
 
@@ -24,13 +23,6 @@ const EMPTY_STOP: Omit<Stop, "id"> = {
   sight_id: null,
 };
 
-function addPinByName(draft: StopDraft): StopDraft {
-  const location = draft.lat === null && findLocationByName(draft.name);
-  return location
-    ? { ...draft, lat: location.lat, lng: location.lng, sight_id: location.sight_id }
-    : draft;
-}
-
 interface StopSheetProps {
   plan: SavedPlan;
   /** The stop to edit. Without it, the form adds a stop. */
@@ -43,18 +35,27 @@ export function StopSheet({ plan, stop, onClose }: StopSheetProps): ReactNode {
     initialValues: { ...EMPTY_STOP, ...stop, time: stop?.time ?? "" },
     schema: stopFieldsSchema,
     onSubmit(changes, values) {
+      if (!stop && !canAddStops(plan, 1)) return showToast(STOP_LIMIT_MESSAGE);
+      // The new row can be below the fold. A restored plan's toast replaces this one.
+      if (!stop) showToast(`${plan.stops.length + 1}번째 장소로 담았어요`);
       restorePlanIfDeleted(plan);
+      const pin = findPinForChanges(changes, plan.tripDay?.trip.hotel);
       // Against an outdated `meetup`, a new time could pass for the meetup's own and be replaced.
       const meetupFields = stop?.meetup && "time" in changes && { meetup: stop.meetup };
-      if (!stop && canAddStops(plan, 1)) addStop(plan.id, addPinByName(values));
-      else if (!stop || !saveStop(plan.id, stop, { ...changes, ...meetupFields }))
+      if (!stop) addStop(plan.id, { ...values, ...pin });
+      else if (!saveStop(plan.id, stop, { ...changes, ...pin, ...meetupFields }))
         return showToast(STOP_LIMIT_MESSAGE);
       onClose();
     },
   });
 
   return (
-    <FormSheet title={stop ? "장소 수정" : "새 장소"} form={form} onClose={onClose}>
+    <FormSheet
+      title={stop ? "장소 수정" : "새 장소"}
+      form={form}
+      summarizesErrors
+      onClose={onClose}
+    >
       <LocationFields
         form={form}
         plan={plan}

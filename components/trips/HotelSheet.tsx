@@ -6,6 +6,7 @@ import { FormSheet } from "@/components/ui/FormSheet";
 import { locationInputSchema, type NamedLocation } from "@/contract/plans";
 import { restoreTripIfDeleted } from "@/hooks/trips/tripActions";
 import { useEditForm } from "@/hooks/ui/useEditForm";
+import { findPinForChanges } from "@/services/planner/suggestions";
 import type { SavedTrip } from "@/services/trips/tripDays";
 import { editTrip } from "@/stores/trips/trips";
 
@@ -20,8 +21,9 @@ export function HotelSheet({ trip, onClose }: { trip: SavedTrip; onClose(): void
     initialValues: trip.hotel ?? { name: "", lat: null, lng: null },
     schema: locationInputSchema,
     onSubmit(changes, hotel) {
-      if (Object.keys(changes).length > 0) saveHotel(hotel);
-      else onClose();
+      if (Object.keys(changes).length === 0) return onClose();
+      const { lat, lng } = findPinForChanges(changes) ?? hotel;
+      saveHotel({ name: hotel.name, lat, lng });
     },
   });
 

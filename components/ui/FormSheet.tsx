@@ -14,6 +14,8 @@ interface FormSheetProps<Values> extends PropsWithChildren {
   title: string;
   form: Form<Values>;
   submitLabel?: string;
+  /** For a form whose invalid fields can be scrolled out of view. */
+  summarizesErrors?: boolean;
   onClose(): void;
 }
 
@@ -22,6 +24,7 @@ export function FormSheet<Values>({
   title,
   form,
   submitLabel = "저장",
+  summarizesErrors,
   onClose,
   children,
 }: FormSheetProps<Values>): ReactNode {
@@ -41,7 +44,7 @@ export function FormSheet<Values>({
   const content = (
     <>
       {children}
-      <SubmitButton form={form} label={submitLabel} />
+      <SubmitButton form={form} label={submitLabel} summarizesErrors={summarizesErrors} />
     </>
   );
   return Platform.OS === "ios" ? (

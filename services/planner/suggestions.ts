@@ -1,6 +1,6 @@
 import type { IconName } from "@/constants/icons";
 import type { Hue } from "@/constants/palette";
-import { CATEGORY_TILES } from "@/constants/places";
+import { CATEGORY_TILES, PUBLIC_PLACE_TILES } from "@/constants/places";
 import { PUBLIC_PLACE_KIND_LABELS, PUBLIC_PLACES } from "@/content/places/publicPlaces";
 import { type Station, STATIONS } from "@/content/places/stations";
 import type { PublicPlace } from "@/content/places/types";
@@ -19,6 +19,7 @@ import { measureLeg } from "./route";
 
 const NEARBY_RADIUS_METRES = 2000;
 const NEARBY_SIGHT_COUNT = 3;
+const HOTEL_ALIASES = ["숙소", "호텔"];
 
 export interface Suggestion extends NamedLocation {
   id: string;
@@ -66,8 +67,7 @@ function suggestPublicPlace({
     ...location,
     otherNames: [name_ja, ...aliases],
     detail: PUBLIC_PLACE_KIND_LABELS[kind],
-    icon: "consulate",
-    hue: "indigo",
+    ...PUBLIC_PLACE_TILES[kind],
   };
 }
 
@@ -104,7 +104,7 @@ export function suggestHotel(hotel: NamedLocation): Suggestion {
   return {
     id: "hotel",
     ...hotel,
-    otherNames: ["숙소", "호텔"],
+    otherNames: HOTEL_ALIASES,
     detail: "숙소",
     icon: "hotel",
     hue: "indigo",
@@ -144,7 +144,7 @@ const BUNDLED_SUGGESTIONS = [
 export const bundledSuggestionIndex = indexSuggestions(BUNDLED_SUGGESTIONS);
 
 /** The bundled location that `name` names exactly. Undefined if it names none, or several that are far apart. */
-export function findLocationByName(name: string): Suggestion | undefined {
+function findLocationByName(name: string): Suggestion | undefined {
   const key = matchKey(name);
   const matches = BUNDLED_SUGGESTIONS.filter((suggestion) =>
     [suggestion.name, ...suggestion.otherNames].some((candidate) => matchKey(candidate) === key),
@@ -153,4 +153,15 @@ export function findLocationByName(name: string): Suggestion | undefined {
   const isAmbiguous =
     best && matches.some((match) => (measureLeg(best, match) ?? 0) > NEARBY_RADIUS_METRES);
   return isAmbiguous ? undefined : best;
+}
+
+/** The pin of `hotel` or of a bundled location that has the changed name, unless `changes` sets one. */
+export function findPinForChanges(
+  { name, lat }: Partial<NamedLocation>,
+  hotel?: NamedLocation | null,
+): Pick<Stop, "lat" | "lng" | "sight_id"> | undefined {
+  if (name === undefined || typeof lat === "number") return undefined;
+  const isHotel = hotel && [hotel.name, ...HOTEL_ALIASES].includes(name);
+  const location = isHotel ? suggestHotel(hotel) : findLocationByName(name);
+  return location && { lat: location.lat, lng: location.lng, sight_id: location.sight_id ?? null };
 }
