@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 
 import { PlaceEntryRow } from "@/components/places/PlaceEntryRow";
+import { SyncedEmptyState } from "@/components/sync/SyncedEmptyState";
 import { Footnote } from "@/components/ui/Footnote";
 import { GroupedList } from "@/components/ui/GroupedList";
 import { Screen } from "@/components/ui/Screen";
-import { SyncedEmptyState } from "@/components/sync/SyncedEmptyState";
 import { SwipeToDelete } from "@/components/ui/SwipeToDelete";
 import { useAccount } from "@/hooks/account/useAccount";
 import { usePublicPlaces } from "@/hooks/places/usePublicPlaces";

@@ -3,9 +3,9 @@ import * as Linking from "expo-linking";
 import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { Platform } from "react-native";
 
-import { openWalkingDirections } from "@/hooks/map/openDirections";
 import { createHours } from "@/content/places/hours";
 import { WEEKDAYS } from "@/contract/openingHours";
+import { openWalkingDirections } from "@/hooks/map/openDirections";
 import { renderApp } from "@/test-utils/renderApp";
 
 jest.mock("expo-linking", () => ({ ...jest.requireActual("expo-linking"), openURL: jest.fn() }));

@@ -55,7 +55,7 @@ test.each([
   ["점심", { lat: null, sight_id: null }],
   ["USJ", { lat: findSight("usj").lat, sight_id: "usj" }],
 ])("renaming the stop 도톤보리 to %s leaves the pin %j", async (name, expected) => {
-  const planId = createPlan({ title: "나들이", date: "2027-01-09" }, [
+  const planId = createPlan(PLAN_HEADER, [
     { name: "도톤보리", lat: 34.6687, lng: 135.5013, sight_id: "dotonbori" },
   ]);
   renderApp(`/plan/${planId}`);
@@ -63,18 +63,18 @@ test.each([
   fireEvent.press(await screen.findByText("수정"));
 
   fireEvent.changeText(await screen.findByLabelText("장소나 할 일"), name);
-  fireEvent.press(screen.getByRole("button", { name: "저장" }));
+  saveForm();
 
   await waitFor(() => expect(findPlan(planId).stops).toMatchObject([{ name, ...expected }]));
 });
 
 test("a hotel that is named like a station gets its pin", async () => {
-  const tripId = createTrip({ title: "여행", start_date: "2027-03-05", day_count: 2 }).id;
+  const tripId = createTrip(TRIP).id;
   renderApp(`/trip/${tripId}`);
   fireEvent.press(await screen.findByText("숙소"));
 
   fireEvent.changeText(await screen.findByLabelText("숙소 이름"), "난바역");
-  fireEvent.press(screen.getByRole("button", { name: "저장" }));
+  saveForm();
 
   await screen.findByLabelText("숙소 길찾기");
   const { lat, lng } = STATIONS_BY_ID.namba;

@@ -2,9 +2,9 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { NotFoundScreen } from "@/components/navigation/NotFoundScreen";
+import { IntroCard } from "@/components/places/IntroCard";
 import { AddToPlannerButton } from "@/components/planner/AddToPlannerButton";
 import { FestivalBadge } from "@/components/travel/FestivalBadge";
-import { IntroCard } from "@/components/places/IntroCard";
 import { VenueMap } from "@/components/travel/VenueMap";
 import { AppText } from "@/components/ui/AppText";
 import { Footnote } from "@/components/ui/Footnote";
@@ -18,9 +18,9 @@ import { FESTIVAL_NOTE, FESTIVAL_SOURCE } from "@/content/festivals";
 import { SIGHT_SOURCE } from "@/content/sights/sights";
 import { startOfDate } from "@/contract/japanTime";
 import { useToday } from "@/hooks/ui/useToday";
+import { createFestivalStop } from "@/services/planner/stopDrafts";
 import { getFestivalDateWindow, parseMonthParam } from "@/services/travel/festivalCalendar";
 import { upcomingFestival } from "@/services/travel/festivals";
-import { createFestivalStop } from "@/services/planner/stopDrafts";
 
 /** Shows the festival's first occurrence that has not ended, from the `month` parameter onward. */
 export default function FestivalDetailScreen(): ReactNode {

@@ -2,9 +2,9 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { NotFoundScreen } from "@/components/navigation/NotFoundScreen";
+import { IntroCard } from "@/components/places/IntroCard";
 import { JapaneseNameCard } from "@/components/places/JapaneseNameCard";
 import { AddToPlannerButton } from "@/components/planner/AddToPlannerButton";
-import { IntroCard } from "@/components/places/IntroCard";
 import { VenueMap } from "@/components/travel/VenueMap";
 import { AppText } from "@/components/ui/AppText";
 import { Footnote } from "@/components/ui/Footnote";

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from "react";
-import { Banner } from "@/components/ui/Banner";
-import { CENTRAL_OSAKA } from "@/services/places/placePins";
 
+import { Banner } from "@/components/ui/Banner";
 import { Labelled } from "@/components/ui/Field";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
@@ -9,9 +8,10 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { Sheet } from "@/components/ui/Sheet";
 import { LoadingState } from "@/components/ui/States";
 import { addressField } from "@/contract/geocoding";
-import type { Form } from "@/hooks/ui/useForm";
 import { usePinSuggestion } from "@/hooks/places/usePinSuggestion";
+import type { Form } from "@/hooks/ui/useForm";
 import { type ConfirmedPin, isPinCurrent, type PlaceDraft } from "@/services/places/placeDraft";
+import { CENTRAL_OSAKA } from "@/services/places/placePins";
 
 import { PinPicker } from "./PinPicker";
 

@@ -1,23 +1,22 @@
 import { type ReactNode, useState } from "react";
 import { Keyboard } from "react-native";
 
+import { PinPicker } from "@/components/places/PinPicker";
+import { Footnote } from "@/components/ui/Footnote";
 import { FormField } from "@/components/ui/FormField";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { IconTile } from "@/components/ui/IconTile";
 import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
+import { Sheet } from "@/components/ui/Sheet";
 import { findNearestStation } from "@/content/places/stations";
 import { getLocationPoint, type NamedLocation, PLAN_LIMITS, type Stop } from "@/contract/plans";
 import type { SavedPlan } from "@/hooks/planner/usePlans";
 import { useSuggestions } from "@/hooks/planner/useSuggestions";
 import type { Form } from "@/hooks/ui/useForm";
-import type { Suggestion } from "@/services/planner/suggestions";
-
-import { PinPicker } from "@/components/places/PinPicker";
-import { Footnote } from "@/components/ui/Footnote";
-import { Sheet } from "@/components/ui/Sheet";
 import { boxAround, NAMBA_STATION } from "@/services/map/geometry";
+import type { Suggestion } from "@/services/planner/suggestions";
 
 const DISTRICT_RADIUS_METRES = 1200;
 

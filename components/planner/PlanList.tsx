@@ -2,10 +2,10 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
 import { LinkRow } from "@/components/navigation/LinkRow";
+import { SyncedEmptyState } from "@/components/sync/SyncedEmptyState";
 import { TripRow } from "@/components/trips/TripRow";
 import { GroupedList } from "@/components/ui/GroupedList";
 import { RowGroup } from "@/components/ui/RowGroup";
-import { SyncedEmptyState } from "@/components/sync/SyncedEmptyState";
 import { SwipeToDelete } from "@/components/ui/SwipeToDelete";
 import { SHORTCUTS } from "@/constants/shortcuts";
 import type { JapanDate } from "@/contract/japanTime";

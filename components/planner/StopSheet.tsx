@@ -31,21 +31,32 @@ interface StopSheetProps {
 }
 
 export function StopSheet({ plan, stop, onClose }: StopSheetProps): ReactNode {
+  const hotel = plan.tripDay?.trip.hotel;
+
+  function addNewStop(values: Omit<Stop, "id">): boolean {
+    if (!canAddStops(plan, 1)) return false;
+    // The new row can be scrolled out of view. A restored plan's toast replaces this one.
+    showToast(`${plan.stops.length + 1}번째 장소로 담았어요`);
+    restorePlanIfDeleted(plan);
+    addStop(plan.id, { ...values, ...findPinForChanges(values, hotel) });
+    return true;
+  }
+
+  function saveChanges(editedStop: Stop, changes: Partial<Stop>): boolean {
+    restorePlanIfDeleted(plan);
+    // Against an outdated `meetup`, a new time could pass for the meetup's own and be replaced.
+    const meetupFields = editedStop.meetup && "time" in changes && { meetup: editedStop.meetup };
+    const pin = findPinForChanges(changes, hotel);
+    return saveStop(plan.id, editedStop, { ...changes, ...pin, ...meetupFields });
+  }
+
   const { form } = useEditForm({
     initialValues: { ...EMPTY_STOP, ...stop, time: stop?.time ?? "" },
     schema: stopFieldsSchema,
     onSubmit(changes, values) {
-      if (!stop && !canAddStops(plan, 1)) return showToast(STOP_LIMIT_MESSAGE);
-      // The new row can be below the fold. A restored plan's toast replaces this one.
-      if (!stop) showToast(`${plan.stops.length + 1}번째 장소로 담았어요`);
-      restorePlanIfDeleted(plan);
-      const pin = findPinForChanges(changes, plan.tripDay?.trip.hotel);
-      // Against an outdated `meetup`, a new time could pass for the meetup's own and be replaced.
-      const meetupFields = stop?.meetup && "time" in changes && { meetup: stop.meetup };
-      if (!stop) addStop(plan.id, { ...values, ...pin });
-      else if (!saveStop(plan.id, stop, { ...changes, ...pin, ...meetupFields }))
-        return showToast(STOP_LIMIT_MESSAGE);
-      onClose();
+      const isSaved = stop ? saveChanges(stop, changes) : addNewStop(values);
+      if (isSaved) onClose();
+      else showToast(STOP_LIMIT_MESSAGE);
     },
   });
 
