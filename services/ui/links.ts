@@ -9,7 +9,8 @@ interface Match {
 }
 
 /** Korean or Japanese continues a URL only where it starts a path segment or a query value. */
-const URL_CANDIDATE = /https?:\/\/[a-z\d][\w.:@-]*(?:[/?#](?:[!-~]|(?<=[/=#_+])[가-힣ぁ-ヿ一-鿿]+)*)?/gi;
+const URL_CANDIDATE =
+  /https?:\/\/[a-z\d][\w.:@-]*(?:[/?#](?:[!-~]|(?<=[/=#_+])[가-힣ぁ-ヿ一-鿿]+)*)?/gi;
 /** One syllable counts as a particle only after a slash, because nouns end in the same syllables. */
 const TRAILING_PARTICLE =
   /(?:에서[는도]?|으로|부터|까지|입니다|이에요|예요|(?<=\/)[에로을를은는이가도와과])$/;
