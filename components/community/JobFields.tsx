@@ -12,6 +12,7 @@ import { JOB_FIELD_LABELS, JOB_FIELDS, type JobField } from "@/contract/posts";
 import { useAccount } from "@/hooks/account/useAccount";
 import { useApiPages } from "@/hooks/api/useApiPages";
 import type { Form } from "@/hooks/ui/useForm";
+import { linkJobPlace } from "@/services/community/jobPlace";
 import type { PostDraft } from "@/services/community/postDraft";
 import { getWageWarning } from "@/services/community/wage";
 
@@ -30,21 +31,14 @@ function PlaceLinkField({ form }: { form: Form<PostDraft> }): ReactNode {
   const { data = [] } = useApiPages(listMyPlaces, { query: {} }, { enabled: !!useAccount() });
   const { values } = form;
   const verifiedPlaces = data.filter(({ status }) => status === "verified");
-  const isLinkUnlisted =
-    !!values.place_id && !verifiedPlaces.some(({ id }) => id === values.place_id);
+  const linkedPlace = verifiedPlaces.find(({ id }) => id === values.place_id);
+  const isLinkUnlisted = !!values.place_id && !linkedPlace;
   if (verifiedPlaces.length === 0 && !isLinkUnlisted) return null;
 
   const unlinkPlace = (): void => void form.setFieldValue("place_id", "");
 
-  function linkPlace({ id, name, address, phone }: Place): void {
-    void form.setValues({
-      ...values,
-      place_id: id,
-      workplace: values.workplace || name,
-      employer_name: values.employer_name || name,
-      employer_address: values.employer_address || address,
-      employer_contact: values.employer_contact || (phone ?? ""),
-    });
+  function linkPlace(place: Place): void {
+    void form.setValues(linkJobPlace(values, place, linkedPlace));
   }
 
   return (
