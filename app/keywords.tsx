@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { MembersOnly } from "@/components/account/MembersOnly";
 import { KeywordForm } from "@/components/notices/KeywordForm";
+import { KeywordPushBanner } from "@/components/notices/KeywordPushBanner";
 import { KeywordRow } from "@/components/notices/KeywordRow";
 import { PermissionBanner } from "@/components/notices/PermissionBanner";
 import { Footnote } from "@/components/ui/Footnote";
@@ -24,6 +25,7 @@ function Keywords(): ReactNode {
   return (
     <ScrollBody>
       {(!isEmpty || permission === "denied") && <PermissionBanner />}
+      <KeywordPushBanner />
       {/* iOS shows its prompt only once, so it is deferred until the first keyword is added. */}
       <KeywordForm alerts={alerts} onAdded={() => isEmpty && requestPermission()} />
       {isEmpty ? (

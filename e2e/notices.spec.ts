@@ -1,3 +1,4 @@
+import { setPushPreference } from "@/contract/push";
 import { submitComment, submitSale } from "@/test-utils/community";
 import { createSubscriber } from "@/test-utils/notices";
 
@@ -53,6 +54,24 @@ test("a denied permission shows a banner and still saves keywords", async ({ ope
   await phone.tap("자전거");
   await expect(phone.button("자전거 삭제")).toBeVisible();
   await expect(phone.text(/알림이 꺼져 있어요/)).toBeVisible();
+});
+
+test("a comma-separated list is refused as a keyword", async ({ openApp, server }) => {
+  const phone = await openApp("/keywords", { as: await server.newMember() });
+  await phone.field("키워드").fill("세탁기, 냉장고");
+  await phone.tap("추가");
+  await expect(phone.text(/하나씩 추가해 주세요/)).toBeVisible();
+});
+
+test("the keyword screen offers to enable a disabled push category", async ({
+  openApp,
+  server,
+}) => {
+  const member = await createSubscriber(server, "냉장고");
+  await member.call(setPushPreference, { params: { id: "keywords" }, body: { enabled: false } });
+  const phone = await openApp("/keywords", { as: member });
+  await phone.tap("푸시 켜기");
+  await expect(phone.button("푸시 켜기")).toBeHidden();
 });
 
 test("an eleventh keyword stays in the field until another is deleted", async ({

@@ -17,6 +17,8 @@ import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useForm } from "@/hooks/ui/useForm";
 
 const SUGGESTIONS = ["나눔", "냉장고", "자전거", "아르바이트", "셰어하우스", "귀국 정리"];
+/** A comma outside a number. As one keyword, a list would match only posts that have every item. */
+const LIST_SEPARATOR = /[,，、](?!\d{3})./;
 
 interface KeywordFormProps {
   alerts: KeywordAlert[];
@@ -32,9 +34,13 @@ export function KeywordForm({ alerts, onAdded }: KeywordFormProps): ReactNode {
 
   const form = useForm({
     initialValues: { keyword: "" },
-    schema: addKeyword.body.refine(({ keyword }) => isNew(keyword), {
-      path: ["keyword"],
-      error: "이미 등록한 키워드예요",
+    schema: addKeyword.body.extend({
+      keyword: addKeyword.body.shape.keyword
+        .refine(
+          (keyword) => !LIST_SEPARATOR.test(keyword),
+          "키워드는 쉼표 없이 하나씩 추가해 주세요",
+        )
+        .refine(isNew, "이미 등록한 키워드예요"),
     }),
     errorFields: { too_many_keywords: "keyword" },
     async onSubmit(body) {
@@ -58,7 +64,7 @@ export function KeywordForm({ alerts, onAdded }: KeywordFormProps): ReactNode {
         form={form}
         name="keyword"
         label="키워드"
-        placeholder="예: 세탁기, 난바"
+        placeholder="예: 세탁기"
         hint="이 말이 들어간 새 글이 올라오면 알려 드려요"
         limit={KEYWORD_LENGTH.max}
         autoCapitalize="none"
