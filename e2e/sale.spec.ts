@@ -143,3 +143,8 @@ test("a second line in a secret thread has the same readers", async ({ openApp, 
   expect((await fetchComments(server.guest, post))[2].body).toBeNull();
   expect((await fetchComments(buyer, post))[2].body).toBe("080-0000-0000");
 });
+
+test("the photo viewer reports a photo that fails to load", async ({ openApp }) => {
+  const phone = await openApp(`/photos?urls=/photos/${crypto.randomUUID()}`);
+  await expect(phone.text(/사진을 불러오지 못했어요/)).toBeVisible();
+});

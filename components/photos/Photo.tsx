@@ -13,10 +13,11 @@ interface PhotoProps extends Pick<ImageProps, "onLoad"> {
   /** Shows when there is no photo, or it can't be loaded. */
   icon?: IconName;
   style: StyleProp<ViewStyle>;
+  onError?(): void;
 }
 
 /** A photo that fills its frame. */
-export function Photo({ address, icon = "photo", style, onLoad }: PhotoProps): ReactNode {
+export function Photo({ address, icon = "photo", style, onLoad, onError }: PhotoProps): ReactNode {
   const { api } = useConnection();
   const backgroundColor = usePalette().fill;
   // Not a flag, since a list hands this view on to other rows.
@@ -34,7 +35,10 @@ export function Photo({ address, icon = "photo", style, onLoad }: PhotoProps): R
           recyclingKey={address}
           cachePolicy="memory-disk"
           onLoad={onLoad}
-          onError={() => setFailed(address)}
+          onError={() => {
+            setFailed(address);
+            onError?.();
+          }}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -25,6 +25,15 @@ interface FittedPhotoProps {
 /** The frame takes the photo's own shape, since a zoomed photo pans as far as its frame reaches. */
 function FittedPhoto({ url, onMeasure }: FittedPhotoProps): ReactNode {
   const [aspectRatio, setAspectRatio] = useState(1);
+  const [hasFailed, setHasFailed] = useState(false);
+  const windowSize = useWindowDimensions();
+  if (hasFailed) {
+    return (
+      <AppText ink="onSolid" centered style={styles.failure}>
+        사진을 불러오지 못했어요. 연결을 확인하고 다시 열어 주세요.
+      </AppText>
+    );
+  }
   return (
     <Photo
       address={url}
@@ -32,7 +41,8 @@ function FittedPhoto({ url, onMeasure }: FittedPhotoProps): ReactNode {
         setAspectRatio(width / height);
         onMeasure(url, width / height);
       }}
-      style={fitContainer(aspectRatio, useWindowDimensions())}
+      onError={() => setHasFailed(true)}
+      style={fitContainer(aspectRatio, windowSize)}
     />
   );
 }
@@ -130,6 +140,7 @@ export function PhotoViewer({
 
 const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: PALETTES.dark.page },
+  failure: { padding: GAP.xl },
   close: { position: "absolute", left: GAP.lg },
   pager: {
     position: "absolute",
