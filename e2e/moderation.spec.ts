@@ -1,7 +1,8 @@
+import { getAccount } from "@/contract/account";
 import { suspendMember } from "@/contract/moderation";
 import { listMyPlaces } from "@/contract/places";
 import { SUSPENDED_MESSAGE } from "@/services/api/failure";
-import { submitComment, submitPost } from "@/test-utils/community";
+import { submitComment, submitPost, submitSale } from "@/test-utils/community";
 import { createTarget, submitAction, submitReport } from "@/test-utils/moderation";
 import { submitPendingPlace, submitPlaceStatus } from "@/test-utils/places";
 import { getResultCode } from "@/test-utils/server";
@@ -40,6 +41,14 @@ test("a reported post is hidden and then restored", async ({ openApp, server }) 
   await expect(reader.text("고수익 부업")).toBeVisible();
 });
 
+test("a hidden sale has no status buttons", async ({ openApp }) => {
+  const sale = await submitSale(author);
+  await submitAction(moderator, "hide", { target_type: "post", target_id: sale.id });
+  const phone = await openApp(`/post/${sale.id}`, { as: author });
+  await expect(phone.text("숨겨짐")).toBeVisible();
+  await expect(phone.button(/바꾸기$/)).toHaveCount(0);
+});
+
 test("a dismissed report leaves the queue", async ({ openApp, server }) => {
   await submitReport(await server.newMember(), await createTarget("comment", author, moderator));
   const queue = await openApp("/my/moderation", { as: moderator });
@@ -60,6 +69,20 @@ test("a suspension blocks posting until it is lifted", async ({ openApp, server 
   await queue.tap("정지 해제");
   await expect(queue.text("정지된 회원이 없어요")).toBeVisible();
   expect(await getResultCode(submitPost(author))).toBe("ok");
+});
+
+test("the hidden segment offers only the restorable types", async ({ openApp }) => {
+  const queue = await openApp("/my/moderation", { as: moderator });
+  await queue.openTab("숨김");
+  await expect(queue.page.getByRole("checkbox")).toHaveText(["글", "댓글", "장소", "팁"]);
+});
+
+test("a reported member's card opens their profile", async ({ openApp, server }) => {
+  await submitPost(author, { title: "고수익 부업" });
+  await submitReport(await server.newMember(), { target_type: "member", target_id: author.id });
+  const queue = await openApp("/my/moderation", { as: moderator });
+  await queue.tap("프로필 보기");
+  await expect(queue.text("고수익 부업")).toBeVisible();
 });
 
 test("a typed rejection reason is kept through a network failure", async ({ openApp }) => {
@@ -142,6 +165,11 @@ test.describe("a suspended member is told", () => {
     });
   }
 
+  test("on My, with a way to contact the operator", async ({ openApp }) => {
+    const phone = await openApp("/my", { as: author });
+    await expect(phone.button("문의하기")).toBeVisible();
+  });
+
   test("instead of getting the comment box", async ({ openApp }) => {
     const post = await submitPost(moderator);
     const phone = await openApp(`/post/${post.id}`, { as: author });
@@ -154,4 +182,15 @@ test.describe("a suspended member is told", () => {
     await expect(phone.text(SUSPENDED_MESSAGE)).toBeVisible();
     await expect(phone.field("닉네임")).toBeHidden();
   });
+});
+
+test("a suspended member's block dialog offers no report", async ({ openApp }) => {
+  await moderator.call(suspendMember, { params: { id: author.id } });
+  const phone = await openApp(`/member/${moderator.id}`, {
+    as: { ...author, ...(await author.call(getAccount)) },
+  });
+  await phone.tap("회원 메뉴");
+  await phone.tap("회원 차단");
+  await expect(phone.button("차단")).toBeVisible();
+  await expect(phone.button("신고하고 차단")).toBeHidden();
 });

@@ -2,8 +2,8 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { SuspendedBanner } from "@/components/moderation/SuspendedBanner";
 import { AppText } from "@/components/ui/AppText";
-import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
@@ -12,7 +12,6 @@ import { Surface } from "@/components/ui/Surface";
 import { PROFILE_LABELS } from "@/constants/profiles";
 import { GAP } from "@/constants/spacing";
 import { useAccount } from "@/hooks/account/useAccount";
-import { ApiFailure, getFailureMessage } from "@/services/api/failure";
 import { joinDetails } from "@/services/ui/format";
 
 import { ExpiredSessionBanner } from "./ExpiredSessionBanner";
@@ -56,9 +55,7 @@ export function ProfileSummary(): ReactNode {
           <Icon name="forward" size={22} ink="muted" />
         </Inline>
       </Surface>
-      {!!suspended_at && (
-        <Banner tone="danger" message={getFailureMessage(new ApiFailure("suspended"))} />
-      )}
+      {!!suspended_at && <SuspendedBanner />}
     </>
   );
 }

@@ -28,7 +28,7 @@ function CloseJobButton({ job: { id, closed } }: { job: Post }): ReactNode {
 }
 
 /** The disclosure fields that `job` has, its linked place, and the author's button that closes it. */
-export function JobDetails({ job, isAuthor }: { job: Post; isAuthor: boolean }): ReactNode {
+export function JobDetails({ job, canClose }: { job: Post; canClose: boolean }): ReactNode {
   const router = useRouter();
   return (
     <>
@@ -53,7 +53,7 @@ export function JobDetails({ job, isAuthor }: { job: Post; isAuthor: boolean }):
           onPress={() => router.push(`/place/${job.place_id}`)}
         />
       )}
-      {isAuthor && <CloseJobButton job={job} />}
+      {canClose && <CloseJobButton job={job} />}
     </>
   );
 }

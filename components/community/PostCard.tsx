@@ -36,7 +36,9 @@ function DetailLine({ icon, text }: { icon: IconName; text?: string | null }): R
 }
 
 export function PostCard({ post }: { post: Post }): ReactNode {
-  const isAuthor = useAccount()?.id === post.author_id;
+  const account = useAccount();
+  const canChangeStatus =
+    post.status === "visible" && account?.id === post.author_id && !account.suspended_at;
   if (post.status === "deleted") {
     return (
       <Surface>
@@ -71,8 +73,8 @@ export function PostCard({ post }: { post: Post }): ReactNode {
             {post.body}
           </LinkedText>
         )}
-        {post.wage_text !== null && <JobDetails job={post} isAuthor={isAuthor} />}
-        {isAuthor && <SaleActions sale={post} />}
+        {post.wage_text !== null && <JobDetails job={post} canClose={canChangeStatus} />}
+        {canChangeStatus && <SaleActions sale={post} />}
       </Surface>
     </>
   );

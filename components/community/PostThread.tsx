@@ -6,6 +6,7 @@ import { Footnote } from "@/components/ui/Footnote";
 import { PagedList } from "@/components/ui/PagedList";
 import { Section } from "@/components/ui/Section";
 import { GAP } from "@/constants/spacing";
+import type { Account } from "@/contract/account";
 import { type Comment, listComments } from "@/contract/comments";
 import type { Post } from "@/contract/posts";
 import { useAccount } from "@/hooks/account/useAccount";
@@ -31,9 +32,10 @@ interface PostThreadProps {
   getMenuChoices(comment: Comment): MenuChoices;
 }
 
-function formatEmptyMessage(post: Post, isAuthor: boolean): string {
+function formatEmptyMessage(post: Post, account: Account | null): string {
   const label = getCommentLabel(post);
-  if (isAuthor) return `${label}이 달리면 알려 드릴게요.`;
+  if (account?.id === post.author_id) return `${label}이 달리면 알려 드릴게요.`;
+  if (account?.suspended_at) return `아직 ${label}이 없어요.`;
   if (post.trade_status === "open")
     return "거래 약속은 채팅으로, 모두가 볼 질문은 댓글로 남겨 보세요.";
   return `아직 ${label}이 없어요. 첫 ${label}을 남겨 보세요.`;
@@ -55,7 +57,8 @@ export function PostThread({
   const hasAnswerReplies = isQuestion(post) && pages.data?.some(({ parent_id }) => parent_id);
   const countLabel = hasAnswerReplies ? "답변과 답글" : getCommentLabel(post);
   const canComment = post.status === "visible";
-  const isAuthor = useAccount()?.id === post.author_id;
+  const account = useAccount();
+  const isAuthor = account?.id === post.author_id;
   const hasAttendance = post.meet_at !== null && canComment && !post.closed && !isPlaceholder;
   // The list omits the selected answer if the viewer has blocked its author.
   const isSelectedAnswerOmitted =
@@ -88,7 +91,7 @@ export function PostThread({
           </View>
         </>
       }
-      empty={canComment && <Footnote>{formatEmptyMessage(post, isAuthor)}</Footnote>}
+      empty={canComment && <Footnote>{formatEmptyMessage(post, account)}</Footnote>}
       renderRow={(comment) =>
         isQuestion(post) ? (
           <AnswerCard

@@ -15,8 +15,8 @@ import { SuspensionButton } from "./SuspensionButton";
 export function AuthorLine({ author }: { author: Author | null }): ReactNode {
   const account = useAccount();
   return (
-    <Inline spread style={styles.line}>
-      <Inline style={styles.shrink}>
+    <Inline spread wrap style={styles.line}>
+      <Inline style={styles.author}>
         <Icon name="person" size={16} ink="muted" />
         <AppText variant="label" ink="muted" numberOfLines={1} style={styles.shrink}>
           {formatNickname(author?.nickname ?? null)}
@@ -29,6 +29,7 @@ export function AuthorLine({ author }: { author: Author | null }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { minHeight: TOUCH_TARGET, marginVertical: -GAP.sm },
+  line: { marginVertical: -GAP.sm },
+  author: { flexShrink: 1, minHeight: TOUCH_TARGET },
   shrink: { flexShrink: 1 },
 });

@@ -9,7 +9,8 @@ import { useApiPages } from "@/hooks/api/useApiPages";
 
 import { TargetList } from "./TargetList";
 
-const { member, place_correction, ...RESTORABLE_LABELS } = TARGET_LABELS;
+const { post, comment, place, tip } = TARGET_LABELS;
+const RESTORABLE_LABELS: Record<RestorableType, string> = { post, comment, place, tip };
 
 const EMPTY_TITLES: Record<RestorableType, string> = {
   post: "숨긴 글이 없어요",

@@ -23,7 +23,8 @@ interface TargetCardProps {
 function getHideLabel({ target_type, status }: ReportedTarget): string {
   if (target_type === "member") return "닉네임 초기화";
   if (target_type === "message") return "메시지 삭제";
-  return status === "hidden" ? "숨김 유지" : "숨기기";
+  if (status === "hidden") return "숨김 유지";
+  return target_type === "place_correction" ? "장소 숨기기" : "숨기기";
 }
 
 export function TargetCard({
@@ -36,13 +37,13 @@ export function TargetCard({
   const router = useRouter();
   const isCorrection = target.target_type === "place_correction";
   // An imported place never had an author, so it must not show a deleted member.
-  const isOwnerless = !target.author && (isCorrection || target.target_type === "place");
+  const isOwnerless = !target.author && target.target_type === "place";
   const isReported = target.report_count > 0;
   const isHidden = target.status === "hidden";
   return (
     <Surface>
       <TargetContent target={target} />
-      {!isOwnerless && <AuthorLine author={target.author} />}
+      {!isOwnerless && !isCorrection && <AuthorLine author={target.author} />}
       {isReported && <OpenReports reports={target.reports} totalCount={target.report_count} />}
       {isCorrection && target.status !== "deleted" && (
         <Button

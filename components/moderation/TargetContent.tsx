@@ -14,7 +14,8 @@ import type { TargetDetail } from "@/contract/moderation";
 
 /** Returns undefined when a moderator cannot open the screen of `target`. */
 function getTargetHref({ id, target_type, status, comment }: TargetDetail): Href | undefined {
-  if (status === "deleted" || ["member", "message", "tip"].includes(target_type)) return undefined;
+  if (status === "deleted" || ["message", "tip"].includes(target_type)) return undefined;
+  if (target_type === "member") return `/member/${id}`;
   if (target_type === "place" || target_type === "place_correction") return `/place/${id}`;
   if (comment) return comment.post_hidden ? undefined : `/post/${comment.post_id}`;
   return status === "visible" ? `/post/${id}` : undefined;
@@ -37,7 +38,7 @@ export function TargetContent({ target }: { target: TargetDetail }): ReactNode {
           <Button
             small
             kind="plain"
-            label="원문 보기"
+            label={target_type === "member" ? "프로필 보기" : "원문 보기"}
             onPress={() => router.navigate(href)}
             style={styles.link}
           />

@@ -8,6 +8,7 @@ import type { TargetType } from "@/contract/reports";
 import { COMMUNITY_QUERIES } from "@/services/api/queryGroups";
 import { getAuthorName } from "@/services/community/postFormat";
 import type { MenuChoice } from "@/services/ui/controls";
+import { useAccountStore } from "@/stores/account/account";
 import { ask, type MenuChoices } from "@/stores/ui/dialogs";
 import { showToast } from "@/stores/ui/toast";
 
@@ -15,6 +16,9 @@ import { useApiMutation } from "@/hooks/api/useApiMutation";
 import { useIsModerator } from "@/hooks/moderation/useIsModerator";
 import { usePublisherGate } from "@/hooks/moderation/usePublisherGate";
 import { useMemberGate } from "@/hooks/account/useMemberGate";
+
+const BLOCK_MESSAGE =
+  "이 회원의 글, 댓글, 채팅, 알림, 랭킹이 보이지 않고, 이 회원은 내게 댓글이나 채팅을 보낼 수 없어요. 서로의 모임 참석도 취소돼요.";
 
 interface ReportTarget {
   targetType: TargetType;
@@ -55,17 +59,19 @@ export function useReportAndBlock(onBlocked?: (memberId: string) => void): Repor
         { params: { id: memberId } },
         { onSuccess: () => onBlocked?.(memberId) },
       );
+    const blockChoice = { label: "차단", destructive: true, onPress: blockAuthor };
+    const reportChoice = {
+      label: "신고하고 차단",
+      onPress: () => setReportTarget({ ...target, onReported: blockAuthor }),
+    };
+    // Read from the store, because a guest may have just signed in.
+    const canReport = !useAccountStore.getState().account?.suspended_at;
     ask({
       title: `${nickname}님을 차단할까요?`,
-      message:
-        "이 회원의 글, 댓글, 채팅, 알림, 랭킹이 보이지 않고, 이 회원은 내게 댓글이나 채팅을 보낼 수 없어요. 서로의 모임 참석도 취소돼요. 규칙을 어긴 내용이라면 먼저 신고해 주세요.",
-      choices: [
-        {
-          label: "신고하고 차단",
-          onPress: () => setReportTarget({ ...target, onReported: blockAuthor }),
-        },
-        { label: "차단", destructive: true, onPress: blockAuthor },
-      ],
+      message: canReport
+        ? `${BLOCK_MESSAGE} 규칙을 어긴 내용이라면 먼저 신고해 주세요.`
+        : BLOCK_MESSAGE,
+      choices: canReport ? [reportChoice, blockChoice] : [blockChoice],
     });
   }
 
