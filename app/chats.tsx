@@ -63,7 +63,7 @@ function ChatList({ postId }: { postId?: string }): ReactNode {
         chats.isError && waitingCount > 0 ? (
           <Banner icon="clock" message={`연결되면 메시지 ${waitingCount}개를 보낼게요`} />
         ) : (
-          <PermissionBanner messages={PERMISSION_MESSAGES} />
+          !!chats.data?.length && <PermissionBanner messages={PERMISSION_MESSAGES} />
         )
       }
       renderRow={(chat) => <ChatRow chat={chat} onLongPress={() => showChatMenu(chat)} />}

@@ -35,7 +35,7 @@ function Inbox({ onAddKeyword }: { onAddKeyword(): void }): ReactNode {
       pages={notices}
       header={
         <>
-          <PermissionBanner />
+          {!!notices.data?.length && <PermissionBanner />}
           {!!unreadBadge && (
             <Section
               title={`새 알림 ${unreadBadge}`}

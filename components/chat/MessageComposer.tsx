@@ -70,7 +70,7 @@ export function MessageComposer({
         inputKey={remountCount}
         autoFocus={remountCount > 0}
         aria-label="메시지"
-        placeholder="메시지 보내기"
+        placeholder="메시지"
         value={form.values.body}
         error={form.errors.body}
         leading={

@@ -42,7 +42,6 @@ export function PostChatButton({ post }: { post: Post }): ReactNode {
   return (
     <Button
       kind={isMainAction ? "filled" : "soft"}
-
       label={isAuthor ? "받은 채팅" : "채팅하기"}
       busy={createMutation.isPending}
       onPress={() => runAsMember(openChat)}

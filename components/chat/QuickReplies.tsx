@@ -7,6 +7,7 @@ import { QUICK_REPLIES } from "@/constants/quickReplies";
 import { GAP } from "@/constants/spacing";
 import type { Chat } from "@/contract/chats";
 import { usePost } from "@/hooks/community/usePost";
+import { isUpcomingMeetup } from "@/services/community/meetups";
 
 interface QuickRepliesProps {
   chat: Chat;
@@ -17,6 +18,7 @@ interface QuickRepliesProps {
 export function QuickReplies({ chat, onSend }: QuickRepliesProps): ReactNode {
   const post = usePost(chat.post_id).data;
   if (post?.status !== "visible" || post.closed || post.trade_status === "sold") return null;
+  if (post.board === "meetup" && !isUpcomingMeetup(post)) return null;
   return (
     <ChipBar>
       {QUICK_REPLIES[post.board][chat.is_post_author ? "author" : "visitor"].map((body) => (

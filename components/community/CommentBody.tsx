@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Badge } from "@/components/ui/Badge";
 import { Inline } from "@/components/ui/Inline";
@@ -31,15 +31,19 @@ export function CommentBody({ post, comment, action, menuChoices }: CommentBodyP
       <LinkedText variant="prose" selectable>
         {comment.body ?? ""}
       </LinkedText>
-      <Inline gap={GAP.xs} style={styles.footer}>
+      <Inline gap={GAP.xs} wrap style={styles.footer}>
         {isByPostAuthor && <Badge label="글쓴이" />}
-        <Byline content={comment} />
-        {!comment.hidden && action}
-        <MenuButton
-          small
-          label={`${getAuthorName(comment)}님의 ${getCommentLabel(post)} 메뉴`}
-          choices={menuChoices}
-        />
+        <View style={styles.byline}>
+          <Byline content={comment} />
+        </View>
+        <Inline gap={GAP.xs} style={styles.buttons}>
+          {!comment.hidden && action}
+          <MenuButton
+            small
+            label={`${getAuthorName(comment)}님의 ${getCommentLabel(post)} 메뉴`}
+            choices={menuChoices}
+          />
+        </Inline>
       </Inline>
     </>
   );
@@ -48,4 +52,7 @@ export function CommentBody({ post, comment, action, menuChoices }: CommentBodyP
 const styles = StyleSheet.create({
   // Negative margins let the touch targets overlap the parent's padding.
   footer: { marginTop: -GAP.sm, marginBottom: -GAP.md, marginRight: -GAP.md },
+  // The buttons wrap when they would leave the byline less than its `flexBasis`.
+  byline: { flexGrow: 1, flexBasis: "40%" },
+  buttons: { marginLeft: "auto" },
 });

@@ -105,7 +105,7 @@ export function CommentBox({
       {!isKeyboardOpen && chatButton}
       {replyTo && (
         <Inline style={styles.replyingTo}>
-          <Footnote bold style={styles.fill}>
+          <Footnote bold numberOfLines={1} style={styles.fill}>
             {getAuthorName(replyTo)}님에게 답글 쓰는 중
           </Footnote>
           <IconButton

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { Badge } from "@/components/ui/Badge";
 import { GroupedList } from "@/components/ui/GroupedList";
 import { PagedList } from "@/components/ui/PagedList";
-import { EmptyState, PendingState } from "@/components/ui/States";
+import { EmptyState, FailureBanner, PendingState } from "@/components/ui/States";
 import { SwipeToDelete } from "@/components/ui/SwipeToDelete";
 import { listMyMeetups } from "@/contract/meetups";
 import { listCommentedPosts, listMyPosts } from "@/contract/posts";
@@ -91,7 +91,12 @@ export function MyMeetups({ header }: ListProps): ReactNode {
     <GroupedList
       {...usePullToRefresh(query.refetch)}
       items={query.data?.items ?? []}
-      header={header}
+      header={
+        <>
+          {header}
+          {query.isRefetchError && <FailureBanner error={query.error} onRetry={query.refetch} />}
+        </>
+      }
       empty={query.data ? emptyState : <PendingState query={query} />}
       renderRow={(meetup) => (
         <PostRow

@@ -26,17 +26,19 @@ export function Banner({ message, tone = "tint", icon, action }: BannerProps): R
   useAnnouncement(isFailure ? message : undefined);
   if (!message) return null;
   return (
-    <Inline gap={GAP.sm} style={[styles.banner, { backgroundColor }]}>
+    <Inline gap={GAP.sm} wrap style={[styles.banner, { backgroundColor }]}>
       <Icon name={icon ?? (isFailure ? "alert" : "info")} size={20} ink={tone} />
       <AppText variant="label" role={isFailure ? "alert" : undefined} style={styles.message}>
         {message}
       </AppText>
-      {action && <Button kind="plain" small {...action} />}
+      {action && <Button kind="plain" small {...action} style={styles.action} />}
     </Inline>
   );
 }
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: GAP.lg, borderRadius: RADIUS.control },
-  message: { flex: 1, paddingVertical: GAP.md },
+  // The action wraps when it would leave the message less than its `flexBasis`.
+  message: { flexGrow: 1, flexBasis: "55%", paddingVertical: GAP.md },
+  action: { marginLeft: "auto" },
 });
