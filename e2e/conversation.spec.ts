@@ -57,6 +57,14 @@ test("an offline sentence answer counts for its situation and the streak", async
   await expect(phone.text("1일 연속")).toBeVisible();
 });
 
+test("a missed sentence shows the answer with its pronunciation", async ({ openApp }) => {
+  const phone = await openApp(`/sentence-practice?situation=${SENTENCE.situation}`);
+  await phone.tap("診て");
+  await phone.tap("확인");
+  await expect(phone.text("틀렸어요")).toBeVisible();
+  await expect(phone.text(hangulOf(SENTENCE.spoken))).toBeVisible();
+});
+
 test("starred sentences play one after another", async ({ openApp }) => {
   const phone = await openApp(SITUATION_PATH);
   for (const { ko } of [SENTENCES[2], SENTENCE]) await phone.tap(`별표 달기: ${ko}`);

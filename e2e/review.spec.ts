@@ -2,7 +2,7 @@ import { DAY_MS, japanDate } from "@/contract/japanTime";
 import { getStudyChanges } from "@/contract/study";
 
 import { expect, test } from "./support/fixtures";
-import { answerQuestion } from "./support/quiz";
+import { answerQuestion, getWordLocator } from "./support/quiz";
 
 test("a missed word is due the next day and a known one later, on two phones", async ({
   openApp,
@@ -65,4 +65,11 @@ test("the retry beside a round's misses asks only those", async ({ openApp }) =>
   await phone.tap("오답 다시 풀기");
   await expect(phone.text("1 / 1")).toBeVisible();
   await expect(phone.role("group", missedWord.ja)).toBeVisible();
+});
+
+test("the word scrolls back into view after an answer on a short screen", async ({ openApp }) => {
+  const phone = await openApp("/quiz", { viewport: { width: 320, height: 420 } });
+  await phone.role("group", "보기").getByRole("button").last().click();
+  await phone.button("다음").waitFor();
+  await expect(getWordLocator(phone)).toBeInViewport({ ratio: 0.99 });
 });

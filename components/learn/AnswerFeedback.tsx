@@ -13,36 +13,31 @@ const ENTERING = FadeIn.duration(150);
 
 interface AnswerFeedbackProps {
   isCorrect: boolean;
-  /** The correct answer, which is named after a miss. */
-  answer: string;
-  isAnswerJapanese?: boolean;
+  /** The correct answer, which is named after a miss. Omit one that is too long for the footer. */
+  answer?: string;
   note?: string;
 }
 
 /** Shows the result of an answer, and reports it by haptics and to screen readers. */
-export function AnswerFeedback({
-  isCorrect,
-  answer,
-  isAnswerJapanese,
-  note,
-}: AnswerFeedbackProps): ReactNode {
+export function AnswerFeedback({ isCorrect, answer, note }: AnswerFeedbackProps): ReactNode {
   const tone = isCorrect ? "success" : "danger";
   const backgroundColor = usePalette()[softInk(tone)];
-  const title = isCorrect ? "정답이에요" : `정답: ${answer}`;
+  const result = isCorrect ? "정답이에요" : "틀렸어요";
+  const correction = !isCorrect && answer ? `정답: ${answer}` : undefined;
 
   useEffect(() => {
     void notificationAsync(
       isCorrect ? NotificationFeedbackType.Success : NotificationFeedbackType.Error,
     );
-    AccessibilityInfo.announceForAccessibility(isCorrect ? title : `틀렸어요. ${title}`);
-  }, [isCorrect, title]);
+    AccessibilityInfo.announceForAccessibility(correction ? `${result}. ${correction}` : result);
+  }, [isCorrect, result, correction]);
 
   return (
     <Animated.View entering={ENTERING} style={[styles.card, { backgroundColor }]}>
       <Icon name={isCorrect ? "checkCircle" : "closeCircle"} ink={tone} size={28} />
       <View style={styles.texts}>
-        <AppText bold ink={tone} japanese={isAnswerJapanese && !isCorrect}>
-          {title}
+        <AppText bold ink={tone}>
+          {correction ?? result}
         </AppText>
         {!!note && <AppText variant="caption">{note}</AppText>}
       </View>

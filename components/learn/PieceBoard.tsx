@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 
 import { AppText } from "@/components/ui/AppText";
@@ -12,6 +12,9 @@ import { HangulLine } from "./HangulLine";
 import { RubyText } from "./RubyText";
 
 const ENTERING = FadeIn.duration(120);
+const TILE_ROW_HEIGHT = 74;
+/** In a shorter window, a second empty row would push the pieces out of view. */
+const MIN_TWO_ROW_WINDOW_HEIGHT = 700;
 
 interface PieceTileProps {
   piece: Piece;
@@ -49,12 +52,14 @@ export function PieceBoard({
   onChange,
 }: PieceBoardProps): ReactNode {
   const backgroundColor = usePalette().fill;
+  const reservedRowCount = useWindowDimensions().height < MIN_TWO_ROW_WINDOW_HEIGHT ? 1 : 2;
+  const minHeight = reservedRowCount * TILE_ROW_HEIGHT + GAP.sm;
   return (
     <>
       <View
         role="group"
         aria-label="내 문장"
-        style={[styles.tiles, styles.sentence, { backgroundColor }]}
+        style={[styles.tiles, styles.sentence, { backgroundColor, minHeight }]}
       >
         {selection.length === 0 && (
           <AppText variant="label" ink="muted" style={styles.hint}>
@@ -99,8 +104,7 @@ export function PieceBoard({
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: "row", flexWrap: "wrap", alignContent: "flex-start", gap: GAP.sm },
-  // `minHeight` fits two rows of tiles.
-  sentence: { minHeight: 156, padding: GAP.sm, borderRadius: RADIUS.card },
+  sentence: { padding: GAP.sm, borderRadius: RADIUS.card },
   bank: { justifyContent: "center" },
   hint: { padding: GAP.sm },
   slot: { maxWidth: "100%", borderRadius: RADIUS.control },

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode, useRef } from "react";
+import { type PropsWithChildren, type ReactNode, useEffect, useRef } from "react";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { Button } from "@/components/ui/Button";
@@ -24,17 +24,18 @@ export function QuestionScreen({
   const { questionIndex, questionCount, advanceQuestion } = round;
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   const isLastQuestion = questionIndex === questionCount - 1;
+  const isAnswered = !!feedback;
 
-  // On a short screen, the feedback takes the space of the last option.
-  function scrollToOptions(): void {
-    if (feedback) scrollView.current?.scrollToEnd();
-  }
+  // An answer reveals the reading in the first card, which a short screen may have scrolled past.
+  useEffect(() => {
+    if (isAnswered) scrollView.current?.scrollTo({ y: 0 });
+  }, [isAnswered]);
 
   return (
     <Screen
       title={`${questionIndex + 1} / ${questionCount}`}
       footer={
-        feedback ? (
+        isAnswered ? (
           <>
             {feedback}
             <Button label={isLastQuestion ? "결과 보기" : "다음"} onPress={advanceQuestion} />
@@ -44,13 +45,7 @@ export function QuestionScreen({
         )
       }
     >
-      <ScrollBody
-        key={questionIndex}
-        ref={scrollView}
-        onLayout={scrollToOptions}
-        // With bottom padding, `scrollToEnd` would hide the reading.
-        contentContainerStyle={!!feedback && { paddingBottom: 0 }}
-      >
+      <ScrollBody key={questionIndex} ref={scrollView}>
         <ProgressBar label="퀴즈 진행" done={questionIndex + 1} total={questionCount} />
         {children}
       </ScrollBody>

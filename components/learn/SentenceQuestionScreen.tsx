@@ -56,7 +56,12 @@ export function SentenceQuestionScreen({
     <QuestionScreen
       round={round}
       feedback={
-        isAnswered && <AnswerFeedback isCorrect={isCorrect} answer={sentence.ja} isAnswerJapanese />
+        isAnswered && (
+          <AnswerFeedback
+            isCorrect={isCorrect}
+            note={isCorrect ? undefined : "맨 위의 문장이 정답이에요"}
+          />
+        )
       }
       submitButton={
         <Button
