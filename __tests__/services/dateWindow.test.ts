@@ -30,10 +30,13 @@ describe("a festival", () => {
 });
 
 describe("a checklist step", () => {
-  const getWindow = (id, departure) =>
+  // A Saturday. The Monday after it is a national holiday.
+  const TODAY = "2027-01-09";
+  const getWindow = (id, baseDate) =>
     getStepDateWindow(
       CHECKLIST_STEPS.find((step) => step.id === id),
-      { move_in: null, departure },
+      { move_in: baseDate, departure: baseDate },
+      TODAY,
     );
 
   test.each([
@@ -46,9 +49,12 @@ describe("a checklist step", () => {
     ],
     ["the day of departure", "leaving-residence-card", "2027-03-31", "2027-03-31"],
     ["its advised date", "leaving-phone", "2027-03-31", "2027-03-30"],
-    ["today without a departure date", "leaving-moving-out", null, "2027-01-09"],
-  ])("suggests %s", (_, id, departure, expected) => {
-    expect(suggestPlanDate(getWindow(id, departure), "2027-01-09")).toBe(expected);
+    ["the next open day without a base date", "leaving-moving-out", null, "2027-01-12"],
+    ["the next open day within its window", "moving-in", "2027-01-03", "2027-01-12"],
+    ["the next open day after its deadline", "moving-in", "2026-12-01", "2027-01-12"],
+    ["today when it needs no office", "leaving-phone", null, TODAY],
+  ])("suggests %s", (_, id, baseDate, expected) => {
+    expect(suggestPlanDate(getWindow(id, baseDate), TODAY)).toBe(expected);
   });
 
   test("warns of a plan before its legal window", () => {

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
 
 import { DueDateCard } from "@/components/checklists/DueDateCard";
 import { LocationSection } from "@/components/checklists/LocationSection";
@@ -16,14 +15,13 @@ import { AddToPlannerButton } from "@/components/planner/AddToPlannerButton";
 import { Badge } from "@/components/ui/Badge";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Footnote } from "@/components/ui/Footnote";
-import { Inline } from "@/components/ui/Inline";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SourceNote } from "@/components/ui/SourceNote";
 import { SHORTCUTS } from "@/constants/shortcuts";
-import { GAP } from "@/constants/spacing";
 import { CHECKLIST_SOURCE, CHECKLIST_STEPS } from "@/content/checklists/lists";
 import type { ChecklistStep } from "@/content/checklists/step";
 import { useChecklistSettings } from "@/hooks/checklists/useChecklistSettings";
@@ -47,20 +45,18 @@ function StepDetail({ step }: { step: ChecklistStep }): ReactNode {
     <Screen
       title={step.title}
       footer={
-        <Inline gap={GAP.sm}>
+        <ButtonRow>
           <AddToPlannerButton
             kind="soft"
             stop={createChecklistStop(step, settings.ward_id)}
-            dateWindow={getStepDateWindow(step, settings)}
-            style={styles.action}
+            dateWindow={getStepDateWindow(step, settings, today)}
           />
           <Button
             kind={isDone ? "neutral" : "filled"}
             label={isDone ? "완료 취소" : "완료"}
             onPress={() => setTick(step.id, !isDone)}
-            style={styles.action}
           />
-        </Inline>
+        </ButtonRow>
       }
     >
       <ScrollBody>
@@ -114,7 +110,3 @@ export default function StepScreen(): ReactNode {
   const step = CHECKLIST_STEPS.find((candidate) => candidate.id === id);
   return step ? <StepDetail step={step} /> : <NotFoundScreen />;
 }
-
-const styles = StyleSheet.create({
-  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: GAP.md },
-});
