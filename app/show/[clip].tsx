@@ -7,12 +7,11 @@ import { PlayButton } from "@/components/learn/PlayButton";
 import { RubyText } from "@/components/learn/RubyText";
 import { NotFoundScreen } from "@/components/navigation/NotFoundScreen";
 import { AppText } from "@/components/ui/AppText";
+import { ButtonRow } from "@/components/ui/ButtonRow";
 import { IconButton } from "@/components/ui/IconButton";
-import { Inline } from "@/components/ui/Inline";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Surface } from "@/components/ui/Surface";
-import { GAP } from "@/constants/spacing";
 import { UTTERANCES } from "@/content/learning/utterances";
 import { clipNameOf } from "@/services/learn/clipName";
 
@@ -33,10 +32,10 @@ export default function ShowUtteranceScreen(): ReactNode {
         />
       }
       footer={
-        <Inline gap={GAP.sm}>
+        <ButtonRow>
           <PlayButton utterance={utterance} wide />
           <PlayButton utterance={utterance} wide slow />
-        </Inline>
+        </ButtonRow>
       }
     >
       <ScrollBody>

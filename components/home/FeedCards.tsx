@@ -1,6 +1,6 @@
 import { type Href, useRouter } from "expo-router";
 import type { PropsWithChildren, ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Inline } from "@/components/ui/Inline";
@@ -15,6 +15,9 @@ import { useCurrentMinute } from "@/hooks/ui/useCurrentMinute";
 import { formatRateDate, formatWonPer100Yen } from "@/services/exchange/exchange";
 import { formatTemperature, isWeatherStale } from "@/services/weather/forecast";
 import { formatTime, joinDetails } from "@/services/ui/format";
+
+/** Fits the rate at the default font size. The cards stack when two don't fit side by side. */
+const MIN_CARD_WIDTH = 136;
 
 interface FeedCardProps extends PropsWithChildren {
   title: string;
@@ -34,8 +37,9 @@ function FeedCard({
   children,
 }: FeedCardProps): ReactNode {
   const router = useRouter();
+  const flexBasis = MIN_CARD_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Surface onPress={() => router.navigate(href)} style={styles.card}>
+    <Surface onPress={() => router.navigate(href)} style={[styles.card, { flexBasis }]}>
       <AppText variant="caption" ink="muted">
         {title}
       </AppText>
@@ -62,7 +66,7 @@ export function FeedCards({ weather, rate }: FeedCardsProps): ReactNode {
   const now = useCurrentMinute();
   const isStale = !!weather.value && isWeatherStale(weather.value, now);
   return (
-    <Inline gap={GAP.md} style={styles.cards}>
+    <Inline wrap gap={GAP.md} style={styles.cards}>
       <FeedCard
         title="오사카 날씨"
         href="/weather"
@@ -104,7 +108,7 @@ export function FeedCards({ weather, rate }: FeedCardsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  cards: { alignItems: "stretch" },
-  card: { flex: 1, gap: 2 },
+  cards: { alignItems: "stretch", rowGap: GAP.md },
+  card: { flexGrow: 1, flexShrink: 1, gap: 2 },
   value: { minHeight: TYPE_SCALE.figure.lineHeight },
 });

@@ -10,6 +10,9 @@ import { SHORTCUTS } from "@/constants/shortcuts";
 import { GAP } from "@/constants/spacing";
 import { useSettlementList } from "@/hooks/checklists/useSettlementList";
 
+/** Four syllables must fit a column on a 320-point screen. */
+const MAX_CAPTION_FONT_SCALE = 1.3;
+
 interface Helper extends Tile {
   title: string;
   href: Href;
@@ -36,7 +39,7 @@ export const HelperGrid = memo(function HelperGrid(): ReactNode {
       {listHelpers(shortcut).map(({ title, icon, hue, href }) => (
         <Touchable key={title} onPress={() => router.navigate(href)} style={styles.cell}>
           <IconTile icon={icon} hue={hue} />
-          <AppText variant="caption" centered maxFontSizeMultiplier={1.3}>
+          <AppText variant="caption" centered maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}>
             {title}
           </AppText>
         </Touchable>
@@ -47,11 +50,5 @@ export const HelperGrid = memo(function HelperGrid(): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: 0, padding: GAP.sm },
-  cell: {
-    alignItems: "center",
-    gap: 6,
-    width: "25%",
-    paddingHorizontal: 2,
-    paddingVertical: GAP.sm,
-  },
+  cell: { alignItems: "center", gap: 6, width: "25%", paddingVertical: GAP.sm },
 });

@@ -7,7 +7,7 @@ import { type PlaybackOptions, usePlayback } from "@/hooks/learn/usePlayback";
 
 interface PlayButtonProps extends PlaybackOptions {
   utterance: Utterance;
-  /** Renders a labelled button that fills its row instead of an icon button. */
+  /** Renders a labelled button for a `ButtonRow` instead of an icon button. */
   wide?: boolean;
   /** Overrides the accessibility label, which by default includes `utterance.ko`. */
   label?: string;
@@ -20,7 +20,7 @@ export function PlayButton({ utterance, wide, label, ...options }: PlayButtonPro
   if (wide) {
     const kind = isPlaying ? "filled" : "soft";
     const title = slow ? "천천히" : "듣기";
-    return <Button kind={kind} icon={icon} label={title} onPress={play} style={{ flex: 1 }} />;
+    return <Button kind={kind} icon={icon} label={title} onPress={play} />;
   }
   return (
     <IconButton

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
+import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Inline } from "@/components/ui/Inline";
 import { Surface } from "@/components/ui/Surface";
 import { GAP } from "@/constants/spacing";
@@ -37,10 +38,10 @@ export function WordCard({ word }: { word: Word }): ReactNode {
       <AppText variant="title" centered>
         {word.ko}
       </AppText>
-      <Inline gap={GAP.sm} style={styles.buttons}>
+      <ButtonRow style={styles.buttons}>
         <PlayButton utterance={word} wide />
         <PlayButton utterance={word} wide slow />
-      </Inline>
+      </ButtonRow>
     </Surface>
   );
 }

@@ -1,31 +1,12 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { Inline } from "@/components/ui/Inline";
 import { RowGroup } from "@/components/ui/RowGroup";
-import { Touchable } from "@/components/ui/Touchable";
-import { GAP } from "@/constants/spacing";
 import type { Word } from "@/content/learning/types";
 
-import { PlayButton } from "./PlayButton";
-import { UtteranceText } from "./UtteranceText";
+import { UtteranceLinkRow } from "./UtteranceLinkRow";
 
-/** A row that plays `word` or opens its page. */
 export function WordRow({ word, badges }: { word: Word; badges?: ReactNode }): ReactNode {
-  return (
-    <Inline gap={0} style={styles.row}>
-      <Touchable
-        accessibilityHint="단어를 자세히 봐요"
-        onPress={() => router.push(`/word/${word.id}`)}
-        style={styles.body}
-      >
-        <UtteranceText utterance={word} size={22} />
-        {!!badges && <View style={styles.badges}>{badges}</View>}
-      </Touchable>
-      <PlayButton utterance={word} />
-    </Inline>
-  );
+  return <UtteranceLinkRow utterance={word} href={`/word/${word.id}`} size={22} badges={badges} />;
 }
 
 export function WordRows({ words }: { words: readonly Word[] }): ReactNode {
@@ -37,16 +18,3 @@ export function WordRows({ words }: { words: readonly Word[] }): ReactNode {
     </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingRight: GAP.lg },
-  body: {
-    flex: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: GAP.md,
-    padding: GAP.md,
-    paddingLeft: GAP.lg,
-  },
-  badges: { alignItems: "flex-end", gap: GAP.xs },
-});

@@ -1,10 +1,9 @@
 import { memo, type ReactNode } from "react";
 
+import { UtteranceLinkRow } from "@/components/learn/UtteranceLinkRow";
 import { LinkRow } from "@/components/navigation/LinkRow";
 import { WasteItemRow } from "@/components/waste/WasteItemRow";
 import type { BundledItem } from "@/services/search/bundledItem";
-
-import { UtteranceResultRow } from "./UtteranceResultRow";
 
 export const BundledItemRow = memo(function BundledItemRow({
   item: { href, row },
@@ -17,6 +16,6 @@ export const BundledItemRow = memo(function BundledItemRow({
     case "waste":
       return <WasteItemRow item={row.wasteItem} />;
     case "utterance":
-      return <UtteranceResultRow utterance={row.utterance} href={href} />;
+      return <UtteranceLinkRow utterance={row.utterance} href={href} />;
   }
 });

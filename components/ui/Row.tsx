@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { Ink } from "@/constants/palette";
 import { GAP } from "@/constants/spacing";
@@ -9,6 +9,9 @@ import { Icon } from "./Icon";
 import { Inline } from "./Inline";
 import { Touchable } from "./Touchable";
 
+/** Below this window width, divided by the font scale, `value` would squeeze the title. */
+const MIN_WIDTH_FOR_INLINE_VALUE = 260;
+
 interface RowProps {
   title: string;
   detail?: string;
@@ -16,7 +19,7 @@ interface RowProps {
   leading?: ReactNode;
   /** Follows the title. */
   badge?: ReactNode;
-  /** Grey text at the end. */
+  /** Grey text at the end, or under the title when the font is large. */
   value?: string;
   /** A control of its own at the end, in place of the chevron. Null leaves the end empty. */
   trailing?: ReactNode;
@@ -34,6 +37,13 @@ export function Row({
   onPress,
 }: RowProps): ReactNode {
   const Body = onPress ? Touchable : View;
+  const { width, fontScale } = useWindowDimensions();
+  const isValueInline = width / fontScale >= MIN_WIDTH_FOR_INLINE_VALUE;
+  const valueText = !!value && (
+    <AppText variant="label" ink="muted" style={isValueInline && styles.value}>
+      {value}
+    </AppText>
+  );
   return (
     <View style={styles.row}>
       <Body {...(onPress && { onPress })} style={styles.body}>
@@ -50,12 +60,9 @@ export function Row({
               {detail}
             </AppText>
           )}
+          {!isValueInline && valueText}
         </View>
-        {!!value && (
-          <AppText variant="label" ink="muted" style={styles.value}>
-            {value}
-          </AppText>
-        )}
+        {isValueInline && valueText}
         {onPress && trailing === undefined && <Icon name="forward" size={22} ink="muted" />}
       </Body>
       {!!trailing && <View style={styles.trailing}>{trailing}</View>}

@@ -18,7 +18,7 @@ export function Section({ title, note, action, children }: SectionProps): ReactN
   return (
     <View>
       <Inline spread style={styles.head}>
-        <AppText variant="heading" role="heading" style={styles.shrink}>
+        <AppText variant="heading" role="heading" style={styles.title}>
           {title}
         </AppText>
         {!!note && (
@@ -35,6 +35,7 @@ export function Section({ title, note, action, children }: SectionProps): ReactN
 
 const styles = StyleSheet.create({
   head: { minHeight: TOUCH_TARGET, paddingHorizontal: GAP.xs },
+  title: { flexShrink: 1, paddingVertical: GAP.sm },
   shrink: { flexShrink: 1 },
   cards: { gap: GAP.md },
 });
