@@ -19,7 +19,7 @@ export function OwnRankCard({ entry }: { entry: RankingEntry | null }): ReactNod
       <StatusCard
         tile={RANK_TILE}
         title="랭킹에 참여해 보세요"
-        detail="로그인한 뒤에 맞힌 문제부터 집계돼요"
+        detail="로그인한 뒤에 맞힌 단어부터 집계돼요"
         action={{ label: "로그인하고 참여하기", onPress: () => router.navigate("/sign-in") }}
       />
     );
@@ -38,27 +38,26 @@ export function OwnRankCard({ entry }: { entry: RankingEntry | null }): ReactNod
       <StatusCard
         tile={RANK_TILE}
         title="아직 순위가 없어요"
-        detail="한 문제만 맞혀도 랭킹에 올라요"
+        detail="단어를 하나만 맞혀도 랭킹에 올라요"
         action={{ label: "퀴즈 풀기", onPress: () => router.navigate("/quiz") }}
       />
     );
   }
-  return (
-    <StatusCard
-      tile={RANK_TILE}
-      title={`내 순위 ${formatNumber(entry.rank)}위`}
-      detail={`이번 주에 ${formatNumber(entry.correct_count)}개 맞혔어요`}
-    />
-  );
+  return <RankCard entry={entry} weekLabel="이번 주" />;
 }
 
-export function PreviousRankCard({ entry }: { entry: RankingEntry | null }): ReactNode {
-  if (!entry) return null;
+export function RankCard({
+  entry,
+  weekLabel,
+}: {
+  entry: RankingEntry;
+  weekLabel: string;
+}): ReactNode {
   return (
     <StatusCard
       tile={RANK_TILE}
       title={`내 순위 ${formatNumber(entry.rank)}위`}
-      detail={`지난주에 ${formatNumber(entry.correct_count)}개 맞혔어요`}
+      detail={`${weekLabel}에 ${formatNumber(entry.correct_count)}개 맞혔어요`}
     />
   );
 }

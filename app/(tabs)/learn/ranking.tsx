@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 
-import { OwnRankCard, PreviousRankCard } from "@/components/learn/OwnRankCard";
+import { OwnRankCard, RankCard } from "@/components/learn/OwnRankCard";
 import { RankingRow } from "@/components/learn/RankingRow";
 import { ReportSheet } from "@/components/reports/ReportSheet";
 import { Banner } from "@/components/ui/Banner";
@@ -26,7 +26,7 @@ const WEEK_TEXTS = {
   current: {
     heading: "현재 순위",
     emptyTitle: "아직 아무도 없어요",
-    note: "50위까지 보여요. 정답 수가 같으면 먼저 도달한 사람이 앞서고, 일본 시간으로 월요일 0시에 새로 시작해요.",
+    note: "단어 퀴즈와 복습의 정답 수로 50위까지 보여요. 정답 수가 같으면 먼저 도달한 사람이 앞서고, 일본 시간으로 월요일 0시에 새로 시작해요.",
   },
   previous: {
     heading: "최종 순위",
@@ -68,7 +68,7 @@ export default function RankingScreen(): ReactNode {
           {week === "current" ? (
             <OwnRankCard entry={ranking.me} />
           ) : (
-            <PreviousRankCard entry={ranking.me} />
+            ranking.me && <RankCard entry={ranking.me} weekLabel={WEEK_LABELS[week]} />
           )}
           <Section
             title={ranking.closes_on ? "집계 중" : WEEK_TEXTS[week].heading}
