@@ -12,9 +12,23 @@ import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Section } from "@/components/ui/Section";
 import { SHORTCUTS } from "@/constants/shortcuts";
+import { useChecklistSettings } from "@/hooks/checklists/useChecklistSettings";
 import { useDeadlines } from "@/hooks/checklists/useDeadlines";
 import { REMINDER_HOUR } from "@/services/checklists/deadlineReminders";
 import { useDeadlineReminderStore } from "@/stores/checklists/reminders";
+
+function NoDeadlinesRow(): ReactNode {
+  const { move_in, departure } = useChecklistSettings();
+  if (move_in || departure)
+    return <Row ink="muted" title="남은 기한이 없어요" detail="아래에 정한 날짜로 계산했어요" />;
+  return (
+    <Row
+      ink="muted"
+      title="입주일이나 출국일을 정해 주세요"
+      detail="아직 마치지 않은 신고의 기한이 나와요"
+    />
+  );
+}
 
 export default function DeadlinesScreen(): ReactNode {
   const { stepDeadlines, cardDeadline } = useDeadlines();
@@ -33,13 +47,7 @@ export default function DeadlinesScreen(): ReactNode {
             {stepDeadlines.map((deadline) => (
               <DeadlineRow key={deadline.path} deadline={deadline} />
             ))}
-            {stepDeadlines.length === 0 && (
-              <Row
-                ink="muted"
-                title="세고 있는 기한이 없어요"
-                detail="입주일이나 출국일을 정하면 아직 마치지 않은 신고가 나와요"
-              />
-            )}
+            {stepDeadlines.length === 0 && <NoDeadlinesRow />}
           </RowGroup>
           <Inline spread wrap>
             <BaseDateButton kind="move_in" />

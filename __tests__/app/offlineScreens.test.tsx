@@ -1,6 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "expo-router/testing-library";
 
+import { listDeadlineSteps } from "@/content/checklists/deadlines";
+import { setTick } from "@/stores/checklists/checklists";
+import { saveChecklistSettings } from "@/stores/checklists/settings";
 import { loadStores } from "@/stores/registry";
 import { fillField, pressButton, pressByRole } from "@/test-utils/interactions";
 import { fillSearchBar, pressAlertButton } from "@/test-utils/nativeControls";
@@ -17,6 +20,13 @@ test("with no cache, Home's cards say that their values are unavailable", async 
   renderApp("/");
   expect(await screen.findByText("환율 정보 없음")).toBeVisible();
   expect(await screen.findByText("날씨 정보 없음")).toBeVisible();
+});
+
+test("a search that could not reach the server does not claim to have no results", async () => {
+  renderApp("/search");
+  await fillSearchBar("무엇이든 찾아보세요", "zzqqxx");
+  expect(await screen.findByText("장소와 글은 불러오지 못했어요")).toBeVisible();
+  expect(screen.queryByText("검색 결과가 없어요")).toBeNull();
 });
 
 test("the size chart converts shoe sizes", async () => {
@@ -41,6 +51,13 @@ describe("checklists", () => {
     await pressButton("바꾸기");
     await pressByRole("radio", "주재원");
     expect(screen.getByRole("checkbox", { name: "전입신고" })).toBeChecked();
+  });
+
+  test("with every deadline met, the deadlines screen says that none remains", async () => {
+    saveChecklistSettings({ move_in: "2027-01-03" });
+    for (const { id } of listDeadlineSteps("student")) setTick(id, true);
+    renderApp("/deadlines");
+    expect(await screen.findByText("남은 기한이 없어요")).toBeVisible();
   });
 
   test.each([

@@ -107,6 +107,7 @@ export const SearchOverview = memo(function SearchOverview({
     if (bundledSections.below.length > 0) sections.push(PARTIAL_MATCH_NOTE);
     sections.push(...bundledSections.below, ...listRemoteSections(query, remote, "below"));
   }
+  const hasNoResults = sections.length === 0 && !remote.hasError;
 
   return (
     <GroupedList
@@ -118,8 +119,8 @@ export const SearchOverview = memo(function SearchOverview({
       footer={
         <>
           <RemoteStatus remote={remote} />
-          {!remote.isLoading && sections.length === 0 && <NoResults query={query} />}
-          {!remote.isLoading && sections.length > 0 && (
+          {!remote.isLoading && hasNoResults && <NoResults query={query} />}
+          {!remote.isLoading && !hasNoResults && (
             <Section title="찾는 답이 없나요?">
               <RowGroup>
                 <LinkRow {...createAskLink(query)} />
