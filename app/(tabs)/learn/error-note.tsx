@@ -2,11 +2,10 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
 import { EmptyErrorNote } from "@/components/learn/EmptyErrorNote";
+import { QuizModeButtons } from "@/components/learn/QuizModeButtons";
 import { ReadingScreen } from "@/components/learn/ReadingScreen";
 import { WordRow } from "@/components/learn/WordRow";
 import { Badge } from "@/components/ui/Badge";
-import { Button } from "@/components/ui/Button";
-import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Footnote } from "@/components/ui/Footnote";
 import { GroupedList } from "@/components/ui/GroupedList";
 import type { QuizMode } from "@/contract/study";
@@ -35,14 +34,7 @@ export default function ErrorNoteScreen(): ReactNode {
   return (
     <ReadingScreen
       title="오답 노트"
-      footer={
-        hasWords && (
-          <ButtonRow>
-            <Button kind="soft" label="듣고 풀기" onPress={() => startRetryRound("listening")} />
-            <Button label="다시 풀기" onPress={() => startRetryRound("reading")} />
-          </ButtonRow>
-        )
-      }
+      footer={hasWords && <QuizModeButtons readingLabel="다시 풀기" onStart={startRetryRound} />}
     >
       <GroupedList
         items={missedWords}

@@ -2,11 +2,10 @@ import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import { ProgressCard } from "@/components/learn/ProgressCard";
+import { QuizModeButtons } from "@/components/learn/QuizModeButtons";
 import { ReadingScreen } from "@/components/learn/ReadingScreen";
 import { WordLevelBadge } from "@/components/learn/WordLevelBadge";
 import { WordRow } from "@/components/learn/WordRow";
-import { Button } from "@/components/ui/Button";
-import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Chip, ChipBar } from "@/components/ui/Chip";
 import { GroupedList } from "@/components/ui/GroupedList";
 import type { Word, WordTopic } from "@/content/learning/types";
@@ -35,12 +34,7 @@ export default function WordBookScreen(): ReactNode {
   return (
     <ReadingScreen
       title="단어장"
-      footer={
-        <ButtonRow>
-          <Button kind="soft" label="듣고 풀기" onPress={() => startRound("listening")} />
-          <Button label="보고 풀기" onPress={() => startRound("reading")} />
-        </ButtonRow>
-      }
+      footer={<QuizModeButtons readingLabel="보고 풀기" onStart={startRound} />}
     >
       <GroupedList
         items={words}

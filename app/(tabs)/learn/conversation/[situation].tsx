@@ -3,11 +3,10 @@ import type { ReactNode } from "react";
 
 import { PlayAllButton } from "@/components/learn/PlayAllButton";
 import { ProgressCard } from "@/components/learn/ProgressCard";
+import { QuizModeButtons } from "@/components/learn/QuizModeButtons";
 import { ReadingScreen } from "@/components/learn/ReadingScreen";
 import { UtteranceRow } from "@/components/learn/UtteranceRow";
 import { NotFoundScreen } from "@/components/navigation/NotFoundScreen";
-import { Button } from "@/components/ui/Button";
-import { ButtonRow } from "@/components/ui/ButtonRow";
 import { GroupedList } from "@/components/ui/GroupedList";
 import { listSentences, SITUATIONS } from "@/content/learning/sentences";
 import type { Sentence, Situation } from "@/content/learning/types";
@@ -33,14 +32,10 @@ export default function SituationScreen(): ReactNode {
     <ReadingScreen
       title={situation.label}
       footer={
-        <ButtonRow>
-          <Button
-            kind="soft"
-            label="듣고 풀기"
-            onPress={() => startPractice(situation.id, "listening")}
-          />
-          <Button label="문장 연습" onPress={() => startPractice(situation.id, "reading")} />
-        </ButtonRow>
+        <QuizModeButtons
+          readingLabel="문장 연습"
+          onStart={(mode) => startPractice(situation.id, mode)}
+        />
       }
     >
       <GroupedList
