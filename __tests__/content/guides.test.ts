@@ -40,7 +40,7 @@ test("every source is cited by a guide", () => {
 
 test.each([
   [{ asOf: "2024-03-01" }, "2024년 3월 1일 기준"],
-  [{ readOn: "2027-01-09" }, "작성일 미상, 2027년 1월 9일에 읽음"],
+  [{ readOn: "2027-01-09" }, "작성일 미상, 2027년 1월 9일 열람"],
 ])("the date of a source with %j reads %s", (source, expected) => {
   expect(formatSourceDate(source)).toBe(expected);
 });

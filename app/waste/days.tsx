@@ -12,7 +12,8 @@ export default function CollectionDaysScreen(): ReactNode {
     <Screen title="수거 요일">
       <ScrollBody>
         <Footnote>
-          건물 게시판이나 쓰레기 두는 곳에 적힌 요일을 골라 주세요. 바로 저장돼요.
+          건물 게시판이나 쓰레기 두는 곳에 적힌 요일을 고르면 바로 저장돼요. 일본어로는 월요일부터
+          月, 火, 水, 木, 金, 土, 日이에요.
         </Footnote>
         {WEEKLY_STREAMS.map((stream) => (
           <WeekdayPicker key={stream.id} stream={stream} />

@@ -53,7 +53,7 @@ export default function WordScreen(): ReactNode {
                   title={title}
                   detail={summary}
                   icon="checklist"
-                  hue="blue"
+                  hue="indigo"
                   href={`/step/${id}`}
                   small
                 />
@@ -62,7 +62,7 @@ export default function WordScreen(): ReactNode {
                 <LinkRow
                   title={`${word.ko} 버리는 법`}
                   icon="recycle"
-                  hue="green"
+                  hue="teal"
                   href={`/waste/${wasteItemId}`}
                   small
                 />

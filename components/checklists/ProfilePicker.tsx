@@ -27,7 +27,7 @@ export function ProfilePicker({ value, onChange }: ProfilePickerProps): ReactNod
         <Row title={PROFILE_LABELS[value]} value="바꾸기" onPress={() => setIsOpen(true)} />
       </RowGroup>
       {isOpen && (
-        <Sheet title="어떤 체크리스트를 볼까요?" onClose={() => setIsOpen(false)}>
+        <Sheet title="체크리스트 고르기" onClose={() => setIsOpen(false)}>
           <ChoiceRows labels={PROFILE_LABELS} value={value} onChange={selectProfile} />
         </Sheet>
       )}

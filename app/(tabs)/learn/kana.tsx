@@ -35,8 +35,8 @@ export default function KanaScreen(): ReactNode {
       <ScrollBody>
         <Segments labels={SCRIPT_LABELS} value={script} onChange={setScript} />
         <ProgressCard label="익힌 글자" knownCount={knownCount} totalCount={kana.length} />
-        {KANA_CHARTS[script].map(({ title, rows }) => (
-          <Section key={title} title={title} note="누르면 소리가 나요">
+        {KANA_CHARTS[script].map(({ title, rows }, index) => (
+          <Section key={title} title={title} note={index === 0 ? "누르면 소리가 나요" : undefined}>
             <KanaGrid rows={rows} />
           </Section>
         ))}
