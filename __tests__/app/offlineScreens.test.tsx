@@ -53,6 +53,14 @@ describe("checklists", () => {
     expect(screen.getByRole("checkbox", { name: "전입신고" })).toBeChecked();
   });
 
+  test("an advised date on which the office is closed is not called the last day", async () => {
+    // Both this date and the advised one, a week before it, are Saturdays.
+    saveChecklistSettings({ departure: "2027-12-25" });
+    renderApp("/leaving");
+    const row = await screen.findByRole("checkbox", { name: "건강보험·연금 정리" });
+    expect(row).not.toHaveTextContent(/마지막 날/);
+  });
+
   test("with every deadline met, the deadlines screen says that none remains", async () => {
     saveChecklistSettings({ move_in: "2027-01-03" });
     for (const { id } of listDeadlineSteps("student")) setTick(id, true);

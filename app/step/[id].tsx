@@ -66,7 +66,7 @@ function StepDetail({ step }: { step: ChecklistStep }): ReactNode {
           badge={isDone && <Badge tone="success" label="완료했어요" />}
         />
         <DueDateCard step={step} dueDate={dueDate} isDone={isDone} />
-        {dueDate && !isDone && (
+        {dueDate?.isLegal && !isDone && (
           <Banner tone="warning" message={formatClosureNotice(step.where, dueDate.date, today)} />
         )}
         {(step.guide || step.shortcutIds) && (

@@ -28,7 +28,8 @@ export const StepRow = memo(function StepRow({ step, baseDates, today }: StepRow
   const router = useRouter();
   const isDone = useIsStepDone(step.id);
   const dueDate = getDueDate(step, baseDates, today);
-  const closureNotice = dueDate && !isDone && formatClosureNotice(step.where, dueDate.date, today);
+  const closureNotice =
+    dueDate?.isLegal && !isDone && formatClosureNotice(step.where, dueDate.date, today);
   return (
     <Inline gap={0} style={styles.row}>
       <Touchable
