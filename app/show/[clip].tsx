@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { HangulLine } from "@/components/learn/HangulLine";
 import { PlayButton } from "@/components/learn/PlayButton";
@@ -15,10 +15,14 @@ import { Surface } from "@/components/ui/Surface";
 import { UTTERANCES } from "@/content/learning/utterances";
 import { clipNameOf } from "@/services/learn/clipName";
 
+/** Below this window width, 40-point text breaks lines inside words. */
+const NARROW_WINDOW_WIDTH = 360;
+
 /** One sentence, large enough to be read across a counter. */
 export default function ShowUtteranceScreen(): ReactNode {
   const { clip } = useLocalSearchParams();
   const [isFlipped, setIsFlipped] = useState(false);
+  const fontSize = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 32 : 40;
   const utterance = UTTERANCES.find((candidate) => clipNameOf(candidate) === clip);
   if (!utterance) return <NotFoundScreen />;
   return (
@@ -40,7 +44,7 @@ export default function ShowUtteranceScreen(): ReactNode {
     >
       <ScrollBody>
         <Surface style={[styles.sign, isFlipped && styles.flipped]}>
-          <RubyText ja={utterance.ja} reading={utterance.reading} size={40} bold />
+          <RubyText ja={utterance.ja} reading={utterance.reading} size={fontSize} bold />
         </Surface>
         <HangulLine spoken={utterance.spoken} variant="label" centered />
         <AppText variant="heading" centered>

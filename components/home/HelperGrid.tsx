@@ -50,5 +50,11 @@ export const HelperGrid = memo(function HelperGrid(): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: 0, padding: GAP.sm },
-  cell: { alignItems: "center", gap: 6, width: "25%", paddingVertical: GAP.sm },
+  cell: {
+    alignItems: "center",
+    gap: 6,
+    width: "25%",
+    paddingHorizontal: 2,
+    paddingVertical: GAP.sm,
+  },
 });
