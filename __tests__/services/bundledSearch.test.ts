@@ -32,8 +32,20 @@ test.each([
   ["통장 개설", "/guides/bank-account"],
   ["페트병 버리는 법", "/waste/876"],
   ["clrhk", "/help/hospitals?department=dentistry"],
+  ["배우자 비자 갱신", "/guides/visa-renewal"],
+  ["이거 주세요 일본어", "/show/phrase_063"],
+  ["중고거래 사기", "/guides/scams"],
+  ["베이비시터 구해요", "/community?board=job&q=베이비시터"],
+  ["세탁소", "/places?q=세탁소"],
 ])("%s ranks %s first", (query, expected) => {
   expect(listHrefs(query)[0]).toBe(expected);
+});
+
+test("a query without other results lists what one of its words names", () => {
+  expect(listMatches("미도스지선 막차")[0]).toMatchObject({
+    item: { href: "/show/sentence_103" },
+    missingWord: "미도스지선",
+  });
 });
 
 test.each([

@@ -14,6 +14,7 @@ import { removeTranslationRequest } from "./kindProfiles";
 import { createSpellingIndex } from "./nearSpellings";
 import { createRankedIndex } from "./rankedSearch";
 import { createResultGroups, type ResultGroup } from "./resultGroups";
+import { createSingleWordSearch } from "./singleWordSearch";
 
 const MAX_NEAR_SPELLING_COUNT = 3;
 /** The first keystroke of a word. As a loose term, it would match most items by their initials. */
@@ -43,6 +44,7 @@ export const BUNDLED_ITEMS: readonly BundledItem[] = [
 const rankedIndex = createRankedIndex(BUNDLED_ITEMS);
 const spellingIndex = createSpellingIndex(BUNDLED_ITEMS);
 const findConsonantGroups = memoize(findGroups);
+const searchSingleWords = createSingleWordSearch(findGroups);
 export const BUNDLED_WARM_UP_STEPS = [
   ...rankedIndex.warmUpSteps,
   ...spellingIndex.warmUpSteps,
@@ -58,11 +60,14 @@ function getContentTerms(query: string): QueryTerm[] {
 }
 
 function findGroups(query: string): ResultGroup[] {
-  const terms = getContentTerms(query);
-  // The phrase of 얼마예요 일본어로 consists of stop words, so the request would be its only term.
+  // In 이거 주세요 일본어로, the request would outweigh the phrase, which consists of stop words.
   const phrase = removeTranslationRequest(query);
-  if (terms.length === 1 && phrase !== query && phrase.endsWith("요")) return findGroups(phrase);
+  if (phrase !== query && phrase.endsWith("요")) {
+    const sentenceGroups = findGroups(phrase).filter(({ kind }) => kind === "sentence");
+    if (sentenceGroups.length > 0) return sentenceGroups;
+  }
 
+  const terms = getContentTerms(query);
   const matches = [...rankedIndex.search(query, terms), ...findIntentLinks(query, terms)];
   return createResultGroups(matches.sort((a, b) => b.score - a.score));
 }
@@ -72,13 +77,8 @@ export function listNearSpellings(query: string): string[] {
   return spellingIndex.listCorrections(query).slice(0, MAX_NEAR_SPELLING_COUNT);
 }
 
-/**
- * Searches all bundled content for `query`. Groups are ordered by their best match, partial ones last.
- * Without a complete match, it may return the complete groups of the first near spelling, as partial ones.
- */
-export function searchBundledContent(query: string): ResultGroup[] {
-  if (FIRST_CONSONANTS.includes(query)) return findConsonantGroups(query);
-  const groups = findGroups(query.replace(CASUAL_ENDING, "$1요"));
+/** Without a complete match in `groups`, it may return those of the first near spelling, as partial ones. */
+function correctSpelling(query: string, groups: ResultGroup[]): ResultGroup[] {
   const firstMatch = groups[0]?.matches[0];
   if (firstMatch && (firstMatch.type !== "partial" || query.includes(" "))) return groups;
   const [nearSpelling] = listNearSpellings(query);
@@ -87,4 +87,12 @@ export function searchBundledContent(query: string): ResultGroup[] {
   const correctedGroups = findGroups(nearSpelling).filter(({ isPartial }) => !isPartial);
   if (correctedGroups.length === 0) return groups;
   return correctedGroups.map((group) => ({ ...group, isPartial: true }));
+}
+
+/** Searches all bundled content for `query`. Groups are ordered by their best match, partial ones last. */
+export function searchBundledContent(query: string): ResultGroup[] {
+  if (FIRST_CONSONANTS.includes(query)) return findConsonantGroups(query);
+  const groups = correctSpelling(query, findGroups(query.replace(CASUAL_ENDING, "$1요")));
+  if (groups.length > 0) return groups;
+  return searchSingleWords(getContentTerms(query).map(({ word }) => word));
 }

@@ -15,9 +15,9 @@ import { getSearchKey } from "@/contract/matching";
 import { type BundledItem, createLinkItem, type LinkContent } from "./bundledItem";
 import {
   ADVICE_REQUEST,
+  EXCLUSIONS,
   LOCATION_QUESTION,
   MONEY_AMOUNT,
-  NON_PLACE_REQUEST,
   PERMISSION_QUESTION,
   REQUEST_ENDINGS,
   TOPIC_REQUESTS,
@@ -42,7 +42,9 @@ const MAX_TOPIC_TERM_COUNT = 2;
 const TARGETS = Object.keys(INTENT_WORDS) as IntentTarget[];
 const UNFORWARDED_WORDS = [
   ...TARGETS.flatMap((target) => INTENT_WORDS[target].markers),
-  ...splitWords("구함 구해요 구합니다 드려요 팔기 가게 매장 전문점 같이 같이할 하실분 가실분 사람"),
+  ...splitWords(
+    "구함 구해요 구합니다 드려요 드림 팔기 가게 매장 전문점 같이 같이할 하실분 가실분 사람",
+  ),
 ];
 const LISTED_WORDS = new Set([
   ...UNFORWARDED_WORDS,
@@ -95,6 +97,7 @@ function getUnlistedPlaceScore(queryKey: string, terms: QueryTerm[]): number {
   const hasVenue = terms.some(({ spellings }) =>
     spellings.some(({ key }) => OTHER_VENUES.includes(key)),
   );
+  if (hasVenue && terms.length === 1) return SCORES.onlyTopic;
   if (hasVenue || VENUE_ENDING.test(terms.map(({ word }) => word).join("")))
     return SCORES.suggestion;
   return LOCATION_QUESTION.test(queryKey) ? SCORES.weak : 0;
@@ -102,6 +105,7 @@ function getUnlistedPlaceScore(queryKey: string, terms: QueryTerm[]): number {
 
 /** Scores the link to the trade board by wording alone, for a query that no other target claims. */
 function getUnlistedTradeScore(queryKey: string): number {
+  if (EXCLUSIONS.trade.test(queryKey)) return 0;
   if (TRADE_REQUEST.test(queryKey)) return SCORES.strong;
   return /.(?:무료|공짜)로?$/.test(queryKey) ? SCORES.weak : 0;
 }
@@ -122,7 +126,7 @@ export function findIntentLinks(query: string, terms: QueryTerm[]): RankedMatch[
 
   function getScore(target: IntentTarget): number {
     if (REQUEST_ENDINGS[target]?.test(queryKey)) return SCORES.request;
-    if (target === "places" && (isAboutJob || NON_PLACE_REQUEST.test(queryKey))) return 0;
+    if (EXCLUSIONS[target].test(queryKey) || (target === "places" && isAboutJob)) return 0;
     const { markers, strongTopics, topics, products = [] }: IntentWords = INTENT_WORDS[target];
     // A marker may consist of stop words, which are not among `terms`: 파는 곳.
     const endsWithMarker = markers.some((marker) => queryKey.endsWith(marker));

@@ -32,6 +32,9 @@ export const KIND_PROFILES: Record<BundledKind, KindProfile> = {
 
 const SPEECH_REQUEST = /.(일본어로?|회화|표현|문장|용어|멘트|[는할] ?말|말하기|말하는 ?법)$|뭐라고/;
 
+const SHOPPING_REQUEST =
+  /.(추천|가격|사용법|쓰는 ?법|대여|렌탈|구[매입]|설치|리스트|마트|어디|곳|싸게|수선|수리|충전)[?!.]*$/;
+
 /** The wording of a query can show which kind it asks for. A kind's first matching rule applies. */
 const WORDING_RULES: { kind: BundledKind; pattern: RegExp; weight: number }[] = [
   { kind: "station", pattern: /..[역駅]$/, weight: 1.2 },
@@ -48,12 +51,8 @@ const WORDING_RULES: { kind: BundledKind; pattern: RegExp; weight: number }[] = 
   { kind: "guide", pattern: SPEECH_REQUEST, weight: 0.7 },
   { kind: "step", pattern: SPEECH_REQUEST, weight: 0.6 },
   { kind: "waste", pattern: /버[리려릴림]|쓰레기(?!통)|폐|처분|수거|분리/, weight: 0.8 },
-  {
-    kind: "waste",
-    pattern:
-      /(추천|가격|사용법|쓰는 ?법|대여|렌탈|구[매입]|설치|리스트|마트|어디|곳|싸게|수선|수리|충전)[?!.]*$/,
-    weight: 0.3,
-  },
+  { kind: "waste", pattern: SHOPPING_REQUEST, weight: 0.3 },
+  { kind: "word", pattern: SHOPPING_REQUEST, weight: 0.3 },
   { kind: "waste", pattern: /\S \S/, weight: 0.5 },
   // 봉투 주세요 is better answered by its word than by 봉투는 필요 없어요.
   { kind: "word", pattern: /주세요[?!.]*$/, weight: 0.85 },

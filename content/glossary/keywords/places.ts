@@ -1,6 +1,6 @@
 // prettier-ignore
 export const PLACE_KEYWORDS: Record<string, string> = {
-  "/public-places/consulate": "영사관, 총영사관, 여권 갱신, 여권 연장, 여권 발급, 여권 만료, 여권 신청, 아기 여권, 영사 민원, 공증, 領事館, 가족 관계 증명서, 기본 증명서, 혼인 관계 증명서, 증명서 발급, 위임장, 공동 인증서, 료지칸, 여권 유효 기간, 혼인 신고, 병역, 군대 연기, 국외 여행 허가, 재외 선거, 재외 투표, 아이 여권, 재외국민 투표",
+  "/public-places/consulate": "영사관, 총영사관, 여권 갱신, 여권 연장, 여권 발급, 여권 만료, 여권 신청, 아기 여권, 영사 민원, 공증, 領事館, 가족 관계 증명서, 기본 증명서, 혼인 관계 증명서, 증명서 발급, 위임장, 공동 인증서, 료지칸, 여권 유효 기간, 혼인 신고, 병역, 군대 연기, 국외 여행 허가, 재외 선거, 재외 투표, 아이 여권, 재외국민 투표, 인감 증명 위임, 범죄 경력 증명서, 국적 이탈",
   "/public-places/immigration": "입관, 입국관리소, 출입국, 이민국, 재류 자격 변경, 入管",
 
   "/stations/shin-osaka": "신칸센, 도쿄 신칸센, 나고야 신칸센, 후쿠오카 신칸센",
@@ -33,7 +33,7 @@ export const PLACE_KEYWORDS: Record<string, string> = {
   "/sights/nara-park": "사슴, 사슴 먹이, 사슴 센베",
   "/sights/bamboo-grove": "아라시야마",
   "/sights/koshien": "야구장, 한신 타이거스, 야구, 야구 직관, 한신 경기",
-  "/sights/science-museum": "아이 체험, 실내 놀거리, 아이랑 실내",
+  "/sights/science-museum": "아이 체험, 실내 놀거리, 아이랑 실내, 과학관, 플라네타리움",
   "/sights/fushimi-inari": "후시미 이나리",
   "/sights/grand-front": "우메다 쇼핑",
   "/sights/lucua": "우메다 쇼핑, 쇼핑몰",
@@ -49,14 +49,19 @@ export const PLACE_KEYWORDS: Record<string, string> = {
   "/sights/shitennoji": "절, 사찰",
   "/sights/history-museum": "박물관",
   "/sights/nakanoshima-art-museum": "미술관, 전시회",
+  "/sights/daisen-park": "고분, 닌토쿠 천황릉",
+  "/sights/arima-onsen": "당일치기 온천, 근교 온천",
+  "/sights/nakanoshima-park": "러닝 코스, 조깅 코스, 강변 산책",
+  "/sights/osaka-station": "무료 전망대",
+  "/sights/itami-airport": "이타미 공항 버스",
 
   "/festivals/tenjin": "불꽃놀이, 불꽃 축제, 하나비, 花火",
-  "/festivals/castle-cherry": "벚꽃, 벚꽃놀이, 벚꽃 개화, 꽃구경, 사쿠라, 花見",
+  "/festivals/castle-cherry": "벚꽃, 벚꽃놀이, 벚꽃 개화, 꽃구경, 사쿠라, 花見, 꽃놀이, 하나미",
   "/festivals/hatsumode": "새해, 새해 참배, 신정, 1월 1일",
   "/festivals/midosuji-lights": "크리스마스, 겨울 조명",
   "/festivals/joya-no-kane": "연말, 카운트다운",
   "/festivals/shitennoji-market": "플리마켓, 골동품",
   "/festivals/minoh-leaves": "단풍, 단풍놀이",
   "/festivals/sumo": "스모",
-  "/itineraries/bay": "바다, 항구",
+  "/itineraries/bay": "바다, 항구, 베이 에어리어",
 };
