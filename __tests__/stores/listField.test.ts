@@ -196,6 +196,32 @@ test.each([
   expect(await loadNotes()).toEqual([SECOND]);
 });
 
+test("the items outlive a lost key list", async () => {
+  const [, listKey] = /items:\d+:(.+)/.exec(await AsyncStorage.getItem(KEY));
+  await AsyncStorage.removeItem(listKey);
+  await appendNote(await loadStore(), EDITED);
+  expect(await loadNotes()).toEqual([FIRST, SECOND, EDITED]);
+});
+
+test("a damaged large field resets no other field", async () => {
+  const definition = {
+    schema: z.object({
+      first: z.array(z.number()),
+      second: z.array(z.number()),
+      cursor: z.number(),
+    }),
+    initial: { first: [], second: [], cursor: 0 },
+    listField: undefined,
+    largeFields: ["first", "second"],
+  };
+  await AsyncStorage.clear();
+  const store = await loadStore(definition);
+  store.setState({ first: [1], second: [2], cursor: 3 });
+  await store.saved();
+  await AsyncStorage.setItem((await getItemKeys())[0], "[1");
+  expect((await loadStore(definition)).getState()).toEqual({ first: [], second: [2], cursor: 3 });
+});
+
 test("a lost item is reported at one start only", async () => {
   await AsyncStorage.removeItem((await getItemKeys())[0]);
   await loadStore();

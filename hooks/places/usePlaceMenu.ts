@@ -1,6 +1,6 @@
 import { useRouter } from "expo-router";
 
-import { deletePlace, type Place } from "@/contract/places";
+import { deletePlace, listNearestPlaces, type Place } from "@/contract/places";
 import { removeItem } from "@/services/api/cacheUpdates";
 import { PLACE_LIST_QUERIES } from "@/services/api/queryGroups";
 import { confirm, createOwnerChoices, type MenuChoices } from "@/stores/ui/dialogs";
@@ -17,6 +17,8 @@ export function usePlaceMenu(onDeleted?: () => void): (place: Place) => MenuChoi
   const isModerator = useIsModerator();
   const deleteMutation = useApiMutation(deletePlace, {
     update: (_reply, { params }) => removeItem(PLACE_LIST_QUERIES, params.id),
+    // `removeItem` does not reach Nearby's `deferredItems`.
+    refreshes: [listNearestPlaces],
     onSuccess: () => showToast("장소를 삭제했어요"),
   });
 

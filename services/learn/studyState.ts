@@ -45,7 +45,7 @@ const storedStateSchema = z.object({
   /** The server's progress at `revision`. */
   confirmed: storedProgressSchema,
   revision: z.number(),
-  /** False until a full pull has replaced the `confirmed` of version 1.0.0. */
+  /** False until a full pull has replaced a damaged `confirmed`, or that of version 1.0.0. */
   hasAnswerTimes: z.boolean().default(false),
   /** In epoch milliseconds. A recovery ranks only later answers. */
   lastGuestAnswerTime: z.number().default(0),

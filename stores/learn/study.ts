@@ -15,6 +15,7 @@ export const useStudyStore = createPersistedStore({
   schema: studyStateSchema,
   initial: INITIAL_STUDY_STATE,
   largeFields: ["confirmed", "summaries"],
+  resetOnItemLoss: { hasAnswerTimes: false },
   derivedField: "progress",
 });
 

@@ -40,9 +40,10 @@ function mergeDuplicate(kept: PlacedStop, duplicate: PlacedStop, changedStops: C
   const { merged, hasConflict } = mergeFields(changedStops.get(id), duplicateStop, kept.stop);
   // Only the phone that changed the stop knows the version that both copies derive from.
   if (hasConflict && !changedStops.has(id)) return;
+  // Saved first, so that an interrupted write loses no edit of the duplicate.
+  if (hasChanges(kept.stop, merged)) saveStop(kept.planId, kept.stop, merged);
   deleteStop(duplicate.planId, id);
   if (hasConflict) addStop(duplicate.planId, { ...duplicate.stop, name: addCopySuffix(name) });
-  if (hasChanges(kept.stop, merged)) saveStop(kept.planId, kept.stop, merged);
   kept.stop = merged;
 }
 

@@ -53,6 +53,9 @@ function storeResults(
     return replacements;
   });
   saveEntries(entries);
+  // A new array is written atomically. A copy that is stored without its original would be made again.
+  if (messages.has(CONFLICT_MESSAGE))
+    usePlannerStore.setState((state) => ({ entries: [...state.entries] }));
   mergeMovedStops(
     batch.map(({ id }) => id),
     findChangedStops(localEdits),

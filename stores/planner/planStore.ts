@@ -59,7 +59,7 @@ function updateLookup(lookup: EntryLookup, entry: PlanEntry, index: number): voi
   lookup.latestRevision = Math.max(lookup.latestRevision, entry.revision);
 }
 
-/** Built once for each `entries` array, which only a load, an erasure or a recovery replaces. */
+/** Built once for each `entries` array, which only a load, an erasure, a recovery or a conflict replaces. */
 export function getEntryLookup(): EntryLookup {
   const { entries } = usePlannerStore.getState();
   let lookup = lookupCache.get(entries);

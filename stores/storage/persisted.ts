@@ -18,7 +18,7 @@ interface StoreDefinition<State> {
   migrate?: (stored: unknown, fromVersion: number) => unknown;
   /** A long array of objects. Each is stored under its own key, so a save writes only changed ones. */
   listField?: keyof NoInfer<State>;
-  /** Applied when a damaged item of `listField` is dropped, for example to pull it again. */
+  /** Applied when a damaged item is dropped, for example to pull it again. */
   resetOnItemLoss?: Partial<NoInfer<State>>;
   /** Large objects, in a store without a `listField`. Each is stored like one of its items. */
   largeFields?: (keyof NoInfer<State>)[];
@@ -98,14 +98,27 @@ export function createPersistedStore<State extends object>(
     }
   }
 
-  /** Drops the items that are missing or invalid, and resets the state only if its root is. */
+  /** Drops a missing or invalid item of a list, and gives such a large field its initial value. */
+  function repairItemTexts({ rootText, itemTexts }: StoredDocument): string[] {
+    const isValid = (texts: string[]): boolean => !!parseDocument({ rootText, itemTexts: texts });
+    if (listField) return itemTexts.filter((text) => isValid([text]));
+    let repairedTexts = getItems(initial).map((item) => JSON.stringify(item));
+    for (const [index, text] of itemTexts.entries()) {
+      const candidateTexts = [...repairedTexts];
+      candidateTexts[index] = text;
+      if (isValid(candidateTexts)) repairedTexts = candidateTexts;
+    }
+    return repairedTexts;
+  }
+
+  /** Resets the whole state only if its root is invalid. */
   function decodeState({ rootText, itemTexts }: StoredDocument): DecodedState<State> {
     const whole = parseDocument({ rootText, itemTexts });
     if (whole) {
       if (!whole.isMigrated) storage.markItemsStored(getItems(whole.state));
       return { state: whole.state, isDamaged: false };
     }
-    const validTexts = itemTexts.filter((text) => parseDocument({ rootText, itemTexts: [text] }));
+    const validTexts = repairItemTexts({ rootText, itemTexts });
     const partial = parseDocument({ rootText, itemTexts: validTexts });
     const state = partial ? { ...partial.state, ...resetOnItemLoss } : createInitialState();
     return { state, isDamaged: true };

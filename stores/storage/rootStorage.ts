@@ -1,6 +1,7 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 
-import { createChunkedStorage } from "./chunkedStorage";
+import { createChunkedStorage, getBaseKey } from "./chunkedStorage";
 
 /** The line after the root's JSON, if there are items: `items:ITEM_COUNT:LIST_KEY`. */
 const LIST_REFERENCE = /^items:(\d+):(.+)$/;
@@ -25,12 +26,19 @@ export function getAppendedItemKey(listKey: string, index: number): string {
   return `${listKey}.${index}`;
 }
 
-async function readKeyList(listKey: string, itemCount: number): Promise<string[]> {
-  const listedKeys = (await createChunkedStorage(listKey).readText())?.split("\n") ?? [];
+async function readKeyList(listKey: string, itemCount: number): Promise<string[] | null> {
+  const listedKeys = (await createChunkedStorage(listKey).readText())?.split("\n");
+  if (!listedKeys) return null;
   return Array.from(
     { length: itemCount },
     (_, index) => listedKeys[index] ?? getAppendedItemKey(listKey, index),
   );
+}
+
+/** Finds the items of the document `key` without its key list, in no particular order. */
+async function scanItemKeys(key: string): Promise<string[]> {
+  const storedKeys = await AsyncStorage.getAllKeys();
+  return [...new Set(storedKeys.filter((each) => each.startsWith(`${key}/`)).map(getBaseKey))];
 }
 
 /** Stores a document's root under `key`. Its size does not depend on the number of items. */
@@ -43,7 +51,9 @@ export function createRootStorage(key: string): RootStorage {
       const [, countText, listKey] = LIST_REFERENCE.exec(lines[0] ?? "") ?? [];
       // Up to version 1.1.0, the lines after the JSON are the item keys.
       const itemKeys = listKey ? await readKeyList(listKey, Number(countText)) : lines;
-      return { root: { text, itemCount: itemKeys.length, listKey }, itemKeys };
+      if (itemKeys) return { root: { text, itemCount: itemKeys.length, listKey }, itemKeys };
+      const scannedKeys = await scanItemKeys(key);
+      return { root: { text, itemCount: scannedKeys.length }, itemKeys: scannedKeys };
     },
 
     writeRoot({ text, itemCount, listKey }) {
