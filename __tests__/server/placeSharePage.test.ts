@@ -1,9 +1,16 @@
+import { createHours } from "@/content/places/hours";
 import { updatePlace } from "@/contract/places";
 import { createVerifiedPlace, submitPendingPlace } from "@/test-utils/places";
 import { setUpTestServer } from "@/test-utils/server";
 
 const server = setUpTestServer({ publicUrl: "https://maido.example" });
 const fetchPage = (id, caller = server.guest) => caller.inject({ url: `/share/places/${id}` });
+
+test("a listing's page shows its opening hours", async () => {
+  const opening_hours = createHours([["mon"], "10:00-19:00"]);
+  const { id } = await createVerifiedPlace(server, { opening_hours });
+  expect((await fetchPage(id)).body).toContain("월 10:00–19:00");
+});
 
 test("a listing's text is escaped in the link preview", async () => {
   const { id } = await createVerifiedPlace(server, { name: '"치과" <b>' });

@@ -1,5 +1,6 @@
 import { createHours, MON_TO_FRI } from "@/content/places/hours";
 import { PUBLIC_PLACES } from "@/content/places/publicPlaces";
+import { formatHours } from "@/contract/hoursFormat";
 import { openingHoursField } from "@/contract/openingHours";
 import {
   createHoursDraft,
@@ -7,7 +8,7 @@ import {
   insertBreak,
   toggleScheduleDay,
 } from "@/services/places/hoursDraft";
-import { formatHours, formatOpeningState } from "@/services/places/hoursFormat";
+import { formatOpeningState } from "@/services/places/openingStateFormat";
 
 const HOURS = createHours([MON_TO_FRI, "09:00-12:00", "16:00-19:00"], [["sat"], "22:00-05:00"]);
 

@@ -8,6 +8,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Segments } from "@/components/ui/Segments";
+import { DAY_LABELS, formatHours, SPECIAL_DAYS } from "@/contract/hoursFormat";
 import type { OpeningHours } from "@/contract/openingHours";
 import { useForm } from "@/hooks/ui/useForm";
 import {
@@ -19,7 +20,6 @@ import {
   type SpecialDayRule,
   toggleScheduleDay,
 } from "@/services/places/hoursDraft";
-import { DAY_LABELS, formatHours, SPECIAL_DAYS } from "@/services/places/hoursFormat";
 
 import { ScheduleFields } from "./ScheduleFields";
 

@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { GAP } from "@/constants/spacing";
+import { listHoursLines } from "@/contract/hoursFormat";
 import type { OpeningHours } from "@/contract/openingHours";
-import { listHoursLines } from "@/services/places/hoursFormat";
 
 import { OpeningLine } from "./OpeningLine";
 

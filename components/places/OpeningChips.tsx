@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 
 import { Chip } from "@/components/ui/Chip";
+import { DAY_LABELS } from "@/contract/hoursFormat";
 import { addDays, type JapanDate } from "@/contract/japanTime";
 import { getDayType, getEpochDay } from "@/contract/openingHours";
 import type { PlaceFilters } from "@/contract/places";
 import { useToday } from "@/hooks/ui/useToday";
-import { DAY_LABELS } from "@/services/places/hoursFormat";
 import { formatDay, joinDetails } from "@/services/ui/format";
 import { showMenu } from "@/stores/ui/dialogs";
 

@@ -4,7 +4,7 @@ import { AppText } from "@/components/ui/AppText";
 import type { Ink } from "@/constants/palette";
 import type { OpeningHours, OpeningState } from "@/contract/openingHours";
 import { useCurrentMinute } from "@/hooks/ui/useCurrentMinute";
-import { formatOpeningState } from "@/services/places/hoursFormat";
+import { formatOpeningState } from "@/services/places/openingStateFormat";
 
 const STATUS_INKS: Record<OpeningState["status"], Ink> = {
   open: "success",

@@ -8,6 +8,7 @@ import { Footnote } from "@/components/ui/Footnote";
 import { Inline } from "@/components/ui/Inline";
 import { TimeField } from "@/components/ui/TimeField";
 import { GAP } from "@/constants/spacing";
+import { DAY_LABELS, formatPeriods } from "@/contract/hoursFormat";
 import { MAX_PERIODS_PER_DAY } from "@/contract/openingHours";
 import {
   insertBreak,
@@ -17,7 +18,6 @@ import {
   type TimeRange,
   toPeriod,
 } from "@/services/places/hoursDraft";
-import { DAY_LABELS, formatPeriods } from "@/services/places/hoursFormat";
 
 interface ScheduleFieldsProps {
   schedule: Schedule;

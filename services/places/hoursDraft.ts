@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { formatMinutes, SPECIAL_DAYS } from "@/contract/hoursFormat";
 import {
   DAY_MINUTES,
   type OpeningHours,
@@ -7,8 +8,6 @@ import {
   type Period,
   WEEKDAYS,
 } from "@/contract/openingHours";
-
-import { formatMinutes, SPECIAL_DAYS } from "./hoursFormat";
 
 export const SCHEDULE_DAYS = [...WEEKDAYS, ...SPECIAL_DAYS] as const;
 export type ScheduleDay = (typeof SCHEDULE_DAYS)[number];

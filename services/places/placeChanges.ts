@@ -1,9 +1,9 @@
 import { getChangedFields } from "@/contract/changedFields";
 import { metresBetween, type Point } from "@/contract/geography";
+import { formatHours } from "@/contract/hoursFormat";
 import { CATEGORY_NAMES, type PlaceContent } from "@/contract/places";
 import { joinDetails } from "@/services/ui/format";
 
-import { formatHours } from "./hoursFormat";
 import { formatDepartments, formatDistance, formatPrice } from "./placeFormat";
 
 interface PlaceChange {

@@ -1,3 +1,4 @@
+import { createHours } from "@/content/places/hours";
 import { markNoticesRead } from "@/contract/notices";
 import { getPlace, updatePlace } from "@/contract/places";
 import { createTarget, fetchQueueItem, submitReport } from "@/test-utils/moderation";
@@ -33,6 +34,13 @@ describe("corrections", () => {
       await submitReport(await server.newMember(), correction);
     await submitReport(await server.newMember(), { ...correction, target_type: "place" });
     expect(await server.guest.call(getPlace, { params })).toMatchObject({ status: "verified" });
+  });
+
+  test("show the place's opening hours", async () => {
+    const opening_hours = createHours([["mon"], "10:00-19:00"]);
+    await moderator.call(updatePlace, { params, body: { opening_hours } });
+    await submitReport(await server.newMember(), correction);
+    expect((await fetchQueueItem(moderator, correction)).body).toContain("월 10:00–19:00");
   });
 
   test("of one member all reach the queue", async () => {

@@ -3,6 +3,7 @@ import { z } from "zod";
 
 import { findPublicPlace, PUBLIC_PLACE_KIND_LABELS } from "@/content/places/publicPlaces";
 import { idField } from "@/contract/fields";
+import { formatHours } from "@/contract/hoursFormat";
 import { CATEGORY_NAMES } from "@/contract/places";
 import type { Context } from "@/server/context";
 import { registerSharePage } from "@/server/services/pages/sharePages";
@@ -37,7 +38,10 @@ export function registerPlaceSharePage(context: Context): void {
       const [place] = idField.safeParse(id).success ? await selectListing.execute({ id }) : [];
       if (!place) return undefined;
       const { name, name_ja, category, address, phone, korean_spoken } = place;
-      const lines = `${place.hours_text}\n${place.description}`.split("\n").filter(Boolean);
+      const hours = place.opening_hours ? formatHours(place.opening_hours) : "";
+      const lines = `${hours}\n${place.hours_text}\n${place.description}`
+        .split("\n")
+        .filter(Boolean);
       return {
         title: name,
         description: `${CATEGORY_NAMES[category]}${korean_spoken ? " · 한국어가 통해요" : ""}`,

@@ -1,13 +1,4 @@
-import { daysBetween, inJapan, type Instant, japanDate, WEEKDAY_NAMES } from "@/contract/japanTime";
-import {
-  DAY_MINUTES,
-  getOpeningState,
-  type OpeningHours,
-  type OpeningState,
-  type Period,
-  WEEKDAYS,
-} from "@/contract/openingHours";
-import { formatDate } from "@/services/ui/format";
+import { DAY_MINUTES, type OpeningHours, type Period, WEEKDAYS } from "./openingHours";
 
 export const SPECIAL_DAYS = ["holiday", "year_end"] as const;
 
@@ -16,12 +7,6 @@ export const DAY_LABELS = {
   mon: "월", tue: "화", wed: "수", thu: "목", fri: "금", sat: "토", sun: "일",
   holiday: "공휴일", year_end: "연말연시",
 };
-
-interface OpeningText {
-  status: OpeningState["status"];
-  label: string;
-  detail?: string;
-}
 
 /** Formats minutes from midnight as HH:mm. A value on the next day wraps around. */
 export function formatMinutes(minutes: number): string {
@@ -38,31 +23,6 @@ export function formatPeriods(periods: OpeningHours["holiday"]): string {
   if (periods === null) return "확인 필요";
   if (periods === "regular") return "평소와 같아요";
   return periods.map(formatPeriod).join(", ") || "휴무";
-}
-
-/** "10:00" today, then "내일 10:00", "일요일 10:00" and, from a week ahead, "1월 17일 10:00". */
-function formatUpcomingTime(instant: Date, now: Instant): string {
-  const dayCount = daysBetween(japanDate(now), japanDate(instant));
-  const time = inJapan(instant).format("HH:mm");
-  if (dayCount === 0) return time;
-  if (dayCount === 1) return `내일 ${time}`;
-  if (dayCount < WEEKDAYS.length) return `${WEEKDAY_NAMES[inJapan(instant).day()]}요일 ${time}`;
-  return `${formatDate(japanDate(instant), now)} ${time}`;
-}
-
-/** Words the state of `hours` at `now`, in Japan time. */
-export function formatOpeningState(hours: OpeningHours | null, now: Instant): OpeningText {
-  const state = getOpeningState(hours, now);
-  const { status } = state;
-  if (status === "unknown") return { status, label: "영업시간 확인 필요" };
-  if (status === "closed") {
-    const detail = state.opensAt ? `${formatUpcomingTime(state.opensAt, now)}에 열어요` : undefined;
-    return { status, label: "닫힘", detail };
-  }
-  const label = status === "open" ? "영업 중" : "곧 마감";
-  if (!state.closesAt) return { status, label, detail: "24시간" };
-  const closingTime = formatUpcomingTime(state.closesAt, now).replace("내일 00:00", "24:00");
-  return { status, label, detail: `${closingTime}까지` };
 }
 
 function formatDayRange(labels: string[]): string {
