@@ -5,6 +5,7 @@ import { DeadlineRow } from "@/components/checklists/DeadlineRow";
 import { ReminderSwitchRow } from "@/components/checklists/ReminderSwitchRow";
 import { ResidenceCardSection } from "@/components/checklists/ResidenceCardSection";
 import { ReminderPermissionBanner } from "@/components/notices/ReminderPermissionBanner";
+import { TickFirstSyncBanner } from "@/components/sync/FirstSyncBanner";
 import { Inline } from "@/components/ui/Inline";
 import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
@@ -36,6 +37,7 @@ export default function DeadlinesScreen(): ReactNode {
   return (
     <Screen title={SHORTCUTS.deadlines.title}>
       <ScrollBody>
+        <TickFirstSyncBanner />
         {(isStepReminderOn || (isCardReminderOn && cardDeadline)) && <ReminderPermissionBanner />}
         <Section title="법으로 정한 기한">
           <RowGroup>

@@ -4,8 +4,8 @@ import type { ReactNode } from "react";
 import { PlayAllButton } from "@/components/learn/PlayAllButton";
 import { ReadingScreen } from "@/components/learn/ReadingScreen";
 import { UtteranceRow } from "@/components/learn/UtteranceRow";
+import { SyncedEmptyState } from "@/components/sync/SyncedEmptyState";
 import { GroupedList } from "@/components/ui/GroupedList";
-import { EmptyState } from "@/components/ui/States";
 import { useStarredSentences } from "@/hooks/learn/useStarredSentences";
 
 export default function StarredSentencesScreen(): ReactNode {
@@ -17,7 +17,7 @@ export default function StarredSentencesScreen(): ReactNode {
         renderRow={(sentence) => <UtteranceRow utterance={sentence} />}
         header={sentences.length > 1 && <PlayAllButton sentences={sentences} />}
         empty={
-          <EmptyState
+          <SyncedEmptyState
             icon="starOutline"
             title="별표를 단 문장이 없어요"
             message="문장 아래의 별을 누르면 여기에 모여요"

@@ -6,6 +6,7 @@ import { expect, test } from "./support/fixtures";
 import { addStop, createPlan } from "./support/planner";
 
 const SYNCED_NOTE = "계정에 저장했어요.";
+const UNREACHABLE_WARNING = /^계정에 연결하지 못했어요/;
 
 test("a guest's plan reaches a second phone after sign-in", async ({ openApp, server }) => {
   const member = await server.newMember({ nickname: "난바주민" });
@@ -84,3 +85,17 @@ test("sign-out warns before it erases an unsynced plan", async ({ openApp, serve
   await phone.tap(/^내 일정/);
   await expect(phone.text("아직 일정이 없어요")).toBeVisible();
 });
+
+for (const path of ["/learn", "/learn/history", "/checklists"]) {
+  test(`${path} warns a member whose first sync fails, until it reconnects`, async ({
+    openApp,
+    server,
+  }) => {
+    const phone = await openApp(path, { as: await server.newMember(), offline: true });
+    await expect(phone.text(UNREACHABLE_WARNING)).toBeVisible();
+
+    await phone.goOnline();
+
+    await expect(phone.text(UNREACHABLE_WARNING)).toBeHidden();
+  });
+}

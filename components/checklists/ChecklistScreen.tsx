@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { SyncNote } from "@/components/planner/SyncNote";
+import { TickFirstSyncBanner } from "@/components/sync/FirstSyncBanner";
 import { AppText } from "@/components/ui/AppText";
 import { Banner } from "@/components/ui/Banner";
 import { IconButton } from "@/components/ui/IconButton";
@@ -82,6 +83,7 @@ export function ChecklistScreen({ title, checklist, header }: ChecklistScreenPro
     <Screen title={title} actions={checklist !== CHECKLISTS.traveler && DEADLINES_BUTTON}>
       <ScrollBody>
         {header}
+        <TickFirstSyncBanner />
         <ProgressCard checklist={checklist} />
         {countsFrom && <BaseDateHint kind={countsFrom} />}
         {stages.map((stage) => (

@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
+import { StudyFirstSyncBanner } from "@/components/sync/FirstSyncBanner";
 import { Button } from "@/components/ui/Button";
 import { Footnote } from "@/components/ui/Footnote";
 import { Row } from "@/components/ui/Row";
@@ -26,6 +27,7 @@ export function StudyHistoryScreen(): ReactNode {
   return (
     <Screen title="학습 기록">
       <ScrollBody>
+        <StudyFirstSyncBanner />
         <StudyCalendar days={days} />
         <RowGroup>
           <Row title="푼 문제" value={`${formatNumber(questionCount)}문제`} />

@@ -5,6 +5,7 @@ import { EmptyErrorNote } from "@/components/learn/EmptyErrorNote";
 import { QuizModeButtons } from "@/components/learn/QuizModeButtons";
 import { ReadingScreen } from "@/components/learn/ReadingScreen";
 import { WordRow } from "@/components/learn/WordRow";
+import { StudyFirstSyncBanner } from "@/components/sync/FirstSyncBanner";
 import { Badge } from "@/components/ui/Badge";
 import { Footnote } from "@/components/ui/Footnote";
 import { GroupedList } from "@/components/ui/GroupedList";
@@ -39,7 +40,12 @@ export default function ErrorNoteScreen(): ReactNode {
       <GroupedList
         items={missedWords}
         renderRow={renderMissedWord}
-        header={hasWords && <Footnote>두 번 연속으로 맞히면 노트에서 빠져요</Footnote>}
+        header={
+          <>
+            <StudyFirstSyncBanner />
+            {hasWords && <Footnote>두 번 연속으로 맞히면 노트에서 빠져요</Footnote>}
+          </>
+        }
         empty={<EmptyErrorNote onStartQuiz={() => router.navigate("/quiz")} />}
       />
     </ReadingScreen>

@@ -7,6 +7,7 @@ import { QuizModeCard } from "@/components/learn/QuizModeCard";
 import { ReviewCard } from "@/components/learn/ReviewCard";
 import { StreakCard } from "@/components/learn/StreakCard";
 import { LinkRow } from "@/components/navigation/LinkRow";
+import { StudyFirstSyncBanner } from "@/components/sync/FirstSyncBanner";
 import { IconButton } from "@/components/ui/IconButton";
 import { Inline } from "@/components/ui/Inline";
 import { RowGroup } from "@/components/ui/RowGroup";
@@ -42,6 +43,7 @@ export default function LearnTab(): ReactNode {
   return (
     <TabScreen title="학습" actions={HEADER_ACTIONS}>
       <ScrollBody refreshControl={<RefreshControl {...refreshProps} />}>
+        <StudyFirstSyncBanner />
         <StreakCard />
         <ReviewCard />
         <RowGroup>
