@@ -1,6 +1,6 @@
 import { attendMeetup, leaveMeetup } from "@/contract/meetups";
 import { updatePost } from "@/contract/posts";
-import { submitMeetup } from "@/test-utils/community";
+import { fetchPost, submitMeetup } from "@/test-utils/community";
 
 import { expect, test } from "./support/fixtures";
 
@@ -66,4 +66,17 @@ test.describe("a meetup in a plan that moves from 19:00 to 20:00", () => {
     await phone.tap("저장");
     await expect(phone.button(/^1 저녁 모임 19:00/)).toBeVisible();
   });
+});
+
+test("the host backs out of cancelling a meetup with 그대로 두기", async ({ openApp, server }) => {
+  const host = await server.newMember();
+  const meetup = await submitMeetup(host);
+  const phone = await openApp(`/post/${meetup.id}`, { as: host });
+  await phone.tap("글 메뉴");
+  await phone.tap("모임 취소");
+
+  await phone.confirm("그대로 두기");
+
+  await expect(phone.page.getByRole("alertdialog")).toBeHidden();
+  expect((await fetchPost(host, meetup)).closed).toBe(false);
 });

@@ -25,6 +25,7 @@ export function PlaceEditCard({ place, edit }: { place: Place; edit: PlaceEdit }
       title: "수정을 취소할까요?",
       message: "고친 내용은 지워지고, 지금 공개된 내용이 그대로 남아요.",
       label: "수정 취소",
+      cancelLabel: "그대로 두기",
       destructive: true,
     });
     const body = getRevertingChanges(place, edit.changes);

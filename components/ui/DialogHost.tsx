@@ -15,13 +15,20 @@ function closeThen(action?: () => void): () => void {
   };
 }
 
-function QuestionAlert({ title, message, choices, onCancel }: Question): ReactNode {
+function QuestionAlert({
+  title,
+  message,
+  choices,
+  cancelLabel = "취소",
+  onCancel,
+}: Question): ReactNode {
   const { Alert } = useDevice().controls;
   return (
     <Alert
       title={title}
       message={message}
       choices={choices.map((choice) => ({ ...choice, onPress: closeThen(choice.onPress) }))}
+      cancelLabel={cancelLabel}
       onCancel={closeThen(onCancel)}
     />
   );

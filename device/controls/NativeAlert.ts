@@ -8,11 +8,11 @@ function createAlertButton({ label, destructive, onPress }: Choice): AlertButton
 }
 
 /** Shows the system alert on mount. Only the user can dismiss it. */
-export function NativeAlert({ title, message, choices, onCancel }: AlertProps): null {
+export function NativeAlert({ title, message, choices, cancelLabel, onCancel }: AlertProps): null {
   const showAlert = useEffectEvent(() => {
     // Android assigns roles by position: the last button is the positive one.
     const buttons: AlertButton[] = [
-      { text: "취소", style: "cancel", onPress: onCancel },
+      { text: cancelLabel, style: "cancel", onPress: onCancel },
       ...choices.map(createAlertButton),
     ];
     // eslint-disable-next-line no-restricted-properties -- This is the adapter behind `confirm`.

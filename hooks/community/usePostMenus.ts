@@ -47,6 +47,7 @@ export function usePostMenus(
       title: "모임을 취소할까요?",
       message: "참석자에게 바로 알려요. 취소한 모임은 다시 열 수 없어요.",
       label: "모임 취소하기",
+      cancelLabel: "그대로 두기",
       destructive: true,
     });
     if (isConfirmed) cancelMutation.mutate({ params: { id: postId }, body: { closed: true } });

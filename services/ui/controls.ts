@@ -18,6 +18,7 @@ export interface AlertProps {
   message?: string;
   /** The alert adds a cancel button to these. */
   choices: Choice[];
+  cancelLabel: string;
   onCancel(): void;
 }
 

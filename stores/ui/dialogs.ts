@@ -10,6 +10,8 @@ export interface Question {
   message?: string;
   /** Cancel is added to these, and an Android alert holds three buttons. */
   choices: [Choice] | [Choice, Choice];
+  /** Replaces "취소", which is ambiguous beside a choice that cancels something. */
+  cancelLabel?: string;
   onCancel?(): void;
 }
 
@@ -44,11 +46,13 @@ export function ask(question: Question): void {
 export function confirm({
   title,
   message,
+  cancelLabel,
   ...choice
-}: Pick<Question, "title" | "message"> & Omit<Choice, "onPress">): Promise<boolean> {
+}: Pick<Question, "title" | "message" | "cancelLabel"> &
+  Omit<Choice, "onPress">): Promise<boolean> {
   return new Promise((resolve) => {
     const choices: [Choice] = [{ ...choice, onPress: () => resolve(true) }];
-    ask({ title, message, choices, onCancel: () => resolve(false) });
+    ask({ title, message, choices, cancelLabel, onCancel: () => resolve(false) });
   });
 }
 

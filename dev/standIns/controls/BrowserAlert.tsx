@@ -8,7 +8,13 @@ import { Surface } from "@/components/ui/Surface";
 import { GAP } from "@/constants/spacing";
 import type { AlertProps } from "@/services/ui/controls";
 
-export function BrowserAlert({ title, message, choices, onCancel }: AlertProps): ReactNode {
+export function BrowserAlert({
+  title,
+  message,
+  choices,
+  cancelLabel,
+  onCancel,
+}: AlertProps): ReactNode {
   return (
     <Overlay style={styles.window} onClose={onCancel}>
       <Surface role="alertdialog" aria-label={title} style={styles.dialog}>
@@ -33,7 +39,7 @@ export function BrowserAlert({ title, message, choices, onCancel }: AlertProps):
               onPress={onPress}
             />
           ))}
-          <Button kind="neutral" label="취소" onPress={onCancel} />
+          <Button kind="neutral" label={cancelLabel} onPress={onCancel} />
         </ScrollView>
       </Surface>
     </Overlay>
