@@ -20,6 +20,7 @@ test("an outdated app asks for an update online, and keeps emergency and local d
   await phone.goOnline();
   await expect(phone.text("업데이트가 필요해요")).toBeVisible();
   await expect(phone.button("업데이트")).toBeVisible();
+  await expect(phone.button("글쓰기")).toBeHidden();
 
   await phone.page.goto("/help/hospitals");
   await expect(phone.button(/공공 정보/).first()).toBeVisible();

@@ -9,6 +9,7 @@ import { Segments } from "@/components/ui/Segments";
 import { TabScreen } from "@/components/ui/TabScreen";
 import { BOARD_LABELS } from "@/constants/boards";
 import { type Board, boardField } from "@/contract/posts";
+import { useIsUpdateRequired } from "@/hooks/api/useAppUpdate";
 import { useSearchLink } from "@/hooks/search/useSearchLink";
 import { useSearchText } from "@/hooks/search/useSearchText";
 
@@ -22,6 +23,7 @@ const HEADER_ACTIONS = (
 export default function CommunityTab(): ReactNode {
   const { setParams } = useNavigation<{ setParams(params: { board: Board }): void }>();
   const board = boardField.catch("qa").parse(useLocalSearchParams().board);
+  const isUpdateRequired = useIsUpdateRequired();
   const { field, query } = useSearchText();
   useSearchLink(field.onChangeText);
 
@@ -43,11 +45,13 @@ export default function CommunityTab(): ReactNode {
           />
         }
       />
-      <FloatingButton
-        icon="edit"
-        label="글쓰기"
-        onPress={() => router.navigate({ pathname: "/compose", params: { board } })}
-      />
+      {!isUpdateRequired && (
+        <FloatingButton
+          icon="edit"
+          label="글쓰기"
+          onPress={() => router.navigate({ pathname: "/compose", params: { board } })}
+        />
+      )}
     </TabScreen>
   );
 }
