@@ -75,7 +75,6 @@ export function CodeStep({
             : `${email} 주소로 ${code_digits}자리 코드를 보냈어요.`
         }
       />
-      {members_only && <Banner tone="warning" message={MEMBERS_ONLY_MESSAGE} />}
       <FormField
         form={form}
         name="code"
@@ -87,6 +86,7 @@ export function CodeStep({
         onSubmitEditing={form.submitForm}
       />
       <SubmitButton form={form} label="확인" />
+      {members_only && <Banner tone="warning" message={MEMBERS_ONLY_MESSAGE} />}
       <Inline wrap gap={GAP.xl} style={{ justifyContent: "center" }}>
         <Button
           kind="plain"

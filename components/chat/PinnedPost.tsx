@@ -39,7 +39,11 @@ export function PinnedPost({ chat }: { chat: Chat }): ReactNode {
           size={44}
         />
         <View style={styles.texts}>
-          <AppText variant="label" ink={isMissing ? "muted" : "text"} numberOfLines={1}>
+          <AppText
+            variant="label"
+            ink={isMissing ? "muted" : "text"}
+            numberOfLines={isMissing ? 2 : 1}
+          >
             {isMissing ? MISSING_POST_TEXT : (post?.title ?? chat.post_title)}
           </AppText>
           {post && (
