@@ -1,5 +1,13 @@
-import type { PropsWithChildren, ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  use,
+  useEffect,
+  useRef,
+  useState,
+} from "react";
+import { type LayoutChangeEvent, ScrollView, StyleSheet } from "react-native";
 
 import type { IconName } from "@/constants/icons";
 import { GAP, RADIUS, TOUCH_TARGET } from "@/constants/spacing";
@@ -11,6 +19,9 @@ import { Icon } from "./Icon";
 import { Inline } from "./Inline";
 import { Touchable } from "./Touchable";
 
+/** Tells the enclosing `ChipBar` the x coordinate of the selected chip's center. */
+const SelectedCenterContext = createContext<((centerX: number) => void) | null>(null);
+
 interface ChipProps extends Action {
   /** Left out, the chip is a plain button. */
   selected?: boolean;
@@ -21,11 +32,24 @@ interface ChipProps extends Action {
 export function Chip({ label, onPress, selected, icon, japanese }: ChipProps): ReactNode {
   const backgroundColor = usePalette()[selected ? "tintSoft" : "card"];
   const ink = selected ? "tint" : "text";
+  const setSelectedCenterX = use(SelectedCenterContext);
+  const centerX = useRef(0);
+
+  useEffect(() => {
+    if (selected) setSelectedCenterX?.(centerX.current);
+  }, [selected, setSelectedCenterX]);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    centerX.current = layout.x + layout.width / 2;
+    if (selected) setSelectedCenterX?.(centerX.current);
+  }
+
   return (
     <Touchable
       role={selected === undefined ? "button" : "checkbox"}
       aria-checked={selected}
       onPress={onPress}
+      onLayout={setSelectedCenterX ? handleLayout : undefined}
       style={styles.target}
     >
       <Inline gap={GAP.xs} style={[styles.capsule, { backgroundColor }]}>
@@ -38,17 +62,27 @@ export function Chip({ label, onPress, selected, icon, japanese }: ChipProps): R
   );
 }
 
-/** One line of chips that scrolls out to the edges of the screen. */
+/** One line of chips that scrolls out to the edges of the screen, and centers the selected chip. */
 export function ChipBar({ children }: PropsWithChildren): ReactNode {
+  const scrollView = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(0);
+  const [selectedCenterX, setSelectedCenterX] = useState(0);
+
+  useEffect(() => {
+    if (width > 0) scrollView.current?.scrollTo({ x: Math.max(0, selectedCenterX - width / 2) });
+  }, [selectedCenterX, width]);
+
   return (
     <ScrollView
+      ref={scrollView}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={styles.bar}
       contentContainerStyle={styles.chips}
     >
-      {children}
+      <SelectedCenterContext value={setSelectedCenterX}>{children}</SelectedCenterContext>
     </ScrollView>
   );
 }

@@ -17,12 +17,12 @@ interface SectionProps extends PropsWithChildren {
 export function Section({ title, note, action, children }: SectionProps): ReactNode {
   return (
     <View>
-      <Inline spread style={styles.head}>
+      <Inline spread wrap={!!note} style={styles.head}>
         <AppText variant="heading" role="heading" style={styles.title}>
           {title}
         </AppText>
         {!!note && (
-          <AppText variant="caption" ink="muted" style={styles.shrink}>
+          <AppText variant="caption" ink="muted" style={styles.note}>
             {note}
           </AppText>
         )}
@@ -34,8 +34,8 @@ export function Section({ title, note, action, children }: SectionProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  head: { minHeight: TOUCH_TARGET, paddingHorizontal: GAP.xs },
+  head: { alignContent: "center", minHeight: TOUCH_TARGET, paddingHorizontal: GAP.xs },
   title: { flexShrink: 1, paddingVertical: GAP.sm },
-  shrink: { flexShrink: 1 },
+  note: { flexShrink: 1, paddingVertical: GAP.xs },
   cards: { gap: GAP.md },
 });
