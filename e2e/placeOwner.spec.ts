@@ -134,6 +134,14 @@ test("My places shows why a place was rejected", async ({ openApp, server }) => 
   await expect(phone.button(/반려됨.*주소가 달라요/)).toBeVisible();
 });
 
+test("a rejected place's banner opens its form", async ({ openApp, server }) => {
+  const place = await submitPendingPlace(owner);
+  await submitPlaceStatus(server, place.id, { status: "rejected", reason: "주소가 달라요" });
+  const phone = await openApp(`/place/${place.id}`, { as: owner });
+  await phone.tap("수정하기");
+  await expect(phone.field("이름")).toHaveValue(place.name);
+});
+
 test("the owner deletes a place after a confirmation", async ({ openApp }) => {
   await submitPendingPlace(owner);
   const phone = await openApp("/my/places", { as: owner });

@@ -1,3 +1,4 @@
+import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
@@ -14,6 +15,7 @@ import { PLACE_STATUS_BADGES } from "@/constants/places";
 import { SHORTCUTS } from "@/constants/shortcuts";
 import { japanDate } from "@/contract/japanTime";
 import type { Place } from "@/contract/places";
+import { useAccount } from "@/hooks/account/useAccount";
 import { formatDate } from "@/services/ui/format";
 import { formatStatusMessage } from "@/services/places/placeFormat";
 import { createListingEntry } from "@/services/places/placeEntry";
@@ -26,8 +28,15 @@ import { PlaceInfo } from "./PlaceInfo";
 import { PlaceOffers } from "./PlaceOffers";
 
 export function PlaceDetail({ place }: { place: Place }): ReactNode {
+  const router = useRouter();
+  const isOwner = useAccount()?.id === place.owner_id;
   const entry = createListingEntry(place);
   const { phone, verified_at } = place;
+  const canResubmit = isOwner && (place.status === "rejected" || place.status === "hidden");
+
+  function openEditor(): void {
+    router.navigate({ pathname: "/register-place", params: { id: place.id } });
+  }
 
   return (
     <>
@@ -43,6 +52,7 @@ export function PlaceDetail({ place }: { place: Place }): ReactNode {
         <Banner
           tone={PLACE_STATUS_BADGES[place.status].tone}
           message={formatStatusMessage(place)}
+          action={canResubmit ? { label: "수정하기", onPress: openEditor } : undefined}
         />
         <ContactButtons entry={entry} phone={phone} />
         <PhotoStrip urls={place.photo_urls} />

@@ -46,7 +46,7 @@ export function formatDistance(metres: number): string {
 const STATUS_MESSAGES = {
   pending: "운영진이 확인하고 있어요. 확인이 끝나면 공개돼요",
   rejected: "등록이 반려됐어요. 고쳐서 저장하면 다시 확인해요",
-  hidden: "숨겨져서 다른 사람에게 보이지 않아요",
+  hidden: "숨겨져서 다른 사람에게 보이지 않아요. 고쳐서 저장하면 다시 확인해요",
 };
 
 /** Explains why a place is not public, with its `status_reason`. Undefined for a verified place. */
