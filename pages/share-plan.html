@@ -36,7 +36,10 @@
   <strong>{{total}}</strong>
   {{#transfers}}
   <div class="plan-row">
-    <div>{{from_name}} → {{to_name}}</div>
+    <div>
+      {{from_name}} → {{to_name}}
+      <p class="note">정산할 돈</p>
+    </div>
     <strong>{{money}}</strong>
   </div>
   {{/transfers}} {{#expenses}}

@@ -25,6 +25,7 @@ export function SharedCostsSection({
             <Row
               key={index}
               title={`${from_name} → ${to_name}`}
+              detail="정산할 돈"
               value={formatMoney(amount, currency)}
             />
           ))}
