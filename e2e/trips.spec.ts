@@ -107,6 +107,15 @@ test("a day plan joins the trip day that has its date", async ({ openApp }) => {
   await expect(phone.button(/^1일차.*도톤보리/)).toBeVisible();
 });
 
+test("the last day of a long trip opens with its chip in view", async ({ openApp }) => {
+  const phone = await openApp("/planner", { offline: true, time: NOW });
+  await phone.tap("새 여행");
+  await phone.pickDate("오는 날", "2027-03-10");
+  await phone.tap("저장");
+  await phone.tap(/^10일차/);
+  await expect(phone.role("checkbox", "10일차")).toBeInViewport();
+});
+
 test("a member's planner is not called empty while the server is unreachable", async ({
   openApp,
   server,
@@ -119,4 +128,17 @@ test("a member's planner is not called empty while the server is unreachable", a
   await phone.goOnline();
 
   await expect(phone.button(/^둘이서 오사카.*3박 4일/)).toBeVisible();
+});
+
+test("the planner says that a refused plan is only on the phone", async ({ openApp, server }) => {
+  const phone = await openApp("/planner", { as: await server.newMember() });
+  await phone.page.route("**/plans/changes", (route) => {
+    const [{ id }] = route.request().postDataJSON().changes;
+    return route.fulfill({
+      json: { results: { [id]: { outcome: "refused", reason: "too_many" } } },
+    });
+  });
+  await createPlan(phone, "하루");
+  await phone.tap("뒤로");
+  await expect(phone.text(/계정에 저장하지 못해서 이 휴대폰에만 있어요/)).toBeVisible();
 });

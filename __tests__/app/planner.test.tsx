@@ -5,10 +5,11 @@ import { randomUUID } from "node:crypto";
 
 import { STATIONS_BY_ID } from "@/content/places/stations";
 import { findSight } from "@/content/sights/sights";
+import { getDayPlanId } from "@/contract/trips";
 import { setTick } from "@/stores/checklists/checklists";
 import { saveTraveler } from "@/stores/expenses/expenses";
 import { createPlan, deletePlan, editPlan, findPlan } from "@/stores/planner/planner";
-import { usePlannerStore } from "@/stores/planner/planStore";
+import { findEntry, saveEntries, usePlannerStore } from "@/stores/planner/planStore";
 import { loadStores } from "@/stores/registry";
 import { getRecords } from "@/stores/sync/records";
 import { createTrip, deleteTrip, editTrip } from "@/stores/trips/trips";
@@ -79,6 +80,27 @@ test("a hotel that is named like a station gets its pin", async () => {
   await screen.findByLabelText("숙소 길찾기");
   const { lat, lng } = STATIONS_BY_ID.namba;
   expect(getRecords("trips").get(tripId).hotel).toEqual({ name: "난바역", lat, lng });
+});
+
+describe("a trip whose second day the server has refused", () => {
+  let trip;
+
+  beforeEach(() => {
+    trip = createTrip(TRIP, [[{ name: "난바" }], [{ name: "우메다" }]]);
+    saveEntries([{ ...findEntry(getDayPlanId(trip.id, 1)), refusal: "too_many" }]);
+  });
+
+  test("has a badge in the planner", async () => {
+    renderApp("/planner");
+    expect(await screen.findByText("계정에 저장 안 됨")).toBeOnTheScreen();
+  });
+
+  test("has a badge on that day only", async () => {
+    renderApp(`/trip/${trip.id}`);
+    expect(await screen.findByRole("button", { name: /계정에 저장 안 됨/ })).toHaveTextContent(
+      /2일차/,
+    );
+  });
 });
 
 describe("a plan that was deleted while its form was open", () => {

@@ -24,21 +24,35 @@ import { type RecordState, selectEntries, useRecordStore } from "@/stores/sync/r
 import { PlanRow } from "./PlanRow";
 import { SyncNote } from "./SyncNote";
 
+const TRIP_COLLECTIONS = ["trips", "travelers", "expenses"];
+
 /** A trip that is under way sorts as today. */
 function getSortDate(trip: SavedTrip, today: JapanDate): JapanDate {
   return trip.start_date <= today && today <= getEndDate(trip) ? today : trip.start_date;
 }
 
 function areTripsSynced(state: RecordState): boolean {
-  return ["trips", "travelers", "expenses"].every((collection) =>
+  return TRIP_COLLECTIONS.every((collection) =>
     selectEntries(state, collection).every(({ pending }) => !pending),
   );
+}
+
+function hasRefusedTripRecord(state: RecordState): boolean {
+  return TRIP_COLLECTIONS.some((collection) =>
+    selectEntries(state, collection).some(({ pending }) => pending?.refusal),
+  );
+}
+
+function hasRefusedPlan(): boolean {
+  return [...getEntryLookup().pendingEntries.values()].some(({ refusal }) => refusal);
 }
 
 function PlannerSyncNote(): ReactNode {
   const arePlansSynced = usePlannerStore(() => getEntryLookup().pendingEntries.size === 0);
   const isSynced = useRecordStore(areTripsSynced) && arePlansSynced;
-  return <SyncNote isSynced={isSynced} />;
+  const isPlanRefused = usePlannerStore(hasRefusedPlan);
+  const hasRefusal = useRecordStore(hasRefusedTripRecord) || isPlanRefused;
+  return <SyncNote isSynced={isSynced} hasRefusal={hasRefusal} />;
 }
 
 /** The trips and the plans outside them, upcoming ones first. */

@@ -7,6 +7,7 @@ import type { SavedPlan } from "@/hooks/planner/usePlans";
 import { formatPlanSummary } from "@/services/planner/plans";
 
 import { DateTile } from "./DateTile";
+import { RefusalBadge } from "./RefusalBadge";
 
 interface PlanRowProps {
   plan: SavedPlan;
@@ -25,7 +26,7 @@ export function PlanRow({ plan, today, onPress }: PlanRowProps): ReactNode {
         <>
           {plan.date === today && <Badge label="오늘" />}
           {isPast && <Badge label="지난 일정" tone="muted" />}
-          {plan.refusal && <Badge label="계정에 저장 안 됨" tone="warning" />}
+          <RefusalBadge planIds={[plan.id]} />
         </>
       }
       leading={<DateTile date={plan.date} isPast={isPast} />}

@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { RefusalBadge } from "@/components/planner/RefusalBadge";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Inline } from "@/components/ui/Inline";
@@ -37,6 +38,7 @@ export function DayCard({
           <AppText variant="label" ink="muted">
             {formatPlanSummary(day.plan)}
           </AppText>
+          <RefusalBadge planIds={[day.planId]} />
         </Inline>
         <Icon name="forward" size={22} ink="muted" />
       </Inline>

@@ -2,10 +2,16 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
 import { DateTile } from "@/components/planner/DateTile";
+import { RefusalBadge } from "@/components/planner/RefusalBadge";
 import { Badge } from "@/components/ui/Badge";
 import { Row } from "@/components/ui/Row";
 import { daysBetween, type JapanDate } from "@/contract/japanTime";
-import { formatTripSummary, getEndDate, type SavedTrip } from "@/services/trips/tripDays";
+import {
+  formatTripSummary,
+  getEndDate,
+  listTripDays,
+  type SavedTrip,
+} from "@/services/trips/tripDays";
 
 export function TripRow({ trip, today }: { trip: SavedTrip; today: JapanDate }): ReactNode {
   const router = useRouter();
@@ -16,11 +22,14 @@ export function TripRow({ trip, today }: { trip: SavedTrip; today: JapanDate }):
       title={trip.title}
       detail={formatTripSummary(trip)}
       badge={
-        isPast ? (
-          <Badge label="지난 여행" tone="muted" />
-        ) : (
-          <Badge label={daysUntilStart > 0 ? `D-${daysUntilStart}` : "여행 중"} />
-        )
+        <>
+          {isPast ? (
+            <Badge label="지난 여행" tone="muted" />
+          ) : (
+            <Badge label={daysUntilStart > 0 ? `D-${daysUntilStart}` : "여행 중"} />
+          )}
+          <RefusalBadge planIds={listTripDays(trip).map(({ planId }) => planId)} />
+        </>
       }
       leading={<DateTile date={trip.start_date} isPast={isPast} />}
       onPress={() => router.navigate(`/trip/${trip.id}`)}

@@ -14,7 +14,7 @@ import { findChangedStops, type LocalEdit, mergeMovedStops } from "./movedStops"
 import { applyResult, getMergeBase, markAsLost, markAsSent, type SentChange } from "./planMerge";
 import { findEntry, getEntryLookup, saveEntries, usePlannerStore } from "./planStore";
 
-const CONFLICT_MESSAGE = "다른 기기에서도 고친 일정이 있어서 둘 다 남겼어요";
+const CONFLICT_MESSAGE = "다른 기기에서도 고친 일정이 있어서 내 일정에 ‘(사본)’을 남겼어요";
 const REFUSAL_MESSAGE = "계정에 저장하지 못한 일정이 있어요. 내 일정에서 확인해 주세요";
 const TOO_LARGE: PlanResult = { outcome: "refused", reason: "too_large" };
 
