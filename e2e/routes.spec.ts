@@ -62,9 +62,9 @@ function testRoutes(routes, getPhoneOptions) {
         : phone.button(/^(뒤로|닫기)$/);
       await expect(exit).toBeVisible();
       await expect(phone.role("progressbar", "불러오는 중")).toHaveCount(0);
-      expect.soft(await phone.text(FAILURE_TEXT).allTextContents()).toEqual([]);
-      expect.soft(await findOverflowingText(page)).toEqual([]);
-      expect.soft(await findSeriousAxeViolations(page)).toEqual([]);
+      await expect(phone.text(FAILURE_TEXT)).toHaveText([]);
+      await expect.poll(() => findOverflowingText(page)).toEqual([]);
+      await expect.poll(() => findSeriousAxeViolations(page)).toEqual([]);
       expect(consoleErrors).toEqual([]);
     });
   }
