@@ -26,6 +26,13 @@ test("concurrent requests get exactly the quota", async () => {
   expect(results.filter(({ status }) => status === "fulfilled")).toHaveLength(HOURLY_CHAT_QUOTA);
 });
 
+test("a refund after its window has ended does not enlarge the next quota", async () => {
+  await consumeChatPoints(1);
+  setElapsedTime(HOUR_MS);
+  await server.limits.refundPoints("chats", 1, "member");
+  await expect(consumeChatPoints(HOURLY_CHAT_QUOTA + 1)).rejects.toThrow();
+});
+
 test("refused points do not count", async () => {
   await expect(consumeChatPoints(HOURLY_CHAT_QUOTA + 1)).rejects.toThrow();
   await expect(consumeChatPoints(HOURLY_CHAT_QUOTA)).resolves.toBeUndefined();

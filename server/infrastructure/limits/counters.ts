@@ -16,6 +16,8 @@ interface Usage {
 interface Counters {
   /** A missing or expired counter starts at 0, with a window of `durationMs`. */
   addPoints(key: string, points: number, durationMs: number): Promise<Usage>;
+  /** Stops at 0, since the points may belong to a window that has ended. */
+  subtractPoints(key: string, points: number): Promise<void>;
   deleteCounter(key: string): Promise<void>;
   deleteExpiredCounters(): Promise<void>;
 }
@@ -50,6 +52,14 @@ const upsertCounter = defineStatement("upsert_quota_counter", (db) =>
     }),
 );
 
+const decrementCounter = defineStatement("decrement_quota_counter", (db) =>
+  db
+    .update(rateLimits)
+    .set({ points: sql`greatest(${rateLimits.points} - ${sql.placeholder("points")}, 0)` })
+    .where(eq(rateLimits.key, sql.placeholder("key")))
+    .returning({ synchronousCommit: SKIP_COMMIT_FLUSH }),
+);
+
 /** Takes the pool, because in a transaction `SKIP_COMMIT_FLUSH` would apply to its other writes. */
 export function createCounters(pool: Pool): Counters {
   const db = drizzle(pool);
@@ -57,6 +67,9 @@ export function createCounters(pool: Pool): Counters {
     addPoints(key, points, durationMs) {
       const now = Date.now();
       return upsertCounter(db, { key, points, now, expire: now + durationMs }).then(onlyRow);
+    },
+    async subtractPoints(key, points) {
+      await decrementCounter(db, { key, points });
     },
     async deleteCounter(key) {
       await db.delete(rateLimits).where(eq(rateLimits.key, key));

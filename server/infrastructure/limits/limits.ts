@@ -47,7 +47,7 @@ function getCounterKey(name: QuotaName, keyParts: string[]): string {
 
 /** The counters are in PostgreSQL, so all servers share them. Their keys are stored hashed. */
 export function createLimits(pool: Pool): Limits {
-  const { addPoints, deleteCounter, deleteExpiredCounters } = createCounters(pool);
+  const { addPoints, subtractPoints, deleteCounter, deleteExpiredCounters } = createCounters(pool);
 
   async function consumePoints(
     name: QuotaName,
@@ -65,8 +65,7 @@ export function createLimits(pool: Pool): Limits {
     points: number,
     ...keyParts: string[]
   ): Promise<void> {
-    if (points > 0)
-      await addPoints(getCounterKey(name, keyParts), -points, QUOTAS[name].durationMs);
+    if (points > 0) await subtractPoints(getCounterKey(name, keyParts), points);
   }
 
   return {
