@@ -124,6 +124,11 @@ test("shortening a trip keeps a removed day that has stops", () => {
   expect(getNames(first, 2)).toEqual(["F"]);
 });
 
+test("a day that is removed while the trip shifts moves with it", () => {
+  first.editTrip(tripId, { start_date: "2027-04-01", day_count: 2 });
+  expect(first.getPlans().at(-1).date).toBe("2027-04-03");
+});
+
 test("deleting a trip deletes its days and travelers on the other phone", async () => {
   first.saveTraveler(tripId, "준호", randomUUID());
   await syncInOrder(first, second);

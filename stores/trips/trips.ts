@@ -44,16 +44,17 @@ export function ensureDayPlan({ planId, header }: TripDay): boolean {
 
 /** A new `start_date` shifts every day. A removed day that has stops remains as a plan of its own. */
 export function editTrip(id: string, changes: Partial<Trip>): void {
-  const previousDays = listStoredDays(id);
+  const previousDayCount = listStoredDays(id).length;
   saveRecord("trips", id, changes);
-  const days = listStoredDays(id);
-  // Clients that know only plans read the title and date from the plan.
-  for (const { planId, header } of days) {
+  const trip = getRecords("trips").get(id);
+  if (!trip) return;
+  const day_count = Math.max(previousDayCount, trip.day_count);
+  for (const { dayIndex, planId, header } of listTripDays({ ...trip, id, day_count })) {
     const plan = findPlan(planId);
-    if (plan && hasChanges(plan, header)) editPlan(planId, header);
-  }
-  for (const { planId } of previousDays.slice(days.length)) {
-    if (findPlan(planId)?.stops.length === 0) deletePlan(planId);
+    if (!plan) continue;
+    if (dayIndex >= trip.day_count && plan.stops.length === 0) deletePlan(planId);
+    // A removed day, and a client that knows only plans, take the title and date from the plan.
+    else if (hasChanges(plan, header)) editPlan(planId, header);
   }
 }
 
