@@ -5,6 +5,7 @@ import {
   findStationByName,
   listPublicPlaces,
 } from "@/services/places/bundledPlaces";
+import { sortOpenFirst } from "@/services/places/placeEntry";
 
 const findIds = (filters, time = "2027-01-20T02:00", overrides = []) =>
   findPublicEntries(listPublicPlaces(overrides), filters, `${time}+09:00`).map(({ id }) => id);
@@ -17,6 +18,19 @@ test("the operator's hours for the consulate decide whether it is open", () => {
   const overrides = [{ id: "consulate", hours: "평일 09:00–12:00, 13:30–16:00" }];
   expect(findIds({ open_now: "true" }, "2027-01-20T12:30")).toContain("consulate");
   expect(findIds({ open_now: "true" }, "2027-01-20T12:30", overrides)).not.toContain("consulate");
+});
+
+test("a hospital is open at night if its emergency room is", () => {
+  expect(findIds({ open_now: "true" })).toContain("hospital-ono-memorial");
+});
+
+test("a hospital with an open emergency room is listed before a closed one", () => {
+  const now = "2027-01-20T02:00+09:00";
+  const entries = findPublicEntries(PUBLIC_PLACES, {}, now);
+  const [closed, open] = ["hospital-yukioka", "hospital-ono-memorial"].map((id) =>
+    entries.find((entry) => entry.id === id),
+  );
+  expect(sortOpenFirst([{ ...closed, hoursByDepartment: {} }, open], now)[0]).toBe(open);
 });
 
 test("a department's own hours decide whether it is open", () => {

@@ -57,7 +57,7 @@ export function PlaceEntryRow({ entry, distanceMetres, date }: PlaceEntryRowProp
           {`${formatDay(date)} ${formatPeriods(getPeriodsOnDate(hours, date))}`}
         </AppText>
       )}
-      {!date && (hours || isPublic) && <OpeningLine hours={hours} />}
+      {!date && (hours || entry.needsHoursWarning) && <OpeningLine hours={hours} />}
       {!date && entry.hoursByDepartment && <OpenDepartments entry={entry} />}
       <PlaceMeta entry={entry} />
       <MissingWordNote word={entry.missingWord} />

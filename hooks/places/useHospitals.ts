@@ -27,8 +27,8 @@ export function useHospitals(
   // Placeholder data belongs to the previous filters, and would list another department.
   const listings = query.isPlaceholderData ? [] : (query.data?.items ?? []);
   // Hours are filtered on the phone, so that `open_now` stays current and works offline.
-  const matches = [...listings.map(createListingEntry), ...publicEntries].filter(({ hours }) =>
-    matchesOpeningFilters(hours, filters, now),
+  const matches = [...listings.map(createListingEntry), ...publicEntries].filter((entry) =>
+    matchesOpeningFilters(entry, filters, now),
   );
   const entries = sortEntriesByDistance(matches, origin);
   return {

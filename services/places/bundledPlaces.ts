@@ -61,7 +61,7 @@ export function findPublicEntries(
       return !department || !!place.departments?.includes(department);
     })
     .map((place) => createPublicEntry(place, department))
-    .filter(({ hours }) => matchesOpeningFilters(hours, filters, now));
+    .filter((entry) => matchesOpeningFilters(entry, filters, now));
 }
 
 let stationsByKey: Map<string, Station> | undefined;

@@ -24,6 +24,8 @@ export interface PlaceEntry {
   position: Point | null;
   hours: OpeningHours | null;
   hoursByDepartment?: PublicPlace["hoursByDepartment"];
+  /** A clinic whose hours are unknown says so in its row. */
+  needsHoursWarning: boolean;
   tile: { icon: IconName; hue: Hue };
   koreanBadge?: { label: string; tone?: Tone };
   photoUrl?: string | null;
@@ -41,6 +43,7 @@ export function createListingEntry(place: PlacePin & Partial<PlaceSummary>): Pla
     address: place.address ?? "",
     position: { lat: place.lat, lng: place.lng },
     hours: place.opening_hours ?? null,
+    needsHoursWarning: place.category === "hospital" && place.opening_hours === null,
     tile: CATEGORY_TILES[place.category],
     koreanBadge: place.korean_spoken ? { label: "한국어" } : undefined,
     photoUrl: place.photo_url,
@@ -57,6 +60,7 @@ function getKoreanBadge(place: PublicPlace): PlaceEntry["koreanBadge"] {
 
 /** With `department`, the entry has that department's hours. */
 export function createPublicEntry(place: PublicPlace, department?: Department): PlaceEntry {
+  const hours = getPublicPlaceHours(place, department);
   return {
     id: place.id,
     isPublic: true,
@@ -64,8 +68,9 @@ export function createPublicEntry(place: PublicPlace, department?: Department): 
     kindLabel: PUBLIC_PLACE_KIND_LABELS[place.kind],
     address: place.address,
     position: place.position,
-    hours: getPublicPlaceHours(place, department),
+    hours,
     hoursByDepartment: department ? undefined : place.hoursByDepartment,
+    needsHoursWarning: isMedicalPlace(place) && !hours,
     tile: PUBLIC_PLACE_TILES[place.kind],
     koreanBadge: getKoreanBadge(place),
   };
@@ -88,9 +93,19 @@ export function sortEntriesByDistance(entries: PlaceEntry[], origin: Point): Pla
   return sortByKey(entries, (entry) => getEntryDistance(entry, origin) ?? Number.MAX_VALUE);
 }
 
+/** The hours of `entry` and of its departments. It counts as open during any of them. */
+export function listEntryHours({
+  hours,
+  hoursByDepartment = {},
+}: PlaceEntry): (OpeningHours | null)[] {
+  return [hours, ...Object.values(hoursByDepartment)];
+}
+
 /** A stable sort: open at `now`, then unknown, then closed. */
 export function sortOpenFirst(entries: PlaceEntry[], now: Instant): PlaceEntry[] {
-  return sortByKey(entries, ({ hours }) => OPENING_RANKS[getOpeningState(hours, now).status]);
+  const getRank = (hours: OpeningHours | null): number =>
+    OPENING_RANKS[getOpeningState(hours, now).status];
+  return sortByKey(entries, (entry) => Math.min(...listEntryHours(entry).map(getRank)));
 }
 
 function sortByKey(entries: PlaceEntry[], getKey: (entry: PlaceEntry) => number): PlaceEntry[] {

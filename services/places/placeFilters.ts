@@ -2,16 +2,19 @@ import { getExactTerms } from "@/content/glossary/exactTerms";
 import { foldDocument, hasAllTerms } from "@/content/glossary/searchDocument";
 import { getPlaceDocument, PLACE_TAGS } from "@/content/places/placeDocument";
 import type { Instant } from "@/contract/japanTime";
-import { isOpenAt, isOpenOnDate, type OpeningHours } from "@/contract/openingHours";
+import { isOpenAt, isOpenOnDate } from "@/contract/openingHours";
 import type { Place, PlaceFilters } from "@/contract/places";
+
+import { listEntryHours, type PlaceEntry } from "./placeEntry";
 
 /** Unknown hours match neither `open_now` nor `open_on`. */
 export function matchesOpeningFilters(
-  hours: OpeningHours | null,
+  entry: PlaceEntry,
   { open_now, open_on }: PlaceFilters,
   now: Instant,
 ): boolean {
-  return (!open_now || isOpenAt(hours, now)) && (!open_on || isOpenOnDate(hours, open_on));
+  if (open_on && !isOpenOnDate(entry.hours, open_on)) return false;
+  return !open_now || listEntryHours(entry).some((hours) => isOpenAt(hours, now));
 }
 
 /** Whether a search with `filters` would find `place` if it were verified and open. */

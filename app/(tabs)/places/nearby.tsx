@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams, useRouter } from "expo-router";
 import type { ReactNode } from "react";
 
 import { NearbyFallbackBanner } from "@/components/places/NearbyFallbackBanner";
@@ -7,6 +7,7 @@ import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { EmptyState } from "@/components/ui/States";
 import { CATEGORY_NAMES, listPlaces } from "@/contract/places";
+import { useMemberGate } from "@/hooks/account/useMemberGate";
 import { useNearby } from "@/hooks/places/useNearby";
 import { joinDetails } from "@/services/ui/format";
 
@@ -15,6 +16,8 @@ const filtersSchema = listPlaces.query
   .catch({});
 
 export default function NearbyScreen(): ReactNode {
+  const router = useRouter();
+  const runAsMember = useMemberGate();
   const filters = filtersSchema.parse(useLocalSearchParams());
   const nearby = useNearby(filters);
   const fallbackReason = nearby.data?.[0]?.fallbackReason;
@@ -33,7 +36,15 @@ export default function NearbyScreen(): ReactNode {
           <PlaceRow place={place} date={filters.open_on} distanceMetres={place.distanceMetres} />
         )}
         empty={
-          <EmptyState icon="pin" title="주변에 장소가 없어요" message="다른 분류로 찾아보세요" />
+          <EmptyState
+            icon="pin"
+            title="주변에 장소가 없어요"
+            message="자주 가는 가게나 병원을 알려 주세요"
+            action={{
+              label: "장소 등록하기",
+              onPress: () => runAsMember(() => router.navigate("/register-place")),
+            }}
+          />
         }
       />
     </Screen>
