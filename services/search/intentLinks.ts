@@ -137,12 +137,15 @@ export function findIntentLinks(query: string, terms: QueryTerm[]): RankedMatch[
       return strongTerm === mainTerms.at(-1) || query.includes(" ")
         ? SCORES.strong
         : SCORES.lastTopic;
-    const topicTerms = findTerms(mainTerms.length === 1 ? [...topics, ...products] : topics);
+    const productTerms = findTerms(products);
+    // A compound, such as 고춧가루, is several terms.
+    const isOnlyProduct = mainTerms.every((term) => productTerms.includes(term));
+    const topicTerms = findTerms(isOnlyProduct ? [...topics, ...products] : topics);
     if (topicTerms.length === 0) {
-      if (findTerms(products).some((term) => term === mainTerms.at(-1))) return SCORES.weak;
+      if (productTerms.some((term) => term === mainTerms.at(-1))) return SCORES.weak;
       return target === "places" ? getUnlistedPlaceScore(queryKey, terms) : 0;
     }
-    if (terms.length === 1) return SCORES.onlyTopic;
+    if (terms.length === 1 || productTerms.length === terms.length) return SCORES.onlyTopic;
     if (TOPIC_REQUESTS[target]?.test(queryKey)) return SCORES.request;
     // 호텔 청소 알바 is a kind of job, and 알바 휴게시간 a question about one.
     const isLast = topicTerms.at(-1) === mainTerms.at(-1) && !PERMISSION_QUESTION.test(queryKey);

@@ -13,7 +13,7 @@ export const JAPANESE_KEYWORDS: Record<string, string> = {
   "/show/sentence_014": "안 졸린 약",
   "/show/sentence_025": "집 와이파이",
   "/show/sentence_029": "수리 요청, 온수 안 나옴",
-  "/show/sentence_047": "한국어 메뉴, 한국어 안내",
+  "/show/sentence_047": "한국어 메뉴, 한국어 안내, 한국어 메뉴판",
   "/show/sentence_057": "머리 사진",
   "/show/sentence_064": "뿌염, 뿌리 염색",
   "/show/sentence_068": "전화 예약",
@@ -93,5 +93,5 @@ export const JAPANESE_KEYWORDS: Record<string, string> = {
   "/word/128": "첫차 시간",
   "/word/11": "공익비",
   "/word/32": "시끄러움",
-  "/word/98": "반값 스티커, 마감 세일",
+  "/word/98": "반값 스티커, 마감 세일, 마트 반값 스티커",
 };

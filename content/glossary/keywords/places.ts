@@ -64,4 +64,6 @@ export const PLACE_KEYWORDS: Record<string, string> = {
   "/festivals/minoh-leaves": "단풍, 단풍놀이",
   "/festivals/sumo": "스모",
   "/itineraries/bay": "바다, 항구, 베이 에어리어",
+  "/itineraries/umeda": "우메다 반나절 코스",
+  "/itineraries/dotonbori": "난바 반나절 코스",
 };
