@@ -36,6 +36,8 @@ test.each([
   ["이거 주세요 일본어", "/show/phrase_063"],
   ["중고거래 사기", "/guides/scams"],
   ["베이비시터 구해요", "/community?board=job&q=베이비시터"],
+  ["남편 폭력", "/emergency"],
+  ["고춧가루", "/places?q=고춧가루"],
   ["세탁소", "/places?q=세탁소"],
 ])("%s ranks %s first", (query, expected) => {
   expect(listHrefs(query)[0]).toBe(expected);

@@ -15,7 +15,7 @@ const OTHER_CARE_HREFS = [
  */
 // prettier-ignore
 export const NEEDS: readonly NeedRow[] = [
-  ["화상 입, 화상을, 데었, 데였, 삼켰, 삼킴, 경련, 발작, 기절, 쓰러, 의식 없, 의식이, 숨을 못, 숨이 안, 숨 못, 호흡 곤란, 피가, 피 나, 출혈, 베였, 베임, 부딪, 찢어졌, 치였, 사고가? [났당], 사고가 나, 사고 나[면서], (?:침대|계단|의자|소파)에서 (?:떨어|굴), 감전, 가스 냄새, 가스 누출, 가스 새, 가스가 새, 타는 냄새, 갇혔, 갇힘, 실종, 더위 먹, 도둑이? 들, 따라와, 쫓아와", "/emergency"],
+  ["화상 입, 화상을, 데었, 데였, 삼켰, 삼킴, 경련, 발작, 기절, 쓰러, 의식 없, 의식이, 숨을 못, 숨이 안, 숨 못, 호흡 곤란, 피가, 피 나, 출혈, 베였, 베임, 부딪, 찢어졌, 치였, 사고가? [났당], 사고가 나, 사고 나[면서], (?:침대|계단|의자|소파)에서 (?:떨어|굴), 감전, 가스 냄새, 가스 누출, 가스 새, 가스가 새, 타는 냄새, 갇혔, 갇힘, 실종, 폭력, 폭행, 때려, 때림, 성희롱, 괴롭, 위협, 납치, 더위 먹, 도둑이? 들, 따라와, 쫓아와", "/emergency"],
   ["잃어버, 잃어 버, 잊어버, 잃었, 분실, 두고, 놓고, 놔두고, 없어졌, 없어짐, 사라졌, 사라짐, 도난, 도둑, 훔쳐, 털렸, 털림, 주웠", "/guides/lost-wallet", "/guides/lost-passport", "/guides/lost-residence-card", "/guides/my-number", "/guides/bicycle", "/guides/home-trouble", "/show/phrase_095", "/emergency"],
   ["(?:기침|두통|치통|설사|변비|콧물|배탈|몸살|무좀)약", "/guides/drugstore"],
   ["이가 아, 이가 깨, 이가? 시[려리린], 이가 부러, 이가 빠, 이 아파, 이 아플, 이 빠, 이 깨, 이빨, 치아, 어금니, 앞니, 잇몸, 치통, 사랑니", `${HOSPITALS}dentistry`, "/guides/drugstore"],
@@ -25,7 +25,7 @@ export const NEEDS: readonly NeedRow[] = [
   ["삐었, 삐끗, 삠, 접질, 다쳤, 다침, 넘어졌, 넘어짐, 낙상, 골절, 인대, 근육통, 다리 아, 허리가, 허리 아, 무릎이, 무릎 아, 발목이, 발목 아, 손목이, 손목 아, 어깨가, 어깨 아, 부러졌, 팔이? 빠", `${HOSPITALS}orthopedics`, ...OTHER_CARE_HREFS, "/guides/part-time-work"],
   ["열감, 열 몇, 열 안, 열 \\d, 황달, 분수토, 위가 아, 수액, 링거, 미열, 가래, 토하, 토를, 토할, 아파요, 아파서, 배 아, 배가 아, 머리 아, 머리가 아, 목 아, 목이 아, 아프다, 아프고, 아프면, 아픈, 아픔, 열나, 열 날, 열 남, 열이, 열 나, 고열, 발열, 기침, 콧물, 오한, 설사, 구토, 토해, 토했, 토함, 체했, 체함, 배탈, 복통, 두통, 변비, 속이, 속 쓰, 소화 불량, 어지러, 메스꺼, 울렁, 감기 걸, 감기 기운, 몸살, 위염, 인후통, 노로, 독감, 코로나, 장염", `${HOSPITALS}internal`, ...OTHER_CARE_HREFS],
   ["아플, 아파, 아프", "/guides/seeing-a-doctor", ...OTHER_CARE_HREFS],
-  ["잠이 안, 잠 안, 잠을 못, 불안해, 향수병", `${HOSPITALS}psychiatry`, "/guides/drugstore"],
+  ["잠이 안, 잠 안, 잠을 못, 불안해, 향수병, 죽고 싶, 자살, 자해, 번아웃", `${HOSPITALS}psychiatry`, "/guides/drugstore"],
   ["낳으, 낳고, 낳았, 낳을", "/guides/childbirth"],
   ["숙취, 생리통, 멀미, 안약, 인공 눈물, 연고, 반창고, 소독약, 영양제, 비타민", "/guides/drugstore"],
   ["비 올 때, 비 오는 날, 비 오면 뭐, 비 오는데 어디", "/sights/housing-museum", "/weather", "/guides/bicycle"],
@@ -33,7 +33,7 @@ export const NEEDS: readonly NeedRow[] = [
   ["고장, 망가, (?<!(?:폰|액정|노트북|컴퓨터|시계|구두|안경) )수리, (?<!알바 )(?:펑크|빵꾸), 온수가? 안, 막혔, 막힘, 물이 새, 물 새, 물 샘, 누수, 뜨거운 물이? 안, 물 떨어, 에어컨 안, 에어컨이 안, 천장에, 안 켜, 작동 안, 물이 안, 물 안, 문이 안, 문 안, 문이 잠, 문 잠", "/guides/home-trouble", "/guides/bicycle"],
   ["수도", "/guides/utilities", "/guides/home-trouble", "/step/leaving-utilities"],
   ["짤렸, 짤림, 잘렸, 잘림, 해고, 떼먹, 떼였, 체불", "/guides/unpaid-wages"],
-  ["사기 당, 사기를, 사기꾼, 사기인, 속았, 피싱, 사칭", "/guides/scams"],
+  ["사기 당, 바가지 [당썼씌], 사기를, 사기꾼, 사기인, 속았, 피싱, 사칭", "/guides/scams"],
   ["한국(?:에|으로)(?=.*(?:보내|보낼|부치))", "/guides/parcels", "/guides/remittance"],
   ["몇 병, 몇 보루, 몇 갑", "/guides/tax-free"],
   ["반입, 가져가도, 들고 가도, 가져와도", "/guides/entering-japan", "/guides/tax-free", "/guides/drugstore"],

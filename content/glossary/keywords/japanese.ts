@@ -62,7 +62,8 @@ export const JAPANESE_KEYWORDS: Record<string, string> = {
   "/show/phrase_014": "다이조부, 사양, 됐어요",
   "/show/phrase_016": "혼마",
   "/show/phrase_017": "병문안",
-  "/show/phrase_024": "알겠습니다",
+  "/show/phrase_023": "선생님 인사, 선생님 감사 인사, 거래처 인사",
+  "/show/phrase_024": "알겠습니다, 접객, 접객 용어",
   "/show/phrase_029": "사과, 미안합니다",
   "/show/phrase_031": "작별 인사, 잘 가",
   "/show/phrase_035": "천만에요",
@@ -93,5 +94,5 @@ export const JAPANESE_KEYWORDS: Record<string, string> = {
   "/word/128": "첫차 시간",
   "/word/11": "공익비",
   "/word/32": "시끄러움",
-  "/word/98": "반값 스티커, 마감 세일, 마트 반값 스티커",
+  "/word/98": "반값 스티커, 마감 세일, 마트 반값 스티커, 마트 반액 스티커",
 };
