@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 
-import { Button } from "@/components/ui/Button";
 import { Chip, ChipBar } from "@/components/ui/Chip";
 import { FormField } from "@/components/ui/FormField";
 import { FormSheet } from "@/components/ui/FormSheet";
@@ -75,6 +74,7 @@ export function ExpenseSheet(props: ExpenseSheetProps): ReactNode {
       title={expense ? "경비 수정" : "새 경비"}
       form={form}
       summarizesErrors
+      deleteAction={expense && { label: "경비 삭제", onPress: requestDeletion }}
       onClose={onClose}
     >
       <ExpenseAmountField
@@ -107,7 +107,6 @@ export function ExpenseSheet(props: ExpenseSheetProps): ReactNode {
         />
       )}
       <SplitFields form={form} ledger={ledger} />
-      {expense && <Button kind="danger" label="경비 삭제" onPress={requestDeletion} />}
     </FormSheet>
   );
 }

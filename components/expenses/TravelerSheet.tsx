@@ -2,7 +2,6 @@ import { randomUUID } from "expo-crypto";
 import { type ReactNode, useState } from "react";
 import { z } from "zod";
 
-import { Button } from "@/components/ui/Button";
 import { FormField } from "@/components/ui/FormField";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { RowGroup } from "@/components/ui/RowGroup";
@@ -65,7 +64,18 @@ export function TravelerSheet({
   }
 
   return (
-    <FormSheet title={traveler ? "이름 바꾸기" : "일행 추가"} form={form} onClose={onClose}>
+    <FormSheet
+      title={traveler ? "이름 바꾸기" : "일행 추가"}
+      form={form}
+      deleteAction={
+        traveler &&
+        traveler.id !== ledger.parentId && {
+          label: "일행에서 빼기",
+          onPress: () => removeTraveler(traveler.id),
+        }
+      }
+      onClose={onClose}
+    >
       <FormField
         form={form}
         name="name"
@@ -82,9 +92,6 @@ export function TravelerSheet({
             onChange={setSharesEarlierCosts}
           />
         </RowGroup>
-      )}
-      {traveler && traveler.id !== ledger.parentId && (
-        <Button kind="danger" label="일행에서 빼기" onPress={() => removeTraveler(traveler.id)} />
       )}
     </FormSheet>
   );

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 
 import { LocationFields } from "@/components/planner/LocationFields";
-import { Button } from "@/components/ui/Button";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { locationInputSchema, type NamedLocation } from "@/contract/plans";
 import { restoreTripIfDeleted } from "@/hooks/trips/tripActions";
@@ -28,9 +27,13 @@ export function HotelSheet({ trip, onClose }: { trip: SavedTrip; onClose(): void
   });
 
   return (
-    <FormSheet title="숙소" form={form} onClose={onClose}>
+    <FormSheet
+      title="숙소"
+      form={form}
+      deleteAction={trip.hotel && { label: "숙소 지우기", onPress: () => saveHotel(null) }}
+      onClose={onClose}
+    >
       <LocationFields form={form} label="숙소 이름" placeholder="호텔 이름이나 가까운 역" />
-      {trip.hotel && <Button kind="danger" label="숙소 지우기" onPress={() => saveHotel(null)} />}
     </FormSheet>
   );
 }

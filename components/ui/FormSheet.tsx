@@ -6,6 +6,7 @@ import type { Form } from "@/hooks/ui/useForm";
 import { InsideSheetContext } from "@/providers/InsideSheetContext";
 import { confirm } from "@/stores/ui/dialogs";
 
+import { type Action, Button } from "./Button";
 import { PageSheet } from "./PageSheet";
 import { Sheet } from "./Sheet";
 import { SubmitButton } from "./SubmitButton";
@@ -16,6 +17,8 @@ interface FormSheetProps<Values> extends PropsWithChildren {
   submitLabel?: string;
   /** For a form whose invalid fields can be scrolled out of view. */
   summarizesErrors?: boolean;
+  /** A destructive button below the submit button. */
+  deleteAction?: Action | false | null;
   onClose(): void;
 }
 
@@ -25,6 +28,7 @@ export function FormSheet<Values>({
   form,
   submitLabel = "저장",
   summarizesErrors,
+  deleteAction,
   onClose,
   children,
 }: FormSheetProps<Values>): ReactNode {
@@ -45,6 +49,7 @@ export function FormSheet<Values>({
     <>
       {children}
       <SubmitButton form={form} label={submitLabel} summarizesErrors={summarizesErrors} />
+      {deleteAction && <Button kind="danger" {...deleteAction} />}
     </>
   );
   return Platform.OS === "ios" ? (
