@@ -36,7 +36,10 @@ function saveForm() {
   fireEvent.press(screen.getByRole("button", { name: "저장" }));
 }
 
+const readValue = AsyncStorage.getItem.getMockImplementation();
+
 beforeEach(async () => {
+  AsyncStorage.getItem.mockImplementation(readValue);
   await AsyncStorage.clear();
   await loadStores(jest.fn());
 });

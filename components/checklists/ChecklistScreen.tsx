@@ -39,7 +39,8 @@ function ChecklistSyncNote(): ReactNode {
   const areSettingsSynced = useRecordStore((state) =>
     selectEntries(state, "checklist_settings").every(({ pending }) => !pending),
   );
-  return <SyncNote isSynced={areTicksSynced && areSettingsSynced} />;
+  const hasRefusal = useTickStore(({ ticks }) => ticks.some(({ isRefused }) => isRefused));
+  return <SyncNote isSynced={areTicksSynced && areSettingsSynced} hasRefusal={hasRefusal} />;
 }
 
 function ProgressCard({ checklist }: { checklist: Checklist }): ReactNode {
