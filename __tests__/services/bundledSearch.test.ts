@@ -38,6 +38,8 @@ test.each([
   ["베이비시터 구해요", "/community?board=job&q=베이비시터"],
   ["남편 폭력", "/emergency"],
   ["고춧가루", "/places?q=고춧가루"],
+  ["열경련", "/emergency"],
+  ["오사카 뭐먹지", "/places"],
   ["세탁소", "/places?q=세탁소"],
 ])("%s ranks %s first", (query, expected) => {
   expect(listHrefs(query)[0]).toBe(expected);

@@ -15,7 +15,7 @@ const OTHER_CARE_HREFS = [
  */
 // prettier-ignore
 export const NEEDS: readonly NeedRow[] = [
-  ["화상 입, 화상을, 데었, 데였, 삼켰, 삼킴, 경련, 발작, 기절, 쓰러, 의식 없, 의식이, 숨을 못, 숨이 안, 숨 못, 호흡 곤란, 피가, 피 나, 출혈, 베였, 베임, 부딪, 찢어졌, 치였, 사고가? [났당], 사고가 나, 사고 나[면서], (?:침대|계단|의자|소파)에서 (?:떨어|굴), 감전, 가스 냄새, 가스 누출, 가스 새, 가스가 새, 타는 냄새, 갇혔, 갇힘, 실종, 폭력, 폭행, 때려, 때림, 성희롱, 괴롭, 위협, 납치, 더위 먹, 도둑이? 들, 따라와, 쫓아와", "/emergency"],
+  ["화상 입, 화상을, 데었, 데였, 삼켰, 삼킴, 열?경련, 열성 경련, 경기를, 발작, 기절, 쓰러, 의식 없, 의식이, 숨을 못, 숨이 안, 숨 못, 호흡 곤란, 피가, 피 나, 출혈, 베였, 베임, 부딪, 찢어졌, 치였, 사고가? [났당], 사고가 나, 사고 나[면서], (?:침대|계단|의자|소파)에서 (?:떨어|굴), 감전, 가스 냄새, 가스 누출, 가스 새, 가스가 새, 타는 냄새, 갇혔, 갇힘, 실종, 폭력, 폭행, 때려, 때림, 성희롱, 괴롭, 위협, 납치, 더위 먹, 도둑이? 들, 따라와, 쫓아와", "/emergency"],
   ["잃어버, 잃어 버, 잊어버, 잃었, 분실, 두고, 놓고, 놔두고, 없어졌, 없어짐, 사라졌, 사라짐, 도난, 도둑, 훔쳐, 털렸, 털림, 주웠", "/guides/lost-wallet", "/guides/lost-passport", "/guides/lost-residence-card", "/guides/my-number", "/guides/bicycle", "/guides/home-trouble", "/show/phrase_095", "/emergency"],
   ["(?:기침|두통|치통|설사|변비|콧물|배탈|몸살|무좀)약", "/guides/drugstore"],
   ["이가 아, 이가 깨, 이가? 시[려리린], 이가 부러, 이가 빠, 이 아파, 이 아플, 이 빠, 이 깨, 이빨, 치아, 어금니, 앞니, 잇몸, 치통, 사랑니", `${HOSPITALS}dentistry`, "/guides/drugstore"],
@@ -42,6 +42,7 @@ export const NEEDS: readonly NeedRow[] = [
   ["알림이? (?:꺼|끄|켜|안)", "/my/pushes", "/learn/reminder", "/waste/days", "/keywords"],
   ["퀴즈", "/quiz", "/learn/ranking", "/learn/error-note"],
   ["사이즈, 치수, (?:신발|운동화|구두) \\d, 옷 \\d, 바지 \\d", "/sizes"],
-  ["어디서 사, 어디서 살, 어디서 팔, 어디 팔, 사는 곳, 사는 데, 싼 곳, 싼 데, 먹고 싶, 먹을 곳, 밥 먹, 먹을 데, 먹을 만, 뭐 먹, 맛있는", "/places", "/guides/drugstore", "/guides/passes", "/guides/ic-card", "/guides/usj", "/guides/airport-to-city", "/step/travel-cash", "/waste/bulky"],
+  ["먹고 싶, 먹을 곳, 밥 먹, 먹을 데, 먹을 만, 뭐 먹, 맛있는", "/places"],
+  ["어디서 사, 어디서 살, 어디서 팔, 어디 팔, 사는 곳, 사는 데, 싼 곳, 싼 데", "/places", "/guides/drugstore", "/guides/passes", "/guides/ic-card", "/guides/usj", "/guides/airport-to-city", "/step/travel-cash", "/waste/bulky"],
   ["팔고 싶, 팔려, 팔 때, 사요, 가져가실, 필요하신", "/compose?board=trade", "/guides/renting"],
 ];

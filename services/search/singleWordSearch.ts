@@ -7,11 +7,11 @@ import { createResultGroups, type ResultGroup } from "./resultGroups";
 import { MIN_TITLE_WORD_SCORE } from "./weightedScores";
 
 /** Reached by a suggested link, as for 떡집. */
-const MIN_LINK_SCORE = 0.6;
+const MIN_PLACES_LINK_SCORE = 0.6;
 
 /** A word that only names a waste item is rarely about its disposal. */
-function isNameMatch({ item: { kind }, score }: RankedMatch): boolean {
-  if (kind === "shortcut") return score >= MIN_LINK_SCORE;
+function isNameMatch({ item: { kind, href }, score }: RankedMatch): boolean {
+  if (href.startsWith("/places?")) return score >= MIN_PLACES_LINK_SCORE;
   return kind !== "waste" && score >= KIND_PROFILES[kind].weight * MIN_TITLE_WORD_SCORE;
 }
 

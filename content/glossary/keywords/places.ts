@@ -41,7 +41,7 @@ export const PLACE_KEYWORDS: Record<string, string> = {
   "/sights/hirakata-park": "유원지, 놀이기구",
   "/sights/tofukuji": "교토 단풍",
   "/sights/harborland": "고베 야경, 고베 야경 코스",
-  "/sights/nagai-botanical-garden": "팀랩",
+  "/sights/nagai-botanical-garden": "팀랩, 나가이 공원 식물원",
   "/sights/nankinmachi": "차이나타운",
   "/sights/anpanman-museum": "호빵맨",
   "/sights/byodoin": "말차",
@@ -54,6 +54,7 @@ export const PLACE_KEYWORDS: Record<string, string> = {
   "/sights/nakanoshima-park": "러닝 코스, 조깅 코스, 강변 산책",
   "/sights/osaka-station": "무료 전망대",
   "/sights/itami-airport": "이타미 공항 버스",
+  "/sights/katsuoji": "달마 절",
 
   "/festivals/tenjin": "불꽃놀이, 불꽃 축제, 하나비, 花火",
   "/festivals/castle-cherry": "벚꽃, 벚꽃놀이, 벚꽃 개화, 꽃구경, 사쿠라, 花見, 꽃놀이, 하나미",
