@@ -27,6 +27,17 @@ test("a tap on a drag handle does not start a drag", async () => {
   await expectStopOrder(phone, ["오사카성", "도톤보리", "우메다"]);
 });
 
+test("a suggestion's pin follows a name that is edited into another location's", async () => {
+  await phone.tap("장소 추가");
+  await phone.field("장소나 할 일").fill("쓰루하시역");
+  await phone
+    .button(/^쓰루하시역/)
+    .first()
+    .click();
+  await phone.field("장소나 할 일").fill("신오사카역");
+  await expect(phone.button(/^위치를 정했어요/)).toContainText("신오사카역 근처");
+});
+
 test("a stop's time and memo are edited", async () => {
   await phone.tap(/우메다/);
   await phone.tap("수정");

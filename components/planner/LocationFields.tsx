@@ -16,7 +16,7 @@ import type { SavedPlan } from "@/hooks/planner/usePlans";
 import { useSuggestions } from "@/hooks/planner/useSuggestions";
 import type { Form } from "@/hooks/ui/useForm";
 import { boxAround, NAMBA_STATION } from "@/services/map/geometry";
-import type { Suggestion } from "@/services/planner/suggestions";
+import { findPinForChanges, type Suggestion } from "@/services/planner/suggestions";
 
 const DISTRICT_RADIUS_METRES = 1200;
 
@@ -64,12 +64,14 @@ export function LocationFields<Values extends LocationValues>({
   const { name } = form.values;
   const [chosenName, setChosenName] = useState(name || null);
   const [isPinning, setIsPinning] = useState(false);
+  const [hasSuggestedPin, setHasSuggestedPin] = useState(false);
   const point = getLocationPoint(form.values);
   const station = point && findNearestStation(point)?.station;
   const lastStopPoint = plan?.stops.map(getLocationPoint).findLast(Boolean);
 
   function setLocation(location: Partial<LocationValues>): void {
     void form.setValues({ ...form.values, lat: null, lng: null, sight_id: null, ...location });
+    setHasSuggestedPin(false);
     setIsPinning(false);
   }
 
@@ -77,13 +79,15 @@ export function LocationFields<Values extends LocationValues>({
     Keyboard.dismiss();
     setChosenName(name);
     setLocation({ name, lat, lng, sight_id: sight_id ?? null });
+    setHasSuggestedPin(true);
   }
 
   // An edited name keeps its pin, as in "도톤보리에서 저녁". A cleared or overwritten name loses it.
   function changeName(text: string): void {
     const isOverwritten = name === chosenName && text[0] !== name[0] && text.at(-1) !== name.at(-1);
-    if (text === "" || isOverwritten) setLocation({ name: text });
-    else void form.setFieldValue("name", text);
+    if (text === "" || isOverwritten) return setLocation({ name: text });
+    const namedPin = hasSuggestedPin && findPinForChanges({ name: text });
+    void form.setValues({ ...form.values, name: text, ...namedPin });
   }
 
   function openMap(): void {
