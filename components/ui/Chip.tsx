@@ -40,8 +40,10 @@ export function Chip({ label, onPress, selected, icon, japanese }: ChipProps): R
   }, [selected, setSelectedCenterX]);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A later layout can come from another chip's selection, which must not scroll to this one.
+    const isFirstLayout = centerX.current === 0;
     centerX.current = layout.x + layout.width / 2;
-    if (selected) setSelectedCenterX?.(centerX.current);
+    if (selected && isFirstLayout) setSelectedCenterX?.(centerX.current);
   }
 
   return (
