@@ -34,6 +34,7 @@ test.each([
   ["clrhk", "/help/hospitals?department=dentistry"],
   ["배우자 비자 갱신", "/guides/visa-renewal"],
   ["이거 주세요 일본어", "/show/phrase_063"],
+  ["물 주세요 일본어", "/word/194"],
   ["중고거래 사기", "/guides/scams"],
   ["베이비시터 구해요", "/community?board=job&q=베이비시터"],
   ["남편 폭력", "/emergency"],

@@ -63,8 +63,10 @@ function findGroups(query: string): ResultGroup[] {
   // In 이거 주세요 일본어로, the request would outweigh the phrase, which consists of stop words.
   const phrase = removeTranslationRequest(query);
   if (phrase !== query && phrase.endsWith("요")) {
-    const sentenceGroups = findGroups(phrase).filter(({ kind }) => kind === "sentence");
-    if (sentenceGroups.length > 0) return sentenceGroups;
+    const japaneseGroups = findGroups(phrase).filter(
+      ({ kind }) => kind === "sentence" || kind === "word",
+    );
+    if (japaneseGroups.length > 0) return japaneseGroups;
   }
 
   const terms = getContentTerms(query);
