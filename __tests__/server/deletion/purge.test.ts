@@ -59,10 +59,6 @@ async function createFixture(server) {
   });
   await submitReport(member, { target_type: "post", target_id: otherPost.id }, REPORT_REASON);
   await submitReport(moderator, { target_type: "post", target_id: ownPost.id });
-  // Inserted directly, so that `otherPost` stays the moderator's only post.
-  await server.db
-    .insert(attendances)
-    .values({ post_id: otherPost.id, user_id: member.id, status: "attending" });
   await server.db.insert(helpfulVotes).values({ comment_id: comment.id, user_id: member.id });
   await member.call(savePost, { params: otherPost });
   await member.call(setPushPreference, { params: { id: "chat" }, body: { enabled: false } });
@@ -84,6 +80,10 @@ async function createFixture(server) {
   await submitDeletion(formerMember, { deleteContent: false });
   await member.call(blockMember, { params: { id: moderator.id } });
   await moderator.call(blockMember, { params: { id: member.id } });
+  // Inserted directly, so that `otherPost` stays the moderator's only post.
+  await server.db
+    .insert(attendances)
+    .values({ post_id: otherPost.id, user_id: member.id, status: "attending" });
   await moderator.call(suspendMember, { params: { id: member.id } });
   return { member, moderator, photoUrls, otherPost };
 }
