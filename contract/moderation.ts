@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { endpoint } from "./endpoint";
 import { idParams, instantField } from "./fields";
+import { storedHoursField } from "./openingHours";
 import { pageOf, pageQuery } from "./paging";
 import { expectedStateSchema, PLACE_STATUSES, placeSchema } from "./places";
 import { CONTENT_STATUSES } from "./posts";
@@ -26,6 +27,8 @@ export const targetDetailSchema = z.object({
   body: z.string(),
   photo_urls: z.array(z.string()),
   hidden_reason: z.string().nullable(),
+  /** Set for a place only. */
+  opening_hours: storedHoursField.optional(),
   /** Set for a comment only. */
   comment: z
     .object({

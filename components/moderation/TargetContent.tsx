@@ -10,6 +10,7 @@ import { Button } from "@/components/ui/Button";
 import { Inline } from "@/components/ui/Inline";
 import { TARGET_LABELS } from "@/constants/reasons";
 import { GAP } from "@/constants/spacing";
+import { formatHours } from "@/contract/hoursFormat";
 import type { TargetDetail } from "@/contract/moderation";
 
 /** Returns undefined when a moderator cannot open the screen of `target`. */
@@ -23,7 +24,7 @@ function getTargetHref({ id, target_type, status, comment }: TargetDetail): Href
 
 export function TargetContent({ target }: { target: TargetDetail }): ReactNode {
   const router = useRouter();
-  const { target_type, status, title, body, comment } = target;
+  const { target_type, status, title, body, opening_hours, comment } = target;
   const href = getTargetHref(target);
   return (
     <>
@@ -51,6 +52,7 @@ export function TargetContent({ target }: { target: TargetDetail }): ReactNode {
       )}
       {!!title && <AppText bold>{title}</AppText>}
       {!!body && <AppText variant={title ? "label" : "body"}>{body}</AppText>}
+      {opening_hours && <AppText variant="label">{formatHours(opening_hours)}</AppText>}
       {status === "deleted" && (
         <AppText ink="muted">
           {target_type === "member" ? "탈퇴했어요" : "올린 회원이 삭제했어요"}

@@ -1,6 +1,5 @@
 import { and, desc, eq, inArray, lt, type SQL } from "drizzle-orm";
 
-import { formatHours } from "@/contract/hoursFormat";
 import type { ReportRules, Target } from "@/server/contentKind";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { ApiError } from "@/server/infrastructure/http/apiError";
@@ -22,7 +21,6 @@ export function toPlaceTarget(place: PlaceRecord): Target {
       place.name_ja,
       place.address,
       place.phone,
-      place.opening_hours && formatHours(place.opening_hours),
       place.hours_text,
       place.description,
       ...place.prices.map(({ name, yen }) => `${name} ${yen}엔`),
