@@ -1,10 +1,13 @@
-import { type PropsWithChildren, type ReactNode, useEffect, useRef } from "react";
+import { type PropsWithChildren, type ReactNode, useRef } from "react";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { Button } from "@/components/ui/Button";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
+
+/** Scrolls past the progress bar and the first card's padding, but not its text. */
+const MAX_SCROLL_OFFSET = 40;
 
 interface QuestionScreenProps extends PropsWithChildren {
   round: { questionIndex: number; questionCount: number; advanceQuestion(): void };
@@ -24,18 +27,17 @@ export function QuestionScreen({
   const { questionIndex, questionCount, advanceQuestion } = round;
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   const isLastQuestion = questionIndex === questionCount - 1;
-  const isAnswered = !!feedback;
 
-  // An answer reveals the reading in the first card, which a short screen may have scrolled past.
-  useEffect(() => {
-    if (isAnswered) scrollView.current?.scrollTo({ y: 0 });
-  }, [isAnswered]);
+  // On a short screen, the feedback takes the space of the last option.
+  function scrollToOptions(): void {
+    if (feedback) scrollView.current?.scrollTo({ y: MAX_SCROLL_OFFSET });
+  }
 
   return (
     <Screen
       title={`${questionIndex + 1} / ${questionCount}`}
       footer={
-        isAnswered ? (
+        feedback ? (
           <>
             {feedback}
             <Button label={isLastQuestion ? "결과 보기" : "다음"} onPress={advanceQuestion} />
@@ -45,7 +47,13 @@ export function QuestionScreen({
         )
       }
     >
-      <ScrollBody key={questionIndex} ref={scrollView}>
+      <ScrollBody
+        key={questionIndex}
+        ref={scrollView}
+        onLayout={scrollToOptions}
+        // Bottom padding would scroll a screen on which every option fits.
+        contentContainerStyle={!!feedback && { paddingBottom: 0 }}
+      >
         <ProgressBar label="퀴즈 진행" done={questionIndex + 1} total={questionCount} />
         {children}
       </ScrollBody>
