@@ -23,7 +23,8 @@ const MAX_WAIT_MS = 5000;
 const MAX_HOLD_MS = 4000;
 /** A request that waits for SMTP or the photo store uses neither the pool nor the event loop. */
 const MAX_UPSTREAM_HOLD_MS = 100;
-const MAX_SMALL_RESPONSE_LENGTH = 100_000;
+/** `queued` applies while other requests of the caller wait. A page of 100 places exceeds it. */
+const MAX_SMALL_RESPONSE_LENGTHS = { default: 100_000, queued: 20_000 };
 /**
  * Building a large response blocks the event loop, so its slot is held for this multiple of its
  * duration. A caller's slots then take at most a fifth of the loop's time, however slow the machine.
@@ -56,6 +57,11 @@ export function queueRequestsByCaller(app: FastifyInstance): void {
     semaphore.release(slot.key);
   }
 
+  function isLargeResponse(payload: unknown, { key }: Slot): boolean {
+    const maxLength = MAX_SMALL_RESPONSE_LENGTHS[semaphore.hasWaiters(key) ? "queued" : "default"];
+    return typeof payload === "string" && payload.length > maxLength;
+  }
+
   app.decorate("acquireCallerSlot", acquireSlot);
   app.decorateRequest("callerSlot", null);
 
@@ -71,7 +77,7 @@ export function queueRequestsByCaller(app: FastifyInstance): void {
 
   app.addHook("onSend", (request, _reply, payload, done) => {
     const slot = request.callerSlot;
-    if (slot && typeof payload === "string" && payload.length > MAX_SMALL_RESPONSE_LENGTH) {
+    if (slot && isLargeResponse(payload, slot)) {
       const holdMs = (performance.now() - slot.acquiredAt) * LARGE_RESPONSE_HOLD_FACTOR;
       setTimeout(releaseSlot, holdMs, request).unref();
     } else {

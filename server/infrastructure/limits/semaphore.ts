@@ -2,6 +2,7 @@ export interface KeyedSemaphore {
   /** Resolves to false if no slot of `key` becomes free in time. Waiters are served in order. */
   acquire(key: string): Promise<boolean>;
   release(key: string): void;
+  hasWaiters(key: string): boolean;
 }
 
 interface Slots {
@@ -45,5 +46,7 @@ export function createKeyedSemaphore(slotCount: number, timeoutMs: number): Keye
       slots.usedCount -= 1;
       if (slots.usedCount === 0) slotsByKey.delete(key);
     },
+
+    hasWaiters: (key) => Boolean(slotsByKey.get(key)?.waiters.size),
   };
 }
