@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { arrayField } from "./fields";
+
 export const DEPARTMENTS = [
   "internal",
   "pediatrics",
@@ -34,7 +36,6 @@ export const DEPARTMENT_NAMES: Record<Department, { ko: string; ja: string }> = 
 };
 
 /** A hospital's departments, deduplicated and in the order of DEPARTMENTS. */
-export const departmentsField = z
-  .array(z.enum(DEPARTMENTS))
-  .max(DEPARTMENTS.length)
-  .overwrite((selected) => DEPARTMENTS.filter((department) => selected.includes(department)));
+export const departmentsField = arrayField(z.enum(DEPARTMENTS), DEPARTMENTS.length).overwrite(
+  (selected) => DEPARTMENTS.filter((department) => selected.includes(department)),
+);

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { dateField, idField, textField } from "./fields";
+import { arrayField, dateField, idField, textField } from "./fields";
 import { MAX_QUEUED_COPIES } from "./records";
 
 export const EXPENSE_LIMITS = {
@@ -30,7 +30,7 @@ export const travelerFieldsSchema = z.object({
 export const travelerSchema = childSchema.extend({
   ...travelerFieldsSchema.shape,
   conflict_copy: travelerFieldsSchema.partial().nullish(),
-  queued_copies: z.array(travelerFieldsSchema.partial()).max(MAX_QUEUED_COPIES).nullish(),
+  queued_copies: arrayField(travelerFieldsSchema.partial(), MAX_QUEUED_COPIES).nullish(),
 });
 
 /** The fields that the member enters. */
@@ -41,13 +41,11 @@ export const expenseFieldsSchema = z.object({
   /** Null for a cost before the trip, such as a flight. */
   day_index: z.int().min(0).max(255).nullable(),
   payer_id: idField,
-  participant_ids: z
-    .array(idField)
-    .min(1, "한 명 이상 골라 주세요")
-    .max(
-      EXPENSE_LIMITS.travelersPerParent,
-      `${EXPENSE_LIMITS.travelersPerParent}명까지 고를 수 있어요`,
-    ),
+  participant_ids: arrayField(
+    idField,
+    EXPENSE_LIMITS.travelersPerParent,
+    `${EXPENSE_LIMITS.travelersPerParent}명까지 고를 수 있어요`,
+  ).refine((ids) => ids.length > 0, "한 명 이상 골라 주세요"),
 });
 
 export const expenseSchema = childSchema.extend({
@@ -57,7 +55,7 @@ export const expenseSchema = childSchema.extend({
   /** The day on which `won_per_yen` was the latest rate. Offline, it can differ from the day of entry. */
   rate_date: dateField.nullish(),
   conflict_copy: expenseFieldsSchema.partial().nullish(),
-  queued_copies: z.array(expenseFieldsSchema.partial()).max(MAX_QUEUED_COPIES).nullish(),
+  queued_copies: arrayField(expenseFieldsSchema.partial(), MAX_QUEUED_COPIES).nullish(),
 });
 export type Expense = z.infer<typeof expenseSchema>;
 

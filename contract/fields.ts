@@ -56,21 +56,37 @@ export function textField({ min = 0, max, multiline }: TextRule): z.ZodType<stri
     .describe(`${min} to ${max} characters`);
 }
 
-/**
- * A record in a request. Like `z.array().max()`, it checks `maxEntries` before it parses an entry.
- */
+/** Rejects an array or a record of more than `maximum` values before `schema` parses any of them. */
+function addSizeCheck<Output, Input>(
+  schema: z.ZodType<Output, Input>,
+  maximum: number,
+  message?: string,
+): z.ZodType<Output, Input> {
+  const checkedSchema = z.preprocess((input, context) => {
+    if (typeof input === "object" && Object.values(input ?? {}).length > maximum)
+      context.addIssue({ code: "too_big", origin: schema.type, maximum, message });
+    return input;
+  }, schema);
+  // `preprocess` alone has an unknown input type, and is optional in the OpenAPI document.
+  return checkedSchema.nonoptional() as z.ZodType<Output, Input>;
+}
+
+/** An array in a request. */
+export function arrayField<Item extends z.ZodType>(
+  itemSchema: Item,
+  maxItems: number,
+  message?: string,
+): z.ZodType<z.output<Item>[], z.input<Item>[]> {
+  return addSizeCheck(z.array(itemSchema).meta({ maxItems }), maxItems, message);
+}
+
+/** A record in a request. */
 export function recordField<Value extends z.ZodType>(
   valueSchema: Value,
   maxEntries: number,
 ): z.ZodType<Record<string, z.output<Value>>, Record<string, z.input<Value>>> {
-  return z.preprocess(
-    (input: Record<string, z.input<Value>>, context) => {
-      if (typeof input === "object" && Object.keys(input ?? {}).length > maxEntries)
-        context.addIssue({ code: "too_big", origin: "record", maximum: maxEntries });
-      return input;
-    },
-    z.record(z.string(), valueSchema).meta({ maxProperties: maxEntries }),
-  );
+  const schema = z.record(z.string(), valueSchema).meta({ maxProperties: maxEntries });
+  return addSizeCheck(schema, maxEntries);
 }
 
 /** A code, number or address, read alike in full-width forms and with stray spaces. */

@@ -1,6 +1,7 @@
 import { isHolidayAt } from "japanese-holidays";
 import { z } from "zod";
 
+import { arrayField } from "./fields";
 import { DAY_MS, type Instant, type JapanDate, MINUTE_MS } from "./japanTime";
 
 export const WEEKDAYS = ["mon", "tue", "wed", "thu", "fri", "sat", "sun"] as const;
@@ -27,13 +28,14 @@ const periodField = z
 export type Period = z.infer<typeof periodField>;
 
 /** A day's periods in ascending order. Empty means closed. */
-const periodsField = z
-  .array(periodField)
-  .max(MAX_PERIODS_PER_DAY, `영업시간은 하루에 ${MAX_PERIODS_PER_DAY}개까지 넣을 수 있어요`)
-  .refine(
-    (periods) => periods.every(({ opens }, index) => opens >= (periods[index - 1]?.closes ?? 0)),
-    "영업시간은 겹치지 않게 이른 시간부터 넣어 주세요",
-  );
+const periodsField = arrayField(
+  periodField,
+  MAX_PERIODS_PER_DAY,
+  `영업시간은 하루에 ${MAX_PERIODS_PER_DAY}개까지 넣을 수 있어요`,
+).refine(
+  (periods) => periods.every(({ opens }, index) => opens >= (periods[index - 1]?.closes ?? 0)),
+  "영업시간은 겹치지 않게 이른 시간부터 넣어 주세요",
+);
 
 /** The day's own periods, "regular" for those of its weekday, or null when unknown. */
 const specialDayField = z.union([periodsField, z.literal("regular")]).nullable();

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { endpoint } from "./endpoint";
-import { idParams } from "./fields";
+import { arrayField, idParams } from "./fields";
 
 export const PHOTO_LIMIT = 5;
 export const TOO_MANY_PHOTOS = `사진은 ${PHOTO_LIMIT}장까지 올릴 수 있어요`;
@@ -43,9 +43,7 @@ export function isPhotoUrl(text: string): boolean {
  * The photos of a post or place, in the order shown. In a form, a photo's address on the phone
  * holds its place until it is uploaded, and so keeps the form from being sent.
  */
-export const photoUrlsField = z
-  .array(z.string())
-  .max(PHOTO_LIMIT, TOO_MANY_PHOTOS)
+export const photoUrlsField = arrayField(z.string(), PHOTO_LIMIT, TOO_MANY_PHOTOS)
   .refine((urls) => urls.every(isPhotoUrl), "아직 올라가지 않은 사진이 있어요")
   .overwrite((urls) => [...new Set(urls)]);
 

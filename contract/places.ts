@@ -3,6 +3,7 @@ import { z } from "zod";
 import { DEPARTMENTS, departmentsField } from "./departments";
 import { endpoint } from "./endpoint";
 import {
+  arrayField,
   dateField,
   idField,
   idParams,
@@ -125,7 +126,7 @@ export const placeContent = z.object({
   name_ja: textField({ max: PLACE_LIMITS.name }),
   opening_hours: openingHoursField.nullable(),
   departments: departmentsField,
-  prices: z.array(priceItemField).max(PRICE_LIMITS.itemCount),
+  prices: arrayField(priceItemField, PRICE_LIMITS.itemCount),
   website_url: linkField,
   booking_url: linkField,
   instagram: instagramField,

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import type { Waypoint } from "./directions";
 import { endpoint } from "./endpoint";
-import { dateField, idField, textField } from "./fields";
+import { arrayField, dateField, idField, textField } from "./fields";
 import type { Point } from "./geography";
 import { pageOf, pageQuery } from "./paging";
 import { timeField } from "./planTime";
@@ -41,10 +41,9 @@ const stopInputSchema = stopFieldsSchema.extend({
 });
 
 const planInputSchema = planHeaderSchema.extend({
-  stops: z
-    .array(stopInputSchema)
-    .max(PLAN_LIMITS.stops)
-    .refine((stops) => new Set(stops.map(({ id }) => id)).size === stops.length),
+  stops: arrayField(stopInputSchema, PLAN_LIMITS.stops).refine(
+    (stops) => new Set(stops.map(({ id }) => id)).size === stops.length,
+  ),
 });
 
 export const locationSchema = z.object({
@@ -137,6 +136,6 @@ export const changePlans = endpoint({
   url: "/plans/changes",
   summary: "Save or delete plans; results are by plan id, and a change without one must be resent",
   batch: true,
-  body: z.object({ changes: z.array(planChangeSchema).max(PLAN_CHANGES_PER_REQUEST) }),
+  body: z.object({ changes: arrayField(planChangeSchema, PLAN_CHANGES_PER_REQUEST) }),
   reply: z.object({ results: z.record(z.string(), planResultSchema) }),
 });

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { endpoint } from "./endpoint";
-import { recordField } from "./fields";
+import { arrayField, recordField } from "./fields";
 import { pageOf, pageQuery } from "./paging";
 import { editSchema, refusalSchema, revisionField } from "./sync";
 
@@ -35,7 +35,7 @@ const recordChangeSchema = z.object({
   /** The whole record, or null to delete it. */
   value: recordField(z.unknown(), MAX_FIELDS).nullable(),
   /** The fields of `value` that overwrite those of an existing record. */
-  changed_fields: z.array(nameField).max(MAX_FIELDS),
+  changed_fields: arrayField(nameField, MAX_FIELDS),
 });
 export type RecordChange = z.output<typeof recordChangeSchema>;
 
@@ -56,6 +56,6 @@ export const changeRecords = endpoint({
   url: "/records/changes",
   summary: "Change fields of records, or delete records; results are in the order of the changes",
   batch: true,
-  body: z.object({ changes: z.array(recordChangeSchema).max(RECORDS_PER_REQUEST) }),
+  body: z.object({ changes: arrayField(recordChangeSchema, RECORDS_PER_REQUEST) }),
   reply: z.object({ results: z.array(recordResultSchema) }),
 });

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { endpoint } from "./endpoint";
-import { dateField, idField, instantField, recordField } from "./fields";
+import { arrayField, dateField, idField, instantField, recordField } from "./fields";
 import { progressSchema } from "./studyProgress";
 import { revisionField } from "./sync";
 import { MAX_ANSWER_HISTORY } from "./wordStats";
@@ -26,7 +26,7 @@ export const attemptSchema = z.object({
 export type Attempt = z.input<typeof attemptSchema>;
 
 const countField = z.int().min(0).max(1_000_000);
-const answerTimesField = z.array(z.int().nonnegative()).max(MAX_ANSWER_HISTORY).default([]);
+const answerTimesField = arrayField(z.int().nonnegative(), MAX_ANSWER_HISTORY).default([]);
 const wordIdKey = z
   .string()
   .regex(/^[1-9]\d*$/)
@@ -81,10 +81,10 @@ export const submitAttempts = endpoint({
   body: z.object({
     summary: summarySchema.optional(),
     // The app resends a batch until it is accepted, so an invalid attempt must not fail the request.
-    attempts: z
-      .array(z.union([attemptSchema, z.unknown().transform(() => null)]))
-      .max(MAX_ATTEMPTS_PER_REQUEST)
-      .transform((attempts) => attempts.filter((attempt) => attempt !== null)),
+    attempts: arrayField(
+      z.union([attemptSchema, z.unknown().transform(() => null)]),
+      MAX_ATTEMPTS_PER_REQUEST,
+    ).transform((attempts) => attempts.filter((attempt) => attempt !== null)),
     since: z.int().min(0).default(0),
   }),
   reply: changesSchema,

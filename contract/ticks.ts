@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { endpoint } from "./endpoint";
+import { arrayField } from "./fields";
 import { pageOf } from "./paging";
 import { editSchema, revisionField } from "./sync";
 
@@ -28,6 +29,6 @@ export const changeTicks = endpoint({
   url: "/ticks/changes",
   summary: "Tick or untick checklist steps; an unknown item_id is rejected individually",
   batch: true,
-  body: z.object({ changes: z.array(tickChangeSchema).max(MAX_CHANGES) }),
+  body: z.object({ changes: arrayField(tickChangeSchema, MAX_CHANGES) }),
   reply: z.object({ refused_item_ids: z.array(z.string()), revision: z.number() }),
 });

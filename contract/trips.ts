@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { dateField, textField } from "./fields";
+import { arrayField, dateField, textField } from "./fields";
 import { locationInputSchema } from "./plans";
 import { MAX_QUEUED_COPIES } from "./records";
 
@@ -16,7 +16,7 @@ export const tripFieldsSchema = z.object({
 
 export const tripSchema = tripFieldsSchema.extend({
   conflict_copy: tripFieldsSchema.partial().nullish(),
-  queued_copies: z.array(tripFieldsSchema.partial()).max(MAX_QUEUED_COPIES).nullish(),
+  queued_copies: arrayField(tripFieldsSchema.partial(), MAX_QUEUED_COPIES).nullish(),
 });
 export type Trip = z.infer<typeof tripSchema>;
 

@@ -25,7 +25,10 @@ const PHONE_CANDIDATE =
 /** A Japanese or Korean number. Only those of Seoul can have 9 digits. */
 const PHONE_DIGITS = /^(?:8[12]0?|0)(?:[1-9]\d{8,9}|2\d{7})$/;
 
-/** The URL ends before the first unmatched closing bracket, and before trailing punctuation. */
+/**
+ * The URL ends before the first unmatched closing bracket, and before trailing punctuation.
+ * linkifyjs would continue past the bracket in `[지도](https://example.com/map)link`.
+ */
 function getUrlLength(candidate: string): number {
   const openBrackets: string[] = [];
   let length = 0;
