@@ -35,6 +35,7 @@ function loadAppModules() {
       ...jest.requireActual("@/stores/planner/planner"),
       ...jest.requireActual("@/stores/planner/planStore"),
       ...jest.requireActual("@/stores/trips/trips"),
+      ...jest.requireActual("@/stores/trips/tripDays"),
       ...jest.requireActual("@/stores/expenses/expenses"),
       ...jest.requireActual("@/stores/registry"),
       ...jest.requireActual("@/stores/account/session"),
@@ -64,7 +65,7 @@ async function startDevice(baseUrl: string, keychain: Record<string, string | nu
   const session = app.createSession(tokenStore, async () => true);
   const { getToken } = session;
   const api = app.createApi({ baseUrl, getToken, onUnauthorized: session.expire });
-  const runner = app.createSyncRunner(app.SYNC_CHANNELS, {
+  const runner = app.createSyncRunner(app.SYNC_GROUPS, {
     api: {
       call: (endpoint, request) => device.network(() => api.call(endpoint, request), endpoint),
     },

@@ -2,7 +2,7 @@ import { HOUR_MS } from "@/contract/japanTime";
 import { ApiFailure } from "@/services/api/failure";
 import { createSyncRunner } from "@/stores/sync/runner";
 
-let token, channel, otherChannel, runner, reportError, stopWatching;
+let token, channel, nextChannel, otherChannel, runner, reportError, stopWatching;
 
 function createMockChannel() {
   const mockChannel = {
@@ -21,10 +21,15 @@ beforeEach(() => {
   jest.useFakeTimers();
   token = "token";
   channel = createMockChannel();
+  nextChannel = createMockChannel();
   otherChannel = createMockChannel();
   reportError = jest.fn();
   const api = { call: async () => ({ retained_revision: 0 }) };
-  runner = createSyncRunner([channel, otherChannel], { api, getToken: () => token, reportError });
+  runner = createSyncRunner([[channel, nextChannel], [otherChannel]], {
+    api,
+    getToken: () => token,
+    reportError,
+  });
   stopWatching = runner.watchChanges();
 });
 afterEach(() => stopWatching());
@@ -81,7 +86,7 @@ describe("after a Retry-After of one hour", () => {
   });
 });
 
-test("a stalled channel does not block another", async () => {
+test("a stalled channel does not block another group", async () => {
   channel.sync.mockReturnValue(new Promise(jest.fn()));
   void runner.syncNow();
   await jest.runAllTimersAsync();
@@ -94,4 +99,40 @@ test("only errors other than ApiFailure are reported", async () => {
   otherChannel.sync.mockRejectedValue(new ApiFailure("offline"));
   await runner.syncNow();
   expect(reportError.mock.calls).toEqual([[error]]);
+});
+
+test("a failing channel stops the rest of its group", async () => {
+  channel.sync.mockRejectedValue(new ApiFailure("offline"));
+  await runner.syncNow();
+  expect(nextChannel.sync).not.toHaveBeenCalled();
+});
+
+describe("after a session's first run fails", () => {
+  beforeEach(async () => {
+    channel.sync.mockRejectedValueOnce(new ApiFailure("offline"));
+    await runner.syncNow();
+  });
+
+  test("the account is unreachable", () => {
+    expect(runner.isAccountUnreachable()).toBe(true);
+  });
+
+  test("a subscriber sees the account become reachable at the retry", async () => {
+    const states = [];
+    runner.subscribe(() => states.push(runner.isAccountUnreachable()));
+    await jest.runAllTimersAsync();
+    expect(states).toEqual([false]);
+  });
+
+  test("another session's account is not unreachable", () => {
+    token = "another token";
+    expect(runner.isAccountUnreachable()).toBe(false);
+  });
+});
+
+test("a failure after a successful run does not make the account unreachable", async () => {
+  await runner.syncNow();
+  channel.sync.mockRejectedValue(new ApiFailure("offline"));
+  await runner.syncNow();
+  expect(runner.isAccountUnreachable()).toBe(false);
 });

@@ -1,19 +1,14 @@
-import { checkRevision } from "@/contract/sync";
+import { useSyncExternalStore } from "react";
+
 import { useAccount } from "@/hooks/account/useAccount";
-import { useApiQuery } from "@/hooks/api/useApiQuery";
 import { useIsUpdateRequired } from "@/hooks/api/useAppUpdate";
+import { useConnection } from "@/providers/ConnectionProvider";
 
-const RETRY_INTERVAL_MS = 10_000;
-
-/** Whether the revision check, which precedes every sync, fails. False for a guest or an outdated app. */
+/** Whether the first sync since sign-in or start is failing. False for a guest or an outdated app. */
 export function useIsAccountUnreachable(): boolean {
+  const { sync } = useConnection();
   const isSignedIn = useAccount() !== null;
-  const canSync = !useIsUpdateRequired() && isSignedIn;
-  const { data, errorUpdateCount } = useApiQuery(
-    checkRevision,
-    { query: {} },
-    { enabled: canSync, refetchInterval: ({ state }) => (state.data ? false : RETRY_INTERVAL_MS) },
-  );
-  // `isError` would turn false during each retry.
-  return canSync && !data && errorUpdateCount > 0;
+  const isUpdateRequired = useIsUpdateRequired();
+  const isUnreachable = useSyncExternalStore(sync.subscribe, sync.isAccountUnreachable);
+  return isSignedIn && !isUpdateRequired && isUnreachable;
 }

@@ -7,8 +7,15 @@ import {
 } from "@/contract/plans";
 import { hasChanges } from "@/services/planner/threeWayMerge";
 import { exceedsBodyLimit, pushInBatches } from "@/stores/sync/batches";
-import type { ShowMessage, SendRequest, SyncChannel } from "@/stores/sync/channel";
+import {
+  type SendRequest,
+  type ShowMessage,
+  type SyncChannel,
+  syncChannel,
+} from "@/stores/sync/channel";
 import { pullPages } from "@/stores/sync/cursor";
+import { hasUnsentRecords, recordChannel } from "@/stores/sync/recordChannel";
+import { getTripDaysByPlanId } from "@/stores/trips/tripDays";
 
 import { findChangedStops, type LocalEdit, mergeMovedStops } from "./movedStops";
 import { applyResult, getMergeBase, markAsLost, markAsSent, type SentChange } from "./planMerge";
@@ -88,6 +95,24 @@ function storeVersions(versions: PlanVersion[]): void {
   mergeMovedStops(versions.map(({ id }) => id));
 }
 
+function mayBelongToUnknownTrip({ id, plan }: PlanVersion): boolean {
+  return plan !== null && !findEntry(id)?.plan && !getTripDaysByPlanId().has(id);
+}
+
+/** A new plan is stored after the records have synced, since it may be a day of a new trip. */
+function pullChanges(sendRequest: SendRequest, showMessage: ShowMessage): Promise<void> {
+  return pullPages(
+    usePlannerStore,
+    async (query) => {
+      const page = await sendRequest(listPlans, { query });
+      if (page.items.filter(shouldStoreVersion).some(mayBelongToUnknownTrip))
+        await syncChannel(recordChannel, sendRequest, showMessage);
+      return page;
+    },
+    storeVersions,
+  );
+}
+
 export const planChannel: SyncChannel = {
   // A rejected plan is retried by the next run but does not trigger one.
   subscribe: (listener) =>
@@ -108,7 +133,9 @@ export const planChannel: SyncChannel = {
   },
   async sync(sendRequest, showMessage) {
     // Pulling first brings in the day that a stop has moved to, before an edit of it is merged.
-    await pullPages(usePlannerStore, (query) => sendRequest(listPlans, { query }), storeVersions);
+    await pullChanges(sendRequest, showMessage);
+    // A trip reaches the account before its days, which would otherwise look like single plans.
+    if (hasUnsentRecords("trips")) await syncChannel(recordChannel, sendRequest, showMessage);
     await pushChanges(sendRequest, showMessage);
   },
 };

@@ -1,3 +1,4 @@
+import { checkRevision } from "@/contract/sync";
 import type { Api } from "@/services/api/client";
 
 /**
@@ -24,4 +25,16 @@ export interface SyncChannel {
   recoverLostData(retainedRevision: number, sendRequest: SendRequest): void | Promise<void>;
   /** Pushes local changes and pulls the server's. It is retried with backoff when it throws. */
   sync(sendRequest: SendRequest, showMessage: ShowMessage): Promise<void>;
+}
+
+/** The revision check fails first when offline, so a channel marks no change as sent in vain. */
+export async function syncChannel(
+  channel: SyncChannel,
+  sendRequest: SendRequest,
+  showMessage: ShowMessage,
+): Promise<void> {
+  const revision = channel.getLatestRevision();
+  const { retained_revision } = await sendRequest(checkRevision, { query: { revision } });
+  if (retained_revision < revision) await channel.recoverLostData(retained_revision, sendRequest);
+  await channel.sync(sendRequest, showMessage);
 }

@@ -1,8 +1,7 @@
-import { checkRevision } from "@/contract/sync";
 import type { Api } from "@/services/api/client";
 import { ApiFailure, getRetryAfterMs } from "@/services/api/failure";
 
-import type { ShowMessage, SendRequest, SyncChannel } from "./channel";
+import { type SendRequest, type ShowMessage, type SyncChannel, syncChannel } from "./channel";
 
 /** Changes made within this delay are batched into one run. */
 const CHANGE_DELAY_MS = 1000;
@@ -15,6 +14,10 @@ export interface SyncRunner {
   /** Resolves when a run that started after this invocation has ended. Never rejects. */
   syncNow(): Promise<unknown>;
   hasUnsyncedChanges(): boolean;
+  /** Whether a run of the current session has failed, and its channels have not synced in it yet. */
+  isAccountUnreachable(): boolean;
+  /** Invokes `listener` after each run, until the returned function is invoked. */
+  subscribe(listener: () => void): () => void;
 }
 
 interface RunnerOptions {
@@ -37,24 +40,17 @@ function bindToSession(token: string, { api, getToken }: RunnerOptions): SendReq
   };
 }
 
-/** The revision check fails first when offline, so a channel marks no change as sent in vain. */
-async function syncChannel(
-  channel: SyncChannel,
-  token: string,
+function createGroupRunner(
+  channels: SyncChannel[],
   options: RunnerOptions,
-): Promise<void> {
-  const sendRequest = bindToSession(token, options);
-  const revision = channel.getLatestRevision();
-  const { retained_revision } = await sendRequest(checkRevision, { query: { revision } });
-  if (retained_revision < revision) await channel.recoverLostData(retained_revision, sendRequest);
-  await channel.sync(sendRequest, options.showMessage);
-}
-
-function createChannelRunner(channel: SyncChannel, options: RunnerOptions): SyncRunner {
+  onRunEnd: () => void,
+): Omit<SyncRunner, "subscribe"> {
   let lastRun = Promise.resolve();
   let isQueued = false;
   let isWatching = false;
   let failureCount = 0;
+  let lastRunToken: string | null = null;
+  let lastSyncedToken: string | null = null;
   /** Set by a Retry-After. It applies only to the session that received it. */
   let pause: { token: string | null; endsAt: number } | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -68,6 +64,11 @@ function createChannelRunner(channel: SyncChannel, options: RunnerOptions): Sync
     timer = undefined;
   }
 
+  async function syncChannels(token: string): Promise<void> {
+    const sendRequest = bindToSession(token, options);
+    for (const channel of channels) await syncChannel(channel, sendRequest, options.showMessage);
+  }
+
   async function runSync(): Promise<void> {
     isQueued = false;
     cancelScheduledRun();
@@ -75,7 +76,8 @@ function createChannelRunner(channel: SyncChannel, options: RunnerOptions): Sync
     if (pause && pause.token === token && Date.now() < pause.endsAt)
       return scheduleRun(pause.endsAt - Date.now());
     try {
-      if (token) await syncChannel(channel, token, options);
+      if (token) await syncChannels(token);
+      lastSyncedToken = token;
       failureCount = 0;
     } catch (error) {
       if (!(error instanceof ApiFailure)) options.reportError(error);
@@ -85,6 +87,8 @@ function createChannelRunner(channel: SyncChannel, options: RunnerOptions): Sync
       scheduleRun(Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS));
       failureCount += 1;
     }
+    lastRunToken = token;
+    onRunEnd();
   }
 
   function syncNow(): Promise<void> {
@@ -95,22 +99,36 @@ function createChannelRunner(channel: SyncChannel, options: RunnerOptions): Sync
 
   function watchChanges(): () => void {
     isWatching = true;
-    const unsubscribe = channel.subscribe(() => {
-      if (options.getToken() && channel.hasUnsyncedChanges()) scheduleRun(CHANGE_DELAY_MS);
-    });
+    const cleanups = channels.map((channel) =>
+      channel.subscribe(() => {
+        if (options.getToken() && channel.hasUnsyncedChanges()) scheduleRun(CHANGE_DELAY_MS);
+      }),
+    );
     return () => {
       isWatching = false;
-      unsubscribe();
+      cleanups.forEach((cleanup) => cleanup());
       cancelScheduledRun();
     };
   }
 
-  return { watchChanges, syncNow, hasUnsyncedChanges: () => channel.hasUnsyncedChanges() };
+  return {
+    watchChanges,
+    syncNow,
+    hasUnsyncedChanges: () => channels.some((channel) => channel.hasUnsyncedChanges()),
+    isAccountUnreachable: () =>
+      lastRunToken === options.getToken() && lastSyncedToken !== lastRunToken,
+  };
 }
 
-/** Each of `channels` has one run at a time and its own backoff, so none blocks another. */
-export function createSyncRunner(channels: SyncChannel[], options: RunnerOptions): SyncRunner {
-  const runners = channels.map((channel) => createChannelRunner(channel, options));
+/**
+ * Each of `groups` has one run at a time and its own backoff, so none blocks another. A run syncs the
+ * group's channels in order, and stops at the first failure.
+ */
+export function createSyncRunner(groups: SyncChannel[][], options: RunnerOptions): SyncRunner {
+  const listeners = new Set<() => void>();
+  const runners = groups.map((channels) =>
+    createGroupRunner(channels, options, () => listeners.forEach((listener) => listener())),
+  );
   return {
     watchChanges() {
       const cleanups = runners.map((runner) => runner.watchChanges());
@@ -118,5 +136,10 @@ export function createSyncRunner(channels: SyncChannel[], options: RunnerOptions
     },
     syncNow: () => Promise.all(runners.map((runner) => runner.syncNow())),
     hasUnsyncedChanges: () => runners.some((runner) => runner.hasUnsyncedChanges()),
+    isAccountUnreachable: () => runners.some((runner) => runner.isAccountUnreachable()),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
   };
 }
