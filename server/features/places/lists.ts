@@ -113,15 +113,15 @@ function createLister<Row extends PinRow>({
   function selectPlaces(query: ListQuery, now: Date, search?: Search): Promise<Row[]> {
     const { bbox, cursor = Number.MAX_SAFE_INTEGER } = query;
     const pageSize = getPageSize(query);
-    const statement = getStatement(getStatementName(name, query, search?.variant), () => {
+    const buildQuery = (): ReturnType<typeof selectRows> => {
       const condition = search
         ? search.buildCondition(buildFilter(query), pageSize + 1)
         : and(buildFilter(query), lt(places.seq, sql.placeholder("cursor")));
-      const select = selectRows(condition, createLiteralLimit(pageSize + 1));
-      // The best index depends on how many places are open or in the box, and only an unnamed
-      // statement is planned on every execution.
-      const needsCustomPlan = (query.open_now || bbox) && !search;
-      return needsCustomPlan ? { prepare: () => select.prepare("") } : select;
+      return selectRows(condition, createLiteralLimit(pageSize + 1));
+    };
+    const statement = getStatement(getStatementName(name, query, search?.variant), buildQuery, {
+      // The best index depends on how many places are open or in the box.
+      needsCustomPlan: Boolean(query.open_now || bbox) && !search,
     });
     return statement.execute({ ...getFilterValues(query, now), cursor, ...search?.values });
   }

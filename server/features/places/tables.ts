@@ -87,6 +87,10 @@ export const places = pgTable(
     index()
       .on(place.lat, place.lng)
       .where(sql`status = 'verified'`),
+    // Finds the newest places of a crowded box without reading the rows outside it.
+    index()
+      .on(place.seq, place.lat, place.lng)
+      .where(sql`status = 'verified'`),
     index("places_position_index")
       .using("gist", projectPosition(place))
       .where(sql`status = 'verified'`),

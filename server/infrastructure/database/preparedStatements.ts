@@ -13,6 +13,10 @@ export type Statement<Row> = PreparedQuery<Row[]>;
 type StatementGetter<Row> = (
   name: string,
   buildQuery: () => { prepare(name: string): Statement<Row> },
+  options?: {
+    /** Plans each execution for its values, which PostgreSQL does only for an unnamed statement. */
+    needsCustomPlan?: boolean;
+  },
 ) => Statement<Row>;
 
 /**
@@ -39,7 +43,8 @@ export function defineStatement<Result>(
  */
 export function createStatementCache<Row>(): StatementGetter<Row> {
   const statements: Record<string, Statement<Row>> = {};
-  return (name, buildQuery) => (statements[name] ??= buildQuery().prepare(name));
+  return (name, buildQuery, { needsCustomPlan } = {}) =>
+    (statements[name] ??= buildQuery().prepare(needsCustomPlan ? "" : name));
 }
 
 /**

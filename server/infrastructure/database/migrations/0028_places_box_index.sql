@@ -1,0 +1,1 @@
+CREATE INDEX "places_seq_lat_lng_index" ON "places" USING btree ("seq","lat","lng") WHERE status = 'verified';
