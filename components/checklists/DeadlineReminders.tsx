@@ -3,10 +3,8 @@ import { useMemo } from "react";
 import { useDeadlines } from "@/hooks/checklists/useDeadlines";
 import { useReminders } from "@/hooks/notices/useReminders";
 import { buildCardReminders, buildStepReminders } from "@/services/checklists/deadlineReminders";
-import type { Reminder } from "@/services/notices/reminders";
+import { NO_REMINDERS } from "@/services/notices/reminders";
 import { useDeadlineReminderStore } from "@/stores/checklists/reminders";
-
-const NO_REMINDERS: Reminder[] = [];
 
 /**
  * Keeps the scheduled reminders equal to the deadlines. It is a component so that a tick does not

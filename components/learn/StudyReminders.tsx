@@ -5,10 +5,8 @@ import { useDailyReview } from "@/hooks/learn/useDailyReview";
 import { useReminders } from "@/hooks/notices/useReminders";
 import { useToday } from "@/hooks/ui/useToday";
 import { buildStudyReminders } from "@/services/learn/reminders";
-import type { Reminder } from "@/services/notices/reminders";
+import { NO_REMINDERS, type Reminder } from "@/services/notices/reminders";
 import { useStudyReminderStore } from "@/stores/learn/reminder";
-
-const NO_REMINDERS: Reminder[] = [];
 
 function ScheduledReminders({ reminders }: { reminders: Reminder[] }): null {
   useReminders("study", reminders);

@@ -36,5 +36,5 @@ export function openDirections(destination: Waypoint, origin?: Waypoint): void {
 /** Opens directions on foot, whichever mode the map app last used. */
 export function openWalkingDirections(destination: Waypoint): void {
   const appLinks = buildAppLinks(`daddr=${encodeWaypoint(destination)}`, "walking");
-  openFirst([...appLinks, `${buildDirectionsUrl(destination)}&travelmode=walking`]);
+  openFirst([...appLinks, buildDirectionsUrl(destination, undefined, "walking")]);
 }

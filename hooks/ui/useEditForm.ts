@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import { getChangedFields } from "@/contract/changedFields";
+import { hasChanges } from "@/services/planner/threeWayMerge";
 
 import { type Form, type FormDefinition, useForm } from "./useForm";
 
@@ -40,7 +41,7 @@ export function useEditForm<Values extends object, Parsed extends object>({
     selectDraftValues: (values) => getChangedFields(originalValues, values),
     onSubmit: (parsed) => onSubmit(selectChanges(parsed), parsed),
   });
-  const isRestored = Object.keys(getChangedFields(originalValues, form.initialValues)).length > 0;
+  const isRestored = hasChanges(originalValues, form.initialValues);
 
   return {
     form,

@@ -12,6 +12,9 @@ export interface Reminder {
   path: ScreenPath;
 }
 
+/** A constant, because a new array would reschedule its group. */
+export const NO_REMINDERS: Reminder[] = [];
+
 /**
  * Each group has its own Android channel, and at most `limit` pending reminders. The limits must
  * total 64 or less: iOS silently drops an app's pending notifications beyond that count.

@@ -1,6 +1,6 @@
-import { getChangedFields } from "@/contract/changedFields";
 import { COLLECTIONS } from "@/contract/collections";
 import type { PlaceCopy } from "@/services/places/savedPlaces";
+import { hasChanges } from "@/services/planner/threeWayMerge";
 import { deleteRecord, getRecords, saveRecord } from "@/stores/sync/records";
 import { showToast } from "@/stores/ui/toast";
 
@@ -19,6 +19,5 @@ export function unsavePlace(id: string): void {
 /** Updates the stored copy of the place `id`, if that place is saved and `copy` differs. */
 export function refreshSavedPlace(id: string, copy: PlaceCopy): void {
   const savedPlace = getRecords("saved_places").get(id);
-  if (savedPlace && Object.keys(getChangedFields(savedPlace, copy)).length > 0)
-    saveRecord("saved_places", id, copy);
+  if (savedPlace && hasChanges(savedPlace, copy)) saveRecord("saved_places", id, copy);
 }
