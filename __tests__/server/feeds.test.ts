@@ -2,6 +2,7 @@ import { DAY_MS, MINUTE_MS } from "@/contract/japanTime";
 import { getRate } from "@/contract/rate";
 import { getWeather } from "@/contract/weather";
 import { buildDevServer } from "@/dev/server/devServer";
+import { createFixedFeeds } from "@/dev/server/feeds";
 import { createFrankfurterClient } from "@/server/features/feeds/frankfurter";
 import { startTestServer } from "@/test-utils/server";
 import { FRANKFURTER_RESPONSE, startMockUpstream } from "@/test-utils/upstream";
@@ -75,4 +76,25 @@ test("a failed upstream is retried only after 30 seconds", async () => {
 
 test("a base other than JPY gives 400", async () => {
   await expect(requestRate("USD")).rejects.toMatchObject({ status: 400, code: "invalid_input" });
+});
+
+describe("the weather stand-in", () => {
+  function fetchWeatherAt(japanTime) {
+    const clock = { now: () => new Date(`2027-01-09T${japanTime}+09:00`) };
+    return createFixedFeeds(clock).fetchWeather();
+  }
+
+  test.each([
+    ["05:59", "clear_night"],
+    ["06:00", "clear_day"],
+    ["18:00", "clear_night"],
+  ])("at %s has the current icon %s", async (japanTime, expected) => {
+    expect((await fetchWeatherAt(japanTime)).icon).toBe(expected);
+  });
+
+  test("selects each forecast hour's icon by that hour", async () => {
+    const { hours } = await fetchWeatherAt("17:30");
+    const icons = hours.slice(0, 3).map(({ icon }) => icon);
+    expect(icons).toEqual(["clear_day", "clear_night", "partly_cloudy_night"]);
+  });
 });
