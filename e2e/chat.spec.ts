@@ -1,7 +1,7 @@
 import { launchReleaseServer } from "@/dev/server/launcher";
 import { hostPreviewWithApi } from "@/dev/server/previewHost";
-import { createSaleChat, fetchMessageBodies, submitMessage } from "@/test-utils/chat";
-import { submitSale } from "@/test-utils/community";
+import { createSaleChat, fetchMessageBodies, openChat, submitMessage } from "@/test-utils/chat";
+import { submitMeetup, submitSale } from "@/test-utils/community";
 import { createImage } from "@/test-utils/photos";
 
 import { expect, test } from "./support/fixtures";
@@ -147,4 +147,24 @@ test("the server knows of an open chat until its screen is left", async ({ serve
   await expect.poll(countPresences).toBe(1);
   await phone.page.goBack();
   await expect.poll(countPresences).toBe(0);
+});
+
+test("a long press on a bubble's padding opens the message's menu", async ({ server, openApp }) => {
+  const { buyer, chat } = await createSaleChat(server);
+  await submitMessage(buyer, chat);
+  const phone = await openApp(`/chat/${chat.id}`, { as: buyer });
+  await phone.page.getByTestId("bubble").hover({ position: { x: 6, y: 20 } });
+  await phone.page.mouse.down();
+  await expect(phone.text("복사")).toBeVisible();
+});
+
+test("a pinned meetup's time is not truncated on a narrow screen", async ({ server, openApp }) => {
+  const [host, member] = await Promise.all([server.newMember(), server.newMember()]);
+  const chat = await openChat(member, await submitMeetup(host));
+  const viewport = { width: 320, height: 568 };
+  const phone = await openApp(`/chat/${chat.id}`, { as: member, viewport });
+  const overflow = await phone
+    .text(/일 .*19:00/)
+    .evaluate((text) => text.scrollWidth - text.clientWidth);
+  expect(overflow).toBe(0);
 });

@@ -53,7 +53,15 @@ export function MessageBubble({ message, isOwn, onLongPress }: MessageBubbleProp
         </Touchable>
       ))}
       {!!message.body && (
-        <View style={[styles.bubble, { backgroundColor: isOwn ? palette.solid : palette.card }]}>
+        // An accessible container would hide the text's links from screen readers.
+        <Touchable
+          testID="bubble"
+          accessible={false}
+          focusable={false}
+          role="none"
+          onLongPress={onLongPress}
+          style={[styles.bubble, { backgroundColor: isOwn ? palette.solid : palette.card }]}
+        >
           <LinkedText
             ink={isOwn ? "onSolid" : "text"}
             linkInk={isOwn ? "onSolid" : "tint"}
@@ -63,7 +71,7 @@ export function MessageBubble({ message, isOwn, onLongPress }: MessageBubbleProp
           >
             {message.body}
           </LinkedText>
-        </View>
+        </Touchable>
       )}
     </View>
   );

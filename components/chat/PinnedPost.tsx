@@ -49,7 +49,12 @@ export function PinnedPost({ chat }: { chat: Chat }): ReactNode {
           {post && (
             <Inline wrap>
               <PostBadge post={post} />
-              <AppText variant="label" bold numberOfLines={1} style={styles.keyDetail}>
+              <AppText
+                variant="label"
+                bold
+                numberOfLines={post.meet_at ? undefined : 1}
+                style={styles.keyDetail}
+              >
                 {formatKeyDetail(post)}
               </AppText>
             </Inline>

@@ -39,7 +39,7 @@ export function Touchable({ style, repeatable, onPress, ...props }: TouchablePro
       role="button"
       android_ripple={RIPPLE}
       {...props}
-      onPress={handlePress}
+      onPress={onPress && handlePress}
       style={({ pressed }) =>
         Platform.OS === "android" ? [styles.rippleClip, style] : [style, pressed && styles.pressed]
       }
