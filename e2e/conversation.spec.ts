@@ -74,3 +74,9 @@ test("starred sentences play one after another", async ({ openApp }) => {
   await phone.button("재생").waitFor();
   expect(playedClips.map(({ name }) => name)).toEqual(["sentence_001", "sentence_003"]);
 });
+
+test("the player's controls stay in view when its sentence overflows", async ({ openApp }) => {
+  const phone = await openApp(SITUATION_PATH, { viewport: { width: 320, height: 360 } });
+  await phone.tap("이어 듣기");
+  await expect(phone.button("다음 문장")).toBeInViewport({ ratio: 1 });
+});

@@ -23,35 +23,41 @@ function PlayerSheet({ sentences, onClose }: PlayerSheetProps): ReactNode {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { index, isPlaying, playFrom, pause } = usePlaylist(sentences);
   const sentence = sentences[index];
+  const controls = (
+    <Inline gap={GAP.md}>
+      <IconButton
+        repeatable
+        icon="left"
+        label="이전 문장"
+        ground="tintSoft"
+        disabled={index === 0}
+        onPress={() => playFrom(index - 1)}
+      />
+      <Button
+        icon={isPlaying ? "pause" : "play"}
+        label={isPlaying ? "일시 정지" : "재생"}
+        onPress={isPlaying ? pause : () => playFrom(index)}
+        style={styles.toggle}
+      />
+      <IconButton
+        repeatable
+        icon="forward"
+        label="다음 문장"
+        ground="tintSoft"
+        disabled={index >= sentences.length - 1}
+        onPress={() => playFrom(index + 1)}
+      />
+    </Inline>
+  );
   return (
-    <Sheet title={`이어 듣기 ${index + 1} / ${sentences.length}`} onClose={onClose}>
+    <Sheet
+      title={`이어 듣기 ${index + 1} / ${sentences.length}`}
+      footer={controls}
+      onClose={onClose}
+    >
       <Surface style={styles.card}>
         {sentence && <UtteranceText utterance={sentence} size={24} />}
       </Surface>
-      <Inline gap={GAP.md}>
-        <IconButton
-          repeatable
-          icon="left"
-          label="이전 문장"
-          ground="tintSoft"
-          disabled={index === 0}
-          onPress={() => playFrom(index - 1)}
-        />
-        <Button
-          icon={isPlaying ? "pause" : "play"}
-          label={isPlaying ? "일시 정지" : "재생"}
-          onPress={isPlaying ? pause : () => playFrom(index)}
-          style={styles.toggle}
-        />
-        <IconButton
-          repeatable
-          icon="forward"
-          label="다음 문장"
-          ground="tintSoft"
-          disabled={index >= sentences.length - 1}
-          onPress={() => playFrom(index + 1)}
-        />
-      </Inline>
     </Sheet>
   );
 }

@@ -22,9 +22,14 @@ export interface SheetProps extends PropsWithChildren {
   onClose(): void;
 }
 
-function SheetPanel({ title, onClose, children }: SheetProps): ReactNode {
+interface SheetPanelProps extends SheetProps {
+  /** Stays at the bottom while `children` scroll. */
+  footer?: ReactNode;
+}
+
+function SheetPanel({ title, footer, onClose, children }: SheetPanelProps): ReactNode {
   const { page, separator } = usePalette();
-  const { bottom } = useSafeAreaInsets();
+  const paddingBottom = useSafeAreaInsets().bottom + GAP.lg;
   const offsetY = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
   const dragGesture = Gesture.Pan()
@@ -46,13 +51,16 @@ function SheetPanel({ title, onClose, children }: SheetProps): ReactNode {
           <SheetHeader title={title} onClose={onClose} />
         </View>
       </GestureDetector>
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom: bottom + GAP.lg }]}
-      >
-        <InsideSheetContext value>{children}</InsideSheetContext>
-      </ScrollView>
+      <InsideSheetContext value>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, !footer && { paddingBottom }]}
+        >
+          {children}
+        </ScrollView>
+        {!!footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
+      </InsideSheetContext>{" "}
     </Animated.View>
   );
 }
@@ -61,7 +69,7 @@ function SheetPanel({ title, onClose, children }: SheetProps): ReactNode {
  * A draggable bottom panel for choosing or reading, open while it is rendered on the focused screen.
  * `DateField`, `TimeField`, `Segments`, `MenuButton` and `PhotoField` throw inside it: use `FormSheet`.
  */
-export function Sheet(props: SheetProps): ReactNode {
+export function Sheet(props: SheetPanelProps): ReactNode {
   const isFocused = useIsFocused();
   // An overlay is drawn above every screen, including one that a push or an expired session opens.
   if (!isFocused) return null;
@@ -91,4 +99,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.capsule,
   },
   content: { gap: GAP.md, paddingHorizontal: GAP.lg },
+  footer: { paddingHorizontal: GAP.lg, paddingTop: GAP.md },
 });
