@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 
 import { Button } from "@/components/ui/Button";
 import { Footnote } from "@/components/ui/Footnote";
@@ -24,7 +24,11 @@ export function BaseDateHint({ kind }: { kind: BaseDateKind }): ReactNode {
 }
 
 /** Shows the move-in or departure date, and opens a calendar to set or clear it. */
-export function BaseDateButton({ kind }: { kind: BaseDateKind }): ReactNode {
+export const BaseDateButton = memo(function BaseDateButton({
+  kind,
+}: {
+  kind: BaseDateKind;
+}): ReactNode {
   const date = useChecklistSettings()[kind];
   const { DatePicker } = useDevice().controls;
   const today = useToday();
@@ -62,4 +66,4 @@ export function BaseDateButton({ kind }: { kind: BaseDateKind }): ReactNode {
       )}
     </>
   );
-}
+});

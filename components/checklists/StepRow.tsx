@@ -23,28 +23,34 @@ interface StepRowProps {
   today: JapanDate;
 }
 
-/** A tap on the row toggles the step. The button at its end opens the step's detail. */
-export const StepRow = memo(function StepRow({ step, baseDates, today }: StepRowProps): ReactNode {
-  const router = useRouter();
+function StepCheckbox({ step, baseDates, today }: StepRowProps): ReactNode {
   const isDone = useIsStepDone(step.id);
   const dueDate = getDueDate(step, baseDates, today);
   const closureNotice =
     dueDate?.isLegal && !isDone && formatClosureNotice(step.where, dueDate.date, today);
   return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isDone}
+      onPress={() => setTick(step.id, !isDone)}
+      style={styles.checkbox}
+    >
+      <Row
+        title={step.title}
+        detail={closureNotice ? `${step.summary}\n${closureNotice}` : step.summary}
+        leading={<Tick isOn={isDone} />}
+        badge={dueDate && !isDone && <DueBadge dueDate={dueDate} />}
+      />
+    </Touchable>
+  );
+}
+
+/** A tap on the row toggles the step. The button at its end opens the step's detail. */
+export const StepRow = memo(function StepRow({ step, baseDates, today }: StepRowProps): ReactNode {
+  const router = useRouter();
+  return (
     <Inline gap={0} style={styles.row}>
-      <Touchable
-        role="checkbox"
-        aria-checked={isDone}
-        onPress={() => setTick(step.id, !isDone)}
-        style={styles.checkbox}
-      >
-        <Row
-          title={step.title}
-          detail={closureNotice ? `${step.summary}\n${closureNotice}` : step.summary}
-          leading={<Tick isOn={isDone} />}
-          badge={dueDate && !isDone && <DueBadge dueDate={dueDate} />}
-        />
-      </Touchable>
+      <StepCheckbox step={step} baseDates={baseDates} today={today} />
       <IconButton
         icon="info"
         size={22}

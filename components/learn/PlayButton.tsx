@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
@@ -13,7 +13,12 @@ interface PlayButtonProps extends PlaybackOptions {
   label?: string;
 }
 
-export function PlayButton({ utterance, wide, label, ...options }: PlayButtonProps): ReactNode {
+export const PlayButton = memo(function PlayButton({
+  utterance,
+  wide,
+  label,
+  ...options
+}: PlayButtonProps): ReactNode {
   const { isPlaying, play } = usePlayback(utterance.audio_file, options);
   const { slow } = options;
   const icon = slow ? "slow" : "speaker";
@@ -31,4 +36,4 @@ export function PlayButton({ utterance, wide, label, ...options }: PlayButtonPro
       onPress={play}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useState } from "react";
+import { memo, type ReactNode, useCallback, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -27,7 +27,7 @@ export const QuizPrompt = memo(function QuizPrompt({
 }: QuizPromptProps): ReactNode {
   const [hasClipFailed, setHasClipFailed] = useState(false);
   const isListening = mode === "listening";
-  const handleFailure = (): void => setHasClipFailed(true);
+  const handleFailure = useCallback(() => setHasClipFailed(true), []);
   return (
     <Surface style={styles.card}>
       {isListening && !isAnswered && !hasClipFailed ? (

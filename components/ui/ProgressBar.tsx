@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { RADIUS } from "@/constants/spacing";
@@ -10,7 +10,11 @@ interface ProgressBarProps {
   total: number;
 }
 
-export function ProgressBar({ label, done, total }: ProgressBarProps): ReactNode {
+export const ProgressBar = memo(function ProgressBar({
+  label,
+  done,
+  total,
+}: ProgressBarProps): ReactNode {
   const palette = usePalette();
   return (
     <View
@@ -27,7 +31,7 @@ export function ProgressBar({ label, done, total }: ProgressBarProps): ReactNode
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { height: 8, borderRadius: RADIUS.capsule },
