@@ -8,7 +8,7 @@ import { findSight } from "@/content/sights/sights";
 import { getDayPlanId } from "@/contract/trips";
 import { setTick } from "@/stores/checklists/checklists";
 import { saveTraveler } from "@/stores/expenses/expenses";
-import { createPlan, deletePlan, editPlan, findPlan } from "@/stores/planner/planner";
+import { createPlan, deletePlan, editPlan, findPlan, moveStop } from "@/stores/planner/planner";
 import { findEntry, saveEntries, usePlannerStore } from "@/stores/planner/planStore";
 import { loadStores } from "@/stores/registry";
 import { getRecords } from "@/stores/sync/records";
@@ -21,6 +21,7 @@ jest.mock("expo-crypto", () => jest.requireActual("@/test-utils/nodeCrypto"));
 jest.dontMock("react-native-reanimated");
 
 const PLAN_HEADER = { title: "나들이", date: "2027-01-09" };
+const FOUR_STOPS = ["난바", "우메다", "텐노지", "교바시"].map((name) => ({ name }));
 const TRIP = { title: "여행", start_date: "2027-03-05", day_count: 2 };
 const EXPENSE_INPUTS = { 금액: "900", 내용: "라멘" };
 
@@ -52,6 +53,34 @@ test("a stop's menu reorders the sortable list", async () => {
   fireEvent.press(await screen.findByText("위로 옮기기"));
 
   expect(await screen.findByRole("button", { name: "우메다" })).toHaveTextContent("1우메다");
+});
+
+test("moving a stop does not re-render the cell of an unaffected stop", async () => {
+  const planId = createPlan(PLAN_HEADER, FOUR_STOPS);
+  renderApp(`/plan/${planId}`);
+  await screen.findByText("교바시");
+  const lastStop = findPlan(planId).stops.at(-1);
+  // The innermost component of a cell gets a new props object whenever the cell renders.
+  const getCellProps = () => screen.UNSAFE_getAllByProps({ item: lastStop }).at(-1).props;
+  const initialProps = getCellProps();
+
+  act(() => moveStop(planId, findPlan(planId).stops[0].id, 1));
+
+  expect(getCellProps() === initialProps).toBe(true);
+});
+
+test("a stop's leg updates when another stop moves in front of it", async () => {
+  const planId = createPlan(PLAN_HEADER, [
+    { name: "난바", lat: 34.666, lng: 135.5 },
+    { name: "점심" },
+    { name: "우메다", lat: 34.702, lng: 135.5 },
+  ]);
+  renderApp(`/plan/${planId}`);
+  expect(await screen.findAllByText("앞 장소에서")).toHaveLength(2);
+
+  act(() => moveStop(planId, findPlan(planId).stops[0].id, 1));
+
+  expect(screen.getByText(/^직선 4/)).toBeOnTheScreen();
 });
 
 test.each([

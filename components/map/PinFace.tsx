@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -16,9 +16,12 @@ export function pinSize(selected: boolean): number {
   return selected ? SELECTED_SIZE : TOUCH_TARGET;
 }
 
-export function PinFace({ pin, selected }: { pin: MapPin; selected: boolean }): ReactNode {
+interface PinFaceProps extends Pick<MapPin, "mark" | "hue"> {
+  selected: boolean;
+}
+
+export const PinFace = memo(function PinFace({ mark, hue, selected }: PinFaceProps): ReactNode {
   const { solid, onSolid } = usePalette();
-  const { mark, hue } = pin;
   const size = pinSize(selected);
   const head = size - TIP_HEIGHT;
   // The system colours are too pale to carry a number.
@@ -38,7 +41,7 @@ export function PinFace({ pin, selected }: { pin: MapPin; selected: boolean }): 
       <View style={[styles.neck, { backgroundColor }]} />
     </View>
   );
-}
+});
 
 const diamond = { position: "absolute", aspectRatio: 1, transform: "rotate(45deg)" } as const;
 

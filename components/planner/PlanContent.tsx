@@ -29,6 +29,7 @@ interface PlanContentProps {
 /** The scrolling part of a plan's screen. */
 export function PlanContent({ id, onOpenSheet }: PlanContentProps): ReactNode {
   const plan = usePlan(id);
+  const openHeaderForm = useCallback(() => onOpenSheet({ kind: "header" }), [onOpenSheet]);
   const openStopForm = useCallback(
     (stop: Stop) => onOpenSheet({ kind: "stop", stop }),
     [onOpenSheet],
@@ -49,11 +50,7 @@ export function PlanContent({ id, onOpenSheet }: PlanContentProps): ReactNode {
         </Section>
       ) : (
         <>
-          <TitleCard
-            title={title}
-            summary={formatPlanSummary(plan)}
-            onEdit={() => onOpenSheet({ kind: "header" })}
-          />
+          <TitleCard title={title} summary={formatPlanSummary(plan)} onEdit={openHeaderForm} />
           <JoinTripBanner plan={plan} />
           <PlanMap stops={stops} />
         </>

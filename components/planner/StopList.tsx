@@ -1,5 +1,5 @@
-import { memo, type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactNode, useCallback, useState } from "react";
+import { type ListRenderItemInfo, StyleSheet, View } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import ReorderableList from "react-native-reorderable-list";
 
@@ -17,7 +17,7 @@ import { StopRow } from "./StopRow";
 /** A pan starts after this vertical distance, which leaves taps and the back swipe alone. */
 const PAN_OFFSET = 10;
 
-const MemoizedStopRow = memo(StopRow);
+const REORDER_HINT = <Footnote>오른쪽 손잡이를 끌거나 장소를 눌러 순서를 바꿀 수 있어요.</Footnote>;
 
 interface StopListProps {
   plan: SavedPlan;
@@ -35,23 +35,28 @@ export function StopList({ plan, header, onEdit, onMoveToDay }: StopListProps): 
   const [panGesture] = useState(() => Gesture.Pan().activeOffsetY([-PAN_OFFSET, PAN_OFFSET]));
   // The first day starts at the airport or a station instead.
   const hotel = tripDay && tripDay.dayIndex > 0 ? tripDay.trip.hotel : undefined;
+  const renderStop = useCallback(
+    ({ item: stop, index }: ListRenderItemInfo<Stop>) => (
+      <StopRow
+        planId={id}
+        stop={stop}
+        hotel={hotel}
+        meetupChange={meetupChanges.get(stop.id)}
+        index={index}
+        onEdit={onEdit}
+        onMoveToDay={onMoveToDay}
+      />
+    ),
+    [id, hotel, meetupChanges, onEdit, onMoveToDay],
+  );
 
   return (
     <ReorderableList
       data={stops}
       keyExtractor={(stop) => stop.id}
-      renderItem={({ item: stop, index }) => (
-        <MemoizedStopRow
-          planId={id}
-          stop={stop}
-          origin={stops[index - 1] ?? hotel}
-          meetupChange={meetupChanges.get(stop.id)}
-          index={index}
-          isLast={index === stops.length - 1}
-          onEdit={onEdit}
-          onMoveToDay={onMoveToDay}
-        />
-      )}
+      renderItem={renderStop}
+      // Without `strictMode`, FlatList re-renders every cell even if `renderItem` is unchanged.
+      strictMode
       panGesture={panGesture}
       onReorder={({ from, to }) => {
         const stop = stops[from];
@@ -65,11 +70,7 @@ export function StopList({ plan, header, onEdit, onMoveToDay }: StopListProps): 
           message="아래 버튼으로 명소나 역을 찾거나, 추천 코스를 담아 보세요"
         />
       }
-      ListFooterComponent={
-        stops.length > 1 ? (
-          <Footnote>오른쪽 손잡이를 끌거나 장소를 눌러 순서를 바꿀 수 있어요.</Footnote>
-        ) : null
-      }
+      ListFooterComponent={stops.length > 1 ? REORDER_HINT : null}
       ListFooterComponentStyle={styles.footer}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, pagePadding]}

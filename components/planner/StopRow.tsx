@@ -6,7 +6,8 @@ import { applyMeetupChange, type MeetupChange } from "@/contract/meetupStops";
 import { getWaypoint, type NamedLocation, type Stop } from "@/contract/plans";
 import { openDirections } from "@/hooks/map/openDirections";
 import { confirm, showMenu } from "@/stores/ui/dialogs";
-import { deleteStop, moveStop, saveStop } from "@/stores/planner/planner";
+import { deleteStop, findPlan, moveStop, saveStop } from "@/stores/planner/planner";
+import { usePlannerStore } from "@/stores/planner/planStore";
 
 import { MeetupChangeBanner } from "./MeetupChangeBanner";
 import { StopCard } from "./StopCard";
@@ -22,9 +23,9 @@ interface StopWithMenuProps {
   onMoveToDay?(stop: Stop): void;
 }
 
-interface StopRowProps extends StopWithMenuProps {
-  /** The previous stop, or the hotel for the first stop. */
-  origin?: NamedLocation | null;
+interface StopRowProps extends Omit<StopWithMenuProps, "isLast"> {
+  /** The origin of the first stop's leg. */
+  hotel?: NamedLocation | null;
 }
 
 const StopWithMenu = memo(function StopWithMenu({
@@ -105,12 +106,19 @@ const StopWithMenu = memo(function StopWithMenu({
   );
 });
 
-/** A stop's card with its menu, below the leg that leads to it. */
-export function StopRow({ origin, ...props }: StopRowProps): ReactNode {
+/**
+ * A stop's card with its menu, below the leg that leads to it. It selects the previous stop itself,
+ * so that an edit re-renders only the rows that it affects.
+ */
+export const StopRow = memo(function StopRow({ hotel, ...props }: StopRowProps): ReactNode {
+  const { planId, stop, index } = props;
+  const previousStop = usePlannerStore(() => findPlan(planId)?.stops[index - 1]);
+  const isLast = usePlannerStore(() => findPlan(planId)?.stops.length === index + 1);
+  const origin = previousStop ?? hotel;
   return (
     <View>
-      {origin && <StopLeg from={origin} to={props.stop} isFromHotel={props.index === 0} />}
-      <StopWithMenu {...props} />
+      {origin && <StopLeg from={origin} to={stop} isFromHotel={index === 0} />}
+      <StopWithMenu {...props} isLast={isLast} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -13,7 +13,11 @@ interface TitleCardProps {
 }
 
 /** The first card of a plan or trip. */
-export function TitleCard({ title, summary, onEdit }: TitleCardProps): ReactNode {
+export const TitleCard = memo(function TitleCard({
+  title,
+  summary,
+  onEdit,
+}: TitleCardProps): ReactNode {
   return (
     <Surface style={styles.card}>
       <View style={styles.texts}>
@@ -29,7 +33,7 @@ export function TitleCard({ title, summary, onEdit }: TitleCardProps): ReactNode
       )}
     </Surface>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center" },

@@ -48,7 +48,7 @@ export function PinMarker({ pin, selected, ...props }: PinMarkerProps): ReactNod
       zIndex={selected ? 1 : 0}
       draggable={Boolean(props.onDragEnd)}
     >
-      <PinFace pin={pin} selected={selected} />
+      <PinFace mark={pin.mark} hue={pin.hue} selected={selected} />
     </LabelledMarker>
   );
 }

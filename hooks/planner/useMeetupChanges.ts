@@ -8,8 +8,11 @@ import { useConnection } from "@/providers/ConnectionProvider";
 import { getQueryKey } from "@/services/api/cache";
 import { getFailureCode } from "@/services/api/failure";
 
+/** A constant, so that a plan without changes keeps its memoized rows. */
+const NO_CHANGES: ReadonlyMap<string, MeetupChange> = new Map();
+
 /** Fetches the meetups that stops of `plans` were made from, and returns their changes by stop id. */
-export function useMeetupChanges(plans: readonly Plan[]): Map<string, MeetupChange> {
+export function useMeetupChanges(plans: readonly Plan[]): ReadonlyMap<string, MeetupChange> {
   const { api } = useConnection();
   const isFocused = useDeferredFocus();
   const postIds = [
@@ -32,5 +35,5 @@ export function useMeetupChanges(plans: readonly Plan[]): Map<string, MeetupChan
       if (change) changes.set(stop.id, change);
     }
   }
-  return changes;
+  return changes.size > 0 ? changes : NO_CHANGES;
 }

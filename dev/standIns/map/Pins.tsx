@@ -50,7 +50,7 @@ export function Pins({
       onPress={onPressPin && (() => onPressPin(pin.id))}
       onDragEnd={onPick}
     >
-      <PinFace pin={pin} selected={pin.id === selectedId} />
+      <PinFace mark={pin.mark} hue={pin.hue} selected={pin.id === selectedId} />
     </LeafletMarker>
   );
   if (!index) return pins.map(renderPin);
