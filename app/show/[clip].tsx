@@ -12,19 +12,26 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Surface } from "@/components/ui/Surface";
+import { GAP } from "@/constants/spacing";
 import { UTTERANCES } from "@/content/learning/utterances";
 import { clipNameOf } from "@/services/learn/clipName";
+import { getFittingFontSize } from "@/services/learn/lineBreaks";
+import { rubyOf } from "@/services/learn/ruby";
 
-/** Below this window width, 40-point text breaks lines inside words. */
-const NARROW_WINDOW_WIDTH = 360;
+const MAX_FONT_SIZE = 40;
+/** The page margin and the card's padding, on both sides. */
+const HORIZONTAL_INSET = 4 * GAP.lg;
 
 /** One sentence, large enough to be read across a counter. */
 export default function ShowUtteranceScreen(): ReactNode {
   const { clip } = useLocalSearchParams();
   const [isFlipped, setIsFlipped] = useState(false);
-  const fontSize = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 32 : 40;
+  const lineWidth = useWindowDimensions().width - HORIZONTAL_INSET;
   const utterance = UTTERANCES.find((candidate) => clipNameOf(candidate) === clip);
   if (!utterance) return <NotFoundScreen />;
+
+  const { ja, reading } = utterance;
+  const fontSize = Math.min(MAX_FONT_SIZE, getFittingFontSize(rubyOf(ja, reading), lineWidth));
   return (
     <Screen
       title="보여 주기"
@@ -44,7 +51,7 @@ export default function ShowUtteranceScreen(): ReactNode {
     >
       <ScrollBody>
         <Surface style={[styles.sign, isFlipped && styles.flipped]}>
-          <RubyText ja={utterance.ja} reading={utterance.reading} size={fontSize} bold />
+          <RubyText ja={ja} reading={reading} size={fontSize} allowFontScaling={false} bold />
         </Surface>
         <HangulLine spoken={utterance.spoken} variant="label" centered />
         <AppText variant="heading" centered>

@@ -18,6 +18,7 @@ interface RubyTextProps {
   centered?: boolean;
   /** Hides `reading` regardless of the furigana setting. */
   concealed?: boolean;
+  allowFontScaling?: boolean;
 }
 
 /** Japanese with its reading over the kanji, when the furigana switch is on. */
@@ -28,6 +29,7 @@ export function RubyText({
   bold,
   centered,
   concealed,
+  allowFontScaling = true,
 }: RubyTextProps): ReactNode {
   const hasRuby = useReadingStore((state) => state.furigana) && ja !== reading;
   const segments = useMemo(() => splitSegments(rubyOf(ja, reading)), [ja, reading]);
@@ -35,7 +37,11 @@ export function RubyText({
   const rubyStyle = { fontSize: rubySize, lineHeight: rubySize + 2, marginHorizontal: -size / 4 };
   const rubyPadding = hasRuby && { paddingTop: rubyStyle.lineHeight };
   const textStyle = { fontSize: size, lineHeight: Math.round(size * 1.3) };
-  const textProps = { japanese: true, maxFontSizeMultiplier: Math.max(1, MAX_SCALED_SIZE / size) };
+  const textProps = {
+    japanese: true,
+    allowFontScaling,
+    maxFontSizeMultiplier: Math.max(1, MAX_SCALED_SIZE / size),
+  };
 
   function renderUnit({ text, ruby, suffix }: TextUnit, index: number): ReactNode {
     if (!ruby || !hasRuby || concealed) {

@@ -13,6 +13,11 @@ const SEGMENT_END = /([、。？！を]|[^ぁ-ゖ、。]は)$/;
 const HIRAGANA_END = /(?![おご])[ぁ-ゖ]$/;
 const WORD_START = /^[おご]?[^ぁ-ゖ、。？！]/;
 const AUXILIARY_START = /^(くださ|いただ|ありま|おりま|ござい|もらえ|いいで)/;
+/** Other boundaries before a word in hiragana. The text that it is tested on has a # at the boundary. */
+const HIRAGANA_WORD_BOUNDARY =
+  /#かもしれ|くらい#かか|り#わかり|て#いま|に#(なりま|あいま|できま)|たい#のです/;
+/** The middle of a compound such as 乗り#換え, where a line must not wrap. */
+const COMPOUND_JOINT = /[一-龯][っきしちみりけべれ]#[一-龯]/;
 
 function splitUnits(runs: RubyRun[]): TextUnit[] {
   const units: TextUnit[] = [];
@@ -30,6 +35,9 @@ function joinUnits(units: TextUnit[]): string {
 
 function isSegmentBoundary(before: string, after: string): boolean {
   if (before === "" || SEGMENT_END.test(before)) return true;
+  const markedText = `${before}#${after}`;
+  if (COMPOUND_JOINT.test(markedText)) return false;
+  if (HIRAGANA_WORD_BOUNDARY.test(markedText)) return true;
   return HIRAGANA_END.test(before) && (WORD_START.test(after) || AUXILIARY_START.test(after));
 }
 
@@ -43,4 +51,11 @@ export function splitSegments(runs: RubyRun[]): TextUnit[][] {
     segments.at(-1)?.push(unit);
   });
   return segments;
+}
+
+/** The largest font size at which each segment of `runs` fits in `lineWidth`. A character is 1 em wide. */
+export function getFittingFontSize(runs: RubyRun[], lineWidth: number): number {
+  const maxLength = Math.max(...splitSegments(runs).map((units) => joinUnits(units).length));
+  // One point less, because layout rounds the width of each unit up to a whole pixel.
+  return Math.floor(lineWidth / maxLength) - 1;
 }
