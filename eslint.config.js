@@ -158,6 +158,11 @@ module.exports = defineConfig([
           selector: `MemberExpression[property.name=${ITERATOR_HELPER}] > CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!="Object"]`,
           message: `Iterator helpers: ${notInHermes} Spread into an array first.`,
         },
+        {
+          selector:
+            'JSXElement[openingElement.name.name!="AppText"] > JSXExpressionContainer > Literal',
+          message: "A phone cannot render a string outside AppText.",
+        },
         ...BROWSER_ONLY_SYNTAX,
         ...WRAPPED_COMPONENTS,
       ],

@@ -60,7 +60,7 @@ function SheetPanel({ title, footer, onClose, children }: SheetPanelProps): Reac
           {children}
         </ScrollView>
         {!!footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
-      </InsideSheetContext>{" "}
+      </InsideSheetContext>
     </Animated.View>
   );
 }
