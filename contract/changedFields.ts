@@ -7,3 +7,7 @@ export function getChangedFields<Edit extends object>(
     value !== undefined && JSON.stringify(value) !== JSON.stringify(current[name as keyof Edit]);
   return Object.fromEntries(Object.entries(edit).filter(isChanged)) as Partial<Edit>;
 }
+
+export function hasChanges(base: object, edited: object): boolean {
+  return Object.keys(getChangedFields(base, edited)).length > 0;
+}

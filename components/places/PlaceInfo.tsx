@@ -2,13 +2,13 @@ import type { ReactNode } from "react";
 
 import { RowGroup } from "@/components/ui/RowGroup";
 import { formatDepartments } from "@/services/places/placeFormat";
-import type { ListingFacts } from "@/services/places/savedPlaces";
+import type { IdentifiedPlaceCopy } from "@/services/places/savedPlaces";
 
 import { HoursTable } from "./HoursTable";
 import { InfoRow } from "./InfoRow";
 import { JapaneseNameCard } from "./JapaneseNameCard";
 
-export function PlaceInfo({ place }: { place: ListingFacts }): ReactNode {
+export function PlaceInfo({ place }: { place: IdentifiedPlaceCopy }): ReactNode {
   const { departments, opening_hours, hours_text, phone, name_ja } = place;
   return (
     <>

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { createListingEntry } from "@/services/places/placeEntry";
-import type { ListingFacts } from "@/services/places/savedPlaces";
+import type { IdentifiedPlaceCopy } from "@/services/places/savedPlaces";
 
 import { ContactButtons } from "./ContactButtons";
 import { LocationCard } from "./LocationCard";
@@ -9,7 +9,7 @@ import { PlaceHeader } from "./PlaceHeader";
 import { PlaceInfo } from "./PlaceInfo";
 
 /** A saved listing, shown from its stored copy until the server answers. */
-export function SavedPlaceDetail({ place }: { place: ListingFacts }): ReactNode {
+export function SavedPlaceDetail({ place }: { place: IdentifiedPlaceCopy }): ReactNode {
   const entry = createListingEntry(place);
   return (
     <>

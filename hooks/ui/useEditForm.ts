@@ -1,7 +1,6 @@
 import { useState } from "react";
 
-import { getChangedFields } from "@/contract/changedFields";
-import { hasChanges } from "@/services/planner/threeWayMerge";
+import { getChangedFields, hasChanges } from "@/contract/changedFields";
 
 import { type Form, type FormDefinition, useForm } from "./useForm";
 

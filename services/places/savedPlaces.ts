@@ -7,9 +7,9 @@ import { createListingEntry, createPublicEntry, type PlaceEntry } from "./placeE
 export type PlaceCopy = Omit<SavedPlace, "saved_at">;
 
 /** The fields of a listing that its saved copy keeps. */
-export type ListingFacts = Pick<Place, "id" | keyof PlaceCopy>;
+export type IdentifiedPlaceCopy = Pick<Place, "id" | keyof PlaceCopy>;
 
-export function createPlaceCopy(place: ListingFacts): PlaceCopy {
+export function createPlaceCopy(place: IdentifiedPlaceCopy): PlaceCopy {
   const { name, name_ja, category, address, lat, lng, phone } = place;
   const { opening_hours, hours_text, korean_spoken, departments } = place;
   return {
@@ -28,7 +28,7 @@ export function createPlaceCopy(place: ListingFacts): PlaceCopy {
 }
 
 /** Returns undefined when `copy` is not that of a listing. */
-export function restoreListing(id: string, copy?: PlaceCopy): ListingFacts | undefined {
+export function restoreListing(id: string, copy?: PlaceCopy): IdentifiedPlaceCopy | undefined {
   if (!copy?.category || !copy.lat || !copy.lng) return undefined;
   return {
     id,

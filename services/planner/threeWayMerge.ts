@@ -1,4 +1,4 @@
-import { getChangedFields } from "@/contract/changedFields";
+import { getChangedFields, hasChanges } from "@/contract/changedFields";
 import { type Plan, PLAN_LIMITS, type Stop } from "@/contract/plans";
 
 interface MergeResult<Value> {
@@ -17,10 +17,6 @@ export function mergeFields<Value extends object>(
   const remoteChanges = getChangedFields(base ?? {}, remote);
   const merged = { ...remote, ...localChanges, ...remoteChanges };
   return { merged, hasConflict: hasChanges(merged, localChanges) };
-}
-
-export function hasChanges(base: object, edited: object): boolean {
-  return Object.keys(getChangedFields(base, edited)).length > 0;
 }
 
 /** The longest subsequence of `ids` that is in the order of `baseIds`. The other ids were moved or added. */

@@ -1,6 +1,6 @@
+import { hasChanges } from "@/contract/changedFields";
 import { COLLECTIONS } from "@/contract/collections";
 import type { PlaceCopy } from "@/services/places/savedPlaces";
-import { hasChanges } from "@/services/planner/threeWayMerge";
 import { deleteRecord, getRecords, saveRecord } from "@/stores/sync/records";
 import { showToast } from "@/stores/ui/toast";
 

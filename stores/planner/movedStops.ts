@@ -1,6 +1,7 @@
+import { hasChanges } from "@/contract/changedFields";
 import type { Plan, Stop } from "@/contract/plans";
 import { addCopySuffix } from "@/services/planner/plans";
-import { hasChanges, mergeFields } from "@/services/planner/threeWayMerge";
+import { mergeFields } from "@/services/planner/threeWayMerge";
 import { listTripDays, type SavedTrip } from "@/services/trips/tripDays";
 import { getTripDaysByPlanId } from "@/stores/trips/tripDays";
 

@@ -1,3 +1,4 @@
+import { hasChanges } from "@/contract/changedFields";
 import {
   changePlans,
   listPlans,
@@ -5,7 +6,6 @@ import {
   type PlanResult,
   type PlanVersion,
 } from "@/contract/plans";
-import { hasChanges } from "@/services/planner/threeWayMerge";
 import { exceedsBodyLimit, pushInBatches } from "@/stores/sync/batches";
 import {
   type SendRequest,

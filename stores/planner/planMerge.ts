@@ -1,7 +1,8 @@
+import { hasChanges } from "@/contract/changedFields";
 import type { Plan, PlanResult, PlanVersion } from "@/contract/plans";
 import type { Edit } from "@/contract/sync";
 import { addCopySuffix } from "@/services/planner/plans";
-import { hasChanges, mergePlans } from "@/services/planner/threeWayMerge";
+import { mergePlans } from "@/services/planner/threeWayMerge";
 import { createEdit, isSameEdit } from "@/stores/sync/edits";
 import { getTripDaysByPlanId } from "@/stores/trips/tripDays";
 

@@ -1,8 +1,8 @@
 import { randomUUID } from "expo-crypto";
 
+import { hasChanges } from "@/contract/changedFields";
 import type { Trip } from "@/contract/trips";
 import type { StopDraft } from "@/services/planner/stopDrafts";
-import { hasChanges } from "@/services/planner/threeWayMerge";
 import { listTripDays, type SavedTrip, type TripDay } from "@/services/trips/tripDays";
 import { deleteLedger } from "@/stores/expenses/expenses";
 import {

@@ -3,6 +3,7 @@ import { eq, type SQL, sql } from "drizzle-orm";
 import type { StudyChanges } from "@/contract/study";
 import { EMPTY_PROGRESS, type Progress } from "@/contract/studyProgress";
 import type { Database } from "@/server/infrastructure/database/connection";
+import { formatTimestamp } from "@/server/infrastructure/database/json";
 import { defineStatement } from "@/server/infrastructure/database/preparedStatements";
 
 import { quizAttempts, studyDays, studyRevisions, studyWords } from "./tables";
@@ -26,7 +27,7 @@ function selectWords(filter: SQL): SQL<Progress["words"]> {
     select coalesce(json_object_agg(word_id, json_build_object(
       'miss_count', miss_count,
       'correct_run', correct_run,
-      'last_missed_at', to_char(last_missed_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+      'last_missed_at', ${formatTimestamp(studyWords.last_missed_at)},
       'correct_times', correct_times,
       'miss_times', miss_times)), '{}')
     from ${studyWords} where user_id = ${USER_ID} and ${filter})`;

@@ -12,7 +12,7 @@ export class JsonText<Value> {
 }
 
 /** Has the format of `Date.prototype.toISOString`, in any session time zone. */
-function formatTimestamp(column: PgColumn): SQL {
+export function formatTimestamp(column: PgColumn): SQL {
   return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
