@@ -36,6 +36,7 @@ beforeEach(async () => {
   app.get("/photo", { config: { upstream: "photoStore" } }, respondOnceUnblocked);
   app.get("/quick", () => "ok");
   app.get("/large", async () => (await respondOnceUnblocked()).repeat(100_000));
+  app.get("/medium", async () => (await respondOnceUnblocked()).repeat(15_000));
   app.get("/health", () => "ok");
   app.get("/socket", { websocket: true }, () => {});
 });
@@ -81,6 +82,23 @@ describe("one caller's requests to a route", () => {
     expect(startedCount).toBe(4);
     await jest.advanceTimersByTimeAsync(1);
     expect(await statuses[4]).toBe(200);
+  });
+
+  test("keep their slots after a medium response while another request waits", async () => {
+    const statuses = await startBlockingRequests(5, undefined, "/medium");
+    await jest.advanceTimersByTimeAsync(100);
+    unblockHandlers();
+    await Promise.all(statuses.slice(0, 4));
+    await jest.advanceTimersByTimeAsync(1999);
+    expect(startedCount).toBe(4);
+  });
+
+  test("release their slots after a medium response if no request waits", async () => {
+    const statuses = await startBlockingRequests(4, undefined, "/medium");
+    await jest.advanceTimersByTimeAsync(100);
+    unblockHandlers();
+    await Promise.all(statuses);
+    expect(await getStatus("/medium")).toBe(200);
   });
 
   test("are refused after waiting for 5 seconds", async () => {

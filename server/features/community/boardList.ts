@@ -6,13 +6,13 @@ import {
   createBatchedLookup,
 } from "@/server/infrastructure/database/batching";
 import type { Database } from "@/server/infrastructure/database/connection";
-import { buildJsonObject, JsonText } from "@/server/infrastructure/database/json";
+import { JsonText } from "@/server/infrastructure/database/json";
 import { PAGE_LIMIT, toJsonPage } from "@/server/infrastructure/http/paging";
 import { users } from "@/server/infrastructure/identity/tables";
 
-import { IS_SHOWN_AUTHOR, SUMMARY_COLUMNS, type SummaryPage } from "./postQueries";
+import { buildSummaryJson, IS_SHOWN_AUTHOR, type SummaryPage } from "./postQueries";
 import { posts } from "./tables";
-import { countUnblockedComments, isPostInBoardListFor } from "./visibility";
+import { isPostInBoardListFor } from "./visibility";
 
 interface Lookup {
   board: Board;
@@ -36,12 +36,8 @@ const READER = sql`lookups.reader`;
 const IS_ON_BOARD = sql`${posts.board} = any(array[lookups.board])`;
 
 export function createBoardList(db: Database): (lookup: Lookup) => Promise<SummaryPage> {
-  const json = buildJsonObject({
-    ...SUMMARY_COLUMNS,
-    comment_count: countUnblockedComments(READER),
-  });
   const rows = db
-    .select({ seq: posts.seq, json: json.as("json") })
+    .select({ seq: posts.seq, json: buildSummaryJson(READER).as("json") })
     .from(posts)
     .leftJoin(users, IS_SHOWN_AUTHOR)
     .where(and(IS_ON_BOARD, lt(posts.seq, sql`lookups.cursor`), isPostInBoardListFor(READER)))

@@ -1,4 +1,4 @@
-import { and, desc, eq, lt, ne, type SQL } from "drizzle-orm";
+import { and, desc, eq, lt, ne, type SQL, sql } from "drizzle-orm";
 import type { z } from "zod";
 
 import type { Page } from "@/contract/paging";
@@ -30,6 +30,8 @@ type PostList = (
 ) => Promise<SummaryPage>;
 
 export const READER_PARAM = createMemberPlaceholder("reader");
+/** In place of `READER_PARAM`, it lets the planner remove every lookup of blocks. */
+export const GUEST_READER = sql`null::uuid`;
 
 export const SUMMARY_COLUMNS = {
   id: posts.id,
@@ -56,15 +58,22 @@ export const SUMMARY_COLUMNS = {
   updated_at: posts.updated_at,
 };
 
-const SUMMARY_JSON = buildJsonObject(SUMMARY_COLUMNS);
+export function buildSummaryJson(reader: SQL): SQL<JsonText<Summary>> {
+  return buildJsonObject({ ...SUMMARY_COLUMNS, comment_count: countUnblockedComments(reader) });
+}
 
 /** Joins `users`. The stub of a deleted post has no author. */
 export const IS_SHOWN_AUTHOR = and(eq(users.id, posts.author_id), ne(posts.status, "deleted"));
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
-export function selectNewestPosts(db: Database, where: SQL | undefined, ...leadingOrder: SQL[]) {
+export function selectNewestPosts(
+  db: Database,
+  reader: SQL,
+  where: SQL | undefined,
+  ...leadingOrder: SQL[]
+) {
   return db
-    .select({ seq: posts.seq, json: SUMMARY_JSON })
+    .select({ seq: posts.seq, json: buildSummaryJson(reader) })
     .from(posts)
     .leftJoin(users, IS_SHOWN_AUTHOR)
     .where(where)
@@ -80,7 +89,7 @@ export function preparePostList(
   ...leadingOrder: SQL[]
 ): PostList {
   const where = and(condition, lt(posts.seq, createOpaquePlaceholder("cursor", "bigint")));
-  const statement = selectNewestPosts(db, where, ...leadingOrder).prepare(name);
+  const statement = selectNewestPosts(db, READER_PARAM, where, ...leadingOrder).prepare(name);
   return async (values, cursor = Number.MAX_SAFE_INTEGER) =>
     toJsonPage(await statement.execute({ ...values, cursor }));
 }

@@ -13,6 +13,7 @@ import { createBoardList } from "./boardList";
 import { createPostGetter, type PostGetter } from "./postDetail";
 import { buildPostFilter } from "./postFilters";
 import {
+  GUEST_READER,
   preparePostList,
   READER_PARAM,
   selectNewestPosts,
@@ -56,12 +57,18 @@ export function createPostReader({ db, clock }: Context): PostReader {
   ): Promise<SummaryPage> {
     const { q, board, cursor } = query;
     const filter = buildPostFilter(query, clock.now());
+    const readerId = reader ? READER_PARAM : GUEST_READER;
+    const name = reader ? "search_posts" : "search_posts_as_guest";
     const matches = await postSearch.findMatches({ q, partition: board, cursor }, (search) => {
       const buildQuery = (): ReturnType<typeof selectNewestPosts> =>
-        selectNewestPosts(db, search.buildCondition(and(isPostLiveFor(READER_PARAM), filter)));
+        selectNewestPosts(
+          db,
+          readerId,
+          search.buildCondition(and(isPostLiveFor(readerId), filter)),
+        );
       const statement: Statement<SummaryRow> = filter
         ? buildQuery()
-        : getSearchStatement(`search_posts_${search.variant}`, buildQuery);
+        : getSearchStatement(`${name}_${search.variant}`, buildQuery);
       return statement.execute({ ...search.values, reader });
     });
     return toJsonPage(
@@ -85,7 +92,7 @@ export function createPostReader({ db, clock }: Context): PostReader {
         lt(posts.seq, cursor),
         isPostLiveFor(READER_PARAM),
       );
-      return toJsonPage(await selectNewestPosts(db, where).execute({ reader }));
+      return toJsonPage(await selectNewestPosts(db, READER_PARAM, where).execute({ reader }));
     },
 
     listOwnPosts: (reader, cursor) => listPostsOfAuthor({ reader }, cursor),
