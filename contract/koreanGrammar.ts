@@ -28,10 +28,13 @@ const QUESTION_WORD =
 /** Every search is about Osaka and Japan. */
 const GENERIC_NOUN =
   "방법|법|곳|데|때|것|거|수|좀|제일|근처|주변|가까운|좋은|추천|정보|관련|가능|필요|궁금|오사카|일본|중|후|시|및|혹시|그냥|너무|진짜|많이|갑자기|빨리|꼭|잘|안|못";
-const GENERIC_VERB = `(?:[가갈사살파타싶좋찾주]|알려주)${ENDING}|알려줘?|[가사]고|싶[어다은]|[갈살사가]|[되하]나|인데요?|(?:해야|하면)(?:[할돼됨함]|[되하][는나]요?)|날(?=때)`;
+const GENERIC_VERB = `(?:[가갈사살파타싶좋찾주]|알려주)${ENDING}|알려줘?|가고|싶[어다은]|[갈살사가]|[되하]나|인데요?|(?:해야|하면)(?:[할돼됨함]|[되하][는나]요?)|날(?=때)`;
 const STOP_WORD = new RegExp(
   `^(?:${QUESTION_WORD}|(?:${GENERIC_NOUN})(?:${PARTICLE}|${LIGHT_VERB})?|(?:${LIGHT_VERB}|${GENERIC_VERB})(?:방법|[법곳때거데])?)$`,
 );
+
+/** These only look like a stop word with a particle: 안과 is not 안 + 과. */
+const STOP_WORD_HOMOGRAPH = /^(?:안과|수도|수은|중도|법랑)$/;
 
 /** The vowels that a stem's last vowel contracts to before 아 or 어: 버리 + 어 is 버려. */
 const CONTRACTED_VOWELS: Record<string, string[]> = {
@@ -46,7 +49,7 @@ const PAST_TENSE_CONSONANT = "ㅆ";
 
 /** Whether `word` only phrases a question, and names nothing to search for. */
 export function isStopWord(word: string): boolean {
-  return STOP_WORD.test(word);
+  return STOP_WORD.test(word) && !STOP_WORD_HOMOGRAPH.test(word);
 }
 
 function canFollow(noun: string, suffix: string): boolean {

@@ -60,7 +60,7 @@ export const INTENT_WORDS = {
       카츠동 가츠동 오야코동 카이센동 츠케멘 튀김 사시미 해산물 복어 호르몬 당고 파르페 크레페 푸딩 아이스크림 팬케이크
       551 리쿠로 하이볼 와인바 재즈바 칵테일 킷사텐 클라이밍 볼링 당구 헬스 애니메이트 만다라케 가이세키 포켓몬 장어 포장마차 접골원 인형뽑기 돌사진 독서실 스터디룸
       타치노미 엽떡 닭발 양꼬치 쌀국수 부대찌개 해장국 칼국수 호떡 붕어빵 오니츠카타이거 무지 돈돈 세리아 쓰리코인즈 니시마츠야 북오프 세컨드스트리트 리사이클샵 사이제리야 토리키조쿠 마루가메
-      코메다 모스버거 하마스시 호라이 넷카페 만화카페 코인세탁 코인빨래방 스티커사진 프리쿠라 브런치카페 모닝세트`),
+      코메다 모스버거 하마스시 호라이 넷카페 만화카페 코인세탁 코인빨래방 스티커사진 프리쿠라 브런치카페 모닝세트 숙소`),
     topics:
       splitWords(`미용실 미장원 헤어샵 이발소 네일 네일샵 속눈썹 마사지 부동산 식당 음식점 밥집 한식
       카페 디저트 빵집 술집 이자카야 고깃집 야키니쿠 치킨 삼겹살 떡볶이 김밥 분식 국밥 냉면 족발 짜장면 짬뽕 순두부
@@ -74,6 +74,12 @@ export const INTENT_WORDS = {
 } satisfies Record<string, IntentWords>;
 
 export type IntentTarget = keyof typeof INTENT_WORDS;
+export const INTENT_TARGETS = Object.keys(INTENT_WORDS) as IntentTarget[];
+
+/** These phrase a request to any destination, and are not its topic. */
+export const REQUEST_WORDS = splitWords(
+  "구함 구해요 구합니다 드려요 드림 팔기 가게 매장 전문점 같이 같이할 하실분 가실분 사람",
+);
 
 /** Places has no category for these, so its link is only a suggestion. */
 export const OTHER_VENUES =

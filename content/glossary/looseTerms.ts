@@ -32,6 +32,8 @@ const SIMILARITY = { baseForm: 0.95, sameSound: 0.9, related: 0.7 };
 const SEPARATOR = /[\s?!~/()[\]"“”·・…、。？！]+|[.,](?!\d)/;
 /** The app prints a long vowel as a hyphen: 코-자. */
 const LONG_VOWEL_MARK = /([가-힣])-/g;
+/** Elsewhere, 사고 is an accident. */
+const PURCHASE_WISH = /사고 ?(?=싶)/g;
 
 export interface LooseTerm extends Required<QueryTerm> {
   /** Whether a partial match may lack this term. */
@@ -137,7 +139,11 @@ function getDisplayWord(word: string): string {
  * the base forms, synonyms and other spellings of its word.
  */
 export function getLooseTerms(query: string, tags: SearchTags = {}): LooseTerm[] {
-  const rawWords = query.normalize("NFC").replace(LONG_VOWEL_MARK, "$1").split(SEPARATOR);
+  const rawWords = query
+    .normalize("NFC")
+    .replace(LONG_VOWEL_MARK, "$1")
+    .replace(PURCHASE_WISH, "")
+    .split(SEPARATOR);
   const words = rawWords.flatMap(parseRawWord);
   const intendedWords = words.map(({ intended }) => intended);
   const allParts = words.flatMap(({ typed, intended, parts }, index) => {

@@ -36,6 +36,10 @@ export function isKnownForm(word: string): boolean {
 /** Returns how many characters of `parts` belong to recognized words, or 0 for an unlikely split. */
 function scoreSplit(parts: string[]): number {
   if (parts.some((part) => NON_INITIAL_KANA.includes(part.charAt(0)))) return 0;
+  // One syllable after a particle is rarely a stop word: 포장이사 is not 포장이 and 사.
+  const [firstPart = "", lastPart = ""] = parts;
+  const hasParticle = /.[이가과와도]$/.test(firstPart) && !isKnownWord(firstPart);
+  if (hasParticle && lastPart.length === 1 && isStopWord(lastPart)) return 0;
   const recognizedParts = parts.filter((part) => isKnownForm(part) || isStopWord(part));
   const singleCharacterCount = parts.filter(({ length }) => length === 1).length;
   const maxSingleCharacterCount = recognizedParts.length === parts.length ? 1 : 0;

@@ -25,6 +25,8 @@ const FIRST_CONSONANTS = [..."ㅇㄱㅅㅈㅂㄷㅁㅎㄴㄹㅊㅋㅌㅍ"];
 const BEFORE_OR_AFTER_EVENT =
   /([귀입출]국|졸업|도착|[이퇴]사|출산|입주|퇴거|여행|만료) ?[전후]에?(?= |$)/;
 
+/** 집 근처 병원 is not about housing. */
+const NEAR_OWN_LOCATION = /^(?:우리 ?)?(?:집|숙소|호텔|학교|회사) ?(?=(?:근처|주변) ?\S)/;
 /** 얼마에여 and 주세용 are searched with 요. */
 const CASUAL_ENDING = /(.[에예세어해나])[여염욤용](?=[ ?!.~]*$)/;
 
@@ -53,7 +55,10 @@ export const BUNDLED_WARM_UP_STEPS = [
 
 function getContentTerms(query: string): QueryTerm[] {
   const terms = getLooseTerms(
-    query.replace(TRAILING_CONSONANT, "").replace(BEFORE_OR_AFTER_EVENT, "$1"),
+    query
+      .replace(TRAILING_CONSONANT, "")
+      .replace(BEFORE_OR_AFTER_EVENT, "$1")
+      .replace(NEAR_OWN_LOCATION, ""),
   );
   const contentTerms = terms.filter(({ word }) => !isFillerWord(word));
   return contentTerms.length > 0 ? contentTerms : terms;

@@ -6,6 +6,8 @@ import type { FieldIndex, IndexedField } from "./fieldIndex";
 const POSITION_SCORES = { whole: 1, word: 0.8, wordStart: 0.64, midWord: 0.5 };
 /** The share of a score that depends on how much of the field the match covers. */
 const COVERAGE_SHARE = 0.05;
+/** Japanese has no spaces, so a key this long is taken to start a word: "onegaisimasu". */
+const MIN_UNSPACED_WORD_LENGTH = 10;
 const WORD_BREAKS = new RegExp(WORD_BREAK, "gu");
 
 /** Scores from 0 to 1, by item index. An item without a match has no entry. */
@@ -41,7 +43,8 @@ function getPositionScore(
   if (words.includes(wordStart))
     return words.includes(wholeWord) ? POSITION_SCORES.word : POSITION_SCORES.wordStart;
   // A match that crosses a space is not in `words`, and always starts a word.
-  return words.includes(key) ? POSITION_SCORES.midWord : POSITION_SCORES.wordStart;
+  const isMidWord = words.includes(key) && key.length < MIN_UNSPACED_WORD_LENGTH;
+  return isMidWord ? POSITION_SCORES.midWord : POSITION_SCORES.wordStart;
 }
 
 /** The key of `field` must contain that of the spelling. */

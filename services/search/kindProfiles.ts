@@ -53,7 +53,9 @@ const WORDING_RULES: { kind: BundledKind; pattern: RegExp; weight: number }[] = 
   { kind: "waste", pattern: /버[리려릴림]|쓰레기(?!통)|폐|처분|수거|분리/, weight: 0.8 },
   { kind: "waste", pattern: SHOPPING_REQUEST, weight: 0.3 },
   { kind: "word", pattern: SHOPPING_REQUEST, weight: 0.3 },
-  { kind: "waste", pattern: /\S \S/, weight: 0.5 },
+  { kind: "waste", pattern: /\S \S|^[^가-힣]+$/, weight: 0.5 },
+  // 영수증 일본어로 asks for the word, not for a sentence that has it.
+  { kind: "word", pattern: /^\S+[^요] ?(일본어로|뜻)$/, weight: 0.8 },
   // 봉투 주세요 is better answered by its word than by 봉투는 필요 없어요.
   { kind: "word", pattern: /주세요[?!.]*$/, weight: 0.85 },
   // A word's card does not tell what to do, where or when.

@@ -10,6 +10,8 @@ import { MIN_TITLE_WORD_SCORE } from "./weightedScores";
 
 /** Of a match that has its topics only inside keywords about something else. */
 const KEYWORD_FRAGMENT_WEIGHT = 0.8;
+/** Of a sentence that shares only a modifier with the query. */
+const MODIFIER_MATCH_WEIGHT = 0.5;
 /** Particles and endings that a loose match ignores, although they reverse the meaning. */
 const CONTRADICTIONS: { inQuery: RegExp; inTitle: RegExp }[] = [
   // 사진 찍어 주세요 asks a favour, and 사진 찍어도 되나요 permission.
@@ -33,6 +35,8 @@ export function createMatchVerifier(
   need: NeedMatch | undefined,
 ): (match: RankedMatch) => RankedMatch | undefined {
   const mainTerms = terms.filter(({ word }) => !isModifier(word));
+  const spokenTerms = terms.filter(({ word }) => !isContextWord("sentence", word));
+  const hasOnlyModifier = mainTerms.length === 0 && spokenTerms.length === 1;
   // 뭐 입지 consists of stop words, so every match of 옷 would count as complete.
   const ignoredNeed = terms.some(({ word }) => need?.text.includes(word))
     ? undefined
@@ -45,6 +49,9 @@ export function createMatchVerifier(
       if (topics.length === 1 && terms.length > 1) return undefined;
       return { item, type: "partial", score: score * KEYWORD_FRAGMENT_WEIGHT };
     }
+    // 아이가 일본어를 못해요 is not answered by every sentence about a child.
+    if (item.kind === "sentence" && type === "loose" && hasOnlyModifier)
+      return { item, type: "partial", score: score * MODIFIER_MATCH_WEIGHT };
     const isUncertain = type === "loose" && score < MIN_TITLE_WORD_SCORE;
     const missingWord =
       findContradictedText(query, item) ?? (isUncertain ? ignoredNeed : undefined);

@@ -9,20 +9,28 @@ import { createMatchVerifier } from "./matchVerifier";
 import { findNeed, type NeedMatch } from "./needMatch";
 import {
   completeLastTerm,
-  createPhraseTerm,
+  createLoosePhraseTerm,
   intersectScores,
   listExactTermLists,
   sortMatches,
 } from "./termLists";
 import { createTermScorer } from "./termScorer";
-import { getWeightedScores, isChanceMatch, type WeightedScore } from "./weightedScores";
+import { createTopicIndex } from "./topicIndex";
+import {
+  getWeightedScores,
+  isChanceMatch,
+  MIN_NAME_MATCH_SCORE,
+  type WeightedScore,
+} from "./weightedScores";
 
 /** Below it, the matched words are too small a part of the query, or occur only in long text. */
 const MIN_PARTIAL_SCORE = 0.2;
 /** Of a match that takes the last syllable as still being composed. */
 const COMPLETION_WEIGHT = 0.85;
-/** Of the page that answers a stated need. A whole keyword scores 0.9, and a link 0.85. */
-const NEED_SCORES = { complete: 0.88, partial: 0.7 };
+/** Of the page that answers a stated need. A whole keyword scores 0.9, and a link up to 0.91. */
+const NEED_SCORES = { complete: 0.92, partial: 0.7 };
+/** The share of the lower score that is added when an item has both a match and a topic. */
+const SECONDARY_SCORE_SHARE = 0.15;
 
 export interface RankedMatch {
   item: BundledItem;
@@ -39,15 +47,25 @@ interface RankedIndex {
   warmUpSteps: readonly (() => void)[];
 }
 
-/** A modifier counts half, and a word for a child does not count. */
-function weighWords(words: string[]): number {
+/** A modifier counts half, and a word for a child does not count. The query's first word breaks a tie. */
+function weighWords(words: string[], [firstQueryWord = ""]: string[]): number {
   const countedWords = words.filter((word) => !isChildWord(word));
-  return countedWords.length - countedWords.filter(isModifier).length / 2;
+  const tieBreaker = countedWords.includes(firstQueryWord) ? 0.1 : 0;
+  return countedWords.length - countedWords.filter(isModifier).length / 2 + tieBreaker;
+}
+
+/** A topic never makes a match complete, so a loose match that it outscores becomes partial. */
+function addTopicScore(match: RankedMatch, topicScore: number): RankedMatch {
+  if (match.type === "exact" || (match.type === "loose" && match.score >= topicScore)) return match;
+  const scores = [match.score, topicScore];
+  const score = Math.max(...scores) + SECONDARY_SCORE_SHARE * Math.min(...scores);
+  return { ...match, type: "partial", score };
 }
 
 /** Creates a search that ranks `items` of different kinds against each other. See docs/search-home.md. */
 export function createRankedIndex(items: readonly BundledItem[]): RankedIndex {
   const { scoreTerm, scoreAllTerms, warmUpSteps } = createTermScorer(items, getItemFields);
+  const topicIndex = createTopicIndex(items);
   const findItemIndex = memoize((href) => items.findIndex((item) => item.href === href));
 
   /** Returns the page of `need` that lacks the fewest of the other `words`. */
@@ -58,10 +76,14 @@ export function createRankedIndex(items: readonly BundledItem[]): RankedIndex {
   ): { index: number; missingWords: string[] } | undefined {
     const pages = hrefs.map((href) => {
       const index = findItemIndex(href);
-      const missingWords = weightedScores.get(index)?.missingWords ?? words;
+      const match = weightedScores.get(index);
+      const isInLongText = words.length === 1 && (match?.score ?? 0) < MIN_NAME_MATCH_SCORE;
+      const missingWords = match && !isInLongText ? match.missingWords : words;
       return { index, missingWords: missingWords.filter((word) => !text.includes(word)) };
     });
-    const [page] = pages.sort((a, b) => weighWords(a.missingWords) - weighWords(b.missingWords));
+    const [page] = pages.sort(
+      (a, b) => weighWords(a.missingWords, words) - weighWords(b.missingWords, words),
+    );
     return page?.index === -1 ? undefined : page;
   }
 
@@ -104,7 +126,7 @@ export function createRankedIndex(items: readonly BundledItem[]): RankedIndex {
     }
     // A single word may be the beginning of a keyword that is still being typed, so these are not verified.
     const prefixMatchCount = exactTermLists.length === 1 ? matches.size : 0;
-    if (words.length > 1) addCompleteMatches("loose", [createPhraseTerm(words.join(""))]);
+    if (words.length > 1) addCompleteMatches("loose", [createLoosePhraseTerm(words)]);
     const weightedScores = getWeightedScores(items, looseTerms, looseTerms.map(scoreTerm));
     const needPage = need && findNeedPage(need, words, weightedScores);
     if (needPage) {
@@ -128,8 +150,16 @@ export function createRankedIndex(items: readonly BundledItem[]): RankedIndex {
       else matches.delete(index);
     }
 
+    for (const { key, itemIndex, score } of topicIndex.findTopics(query, words)) {
+      const item = items[itemIndex] as BundledItem;
+      const otherWords = words.filter((word) => !key.includes(word) && !word.includes(key));
+      const missingWord = otherWords.join(" ") || undefined;
+      const match = matches.get(itemIndex) ?? { item, type: "partial", score: 0, missingWord };
+      matches.set(itemIndex, addTopicScore(match, score));
+    }
+
     return sortMatches(matches);
   }
 
-  return { search, warmUpSteps };
+  return { search, warmUpSteps: [...warmUpSteps, topicIndex.warmUp] };
 }

@@ -1,14 +1,21 @@
 import { getExactTerms, type QueryTerm } from "@/content/glossary/exactTerms";
 import { createTypedSpelling } from "@/content/glossary/spellings";
 import { foldText, toKeyText } from "@/contract/matching";
+import { getSoundKey } from "@/contract/soundKey";
 
 import type { Scores } from "./fieldScores";
 import { listCompletions } from "./hangulCompletion";
 
 /** Returns the term that finds the words of `text` in order, with or without spaces. */
-export function createPhraseTerm(text: string): QueryTerm {
+function createPhraseTerm(text: string): QueryTerm {
   const phrase = foldText(text).replace(/ /g, "");
   return { word: phrase, spellings: [createTypedSpelling(phrase)] };
+}
+
+/** Also finds `words` by their sound, since Japanese in Hangul has no fixed spacing: 오세와니 나리마스. */
+export function createLoosePhraseTerm(words: string[]): QueryTerm {
+  const term = createPhraseTerm(words.join(""));
+  return /^[가-힣]{6,}$/.test(term.word) ? { ...term, soundKeys: [getSoundKey(term.word)] } : term;
 }
 
 /** 전자 레인지 is first of all 전자레인지, and only then two words in any order. */
