@@ -62,29 +62,29 @@ function addSizeCheck<Output, Input>(
   maximum: number,
   message?: string,
 ): z.ZodType<Output, Input> {
-  const checkedSchema = z.preprocess((input, context) => {
+  const checkedSchema = z.preprocess((input: Input, context) => {
     if (typeof input === "object" && Object.values(input ?? {}).length > maximum)
       context.addIssue({ code: "too_big", origin: schema.type, maximum, message });
     return input;
   }, schema);
-  // `preprocess` alone has an unknown input type, and is optional in the OpenAPI document.
-  return checkedSchema.nonoptional() as z.ZodType<Output, Input>;
+  // `preprocess` alone is optional in the OpenAPI document.
+  return checkedSchema.nonoptional();
 }
 
 /** An array in a request. */
-export function arrayField<Item extends z.ZodType>(
-  itemSchema: Item,
+export function arrayField<Output, Input>(
+  itemSchema: z.ZodType<Output, Input>,
   maxItems: number,
   message?: string,
-): z.ZodType<z.output<Item>[], z.input<Item>[]> {
+): z.ZodType<Output[], Input[]> {
   return addSizeCheck(z.array(itemSchema).meta({ maxItems }), maxItems, message);
 }
 
 /** A record in a request. */
-export function recordField<Value extends z.ZodType>(
-  valueSchema: Value,
+export function recordField<Output, Input>(
+  valueSchema: z.ZodType<Output, Input>,
   maxEntries: number,
-): z.ZodType<Record<string, z.output<Value>>, Record<string, z.input<Value>>> {
+): z.ZodType<Record<string, Output>, Record<string, Input>> {
   const schema = z.record(z.string(), valueSchema).meta({ maxProperties: maxEntries });
   return addSizeCheck(schema, maxEntries);
 }

@@ -81,7 +81,7 @@ export const linkField = z
   .max(MAX_LINK_LENGTH, { error: INVALID_LINK_ERROR, abort: true })
   .overwrite(normalizeLink)
   .max(MAX_LINK_LENGTH, { error: INVALID_LINK_ERROR, abort: true })
-  .regex(/^(https?:\/\/[^\s\p{C}/?#@]+([/?#][^\s\p{C}]*)?)?$/u, {
+  .regex(/^(https?:\/\/[^\s\p{C}/\\?#@]+([/?#][^\s\p{C}]*)?)?$/u, {
     error: INVALID_LINK_ERROR,
     abort: true,
   })

@@ -15,6 +15,7 @@ test.each([
   "https://bank.jp@example.com",
   "전화로 예약",
   "https://",
+  "https://example.jp\\.example.com",
 ])("the link %j is refused", (input) => {
   expect(linkField.safeParse(input).success).toBe(false);
 });
