@@ -29,6 +29,10 @@ export function getDayPlanId(tripId: string, dayIndex: number): string {
   return tripId.slice(0, -2) + lastByte.toString(16).padStart(2, "0");
 }
 
+export function listDayPlanIds(tripId: string, dayCount: number): string[] {
+  return Array.from({ length: dayCount }, (_, dayIndex) => getDayPlanId(tripId, dayIndex));
+}
+
 export function formatDayNumber(dayIndex: number): string {
   return `${dayIndex + 1}일차`;
 }

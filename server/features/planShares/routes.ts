@@ -15,11 +15,11 @@ import { onlyRow } from "@/server/infrastructure/database/results";
 import { ApiError } from "@/server/infrastructure/http/apiError";
 import { NON_API_ROUTE_OPTIONS } from "@/server/infrastructure/http/openApi";
 import { addCheckpoint } from "@/server/services/restore/checkpointFiles";
+import { planShares, type ShareKey } from "@/server/services/shareLinks/tables";
 
 import { formatCalendar } from "./calendar";
 import { registerPlanSharePage } from "./page";
 import { loadSharedPlan, loadShareSource } from "./sharedPlan";
-import { planShares, type ShareKey } from "./tables";
 
 const TOKEN_BYTES = 16;
 

@@ -6,8 +6,7 @@ import type { SharedCosts } from "@/contract/planShares";
 import { getTotals, settleExpenses } from "@/contract/settlement";
 import { syncedRecords } from "@/server/features/records/tables";
 import type { Database } from "@/server/infrastructure/database/connection";
-
-import type { ShareKey } from "./tables";
+import type { ShareKey } from "@/server/services/shareLinks/tables";
 
 const DEFAULT_OWNER_NAME = "작성자";
 

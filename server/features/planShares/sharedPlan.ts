@@ -3,17 +3,17 @@ import { and, eq, getTableColumns, inArray, isNull, like } from "drizzle-orm";
 import { addDays } from "@/contract/japanTime";
 import type { Plan } from "@/contract/plans";
 import type { SharedPlan } from "@/contract/planShares";
-import { getDayPlanId, type Trip } from "@/contract/trips";
+import { listDayPlanIds, type Trip } from "@/contract/trips";
 import type { Context } from "@/server/context";
 import { dayPlans } from "@/server/features/plans/tables";
 import { syncedRecords } from "@/server/features/records/tables";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { users } from "@/server/infrastructure/identity/tables";
 import { getClientNetwork } from "@/server/infrastructure/limits/network";
+import { planShares, type ShareKey } from "@/server/services/shareLinks/tables";
 
 import { applyMeetupChanges } from "./meetupChanges";
 import { loadSharedCosts } from "./sharedCosts";
-import { planShares, type ShareKey } from "./tables";
 
 type ShareSource = Omit<SharedPlan, "kind" | "costs">;
 
@@ -29,10 +29,6 @@ async function loadPlans(
   return new Map(rows.map(({ id, plan }) => [id, plan]));
 }
 
-function listDayPlanIds(tripId: string, { day_count }: Trip): string[] {
-  return Array.from({ length: day_count }, (_, dayIndex) => getDayPlanId(tripId, dayIndex));
-}
-
 /** A day's id differs from its trip's only in the last byte. */
 async function isTripDay(db: Database, userId: string, planId: string): Promise<boolean> {
   const trips = await db
@@ -45,7 +41,9 @@ async function isTripDay(db: Database, userId: string, planId: string): Promise<
         like(syncedRecords.key, `${planId.slice(0, -2)}__`),
       ),
     );
-  return trips.some(({ id, value }) => value && listDayPlanIds(id, value as Trip).includes(planId));
+  return trips.some(
+    ({ id, value }) => value && listDayPlanIds(id, (value as Trip).day_count).includes(planId),
+  );
 }
 
 async function loadPlan(
@@ -76,7 +74,7 @@ async function loadTrip(
   if (!row?.value) return undefined;
   const trip = row.value as Trip;
   const { title, start_date, hotel = null } = trip;
-  const planIds = listDayPlanIds(source_id, trip);
+  const planIds = listDayPlanIds(source_id, trip.day_count);
   const plans = await loadPlans(db, user_id, planIds);
   const days = planIds.map((id, dayIndex) => ({
     date: addDays(start_date, dayIndex),

@@ -7,6 +7,7 @@ import { countJsonBytes } from "@/contract/sync";
 import type { Context } from "@/server/context";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { digest } from "@/server/infrastructure/digest";
+import { endShares } from "@/server/services/shareLinks/endShares";
 import { runSyncTransaction, type SyncState } from "@/server/services/sync/receipts";
 
 import { dayPlans, type PlanRow } from "./tables";
@@ -18,6 +19,7 @@ interface BatchState {
   /** The latest version of each plan that the batch names. */
   versions: Map<string, PlanRow>;
   changedIds: Set<string>;
+  deletedOrRestoredIds: string[];
   /** Counted only for a batch that creates a plan. */
   planCount: number;
 }
@@ -39,7 +41,7 @@ async function loadBatchState(
   const versions = new Map(rows.map((row) => [row.id, row]));
   const createsPlan = changes.some(({ id, plan }) => plan && !versions.get(id)?.plan);
   const planCount = createsPlan ? await countPlans(db, userId) : 0;
-  return { versions, changedIds: new Set(), planCount };
+  return { versions, changedIds: new Set(), deletedOrRestoredIds: [], planCount };
 }
 
 async function saveBatchState(db: Database, userId: string, state: BatchState): Promise<void> {
@@ -106,6 +108,7 @@ function applyChange(
       return { outcome: "refused", reason: "too_many" };
     if (!latest.plan) state.planCount += 1;
     if (!plan) state.planCount -= 1;
+    if (state.versions.has(id) && !(plan && latest.plan)) state.deletedOrRestoredIds.push(id);
     latest = {
       id,
       plan,
@@ -137,6 +140,7 @@ export function applyPlanChanges(
       byteCount += countJsonBytes(results[change.id]);
     }
     await saveBatchState(tx, userId, state);
+    await endShares(tx, userId, "plan", state.deletedOrRestoredIds);
     return results;
   });
 }

@@ -8,8 +8,15 @@ type RecordId = Pick<RecordRow, "collection" | "key">;
 
 const EMPTY_ROW = { revision: 0, value: null, field_revisions: {}, deletion_revision: 0 };
 
+export interface RowUpdate {
+  previous: RecordRow;
+  next: RecordRow;
+}
+
 /** The rows of one request, which are updated in memory and then written in one statement. */
 export interface RecordBatch {
+  /** One for each call of `setRow`. */
+  updates: RowUpdate[];
   getRow(id: RecordId): RecordRow;
   setRow(row: RecordRow): void;
   getRecordCount(collection: string): number;
@@ -43,6 +50,7 @@ export async function loadBatch(
 
   const storedRows = new Map(rows.map((row) => [formatId(row), row]));
   const changedRows = new Map<string, RecordRow>();
+  const updates: RowUpdate[] = [];
   const recordCounts = new Map(counts.map((row) => [row.collection, row.recordCount]));
 
   function getRow({ collection, key }: RecordId): RecordRow {
@@ -57,6 +65,7 @@ export async function loadBatch(
   function setRow(row: RecordRow): void {
     const countChange = (row.value ? 1 : 0) - (getRow(row).value ? 1 : 0);
     recordCounts.set(row.collection, getRecordCount(row.collection) + countChange);
+    updates.push({ previous: getRow(row), next: row });
     changedRows.set(formatId(row), row);
   }
 
@@ -76,5 +85,5 @@ export async function loadBatch(
       });
   }
 
-  return { getRow, setRow, getRecordCount, saveRows };
+  return { updates, getRow, setRow, getRecordCount, saveRows };
 }

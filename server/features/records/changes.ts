@@ -7,6 +7,7 @@ import { runSyncTransaction, type SyncState } from "@/server/services/sync/recei
 import { loadBatch, type RecordBatch } from "./batch";
 import { resolveConflicts } from "./conflicts";
 import { mergeChange } from "./merge";
+import { endTripShares } from "./tripShares";
 
 /** Returns the reason if `change` is refused. */
 function applyChange(
@@ -54,6 +55,7 @@ export function applyRecordChanges(
       return { ...batch.getRow(change), refusal };
     });
     await batch.saveRows();
+    await endTripShares(tx, userId, batch.updates);
     return results;
   });
 }

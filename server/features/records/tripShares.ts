@@ -1,0 +1,22 @@
+import { listDayPlanIds, type Trip } from "@/contract/trips";
+import type { Database } from "@/server/infrastructure/database/connection";
+import { endShares } from "@/server/services/shareLinks/endShares";
+
+import type { RowUpdate } from "./batch";
+
+/** Ends the link of each deleted or restored trip, and of each plan that joins or leaves a trip. */
+export async function endTripShares(
+  tx: Database,
+  userId: string,
+  updates: RowUpdate[],
+): Promise<void> {
+  const tripIds = [];
+  const planIds = [];
+  for (const { previous, next } of updates.filter(({ next }) => next.collection === "trips")) {
+    const dayCounts = [previous, next].map(({ value }) => (value as Trip | null)?.day_count ?? 0);
+    if (dayCounts.includes(0)) tripIds.push(next.key);
+    planIds.push(...listDayPlanIds(next.key, Math.max(...dayCounts)).slice(Math.min(...dayCounts)));
+  }
+  await endShares(tx, userId, "trip", tripIds);
+  await endShares(tx, userId, "plan", planIds);
+}

@@ -1,0 +1,21 @@
+import { and, eq, inArray, sql } from "drizzle-orm";
+
+import type { ShareKind } from "@/contract/planShares";
+import type { Database } from "@/server/infrastructure/database/connection";
+
+import { planShares } from "./tables";
+
+/** Ends the links to `sourceIds`, so that none opens again when another phone restores its plan or trip. */
+export async function endShares(
+  tx: Database,
+  userId: string,
+  kind: ShareKind,
+  sourceIds: string[],
+): Promise<void> {
+  if (sourceIds.length === 0) return;
+  // A record's key need not be a UUID.
+  const isSource = inArray(sql`${planShares.source_id}::text`, sourceIds);
+  await tx
+    .delete(planShares)
+    .where(and(eq(planShares.user_id, userId), eq(planShares.kind, kind), isSource));
+}
