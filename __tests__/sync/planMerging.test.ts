@@ -37,6 +37,13 @@ test("changes to different fields of one stop merge without a copy", async () =>
   expect(first.getPlans()).toHaveLength(3);
 });
 
+test("a stop whose name conflicts does not take the other name's pin", async () => {
+  first.saveStop(dayIds[0], stops[1], { name: "저녁" });
+  second.saveStop(dayIds[0], stops[1], { name: "USJ", lat: 34.665, lng: 135.432, sight_id: "usj" });
+  await syncInOrder(first, second, first);
+  expect(second.findPlan(dayIds[0]).stops[1]).toEqual({ ...stops[1], name: "저녁" });
+});
+
 test("an addition and a removal merge", async () => {
   first.addStop(dayIds[0], { name: "X" });
   second.deleteStop(dayIds[0], stops[1].id);

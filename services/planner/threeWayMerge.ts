@@ -8,7 +8,7 @@ interface MergeResult<Value> {
 }
 
 /** Without a `base`, every field in which `local` and `remote` differ is a conflict. */
-export function mergeFields<Value extends object>(
+function mergeFields<Value extends object>(
   base: Value | undefined,
   local: Value,
   remote: Value,
@@ -17,6 +17,22 @@ export function mergeFields<Value extends object>(
   const remoteChanges = getChangedFields(base ?? {}, remote);
   const merged = { ...remote, ...localChanges, ...remoteChanges };
   return { merged, hasConflict: hasChanges(merged, localChanges) };
+}
+
+function getLocationFields({ name, lat, lng, sight_id }: Stop): Partial<Stop> {
+  return { name, lat, lng, sight_id };
+}
+
+/** If the name or the pin conflicts, both come from `remote`, so that no name gets another place's pin. */
+export function mergeStopFields(
+  base: Stop | undefined,
+  local: Stop,
+  remote: Stop,
+): MergeResult<Stop> {
+  const { merged, hasConflict } = mergeFields(base, local, remote);
+  const localChanges = getChangedFields(base ?? {}, getLocationFields(local));
+  const location = hasChanges(merged, localChanges) && getLocationFields(remote);
+  return { merged: { ...merged, ...location }, hasConflict };
 }
 
 /** The longest subsequence of `ids` that is in the order of `baseIds`. The other ids were moved or added. */
@@ -52,7 +68,7 @@ function mergeStop(base?: Stop, local?: Stop, remote?: Stop): MergeResult<Stop |
   if (local && remote) {
     const moveCount = Math.max(local.move_count ?? 0, remote.move_count ?? 0);
     const counter = moveCount > 0 && { move_count: moveCount };
-    return mergeFields(base, { ...local, ...counter }, { ...remote, ...counter });
+    return mergeStopFields(base, { ...local, ...counter }, { ...remote, ...counter });
   }
   const stop = local ?? remote;
   // An edit wins over a concurrent removal.

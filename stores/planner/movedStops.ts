@@ -1,7 +1,7 @@
 import { hasChanges } from "@/contract/changedFields";
 import type { Plan, Stop } from "@/contract/plans";
 import { addCopySuffix } from "@/services/planner/plans";
-import { mergeFields } from "@/services/planner/threeWayMerge";
+import { mergeStopFields } from "@/services/planner/threeWayMerge";
 import { listTripDays, type SavedTrip } from "@/services/trips/tripDays";
 import { getTripDaysByPlanId } from "@/stores/trips/tripDays";
 
@@ -38,7 +38,7 @@ export function findChangedStops(edits: LocalEdit[]): ChangedStops {
 function mergeDuplicate(kept: PlacedStop, duplicate: PlacedStop, changedStops: ChangedStops): void {
   const { id, name } = duplicate.stop;
   const duplicateStop = { ...duplicate.stop, move_count: kept.stop.move_count };
-  const { merged, hasConflict } = mergeFields(changedStops.get(id), duplicateStop, kept.stop);
+  const { merged, hasConflict } = mergeStopFields(changedStops.get(id), duplicateStop, kept.stop);
   // Only the phone that changed the stop knows the version that both copies derive from.
   if (hasConflict && !changedStops.has(id)) return;
   // Saved first, so that an interrupted write loses no edit of the duplicate.
