@@ -12,7 +12,7 @@ import type { Device } from "@/services/device";
 import { useAccountStore } from "@/stores/account/account";
 import { createSession, type Session } from "@/stores/account/session";
 import { isAppOutdated, useFeedStore } from "@/stores/api/feeds";
-import { SYNC_GROUPS } from "@/stores/sync/channels";
+import { SYNC_CHANNELS } from "@/stores/sync/channels";
 import { createSyncRunner, type SyncRunner } from "@/stores/sync/runner";
 import { showToast } from "@/stores/ui/toast";
 
@@ -59,7 +59,7 @@ function createConnection({
   const api = addVersionCheck(uncheckedApi, () =>
     isAppOutdated(useFeedStore.getState(), appVersion),
   );
-  const sync = createSyncRunner(SYNC_GROUPS, {
+  const sync = createSyncRunner(SYNC_CHANNELS, {
     api,
     getToken: session.getToken,
     showMessage: showToast,

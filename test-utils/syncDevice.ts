@@ -65,7 +65,7 @@ async function startDevice(baseUrl: string, keychain: Record<string, string | nu
   const session = app.createSession(tokenStore, async () => true);
   const { getToken } = session;
   const api = app.createApi({ baseUrl, getToken, onUnauthorized: session.expire });
-  const runner = app.createSyncRunner(app.SYNC_GROUPS, {
+  const runner = app.createSyncRunner(app.SYNC_CHANNELS, {
     api: {
       call: (endpoint, request) => device.network(() => api.call(endpoint, request), endpoint),
     },

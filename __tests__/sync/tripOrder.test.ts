@@ -1,5 +1,6 @@
 import { changePlans, listPlans } from "@/contract/plans";
 import { changeRecords, listRecords } from "@/contract/records";
+import { getDayPlanId } from "@/contract/trips";
 import { dropRequest, setUpSyncTests, syncInOrder } from "@/test-utils/syncDevice";
 
 const { server, startGuestDevice } = setUpSyncTests();
@@ -55,6 +56,25 @@ test("a trip whose download failed arrives with its days at the next sync", asyn
   await second.sync(dropRequestsTo(listRecords));
   await second.sync();
   expect(second.getTitles()).toEqual(["여행 1일차", "여행 2일차"]);
+});
+
+test("an added day is not listed as a single plan if its trip's upload fails", async () => {
+  await syncInOrder(first, second);
+  first.editTrip(tripId, { day_count: 3 });
+  first.ensureDayPlan(first.getTripDaysByPlanId().get(getDayPlanId(tripId, 2)));
+  await first.sync(dropRequestsTo(changeRecords));
+  await second.sync();
+  expect(listSinglePlanTitles(second)).toEqual([]);
+});
+
+test("the new title of a removed day survives another phone's edit of its stops", async () => {
+  const planId = getDayPlanId(tripId, 1);
+  await syncInOrder(first, second);
+  first.editTrip(tripId, { day_count: 1 });
+  first.editPlan(planId, { title: "교토" });
+  second.addStop(planId, { name: "C" });
+  await syncInOrder(first, second);
+  expect(listSinglePlanTitles(second)).toEqual(["교토"]);
 });
 
 describe("a deleted trip's days are not listed as single plans", () => {

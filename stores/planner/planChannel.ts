@@ -14,7 +14,7 @@ import {
   syncChannel,
 } from "@/stores/sync/channel";
 import { pullPages } from "@/stores/sync/cursor";
-import { hasUnsentRecords, recordChannel } from "@/stores/sync/recordChannel";
+import { recordChannel } from "@/stores/sync/recordChannel";
 import { getTripDaysByPlanId } from "@/stores/trips/tripDays";
 
 import { findChangedStops, type LocalEdit, mergeMovedStops } from "./movedStops";
@@ -70,10 +70,18 @@ function storeResults(
   for (const message of messages) showMessage(message);
 }
 
-function pushChanges(sendRequest: SendRequest, showMessage: ShowMessage): Promise<void> {
+function listPendingDeletions(): SentChange[] {
+  return listPendingChanges().filter(({ plan }) => !plan);
+}
+
+function pushChanges(
+  listChanges: () => SentChange[],
+  sendRequest: SendRequest,
+  showMessage: ShowMessage,
+): Promise<void> {
   return pushInBatches({
     maxChangeCount: PLAN_CHANGES_PER_REQUEST,
-    listPendingChanges,
+    listPendingChanges: listChanges,
     isDeletion: ({ plan }) => !plan,
     async pushBatch(batch) {
       const results = await sendBatch(sendRequest, batch);
@@ -99,28 +107,37 @@ function mayBelongToUnknownTrip({ id, plan }: PlanVersion): boolean {
   return plan !== null && !findEntry(id)?.plan && !getTripDaysByPlanId().has(id);
 }
 
-/** A new plan is stored after the records have synced, since it may be a day of a new trip. */
-function pullChanges(sendRequest: SendRequest, showMessage: ShowMessage): Promise<void> {
+function pullChanges(sendRequest: SendRequest, syncRecords: () => Promise<void>): Promise<void> {
   return pullPages(
     usePlannerStore,
     async (query) => {
       const page = await sendRequest(listPlans, { query });
-      if (page.items.filter(shouldStoreVersion).some(mayBelongToUnknownTrip))
-        await syncChannel(recordChannel, sendRequest, showMessage);
+      if (page.items.filter(shouldStoreVersion).some(mayBelongToUnknownTrip)) await syncRecords();
       return page;
     },
     storeVersions,
   );
 }
 
-export const planChannel: SyncChannel = {
-  // A rejected plan is retried by the next run but does not trigger one.
-  subscribe: (listener) =>
-    usePlannerStore.subscribe(() => {
-      for (const { refusal } of getEntryLookup().pendingEntries.values())
-        if (!refusal) return listener();
-    }),
-  hasUnsyncedChanges: () => getEntryLookup().pendingEntries.size > 0,
+/** A rejected plan is retried by the next run but does not trigger one. */
+function subscribeToPlans(listener: () => void): () => void {
+  return usePlannerStore.subscribe(() => {
+    for (const { refusal } of getEntryLookup().pendingEntries.values())
+      if (!refusal) return listener();
+  });
+}
+
+/**
+ * A trip is a record and its days are plans, which look like single plans without it. So this channel
+ * runs `recordChannel` too: after it deletes days, and before it stores or sends new ones.
+ */
+export const planAndRecordChannel: SyncChannel = {
+  subscribe(listener) {
+    const cleanups = [subscribeToPlans(listener), recordChannel.subscribe(listener)];
+    return () => cleanups.forEach((cleanup) => cleanup());
+  },
+  hasUnsyncedChanges: () =>
+    getEntryLookup().pendingEntries.size > 0 || recordChannel.hasUnsyncedChanges(),
   getLatestRevision: () =>
     Math.max(usePlannerStore.getState().cursor, getEntryLookup().latestRevision),
   recoverLostData(retainedRevision) {
@@ -132,10 +149,11 @@ export const planChannel: SyncChannel = {
     }));
   },
   async sync(sendRequest, showMessage) {
+    const syncRecords = (): Promise<void> => syncChannel(recordChannel, sendRequest, showMessage);
     // Pulling first brings in the day that a stop has moved to, before an edit of it is merged.
-    await pullChanges(sendRequest, showMessage);
-    // A trip reaches the account before its days, which would otherwise look like single plans.
-    if (hasUnsentRecords("trips")) await syncChannel(recordChannel, sendRequest, showMessage);
-    await pushChanges(sendRequest, showMessage);
+    await pullChanges(sendRequest, syncRecords);
+    await pushChanges(listPendingDeletions, sendRequest, showMessage);
+    await syncRecords();
+    await pushChanges(listPendingChanges, sendRequest, showMessage);
   },
 };

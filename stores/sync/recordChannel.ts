@@ -1,4 +1,3 @@
-import type { CollectionName } from "@/contract/collections";
 import {
   changeRecords,
   listRecords,
@@ -17,7 +16,7 @@ import {
   type RecordEntry,
   requireConfirmation,
 } from "./recordEntry";
-import { selectEntries, updateEntries, useRecordStore } from "./recordStore";
+import { updateEntries, useRecordStore } from "./recordStore";
 import { findLatestRevision } from "./revisions";
 
 const REFUSAL_MESSAGE = "기록 일부를 계정에 저장하지 못했어요. 이 휴대폰에는 남아 있어요";
@@ -30,12 +29,6 @@ function findEntries(
     .collections.flatMap(({ name, entries }) =>
       entries.filter(predicate).map((entry) => ({ ...entry, collection: name })),
     );
-}
-
-/** Whether `collection` has a record that the account lacks. */
-export function hasUnsentRecords(collection: CollectionName): boolean {
-  const entries = selectEntries(useRecordStore.getState(), collection);
-  return entries.some(({ revision }) => revision === 0);
 }
 
 function countRefusals(): number {

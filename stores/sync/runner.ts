@@ -14,10 +14,14 @@ export interface SyncRunner {
   /** Resolves when a run that started after this invocation has ended. Never rejects. */
   syncNow(): Promise<unknown>;
   hasUnsyncedChanges(): boolean;
-  /** Whether a run of the current session has failed, and its channels have not synced in it yet. */
-  isAccountUnreachable(): boolean;
+  /** Whether `channel` has run since sign-in or start, and every run has failed. */
+  isFirstSyncFailing(channel: SyncChannel): boolean;
   /** Invokes `listener` after each run, until the returned function is invoked. */
   subscribe(listener: () => void): () => void;
+}
+
+interface ChannelRunner extends Pick<SyncRunner, "watchChanges" | "syncNow"> {
+  isFirstSyncFailing(): boolean;
 }
 
 interface RunnerOptions {
@@ -40,11 +44,11 @@ function bindToSession(token: string, { api, getToken }: RunnerOptions): SendReq
   };
 }
 
-function createGroupRunner(
-  channels: SyncChannel[],
+function createChannelRunner(
+  channel: SyncChannel,
   options: RunnerOptions,
   onRunEnd: () => void,
-): Omit<SyncRunner, "subscribe"> {
+): ChannelRunner {
   let lastRun = Promise.resolve();
   let isQueued = false;
   let isWatching = false;
@@ -64,11 +68,6 @@ function createGroupRunner(
     timer = undefined;
   }
 
-  async function syncChannels(token: string): Promise<void> {
-    const sendRequest = bindToSession(token, options);
-    for (const channel of channels) await syncChannel(channel, sendRequest, options.showMessage);
-  }
-
   async function runSync(): Promise<void> {
     isQueued = false;
     cancelScheduledRun();
@@ -76,7 +75,7 @@ function createGroupRunner(
     if (pause && pause.token === token && Date.now() < pause.endsAt)
       return scheduleRun(pause.endsAt - Date.now());
     try {
-      if (token) await syncChannels(token);
+      if (token) await syncChannel(channel, bindToSession(token, options), options.showMessage);
       lastSyncedToken = token;
       failureCount = 0;
     } catch (error) {
@@ -99,44 +98,37 @@ function createGroupRunner(
 
   function watchChanges(): () => void {
     isWatching = true;
-    const cleanups = channels.map((channel) =>
-      channel.subscribe(() => {
-        if (options.getToken() && channel.hasUnsyncedChanges()) scheduleRun(CHANGE_DELAY_MS);
-      }),
-    );
+    const unsubscribe = channel.subscribe(() => {
+      if (options.getToken() && channel.hasUnsyncedChanges()) scheduleRun(CHANGE_DELAY_MS);
+    });
     return () => {
       isWatching = false;
-      cleanups.forEach((cleanup) => cleanup());
+      unsubscribe();
       cancelScheduledRun();
     };
   }
 
-  return {
-    watchChanges,
-    syncNow,
-    hasUnsyncedChanges: () => channels.some((channel) => channel.hasUnsyncedChanges()),
-    isAccountUnreachable: () =>
-      lastRunToken === options.getToken() && lastSyncedToken !== lastRunToken,
-  };
+  function isFirstSyncFailing(): boolean {
+    return lastRunToken === options.getToken() && lastSyncedToken !== lastRunToken;
+  }
+
+  return { watchChanges, syncNow, isFirstSyncFailing };
 }
 
-/**
- * Each of `groups` has one run at a time and its own backoff, so none blocks another. A run syncs the
- * group's channels in order, and stops at the first failure.
- */
-export function createSyncRunner(groups: SyncChannel[][], options: RunnerOptions): SyncRunner {
+/** Each of `channels` has one run at a time and its own backoff, so none blocks another. */
+export function createSyncRunner(channels: SyncChannel[], options: RunnerOptions): SyncRunner {
   const listeners = new Set<() => void>();
-  const runners = groups.map((channels) =>
-    createGroupRunner(channels, options, () => listeners.forEach((listener) => listener())),
-  );
+  const notifyListeners = (): void => listeners.forEach((listener) => listener());
+  const runners = channels.map((channel) => createChannelRunner(channel, options, notifyListeners));
   return {
     watchChanges() {
       const cleanups = runners.map((runner) => runner.watchChanges());
       return () => cleanups.forEach((cleanup) => cleanup());
     },
     syncNow: () => Promise.all(runners.map((runner) => runner.syncNow())),
-    hasUnsyncedChanges: () => runners.some((runner) => runner.hasUnsyncedChanges()),
-    isAccountUnreachable: () => runners.some((runner) => runner.isAccountUnreachable()),
+    hasUnsyncedChanges: () => channels.some((channel) => channel.hasUnsyncedChanges()),
+    isFirstSyncFailing: (channel) =>
+      runners[channels.indexOf(channel)]?.isFirstSyncFailing() ?? false,
     subscribe(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);

@@ -29,7 +29,7 @@ import { recordPracticeResult } from "@/stores/learn/practice";
 import { useStudyReminderStore } from "@/stores/learn/reminder";
 import { setSentenceStarred } from "@/stores/learn/starredSentences";
 import { recordAttempt } from "@/stores/learn/study";
-import { SYNC_GROUPS } from "@/stores/sync/channels";
+import { SYNC_CHANNELS } from "@/stores/sync/channels";
 
 function recordAttempts(attemptCount: number) {
   for (let index = 0; index < attemptCount; index++) {
@@ -54,7 +54,7 @@ async function fillSyncedStores(member: MemberCaller) {
   setDataOwner(await member.call(getAccount));
   // Only the attempts of a signed-in member are ranked.
   recordAttempts(10);
-  for (const channel of SYNC_GROUPS.flat()) await channel.sync(member.call, () => undefined);
+  for (const channel of SYNC_CHANNELS) await channel.sync(member.call, () => undefined);
 
   recordAttempts(3);
   setTick("moving-in", true);
