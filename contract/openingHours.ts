@@ -1,6 +1,7 @@
 import { isHolidayAt } from "japanese-holidays";
 import { z } from "zod";
 
+import { getEpochDay } from "./epochDay";
 import { arrayField } from "./fields";
 import { DAY_MS, type Instant, type JapanDate, MINUTE_MS } from "./japanTime";
 
@@ -84,10 +85,6 @@ export type OpeningState =
 export function splitInstant(instant: Instant): { epochDay: number; minute: number } {
   const minutes = Math.floor((new Date(instant).getTime() - JAPAN_EPOCH_MS) / MINUTE_MS);
   return { epochDay: Math.floor(minutes / DAY_MINUTES), minute: minutes % DAY_MINUTES };
-}
-
-export function getEpochDay(date: JapanDate): number {
-  return Date.parse(date) / DAY_MS;
 }
 
 function getMonthDay(epochDay: number): string {

@@ -1,12 +1,12 @@
 // Encodes opening hours as a PostgreSQL int4multirange, so that a filter needs no calendar logic.
 // Each day type owns a two-day segment of one integer axis, which leaves room for overnight periods.
+import { getEpochDay } from "./epochDay";
 import type { Instant, JapanDate } from "./japanTime";
 import {
   DAY_KINDS,
   DAY_MINUTES,
   type DayType,
   getDayType,
-  getEpochDay,
   getPeriodsOfType,
   type OpeningHours,
   splitInstant,

@@ -171,6 +171,8 @@ export const listPosts = endpoint({
   query: pageQuery.extend({
     board: boardField.optional(),
     q: searchField.optional(),
+    /** Only questions with a selected answer. */
+    solved: z.literal("true").optional(),
     ...postFilters.shape,
   }),
   reply: pageOf(postSummary),

@@ -1,4 +1,6 @@
-import { createPost } from "@/contract/posts";
+import { createPost, selectAnswer } from "@/contract/posts";
+import { submitComment, submitPost } from "@/test-utils/community";
+import { createVerifiedPlace } from "@/test-utils/places";
 
 import { expect, test } from "./support/fixtures";
 
@@ -64,4 +66,51 @@ test("a search becomes a question's title, with the guides that match it", async
   await expect(phone.field("제목")).toHaveValue("자전거 도난");
   await expect(phone.role("heading", "이미 답이 있을지도 몰라요")).toBeVisible();
   await expect(phone.text("쓰던 글을 불러왔어요.")).toBeHidden();
+});
+
+test("a question's title lists a solved question about its topic", async ({ openApp, server }) => {
+  const asker = await server.newMember();
+  const { id } = await submitPost(asker, { title: "비둘기 퇴치 업체 아세요?" });
+  const answer = await submitComment(asker, { id });
+  await asker.call(selectAnswer, { params: { id }, body: { comment_id: answer.id } });
+  const phone = await openApp("/compose?board=qa");
+
+  await phone.field("제목").fill("비둘기 퇴치 어떻게 하나요");
+
+  await expect(phone.button(/비둘기 퇴치 업체 아세요/)).toBeVisible();
+});
+
+test("a partial match names the word that it lacks", async ({ openApp }) => {
+  const phone = await openApp();
+  await searchFromHome(phone, "가이유칸 수달");
+  await expect(phone.text("‘수달’ 빼고 찾은 결과예요").first()).toBeVisible();
+});
+
+for (const [path, fieldName] of [
+  ["/search", "무엇이든 찾아보세요"],
+  ["/waste", /^버릴 물건/],
+]) {
+  test(`a near spelling replaces the query of ${path}`, async ({ openApp }) => {
+    const phone = await openApp(path);
+    await phone.field(fieldName).fill("형굉등");
+    await phone.tap("형광등");
+    await expect(phone.field(fieldName)).toHaveValue("형광등");
+  });
+}
+
+test("a waste search without a result becomes a question's title", async ({ openApp }) => {
+  const phone = await openApp("/waste");
+  await phone.field(/^버릴 물건/).fill("운석");
+  await phone.tap("커뮤니티에 물어보기");
+  await expect(phone.field("제목")).toHaveValue("운석");
+});
+
+test("the map moves to a match outside its view", async ({ openApp, server }) => {
+  await createVerifiedPlace(server, { name: "솔잎치과", lat: 34.46, lng: 135.37 });
+  const phone = await openApp("/places");
+  await phone.openTab("지도");
+
+  await phone.field("가게 이름, 동네, 진료과").fill("솔잎치과");
+
+  await expect(phone.button(/솔잎치과/)).toBeInViewport();
 });

@@ -1,3 +1,4 @@
+import { addDays, japanDate } from "@/contract/japanTime";
 import { shareSampleTrip } from "@/dev/sample/trips";
 
 import { expect, test } from "./support/fixtures";
@@ -141,4 +142,11 @@ test("the planner says that a refused plan is only on the phone", async ({ openA
   await createPlan(phone, "하루");
   await phone.tap("뒤로");
   await expect(phone.text(/계정에 저장하지 못해서 이 휴대폰에만 있어요/)).toBeVisible();
+});
+
+test("the days of a trip within the week have their forecast", async ({ openApp, server }) => {
+  const member = await server.newMember();
+  const { tripId } = await shareSampleTrip(member, addDays(japanDate(server.clock.now()), 1));
+  const phone = await openApp(`/trip/${tripId}`, { as: member, time: server.clock.now() });
+  await expect(phone.button(/^1일차|1일차 /)).toContainText(/\d+° \/ \d+°/);
 });

@@ -5,12 +5,15 @@ import { randomUUID } from "node:crypto";
 
 import { STATIONS_BY_ID } from "@/content/places/stations";
 import { findSight } from "@/content/sights/sights";
+import { COLLECTIONS } from "@/contract/collections";
+import { EXPENSE_LIMITS } from "@/contract/expenses";
 import { getDayPlanId } from "@/contract/trips";
 import { setTick } from "@/stores/checklists/checklists";
 import { saveTraveler } from "@/stores/expenses/expenses";
 import { createPlan, deletePlan, editPlan, findPlan, moveStop } from "@/stores/planner/planner";
 import { findEntry, saveEntries, usePlannerStore } from "@/stores/planner/planStore";
 import { loadStores } from "@/stores/registry";
+import { updateEntries } from "@/stores/sync/recordStore";
 import { getRecords } from "@/stores/sync/records";
 import { createTrip, deleteTrip, editTrip } from "@/stores/trips/trips";
 import { countEntryReads } from "@/test-utils/planReads";
@@ -35,6 +38,18 @@ async function fillForm(path, buttonName, textsByLabel) {
 
 function saveForm() {
   fireEvent.press(screen.getByRole("button", { name: "저장" }));
+}
+
+/** Stores the most records that `name` allows. Their values are empty, so no screen lists them. */
+function fillCollection(name) {
+  const entries = Array.from({ length: COLLECTIONS[name].maxRecords }, () => ({
+    key: randomUUID(),
+    revision: 1,
+    value: {},
+  }));
+  updateEntries(
+    entries.map((entry) => ({ collection: name, key: entry.key, getNextEntry: () => entry })),
+  );
 }
 
 const readValue = AsyncStorage.getItem.getMockImplementation();
@@ -112,6 +127,29 @@ test("a hotel that is named like a station gets its pin", async () => {
   await screen.findByLabelText("숙소 길찾기");
   const { lat, lng } = STATIONS_BY_ID.namba;
   expect(getRecords("trips").get(tripId).hotel).toEqual({ name: "난바역", lat, lng });
+});
+
+test("a traveler past the limit of one trip is refused", async () => {
+  const tripId = createTrip(TRIP).id;
+  for (let index = 1; index < EXPENSE_LIMITS.travelersPerParent; index++)
+    saveTraveler(tripId, `일행 ${index}`, randomUUID());
+  await fillForm(`/expenses/${tripId}`, "일행 추가", {});
+  expect(await screen.findByText("일행은 나를 포함해 10명까지 넣을 수 있어요")).toBeOnTheScreen();
+});
+
+test("an expense past the limit is refused", async () => {
+  const tripId = createTrip(TRIP).id;
+  fillCollection("expenses");
+  await fillForm(`/expenses/${tripId}`, "경비 추가", EXPENSE_INPUTS);
+  saveForm();
+  expect(await screen.findByText(/^경비는 모두 2,000건까지/)).toBeOnTheScreen();
+});
+
+test("a trip past the limit is refused", async () => {
+  fillCollection("trips");
+  await fillForm("/planner", "새 여행", { "여행 이름": "교토" });
+  saveForm();
+  expect(await screen.findAllByText(/^여행은 100개까지/)).not.toHaveLength(0);
 });
 
 describe("a trip whose second day the server has refused", () => {

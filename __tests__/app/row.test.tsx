@@ -18,7 +18,7 @@ test("a row's value is at its end at the default font scale", () => {
   expect(screen.getByText("바꾸기")).toHaveStyle({ textAlign: "right" });
 });
 
-test("a row's value leaves the end to the title at a large font scale", () => {
+test("a row's value is not right-aligned at a large font scale", () => {
   renderNarrowRow(1.3);
   expect(screen.getByText("바꾸기")).not.toHaveStyle({ textAlign: "right" });
 });

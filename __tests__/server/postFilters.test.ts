@@ -57,6 +57,7 @@ test.each([
   [{ board: "trade", ward_id: "kita" }, ["팔린 책상", "의자 드려요"]],
   [{ board: "trade", ward_id: "kita", q: "의자" }, ["의자 드려요"]],
   [{ board: "qa", open: "true" }, ["미해결"]],
+  [{ board: "qa", solved: "true", q: "해결" }, ["해결"]],
   [{ board: "job", open: "true" }, ["모집 중"]],
   [{ board: "meetup", open: "true" }, ["다가오는 약속"]],
   [{ open: "true" }, ["다가오는 약속", "모집 중", "미해결", "예약된 의자", "의자 드려요"]],

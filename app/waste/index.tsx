@@ -13,7 +13,11 @@ export default function WasteDictionaryScreen(): ReactNode {
   useSearchWarmUp(WASTE_WARM_UP_STEPS);
   return (
     <SearchScreen title="분리수거 사전" placeholder="버릴 물건 (한국어, 일본어)" {...field}>
-      <WasteList query={deferredQuery} initialStreamId={stream} />
+      <WasteList
+        query={deferredQuery}
+        initialStreamId={stream}
+        onSelectSpelling={field.onChangeText}
+      />
     </SearchScreen>
   );
 }

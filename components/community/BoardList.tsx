@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 
+import { NoResults } from "@/components/search/NoResults";
 import { FLOATING_BUTTON_ROOM } from "@/components/ui/FloatingButton";
 import { PagedList } from "@/components/ui/PagedList";
 import { EmptyState } from "@/components/ui/States";
@@ -38,12 +39,7 @@ export function BoardList({ board, q, header }: BoardListProps): ReactNode {
     />
   );
   const empty = q ? (
-    <EmptyState
-      icon="search"
-      title="검색 결과가 없어요"
-      message="더 짧은 말로 찾거나 다른 게시판을 살펴보세요"
-      action={keywordAction}
-    />
+    <NoResults query={q} action={keywordAction} />
   ) : (
     <EmptyState
       icon={BOARD_ICONS[board]}

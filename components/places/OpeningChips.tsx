@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 
 import { Chip } from "@/components/ui/Chip";
+import { getEpochDay } from "@/contract/epochDay";
 import { DAY_LABELS } from "@/contract/hoursFormat";
 import { addDays, type JapanDate } from "@/contract/japanTime";
-import { getDayType, getEpochDay } from "@/contract/openingHours";
+import { getDayType } from "@/contract/openingHours";
 import type { PlaceFilters } from "@/contract/places";
 import { useToday } from "@/hooks/ui/useToday";
 import { formatDay, joinDetails } from "@/services/ui/format";

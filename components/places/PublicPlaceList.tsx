@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 
+import { NoResults } from "@/components/search/NoResults";
 import { Footnote } from "@/components/ui/Footnote";
 import { GroupedList } from "@/components/ui/GroupedList";
 import { Segments } from "@/components/ui/Segments";
@@ -57,7 +58,11 @@ export function PublicPlaceList({ header, filters, position }: PublicPlaceListPr
         />
       )}
       empty={
-        <EmptyState icon="search" title="찾는 곳이 없어요" message="검색어나 필터를 바꿔 보세요" />
+        filters.q ? (
+          <NoResults query={filters.q} title="찾는 곳이 없어요" />
+        ) : (
+          <EmptyState icon="search" title="찾는 곳이 없어요" message="필터를 바꿔 보세요" />
+        )
       }
     />
   );

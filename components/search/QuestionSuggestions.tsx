@@ -29,8 +29,12 @@ export const QuestionSuggestions = memo(function QuestionSuggestions({
   const [query] = useDebounce(searchField.safeParse(title).data ?? "", DEBOUNCE_MS);
   const guides = useMemo(() => findRelatedGuides(query), [query]);
   const q = useMemo(() => getTopicQuery(query), [query]);
-  const posts = useApiPages(listPosts, { query: { board: "qa", q } }, { enabled: q !== "" });
-  const solvedQuestions = posts.data?.filter((post) => post.accepted_answer_id) ?? [];
+  const posts = useApiPages(
+    listPosts,
+    { query: { board: "qa", solved: "true", q } },
+    { enabled: q !== "" },
+  );
+  const solvedQuestions = posts.data ?? [];
 
   if (guides.length + solvedQuestions.length === 0) return null;
   return (

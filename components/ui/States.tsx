@@ -18,9 +18,16 @@ interface EmptyStateProps {
   /** What to do next. */
   message: string;
   action?: Action;
+  secondaryAction?: Action;
 }
 
-export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+  secondaryAction,
+}: EmptyStateProps): ReactNode {
   return (
     <View style={styles.state}>
       <Icon name={icon} size={44} ink="muted" />
@@ -31,6 +38,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
         {message}
       </AppText>
       {action && <Button small {...action} style={styles.action} />}
+      {secondaryAction && <Button small kind="plain" {...secondaryAction} />}
     </View>
   );
 }

@@ -1,14 +1,15 @@
 import { memo, type ReactNode, useState } from "react";
 
 import { MissingWordNote } from "@/components/search/MissingWordNote";
+import { NearSpellings } from "@/components/search/NearSpellings";
+import { NoResults } from "@/components/search/NoResults";
 import { Banner } from "@/components/ui/Banner";
 import { Chip, ChipBar } from "@/components/ui/Chip";
 import { GroupedList } from "@/components/ui/GroupedList";
-import { EmptyState } from "@/components/ui/States";
 import { WASTE_ITEMS_COMMON_FIRST } from "@/content/waste/items";
 import { WASTE_SOURCE, WASTE_STREAMS, type WasteStream } from "@/content/waste/streams";
 import { openLink } from "@/hooks/navigation/openLink";
-import { searchWaste, type WasteResult } from "@/services/waste/wasteSearch";
+import { listWasteSpellings, searchWaste, type WasteResult } from "@/services/waste/wasteSearch";
 
 import { NextCollectionCard } from "./NextCollectionCard";
 import { StreamCard } from "./StreamCard";
@@ -48,26 +49,31 @@ function StreamFilter({ selectedStream, onSelect }: StreamFilterProps): ReactNod
   );
 }
 
-function NoMatch(): ReactNode {
-  return (
-    <EmptyState
-      icon="search"
-      title="사전에 없는 물건이에요"
-      message="다른 이름으로 찾아보거나 오사카시의 품목표에서 확인해 주세요"
-      action={{ label: "오사카시 품목표 열기", onPress: () => openLink(WASTE_SOURCE.url) }}
-    />
-  );
-}
-
 interface WasteListProps {
   query: string;
   initialStreamId?: string;
+  onSelectSpelling(query: string): void;
+}
+
+function NoMatch({ query, onSelectSpelling }: WasteListProps): ReactNode {
+  const spellings = listWasteSpellings(query);
+  return (
+    <>
+      {spellings.length > 0 && <NearSpellings spellings={spellings} onSelect={onSelectSpelling} />}
+      <NoResults
+        query={query}
+        title="사전에 없는 물건이에요"
+        action={{ label: "오사카시 품목표 열기", onPress: () => openLink(WASTE_SOURCE.url) }}
+      />
+    </>
+  );
 }
 
 /** Lists the items that match `query`, or every item by stream when `query` is empty. */
 export const WasteList = memo(function WasteList({
   query,
   initialStreamId,
+  onSelectSpelling,
 }: WasteListProps): ReactNode {
   const [selectedStream, setSelectedStream] = useState(
     WASTE_STREAMS.find(({ id }) => id === initialStreamId) ?? null,
@@ -93,7 +99,7 @@ export const WasteList = memo(function WasteList({
       {...listProps}
       items={items}
       header={notice && <Banner message={notice} />}
-      empty={!notice && <NoMatch />}
+      empty={!notice && <NoMatch query={query} onSelectSpelling={onSelectSpelling} />}
     />
   );
 });

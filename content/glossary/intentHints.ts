@@ -45,7 +45,7 @@ export const INTENT_HINTS: Record<IntentTarget, string[]> = {
     디자이너 콜센터 프론트 서빙 설거지 배달원 우버이츠 물류 한국계회사 설명회 할로워크 홀 키친 창고 판매직 고수입
     고시급 일당 일급 주급 당일지급 한국기업 한국회사 이직처`),
   meetup:
-    splitWords(`한국인 한국사람 한인 교민 유학생 엄마들 아빠들 맘 맘들 동갑 년생 동기 인맥 단톡 단톡방 오픈채팅 오픈톡
+    splitWords(`한국인 한국사람 한인 교민 유학생 엄마들 아빠들 맘 맘들 동갑 년생 인맥 단톡 단톡방 오픈채팅 오픈톡
     오카방 파티 한일부부 한일커플 환영회 송별회 합승 송년회 신년회 망년회 정기모임 술한잔 커피챗 미팅 연애 취미
     조기축구 야구팀 합창단 밴드 출사 라이딩 서핑 덕질 덕메 팬클럽 펜팔`),
   places: splitWords([LODGINGS, LESSONS, BEAUTY, SERVICES, VENUES, CHAINS, DISHES].join(" ")),

@@ -1,14 +1,9 @@
 import type { Comment } from "@/contract/comments";
+import { formatMoney } from "@/contract/costFormat";
 import { inJapan, japanDate } from "@/contract/japanTime";
 import type { PostSummary, TradeStatus } from "@/contract/posts";
 
-import {
-  formatAgo,
-  formatDay,
-  formatNumber,
-  isPhoneOnJapanTime,
-  joinDetails,
-} from "@/services/ui/format";
+import { formatAgo, formatDay, isPhoneOnJapanTime, joinDetails } from "@/services/ui/format";
 
 /** `nickname` is null for a member who deleted their account. */
 export function formatNickname(nickname: string | null): string {
@@ -34,7 +29,7 @@ export function getCommentLabel(post: PostSummary): string {
 }
 
 export function formatPrice(priceYen: number): string {
-  return priceYen === 0 ? "나눔" : `${formatNumber(priceYen)}엔`;
+  return priceYen === 0 ? "나눔" : formatMoney(priceYen, "JPY");
 }
 
 /** "판매 완료로", to be followed by a form of 바꾸다. */

@@ -17,7 +17,7 @@ const AUXILIARY_START = /^(くださ|いただ|ありま|おりま|ござい|も
 const HIRAGANA_WORD_BOUNDARY =
   /#かもしれ|くらい#かか|り#わかり|て#いま|に#(なりま|あいま|できま)|たい#のです/;
 /** The middle of a compound such as 乗り#換え, where a line must not wrap. */
-const COMPOUND_JOINT = /[一-龯][っきしちみりけべれ]#[一-龯]/;
+const COMPOUND_BOUNDARY = /[一-龯][っきしちみりけべれ]#[一-龯]/;
 
 function splitUnits(runs: RubyRun[]): TextUnit[] {
   const units: TextUnit[] = [];
@@ -36,7 +36,7 @@ function joinUnits(units: TextUnit[]): string {
 function isSegmentBoundary(before: string, after: string): boolean {
   if (before === "" || SEGMENT_END.test(before)) return true;
   const markedText = `${before}#${after}`;
-  if (COMPOUND_JOINT.test(markedText)) return false;
+  if (COMPOUND_BOUNDARY.test(markedText)) return false;
   if (HIRAGANA_WORD_BOUNDARY.test(markedText)) return true;
   return HIRAGANA_END.test(before) && (WORD_START.test(after) || AUXILIARY_START.test(after));
 }

@@ -1,8 +1,8 @@
+import { getEpochDay } from "@/contract/epochDay";
 import type { JapanDate } from "@/contract/japanTime";
 import { MAX_WORD_ID } from "@/contract/study";
 import type { Progress } from "@/contract/studyProgress";
 
-import { getEpochDay } from "./epochDay";
 import { getWordSchedule } from "./schedule";
 
 const NEW_WORDS_PER_DAY = 5;

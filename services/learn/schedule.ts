@@ -1,8 +1,7 @@
 import { FSRSAlgorithm, type FSRSState, Rating } from "ts-fsrs";
 
+import { type EpochDay, getEpochDayAt } from "@/contract/epochDay";
 import { listAnswers, MAX_ANSWER_HISTORY, type WordStats } from "@/contract/wordStats";
-
-import { type EpochDay, getEpochDayAt } from "./epochDay";
 
 /** 90% recall, plus the quarter of the remainder that a guess among four options gets right. */
 const TARGET_CORRECT_RATE = 0.925;

@@ -1,7 +1,6 @@
+import { getEpochDay } from "@/contract/epochDay";
 import { addDays, type JapanDate, mondayOf, startOfDate } from "@/contract/japanTime";
 import type { Progress } from "@/contract/studyProgress";
-
-import { getEpochDay } from "./epochDay";
 
 type StudyDays = Progress["days"];
 

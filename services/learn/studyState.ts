@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { getEpochDay, getEpochDayAt } from "@/contract/epochDay";
 import type { JapanDate } from "@/contract/japanTime";
 import {
   type Attempt,
@@ -17,8 +18,6 @@ import {
   progressSchema,
 } from "@/contract/studyProgress";
 import { wordStatsSchema } from "@/contract/wordStats";
-
-import { getEpochDay, getEpochDayAt } from "./epochDay";
 
 const BATCH_SIZE = 500;
 /** Summarized attempts are not ranked, so a member's queue is longer than a guest's. */

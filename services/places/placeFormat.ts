@@ -1,4 +1,5 @@
 import { WARDS } from "@/content/wards";
+import { formatMoney } from "@/contract/costFormat";
 import { type Department, DEPARTMENT_NAMES } from "@/contract/departments";
 import { CATEGORY_NAMES, type Place, type PlaceBase, type PlaceEdit } from "@/contract/places";
 
@@ -33,7 +34,7 @@ export function formatDepartments(departments: readonly Department[]): string {
 }
 
 export function formatPrice(yen: number): string {
-  return yen === 0 ? "무료" : `${formatNumber(yen)}엔`;
+  return yen === 0 ? "무료" : formatMoney(yen, "JPY");
 }
 
 /** "180m" to the nearest 10 m, or "1.2km" from 1,000 m. */

@@ -3,7 +3,7 @@ import { getLooseTerms } from "@/content/glossary/looseTerms";
 import { isFillerWord } from "@/content/glossary/minorWords";
 import { memoize } from "@/contract/memoize";
 
-import type { BundledItem } from "./bundledItem";
+import { type BundledItem, getItemFields } from "./bundledItem";
 import { findIntentLinks } from "./intentLinks";
 import { listContactItems, listGuideItems, listStepItems } from "./items/helpItems";
 import { listJapaneseItems } from "./items/japaneseItems";
@@ -16,7 +16,6 @@ import { createRankedIndex } from "./rankedSearch";
 import { createResultGroups, type ResultGroup } from "./resultGroups";
 import { createSingleWordSearch } from "./singleWordSearch";
 
-const MAX_NEAR_SPELLING_COUNT = 3;
 /** The first keystroke of a word. As a loose term, it would match most items by their initials. */
 const TRAILING_CONSONANT = /(^| )[ㄱ-ㅎ]$/;
 /** A Korean query starts with one of these, which matches most items by their initials. */
@@ -44,7 +43,7 @@ export const BUNDLED_ITEMS: readonly BundledItem[] = [
 ];
 
 const rankedIndex = createRankedIndex(BUNDLED_ITEMS);
-const spellingIndex = createSpellingIndex(BUNDLED_ITEMS);
+const spellingIndex = createSpellingIndex(BUNDLED_ITEMS, getItemFields);
 const findConsonantGroups = memoize(findGroups);
 const searchSingleWords = createSingleWordSearch(findGroups);
 export const BUNDLED_WARM_UP_STEPS = [
@@ -81,7 +80,7 @@ function findGroups(query: string): ResultGroup[] {
 
 /** Returns the queries that differ from `query` in an unknown word, by one keystroke, a space or a suffix. */
 export function listNearSpellings(query: string): string[] {
-  return spellingIndex.listCorrections(query).slice(0, MAX_NEAR_SPELLING_COUNT);
+  return spellingIndex.listCorrections(query);
 }
 
 /** Without a complete match in `groups`, it may return those of the first near spelling, as partial ones. */

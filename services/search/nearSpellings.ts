@@ -4,10 +4,11 @@ import { isStopWord } from "@/contract/koreanGrammar";
 import { splitQuery } from "@/contract/matching";
 import { createLazy } from "@/contract/memoize";
 
-import { type BundledItem, getItemFields } from "./bundledItem";
 import { groupByNumber } from "./grouping";
 import { toJamo } from "./notations";
+import type { SearchFields } from "./termScorer";
 
+const MAX_CORRECTION_COUNT = 3;
 /** In jamo or letters. A shorter word is one edit away from too many others. */
 const MIN_KEYSTROKE_COUNT = 4;
 const WORD = /[가-힣]{2,}|[a-z]{4,}/g;
@@ -58,10 +59,8 @@ function isOneEditApart(a: string, b: string): boolean {
   return differenceLength === 1 || (differenceLength === 2 && isTransposed);
 }
 
-function countWords(items: readonly BundledItem[]): Map<string, WordEntry> {
-  const texts = items
-    .map(getItemFields)
-    .flatMap(({ names, aliases = [] }) => names.concat(aliases));
+function countWords(fieldsByItem: SearchFields[]): Map<string, WordEntry> {
+  const texts = fieldsByItem.flatMap(({ names, aliases = [] }) => names.concat(aliases));
   const entries = new Map<string, WordEntry>();
   for (const word of texts.join(" ").toLowerCase().match(WORD) ?? []) {
     const entry = entries.get(word);
@@ -72,8 +71,11 @@ function countWords(items: readonly BundledItem[]): Map<string, WordEntry> {
 }
 
 /** Indexes the words of the names and aliases of `items`, on first use. */
-export function createSpellingIndex(items: readonly BundledItem[]): SpellingIndex {
-  const getEntries = createLazy(() => countWords(items));
+export function createSpellingIndex<Item>(
+  items: readonly Item[],
+  getFields: (item: Item) => SearchFields,
+): SpellingIndex {
+  const getEntries = createLazy(() => countWords(items.map(getFields)));
   const getEntriesByLength = createLazy(() =>
     groupByNumber(getEntries().values(), ({ keystrokes }) => keystrokes.length),
   );
@@ -112,11 +114,12 @@ export function createSpellingIndex(items: readonly BundledItem[]): SpellingInde
   return {
     listCorrections(query) {
       const words = splitQuery(query);
-      return words.flatMap((misspelledWord) =>
+      const corrections = words.flatMap((misspelledWord) =>
         listNearWords(misspelledWord).map((nearWord) =>
           words.map((word) => (word === misspelledWord ? nearWord : word)).join(" "),
         ),
       );
+      return corrections.slice(0, MAX_CORRECTION_COUNT);
     },
     warmUpSteps: [getEntriesByLength],
   };

@@ -32,8 +32,6 @@ export function findNeed(query: string, words: string[]): NeedMatch | undefined 
   for (const { pattern, hrefs } of NEED_RULES) {
     const text = (query.match(pattern) ?? splitQuery.match(pattern))?.join(" ");
     if (!text) continue;
-    // No other word may make an emergency a partial match, which is listed last: 집에 불났어요.
-    if (hrefs[0] === "/emergency") return { text: `${query} ${splitQuery}`, hrefs };
     return hrefs.includes(PEDIATRICS_HREF)
       ? getSymptomNeed({ text, hrefs }, words)
       : { text, hrefs };

@@ -1,12 +1,12 @@
 import type { QueryTerm } from "@/content/glossary/exactTerms";
-import { isChildWord, isModifier } from "@/content/glossary/minorWords";
 import { memoize } from "@/contract/memoize";
 
 import { type BundledItem, getItemFields } from "./bundledItem";
 import { getKindWeights } from "./kindProfiles";
 import type { MatchType } from "./localSearch";
 import { createMatchVerifier } from "./matchVerifier";
-import { findNeed, type NeedMatch } from "./needMatch";
+import { findNeed } from "./needMatch";
+import { findNeedPage } from "./needPage";
 import {
   completeLastTerm,
   createLoosePhraseTerm,
@@ -16,12 +16,7 @@ import {
 } from "./termLists";
 import { createTermScorer } from "./termScorer";
 import { createTopicIndex } from "./topicIndex";
-import {
-  getWeightedScores,
-  isChanceMatch,
-  MIN_NAME_MATCH_SCORE,
-  type WeightedScore,
-} from "./weightedScores";
+import { getWeightedScores, isChanceMatch } from "./weightedScores";
 
 /** Below it, the matched words are too small a part of the query, or occur only in long text. */
 const MIN_PARTIAL_SCORE = 0.2;
@@ -47,13 +42,6 @@ interface RankedIndex {
   warmUpSteps: readonly (() => void)[];
 }
 
-/** A modifier counts half, and a word for a child does not count. The query's first word breaks a tie. */
-function weighWords(words: string[], [firstQueryWord = ""]: string[]): number {
-  const countedWords = words.filter((word) => !isChildWord(word));
-  const tieBreaker = countedWords.includes(firstQueryWord) ? 0.1 : 0;
-  return countedWords.length - countedWords.filter(isModifier).length / 2 + tieBreaker;
-}
-
 /** A topic never makes a match complete, so a loose match that it outscores becomes partial. */
 function addTopicScore(match: RankedMatch, topicScore: number): RankedMatch {
   if (match.type === "exact" || (match.type === "loose" && match.score >= topicScore)) return match;
@@ -67,25 +55,6 @@ export function createRankedIndex(items: readonly BundledItem[]): RankedIndex {
   const { scoreTerm, scoreAllTerms, warmUpSteps } = createTermScorer(items, getItemFields);
   const topicIndex = createTopicIndex(items);
   const findItemIndex = memoize((href) => items.findIndex((item) => item.href === href));
-
-  /** Returns the page of `need` that lacks the fewest of the other `words`. */
-  function findNeedPage(
-    { text, hrefs }: NeedMatch,
-    words: string[],
-    weightedScores: Map<number, WeightedScore>,
-  ): { index: number; missingWords: string[] } | undefined {
-    const pages = hrefs.map((href) => {
-      const index = findItemIndex(href);
-      const match = weightedScores.get(index);
-      const isInLongText = words.length === 1 && (match?.score ?? 0) < MIN_NAME_MATCH_SCORE;
-      const missingWords = match && !isInLongText ? match.missingWords : words;
-      return { index, missingWords: missingWords.filter((word) => !text.includes(word)) };
-    });
-    const [page] = pages.sort(
-      (a, b) => weighWords(a.missingWords, words) - weighWords(b.missingWords, words),
-    );
-    return page?.index === -1 ? undefined : page;
-  }
 
   function search(query: string, looseTerms: QueryTerm[]): RankedMatch[] {
     const words = looseTerms.map(({ word }) => word);
@@ -119,7 +88,10 @@ export function createRankedIndex(items: readonly BundledItem[]): RankedIndex {
     }
 
     const exactTermLists = listExactTermLists(query);
-    for (const terms of exactTermLists) addCompleteMatches("exact", terms);
+    const [literalTerms = [], ...otherTermLists] = exactTermLists;
+    addCompleteMatches("exact", literalTerms);
+    const literalIndexes = new Set(matches.keys());
+    for (const terms of otherTermLists) addCompleteMatches("exact", terms);
     if (matches.size === 0) {
       for (const terms of exactTermLists)
         addCompleteMatches("loose", completeLastTerm(terms), COMPLETION_WEIGHT);
@@ -128,7 +100,7 @@ export function createRankedIndex(items: readonly BundledItem[]): RankedIndex {
     const prefixMatchCount = exactTermLists.length === 1 ? matches.size : 0;
     if (words.length > 1) addCompleteMatches("loose", [createLoosePhraseTerm(words)]);
     const weightedScores = getWeightedScores(items, looseTerms, looseTerms.map(scoreTerm));
-    const needPage = need && findNeedPage(need, words, weightedScores);
+    const needPage = need && findNeedPage(need, words, weightedScores, findItemIndex);
     if (needPage) {
       const { index, missingWords } = needPage;
       const needScore = NEED_SCORES[missingWords.length === 0 ? "complete" : "partial"];
@@ -147,7 +119,7 @@ export function createRankedIndex(items: readonly BundledItem[]): RankedIndex {
       if (match.type === "partial" || index === needPage?.index) continue;
       const verifiedMatch = verifyMatch(match);
       if (verifiedMatch) matches.set(index, verifiedMatch);
-      else matches.delete(index);
+      else if (!literalIndexes.has(index)) matches.delete(index);
     }
 
     for (const { key, itemIndex, score } of topicIndex.findTopics(query, words)) {

@@ -6,6 +6,9 @@ import { getSoundKey } from "@/contract/soundKey";
 import type { Scores } from "./fieldScores";
 import { listCompletions } from "./hangulCompletion";
 
+/** A shorter one sounds like other words by chance. */
+const LONG_HANGUL_PHRASE = /^[가-힣]{6,}$/;
+
 /** Returns the term that finds the words of `text` in order, with or without spaces. */
 function createPhraseTerm(text: string): QueryTerm {
   const phrase = foldText(text).replace(/ /g, "");
@@ -15,7 +18,9 @@ function createPhraseTerm(text: string): QueryTerm {
 /** Also finds `words` by their sound, since Japanese in Hangul has no fixed spacing: 오세와니 나리마스. */
 export function createLoosePhraseTerm(words: string[]): QueryTerm {
   const term = createPhraseTerm(words.join(""));
-  return /^[가-힣]{6,}$/.test(term.word) ? { ...term, soundKeys: [getSoundKey(term.word)] } : term;
+  return LONG_HANGUL_PHRASE.test(term.word)
+    ? { ...term, soundKeys: [getSoundKey(term.word)] }
+    : term;
 }
 
 /** 전자 레인지 is first of all 전자레인지, and only then two words in any order. */

@@ -3,6 +3,7 @@ import { NON_BURNABLE_NOTICE, WASTE_STREAMS, type WasteStreamId } from "@/conten
 import { matchKey } from "@/contract/matching";
 
 import { createSearchIndex, type SearchFields } from "@/services/search/localSearch";
+import { createSpellingIndex } from "@/services/search/nearSpellings";
 
 export type WasteResult = WasteItem & { missingWord?: string };
 type WasteResults = { items: WasteResult[]; notice: string | null };
@@ -35,7 +36,15 @@ export function getWasteSearchFields({
 }
 
 const wasteIndex = createSearchIndex(WASTE_ITEMS, getWasteSearchFields);
-export const WASTE_WARM_UP_STEPS = wasteIndex.warmUpSteps;
+const spellingIndex = createSpellingIndex(WASTE_ITEMS, getWasteSearchFields);
+export const WASTE_WARM_UP_STEPS = [...wasteIndex.warmUpSteps, ...spellingIndex.warmUpSteps];
+
+/** Returns the near spellings of `query` that find an item. */
+export function listWasteSpellings(query: string): string[] {
+  return spellingIndex
+    .listCorrections(query)
+    .filter((spelling) => wasteIndex.search(spelling).length > 0);
+}
 
 /** The items that a query names, best first, and after them those of a stream that it names. */
 export function searchWaste(query: string): WasteResults {

@@ -64,3 +64,17 @@ test.each(["호텔 화재", "집에 불났어요", "목에 걸렸을때"])(
 test("a word in long text does not select the page of a need", () => {
   expect(listHrefs("이코카 어디서 사")[0]).toBe("/guides/ic-card");
 });
+
+test.each([
+  "여권 찢어졌어요",
+  "알바 때려치우고 싶어요",
+  "야구 경기를 보고 싶어요",
+  "화재 보험",
+  "진통제",
+])("%s is not an emergency", (query) => {
+  expect(listHrefs(query)[0]).not.toBe("/emergency");
+});
+
+test("a call for help with a symptom opens its department", () => {
+  expect(listHrefs("애가 열나요 도와주실 분")[0]).toBe("/help/hospitals?department=pediatrics");
+});

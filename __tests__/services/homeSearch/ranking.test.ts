@@ -178,3 +178,11 @@ test("a department that looks like a stop word is found", () => {
 test("the user's own location before 근처 is not a topic", () => {
   expect(listHrefs("집 근처 병원")[0]).toBe("/help/hospitals");
 });
+
+test("a literal part of a keyword is found", () => {
+  expect(listHrefs("유학생 보")).toContain("/guides/health-insurance");
+});
+
+test("병원 lists its situation", () => {
+  expect(listHrefs("병원")).toContain("/learn/conversation/hospital");
+});

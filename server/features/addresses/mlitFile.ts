@@ -4,6 +4,7 @@ import {
   assertCellCount,
   CSV_DELIMITERS,
   type CsvRow,
+  hasCoordinate,
   readCsvFile,
 } from "@/server/infrastructure/csv/csvFile";
 
@@ -12,7 +13,6 @@ import type { AddressRecord } from "./importer";
 const PREFECTURE = "大阪府";
 const PREFECTURE_NAME = /^\p{sc=Han}{2,3}[都道府県]$/u;
 const CITY_NAME = /^\p{sc=Han}+[市区町村]$/u;
-const DECIMAL_DEGREES = /^\d{2,3}\.\d+$/;
 /** The value of 更新後履歴フラグ for a block that no longer exists. */
 const DELETED_FLAG = "3";
 
@@ -61,10 +61,6 @@ function parseHeader(cells: string[]): Header | undefined {
 }
 
 /** Checks every cell, because an unquoted delimiter moves a coordinate out of its column. */
-function hasCoordinate(cells: string[]): boolean {
-  return cells.some((cell) => DECIMAL_DEGREES.test(normalizeCell(cell)));
-}
-
 /** Returns undefined for a note, another prefecture, a deleted row or an unnamed area. Throws if invalid. */
 function parseRecord({ cells, lineNumber, header }: CsvRow<Header>): AddressRecord | undefined {
   const getCell = (column: Column): string => normalizeCell(cells[header.indexes[column]]);

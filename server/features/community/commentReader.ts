@@ -5,11 +5,11 @@ import type { z } from "zod";
 import type { createComment } from "@/contract/comments";
 import type { Page } from "@/contract/paging";
 import type { Database } from "@/server/infrastructure/database/connection";
-import { createMemberPlaceholder } from "@/server/infrastructure/database/preparedStatements";
 import { ApiError } from "@/server/infrastructure/http/apiError";
 import { PAGE_LIMIT, toPage } from "@/server/infrastructure/http/paging";
 import { users } from "@/server/infrastructure/identity/tables";
 
+import { READER_PARAM } from "./postQueries";
 import { comments, helpfulVotes, posts } from "./tables";
 import { IS_ANSWER, isCommentPresentFor, mayOpenPost, mayReadComment } from "./visibility";
 
@@ -22,7 +22,6 @@ interface CommentReader {
   getComment(id: string, reader: string): Promise<CommentView>;
 }
 
-const READER_PARAM = createMemberPlaceholder("reader");
 const ID_PARAM = sql.placeholder("id");
 const VISIBILITY: Visibility = {
   isPresent: isCommentPresentFor(READER_PARAM),

@@ -1,4 +1,4 @@
-import { and, eq, gte, lte, type SQL, sql } from "drizzle-orm";
+import { and, eq, gte, isNotNull, lte, type SQL, sql } from "drizzle-orm";
 import type { z } from "zod";
 
 import { type Board, BOARDS, type listPosts } from "@/contract/posts";
@@ -29,9 +29,10 @@ export function buildPostFilter(
   query: z.output<typeof listPosts.query>,
   now: Date,
 ): SQL | undefined {
-  const { board, open, ward_id, min_price, max_price } = query;
+  const { board, open, solved, ward_id, min_price, max_price } = query;
   return and(
     open && isOpen(board ? [board] : BOARDS, now),
+    solved && isNotNull(posts.accepted_answer_id),
     ward_id === undefined ? undefined : eq(posts.ward_id, ward_id),
     min_price === undefined ? undefined : gte(posts.price_yen, min_price),
     max_price === undefined ? undefined : lte(posts.price_yen, max_price),

@@ -87,7 +87,7 @@ export const places = pgTable(
     index()
       .on(place.lat, place.lng)
       .where(sql`status = 'verified'`),
-    // Finds the newest places of a crowded box without reading the rows outside it.
+    // Finds the newest places of a box that has many, without reading the rows outside it.
     index()
       .on(place.seq, place.lat, place.lng)
       .where(sql`status = 'verified'`),

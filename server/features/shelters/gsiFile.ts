@@ -7,6 +7,7 @@ import {
   assertCellCount,
   type CsvFormat,
   type CsvRow,
+  hasCoordinate,
   readCsvFile,
 } from "@/server/infrastructure/csv/csvFile";
 
@@ -14,7 +15,6 @@ const ID_FORMAT = /^E\d{13}$/;
 const OSAKA_ID_PREFIX = "E27";
 /** The last three digits are the type and a serial number. */
 const CARE_SHELTER_ID = /12\d$/;
-const DECIMAL_DEGREES = /^\d{2,3}\.\d+$/;
 
 /** Column names are compared without punctuation. */
 const COMMON_COLUMNS = ["共通ID", "施設場所名", "住所", "緯度", "経度"];
@@ -89,8 +89,7 @@ function parseKind(row: GsiRow, id: string): Shelter["kind"] {
 function parseRow(row: GsiRow): Shelter | undefined {
   const id = getText(row, "共通ID").toUpperCase();
   if (!ID_FORMAT.test(id)) {
-    const isNote =
-      !/^E\d/.test(id) && !row.cells.some((cell) => DECIMAL_DEGREES.test(toPlainAscii(cell)));
+    const isNote = !/^E\d/.test(id) && !hasCoordinate(row.cells);
     if (isNote) return undefined;
     throw new Error(`Line ${row.lineNumber}: 共通ID "${id}" is not an E followed by 13 digits.`);
   }

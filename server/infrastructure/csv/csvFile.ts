@@ -3,6 +3,8 @@ import { createReadStream } from "node:fs";
 import { Duplex, pipeline } from "node:stream";
 import { TextDecoderStream } from "node:stream/web";
 
+import { toPlainAscii } from "@/contract/text";
+
 export const CSV_DELIMITERS = [",", ";", "\t", "|"];
 const MAX_HEADER_LINE = 100;
 const MAX_RECORD_BYTES = 20_000;
@@ -96,4 +98,9 @@ export function assertCellCount(
       maxCount,
       "A value may contain an unquoted delimiter: put it in double quotes.",
     );
+}
+
+/** Whether a cell is in decimal degrees, which tells a row of data from a note. */
+export function hasCoordinate(cells: string[]): boolean {
+  return cells.some((cell) => /^\d{2,3}\.0*[1-9]\d*$/.test(toPlainAscii(cell)));
 }

@@ -1,4 +1,4 @@
-import { DAY_MS, type JapanDate, startOfDate } from "@/contract/japanTime";
+import { DAY_MS, type JapanDate, startOfDate } from "./japanTime";
 
 /** A Japan date as days since 1970-01-01. Over years of data this is far cheaper than `addDays`. */
 export type EpochDay = number;
