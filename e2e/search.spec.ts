@@ -108,7 +108,7 @@ test("a waste search without a result becomes a question's title", async ({ open
 test("the map moves to a match outside its view", async ({ openApp, server }) => {
   await createVerifiedPlace(server, { name: "솔잎치과", lat: 34.46, lng: 135.37 });
   const phone = await openApp("/places");
-  await phone.openTab("지도");
+  await phone.tap("지도로 보기");
 
   await phone.field("가게 이름, 동네, 진료과").fill("솔잎치과");
 

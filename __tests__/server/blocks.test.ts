@@ -45,6 +45,15 @@ test("simultaneous board lists each apply their own viewer's blocks", async () =
   expect(lists.map((posts) => posts.filter(isOfThisTest))).toMatchObject(expected);
 });
 
+test("simultaneous searches each apply their own viewer's blocks", async () => {
+  const viewers = [blocked, blocker, server.guest, blocker, blocked];
+  const results = await Promise.all(
+    viewers.map((viewer) => fetchPosts(viewer, { q: blockedPost.title })),
+  );
+  const hasPost = (posts) => posts.some(({ id }) => id === blockedPost.id);
+  expect(results.map(hasPost)).toEqual([true, false, true, false, true]);
+});
+
 test("a blocked member's post is not found by id", async () => {
   expect(await getResultCode(fetchPost(blocker, blockedPost))).toBe("not_found");
 });

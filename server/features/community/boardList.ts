@@ -6,10 +6,10 @@ import {
   createBatchedLookup,
 } from "@/server/infrastructure/database/batching";
 import type { Database } from "@/server/infrastructure/database/connection";
-import { JsonText } from "@/server/infrastructure/database/json";
 import { PAGE_LIMIT, toJsonPage } from "@/server/infrastructure/http/paging";
 import { users } from "@/server/infrastructure/identity/tables";
 
+import { MAX_BATCH_SIZE, preparePageBatch } from "./pageBatches";
 import { buildSummaryJson, IS_SHOWN_AUTHOR, type SummaryPage } from "./postQueries";
 import { posts } from "./tables";
 import { isPostInBoardListFor } from "./visibility";
@@ -19,9 +19,6 @@ interface Lookup {
   reader: string | null;
   cursor: number;
 }
-
-/** One connection runs a batch serially, so a larger one would leave the other cores idle. */
-const MAX_BATCH_SIZE = 4;
 
 /** A row for each `Lookup` of a batch. */
 const LOOKUPS = sql`unnest(
@@ -44,23 +41,10 @@ export function createBoardList(db: Database): (lookup: Lookup) => Promise<Summa
     .orderBy(desc(posts.board), desc(posts.seq))
     .limit(PAGE_LIMIT)
     .as("rows");
-  // An aggregate gives each lookup exactly one row, even if its page is empty.
-  const page = db
-    .select({
-      seqs: sql<number[]>`json_agg(${rows.seq})`.as("seqs"),
-      jsonLines: sql<string | null>`string_agg(${rows.json}, e'\\n')`.as("json_lines"),
-    })
-    .from(rows)
-    .as("page");
-  const statement = db
-    .select({ seqs: page.seqs, jsonLines: page.jsonLines })
-    .from(LOOKUPS)
-    .crossJoinLateral(page)
-    .orderBy(sql`lookups.ordinality`)
-    .prepare("posts_of_boards");
+  const findPages = preparePageBatch(db, "posts_of_boards", LOOKUPS, rows);
   const findPage = createBatchedLookup(
     (lookups: readonly Lookup[]) =>
-      statement.execute({
+      findPages({
         boards: lookups.map(({ board }) => board),
         readers: lookups.map(({ reader }) => reader),
         cursors: lookups.map(({ cursor }) => cursor),
@@ -68,11 +52,5 @@ export function createBoardList(db: Database): (lookup: Lookup) => Promise<Summa
     MAX_BATCH_SIZE,
   );
 
-  return async (lookup) => {
-    const { seqs, jsonLines } = await findPage(lookup);
-    const lines = jsonLines?.split("\n") ?? [];
-    return toJsonPage(
-      lines.map((line, index) => ({ seq: Number(seqs[index]), json: new JsonText(line) })),
-    );
-  };
+  return async (lookup) => toJsonPage(await findPage(lookup));
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq, lt, ne, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, lt, ne, type SQL } from "drizzle-orm";
 import type { z } from "zod";
 
 import type { Page } from "@/contract/paging";
@@ -30,8 +30,6 @@ type PostList = (
 ) => Promise<SummaryPage>;
 
 export const READER_PARAM = createMemberPlaceholder("reader");
-/** In place of `READER_PARAM`, it lets the planner remove every lookup of blocks. */
-export const GUEST_READER = sql`null::uuid`;
 
 export const SUMMARY_COLUMNS = {
   id: posts.id,
@@ -73,7 +71,7 @@ export function selectNewestPosts(
   ...leadingOrder: SQL[]
 ) {
   return db
-    .select({ seq: posts.seq, json: buildSummaryJson(reader) })
+    .select({ seq: posts.seq, json: buildSummaryJson(reader).as("json") })
     .from(posts)
     .leftJoin(users, IS_SHOWN_AUTHOR)
     .where(where)

@@ -3,24 +3,14 @@ import type { z } from "zod";
 
 import type { listPosts } from "@/contract/posts";
 import type { Context } from "@/server/context";
-import {
-  createStatementCache,
-  type Statement,
-} from "@/server/infrastructure/database/preparedStatements";
 import { toJsonPage } from "@/server/infrastructure/http/paging";
 
 import { createBoardList } from "./boardList";
 import { createPostGetter, type PostGetter } from "./postDetail";
 import { buildPostFilter } from "./postFilters";
-import {
-  GUEST_READER,
-  preparePostList,
-  READER_PARAM,
-  selectNewestPosts,
-  type SummaryPage,
-  type SummaryRow,
-} from "./postQueries";
+import { preparePostList, READER_PARAM, selectNewestPosts, type SummaryPage } from "./postQueries";
 import { postSearch } from "./postSearch";
+import { createSearchExecutor } from "./searchBatches";
 import { comments, posts } from "./tables";
 import { isPostInBoardListFor, isPostListedFor, isPostLiveFor } from "./visibility";
 
@@ -48,7 +38,7 @@ export function createPostReader({ db, clock }: Context): PostReader {
     .where(and(eq(comments.author_id, READER_PARAM), ne(comments.status, "deleted")));
   const isCommented = and(inArray(posts.id, commentedPostIds), isPostListedFor(READER_PARAM));
   const listPostsOfCommenter = preparePostList(db, "posts_of_commenter", isCommented);
-  const getSearchStatement = createStatementCache<SummaryRow>();
+  const executeSearch = createSearchExecutor(db);
 
   // A filtered query is not prepared, because the best index depends on the filter's values.
   async function searchPosts(
@@ -57,19 +47,10 @@ export function createPostReader({ db, clock }: Context): PostReader {
   ): Promise<SummaryPage> {
     const { q, board, cursor } = query;
     const filter = buildPostFilter(query, clock.now());
-    const readerId = reader ? READER_PARAM : GUEST_READER;
-    const name = reader ? "search_posts" : "search_posts_as_guest";
     const matches = await postSearch.findMatches({ q, partition: board, cursor }, (search) => {
-      const buildQuery = (): ReturnType<typeof selectNewestPosts> =>
-        selectNewestPosts(
-          db,
-          readerId,
-          search.buildCondition(and(isPostLiveFor(readerId), filter)),
-        );
-      const statement: Statement<SummaryRow> = filter
-        ? buildQuery()
-        : getSearchStatement(`${name}_${search.variant}`, buildQuery);
-      return statement.execute({ ...search.values, reader });
+      if (!filter) return executeSearch(search, reader);
+      const condition = search.buildCondition(and(isPostLiveFor(READER_PARAM), filter));
+      return selectNewestPosts(db, READER_PARAM, condition).execute({ ...search.values, reader });
     });
     return toJsonPage(
       matches.map(({ seq, json, missing_word }) => ({

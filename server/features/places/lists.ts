@@ -115,7 +115,7 @@ function createLister<Row extends PinRow>({
     const pageSize = getPageSize(query);
     const buildQuery = (): ReturnType<typeof selectRows> => {
       const condition = search
-        ? search.buildCondition(buildFilter(query), pageSize + 1)
+        ? search.buildCondition(buildFilter(query), { limit: pageSize + 1 })
         : and(buildFilter(query), lt(places.seq, sql.placeholder("cursor")));
       return selectRows(condition, createLiteralLimit(pageSize + 1));
     };

@@ -46,7 +46,7 @@ export async function hasListedMatch(db: Database, q: string): Promise<boolean> 
   const matches = await db
     .select({ seq: places.seq })
     .from(places)
-    .where(search.buildCondition(IS_LISTED, 1))
+    .where(search.buildCondition(IS_LISTED, { limit: 1 }))
     .prepare(`place_match_${search.variant}`)
     .execute(search.values);
   return matches.length > 0;

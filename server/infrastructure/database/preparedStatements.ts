@@ -3,6 +3,7 @@ import { type Placeholder, type SQL, sql } from "drizzle-orm";
 import type { Database } from "./connection";
 
 type PlaceholderValues = Record<string, unknown>;
+export type ValueType = "int" | "bigint" | "uuid" | "int[]" | "bigint[]" | "text[]";
 
 interface PreparedQuery<Result> {
   execute(values: PlaceholderValues): Promise<Result>;
@@ -59,7 +60,7 @@ export function createLiteralLimit(rowCount: number): Placeholder {
  * A placeholder in a subquery, which hides its value from the planner. PostgreSQL replans each
  * execution of a statement if it estimates a lower cost for the actual values than for unknown ones.
  */
-export function createOpaquePlaceholder(name: string, type: "bigint" | "uuid" | "int[]"): SQL {
+export function createOpaquePlaceholder(name: string, type: ValueType): SQL {
   return sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
 }
 

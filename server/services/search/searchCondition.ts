@@ -2,7 +2,10 @@ import { and, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import type { AnyPgColumn } from "drizzle-orm/pg-core";
 
 import type { QueryTerm } from "@/content/glossary/exactTerms";
-import { createOpaquePlaceholder } from "@/server/infrastructure/database/preparedStatements";
+import {
+  createOpaquePlaceholder,
+  type ValueType,
+} from "@/server/infrastructure/database/preparedStatements";
 import { ROWS_TO_FETCH } from "@/server/infrastructure/http/paging";
 
 import { buildGramQuery, getSoundGrams } from "./gramQuery";
@@ -31,6 +34,15 @@ interface SearchScope {
   exactSeqs?: number[];
 }
 
+/** Returns the SQL that reads the entry `name` of a search's `values`. */
+type ValueReader = (name: string, type: ValueType) => SQL;
+
+interface ConditionOptions {
+  limit?: number;
+  /** By default, each value is a placeholder. */
+  readValue?: ValueReader;
+}
+
 export interface Search {
   /** Searches of the same variant have the same SQL, so they can share a prepared statement. */
   variant: string;
@@ -39,7 +51,7 @@ export interface Search {
    * Selects the newest `limit` matching rows that meet `filter`, which may name no other joined
    * table. The caller orders them, and executes the query with `values`.
    */
-  buildCondition(filter: SQL | undefined, limit?: number): SQL;
+  buildCondition(filter: SQL | undefined, options?: ConditionOptions): SQL;
 }
 
 function inlineNumber(value: number): SQL {
@@ -74,16 +86,16 @@ function selectRareBuckets(entries: SearchTable, hasGrams: SQL | undefined): SQL
     having count(*) <= ${maxCount})::bigint[]`;
 }
 
-const PATTERNS = sql`(${sql.placeholder("patterns")}::text[])`;
-const EXACT_RECHECK = sql`candidate.folded ~ all${PATTERNS}`;
-
-/** `soundSetNames` has a placeholder name for each term. */
-function buildLooseRecheck(soundSetNames: string[]): SQL | undefined {
+/** `soundSetNames` has a name for each term. */
+function buildLooseRecheck(soundSetNames: string[], readValue: ValueReader): SQL | undefined {
   return and(
-    sql`candidate.seq <> all(${sql.placeholder("exactSeqs")}::bigint[])`,
+    sql`candidate.seq <> all(${readValue("exactSeqs", "bigint[]")}::bigint[])`,
     ...soundSetNames.map(
-      (name, index) => sql`(candidate.folded ~ ${PATTERNS}[${inlineNumber(index + 1)}]
-        or candidate.grams && ${sql.placeholder(name)}::int[])`,
+      (
+        name,
+        index,
+      ) => sql`(candidate.folded ~ (${readValue("patterns", "text[]")})[${inlineNumber(index + 1)}]
+        or candidate.grams && ${readValue(name, "int[]")})`,
     ),
   );
 }
@@ -100,15 +112,20 @@ export function buildSearch(
   const soundSets = isLoose ? nameGramSets("soundSet", terms.map(getSoundGrams)) : {};
   const patterns = terms.map(({ spellings }) => spellings.map(({ pattern }) => pattern).join("|"));
 
-  function buildCondition(filter = sql`true`, limit = ROWS_TO_FETCH): SQL {
-    const cursorParam = sql.placeholder("cursor");
-    const bucketGram = buildBucketGram(sql`buckets.bucket`, sql.placeholder("partitionNumber"));
+  function buildCondition(
+    filter = sql`true`,
+    { limit = ROWS_TO_FETCH, readValue = createOpaquePlaceholder }: ConditionOptions = {},
+  ): SQL {
+    const cursorParam = readValue("cursor", "bigint");
+    const bucketGram = buildBucketGram(sql`buckets.bucket`, readValue("partitionNumber", "int"));
     const hasGrams = and(
-      sql`grams @> ${createOpaquePlaceholder("requiredGrams", "int[]")}`,
-      ...Object.keys(gramSets).map(
-        (name) => sql`grams && ${createOpaquePlaceholder(name, "int[]")}`,
-      ),
+      sql`grams @> ${readValue("requiredGrams", "int[]")}`,
+      ...Object.keys(gramSets).map((name) => sql`grams && ${readValue(name, "int[]")}`),
     );
+    // Without its cast, `all` would compare with the rows of the subquery, not with its array.
+    const recheck = isLoose
+      ? buildLooseRecheck(Object.keys(soundSets), readValue)
+      : sql`candidate.folded ~ all(${readValue("patterns", "text[]")}::text[])`;
     // Ordering by `seq + 0` keeps the planner on the gram index and off the primary key.
     // `offset 0` keeps the recheck outside the sort, so that it stops at a full page.
     return sql`${seq} = any(array(
@@ -123,7 +140,7 @@ export function buildSearch(
           where grams @> array[${bucketGram}] and ${hasGrams} and seq + 0 < ${cursorParam}
           order by 1 desc offset 0
         ) candidate
-        where ${isLoose ? buildLooseRecheck(Object.keys(soundSets)) : EXACT_RECHECK}
+        where ${recheck}
           and (select ${filter} from ${seq.table} where ${seq} = candidate.seq)
         order by candidate.seq desc limit ${inlineNumber(limit)}
       ) found

@@ -1,6 +1,5 @@
 import { getExactTerms, MIN_EXACT_MATCH_COUNT } from "@/content/glossary/exactTerms";
 import { getLooseTerms, type LooseTerm } from "@/content/glossary/looseTerms";
-import { createRecentCache } from "@/content/glossary/recentCache";
 import type { SearchTags } from "@/content/glossary/spellings";
 import { PAGE_SIZE } from "@/contract/paging";
 
@@ -9,8 +8,6 @@ import { createEntryWriter, type EntryWriter } from "./searchEntries";
 
 /** A partial search runs one query for each term. */
 const MAX_PARTIAL_TERM_COUNT = 4;
-/** Members type the same words and beginnings of words. Only their analysis is cached, never a result. */
-const MAX_CACHED_SEARCH_COUNT = 500;
 
 interface SearchDefinition<Partition> extends SearchSource {
   /** Each row belongs to one, such as a board. Their order is stored, so add new ones at the end. */
@@ -78,7 +75,6 @@ export function createTextSearch<Partition extends string>(
   definition: SearchDefinition<Partition>,
 ): TextSearch<Partition> {
   const { entries, partitions, tags, documentVersion } = definition;
-  const getCachedSearch = createRecentCache<Search>(MAX_CACHED_SEARCH_COUNT);
 
   function getPartitionNumber(partition?: Partition): number {
     return partition ? partitions.indexOf(partition) + 1 : 0;
@@ -86,9 +82,7 @@ export function createTextSearch<Partition extends string>(
 
   function parseSearch({ q, partition, cursor }: SearchRequest<Partition>): Search {
     const scope = { partitionNumber: getPartitionNumber(partition), cursor };
-    return getCachedSearch(`${partition} ${cursor} ${q}`, () =>
-      buildSearch(definition, getExactTerms(q, tags), scope),
-    );
+    return buildSearch(definition, getExactTerms(q, tags), scope);
   }
 
   return {
