@@ -160,7 +160,7 @@ module.exports = defineConfig([
         },
         {
           selector:
-            'JSXElement[openingElement.name.name!="AppText"] > JSXExpressionContainer > Literal',
+            "JSXElement[openingElement.name.name!=/^(AppText|Footnote)$/] > JSXExpressionContainer > Literal",
           message: "A phone cannot render a string outside AppText.",
         },
         ...BROWSER_ONLY_SYNTAX,

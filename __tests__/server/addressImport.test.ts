@@ -48,6 +48,7 @@ describe("a town-level file", () => {
     ["no quotes", TOWN_CSV.replaceAll('"', "")],
     ["semicolons", TOWN_CSV.replaceAll(",", ";")],
     ["tabs", TOWN_CSV.replaceAll(",", "\t")],
+    ["decimal commas", TOWN_CSV.replaceAll(".", ",")],
     ["spaces around cells", TOWN_CSV.replaceAll(",", " , ")],
     ["full-width digits", TOWN_CSV.replace("34.671", "３４．６７１").replace("二丁目", "２丁目")],
     ["a delimiter after each data row", TOWN_CSV.replace(/(\d")\n/g, "$1,\n")],

@@ -1,6 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
+import { NoResults } from "@/components/search/NoResults";
 import { PagedList } from "@/components/ui/PagedList";
 import { Section } from "@/components/ui/Section";
 import { EmptyState } from "@/components/ui/States";
@@ -40,6 +41,7 @@ export function PlaceList({
   const pages = useApiPages(listPlaces, { query: filters }, { keepPrevious: true });
   const isFiltered = Object.values(filters).some(Boolean);
   const hasNearby = !filters.q && !pages.isLoadingError && pages.data?.length !== 0;
+  const registerAction = { label: "장소 등록하기", onPress: onRegister };
 
   return (
     <PagedList
@@ -65,16 +67,20 @@ export function PlaceList({
       empty={
         <>
           <PendingPlaceBanner filters={filters} />
-          <EmptyState
-            icon={isFiltered ? "search" : "pin"}
-            title={isFiltered ? "찾는 장소가 없어요" : "아직 등록된 장소가 없어요"}
-            message={
-              isFiltered
-                ? "검색어나 필터를 바꿔 보세요. 아는 곳이라면 직접 등록할 수 있어요"
-                : "자주 가는 가게나 병원을 알려 주세요"
-            }
-            action={{ label: "장소 등록하기", onPress: onRegister }}
-          />
+          {filters.q ? (
+            <NoResults query={filters.q} title="찾는 장소가 없어요" action={registerAction} />
+          ) : (
+            <EmptyState
+              icon={isFiltered ? "search" : "pin"}
+              title={isFiltered ? "찾는 장소가 없어요" : "아직 등록된 장소가 없어요"}
+              message={
+                isFiltered
+                  ? "필터를 바꿔 보세요. 아는 곳이라면 직접 등록할 수 있어요"
+                  : "자주 가는 가게나 병원을 알려 주세요"
+              }
+              action={registerAction}
+            />
+          )}
         </>
       }
     />

@@ -5,6 +5,7 @@ import {
   CSV_DELIMITERS,
   type CsvRow,
   hasCoordinate,
+  parseDegrees,
   readCsvFile,
 } from "@/server/infrastructure/csv/csvFile";
 
@@ -79,7 +80,10 @@ function parseRecord({ cells, lineNumber, header }: CsvRow<Header>): AddressReco
     throw new Error(`Line ${lineNumber}: 市区町村名 "${city}" is not a municipality name.`);
   }
 
-  const point = { lat: Number(getCell("lat")), lng: Number(getCell("lng")) };
+  const point = {
+    lat: parseDegrees(getCell("lat")) ?? NaN,
+    lng: parseDegrees(getCell("lng")) ?? NaN,
+  };
   if (!isInBox(point, OSAKA_PREFECTURE)) {
     throw new Error(
       `Line ${lineNumber}: 緯度 "${getCell("lat")}" and 経度 "${getCell("lng")}" are not a position ` +

@@ -7,6 +7,7 @@ import {
   assertCellCount,
   type CsvFormat,
   type CsvRow,
+  parseDegrees,
   readCsvFile,
 } from "@/server/infrastructure/csv/csvFile";
 
@@ -71,12 +72,6 @@ const PLACE_FORMAT: CsvFormat<Header> = {
     return header;
   },
 };
-
-/** Accepts a decimal comma, which is unambiguous in degrees. Returns NaN for an invalid `cell`. */
-function parseDegrees(cell: string): number | undefined {
-  const text = toPlainAscii(cell).replace(",", ".");
-  return text ? Number(text) : undefined;
-}
 
 /** Returns null for an invalid `cell`. */
 function parseBoolean(cell: string): boolean | null {

@@ -8,6 +8,7 @@ import {
   type CsvFormat,
   type CsvRow,
   hasCoordinate,
+  parseDegrees,
   readCsvFile,
 } from "@/server/infrastructure/csv/csvFile";
 
@@ -69,7 +70,7 @@ function parseFlag(row: GsiRow, columnName: string): boolean {
 
 function parsePoint(row: GsiRow): Point {
   const [latText, lngText] = [getText(row, "緯度"), getText(row, "経度")];
-  const point = { lat: Number(latText.replace(",", ".")), lng: Number(lngText.replace(",", ".")) };
+  const point = { lat: parseDegrees(latText) ?? NaN, lng: parseDegrees(lngText) ?? NaN };
   if (isInBox(point, OSAKA_PREFECTURE)) return point;
   throw new Error(
     `Line ${row.lineNumber}: 緯度 "${latText}" and 経度 "${lngText}" are not a position in ` +

@@ -104,3 +104,9 @@ export function assertCellCount(
 export function hasCoordinate(cells: string[]): boolean {
   return cells.some((cell) => /^\d{2,3}\.0*[1-9]\d*$/.test(toPlainAscii(cell)));
 }
+
+/** Accepts a decimal comma, which is unambiguous in degrees. Returns undefined for an empty `cell`, and NaN for an invalid one. */
+export function parseDegrees(cell: string): number | undefined {
+  const text = toPlainAscii(cell).replace(",", ".");
+  return text ? Number(text) : undefined;
+}
