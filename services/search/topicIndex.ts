@@ -11,7 +11,7 @@ const MIN_INNER_TOPIC_LENGTH = 3;
 const MIN_COMPOUND_LENGTH = 4;
 const SCORES = { compound: 0.62, word: 0.44, broad: 0.26 };
 
-export interface Topic {
+interface Topic {
   key: string;
   itemIndex: number;
   score: number;
