@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { mkdtemp } from "node:fs/promises";
 import path from "node:path";
 
@@ -5,6 +6,7 @@ import { endSession, getAccount } from "@/contract/account";
 import { exchangeCheckpoint } from "@/contract/checkpoints";
 import { DAY_MS } from "@/contract/japanTime";
 import { getSharedPlan, SHARE_ENDPOINTS } from "@/contract/planShares";
+import { changeRecords, listRecords } from "@/contract/records";
 import { shareSampleTrip } from "@/dev/sample/trips";
 import { createCaller, signInAs } from "@/dev/server/callers";
 import { createThrowawayDatabase, getDatabaseName, withAdminClient } from "@/dev/server/database";
@@ -67,6 +69,22 @@ describe("with the photo store intact", () => {
     ["narrowed", SHARE_ENDPOINTS.trip.putShare, { include_memos: false, include_costs: false }],
   ])("a share link that was %s after the snapshot is closed", async (_change, endpoint, body) => {
     await member.call(endpoint, { params: { id: trip.tripId }, body });
+    await startRestoredServer();
+    const params = { token: trip.shareToken };
+    const request = createCaller(restored).call(getSharedPlan, { params });
+    expect(await getResultCode(request)).toBe("not_found");
+  });
+
+  test("the share link of a trip that was deleted after the snapshot is closed", async () => {
+    const { items } = await member.call(listRecords, { query: {} });
+    const record = items.find(({ collection }) => collection === "trips");
+    const deletion = {
+      ...record,
+      value: null,
+      changed_fields: [],
+      edit: { id: randomUUID(), count: 1 },
+    };
+    await member.call(changeRecords, { body: { changes: [deletion] } });
     await startRestoredServer();
     const params = { token: trip.shareToken };
     const request = createCaller(restored).call(getSharedPlan, { params });

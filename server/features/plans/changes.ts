@@ -7,6 +7,7 @@ import { countJsonBytes } from "@/contract/sync";
 import type { Context } from "@/server/context";
 import type { Database } from "@/server/infrastructure/database/connection";
 import { digest } from "@/server/infrastructure/digest";
+import { addCheckpoint } from "@/server/services/restore/checkpointFiles";
 import { endShares } from "@/server/services/shareLinks/endShares";
 import { runSyncTransaction, type SyncState } from "@/server/services/sync/receipts";
 
@@ -124,23 +125,31 @@ function applyChange(
 }
 
 /** Applies each change that is based on its plan's latest revision. The app resolves conflicts. */
-export function applyPlanChanges(
+export async function applyPlanChanges(
   context: Context,
   userId: string,
   changes: PlanChange[],
 ): Promise<Record<string, PlanResult>> {
-  return runSyncTransaction(context, userId, changes, async (tx, syncState) => {
-    const state = await loadBatchState(tx, userId, changes);
-    const results: Record<string, PlanResult> = {};
-    let byteCount = 0;
-    for (const change of changes) {
-      // Each conflict returns a whole plan. The app sends the remaining changes again.
-      if (byteCount > MAX_PAGE_BYTES) break;
-      results[change.id] = applyChange(state, syncState, change);
-      byteCount += countJsonBytes(results[change.id]);
-    }
-    await saveBatchState(tx, userId, state);
-    await endShares(tx, userId, "plan", state.deletedOrRestoredIds);
-    return results;
-  });
+  let hasEndedShare = false;
+  const committedResults = await runSyncTransaction(
+    context,
+    userId,
+    changes,
+    async (tx, syncState) => {
+      const state = await loadBatchState(tx, userId, changes);
+      const results: Record<string, PlanResult> = {};
+      let byteCount = 0;
+      for (const change of changes) {
+        // Each conflict returns a whole plan. The app sends the remaining changes again.
+        if (byteCount > MAX_PAGE_BYTES) break;
+        results[change.id] = applyChange(state, syncState, change);
+        byteCount += countJsonBytes(results[change.id]);
+      }
+      await saveBatchState(tx, userId, state);
+      hasEndedShare = await endShares(tx, userId, "plan", state.deletedOrRestoredIds);
+      return results;
+    },
+  );
+  if (hasEndedShare) await addCheckpoint(context);
+  return committedResults;
 }

@@ -2,6 +2,7 @@ import { findCollection } from "@/contract/collections";
 import { MAX_RECORD_BYTES, type RecordChange, type RecordResult } from "@/contract/records";
 import { countJsonBytes, type Refusal } from "@/contract/sync";
 import type { Context } from "@/server/context";
+import { addCheckpoint } from "@/server/services/restore/checkpointFiles";
 import { runSyncTransaction, type SyncState } from "@/server/services/sync/receipts";
 
 import { loadBatch, type RecordBatch } from "./batch";
@@ -43,19 +44,27 @@ function applyChange(
   return undefined;
 }
 
-export function applyRecordChanges(
+export async function applyRecordChanges(
   context: Context,
   userId: string,
   changes: RecordChange[],
 ): Promise<RecordResult[]> {
-  return runSyncTransaction(context, userId, changes, async (tx, syncState) => {
-    const batch = await loadBatch(tx, userId, changes);
-    const results = changes.map((change) => {
-      const refusal = applyChange(batch, syncState, change);
-      return { ...batch.getRow(change), refusal };
-    });
-    await batch.saveRows();
-    await endTripShares(tx, userId, batch.updates);
-    return results;
-  });
+  let hasEndedShare = false;
+  const committedResults = await runSyncTransaction(
+    context,
+    userId,
+    changes,
+    async (tx, syncState) => {
+      const batch = await loadBatch(tx, userId, changes);
+      const results = changes.map((change) => {
+        const refusal = applyChange(batch, syncState, change);
+        return { ...batch.getRow(change), refusal };
+      });
+      await batch.saveRows();
+      hasEndedShare = await endTripShares(tx, userId, batch.updates);
+      return results;
+    },
+  );
+  if (hasEndedShare) await addCheckpoint(context);
+  return committedResults;
 }

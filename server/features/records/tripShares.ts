@@ -4,12 +4,12 @@ import { endShares } from "@/server/services/shareLinks/endShares";
 
 import type { RowUpdate } from "./batch";
 
-/** Ends the link of each deleted or restored trip, and of each plan that joins or leaves a trip. */
+/** Calls `endShares` for each deleted or restored trip, and each plan that joins or leaves a trip. */
 export async function endTripShares(
   tx: Database,
   userId: string,
   updates: RowUpdate[],
-): Promise<void> {
+): Promise<boolean> {
   const tripIds = [];
   const planIds = [];
   for (const { previous, next } of updates.filter(({ next }) => next.collection === "trips")) {
@@ -17,6 +17,7 @@ export async function endTripShares(
     if (dayCounts.includes(0)) tripIds.push(next.key);
     planIds.push(...listDayPlanIds(next.key, Math.max(...dayCounts)).slice(Math.min(...dayCounts)));
   }
-  await endShares(tx, userId, "trip", tripIds);
-  await endShares(tx, userId, "plan", planIds);
+  const hasEndedTripShare = await endShares(tx, userId, "trip", tripIds);
+  const hasEndedPlanShare = await endShares(tx, userId, "plan", planIds);
+  return hasEndedTripShare || hasEndedPlanShare;
 }
