@@ -29,6 +29,11 @@ export function getDayPlanId(tripId: string, dayIndex: number): string {
   return tripId.slice(0, -2) + lastByte.toString(16).padStart(2, "0");
 }
 
+/** Also true of a day that the trip no longer has. */
+export function isDayPlanIdOf(tripId: string, planId: string): boolean {
+  return planId.slice(0, -2) === tripId.slice(0, -2);
+}
+
 export function listDayPlanIds(tripId: string, dayCount: number): string[] {
   return Array.from({ length: dayCount }, (_, dayIndex) => getDayPlanId(tripId, dayIndex));
 }

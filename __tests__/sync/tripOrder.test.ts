@@ -1,6 +1,6 @@
 import { changePlans, listPlans } from "@/contract/plans";
 import { changeRecords, listRecords } from "@/contract/records";
-import { getDayPlanId } from "@/contract/trips";
+import { getDayPlanId, listDayPlanIds } from "@/contract/trips";
 import { dropRequest, setUpSyncTests, syncInOrder } from "@/test-utils/syncDevice";
 
 const { server, startGuestDevice } = setUpSyncTests();
@@ -77,6 +77,20 @@ test("the new title of a removed day survives another phone's edit of its stops"
   expect(listSinglePlanTitles(second)).toEqual(["교토"]);
 });
 
+test("an edit follows a stop that another phone moved off a day before removing it", async () => {
+  const [firstDayId, secondDayId] = listDayPlanIds(tripId, 2);
+  const [stop] = first.findPlan(secondDayId).stops;
+  await syncInOrder(first, second);
+  first.moveStopToDay(secondDayId, stop.id, firstDayId);
+  first.editTrip(tripId, { day_count: 1 });
+  second.saveStop(secondDayId, stop, { memo: "예약" });
+  await syncInOrder(first, second);
+  expect(second.findPlan(firstDayId).stops).toMatchObject([
+    { name: "A" },
+    { name: "B", memo: "예약" },
+  ]);
+});
+
 describe("a deleted trip's days are not listed as single plans", () => {
   beforeEach(async () => {
     await syncInOrder(first, second);
@@ -90,6 +104,14 @@ describe("a deleted trip's days are not listed as single plans", () => {
   });
 
   test("if the upload of their deletion fails", async () => {
+    await first.sync(dropRequestsTo(changePlans));
+    await second.sync();
+    expect(listSinglePlanTitles(second)).toEqual([]);
+  });
+
+  test("if that upload fails in a run that would also pull a new trip", async () => {
+    second.createTrip({ title: "교토", start_date: "2027-04-01", day_count: 1 }, [[{ name: "C" }]]);
+    await second.sync();
     await first.sync(dropRequestsTo(changePlans));
     await second.sync();
     expect(listSinglePlanTitles(second)).toEqual([]);

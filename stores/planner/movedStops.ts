@@ -1,9 +1,9 @@
 import { hasChanges } from "@/contract/changedFields";
 import type { Plan, Stop } from "@/contract/plans";
+import { isDayPlanIdOf, listDayPlanIds, TRIP_LIMITS } from "@/contract/trips";
 import { addCopySuffix } from "@/services/planner/plans";
 import { mergeStopFields } from "@/services/planner/threeWayMerge";
-import { listTripDays, type SavedTrip } from "@/services/trips/tripDays";
-import { getTripDaysByPlanId } from "@/stores/trips/tripDays";
+import { getRecords } from "@/stores/sync/records";
 
 import { addStop, deleteStop, findPlan, saveStop } from "./planner";
 
@@ -48,10 +48,10 @@ function mergeDuplicate(kept: PlacedStop, duplicate: PlacedStop, changedStops: C
   kept.stop = merged;
 }
 
-function mergeTripStops(trip: SavedTrip, changedStops: ChangedStops): void {
+function mergeTripStops(tripId: string, changedStops: ChangedStops): void {
   // Every phone keeps the same copy: the most often moved, and of those the earliest.
-  const placedStops = listTripDays(trip)
-    .flatMap(({ planId }) => findPlan(planId)?.stops.map((stop) => ({ planId, stop })) ?? [])
+  const placedStops = listDayPlanIds(tripId, TRIP_LIMITS.days)
+    .flatMap((planId) => findPlan(planId)?.stops.map((stop) => ({ planId, stop })) ?? [])
     .sort((first, second) => (second.stop.move_count ?? 0) - (first.stop.move_count ?? 0));
   const keptStops = new Map<string, PlacedStop>();
   for (const placed of placedStops) {
@@ -64,9 +64,10 @@ function mergeTripStops(trip: SavedTrip, changedStops: ChangedStops): void {
 /**
  * Plans merge one at a time, so a stop that one phone moved to another day while a second phone
  * edited or moved it is left in two days. This merges such copies, in the trips of `planIds`.
+ * That includes the days that were removed from a trip after the move.
  */
 export function mergeMovedStops(planIds: string[], changedStops: ChangedStops = new Map()): void {
-  const daysByPlanId = getTripDaysByPlanId();
-  const trips = new Set(planIds.flatMap((id) => daysByPlanId.get(id)?.trip ?? []));
-  for (const trip of trips) mergeTripStops(trip, changedStops);
+  for (const tripId of getRecords("trips").keys())
+    if (planIds.some((planId) => isDayPlanIdOf(tripId, planId)))
+      mergeTripStops(tripId, changedStops);
 }

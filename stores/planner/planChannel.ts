@@ -150,9 +150,9 @@ export const planAndRecordChannel: SyncChannel = {
   },
   async sync(sendRequest, showMessage) {
     const syncRecords = (): Promise<void> => syncChannel(recordChannel, sendRequest, showMessage);
+    await pushChanges(listPendingDeletions, sendRequest, showMessage);
     // Pulling first brings in the day that a stop has moved to, before an edit of it is merged.
     await pullChanges(sendRequest, syncRecords);
-    await pushChanges(listPendingDeletions, sendRequest, showMessage);
     await syncRecords();
     await pushChanges(listPendingChanges, sendRequest, showMessage);
   },

@@ -10,7 +10,7 @@ export type SendRequest = Api["call"];
 /** Shows `message` to the member, for example about an item that the server rejected. */
 export type ShowMessage = (message: string) => void;
 
-/** Data that is saved on the phone first and follows its member. List it in `channels.ts`. */
+/** Data that is saved on the phone first and follows its member. */
 export interface SyncChannel {
   /** Invokes `listener` on each change to the data; a store's own `subscribe` will do. */
   subscribe(listener: () => void): () => void;
