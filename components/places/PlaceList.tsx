@@ -68,7 +68,12 @@ export function PlaceList({
         <>
           <PendingPlaceBanner filters={filters} />
           {filters.q ? (
-            <NoResults query={filters.q} title="찾는 장소가 없어요" action={registerAction} />
+            <NoResults
+              query={filters.q}
+              title="찾는 장소가 없어요"
+              message="검색어나 필터를 바꿔 보세요. 아는 곳이라면 직접 등록할 수 있어요"
+              action={registerAction}
+            />
           ) : (
             <EmptyState
               icon={isFiltered ? "search" : "pin"}

@@ -59,7 +59,11 @@ export function PublicPlaceList({ header, filters, position }: PublicPlaceListPr
       )}
       empty={
         filters.q ? (
-          <NoResults query={filters.q} title="찾는 곳이 없어요" />
+          <NoResults
+            query={filters.q}
+            title="찾는 곳이 없어요"
+            message="검색어나 필터를 바꿔 보세요"
+          />
         ) : (
           <EmptyState icon="search" title="찾는 곳이 없어요" message="필터를 바꿔 보세요" />
         )

@@ -8,6 +8,7 @@ import { createAskLink } from "@/services/search/askLink";
 interface NoResultsProps {
   query: string;
   title?: string;
+  message?: string;
   /** The screen's own next step. Asking the community then comes second. */
   action?: Action;
 }
@@ -15,6 +16,7 @@ interface NoResultsProps {
 export function NoResults({
   query,
   title = "검색 결과가 없어요",
+  message = "다른 말로 찾아보거나 이웃에게 물어보세요",
   action,
 }: NoResultsProps): ReactNode {
   const link = createAskLink(query);
@@ -23,7 +25,7 @@ export function NoResults({
     <EmptyState
       icon="search"
       title={title}
-      message="다른 말로 찾아보거나 이웃에게 물어보세요"
+      message={message}
       action={action ?? askAction}
       secondaryAction={action && askAction}
     />

@@ -54,12 +54,15 @@ test.each([
   expect(searchBundledContent(query)[0].kind).toBe(expected);
 });
 
-test.each(["호텔 화재", "집에 불났어요", "목에 걸렸을때"])(
-  "%s opens the emergency screen",
-  (query) => {
-    expect(listHrefs(query)[0]).toBe("/emergency");
-  },
-);
+test.each([
+  "호텔 화재",
+  "집에 불났어요",
+  "목에 걸렸을때",
+  "아기가 경기를 했어요",
+  "무릎이 찢어졌어요",
+])("%s opens the emergency screen", (query) => {
+  expect(listHrefs(query)[0]).toBe("/emergency");
+});
 
 test("a word in long text does not select the page of a need", () => {
   expect(listHrefs("이코카 어디서 사")[0]).toBe("/guides/ic-card");
@@ -71,6 +74,7 @@ test.each([
   "야구 경기를 보고 싶어요",
   "화재 보험",
   "진통제",
+  "진통소염제",
 ])("%s is not an emergency", (query) => {
   expect(listHrefs(query)[0]).not.toBe("/emergency");
 });

@@ -61,7 +61,6 @@ function parseHeader(cells: string[]): Header | undefined {
   return { indexes, namedColumnCount: names.filter(Boolean).length, columnCount: names.length };
 }
 
-/** Checks every cell, because an unquoted delimiter moves a coordinate out of its column. */
 /** Returns undefined for a note, another prefecture, a deleted row or an unnamed area. Throws if invalid. */
 function parseRecord({ cells, lineNumber, header }: CsvRow<Header>): AddressRecord | undefined {
   const getCell = (column: Column): string => normalizeCell(cells[header.indexes[column]]);

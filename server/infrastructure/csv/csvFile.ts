@@ -102,7 +102,7 @@ export function assertCellCount(
 
 /** Whether a cell is in decimal degrees, which tells a row of data from a note. */
 export function hasCoordinate(cells: string[]): boolean {
-  return cells.some((cell) => /^\d{2,3}\.0*[1-9]\d*$/.test(toPlainAscii(cell)));
+  return cells.some((cell) => /^\d{2,3}(\.0*[1-9]\d*|,\d{4,})$/.test(toPlainAscii(cell)));
 }
 
 /** Accepts a decimal comma, which is unambiguous in degrees. Returns undefined for an empty `cell`, and NaN for an invalid one. */
