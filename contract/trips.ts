@@ -30,7 +30,7 @@ export function getDayPlanId(tripId: string, dayIndex: number): string {
 }
 
 /** Also true of a day that the trip no longer has. */
-export function isDayPlanIdOf(tripId: string, planId: string): boolean {
+export function belongsToTrip(planId: string, tripId: string): boolean {
   return planId.slice(0, -2) === tripId.slice(0, -2);
 }
 

@@ -1,6 +1,6 @@
 import { hasChanges } from "@/contract/changedFields";
 import type { Plan, Stop } from "@/contract/plans";
-import { isDayPlanIdOf, listDayPlanIds, TRIP_LIMITS } from "@/contract/trips";
+import { belongsToTrip, listDayPlanIds, TRIP_LIMITS } from "@/contract/trips";
 import { addCopySuffix } from "@/services/planner/plans";
 import { mergeStopFields } from "@/services/planner/threeWayMerge";
 import { getRecords } from "@/stores/sync/records";
@@ -68,6 +68,6 @@ function mergeTripStops(tripId: string, changedStops: ChangedStops): void {
  */
 export function mergeMovedStops(planIds: string[], changedStops: ChangedStops = new Map()): void {
   for (const tripId of getRecords("trips").keys())
-    if (planIds.some((planId) => isDayPlanIdOf(tripId, planId)))
+    if (planIds.some((planId) => belongsToTrip(planId, tripId)))
       mergeTripStops(tripId, changedStops);
 }
