@@ -6,12 +6,8 @@ import { RefusalBadge } from "@/components/planner/RefusalBadge";
 import { Badge } from "@/components/ui/Badge";
 import { Row } from "@/components/ui/Row";
 import { daysBetween, type JapanDate } from "@/contract/japanTime";
-import {
-  formatTripSummary,
-  getEndDate,
-  listTripDays,
-  type SavedTrip,
-} from "@/services/trips/tripDays";
+import { listDayPlanIds } from "@/contract/trips";
+import { formatTripSummary, getEndDate, type SavedTrip } from "@/services/trips/tripDays";
 
 export function TripRow({ trip, today }: { trip: SavedTrip; today: JapanDate }): ReactNode {
   const router = useRouter();
@@ -28,7 +24,7 @@ export function TripRow({ trip, today }: { trip: SavedTrip; today: JapanDate }):
           ) : (
             <Badge label={daysUntilStart > 0 ? `D-${daysUntilStart}` : "여행 중"} />
           )}
-          <RefusalBadge planIds={listTripDays(trip).map(({ planId }) => planId)} />
+          <RefusalBadge planIds={listDayPlanIds(trip.id, trip.day_count)} />
         </>
       }
       leading={<DateTile date={trip.start_date} isPast={isPast} />}
