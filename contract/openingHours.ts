@@ -1,7 +1,7 @@
 import { isHolidayAt } from "japanese-holidays";
 import { z } from "zod";
 
-import { getEpochDay } from "./epochDay";
+import { getEpochDay, JAPAN_EPOCH_MS } from "./epochDay";
 import { arrayField } from "./fields";
 import { DAY_MS, type Instant, type JapanDate, MINUTE_MS } from "./japanTime";
 
@@ -10,7 +10,6 @@ export const MAX_PERIODS_PER_DAY = 3;
 export const DAY_MINUTES = 24 * 60;
 const CLOSING_SOON_MINUTES = 30;
 const LOOKAHEAD_DAYS = 14;
-const JAPAN_EPOCH_MS = Date.parse("1970-01-01T00:00:00+09:00");
 const DEFAULT_YEAR_END_DATES = { first: "12-29", last: "01-03" };
 
 const INVALID_PERIOD_ERROR = "여는 시간과 닫는 시간을 확인해 주세요";
