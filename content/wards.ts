@@ -52,6 +52,11 @@ export const WARDS: readonly Ward[] = WARD_ROWS.map(([id, name_ko, name_ja, stre
   },
 }));
 
+/** Returns the ward's name with and without 구: 이쿠노구 and 이쿠노. */
+export function listKoreanWardNames({ name_ko }: Ward): string[] {
+  return [name_ko, name_ko.replace(/구$/, "")];
+}
+
 export const IMMIGRATION_BUREAU: Office = {
   name_ko: "오사카 출입국재류관리국",
   name_ja: "大阪出入国在留管理局",

@@ -1,5 +1,5 @@
 import { STATIONS } from "@/content/places/stations";
-import { WARDS } from "@/content/wards";
+import { listKoreanWardNames, WARDS } from "@/content/wards";
 import { listNounStems } from "@/contract/koreanGrammar";
 
 import { splitWords } from "./intentWords";
@@ -34,7 +34,7 @@ const CHILD_WORD =
 const SETTING_WORDS = new Set([
   ...splitWords("시내 편의점 지하철 전철 호텔 숙소 학교 회사 여행 워홀 주재원 가족 우리집"),
   ...STATIONS.flatMap(({ name_ko, aliases }) => [name_ko, ...aliases]),
-  ...WARDS.flatMap(({ name_ko }) => [name_ko, name_ko.replace(/구$/, "")]),
+  ...WARDS.flatMap(listKoreanWardNames),
 ]);
 /** Endings of casual speech and of adverbs: 심함, 울림, 꺼줘, 완전히. */
 const CASUAL_PREDICATE = /.[함됨림짐옴줌줘해돼져려냐까나히할갈던]$/;

@@ -1,7 +1,7 @@
 /** Comma-separated patterns of word beginnings, then the pages that answer them. The first page is the default. */
 type NeedRow = [stems: string, ...hrefs: string[]];
 
-const HOSPITALS = "/help/hospitals?department=";
+export const HOSPITALS = "/help/hospitals?department=";
 export const PEDIATRICS_HREF = `${HOSPITALS}pediatrics`;
 const OTHER_CARE_HREFS = [
   PEDIATRICS_HREF,
@@ -11,6 +11,8 @@ const OTHER_CARE_HREFS = [
 /** A shop repairs these, not the landlord. */
 export const REPAIRABLE_GOODS =
   "(?:폰|액정|노트북|컴퓨터|시계|구두|안경|자전거|캐리어|카메라|패드|바퀴|타이어)";
+/** Ordering these means finding a shop, not asking how to order. */
+export const MADE_TO_ORDER_GOODS = "(?:케이크|떡|도시락|반찬|김치)";
 const OUTING_HREFS = [
   ...["dotonbori", "umeda", "tennoji", "osaka-castle", "tsuruhashi"].map(
     (id) => `/itineraries/${id}`,
@@ -48,7 +50,7 @@ export const NEEDS: readonly NeedRow[] = [
   ["한국(?:에|으로)(?=.*(?:보내|보낼|부치))", "/guides/parcels", "/guides/remittance"],
   ["몇 병, 몇 보루, 몇 갑", "/guides/tax-free"],
   ["반입, 가져가도, 들고 가도, 가져와도", "/guides/entering-japan", "/guides/tax-free", "/guides/drugstore"],
-  ["(?<!(?:케이크|떡|도시락|반찬|김치) )주문, 시키는, 시킬 때", "/learn/conversation/shopping"],
+  [`(?<!${MADE_TO_ORDER_GOODS} )주문, 시키는, 시킬 때`, "/learn/conversation/shopping"],
   ["알림이? (?:꺼|끄|켜|안)", "/my/pushes", "/learn/reminder", "/waste/days", "/keywords"],
   ["퀴즈", "/quiz", "/learn/ranking", "/learn/error-note"],
   ["사이즈, 치수, (?:신발|운동화|구두) \\d, 옷 \\d, 바지 \\d", "/sizes"],

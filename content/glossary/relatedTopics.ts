@@ -1,4 +1,4 @@
-const HOSPITALS = "/help/hospitals?department=";
+import { HOSPITALS } from "./needs";
 
 /**
  * Space-separated topics that a page does not answer, but is the closest help for. Home's search lists the

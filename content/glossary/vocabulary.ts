@@ -1,6 +1,6 @@
 import { WORDS } from "@/content/learning/words";
 import { STATIONS } from "@/content/places/stations";
-import { WARDS } from "@/content/wards";
+import { listKoreanWardNames, WARDS } from "@/content/wards";
 import { plainNames, WASTE_ITEMS } from "@/content/waste/items";
 import { DEPARTMENT_NAMES } from "@/contract/departments";
 import { getSearchKey, toKeyText } from "@/contract/matching";
@@ -26,7 +26,7 @@ function listGroups(): string[][] {
     ...OTHER_VENUES.map((venue) => [venue]),
     ...WORDS.map(({ ko, ja, reading }) => [ko, ja, reading]),
     ...WASTE_ITEMS.flatMap(({ name_ko }) => plainNames(name_ko).map((name) => [name])),
-    ...WARDS.map(({ name_ko }) => [name_ko, name_ko.replace(/구$/, "")].filter(isSafeKey)),
+    ...WARDS.map((ward) => listKoreanWardNames(ward).filter(isSafeKey)),
     ...STATIONS.map(({ name_ko, name_ja, aliases }) => [name_ko, name_ja, ...aliases]),
     ...Object.values(DEPARTMENT_NAMES).map(({ ko, ja }) => [ko, ja]),
   ];

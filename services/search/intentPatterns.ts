@@ -1,5 +1,5 @@
 import type { IntentTarget } from "@/content/glossary/intentWords";
-import { REPAIRABLE_GOODS } from "@/content/glossary/needs";
+import { MADE_TO_ORDER_GOODS, REPAIRABLE_GOODS } from "@/content/glossary/needs";
 
 /** An amount alone or in a request to convert it, even a half-typed one, but not 103만엔 벽. */
 export const MONEY_AMOUNT =
@@ -32,8 +32,9 @@ export const PLACE_REQUEST = /(?:근처|주변|가까운).|.(?<!많이)[사파]�
 export const PERMISSION_QUESTION = /(?:도(?:[돼됨]|되나)|가능.{0,2})요?\??$/;
 /** Wording that rules a target out despite its words: 안경 버리기, 친구한테 공유, 중고 사기, 알바 일본어. */
 export const EXCLUSIONS: Record<IntentTarget, RegExp> = {
-  places:
-    /(?<!케이크|떡|도시락|반찬|김치)주문|갈만|숙소(?:위치|어디)|[놀볼]거리|시키는|시킬|재배달|버[리려릴]|처리|처분|바가지|(?:일본어로?|뜻|(?:(?<![가사])는|[용방])법|앱|어플|예절|매너)$/,
+  places: new RegExp(
+    `(?<!${MADE_TO_ORDER_GOODS})주문|갈만|숙소(?:위치|어디)|[놀볼]거리|시키는|시킬|재배달|버[리려릴]|처리|처분|바가지|(?:일본어로?|뜻|(?:(?<![가사])는|[용방])법|앱|어플|예절|매너)$`,
+  ),
   meetup:
     /친구(?!$|들|만들|사귀|구|찾|모집|하|해|할|없|필요)|(?:장|용품|교실|학원|레슨|카페)(?<!맘카페)(?:예약|추천)?$/,
   trade:
