@@ -4,6 +4,7 @@ import { getSearchKey } from "@/contract/matching";
 import { createLazy } from "@/contract/memoize";
 
 import type { BundledItem } from "./bundledItem";
+import { groupByNumber } from "./grouping";
 
 /** A shorter topic occurs inside other words by chance, so it must start a word. */
 const MIN_INNER_TOPIC_LENGTH = 3;
@@ -48,11 +49,22 @@ function listTopics({ kind, href, row, fields }: BundledItem, itemIndex: number)
 
 /** Creates the lookup of the page that is related to a query, whatever its other words. */
 export function createTopicIndex(items: readonly BundledItem[]): TopicIndex {
-  const getTopics = createLazy(() => items.flatMap(listTopics));
+  const getEntriesByFirstCharCode = createLazy(() =>
+    groupByNumber(items.flatMap(listTopics).entries(), ([, { key }]) => key.charCodeAt(0)),
+  );
+
+  /** Returns the topics that start with a character of `text`, in the order of `items`, which breaks ties. */
+  function listCandidates(text: string): Topic[] {
+    const charCodes = new Set(text.split("").map((character) => character.charCodeAt(0)));
+    return [...charCodes]
+      .flatMap((charCode) => getEntriesByFirstCharCode()[charCode] ?? [])
+      .sort(([firstIndex], [secondIndex]) => firstIndex - secondIndex)
+      .map(([, topic]) => topic);
+  }
 
   function findTopics(query: string, words: string[]): Topic[] {
     const queryKey = getSearchKey(query);
-    const topics = getTopics().filter(({ key }) =>
+    const topics = listCandidates(queryKey + words.join("")).filter(({ key }) =>
       key.length < MIN_INNER_TOPIC_LENGTH
         ? words.some((word) => word.startsWith(key))
         : queryKey.includes(key),
@@ -62,5 +74,5 @@ export function createTopicIndex(items: readonly BundledItem[]): TopicIndex {
     );
   }
 
-  return { findTopics, warmUp: getTopics };
+  return { findTopics, warmUp: getEntriesByFirstCharCode };
 }
